@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** Expo's default Metro config, plus .svg files as components. */
+module.exports = function createMetroConfig(projectRoot) {
+    const config = getDefaultConfig(projectRoot);
+    config.transformer.babelTransformerPath =
+        require.resolve("react-native-svg-transformer/expo");
+    config.resolver.assetExts = config.resolver.assetExts.filter(
+        extension => extension !== "svg"
+    );
+    config.resolver.sourceExts.push("svg");
+    return config;
+};
