@@ -1,0 +1,100 @@
+import dayjs from "dayjs";
+
+/**
+ * A calendar day, `yyyy-mm-dd`. It is read off the clock once, when a record
+ * is made. After that no time zone plays a part, and dates compare as text.
+ */
+export type LocalDate = string;
+
+/** A wall-clock time, `HH:mm`. */
+export type ClockTime = string;
+
+/** Both ends are included. */
+export type DateRange = { from: LocalDate; to: LocalDate };
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
+export const MONDAY = 1;
+
+const DATE_FORMAT = "YYYY-MM-DD";
+
+export function toLocalDate(instant: Date): LocalDate {
+    return dayjs(instant).format(DATE_FORMAT);
+}
+
+export function toClockTime(instant: Date): ClockTime {
+    return dayjs(instant).format("HH:mm");
+}
+
+export function clockTimeOf(hour: number, minute: number): ClockTime {
+    return [hour, minute].map(part => String(part).padStart(2, "0")).join(":");
+}
+
+export function partsOfTime(time: ClockTime) {
+    return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
+}
+
+/** The moment at which the phone's clock shows this date and time. */
+export function toInstant(date: LocalDate, time: ClockTime = "00:00"): Date {
+    return dayjs(`${date}T${time}`).toDate();
+}
+
+/** Days since 1 January 1970. */
+export function dayNumber(date: LocalDate): number {
+    return Date.parse(date) / MS_PER_DAY;
+}
+
+export function fromDayNumber(day: number): LocalDate {
+    return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+    return fromDayNumber(dayNumber(date) + days);
+}
+
+/** Ends on the month's last day when the month is too short. */
+export function addMonths(date: LocalDate, months: number): LocalDate {
+    return dayjs(date).add(months, "month").format(DATE_FORMAT);
+}
+
+/** Positive when `to` is later. */
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+    return dayNumber(to) - dayNumber(from);
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function weekdayOf(date: LocalDate): number {
+    return new Date(date).getUTCDay();
+}
+
+/** Quotas and reports run Monday to Sunday; only calendars pass another day. */
+export function weekOf(date: LocalDate, firstWeekday = MONDAY): DateRange {
+    const from = addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+    return { from, to: addDays(from, 6) };
+}
+
+export function monthOf(date: LocalDate): DateRange {
+    const from = `${date.slice(0, 7)}-01`;
+    return { from, to: addDays(addMonths(from, 1), -1) };
+}
+
+export function yearOf(date: LocalDate): DateRange {
+    const year = date.slice(0, 4);
+    return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** The `count` days that end on `to`. */
+export function lastDays(count: number, to: LocalDate): DateRange {
+    return { from: addDays(to, 1 - count), to };
+}
+
+export function eachDay({ from, to }: DateRange): LocalDate[] {
+    const first = dayNumber(from);
+    return Array.from({ length: dayNumber(to) - first + 1 }, (_, offset) =>
+        fromDayNumber(first + offset)
+    );
+}
+
+export function isWithin(date: LocalDate, { from, to }: DateRange): boolean {
+    return from <= date && date <= to;
+}

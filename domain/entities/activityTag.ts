@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { idField, instantField, localDateField } from "./fields";
+
+/** The limit for typed names. An imported name is never cut. */
+export const TAG_NAME_LIMIT = 24;
+
+export const activityTagSchema = z.object({
+    id: idField,
+    name: z.string().min(1),
+    builtIn: z.boolean(),
+    archived: z.boolean(),
+    /** The first day on which it could be chosen. Patterns skip earlier days. */
+    since: localDateField,
+    updatedAt: instantField,
+});
+
+export type ActivityTag = z.infer<typeof activityTagSchema>;
+
+const builtIn = (serial: number, name: string) => ({
+    id: `00000000-0000-4000-8000-00000000000${serial}`,
+    name,
+});
+
+/** The ids are the same on every phone, so exports merge cleanly. */
+export const BUILT_IN_TAGS = {
+    exercise: builtIn(1, "Exercise"),
+    sleep: builtIn(2, "Sleep"),
+    work: builtIn(3, "Work"),
+    social: builtIn(4, "Social"),
+    family: builtIn(5, "Family"),
+    outdoors: builtIn(6, "Outdoors"),
+    screenTime: builtIn(7, "Screen time"),
+} as const;
+
+export function tidyTagName(name: string): string {
+    return name.normalize("NFC").replace(/\s+/g, " ").trim();
+}
+
+/** Two names with the same key are the same tag. */
+export function tagKey(name: string): string {
+    return tidyTagName(name).toLowerCase();
+}

@@ -1,0 +1,12 @@
+import { z } from "zod";
+import { countField, localDateField } from "./fields";
+
+/** A value that is missing is null, never 0. */
+export const healthDailySchema = z.object({
+    localDate: localDateField,
+    steps: countField.nullable(),
+    sleepMinutes: countField.nullable(),
+    restingHr: countField.nullable(),
+});
+
+export type HealthDaily = z.infer<typeof healthDailySchema>;

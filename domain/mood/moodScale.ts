@@ -1,0 +1,15 @@
+import type { LocalDate } from "../dates/localDate";
+import { type Mood, MOODS } from "../entities/moodEntry";
+
+/** A day with at least one check-in, and the average of their scores. */
+export type DayMood = { localDate: LocalDate; average: number; count: number };
+
+/** 5 for great down to 1 for awful. */
+export function scoreOf(mood: Mood): number {
+    return MOODS.length - MOODS.indexOf(mood);
+}
+
+/** The face nearest to a score or an average of scores. */
+export function moodNearest(score: number): Mood {
+    return MOODS.find(mood => score >= scoreOf(mood) - 0.5) ?? "awful";
+}
