@@ -1,0 +1,31 @@
+import { Refusal } from "../../domain/errors/Refusal";
+import type { SqlConnection } from "../../services/sqlite/sqlite";
+import { firstRelease } from "./0001-first-release";
+
+/** In order. A released migration is never edited: add the next one. */
+export const MIGRATIONS = [firstRelease];
+
+/** Brings the database up to date. Each migration lands whole or not at all. */
+export async function migrate(
+    connection: SqlConnection,
+    migrations = MIGRATIONS
+): Promise<void> {
+    const rows = await connection.query("PRAGMA user_version");
+    const version = Number(rows[0]?.[0]);
+    if (version > migrations.length) {
+        throw new Refusal(
+            "Your journal was saved by a newer Moonpond. Update the app to open it."
+        );
+    }
+    for (const [index, script] of migrations.entries()) {
+        if (index < version) continue;
+        await connection.exec("BEGIN");
+        try {
+            await connection.exec(script);
+            await connection.exec(`PRAGMA user_version = ${index + 1}; COMMIT`);
+        } catch (error) {
+            await connection.exec("ROLLBACK");
+            throw error;
+        }
+    }
+}

@@ -1,0 +1,46 @@
+import { toLocalDate } from "../domain/dates/localDate";
+import { BUILT_IN_TAGS } from "../domain/entities/activityTag";
+import { DEFAULT_SETTINGS } from "../domain/entities/settings";
+import type { Clock } from "../services/clock/clock";
+import type { DatabaseFile } from "../services/sqlite/sqlite";
+import { createDatabase, type Database, type Queries } from "./database";
+import { migrate } from "./migrations/migrate";
+import { activityTags, settings } from "./schema/records";
+
+/** Older than any edit, so a renamed built-in tag wins when it is imported. */
+const NEVER_EDITED = new Date(0).toISOString();
+
+async function addFirstRows(tx: Queries, clock: Clock) {
+    if ((await tx.$count(settings)) > 0) return;
+    await tx.insert(settings).values(DEFAULT_SETTINGS);
+    await tx.insert(activityTags).values(
+        Object.values(BUILT_IN_TAGS).map(tag => ({
+            ...tag,
+            builtIn: true,
+            archived: false,
+            since: toLocalDate(clock.now()),
+            updatedAt: NEVER_EDITED,
+        }))
+    );
+}
+
+/** Opens and migrates the journal. If it fails, the file is left as it was. */
+export async function openDatabase(
+    file: Pick<DatabaseFile, "open">,
+    clock: Clock
+): Promise<Database> {
+    const connection = await file.open();
+    try {
+        // secure_delete overwrites deleted text, which would otherwise stay in the file.
+        await connection.exec(
+            "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON"
+        );
+        await migrate(connection);
+        const db = createDatabase(connection);
+        await db.transaction(tx => addFirstRows(tx, clock));
+        return db;
+    } catch (error) {
+        await connection.close();
+        throw error;
+    }
+}

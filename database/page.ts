@@ -1,0 +1,2 @@
+/** A slice of a long list. */
+export type Page = { limit: number; offset: number };

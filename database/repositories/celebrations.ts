@@ -1,0 +1,14 @@
+import type { Celebration } from "../../domain/streak/milestones";
+import type { Queries } from "../database";
+import { celebrations } from "../schema/internal";
+
+export function listCelebrations(db: Queries): Promise<Celebration[]> {
+    return db.select().from(celebrations).all();
+}
+
+export async function insertCelebration(
+    db: Queries,
+    celebration: Celebration
+): Promise<void> {
+    await db.insert(celebrations).values(celebration);
+}

@@ -1,0 +1,134 @@
+import { and, between, count, desc, eq, inArray, sql } from "drizzle-orm";
+import type { DateRange, LocalDate } from "../../domain/dates/localDate";
+import type { Mood, MoodEntry } from "../../domain/entities/moodEntry";
+import type { DayMood } from "../../domain/mood/moodScale";
+import type { Queries } from "../database";
+import type { Page } from "../page";
+import { moodEntries } from "../schema/records";
+import { hasWords } from "../textSearch";
+
+const { id, localDate, localTime, createdAt, mood, moodScore, note, tagIds } =
+    moodEntries;
+const NEWEST_FIRST = [
+    desc(localDate),
+    desc(localTime),
+    desc(createdAt),
+    desc(sql`rowid`),
+];
+
+export async function findCheckIn(
+    db: Queries,
+    checkInId: string
+): Promise<MoodEntry | null> {
+    const [row] = await db.select().from(moodEntries).where(eq(id, checkInId));
+    return row ?? null;
+}
+
+/** Newest first. */
+export function listCheckIns(
+    db: Queries,
+    { from, to }: DateRange
+): Promise<MoodEntry[]> {
+    return db
+        .select()
+        .from(moodEntries)
+        .where(between(localDate, from, to))
+        .orderBy(...NEWEST_FIRST)
+        .all();
+}
+
+/** The days in the range that have a check-in, oldest first. */
+export function listDayMoods(
+    db: Queries,
+    { from, to }: DateRange
+): Promise<DayMood[]> {
+    return db
+        .select({
+            localDate,
+            average: sql<number>`avg(${moodScore})`,
+            count: count(),
+        })
+        .from(moodEntries)
+        .where(between(localDate, from, to))
+        .groupBy(localDate)
+        .orderBy(localDate)
+        .all();
+}
+
+/** Every day with a check-in, oldest first: read from the index, as one value. */
+export async function listCheckInDates(db: Queries): Promise<LocalDate[]> {
+    const days = db
+        .selectDistinct({ localDate })
+        .from(moodEntries)
+        .orderBy(localDate)
+        .as("days");
+    const [row] = await db
+        .select({ dates: sql<string | null>`group_concat(${days.localDate})` })
+        .from(days);
+    return row?.dates?.split(",") ?? [];
+}
+
+/** The tags on each of the latest check-ins. */
+export async function listRecentTagIds(
+    db: Queries,
+    limit: number
+): Promise<string[]> {
+    const rows = await db
+        .select({ tagIds })
+        .from(moodEntries)
+        .orderBy(desc(localDate))
+        .limit(limit);
+    return rows.flatMap(row => row.tagIds);
+}
+
+export type CheckInFilter = {
+    /** Every word must be in the note. */
+    words: string;
+    /** Any of these; all moods when empty. */
+    moods: Mood[];
+    /** All of these. */
+    tagIds: string[];
+};
+
+export function searchCheckIns(
+    db: Queries,
+    filter: CheckInFilter,
+    { limit, offset }: Page
+): Promise<MoodEntry[]> {
+    return db
+        .select()
+        .from(moodEntries)
+        .where(
+            and(
+                hasWords(note, filter.words),
+                filter.moods.length > 0
+                    ? inArray(mood, filter.moods)
+                    : undefined,
+                ...filter.tagIds.map(
+                    tagId => sql`instr(${tagIds}, ${JSON.stringify(tagId)})`
+                )
+            )
+        )
+        .orderBy(...NEWEST_FIRST)
+        .limit(limit)
+        .offset(offset)
+        .all();
+}
+
+/** Saving the same check-in twice leaves one. */
+export async function putCheckIn(
+    db: Queries,
+    checkIn: MoodEntry
+): Promise<void> {
+    await db
+        .insert(moodEntries)
+        .values(checkIn)
+        .onConflictDoUpdate({ target: id, set: checkIn });
+}
+
+export async function deleteCheckIn(
+    db: Queries,
+    checkInId: string
+): Promise<void> {
+    await db.delete(moodEntries).where(eq(id, checkInId));
+}

@@ -1,0 +1,43 @@
+import { eq } from "drizzle-orm";
+import type { ZodType } from "zod";
+import type { Queries } from "../database";
+import { appState, drafts } from "../schema/internal";
+
+/** One typed value under one key. */
+export type StoredValue<Value> = {
+    key: string;
+    read(db: Queries): Promise<Value | null>;
+    write(db: Queries, value: Value): Promise<void>;
+    clear(db: Queries): Promise<void>;
+};
+
+function storedIn(table: typeof appState | typeof drafts) {
+    return <Value>(
+        key: string,
+        schema: ZodType<Value>
+    ): StoredValue<Value> => ({
+        key,
+        async read(db) {
+            const [row] = await db
+                .select()
+                .from(table)
+                .where(eq(table.key, key));
+            return row ? schema.parse(row.value) : null;
+        },
+        async write(db, value) {
+            await db
+                .insert(table)
+                .values({ key, value })
+                .onConflictDoUpdate({ target: table.key, set: { value } });
+        },
+        async clear(db) {
+            await db.delete(table).where(eq(table.key, key));
+        },
+    });
+}
+
+/** A small fact about this install. */
+export const stateValue = storedIn(appState);
+
+/** Unsaved typing. Its schema must take anything that can be typed. */
+export const draftValue = storedIn(drafts);

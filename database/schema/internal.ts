@@ -1,0 +1,29 @@
+// The app's own bookkeeping. No table here is ever exported or imported.
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { json, oneOf } from "./columns";
+
+export type QuotaKind = "conversations" | "journalEntries";
+
+/** Counts what was created, so deleting a record restores nothing. */
+export const quotaUsed = sqliteTable("quota_used", {
+    kind: oneOf<QuotaKind>(),
+    /** The day, or the Monday of the week. */
+    period: text().notNull(),
+    used: integer().notNull(),
+});
+
+export const drafts = sqliteTable("drafts", {
+    key: text().primaryKey(),
+    value: json<unknown>(),
+});
+
+/** Small facts about this install, such as consent and the last headlines. */
+export const appState = sqliteTable("app_state", {
+    key: text().primaryKey(),
+    value: json<unknown>(),
+});
+
+export const celebrations = sqliteTable("celebrations", {
+    days: integer().notNull(),
+    localDate: text().notNull(),
+});

@@ -1,0 +1,151 @@
+// The user's records. Every table here is exported.
+import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { ActivityTag } from "../../domain/entities/activityTag";
+import type { CbtProgress } from "../../domain/entities/cbtProgress";
+import type { CoachMemory } from "../../domain/entities/coachMemory";
+import type { Conversation } from "../../domain/entities/conversation";
+import type { HealthDaily } from "../../domain/entities/healthDaily";
+import type { JournalEntry } from "../../domain/entities/journalEntry";
+import type { Message } from "../../domain/entities/message";
+import type { MoodEntry } from "../../domain/entities/moodEntry";
+import type { Settings } from "../../domain/entities/settings";
+import type { ToolSession } from "../../domain/entities/toolSession";
+import type { WeeklyReport } from "../../domain/entities/weeklyReport";
+import { flag, json, oneOf, storing } from "./columns";
+
+export const moodEntries = storing<MoodEntry>()(
+    sqliteTable("mood_entries", {
+        id: text().primaryKey(),
+        createdAt: text().notNull(),
+        localDate: text().notNull(),
+        localTime: text(),
+        mood: oneOf<MoodEntry["mood"]>(),
+        moodScore: integer().notNull(),
+        intensity: integer(),
+        tagIds: json<string[]>(),
+        note: text(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const activityTags = storing<ActivityTag>()(
+    sqliteTable("activity_tags", {
+        id: text().primaryKey(),
+        name: text().notNull(),
+        builtIn: flag(),
+        archived: flag(),
+        since: text().notNull(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const conversations = storing<Conversation>()(
+    sqliteTable("conversations", {
+        id: text().primaryKey(),
+        title: text().notNull(),
+        createdAt: text().notNull(),
+        localDate: text().notNull(),
+        lastMessageAt: text().notNull(),
+        messageCount: integer().notNull(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const messages = storing<Message>()(
+    sqliteTable("messages", {
+        id: text().primaryKey(),
+        conversationId: text().notNull(),
+        position: integer().notNull(),
+        role: oneOf<Message["role"]>(),
+        text: text().notNull(),
+        createdAt: text().notNull(),
+        status: oneOf<Message["status"]>(),
+    })
+);
+
+export const coachMemory = storing<CoachMemory>()(
+    sqliteTable("coach_memory", {
+        id: oneOf<CoachMemory["id"]>().primaryKey(),
+        summary: text().notNull(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const journalEntries = storing<JournalEntry>()(
+    sqliteTable("journal_entries", {
+        id: text().primaryKey(),
+        type: oneOf<JournalEntry["type"]>(),
+        title: text(),
+        body: text().notNull(),
+        createdAt: text().notNull(),
+        localDate: text().notNull(),
+        weekStart: text().notNull(),
+        insight: text(),
+        insightAt: text(),
+        insightOutdated: flag(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const cbtProgress = storing<CbtProgress>()(
+    sqliteTable("cbt_progress", {
+        id: text().primaryKey(),
+        programId: text().notNull(),
+        sessionId: text().notNull(),
+        attempt: integer().notNull(),
+        stepIndex: integer().notNull(),
+        answers: json<CbtProgress["answers"]>(),
+        status: oneOf<CbtProgress["status"]>(),
+        localDate: text().notNull(),
+        completedAt: text(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const toolSessions = storing<ToolSession>()(
+    sqliteTable("tool_sessions", {
+        id: text().primaryKey(),
+        kind: oneOf<ToolSession["kind"]>(),
+        durationSec: integer().notNull(),
+        completedAt: text().notNull(),
+        localDate: text().notNull(),
+        note: text(),
+    })
+);
+
+export const healthDaily = storing<HealthDaily>()(
+    sqliteTable("health_daily", {
+        localDate: text().primaryKey(),
+        steps: integer(),
+        sleepMinutes: integer(),
+        restingHr: integer(),
+    })
+);
+
+export const weeklyReports = storing<WeeklyReport>()(
+    sqliteTable("weekly_reports", {
+        weekStart: text().primaryKey(),
+        avgMood: real().notNull(),
+        deltaVsPrev: real(),
+        topTags: json<string[]>(),
+        lowTags: json<string[]>(),
+        streak: integer().notNull(),
+        journalCount: integer().notNull(),
+        toolCount: integer().notNull(),
+        cbtCompleted: integer().notNull(),
+        createdAt: text().notNull(),
+    })
+);
+
+/** Always one row. */
+export const settings = storing<Settings>()(
+    sqliteTable("settings", {
+        lockEnabled: flag(),
+        reminderTime: text(),
+        healthLinked: flag(),
+        disclaimerAccepted: flag(),
+        isPro: flag(),
+        proExpiresAt: text(),
+        userId: text().notNull(),
+    })
+);

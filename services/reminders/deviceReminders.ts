@@ -1,0 +1,61 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { partsOfTime } from "../../domain/dates/localDate";
+import type { Reminders } from "./reminders";
+
+const REMINDER_ID = "daily-check-in";
+
+/** Android 13 shows no permission prompt until a channel exists. */
+async function ensureChannel() {
+    if (Platform.OS !== "android") return;
+    await Notifications.setNotificationChannelAsync(REMINDER_ID, {
+        name: "Daily reminder",
+        importance: Notifications.AndroidImportance.DEFAULT,
+    });
+}
+
+export const deviceReminders: Reminders = {
+    isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
+    async askPermission() {
+        await ensureChannel();
+        return (await Notifications.requestPermissionsAsync()).granted;
+    },
+
+    async schedule(time) {
+        await ensureChannel();
+        await Notifications.scheduleNotificationAsync({
+            identifier: REMINDER_ID,
+            // Anyone can read a lock screen, so it names no mood.
+            content: {
+                title: "Moonpond",
+                body: "The pond is quiet. Got a minute?",
+            },
+            trigger: {
+                type: Notifications.SchedulableTriggerInputTypes.DAILY,
+                channelId: REMINDER_ID,
+                ...partsOfTime(time),
+            },
+        });
+    },
+
+    async cancel() {
+        await Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+        await Notifications.dismissAllNotificationsAsync();
+    },
+
+    onOpened(listener) {
+        const report = (
+            response: Notifications.NotificationResponse | null
+        ) => {
+            if (response?.notification.request.identifier !== REMINDER_ID)
+                return;
+            Notifications.clearLastNotificationResponse();
+            listener();
+        };
+        report(Notifications.getLastNotificationResponse());
+        const subscription =
+            Notifications.addNotificationResponseReceivedListener(report);
+        return () => subscription.remove();
+    },
+};

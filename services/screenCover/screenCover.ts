@@ -1,0 +1,4 @@
+/** Hides the app's content in the app switcher. */
+export interface ScreenCover {
+    setEnabled(isEnabled: boolean): Promise<void>;
+}
