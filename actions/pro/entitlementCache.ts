@@ -1,0 +1,43 @@
+import type { Queries } from "../../database/database";
+import { updateSettings } from "../../database/repositories/settings";
+import {
+    type CachedEntitlement,
+    cachedEntitlementSchema,
+    type Entitlement,
+    rememberEntitlement,
+} from "../../domain/entitlement/entitlement";
+import type { Clock } from "../../services/clock/clock";
+import type { Secrets } from "../../services/secrets/secrets";
+
+const NAME = "entitlement";
+
+export type CacheContext = { db: Queries; secrets: Secrets; clock: Clock };
+
+/** A cache that cannot be read counts as empty: the store will fill it again. */
+export async function readCachedEntitlement(
+    secrets: Secrets
+): Promise<CachedEntitlement | null> {
+    try {
+        const text = await secrets.get(NAME);
+        return text ? cachedEntitlementSchema.parse(JSON.parse(text)) : null;
+    } catch {
+        return null;
+    }
+}
+
+/**
+ * Access is read from the keychain, which no imported file can reach. The
+ * Settings record only reports it.
+ */
+export async function cacheEntitlement(
+    { db, secrets, clock }: CacheContext,
+    answer: Entitlement
+): Promise<void> {
+    const previous = await readCachedEntitlement(secrets);
+    const cached = rememberEntitlement(previous, answer, clock.now());
+    await secrets.set(NAME, JSON.stringify(cached));
+    await updateSettings(db, {
+        isPro: cached.isPro,
+        proExpiresAt: cached.expiresAt,
+    });
+}

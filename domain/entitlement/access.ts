@@ -1,0 +1,66 @@
+import {
+    addDays,
+    type LocalDate,
+    MS_PER_DAY,
+    MS_PER_MINUTE,
+    toLocalDate,
+} from "../dates/localDate";
+import { type CachedEntitlement, paidUntil } from "./entitlement";
+import type { Feature } from "./feature";
+
+export const GRACE_DAYS = 3;
+export const EXPORT_DAYS_AFTER_LAPSE = 30;
+
+/** A yes that came without an expiry is not called overdue any sooner. */
+const FRESH_FOR_MS = 60 * MS_PER_MINUTE;
+
+type Standing =
+    | { status: "free" }
+    | { status: "pro"; paidThrough: LocalDate | null }
+    /** The paid time has run out, and the store has not been heard since. */
+    | { status: "grace"; graceEndsOn: LocalDate }
+    /** Unconfirmed when grace ran out before the store could be asked. */
+    | { status: "lapsed"; endedOn: LocalDate; isConfirmed: boolean };
+
+export type Access = Standing & {
+    can(feature: Feature): boolean;
+    /** Set only while a lapsed subscriber can still export. */
+    exportLastDay: LocalDate | null;
+};
+
+function standingOf(cached: CachedEntitlement | null, now: number): Standing {
+    const until = paidUntil(cached);
+    if (!cached || !until) return { status: "free" };
+
+    const end = Date.parse(until);
+    const endDay = toLocalDate(new Date(end));
+    const graceEnd = end + GRACE_DAYS * MS_PER_DAY;
+
+    if (!cached.isPro || now >= graceEnd)
+        return {
+            status: "lapsed",
+            endedOn: endDay,
+            isConfirmed: !cached.isPro,
+        };
+    if (now < (cached.expiresAt ? end : end + FRESH_FOR_MS))
+        return { status: "pro", paidThrough: cached.expiresAt ? endDay : null };
+    return { status: "grace", graceEndsOn: toLocalDate(new Date(graceEnd)) };
+}
+
+/** Decides who may use what. Nothing else reads `isPro`. */
+export function accessOf(cached: CachedEntitlement | null, now: Date): Access {
+    const standing = standingOf(cached, now.getTime());
+    const hasPro = standing.status === "pro" || standing.status === "grace";
+    const lastDay =
+        standing.status === "lapsed"
+            ? addDays(standing.endedOn, EXPORT_DAYS_AFTER_LAPSE)
+            : null;
+    const exportLastDay =
+        lastDay && toLocalDate(now) <= lastDay ? lastDay : null;
+
+    return {
+        ...standing,
+        exportLastDay,
+        can: feature => hasPro || (feature === "export" && !!exportLastDay),
+    };
+}

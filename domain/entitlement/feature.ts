@@ -1,0 +1,13 @@
+/** What Pro adds. Anything that is not named here is free. */
+export const FEATURES = [
+    "insights",
+    "reports",
+    "health",
+    "export",
+    "allSessions",
+    "unlimitedCoach",
+    "unlimitedJournal",
+    "support",
+] as const;
+
+export type Feature = (typeof FEATURES)[number];
