@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { instantField } from "../../domain/entities/fields";
+import type { Queries } from "../database";
+import { stateValue } from "./storedValue";
+
+/** Present while the user agrees that text may go to the model. */
+export const aiConsent = stateValue(
+    "aiConsent",
+    z.object({ agreedAt: instantField })
+);
+
+export async function hasAiConsent(db: Queries): Promise<boolean> {
+    return (await aiConsent.read(db)) !== null;
+}

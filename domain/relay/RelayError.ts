@@ -1,0 +1,35 @@
+import { Refusal } from "../errors/Refusal";
+
+/** Every way in which a relay call can fail, and what the user is told. */
+const FAILURES = {
+    offline: "There's no connection right now.",
+    timeout: "That took too long.",
+    unavailable: "That didn't get through.",
+    refused: "The AI couldn't answer that. Other words may work.",
+    /** The only failure that opens the Paywall. */
+    limit: "You've used today's free conversations.",
+    ceiling: "You've reached today's fair-use limit. Try again tomorrow.",
+    ticket: "This conversation couldn't be opened.",
+    wrongDate: "Your phone's date looks wrong. Check it and try again.",
+    invalid: "That couldn't be sent. Updating the app may help.",
+    switchedOff: "AI features are switched off at the moment.",
+    cancelled: "That was stopped.",
+} as const;
+
+export type RelayFailure = keyof typeof FAILURES;
+
+export const RELAY_FAILURES = Object.keys(FAILURES) as RelayFailure[];
+
+export class RelayError extends Refusal {
+    override name = "RelayError";
+    readonly reason: RelayFailure;
+
+    constructor(reason: RelayFailure) {
+        super(FAILURES[reason]);
+        this.reason = reason;
+    }
+}
+
+export function failedWith(error: unknown, reason: RelayFailure): boolean {
+    return error instanceof RelayError && error.reason === reason;
+}
