@@ -1,0 +1,49 @@
+import { between, count, inArray } from "drizzle-orm";
+import type { DateRange } from "../../domain/dates/localDate";
+import type { HealthDaily } from "../../domain/entities/healthDaily";
+import type { Queries } from "../database";
+import { insertMany } from "../insertMany";
+import { healthDaily } from "../schema/records";
+
+const { localDate, steps, sleepMinutes, restingHr } = healthDaily;
+
+/** Oldest first. Without a range, every day. */
+export function listHealthDays(
+    db: Queries,
+    range?: DateRange
+): Promise<HealthDaily[]> {
+    return db
+        .select()
+        .from(healthDaily)
+        .where(range && between(localDate, range.from, range.to))
+        .orderBy(localDate)
+        .all();
+}
+
+/** How many days are stored, and how many of them have each value. */
+export async function countHealthDays(db: Queries) {
+    const [row] = await db
+        .select({
+            days: count(),
+            steps: count(steps),
+            sleepMinutes: count(sleepMinutes),
+            restingHr: count(restingHr),
+        })
+        .from(healthDaily);
+    return row ?? { days: 0, steps: 0, sleepMinutes: 0, restingHr: 0 };
+}
+
+/** Replaces the rows for these days. Call it inside a transaction. */
+export async function putHealthDays(
+    tx: Queries,
+    days: readonly HealthDaily[]
+): Promise<void> {
+    if (days.length === 0) return;
+    const dates = days.map(day => day.localDate);
+    await tx.delete(healthDaily).where(inArray(localDate, dates));
+    await insertMany(tx, healthDaily, days);
+}
+
+export async function deleteHealthDays(db: Queries): Promise<void> {
+    await db.delete(healthDaily);
+}
