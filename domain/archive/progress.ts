@@ -1,0 +1,25 @@
+/**
+ * Long work awaits this after each small step, with the share done (0 to 1).
+ * It lets the screen draw, and rejects once the user has cancelled.
+ */
+export type Progress = (fraction: number) => Promise<void>;
+
+export const noProgress: Progress = async () => {};
+
+export function progressTo(
+    listener: (fraction: number) => void,
+    signal?: AbortSignal
+): Progress {
+    return async fraction => {
+        listener(fraction);
+        // A timer, since React Native runs promises and setImmediate
+        // back to back without drawing.
+        await new Promise(resolve => setTimeout(resolve));
+        if (signal?.aborted) throw new Error("Cancelled");
+    };
+}
+
+/** For a stage that takes the whole from `start` to `end`. */
+export function stageOf(whole: Progress, start: number, end: number): Progress {
+    return fraction => whole(start + (end - start) * fraction);
+}
