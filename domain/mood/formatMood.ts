@@ -1,0 +1,11 @@
+/** An average mood, such as "3.4". */
+export function formatMood(average: number): string {
+    return average.toFixed(1);
+}
+
+/** "+0.3", "−0.4" or "0.0". */
+export function formatSigned(value: number, decimals = 1): string {
+    const digits = Math.abs(value).toFixed(decimals);
+    if (Number(digits) === 0) return digits;
+    return (value > 0 ? "+" : "−") + digits;
+}
