@@ -1,0 +1,121 @@
+import { dayNumber, type LocalDate } from "../dates/localDate";
+import { countLeading } from "../statistics/countLeading";
+import { type Series, UNKNOWN } from "../statistics/series";
+import { HEALTH_VALUES, type Journal, type ScoredCheckIn } from "./journal";
+
+/** Most tags are on few days, so a tag lists its rows instead of its values. */
+export type TagFactor = {
+    kind: "tag";
+    id: string;
+    archived: boolean;
+    rows: number[];
+    /** The tag could not be chosen in earlier rows. */
+    firstRow: number;
+};
+
+type HealthFactor = {
+    kind: "health";
+    id: string;
+    archived: false;
+    values: Series;
+};
+
+/** Something that mood may go with. */
+export type Factor = TagFactor | HealthFactor;
+
+/** One row for each day with a check-in, oldest first. */
+export type DailyTable = {
+    dates: LocalDate[];
+    /** The dates as day numbers. */
+    days: Series;
+    /** The average of the day's check-ins. */
+    mood: Series;
+    hasAnyTag: boolean[];
+    factors: Factor[];
+};
+
+export function toDailyTable(journal: Journal): DailyTable {
+    const rowsByTag = new Map(
+        journal.tags.map(tag => [tag.id, [] as number[]])
+    );
+    const rows: DayTotals[] = [];
+    let day: DayTotals | undefined;
+
+    for (const entry of oldestFirst(journal.entries)) {
+        if (day?.date !== entry.localDate) {
+            day = { date: entry.localDate, score: 0, count: 0, tagged: false };
+            rows.push(day);
+        }
+        day.score += entry.moodScore;
+        day.count++;
+        const row = rows.length - 1;
+        for (const tagId of entry.tagIds) {
+            const tagRows = rowsByTag.get(tagId);
+            if (!tagRows) continue;
+            if (tagRows[tagRows.length - 1] !== row) tagRows.push(row);
+            day.tagged = true;
+        }
+    }
+
+    const dates = rows.map(({ date }) => date);
+    return {
+        dates,
+        days: dates.map(dayNumber),
+        mood: rows.map(({ score, count }) => score / count),
+        hasAnyTag: rows.map(({ tagged }) => tagged),
+        factors: [
+            ...journal.tags.map(tag =>
+                tagFactor(tag, rowsByTag.get(tag.id) ?? [], dates)
+            ),
+            ...healthFactors(journal.health ?? [], dates),
+        ],
+    };
+}
+
+/** A factor's value in the rows from `start` up to `end`: 1 or 0 for a tag. */
+export function valuesOf(factor: Factor, start: number, end: number): Series {
+    if (factor.kind === "health") return factor.values.slice(start, end);
+    const values: number[] = [];
+    for (let row = start; row < end; row++)
+        values.push(row < factor.firstRow ? UNKNOWN : 0);
+    for (const row of factor.rows) if (row >= start) values[row - start] = 1;
+    return values;
+}
+
+type DayTotals = {
+    date: LocalDate;
+    score: number;
+    count: number;
+    tagged: boolean;
+};
+
+function oldestFirst(entries: readonly ScoredCheckIn[]): ScoredCheckIn[] {
+    return [...entries].sort(({ localDate: a }, { localDate: b }) =>
+        a === b ? 0 : a < b ? -1 : 1
+    );
+}
+
+function tagFactor(
+    { id, archived = false, since = "" }: Journal["tags"][number],
+    rows: number[],
+    dates: LocalDate[]
+): TagFactor {
+    const rowsBefore = countLeading(dates, date => date < since);
+    const firstRow = Math.min(rowsBefore, rows[0] ?? Infinity);
+    return { kind: "tag", id, archived, rows, firstRow };
+}
+
+function healthFactors(
+    health: NonNullable<Journal["health"]>,
+    dates: LocalDate[]
+): HealthFactor[] {
+    if (health.length === 0) return [];
+    const byDate = new Map(health.map(day => [day.localDate, day]));
+    const readings = dates.map(date => byDate.get(date));
+    return HEALTH_VALUES.map(id => ({
+        kind: "health",
+        id,
+        archived: false,
+        values: readings.map(reading => reading?.[id] ?? UNKNOWN),
+    }));
+}

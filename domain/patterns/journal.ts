@@ -1,0 +1,19 @@
+import type { LocalDate } from "../dates/localDate";
+import type { HealthDaily } from "../entities/healthDaily";
+import type { MoodEntry } from "../entities/moodEntry";
+
+export const HEALTH_VALUES = ["steps", "sleepMinutes", "restingHr"] as const;
+export type HealthValue = (typeof HEALTH_VALUES)[number];
+
+export type ScoredCheckIn = Pick<
+    MoodEntry,
+    "localDate" | "moodScore" | "tagIds"
+>;
+
+/** What patterns are found in. Records may come in any order. */
+export type Journal = {
+    entries: readonly ScoredCheckIn[];
+    health?: readonly (Partial<HealthDaily> & { localDate: LocalDate })[];
+    /** Days before both `since` and a tag's first use are not paired with it. */
+    tags: readonly { id: string; archived?: boolean; since?: LocalDate }[];
+};

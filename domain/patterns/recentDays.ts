@@ -1,0 +1,46 @@
+import { type Centred, centre } from "../statistics/centre";
+import { correlation } from "../statistics/correlation";
+import type { Series } from "../statistics/series";
+import { type DailyTable, type Factor, valuesOf } from "./dailyTable";
+import { RULES } from "./rules";
+
+/** The days on which links are tested, with what every test shares. */
+export type RecentDays = {
+    days: Series;
+    mood: Series;
+    /** 1 on Saturday and Sunday. */
+    weekend: Series;
+    hasAnyTag: boolean[];
+    centredMood: Series;
+    centredWeekend: Series;
+    /** Pearson's r between mood and weekends. */
+    weekendLift: number;
+    valuesOf(factor: Factor): Series;
+    /** Compares each day with those around it, which takes out the seasons. */
+    centre(series: Series): Centred;
+};
+
+/** Day 0 was a Thursday, so the first weekend was days 2 and 3. */
+const isWeekend = (day: number) => (((day - 2) % 7) + 7) % 7 < 2;
+
+export function recentDaysOf(table: DailyTable): RecentDays {
+    const end = table.days.length;
+    const start = Math.max(0, end - RULES.recentDays);
+    const days = table.days.slice(start);
+    const mood = table.mood.slice(start);
+    const weekend = days.map(day => Number(isWeekend(day)));
+    const centreNearby = (series: Series) =>
+        centre(series, days, RULES.nearbyDays);
+
+    return {
+        days,
+        mood,
+        weekend,
+        hasAnyTag: table.hasAnyTag.slice(start),
+        centredMood: centreNearby(mood).values,
+        centredWeekend: centreNearby(weekend).values,
+        weekendLift: correlation(weekend, mood),
+        valuesOf: factor => valuesOf(factor, start, end),
+        centre: centreNearby,
+    };
+}

@@ -1,0 +1,52 @@
+import { deviationOfX, sumPairs } from "../../statistics/correlation";
+import { criticalT, type Fit, tScore } from "../../statistics/regression";
+import type { Effect } from "../finding";
+import { RULES } from "../rules";
+import { type Candidate, supports, type Trial } from "./trial";
+
+/** Two standard deviations of a health value compare with a tag's 0 to 1. */
+function spanOf({ factor, values }: Candidate): number {
+    if (factor.kind === "tag") return 1;
+    return 2 * deviationOfX(sumPairs(values, values));
+}
+
+/**
+ * The share of a slope to believe. Links get noticed when luck has made them
+ * look large, so the noisier a slope, the more it is pulled towards zero.
+ */
+function shareToKeep(fit: Fit, span: number): number {
+    return 1 / (1 + ((fit.standardError * span) / RULES.typicalEffect) ** 2);
+}
+
+export function estimateEffect(candidate: Candidate, fit: Fit): Effect {
+    const span = spanOf(candidate);
+    const keep = shareToKeep(fit, span);
+    const effect = keep * fit.slope;
+    const margin =
+        criticalT(RULES.outsideRange, fit.freedom) *
+        fit.standardError *
+        Math.sqrt(keep);
+    return {
+        effect,
+        low: effect - margin,
+        high: effect + margin,
+        size: Math.abs(effect) * span,
+    };
+}
+
+/**
+ * Roughly how many more check-in days a link needs if its effect is as it
+ * looks: t grows with the square root of the days. Null if it would not get
+ * there within the days that are tested.
+ */
+export function estimateDaysToSettle(
+    trial: Trial,
+    tried: number
+): number | null {
+    const { fit, link, counts } = trial;
+    if (!supports(fit, link)) return null;
+    const needed = criticalT(RULES.likelyQ / tried, fit.freedom);
+    const expected = tScore(fit) * shareToKeep(fit, spanOf(trial));
+    const days = Math.ceil(counts.days * (needed / expected) ** 2);
+    return days > RULES.recentDays ? null : Math.max(1, days - counts.days);
+}

@@ -1,0 +1,49 @@
+import { isKnown, type Series } from "./series";
+
+/** Totals over the days on which both x and y are known. */
+export type PairSums = {
+    n: number;
+    x: number;
+    y: number;
+    xx: number;
+    yy: number;
+    xy: number;
+};
+
+/** A spread below this share of the sum of squares is rounding error. */
+const ROUNDING = 1e-10;
+
+export function sumPairs(xs: Series, ys: Series): PairSums {
+    const sums = { n: 0, x: 0, y: 0, xx: 0, yy: 0, xy: 0 };
+    for (let row = 0; row < xs.length; row++) {
+        const x = xs[row]!;
+        const y = ys[row]!;
+        if (!isKnown(x + y)) continue;
+        sums.n++;
+        sums.x += x;
+        sums.y += y;
+        sums.xx += x * x;
+        sums.yy += y * y;
+        sums.xy += x * y;
+    }
+    return sums;
+}
+
+/** Pearson's r, or null when either side never varies. */
+export function pearson({ n, x, y, xx, yy, xy }: PairSums): number | null {
+    const spreadX = xx - (x * x) / n;
+    const spreadY = yy - (y * y) / n;
+    const bothVary = spreadX > ROUNDING * xx && spreadY > ROUNDING * yy;
+    if (!bothVary) return null;
+    const r = (xy - (x * y) / n) / Math.sqrt(spreadX * spreadY);
+    return Math.max(-1, Math.min(1, r));
+}
+
+/** Pearson's r of two series, with 0 where it is undefined. */
+export function correlation(xs: Series, ys: Series): number {
+    return pearson(sumPairs(xs, ys)) ?? 0;
+}
+
+export function deviationOfX({ n, x, xx }: PairSums): number {
+    return Math.sqrt(xx / n - (x / n) ** 2);
+}

@@ -1,0 +1,29 @@
+/**
+ * One number a day, with NaN where the value is unknown. Series that are used
+ * together have the same length, so an index into one is safe in the others.
+ */
+export type Series = readonly number[];
+
+export const UNKNOWN = NaN;
+
+export function isKnown(value: number): boolean {
+    return !Number.isNaN(value);
+}
+
+/** Whether this row's day comes straight after the day in the row above. */
+export function followsOn(days: Series, row: number): boolean {
+    return row > 0 && days[row - 1]! + 1 === days[row];
+}
+
+/** Each day's value from the calendar day before, unknown after a gap. */
+export function dayBefore(values: Series, days: Series): Series {
+    return values.map((_, row) =>
+        followsOn(days, row) ? values[row - 1]! : UNKNOWN
+    );
+}
+
+export function dot(a: Series, b: Series): number {
+    let total = 0;
+    for (let row = 0; row < a.length; row++) total += a[row]! * b[row]!;
+    return total;
+}

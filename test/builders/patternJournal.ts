@@ -1,0 +1,31 @@
+import { addDays } from "../../domain/dates/localDate";
+
+/** A Monday. */
+export const FIRST_DAY = "2026-03-02";
+
+type Day = { mood: number; tags?: Record<string, boolean> };
+
+/** One check-in a day from `FIRST_DAY`, with every tag that is named. */
+export function journalOf(length: number, dayAt: (index: number) => Day) {
+    const days = Array.from({ length }, (_, index) => dayAt(index));
+    const ids = new Set(days.flatMap(({ tags = {} }) => Object.keys(tags)));
+    return {
+        entries: days.map(({ mood, tags = {} }, index) => ({
+            localDate: addDays(FIRST_DAY, index),
+            moodScore: mood,
+            tagIds: Object.keys(tags).filter(id => tags[id]),
+        })),
+        tags: [...ids].map(id => ({ id })),
+    };
+}
+
+/** Mood is 4 or 5 on every third day, which has these tags, and else 2 or 3. */
+export function liftedEveryThirdDay(length: number, ...ids: string[]) {
+    return journalOf(length, index => ({
+        mood: (index % 3 === 0 ? 4 : 2) + Number(index % 5 < 2),
+        tags: {
+            ...Object.fromEntries(ids.map(id => [id, index % 3 === 0])),
+            daily: true,
+        },
+    }));
+}
