@@ -1,0 +1,28 @@
+import type { LocalDate } from "../dates/localDate";
+import type { DayMood } from "../mood/moodScale";
+
+export const DAYS_PER_WEEK = 7;
+
+/** A tag on any of a day's check-ins marks the day. */
+export type ReportDay = DayMood & { tagIds: string[] };
+
+/** All that a report needs to know of its own week. */
+export type WeekRecords = {
+    weekStart: LocalDate;
+    /** The days with a check-in, oldest first. */
+    days: ReportDay[];
+    journalCount: number;
+    toolCount: number;
+    cbtCompleted: number;
+};
+
+/** Drops floating-point dust, so that equal moods compare and export as equal. */
+export function tidyScore(score: number): number {
+    return Math.round(score * 10_000) / 10_000;
+}
+
+/** Each day counts once, however many check-ins it has. */
+export function averageOfDays(days: readonly DayMood[]): number {
+    const total = days.reduce((sum, day) => sum + day.average, 0);
+    return tidyScore(total / days.length);
+}
