@@ -1,0 +1,24 @@
+import { lt } from "drizzle-orm";
+import type { LocalDate } from "../../domain/dates/localDate";
+import type { Queries } from "../database";
+import { staleWeeks } from "../schema/staleWeeks";
+
+/** Their Mondays, oldest first. */
+export async function listStaleWeeks(
+    db: Queries,
+    before: LocalDate
+): Promise<LocalDate[]> {
+    const rows = await db
+        .select()
+        .from(staleWeeks)
+        .where(lt(staleWeeks.weekStart, before))
+        .orderBy(staleWeeks.weekStart);
+    return rows.map(row => row.weekStart);
+}
+
+export async function clearStaleWeeks(
+    db: Queries,
+    before: LocalDate
+): Promise<void> {
+    await db.delete(staleWeeks).where(lt(staleWeeks.weekStart, before));
+}

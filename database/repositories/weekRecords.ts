@@ -1,0 +1,69 @@
+import { and, count, eq, type SQL, sql } from "drizzle-orm";
+import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
+import type { ReportDay, WeekRecords } from "../../domain/report/week";
+import type { Queries } from "../database";
+import { isAmong } from "../isAmong";
+import {
+    cbtProgress,
+    journalEntries,
+    moodEntries,
+    toolSessions,
+} from "../schema/records";
+
+async function readDays(db: Queries, dates: readonly LocalDate[]) {
+    const { localDate, moodScore, tagIds } = moodEntries;
+    const rows = await db
+        .select({
+            localDate,
+            average: sql<number>`avg(${moodScore})`,
+            count: count(),
+            tagIds: sql`json_group_array(json(${tagIds}))`.mapWith(lists => [
+                ...new Set((JSON.parse(lists) as string[][]).flat()),
+            ]),
+        })
+        .from(moodEntries)
+        .where(isAmong(localDate, dates))
+        .groupBy(localDate);
+    return new Map<LocalDate, ReportDay>(rows.map(day => [day.localDate, day]));
+}
+
+/** Gives a function that counts the table's rows on any of the days that were read. */
+async function readCounts(
+    db: Queries,
+    table: typeof journalEntries | typeof toolSessions | typeof cbtProgress,
+    dates: readonly LocalDate[],
+    only?: SQL
+) {
+    const rows = await db
+        .select({ date: table.localDate, total: count() })
+        .from(table)
+        .where(and(isAmong(table.localDate, dates), only))
+        .groupBy(table.localDate);
+    const totals = new Map(rows.map(row => [row.date, row.total]));
+    return (days: readonly LocalDate[]) =>
+        days.reduce((sum, day) => sum + (totals.get(day) ?? 0), 0);
+}
+
+/** The records of each of these weeks, in the order given. No other week is read. */
+export async function readWeekRecords(
+    db: Queries,
+    mondays: readonly LocalDate[]
+): Promise<WeekRecords[]> {
+    const weeks = mondays.map(weekStart => ({
+        weekStart,
+        dates: eachDay(weekOf(weekStart)),
+    }));
+    const all = weeks.flatMap(week => week.dates);
+    const days = await readDays(db, all);
+    const entriesOn = await readCounts(db, journalEntries, all);
+    const toolsOn = await readCounts(db, toolSessions, all);
+    const isCompleted = eq(cbtProgress.status, "completed");
+    const sessionsOn = await readCounts(db, cbtProgress, all, isCompleted);
+    return weeks.map(({ weekStart, dates }) => ({
+        weekStart,
+        days: dates.flatMap(date => days.get(date) ?? []),
+        journalCount: entriesOn(dates),
+        toolCount: toolsOn(dates),
+        cbtCompleted: sessionsOn(dates),
+    }));
+}
