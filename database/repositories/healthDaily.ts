@@ -1,8 +1,9 @@
-import { between, count, inArray } from "drizzle-orm";
+import { between, count } from "drizzle-orm";
 import type { DateRange } from "../../domain/dates/localDate";
 import type { HealthDaily } from "../../domain/entities/healthDaily";
 import type { Queries } from "../database";
 import { insertMany } from "../insertMany";
+import { isAmong } from "../isAmong";
 import { healthDaily } from "../schema/records";
 
 const { localDate, steps, sleepMinutes, restingHr } = healthDaily;
@@ -40,7 +41,7 @@ export async function putHealthDays(
 ): Promise<void> {
     if (days.length === 0) return;
     const dates = days.map(day => day.localDate);
-    await tx.delete(healthDaily).where(inArray(localDate, dates));
+    await tx.delete(healthDaily).where(isAmong(localDate, dates));
     await insertMany(tx, healthDaily, days);
 }
 

@@ -1,0 +1,99 @@
+import type { Queries } from "../../database/database";
+import {
+    deleteHealthDays,
+    listHealthDays,
+    putHealthDays,
+} from "../../database/repositories/healthDaily";
+import { healthProgress } from "../../database/repositories/healthProgress";
+import { findFirstCheckInDate } from "../../database/repositories/firstCheckIn";
+import { updateSettings } from "../../database/repositories/settings";
+import {
+    type DateRange,
+    lastDays,
+    type LocalDate,
+    toLocalDate,
+} from "../../domain/dates/localDate";
+import type { HealthDaily } from "../../domain/entities/healthDaily";
+import { changedHealthDays } from "../../domain/health/healthDays";
+import {
+    coveredAfter,
+    DAYS_PER_READ,
+    planReads,
+} from "../../domain/health/readPlan";
+import type {
+    HealthObstacle,
+    HealthSource,
+} from "../../services/health/health";
+import { type AccessContext, readAccess } from "../pro/readAccess";
+
+type HealthContext = AccessContext & { db: Queries; health: HealthSource };
+
+async function storeRead(
+    tx: Queries,
+    range: DateRange,
+    read: readonly HealthDaily[],
+    today: LocalDate
+) {
+    const stored = await listHealthDays(tx, range);
+    await putHealthDays(tx, changedHealthDays(stored, read, today));
+}
+
+/** Asks for access and reads the last month. Unless it says "linked", nothing changed. */
+export async function linkHealth(
+    context: HealthContext
+): Promise<"linked" | "needsPro" | HealthObstacle> {
+    const { db, clock, health } = context;
+    if (!(await readAccess(context)).can("health")) return "needsPro";
+    const answer = await health.requestAccess();
+    if (answer !== "granted" && answer !== "undisclosed") return answer;
+
+    const today = toLocalDate(clock.now());
+    const month = lastDays(Math.min(DAYS_PER_READ, health.historyDays), today);
+    const read = await health.read(month);
+    if (answer === "undisclosed" && read.length === 0) return "denied";
+
+    await db.transaction(async tx => {
+        await storeRead(tx, month, read, today);
+        await healthProgress.write(tx, {
+            covered: month,
+            sharedFrom: lastDays(health.historyDays, today).from,
+        });
+        await updateSettings(tx, { healthLinked: true });
+    });
+    return "linked";
+}
+
+/** Reads what is new. Neither a failure nor an empty read turns the link off. */
+export async function syncHealth(context: HealthContext): Promise<void> {
+    const { db, clock, health } = context;
+    const atStart = await healthProgress.read(db);
+    if (!atStart || !(await readAccess(context)).can("health")) return;
+
+    const today = toLocalDate(clock.now());
+    const firstCheckIn = await findFirstCheckInDate(db);
+    for (const range of planReads({ ...atStart, firstCheckIn, today })) {
+        const read = await health.read(range);
+        const isStillLinked = await db.transaction(async tx => {
+            const progress = await healthProgress.read(tx);
+            if (!progress) return false;
+            await storeRead(tx, range, read, today);
+            await healthProgress.write(tx, {
+                ...progress,
+                covered: coveredAfter(progress.covered, range, today),
+            });
+            return true;
+        });
+        if (!isStillLinked) return;
+    }
+}
+
+export function unlinkHealth(
+    { db }: { db: Queries },
+    whatWasRead: "keep" | "remove"
+): Promise<void> {
+    return db.transaction(async tx => {
+        await updateSettings(tx, { healthLinked: false });
+        await healthProgress.clear(tx);
+        if (whatWasRead === "remove") await deleteHealthDays(tx);
+    });
+}

@@ -1,0 +1,12 @@
+import { z } from "zod";
+import { localDateField } from "../../domain/entities/fields";
+import { stateValue } from "./storedValue";
+
+/** How far the health link has read. There is none while the link is off. */
+export const healthProgress = stateValue(
+    "health.progress",
+    z.object({
+        covered: z.object({ from: localDateField, to: localDateField }),
+        sharedFrom: localDateField,
+    })
+);
