@@ -1,0 +1,27 @@
+import type { Database, Queries } from "../../database/database";
+import { aiConsent, hasAiConsent } from "../../database/repositories/aiConsent";
+import { clearBacklog } from "../../database/repositories/memoryBacklog";
+import { Refusal } from "../../domain/errors/Refusal";
+import type { Clock } from "../../services/clock/clock";
+import type { Relay } from "../../services/relay/relay";
+
+export function giveAiConsent({ db, clock }: { db: Database; clock: Clock }) {
+    return aiConsent.write(db, { agreedAt: clock.now().toISOString() });
+}
+
+/** Nothing more leaves the phone: neither calls under way nor talk that was yet to be condensed. */
+export async function withdrawAiConsent(context: {
+    db: Database;
+    relay: Relay;
+}) {
+    await context.db.transaction(async tx => {
+        await aiConsent.clear(tx);
+        await clearBacklog(tx);
+    });
+    context.relay.cancelAll();
+}
+
+export async function requireAiConsent(db: Queries): Promise<void> {
+    if (!(await hasAiConsent(db)))
+        throw new Refusal("Nothing is sent to the AI until you agree to it.");
+}

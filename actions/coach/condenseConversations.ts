@@ -1,0 +1,91 @@
+import type { Database, Queries } from "../../database/database";
+import { hasAiConsent } from "../../database/repositories/aiConsent";
+import {
+    putMemory,
+    readMemorySummary,
+} from "../../database/repositories/coachMemory";
+import {
+    type BacklogItem,
+    findBacklogItem,
+    listBacklog,
+    putBacklogItem,
+    removeBacklogItem,
+} from "../../database/repositories/memoryBacklog";
+import { listMessages } from "../../database/repositories/messages";
+import { toTurns } from "../../domain/coach/modelContext";
+import { MS_PER_MINUTE } from "../../domain/dates/localDate";
+import type { Message } from "../../domain/entities/message";
+import { failedWith } from "../../domain/relay/RelayError";
+import type { Clock } from "../../services/clock/clock";
+import type { Relay } from "../../services/relay/relay";
+
+type Context = { db: Database; clock: Clock; relay: Relay };
+type Job = { item: BacklogItem; memory: string; messages: Message[] };
+
+const IDLE_MS = 5 * MS_PER_MINUTE;
+
+async function readJob(
+    tx: Queries,
+    conversationId: string
+): Promise<Job | null> {
+    const item = await findBacklogItem(tx, conversationId);
+    if (!item || !(await hasAiConsent(tx))) return null;
+    const messages = (await listMessages(tx, conversationId)).filter(
+        ({ position, status }) =>
+            position >= item.fromPosition && status !== "failed"
+    );
+    return { item, memory: await readMemorySummary(tx), messages };
+}
+
+/** Null when it is worth trying again later. */
+async function summarise(relay: Relay, { memory, messages }: Job) {
+    if (messages.length === 0) return memory;
+    try {
+        const request = { memory, messages: toTurns(messages) };
+        return (await relay.condenseMemory(request)).summary;
+    } catch (error) {
+        return failedWith(error, "refused") ? memory : null;
+    }
+}
+
+async function condense({ db, clock, relay }: Context, conversationId: string) {
+    const job = await db.transaction(tx => readJob(tx, conversationId));
+    if (!job || job.messages.some(({ status }) => status === "sending")) return;
+    const summary = await summarise(relay, job);
+
+    await db.transaction(async tx => {
+        const now = clock.now().toISOString();
+        const current = await readJob(tx, conversationId);
+        // Cleared, deleted or withdrawn meanwhile: the answer must not undo that.
+        if (
+            current?.item.fromPosition !== job.item.fromPosition ||
+            current.memory !== job.memory
+        )
+            return;
+        if (summary === null)
+            return putBacklogItem(tx, { ...current.item, waitingSince: now });
+
+        if (summary !== job.memory)
+            await putMemory(tx, { summary, updatedAt: now });
+        const saidSince = current.messages[job.messages.length];
+        await (saidSince
+            ? putBacklogItem(tx, {
+                  ...current.item,
+                  fromPosition: saidSince.position,
+              })
+            : removeBacklogItem(tx, conversationId));
+    });
+}
+
+/** Folds each conversation that has been quiet for `idleMs` into the coach's memory. */
+export async function condenseConversations(
+    context: Context,
+    idleMs = IDLE_MS
+): Promise<void> {
+    const now = context.clock.now().getTime();
+    for (const item of await listBacklog(context.db)) {
+        // A clock that was set back must not make a conversation wait for it.
+        if (Math.abs(now - Date.parse(item.waitingSince)) >= idleMs)
+            await condense(context, item.conversationId);
+    }
+}

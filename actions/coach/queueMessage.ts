@@ -1,0 +1,115 @@
+import type { Database, Queries } from "../../database/database";
+import {
+    findConversation,
+    insertConversation,
+    messageDraftOf,
+} from "../../database/repositories/conversations";
+import {
+    findBacklogItem,
+    putBacklogItem,
+} from "../../database/repositories/memoryBacklog";
+import {
+    appendMessage,
+    findMessage,
+    listMessages,
+} from "../../database/repositories/messages";
+import { spendQuota } from "../../database/repositories/quota";
+import {
+    isFull,
+    messageTextSchema,
+    titleFrom,
+} from "../../domain/coach/conversationRules";
+import { toLocalDate } from "../../domain/dates/localDate";
+import type { Message } from "../../domain/entities/message";
+import { Refusal } from "../../domain/errors/Refusal";
+import { RelayError } from "../../domain/relay/RelayError";
+import type { Ids } from "../../services/ids/ids";
+import { type AccessContext, readAccess } from "../pro/readAccess";
+import { requireAiConsent } from "./aiConsent";
+import { readConversationsLeft } from "./readConversationsLeft";
+
+type Context = AccessContext & { db: Database; ids: Ids };
+type Outgoing = Pick<Message, "id" | "conversationId" | "text">;
+
+async function startConversation(
+    tx: Queries,
+    context: Context,
+    { conversationId, text }: Outgoing
+) {
+    const now = context.clock.now();
+    const localDate = toLocalDate(now);
+    const isAllowed =
+        (await readConversationsLeft(tx, localDate)) > 0 ||
+        (await readAccess(context)).can("unlimitedCoach");
+    if (!isAllowed) throw new RelayError("limit");
+
+    const createdAt = now.toISOString();
+    await spendQuota(tx, "conversations", localDate);
+    await insertConversation(tx, {
+        id: conversationId,
+        title: titleFrom(text),
+        createdAt,
+        localDate,
+        lastMessageAt: createdAt,
+        messageCount: 0,
+        updatedAt: createdAt,
+    });
+}
+
+async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
+    const { conversationId } = outgoing;
+    const message = await appendMessage(tx, {
+        ...outgoing,
+        role: "user",
+        status: "sending",
+        createdAt: now.toISOString(),
+    });
+    const waiting = await findBacklogItem(tx, conversationId);
+    await putBacklogItem(tx, {
+        conversationId,
+        fromPosition: Math.min(
+            message.position,
+            waiting?.fromPosition ?? Infinity
+        ),
+        waitingSince: message.createdAt,
+    });
+    return message;
+}
+
+/**
+ * Turns the draft into a message that is `sending`. The first one starts the
+ * conversation, and spends one of the day's.
+ */
+export function queueMessage(
+    context: Context,
+    conversationId: string,
+    draft: string
+): Promise<Message> {
+    return context.db.transaction(async tx => {
+        const { data: text, error } = messageTextSchema.safeParse(draft);
+        if (error) throw new Refusal(error.issues[0]?.message);
+        await requireAiConsent(tx);
+        if (isFull(await listMessages(tx, conversationId)))
+            throw new Refusal("This conversation is full. Start a new one.");
+
+        const outgoing = { id: context.ids.next(), conversationId, text };
+        const conversation = await findConversation(tx, conversationId);
+        if (!conversation) await startConversation(tx, context, outgoing);
+        await messageDraftOf(conversation?.id ?? null).clear(tx);
+        return putLast(tx, outgoing, context.clock.now());
+    });
+}
+
+/** Moves an unanswered message to the end, `sending` again. */
+export function requeueMessage(
+    { db, clock }: Pick<Context, "db" | "clock">,
+    messageId: string
+): Promise<Message> {
+    return db.transaction(async tx => {
+        await requireAiConsent(tx);
+        const message = await findMessage(tx, messageId);
+        if (!message || message.status === "sent")
+            throw new Refusal("That message is no longer waiting to be sent.");
+        return putLast(tx, message, clock.now());
+    });
+}

@@ -1,0 +1,13 @@
+import type { Queries } from "../../database/database";
+import { readQuotaUsed } from "../../database/repositories/quota";
+import type { LocalDate } from "../../domain/dates/localDate";
+import { FREE_CONVERSATIONS_PER_DAY } from "../../domain/relay/limits";
+
+/** How many more conversations a free user may start on that day. */
+export async function readConversationsLeft(
+    db: Queries,
+    date: LocalDate
+): Promise<number> {
+    const used = await readQuotaUsed(db, "conversations", date);
+    return Math.max(0, FREE_CONVERSATIONS_PER_DAY - used);
+}

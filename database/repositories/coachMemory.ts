@@ -1,0 +1,29 @@
+import {
+    COACH_MEMORY_ID,
+    type CoachMemory,
+} from "../../domain/entities/coachMemory";
+import type { Queries } from "../database";
+import { coachMemory } from "../schema/records";
+
+export async function findMemory(db: Queries): Promise<CoachMemory | null> {
+    const [row] = await db.select().from(coachMemory);
+    return row ?? null;
+}
+
+export async function readMemorySummary(db: Queries): Promise<string> {
+    return (await findMemory(db))?.summary ?? "";
+}
+
+export async function putMemory(
+    db: Queries,
+    fields: Omit<CoachMemory, "id">
+): Promise<void> {
+    await db
+        .insert(coachMemory)
+        .values({ id: COACH_MEMORY_ID, ...fields })
+        .onConflictDoUpdate({ target: coachMemory.id, set: fields });
+}
+
+export async function removeMemory(db: Queries): Promise<void> {
+    await db.delete(coachMemory);
+}

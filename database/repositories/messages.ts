@@ -1,0 +1,89 @@
+import { and, eq, notInArray } from "drizzle-orm";
+import type { Message } from "../../domain/entities/message";
+import type { Queries } from "../database";
+import { messages } from "../schema/records";
+import { updateConversation } from "./conversations";
+
+/** Oldest first. */
+export function listMessages(
+    db: Queries,
+    conversationId: string
+): Promise<Message[]> {
+    return db
+        .select()
+        .from(messages)
+        .where(eq(messages.conversationId, conversationId))
+        .orderBy(messages.position)
+        .all();
+}
+
+export async function findMessage(
+    db: Queries,
+    id: string
+): Promise<Message | null> {
+    const [row] = await db.select().from(messages).where(eq(messages.id, id));
+    return row ?? null;
+}
+
+/** Keeps the conversation's totals true to its messages. */
+async function recount(tx: Queries, conversationId: string, now: string) {
+    const all = await listMessages(tx, conversationId);
+    await updateConversation(tx, conversationId, {
+        messageCount: all.length,
+        lastMessageAt: all.at(-1)?.createdAt,
+        updatedAt: now,
+    });
+}
+
+/** Puts a message last, moving it there if it exists. Call it inside a transaction. */
+export async function appendMessage(
+    tx: Queries,
+    fields: Omit<Message, "position">
+): Promise<Message> {
+    const last = (await listMessages(tx, fields.conversationId)).at(-1);
+    const message = { ...fields, position: last ? last.position + 1 : 0 };
+    await tx
+        .insert(messages)
+        .values(message)
+        .onConflictDoUpdate({ target: messages.id, set: message });
+    await recount(tx, message.conversationId, message.createdAt);
+    return message;
+}
+
+/** Call it inside a transaction. */
+export async function removeMessage(
+    tx: Queries,
+    message: Message,
+    now: string
+): Promise<void> {
+    await tx.delete(messages).where(eq(messages.id, message.id));
+    await recount(tx, message.conversationId, now);
+}
+
+/** Ends the wait of a message that is `sending`, and leaves any other alone. */
+export async function settleMessage(
+    db: Queries,
+    id: string,
+    status: "sent" | "failed"
+): Promise<void> {
+    await db
+        .update(messages)
+        .set({ status })
+        .where(and(eq(messages.id, id), eq(messages.status, "sending")));
+}
+
+/** A message still `sending` that no call is waiting on was cut off when the app closed. */
+export async function failAbandonedMessages(
+    db: Queries,
+    liveConversationIds: string[]
+): Promise<void> {
+    await db
+        .update(messages)
+        .set({ status: "failed" })
+        .where(
+            and(
+                eq(messages.status, "sending"),
+                notInArray(messages.conversationId, liveConversationIds)
+            )
+        );
+}

@@ -1,0 +1,39 @@
+import { z } from "zod";
+import type { Message } from "../entities/message";
+import { MESSAGE_LIMIT, MESSAGES_PER_CONVERSATION } from "../relay/limits";
+import { excerpt } from "../text/clip";
+import { formatCount } from "../text/wording";
+
+export const TITLE_LIMIT = 60;
+const AUTOMATIC_TITLE_LIMIT = 40;
+
+export const messageTextSchema = z
+    .string()
+    .trim()
+    .min(1, "Write something first.")
+    .max(
+        MESSAGE_LIMIT,
+        `A message can have up to ${formatCount(MESSAGE_LIMIT)} characters.`
+    );
+
+export const renameSchema = z.object({
+    title: z
+        .string()
+        .trim()
+        .min(1, "Give it a name.")
+        .max(TITLE_LIMIT, `Keep it to ${TITLE_LIMIT} characters.`),
+});
+
+/** The opening of the first message: whole sentences once they say enough. */
+export function titleFrom(firstMessage: string): string {
+    const opening = /^[^]{12,}?(?:[?!](?=\s|$)|(?=\.+(?:\s|$)|\n))/.exec(
+        firstMessage
+    );
+    return excerpt(opening?.[0] ?? firstMessage, AUTOMATIC_TITLE_LIMIT);
+}
+
+/** No room for one more message and its reply. An unanswered message keeps a place for its own. */
+export function isFull(messages: readonly Pick<Message, "status">[]): boolean {
+    const unanswered = messages.filter(({ status }) => status !== "sent");
+    return messages.length + unanswered.length + 2 > MESSAGES_PER_CONVERSATION;
+}
