@@ -1,0 +1,105 @@
+import { putMemory } from "../../database/repositories/coachMemory";
+import {
+    failAbandonedMessages,
+    listMessages,
+} from "../../database/repositories/messages";
+import { putCheckIn } from "../../database/repositories/moodEntries";
+import { RELAY_CALLS } from "../../domain/relay/contract";
+import { RelayError } from "../../domain/relay/RelayError";
+import { aCheckIn } from "../../test/builders/checkIn";
+import { coachContext, failToSay, say } from "../../test/builders/coach";
+import { withdrawAiConsent } from "./aiConsent";
+import { deleteConversation } from "./forget";
+import { queueMessage } from "./queueMessage";
+import { readConversationsLeft } from "./readConversationsLeft";
+
+let context, db, relay;
+beforeEach(async () => {
+    context = await coachContext();
+    ({ db, relay } = context);
+});
+
+const statuses = async id => (await listMessages(db, id)).map(m => m.status);
+
+test("a request holds the memory, the last 20 sent messages and 7 averages", async () => {
+    await putMemory(db, { summary: "Has a dog.", updatedAt: "2027-01-01" });
+    for (const [date, mood] of [
+        ["2027-01-14", "great"],
+        ["2027-01-15", "low"],
+        ["2027-01-21", "awful"],
+        ["2027-01-21", "awful"],
+        ["2027-01-21", "great"],
+    ])
+        await putCheckIn(db, aCheckIn(date, { mood, note: "Private" }));
+    for (let n = 1; n <= 12; n++) await say(context, "a", `Message ${n}`);
+    await failToSay(context, "a", "Never mind");
+
+    await say(context, "a", "Last");
+
+    const [request] = relay.coachReply.mock.lastCall;
+    expect(RELAY_CALLS.coachReply.request.parse(request)).toMatchObject({
+        memory: "Has a dog.",
+        moods: [2, null, null, null, null, null, 2.3],
+    });
+    expect(request.messages).toHaveLength(20);
+    expect(request.messages.slice(-3).map(m => m.text)).toEqual([
+        "Message 12",
+        "Tell me more.",
+        "Last",
+    ]);
+    expect(relay.createConversation).toHaveBeenCalledTimes(1);
+});
+
+test("a reply that breaks off leaves one failed message and no half answer", async () => {
+    relay.coachReply.mockImplementationOnce(async (_, onPiece) => {
+        onPiece({ text: "That sou", needsHelp: false });
+        throw new RelayError("unavailable");
+    });
+    await expect(say(context, "a", "Hello")).rejects.toThrow(RelayError);
+    expect(await statuses("a")).toEqual(["failed"]);
+});
+
+test("a message cut off by a closed app fails, and one under way does not", async () => {
+    await queueMessage(context, "old", "Hello");
+    await queueMessage(context, "live", "Hello");
+
+    await failAbandonedMessages(db, ["live"]);
+
+    expect(await statuses("old")).toEqual(["failed"]);
+    expect(await statuses("live")).toEqual(["sending"]);
+});
+
+test("an old conversation goes on for free until the account changes", async () => {
+    await say(context, "a", "Hello");
+    context.clock.set("2027-01-25T09:00");
+    await say(context, "a", "Again");
+    expect(await readConversationsLeft(db, "2027-01-25")).toBe(10);
+
+    relay.coachReply.mockRejectedValueOnce(new RelayError("ticket"));
+    relay.createConversation.mockResolvedValueOnce({ ticket: "new" });
+    await say(context, "a", "And again");
+
+    expect(relay.coachReply.mock.lastCall[0].ticket).toBe("new");
+    expect(await statuses("a")).toEqual(Array(6).fill("sent"));
+    expect(await readConversationsLeft(db, "2027-01-25")).toBe(9);
+});
+
+test("a late reply does not bring back a deleted conversation", async () => {
+    relay.coachReply.mockImplementationOnce(async () => {
+        await deleteConversation(context, { id: "a", withMemory: false });
+        return { text: "Too late", needsHelp: false };
+    });
+    await expect(say(context, "a", "Hello")).rejects.toMatchObject({
+        reason: "cancelled",
+    });
+    expect(await statuses("a")).toEqual([]);
+});
+
+test("no text leaves if consent is withdrawn while the ticket is fetched", async () => {
+    relay.createConversation.mockImplementationOnce(async () => {
+        await withdrawAiConsent(context);
+        return { ticket: "t" };
+    });
+    await expect(say(context, "a", "Hello")).rejects.toThrow("until you agree");
+    expect(relay.coachReply).not.toHaveBeenCalled();
+});

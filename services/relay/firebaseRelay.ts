@@ -1,0 +1,107 @@
+import { type Functions, httpsCallable } from "firebase/functions";
+import { z } from "zod";
+import {
+    type ModelText,
+    modelTextSchema,
+    RELAY_CALLS,
+    type RelayCall,
+    type RelayRequest,
+    type RelayResult,
+} from "../../domain/relay/contract";
+import { RELAY_SILENCE_MS } from "../../domain/relay/limits";
+import {
+    RELAY_FAILURES,
+    RelayError,
+    type RelayFailure,
+} from "../../domain/relay/RelayError";
+import { startSilenceTimer } from "../../domain/relay/silenceTimer";
+import type { Relay } from "./relay";
+
+/** Resolves once the user is signed in, and rejects if that cannot be done. */
+type Connect = () => Promise<Functions>;
+
+// Any proxy's 429 has the same error code as our limit, so only a reason that
+// the relay itself gave is believed.
+const relayRefusal = z.object({
+    details: z.object({ reason: z.enum(RELAY_FAILURES) }),
+});
+
+function reasonFor(error: unknown): RelayFailure {
+    if (error instanceof RelayError) return error.reason;
+    return relayRefusal.safeParse(error).data?.details.reason ?? "unavailable";
+}
+
+/** Every call streams, because only a streamed call can be aborted. */
+async function stream(
+    connect: Connect,
+    call: { name: RelayCall; request: unknown; signal: AbortSignal },
+    onChunk: (chunk: unknown) => void
+): Promise<unknown> {
+    const { name, request, signal } = call;
+    const functions = await connect().catch(() => {
+        throw new RelayError("offline");
+    });
+    if (signal.aborted) return null;
+
+    const answer = await httpsCallable(functions, name).stream(request, {
+        signal,
+    });
+    // An error rejects both `data` and the loop.
+    answer.data.catch(() => {});
+    for await (const chunk of answer.stream) {
+        if (!signal.aborted) onChunk(chunk);
+    }
+    // After an error page or a cut stream, `data` never settles.
+    return Promise.race([answer.data, Promise.resolve(null)]);
+}
+
+export function createFirebaseRelay(
+    connect: Connect,
+    silenceMs = RELAY_SILENCE_MS
+): Relay {
+    const underWay = new Set<(reason: RelayFailure) => void>();
+
+    function call<Name extends RelayCall>(
+        name: Name,
+        request: RelayRequest<Name>,
+        onPiece?: (piece: ModelText) => void
+    ): Promise<RelayResult<Name>> {
+        return new Promise((resolve, reject) => {
+            const controller = new AbortController();
+            const timer = startSilenceTimer(silenceMs, () => fail("timeout"));
+            function release() {
+                timer.stop();
+                underWay.delete(fail);
+            }
+            function fail(reason: RelayFailure) {
+                release();
+                controller.abort();
+                reject(new RelayError(reason));
+            }
+
+            underWay.add(fail);
+            stream(
+                connect,
+                { name, request, signal: controller.signal },
+                chunk => {
+                    timer.restart();
+                    onPiece?.(modelTextSchema.parse(chunk));
+                }
+            )
+                .then(data => {
+                    const result = RELAY_CALLS[name].result.parse(data);
+                    release();
+                    resolve(result as RelayResult<Name>);
+                })
+                .catch(error => fail(reasonFor(error)));
+        });
+    }
+
+    return {
+        createConversation: request => call("createConversation", request),
+        coachReply: (request, onPiece) => call("coachReply", request, onPiece),
+        condenseMemory: request => call("condenseMemory", request),
+        journalInsight: request => call("journalInsight", request),
+        cancelAll: () => underWay.forEach(fail => fail("cancelled")),
+    };
+}

@@ -1,0 +1,25 @@
+import { giveAiConsent } from "../../actions/coach/aiConsent";
+import { fetchReply } from "../../actions/coach/fetchReply";
+import { queueMessage } from "../../actions/coach/queueMessage";
+import { RelayError } from "../../domain/relay/RelayError";
+import { fakeRelay } from "../fakes/fakeRelay";
+import { testContext } from "./context";
+
+/** A fresh install whose user has agreed to use the coach. */
+export async function coachContext() {
+    const context = { ...(await testContext()), relay: fakeRelay() };
+    await giveAiConsent(context);
+    return context;
+}
+
+export async function say(context, conversationId, text) {
+    const message = await queueMessage(context, conversationId, text);
+    return fetchReply(context, message, () => {});
+}
+
+export async function failToSay(context, conversationId, text) {
+    context.relay.coachReply.mockRejectedValueOnce(new RelayError("timeout"));
+    const message = await queueMessage(context, conversationId, text);
+    await fetchReply(context, message, () => {}).catch(() => {});
+    return message;
+}
