@@ -1,0 +1,64 @@
+// `npm run dev`: the app in a browser, with the Firebase emulators behind it.
+import { spawn } from "node:child_process";
+import { parseArgs } from "node:util";
+import { startEmulators } from "../emulators/startEmulators";
+
+const { port } = parseArgs({
+    options: { port: { type: "string", default: "8081" } },
+}).values;
+
+function announce(news: string) {
+    console.log(`
+${news}
+
+  A fresh install   http://localhost:${port}/
+  Four months       http://localhost:${port}/?sample
+  Ten years         http://localhost:${port}/?sample=decade
+`);
+}
+
+function onFailure(reason: string) {
+    announce(
+        `The Firebase emulators are not running.\n${reason}\n\n` +
+            "Moonpond works without them, with the coach offline."
+    );
+}
+
+let stopEmulators = () => {};
+try {
+    stopEmulators = startEmulators({
+        onReady: () =>
+            announce("The emulators are ready. Ctrl-C stops everything."),
+        onFailure,
+    });
+    announce("Starting Moonpond and the Firebase emulators.");
+} catch (error) {
+    onFailure(String(error));
+}
+
+const expo = spawn(
+    process.execPath,
+    [
+        require.resolve("expo/bin/cli"),
+        "start",
+        "--web",
+        "--localhost",
+        "--port",
+        port,
+        "dev",
+    ],
+    { stdio: "inherit" }
+);
+
+// In a terminal Expo reads Ctrl-C as a key and quits, and no signal is sent.
+expo.on("exit", code => {
+    process.exitCode = code ?? 0;
+    stopEmulators();
+});
+
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const) {
+    process.on(signal, () => {
+        stopEmulators();
+        expo.kill(signal);
+    });
+}

@@ -1,0 +1,51 @@
+import { signInAnonymously } from "firebase/auth";
+import { entitlementSchema } from "../../domain/entitlement/entitlement";
+import type { Backend } from "../backend/backend";
+import type { Secrets } from "../secrets/secrets";
+import type { Account } from "./account";
+
+const DELETION_DUE = "account.deletionDue";
+
+/** Callers that overlap share one run: two sign-ins would make two accounts. */
+function shared<Result>(job: () => Promise<Result>) {
+    let running: Promise<Result> | null = null;
+    return () => (running ??= job().finally(() => (running = null)));
+}
+
+export function firebaseAccount(
+    { auth, callable }: Backend,
+    secrets: Secrets
+): Account {
+    /** Firebase signs out when it learns that the account no longer exists. */
+    function unlessAccountIsGone(error: unknown) {
+        if (auth.currentUser) throw error;
+    }
+
+    const deleteIfDue = shared(async () => {
+        await auth.authStateReady();
+        if (!(await secrets.get(DELETION_DUE))) return;
+        await auth.currentUser?.delete().catch(unlessAccountIsGone);
+        await secrets.remove(DELETION_DUE);
+    });
+
+    const signedInUser = shared(async () => {
+        await deleteIfDue();
+        // A call goes out without a token if refreshing it fails, so fail here.
+        await auth.currentUser?.getIdToken().catch(unlessAccountIsGone);
+        return (await signInAnonymously(auth)).user;
+    });
+
+    return {
+        signIn: async () => (await signedInUser()).uid,
+        async verifyPurchase(receipt) {
+            const user = await signedInUser();
+            const { data } = await callable("verifyPurchase")(receipt);
+            await user.getIdToken(true);
+            return entitlementSchema.parse(data);
+        },
+        async delete() {
+            await secrets.set(DELETION_DUE, "yes");
+            deleteIfDue().catch(() => {});
+        },
+    };
+}
