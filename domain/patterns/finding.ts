@@ -60,7 +60,7 @@ export type Headline = Link &
 
 export type Finding = NoLink | EarlySign | Headline;
 
-/** What is remembered of a headline until the next look. */
+/** What is remembered of a headline. Only the sign of `r` matters. */
 export type ShownHeadline = FindingKey & { r: number };
 
 export function isHeadline(finding: Finding): finding is Headline {

@@ -1,0 +1,40 @@
+import type { Database } from "../../database/database";
+import { listTags } from "../../database/repositories/activityTags";
+import { listHealthDays } from "../../database/repositories/healthDaily";
+import {
+    listScoredCheckIns,
+    shownHeadlines,
+} from "../../database/repositories/insights";
+import { toLocalDate } from "../../domain/dates/localDate";
+import {
+    type PatternReport,
+    reportPatterns,
+} from "../../domain/insights/patternReport";
+import { withBackDatedDays } from "../../domain/patterns/backDating";
+import { withoutUnfinishedSteps } from "../../domain/patterns/finishedHealth";
+import type { Clock } from "../../services/clock/clock";
+
+/**
+ * Reads the whole journal, and remembers its headlines for the next look. One
+ * transaction, so that headlines are never stored for records that have gone.
+ */
+export function lookForPatterns({
+    db,
+    clock,
+}: {
+    db: Database;
+    clock: Clock;
+}): Promise<PatternReport> {
+    const today = toLocalDate(clock.now());
+    return db.transaction(async tx => {
+        const entries = await listScoredCheckIns(tx);
+        const tags = withBackDatedDays(await listTags(tx), entries);
+        const health = withoutUnfinishedSteps(await listHealthDays(tx), today);
+        const previous = (await shownHeadlines.read(tx)) ?? [];
+
+        const report = reportPatterns({ entries, tags, health }, previous);
+        if (JSON.stringify(report.toRemember) !== JSON.stringify(previous))
+            await shownHeadlines.write(tx, report.toRemember);
+        return report;
+    });
+}

@@ -1,0 +1,63 @@
+import type { HealthValue } from "../patterns/journal";
+import { countOf, formatCount } from "../text/wording";
+
+type HealthWording = {
+    name: string;
+    /** The name inside a sentence. */
+    phrase: string;
+    /** Follows "Brighter" or "Lower": for the same day, then the next. */
+    when: readonly [string, string];
+    /** What one reading covers. */
+    span: "day" | "night";
+    /** Effects are given for this many steps, minutes or beats. */
+    unit: number;
+    perUnit: string;
+    format(value: number): string;
+    /** For a whole number of units on an axis. */
+    formatTick(value: number): string;
+};
+
+const MINUTES_PER_HOUR = 60;
+
+function formatSleep(minutes: number): string {
+    const hours = Math.floor(Math.round(minutes) / MINUTES_PER_HOUR);
+    const rest = Math.round(minutes) % MINUTES_PER_HOUR;
+    if (rest === 0) return `${hours} h`;
+    return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
+}
+
+export const HEALTH_WORDING: Record<HealthValue, HealthWording> = {
+    steps: {
+        name: "Steps",
+        phrase: "steps",
+        when: ["with more steps", "the day after more steps"],
+        span: "day",
+        unit: 1000,
+        perUnit: "per 1,000 steps",
+        format: steps => countOf(Math.round(steps), "step"),
+        formatTick: formatCount,
+    },
+    sleepMinutes: {
+        name: "Time asleep",
+        phrase: "time asleep",
+        when: ["after longer sleep", "a day on from longer sleep"],
+        span: "night",
+        unit: MINUTES_PER_HOUR,
+        perUnit: "an hour",
+        format: formatSleep,
+        formatTick: formatSleep,
+    },
+    restingHr: {
+        name: "Resting heart rate",
+        phrase: "resting heart rate",
+        when: [
+            "with a higher resting heart rate",
+            "the day after a higher resting heart rate",
+        ],
+        span: "day",
+        unit: 5,
+        perUnit: "per 5 bpm",
+        format: rate => `${Math.round(rate)} bpm`,
+        formatTick: formatCount,
+    },
+};

@@ -1,0 +1,109 @@
+import {
+    addDays,
+    type DateRange,
+    eachDay,
+    isWithin,
+    lastDays,
+    type LocalDate,
+    weekdayOf,
+    weekOf,
+} from "../dates/localDate";
+import type { ActivityTag } from "../entities/activityTag";
+import { type MoodMix, moodMixOf } from "../mood/moodMix";
+import { toDailyTable } from "../patterns/dailyTable";
+import type { ScoredCheckIn } from "../patterns/journal";
+import { mean } from "../statistics/mean";
+
+export const PERIOD_LENGTHS = [7, 30, 90] as const;
+export type PeriodLength = (typeof PERIOD_LENGTHS)[number];
+
+/** The one chart that is free. */
+export const BASIC_PERIOD: PeriodLength = 7;
+
+/** `average` is null for a day without a check-in. */
+export type DayAverage = { date: LocalDate; average: number | null };
+
+export type TagAverage = { tag: ActivityTag; average: number; days: number };
+
+/** In every average a day counts once, however many check-ins it has. */
+export type Period = {
+    length: PeriodLength;
+    /** Every day of the period, oldest first. */
+    days: DayAverage[];
+    loggedDays: number;
+    average: number | null;
+    /** Null unless this period and the one before both have a check-in. */
+    change: number | null;
+    /** Counts check-ins, not days. */
+    mix: MoodMix;
+    /** Monday to Sunday. Each `date` only names its weekday. */
+    weekdays: DayAverage[];
+    /** The tags that were used, brightest first. */
+    tags: TagAverage[];
+};
+
+export type RecentRecords = { checkIns: ScoredCheckIn[]; tags: ActivityTag[] };
+
+/** Enough for the longest period and the one before it. */
+export function recentRange(today: LocalDate): DateRange {
+    return lastDays(2 * Math.max(...PERIOD_LENGTHS), today);
+}
+
+/** A month, unless the journal is only days old or has been quiet for longer. */
+export function openingLength(
+    checkIns: readonly ScoredCheckIn[],
+    today: LocalDate
+): PeriodLength {
+    const countIn = (days: number) =>
+        during(lastDays(days, today), checkIns).length;
+    if (countIn(7) === checkIns.length) return 7;
+    return countIn(30) === 0 && countIn(90) > 0 ? 90 : 30;
+}
+
+export function summarisePeriod(
+    { checkIns, tags }: RecentRecords,
+    length: PeriodLength,
+    today: LocalDate
+): Period {
+    const range = lastDays(length, today);
+    const entries = during(range, checkIns);
+    const { dates, mood, factors } = toDailyTable({ entries, tags });
+    const average = mean(mood);
+
+    const earlier = during(lastDays(length, addDays(range.from, -1)), checkIns);
+    const before = mean(toDailyTable({ entries: earlier, tags: [] }).mood);
+
+    const tagAverages = tags.flatMap((tag, index) => {
+        const factor = factors[index];
+        const rows = factor?.kind === "tag" ? factor.rows : [];
+        const tagAverage = mean(rows.map(row => mood[row]!));
+        return tagAverage === null
+            ? []
+            : { tag, average: tagAverage, days: rows.length };
+    });
+    const weekdays = dates.map(weekdayOf);
+
+    return {
+        length,
+        days: eachDay(range).map(date => ({
+            date,
+            average: mood[dates.indexOf(date)] ?? null,
+        })),
+        loggedDays: dates.length,
+        average,
+        change: average === null || before === null ? null : average - before,
+        mix: moodMixOf(entries.map(entry => entry.moodScore)),
+        weekdays: eachDay(weekOf(today)).map(date => {
+            const weekday = weekdayOf(date);
+            const moods = mood.filter((_, row) => weekdays[row] === weekday);
+            return { date, average: mean(moods) };
+        }),
+        tags: tagAverages.sort(
+            (a, b) => b.average - a.average || b.days - a.days
+        ),
+    };
+}
+
+function during(range: DateRange, checkIns: readonly ScoredCheckIn[]) {
+    return checkIns.filter(({ localDate }) => isWithin(localDate, range));
+}

@@ -1,0 +1,26 @@
+import { type LocalDate, toInstant } from "../dates/localDate";
+import type { MoodEntry } from "../entities/moodEntry";
+import { countLeading } from "../statistics/countLeading";
+
+/**
+ * Someone who installs the app and fills in last week could choose every tag
+ * for those days, though they fall before its `since`. This moves `since` back
+ * over the check-ins that were written once the tag existed, and stops at the
+ * first that was not, such as an imported one. `checkIns` is oldest first.
+ */
+export function withBackDatedDays<Tag extends { since: LocalDate }>(
+    tags: readonly Tag[],
+    checkIns: readonly Pick<MoodEntry, "localDate" | "createdAt">[]
+): Tag[] {
+    return tags.map(tag => {
+        const madeAt = toInstant(tag.since).getTime();
+        let { since } = tag;
+        const earlier = countLeading(checkIns, each => each.localDate < since);
+        for (let index = earlier - 1; index >= 0; index--) {
+            const { createdAt, localDate } = checkIns[index]!;
+            if (Date.parse(createdAt) < madeAt) break;
+            since = localDate;
+        }
+        return { ...tag, since };
+    });
+}
