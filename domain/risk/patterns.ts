@@ -1,0 +1,97 @@
+/** Stands among the words wherever a sentence or a clause ends. */
+export const BREAK = "^";
+
+export type Words = readonly string[];
+
+export type Pattern = {
+    /** The words that a match can start with. Null when it could be any. */
+    openers: Words | null;
+    /** Every position at which a match that starts at `from` can end. */
+    reach(words: Words, from: number): readonly number[];
+};
+
+const NOWHERE: readonly number[] = [];
+
+export const oneWordOf = (openers: Words): Pattern => ({
+    openers,
+    reach: (words, from) =>
+        openers.includes(words[from] ?? "") ? [from + 1] : NOWHERE,
+});
+
+export const wordLike = (shape: RegExp): Pattern => ({
+    openers: null,
+    reach: (words, from) =>
+        shape.test(words[from] ?? "") ? [from + 1] : NOWHERE,
+});
+
+type GapOptions = { least: number; most: number; crossesBreaks?: boolean };
+
+export const gap = ({ least, most, crossesBreaks }: GapOptions): Pattern => ({
+    openers: null,
+    reach(words, from) {
+        const ends = [];
+        for (let at = from; at <= from + most && at < words.length; at++) {
+            if (at >= from + least) ends.push(at);
+            if (words[at] === BREAK && !crossesBreaks) break;
+        }
+        return ends;
+    },
+});
+
+export const optional = (pattern: Pattern): Pattern => ({
+    openers: null,
+    reach: (words, from) => union([from], pattern.reach(words, from)),
+});
+
+/** Takes no words: only asks whether the pattern comes next. */
+export const comesNext = (pattern: Pattern, isWanted: boolean): Pattern => ({
+    openers: null,
+    reach: (words, from) =>
+        pattern.reach(words, from).length > 0 === isWanted ? [from] : NOWHERE,
+});
+
+export const sequence = (parts: Pattern[]): Pattern => ({
+    openers: parts[0]?.openers ?? null,
+    reach(words, from) {
+        let starts: readonly number[] = [from];
+        for (const part of parts) {
+            let ends = NOWHERE;
+            for (const at of starts) ends = union(ends, part.reach(words, at));
+            if (ends.length === 0) return NOWHERE;
+            starts = ends;
+        }
+        return starts;
+    },
+});
+
+/** Gives the patterns that can start at a word, for the price of one look-up. */
+export function fileByOpener<Filed extends Pattern>(patterns: Filed[]) {
+    const unfiled = patterns.filter(pattern => !pattern.openers);
+    const filed = new Map<string | undefined, Filed[]>();
+    const opening = (word?: string) => filed.get(word) ?? unfiled;
+    for (const pattern of patterns)
+        for (const word of new Set(pattern.openers))
+            filed.set(word, opening(word).concat(pattern));
+    return opening;
+}
+
+export function anyOf(options: Pattern[]): Pattern {
+    const opening = fileByOpener(options);
+    return {
+        openers: options.every(option => option.openers)
+            ? options.flatMap(option => option.openers ?? [])
+            : null,
+        reach(words, from) {
+            let ends = NOWHERE;
+            for (const option of opening(words[from]))
+                ends = union(ends, option.reach(words, from));
+            return ends;
+        },
+    };
+}
+
+function union(some: readonly number[], others: readonly number[]) {
+    if (others.length === 0) return some;
+    if (some.length === 0) return others;
+    return some.concat(others.filter(position => !some.includes(position)));
+}

@@ -1,0 +1,85 @@
+import {
+    FILLER_WORDS,
+    MASKED_WORDS,
+    MISTYPED_WORDS,
+    NOT_TYPOS,
+    SPELLINGS,
+} from "../../data/risk/spellings";
+import { plain } from "./notation";
+import { BREAK, type Words } from "./patterns";
+import { phraseFinder } from "./phraseFinder";
+
+const listed = (words: string) => words.trim().split(/\s+/);
+const FILLERS = new Set(listed(FILLER_WORDS));
+const MASKED = listed(MASKED_WORDS);
+const MISTYPED = listed(MISTYPED_WORDS);
+const SPELT_RIGHT = new Set([...MISTYPED, ...listed(NOT_TYPOS)]);
+
+const APOSTROPHES = /['‘’ʼ`´′]/g;
+const ACCENTS_AND_INVISIBLES =
+    /[\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]/g;
+const MASKABLE_WORD = /[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**/g;
+/** "I want to... die": a pause after one of these words ends nothing. */
+const HESITATION = /\b(want to|wanna|just|kill|my) ?(?:\.{2,}|,|\n)/g;
+
+function unmask(word: string): string {
+    const letters = word.replace(/[^a-z]/g, "").length;
+    if (letters === word.length || letters < word.length / 2) return word;
+    const fits = (target: string) =>
+        target.length === word.length &&
+        Array.from(word).every((sign, at) => sign === target[at] || sign < "a");
+    return MASKED.find(fits) ?? word;
+}
+
+/** Whatever is left between a shared start and a shared end is the slip. */
+function isOneSlipFrom(word: string, target: string): boolean {
+    if (Math.abs(word.length - target.length) > 1) return false;
+    const shortest = Math.min(word.length, target.length);
+    let head = 0;
+    while (head < shortest && word[head] === target[head]) head++;
+    let tail = 0;
+    while (
+        head + tail < shortest &&
+        word[word.length - 1 - tail] === target[target.length - 1 - tail]
+    )
+        tail++;
+    const typed = word.slice(head, word.length - tail);
+    const meant = target.slice(head, target.length - tail);
+    return (
+        (typed.length <= 1 && meant.length <= 1) ||
+        (meant.length === 2 && typed === `${meant[1]}${meant[0]}`)
+    );
+}
+
+const fixTypo = (word: string) =>
+    word.length < 5 || SPELT_RIGHT.has(word)
+        ? word
+        : (MISTYPED.find(target => isOneSlipFrom(word, target)) ?? word);
+
+const findSpellings = phraseFinder(SPELLINGS);
+
+function respell(words: Words): Words {
+    const respelt = [...words];
+    for (const { label, start, end } of findSpellings(words).reverse())
+        respelt.splice(start, end - start, ...plain(label).split(" "));
+    return respelt;
+}
+
+/** A text as the plain words that the phrases are written in. */
+export function readWords(text: string): Words {
+    const words = `.${text}.`
+        .replace(APOSTROPHES, "")
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(ACCENTS_AND_INVISIBLES, "")
+        .replace(MASKABLE_WORD, unmask)
+        .replace(/([a-z])\1{2,}/g, "$1")
+        .replace(/(\d)mg\b/g, "$1 mg")
+        .replace(HESITATION, "$1 ")
+        .replace(/[^a-z0-9.!?;,:\n—]+/g, " ")
+        .replace(/[.!?;,:\n—][^a-z0-9]*/g, ` ${BREAK} `)
+        .split(" ");
+    return respell(
+        words.filter(word => word && !FILLERS.has(word)).map(fixTypo)
+    );
+}
