@@ -1,4 +1,6 @@
 import { addDays } from "../../domain/dates/localDate";
+import { reportPatterns } from "../../domain/insights/patternReport";
+import type { Journal } from "../../domain/patterns/journal";
 
 /** A Monday. */
 export const FIRST_DAY = "2026-03-02";
@@ -28,4 +30,20 @@ export function liftedEveryThirdDay(length: number, ...ids: string[]) {
             daily: true,
         },
     }));
+}
+
+/** The report on a journal whose tags are named after their ids. */
+export function reportOn(journal: Journal) {
+    const tags = journal.tags.map(tag => ({
+        name: tag.id,
+        builtIn: false,
+        archived: false,
+        since: "2000-01-01",
+        updatedAt: "2000-01-01T00:00:00.000Z",
+        ...tag,
+    }));
+    const report = reportPatterns({ ...journal, tags });
+    const patternFor = (id: string) =>
+        report.patterns.find(({ subject }) => subject.id === id)!;
+    return { ...report, patternFor };
 }
