@@ -7,6 +7,7 @@ import {
     digestStringAsync,
     getRandomBytesAsync,
 } from "expo-crypto";
+import { NONCE_BYTES, TAG_BYTES } from "../../domain/archive/backupEnvelope";
 import type { Cipher } from "./cipher";
 
 /** A code is random and long, so a slow password hash would add nothing. */
@@ -23,7 +24,10 @@ export const expoCipher: Cipher = {
     },
     async open(sealed, code) {
         const key = await keyFor(code);
-        return aesDecryptAsync(AESSealedData.fromCombined(sealed), key).catch(
+        // Android returns its whole output buffer, which may be longer.
+        const length = sealed.length - NONCE_BYTES - TAG_BYTES;
+        return aesDecryptAsync(AESSealedData.fromCombined(sealed), key).then(
+            plain => plain.subarray(0, length),
             () => null
         );
     },

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -8,11 +9,11 @@ const SHARED_FOLDER = "exports";
 const PICKED_FOLDER = "DocumentPicker";
 
 export const deviceFiles: Files = {
-    // The file stays until the next launch: the receiving app may still be
-    // reading it when the sheet closes.
+    // The receiving app may read the file long after the sheet closes. So it
+    // stays until the next launch, in a folder that no later export overwrites.
     async share({ name, type, bytes }) {
-        const file = new File(Paths.cache, SHARED_FOLDER, name);
-        file.create({ intermediates: true, overwrite: true });
+        const file = new File(Paths.cache, SHARED_FOLDER, randomUUID(), name);
+        file.create({ intermediates: true });
         file.write(bytes);
         await shareAsync(file.uri, FILE_TYPES[type]);
     },

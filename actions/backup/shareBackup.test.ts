@@ -1,0 +1,88 @@
+import { lastBackupDay } from "../../database/repositories/backupState";
+import { openBackup } from "../../domain/archive/backupEnvelope";
+import { parseRecoveryCode } from "../../domain/archive/recoveryCode";
+import { EVERYTHING } from "../../domain/export/scope";
+import { testContext } from "../../test/builders/context";
+import { readJson } from "../../test/builders/exportFiles";
+import { storeRecords } from "../../test/builders/records";
+import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
+import { fakeFiles } from "../../test/fakes/fakeFiles";
+import { nodeCipher } from "../../test/fakes/nodeCipher";
+import { buildExport } from "../export/buildExport";
+import { adoptRecoveryCode } from "./adoptRecoveryCode";
+import { obtainRecoveryCode } from "./obtainRecoveryCode";
+import { shareBackup } from "./shareBackup";
+
+const OLD_PHONES_CODE = "01ABCDEFGHJKMNPQRSTVWXYZ";
+
+async function freeUser() {
+    const context = {
+        ...(await testContext()),
+        files: fakeFiles(),
+        cipher: nodeCipher,
+    };
+    await storeRecords(context.db, SMALL_JOURNAL);
+    return context;
+}
+
+async function storeCode(context) {
+    const code = await obtainRecoveryCode(context);
+    await adoptRecoveryCode(context, code);
+    return code;
+}
+
+test("a free user's backup is the whole JSON, which never holds the code", async () => {
+    const context = await freeUser();
+    const code = await storeCode(context);
+    await shareBackup(context);
+
+    const [file] = context.files.shared;
+    const inside = readJson(await openBackup(file.bytes, code, nodeCipher));
+    const json = await buildExport(context, {
+        format: "json",
+        scope: EVERYTHING,
+    });
+    expect(file.name).toBe("moonpond-backup-2027-01-21.moonpond");
+    expect(inside).toEqual(readJson(json.bytes));
+    expect(JSON.stringify(inside)).not.toContain(code);
+    expect(await lastBackupDay.read(context.db)).toBe("2027-01-21");
+});
+
+test("no backup is made before the user has stored the code", async () => {
+    const context = await freeUser();
+    await obtainRecoveryCode(context);
+
+    await expect(shareBackup(context)).rejects.toThrow("recovery code");
+    expect(context.files.shared).toEqual([]);
+});
+
+test("a backup that could not be shared does not count", async () => {
+    const context = await freeUser();
+    await storeCode(context);
+    context.files.share = () => Promise.reject(new Error("No space left"));
+
+    await expect(shareBackup(context)).rejects.toThrow("No space left");
+    expect(await lastBackupDay.read(context.db)).toBeNull();
+});
+
+test("a journal has one code, also after a double tap, and no two share one", async () => {
+    const context = await freeUser();
+    const [first, second] = await Promise.all([
+        obtainRecoveryCode(context),
+        obtainRecoveryCode(context),
+    ]);
+
+    expect(parseRecoveryCode(first)).toBe(second);
+    expect(await obtainRecoveryCode(await freeUser())).not.toBe(first);
+});
+
+test("a restored code is used from then on, unless one is already stored", async () => {
+    const newPhone = await freeUser();
+    await adoptRecoveryCode(newPhone, OLD_PHONES_CODE);
+    expect(await obtainRecoveryCode(newPhone)).toBe(OLD_PHONES_CODE);
+
+    const phoneInUse = await freeUser();
+    const ownCode = await storeCode(phoneInUse);
+    await adoptRecoveryCode(phoneInUse, OLD_PHONES_CODE);
+    expect(await obtainRecoveryCode(phoneInUse)).toBe(ownCode);
+});

@@ -1,0 +1,44 @@
+import {
+    lastBackupDay,
+    recoveryCode,
+} from "../../database/repositories/backupState";
+import { sealBackup } from "../../domain/archive/backupEnvelope";
+import { noProgress, stageOf } from "../../domain/archive/progress";
+import { toLocalDate } from "../../domain/dates/localDate";
+import { Refusal } from "../../domain/errors/Refusal";
+import { EVERYTHING } from "../../domain/export/scope";
+import type { Cipher } from "../../services/cipher/cipher";
+import type { Files } from "../../services/files/files";
+import { buildExport, type ExportContext } from "../export/buildExport";
+
+type Context = ExportContext & { cipher: Cipher; files: Files };
+
+/** The rest of the time goes on sealing. */
+const EXPORT_SHARE = 0.9;
+
+export async function shareBackup(
+    context: Context,
+    progress = noProgress
+): Promise<void> {
+    const { db, clock, cipher, files } = context;
+    const recovery = await recoveryCode.read(db);
+    if (!recovery?.isStoredElsewhere)
+        throw new Refusal("Store your recovery code before you back up.");
+
+    const json = await buildExport(
+        context,
+        { format: "json", scope: EVERYTHING },
+        stageOf(progress, 0, EXPORT_SHARE)
+    );
+    const bytes = await sealBackup(json.bytes, recovery.code, cipher);
+    await progress(1);
+
+    const today = toLocalDate(clock.now());
+    const type = "moonpond";
+    await files.share({
+        name: `moonpond-backup-${today}.${type}`,
+        type,
+        bytes,
+    });
+    await lastBackupDay.write(db, today);
+}

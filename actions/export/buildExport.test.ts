@@ -1,0 +1,287 @@
+import fc from "fast-check";
+import { countRecords } from "../../database/repositories/exportSelection";
+import { putCheckIn } from "../../database/repositories/moodEntries";
+import { splitList, unescapeFormula } from "../../domain/archive/csvCells";
+import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../../domain/archive/entities";
+import { progressTo } from "../../domain/archive/progress";
+import { addDays } from "../../domain/dates/localDate";
+import { EVERYTHING, RECORD_TYPES } from "../../domain/export/scope";
+import { aCheckIn } from "../../test/builders/checkIn";
+import { testContext } from "../../test/builders/context";
+import { readJson, readTables, unzip } from "../../test/builders/exportFiles";
+import { anyRecords, storeRecords } from "../../test/builders/records";
+import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
+import { buildExport } from "./buildExport";
+
+const FIRST_WEEK = { from: "2027-01-04", to: "2027-01-10" };
+const SECOND_WEEK = { from: "2027-01-11", to: "2027-01-17" };
+
+async function journalOf(records = SMALL_JOURNAL) {
+    const context = await testContext();
+    await storeRecords(context.db, records);
+    const bytes = async (format, choices, progress) => {
+        const scope = { ...EVERYTHING, ...choices };
+        return (await buildExport(context, { format, scope }, progress)).bytes;
+    };
+    return {
+        ...context,
+        bytes,
+        json: async (choices, progress) =>
+            readJson(await bytes("json", choices, progress)),
+        tables: async (choices, progress) =>
+            readTables(await bytes("csv", choices, progress)),
+    };
+}
+
+const manyCheckIns = length => ({
+    MoodEntry: Array.from({ length }, (_, index) =>
+        aCheckIn(addDays("2027-01-20", -index))
+    ),
+});
+
+describe("JSON", () => {
+    test("holds the format version and every field of every entity", async () => {
+        const journal = await journalOf();
+        const file = await journal.json();
+
+        expect(file).toMatchObject({
+            ...SMALL_JOURNAL,
+            ActivityTag: expect.arrayContaining(SMALL_JOURNAL.ActivityTag),
+            format: "moonpond",
+            formatVersion: 1,
+            exportedAt: journal.clock.now().toISOString(),
+            scope: { complete: true, from: null, to: null, notes: true },
+        });
+        for (const name of ENTITY_NAMES)
+            expect(ENTITY_SCHEMAS[name].safeParse(file[name][0]).success).toBe(
+                true
+            );
+    });
+
+    test("marks what an AI wrote, and nothing else", async () => {
+        const file = await (await journalOf()).json();
+
+        expect(file.Message.map(row => row.aiGenerated)).toEqual([
+            false,
+            true,
+            false,
+            true,
+        ]);
+        expect(file.JournalEntry[0].insightAiGenerated).toBe(true);
+        expect(file.CoachMemory[0].aiGenerated).toBe(true);
+    });
+
+    test("of a fresh install has an empty array for each kind of record", async () => {
+        const file = await (await journalOf({})).json();
+        for (const type of RECORD_TYPES) expect(file[type]).toEqual([]);
+    });
+});
+
+describe("CSV", () => {
+    test("every table has its header and a byte-order mark, also when empty", async () => {
+        const files = await unzip(await (await journalOf({})).bytes("csv"));
+
+        for (const name of ENTITY_NAMES)
+            expect(files[`${name}.csv`]).toMatch(/^\uFEFF"\w+",/);
+        expect(files["HealthDaily.csv"]).toBe(
+            '\uFEFF"localDate","steps","sleepMinutes","restingHr"\r\n'
+        );
+    });
+
+    test("the check-in table can be read alone, archived tags too", async () => {
+        const { MoodEntry } = await (await journalOf()).tables();
+
+        expect(MoodEntry).toHaveLength(6);
+        expect(MoodEntry[4]).toMatchObject({
+            localDate: "2027-01-12",
+            mood: "low",
+            tagNames: "Work | Night shift",
+            note: 'A private note, with "quotes"\nand a second line',
+        });
+        expect(MoodEntry[5].note).toBe("'=private+1");
+    });
+
+    test("reports and messages show names beside ids", async () => {
+        const { WeeklyReport, Message } = await (await journalOf()).tables();
+
+        expect(WeeklyReport).toMatchObject([
+            { topTags: "choir", topTagNames: "Chór 🎶", deltaVsPrev: "" },
+            { avgMood: "2.5", deltaVsPrev: "-1.5" },
+        ]);
+        expect(Message[1]).toMatchObject({
+            conversationTitle: "A private talk",
+            aiGenerated: "true",
+        });
+    });
+});
+
+test("both formats give back every stored value of any journal", async () => {
+    const readCell = (cell, like) => {
+        if (like === null) return cell === "" ? null : cell;
+        if (Array.isArray(like)) return splitList(cell);
+        return typeof like === "string"
+            ? unescapeFormula(cell)
+            : JSON.parse(cell);
+    };
+    const keyOf = row => row.id ?? row.localDate;
+
+    await fc.assert(
+        fc.asyncProperty(anyRecords, async records => {
+            const journal = await journalOf(records);
+            const [json, tables] = [
+                await journal.json(),
+                await journal.tables(),
+            ];
+            for (const [name, stored] of Object.entries(records))
+                for (const record of stored) {
+                    const isSame = row => keyOf(row) === keyOf(record);
+                    expect(json[name].filter(isSame)).toMatchObject([record]);
+                    const row = tables[name].find(isSame);
+                    for (const [field, value] of Object.entries(record))
+                        expect(readCell(row[field], value)).toEqual(value);
+                }
+        }),
+        { seed: 4, numRuns: 30 }
+    );
+});
+
+describe("a selection", () => {
+    test("of moods holds no conversation, memory or setting", async () => {
+        const journal = await journalOf();
+        const moods = { types: ["MoodEntry"] };
+        const file = await journal.json(moods);
+        const tables = await journal.tables(moods);
+
+        expect(ENTITY_NAMES.filter(name => name in file)).toEqual([
+            "ActivityTag",
+            "MoodEntry",
+        ]);
+        expect(Object.keys(tables)).toEqual([
+            "ActivityTag",
+            "MoodEntry",
+            "Daily",
+        ]);
+        expect(tables.Daily[0]).not.toHaveProperty("steps");
+    });
+
+    test.each([
+        { types: RECORD_TYPES.filter(type => type !== "HealthDaily") },
+        { range: { from: "2000-01-01", to: "2100-01-01" } },
+        { notes: false },
+    ])("leaves out the coach's memory: %j", async choices => {
+        expect(await (await journalOf()).json(choices)).not.toHaveProperty(
+            "CoachMemory"
+        );
+    });
+
+    test("without notes keeps every record and not a word of writing", async () => {
+        const journal = await journalOf();
+        const file = await journal.json({ notes: false });
+        const zip = await unzip(await journal.bytes("csv", { notes: false }));
+
+        expect(JSON.stringify([file, zip])).not.toContain("private");
+        expect(file.MoodEntry).toHaveLength(6);
+        expect(file.JournalEntry).toMatchObject([
+            { type: "gratitude", insightAiGenerated: false },
+        ]);
+    });
+
+    test("of dates names only the tags of those days", async () => {
+        const file = await (await journalOf()).json({ range: FIRST_WEEK });
+
+        expect(file.MoodEntry).toHaveLength(4);
+        expect(file.ActivityTag.map(tag => tag.name)).toEqual([
+            "Outdoors",
+            "Chór 🎶",
+        ]);
+    });
+
+    test.each([
+        [FIRST_WEEK, [0, 1]],
+        [SECOND_WEEK, [2, 3]],
+        [{ from: "2027-01-13", to: "2027-01-13" }, [2, 3]],
+    ])(
+        "of %j takes only those days from a longer conversation",
+        async (range, positions) => {
+            const file = await (await journalOf()).json({ range });
+
+            expect(file.Conversation).toHaveLength(1);
+            expect(file.Message.map(message => message.position)).toEqual(
+                positions
+            );
+        }
+    );
+
+    test("of dates takes only the reports of whole weeks", async () => {
+        const range = { from: FIRST_WEEK.from, to: "2027-01-16" };
+        const file = await (await journalOf()).json({ range });
+
+        expect(file.WeeklyReport).toMatchObject([
+            { weekStart: FIRST_WEEK.from },
+        ]);
+    });
+
+    test.each([null, FIRST_WEEK, SECOND_WEEK])(
+        "of %j holds what was counted",
+        async range => {
+            const journal = await journalOf();
+            const file = await journal.json({ range });
+            const counts = await countRecords(journal.db, range);
+
+            for (const type of RECORD_TYPES)
+                expect(file[type]).toHaveLength(counts[type]);
+        }
+    );
+});
+
+describe.each(["json", "tables"])("a long export to %s", format => {
+    test("has each record once, oldest first, and progress only rises", async () => {
+        const records = manyCheckIns(2500);
+        const steps = [];
+        const file = await (
+            await journalOf(records)
+        )[format]({}, async step => void steps.push(step));
+
+        expect(file.MoodEntry.map(row => row.id)).toEqual(
+            records.MoodEntry.map(row => row.id).reverse()
+        );
+        expect(steps).toEqual([...steps].sort((a, b) => a - b));
+        expect(new Set(steps).size).toBeGreaterThan(10);
+        expect(steps.at(-1)).toBe(1);
+    });
+
+    test("is one snapshot, and a save made meanwhile is kept", async () => {
+        const journal = await journalOf(manyCheckIns(600));
+        const saves = [];
+        const saveOne = () =>
+            saves.push(putCheckIn(journal.db, aCheckIn("2020-01-01")));
+        const file = await journal[format]({}, progressTo(saveOne));
+        await Promise.all(saves);
+
+        expect(file.MoodEntry).toHaveLength(600);
+        expect((await countRecords(journal.db, null)).MoodEntry).toBe(
+            600 + saves.length
+        );
+    });
+
+    test.each([0.2, 0.7])(
+        "stops when cancelled at %d, and the journal stays usable",
+        async when => {
+            const journal = await journalOf(manyCheckIns(2500));
+            const controller = new AbortController();
+            const steps = [];
+            const progress = progressTo(step => {
+                if (step > when) {
+                    steps.push(step);
+                    controller.abort();
+                }
+            }, controller.signal);
+
+            await expect(journal[format]({}, progress)).rejects.toThrow(
+                "Cancelled"
+            );
+            expect(steps).toHaveLength(1);
+            expect((await countRecords(journal.db, null)).MoodEntry).toBe(2500);
+        }
+    );
+});

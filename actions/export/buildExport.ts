@@ -1,0 +1,75 @@
+import type { Queries } from "../../database/database";
+import { listRowIds, readRows } from "../../database/repositories/exportPages";
+import {
+    noProgress,
+    type Progress,
+    stageOf,
+} from "../../domain/archive/progress";
+import { BLANK_WRITING } from "../../domain/archive/writing";
+import { toLocalDate } from "../../domain/dates/localDate";
+import { createCsvWriter } from "../../domain/export/csv/csvWriter";
+import { createJsonWriter } from "../../domain/export/jsonWriter";
+import { pagesOf } from "../../domain/export/pages";
+import {
+    entitiesIn,
+    type ExportScope,
+    isComplete,
+} from "../../domain/export/scope";
+import type { ExportFormat, ExportWriter } from "../../domain/export/writer";
+import type { Clock } from "../../services/clock/clock";
+import type { OutgoingFile } from "../../services/files/files";
+import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+
+export type ExportContext = { db: Queries; clock: Clock };
+export type ExportRequest = { format: ExportFormat; scope: ExportScope };
+
+/** `reading` is the share of the time that goes on reading the records. */
+const FORMATS = {
+    json: { type: "json", createWriter: createJsonWriter, reading: 0.98 },
+    csv: { type: "zip", createWriter: createCsvWriter, reading: 0.5 },
+} as const;
+
+async function copyRecords(
+    tx: Queries,
+    scope: ExportScope,
+    writer: ExportWriter,
+    progress: Progress
+) {
+    const pages = [];
+    for (const name of entitiesIn(scope)) {
+        const rowIds = await listRowIds(tx, name, scope);
+        pages.push(...pagesOf(rowIds).map(ids => ({ name, ids })));
+        await progress(0);
+    }
+    for (const [index, { name, ids }] of pages.entries()) {
+        const page = await readRows(tx, name, ids);
+        if (!scope.notes)
+            page.forEach(record => Object.assign(record, BLANK_WRITING[name]));
+        writer.add(name, page);
+        await progress((index + 1) / pages.length);
+    }
+}
+
+/** Makes the file from one transaction, so no save can fall between two tables. */
+export async function buildExport(
+    { db, clock }: ExportContext,
+    { format, scope }: ExportRequest,
+    progress = noProgress
+): Promise<OutgoingFile> {
+    const now = clock.now();
+    const { type, createWriter, reading } = FORMATS[format];
+    const writer = createWriter(scope, now);
+    await db.transaction(async tx => {
+        await refreshWeeklyReports({ db: tx, clock });
+        await copyRecords(tx, scope, writer, stageOf(progress, 0, reading));
+    });
+    const bytes = await writer.finish(stageOf(progress, reading, 1));
+    await progress(1);
+
+    const kind = isComplete(scope) ? "export" : "selection";
+    return {
+        name: `moonpond-${kind}-${toLocalDate(now)}.${type}`,
+        type,
+        bytes,
+    };
+}

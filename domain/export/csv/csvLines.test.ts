@@ -1,0 +1,59 @@
+import { parse } from "csv-parse/sync";
+import fc from "fast-check";
+import { anyText } from "../../../test/builders/records";
+import { splitList, unescapeFormula } from "../../archive/csvCells";
+import { tidyTagName } from "../../entities/activityTag";
+import { csvLines } from "./csvLines";
+
+const readBack = row => parse(csvLines([row]), { record_delimiter: "\r\n" })[0];
+
+test.each([
+    "=1+1",
+    "+44 20 7946",
+    "- a list\n- of two",
+    "@home",
+    "\t=1",
+    "\r=1",
+    "  =1+1",
+    "＝1+1",
+    '=HYPERLINK("x")\nsecond line',
+    "-5",
+    "'=already marked",
+])("%j cannot run as a formula", text => {
+    expect(readBack([text])).toEqual([`'${text}`]);
+});
+
+test.each(["a = b", "'tis fine", "5 - 3", "🐸"])(
+    "%j is left as written",
+    text => {
+        expect(readBack([text])).toEqual([text]);
+    }
+);
+
+test("numbers stay bare, also below zero, and a missing value is empty", () => {
+    expect(csvLines([[-1.5, 0, 12000, null, true, "a;b"]])).toBe(
+        '-1.5,0,12000,,true,"a;b"\r\n'
+    );
+});
+
+test("any text comes back exactly", () => {
+    fc.assert(
+        fc.property(fc.array(anyText, { minLength: 1 }), texts => {
+            expect(readBack(texts).map(unescapeFormula)).toEqual(texts);
+        }),
+        { seed: 1, numRuns: 500 }
+    );
+});
+
+test("any list of names comes back exactly", () => {
+    fc.assert(
+        fc.property(
+            fc.array(anyText.map(tidyTagName).filter(Boolean)),
+            names => {
+                const [cell] = readBack([names]);
+                expect(splitList(unescapeFormula(cell))).toEqual(names);
+            }
+        ),
+        { seed: 2, numRuns: 500 }
+    );
+});

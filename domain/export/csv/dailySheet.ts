@@ -1,0 +1,84 @@
+import {
+    dayNumber,
+    fromDayNumber,
+    type LocalDate,
+} from "../../dates/localDate";
+import { type ActivityTag, tagKey } from "../../entities/activityTag";
+import type { HealthDaily } from "../../entities/healthDaily";
+import type { MoodEntry } from "../../entities/moodEntry";
+import { withBackDatedDays } from "../../patterns/backDating";
+import { toDailyTable, valuesOf } from "../../patterns/dailyTable";
+import { HEALTH_VALUES, type ScoredCheckIn } from "../../patterns/journal";
+import type { Column } from "./columns";
+
+export type DailySource = {
+    /** Oldest first. */
+    entries: (ScoredCheckIn & Pick<MoodEntry, "createdAt">)[];
+    tags: ActivityTag[];
+    /** Null when health data was left out. */
+    health: HealthDaily[] | null;
+};
+
+const LONGEST_FILLED_GAP = 366;
+
+/**
+ * The dates in order with the days between, so that the row above is always
+ * the day before. A gap of over a year is shortened to one empty day.
+ */
+function calendarOver(dates: LocalDate[]): LocalDate[] {
+    const days = [...new Set(dates)].sort().map(dayNumber);
+    return days.flatMap((day, index) => {
+        const gap = (days[index + 1] ?? day + 1) - day;
+        const length = gap > LONGEST_FILLED_GAP ? 2 : gap;
+        return Array.from({ length }, (_, offset) =>
+            fromDayNumber(day + offset)
+        );
+    });
+}
+
+/** A tag may be called "steps", or share its name with an archived one. */
+function withDistinctNames<Row>(columns: Column<Row>[]): Column<Row>[] {
+    const taken = new Set<string>();
+    return columns.map(column => {
+        let { name } = column;
+        for (let copy = 2; taken.has(tagKey(name)); copy++)
+            name = `${column.name} (${copy})`;
+        taken.add(tagKey(name));
+        return { ...column, name };
+    });
+}
+
+/** One row a day, from the very table that patterns are found in. */
+export function dailySheet({ entries, tags, health }: DailySource) {
+    const table = toDailyTable({ entries, tags: withBackDatedDays(tags, entries) });
+    const rowByDate = new Map(table.dates.map((date, row) => [date, row]));
+    const healthByDate = new Map(health?.map(day => [day.localDate, day]));
+    const tagNames = new Map(tags.map(tag => [tag.id, tag.name]));
+
+    const onCheckInDays = (name: string, values: readonly number[]) => ({
+        name,
+        of(date: LocalDate) {
+            const row = rowByDate.get(date);
+            const value = row === undefined ? null : values[row];
+            return Number.isNaN(value) ? null : value;
+        },
+    });
+
+    return {
+        rows: calendarOver([...table.dates, ...healthByDate.keys()]),
+        columns: withDistinctNames<LocalDate>([
+            { name: "localDate", of: date => date },
+            onCheckInDays("avgMood", table.mood),
+            ...(health ? HEALTH_VALUES : []).map(name => ({
+                name,
+                of: (date: LocalDate) => healthByDate.get(date)?.[name],
+            })),
+            ...table.factors.map(tag =>
+                onCheckInDays(
+                    tagNames.get(tag.id) ?? tag.id,
+                    valuesOf(tag, 0, table.dates.length)
+                )
+            ),
+        ]),
+    };
+}

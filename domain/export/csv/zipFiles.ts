@@ -1,0 +1,59 @@
+import JSZip from "jszip";
+import { type Bytes, joinBytes } from "../../archive/bytes";
+import type { Progress } from "../../archive/progress";
+
+/** Of zipped output. */
+const BYTES_PER_STEP = 32_768;
+
+/** Takes each file's name and its bytes, in parts. */
+export function zipFiles(
+    files: ReadonlyMap<string, Uint8Array[]>,
+    date: Date,
+    progress: Progress
+): Promise<Bytes> {
+    const zip = new JSZip();
+    const sizes = [...files].map(([name, parts]) => {
+        const bytes = joinBytes(parts);
+        zip.file(name, bytes, { date });
+        return bytes.length;
+    });
+    const total = sizes.reduce((sum, size) => sum + size, 0);
+
+    /** JSZip's percent gives each file the same weight, whatever its size. */
+    function shareOfBytes(percent: number) {
+        const filesDone = (percent / 100) * sizes.length;
+        const done = sizes.reduce(
+            (sum, size, index) =>
+                sum + size * Math.min(1, Math.max(0, filesDone - index)),
+            0
+        );
+        return done / total;
+    }
+
+    return new Promise((resolve, reject) => {
+        const parts: Uint8Array[] = [];
+        let sinceStep = 0;
+        const stream = zip.generateInternalStream({
+            type: "uint8array",
+            compression: "DEFLATE",
+            compressionOptions: { level: 1 },
+            // Otherwise nothing is heard from a file until all of it is done.
+            streamFiles: true,
+        });
+        stream
+            .on("data", (part, { percent }) => {
+                parts.push(part);
+                sinceStep += part.length;
+                if (sinceStep < BYTES_PER_STEP) return;
+                sinceStep = 0;
+                stream.pause();
+                progress(shareOfBytes(percent)).then(
+                    () => stream.resume(),
+                    reject
+                );
+            })
+            .on("error", reject)
+            .on("end", () => resolve(joinBytes(parts)))
+            .resume();
+    });
+}

@@ -1,0 +1,12 @@
+import type { Bytes } from "../archive/bytes";
+import type { Entities, EntityName } from "../archive/entities";
+import type { Progress } from "../archive/progress";
+
+export type ExportFormat = "csv" | "json";
+
+/** Turns each page into bytes as it comes, so no journal is held twice over. */
+export interface ExportWriter {
+    /** Pages come entity by entity, and each entity has at least an empty one. */
+    add<Name extends EntityName>(name: Name, page: Entities[Name][]): void;
+    finish(progress: Progress): Promise<Bytes>;
+}

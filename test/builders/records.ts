@@ -1,0 +1,182 @@
+import fc from "fast-check";
+import type { Queries } from "../../database/database";
+import { insertMany } from "../../database/insertMany";
+import { ENTITY_TABLES } from "../../database/schema/entityTables";
+import { ENTITY_NAMES, type Records } from "../../domain/archive/entities";
+import { addDays, weekOf } from "../../domain/dates/localDate";
+import {
+    BUILT_IN_TAGS,
+    tagKey,
+    tidyTagName,
+} from "../../domain/entities/activityTag";
+import { COACH_MEMORY_ID } from "../../domain/entities/coachMemory";
+import { JOURNAL_TYPES } from "../../domain/entities/journalEntry";
+import { MOODS } from "../../domain/entities/moodEntry";
+import { TOOL_KINDS } from "../../domain/entities/toolSession";
+import { scoreOf } from "../../domain/mood/moodScale";
+
+export function storeRecords(db: Queries, records: Partial<Records>) {
+    return db.transaction(async tx => {
+        for (const name of ENTITY_NAMES)
+            await insertMany(tx, ENTITY_TABLES[name], records[name] ?? []);
+    });
+}
+
+// prettier-ignore
+const AWKWARD = [
+    "=", "+", "-", "@", "'", '"', ",", ";", "|", " | ", "\\", " ", "\t", "\n", "\r\n", "\r",
+    "\u2028", "\uFEFF", "<b>", "SUM(A1)", "1", "null", "żółć", "静かな夜", "هادئ", "🐸", "👩‍👩‍👧",
+];
+
+/** Text made of what trips up CSV, JSON and spreadsheets. Never empty. */
+export const anyText = fc.string({
+    unit: fc.oneof(
+        fc.constantFrom(...AWKWARD),
+        fc.string({ unit: "grapheme", minLength: 1, maxLength: 2 })
+    ),
+    minLength: 1,
+    maxLength: 6,
+});
+
+const id = fc.noBias(fc.noShrink(fc.uuid({ version: 4 })));
+const count = fc.nat(500);
+const date = fc.nat(50).map(days => addDays("2026-12-01", days));
+const instant = fc
+    .integer({ min: Date.UTC(2026, 11, 1), max: Date.UTC(2027, 0, 20) })
+    .map(time => new Date(time).toISOString());
+const some = <Shape>(fields: {
+    [Key in keyof Shape]: fc.Arbitrary<Shape[Key]>;
+}) => fc.array(fc.record(fields, { noNullPrototype: true }), { maxLength: 5 });
+
+const tags = fc.uniqueArray(
+    fc.record(
+        {
+            id,
+            name: anyText.map(tidyTagName).filter(Boolean),
+            builtIn: fc.constant(false),
+            archived: fc.boolean(),
+            since: date,
+            updatedAt: instant,
+        },
+        { noNullPrototype: true }
+    ),
+    { maxLength: 4, selector: tag => tagKey(tag.name) }
+);
+
+const checkIns = (tagIds: string[]) =>
+    some({
+        id,
+        createdAt: instant,
+        localDate: date,
+        localTime: fc.option(instant.map(time => time.slice(11, 16))),
+        mood: fc.constantFrom(...MOODS),
+        intensity: fc.option(fc.integer({ min: 1, max: 5 })),
+        tagIds: fc.shuffledSubarray(tagIds),
+        note: fc.option(anyText),
+        updatedAt: instant,
+    }).map(rows => rows.map(row => ({ ...row, moodScore: scoreOf(row.mood) })));
+
+const entries = some({
+    id,
+    type: fc.constantFrom(...JOURNAL_TYPES),
+    title: fc.option(anyText),
+    body: anyText,
+    createdAt: instant,
+    localDate: date,
+    insight: fc.option(anyText),
+    insightOutdated: fc.boolean(),
+    updatedAt: instant,
+}).map(rows =>
+    rows.map(row => ({
+        ...row,
+        weekStart: weekOf(row.localDate).from,
+        insightAt: row.insight === null ? null : row.updatedAt,
+    }))
+);
+
+const conversations = some({
+    id,
+    title: anyText,
+    createdAt: instant,
+    localDate: date,
+    updatedAt: instant,
+    messages: some({
+        id,
+        role: fc.constantFrom("user", "assistant"),
+        text: anyText,
+        status: fc.constantFrom("sent", "failed"),
+    }),
+}).map(rows => ({
+    Conversation: rows.map(({ messages, ...row }) => ({
+        ...row,
+        lastMessageAt: row.createdAt,
+        messageCount: messages.length,
+    })),
+    Message: rows.flatMap(({ id: conversationId, createdAt, messages }) =>
+        messages.map((message, position) => ({
+            ...message,
+            conversationId,
+            position,
+            createdAt,
+        }))
+    ),
+}));
+
+const others = fc.record({
+    JournalEntry: entries,
+    CoachMemory: some({
+        id: fc.constant(COACH_MEMORY_ID),
+        summary: anyText,
+        updatedAt: instant,
+    }).map(rows => rows.slice(0, 1)),
+    CbtProgress: some({
+        id,
+        programId: fc.constant("stress"),
+        sessionId: id,
+        attempt: fc.constant(1),
+        stepIndex: fc.nat(5),
+        answers: fc.dictionary(
+            id,
+            fc.oneof(anyText, count, fc.array(anyText)),
+            {
+                maxKeys: 3,
+                noNullPrototype: true,
+            }
+        ),
+        status: fc.constantFrom("in_progress", "completed"),
+        localDate: date,
+        completedAt: fc.option(instant),
+        updatedAt: instant,
+    }),
+    ToolSession: some({
+        id,
+        kind: fc.constantFrom(...TOOL_KINDS),
+        durationSec: count,
+        completedAt: instant,
+        localDate: date,
+        note: fc.option(anyText),
+    }),
+    HealthDaily: some({
+        localDate: date,
+        steps: fc.option(count),
+        sleepMinutes: fc.option(count),
+        restingHr: fc.option(count),
+    }).map(rows => [
+        ...new Map(rows.map(row => [row.localDate, row])).values(),
+    ]),
+});
+
+/** A small journal from December 2026 and January 2027, to add to a fresh install. */
+export const anyRecords: fc.Arbitrary<
+    Omit<Records, "WeeklyReport" | "Settings">
+> = tags.chain(ActivityTag => {
+    const allTags = [...Object.values(BUILT_IN_TAGS), ...ActivityTag];
+    return fc
+        .tuple(checkIns(allTags.map(tag => tag.id)), conversations, others)
+        .map(([MoodEntry, coach, rest]) => ({
+            ActivityTag,
+            MoodEntry,
+            ...coach,
+            ...rest,
+        }));
+});
