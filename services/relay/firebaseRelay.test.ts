@@ -1,17 +1,17 @@
 import { deleteApp, initializeApp } from "firebase/app";
-import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
 import { sendEvent, startLocalServer } from "../../test/fakes/localServer";
 import { createFirebaseRelay } from "./firebaseRelay";
 
 const piece = text => ({ text, needsHelp: false });
-let server, app, connect;
+let server, app, connection;
 
 beforeEach(async () => {
     server = await startLocalServer();
     app = initializeApp({ projectId: "demo-moonpond" });
     const functions = getFunctions(app);
     connectFunctionsEmulator(functions, "127.0.0.1", server.port);
-    connect = async () => functions;
+    connection = { backend: { callable: name => httpsCallable(functions, name) }, account: { signIn: async () => "uid" } };
 });
 afterEach(() => Promise.all([server.close(), deleteApp(app)]));
 
@@ -31,7 +31,7 @@ test("hands on each piece, then gives the whole reply", async () => {
     server.answerWith(afterOneWord(finishWith({ result: piece("That 🐸") })));
     const onPiece = jest.fn();
 
-    const reply = await createFirebaseRelay(connect).coachReply({}, onPiece);
+    const reply = await firebaseRelay(connection).coachReply({}, onPiece);
 
     expect(onPiece.mock.calls).toEqual([[piece("That ")]]);
     expect(reply).toEqual(piece("That 🐸"));
@@ -53,7 +53,7 @@ test.each([
 ])("%s fails as %s", async (_, reason, respond) => {
     server.answerWith(respond);
     await expect(
-        createFirebaseRelay(connect).coachReply({}, () => {})
+        firebaseRelay(connection).coachReply({}, () => {})
     ).rejects.toMatchObject({ reason });
 });
 
@@ -63,13 +63,13 @@ test.each([
 ])("gives up on silence %s", async (_, respond) => {
     server.answerWith(respond);
     await expect(
-        createFirebaseRelay(connect, 150).coachReply({}, () => {})
+        firebaseRelay(connection, 150).coachReply({}, () => {})
     ).rejects.toMatchObject({ reason: "timeout" });
 });
 
 test("a refused sign-in is offline, and one that hangs times out", async () => {
-    const refused = createFirebaseRelay(() => Promise.reject(new Error()));
-    const hanging = createFirebaseRelay(() => new Promise(() => {}), 20);
+    const refused = firebaseRelay({ ...connection, account: { signIn: () => Promise.reject(new Error()) } });
+    const hanging = firebaseRelay({ ...connection, account: { signIn: () => new Promise(() => {}) } }, 20);
 
     await expect(refused.journalInsight({})).rejects.toMatchObject({
         reason: "offline",
@@ -81,7 +81,7 @@ test("a refused sign-in is offline, and one that hangs times out", async () => {
 });
 
 test("cancelling ends the calls under way, and not later ones", async () => {
-    const relay = createFirebaseRelay(connect);
+    const relay = firebaseRelay(connection);
     server.answerWith(afterOneWord(() => {}));
     await expect(relay.coachReply({}, relay.cancelAll)).rejects.toMatchObject({
         reason: "cancelled",

@@ -1,4 +1,3 @@
-import { type Functions, httpsCallable } from "firebase/functions";
 import { z } from "zod";
 import {
     type ModelText,
@@ -15,10 +14,11 @@ import {
     type RelayFailure,
 } from "../../domain/relay/RelayError";
 import { startSilenceTimer } from "../../domain/relay/silenceTimer";
+import type { Account } from "../account/account";
+import type { Backend } from "../backend/backend";
 import type { Relay } from "./relay";
 
-/** Resolves once the user is signed in, and rejects if that cannot be done. */
-type Connect = () => Promise<Functions>;
+type Connection = { backend: Backend; account: Account };
 
 // Any proxy's 429 has the same error code as our limit, so only a reason that
 // the relay itself gave is believed.
@@ -33,17 +33,17 @@ function reasonFor(error: unknown): RelayFailure {
 
 /** Every call streams, because only a streamed call can be aborted. */
 async function stream(
-    connect: Connect,
+    { backend, account }: Connection,
     call: { name: RelayCall; request: unknown; signal: AbortSignal },
     onChunk: (chunk: unknown) => void
 ): Promise<unknown> {
     const { name, request, signal } = call;
-    const functions = await connect().catch(() => {
+    await account.signIn().catch(() => {
         throw new RelayError("offline");
     });
     if (signal.aborted) return null;
 
-    const answer = await httpsCallable(functions, name).stream(request, {
+    const answer = await backend.callable(name).stream(request, {
         signal,
     });
     // An error rejects both `data` and the loop.
@@ -55,8 +55,8 @@ async function stream(
     return Promise.race([answer.data, Promise.resolve(null)]);
 }
 
-export function createFirebaseRelay(
-    connect: Connect,
+export function firebaseRelay(
+    connection: Connection,
     silenceMs = RELAY_SILENCE_MS
 ): Relay {
     const underWay = new Set<(reason: RelayFailure) => void>();
@@ -81,7 +81,7 @@ export function createFirebaseRelay(
 
             underWay.add(fail);
             stream(
-                connect,
+                connection,
                 { name, request, signal: controller.signal },
                 chunk => {
                     timer.restart();

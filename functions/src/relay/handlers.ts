@@ -14,24 +14,21 @@ import type {
 import { MODEL_CALLS_PER_DAY } from "../../../domain/relay/limits";
 import { RelayError } from "../../../domain/relay/RelayError";
 import { clip } from "../../../domain/text/clip";
+import type { Caller } from "../caller";
 import { readHelpMarker } from "./helpMarker";
 import type { ChatMessage, Model } from "./model/model";
 import { coachPrompt } from "./prompts/coachPrompt";
 import { insightPrompt } from "./prompts/insightPrompt";
 import { memoryPrompt, NO_NOTES } from "./prompts/memoryPrompt";
-import { fingerprintOf, isSameTicket, signTicket } from "./ticket";
 import type { Usage } from "./usage";
 
 /** One signed-in call, and what it may use. */
-export type CallContext = {
-    uid: string;
-    /** From the server's own claim. Null for a free user. */
-    purchaseKey: string | null;
+export type CallContext = Caller & {
     now: Date;
-    secret: string;
     model: Model;
     usage: Usage;
     signal?: AbortSignal;
+    hash(...parts: string[]): string;
     sendPiece(piece: ModelText): void;
 };
 
@@ -52,11 +49,11 @@ const isTodaySomewhere = (date: LocalDate, now: Date) =>
     isWithin(date, { from: dateAt(now, -12), to: dateAt(now, 14) });
 
 /** One purchase can be restored under many uids, so Pro is counted by purchase. */
-async function countModelCall({ usage, uid, purchaseKey, now }: CallContext) {
+async function countModelCall({ usage, uid, pro, now }: CallContext) {
     const isAllowed = await usage.countModelCall(
-        purchaseKey ?? uid,
+        pro?.purchaseHash ?? uid,
         dateAt(now, 0),
-        MODEL_CALLS_PER_DAY[purchaseKey ? "pro" : "free"]
+        MODEL_CALLS_PER_DAY[pro ? "pro" : "free"]
     );
     if (!isAllowed) throw new RelayError("ceiling");
 }
@@ -87,24 +84,27 @@ function fitNotes(notes: string): string {
     return /^[^]*[.!?\n]/.exec(kept)?.[0].trim() ?? kept;
 }
 
+/** Proves, with nothing stored, that this user's conversation was counted. */
+const ticketFor = (conversationId: string, { hash, uid }: CallContext) =>
+    hash("ticket", uid, conversationId);
+
 export const handlers: Handlers = {
     async createConversation({ conversationId, localDate }, context) {
-        const { uid, secret, usage, now, purchaseKey } = context;
-        const ticket = signTicket(secret, uid, conversationId);
-        if (purchaseKey) return { ticket };
-
-        if (!isTodaySomewhere(localDate, now))
-            throw new RelayError("wrongDate");
-        const fingerprint = fingerprintOf(ticket);
-        if (!(await usage.countConversation(uid, localDate, fingerprint)))
-            throw new RelayError("limit");
-        return { ticket };
+        const { uid, pro, hash, usage, now } = context;
+        if (!pro) {
+            if (!isTodaySomewhere(localDate, now))
+                throw new RelayError("wrongDate");
+            const fingerprint = hash("conversation", uid, conversationId);
+            if (!(await usage.countConversation(uid, localDate, fingerprint)))
+                throw new RelayError("limit");
+        }
+        return { ticket: ticketFor(conversationId, context) };
     },
 
     async coachReply(request, context) {
-        const { secret, uid } = context;
-        const ticket = signTicket(secret, uid, request.conversationId);
-        if (!isSameTicket(ticket, request.ticket))
+        const expected = ticketFor(request.conversationId, context);
+        // Hashed again, so that the time the comparison takes gives nothing away.
+        if (context.hash(request.ticket) !== context.hash(expected))
             throw new RelayError("ticket");
         return askModel(coachPrompt(request), context);
     },
