@@ -3,6 +3,8 @@ import { defineSecret } from "firebase-functions/params";
 import { deployedHost } from "./deployedHost";
 import { configuredStores } from "./purchases/configuredStores";
 import { createVerifyPurchase } from "./purchases/verifyPurchase";
+import { createRelay } from "./relay/createRelay";
+import { configuredModel } from "./relay/model/configuredModel";
 
 initializeApp();
 
@@ -11,3 +13,12 @@ export const verifyPurchase = createVerifyPurchase(
     configuredStores(process.env),
     [defineSecret("APPLE_PRIVATE_KEY")]
 );
+
+export const {
+    createConversation,
+    coachReply,
+    condenseMemory,
+    journalInsight,
+} = createRelay(deployedHost, () => configuredModel(process.env), [
+    defineSecret("MODEL_API_KEY"),
+]);

@@ -1,7 +1,11 @@
 import { deleteApp, initializeApp } from "firebase/app";
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
+import {
+    connectFunctionsEmulator,
+    getFunctions,
+    httpsCallable,
+} from "firebase/functions";
 import { sendEvent, startLocalServer } from "../../test/fakes/localServer";
-import { createFirebaseRelay } from "./firebaseRelay";
+import { firebaseRelay } from "./firebaseRelay";
 
 const piece = text => ({ text, needsHelp: false });
 let server, app, connection;
@@ -11,7 +15,10 @@ beforeEach(async () => {
     app = initializeApp({ projectId: "demo-moonpond" });
     const functions = getFunctions(app);
     connectFunctionsEmulator(functions, "127.0.0.1", server.port);
-    connection = { backend: { callable: name => httpsCallable(functions, name) }, account: { signIn: async () => "uid" } };
+    connection = {
+        backend: { callable: name => httpsCallable(functions, name) },
+        account: { signIn: async () => "uid" },
+    };
 });
 afterEach(() => Promise.all([server.close(), deleteApp(app)]));
 
@@ -68,8 +75,14 @@ test.each([
 });
 
 test("a refused sign-in is offline, and one that hangs times out", async () => {
-    const refused = firebaseRelay({ ...connection, account: { signIn: () => Promise.reject(new Error()) } });
-    const hanging = firebaseRelay({ ...connection, account: { signIn: () => new Promise(() => {}) } }, 20);
+    const refused = firebaseRelay({
+        ...connection,
+        account: { signIn: () => Promise.reject(new Error()) },
+    });
+    const hanging = firebaseRelay(
+        { ...connection, account: { signIn: () => new Promise(() => {}) } },
+        20
+    );
 
     await expect(refused.journalInsight({})).rejects.toMatchObject({
         reason: "offline",

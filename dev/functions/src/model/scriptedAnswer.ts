@@ -47,7 +47,9 @@ function reply(background: Background, turns: ChatMessage[]): string {
     const [freshest] = [...(topic?.replies ?? []), ...ANY_TOPIC.replies].sort(
         (a, b) => lastUse(a) - lastUse(b)
     );
-    return (heard.length === 1 ? openingFor(latest, background) : "") + freshest;
+    return (
+        (heard.length === 1 ? openingFor(latest, background) : "") + freshest
+    );
 }
 
 function notes({ memory, messages }: RelayRequest<"condenseMemory">): string {
