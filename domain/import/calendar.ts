@@ -1,0 +1,28 @@
+import type { DateRange, LocalDate } from "../dates/localDate";
+
+const FIRST_YEAR = 1900;
+const LAST_YEAR = 2099;
+
+/** Null for a day that does not exist, such as 30 February. */
+export function calendarDate(
+    year: number,
+    month: number,
+    day: number
+): LocalDate | null {
+    if (year < FIRST_YEAR || year > LAST_YEAR) return null;
+    const date = new Date(Date.UTC(year, month - 1, day));
+    return date.getUTCMonth() === month - 1 && date.getUTCDate() === day
+        ? date.toISOString().slice(0, 10)
+        : null;
+}
+
+/** From the earliest to the latest. Null when there are none. */
+export function spanOf(dates: Iterable<LocalDate>): DateRange | null {
+    let span: DateRange | null = null;
+    for (const date of dates) {
+        span ??= { from: date, to: date };
+        if (date < span.from) span.from = date;
+        if (date > span.to) span.to = date;
+    }
+    return span;
+}

@@ -1,0 +1,73 @@
+import Papa from "papaparse";
+import { Refusal } from "../../errors/Refusal";
+import { type Columns, daylioHeaderFor, findColumns } from "./columns";
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const LINES_SEARCHED = 50;
+const CHARACTERS_SEARCHED = 100_000;
+
+export type Header = {
+    separator: string;
+    headings: string[];
+    columns: Columns;
+    /** Everything before the first row, the header's own line included. */
+    linesAbove: string[];
+};
+
+/** Every early line, split in every way. */
+function candidatesIn(text: string): Header[] {
+    const lines = text
+        .slice(0, CHARACTERS_SEARCHED)
+        .split("\n", LINES_SEARCHED);
+    return lines.flatMap((line, index) =>
+        SEPARATORS.filter(separator => line.includes(separator)).map(
+            separator => {
+                const [headings = []] = Papa.parse<string[]>(line, {
+                    delimiter: separator,
+                }).data;
+                return {
+                    separator,
+                    headings,
+                    columns: findColumns(headings),
+                    linesAbove: lines.slice(0, index + 1),
+                };
+            }
+        )
+    );
+}
+
+const columnsNamed = ({ columns }: Header) =>
+    new Set(Object.values(columns)).size;
+
+/** For a Daylio file whose header was deleted, so that this line is a row. */
+function impliedBy({ separator, headings: row, linesAbove }: Header): Header[] {
+    const headings = daylioHeaderFor(row);
+    if (!headings) return [];
+    const columns = findColumns(headings);
+    return [
+        { separator, headings, columns, linesAbove: linesAbove.slice(0, -1) },
+    ];
+}
+
+/** Looks past titles and notes for the line that names the most columns. */
+export function findHeader(text: string): Header {
+    const candidates = candidatesIn(text);
+    const dated = candidates.filter(({ columns }) => "date" in columns);
+    const withMood = candidates.filter(({ columns }) => "mood" in columns);
+    const [written] = dated
+        .filter(header => withMood.includes(header))
+        .sort((a, b) => columnsNamed(b) - columnsNamed(a));
+    if (written) return written;
+
+    if (dated.length + withMood.length > 0) {
+        const missing = dated.length > 0 ? "mood" : "date";
+        throw new Refusal(
+            `This table has no ${missing} column. Head the column “${missing}” and try again.`
+        );
+    }
+    const [implied] = candidates.flatMap(impliedBy);
+    if (implied) return implied;
+    throw new Refusal(
+        "This isn't a file that Moonpond can read. Choose one from Moonpond or Daylio, or a UTF-8 CSV with columns headed “date” and “mood”."
+    );
+}

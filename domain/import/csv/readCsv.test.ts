@@ -1,0 +1,309 @@
+import { noProgress } from "../../archive/progress";
+import { dateQuestionOf, moodQuestionsOf, settleDiary } from "../diary";
+import { readCsv } from "./readCsv";
+
+const DAYLIO = "full_date,date,weekday,time,mood,activities,note_title,note";
+
+const open = (...lines) => readCsv(lines.join("\n"), "2027-01-21", noProgress);
+
+async function read(lines, { dateOrder = null, moods = {} } = {}) {
+    return settleDiary(await open(...lines), {
+        dateOrder,
+        moods: new Map(Object.entries(moods)),
+    });
+}
+
+const column = async (field, lines, answers?) =>
+    (await read(lines, answers)).checkIns.map(checkIn => checkIn[field]);
+
+describe("the shape of the table", () => {
+    const EXPECTED = [
+        { localDate: "2024-03-14", mood: "great", note: "Soup, then; tea" },
+        { localDate: "2024-03-15", mood: "low", note: null },
+    ];
+    const rows = (separator = ",") => [
+        ["date", "mood", "note"].join(separator),
+        ["2024-03-14", "5", '"Soup, then; tea"'].join(separator),
+        ["2024-03-15", "2", ""].join(separator),
+    ];
+
+    test.each([
+        ["semicolons", rows(";")],
+        ["tabs", rows("\t")],
+        ["bars", rows("|")],
+        ["a space after each comma", rows(", ")],
+        ["old Mac line ends", [rows().join("\r")]],
+        ["mixed line ends", [`${rows()[0]}\r`, ...rows().slice(1)]],
+        ["Excel's sep line", ["sep=;", ...rows(";")]],
+        [
+            "a title with other separators",
+            ['My "moods", 2024, so far', ";;", ...rows(";")],
+        ],
+        ["group names above the header", ["Date,Mood,", ...rows()]],
+        ["empty rows", rows().flatMap(row => [row, "", " ", ",,"])],
+        ["a code fence", ["```csv", ...rows(), "```"]],
+        [
+            "headings in words",
+            ["Entry Date ,MOOD (1-5),Notes", ...rows().slice(1)],
+        ],
+        [
+            "a note without its quotes",
+            rows().map(row => row.replaceAll('"', "")),
+        ],
+    ])("reads %s", async (_, lines) => {
+        const { checkIns, skipped } = await read(lines);
+        expect(checkIns).toMatchObject(EXPECTED);
+        expect(skipped).toEqual([]);
+    });
+
+    test("a stray quote does not swallow the rows below it", async () => {
+        expect(
+            await column("note", [
+                "date,mood,note",
+                '2024-03-01,3,"Never closed',
+                "2024-03-02,3,Plain",
+                '2024-03-03,3,"Two\nlines"',
+                '2024-03-04,3,"She said "hi" to me"',
+                '2024-03-05,3,"Cut sho',
+            ])
+        ).toEqual([
+            "Never closed",
+            "Plain",
+            "Two\nlines",
+            'She said "hi" to me',
+            "Cut sho",
+        ]);
+    });
+
+    test("a skipped row has the number that a spreadsheet shows", async () => {
+        const { skipped } = await read([
+            "My moods",
+            "date,mood,note",
+            '2024-03-01,3,"Two\nlines"',
+            "",
+            "Total,12,",
+        ]);
+        expect(skipped).toEqual([
+            {
+                record: 2,
+                reason: "bad-date",
+                place: "Row 5",
+                excerpt: "Total, 12",
+            },
+        ]);
+    });
+
+    test.each([
+        [["date,steps", "2024-03-01,9000"], "no mood column"],
+        [["when,mood", "2024-03-01,3"], "no date column"],
+        [["Dear diary"], "isn't a file that Moonpond can read"],
+        [["date,mood", ""], "no rows"],
+    ])("refuses %j", async (lines, message) => {
+        await expect(open(...lines)).rejects.toThrow(message);
+    });
+});
+
+describe("dates and times", () => {
+    test.each([
+        ["2024/3/14", null],
+        ["20240314", null],
+        ["14.03.2024", null],
+        ["3/14/24", null],
+        ["14-Mar-24", null],
+        ["14th March 2024", null],
+        ["Thursday, March 14, 2024", null],
+        ["14 de marzo de 2024", null],
+        ["14. März 2024", null],
+        ["14 марта 2024 г.", null],
+        ["2024年3月14日", null],
+        ["45365", null],
+        ["45365.885416667", "21:15"],
+        ["45365,5", "12:00"],
+        ["2024-03-14T23:30:00-08:00", "23:30"],
+        ["2024-03-14T00:30:00.000Z", "00:30"],
+        ["3/14/2024 9:15:00 PM", "21:15"],
+        ["Mar 14, 2024 at 9 pm", "21:00"],
+    ])("reads %s", async (date, localTime) => {
+        const { checkIns } = await read(["date,mood", `"${date}",3`]);
+        expect(checkIns).toMatchObject([
+            { localDate: "2024-03-14", localTime },
+        ]);
+    });
+
+    test.each([
+        "2023-02-29",
+        "31/31/2024",
+        "14 March",
+        "2024",
+        "0224-03-14",
+        "soon",
+        "",
+    ])("skips the date %j", async date => {
+        const { skipped } = await read(["date,mood", `${date},3`]);
+        expect(skipped).toMatchObject([{ reason: "bad-date" }]);
+    });
+
+    test.each([
+        ["12:05 a. m.", "00:05"],
+        ["8:00:00 p.m.", "20:00"],
+        ["오후 8:00", "20:00"],
+        ["20.30", "20:30"],
+        ["0.30", "00:30"],
+        ["20h30", "20:30"],
+        ["0.75", "18:00"],
+        ["8:00 ÖS", null],
+        ["25:00", null],
+        ["evening", null],
+    ])("reads the time %s as %s", async (time, localTime) => {
+        const diary = await open("date,time,mood", `2024-03-14,${time},3`);
+        expect(diary.rows[0].localTime).toBe(localTime);
+        expect(diary.unreadTimes).toBe(localTime ? 0 : 1);
+    });
+
+    test("asks when day and month could be either way round", async () => {
+        const lines = ["date,mood", "01/01/2024,3", "03/04/2024,3"];
+        expect(dateQuestionOf(await open(...lines))).toEqual({
+            example: "03/04/2024",
+            choices: [
+                {
+                    order: "day-first",
+                    range: { from: "2024-01-01", to: "2024-04-03" },
+                },
+                {
+                    order: "month-first",
+                    range: { from: "2024-01-01", to: "2024-03-04" },
+                },
+            ],
+        });
+        await expect(read(lines)).rejects.toThrow("03/04/2024");
+        expect(
+            await column("localDate", lines, { dateOrder: "month-first" })
+        ).toEqual(["2024-01-01", "2024-03-04"]);
+    });
+
+    test.each([
+        [
+            "a short year could come first",
+            ["24-03-14,3"],
+            ["day-first", "year-first"],
+        ],
+        [
+            "rows disagree",
+            ["14/03/2024,3", "03/15/2024,3"],
+            ["day-first", "month-first"],
+        ],
+    ])("asks when %s", async (_, rows, orders) => {
+        const question = dateQuestionOf(await open("date,mood", ...rows));
+        expect(question.choices.map(choice => choice.order)).toEqual(orders);
+    });
+
+    test("one late day settles the order of all", async () => {
+        expect(
+            await column("localDate", [
+                "date,mood",
+                "03/04/2024,3",
+                "03/14/2024,3",
+            ])
+        ).toEqual(["2024-03-04", "2024-03-14"]);
+    });
+
+    test("Daylio's date in words settles the order", async () => {
+        expect(
+            await column("localDate", [
+                DAYLIO,
+                "03/04/2024,4-Mar,Monday,8:00,rad,,,",
+            ])
+        ).toEqual(["2024-03-04"]);
+    });
+
+    test.each(["14-Mar", "14-Mar-27", "3/14/2027", "2027-03-14"])(
+        "Daylio's year column outranks a spreadsheet's %s",
+        async date => {
+            const lines = [
+                "year,date,weekday,time,mood",
+                `2018,${date},Wednesday,8:00,rad`,
+            ];
+            expect(await column("localDate", lines)).toEqual(["2018-03-14"]);
+        }
+    );
+
+    test("reads year, month and day from three columns", async () => {
+        const lines = ["Year,Month,Day,Mood", "2024,3,4,5", "2024,April,3,5"];
+        expect(await column("localDate", lines)).toEqual([
+            "2024-03-04",
+            "2024-04-03",
+        ]);
+    });
+});
+
+describe("moods", () => {
+    const table = (heading, ...moods) => [
+        `date,${heading}`,
+        ...moods.map(mood => `2024-03-14,"${mood}"`),
+    ];
+    const asked = async lines =>
+        moodQuestionsOf(await open(...lines)).map(({ name }) => name);
+
+    test("reads our names, Daylio's and 1 to 5", async () => {
+        const lines = table(
+            "mood",
+            "GREAT",
+            " Okay ",
+            "meh",
+            "4.0",
+            "2,0",
+            "1/5",
+            "５"
+        );
+        expect(await column("mood", lines)).toEqual([
+            "great",
+            "okay",
+            "okay",
+            "good",
+            "low",
+            "awful",
+            "great",
+        ]);
+    });
+
+    test("asks about every number of another scale", async () => {
+        expect(await asked(table("mood", 4, 10, 7))).toEqual(["10", "7", "4"]);
+        expect(await asked(table("mood", 0, 4))).toEqual(["4", "0"]);
+        expect(await asked(table("Mood (1-10)", 4, 5))).toEqual(["5", "4"]);
+    });
+
+    test("asks once about a name in any letter case, and rounds nothing", async () => {
+        expect(
+            moodQuestionsOf(
+                await open(...table("mood", "Foggy", 3.5, "foggy", 3))
+            )
+        ).toEqual([
+            { name: "Foggy", count: 2 },
+            { name: "3.5", count: 1 },
+        ]);
+    });
+
+    test.each(["n/a", "#DIV/0!", "-"])("%s is no mood", async mood => {
+        expect((await read(table("mood", mood))).skipped).toMatchObject([
+            { reason: "no-mood" },
+        ]);
+    });
+});
+
+describe("tags", () => {
+    test("a typed list may use commas", async () => {
+        const [tags] = await column("tags", [
+            "date,mood,tags",
+            '2024-03-14,3,"work,tea;rain"',
+        ]);
+        expect(tags).toEqual(["work", "tea", "rain"]);
+    });
+
+    test("a comma in one of Daylio's tags stays", async () => {
+        const [tags] = await column("tags", [
+            DAYLIO,
+            '2024-03-14,,,,rad,"eat, pray",,',
+        ]);
+        expect(tags).toEqual(["eat, pray"]);
+    });
+});

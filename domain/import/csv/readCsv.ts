@@ -1,0 +1,66 @@
+import { type Progress, stageOf } from "../../archive/progress";
+import type { LocalDate } from "../../dates/localDate";
+import { Refusal } from "../../errors/Refusal";
+import { type Diary, hasDate } from "../diary";
+import { mapInSteps } from "../inSteps";
+import { cellsOf, formatOf } from "./columns";
+import { findDateOrder } from "./dateOrder";
+import { moodReader } from "./moods";
+import { detailsReader } from "./readDetails";
+import { whenReader } from "./readWhen";
+import { readTable } from "./table";
+
+const CELLS_IN_EXCERPT = 5;
+
+/** Any table with a date and a mood: Daylio's, our own or a hand-made one. */
+export async function readCsv(
+    text: string,
+    today: LocalDate,
+    progress: Progress
+): Promise<Diary> {
+    const { header, rows } = readTable(text);
+    if (rows.length === 0)
+        throw new Refusal("This table has headings but no rows under them.");
+    const { columns, headings } = header;
+    const format = formatOf(columns);
+
+    const readWhen = whenReader(columns, today);
+    const lines = await mapInSteps(rows, stageOf(progress, 0, 0.5), row => {
+        const cell = cellsOf(row.cells, columns);
+        return { row, cell, when: readWhen(cell) };
+    });
+    const dated = lines.filter(({ when }) => hasDate(when.readings));
+
+    const readMood = moodReader({
+        heading: cellsOf(headings, columns)("mood"),
+        values: dated.map(({ cell }) => cell("mood")),
+        isDaylio: format === "daylio-csv",
+    });
+    const readDetails = detailsReader(
+        format,
+        lines.map(({ cell }) => cell)
+    );
+    return {
+        format,
+        dateOrder: findDateOrder(dated.map(({ when }) => when)),
+        unreadTimes: dated.filter(({ when }) => when.isTimeUnread).length,
+        rows: await mapInSteps(
+            lines,
+            stageOf(progress, 0.5, 1),
+            ({ row, cell, when }, index) => ({
+                source: {
+                    record: index + 1,
+                    place: `Row ${row.number}`,
+                    excerpt: row.cells
+                        .filter(Boolean)
+                        .slice(0, CELLS_IN_EXCERPT)
+                        .join(", "),
+                },
+                date: when.readings,
+                localTime: when.localTime,
+                mood: readMood(cell("mood")),
+                ...readDetails(cell),
+            })
+        ),
+    };
+}

@@ -1,0 +1,45 @@
+import { splitList, unescapeFormula } from "../../archive/csvCells";
+import { moodEntrySchema } from "../../entities/moodEntry";
+import type { Diary, DiaryRow } from "../diary";
+import { noteFrom } from "../notes";
+import type { Cells } from "./columns";
+import { readLevel } from "./moods";
+
+type Details = Pick<DiaryRow, "intensity" | "tags" | "note" | "own">;
+
+const ownSchema = moodEntrySchema.pick({
+    id: true,
+    createdAt: true,
+    updatedAt: true,
+});
+
+/** Our own text is exactly what was typed, so it holds no markup to remove. */
+function readOwnDetails(cell: Cells): Details {
+    const own = ownSchema.safeParse({
+        id: unescapeFormula(cell("id")),
+        createdAt: cell("createdAt"),
+        updatedAt: cell("updatedAt"),
+    });
+    return {
+        intensity: readLevel(cell("intensity")),
+        tags: splitList(unescapeFormula(cell("tags"))),
+        note: unescapeFormula(cell("note")) || null,
+        own: own.data ?? null,
+    };
+}
+
+export function detailsReader(
+    format: Diary["format"],
+    rows: readonly Cells[]
+): (cell: Cells) => Details {
+    if (format === "moonpond-csv") return readOwnDetails;
+    // People who type their own table list things with commas.
+    const isTyped =
+        format === "csv" && !rows.some(cell => cell("tags").includes("|"));
+    return cell => ({
+        intensity: null,
+        tags: cell("tags").split(isTyped ? /[,;]/ : "|"),
+        note: noteFrom(cell("title"), cell("note")),
+        own: null,
+    });
+}

@@ -1,0 +1,36 @@
+import type { LocalDate } from "../../dates/localDate";
+import { hasDate } from "../diary";
+import { fold } from "../text";
+import { type Cells, type Columns, formatOf } from "./columns";
+import { readDate, settleByWords, splitDateAndTime, withYear } from "./dates";
+import { readTime } from "./times";
+
+/** Reads a row's date and time from whichever columns the table has them in. */
+export function whenReader(columns: Columns, today: LocalDate) {
+    const isDaylio = formatOf(columns) === "daylio-csv";
+
+    function wholeDate(date: string, cell: Cells): string {
+        const [year] = /^\d{4}/.exec(cell("year")) ?? [];
+        if (!year) return date;
+        if (!isDaylio && hasDate(readDate(date, today))) return date;
+        return cell("month") && /^\d\d?$/.test(date)
+            ? fold(`${year} ${cell("month")} ${date}`)
+            : withYear(date, year);
+    }
+
+    return (cell: Cells) => {
+        const [date, timeInDate] = splitDateAndTime(fold(cell("date")));
+        const text = wholeDate(date, cell);
+        const readings = settleByWords(
+            readDate(text, today),
+            cell("dateInWords")
+        );
+        const time = columns.time === columns.date ? "" : fold(cell("time"));
+        const localTime =
+            readTime(time) ??
+            readTime(splitDateAndTime(time)[1]) ??
+            readTime(timeInDate);
+        const isTimeUnread = !localTime && (time || timeInDate) !== "";
+        return { text, readings, localTime, isTimeUnread };
+    };
+}

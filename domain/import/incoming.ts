@@ -1,0 +1,86 @@
+import { toInstant } from "../dates/localDate";
+import { type ActivityTag, tagKey, tidyTagName } from "../entities/activityTag";
+import type { MoodEntry } from "../entities/moodEntry";
+import type { Progress } from "../archive/progress";
+import { scoreOf } from "../mood/moodScale";
+import { type Answers, type Diary, settleDiary } from "./diary";
+import { type ImportedRecords, noRecords } from "./importedEntities";
+import { mapInSteps } from "./inSteps";
+import type { Skipped } from "./skipped";
+
+/** Whatever the file was, it comes down to this before it meets the journal. */
+export type Incoming = {
+    records: ImportedRecords;
+    /** Ids that the file did not have, and that therefore match nothing. */
+    madeIds: ReadonlySet<string>;
+    /** False when notes were left out, so that a blank one is not an edit. */
+    hasNotes: boolean;
+    skipped: Skipped[];
+};
+
+const TIME_IF_NONE = "12:00";
+
+export async function incomingFromDiary(
+    diary: Diary,
+    answers: Answers,
+    nextId: () => string,
+    progress: Progress
+): Promise<Incoming> {
+    const { checkIns, skipped } = settleDiary(diary, answers);
+    const madeIds = new Set<string>();
+    const tags = new Map<string, ActivityTag>();
+
+    function makeId() {
+        const id = nextId();
+        madeIds.add(id);
+        return id;
+    }
+
+    function tagIdFor(name: string, { localDate, updatedAt }: MoodEntry) {
+        const key = tagKey(name);
+        if (key === "") return [];
+        const tag = tags.get(key) ?? {
+            id: makeId(),
+            name: tidyTagName(name),
+            builtIn: false,
+            archived: false,
+            since: localDate,
+            updatedAt,
+        };
+        if (localDate < tag.since) tag.since = localDate;
+        tags.set(key, tag);
+        return tag.id;
+    }
+
+    const entries = await mapInSteps(checkIns, progress, checkIn => {
+        const { localDate, localTime, mood, intensity, note, own } = checkIn;
+        const createdAt =
+            own?.createdAt ??
+            toInstant(localDate, localTime ?? TIME_IF_NONE).toISOString();
+        const entry: MoodEntry = {
+            id: own?.id ?? makeId(),
+            createdAt,
+            localDate,
+            localTime,
+            mood,
+            moodScore: scoreOf(mood),
+            intensity,
+            tagIds: [],
+            note,
+            updatedAt: own?.updatedAt ?? createdAt,
+        };
+        const tagIds = checkIn.tags.flatMap(name => tagIdFor(name, entry));
+        return { ...entry, tagIds: [...new Set(tagIds)] };
+    });
+
+    return {
+        records: {
+            ...noRecords(),
+            ActivityTag: [...tags.values()],
+            MoodEntry: entries,
+        },
+        madeIds,
+        hasNotes: entries.some(entry => entry.note !== null),
+        skipped,
+    };
+}

@@ -1,0 +1,66 @@
+import type { Entities } from "../../archive/entities";
+import type { Progress } from "../../archive/progress";
+import { type ImportedName, keyOf, stagesBySize } from "../importedEntities";
+
+/** What an import does to one kind of record. */
+export type Changes<Item> = {
+    added: Item[];
+    replaced: { before: Item; after: Item }[];
+    /** How many the journal has already, and keeps as they are. */
+    present: number;
+};
+
+export type ImportPlan = { [Name in ImportedName]: Changes<Entities[Name]> };
+
+/** Returns `ours` itself to leave it alone. */
+export type Resolve<Item> = (ours: Item, theirs: Item) => Item;
+
+export function mergeByKey<Name extends ImportedName>(
+    name: Name,
+    ours: readonly Entities[Name][],
+    theirs: readonly Entities[Name][],
+    resolve: Resolve<Entities[Name]>
+): Changes<Entities[Name]> {
+    const byKey = new Map(ours.map(record => [keyOf(name, record), record]));
+    const changes: Changes<Entities[Name]> = {
+        added: [],
+        replaced: [],
+        present: 0,
+    };
+    for (const record of theirs) {
+        const before = byKey.get(keyOf(name, record));
+        const after = before ? resolve(before, record) : record;
+        if (!before) changes.added.push(after);
+        else if (after === before) changes.present += 1;
+        else changes.replaced.push({ before, after });
+    }
+    return changes;
+}
+
+export function writtenBy<Item>({ added, replaced }: Changes<Item>): Item[] {
+    return [...added, ...replaced.map(({ after }) => after)];
+}
+
+export function mapWritten<Item>(
+    { added, replaced, present }: Changes<Item>,
+    adjust: (item: Item) => Item
+): Changes<Item> {
+    return {
+        added: added.map(adjust),
+        replaced: replaced.map(pair => ({
+            ...pair,
+            after: adjust(pair.after),
+        })),
+        present,
+    };
+}
+
+export function stagesOfPlan(
+    progress: Progress,
+    plan: ImportPlan,
+    order?: readonly ImportedName[]
+) {
+    const sizeOf = (name: ImportedName) =>
+        plan[name].added.length + plan[name].replaced.length;
+    return stagesBySize(progress, sizeOf, order);
+}

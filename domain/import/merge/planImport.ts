@@ -1,0 +1,83 @@
+import type { Conversation } from "../../entities/conversation";
+import type { Message } from "../../entities/message";
+import type { Entities } from "../../archive/entities";
+import type { ImportedName, ImportedRecords } from "../importedEntities";
+import type { Incoming } from "../incoming";
+import {
+    type ImportPlan,
+    mapWritten,
+    mergeByKey,
+    type Resolve,
+    writtenBy,
+} from "./changes";
+import { mergeCheckIns } from "./mergeCheckIns";
+import { mergeTags } from "./mergeTags";
+import {
+    deliveredMessage,
+    newerEdit,
+    withMissingHealth,
+    withMissingNote,
+    withValues,
+} from "./resolvers";
+
+/** An export of some dates can hold only part of a conversation. */
+function recounter(messages: readonly Message[]) {
+    const counts = new Map<string, number>();
+    for (const { conversationId } of messages)
+        counts.set(conversationId, (counts.get(conversationId) ?? 0) + 1);
+    return (conversation: Conversation) =>
+        withValues(conversation, {
+            messageCount: counts.get(conversation.id) ?? 0,
+        });
+}
+
+/** What to add and replace. Nothing is ever removed. */
+export function planImport(
+    journal: ImportedRecords,
+    incoming: Incoming
+): ImportPlan {
+    const { records, madeIds } = incoming;
+    const merge = <Name extends ImportedName>(
+        name: Name,
+        resolve: Resolve<Entities[Name]>
+    ) => mergeByKey(name, journal[name], records[name], resolve);
+
+    const checkIns = mergeCheckIns(journal, incoming);
+    const inUse = new Set(writtenBy(checkIns).flatMap(({ tagIds }) => tagIds));
+    const tags = mergeTags(
+        journal.ActivityTag,
+        records.ActivityTag.filter(
+            ({ id }) => inUse.has(id) || !madeIds.has(id)
+        )
+    );
+    const messages = merge("Message", deliveredMessage);
+    const recount = recounter([...journal.Message, ...messages.added]);
+
+    return {
+        ActivityTag: tags.changes,
+        MoodEntry: mapWritten(checkIns, checkIn => ({
+            ...checkIn,
+            tagIds: tags.ourIds(checkIn.tagIds),
+        })),
+        JournalEntry: merge("JournalEntry", newerEdit),
+        Conversation: mapWritten(
+            merge("Conversation", (ours, theirs) =>
+                recount(newerEdit(ours, theirs))
+            ),
+            recount
+        ),
+        Message: messages,
+        CoachMemory: merge("CoachMemory", newerEdit),
+        CbtProgress: merge("CbtProgress", newerEdit),
+        ToolSession: merge("ToolSession", withMissingNote),
+        HealthDaily: merge("HealthDaily", withMissingHealth),
+        WeeklyReport: mapWritten(
+            merge("WeeklyReport", ours => ours),
+            report => ({
+                ...report,
+                topTags: tags.ourIds(report.topTags),
+                lowTags: tags.ourIds(report.lowTags),
+            })
+        ),
+    };
+}

@@ -1,0 +1,118 @@
+import { z } from "zod";
+import { type Entities, ENTITY_SCHEMAS } from "../archive/entities";
+import { countOfEntity } from "../archive/entityWording";
+import {
+    archiveHeaderSchema,
+    FORMAT_VERSION,
+    NEWER_FILE_MESSAGE,
+} from "../archive/format";
+import type { Progress } from "../archive/progress";
+import { Refusal } from "../errors/Refusal";
+import { scoreOf } from "../mood/moodScale";
+import {
+    type ImportedName,
+    keyOf,
+    noRecords,
+    stagesBySize,
+} from "./importedEntities";
+import type { Incoming } from "./incoming";
+import { mapInSteps } from "./inSteps";
+import type { SkipReason } from "./skipped";
+
+/** Without their writing these are empty shells. */
+const MOSTLY_WRITING: readonly ImportedName[] = [
+    "JournalEntry",
+    "Conversation",
+    "Message",
+    "CbtProgress",
+];
+
+const DAMAGED =
+    "This file is damaged or incomplete. Try another copy, or export it again.";
+
+const identitySchema = archiveHeaderSchema
+    .pick({ format: true, formatVersion: true })
+    .loose();
+const datedSchema = z.object({ localDate: z.string() });
+
+function parseJson(text: string): unknown {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw new Refusal(DAMAGED);
+    }
+}
+
+function parseArchive(text: string) {
+    const { data: file } = identitySchema.safeParse(parseJson(text));
+    if (!file) throw new Refusal("This JSON file wasn't made by Moonpond.");
+    if (file.formatVersion > FORMAT_VERSION)
+        throw new Refusal(NEWER_FILE_MESSAGE);
+    const { data: header } = archiveHeaderSchema.safeParse(file);
+    if (!header) throw new Refusal(DAMAGED);
+    const hasNotes = header.scope.notes;
+
+    function listOf(name: ImportedName): unknown[] {
+        const list = file?.[name] ?? [];
+        if (!Array.isArray(list)) throw new Refusal(DAMAGED);
+        return hasNotes || !MOSTLY_WRITING.includes(name) ? list : [];
+    }
+    return { hasNotes, listOf };
+}
+
+async function readList<Name extends ImportedName>(
+    name: Name,
+    list: readonly unknown[],
+    { records, skipped }: Incoming,
+    progress: Progress
+) {
+    const keys = new Set<string>();
+    const conversationIds = new Set(records.Conversation.map(({ id }) => id));
+
+    function take(raw: unknown): SkipReason | null {
+        const parsed = ENTITY_SCHEMAS[name].safeParse(raw);
+        if (!parsed.success) return "damaged";
+        const { data } = parsed;
+        if (
+            "conversationId" in data &&
+            !conversationIds.has(data.conversationId)
+        )
+            return "no-conversation";
+        if ("mood" in data) data.moodScore = scoreOf(data.mood);
+        // No reply will ever reach this phone, so it must offer a retry.
+        if ("role" in data && data.status === "sending") data.status = "failed";
+        const record = data as Entities[Name];
+        if (keys.has(keyOf(name, record))) return "repeated";
+        keys.add(keyOf(name, record));
+        records[name].push(record);
+        return null;
+    }
+
+    await mapInSteps(list, progress, (raw, index) => {
+        const reason = take(raw);
+        if (!reason) return;
+        skipped.push({
+            record: index + 1,
+            reason,
+            place: countOfEntity(name, 1),
+            excerpt: datedSchema.safeParse(raw).data?.localDate ?? "",
+        });
+    });
+}
+
+/** Moonpond's own JSON. One bad record is skipped and does not cost the rest. */
+export async function readArchive(
+    text: string,
+    progress: Progress
+): Promise<Incoming> {
+    const { hasNotes, listOf } = parseArchive(text);
+    const incoming: Incoming = {
+        records: noRecords(),
+        madeIds: new Set(),
+        hasNotes,
+        skipped: [],
+    };
+    for (const [name, stage] of stagesBySize(progress, of => listOf(of).length))
+        await readList(name, listOf(name), incoming, stage);
+    return incoming;
+}

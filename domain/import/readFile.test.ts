@@ -1,0 +1,106 @@
+import JSZip from "jszip";
+import { noProgress } from "../archive/progress";
+import { readFile } from "./readFile";
+
+jest.mock("../archive/format", () => ({
+    ...jest.requireActual("../archive/format"),
+    MAX_FILE_BYTES: 100_000,
+}));
+
+const read = contents =>
+    readFile(Buffer.from(contents), "2027-01-21", noProgress);
+
+const zipOf = (name, contents) =>
+    new JSZip()
+        .file(name, contents)
+        .generateAsync({ type: "uint8array", compression: "DEFLATE" });
+
+const daylioBackup = dayEntries =>
+    Buffer.from(
+        JSON.stringify({
+            customMoods: [{ id: 7, mood_group_id: 2 }],
+            dayEntries,
+        })
+    ).toString("base64");
+
+test.each([
+    ["an empty file", " \n", "is empty"],
+    [
+        "UTF-16",
+        Buffer.from("\uFEFFdate,mood\n2024-03-14,3", "utf16le"),
+        "CSV UTF-8",
+    ],
+    [
+        "UTF-16 without its mark",
+        Buffer.from("date,mood\n2024-03-14,3", "utf16le"),
+        "UTF-8",
+    ],
+    [
+        "Latin-1",
+        Buffer.from("date,mood\n2024-03-14,così così", "latin1"),
+        "CSV UTF-8",
+    ],
+    ["another app's JSON", '{"entries":[]}', "wasn't made by Moonpond"],
+    [
+        "JSON that was cut short",
+        '{"format":"moonpond","formatV',
+        "damaged or incomplete",
+    ],
+    [
+        "a newer format",
+        '{"format":"moonpond","formatVersion":99}',
+        "newer Moonpond",
+    ],
+    [
+        "a workbook",
+        zipOf("xl/workbook.xml", "<x/>"),
+        "spreadsheet's own format",
+    ],
+    ["another zip", zipOf("photo.jpg", "x"), "isn't from Moonpond or Daylio"],
+    [
+        "half a zip",
+        zipOf("backup.daylio", "x").then(zip => zip.slice(0, 40)),
+        "damaged",
+    ],
+    [
+        "a zip that unpacks past the limit",
+        zipOf("backup.daylio", "e".repeat(100_001)),
+        "100 MB",
+    ],
+    [
+        "a Daylio backup of another shape",
+        zipOf("backup.daylio", daylioBackup("?")),
+        "as CSV",
+    ],
+])("refuses %s", async (_, contents, message) => {
+    await expect(read(await contents)).rejects.toMatchObject({
+        name: "Refusal",
+        message: expect.stringContaining(message),
+    });
+});
+
+test("reads a Daylio backup that is not zipped, and makes nothing up", async () => {
+    const { diary } = await read(
+        daylioBackup([
+            {
+                year: 2024,
+                month: 1,
+                day: 29,
+                hour: 7,
+                minute: 5,
+                mood: 7,
+                tags: [99],
+            },
+            { year: 2023, month: 1, day: 29, mood: 8 },
+        ])
+    );
+    expect(diary.rows).toMatchObject([
+        {
+            date: { "year-first": "2024-02-29" },
+            localTime: "07:05",
+            mood: "good",
+            tags: [],
+        },
+        { date: { "year-first": null }, localTime: null, mood: null },
+    ]);
+});

@@ -1,0 +1,31 @@
+import type { Progress } from "../archive/progress";
+import type { LocalDate } from "../dates/localDate";
+import { Refusal } from "../errors/Refusal";
+import { readCsv } from "./csv/readCsv";
+import { isDaylioBackup, readDaylioBackup } from "./daylioBackup";
+import type { Diary } from "./diary";
+import type { Incoming } from "./incoming";
+import { readArchive } from "./readArchive";
+import { decodeText } from "./text";
+import { isZip, unzipCheckIns } from "./unzip";
+
+export type FileContents =
+    { kind: "diary"; diary: Diary } | { kind: "archive"; incoming: Incoming };
+
+/** Goes by what a file holds, since names get changed on the way. */
+export async function readFile(
+    bytes: Uint8Array,
+    today: LocalDate,
+    progress: Progress
+): Promise<FileContents> {
+    const text = decodeText(isZip(bytes) ? await unzipCheckIns(bytes) : bytes);
+    const [firstCharacter] = /\S/.exec(text) ?? [];
+    if (!firstCharacter) throw new Refusal("This file is empty.");
+    await progress(0);
+    if (firstCharacter === "{")
+        return { kind: "archive", incoming: await readArchive(text, progress) };
+    const diary = isDaylioBackup(text)
+        ? await readDaylioBackup(text, progress)
+        : await readCsv(text, today, progress);
+    return { kind: "diary", diary };
+}

@@ -1,0 +1,20 @@
+export const SKIP_REASONS = {
+    "bad-date": "The date can't be read",
+    "no-mood": "There is no mood",
+    repeated: "It is in the file twice",
+    damaged: "It is damaged",
+    "no-conversation": "Its conversation is missing",
+} as const;
+
+export type SkipReason = keyof typeof SKIP_REASONS;
+
+/** A row or record that stays behind. */
+export type Skipped = {
+    /** From 1, not counting the header or empty rows. */
+    record: number;
+    reason: SkipReason;
+    /** Where the user will find it, such as "Row 14". */
+    place: string;
+    /** Enough of it to recognise. May be empty. */
+    excerpt: string;
+};

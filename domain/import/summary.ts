@@ -1,0 +1,61 @@
+import type { DateRange } from "../dates/localDate";
+import { type Mood, type MoodEntry, MOODS } from "../entities/moodEntry";
+import { streakOn } from "../streak/streak";
+import { spanOf } from "./calendar";
+import { IMPORTED_NAMES, type ImportedName } from "./importedEntities";
+import type { ImportPlan } from "./merge/changes";
+import type { Skipped } from "./skipped";
+
+/** Made by the app from the rest, so a user would not count them. */
+const BOOKKEEPING: readonly ImportedName[] = ["ActivityTag", "WeeklyReport"];
+
+export type CheckInFigures = {
+    distinctDays: number;
+    span: DateRange | null;
+    longestStreak: number;
+    moodCounts: Record<Mood, number>;
+};
+
+/** What an import will do, or has done. */
+export type ImportSummary = {
+    added: Record<ImportedName, number>;
+    /** Of the check-ins that are added. */
+    figures: CheckInFigures;
+    /** Records that give way to a newer edit. */
+    updated: number;
+    alreadyPresent: number;
+    changesAnything: boolean;
+    skipped: Skipped[];
+};
+
+export function figuresOf(checkIns: readonly MoodEntry[]): CheckInFigures {
+    const days = [...new Set(checkIns.map(each => each.localDate))].sort();
+    const span = spanOf(days);
+    const counts = MOODS.map(mood => [
+        mood,
+        checkIns.filter(each => each.mood === mood).length,
+    ]);
+    return {
+        distinctDays: days.length,
+        span,
+        longestStreak: span ? streakOn(days, span.to).best : 0,
+        moodCounts: Object.fromEntries(counts),
+    };
+}
+
+export function summarise(plan: ImportPlan, skipped: Skipped[]): ImportSummary {
+    const counted = IMPORTED_NAMES.filter(
+        name => !BOOKKEEPING.includes(name)
+    ).map(name => plan[name]);
+    const added = IMPORTED_NAMES.map(name => [name, plan[name].added.length]);
+    return {
+        added: Object.fromEntries(added),
+        figures: figuresOf(plan.MoodEntry.added),
+        updated: counted.reduce((sum, each) => sum + each.replaced.length, 0),
+        alreadyPresent: counted.reduce((sum, each) => sum + each.present, 0),
+        changesAnything: Object.values(plan).some(
+            each => each.added.length + each.replaced.length > 0
+        ),
+        skipped,
+    };
+}

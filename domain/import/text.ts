@@ -1,0 +1,21 @@
+import { Refusal } from "../errors/Refusal";
+
+export function decodeText(bytes: Uint8Array): string {
+    try {
+        return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    } catch {
+        throw new Refusal(
+            "This file isn't a backup or UTF-8 text. If it's a spreadsheet, save it as “CSV UTF-8” and try again."
+        );
+    }
+}
+
+/** For comparing: letter case, width and kind of space no longer count. */
+export function fold(text: string): string {
+    return text
+        .normalize("NFKC")
+        .replace(/[\u200b\u200e\u200f]/g, "")
+        .replace(/\s+/g, " ")
+        .trim()
+        .toLowerCase();
+}
