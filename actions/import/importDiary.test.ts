@@ -1,0 +1,124 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { aCheckIn } from "../../test/builders/checkIn";
+import { testContext } from "../../test/builders/context";
+import {
+    importInto,
+    previewOf,
+    recordsIn,
+} from "../../test/builders/importing";
+import { storeRecords } from "../../test/builders/records";
+import { openImport } from "./openImport";
+import { runImport } from "./runImport";
+import { undoImport } from "./undoImport";
+
+const fixture = name =>
+    readFileSync(join(__dirname, "../../test/fixtures/imports", name));
+
+let context;
+beforeEach(async () => (context = await testContext()));
+
+test("a file over the limit is refused before it is read", async () => {
+    const read = jest.fn();
+    await expect(
+        openImport(context, { name: "a.csv", size: 100_000_001, read })
+    ).rejects.toThrow("100 MB");
+    expect(read).not.toHaveBeenCalled();
+});
+
+test("a preview writes nothing", async () => {
+    const before = await recordsIn(context);
+    const { summary } = await previewOf(context, fixture("daylio-damaged.csv"));
+    expect(summary.added.MoodEntry).toBe(3);
+    expect(summary.skipped).toHaveLength(3);
+    expect(await recordsIn(context)).toEqual(before);
+});
+
+test("no intensity is made up, and a tag counts from its first use", async () => {
+    await importInto(context, fixture("daylio-7col-12h.csv"));
+    const { MoodEntry, ActivityTag } = await recordsIn(context);
+    expect(MoodEntry.map(each => each.intensity)).toEqual(Array(6).fill(null));
+    expect(
+        Object.fromEntries(ActivityTag.map(tag => [tag.name, tag.since]))
+    ).toMatchObject({
+        work: "2019-03-07",
+        baking: "2019-03-09",
+        sleep: "2027-01-21",
+    });
+});
+
+test("a later export adds only its new rows, and no tag that only a matched row has", async () => {
+    await importInto(context, fixture("daylio-narrow-space.csv"));
+    const before = await recordsIn(context);
+    const { summary } = await importInto(
+        context,
+        fixture("daylio-narrow-space-later.csv")
+    );
+    expect(summary).toMatchObject({
+        added: { MoodEntry: 2, ActivityTag: 0 },
+        alreadyPresent: 5,
+    });
+    const after = await recordsIn(context);
+    expect(after.MoodEntry).toHaveLength(7);
+    expect(after.MoodEntry).toEqual(expect.arrayContaining(before.MoodEntry));
+});
+
+test("another answer to a mood question makes no doubles", async () => {
+    const file = fixture("daylio-columns-moved.csv");
+    await importInto(context, file, { Superb: "great", Middling: "okay" });
+    const { summary } = await importInto(context, file, {
+        Superb: "good",
+        Middling: "low",
+    });
+    expect(summary).toMatchObject({
+        changesAnything: false,
+        alreadyPresent: 5,
+    });
+});
+
+test("of two rows in one minute, the one that is missing is added", async () => {
+    await storeRecords(context.db, {
+        MoodEntry: [aCheckIn("2024-03-14", { note: "Second" })],
+    });
+    await importInto(
+        context,
+        "date,time,mood,note\n2024-03-14,12:00,4,First\n2024-03-14,12:00,4,Second"
+    );
+    const { MoodEntry } = await recordsIn(context);
+    expect(MoodEntry.map(each => each.note).sort()).toEqual([
+        "First",
+        "Second",
+    ]);
+});
+
+test("a double tap imports once", async () => {
+    const preview = await previewOf(context, fixture("daylio-8col-24h.csv"));
+    await Promise.all([
+        runImport(context, preview),
+        runImport(context, preview),
+    ]);
+    expect((await recordsIn(context)).MoodEntry).toHaveLength(6);
+});
+
+test("a failure at the very end leaves nothing behind", async () => {
+    const before = await recordsIn(context);
+    const preview = await previewOf(context, fixture("daylio-8col-24h.csv"));
+    const failing = async done => {
+        if (done === 1) throw new Error("Disk full");
+    };
+    await expect(runImport(context, preview, failing)).rejects.toThrow(
+        "Disk full"
+    );
+    expect(await recordsIn(context)).toEqual(before);
+});
+
+test("undo puts back check-ins, tags and reports as they were", async () => {
+    await storeRecords(context.db, { MoodEntry: [aCheckIn("2024-03-03")] });
+    const before = await recordsIn(context);
+    context.clock.advance(60_000);
+    const receipt = await importInto(context, fixture("daylio-8col-24h.csv"));
+    expect((await recordsIn(context)).WeeklyReport).toHaveLength(2);
+
+    await undoImport(context, receipt);
+    expect(await recordsIn(context)).toEqual(before);
+});

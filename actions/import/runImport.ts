@@ -1,0 +1,76 @@
+import type { Queries } from "../../database/database";
+import {
+    insertRecords,
+    replaceRecords,
+} from "../../database/repositories/importedRecords";
+import {
+    noProgress,
+    type Progress,
+    stageOf,
+} from "../../domain/archive/progress";
+import type { ImportedName } from "../../domain/import/importedEntities";
+import { inSteps } from "../../domain/import/inSteps";
+import {
+    type ImportPlan,
+    stagesOfPlan,
+} from "../../domain/import/merge/changes";
+import { planImport } from "../../domain/import/merge/planImport";
+import { type ImportSummary, summarise } from "../../domain/import/summary";
+import type { Clock } from "../../services/clock/clock";
+import { adoptRecoveryCode } from "../backup/adoptRecoveryCode";
+import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+import { type ImportPreview, readJournalFor } from "./previewImport";
+
+export type ImportContext = { db: Queries; clock: Clock };
+
+/** What was done, with all that it takes to undo it. */
+export type ImportReceipt = {
+    summary: ImportSummary;
+    plan: ImportPlan;
+};
+
+async function write<Name extends ImportedName>(
+    tx: Queries,
+    name: Name,
+    { added, replaced }: ImportPlan[Name],
+    progress: Progress
+) {
+    const adding = added.length / (added.length + replaced.length);
+    await inSteps(added, stageOf(progress, 0, adding), records =>
+        insertRecords(tx, name, records)
+    );
+    await inSteps(replaced, stageOf(progress, adding, 1), pairs =>
+        replaceRecords(
+            tx,
+            name,
+            pairs.map(pair => pair.after)
+        )
+    );
+}
+
+/**
+ * All or nothing. It matches against the journal again inside its transaction,
+ * so running it twice adds nothing the second time.
+ */
+export function runImport(
+    { db, clock }: ImportContext,
+    { incoming, recoveryCode }: ImportPreview,
+    progress = noProgress
+): Promise<ImportReceipt> {
+    return db.transaction(async tx => {
+        const plan = planImport(
+            await readJournalFor(tx, incoming, stageOf(progress, 0, 0.1)),
+            incoming
+        );
+        for (const [name, stage] of stagesOfPlan(
+            stageOf(progress, 0.1, 0.9),
+            plan
+        ))
+            await write(tx, name, plan[name], stage);
+
+        if (recoveryCode) await adoptRecoveryCode({ db: tx }, recoveryCode);
+        await refreshWeeklyReports({ db: tx, clock });
+        await progress(1);
+        return { summary: summarise(plan, incoming.skipped), plan };
+    });
+}

@@ -1,0 +1,51 @@
+import type { Queries } from "../../database/database";
+import {
+    deleteRecords,
+    replaceRecords,
+} from "../../database/repositories/importedRecords";
+import { noProgress, type Progress } from "../../domain/archive/progress";
+import {
+    IMPORTED_NAMES,
+    type ImportedName,
+} from "../../domain/import/importedEntities";
+import { inSteps } from "../../domain/import/inSteps";
+import {
+    type ImportPlan,
+    stagesOfPlan,
+} from "../../domain/import/merge/changes";
+import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+import type { ImportContext, ImportReceipt } from "./runImport";
+
+/** Messages must go before the conversations that they refer to. */
+const CHILDREN_FIRST = [...IMPORTED_NAMES].reverse();
+
+async function revert<Name extends ImportedName>(
+    tx: Queries,
+    name: Name,
+    { added, replaced }: ImportPlan[Name],
+    progress: Progress
+) {
+    await replaceRecords(
+        tx,
+        name,
+        replaced.map(pair => pair.before)
+    );
+    await inSteps(added, progress, records => deleteRecords(tx, name, records));
+}
+
+/** For straight after the import, before anything has been built on it. */
+export function undoImport(
+    { db, clock }: ImportContext,
+    { plan }: ImportReceipt,
+    progress = noProgress
+): Promise<void> {
+    return db.transaction(async tx => {
+        for (const [name, stage] of stagesOfPlan(
+            progress,
+            plan,
+            CHILDREN_FIRST
+        ))
+            await revert(tx, name, plan[name], stage);
+        await refreshWeeklyReports({ db: tx, clock });
+    });
+}
