@@ -27,7 +27,7 @@ export async function readCachedEntitlement(
 
 /**
  * Access is read from the keychain, which no imported file can reach. The
- * Settings record only reports it.
+ * Settings record only reports it, so failing to write that fails no purchase.
  */
 export async function cacheEntitlement(
     { db, secrets, clock }: CacheContext,
@@ -39,5 +39,5 @@ export async function cacheEntitlement(
     await updateSettings(db, {
         isPro: cached.isPro,
         proExpiresAt: cached.expiresAt,
-    });
+    }).catch(() => {});
 }
