@@ -53,10 +53,11 @@ function rejoinOverflow(cells: string[], header: Header): string[] {
 export function readTable(fileText: string) {
     const text = fileText.replace(/\r\n?/g, "\n");
     const header = findHeader(text);
-    const body = closeUpQuotes(text.slice(header.bodyStart), header);
+    const above = header.linesAbove.map(line => `${line}\n`).join("");
+    const body = closeUpQuotes(text.slice(above.length), header);
     const rows: TableRow[] = splitRows(body, header)
         .map((cells, index) => ({
-            number: header.linesAbove + index + 1,
+            number: header.linesAbove.length + index + 1,
             cells: rejoinOverflow(cells, header).map(cell => cell.trim()),
         }))
         .filter(({ cells }) => !cells.every(cell => BLANK.test(cell)));
