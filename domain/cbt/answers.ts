@@ -1,0 +1,89 @@
+import { z } from "zod";
+import type { CbtProgress } from "../entities/cbtProgress";
+import { clockTimeField } from "../entities/fields";
+import {
+    NONE,
+    type Question,
+    type QuestionKind,
+    type QuestionOf,
+} from "./content/question";
+import { sleepWindowSchema } from "./sleep/sleepWindow";
+
+/** By question id. An imported value can have any shape. */
+export type Answers = CbtProgress["answers"];
+
+export const MAX_ANSWER_LENGTH = 2000;
+export const MAX_ITEM_LENGTH = 200;
+export const MAX_RATING = 100;
+
+const rating = z.number().min(0).max(MAX_RATING);
+const optionIds = z.array(z.string());
+const itemSchema = z.object({
+    text: z.string(),
+    group: z.string().optional(),
+    rating: rating.optional(),
+});
+const items = z.array(itemSchema);
+
+const ANSWER_SCHEMAS = {
+    text: z.string(),
+    rating,
+    time: clockTimeField,
+    choice: optionIds,
+    quiz: optionIds,
+    list: items,
+    sort: items,
+    ladder: items,
+    sleepWindow: sleepWindowSchema,
+} satisfies Record<QuestionKind, z.ZodType>;
+
+export type Item = z.infer<typeof itemSchema>;
+export type AnswerOf<Kind extends QuestionKind> = z.infer<
+    (typeof ANSWER_SCHEMAS)[Kind]
+>;
+
+/** A value of the wrong shape reads as no answer. */
+export function answerTo<Kind extends QuestionKind>(
+    question: { id: string; kind: Kind },
+    answers: Answers
+) {
+    const { data } = ANSWER_SCHEMAS[question.kind].safeParse(
+        answers[question.id]
+    );
+    return data as AnswerOf<Kind> | undefined;
+}
+
+/** What is chosen after a tap. Past the limit, the oldest choice gives way. */
+export function toggleOption(
+    { options, max = options.length }: QuestionOf<"choice">,
+    chosen: string[],
+    tapped: string
+): string[] {
+    const offered = chosen.filter(id => options.some(one => one.id === id));
+    if (offered.includes(tapped)) return offered.filter(id => id !== tapped);
+    if (tapped === NONE) return [NONE];
+    return [...offered.filter(id => id !== NONE), tapped].slice(-max);
+}
+
+export function writtenItems(all: Item[] = []): Item[] {
+    return all.filter(item => item.text.trim() !== "");
+}
+
+/** Each piece of text that the user typed for these questions. */
+export function typedAnswers(
+    questions: Question[],
+    answers: Answers
+): string[] {
+    return questions.flatMap(question => {
+        switch (question.kind) {
+            case "text":
+                return answerTo(question, answers) ?? [];
+            case "list":
+            case "sort":
+            case "ladder":
+                return answerTo(question, answers)?.map(one => one.text) ?? [];
+            default:
+                return [];
+        }
+    });
+}

@@ -1,0 +1,102 @@
+import { assessRisk } from "../risk/assessRisk";
+import { type Answers, answerTo, typedAnswers } from "./answers";
+import {
+    type Condition,
+    type Session,
+    type Step,
+    stepSchema,
+} from "./content/programme";
+import { NONE } from "./content/question";
+
+/** `index` is the place in the session as written, whatever is left out. */
+export type Page = { index: number; step: Step };
+
+const chosenFor = (id: string, answers: Answers) =>
+    answerTo({ id, kind: "choice" }, answers);
+
+function isOnlyChoice(id: string, optionId: string, answers: Answers): boolean {
+    const chosen = chosenFor(id, answers);
+    return chosen?.length === 1 && chosen[0] === optionId;
+}
+
+/**
+ * Whether getting up at night and a sleep window may be offered. Skipped
+ * safety questions, and answers that cannot be read, count as no.
+ */
+export function areSleepChangesSafe(answers: Answers): boolean {
+    const signs = chosenFor("sleepWarningSigns", {
+        sleepWarningSigns: [],
+        ...answers,
+    });
+    return (
+        isOnlyChoice("sleepConditions", NONE, answers) &&
+        signs !== undefined &&
+        signs.every(sign => sign === NONE)
+    );
+}
+
+function holds(condition: Condition, answers: Answers): boolean {
+    if (typeof condition === "string")
+        return (
+            areSleepChangesSafe(answers) === (condition === "sleepChangesSafe")
+        );
+    return "is" in condition
+        ? isOnlyChoice(condition.answer, condition.is, answers)
+        : !isOnlyChoice(condition.answer, condition.isNot, answers);
+}
+
+const showsRisk = (step: Step, answers: Answers) =>
+    typedAnswers(step.questions, answers).some(
+        text => assessRisk(text).level === "crisis"
+    );
+
+/**
+ * The steps that these answers lead through. After an answer that shows risk,
+ * one offer of help takes the place of every step that would challenge it.
+ */
+export function pagesOf(session: Session, answers: Answers): Page[] {
+    const pages: Page[] = [];
+    let isAtRisk = false;
+    let hasOfferedHelp = false;
+
+    session.steps.forEach((step, index) => {
+        if (step.when && !holds(step.when, answers)) return;
+        if (!isAtRisk || !step.challenges) {
+            pages.push({ index, step });
+            isAtRisk ||= showsRisk(step, answers);
+        } else if (!hasOfferedHelp) {
+            pages.push({
+                index,
+                step: stepSchema.parse({ use: "pause-for-help" }),
+            });
+            hasOfferedHelp = true;
+        }
+    });
+    return pages;
+}
+
+export type Place = {
+    /** Null on the recap, which follows the last step. */
+    step: Step | null;
+    number: number;
+    total: number;
+    previousIndex: number | null;
+    nextIndex: number;
+};
+
+/** Where a stored step index lands: on the first page at or after it. */
+export function placeAt(
+    session: Session,
+    answers: Answers,
+    stepIndex: number
+): Place {
+    const pages = pagesOf(session, answers);
+    const position = pages.filter(page => page.index < stepIndex).length;
+    return {
+        step: pages[position]?.step ?? null,
+        number: position + 1,
+        total: pages.length + 1,
+        previousIndex: pages[position - 1]?.index ?? null,
+        nextIndex: pages[position + 1]?.index ?? session.steps.length,
+    };
+}

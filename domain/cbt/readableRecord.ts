@@ -1,0 +1,67 @@
+import type { CbtProgress } from "../entities/cbtProgress";
+import { answerTo } from "./answers";
+import { findSession, listProgrammes, questionsIn } from "./content/catalogue";
+import { describeAnswer } from "./describeAnswer";
+import { NIGHT_LABELS, SLEEP_DIARY } from "./sleep/night";
+import { STANDING_SESSION_ID } from "./standing";
+
+export type ReadableAnswer = {
+    questionId: string;
+    question: string;
+    answer: string | number;
+};
+
+export type ReadableRecord = {
+    programme: string;
+    session: string;
+    answers: ReadableAnswer[];
+};
+
+const OTHER_TITLES = new Map([
+    [SLEEP_DIARY.sessionId, "Sleep diary"],
+    [STANDING_SESSION_ID, "Current answers"],
+]);
+const OTHER_LABELS = new Map(Object.entries(NIGHT_LABELS));
+
+const asStored = (value: unknown) =>
+    typeof value === "string" || typeof value === "number"
+        ? value
+        : JSON.stringify(value);
+
+/**
+ * A stored record in the words that the screens use. What this release does
+ * not know, or cannot read, is given as stored, under its id.
+ */
+export function readableRecord(record: CbtProgress): ReadableRecord {
+    const { programId, sessionId, answers } = record;
+    const programme = listProgrammes().find(({ id }) => id === programId);
+    const session = findSession(record);
+    const steps =
+        sessionId === STANDING_SESSION_ID
+            ? programme?.sessions.flatMap(each => each.steps)
+            : session?.steps;
+    const questions = new Map(
+        questionsIn(steps ?? []).map(one => [one.id, one])
+    );
+    const ids = new Set([...questions.keys(), ...Object.keys(answers)]);
+
+    const read = (questionId: string): ReadableAnswer => {
+        const question = questions.get(questionId);
+        const value = question && answerTo(question, answers);
+        return {
+            questionId,
+            question:
+                question?.label ?? OTHER_LABELS.get(questionId) ?? questionId,
+            answer:
+                question && typeof value === "object"
+                    ? describeAnswer(question, answers).join("\n")
+                    : asStored(answers[questionId] ?? ""),
+        };
+    };
+
+    return {
+        programme: programme?.title ?? programId,
+        session: session?.title ?? OTHER_TITLES.get(sessionId) ?? sessionId,
+        answers: [...ids].map(read).filter(({ answer }) => answer !== ""),
+    };
+}

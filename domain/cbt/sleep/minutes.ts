@@ -1,0 +1,29 @@
+import {
+    type ClockTime,
+    clockTimeOf,
+    partsOfTime,
+} from "../../dates/localDate";
+
+export const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+const withinDay = (minutes: number) =>
+    (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+
+function sinceMidnight(time: ClockTime): number {
+    const { hour, minute } = partsOfTime(time);
+    return hour * MINUTES_PER_HOUR + minute;
+}
+
+/** Forwards round the clock, past midnight if need be. */
+export function minutesBetween(from: ClockTime, to: ClockTime): number {
+    return withinDay(sinceMidnight(to) - sinceMidnight(from));
+}
+
+export function timeBefore(time: ClockTime, minutes: number): ClockTime {
+    const result = withinDay(sinceMidnight(time) - minutes);
+    return clockTimeOf(
+        Math.floor(result / MINUTES_PER_HOUR),
+        result % MINUTES_PER_HOUR
+    );
+}

@@ -1,0 +1,83 @@
+import { z } from "zod";
+import type { LocalDate } from "../../dates/localDate";
+import { clockTimeField, countField } from "../../entities/fields";
+import type { SessionKey } from "../content/programme";
+import { MINUTES_PER_HOUR, minutesBetween } from "./minutes";
+
+/** Each night is a record of its own under this key, dated by its morning. */
+export const SLEEP_DIARY: SessionKey = {
+    programId: "insomnia",
+    sessionId: "sleep-diary",
+};
+
+export const nightIdOf = (morning: LocalDate) =>
+    `${SLEEP_DIARY.sessionId}-${morning}`;
+
+export const SLEEPINESS = [
+    "alert",
+    "a-little-sleepy",
+    "very-sleepy",
+    "dozed-off",
+] as const;
+export type Sleepiness = (typeof SLEEPINESS)[number];
+
+const LONGEST_NIGHT = 16 * MINUTES_PER_HOUR;
+
+const orBlank = <Value>(field: z.ZodType<Value>) =>
+    field.optional().catch(undefined);
+
+/** A night is saved as it is filled in, so any part can be missing. */
+export const nightSchema = z.object({
+    intoBed: orBlank(clockTimeField),
+    lightsOut: orBlank(clockTimeField),
+    minutesToFallAsleep: orBlank(countField),
+    minutesAwake: orBlank(countField),
+    finalWaking: orBlank(clockTimeField),
+    outOfBed: orBlank(clockTimeField),
+    sleepiness: orBlank(z.enum(SLEEPINESS)),
+});
+
+export type Night = z.infer<typeof nightSchema>;
+export type DiaryNight = { morning: LocalDate; night: Night };
+
+export const NIGHT_LABELS: Record<keyof Night, string> = {
+    intoBed: "Into bed",
+    lightsOut: "Lights out",
+    minutesToFallAsleep: "Minutes to fall asleep",
+    minutesAwake: "Minutes awake in the night",
+    finalWaking: "Final waking",
+    outOfBed: "Out of bed",
+    sleepiness: "Sleepiness the day before",
+};
+
+/** In minutes. */
+export type Sleep = { inBed: number; asleep: number };
+
+export type NightReading =
+    | ({ status: "complete" } & Sleep)
+    | { status: "unfinished" | "outOfOrder" | "tooLong" | "tooMuchAwake" };
+
+export function readNight(night: Night): NightReading {
+    const { intoBed, lightsOut, finalWaking, outOfBed } = night;
+    const { minutesToFallAsleep, minutesAwake } = night;
+    if (!intoBed || !lightsOut || !finalWaking || !outOfBed)
+        return { status: "unfinished" };
+
+    const inBed = minutesBetween(intoBed, outOfBed);
+    const dark = minutesBetween(intoBed, lightsOut);
+    const woke = minutesBetween(intoBed, finalWaking);
+    if (dark >= woke || woke > inBed) return { status: "outOfOrder" };
+    if (inBed > LONGEST_NIGHT) return { status: "tooLong" };
+    if (minutesToFallAsleep === undefined || minutesAwake === undefined)
+        return { status: "unfinished" };
+
+    const asleep = woke - dark - minutesToFallAsleep - minutesAwake;
+    return asleep < 0
+        ? { status: "tooMuchAwake" }
+        : { status: "complete", inBed, asleep };
+}
+
+/** A whole percentage, so that the figure shown is the figure that decides. */
+export function efficiencyOf({ inBed, asleep }: Sleep): number {
+    return Math.round((100 * asleep) / inBed);
+}

@@ -1,0 +1,33 @@
+import type { Answers } from "./answers";
+import { questionsIn } from "./content/catalogue";
+import type { Programme, Session } from "./content/programme";
+
+/**
+ * The record that holds a programme's standing answers, such as the sleep
+ * safety questions. An attempt keeps a copy as history; this one decides.
+ */
+export const STANDING_SESSION_ID = "standing-answers";
+
+export const standingIdOf = (programId: string) =>
+    `${programId}-${STANDING_SESSION_ID}`;
+
+const standingIdsIn = (session: Session) =>
+    questionsIn(session.steps).flatMap(({ id, standing }) =>
+        standing ? id : []
+    );
+
+/** What of a worksheet's answers its attempt keeps, and what the programme does. */
+export function splitAnswers(
+    programme: Programme,
+    session: Session,
+    answers: Answers
+) {
+    const anywhere = programme.sessions.flatMap(standingIdsIn);
+    const here = standingIdsIn(session);
+    const where = (keep: (id: string) => boolean): Answers =>
+        Object.fromEntries(Object.entries(answers).filter(([id]) => keep(id)));
+    return {
+        own: where(id => here.includes(id) || !anywhere.includes(id)),
+        standing: where(id => here.includes(id)),
+    };
+}
