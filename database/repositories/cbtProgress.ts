@@ -1,0 +1,147 @@
+import { and, between, desc, eq, max, ne, sql } from "drizzle-orm";
+import type { Answers } from "../../domain/cbt/answers";
+import type { SessionKey } from "../../domain/cbt/content/programme";
+import type { SessionTally } from "../../domain/cbt/progress";
+import {
+    type DiaryNight,
+    nightSchema,
+    SLEEP_DIARY,
+} from "../../domain/cbt/sleep/night";
+import { standingIdOf } from "../../domain/cbt/standing";
+import type { DateRange } from "../../domain/dates/localDate";
+import type { CbtProgress } from "../../domain/entities/cbtProgress";
+import type { Queries } from "../database";
+import { cbtProgress } from "../schema/records";
+
+const {
+    id,
+    programId,
+    sessionId,
+    attempt,
+    answers,
+    status,
+    localDate,
+    completedAt,
+    updatedAt,
+} = cbtProgress;
+const isFinished = eq(status, "completed");
+const isUnfinished = ne(status, "completed");
+
+const ofSession = (key: SessionKey) =>
+    and(eq(programId, key.programId), eq(sessionId, key.sessionId));
+
+export async function findProgress(
+    db: Queries,
+    recordId: string
+): Promise<CbtProgress | null> {
+    const [row] = await db.select().from(cbtProgress).where(eq(id, recordId));
+    return row ?? null;
+}
+
+export async function findUnfinishedAttempt(
+    db: Queries,
+    key: SessionKey
+): Promise<CbtProgress | null> {
+    const [row] = await db
+        .select()
+        .from(cbtProgress)
+        .where(and(ofSession(key), isUnfinished))
+        .orderBy(desc(updatedAt))
+        .limit(1);
+    return row ?? null;
+}
+
+/** The one finished last or, when none is finished, one that is under way. */
+export async function findLatestAttempt(
+    db: Queries,
+    key: SessionKey
+): Promise<CbtProgress | null> {
+    const [row] = await db
+        .select()
+        .from(cbtProgress)
+        .where(ofSession(key))
+        .orderBy(desc(completedAt), desc(attempt))
+        .limit(1);
+    return row ?? null;
+}
+
+/** Newest first. */
+export async function listAttemptIds(
+    db: Queries,
+    key: SessionKey
+): Promise<string[]> {
+    const rows = await db
+        .select({ id })
+        .from(cbtProgress)
+        .where(ofSession(key))
+        .orderBy(desc(localDate), desc(attempt));
+    return rows.map(row => row.id);
+}
+
+export async function nextAttemptNumber(
+    db: Queries,
+    key: SessionKey
+): Promise<number> {
+    const [row] = await db
+        .select({ latest: max(attempt) })
+        .from(cbtProgress)
+        .where(ofSession(key));
+    return (row?.latest ?? 0) + 1;
+}
+
+export function listSessionTallies(db: Queries): Promise<SessionTally[]> {
+    return db
+        .select({
+            programId,
+            sessionId,
+            timesFinished: sql<number>`sum(${isFinished})`,
+            lastFinishedOn: sql<
+                string | null
+            >`max(${localDate}) filter (where ${isFinished})`,
+            isUnderWay: sql`max(${isUnfinished})`.mapWith(Boolean),
+        })
+        .from(cbtProgress)
+        .where(ne(sessionId, SLEEP_DIARY.sessionId))
+        .groupBy(programId, sessionId)
+        .all();
+}
+
+export async function readStandingAnswers(
+    db: Queries,
+    programme: string
+): Promise<Answers> {
+    return (await findProgress(db, standingIdOf(programme)))?.answers ?? {};
+}
+
+/** Oldest first. */
+export async function listNights(
+    db: Queries,
+    { from, to }: DateRange
+): Promise<DiaryNight[]> {
+    const rows = await db
+        .select({ morning: localDate, answers })
+        .from(cbtProgress)
+        .where(and(ofSession(SLEEP_DIARY), between(localDate, from, to)))
+        .orderBy(localDate);
+    return rows.map(row => ({
+        morning: row.morning,
+        night: nightSchema.parse(row.answers),
+    }));
+}
+
+export async function putProgress(
+    db: Queries,
+    record: CbtProgress
+): Promise<void> {
+    await db
+        .insert(cbtProgress)
+        .values(record)
+        .onConflictDoUpdate({ target: id, set: record });
+}
+
+export async function deleteProgress(
+    db: Queries,
+    recordId: string
+): Promise<void> {
+    await db.delete(cbtProgress).where(eq(id, recordId));
+}
