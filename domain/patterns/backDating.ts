@@ -5,8 +5,8 @@ import { countLeading } from "../statistics/countLeading";
 /**
  * Someone who installs the app and fills in last week could choose every tag
  * for those days, though they fall before its `since`. This moves `since` back
- * over the check-ins that were written once the tag existed, and stops at the
- * first that was not, such as an imported one. `checkIns` is oldest first.
+ * over the days with a check-in written once the tag existed, and stops at the
+ * first without one, such as an imported day. `checkIns` is oldest first.
  */
 export function withBackDatedDays<Tag extends { since: LocalDate }>(
     tags: readonly Tag[],
@@ -18,8 +18,9 @@ export function withBackDatedDays<Tag extends { since: LocalDate }>(
         const earlier = countLeading(checkIns, each => each.localDate < since);
         for (let index = earlier - 1; index >= 0; index--) {
             const { createdAt, localDate } = checkIns[index]!;
-            if (Date.parse(createdAt) < madeAt) break;
-            since = localDate;
+            if (Date.parse(createdAt) >= madeAt) since = localDate;
+            const endsDay = checkIns[index - 1]?.localDate !== localDate;
+            if (endsDay && since !== localDate) break;
         }
         return { ...tag, since };
     });
