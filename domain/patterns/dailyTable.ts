@@ -89,7 +89,13 @@ type DayTotals = {
     tagged: boolean;
 };
 
-function oldestFirst(entries: readonly ScoredCheckIn[]): ScoredCheckIn[] {
+/** Hermes is no quicker at sorting a sorted list, so that case is skipped. */
+function oldestFirst(entries: readonly ScoredCheckIn[]) {
+    const isSorted = entries.every(
+        (entry, index) =>
+            index === 0 || entries[index - 1]!.localDate <= entry.localDate
+    );
+    if (isSorted) return entries;
     return [...entries].sort(({ localDate: a }, { localDate: b }) =>
         a === b ? 0 : a < b ? -1 : 1
     );

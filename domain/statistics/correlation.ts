@@ -14,19 +14,19 @@ export type PairSums = {
 const ROUNDING = 1e-10;
 
 export function sumPairs(xs: Series, ys: Series): PairSums {
-    const sums = { n: 0, x: 0, y: 0, xx: 0, yy: 0, xy: 0 };
-    for (let row = 0; row < xs.length; row++) {
-        const x = xs[row]!;
-        const y = ys[row]!;
-        if (!isKnown(x + y)) continue;
-        sums.n++;
-        sums.x += x;
-        sums.y += y;
-        sums.xx += x * x;
-        sums.yy += y * y;
-        sums.xy += x * y;
+    let [n, x, y, xx, yy, xy] = [0, 0, 0, 0, 0, 0];
+    for (let row = xs.length - 1; row >= 0; row--) {
+        const a = xs[row]!;
+        const b = ys[row]!;
+        if (!isKnown(a + b)) continue;
+        n++;
+        x += a;
+        y += b;
+        xx += a * a;
+        yy += b * b;
+        xy += a * b;
     }
-    return sums;
+    return { n, x, y, xx, yy, xy };
 }
 
 /** Pearson's r, or null when either side never varies. */

@@ -6,8 +6,9 @@ export type Series = readonly number[];
 
 export const UNKNOWN = NaN;
 
+/** Only NaN differs from itself. Hermes checks that faster than it calls isNaN. */
 export function isKnown(value: number): boolean {
-    return !Number.isNaN(value);
+    return value === value;
 }
 
 /** Whether this row's day comes straight after the day in the row above. */
@@ -22,8 +23,14 @@ export function dayBefore(values: Series, days: Series): Series {
     );
 }
 
+export function dayAfter(values: Series, days: Series): Series {
+    return values.map((_, row) =>
+        followsOn(days, row + 1) ? values[row + 1]! : UNKNOWN
+    );
+}
+
 export function dot(a: Series, b: Series): number {
     let total = 0;
-    for (let row = 0; row < a.length; row++) total += a[row]! * b[row]!;
+    for (let row = a.length - 1; row >= 0; row--) total += a[row]! * b[row]!;
     return total;
 }

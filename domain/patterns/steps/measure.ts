@@ -1,6 +1,6 @@
 // Step 1. Pearson's r over the whole journal decides what counts as a link.
 import { type PairSums, pearson, sumPairs } from "../../statistics/correlation";
-import { dayBefore, followsOn } from "../../statistics/series";
+import { dayAfter, isKnown, type Series } from "../../statistics/series";
 import type { DailyTable, Factor, TagFactor } from "../dailyTable";
 import type { Lag, Link, Measurement, NoLink } from "../finding";
 import { RULES } from "../rules";
@@ -14,9 +14,13 @@ const R_TOLERANCE = 1e-9;
 const NO_DAYS: MoodSums = { n: 0, y: 0, yy: 0 };
 
 /** Each factor against the same day's mood, then the next day's. */
-export function measureFactors(table: DailyTable): Measured[] {
-    const measures = [measurerAt(0, table), measurerAt(1, table)];
-    return table.factors.flatMap(factor =>
+export function measureFactors({
+    days,
+    mood,
+    factors,
+}: DailyTable): Measured[] {
+    const measures = [measurerAt(0, mood), measurerAt(1, dayAfter(mood, days))];
+    return factors.flatMap(factor =>
         measures.map(measure => ({ factor, result: classify(measure(factor)) }))
     );
 }
@@ -30,28 +34,29 @@ function classify(measurement: Measurement): Link | NoLink {
     return { status: "link", ...measurement, r };
 }
 
-function measurerAt(lag: Lag, { days, mood }: DailyTable) {
-    const isPaired = (row: number) => lag === 0 || followsOn(days, row);
-
+/** `moods` holds, in each row, the mood that the row's value is paired with. */
+function measurerAt(lag: Lag, moods: Series) {
     // With mood summed once from each row to the end, a tag costs only the
     // days that it is on, however long the journal and whenever it was made.
     const moodFrom: MoodSums[] = [];
-    for (let row = mood.length - 1, sums = NO_DAYS; row >= 0; row--) {
-        const y = mood[row]!;
-        if (isPaired(row))
+    for (let row = moods.length - 1, sums = NO_DAYS; row >= 0; row--) {
+        const y = moods[row]!;
+        if (isKnown(y))
             sums = { n: sums.n + 1, y: sums.y + y, yy: sums.yy + y * y };
         moodFrom.push(sums);
     }
     moodFrom.reverse();
 
     function measureTag({ id, rows, firstRow }: TagFactor): Measurement {
-        const { n, y, yy } = moodFrom[firstRow + lag] ?? NO_DAYS;
+        const { n, y, yy } = moodFrom[firstRow] ?? NO_DAYS;
         let daysWith = 0;
         let moodWith = 0;
         for (const row of rows) {
-            if (!isPaired(row + lag)) continue;
+            const mood = moods[row];
+            // An unknown mood is NaN, and no known one is 0.
+            if (!mood) continue;
             daysWith++;
-            moodWith += mood[row + lag]!;
+            moodWith += mood;
         }
         return {
             id,
@@ -66,8 +71,7 @@ function measurerAt(lag: Lag, { days, mood }: DailyTable) {
 
     return (factor: Factor): Measurement => {
         if (factor.kind === "tag") return measureTag(factor);
-        const values = lag ? dayBefore(factor.values, days) : factor.values;
-        const sums = sumPairs(values, mood);
+        const sums = sumPairs(factor.values, moods);
         return { id: factor.id, lag, n: sums.n, r: pearson(sums) };
     };
 }
