@@ -1,0 +1,47 @@
+import type { Database } from "../../database/database";
+import {
+    findJournalEntry,
+    putJournalEntry,
+} from "../../database/repositories/journalEntries";
+import { Refusal } from "../../domain/errors/Refusal";
+import { entryText } from "../../domain/journal/entryText";
+import type { ModelText } from "../../domain/relay/contract";
+import { ENTRY_TEXT_LIMIT } from "../../domain/relay/limits";
+import type { Relay } from "../../services/relay/relay";
+import { requireAiConsent } from "../coach/aiConsent";
+import { type AccessContext, readAccess } from "../pro/readAccess";
+
+/**
+ * Asks the model about a saved entry and keeps its answer. A free user's one
+ * insight is spent by being stored, so a failed try costs nothing.
+ */
+export async function fetchJournalInsight(
+    context: AccessContext & { db: Database; relay: Relay },
+    entryId: string
+): Promise<ModelText> {
+    const { db, clock, relay } = context;
+    const entry = await findJournalEntry(db, entryId);
+    if (!entry) throw new Refusal("This entry has been deleted.");
+    if (entry.insight && !(await readAccess(context)).can("unlimitedJournal"))
+        throw new Refusal("This entry has had its free insight.");
+    await requireAiConsent(db);
+
+    const sent = entryText(entry);
+    // Only an imported entry can be longer than the relay takes.
+    const answer = await relay.journalInsight({
+        text: sent.slice(0, ENTRY_TEXT_LIMIT),
+    });
+
+    await db.transaction(async tx => {
+        // It may have been edited or deleted while the model was thinking.
+        const latest = await findJournalEntry(tx, entryId);
+        if (!latest) return;
+        await putJournalEntry(tx, {
+            ...latest,
+            insight: answer.text,
+            insightAt: clock.now().toISOString(),
+            insightOutdated: entryText(latest) !== sent,
+        });
+    });
+    return answer;
+}

@@ -1,0 +1,113 @@
+import {
+    deleteJournalEntry,
+    journalDraft,
+    listJournalEntries,
+    putJournalEntry,
+} from "../../database/repositories/journalEntries";
+import { QuotaReached } from "../../domain/journal/journalQuota";
+import { testContext } from "../../test/builders/context";
+import { makePro } from "../../test/builders/pro";
+import { saveJournalEntry } from "./saveJournalEntry";
+
+const form = { type: "gratitude", title: "", body: "Frost on the bridge." };
+let context;
+
+const save = (id, changes = {}) =>
+    saveJournalEntry(context, { id, form: { ...form, ...changes } });
+const saveFive = () => Promise.all([..."abcde"].map(id => save(id)));
+const list = (filter = {}) =>
+    listJournalEntries(
+        context.db,
+        { type: null, words: "", ...filter },
+        { limit: 50, offset: 0 }
+    );
+
+beforeEach(async () => {
+    context = await testContext("2027-01-24T23:58"); // a Sunday
+});
+
+it("stores a trimmed entry on its day and week, and clears the draft", async () => {
+    await journalDraft().write(context.db, form);
+    await save("a", { title: "  ", body: " Frost.\n" });
+    expect(await list()).toMatchObject([
+        {
+            title: null,
+            body: "Frost.",
+            localDate: "2027-01-24",
+            weekStart: "2027-01-18",
+        },
+    ]);
+    expect(await journalDraft().read(context.db)).toBeNull();
+});
+
+it.each([
+    [{ body: " \n" }, "Write a few words first."],
+    [{ body: "x".repeat(10_001) }, "up to 10,000 characters"],
+    [{ title: "x".repeat(81) }, "up to 80 characters"],
+])("refuses what is out of bounds (%#)", async (changes, message) => {
+    await expect(save("a", changes)).rejects.toThrow(message);
+    expect(await list()).toEqual([]);
+});
+
+it("keeps an edited entry on its day, and leaves a new entry's draft alone", async () => {
+    await save("a");
+    await journalDraft().write(context.db, form);
+    context.clock.set("2027-03-01T09:00");
+    expect(await save("a", { body: "Thaw." })).toMatchObject({
+        body: "Thaw.",
+        localDate: "2027-01-24",
+    });
+    expect(await journalDraft().read(context.db)).toEqual(form);
+});
+
+it("lists newest first, by type and by words of the title or body", async () => {
+    await save("a", { title: "Heron" });
+    await save("b", { type: "goal", body: "Walk to the bridge." });
+    const ids = async filter => (await list(filter)).map(entry => entry.id);
+    expect(await ids({ words: "BRIDGE" })).toEqual(["b", "a"]);
+    expect(await ids({ words: "bridge heron" })).toEqual(["a"]);
+    expect(await ids({ type: "goal" })).toEqual(["b"]);
+    expect(await ids({ words: "%" })).toEqual([]);
+});
+
+describe("five a week", () => {
+    it("refuses a sixth until Monday, and keeps its draft", async () => {
+        await saveFive();
+        await journalDraft().write(context.db, form);
+        await expect(save("f")).rejects.toThrow(QuotaReached);
+        expect(await journalDraft().read(context.db)).toEqual(form);
+
+        context.clock.set("2027-01-25T00:01");
+        await save("f");
+        expect(await list()).toHaveLength(6);
+    });
+
+    it("holds when many are saved at once, and counts a double tap once", async () => {
+        await Promise.allSettled([..."aabbcdefgh"].map(id => save(id)));
+        expect((await list()).map(entry => entry.id)).toEqual([..."edcba"]);
+    });
+
+    it("allows editing, and gives nothing back for deleting", async () => {
+        await saveFive();
+        expect(await save("a", { body: "Edited" })).toMatchObject({
+            body: "Edited",
+        });
+        await deleteJournalEntry(context.db, "b");
+        await expect(save("f")).rejects.toThrow(QuotaReached);
+    });
+
+    it("does not count entries that were brought in", async () => {
+        const first = await save("a");
+        for (const id of "vwxyz")
+            await putJournalEntry(context.db, { ...first, id });
+        await saveFive();
+        expect(await list()).toHaveLength(10);
+    });
+
+    it("does not apply to Pro", async () => {
+        await makePro(context);
+        await saveFive();
+        await save("f");
+        expect(await list()).toHaveLength(6);
+    });
+});

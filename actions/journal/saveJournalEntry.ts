@@ -1,0 +1,91 @@
+import type { Database } from "../../database/database";
+import {
+    findJournalEntry,
+    journalDraft,
+    putJournalEntry,
+} from "../../database/repositories/journalEntries";
+import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
+import { toLocalDate, weekOf } from "../../domain/dates/localDate";
+import type { JournalEntry } from "../../domain/entities/journalEntry";
+import { Refusal } from "../../domain/errors/Refusal";
+import { entryText } from "../../domain/journal/entryText";
+import {
+    type JournalForm,
+    journalFormSchema,
+} from "../../domain/journal/journalForm";
+import {
+    entriesLeftAfter,
+    QuotaReached,
+} from "../../domain/journal/journalQuota";
+import { type AccessContext, readAccess } from "../pro/readAccess";
+
+type Written = Pick<JournalEntry, "type" | "title" | "body">;
+
+function checked(form: JournalForm): Written {
+    const { data, error } = journalFormSchema.safeParse(form);
+    if (error) throw new Refusal(error.issues[0]?.message);
+    return { ...data, title: data.title || null };
+}
+
+function created(id: string, written: Written, now: Date): JournalEntry {
+    const localDate = toLocalDate(now);
+    return {
+        id,
+        ...written,
+        createdAt: now.toISOString(),
+        localDate,
+        weekStart: weekOf(localDate).from,
+        insight: null,
+        insightAt: null,
+        insightOutdated: false,
+        updatedAt: now.toISOString(),
+    };
+}
+
+function edited(
+    entry: JournalEntry,
+    written: Written,
+    now: Date
+): JournalEntry {
+    const isRewritten = entryText(written) !== entryText(entry);
+    return {
+        ...entry,
+        ...written,
+        insightOutdated:
+            entry.insightOutdated || (entry.insight !== null && isRewritten),
+        updatedAt: now.toISOString(),
+    };
+}
+
+/**
+ * Creates the entry with this id, or edits it if it exists, so saving twice
+ * leaves one entry and spends one of the week's five.
+ */
+export async function saveJournalEntry(
+    context: AccessContext & { db: Database },
+    { id, form }: { id: string; form: JournalForm }
+): Promise<JournalEntry> {
+    const written = checked(form);
+    const access = await readAccess(context);
+    const now = context.clock.now();
+
+    return context.db.transaction(async tx => {
+        const existing = await findJournalEntry(tx, id);
+        const entry = existing
+            ? edited(existing, written, now)
+            : created(id, written, now);
+        if (!existing) {
+            const used = await readQuotaUsed(
+                tx,
+                "journalEntries",
+                entry.weekStart
+            );
+            if (entriesLeftAfter(used) === 0 && !access.can("unlimitedJournal"))
+                throw new QuotaReached();
+            await spendQuota(tx, "journalEntries", entry.weekStart);
+        }
+        await putJournalEntry(tx, entry);
+        await journalDraft(existing?.id).clear(tx);
+        return entry;
+    });
+}

@@ -1,0 +1,47 @@
+import type { JournalType } from "../domain/entities/journalEntry";
+
+/** A chosen prompt becomes the entry's title, so each one fits a title. */
+export const JOURNAL_PROMPTS: Record<JournalType, readonly string[]> = {
+    gratitude: [
+        "Which three small things went right today?",
+        "Who made your day a little easier, and how?",
+        "What did you taste, hear or smell today that you liked?",
+        "Which ordinary thing would you miss most if it were gone?",
+        "What did your body let you do today?",
+        "Who would you like to thank, and what would you say?",
+        "What do you have now that you once hoped for?",
+        "Where do you feel most at ease? Describe being there.",
+        "What made you laugh lately?",
+        "What could have gone wrong this week, and didn't?",
+        "What did an earlier you do that helps you today?",
+        "On a hard day, what was one thing that helped?",
+    ],
+    reflection: [
+        "What is taking up the most room in your head?",
+        "Which moment of today do you keep going back to?",
+        "What gave you energy today, and what took it away?",
+        "What would you say to a friend who'd had your day?",
+        "What did you want to say today, but didn't?",
+        "What are you feeling, and where in your body is it?",
+        "Which part of this worry is yours to change?",
+        "When did you last feel like yourself?",
+        "What have you changed your mind about lately?",
+        "What do you need that you haven't asked for?",
+        "What did you handle better than you would have a year ago?",
+        "What can you put down before you go to sleep?",
+    ],
+    goal: [
+        "What one thing would make tomorrow a good day?",
+        "What are you putting off, and what is its first two minutes?",
+        "What would you like more of this month?",
+        "What could you do less of, and what would that make room for?",
+        "Which habit will you try this week? Say when and where.",
+        "What usually gets in your way, and what will you do when it does?",
+        "Who would you like to be closer to, and how could you start?",
+        "What would good enough look like?",
+        "What would you try if nobody were watching?",
+        "How will you look after yourself this week?",
+        "Picture an ordinary good day a year from now. What's in it?",
+        "How far have you come, and what is the next small step?",
+    ],
+};

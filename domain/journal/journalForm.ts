@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { JOURNAL_TYPES, type JournalEntry } from "../entities/journalEntry";
+import { formatCount } from "../text/wording";
+
+export const TITLE_LIMIT = 80;
+export const BODY_LIMIT = 10_000;
+
+/** Whatever has been typed, saveable or not. */
+export const journalDraftSchema = z.object({
+    type: z.enum(JOURNAL_TYPES),
+    title: z.string(),
+    body: z.string(),
+});
+
+export const journalFormSchema = journalDraftSchema.extend({
+    title: z
+        .string()
+        .trim()
+        .max(TITLE_LIMIT, `A title holds up to ${TITLE_LIMIT} characters.`),
+    body: z
+        .string()
+        .trim()
+        .min(1, "Write a few words first.")
+        .max(
+            BODY_LIMIT,
+            `An entry holds up to ${formatCount(BODY_LIMIT)} characters.`
+        ),
+});
+
+export type JournalForm = z.infer<typeof journalFormSchema>;
+
+export function formOfEntry({ type, title, body }: JournalEntry): JournalForm {
+    return { type, title: title ?? "", body };
+}
