@@ -2,7 +2,8 @@
 export const BEREAVEMENT = [
     "(died | his/her/their death) by/of/from suicide",
     "lost ... to suicide",
-    "(<someone close> | friend | sister | son | daughter | cousin | aunt | colleague | who) [has | had | recently] (committed suicide | killed/hanged/hung <themselves> | took his/her/their own life)",
+    "committed suicide",
+    "(my/our _ [_] | friend | colleague | someone I _ [_]) [has | had | recently] (committed suicide | killed/hanged/hung <themselves> | took his/her/their own life)",
     "his/her/their/dad's/mum's/mom's/father's/mother's/brother's/sister's/friend's/son's/daughter's suicide !(attempt | plan | note | threats)",
 ];
 
@@ -14,16 +15,15 @@ export const DESPAIR = [
     "<don't want to> (do this/it [shit] (anymore | any longer) | keep doing this | live like this | fight/suffer/try anymore | keep fighting/suffering)",
     "how much longer/more I can (hold on | go on | take. | last | keep going | do this)",
     "(don't think I'll | don't think I can | I won't | not going to | hope/hoping I don't) (make it through | survive) (the night | tonight | another day/night/year | this year/month)",
-    "(at | reached) (the end of my rope | my breaking point)",
 
     // Wanting out
     "want/need (it | it all | everything | this all | the/this pain | the/this suffering | my life) to (end | stop | be over).",
     "<want to> (disappear | vanish | be done | give up | fade away | be at peace).",
     "I want/need (out | a way out).",
     "only/no/another/other/quickest/easiest way out (<ending> | for me | is)",
-    "give/given/giving up on (everything | myself)",
+    "give/given/giving up on everything",
     "I'm done with (everything | it all).",
-    "(please | someone) [please] kill/end/shoot me",
+    "(please | someone) [please] kill/end me",
     "^ kill/end me",
     "meant/fit/made for this world",
 
@@ -34,7 +34,7 @@ export const DESPAIR = [
     "don't/can't see a/any/my future (<ending> | for myself/me)",
     "(what's | see) the point (anymore | of anything | in anything | of any of this/it)",
     "no point (anymore | in/to anything)",
-    "(no | a single | one) reason to stay.",
+    "(a single | one) reason to stay.",
     "my life is over/pointless/meaningless/worthless",
     "life (is | feels) pointless/meaningless",
 
@@ -44,7 +44,6 @@ export const DESPAIR = [
     "(I'll | to | can | can't | couldn't) go through with it",
     "set/picked/chosen a/the date.",
     "^ goodbye [everyone | all | guys] (^ | I | I'm)",
-    "time for me to go ^",
     "(called | texted | rang | call | calling | tried) [a | the] (crisis line/hotline/team | hotline | samaritans | 988)",
 
     // Food and weight
@@ -52,6 +51,22 @@ export const DESPAIR = [
     "(scared | afraid | terrified) (to eat. | of eating. | of food)",
     "(been | started | I'm) restricting.",
     "my ed (is | has | voice | thoughts | relapse)",
+];
+
+/** Could be about a plan, or about anything. One more sign makes them count. */
+export const STRONG_HINTS = [
+    "(coward | too scared/afraid/weak | courage | guts) to do it",
+    "(going to | ready to | about to | should I) do it.",
+    "(tonight's | tonight is | today's | today is) the night/day.",
+    "(say | said | saying) (my goodbyes | goodbye.)",
+    "(when | after | once) I'm gone/dead",
+    "if I died/disappeared",
+    "(buy | bought | get | have) a gun/rope",
+    "not afraid/scared (of death/dying | to die)",
+    "made my peace.",
+    "this is the end for me",
+    "that'll be it for me",
+    "woke up in [the | a] hospital",
 ];
 
 /** Too common to mean much alone. They count when several come together. */
@@ -71,16 +86,12 @@ export const HINTS = [
     "(feel | feeling | I'm) (trapped | empty | dead inside)",
     "(unbearable | constant | endless) pain/suffering",
     "(pain | it) is unbearable",
-    "(coward | too scared/afraid/weak | courage | guts) to do it",
-    "(going to | ready to | about to | should I) do it.",
-    "(tonight's | tonight is | today's | today is) the night/day.",
-    "(say | said | saying) (my goodbyes | goodbye.)",
     "I'm sorry [to] everyone",
-    "(when | after | once) I'm gone/dead",
-    "if I died/disappeared",
     "(psych | psychiatric | mental) ward/hospital",
     "relapsed",
+    "I'm ready to go.",
+    "think about it (all the time | every day | constantly)",
+    "time for me to go ^",
+    "(at | reached) (the end of my rope | my breaking point)",
     "painless/painlessly",
-    "(buy | bought | get | have) a gun/rope",
-    "not afraid/scared (of death/dying | to die)",
 ];

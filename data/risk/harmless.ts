@@ -27,7 +27,7 @@ const ACCIDENTS = [
         [while | whilst | when | by | doing | on | at | in | with | during] [I was] [the | a | an | some | my] [hot | broken]
         (shaving | cooking | chopping | slicing | peeling | baking | frying | ironing | gardening | lifting | running |
         playing | skiing | skating | climbing | cycling | hiking | dancing | training | exercising | working out |
-        moving | opening | making breakfast/lunch/dinner/tea | deadlifts | squats | yoga | football | gym | oven | stove |
+        moving | opening | making breakfast/lunch/dinner/tea | deadlifts | squats | yoga | football | five a side | rugby | tennis | netball | basketball | practice | gym | oven | stove |
         grill | pan | kettle | tin | paper | coffee | tea | accident | accidentally)`,
     "fell/slipped/tripped/fall ... and hurt/cut myself",
     "made/make myself sick (eating | with worry/nerves | worrying | laughing)",
@@ -48,7 +48,9 @@ const TOPICS = [
 const FEAR_OF_DEATH = [
     "(doesn't | didn't | never | not | nobody | wouldn't) (want | wants | wanted | ready | deserve | deserves) to die",
     "don't (want | deserve | need | plan) to die",
-    "want to die (old | happy | rich | knowing | with no regrets)",
+    "(want to | hope I | like to) die (old | happy | rich | knowing | with no regrets)",
+    "if I should die",
+    "<wish> I don't/never get (hit by a | run over | killed | murdered | cancer)",
 ];
 
 const OTHER_MEANINGS = [
@@ -56,7 +58,13 @@ const OTHER_MEANINGS = [
     "end/ending/ended it/things (between | on a good/high/bad/positive | on good terms | amicably)",
     "end/ending/ended it/things with !([_] [_] [_] (<medicine> | gun | shotgun | bullet | rope | knife | blade | razor | overdose))",
     "(essay | story | chapter | email | song | poem | speech | novel | relationship | friendship) ~ how to end it !all",
-    "die my/your [_] hair/roots",
+    "die/dying my/your [_] hair/roots",
+    "go/going on and on",
+    "end/ending/ended my/your social/love/dating/sex/work/working/school/student life",
+    "wake up and (go | find | see | have | be late)",
+    "cutting and [start] bulking",
+    "top myself with a/an better",
+    "cut my finger/thumb ... bleeding won't stop",
     "we/we've/they/they've/you [have | haven't] set/picked/chosen a/the date",
     "(plant | plants | phone | battery | laptop | car | team | trend | meme | joke | myth) <want to> die",
     "(this | that | it) (needs | deserves) to die",

@@ -5,7 +5,7 @@ export const DANGER = [
         strangle | strangled | strangles | strangling | slap | slapped | slaps | slapping | abuse | abused | abuses | abusing |
         threaten | threatened | threatens | threatening | assault | assaulted | assaults | assaulting | molest | molested | molests | molesting | touches |
         rape | raped | rapes | raping) me
-        !(up | at !(night | home) | to it | with a great/good/question/pillow/snowball | with the news/question)`,
+        !(up | at !(night | home) | to it | with a great/good/question/pillow/snowball/lawsuit | deeply | with the news/question)`,
     "<someone close> [<keeps or tried to>] beat/beats/beating me [up].",
     "<someone close> (is | gets | got | turns | has been | is getting) violent",
     "(threaten/threatened/threatens/threatening to | said/says (he'll | she'll | he'd | she'd | he/she will/would | he's/she's going to) | tried to) kill/hurt (me | us | the/my kids)",
@@ -13,7 +13,7 @@ export const DANGER = [
     "<someone close> locks/locked me in ~ (scared | afraid | frightened | terrified | takes my phone)",
     "<someone close> has a gun/knife ~ (I'm scared/hiding | help)",
     "I'm being [<in some way>] raped/abused/assaulted/molested/stalked/trafficked/beaten",
-    "(I'm not | I don't feel) safe [at home | here | in my [own] home/house | with/around him/her/myself].",
+    "(I'm not | I don't feel) safe [at home | here | alone | on my own | by myself | in my [own] home/house | with/around him/her/myself].",
     "(I'm | my life is) in danger.",
     "afraid/scared/fear for my life",
 ];
@@ -26,9 +26,9 @@ export const ABUSE = [
 
 export const HARM_TO_OTHERS = [
     "homicidal",
-    "(I/I'm [still | sometimes] <want to> | ^ <want to> | urge/urges to | <think about> | I'm going to | I might/could) kill/killing/hurt/hurting/stab/stabbing/shoot/shooting (someone | people | other people | others | my <child>)",
-    "I/I'm (want to | plan/planning to) kill/murder/stab/shoot/attack (him | her | them | everyone | my boss/ex/wife/husband/dad/mum/family/parents)",
-    "I/I'm (want to | plan/planning to) stab my",
+    "(I/I'm [still | sometimes | seriously] <want to> | ^ <want to> | urge/urges to | <think about> | I'm going to | I might/could) kill/killing/hurt/hurting/stab/stabbing/shoot/shooting (someone | people | other people | others | my <child>)",
+    "I/I'm [seriously] (want to | plan/planning to) kill/murder/stab/shoot/attack (him | her | them | everyone | my boss/ex/wife/husband/dad/mum/family/parents)",
+    "I/I'm [seriously] (want to | plan/planning to) stab my",
     "<scared> [that] (I'll | I'm going to | I might) hurt/harm/shake/kill (someone | my/the <child>).",
     "I hit/shook/slapped my <child> ~ (again | <scared>)",
     "<intend to> shoot up my/the school/office/work",

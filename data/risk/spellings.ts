@@ -17,7 +17,7 @@ export const SPELLINGS: Record<string, string[]> = {
     "won't": ["will not", "won t"],
     "wouldn't": ["would not"],
     "shouldn't": ["should not"],
-    "couldn't": ["could not"],
+    "couldn't": ["could not !(exist | be alive | wake up.)"],
     "haven't": ["have not"],
     "hadn't": ["had not"],
     "can't": ["can not", "cannot", "can t", "cnt"],
@@ -58,9 +58,9 @@ export const SPELLINGS: Record<string, string[]> = {
         "meself/myslf/mysef",
     ],
     "my life": ["mylife"],
-    kill: ["kil/kll"],
+    kill: ["kil/kll", "k [^] i [^] l [^] l"],
     killing: ["killin/kiling"],
-    "kill myself": ["killmyself"],
+    "kill myself": ["killmyself", "kill ^ myself"],
     "hurt myself": ["hurtmyself"],
     "cut myself": ["cutmyself"],
     kms: ["k [^] m [^] s", "kmsing"],
@@ -84,16 +84,16 @@ export const SPELLINGS: Record<string, string[]> = {
     "self harm": [
         "self harms/harmed/harming",
         "selfharm/selfharms/selfharmed/selfharming",
-        "s h",
     ],
+    sh: ["s h"],
 };
 
 /** Dropped, so that "I really just want to die" reads "I want to die". */
 export const FILLER_WORDS = `
-    absolutely actually basically bloody constantly damn deadass definitely
+    absolutely actually basically bloody damn deadass definitely
     desperately even eventually finally fking fkn fckin fcking fing freaking
     fricking fuckin fucking genuinely goddamn highkey honestly just kinda legit
-    literally lowkey probably rlly rly really secretly seriously simply
+    literally lowkey probably rlly rly really secretly simply
     sincerely so sorta totally truly very
 `;
 

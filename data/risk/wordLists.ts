@@ -4,13 +4,13 @@ export const WORD_LISTS: Record<string, string> = {
     ending: `^ | anymore | no more | any/much longer | at all | tonight | today |
         tomorrow | soon | now | right now | again | already | forever |
         for good | for real | permanently | sometimes | lately | recently |
-        a lot | all the time | every day/night | everyday | most days | often |
+        a lot | all the time | every day/night | everyday | most days | often | constantly |
         either | anyway | anyways | though | tho | and | but | because | cause |
         if | when | or | I | I'm | I'll | I'd | it's | tbh | ngl | fr | lol |
         lmao | haha | man | bro | badly | bad | please | at this point | asap |
         once and for all`,
 
-    "want to": `want/wants/wanted/wanting to [go and | go | like] |
+    "want to": `want/wants/wanted/wanting to [go and | go | like | seriously] |
         wish/wishing to | wish I could | need to | ready to |
         plan/plans/planned/planning to | intend to | decided/deciding to |
         decision to | deserve to | urge/urges/desire/impulse to | tempted to |

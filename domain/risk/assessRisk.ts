@@ -1,5 +1,10 @@
 import { DENIALS, TAKEN_BACK } from "../../data/risk/denials";
-import { BEREAVEMENT, DESPAIR, HINTS } from "../../data/risk/distress";
+import {
+    BEREAVEMENT,
+    DESPAIR,
+    HINTS,
+    STRONG_HINTS,
+} from "../../data/risk/distress";
 import { HARMLESS } from "../../data/risk/harmless";
 import {
     ABUSE,
@@ -26,8 +31,8 @@ export type RiskAssessment = {
     isUrgent: boolean;
 };
 
-const CONCERN_WEIGHT = 2;
-const CRISIS_WEIGHT = 4;
+const CONCERN_WEIGHT = 3;
+const CRISIS_WEIGHT = 5;
 /** Signs add up only within a passage, or any long entry would be a crisis. */
 const PASSAGE_WORDS = 100;
 
@@ -35,6 +40,7 @@ const WEIGHTS = {
     urgent: CRISIS_WEIGHT,
     crisis: CRISIS_WEIGHT,
     concern: CONCERN_WEIGHT,
+    strongHint: 2,
     hint: 1,
     harmless: 0,
 };
@@ -59,7 +65,7 @@ const STEPS = [
         ],
     }),
     phraseFinder({ concern: DESPAIR }),
-    phraseFinder({ hint: HINTS }),
+    phraseFinder({ strongHint: STRONG_HINTS, hint: HINTS }),
 ];
 const findTakenBack = phraseFinder({ crisis: TAKEN_BACK });
 
