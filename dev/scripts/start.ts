@@ -7,6 +7,8 @@ const { port } = parseArgs({
     options: { port: { type: "string", default: "8081" } },
 }).values;
 
+const modelName = process.env.MODEL_BASE_URL ? process.env.MODEL_NAME : "";
+
 function announce(news: string) {
     console.log(`
 ${news}
@@ -28,7 +30,10 @@ let stopEmulators = () => {};
 try {
     stopEmulators = startEmulators({
         onReady: () =>
-            announce("The emulators are ready. Ctrl-C stops everything."),
+            announce(
+                "The emulators are ready. Ctrl-C stops everything.\n" +
+                    `The coach is answered by ${modelName || "a scripted stand-in"}.`
+            ),
         onFailure,
     });
     announce("Starting Moonpond and the Firebase emulators.");
@@ -47,7 +52,10 @@ const expo = spawn(
         port,
         "dev",
     ],
-    { stdio: "inherit" }
+    {
+        stdio: "inherit",
+        env: { ...process.env, EXPO_PUBLIC_MODEL_NAME: modelName },
+    }
 );
 
 // In a terminal Expo reads Ctrl-C as a key and quits, and no signal is sent.

@@ -1,4 +1,4 @@
-import { signInAnonymously } from "firebase/auth";
+import { type AuthError, signInAnonymously } from "firebase/auth";
 import { entitlementSchema } from "../../domain/entitlement/entitlement";
 import type { Backend } from "../backend/backend";
 import type { Secrets } from "../secrets/secrets";
@@ -16,8 +16,9 @@ export function firebaseAccount(
     { auth, callable }: Backend,
     secrets: Secrets
 ): Account {
-    /** Firebase signs out when it learns that the account no longer exists. */
-    function unlessAccountIsGone(error: unknown) {
+    /** Firebase signs out of an account that no longer exists, except on this code. */
+    async function unlessAccountIsGone(error: AuthError) {
+        if (error.code === "auth/invalid-refresh-token") await auth.signOut();
         if (auth.currentUser) throw error;
     }
 
