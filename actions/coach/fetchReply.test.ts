@@ -8,6 +8,7 @@ import { RELAY_CALLS } from "../../domain/relay/contract";
 import { RelayError } from "../../domain/relay/RelayError";
 import { aCheckIn } from "../../test/builders/checkIn";
 import { coachContext, failToSay, say } from "../../test/builders/coach";
+import { buyPlan } from "../pro/syncSubscription";
 import { withdrawAiConsent } from "./aiConsent";
 import { deleteConversation } from "./forget";
 import { queueMessage } from "./queueMessage";
@@ -82,6 +83,25 @@ test("an old conversation goes on for free until the account changes", async () 
     expect(relay.coachReply.mock.lastCall[0].ticket).toBe("new");
     expect(await statuses("a")).toEqual(Array(6).fill("sent"));
     expect(await readConversationsLeft(db, "2027-01-25")).toBe(9);
+});
+
+test("a subscriber whom the relay takes for free has the purchase checked again", async () => {
+    await buyPlan(context, "monthly");
+    context.account.uid = "changed";
+    relay.createConversation.mockRejectedValueOnce(new RelayError("limit"));
+
+    await say(context, "a", "Hello");
+
+    expect(context.account.verified.at(-1).uid).toBe("changed");
+    expect(await statuses("a")).toEqual(["sent", "sent"]);
+});
+
+test("the relay's limit stands for a free user, whose message is kept", async () => {
+    relay.createConversation.mockRejectedValueOnce(new RelayError("limit"));
+    await expect(say(context, "a", "Hello")).rejects.toMatchObject({
+        reason: "limit",
+    });
+    expect(await statuses("a")).toEqual(["failed"]);
 });
 
 test("a late reply does not bring back a deleted conversation", async () => {

@@ -1,4 +1,4 @@
-import type { Database, Queries } from "../../database/database";
+import type { Queries } from "../../database/database";
 import { readMemorySummary } from "../../database/repositories/coachMemory";
 import {
     appendMessage,
@@ -17,7 +17,7 @@ import type { Ids } from "../../services/ids/ids";
 import { requireAiConsent } from "./aiConsent";
 import { type TicketContext, withTicket } from "./withTicket";
 
-type Context = TicketContext & { db: Database; ids: Ids };
+type Context = TicketContext & { ids: Ids };
 
 /** Its conversation may have been deleted while the relay was answering. */
 async function requireWaiting(tx: Queries, message: Message) {

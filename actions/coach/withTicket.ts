@@ -5,16 +5,52 @@ import {
 } from "../../database/repositories/conversations";
 import { spendQuota } from "../../database/repositories/quota";
 import { toLocalDate } from "../../domain/dates/localDate";
-import { failedWith } from "../../domain/relay/RelayError";
+import type { RelayRequest } from "../../domain/relay/contract";
+import { RELAY_SILENCE_MS } from "../../domain/relay/limits";
+import { failedWith, RelayError } from "../../domain/relay/RelayError";
+import { startSilenceTimer } from "../../domain/relay/silenceTimer";
 import type { Relay } from "../../services/relay/relay";
-import type { AccessContext } from "../pro/readAccess";
+import { readAccess } from "../pro/readAccess";
+import {
+    type SubscriptionContext,
+    syncSubscription,
+} from "../pro/syncSubscription";
 
-export type TicketContext = AccessContext & { db: Database; relay: Relay };
+export type TicketContext = SubscriptionContext & {
+    db: Database;
+    relay: Relay;
+};
+
+/** The store has no time limit of its own, and the user is waiting for a reply. */
+function renewProClaim(context: TicketContext): Promise<void> {
+    return new Promise((resolve, reject) => {
+        const timer = startSilenceTimer(RELAY_SILENCE_MS, () =>
+            reject(new RelayError("timeout"))
+        );
+        void syncSubscription(context).then(timer.stop).then(resolve);
+    });
+}
+
+/** The server's record of Pro is short-lived, so a subscriber who is refused renews it once. */
+async function createConversation(
+    context: TicketContext,
+    request: RelayRequest<"createConversation">
+) {
+    try {
+        return await context.relay.createConversation(request);
+    } catch (error) {
+        const access = await readAccess(context);
+        if (!failedWith(error, "limit") || !access.can("unlimitedCoach"))
+            throw error;
+        await renewProClaim(context);
+        return context.relay.createConversation(request);
+    }
+}
 
 async function fetchTicket(context: TicketContext, conversationId: string) {
-    const { db, relay, clock } = context;
+    const { db, clock } = context;
     const localDate = toLocalDate(clock.now());
-    const { ticket } = await relay.createConversation({
+    const { ticket } = await createConversation(context, {
         conversationId,
         localDate,
     });

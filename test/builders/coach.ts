@@ -2,12 +2,20 @@ import { giveAiConsent } from "../../actions/coach/aiConsent";
 import { fetchReply } from "../../actions/coach/fetchReply";
 import { queueMessage } from "../../actions/coach/queueMessage";
 import { RelayError } from "../../domain/relay/RelayError";
+import { fakeAccount } from "../fakes/fakeAccount";
+import { fakePurchases } from "../fakes/fakePurchases";
 import { fakeRelay } from "../fakes/fakeRelay";
 import { testContext } from "./context";
 
 /** A fresh install whose user has agreed to use the coach. */
 export async function coachContext() {
-    const context = { ...(await testContext()), relay: fakeRelay() };
+    const base = await testContext();
+    const context = {
+        ...base,
+        relay: fakeRelay(),
+        account: fakeAccount(),
+        purchases: fakePurchases(base.clock),
+    };
     await giveAiConsent(context);
     return context;
 }
