@@ -209,7 +209,7 @@ test("a bad record is skipped with its reason, and the rest arrive", async () =>
     );
     expect(summary.skipped.map(each => each.reason)).toEqual([
         "repeated",
-        "damaged",
+        "bad-date",
         "damaged",
         "no-conversation",
     ]);

@@ -33,6 +33,7 @@ const DAMAGED =
 const identitySchema = archiveHeaderSchema
     .pick({ format: true, formatVersion: true })
     .loose();
+const scopeSchema = archiveHeaderSchema.shape.scope.pick({ notes: true });
 const datedSchema = z.object({ localDate: z.string() });
 
 function parseJson(text: string): unknown {
@@ -48,9 +49,9 @@ function parseArchive(text: string) {
     if (!file) throw new Refusal("This JSON file wasn't made by Moonpond.");
     if (file.formatVersion > FORMAT_VERSION)
         throw new Refusal(NEWER_FILE_MESSAGE);
-    const { data: header } = archiveHeaderSchema.safeParse(file);
-    if (!header) throw new Refusal(DAMAGED);
-    const hasNotes = header.scope.notes;
+    const { data: scope } = scopeSchema.safeParse(file.scope);
+    if (!scope) throw new Refusal(DAMAGED);
+    const hasNotes = scope.notes;
 
     function listOf(name: ImportedName): unknown[] {
         const list = file?.[name] ?? [];
@@ -58,6 +59,13 @@ function parseArchive(text: string) {
         return hasNotes || !MOSTLY_WRITING.includes(name) ? list : [];
     }
     return { hasNotes, listOf };
+}
+
+/** Dates and times are the only fields that have a format. */
+function reasonFor({ issues }: z.ZodError): SkipReason {
+    return issues.every(({ code }) => code === "invalid_format")
+        ? "bad-date"
+        : "damaged";
 }
 
 async function readList<Name extends ImportedName>(
@@ -71,7 +79,7 @@ async function readList<Name extends ImportedName>(
 
     function take(raw: unknown): SkipReason | null {
         const parsed = ENTITY_SCHEMAS[name].safeParse(raw);
-        if (!parsed.success) return "damaged";
+        if (!parsed.success) return reasonFor(parsed.error);
         const { data } = parsed;
         if (
             "conversationId" in data &&

@@ -1,6 +1,7 @@
 import { noProgress } from "../../archive/progress";
 import { dateQuestionOf, moodQuestionsOf, settleDiary } from "../diary";
 import { readCsv } from "./readCsv";
+import { MAX_ROWS } from "./table";
 
 const DAYLIO = "full_date,date,weekday,time,mood,activities,note_title,note";
 
@@ -73,6 +74,16 @@ describe("the shape of the table", () => {
             'She said "hi" to me',
             "Cut sho",
         ]);
+    });
+
+    test("empty rows do not count towards the limit", async () => {
+        const row = "2024-03-14,3\n";
+        expect(
+            (await open("date,mood", row, ",\n".repeat(MAX_ROWS))).rows
+        ).toHaveLength(1);
+        await expect(
+            open("date,mood", row.repeat(MAX_ROWS + 1))
+        ).rejects.toThrow("200,000 rows");
     });
 
     test("a skipped row has the number that a spreadsheet shows", async () => {

@@ -1,6 +1,5 @@
 import { type Progress, stageOf } from "../../archive/progress";
 import type { LocalDate } from "../../dates/localDate";
-import { Refusal } from "../../errors/Refusal";
 import { type Diary, hasDate } from "../diary";
 import { mapInSteps } from "../inSteps";
 import { cellsOf, formatOf } from "./columns";
@@ -19,8 +18,6 @@ export async function readCsv(
     progress: Progress
 ): Promise<Diary> {
     const { header, rows } = readTable(text);
-    if (rows.length === 0)
-        throw new Refusal("This table has headings but no rows under them.");
     const { columns, headings } = header;
     const format = formatOf(columns);
 

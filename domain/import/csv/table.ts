@@ -1,44 +1,42 @@
 import Papa from "papaparse";
+import { Refusal } from "../../errors/Refusal";
+import { formatCount } from "../../text/wording";
 import { findHeader, type Header } from "./header";
 
-/** `number` is the row's number in a spreadsheet. */
-export type TableRow = { number: number; cells: string[] };
+/** Fifty a day for ten years. Many more would not fit in a phone's memory. */
+export const MAX_ROWS = 200_000;
 
-/** Nothing but spaces, or a rule drawn in dashes or backticks. */
-const BLANK = /^[\s`=_-]*$/;
+/** `number` is the row's number in a spreadsheet. */
+type TableRow = { number: number; cells: string[] };
+
+/** Nothing, or a rule drawn in dashes or backticks. */
+const BLANK = /^[`=_-]*$/;
 
 /** With `a, "b, c"` the space would hide the quote from the parser. */
 function closeUpQuotes(body: string, { separator, headings }: Header) {
     if (!headings.slice(1).every(heading => heading.startsWith(" ")))
         return body;
-    const quotedCell = new RegExp(`([${separator}]) *((?:"[^"]*")+)`, "g");
+    const quotedCell = new RegExp(`(^|[${separator}\\n]) *((?:"[^"]*")+)`, "g");
     return body.replace(quotedCell, "$1$2");
 }
 
-function splitRows(body: string, header: Header): string[][] {
+function eachRow(body: string, header: Header, take: (row: string[]) => void) {
     const config = { delimiter: header.separator, newline: "\n" } as const;
     const { date = 0, mood = 0 } = header.columns;
     const cell = `[^${header.separator}\\n]*[${header.separator}]`;
     const rowStart = new RegExp(`\\n(?=(?:${cell}){${Math.max(date, mood)}})`);
-    const rows: string[][] = [];
     let start = 0;
     Papa.parse<string[]>(body, {
         ...config,
         step({ data, errors, meta }) {
-            if (errors.length === 0) rows.push(data);
-            // A stray quote runs on into the rows below. Read each on its own.
-            else {
-                for (const row of body
-                    .slice(start, meta.cursor)
-                    .split(rowStart))
-                    rows.push(
-                        ...Papa.parse<string[]>(row.trimEnd(), config).data
-                    );
-            }
+            const source = body.slice(start, meta.cursor);
             start = meta.cursor;
+            if (errors.length === 0) return take(data);
+            // A stray quote runs on into the rows below. Read each on its own.
+            for (const line of source.split(rowStart))
+                Papa.parse<string[]>(line.trimEnd(), config).data.forEach(take);
         },
     });
-    return rows;
 }
 
 /** Commas typed without quotes in a last column of text still belong to it. */
@@ -54,12 +52,21 @@ export function readTable(fileText: string) {
     const text = fileText.replace(/\r\n?/g, "\n");
     const header = findHeader(text);
     const above = header.linesAbove.map(line => `${line}\n`).join("");
-    const body = closeUpQuotes(text.slice(above.length), header);
-    const rows: TableRow[] = splitRows(body, header)
-        .map((cells, index) => ({
-            number: header.linesAbove.length + index + 1,
-            cells: rejoinOverflow(cells, header).map(cell => cell.trim()),
-        }))
-        .filter(({ cells }) => !cells.every(cell => BLANK.test(cell)));
+    const rows: TableRow[] = [];
+    let number = header.linesAbove.length;
+
+    eachRow(closeUpQuotes(text.slice(above.length), header), header, row => {
+        number += 1;
+        const cells = rejoinOverflow(row, header).map(cell => cell.trim());
+        if (cells.every(cell => BLANK.test(cell))) return;
+        if (rows.length === MAX_ROWS) {
+            throw new Refusal(
+                `This table has more than the ${formatCount(MAX_ROWS)} rows that Moonpond can read at once.`
+            );
+        }
+        rows.push({ number, cells });
+    });
+    if (rows.length === 0)
+        throw new Refusal("This table has headings but no rows under them.");
     return { header, rows };
 }
