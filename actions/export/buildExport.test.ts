@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { readFileSync } from "node:fs";
 import { countRecords } from "../../database/repositories/exportSelection";
 import { putCheckIn } from "../../database/repositories/moodEntries";
 import { splitList, unescapeFormula } from "../../domain/archive/csvCells";
@@ -99,6 +100,23 @@ describe("CSV", () => {
             note: 'A private note, with "quotes"\nand a second line',
         });
         expect(MoodEntry[5].note).toBe("'=private+1");
+    });
+
+    test("CBT answers stand beside their questions", async () => {
+        const { CbtAnswer, CbtProgram } = await (await journalOf()).tables();
+
+        expect(CbtAnswer[0]).toMatchObject({
+            programTitle: "Stress",
+            sessionTitle: "The stress loop",
+            question: "What went through your mind",
+            answer: 'A private thought, "quoted"\nand long',
+        });
+        expect(CbtProgram.map(row => row.id)).toEqual([
+            "stress",
+            "burnout",
+            "anxiety",
+            "insomnia",
+        ]);
     });
 
     test("reports and messages show names beside ids", async () => {
@@ -284,4 +302,23 @@ describe.each(["json", "tables"])("a long export to %s", format => {
             expect((await countRecords(journal.db, null)).MoodEntry).toBe(2500);
         }
     );
+});
+
+test("the manual describes every table and column", async () => {
+    const sections = readFileSync("docs/data-formats.md", "utf8").split(
+        "\n### "
+    );
+    const tables = await (await journalOf()).tables();
+
+    for (const [name, [row]] of Object.entries(tables)) {
+        const section = sections.find(text => text.split(/\W/)[0] === name);
+        // The later columns of the daily table are the user's tags.
+        const columns = Object.keys(row).slice(
+            0,
+            name === "Daily" ? 5 : undefined
+        );
+        expect(
+            columns.filter(column => !section?.includes(`\`${column}\``))
+        ).toEqual([]);
+    }
 });

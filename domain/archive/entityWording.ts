@@ -8,7 +8,7 @@ const NOUNS: Record<EntityName, [one: string, many?: string]> = {
     Conversation: ["conversation"],
     Message: ["message"],
     CoachMemory: ["coach memory", "coach memories"],
-    CbtProgress: ["CBT session"],
+    CbtProgress: ["CBT record"],
     ToolSession: ["calming exercise"],
     HealthDaily: ["day of health data", "days of health data"],
     WeeklyReport: ["weekly report"],

@@ -6,6 +6,7 @@ import {
     FORMAT_VERSION,
 } from "../archive/format";
 import { AI_MARKS } from "./addedFields";
+import { programmeOutlines } from "./programmeOutlines";
 import { type ExportScope, isComplete } from "./scope";
 import type { ExportWriter } from "./writer";
 
@@ -52,8 +53,10 @@ export function createJsonWriter(scope: ExportScope, now: Date): ExportWriter {
 
     return {
         add: (name, page) => append(name, withAiMarks(name, page)),
-        finish: async () =>
-            joinBytes([
+        async finish() {
+            if (scope.types.includes("CbtProgress"))
+                append("CbtProgram", programmeOutlines());
+            return joinBytes([
                 toUtf8(`{${header.join()}`),
                 ...[...arrays].flatMap(([key, parts]) => [
                     toUtf8(`,\n  "${key}": [`),
@@ -61,6 +64,7 @@ export function createJsonWriter(scope: ExportScope, now: Date): ExportWriter {
                     toUtf8(parts.length > 0 ? "\n  ]" : "]"),
                 ]),
                 toUtf8("\n}\n"),
-            ]),
+            ]);
+        },
     };
 }

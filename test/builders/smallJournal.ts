@@ -98,7 +98,7 @@ export const SMALL_JOURNAL = {
         {
             id: "attempt",
             programId: "stress",
-            sessionId: "stress-1",
+            sessionId: "stress-loop",
             attempt: 1,
             stepIndex: 2,
             answers: {

@@ -36,6 +36,10 @@ test("numbers stay bare, also below zero, and a missing value is empty", () => {
     );
 });
 
+test("a NUL is replaced, so that no reader stops at it", () => {
+    expect(readBack(["a\0b"])).toEqual(["a\uFFFDb"]);
+});
+
 test("any text comes back exactly", () => {
     fc.assert(
         fc.property(fc.array(anyText, { minLength: 1 }), texts => {

@@ -7,6 +7,8 @@ export const LINE_END = "\r\n";
 export const BYTE_ORDER_MARK = "\uFEFF";
 
 function toCell(value: unknown): unknown {
+    // pandas silently drops whatever follows a NUL.
+    if (typeof value === "string") return value.replace(/\0/g, "\uFFFD");
     if (typeof value !== "object" || value === null) return value;
     return Array.isArray(value) ? joinList(value) : JSON.stringify(value);
 }

@@ -1,6 +1,6 @@
 import { toUtf8 } from "../../archive/bytes";
 import type { Entities, EntityName } from "../../archive/entities";
-import { stageOf } from "../../archive/progress";
+import { type Progress, stageOf } from "../../archive/progress";
 import { toLocalDate } from "../../dates/localDate";
 import type { ActivityTag } from "../../entities/activityTag";
 import type { Conversation } from "../../entities/conversation";
@@ -9,10 +9,12 @@ import { withoutUnfinishedSteps } from "../../patterns/finishedHealth";
 import { pagesOf } from "../pages";
 import type { ExportScope } from "../scope";
 import type { ExportWriter } from "../writer";
-import { type Column, columnsOf } from "./columns";
+import { answerSheet, programmeSheet } from "./cbtSheets";
 import { BYTE_ORDER_MARK, csvLines } from "./csvLines";
 import { dailySheet, type DailySource } from "./dailySheet";
+import { entitySheet } from "./entitySheet";
 import { readmeOf } from "./readme";
+import type { Sheet } from "./sheet";
 import { zipFiles } from "./zipFiles";
 
 /** How much of the finishing is the daily table. The rest is zipping. */
@@ -21,7 +23,7 @@ const DAILY_SHARE = 0.1;
 export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
     const files = new Map([["README.txt", [toUtf8(readmeOf(scope, now))]]]);
 
-    function append<Row>(table: string, columns: Column<Row>[], rows: Row[]) {
+    function append<Row>(table: string, { columns, rows }: Sheet<Row>) {
         const fileName = `${table}.csv`;
         const parts = files.get(fileName) ?? [
             toUtf8(
@@ -39,36 +41,43 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
     const entries: DailySource["entries"] = [];
     const health: HealthDaily[] = [];
 
-    /** What later tables need from each record. */
-    const keep: { [Name in EntityName]?: (record: Entities[Name]) => void } = {
-        ActivityTag: tag => tags.set(tag.id, tag),
-        Conversation: conversation =>
-            conversations.set(conversation.id, conversation),
-        MoodEntry: ({ localDate, createdAt, moodScore, tagIds }) =>
-            entries.push({ localDate, createdAt, moodScore, tagIds }),
-        HealthDaily: day => health.push(day),
+    /** Besides its own table, a page feeds those that are made from it. */
+    const feed: { [Name in EntityName]?: (page: Entities[Name][]) => void } = {
+        ActivityTag: page => page.forEach(tag => tags.set(tag.id, tag)),
+        Conversation: page =>
+            page.forEach(each => conversations.set(each.id, each)),
+        MoodEntry: page =>
+            page.forEach(({ localDate, createdAt, moodScore, tagIds }) =>
+                entries.push({ localDate, createdAt, moodScore, tagIds })
+            ),
+        HealthDaily: page =>
+            health.push(...withoutUnfinishedSteps(page, toLocalDate(now))),
+        CbtProgress: page => append("CbtAnswer", answerSheet(page)),
     };
+
+    async function appendDaily(progress: Progress) {
+        const { columns, rows } = dailySheet({
+            entries,
+            tags: [...tags.values()],
+            health: scope.types.includes("HealthDaily") ? health : null,
+        });
+        const pages = pagesOf(rows);
+        for (const [index, page] of pages.entries()) {
+            await progress(index / pages.length);
+            append("Daily", { columns, rows: page });
+        }
+    }
 
     return {
         add(name, page) {
-            page.forEach(record => keep[name]?.(record));
-            append(name, columnsOf(name, { tags, conversations }), page);
+            append(name, entitySheet(name, page, { tags, conversations }));
+            feed[name]?.(page);
         },
         async finish(progress) {
-            if (scope.types.includes("MoodEntry")) {
-                const { columns, rows } = dailySheet({
-                    entries,
-                    tags: [...tags.values()],
-                    health: scope.types.includes("HealthDaily")
-                        ? withoutUnfinishedSteps(health, toLocalDate(now))
-                        : null,
-                });
-                const pages = pagesOf(rows);
-                for (const [index, page] of pages.entries()) {
-                    await progress((DAILY_SHARE * index) / pages.length);
-                    append("Daily", columns, page);
-                }
-            }
+            if (scope.types.includes("CbtProgress"))
+                append("CbtProgram", programmeSheet());
+            if (scope.types.includes("MoodEntry"))
+                await appendDaily(stageOf(progress, 0, DAILY_SHARE));
             return zipFiles(files, now, stageOf(progress, DAILY_SHARE, 1));
         },
     };

@@ -9,7 +9,7 @@ import type { MoodEntry } from "../../entities/moodEntry";
 import { withBackDatedDays } from "../../patterns/backDating";
 import { toDailyTable, valuesOf } from "../../patterns/dailyTable";
 import { HEALTH_VALUES, type ScoredCheckIn } from "../../patterns/journal";
-import type { Column } from "./columns";
+import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {
     /** Oldest first. */
@@ -49,8 +49,15 @@ function withDistinctNames<Row>(columns: Column<Row>[]): Column<Row>[] {
 }
 
 /** One row a day, from the very table that patterns are found in. */
-export function dailySheet({ entries, tags, health }: DailySource) {
-    const table = toDailyTable({ entries, tags: withBackDatedDays(tags, entries) });
+export function dailySheet({
+    entries,
+    tags,
+    health,
+}: DailySource): Sheet<LocalDate> {
+    const table = toDailyTable({
+        entries,
+        tags: withBackDatedDays(tags, entries),
+    });
     const rowByDate = new Map(table.dates.map((date, row) => [date, row]));
     const healthByDate = new Map(health?.map(day => [day.localDate, day]));
     const tagNames = new Map(tags.map(tag => [tag.id, tag.name]));

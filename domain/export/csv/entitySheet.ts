@@ -4,8 +4,7 @@ import {
     type EntityName,
 } from "../../archive/entities";
 import { type AddedFields, AI_MARKS } from "../addedFields";
-
-export type Column<Row> = { name: string; of(row: Row): unknown };
+import { fieldColumn, type Sheet } from "./sheet";
 
 /** The records that others refer to, by id. */
 export type Parents = {
@@ -47,10 +46,11 @@ function namesFrom({ tags, conversations }: Parents): AddedFields {
 }
 
 /** Every field of the entity's schema, in order, and the fields added to it. */
-export function columnsOf<Name extends EntityName>(
+export function entitySheet<Name extends EntityName>(
     name: Name,
+    rows: Entities[Name][],
     parents: Parents
-): Column<Entities[Name]>[] {
+): Sheet<Entities[Name]> {
     type Row = Entities[Name];
     const fields = Object.keys(ENTITY_SCHEMAS[name].shape) as (keyof Row &
         string)[];
@@ -58,8 +58,9 @@ export function columnsOf<Name extends EntityName>(
         ...(AI_MARKS[name] ?? []),
         ...(namesFrom(parents)[name] ?? []),
     ];
-    return fields.flatMap(field => [
-        { name: field, of: (row: Row) => row[field] },
+    const columns = fields.flatMap(field => [
+        fieldColumn<Row>(field),
         ...added.filter(column => column.after === field),
     ]);
+    return { columns, rows };
 }
