@@ -1,9 +1,10 @@
 import { Refusal } from "../../domain/errors/Refusal";
 import type { SqlConnection } from "../../services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
+import { staleWeeks } from "./0002-stale-weeks";
 
 /** In order. A released migration is never edited: add the next one. */
-export const MIGRATIONS = [firstRelease];
+export const MIGRATIONS = [firstRelease, staleWeeks];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */
 export async function migrate(

@@ -1,4 +1,15 @@
-import { and, between, count, desc, eq, inArray, sql } from "drizzle-orm";
+import {
+    and,
+    between,
+    count,
+    desc,
+    eq,
+    inArray,
+    lte,
+    max,
+    min,
+    sql,
+} from "drizzle-orm";
 import type { DateRange, LocalDate } from "../../domain/dates/localDate";
 import type { Mood, MoodEntry } from "../../domain/entities/moodEntry";
 import type { DayMood } from "../../domain/mood/moodScale";
@@ -22,6 +33,29 @@ export async function findCheckIn(
 ): Promise<MoodEntry | null> {
     const [row] = await db.select().from(moodEntries).where(eq(id, checkInId));
     return row ?? null;
+}
+
+export async function findLatestCheckIn(
+    db: Queries,
+    today: LocalDate
+): Promise<MoodEntry | null> {
+    const [row] = await db
+        .select()
+        .from(moodEntries)
+        .where(lte(localDate, today))
+        .orderBy(...NEWEST_FIRST)
+        .limit(1);
+    return row ?? null;
+}
+
+/** From the first day with a check-in to the last; null when there is none. */
+export async function readCheckInSpan(db: Queries): Promise<DateRange | null> {
+    // Asked for one at a time, each is a single step in the index.
+    const [first] = await db.select({ date: min(localDate) }).from(moodEntries);
+    const [last] = await db.select({ date: max(localDate) }).from(moodEntries);
+    return first?.date && last?.date
+        ? { from: first.date, to: last.date }
+        : null;
 }
 
 /** Newest first. */

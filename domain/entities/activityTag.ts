@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { capitalise } from "../text/wording";
 import { idField, instantField, localDateField } from "./fields";
 
 /** The limit for typed names. An imported name is never cut. */
@@ -23,13 +24,13 @@ const builtIn = (serial: number, name: string) => ({
 
 /** The ids are the same on every phone, so exports merge cleanly. */
 export const BUILT_IN_TAGS = {
-    exercise: builtIn(1, "Exercise"),
-    sleep: builtIn(2, "Sleep"),
-    work: builtIn(3, "Work"),
-    social: builtIn(4, "Social"),
-    family: builtIn(5, "Family"),
-    outdoors: builtIn(6, "Outdoors"),
-    screenTime: builtIn(7, "Screen time"),
+    exercise: builtIn(1, "exercise"),
+    sleep: builtIn(2, "sleep"),
+    work: builtIn(3, "work"),
+    social: builtIn(4, "social"),
+    family: builtIn(5, "family"),
+    outdoors: builtIn(6, "outdoors"),
+    screenTime: builtIn(7, "screen time"),
 } as const;
 
 export function tidyTagName(name: string): string {
@@ -39,4 +40,9 @@ export function tidyTagName(name: string): string {
 /** Two names with the same key are the same tag. */
 export function tagKey(name: string): string {
     return tidyTagName(name).toLowerCase();
+}
+
+/** The name as a chip or a title shows it. A spelling like "iPad" is kept. */
+export function tagLabel({ name }: { name: string }): string {
+    return name === name.toLowerCase() ? capitalise(name) : name;
 }

@@ -13,3 +13,12 @@ export function scoreOf(mood: Mood): number {
 export function moodNearest(score: number): Mood {
     return MOODS.find(mood => score >= scoreOf(mood) - 0.5) ?? "awful";
 }
+
+/** Each day counts once, however many check-ins it has. */
+export function averageOfDays(days: readonly DayMood[]): number {
+    return days.reduce((sum, day) => sum + day.average, 0) / days.length;
+}
+
+export function moodsByDate(days: readonly DayMood[]): Map<LocalDate, Mood> {
+    return new Map(days.map(day => [day.localDate, moodNearest(day.average)]));
+}
