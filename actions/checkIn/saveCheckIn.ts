@@ -1,0 +1,43 @@
+import {
+    findCheckIn,
+    putCheckIn,
+} from "../../database/repositories/moodEntries";
+import { draftValue } from "../../database/repositories/storedValue";
+import {
+    checkInDraftSchema,
+    type CheckInForm,
+} from "../../domain/checkIn/checkInForm";
+import { toLocalDate } from "../../domain/dates/localDate";
+import { Refusal } from "../../domain/errors/Refusal";
+import { scoreOf } from "../../domain/mood/moodScale";
+import type { Context } from "../context";
+
+export const checkInDraft = draftValue("checkIn", checkInDraftSchema);
+
+/** Adds the check-in or, if its id is known, changes it. */
+export function saveCheckIn(
+    { db, clock }: Context<"clock">,
+    form: CheckInForm
+): Promise<void> {
+    const now = clock.now();
+    return db.transaction(async tx => {
+        const saved = await findCheckIn(tx, form.id);
+        // After a flight west, a saved check-in can be dated tomorrow. It keeps its day.
+        if (
+            form.localDate > toLocalDate(now) &&
+            form.localDate !== saved?.localDate
+        ) {
+            throw new Refusal(
+                "That day hasn't come yet. Choose today or earlier."
+            );
+        }
+        await putCheckIn(tx, {
+            ...form,
+            moodScore: scoreOf(form.mood),
+            note: form.note || null,
+            createdAt: saved?.createdAt ?? now.toISOString(),
+            updatedAt: now.toISOString(),
+        });
+        if (!saved) await checkInDraft.clear(tx);
+    });
+}

@@ -1,0 +1,81 @@
+import { z } from "zod";
+import {
+    addDays,
+    type ClockTime,
+    type LocalDate,
+    toClockTime,
+    toLocalDate,
+} from "../dates/localDate";
+import { type MoodEntry, moodEntrySchema, MOODS } from "../entities/moodEntry";
+
+export const NOTE_LIMIT = 500;
+export const STARTING_INTENSITY = 3;
+
+/** Until this time, a check-in may well be meant for the evening before. */
+const SMALL_HOURS_END: ClockTime = "04:00";
+
+export type Moment = Pick<MoodEntry, "localDate" | "localTime">;
+
+/** An imported note may be longer. It is never cut, so it has no limit. */
+export function noteLimitFor(saved: MoodEntry | null): number | undefined {
+    return (saved?.note?.length ?? 0) > NOTE_LIMIT ? undefined : NOTE_LIMIT;
+}
+
+export function checkInFormSchema(noteLimit = Infinity) {
+    return moodEntrySchema
+        .pick({
+            id: true,
+            localDate: true,
+            localTime: true,
+            intensity: true,
+            tagIds: true,
+        })
+        .extend({
+            mood: z.enum(MOODS, "Choose the face that fits best."),
+            note: z
+                .string()
+                .trim()
+                .refine(
+                    note => note.length <= noteLimit,
+                    `A note holds up to ${NOTE_LIMIT} characters.`
+                ),
+        });
+}
+
+export type CheckInForm = z.infer<ReturnType<typeof checkInFormSchema>>;
+
+/** What is kept of an unsaved check-in. Not its day, which a later one must not inherit. */
+export const checkInDraftSchema = checkInFormSchema()
+    .pick({ mood: true, intensity: true, tagIds: true })
+    .partial({ mood: true })
+    .extend({ note: z.string() });
+
+export type CheckInDraft = z.infer<typeof checkInDraftSchema>;
+
+export function momentOf(instant: Date) {
+    return { localDate: toLocalDate(instant), localTime: toClockTime(instant) };
+}
+
+export function isStillToCome(
+    { localDate, localTime }: Moment,
+    now: Date
+): boolean {
+    const present = momentOf(now);
+    return localDate === present.localDate
+        ? localTime !== null && localTime > present.localTime
+        : localDate > present.localDate;
+}
+
+/** The end of yesterday, for a check-in made just after midnight. */
+export function eveningBefore(
+    { localDate, localTime }: Moment,
+    today: LocalDate
+): Moment | null {
+    const isSmallHours =
+        localDate === today &&
+        localTime !== null &&
+        localTime < SMALL_HOURS_END;
+    return isSmallHours
+        ? { localDate: addDays(today, -1), localTime: "23:59" }
+        : null;
+}

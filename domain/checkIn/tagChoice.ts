@@ -1,0 +1,49 @@
+import { z } from "zod";
+import {
+    type ActivityTag,
+    TAG_NAME_LIMIT,
+    tagKey,
+    tidyTagName,
+} from "../entities/activityTag";
+import { Refusal } from "../errors/Refusal";
+
+const tagNameSchema = z
+    .string()
+    .min(1, "Give the tag a name.")
+    .refine(
+        name => name.length <= TAG_NAME_LIMIT,
+        `A tag's name holds up to ${TAG_NAME_LIMIT} characters.`
+    );
+
+export function parseTagName(typed: string): string {
+    const result = tagNameSchema.safeParse(tidyTagName(typed));
+    if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+    return result.data;
+}
+
+export function findTagNamed(
+    tags: readonly ActivityTag[],
+    name: string
+): ActivityTag | undefined {
+    const key = tagKey(name);
+    return tags.find(tag => tagKey(tag.name) === key);
+}
+
+export function tagsMatching(
+    tags: readonly ActivityTag[],
+    search: string
+): ActivityTag[] {
+    const key = tagKey(search);
+    return tags.filter(tag => tagKey(tag.name).includes(key));
+}
+
+/** `uses` holds a tag's id once for each time it was chosen. Ties keep their order. */
+export function mostUsedFirst(
+    tags: readonly ActivityTag[],
+    uses: readonly string[]
+): ActivityTag[] {
+    const counts = new Map<string, number>();
+    const countOf = (id: string) => counts.get(id) ?? 0;
+    for (const id of uses) counts.set(id, countOf(id) + 1);
+    return [...tags].sort((a, b) => countOf(b.id) - countOf(a.id));
+}

@@ -1,0 +1,66 @@
+import { formatDate, formatWeek } from "../dates/format";
+import {
+    addDays,
+    addMonths,
+    type DateRange,
+    eachDay,
+    type LocalDate,
+    monthOf,
+    weekOf,
+    yearOf,
+} from "../dates/localDate";
+
+export type Period = "week" | "month" | "year";
+
+export function rangeOf(
+    period: Period,
+    date: LocalDate,
+    firstWeekday: number
+): DateRange {
+    if (period === "week") return weekOf(date, firstWeekday);
+    return period === "month" ? monthOf(date) : yearOf(date);
+}
+
+/** The same day `steps` periods on, but no later than `latest`. */
+export function stepBy(
+    period: Period,
+    date: LocalDate,
+    steps: number,
+    latest: LocalDate
+): LocalDate {
+    const moved =
+        period === "week"
+            ? addDays(date, 7 * steps)
+            : addMonths(date, period === "year" ? 12 * steps : steps);
+    return moved > latest ? latest : moved;
+}
+
+export function periodTitle(
+    period: Period,
+    range: DateRange,
+    today: LocalDate
+): string {
+    if (period === "week") return formatWeek(range, today);
+    return formatDate(range.from, period === "month" ? "monthYear" : "year");
+}
+
+/** The whole weeks that cover a range, each as its seven days. */
+export function calendarWeeks(
+    { from, to }: DateRange,
+    firstWeekday: number
+): LocalDate[][] {
+    const days = eachDay({
+        from: weekOf(from, firstWeekday).from,
+        to: weekOf(to, firstWeekday).to,
+    });
+    return Array.from({ length: days.length / 7 }, (_, week) =>
+        days.slice(week * 7, week * 7 + 7)
+    );
+}
+
+/** The first day of each month in the date's year. */
+export function monthsOfYear(date: LocalDate): LocalDate[] {
+    return Array.from({ length: 12 }, (_, month) =>
+        addMonths(yearOf(date).from, month)
+    );
+}

@@ -1,0 +1,34 @@
+import type { Mood } from "../entities/moodEntry";
+import { milestoneAfter } from "../streak/milestones";
+import type { Streak } from "../streak/streak";
+import { countOf, formatCount } from "../text/wording";
+
+/** The pond holds no more than these. */
+const FULL_OF_FIREFLIES = 30;
+const NEARLY = ["One more", "Two more", "Three more"];
+
+export function greetingAt(hour: number): string {
+    if (hour < 4) return "Still awake?";
+    if (hour < 12) return "Good morning";
+    return hour < 18 ? "Good afternoon" : "Good evening";
+}
+
+/** What the frog says: no guilt about a missed day, and no cheer at a bad one. */
+export function frogWords(
+    { length, best }: Streak,
+    moodToday: Mood | undefined
+): string {
+    if (moodToday === "awful")
+        return "That sounds really hard. I'll sit here with you.";
+    if (moodToday === "low") return "A heavy one. Thank you for telling me.";
+    if (best === 0) return "Hello! Each day you check in lights a firefly.";
+    if (length === 0) return "It's good to see you. I kept your place.";
+    if (length > FULL_OF_FIREFLIES)
+        return `${formatCount(length)} days together. The pond is glowing.`;
+
+    const fireflies = `${countOf(length, "firefly", "fireflies")} tonight.`;
+    const nextLily = milestoneAfter(best);
+    const nearly = nextLily && NEARLY[nextLily - length - 1];
+    if (nearly) return `${fireflies} ${nearly} and a lily opens.`;
+    return `${fireflies} ${moodToday ? "Thanks for stopping by." : "Shall we light another?"}`;
+}

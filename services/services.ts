@@ -1,0 +1,46 @@
+import type { Account } from "./account/account";
+import type { Biometrics } from "./biometrics/biometrics";
+import type { Cipher } from "./cipher/cipher";
+import type { Clipboard } from "./clipboard/clipboard";
+import type { Clock } from "./clock/clock";
+import type { Display } from "./display/display";
+import type { Files } from "./files/files";
+import type { Haptics } from "./haptics/haptics";
+import type { HealthSource } from "./health/health";
+import type { Ids } from "./ids/ids";
+import type { Links } from "./links/links";
+import type { Locale } from "./locale/locale";
+import type { Mail } from "./mail/mail";
+import type { Network } from "./network/network";
+import type { Publisher } from "./publisher/publisher";
+import type { Purchases } from "./purchases/purchases";
+import type { Relay } from "./relay/relay";
+import type { Reminders } from "./reminders/reminders";
+import type { ScreenCover } from "./screenCover/screenCover";
+import type { Secrets } from "./secrets/secrets";
+import type { DatabaseFile } from "./sqlite/sqlite";
+
+/** Everything outside the app. Each entry point hands in its own set. */
+export type Services = {
+    account: Account;
+    biometrics: Biometrics;
+    cipher: Cipher;
+    clipboard: Clipboard;
+    clock: Clock;
+    databaseFile: DatabaseFile;
+    display: Display;
+    files: Files;
+    haptics: Haptics;
+    health: HealthSource;
+    ids: Ids;
+    links: Links;
+    locale: Locale;
+    mail: Mail;
+    network: Network;
+    publisher: Publisher;
+    purchases: Purchases;
+    relay: Relay;
+    reminders: Reminders;
+    screenCover: ScreenCover;
+    secrets: Secrets;
+};
