@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import { radius, spacing } from "../../../constants/layout";
+import { Text } from "../text/Text";
+
+type Props = { words: string };
+
+/** What the frog says. It goes above the frog. */
+export function SpeechBubble({ words }: Props) {
+    return (
+        <View style={styles.speech}>
+            <View style={styles.tail} />
+            <View style={styles.bubble}>
+                <Text
+                    variant="voice"
+                    color={colors.onAccent}
+                    center
+                    maxScale={1.3}
+                >
+                    {words}
+                </Text>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    speech: {
+        alignSelf: "center",
+        alignItems: "center",
+        maxWidth: 240,
+        paddingBottom: spacing.sm,
+    },
+    bubble: {
+        paddingHorizontal: spacing.card,
+        paddingVertical: 10,
+        borderRadius: radius.button,
+        backgroundColor: colors.text,
+    },
+    tail: {
+        position: "absolute",
+        bottom: 2,
+        width: 16,
+        height: 16,
+        borderRadius: 3,
+        backgroundColor: colors.text,
+        transform: [{ rotate: "45deg" }],
+    },
+});

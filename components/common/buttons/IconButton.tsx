@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../../../constants/colors";
+import type { IconName } from "../../../constants/icons";
+import { radius, sizes } from "../../../constants/layout";
+import { Icon } from "../icon/Icon";
+import { Touchable } from "./Touchable";
+
+type Props = {
+    icon: IconName;
+    label: string;
+    onPress: () => void;
+    /** On a round, raised ground. */
+    filled?: boolean;
+    color?: string;
+    size?: number;
+    disabled?: boolean;
+};
+
+export function IconButton({
+    icon,
+    filled,
+    color,
+    size = 24,
+    ...touch
+}: Props) {
+    return (
+        <Touchable style={[styles.button, filled && styles.filled]} {...touch}>
+            <Icon
+                name={icon}
+                size={size}
+                color={touch.disabled ? colors.line : color}
+            />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        width: sizes.touch,
+        height: sizes.touch,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radius.round,
+    },
+    filled: { backgroundColor: colors.raised },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import {
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    StyleSheet,
+    type ViewStyle,
+} from "react-native";
+import { useServices } from "../../../hooks/app/contexts";
+
+type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
+    /** What a screen reader calls it. */
+    label: string;
+    onPress: () => void;
+    style?: StyleProp<ViewStyle>;
+    children?: ReactNode;
+};
+
+const CHOICE_ROLES = ["radio", "checkbox", "switch", "tab"];
+
+/** Anything that can be tapped. It dims when pressed, and a choice gives a soft tick. */
+export function Touchable({
+    label,
+    role = "button",
+    onPress,
+    style,
+    ...rest
+}: Props) {
+    const { haptics } = useServices();
+    const isChoice = CHOICE_ROLES.includes(role);
+
+    function press() {
+        if (isChoice) haptics.tick();
+        onPress();
+    }
+
+    return (
+        <Pressable
+            role={role}
+            aria-label={label}
+            onPress={press}
+            onKeyDown={event => {
+                // Only buttons answer the space bar by themselves.
+                if (!isChoice || rest.disabled || event.nativeEvent.key !== " ")
+                    return;
+                event.preventDefault();
+                press();
+            }}
+            style={({ pressed }) => [style, pressed && styles.pressed]}
+            {...rest}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.7 },
+});

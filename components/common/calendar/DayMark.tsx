@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import { radius } from "../../../constants/layout";
+import type { Mood } from "../../../domain/entities/moodEntry";
+import { MoodFace } from "../art/MoodFace";
+
+type Props = { mood: Mood | undefined; isToday: boolean; size: number };
+
+/** A day's face, or the place where it would be. */
+export function DayMark({ mood, isToday, size }: Props) {
+    if (mood) return <MoodFace mood={mood} size={size} />;
+    return (
+        <View
+            style={[
+                styles.blank,
+                isToday && styles.waiting,
+                { width: size * 0.7, height: size * 0.7, margin: size * 0.15 },
+            ]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    blank: { borderRadius: radius.round, backgroundColor: colors.raised },
+    waiting: {
+        borderWidth: 2,
+        borderStyle: "dashed",
+        borderColor: colors.mint,
+        backgroundColor: "transparent",
+    },
+});

@@ -1,0 +1,70 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../../../constants/colors";
+import type { IconName } from "../../../constants/icons";
+import { radius, sizes, spacing } from "../../../constants/layout";
+import { Icon } from "../icon/Icon";
+import { Touchable } from "../buttons/Touchable";
+import { Text } from "../text/Text";
+
+type Props = {
+    label: string;
+    spokenLabel?: string;
+    onPress: () => void;
+    /** Leave it out for a chip that acts as a button. */
+    selected?: boolean;
+    /** One of a set, rather than on or off by itself. */
+    single?: boolean;
+    icon?: IconName;
+    endIcon?: IconName;
+    /** Its fill when selected. */
+    color?: string;
+};
+
+export function Chip({
+    label,
+    spokenLabel = label,
+    onPress,
+    selected,
+    single,
+    icon,
+    endIcon,
+    color = colors.mint,
+}: Props) {
+    const ink = selected ? colors.onAccent : colors.text;
+    const choiceRole = single ? "radio" : "checkbox";
+    return (
+        <Touchable
+            label={spokenLabel}
+            onPress={onPress}
+            role={selected === undefined ? "button" : choiceRole}
+            aria-checked={selected}
+            style={[
+                styles.chip,
+                selected && { backgroundColor: color, borderColor: color },
+            ]}
+        >
+            {icon && <Icon name={icon} size={18} color={ink} />}
+            <Text variant="smallMedium" color={ink} style={styles.label}>
+                {label}
+            </Text>
+            {endIcon && <Icon name={endIcon} size={18} color={ink} />}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {
+        minHeight: sizes.touch,
+        maxWidth: "100%",
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 6,
+        paddingHorizontal: 14,
+        paddingVertical: spacing.xs,
+        borderRadius: radius.sheet,
+        borderWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.card,
+    },
+    label: { flexShrink: 1 },
+});

@@ -1,0 +1,151 @@
+import { type Ref, useState } from "react";
+import {
+    type StyleProp,
+    StyleSheet,
+    TextInput,
+    type TextInputProps,
+    View,
+    type ViewStyle,
+} from "react-native";
+import { colors } from "../../../constants/colors";
+import type { IconName } from "../../../constants/icons";
+import { radius, spacing } from "../../../constants/layout";
+import type { TextVariant } from "../../../constants/typography";
+import { formatCount } from "../../../domain/text/wording";
+import { useTextStyle } from "../../../hooks/app/useTextStyle";
+import { Icon } from "../icon/Icon";
+import { Problem } from "../text/Problem";
+import { Text } from "../text/Text";
+
+type Props = Omit<TextInputProps, "style" | "maxLength"> & {
+    label: string;
+    /** The label is only spoken, because the page already says it. */
+    hideLabel?: boolean;
+    value: string;
+    /** Shows a counter. Longer text is kept, so that pasting loses nothing: the form refuses it. */
+    limit?: number;
+    error?: string | null;
+    icon?: IconName;
+    /** The height of a multiline field, beyond which it scrolls. */
+    lines?: number;
+    /** Takes the height that is left instead. */
+    fill?: boolean;
+    variant?: TextVariant;
+    style?: StyleProp<ViewStyle>;
+    ref?: Ref<TextInput>;
+};
+
+export function Field({
+    label,
+    hideLabel,
+    limit,
+    error,
+    icon,
+    lines = 3,
+    fill,
+    variant = "body",
+    style,
+    onFocus,
+    onBlur,
+    ...input
+}: Props) {
+    const [isFocused, setIsFocused] = useState(false);
+    const { lineHeight, ...font } = useTextStyle(variant);
+    const isTooLong = limit !== undefined && input.value.length > limit;
+
+    return (
+        <View style={[styles.field, fill && styles.fill, style]}>
+            {!hideLabel && (
+                <Text variant="strong" aria-hidden>
+                    {label}
+                </Text>
+            )}
+            <View
+                style={[
+                    styles.box,
+                    fill && styles.fill,
+                    isFocused && styles.focused,
+                    (Boolean(error) || isTooLong) && styles.invalid,
+                ]}
+            >
+                <View style={[styles.line, fill && styles.fill]}>
+                    {icon && (
+                        <View style={styles.icon}>
+                            <Icon name={icon} color={colors.textSoft} />
+                        </View>
+                    )}
+                    <TextInput
+                        aria-label={label}
+                        allowFontScaling={false}
+                        keyboardAppearance="dark"
+                        placeholderTextColor={colors.textSoft}
+                        selectionColor={colors.mint}
+                        onFocus={event => {
+                            setIsFocused(true);
+                            onFocus?.(event);
+                        }}
+                        onBlur={event => {
+                            setIsFocused(false);
+                            onBlur?.(event);
+                        }}
+                        style={[
+                            styles.input,
+                            font,
+                            input.multiline && {
+                                lineHeight,
+                                textAlignVertical: "top",
+                            },
+                            input.multiline &&
+                                !fill && {
+                                    height:
+                                        lines * lineHeight + 2 * spacing.gap,
+                                },
+                        ]}
+                        {...input}
+                    />
+                </View>
+                {limit !== undefined && (
+                    <Text
+                        variant="caption"
+                        color={isTooLong ? colors.rose : colors.textSoft}
+                        style={styles.counter}
+                    >
+                        {formatCount(input.value.length)} / {formatCount(limit)}
+                    </Text>
+                )}
+            </View>
+            <Problem message={error} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: spacing.sm },
+    fill: { flex: 1 },
+    box: {
+        borderRadius: radius.button,
+        borderWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.card,
+    },
+    focused: { borderColor: colors.mint },
+    invalid: { borderColor: colors.rose },
+    line: { flexDirection: "row" },
+    icon: { justifyContent: "center", marginLeft: 14, marginRight: -6 },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        paddingHorizontal: 14,
+        paddingVertical: spacing.gap,
+        color: colors.text,
+        // The box's border shows the focus.
+        outlineStyle: "solid",
+        outlineWidth: 0,
+    },
+    counter: {
+        alignSelf: "flex-end",
+        paddingHorizontal: 14,
+        paddingBottom: spacing.sm,
+    },
+});

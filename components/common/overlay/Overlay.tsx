@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { colors } from "../../../constants/colors";
+import { sizes } from "../../../constants/layout";
+import { useIsConcealed } from "../../../hooks/app/contexts";
+
+type Props = {
+    label: string;
+    /** Android's Back, or Escape. */
+    onClose: () => void;
+    onPressOutside?: () => void;
+    children: ReactNode;
+};
+
+/**
+ * The dimmed layer under sheets and dialogs. A system modal would sit above the
+ * lock screen, so it leaves while the app is locked: keep typed text in the
+ * component that renders the sheet or dialog, not in one inside it.
+ */
+export function Overlay({ label, onClose, onPressOutside, children }: Props) {
+    if (useIsConcealed()) return null;
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            <GestureHandlerRootView style={styles.root}>
+                <View style={styles.column} onAccessibilityEscape={onClose}>
+                    {children}
+                </View>
+                <Animated.View
+                    entering={FadeIn.duration(150)}
+                    style={StyleSheet.absoluteFill}
+                >
+                    <Pressable
+                        aria-hidden
+                        tabIndex={-1}
+                        onPress={onPressOutside}
+                        style={styles.scrim}
+                    />
+                </Animated.View>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, alignItems: "center" },
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    column: {
+        flex: 1,
+        zIndex: 1,
+        width: "100%",
+        maxWidth: sizes.column,
+        pointerEvents: "box-none",
+    },
+});

@@ -1,0 +1,80 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors } from "../../../constants/colors";
+import { spacing } from "../../../constants/layout";
+import { IconButton } from "../buttons/IconButton";
+import { Text } from "../text/Text";
+import { Overlay } from "./Overlay";
+import { SheetGrip } from "./SheetGrip";
+
+type Props = {
+    title: string;
+    onClose: () => void;
+    /** Full height, for a list that is searched. Otherwise it fits its content. */
+    tall?: boolean;
+    children: ReactNode;
+};
+
+const FULL_HEIGHT = ["100%"];
+
+/** A sheet for a choice. It shows for as long as it is rendered. */
+export function Sheet({ title, onClose, tall, children }: Props) {
+    const insets = useSafeAreaInsets();
+    useEffect(() => Keyboard.dismiss(), []);
+
+    return (
+        <Overlay label={title} onClose={onClose} onPressOutside={onClose}>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                backgroundComponent={null}
+                handleComponent={SheetGrip}
+                snapPoints={tall ? FULL_HEIGHT : undefined}
+                enableDynamicSizing={!tall}
+                enableContentPanningGesture={false}
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                enablePanDownToClose
+                topInset={insets.top + spacing.section}
+                onClose={onClose}
+            >
+                <BottomSheetScrollView
+                    keyboardShouldPersistTaps="handled"
+                    keyboardDismissMode="on-drag"
+                    style={styles.sheet}
+                    contentContainerStyle={[
+                        styles.content,
+                        { paddingBottom: insets.bottom + spacing.gutter },
+                    ]}
+                >
+                    <View style={styles.header}>
+                        <Text
+                            variant="heading"
+                            role="heading"
+                            style={styles.title}
+                        >
+                            {title}
+                        </Text>
+                        <IconButton
+                            icon="close"
+                            label="Close"
+                            color={colors.textSoft}
+                            onPress={onClose}
+                        />
+                    </View>
+                    {children}
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    sheet: { backgroundColor: colors.background },
+    content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
+    header: { flexDirection: "row", alignItems: "center", marginRight: -10 },
+    title: { flex: 1 },
+});

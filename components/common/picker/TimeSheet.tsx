@@ -1,0 +1,28 @@
+import { useState } from "react";
+import type { ClockTime } from "../../../domain/dates/localDate";
+import { Button } from "../buttons/Button";
+import { Sheet } from "../overlay/Sheet";
+import { TimeWheels } from "./TimeWheels";
+
+type Props = {
+    title: string;
+    initial: ClockTime;
+    onChoose: (time: ClockTime) => void;
+    onClose: () => void;
+};
+
+export function TimeSheet({ title, initial, onChoose, onClose }: Props) {
+    const [time, setTime] = useState(initial);
+
+    function finish() {
+        onChoose(time);
+        onClose();
+    }
+
+    return (
+        <Sheet title={title} onClose={onClose}>
+            <TimeWheels value={time} onChange={setTime} />
+            <Button label="Done" onPress={finish} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import { Frog } from "../art/Frog";
+
+/** The splash screen's twin: shown while the app starts, and over it while it is away. */
+export function Cover() {
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label="Moonpond"
+            style={[StyleSheet.absoluteFill, styles.cover]}
+        >
+            <Frog pose="calm" size={120} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    cover: {
+        alignItems: "center",
+        justifyContent: "center",
+        backgroundColor: colors.background,
+    },
+});

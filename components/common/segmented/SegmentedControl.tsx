@@ -1,0 +1,81 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { colors } from "../../../constants/colors";
+import { radius, sizes, spacing } from "../../../constants/layout";
+import { Touchable } from "../buttons/Touchable";
+import { Text } from "../text/Text";
+
+type Props<Value> = {
+    label: string;
+    options: readonly { value: Value; label: string }[];
+    value: Value;
+    onChange: (value: Value) => void;
+    style?: StyleProp<ViewStyle>;
+};
+
+export function SegmentedControl<Value>({
+    label,
+    options,
+    value,
+    onChange,
+    style,
+}: Props<Value>) {
+    return (
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={[styles.track, style]}
+        >
+            {options.map(option => {
+                const isChosen = option.value === value;
+                return (
+                    <Touchable
+                        key={option.label}
+                        label={option.label}
+                        role="radio"
+                        aria-checked={isChosen}
+                        onPress={() => onChange(option.value)}
+                        style={styles.target}
+                    >
+                        <View
+                            style={[styles.segment, isChosen && styles.chosen]}
+                        >
+                            <Text
+                                variant={
+                                    isChosen ? "smallStrong" : "smallMedium"
+                                }
+                                soft={!isChosen}
+                                maxScale={1.6}
+                            >
+                                {option.label}
+                            </Text>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        paddingHorizontal: spacing.xs,
+        borderRadius: radius.control,
+        backgroundColor: colors.card,
+    },
+    target: {
+        flexGrow: 1,
+        minHeight: sizes.touch,
+        minWidth: sizes.touch,
+        paddingVertical: spacing.xs,
+    },
+    segment: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        paddingHorizontal: spacing.sm,
+        borderRadius: 10,
+    },
+    chosen: { backgroundColor: colors.line },
+});

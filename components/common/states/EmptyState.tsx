@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import { FrogOnPad } from "../art/FrogOnPad";
+import { Button } from "../buttons/Button";
+import { Text } from "../text/Text";
+
+type Props = {
+    title: string;
+    message?: string;
+    /** The resting frog, unless another drawing is given. */
+    art?: ReactNode;
+    action?: { label: string; onPress: () => void };
+    children?: ReactNode;
+};
+
+/** A drawing, one line and one button. */
+export function EmptyState({
+    title,
+    message,
+    art = <FrogOnPad pose="calm" />,
+    action,
+    children,
+}: Props) {
+    return (
+        <View style={styles.state}>
+            {art}
+            <Text variant="headline" role="heading" center>
+                {title}
+            </Text>
+            {message ? (
+                <Text soft center>
+                    {message}
+                </Text>
+            ) : null}
+            {action && <Button style={styles.action} {...action} />}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    state: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: spacing.gap,
+        paddingVertical: spacing.section,
+    },
+    action: { minWidth: 180, maxWidth: "100%", marginTop: spacing.sm },
+});

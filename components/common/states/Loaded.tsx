@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { colors } from "../../../constants/colors";
+import { spacing } from "../../../constants/layout";
+import { FrogOnPad } from "../art/FrogOnPad";
+import { EmptyState } from "./EmptyState";
+
+type Props<Data> = {
+    query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+    children: (data: Data) => ReactNode;
+};
+
+/** Draws a read's loading and failed states, and its children once it has data. */
+export function Loaded<Data>({ query, children }: Props<Data>) {
+    if (query.isError) {
+        return (
+            <EmptyState
+                art={<FrogOnPad pose="low" />}
+                title="This didn't load"
+                message="Your records are still on this phone."
+                action={{
+                    label: "Try again",
+                    onPress: () => void query.refetch(),
+                }}
+            />
+        );
+    }
+    if (query.data === undefined)
+        return (
+            <ActivityIndicator
+                aria-label="Loading"
+                color={colors.mint}
+                style={styles.spinner}
+            />
+        );
+    return children(query.data);
+}
+
+const styles = StyleSheet.create({
+    spinner: { flexGrow: 1, padding: spacing.section },
+});

@@ -1,0 +1,92 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors } from "../../../constants/colors";
+import { radius, sizes, spacing } from "../../../constants/layout";
+import { dismissToast, useCurrentToast } from "../../../hooks/app/toast";
+import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { TextButton } from "../buttons/TextButton";
+import { Icon } from "../icon/Icon";
+import { Text } from "../text/Text";
+
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
+/** Clears the tab bar and a screen's main button. */
+const LIFT = sizes.button + 2 * spacing.card;
+
+export function ToastHost() {
+    const current = useCurrentToast();
+    const { bottom } = useSafeAreaInsets();
+    const isProblem = current?.tone === "problem";
+
+    useAnnounce(current?.message);
+    useEffect(() => {
+        if (!current) return;
+        const timer = setTimeout(
+            dismissToast,
+            isProblem || current.action ? LONG_MS : BRIEF_MS
+        );
+        return () => clearTimeout(timer);
+    }, [current, isProblem]);
+
+    if (!current) return null;
+    const { message, action } = current;
+    return (
+        <KeyboardStickyView
+            style={[
+                styles.place,
+                { bottom: bottom + LIFT },
+                !action && styles.untouchable,
+            ]}
+        >
+            <Animated.View key={message} entering={FadeInDown.duration(180)}>
+                <View role="status" style={styles.toast}>
+                    <Icon
+                        name={isProblem ? "alert-circle" : "check-circle"}
+                        color={isProblem ? colors.rose : colors.mint}
+                    />
+                    <Text
+                        variant="smallMedium"
+                        maxScale={1.6}
+                        style={styles.message}
+                    >
+                        {message}
+                    </Text>
+                    {action && (
+                        <TextButton
+                            label={action.label}
+                            onPress={() => {
+                                dismissToast();
+                                action.onPress();
+                            }}
+                        />
+                    )}
+                </View>
+            </Animated.View>
+        </KeyboardStickyView>
+    );
+}
+
+const styles = StyleSheet.create({
+    place: {
+        position: "absolute",
+        alignSelf: "center",
+        width: "100%",
+        maxWidth: sizes.column,
+        paddingHorizontal: spacing.gutter,
+    },
+    untouchable: { pointerEvents: "none" },
+    toast: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 10,
+        paddingHorizontal: spacing.card,
+        borderRadius: radius.button,
+        borderWidth: 1,
+        borderColor: colors.notChosen,
+        backgroundColor: colors.raised,
+    },
+    message: { flex: 1, paddingVertical: spacing.card },
+});

@@ -1,0 +1,13 @@
+import { useQuery } from "@tanstack/react-query";
+import { useOnAppState } from "./useForeground";
+
+/** Something the user can change in the system settings, so it is read again on return. */
+export function usePhoneFact<Fact>(name: string, read: () => Promise<Fact>) {
+    const query = useQuery({
+        queryKey: ["phone", name],
+        queryFn: read,
+        gcTime: 0,
+    });
+    useOnAppState("active", () => void query.refetch());
+    return query;
+}

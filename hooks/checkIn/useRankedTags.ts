@@ -1,0 +1,21 @@
+import { listTags } from "../../database/repositories/activityTags";
+import { listRecentTagIds } from "../../database/repositories/moodEntries";
+import { activityTags, moodEntries } from "../../database/schema/records";
+import { mostUsedFirst } from "../../domain/checkIn/tagChoice";
+import { useRecords } from "../records/useRecords";
+
+/** Habits change, so only this many of the latest check-ins count. */
+const RECENT_CHECK_INS = 200;
+
+/** Every tag, the most used first. */
+export function useRankedTags() {
+    return useRecords({
+        key: ["rankedTags"],
+        from: [activityTags, moodEntries],
+        read: async db =>
+            mostUsedFirst(
+                await listTags(db),
+                await listRecentTagIds(db, RECENT_CHECK_INS)
+            ),
+    });
+}

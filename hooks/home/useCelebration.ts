@@ -1,0 +1,20 @@
+import { celebrateIfKind } from "../../actions/streak/celebrateIfKind";
+import type { Mood } from "../../domain/entities/moodEntry";
+import { useMomentStore } from "../../stores/momentStore";
+import { useActionContext } from "../app/contexts";
+
+export function useCelebration() {
+    const context = useActionContext();
+    const { milestone, soughtHelpAt } = useMomentStore();
+
+    return {
+        milestone,
+        dismiss: () => useMomentStore.setState({ milestone: null }),
+        /** Call it after a save. If it fails, the milestone stays due for the next one. */
+        considerAfter: (mood: Mood) =>
+            void celebrateIfKind(context, { mood, soughtHelpAt }).then(
+                days => useMomentStore.setState({ milestone: days }),
+                () => {}
+            ),
+    };
+}

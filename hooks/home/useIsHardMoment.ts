@@ -1,0 +1,20 @@
+import { findLatestCheckIn } from "../../database/repositories/moodEntries";
+import { moodEntries } from "../../database/schema/records";
+import { isHardMoment } from "../../domain/mood/hardMoment";
+import { useMomentStore } from "../../stores/momentStore";
+import { useToday } from "../app/contexts";
+import { useNow } from "../app/useNow";
+import { useRecords } from "../records/useRecords";
+
+/** While true, nothing is celebrated or promoted. True until that is known. */
+export function useIsHardMoment(): boolean {
+    const today = useToday();
+    const now = useNow();
+    const soughtHelpAt = useMomentStore(state => state.soughtHelpAt);
+    const { data: latest } = useRecords({
+        key: ["latestCheckIn", today],
+        from: [moodEntries],
+        read: db => findLatestCheckIn(db, today),
+    });
+    return latest === undefined || isHardMoment({ latest, soughtHelpAt }, now);
+}

@@ -1,0 +1,41 @@
+import { updateSettings } from "../../database/repositories/settings";
+import { Refusal } from "../../domain/errors/Refusal";
+import { useServices } from "../app/contexts";
+import { useAction } from "../app/useAction";
+import { usePhoneFact } from "../app/usePhoneFact";
+import { useSettings } from "../records/useSettings";
+import { useOwnerPrompt } from "./useOwnerPrompt";
+
+export const NOT_ENROLLED =
+    "To use the lock, first set up face or fingerprint unlock in your phone's settings.";
+
+/** Turning the lock on proves that it works. Turning it off asks for it once more. */
+export function useLockSetting({ onChanged }: { onChanged?: () => void } = {}) {
+    const { biometrics } = useServices();
+    const { lockEnabled } = useSettings();
+    const prompt = useOwnerPrompt();
+    const enrolled = usePhoneFact("biometrics", () => biometrics.isEnrolled());
+
+    const { run } = useAction(
+        async ({ db }, isOn: boolean) => {
+            const verdict = await prompt(
+                isOn ? "Turn on the lock" : "Turn off the lock"
+            );
+            if (verdict === "failed")
+                throw new Refusal(
+                    `Your phone didn't recognise you, so the lock is still ${isOn ? "off" : "on"}.`
+                );
+            if (verdict === "passed")
+                await updateSettings(db, { lockEnabled: isOn });
+            return verdict;
+        },
+        { onDone: verdict => verdict === "passed" && onChanged?.() }
+    );
+
+    // The passcode still works once biometrics are removed, so a lock that is on can be turned off.
+    return {
+        isOn: lockEnabled,
+        set: run,
+        isUnavailable: !lockEnabled && enrolled.data === false,
+    };
+}

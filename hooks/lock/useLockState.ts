@@ -1,0 +1,38 @@
+import { useEffect } from "react";
+import { mustRelock } from "../../domain/lock/relock";
+import { useLockStore } from "../../stores/lockStore";
+import { useServices } from "../app/contexts";
+import { useOnAppState } from "../app/useForeground";
+import { useSettings } from "../records/useSettings";
+
+/** Watches the app come and go, and says what may be shown. */
+export function useLockState() {
+    const { clock, screenCover } = useServices();
+    const { lockEnabled } = useSettings();
+    const { isUnlocked, leftAt } = useLockStore();
+
+    useOnAppState("background", () =>
+        useLockStore.setState(state => ({
+            leftAt: state.leftAt ?? clock.now(),
+        }))
+    );
+    useOnAppState("active", () =>
+        useLockStore.setState(state => ({
+            leftAt: null,
+            isUnlocked:
+                state.isUnlocked &&
+                !(state.leftAt && mustRelock(state.leftAt, clock.now())),
+        }))
+    );
+    useEffect(() => {
+        // The app's own cover still goes up if the system refuses this one.
+        screenCover.setEnabled(lockEnabled).catch(() => {});
+    }, [lockEnabled, screenCover]);
+
+    return {
+        mayMount: !lockEnabled || isUnlocked !== null,
+        isLocked: lockEnabled && !isUnlocked,
+        /** Covered from the moment of leaving, so no frame shows on return. */
+        isAway: lockEnabled && leftAt !== null,
+    };
+}

@@ -1,0 +1,51 @@
+import { useCallback } from "react";
+import { updateSettings } from "../../database/repositories/settings";
+import type { Verdict } from "../../services/biometrics/biometrics";
+import { useLockStore } from "../../stores/lockStore";
+import { useActionContext } from "../app/contexts";
+import { toast } from "../app/toast";
+import { useSettings } from "../records/useSettings";
+
+const letsIn = (verdict: Verdict) =>
+    verdict === "passed" || verdict === "unprotected";
+
+/** Shows the system prompt, or joins the one on screen. Passing it unlocks the app. */
+export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
+    const { db, biometrics } = useActionContext();
+
+    return useCallback(
+        reason => {
+            async function ask() {
+                const verdict = await biometrics.prompt(reason);
+                if (verdict === "unprotected") {
+                    // With no passcode every prompt fails, and the journal
+                    // would be shut for good. If this write fails, the next
+                    // prompt ends up here again.
+                    await updateSettings(db, { lockEnabled: false }).catch(
+                        () => {}
+                    );
+                    toast(
+                        "The lock is off, because this phone no longer has a passcode.",
+                        { tone: "problem" }
+                    );
+                }
+                useLockStore.setState({
+                    prompt: null,
+                    ...(letsIn(verdict) && { isUnlocked: true, leftAt: null }),
+                });
+                return verdict;
+            }
+            const prompt = useLockStore.getState().prompt ?? ask();
+            useLockStore.setState({ prompt });
+            return prompt;
+        },
+        [biometrics, db]
+    );
+}
+
+/** Asks for the lock once more. Passes at once when the lock is off. */
+export function useConfirmOwner(): (reason: string) => Promise<boolean> {
+    const { lockEnabled } = useSettings();
+    const prompt = useOwnerPrompt();
+    return async reason => !lockEnabled || letsIn(await prompt(reason));
+}

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AUTOMATIC_PROMPTS } from "../../domain/lock/relock";
+import { useIsForeground } from "../app/useForeground";
+import { useOwnerPrompt } from "./useOwnerPrompt";
+
+/** Prompts by itself until it is cancelled or has failed three times. */
+export function useUnlock({ isPaused }: { isPaused: boolean }) {
+    const prompt = useOwnerPrompt();
+    const isForeground = useIsForeground();
+    const [failures, setFailures] = useState(0);
+    const [wasCancelled, setWasCancelled] = useState(false);
+
+    const unlock = () =>
+        void prompt("Unlock Moonpond").then(verdict => {
+            if (verdict === "failed") setFailures(failures + 1);
+            if (verdict === "cancelled") setWasCancelled(true);
+        });
+
+    const hasGivenUp = failures >= AUTOMATIC_PROMPTS;
+    const isDue = isForeground && !isPaused && !wasCancelled && !hasGivenUp;
+    const promptByItself = useEffectEvent(unlock);
+    useEffect(() => {
+        if (isDue) promptByItself();
+    }, [isDue, failures]);
+
+    return { unlock, hasGivenUp };
+}

@@ -1,0 +1,38 @@
+import {
+    findCheckIn,
+    listCheckIns,
+    listDayMoods,
+} from "../../database/repositories/moodEntries";
+import { moodEntries } from "../../database/schema/records";
+import type { DateRange, LocalDate } from "../../domain/dates/localDate";
+import { useRecords } from "./useRecords";
+
+/** One day's check-ins, newest first. */
+export function useCheckInsOn(date: LocalDate) {
+    return useRecords({
+        key: ["checkIns", date],
+        from: [moodEntries],
+        read: db => listCheckIns(db, { from: date, to: date }),
+    });
+}
+
+/** The average mood of each day in the range that has a check-in. */
+export function useDayMoods(range: DateRange) {
+    return useRecords({
+        key: ["dayMoods", range],
+        from: [moodEntries],
+        read: db => listDayMoods(db, range),
+    });
+}
+
+export function useCheckIn(id: string) {
+    return useRecords({
+        key: ["checkIn", id],
+        from: [moodEntries],
+        async read(db) {
+            const checkIn = await findCheckIn(db, id);
+            if (!checkIn) throw new Error("No such check-in");
+            return checkIn;
+        },
+    });
+}

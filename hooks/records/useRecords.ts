@@ -1,0 +1,65 @@
+import {
+    keepPreviousData,
+    type QueryKey,
+    useInfiniteQuery,
+    useQuery,
+} from "@tanstack/react-query";
+import type { Table } from "drizzle-orm";
+import type { Database } from "../../database/database";
+import type { Page } from "../../database/page";
+import { useDatabase } from "../app/contexts";
+
+type Options = {
+    key: QueryKey;
+    /** The tables that it reads. A write to any of them renews the answer. */
+    from: readonly Table[];
+    /** While false it keeps its answer, and catches up afterwards. */
+    enabled?: boolean;
+    /** Shows the last answer while the one for a new key loads. */
+    keepPrevious?: boolean;
+};
+
+const PAGE_SIZE = 30;
+
+const toQueryOptions = ({ key, from, enabled, keepPrevious }: Options) => ({
+    queryKey: key,
+    meta: { from },
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+});
+
+/** A read of the database that stays up to date. */
+export function useRecords<Data>({
+    read,
+    ...options
+}: Options & { read: (db: Database) => Promise<Data> }) {
+    const db = useDatabase();
+    return useQuery<Data>({
+        ...toQueryOptions(options),
+        queryFn: () => read(db),
+    });
+}
+
+const joinPages = <Row>({ pages }: { pages: Row[][] }) => pages.flat();
+
+/** The same for a long list, a page at a time. */
+export function usePagedRecords<Row>({
+    read,
+    ...options
+}: Options & { read: (db: Database, page: Page) => Promise<Row[]> }) {
+    const db = useDatabase();
+    const { data, isError, refetch, hasNextPage, fetchNextPage } =
+        useInfiniteQuery<Row[], Error, Row[], QueryKey, number>({
+            ...toQueryOptions(options),
+            queryFn: ({ pageParam }) =>
+                read(db, { limit: PAGE_SIZE, offset: pageParam }),
+            initialPageParam: 0,
+            getNextPageParam: (page, _pages, offset) =>
+                page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+            select: joinPages,
+        });
+    const loadMore = () => {
+        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    };
+    return { data, isError, refetch, hasMore: hasNextPage, loadMore };
+}

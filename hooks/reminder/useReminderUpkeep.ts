@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from "react";
+import { useServices } from "../app/contexts";
+import { useOnAppState } from "../app/useForeground";
+import { useSettings } from "../records/useSettings";
+
+/** Schedules the reminder again at each opening, so that it follows a change of time zone. */
+export function useReminderUpkeep() {
+    const { reminders } = useServices();
+    const { reminderTime } = useSettings();
+
+    function reschedule() {
+        // If this fails, the reminder that is already scheduled stands.
+        if (reminderTime) reminders.schedule(reminderTime).catch(() => {});
+    }
+
+    const onLaunch = useEffectEvent(reschedule);
+    useEffect(() => onLaunch(), []);
+    useOnAppState("active", reschedule);
+}

@@ -1,0 +1,3 @@
+export type CbtRoutes = {
+    Programme: { programId: string };
+};

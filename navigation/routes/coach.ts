@@ -1,0 +1,3 @@
+export type CoachRoutes = {
+    Privacy: undefined;
+};

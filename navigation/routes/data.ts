@@ -1,0 +1,3 @@
+export type DataRoutes = {
+    YourData: undefined;
+};

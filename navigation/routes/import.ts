@@ -1,0 +1,3 @@
+export type ImportRoutes = {
+    Import: undefined;
+};

@@ -1,0 +1,3 @@
+export type InsightsRoutes = {
+    HowPatternsWork: undefined;
+};

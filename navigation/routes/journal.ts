@@ -1,0 +1,6 @@
+import type { JournalType } from "../../domain/entities/journalEntry";
+
+export type JournalRoutes = {
+    JournalEditor:
+        { id?: string; type?: JournalType; prompt?: string } | undefined;
+};

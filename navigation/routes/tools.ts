@@ -1,0 +1,4 @@
+export type ToolsRoutes = {
+    Breathing: undefined;
+    Grounding: undefined;
+};
