@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Cover } from "../components/common/screen/Cover";
+import { ConcealedContext } from "../hooks/app/contexts";
+import { useLockState } from "../hooks/lock/useLockState";
+import { LockScreen } from "../screens/gates/LockScreen";
+
+type Props = { children: ReactNode };
+
+/** Once mounted, the app is only hidden by the lock, so a half-written form survives. */
+export function LockGate({ children }: Props) {
+    const { mayMount, isLocked, isAway } = useLockState();
+    const isConcealed = isLocked || isAway;
+
+    return (
+        <>
+            {mayMount && (
+                <View
+                    style={isLocked ? styles.hidden : styles.shown}
+                    aria-hidden={isConcealed}
+                    collapsable={false}
+                >
+                    <ConcealedContext value={isConcealed}>
+                        {children}
+                    </ConcealedContext>
+                </View>
+            )}
+            {isLocked ? <LockScreen /> : isAway && <Cover />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    shown: { flex: 1 },
+    hidden: { display: "none" },
+});

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { CRISIS_REGIONS } from "../../data/crisisRegions";
+import { OptionCard } from "../common/card/OptionCard";
+import { SearchField } from "../common/field/SearchField";
+import { Sheet } from "../common/overlay/Sheet";
+
+type Props = {
+    chosen?: string;
+    onChoose: (code: string) => void;
+    onClose: () => void;
+};
+
+const COUNTRIES = CRISIS_REGIONS.map(({ code, name }) => ({
+    code,
+    name: name.replace(/^the /, ""),
+}));
+const ELSEWHERE = { code: "ZZ", name: "Somewhere else" };
+
+export function CountrySheet({
+    chosen = ELSEWHERE.code,
+    onChoose,
+    onClose,
+}: Props) {
+    const [search, setSearch] = useState("");
+    const found = COUNTRIES.filter(({ name }) =>
+        name.toLowerCase().includes(search.trim().toLowerCase())
+    );
+
+    return (
+        <Sheet tall title="Where are you?" onClose={onClose}>
+            <SearchField
+                label="Search countries"
+                value={search}
+                onChangeText={setSearch}
+            />
+            {[...found, ELSEWHERE].map(({ code, name }) => (
+                <OptionCard
+                    key={code}
+                    title={name}
+                    selected={code === chosen}
+                    onPress={() => {
+                        onChoose(code);
+                        onClose();
+                    }}
+                />
+            ))}
+        </Sheet>
+    );
+}

@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/colors";
+import { spacing } from "../../constants/layout";
+import { CRISIS_REGIONS } from "../../data/crisisRegions";
+import { useServices } from "../../hooks/app/contexts";
+import { Button } from "../common/buttons/Button";
+import { TextButton } from "../common/buttons/TextButton";
+import { HeaderBar } from "../common/header/HeaderBar";
+import { Icon } from "../common/icon/Icon";
+import { Dialog } from "../common/overlay/Dialog";
+import { Screen } from "../common/screen/Screen";
+import { Text } from "../common/text/Text";
+import { CountrySheet } from "./CountrySheet";
+import { RegionNumbers } from "./RegionNumbers";
+import { WorldNumbers } from "./WorldNumbers";
+
+export type CrisisPageProps = {
+    regionCode: string | null;
+    onChooseRegion: (code: string) => void;
+    /** Someone may be hurt or in danger right now. */
+    isUrgent?: boolean;
+    onClose: () => void;
+    footer?: ReactNode;
+};
+
+/** The crisis card as it is drawn. It needs no database, navigator or connection. */
+export function CrisisPage({
+    regionCode,
+    onChooseRegion,
+    isUrgent,
+    onClose,
+    footer,
+}: CrisisPageProps) {
+    const { links } = useServices();
+    const [isChoosing, setIsChoosing] = useState(false);
+    const [byHand, setByHand] = useState<string | null>(null);
+    const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
+
+    async function reach(url: string, instruction: string) {
+        if (!(await links.open(url))) setByHand(instruction);
+    }
+
+    return (
+        <Screen header={<HeaderBar close onBack={onClose} />} footer={footer}>
+            <View style={styles.opening}>
+                <Icon name="hand-heart" size={64} color={colors.rose} />
+                <Text variant="title" role="heading" center maxScale={1}>
+                    {isUrgent
+                        ? "Please call for help now"
+                        : "You don't have to carry this alone"}
+                </Text>
+                <Text soft center maxScale={1.3}>
+                    If you or someone else is in danger, call emergency services
+                    now. A licensed professional can help too.
+                </Text>
+            </View>
+            {region ? (
+                <RegionNumbers region={region} onReach={reach} />
+            ) : (
+                <WorldNumbers onReach={reach} />
+            )}
+            <View style={styles.country}>
+                {region && (
+                    <Text variant="small" soft center>
+                        Numbers for {region.name}
+                    </Text>
+                )}
+                <TextButton
+                    small
+                    label={region ? "Change" : "Choose your country"}
+                    spokenLabel={region && "Change country"}
+                    onPress={() => setIsChoosing(true)}
+                />
+            </View>
+            {isChoosing && (
+                <CountrySheet
+                    chosen={region?.code}
+                    onChoose={onChooseRegion}
+                    onClose={() => setIsChoosing(false)}
+                />
+            )}
+            {byHand !== null && (
+                <Dialog
+                    title={byHand}
+                    message="This device can't open that for you. Please use another phone."
+                    onClose={() => setByHand(null)}
+                >
+                    <Button
+                        label="OK"
+                        tone="secondary"
+                        onPress={() => setByHand(null)}
+                    />
+                </Dialog>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    opening: {
+        alignItems: "center",
+        gap: spacing.gap,
+        marginBottom: spacing.sm,
+    },
+    country: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: spacing.sm,
+    },
+});

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/colors";
+import type { IconName } from "../../constants/icons";
+import { radius, sizes, spacing } from "../../constants/layout";
+import type { TabRoutes } from "../../navigation/routes/routes";
+import { Touchable } from "../common/buttons/Touchable";
+import { Icon } from "../common/icon/Icon";
+import { Text } from "../common/text/Text";
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+    Home: "home-variant",
+    Coach: "chat-processing",
+    Journal: "book-open-blank-variant",
+    Tools: "spa",
+    Insights: "chart-timeline-variant-shimmer",
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+    return (
+        <View
+            role="tablist"
+            style={[styles.bar, { paddingBottom: insets.bottom }]}
+        >
+            {state.routes.map(({ key, name }, index) => {
+                const isCurrent = index === state.index;
+                const color = isCurrent ? colors.mint : colors.textSoft;
+                return (
+                    <Touchable
+                        key={key}
+                        label={name}
+                        role="tab"
+                        aria-selected={isCurrent}
+                        onPress={() => navigation.navigate(name)}
+                        style={styles.tab}
+                    >
+                        <Icon
+                            name={ICONS[name as keyof TabRoutes]}
+                            size={26}
+                            color={color}
+                        />
+                        <Text variant="caption" color={color} maxScale={1.3}>
+                            {name}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        alignSelf: "center",
+        width: "100%",
+        maxWidth: sizes.column,
+        flexDirection: "row",
+        paddingHorizontal: spacing.sm,
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+        borderColor: colors.line,
+        backgroundColor: colors.card,
+    },
+    tab: {
+        flex: 1,
+        alignItems: "center",
+        gap: 2,
+        paddingVertical: spacing.gap,
+    },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors } from "../../constants/colors";
+import type { IconName } from "../../constants/icons";
+import { useBackButton } from "../../hooks/app/useBackButton";
+import { FrogOnPad } from "../common/art/FrogOnPad";
+import { Button } from "../common/buttons/Button";
+import { HeaderBar } from "../common/header/HeaderBar";
+import { Screen } from "../common/screen/Screen";
+import { EmptyState } from "../common/states/EmptyState";
+import { Text } from "../common/text/Text";
+
+export type StepProps = { onBack: () => void; onNext: () => void };
+
+type Props = StepProps & {
+    place: string;
+    icon: IconName;
+    title: string;
+    message: string;
+    offer: { label: string; onPress: () => void; disabled?: boolean };
+    children?: ReactNode;
+};
+
+/** An onboarding page that offers something, and takes "Not now" for an answer. */
+export function OfferStep({
+    place,
+    icon,
+    title,
+    message,
+    offer,
+    onBack,
+    onNext,
+    children,
+}: Props) {
+    useBackButton(onBack);
+    return (
+        <Screen
+            header={
+                <HeaderBar
+                    onBack={onBack}
+                    right={
+                        <Text variant="small" soft style={styles.place}>
+                            {place}
+                        </Text>
+                    }
+                />
+            }
+            footer={
+                <>
+                    <Button {...offer} />
+                    <Button
+                        label="Not now"
+                        tone="quiet"
+                        small
+                        onPress={onNext}
+                    />
+                </>
+            }
+        >
+            <EmptyState
+                art={<FrogOnPad pose="good" icon={icon} color={colors.moon} />}
+                title={title}
+                message={message}
+            >
+                {children}
+            </EmptyState>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    place: { marginRight: 10 },
+});

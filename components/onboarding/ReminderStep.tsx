@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useTimeFormat } from "../../hooks/app/useTimeFormat";
+import {
+    SUGGESTED_REMINDER,
+    useReminder,
+} from "../../hooks/reminder/useReminder";
+import { TimeWheels } from "../common/picker/TimeWheels";
+import { NotificationsOffNotice } from "../tabs/home/settings/NotificationsOffNotice";
+import { OfferStep, type StepProps } from "./OfferStep";
+
+export function ReminderStep(step: StepProps) {
+    const [time, setTime] = useState(SUGGESTED_REMINDER);
+    const reminder = useReminder({ onSet: step.onNext });
+    const formatTime = useTimeFormat();
+
+    return (
+        <OfferStep
+            place="2 of 3"
+            icon="bell"
+            title="A gentle nudge each day?"
+            message="One quiet reminder, at a time that suits you."
+            offer={{
+                label: `Remind me at ${formatTime(time)}`,
+                onPress: () => reminder.set(time),
+            }}
+            {...step}
+        >
+            {reminder.isBlocked && <NotificationsOffNotice />}
+            <TimeWheels value={time} onChange={setTime} reach={1} />
+        </OfferStep>
+    );
+}

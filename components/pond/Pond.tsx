@@ -1,0 +1,119 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Moon from "../../assets/art/moon.svg";
+import Scene from "../../assets/art/pond.svg";
+import { sizes } from "../../constants/layout";
+import { countOf } from "../../domain/text/wording";
+import type { FrogPose } from "../common/art/Frog";
+import { Lily, LILY_ASPECT } from "../common/art/Lily";
+import { LivingFrog } from "../common/art/LivingFrog";
+import { SpeechBubble } from "../common/art/SpeechBubble";
+import { Fireflies } from "./Fireflies";
+import { FIREFLIES, FROG, LILIES, MOON, POND } from "./pondMap";
+
+type Props = {
+    pose: FrogPose;
+    fireflies: number;
+    lilies: number;
+    words?: string;
+    /** The sky is cropped to leave this much of the window for what follows. */
+    roomBelow: number;
+    minHeight: number;
+    /** Set over the sky. */
+    children?: ReactNode;
+};
+
+export function Pond({
+    pose,
+    fireflies,
+    lilies,
+    words,
+    roomBelow,
+    minHeight,
+    children,
+}: Props) {
+    const window = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const scale = Math.min(window.width, sizes.column) / POND.width;
+    const height = Math.min(
+        POND.shore * scale,
+        Math.max(
+            minHeight + insets.top,
+            window.height - insets.bottom - roomBelow
+        )
+    );
+    const cropped = POND.shore * scale - height;
+    // The moon sinks as the sky is cropped, to stay clear of the buttons on top.
+    const moonY = MOON.y + (0.6 * cropped) / scale;
+    const lit = Math.min(fireflies, FIREFLIES.length);
+    const at = (x: number, y: number) => [
+        styles.placed,
+        { left: x * scale, top: y * scale },
+    ];
+
+    return (
+        <View style={{ height, paddingTop: insets.top }}>
+            <View style={[styles.scene, { top: -cropped }]}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label={`A moonlit pond with a frog, ${countOf(lit, "firefly", "fireflies")} and ${countOf(lilies, "open lily", "open lilies")}`}
+                >
+                    <Scene
+                        width={POND.width * scale}
+                        height={POND.height * scale}
+                    />
+                </View>
+                <View
+                    style={at(MOON.x - MOON.size / 2, moonY - MOON.size / 2)}
+                    aria-hidden
+                >
+                    <Moon
+                        width={MOON.size * scale}
+                        height={MOON.size * scale}
+                    />
+                </View>
+                {LILIES.slice(0, lilies)
+                    .reverse()
+                    .map(({ x, y, size }) => (
+                        <View
+                            key={x}
+                            style={at(
+                                x - size / 2,
+                                y - size * LILY_ASPECT * 0.75
+                            )}
+                        >
+                            <Lily size={size * scale} />
+                        </View>
+                    ))}
+                <Fireflies count={lit} scale={scale} />
+                <View style={at(FROG.x, FROG.y)}>
+                    <LivingFrog pose={pose} size={FROG.size * scale} />
+                </View>
+            </View>
+            {children}
+            {words !== undefined && (
+                <View
+                    style={[
+                        styles.speech,
+                        { bottom: (POND.shore - FROG.y) * scale },
+                    ]}
+                >
+                    <SpeechBubble words={words} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    scene: {
+        position: "absolute",
+        left: 0,
+        overflow: "hidden",
+        pointerEvents: "none",
+    },
+    placed: { position: "absolute" },
+    speech: { position: "absolute", alignSelf: "center" },
+});

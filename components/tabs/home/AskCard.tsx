@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { MOODS } from "../../../domain/entities/moodEntry";
+import { capitalise } from "../../../domain/text/wording";
+import { MoodFace } from "../../common/art/MoodFace";
+import { Touchable } from "../../common/buttons/Touchable";
+import { Card } from "../../common/card/Card";
+import { Text } from "../../common/text/Text";
+
+type Props = { isNew: boolean };
+
+/** Today's question. A face opens the check-in with that mood chosen. */
+export function AskCard({ isNew }: Props) {
+    const navigation = useNavigation();
+    return (
+        <Card>
+            <Text variant="heading" role="heading">
+                {isNew
+                    ? "No check-ins yet — how are you today?"
+                    : "How are you today?"}
+            </Text>
+            <View style={styles.faces}>
+                {MOODS.map(mood => (
+                    <Touchable
+                        key={mood}
+                        label={capitalise(mood)}
+                        onPress={() => navigation.navigate("CheckIn", { mood })}
+                        style={styles.face}
+                    >
+                        <MoodFace mood={mood} size={52} />
+                        <Text variant="small" soft maxScale={1.3}>
+                            {capitalise(mood)}
+                        </Text>
+                    </Touchable>
+                ))}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    faces: { flexDirection: "row", marginHorizontal: -8 },
+    face: { flex: 1, alignItems: "center" },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
+import { spacing } from "../../../constants/layout";
+import { MILESTONES } from "../../../domain/streak/milestones";
+import { useCelebration } from "../../../hooks/home/useCelebration";
+import { Lily } from "../../common/art/Lily";
+import { Button } from "../../common/buttons/Button";
+import { Dialog } from "../../common/overlay/Dialog";
+import { Text } from "../../common/text/Text";
+
+export function MilestoneDialog() {
+    const { milestone, dismiss } = useCelebration();
+    if (milestone === null) return null;
+
+    return (
+        <Dialog
+            title={`${milestone} days in a row`}
+            message="A lily is in bloom. You kept showing up, whatever kind of day it was."
+            art={
+                <Animated.View
+                    entering={ZoomIn.duration(600)}
+                    style={styles.bloom}
+                >
+                    <Lily size={160} />
+                </Animated.View>
+            }
+            onClose={dismiss}
+        >
+            <View style={styles.lilies} aria-hidden>
+                {MILESTONES.map(days => (
+                    <View key={days} style={styles.lily}>
+                        <Lily size={40} closed={days > milestone} />
+                        <Text variant="caption" soft maxScale={1.4}>
+                            {days}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+            <Button label="Back to the pond" onPress={dismiss} />
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    bloom: { marginVertical: spacing.card },
+    lilies: { flexDirection: "row", marginVertical: spacing.sm },
+    lily: { flex: 1, alignItems: "center", gap: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import type { MoodEntry } from "../../../domain/entities/moodEntry";
+import { useCheckInWords } from "../../../hooks/checkIn/useCheckInWords";
+import { MoodFace } from "../../common/art/MoodFace";
+import { Button } from "../../common/buttons/Button";
+import { Touchable } from "../../common/buttons/Touchable";
+import { Card } from "../../common/card/Card";
+import { Text } from "../../common/text/Text";
+
+type Props = { latest: MoodEntry; count: number };
+
+export function TodayCard({ latest, count }: Props) {
+    const navigation = useNavigation();
+    const { time, tags } = useCheckInWords(latest);
+    const title = `Feeling ${latest.mood} today`;
+    const detail = [time, count > 1 && `latest of ${count}`, tags]
+        .filter(Boolean)
+        .join(" · ");
+
+    return (
+        <Card>
+            <Touchable
+                label={`${title}, ${detail}`}
+                onPress={() => navigation.navigate("History")}
+                style={styles.summary}
+            >
+                <MoodFace mood={latest.mood} size={56} />
+                <View style={styles.words}>
+                    <Text variant="heading">{title}</Text>
+                    <Text variant="small" soft numberOfLines={2}>
+                        {detail}
+                    </Text>
+                </View>
+            </Touchable>
+            <Button
+                small
+                tone="secondary"
+                icon="plus"
+                label="Check in again"
+                onPress={() => navigation.navigate("CheckIn")}
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    words: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import {
+    isStillToCome,
+    type Moment,
+} from "../../../../domain/checkIn/checkInForm";
+import { toClockTime } from "../../../../domain/dates/localDate";
+import { useNow } from "../../../../hooks/app/useNow";
+import { Button } from "../../../common/buttons/Button";
+import { TextButton } from "../../../common/buttons/TextButton";
+import { DatePicker } from "../../../common/calendar/DatePicker";
+import { Sheet } from "../../../common/overlay/Sheet";
+import { TimeWheels } from "../../../common/picker/TimeWheels";
+import { Problem } from "../../../common/text/Problem";
+
+type Props = {
+    initial: Moment;
+    onChoose: (moment: Moment) => void;
+    onClose: () => void;
+};
+
+export function MomentSheet({ initial, onChoose, onClose }: Props) {
+    const now = useNow();
+    const [localDate, setDate] = useState(initial.localDate);
+    const [localTime, setTime] = useState(initial.localTime);
+    const hasMoved =
+        localDate !== initial.localDate || localTime !== initial.localTime;
+    const isTooLate = hasMoved && isStillToCome({ localDate, localTime }, now);
+
+    function finish() {
+        onChoose({ localDate, localTime });
+        onClose();
+    }
+
+    return (
+        <Sheet title="When was this?" onClose={onClose}>
+            <DatePicker value={localDate} onChange={setDate} />
+            {localTime === null ? (
+                <TextButton
+                    icon="clock-outline"
+                    label="Add a time"
+                    onPress={() => setTime(toClockTime(now))}
+                />
+            ) : (
+                <TimeWheels value={localTime} onChange={setTime} reach={1} />
+            )}
+            <Problem
+                center
+                message={isTooLate ? "That time hasn't come yet." : null}
+            />
+            <Button label="Done" disabled={isTooLate} onPress={finish} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, moodColors } from "../../../../constants/colors";
+import { spacing } from "../../../../constants/layout";
+import type { MoodEntry } from "../../../../domain/entities/moodEntry";
+import { capitalise } from "../../../../domain/text/wording";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useCheckInWords } from "../../../../hooks/checkIn/useCheckInWords";
+import { MoodFace } from "../../../common/art/MoodFace";
+import { IconButton } from "../../../common/buttons/IconButton";
+import { Card } from "../../../common/card/Card";
+import { Text } from "../../../common/text/Text";
+import { DeleteCheckInDialog } from "./DeleteCheckInDialog";
+
+type Props = { checkIn: MoodEntry };
+
+export function CheckInCard({ checkIn }: Props) {
+    const { id, mood, intensity, note } = checkIn;
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const [deletingId, setDeletingId] = useState<string | null>(null);
+    const { time, tags } = useCheckInWords(checkIn);
+    const name = time ? `${mood} check-in at ${time}` : `${mood} check-in`;
+    const facts = [time, intensity && `intensity ${intensity}`]
+        .filter(Boolean)
+        .join(" · ");
+    const factLine = facts !== "" && (
+        <Text variant="small" soft>
+            {facts}
+        </Text>
+    );
+
+    return (
+        <Card style={styles.card}>
+            <View style={styles.header}>
+                <MoodFace mood={mood} size={44} />
+                <View style={styles.words}>
+                    <Text variant="strong" color={moodColors[mood]}>
+                        {capitalise(mood)}
+                    </Text>
+                    {!isLargeText && factLine}
+                </View>
+                <IconButton
+                    icon="pencil-outline"
+                    size={22}
+                    color={colors.textSoft}
+                    label={`Edit ${name}`}
+                    onPress={() => navigation.navigate("EditCheckIn", { id })}
+                />
+                <IconButton
+                    icon="trash-can-outline"
+                    size={22}
+                    color={colors.textSoft}
+                    label={`Delete ${name}`}
+                    onPress={() => setDeletingId(id)}
+                />
+            </View>
+            {isLargeText && factLine}
+            {tags !== "" && (
+                <Text variant="smallMedium" soft>
+                    {tags}
+                </Text>
+            )}
+            {note ? <Text>{note}</Text> : null}
+            {deletingId === id && (
+                <DeleteCheckInDialog
+                    id={id}
+                    name={name}
+                    onClose={() => setDeletingId(null)}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.xs, paddingVertical: spacing.gap },
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        marginRight: -spacing.gap,
+    },
+    words: { flex: 1, marginLeft: spacing.gap },
+});

@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { formatDate } from "../../../../domain/dates/format";
+import type { DateRange, LocalDate } from "../../../../domain/dates/localDate";
+import { monthsOfYear, stepBy } from "../../../../domain/history/period";
+import { useToday } from "../../../../hooks/app/contexts";
+import { Button } from "../../../common/buttons/Button";
+import { Sheet } from "../../../common/overlay/Sheet";
+import { Wheel } from "../../../common/picker/Wheel";
+
+type Props = {
+    initial: LocalDate;
+    bounds: DateRange;
+    onJump: (date: LocalDate) => void;
+    onClose: () => void;
+};
+
+const yearNumber = (date: LocalDate) => Number(date.slice(0, 4));
+const monthIndex = (date: LocalDate) => Number(date.slice(5, 7)) - 1;
+
+export function JumpSheet({ initial, bounds, onJump, onClose }: Props) {
+    const today = useToday();
+    const [month, setMonth] = useState(monthIndex(initial));
+    const [year, setYear] = useState(yearNumber(initial));
+
+    const lastYear = yearNumber(bounds.to);
+    const firstYear = Math.min(
+        yearNumber(bounds.from),
+        yearNumber(initial),
+        lastYear - 1
+    );
+    const years = Array.from(
+        { length: lastYear - firstYear + 1 },
+        (_, offset) => String(firstYear + offset)
+    );
+    const monthsAway =
+        12 * (year - yearNumber(initial)) + month - monthIndex(initial);
+    const target = stepBy("month", initial, monthsAway, bounds.to);
+
+    function jumpTo(date: LocalDate) {
+        onJump(date);
+        onClose();
+    }
+
+    return (
+        <Sheet title="Jump to" onClose={onClose}>
+            <View style={styles.wheels}>
+                <Wheel
+                    label="Month"
+                    options={monthsOfYear(initial).map(first =>
+                        formatDate(first, "month")
+                    )}
+                    index={month}
+                    onChange={setMonth}
+                />
+                <Wheel
+                    label="Year"
+                    options={years}
+                    index={year - firstYear}
+                    onChange={offset => setYear(firstYear + offset)}
+                />
+            </View>
+            <Button
+                label={`Show ${formatDate(target, "monthYear")}`}
+                onPress={() => jumpTo(target)}
+            />
+            <Button
+                label="Back to today"
+                tone="quiet"
+                small
+                onPress={() => jumpTo(today)}
+            />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    wheels: { flexDirection: "row" },
+});

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../constants/layout";
+import type { CheckInFilter } from "../../../../database/repositories/moodEntries";
+import { toggled } from "../../../../domain/checkIn/toggled";
+import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
+import { Chip } from "../../../common/chip/Chip";
+import { ChipGroup } from "../../../common/chip/ChipGroup";
+import { MoodPicker } from "../checkIn/MoodPicker";
+import { AllTagsSheet } from "../tags/AllTagsSheet";
+import { TagChip } from "../tags/TagChip";
+
+type Props = {
+    filter: CheckInFilter;
+    onChange: (changes: Partial<CheckInFilter>) => void;
+};
+
+export function SearchFilters({ filter: { moods, tagIds }, onChange }: Props) {
+    const [isBrowsing, setIsBrowsing] = useState(false);
+    const { data: tags = [] } = useRankedTags();
+    const toggleTag = (id: string) => onChange({ tagIds: toggled(tagIds, id) });
+
+    return (
+        <View style={styles.filters}>
+            <MoodPicker
+                multiple
+                small
+                chosen={moods}
+                onPress={mood => onChange({ moods: toggled(moods, mood) })}
+            />
+            <ChipGroup label="Tags">
+                <Chip
+                    icon="tag-outline"
+                    label="Filter by tag"
+                    onPress={() => setIsBrowsing(true)}
+                />
+                {tags
+                    .filter(tag => tagIds.includes(tag.id))
+                    .map(tag => (
+                        <TagChip
+                            key={tag.id}
+                            tag={tag}
+                            chosen={tagIds}
+                            onToggle={toggleTag}
+                        />
+                    ))}
+            </ChipGroup>
+            {isBrowsing && (
+                <AllTagsSheet
+                    tags={tags}
+                    chosen={tagIds}
+                    onToggle={toggleTag}
+                    onClose={() => setIsBrowsing(false)}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    filters: { gap: spacing.gap, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,3 @@
+export function BackupOffer() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function BreathingOffer() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function ProSettings() {
+    return null;
+}

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import {
+    findTagNamed,
+    tagsMatching,
+} from "../../../../domain/checkIn/tagChoice";
+import type { ActivityTag } from "../../../../domain/entities/activityTag";
+import { Button } from "../../../common/buttons/Button";
+import { Chip } from "../../../common/chip/Chip";
+import { ChipGroup } from "../../../common/chip/ChipGroup";
+import { SearchField } from "../../../common/field/SearchField";
+import { Sheet } from "../../../common/overlay/Sheet";
+import { Text } from "../../../common/text/Text";
+import { TagChip } from "./TagChip";
+
+type Props = {
+    tags: ActivityTag[];
+    chosen: string[];
+    onToggle: (id: string) => void;
+    /** Offers a new tag when the search names none. */
+    onCreate?: (name: string) => void;
+    onClose: () => void;
+};
+
+export function AllTagsSheet({
+    tags,
+    chosen,
+    onToggle,
+    onCreate,
+    onClose,
+}: Props) {
+    const [search, setSearch] = useState("");
+    const name = search.trim();
+    const found = tagsMatching(tags, name);
+
+    return (
+        <Sheet tall title="All tags" onClose={onClose}>
+            <SearchField
+                label="Search tags"
+                value={search}
+                onChangeText={setSearch}
+            />
+            {found.length === 0 && <Text soft>No tag has that name.</Text>}
+            <ChipGroup label="All tags">
+                {found.map(tag => (
+                    <TagChip
+                        key={tag.id}
+                        tag={tag}
+                        chosen={chosen}
+                        onToggle={onToggle}
+                    />
+                ))}
+                {onCreate && name !== "" && !findTagNamed(found, name) && (
+                    <Chip
+                        icon="plus"
+                        label={`New tag “${name}”`}
+                        onPress={() => onCreate(name)}
+                    />
+                )}
+            </ChipGroup>
+            <Button label="Done" onPress={onClose} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,3 @@
+export function ProgrammeGrid() {
+    return null;
+}

@@ -1,0 +1,54 @@
+import { registerRootComponent } from "expo";
+import { createApp } from "./App";
+import { firebaseAccount } from "./services/account/firebaseAccount";
+import { firebaseBackend } from "./services/backend/firebaseBackend";
+import { deviceBiometrics } from "./services/biometrics/deviceBiometrics";
+import { expoCipher } from "./services/cipher/expoCipher";
+import { deviceClipboard } from "./services/clipboard/clipboard";
+import { systemClock } from "./services/clock/clock";
+import { deviceDisplay } from "./services/display/display";
+import { deviceFiles } from "./services/files/deviceFiles";
+import { deviceHaptics } from "./services/haptics/haptics";
+import { deviceHealth } from "./services/health/deviceHealth";
+import { randomIds } from "./services/ids/ids";
+import { deviceLinks } from "./services/links/links";
+import { deviceLocale } from "./services/locale/locale";
+import { deviceMail } from "./services/mail/deviceMail";
+import { deviceNetwork } from "./services/network/deviceNetwork";
+import { readReleaseSettings } from "./services/publisher/releaseSettings";
+import { storePurchases } from "./services/purchases/storePurchases";
+import { firebaseRelay } from "./services/relay/firebaseRelay";
+import { deviceReminders } from "./services/reminders/deviceReminders";
+import { deviceScreenCover } from "./services/screenCover/deviceScreenCover";
+import { secureStore } from "./services/secrets/secureStore";
+import { createEncryptedFile } from "./services/sqlite/encryptedFile";
+
+const settings = readReleaseSettings();
+const backend = firebaseBackend(settings.firebase, secureStore);
+const account = firebaseAccount(backend, secureStore);
+
+registerRootComponent(
+    createApp({
+        account,
+        biometrics: deviceBiometrics,
+        cipher: expoCipher,
+        clipboard: deviceClipboard,
+        clock: systemClock,
+        databaseFile: createEncryptedFile(secureStore),
+        display: deviceDisplay,
+        files: deviceFiles,
+        haptics: deviceHaptics,
+        health: deviceHealth,
+        ids: randomIds,
+        links: deviceLinks,
+        locale: deviceLocale,
+        mail: deviceMail,
+        network: deviceNetwork,
+        publisher: settings.publisher,
+        purchases: storePurchases(settings.productIds),
+        relay: firebaseRelay({ backend, account }),
+        reminders: deviceReminders,
+        screenCover: deviceScreenCover,
+        secrets: secureStore,
+    })
+);

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const cbtScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const coachScreens = <Stack.Group>{null}</Stack.Group>;

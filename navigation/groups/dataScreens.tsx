@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const dataScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,28 @@
+import { CheckInScreen } from "../../screens/subpages/home/CheckInScreen";
+import { CheckInSearchScreen } from "../../screens/subpages/home/CheckInSearchScreen";
+import { CrisisScreen } from "../../screens/subpages/home/CrisisScreen";
+import { EditCheckInScreen } from "../../screens/subpages/home/EditCheckInScreen";
+import { HistoryScreen } from "../../screens/subpages/home/HistoryScreen";
+import { SettingsScreen } from "../../screens/subpages/home/SettingsScreen";
+import { TagsScreen } from "../../screens/subpages/home/TagsScreen";
+import { RISES, Stack } from "../Stack";
+
+export const homeScreens = (
+    <Stack.Group>
+        <Stack.Screen
+            name="CheckIn"
+            component={CheckInScreen}
+            options={RISES}
+        />
+        <Stack.Screen
+            name="EditCheckIn"
+            component={EditCheckInScreen}
+            options={RISES}
+        />
+        <Stack.Screen name="Crisis" component={CrisisScreen} options={RISES} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="CheckInSearch" component={CheckInSearchScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Tags" component={TagsScreen} />
+    </Stack.Group>
+);

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const importScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const insightsScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const proScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const reportsScreens = <Stack.Group>{null}</Stack.Group>;

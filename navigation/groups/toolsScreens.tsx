@@ -1,0 +1,3 @@
+import { Stack } from "../Stack";
+
+export const toolsScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,48 @@
+import { useEffect, useState } from "react";
+import { BackHandler, Keyboard } from "react-native";
+import { FrogOnPad } from "../../components/common/art/FrogOnPad";
+import { Button } from "../../components/common/buttons/Button";
+import { Screen } from "../../components/common/screen/Screen";
+import { EmptyState } from "../../components/common/states/EmptyState";
+import { CrisisCard } from "../../components/crisis/CrisisCard";
+import { GetHelpButton } from "../../components/crisis/GetHelpButton";
+import { colors } from "../../constants/colors";
+import { useBackButton } from "../../hooks/app/useBackButton";
+import { useUnlock } from "../../hooks/lock/useUnlock";
+
+export function LockScreen() {
+    const [needsHelp, setNeedsHelp] = useState(false);
+    const { unlock, hasGivenUp } = useUnlock({ isPaused: needsHelp });
+
+    useEffect(() => Keyboard.dismiss(), []);
+    // Back must not reach the screens that are hidden behind the lock.
+    useBackButton(() =>
+        needsHelp ? setNeedsHelp(false) : BackHandler.exitApp()
+    );
+
+    if (needsHelp) return <CrisisCard onClose={() => setNeedsHelp(false)} />;
+    return (
+        <Screen
+            footer={
+                <>
+                    <Button
+                        label={hasGivenUp ? "Try again" : "Unlock"}
+                        icon="lock-open-variant"
+                        onPress={unlock}
+                    />
+                    <GetHelpButton onPress={() => setNeedsHelp(true)} />
+                </>
+            }
+        >
+            <EmptyState
+                art={<FrogOnPad pose="calm" icon="lock" color={colors.moon} />}
+                title="Moonpond is locked"
+                message={
+                    hasGivenUp
+                        ? "Your phone didn't recognise you. Try again when you're ready."
+                        : "Unlock it with your face, fingerprint or passcode."
+                }
+            />
+        </Screen>
+    );
+}

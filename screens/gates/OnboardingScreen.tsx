@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { LockStep } from "../../components/onboarding/LockStep";
+import { ReminderStep } from "../../components/onboarding/ReminderStep";
+import { WelcomeStep } from "../../components/onboarding/WelcomeStep";
+import { updateSettings } from "../../database/repositories/settings";
+import { useAction } from "../../hooks/app/useAction";
+
+export function OnboardingScreen() {
+    const [step, setStep] = useState<"welcome" | "reminder" | "lock">(
+        "welcome"
+    );
+    const finish = useAction(({ db }) =>
+        updateSettings(db, { disclaimerAccepted: true })
+    );
+
+    switch (step) {
+        case "welcome":
+            return <WelcomeStep onNext={() => setStep("reminder")} />;
+        case "reminder":
+            return (
+                <ReminderStep
+                    onBack={() => setStep("welcome")}
+                    onNext={() => setStep("lock")}
+                />
+            );
+        case "lock":
+            return (
+                <LockStep
+                    onBack={() => setStep("reminder")}
+                    onNext={() => finish.run()}
+                />
+            );
+    }
+}

@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { FrogOnPad } from "../../components/common/art/FrogOnPad";
+import { Button } from "../../components/common/buttons/Button";
+import { TypedConfirmDialog } from "../../components/common/overlay/TypedConfirmDialog";
+import { Screen } from "../../components/common/screen/Screen";
+import { EmptyState } from "../../components/common/states/EmptyState";
+import { CrisisPage } from "../../components/crisis/CrisisPage";
+import { GetHelpButton } from "../../components/crisis/GetHelpButton";
+import { messageFor } from "../../domain/errors/Refusal";
+import { useServices } from "../../hooks/app/contexts";
+
+type Props = { error: unknown; onRetry: () => void; onStartOver: () => void };
+
+/** Shown when the database will not open. Nothing is erased unless the user asks. */
+export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
+    const { locale } = useServices();
+    const [showing, setShowing] = useState<"help" | "startOver" | null>(null);
+    const [regionCode, setRegionCode] = useState(() => locale.region());
+    const close = () => setShowing(null);
+
+    if (showing === "help")
+        return (
+            <CrisisPage
+                regionCode={regionCode}
+                onChooseRegion={setRegionCode}
+                onClose={close}
+            />
+        );
+    return (
+        <Screen
+            footer={
+                <>
+                    <Button label="Retry" onPress={onRetry} />
+                    <Button
+                        label="Start over"
+                        tone="quiet"
+                        small
+                        onPress={() => setShowing("startOver")}
+                    />
+                </>
+            }
+        >
+            <EmptyState
+                art={<FrogOnPad pose="low" />}
+                title="Your journal didn't open"
+                message={messageFor(
+                    error,
+                    "Nothing has been deleted. This often passes, so please retry, or restart your phone first."
+                )}
+            >
+                <GetHelpButton onPress={() => setShowing("help")} />
+            </EmptyState>
+            {showing === "startOver" && (
+                <TypedConfirmDialog
+                    title="Start over?"
+                    message="This deletes the journal on this phone for good. If you have a backup, you can import it afterwards."
+                    confirmLabel="Delete and start over"
+                    onConfirm={onStartOver}
+                    onClose={close}
+                />
+            )}
+        </Screen>
+    );
+}

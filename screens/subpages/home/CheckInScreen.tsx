@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { checkInDraft } from "../../../actions/checkIn/saveCheckIn";
+import { LoadedPage } from "../../../components/common/states/LoadedPage";
+import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
+import {
+    momentOf,
+    STARTING_INTENSITY,
+} from "../../../domain/checkIn/checkInForm";
+import { useServices } from "../../../hooks/app/contexts";
+import { useDraft } from "../../../hooks/records/useDraft";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
+    const { clock, ids } = useServices();
+    const draft = useDraft(checkInDraft);
+    const [blank] = useState(() => ({
+        id: ids.next(),
+        ...momentOf(clock.now()),
+        intensity: STARTING_INTENSITY,
+        tagIds: [],
+        note: "",
+    }));
+    const { mood, date = blank.localDate } = route.params ?? {};
+
+    return (
+        <LoadedPage close title="Check in" query={draft.found}>
+            {unsaved => (
+                <CheckInEditor
+                    initial={{
+                        ...blank,
+                        ...unsaved,
+                        localDate: date,
+                        mood: mood ?? unsaved?.mood,
+                    }}
+                    keepDraft={draft.keep}
+                />
+            )}
+        </LoadedPage>
+    );
+}

@@ -1,0 +1,21 @@
+import { LoadedPage } from "../../../components/common/states/LoadedPage";
+import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
+import { useCheckIn } from "../../../hooks/records/useCheckIns";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function EditCheckInScreen({ route }: ScreenProps<"EditCheckIn">) {
+    return (
+        <LoadedPage
+            close
+            title="Edit check-in"
+            query={useCheckIn(route.params.id)}
+        >
+            {saved => (
+                <CheckInEditor
+                    initial={{ ...saved, note: saved.note ?? "" }}
+                    saved={saved}
+                />
+            )}
+        </LoadedPage>
+    );
+}

@@ -1,0 +1,3 @@
+export function CoachTab() {
+    return null;
+}

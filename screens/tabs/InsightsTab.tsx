@@ -1,0 +1,3 @@
+export function InsightsTab() {
+    return null;
+}
