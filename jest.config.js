@@ -1,7 +1,15 @@
 const ignored = ["/node_modules/", "/dist/", "/lib/"];
 const node = {
     testEnvironment: "node",
-    transform: { "\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+    transform: {
+        "\\.ts$": [
+            "babel-jest",
+            {
+                presets: ["babel-preset-expo"],
+                caller: { preserveEnvVars: true },
+            },
+        ],
+    },
 };
 
 module.exports = {

@@ -9,5 +9,11 @@ module.exports = function createMetroConfig(projectRoot) {
         extension => extension !== "svg"
     );
     config.resolver.sourceExts.push("svg");
+    // Settings are inlined into cached modules, so they belong in the cache's key.
+    config.cacheVersion += JSON.stringify(
+        Object.entries(process.env)
+            .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+            .sort()
+    );
     return config;
 };

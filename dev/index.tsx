@@ -1,0 +1,61 @@
+import { registerRootComponent } from "expo";
+import { browserLocalPersistence } from "firebase/auth";
+import { createApp } from "../App";
+import { firebaseAccount } from "../services/account/firebaseAccount";
+import { expoCipher } from "../services/cipher/expoCipher";
+import { deviceClipboard } from "../services/clipboard/clipboard";
+import { randomIds } from "../services/ids/ids";
+import { firebaseRelay } from "../services/relay/firebaseRelay";
+import { fakePublisher } from "../test/fakes/fakePublisher";
+import { emulatorBackend } from "./emulators/emulatorBackend";
+import { installName } from "./openSample";
+import { Workbench } from "./panel/Workbench";
+import { browserFiles } from "./standIns/browserFiles";
+import { movableClock } from "./standIns/clock";
+import { devDatabaseFile } from "./standIns/databaseFile";
+import { standInHealth } from "./standIns/health";
+import { browserLocale } from "./standIns/locale";
+import { standInBiometrics, standInScreenCover } from "./standIns/lock";
+import { standInMail } from "./standIns/mail";
+import { standInNetwork } from "./standIns/network";
+import {
+    standInDisplay,
+    standInHaptics,
+    standInLinks,
+    standInSecrets,
+} from "./standIns/phone";
+import { standInPurchases } from "./standIns/purchases";
+import { standInReminders } from "./standIns/reminders";
+
+const backend = emulatorBackend(
+    movableClock,
+    browserLocalPersistence,
+    installName
+);
+const account = firebaseAccount(backend, standInSecrets);
+
+const App = createApp({
+    account,
+    biometrics: standInBiometrics,
+    cipher: expoCipher,
+    clipboard: deviceClipboard,
+    clock: movableClock,
+    databaseFile: devDatabaseFile,
+    display: standInDisplay,
+    files: browserFiles,
+    haptics: standInHaptics,
+    health: standInHealth,
+    ids: randomIds,
+    links: standInLinks,
+    locale: browserLocale,
+    mail: standInMail,
+    network: standInNetwork,
+    publisher: fakePublisher,
+    purchases: standInPurchases,
+    relay: firebaseRelay({ backend, account }),
+    reminders: standInReminders,
+    screenCover: standInScreenCover,
+    secrets: standInSecrets,
+});
+
+registerRootComponent(() => <Workbench App={App} />);

@@ -1,0 +1,3 @@
+export function CoachControls() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function HealthControls() {
+    return null;
+}

@@ -1,0 +1,42 @@
+import { openSample } from "../openSample";
+import { databaseFault } from "../standIns/databaseFile";
+import { sampleMadeOn } from "../standIns/prefill";
+import { Choice } from "./Choice";
+
+function remakeSample() {
+    sampleMadeOn.set(null);
+    location.reload();
+}
+
+export function JournalControls() {
+    return (
+        <section>
+            <h2>Journal</h2>
+            <a href="/" aria-current={openSample === null}>
+                Fresh install
+            </a>
+            <a href="/?sample" aria-current={openSample === "season"}>
+                Four months
+            </a>
+            <a href="/?sample=decade" aria-current={openSample === "decade"}>
+                Ten years
+            </a>
+            {openSample && (
+                <p>
+                    A sample is made afresh each day.{" "}
+                    <button onClick={remakeSample}>Remake it now</button>
+                </p>
+            )}
+            <Choice
+                label="Database"
+                setting={databaseFault}
+                options={{
+                    Works: "none",
+                    "Won't open": "open",
+                    "Reads fail": "read",
+                    "Writes fail": "write",
+                }}
+            />
+        </section>
+    );
+}

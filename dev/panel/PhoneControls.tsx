@@ -1,0 +1,72 @@
+import {
+    biometricsEnrolled,
+    biometricsVerdict,
+    promptCount,
+    switcherCovered,
+} from "../standIns/lock";
+import { canOpenLinks, lastLink, textScale } from "../standIns/phone";
+import {
+    notificationsAllowed,
+    reminderTapped,
+    scheduledReminder,
+} from "../standIns/reminders";
+import { Choice } from "./Choice";
+import { useDevSetting } from "./useDevSetting";
+
+export function PhoneControls() {
+    const prompts = useDevSetting(promptCount);
+    const isCovered = useDevSetting(switcherCovered);
+    const reminder = useDevSetting(scheduledReminder);
+    const link = useDevSetting(lastLink);
+
+    return (
+        <section>
+            <h2>Lock</h2>
+            <Choice
+                label="Biometrics"
+                setting={biometricsEnrolled}
+                options={{ Enrolled: true, "Not enrolled": false }}
+            />
+            <Choice
+                label="The prompt"
+                setting={biometricsVerdict}
+                options={{
+                    Passes: "passed",
+                    Fails: "failed",
+                    Cancelled: "cancelled",
+                    "No passcode": "unprotected",
+                }}
+            />
+            <p>
+                Prompts so far: {prompts}. App switcher:{" "}
+                {isCovered ? "covered" : "not covered"}.
+            </p>
+
+            <h2>Reminder</h2>
+            <Choice
+                label="Notifications"
+                setting={notificationsAllowed}
+                options={{ Allowed: true, Denied: false }}
+            />
+            <p>{reminder ? `Scheduled for ${reminder}.` : "None scheduled."}</p>
+            {reminder && (
+                <button onClick={() => reminderTapped.set(true)}>
+                    Tap the reminder
+                </button>
+            )}
+
+            <h2>Phone</h2>
+            <Choice
+                label="Text size"
+                setting={textScale}
+                options={{ "100%": 1, "130%": 1.3, "200%": 2 }}
+            />
+            <Choice
+                label="Calls and links"
+                setting={canOpenLinks}
+                options={{ Open: true, "No app for them": false }}
+            />
+            {link && <p>Last opened: {link}</p>}
+        </section>
+    );
+}

@@ -1,0 +1,3 @@
+export function StoreControls() {
+    return null;
+}

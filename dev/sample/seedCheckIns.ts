@@ -1,0 +1,73 @@
+import { insertMany } from "../../database/insertMany";
+import { listTags } from "../../database/repositories/activityTags";
+import { activityTags, moodEntries } from "../../database/schema/records";
+import { addDays, clockTimeOf, toInstant } from "../../domain/dates/localDate";
+import type { MoodEntry } from "../../domain/entities/moodEntry";
+import { moodNearest, scoreOf } from "../../domain/mood/moodScale";
+import { CUSTOM_TAG_NAMES, NOTES } from "./checkInWords";
+import type { SampleDay, Seeder } from "./sample";
+
+/** The tags after these stand for no habit, and turn up by chance. */
+const HABIT_TAGS = 10;
+
+export const seedCheckIns: Seeder = async (
+    tx,
+    { size, days, today, random }
+) => {
+    const since = addDays(today, -size.days);
+    await tx.update(activityTags).set({ since });
+    const builtIn = await listTags(tx);
+    const custom = CUSTOM_TAG_NAMES.slice(0, size.tags - builtIn.length).map(
+        name => ({
+            id: random.id(),
+            name,
+            builtIn: false,
+            archived: false,
+            since,
+            updatedAt: toInstant(since).toISOString(),
+        })
+    );
+    await insertMany(tx, activityTags, custom);
+    const tags = [...builtIn, ...custom];
+    const strays = tags.slice(HABIT_TAGS);
+
+    function checkInsOn(day: SampleDay, count: number): MoodEntry[] {
+        const dayTags = tags.filter(tag => day.habits.includes(tag.name));
+        if (strays.length > 0 && random.chance(0.4))
+            dayTags.push(random.pick(strays));
+
+        return Array.from({ length: count }, (_, slot) => {
+            const localTime = clockTimeOf(
+                random.between(19, 22) - slot * 6,
+                random.between(0, 59)
+            );
+            const createdAt = toInstant(day.date, localTime).toISOString();
+            const mood = moodNearest(random.normal(day.mood, 0.25));
+            return {
+                id: random.id(),
+                createdAt,
+                localDate: day.date,
+                localTime,
+                mood,
+                moodScore: scoreOf(mood),
+                intensity: random.between(2, mood === "okay" ? 3 : 5),
+                tagIds: dayTags
+                    .filter((_tag, index) => index % count === slot)
+                    .map(tag => tag.id),
+                note: random.chance(0.45) ? random.pick(NOTES[mood]) : null,
+                updatedAt: createdAt,
+            };
+        });
+    }
+
+    const logged = days.filter(day => day.hasCheckIn);
+    const dueBy = (index: number) =>
+        Math.round((index * size.checkIns) / logged.length);
+    await insertMany(
+        tx,
+        moodEntries,
+        logged.flatMap((day, index) =>
+            checkInsOn(day, dueBy(index + 1) - dueBy(index))
+        )
+    );
+};

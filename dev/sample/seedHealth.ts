@@ -1,0 +1,3 @@
+import type { Seeder } from "./sample";
+
+export const seedHealth: Seeder = async () => {};

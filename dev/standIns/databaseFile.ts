@@ -1,0 +1,59 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Refusal } from "../../domain/errors/Refusal";
+import { toConnection } from "../../services/sqlite/expoConnection";
+import type { DatabaseFile } from "../../services/sqlite/sqlite";
+import { installName } from "../openSample";
+import { devSetting } from "./devSetting";
+import { prefill } from "./prefill";
+
+export const databaseFault = devSetting<"none" | "open" | "read" | "write">(
+    "databaseFault",
+    "none"
+);
+
+const FILE_NAME = `${installName}.db`;
+let isOnlyTab = false;
+
+/** The browser lends its files to one tab at a time. The claim lasts until the tab closes. */
+const claimFiles = () =>
+    new Promise<boolean>(resolve => {
+        const hold = () => new Promise<void>(() => resolve(true));
+        navigator.locks
+            .request("moonpond", { signal: AbortSignal.timeout(3000) }, hold)
+            .catch(() => resolve(false));
+    });
+
+const browserFile: DatabaseFile = {
+    open: async () => toConnection(await openDatabaseAsync(FILE_NAME)),
+    async erase() {
+        if (!isOnlyTab) throw new Error("Another tab holds the database");
+        await deleteDatabaseAsync(FILE_NAME);
+    },
+};
+
+/** Real SQLite in the browser, unencrypted, which fails when the panel says so. */
+export const devDatabaseFile: DatabaseFile = {
+    ...browserFile,
+    async open() {
+        isOnlyTab ||= await claimFiles();
+        if (!isOnlyTab)
+            throw new Refusal(
+                "Moonpond is open in another tab. Close that one, then retry."
+            );
+        if (databaseFault.get() === "open") throw new Error("Failing as asked");
+        await prefill(browserFile);
+
+        const connection = await browserFile.open();
+        return {
+            ...connection,
+            async query(sql, params) {
+                const fault = databaseFault.get();
+                const isHit =
+                    (fault === "read" && /^select/.test(sql)) ||
+                    (fault === "write" && /^(insert|update|delete)/.test(sql));
+                if (isHit) throw new Error("Failing as asked");
+                return connection.query(sql, params);
+            },
+        };
+    },
+};

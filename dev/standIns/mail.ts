@@ -1,0 +1,3 @@
+import { fakeMail } from "../../test/fakes/fakeMail";
+
+export const standInMail = fakeMail();

@@ -1,0 +1,1 @@
+export { deviceNetwork as standInNetwork } from "../../services/network/deviceNetwork";

@@ -1,0 +1,38 @@
+import type { Display } from "../../services/display/display";
+import type { Haptics } from "../../services/haptics/haptics";
+import { deviceLinks, type Links } from "../../services/links/links";
+import type { Secrets } from "../../services/secrets/secrets";
+import { devSetting } from "./devSetting";
+
+export const textScale = devSetting("textScale", 1);
+export const canOpenLinks = devSetting("canOpenLinks", true);
+export const lastLink = devSetting<string | null>("lastLink", null);
+
+export const standInDisplay: Display = { textScale: textScale.get };
+
+/** Opens web pages. A call or a text is only noted, so no crisis line is ever dialled by mistake. */
+export const standInLinks: Links = {
+    async open(url) {
+        if (!canOpenLinks.get()) return false;
+        lastLink.set(url);
+        return url.startsWith("https:") ? deviceLinks.open(url) : true;
+    },
+    openSettings: async () => lastLink.set("system settings"),
+};
+
+const secret = (name: string) =>
+    devSetting<string | null>(`secret:${name}`, null);
+
+export const standInSecrets: Secrets = {
+    get: async name => secret(name).get(),
+    set: async (name, value) => secret(name).set(value),
+    remove: async name => secret(name).set(null),
+};
+
+const pulseCount = devSetting("pulseCount", 0);
+
+export const standInHaptics: Haptics = {
+    tick() {},
+    success() {},
+    pulse: () => pulseCount.set(pulseCount.get() + 1),
+};

@@ -1,0 +1,4 @@
+import { fakePurchases } from "../../test/fakes/fakePurchases";
+import { movableClock } from "./clock";
+
+export const standInPurchases = fakePurchases(movableClock);
