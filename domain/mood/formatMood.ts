@@ -1,3 +1,6 @@
+import { capitalise } from "../text/wording";
+import { moodNearest } from "./moodScale";
+
 /** An average mood, such as "3.4". */
 export function formatMood(average: number): string {
     return average.toFixed(1);
@@ -8,4 +11,10 @@ export function formatSigned(value: number, decimals = 1): string {
     const digits = Math.abs(value).toFixed(decimals);
     if (Number(digits) === 0) return digits;
     return (value > 0 ? "+" : "−") + digits;
+}
+
+/** "Good, 3.8", or "No check-in". */
+export function describeMood(average: number | null): string {
+    if (average === null) return "No check-in";
+    return `${capitalise(moodNearest(average))}, ${formatMood(average)}`;
 }

@@ -1,4 +1,5 @@
 import { type Mood, MOODS } from "../entities/moodEntry";
+import { formatCount, listOf } from "../text/wording";
 import { moodNearest } from "./moodScale";
 
 /** All five moods, best first. */
@@ -10,4 +11,17 @@ export function moodMixOf(scores: readonly number[]): MoodMix {
         mood,
         count: moods.filter(each => each === mood).length,
     }));
+}
+
+export function totalOf(mix: MoodMix): number {
+    return mix.reduce((total, { count }) => total + count, 0);
+}
+
+/** "3 great, 12 good and 1 low". */
+export function describeCounts(mix: MoodMix): string {
+    return listOf(
+        mix
+            .filter(({ count }) => count > 0)
+            .map(({ mood, count }) => `${formatCount(count)} ${mood}`)
+    );
 }
