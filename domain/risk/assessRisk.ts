@@ -97,7 +97,8 @@ function weigh(signs: Sign[]): number {
 
 /** Runs on the phone, in English only. See docs/safety.md. */
 export function assessRisk(text: string): RiskAssessment {
-    const signs = findSigns(text);
+    // A check-in with no note should not wait for the phrases to be parsed.
+    const signs = text.trim() ? findSigns(text) : [];
     const weight = weigh(signs);
     const isUrgent = signs.some(sign => sign.label === "urgent");
     if (weight >= CRISIS_WEIGHT) return { level: "crisis", isUrgent };

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { colors, tint } from "../../constants/colors";
+import { radius, sizes, spacing } from "../../constants/layout";
+import type { RiskAssessment } from "../../domain/risk/assessRisk";
+import { useAnnounce } from "../../hooks/app/useAnnounce";
+import { Touchable } from "../common/buttons/Touchable";
+import { Icon } from "../common/icon/Icon";
+import { Text } from "../common/text/Text";
+
+type Props = { risk: RiskAssessment };
+
+const MESSAGE = "That sounds heavy.";
+const ACTION = "Talk to someone";
+const SPOKEN = `${MESSAGE} ${ACTION}`;
+
+/** A quiet way to the crisis card. It draws nothing when there is no risk. */
+export function HelpLink({ risk: { level, isUrgent } }: Props) {
+    const navigation = useNavigation();
+    useAnnounce(level === "none" ? null : SPOKEN);
+    if (level === "none") return null;
+
+    return (
+        <Touchable
+            label={SPOKEN}
+            onPress={() => navigation.navigate("Crisis", { isUrgent })}
+            style={styles.link}
+        >
+            <Icon name="lifebuoy" size={18} color={colors.rose} />
+            <Text variant="small" maxScale={1.4} style={styles.words}>
+                {MESSAGE}{" "}
+                <Text variant="smallStrong" maxScale={1.4} color={colors.rose}>
+                    {ACTION}
+                </Text>
+            </Text>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    link: {
+        minHeight: sizes.touch,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        paddingHorizontal: spacing.gap,
+        paddingVertical: spacing.xs,
+        borderRadius: radius.control,
+        backgroundColor: tint(colors.rose, 0.1),
+    },
+    words: { flexShrink: 1 },
+});
