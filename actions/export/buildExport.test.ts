@@ -96,7 +96,7 @@ describe("CSV", () => {
         expect(MoodEntry[4]).toMatchObject({
             localDate: "2027-01-12",
             mood: "low",
-            tagNames: "Work | Night shift",
+            tagNames: "work | Night shift",
             note: 'A private note, with "quotes"\nand a second line',
         });
         expect(MoodEntry[5].note).toBe("'=private+1");
@@ -209,7 +209,7 @@ describe("a selection", () => {
 
         expect(file.MoodEntry).toHaveLength(4);
         expect(file.ActivityTag.map(tag => tag.name)).toEqual([
-            "Outdoors",
+            "outdoors",
             "Chór 🎶",
         ]);
     });

@@ -92,7 +92,7 @@ test("every tag has its own heading, and none is a formula", async () => {
         ActivityTag: [
             aTag("=1+1"),
             aTag("Steps"),
-            aTag("work", undefined, "old-work"),
+            aTag("Work", undefined, "old-work"),
         ],
         MoodEntry: [aCheckIn(TODAY, { tagIds: ["=1+1", "Steps", "old-work"] })],
     });
@@ -102,8 +102,8 @@ test("every tag has its own heading, and none is a formula", async () => {
             "'=1+1": "1",
             steps: "",
             "Steps (2)": "1",
-            Work: "0",
-            "work (2)": "1",
+            work: "0",
+            "Work (2)": "1",
         },
     ]);
 });
