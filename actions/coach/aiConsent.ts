@@ -1,19 +1,15 @@
-import type { Database, Queries } from "../../database/database";
+import type { Queries } from "../../database/database";
 import { aiConsent, hasAiConsent } from "../../database/repositories/aiConsent";
 import { clearBacklog } from "../../database/repositories/memoryBacklog";
 import { Refusal } from "../../domain/errors/Refusal";
-import type { Clock } from "../../services/clock/clock";
-import type { Relay } from "../../services/relay/relay";
+import type { Context } from "../context";
 
-export function giveAiConsent({ db, clock }: { db: Database; clock: Clock }) {
+export function giveAiConsent({ db, clock }: Context<"clock">) {
     return aiConsent.write(db, { agreedAt: clock.now().toISOString() });
 }
 
 /** Nothing more leaves the phone: neither calls under way nor talk that was yet to be condensed. */
-export async function withdrawAiConsent(context: {
-    db: Database;
-    relay: Relay;
-}) {
+export async function withdrawAiConsent(context: Context<"relay">) {
     await context.db.transaction(async tx => {
         await aiConsent.clear(tx);
         await clearBacklog(tx);

@@ -1,4 +1,4 @@
-import type { Database, Queries } from "../../database/database";
+import type { Queries } from "../../database/database";
 import { hasAiConsent } from "../../database/repositories/aiConsent";
 import {
     putMemory,
@@ -16,10 +16,10 @@ import { toTurns } from "../../domain/coach/modelContext";
 import { MS_PER_MINUTE } from "../../domain/dates/localDate";
 import type { Message } from "../../domain/entities/message";
 import { failedWith } from "../../domain/relay/RelayError";
-import type { Clock } from "../../services/clock/clock";
 import type { Relay } from "../../services/relay/relay";
+import type { Context } from "../context";
 
-type Context = { db: Database; clock: Clock; relay: Relay };
+type MemoryContext = Context<"clock" | "relay">;
 type Job = { item: BacklogItem; memory: string; messages: Message[] };
 
 const IDLE_MS = 5 * MS_PER_MINUTE;
@@ -48,7 +48,10 @@ async function summarise(relay: Relay, { memory, messages }: Job) {
     }
 }
 
-async function condense({ db, clock, relay }: Context, conversationId: string) {
+async function condense(
+    { db, clock, relay }: MemoryContext,
+    conversationId: string
+) {
     const job = await db.transaction(tx => readJob(tx, conversationId));
     if (!job || job.messages.some(({ status }) => status === "sending")) return;
     const summary = await summarise(relay, job);
@@ -79,7 +82,7 @@ async function condense({ db, clock, relay }: Context, conversationId: string) {
 
 /** Folds each conversation that has been quiet for `idleMs` into the coach's memory. */
 export async function condenseConversations(
-    context: Context,
+    context: MemoryContext,
     idleMs = IDLE_MS
 ): Promise<void> {
     const now = context.clock.now().getTime();

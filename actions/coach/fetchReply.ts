@@ -13,11 +13,11 @@ import type { Message } from "../../domain/entities/message";
 import type { ModelText } from "../../domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "../../domain/relay/limits";
 import { RelayError } from "../../domain/relay/RelayError";
-import type { Ids } from "../../services/ids/ids";
+import type { Context } from "../context";
 import { requireAiConsent } from "./aiConsent";
 import { type TicketContext, withTicket } from "./withTicket";
 
-type Context = TicketContext & { ids: Ids };
+type ReplyContext = TicketContext & Context<"ids">;
 
 /** Its conversation may have been deleted while the relay was answering. */
 async function requireWaiting(tx: Queries, message: Message) {
@@ -26,7 +26,7 @@ async function requireWaiting(tx: Queries, message: Message) {
 }
 
 /** All that leaves the phone for a reply. */
-function readModelContext({ db, clock }: Context, message: Message) {
+function readModelContext({ db, clock }: ReplyContext, message: Message) {
     const week = lastDays(CONTEXT_DAYS, toLocalDate(clock.now()));
     return db.transaction(async tx => {
         await requireAiConsent(tx);
@@ -41,7 +41,11 @@ function readModelContext({ db, clock }: Context, message: Message) {
     });
 }
 
-function saveReply({ db, clock, ids }: Context, to: Message, text: string) {
+function saveReply(
+    { db, clock, ids }: ReplyContext,
+    to: Message,
+    text: string
+) {
     return db.transaction(async tx => {
         await requireWaiting(tx, to);
         await settleMessage(tx, to.id, "sent");
@@ -61,7 +65,7 @@ function saveReply({ db, clock, ids }: Context, to: Message, text: string) {
  * together with a whole reply; otherwise it is `failed` and no reply is kept.
  */
 export async function fetchReply(
-    context: Context,
+    context: ReplyContext,
     message: Message,
     onPiece: (piece: ModelText) => void
 ): Promise<ModelText> {

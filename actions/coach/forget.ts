@@ -1,4 +1,4 @@
-import type { Database, Queries } from "../../database/database";
+import type { Queries } from "../../database/database";
 import { removeMemory } from "../../database/repositories/coachMemory";
 import { removeConversation } from "../../database/repositories/conversations";
 import {
@@ -10,9 +10,7 @@ import {
     removeMessage,
 } from "../../database/repositories/messages";
 import type { Message } from "../../domain/entities/message";
-import type { Clock } from "../../services/clock/clock";
-
-type Context = { db: Database };
+import type { Context } from "../context";
 
 /** Talk that was still waiting to be condensed goes too, or it would refill the memory. */
 async function forgetEverything(tx: Queries) {
@@ -41,7 +39,7 @@ export function deleteConversation(
 
 /** A conversation with nothing else in it goes too, since its title is that message. */
 export function deleteUnsentMessage(
-    { db, clock }: Context & { clock: Clock },
+    { db, clock }: Context<"clock">,
     message: Message
 ): Promise<void> {
     return db.transaction(async tx => {

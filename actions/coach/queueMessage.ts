@@ -1,4 +1,4 @@
-import type { Database, Queries } from "../../database/database";
+import type { Queries } from "../../database/database";
 import {
     findConversation,
     insertConversation,
@@ -23,17 +23,17 @@ import { toLocalDate } from "../../domain/dates/localDate";
 import type { Message } from "../../domain/entities/message";
 import { Refusal } from "../../domain/errors/Refusal";
 import { RelayError } from "../../domain/relay/RelayError";
-import type { Ids } from "../../services/ids/ids";
-import { type AccessContext, readAccess } from "../pro/readAccess";
+import type { Context } from "../context";
+import { readAccess } from "../pro/readAccess";
 import { requireAiConsent } from "./aiConsent";
 import { readConversationsLeft } from "./readConversationsLeft";
 
-type Context = AccessContext & { db: Database; ids: Ids };
+type QueueContext = Context<"clock" | "ids" | "secrets">;
 type Outgoing = Pick<Message, "id" | "conversationId" | "text">;
 
 async function startConversation(
     tx: Queries,
-    context: Context,
+    context: QueueContext,
     { conversationId, text }: Outgoing
 ) {
     const now = context.clock.now();
@@ -81,7 +81,7 @@ async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
  * conversation, and spends one of the day's.
  */
 export function queueMessage(
-    context: Context,
+    context: QueueContext,
     conversationId: string,
     draft: string
 ): Promise<Message> {
@@ -102,7 +102,7 @@ export function queueMessage(
 
 /** Moves an unanswered message to the end, `sending` again. */
 export function requeueMessage(
-    { db, clock }: Pick<Context, "db" | "clock">,
+    { db, clock }: Context<"clock">,
     messageId: string
 ): Promise<Message> {
     return db.transaction(async tx => {

@@ -1,10 +1,9 @@
-import type { Database } from "../../database/database";
 import { updateConversation } from "../../database/repositories/conversations";
 import { renameSchema } from "../../domain/coach/conversationRules";
-import type { Clock } from "../../services/clock/clock";
+import type { Context } from "../context";
 
 export async function renameConversation(
-    { db, clock }: { db: Database; clock: Clock },
+    { db, clock }: Context<"clock">,
     { id, title }: { id: string; title: string }
 ): Promise<void> {
     await updateConversation(db, id, {

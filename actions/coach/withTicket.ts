@@ -1,4 +1,3 @@
-import type { Database } from "../../database/database";
 import {
     findConversation,
     ticketOf,
@@ -7,29 +6,16 @@ import { spendQuota } from "../../database/repositories/quota";
 import { toLocalDate } from "../../domain/dates/localDate";
 import type { RelayRequest } from "../../domain/relay/contract";
 import { RELAY_SILENCE_MS } from "../../domain/relay/limits";
-import { failedWith, RelayError } from "../../domain/relay/RelayError";
-import { startSilenceTimer } from "../../domain/relay/silenceTimer";
-import type { Relay } from "../../services/relay/relay";
+import { failedWith } from "../../domain/relay/RelayError";
+import { withinTime } from "../../domain/relay/timeLimits";
+import type { Context } from "../context";
 import { readAccess } from "../pro/readAccess";
 import {
     type SubscriptionContext,
     syncSubscription,
 } from "../pro/syncSubscription";
 
-export type TicketContext = SubscriptionContext & {
-    db: Database;
-    relay: Relay;
-};
-
-/** The store has no time limit of its own, and the user is waiting for a reply. */
-function renewProClaim(context: TicketContext): Promise<void> {
-    return new Promise((resolve, reject) => {
-        const timer = startSilenceTimer(RELAY_SILENCE_MS, () =>
-            reject(new RelayError("timeout"))
-        );
-        void syncSubscription(context).then(timer.stop).then(resolve);
-    });
-}
+export type TicketContext = SubscriptionContext & Context<"relay">;
 
 /** The server's record of Pro is short-lived, so a subscriber who is refused renews it once. */
 async function createConversation(
@@ -42,7 +28,7 @@ async function createConversation(
         const access = await readAccess(context);
         if (!failedWith(error, "limit") || !access.can("unlimitedCoach"))
             throw error;
-        await renewProClaim(context);
+        await withinTime(RELAY_SILENCE_MS, syncSubscription(context));
         return context.relay.createConversation(request);
     }
 }

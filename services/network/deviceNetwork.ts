@@ -1,18 +1,14 @@
-import {
-    addNetworkStateListener,
-    getNetworkStateAsync,
-    type NetworkState,
-} from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import type { Network } from "./network";
 
-const mayBeOnline = (state: NetworkState) => state.isConnected !== false;
-
 export const deviceNetwork: Network = {
-    isOnline: () => getNetworkStateAsync().then(mayBeOnline, () => true),
+    isOnline: () =>
+        getNetworkStateAsync().then(
+            state => state.isConnected !== false,
+            () => true
+        ),
     onChange(listener) {
-        const subscription = addNetworkStateListener(state =>
-            listener(mayBeOnline(state))
-        );
+        const subscription = addNetworkStateListener(listener);
         return () => subscription.remove();
     },
 };

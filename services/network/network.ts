@@ -1,5 +1,5 @@
 export interface Network {
     /** False only when the phone is sure that it has no connection. */
     isOnline(): Promise<boolean>;
-    onChange(listener: (isOnline: boolean) => void): () => void;
+    onChange(listener: () => void): () => void;
 }

@@ -13,7 +13,7 @@ import {
     RelayError,
     type RelayFailure,
 } from "../../domain/relay/RelayError";
-import { startSilenceTimer } from "../../domain/relay/silenceTimer";
+import { startSilenceTimer } from "../../domain/relay/timeLimits";
 import type { Account } from "../account/account";
 import type { Backend } from "../backend/backend";
 import type { Relay } from "./relay";

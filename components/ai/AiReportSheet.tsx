@@ -1,0 +1,54 @@
+import { type AiReport, REPORT_REASONS } from "../../domain/coach/aiReport";
+import { useAiReport } from "../../hooks/coach/useAiReport";
+import { Button } from "../common/buttons/Button";
+import { Card } from "../common/card/Card";
+import { Chip } from "../common/chip/Chip";
+import { ChipGroup } from "../common/chip/ChipGroup";
+import { Sheet } from "../common/overlay/Sheet";
+import { RowGroup } from "../common/rows/RowGroup";
+import { SwitchRow } from "../common/rows/SwitchRow";
+import { Problem } from "../common/text/Problem";
+import { Text } from "../common/text/Text";
+
+type Props = { kind: AiReport["kind"]; text: string; onClose: () => void };
+
+export function AiReportSheet({ kind, text, onClose }: Props) {
+    const report = useAiReport(kind, text, onClose);
+    return (
+        <Sheet title={`Report this ${kind}`} onClose={onClose}>
+            <ChipGroup single label="What was wrong">
+                {REPORT_REASONS.map(reason => (
+                    <Chip
+                        key={reason}
+                        single
+                        label={reason}
+                        selected={reason === report.reason}
+                        onPress={() => report.setReason(reason)}
+                    />
+                ))}
+            </ChipGroup>
+            <RowGroup>
+                <SwitchRow
+                    title={`Include the ${kind}`}
+                    detail="It may repeat things you wrote"
+                    value={report.isQuoted}
+                    onChange={report.setIsQuoted}
+                />
+            </RowGroup>
+            <Card>
+                <Text variant="captionStrong" soft>
+                    From your mail app, to {report.draft.to}
+                </Text>
+                <Text variant="small" selectable>
+                    {report.draft.body}
+                </Text>
+            </Card>
+            <Problem message={report.open.problem} />
+            <Button
+                label="Open mail draft"
+                icon="email-outline"
+                onPress={report.open.run}
+            />
+        </Sheet>
+    );
+}

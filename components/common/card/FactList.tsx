@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import type { IconName } from "../../../constants/icons";
+import { spacing } from "../../../constants/layout";
+import { useIsLargeText } from "../../../hooks/app/contexts";
+import { Icon } from "../icon/Icon";
+import { Text } from "../text/Text";
+import { Card } from "./Card";
+
+type Fact = { icon: IconName; color?: string; title: string; detail: string };
+type Props = { facts: readonly Fact[] };
+
+/** A few things to know, on one card. */
+export function FactList({ facts }: Props) {
+    const isLargeText = useIsLargeText();
+    return (
+        <Card style={styles.card}>
+            {facts.map(({ icon, color = colors.mint, title, detail }) => (
+                <View key={title} style={styles.fact}>
+                    {!isLargeText && <Icon name={icon} color={color} />}
+                    <View style={styles.words}>
+                        <Text variant="strong">{title}</Text>
+                        <Text variant="small" soft>
+                            {detail}
+                        </Text>
+                    </View>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.card },
+    fact: { flexDirection: "row", gap: spacing.gap },
+    words: { flex: 1, gap: 2 },
+});

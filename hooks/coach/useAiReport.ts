@@ -1,0 +1,31 @@
+import { useState } from "react";
+import {
+    type AiReport,
+    REPORT_REASONS,
+    reportMail,
+} from "../../domain/coach/aiReport";
+import { Refusal } from "../../domain/errors/Refusal";
+import { useServices } from "../app/contexts";
+import { useAction } from "../app/useAction";
+
+export function useAiReport(
+    kind: AiReport["kind"],
+    text: string,
+    onOpened: () => void
+) {
+    const { supportEmail: to } = useServices().publisher;
+    const [reason, setReason] = useState<AiReport["reason"]>(REPORT_REASONS[0]);
+    const [isQuoted, setIsQuoted] = useState(false);
+    const draft = {
+        to,
+        ...reportMail({ kind, reason, quote: isQuoted ? text : null }),
+    };
+    const open = useAction(
+        async ({ mail }) => {
+            if (!(await mail.compose(draft)))
+                throw new Refusal(`No mail app opened. Please write to ${to}.`);
+        },
+        { inline: true, onDone: onOpened }
+    );
+    return { draft, reason, setReason, isQuoted, setIsQuoted, open };
+}
