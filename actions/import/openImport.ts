@@ -4,12 +4,16 @@ import {
     openBackup,
 } from "../../domain/archive/backupEnvelope";
 import { noProgress } from "../../domain/archive/progress";
+import {
+    parseRecoveryCode,
+    RECOVERY_CODE_LENGTH,
+} from "../../domain/archive/recoveryCode";
 import { toLocalDate } from "../../domain/dates/localDate";
+import { Refusal } from "../../domain/errors/Refusal";
 import { type FileContents, readFile } from "../../domain/import/readFile";
 import { FileTooLarge, isTooLarge } from "../../domain/import/sizeLimit";
-import type { Cipher } from "../../services/cipher/cipher";
-import type { Clock } from "../../services/clock/clock";
 import type { PickedFile } from "../../services/files/files";
+import type { Context } from "../context";
 
 /** A backup whose recovery code has yet to be given. */
 export type LockedBackup = { kind: "locked"; bytes: Uint8Array };
@@ -18,7 +22,7 @@ export type ImportSource = FileContents & { recoveryCode?: string };
 
 /** Reads the file, and touches nothing. */
 export async function openImport(
-    { clock }: { clock: Clock },
+    { clock }: Context<"clock">,
     file: PickedFile,
     progress = noProgress
 ): Promise<ImportSource | LockedBackup> {
@@ -31,11 +35,17 @@ export async function openImport(
 }
 
 export async function unlockImport(
-    { cipher, clock }: { cipher: Cipher; clock: Clock },
+    { cipher, clock }: Context<"cipher" | "clock">,
     { bytes }: LockedBackup,
-    recoveryCode: string,
+    typedCode: string,
     progress = noProgress
 ): Promise<ImportSource> {
+    const recoveryCode = parseRecoveryCode(typedCode);
+    if (!recoveryCode) {
+        throw new Refusal(
+            `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits. Check it and try again.`
+        );
+    }
     const json = await openBackup(bytes, recoveryCode, cipher);
     const contents = await readFile(json, toLocalDate(clock.now()), progress);
     return { ...contents, recoveryCode };

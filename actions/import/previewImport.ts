@@ -18,7 +18,7 @@ import { type Incoming, incomingFromDiary } from "../../domain/import/incoming";
 import { inSteps } from "../../domain/import/inSteps";
 import { planImport } from "../../domain/import/merge/planImport";
 import { type ImportSummary, summarise } from "../../domain/import/summary";
-import type { Ids } from "../../services/ids/ids";
+import type { Context } from "../context";
 import type { ImportSource } from "./openImport";
 
 export type ImportPreview = {
@@ -54,7 +54,7 @@ export async function readJournalFor(
 
 /** Works out what an import would do, and writes nothing. */
 export async function previewImport(
-    { db, ids }: { db: Queries; ids: Ids },
+    { db, ids }: Context<"ids">,
     source: ImportSource,
     answers: Answers,
     progress = noProgress

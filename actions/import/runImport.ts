@@ -16,12 +16,10 @@ import {
 } from "../../domain/import/merge/changes";
 import { planImport } from "../../domain/import/merge/planImport";
 import { type ImportSummary, summarise } from "../../domain/import/summary";
-import type { Clock } from "../../services/clock/clock";
 import { adoptRecoveryCode } from "../backup/adoptRecoveryCode";
+import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
 import { type ImportPreview, readJournalFor } from "./previewImport";
-
-export type ImportContext = { db: Queries; clock: Clock };
 
 /** What was done, with all that it takes to undo it. */
 export type ImportReceipt = {
@@ -53,7 +51,7 @@ async function write<Name extends ImportedName>(
  * so running it twice adds nothing the second time.
  */
 export function runImport(
-    { db, clock }: ImportContext,
+    { db, clock }: Context<"clock">,
     { incoming, recoveryCode }: ImportPreview,
     progress = noProgress
 ): Promise<ImportReceipt> {

@@ -13,8 +13,9 @@ import {
     type ImportPlan,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
+import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
-import type { ImportContext, ImportReceipt } from "./runImport";
+import type { ImportReceipt } from "./runImport";
 
 /** Messages must go before the conversations that they refer to. */
 const CHILDREN_FIRST = [...IMPORTED_NAMES].reverse();
@@ -35,7 +36,7 @@ async function revert<Name extends ImportedName>(
 
 /** For straight after the import, before anything has been built on it. */
 export function undoImport(
-    { db, clock }: ImportContext,
+    { db, clock }: Context<"clock">,
     { plan }: ImportReceipt,
     progress = noProgress
 ): Promise<void> {

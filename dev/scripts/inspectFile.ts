@@ -7,7 +7,6 @@ import { previewImport } from "../../actions/import/previewImport";
 import { runImport } from "../../actions/import/runImport";
 import { listTags } from "../../database/repositories/activityTags";
 import { moodEntries } from "../../database/schema/records";
-import { parseRecoveryCode } from "../../domain/archive/recoveryCode";
 import type { Mood } from "../../domain/entities/moodEntry";
 import { Refusal } from "../../domain/errors/Refusal";
 import { EVERYTHING } from "../../domain/export/scope";
@@ -32,18 +31,18 @@ export type InspectOptions = {
 
 type Context = Awaited<ReturnType<typeof testContext>>;
 
-async function open({ clock }: Context, path: string, typedCode = "") {
+async function open(context: Context, path: string, code?: string) {
     const file = await stat(path).catch(() => null);
     if (!file?.isFile()) throw new Refusal(`There is no file at ${path}.`);
-    const source = await openImport(
-        { clock },
-        { name: basename(path), size: file.size, read: () => readFile(path) }
-    );
+    const source = await openImport(context, {
+        name: basename(path),
+        size: file.size,
+        read: () => readFile(path),
+    });
     if (source.kind !== "locked") return source;
-    const code = parseRecoveryCode(typedCode);
     if (!code)
         throw new Refusal("This backup needs its recovery code: pass --code.");
-    return unlockImport({ cipher: nodeCipher, clock }, source, code);
+    return unlockImport({ ...context, cipher: nodeCipher }, source, code);
 }
 
 function answersFor(diary: Diary, options: InspectOptions): Answers {
@@ -85,7 +84,7 @@ export async function inspectFile(
         .orderBy(sql`rowid`);
     const tags = await listTags(context.db);
     const tagNames = new Map(tags.map(({ id, name }) => [id, name]));
-    const { distinctDays, span, longestStreak, moodCounts } = figuresOf(stored);
+    const { distinctDays, span, longestStreak, moodMix } = figuresOf(stored);
     return {
         imported: stored.length,
         skipped: summary.skipped.map(({ record, reason }) => ({
@@ -96,7 +95,9 @@ export async function inspectFile(
         firstDay: span?.from ?? null,
         lastDay: span?.to ?? null,
         longestStreak,
-        moodCounts,
+        moodCounts: Object.fromEntries(
+            moodMix.map(({ mood, count }) => [mood, count])
+        ),
         entries: stored.map(({ localDate, localTime, mood, tagIds, note }) => ({
             localDate,
             time: localTime,

@@ -1,9 +1,9 @@
 export const SKIP_REASONS = {
-    "bad-date": "The date can't be read",
-    "no-mood": "There is no mood",
-    repeated: "It is in the file twice",
-    damaged: "It is damaged",
-    "no-conversation": "Its conversation is missing",
+    "bad-date": "the date can't be read",
+    "no-mood": "there is no mood",
+    repeated: "it is in the file twice",
+    damaged: "it is damaged",
+    "no-conversation": "its conversation is missing",
 } as const;
 
 export type SkipReason = keyof typeof SKIP_REASONS;

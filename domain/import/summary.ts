@@ -1,5 +1,6 @@
 import type { DateRange } from "../dates/localDate";
-import { type Mood, type MoodEntry, MOODS } from "../entities/moodEntry";
+import type { MoodEntry } from "../entities/moodEntry";
+import { type MoodMix, moodMixOf } from "../mood/moodMix";
 import { streakOn } from "../streak/streak";
 import { spanOf } from "./calendar";
 import { IMPORTED_NAMES, type ImportedName } from "./importedEntities";
@@ -9,11 +10,11 @@ import type { Skipped } from "./skipped";
 /** Made by the app from the rest, so a user would not count them. */
 const BOOKKEEPING: readonly ImportedName[] = ["ActivityTag", "WeeklyReport"];
 
-export type CheckInFigures = {
+type CheckInFigures = {
     distinctDays: number;
     span: DateRange | null;
     longestStreak: number;
-    moodCounts: Record<Mood, number>;
+    moodMix: MoodMix;
 };
 
 /** What an import will do, or has done. */
@@ -31,15 +32,11 @@ export type ImportSummary = {
 export function figuresOf(checkIns: readonly MoodEntry[]): CheckInFigures {
     const days = [...new Set(checkIns.map(each => each.localDate))].sort();
     const span = spanOf(days);
-    const counts = MOODS.map(mood => [
-        mood,
-        checkIns.filter(each => each.mood === mood).length,
-    ]);
     return {
         distinctDays: days.length,
         span,
         longestStreak: span ? streakOn(days, span.to).best : 0,
-        moodCounts: Object.fromEntries(counts),
+        moodMix: moodMixOf(checkIns.map(each => each.moodScore)),
     };
 }
 

@@ -1,0 +1,59 @@
+import { countOfEntity } from "../archive/entityWording";
+import { formatDate } from "../dates/format";
+import type { DateRange, LocalDate } from "../dates/localDate";
+import { countOf } from "../text/wording";
+import type { ImportedName } from "./importedEntities";
+import type { FileContents } from "./readFile";
+import type { ImportSummary } from "./summary";
+
+const LISTED: readonly ImportedName[] = [
+    "MoodEntry",
+    "JournalEntry",
+    "Conversation",
+    "Message",
+    "CbtProgress",
+    "ToolSession",
+    "HealthDaily",
+];
+
+/** "412 check-ins", "63 entries" and so on, for each kind that is added. */
+export function additionsIn({ added }: ImportSummary): string[] {
+    const counted = LISTED.filter(name => added[name] > 0).map(name =>
+        countOfEntity(name, added[name])
+    );
+    return added.CoachMemory ? [...counted, "the coach's memory"] : counted;
+}
+
+export function formatSpan({ from, to }: DateRange): string {
+    const days = from === to ? [from] : [from, to];
+    return days.map(day => formatDate(day, "medium")).join(" to ");
+}
+
+/** What a user should know before importing, beyond the counts. */
+export function remarksOn(
+    contents: FileContents,
+    { alreadyPresent, updated, figures }: ImportSummary,
+    today: LocalDate
+): string[] {
+    const diary = contents.kind === "diary" ? contents.diary : null;
+    const count = (records: number) =>
+        countOf(records, diary ? "check-in" : "record");
+    const remarks = [
+        alreadyPresent > 0 &&
+            `You already have ${count(alreadyPresent)} from this file. Nothing will be doubled.`,
+        updated > 0 &&
+            `${count(updated)} will be updated, because the file has a newer edit.`,
+        diary &&
+            diary.unreadTimes > 0 &&
+            `${count(diary.unreadTimes)} will have no time of day, because it can't be read.`,
+        figures.span &&
+            figures.span.to > today &&
+            "Some dates are after today. Those check-ins will show when their day comes.",
+        diary?.format === "moonpond-csv" &&
+            "A table brings only check-ins. For everything else, import the JSON file or a backup.",
+        contents.kind === "archive" &&
+            !contents.incoming.hasNotes &&
+            "This file was exported without notes, so it brings no entries, conversations or CBT sessions.",
+    ];
+    return remarks.filter(remark => typeof remark === "string");
+}
