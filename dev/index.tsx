@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
+import { enableScreens } from "react-native-screens";
 import { createApp } from "../App";
 import { firebaseAccount } from "../services/account/firebaseAccount";
 import { expoCipher } from "../services/cipher/expoCipher";
@@ -26,6 +27,9 @@ import {
 } from "./standIns/phone";
 import { standInPurchases } from "./standIns/purchases";
 import { standInReminders } from "./standIns/reminders";
+
+// As on phones, only the tab in front is drawn and takes the focus.
+enableScreens();
 
 const backend = emulatorBackend(
     movableClock,

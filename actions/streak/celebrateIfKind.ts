@@ -16,6 +16,6 @@ export function celebrateIfKind(
         const latest = await findLatestCheckIn(tx, today);
         if (mood === "awful" || isHardMoment({ latest, soughtHelpAt }, now))
             return null;
-        return claimCelebration(tx, today);
+        return (await claimCelebration(tx, today))?.days ?? null;
     });
 }

@@ -5,16 +5,19 @@ import {
 } from "../../database/repositories/celebrations";
 import { listCheckInDates } from "../../database/repositories/moodEntries";
 import type { LocalDate } from "../../domain/dates/localDate";
-import { celebrationDue } from "../../domain/streak/milestones";
+import {
+    type Celebration,
+    celebrationDue,
+} from "../../domain/streak/milestones";
 import { streakOn } from "../../domain/streak/streak";
 
 /** The milestone that is due, if any. It will not be due again in this streak. */
 export async function claimCelebration(
     tx: Queries,
     today: LocalDate
-): Promise<number | null> {
+): Promise<Celebration | null> {
     const streak = streakOn(await listCheckInDates(tx), today);
     const due = celebrationDue(streak, await listCelebrations(tx));
     if (due) await insertCelebration(tx, due);
-    return due?.days ?? null;
+    return due;
 }

@@ -1,3 +1,4 @@
+import { and, eq } from "drizzle-orm";
 import type { Celebration } from "../../domain/streak/milestones";
 import type { Queries } from "../database";
 import { celebrations } from "../schema/internal";
@@ -11,4 +12,18 @@ export async function insertCelebration(
     celebration: Celebration
 ): Promise<void> {
     await db.insert(celebrations).values(celebration);
+}
+
+export async function deleteCelebration(
+    db: Queries,
+    { days, localDate }: Celebration
+): Promise<void> {
+    await db
+        .delete(celebrations)
+        .where(
+            and(
+                eq(celebrations.days, days),
+                eq(celebrations.localDate, localDate)
+            )
+        );
 }

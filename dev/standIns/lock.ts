@@ -15,8 +15,8 @@ export const switcherCovered = devSetting("switcherCovered", false);
 export const standInBiometrics: Biometrics = {
     isEnrolled: async () => biometricsEnrolled.get(),
     async prompt() {
-        promptCount.set(promptCount.get() + 1);
         await new Promise(resolve => setTimeout(resolve, PROMPT_MS));
+        promptCount.set(promptCount.get() + 1);
         return biometricsVerdict.get();
     },
 };

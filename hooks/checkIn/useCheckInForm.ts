@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { saveCheckIn } from "../../actions/checkIn/saveCheckIn";
@@ -10,12 +10,10 @@ import {
     noteLimitFor,
 } from "../../domain/checkIn/checkInForm";
 import type { MoodEntry } from "../../domain/entities/moodEntry";
-import { assessRisk } from "../../domain/risk/assessRisk";
-import { useServices } from "../app/contexts";
-import { toast } from "../app/toast";
 import { useAction } from "../app/useAction";
 import { useLeaveGuard } from "../app/useLeaveGuard";
 import { useCelebration } from "../home/useCelebration";
+import { useLeaveAfterSaving } from "../safety/useLeaveAfterSaving";
 
 export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;
@@ -30,7 +28,7 @@ export function useCheckInForm({
     keepDraft,
 }: CheckInFormOptions) {
     const navigation = useNavigation();
-    const { haptics } = useServices();
+    const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
     const noteLimit = noteLimitFor(saved ?? null);
     const { control, formState, handleSubmit, subscribe } =
@@ -56,24 +54,8 @@ export function useCheckInForm({
 
     function afterSaving(form: CheckInForm) {
         guard.lift();
-        const risk = form.note === saved?.note ? null : assessRisk(form.note);
-        if (risk?.level === "crisis") {
-            return navigation.dispatch(
-                StackActions.replace("Crisis", { isUrgent: risk.isUrgent })
-            );
-        }
-        if (navigation.isFocused()) navigation.goBack();
-        haptics.success();
-        if (risk?.level === "concern") {
-            return toast("Check-in saved. Support is here if you want it.", {
-                action: {
-                    label: "Get help",
-                    onPress: () => navigation.navigate("Crisis"),
-                },
-            });
-        }
-        toast("Check-in saved");
-        celebration.considerAfter(form.mood);
+        const risk = leave(form.note === saved?.note ? "" : form.note);
+        if (risk === "none") celebration.considerAfter(form.mood);
     }
 
     const saving = useAction(saveCheckIn, {

@@ -1,0 +1,108 @@
+import {
+    deleteCheckIn,
+    findCheckIn,
+    listCheckInDates,
+} from "../../database/repositories/moodEntries";
+import {
+    checkInFormSchema,
+    noteLimitFor,
+} from "../../domain/checkIn/checkInForm";
+import { aCheckIn } from "../../test/builders/checkIn";
+import { testContext } from "../../test/builders/context";
+import { celebrateIfKind } from "../streak/celebrateIfKind";
+import { checkInDraft, saveCheckIn } from "./saveCheckIn";
+
+const formFor = (localDate, fields = {}) => ({
+    id: localDate,
+    localDate,
+    localTime: "08:00",
+    mood: "good",
+    intensity: 3,
+    tagIds: [],
+    note: "",
+    ...fields,
+});
+
+test("an edit changes the score and keeps when the check-in was made", async () => {
+    const context = await testContext("2027-01-21T21:04");
+    await saveCheckIn(context, formFor("2027-01-21", { mood: "low" }));
+    const { createdAt } = await findCheckIn(context.db, "2027-01-21");
+    context.clock.advance(60_000);
+    await saveCheckIn(context, formFor("2027-01-21", { mood: "okay" }));
+    expect(await findCheckIn(context.db, "2027-01-21")).toMatchObject({
+        moodScore: 3,
+        note: null,
+        createdAt,
+        updatedAt: context.clock.now().toISOString(),
+    });
+});
+
+test("a later day is refused, unless travel has left the check-in there", async () => {
+    const context = await testContext("2027-01-22T09:00");
+    await saveCheckIn(context, formFor("2027-01-22"));
+    context.clock.set("2027-01-21T14:00");
+    await saveCheckIn(context, formFor("2027-01-22", { note: "Landed" }));
+    await expect(saveCheckIn(context, formFor("2027-01-23"))).rejects.toThrow(
+        "hasn't come yet"
+    );
+    expect(await listCheckInDates(context.db)).toEqual(["2027-01-22"]);
+});
+
+test("only a new check-in uses up the draft", async () => {
+    const context = await testContext();
+    const draft = { intensity: 3, tagIds: [], note: "Half a thought" };
+    await saveCheckIn(context, formFor("2027-01-20"));
+    await checkInDraft.write(context.db, draft);
+    await saveCheckIn(context, formFor("2027-01-20", { mood: "low" }));
+    expect(await checkInDraft.read(context.db)).toEqual(draft);
+    await saveCheckIn(context, formFor("2027-01-21"));
+    expect(await checkInDraft.read(context.db)).toBeNull();
+});
+
+test("a note holds 500 characters, and a longer imported one is never cut", () => {
+    const takes = (saved, length) =>
+        checkInFormSchema(noteLimitFor(saved)).safeParse(
+            formFor("2027-01-21", { note: "a".repeat(length) })
+        ).success;
+    expect([takes(null, 500), takes(null, 501)]).toEqual([true, false]);
+    expect(takes(aCheckIn("2027-01-21", { note: "a".repeat(689) }), 700)).toBe(
+        true
+    );
+});
+
+describe("a milestone", () => {
+    async function checkIn(context, date, mood = "good", soughtHelpAt = null) {
+        context.clock.set(`${date}T09:00`);
+        await saveCheckIn(context, formFor(date, { mood }));
+        return celebrateIfKind(context, { mood, soughtHelpAt });
+    }
+
+    async function afterTwoDays() {
+        const context = await testContext();
+        await checkIn(context, "2027-02-01");
+        await checkIn(context, "2027-02-02");
+        return context;
+    }
+
+    test("is celebrated once, even if its day is deleted and added again", async () => {
+        const context = await afterTwoDays();
+        expect(await checkIn(context, "2027-02-03")).toBe(3);
+        await deleteCheckIn(context.db, "2027-02-03");
+        expect(await checkIn(context, "2027-02-03")).toBeNull();
+        expect(await checkIn(context, "2027-02-04")).toBeNull();
+    });
+
+    test("waits out an awful check-in and the crisis card", async () => {
+        const context = await afterTwoDays();
+        expect(await checkIn(context, "2027-02-03", "awful")).toBeNull();
+        expect(
+            await checkIn(
+                context,
+                "2027-02-04",
+                "okay",
+                new Date("2027-02-04T08:30")
+            )
+        ).toBeNull();
+        expect(await checkIn(context, "2027-02-05")).toBe(3);
+    });
+});
