@@ -1,0 +1,198 @@
+import { aCheckIn } from "../builders/checkIn";
+import { expect, test } from "./support/test";
+
+test("acceptance 1: a fresh install leads to an empty Home, where two taps check in", async ({
+    app,
+    page,
+}) => {
+    await app.open({ fresh: true });
+    for (const answer of ["I understand", "Not now", "Not now"]) {
+        await app.expectAccessible();
+        await app.tap(answer);
+    }
+    await expect(
+        app.heading("No check-ins yet — how are you today?")
+    ).toBeVisible();
+    await expect(app.button(/^0-day streak/)).toBeVisible();
+    await app.expectAccessible();
+
+    await app.tap("Good");
+    await app.tap("Save check-in");
+    await expect(app.button(/^1-day streak/)).toBeVisible();
+    await page.reload();
+    await expect(app.button(/^1-day streak/)).toBeVisible();
+    await expect(app.text("Feeling good today")).toBeVisible();
+});
+
+test("acceptance 2: a low check-in edited to okay is one okay check-in", async ({
+    app,
+}) => {
+    await app.open();
+    await app.tap("Low");
+    const slider = app.role("slider", "How strongly?");
+    await expect(slider).toHaveAttribute("aria-valuenow", "3");
+    await slider.click({ position: { x: 235, y: 22 } });
+    await app.choose("Work");
+    await app.choose("Sleep");
+    await app.expectAccessible();
+    await app
+        .button("Save check-in")
+        .evaluate(button => [button.click(), button.click()]);
+
+    await app.tap("History");
+    await app.tap(/^Edit low check-in/);
+    await app.choose("Okay");
+    await app.tap("Save changes");
+    await expect(app.button(/^Edit okay check-in/)).toBeVisible();
+    await expect(app.button(/^Edit /)).toHaveCount(1);
+    await expect(app.text("intensity 4")).toBeVisible();
+    await expect(app.text("Sleep · Work")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Back");
+    await expect(app.button(/^1-day streak/)).toBeVisible();
+});
+
+test("a whole check-in works by keyboard", async ({ app, page }) => {
+    async function reach(target, key) {
+        await target.waitFor();
+        for (
+            let tabs = 0;
+            tabs < 40 &&
+            !(await target.evaluate(
+                element => element === document.activeElement
+            ));
+            tabs++
+        ) {
+            await page.keyboard.press("Tab");
+        }
+        await expect(target).toBeFocused();
+        await page.keyboard.press(key);
+    }
+
+    await app.open();
+    await reach(app.button("Good"), "Enter");
+    await reach(app.role("radio", "Great"), "Space");
+    await reach(app.role("slider", "How strongly?"), "ArrowLeft");
+    await reach(app.role("checkbox", "Family"), "Space");
+    await reach(app.field("Note"), "x");
+    await reach(app.button("Save check-in"), "Enter");
+    await reach(app.button(/^Feeling great today.*Family/), "Enter");
+    await expect(app.text("intensity 2")).toBeVisible();
+});
+
+test("a typed note outlasts Close, a failed save and a killed app", async ({
+    app,
+    page,
+}) => {
+    const note = "<b>So</b> much to say. ".repeat(14).trim();
+    await app.open();
+    await app.tap("Okay");
+    await app.field("Note").fill(note);
+    await app.tap("Close");
+    await app.expectAccessible();
+    await app.tap("Keep editing");
+
+    await app.set("databaseFault", "write");
+    await app.tap("Save check-in");
+    await expect(app.text("couldn't be saved")).toBeVisible();
+    await expect(app.field("Note")).toHaveValue(note);
+
+    await app.set("databaseFault", "none");
+    await page.reload();
+    await app.tap("Okay");
+    await app.tap("Save check-in");
+    await app.tap("Check in again");
+    await expect(app.field("Note")).toHaveValue("");
+    await app.tap("Save check-in");
+    await expect(app.text("Choose the face")).toBeVisible();
+    await app.tap("Close");
+    await app.tap("History");
+    await expect(app.text(note)).toBeVisible();
+});
+
+test("a tag is made in place, renamed and archived", async ({ app }) => {
+    await app.open();
+    await app.tap("Good");
+    await app.tap("New tag");
+    await app.field("Tag name").fill("Choir");
+    await app.tap("Add tag");
+    await expect(app.role("checkbox", "Choir")).toBeChecked();
+    await app.tap("Save check-in");
+
+    await app.tap("Settings");
+    await app.tap(/^Your tags/);
+    await app.tap("Rename Choir");
+    await app.field("Tag name").fill("Singing");
+    await app.tap("Rename");
+    await app.tap("Archive Singing");
+    await app.expectAccessible();
+    await app.tap("Back");
+    await app.tap("Back");
+    await expect(app.button(/^Feeling good today.*Singing/)).toBeVisible();
+    await app.tap("Check in again");
+    await expect(app.role("checkbox", /./)).toHaveCount(7);
+});
+
+test("with 120 tags the form stays short, and the rest are searched", async ({
+    app,
+}) => {
+    const activityTags = Array.from({ length: 113 }, (_, index) => ({
+        id: `tag-${index}`,
+        name: `Habit ${index}`,
+        builtIn: false,
+        archived: false,
+        since: "2027-01-01",
+        updatedAt: "2027-01-01T00:00:00.000Z",
+    }));
+    await app.open({
+        rows: {
+            activityTags,
+            moodEntries: [aCheckIn("2027-01-20", { tagIds: ["tag-90"] })],
+        },
+    });
+    await app.tap("Good");
+    await expect(app.role("checkbox", /./)).toHaveCount(10);
+    await expect(app.role("checkbox", /./).first()).toHaveText("Habit 90");
+    await app.tap("110 more");
+    await app.field("Search tags").fill("habit 77");
+    await app.choose("Habit 77");
+    await app.expectAccessible();
+    await app.tap("Done");
+    await expect(app.role("checkbox", "Habit 77")).toBeChecked();
+});
+
+test("editing an imported check-in invents no time or intensity and cuts no note", async ({
+    app,
+}) => {
+    const note = "word ".repeat(140).trim();
+    await app.open({
+        rows: {
+            moodEntries: [
+                aCheckIn("2027-01-21", {
+                    localTime: null,
+                    intensity: null,
+                    note,
+                }),
+            ],
+        },
+    });
+    await app.tap("History");
+    await app.tap("Edit good check-in");
+    await app.choose("Great");
+    await app.tap("Save changes");
+    await expect(app.button("Edit great check-in")).toBeVisible();
+    await expect(app.text(note)).toBeVisible();
+    await expect(app.text("intensity")).toBeHidden();
+});
+
+test("a note that speaks of suicide is saved, and then the crisis card opens", async ({
+    app,
+}) => {
+    await app.open();
+    await app.tap("Low");
+    await app.field("Note").fill("I want to kill myself");
+    await app.tap("Save check-in");
+    await expect(app.button("Call 988")).toBeVisible();
+    await app.tap("Close");
+    await expect(app.text("Feeling low today")).toBeVisible();
+});

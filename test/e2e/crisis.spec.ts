@@ -1,0 +1,39 @@
+import { expect, test } from "./support/test";
+
+test("the crisis card works offline, and remembers another country", async ({
+    app,
+    page,
+    context,
+}) => {
+    await app.open();
+    await page.waitForLoadState("networkidle");
+    await context.setOffline(true);
+    await app.tap("Get help now");
+    await app.tap("Call 911");
+    expect(await app.get("lastLink")).toBe("tel:911");
+    await app.expectAccessible();
+
+    await app.tap("Change country");
+    await app.field("Search countries").fill("austral");
+    await app.choose("Australia");
+    await app.set("canOpenLinks", false);
+    await app.tap("Call 000");
+    await expect(app.heading("Call 000")).toBeVisible();
+    await app.tap("OK");
+    await app.tap("Close");
+    await app.tap("Get help now");
+    await expect(app.button("Call 13 11 14")).toBeVisible();
+});
+
+test.describe("in a region that is not listed", () => {
+    test.use({ locale: "en-KE" });
+
+    test("no other country's line is offered", async ({ app }) => {
+        await app.open();
+        await app.tap("Get help now");
+        await expect(
+            app.text("Call your local emergency number")
+        ).toBeVisible();
+        await expect(app.text("988")).toBeHidden();
+    });
+});

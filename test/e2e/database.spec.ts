@@ -1,0 +1,69 @@
+import { aCheckIn } from "../builders/checkIn";
+import { expect, test } from "./support/test";
+
+const rows = { moodEntries: [aCheckIn("2027-01-20")] };
+
+test("a database that will not open offers Retry, and loses nothing", async ({
+    app,
+    page,
+}) => {
+    await app.open({ rows });
+    await app.set("databaseFault", "open");
+    await page.reload();
+    await expect(app.heading("Your journal didn't open")).toBeVisible();
+    await app.expectAccessible();
+    await app.set("databaseFault", "none");
+    await app.tap("Retry");
+    await expect(app.button(/^1-day streak/)).toBeVisible();
+});
+
+test("starting over needs the typed word", async ({ app, page }) => {
+    await app.open({ rows });
+    await app.set("databaseFault", "open");
+    await page.reload();
+    await app.tap("Start over");
+    await expect(app.button("Delete and start over")).toBeDisabled();
+    await app.set("databaseFault", "none");
+    await app.field("Type DELETE to confirm").fill("delete");
+    await app.tap("Delete and start over");
+    await expect(app.button("I understand")).toBeVisible();
+});
+
+test("a failed read says so instead of showing an empty day", async ({
+    app,
+}) => {
+    await app.open({ rows });
+    await app.tap("History");
+    await app.text("No check-in yet today.").waitFor();
+    await app.set("databaseFault", "read");
+    await app.choose(/^Wednesday 20 January/);
+    await expect(app.heading("This didn't load")).toBeVisible();
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.button(/^Edit good check-in/)).toBeVisible();
+});
+
+test("a second tab waits for the first to close", async ({
+    app,
+    page,
+    context,
+}) => {
+    await app.open({ rows });
+    const second = await context.newPage();
+    await second.goto("/");
+    await expect(second.getByText("open in another tab")).toBeVisible();
+    await page.close();
+    await second.getByRole("button", { name: "Retry" }).click();
+    await expect(second.getByText("1-day streak")).toBeVisible();
+});
+
+test("the ten-year sample ends yesterday on a 1,700-day streak", async ({
+    app,
+}) => {
+    await app.open({ sample: "decade" });
+    await expect(app.button(/^1,700-day streak/)).toBeVisible();
+    await expect(
+        app.role("img", /30 fireflies and 6 open lilies/)
+    ).toBeVisible();
+    await expect(app.heading("How are you today?")).toBeVisible();
+});

@@ -1,0 +1,41 @@
+import { expect, test } from "./support/test";
+
+test("onboarding sets the reminder and the lock, and Settings changes the reminder", async ({
+    app,
+}) => {
+    await app.open({ fresh: true });
+    await app.tap("I understand");
+    await app.role("slider", "Hour").press("ArrowUp");
+    await app.tap("Remind me at 9:00 pm");
+    await app.tap("Turn on the lock");
+    await app.tap("Settings");
+    await expect(app.role("switch", /^App lock/)).toBeChecked();
+    expect(await app.get("scheduledReminder")).toBe("21:00");
+    await app.expectAccessible();
+
+    await app.tap(/^Reminder time/);
+    await app.role("slider", "am or pm").press("ArrowDown");
+    await app.tap("Done");
+    await expect(app.button("Reminder time, 9:00 am")).toBeVisible();
+    expect(await app.get("scheduledReminder")).toBe("09:00");
+    await app.choose("Daily reminder");
+    await expect.poll(() => app.get("scheduledReminder")).toBeNull();
+});
+
+test("the reminder is scheduled again at launch, so it follows the time zone", async ({
+    app,
+}) => {
+    await app.open({ settings: { reminderTime: "20:00" } });
+    await expect.poll(() => app.get("scheduledReminder")).toBe("20:00");
+});
+
+test("denied notifications leave the reminder off and point to the phone's settings", async ({
+    app,
+}) => {
+    await app.open({ standIns: { notificationsAllowed: false } });
+    await app.tap("Settings");
+    await app.choose("Daily reminder");
+    await app.tap("Open phone settings");
+    await expect(app.role("switch", "Daily reminder")).not.toBeChecked();
+    expect(await app.get("lastLink")).toBe("system settings");
+});

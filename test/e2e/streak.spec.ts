@@ -1,0 +1,152 @@
+import { aCheckIn } from "../builders/checkIn";
+import { expect, test } from "./support/test";
+
+const checkedInOn = (...dates) => ({
+    moodEntries: dates.map(date => aCheckIn(date)),
+});
+const expectStreak = (app, days) =>
+    expect(app.button(new RegExp(`^${days}-day streak`))).toBeVisible();
+
+test("acceptance 3: with today still empty, the streak counts up to yesterday", async ({
+    app,
+}) => {
+    await app.open({ rows: checkedInOn("2027-01-19", "2027-01-20") });
+    await expectStreak(app, 2);
+    await app.returnAt("2027-01-22T08:00");
+    await expect(app.button(/^0-day streak. Best 2/)).toBeVisible();
+    await app.returnAt("2027-01-19T08:00");
+    await expectStreak(app, 1);
+});
+
+test("filling a gap and deleting a day change the streak at once", async ({
+    app,
+}) => {
+    await app.open({
+        time: "2026-05-06T10:00",
+        rows: checkedInOn(
+            "2026-05-01",
+            "2026-05-02",
+            "2026-05-03",
+            "2026-05-04"
+        ),
+    });
+    await expectStreak(app, 0);
+    await app.tap("Good");
+    await app.tap(/Change the day or time/);
+    await expect(app.role("radio", /^Thursday 7 May/)).toBeDisabled();
+    await app.role("slider", "Hour").press("ArrowUp");
+    await expect(app.button("Done")).toBeDisabled();
+    await app.choose(/^Tuesday 5 May/);
+    await app.expectAccessible();
+    await app.tap("Done");
+    await app.tap("Save check-in");
+    await app.tap("Back to the pond");
+    await expectStreak(app, 5);
+
+    await app.tap("History");
+    await app.choose(/^Sunday 3 May/);
+    await app.tap(/^Delete good check-in/);
+    await app.tap("Delete");
+    await app.tap("Back");
+    await expectStreak(app, 2);
+});
+
+test("Home offers a new check-in when midnight passes while it is open", async ({
+    app,
+    page,
+}) => {
+    await page.clock.install();
+    await app.open({
+        time: "2027-01-21T23:55",
+        rows: checkedInOn("2027-01-21"),
+    });
+    await expect(app.text("Feeling good today")).toBeVisible();
+    await page.clock.fastForward("06:00");
+    await expect(app.heading("How are you today?")).toBeVisible();
+    await expectStreak(app, 1);
+});
+
+test("Monday's reminder, tapped after midnight, offers Monday", async ({
+    app,
+}) => {
+    await app.open({
+        time: "2027-01-19T00:20",
+        rows: checkedInOn("2027-01-17"),
+        standIns: { reminderTapped: true },
+    });
+    await app.tap("Count this for Monday");
+    await expect(app.button(/^Yesterday, /)).toBeVisible();
+    await app.choose("Okay");
+    await app.tap("Save check-in");
+    await expectStreak(app, 2);
+});
+
+test("a milestone waits for a check-in that is not awful, and comes once", async ({
+    app,
+}) => {
+    await app.open({ rows: checkedInOn("2027-01-19", "2027-01-20") });
+    await app.tap("Awful");
+    await app.tap("Save check-in");
+    await expectStreak(app, 3);
+    for (const mood of ["Okay", "Good"]) {
+        await app.tap("Check in again");
+        await app.choose(mood);
+        await app.tap("Save check-in");
+        if (mood === "Good") break;
+        await expect(app.heading("3 days in a row")).toBeVisible();
+        await app.expectAccessible();
+        await app.tap("Back to the pond");
+    }
+    await app.tap(/^Feeling good today/);
+    await expect(app.button(/^Edit /)).toHaveCount(3);
+    await expect(app.heading("3 days in a row")).toBeHidden();
+});
+
+test.describe("in Berlin", () => {
+    test.use({ timezoneId: "Europe/Berlin" });
+
+    test("the streak holds across the change to summer time", async ({
+        app,
+    }) => {
+        await app.open({
+            time: "2026-03-30T00:30",
+            rows: checkedInOn("2026-03-28", "2026-03-29", "2026-03-30"),
+        });
+        await expectStreak(app, 3);
+    });
+});
+
+test.describe("on a journey", () => {
+    test.use({ timezoneId: null });
+
+    test("a check-in keeps its day and time, also after an edit", async ({
+        app,
+        page,
+        context,
+    }) => {
+        const devTools = await context.newCDPSession(page);
+        const flyTo = timezoneId =>
+            devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+        await flyTo("America/Los_Angeles");
+        await app.open({ time: "2026-06-10T22:00" });
+        await app.tap("Good");
+        await app.tap("Save check-in");
+        await expectStreak(app, 1);
+
+        await flyTo("Europe/Berlin");
+        await page.reload();
+        await expect(app.text("Thursday 11 June")).toBeVisible();
+        await expectStreak(app, 1);
+        await app.tap("History");
+        await app.choose("Wednesday 10 June, good");
+        await app.tap(/^Edit good check-in/);
+        await app.choose("Great");
+        await app.tap("Save changes");
+        await expect(
+            app.role("radio", "Wednesday 10 June, great")
+        ).toBeChecked();
+        await expect(
+            app.button(/^Edit great check-in at 10:0\d pm/)
+        ).toBeVisible();
+    });
+});
