@@ -27,3 +27,5 @@ export const celebrations = sqliteTable("celebrations", {
     days: integer().notNull(),
     localDate: text().notNull(),
 });
+
+export { staleWeeks } from "./staleWeeks";
