@@ -1,4 +1,3 @@
-import type { Queries } from "../../database/database";
 import { updateSettings } from "../../database/repositories/settings";
 import {
     type CachedEntitlement,
@@ -6,19 +5,19 @@ import {
     type Entitlement,
     rememberEntitlement,
 } from "../../domain/entitlement/entitlement";
-import type { Clock } from "../../services/clock/clock";
 import type { Secrets } from "../../services/secrets/secrets";
+import type { Context } from "../context";
 
-const NAME = "entitlement";
+export const ENTITLEMENT_SECRET = "entitlement";
 
-export type CacheContext = { db: Queries; secrets: Secrets; clock: Clock };
+export type CacheContext = Context<"secrets" | "clock">;
 
 /** A cache that cannot be read counts as empty: the store will fill it again. */
 export async function readCachedEntitlement(
     secrets: Secrets
 ): Promise<CachedEntitlement | null> {
     try {
-        const text = await secrets.get(NAME);
+        const text = await secrets.get(ENTITLEMENT_SECRET);
         return text ? cachedEntitlementSchema.parse(JSON.parse(text)) : null;
     } catch {
         return null;
@@ -35,7 +34,7 @@ export async function cacheEntitlement(
 ): Promise<void> {
     const previous = await readCachedEntitlement(secrets);
     const cached = rememberEntitlement(previous, answer, clock.now());
-    await secrets.set(NAME, JSON.stringify(cached));
+    await secrets.set(ENTITLEMENT_SECRET, JSON.stringify(cached));
     await updateSettings(db, {
         isPro: cached.isPro,
         proExpiresAt: cached.expiresAt,

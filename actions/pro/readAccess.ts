@@ -1,9 +1,8 @@
 import { type Access, accessOf } from "../../domain/entitlement/access";
-import type { Clock } from "../../services/clock/clock";
-import type { Secrets } from "../../services/secrets/secrets";
+import type { Services } from "../../services/services";
 import { readCachedEntitlement } from "./entitlementCache";
 
-export type AccessContext = { secrets: Secrets; clock: Clock };
+export type AccessContext = Pick<Services, "secrets" | "clock">;
 
 /** What the user may use right now. It asks neither the store nor the database. */
 export async function readAccess({

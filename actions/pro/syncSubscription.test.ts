@@ -59,8 +59,18 @@ describe("buying", () => {
         expect(await statusOf(context)).toBe("pro");
     });
 
-    it.each(["cancelled", "pending", "unreachable", "failed"])(
-        "gives nothing when it is %s",
+    it.each(["cancelled", "pending"])(
+        "gives nothing, and is no failure, when %s",
+        async outcome => {
+            const context = await setUp();
+            context.purchases.store.answer = outcome;
+            expect(await buyPlan(context, "yearly")).toBe(outcome);
+            expect(await statusOf(context)).toBe("free");
+        }
+    );
+
+    it.each(["unreachable", "failed"])(
+        "gives nothing, and says why, when %s",
         async reason => {
             const context = await setUp();
             context.purchases.store.answer = reason;

@@ -2,21 +2,16 @@ import { createQueue } from "../../database/queue";
 import { updateSettings } from "../../database/repositories/settings";
 import type { PlanId } from "../../domain/entitlement/plan";
 import type { Receipt } from "../../domain/entitlement/receipt";
-import type { Account } from "../../services/account/account";
-import type {
-    Purchases,
-    StoreAnswer,
-} from "../../services/purchases/purchases";
-import {
-    type CacheContext,
-    cacheEntitlement,
-    readCachedEntitlement,
-} from "./entitlementCache";
+import { StoreError } from "../../domain/entitlement/StoreError";
+import type { StoreAnswer } from "../../services/purchases/purchases";
+import type { Context } from "../context";
+import { cacheEntitlement, readCachedEntitlement } from "./entitlementCache";
 
-export type SubscriptionContext = CacheContext & {
-    purchases: Purchases;
-    account: Account;
-};
+export type SubscriptionContext = Context<
+    "secrets" | "clock" | "purchases" | "account"
+>;
+
+export type PurchaseOutcome = "paid" | "cancelled" | "pending";
 
 /** Play forgets a purchase when it ends. With its token, the server can say when. */
 const LAST_PLAY_TOKEN = "entitlement.playToken";
@@ -84,11 +79,18 @@ export async function syncSubscription(
 export async function buyPlan(
     context: SubscriptionContext,
     planId: PlanId
-): Promise<void> {
-    const answer = await askStore(context, () =>
-        context.purchases.purchase(planId)
-    );
-    void tellServer(context, answer);
+): Promise<PurchaseOutcome> {
+    try {
+        const answer = await askStore(context, () =>
+            context.purchases.purchase(planId)
+        );
+        void tellServer(context, answer);
+        return "paid";
+    } catch (error) {
+        const reason = error instanceof StoreError && error.reason;
+        if (reason === "cancelled" || reason === "pending") return reason;
+        throw error;
+    }
 }
 
 /** Whether there was a subscription to restore. */

@@ -1,8 +1,8 @@
 import { Refusal } from "../errors/Refusal";
 
 /** Every way in which the store ends without an answer, and what the user is told. */
-const FAILURES = {
-    cancelled: "Nothing was bought.",
+export const STORE_FAILURES = {
+    cancelled: "That was cancelled, and you weren't charged.",
     pending:
         "Your payment is waiting for approval. Pro starts as soon as it goes through.",
     unreachable:
@@ -12,18 +12,14 @@ const FAILURES = {
     failed: "The store couldn't finish that. If you were charged, tap Restore.",
 } as const;
 
-export type StoreFailure = keyof typeof FAILURES;
+export type StoreFailure = keyof typeof STORE_FAILURES;
 
 export class StoreError extends Refusal {
     override name = "StoreError";
     readonly reason: StoreFailure;
 
     constructor(reason: StoreFailure) {
-        super(FAILURES[reason]);
+        super(STORE_FAILURES[reason]);
         this.reason = reason;
     }
-}
-
-export function storeFailureOf(error: unknown): StoreFailure | null {
-    return error instanceof StoreError ? error.reason : null;
 }

@@ -47,6 +47,11 @@ function standingOf(cached: CachedEntitlement | null, now: number): Standing {
     return { status: "grace", graceEndsOn: toLocalDate(new Date(graceEnd)) };
 }
 
+// Made once, so that two equal answers compare equal and redraw nothing.
+const everything = () => true;
+const onlyExport = (feature: Feature) => feature === "export";
+const nothing = () => false;
+
 /** Decides who may use what. Nothing else reads `isPro`. */
 export function accessOf(cached: CachedEntitlement | null, now: Date): Access {
     const standing = standingOf(cached, now.getTime());
@@ -61,6 +66,14 @@ export function accessOf(cached: CachedEntitlement | null, now: Date): Access {
     return {
         ...standing,
         exportLastDay,
-        can: feature => hasPro || (feature === "export" && !!exportLastDay),
+        can: hasPro ? everything : exportLastDay ? onlyExport : nothing,
     };
+}
+
+/** True when the paid time has run out and the store has yet to say what followed. */
+export function awaitsStore(access: Access): boolean {
+    return (
+        access.status === "grace" ||
+        (access.status === "lapsed" && !access.isConfirmed)
+    );
 }

@@ -2,6 +2,15 @@ export const PLAN_IDS = ["yearly", "monthly"] as const;
 
 export type PlanId = (typeof PLAN_IDS)[number];
 
+export const PLAN_WORDS = {
+    yearly: { name: "Yearly", billing: "Billed once a year", period: "year" },
+    monthly: {
+        name: "Monthly",
+        billing: "Billed every month",
+        period: "month",
+    },
+} as const;
+
 export type Plan = {
     id: PlanId;
     /** As the store writes it, in the user's currency. */

@@ -1,1 +1,30 @@
-export function useProUpkeep() {}
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import {
+    checkEntitlement,
+    syncSubscription,
+} from "../../actions/pro/syncSubscription";
+import { awaitsStore } from "../../domain/entitlement/access";
+import { useActionContext } from "../app/contexts";
+import { useIsForeground, useOnAppState } from "../app/useForeground";
+import { useNow } from "../app/useNow";
+import { accessQuery, useAccess } from "./useAccess";
+
+/** Keeps access in step with the store and the clock. */
+export function useProUpkeep() {
+    const context = useActionContext();
+    const cache = useQueryClient();
+    const isOverdue = awaitsStore(useAccess());
+    const isForeground = useIsForeground();
+    const minute = useNow();
+
+    useEffect(() => void syncSubscription(context), [context]);
+    useOnAppState("active", () => void checkEntitlement(context));
+
+    useEffect(() => {
+        // The keychain is shut while the phone is locked.
+        if (!isForeground) return;
+        void cache.invalidateQueries(accessQuery(context));
+        if (isOverdue) void checkEntitlement(context);
+    }, [cache, context, isForeground, isOverdue, minute]);
+}

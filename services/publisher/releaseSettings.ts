@@ -12,6 +12,7 @@ const settingsSchema = z.object({
     SUPPORT_EMAIL: text.pipe(z.email("is not a mail address")),
     TERMS_URL: link,
     PRIVACY_URL: link,
+    MODEL_PROVIDER: text,
     MONTHLY_PRODUCT_ID: text,
     YEARLY_PRODUCT_ID: text,
 });
@@ -26,6 +27,7 @@ export function readReleaseSettings() {
         SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
         TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
         PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
+        MODEL_PROVIDER: process.env.EXPO_PUBLIC_MODEL_PROVIDER,
         MONTHLY_PRODUCT_ID: process.env.EXPO_PUBLIC_MONTHLY_PRODUCT_ID,
         YEARLY_PRODUCT_ID: process.env.EXPO_PUBLIC_YEARLY_PRODUCT_ID,
     });
@@ -52,6 +54,7 @@ export function readReleaseSettings() {
             supportEmail: data.SUPPORT_EMAIL,
             termsUrl: data.TERMS_URL,
             privacyUrl: data.PRIVACY_URL,
+            modelProvider: data.MODEL_PROVIDER,
         },
         productIds: {
             monthly: data.MONTHLY_PRODUCT_ID,

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/colors";
+import {
+    type Plan,
+    PLAN_WORDS,
+    type PlanId,
+    yearlySaving,
+} from "../../domain/entitlement/plan";
+import { STORE_FAILURES } from "../../domain/entitlement/StoreError";
+import { MODEL_CALLS_PER_DAY } from "../../domain/relay/limits";
+import { formatCount } from "../../domain/text/wording";
+import { useAnnounce } from "../../hooks/app/useAnnounce";
+import { usePurchase } from "../../hooks/pro/usePurchase";
+import { Button } from "../common/buttons/Button";
+import { Notice } from "../common/card/Notice";
+import { Problem } from "../common/text/Problem";
+import { Text } from "../common/text/Text";
+import { PlanCard } from "./PlanCard";
+
+type Props = { plans: Plan[] };
+
+export function PlanPicker({ plans }: Props) {
+    const [chosenId, setChosenId] = useState<PlanId>();
+    const { buy, isBuying, outcome, problem } = usePurchase();
+    const news = outcome && outcome !== "paid" ? STORE_FAILURES[outcome] : null;
+    const isPending = outcome === "pending";
+    useAnnounce(news);
+
+    const chosen = plans.find(plan => plan.id === chosenId) ?? plans[0];
+    if (!chosen) return null;
+
+    return (
+        <View style={styles.stack}>
+            <View role="radiogroup" aria-label="Plan" style={styles.stack}>
+                {plans.map(plan => (
+                    <PlanCard
+                        key={plan.id}
+                        plan={plan}
+                        saving={
+                            plan.id === "yearly" ? yearlySaving(plans) : null
+                        }
+                        selected={plan === chosen}
+                        disabled={isBuying || isPending}
+                        onPress={() => setChosenId(plan.id)}
+                    />
+                ))}
+            </View>
+            <Problem center message={problem} />
+            {news && (
+                <Notice
+                    message={news}
+                    icon={isPending ? "timer-sand" : undefined}
+                    color={isPending ? colors.moon : undefined}
+                />
+            )}
+            {!isPending && (
+                <Button
+                    tone="pro"
+                    label="Continue"
+                    busy={isBuying}
+                    onPress={() => buy(chosen.id)}
+                />
+            )}
+            <Text variant="caption" soft center>
+                Renews at {chosen.price} a {PLAN_WORDS[chosen.id].period} until
+                you cancel in your store account. Fair use:{" "}
+                {formatCount(MODEL_CALLS_PER_DAY.pro)} AI answers a day.
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stack: { gap: 10 },
+});

@@ -1,0 +1,11 @@
+import { useServices } from "./contexts";
+import { toast } from "./toast";
+
+/** Opens a web page, and gives its address if the phone cannot. */
+export function useOpenLink(): (url: string) => void {
+    const { links } = useServices();
+    return async url => {
+        if (!(await links.open(url)))
+            toast(`This phone couldn't open ${url}`, { tone: "problem" });
+    };
+}

@@ -1,0 +1,47 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import {
+    buyPlan,
+    checkEntitlement,
+    type PurchaseOutcome,
+} from "../../actions/pro/syncSubscription";
+import type { PlanId } from "../../domain/entitlement/plan";
+import { useActionContext } from "../app/contexts";
+import { useAction } from "../app/useAction";
+
+const PENDING_CHECK_MS = 3000;
+
+export function useOfferings() {
+    const { purchases } = useActionContext();
+    return useQuery({
+        queryKey: ["offerings"],
+        queryFn: () => purchases.getOfferings(),
+        gcTime: 0,
+    });
+}
+
+export function usePurchase() {
+    const context = useActionContext();
+    const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+    const { run, isRunning, problem } = useAction(buyPlan, {
+        inline: true,
+        failure: "That didn't finish. If you were charged, tap Restore.",
+        onDone: result => setOutcome(result),
+    });
+
+    useEffect(() => {
+        if (outcome !== "pending") return;
+        const timer = setInterval(
+            () => void checkEntitlement(context),
+            PENDING_CHECK_MS
+        );
+        return () => clearInterval(timer);
+    }, [context, outcome]);
+
+    function buy(planId: PlanId) {
+        setOutcome(null);
+        run(planId);
+    }
+
+    return { buy, isBuying: isRunning || outcome === "paid", outcome, problem };
+}

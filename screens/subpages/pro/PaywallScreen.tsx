@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+import { TextButton } from "../../../components/common/buttons/TextButton";
+import { Notice } from "../../../components/common/card/Notice";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
+import { LegalLinks } from "../../../components/pro/LegalLinks";
+import { Offerings } from "../../../components/pro/Offerings";
+import { ProPitch } from "../../../components/pro/ProPitch";
+import { useIsLargeText } from "../../../hooks/app/contexts";
+import { usePaywall } from "../../../hooks/pro/usePaywall";
+import { useRestore } from "../../../hooks/pro/useRestore";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
+    const { isAlreadyPro } = usePaywall();
+    const restore = useRestore();
+    const isLargeText = useIsLargeText();
+
+    return (
+        <Screen
+            header={
+                <PageHeader
+                    close
+                    right={
+                        <TextButton
+                            label={restore.isRunning ? "Restoring…" : "Restore"}
+                            onPress={restore.run}
+                        />
+                    }
+                />
+            }
+            footer={!isLargeText && <CalmShortcuts />}
+            contentStyle={!isLargeText && styles.aboveFooter}
+        >
+            <ProPitch reason={route.params?.reason} />
+            <View style={styles.offer}>
+                {isAlreadyPro ? (
+                    <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />
+                ) : (
+                    <Offerings />
+                )}
+                <LegalLinks />
+            </View>
+            {isLargeText && <CalmShortcuts />}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    aboveFooter: { paddingBottom: 0 },
+    offer: { marginTop: "auto" },
+});
