@@ -8,6 +8,7 @@ import {
     recordsIn,
 } from "../../test/builders/importing";
 import { storeRecords } from "../../test/builders/records";
+import { claimCelebration } from "../streak/claimCelebration";
 import { openImport } from "./openImport";
 import { runImport } from "./runImport";
 import { undoImport } from "./undoImport";
@@ -121,4 +122,21 @@ test("undo puts back check-ins, tags and reports as they were", async () => {
 
     await undoImport(context, receipt);
     expect(await recordsIn(context)).toEqual(before);
+});
+
+test("an imported streak is not celebrated, and undo leaves its milestone to be earned", async () => {
+    const days = ["2027-01-18", "2027-01-19", "2027-01-20"];
+    const receipt = await importInto(
+        context,
+        `date,mood\n${days.map(day => `${day},4`).join("\n")}`
+    );
+    expect(await claimCelebration(context.db, "2027-01-21")).toBeNull();
+
+    await undoImport(context, receipt);
+    await storeRecords(context.db, {
+        MoodEntry: days.map(day => aCheckIn(day)),
+    });
+    expect(await claimCelebration(context.db, "2027-01-21")).toMatchObject({
+        days: 3,
+    });
 });

@@ -8,23 +8,25 @@ import {
     type Progress,
     stageOf,
 } from "../../domain/archive/progress";
+import { toLocalDate } from "../../domain/dates/localDate";
 import type { ImportedName } from "../../domain/import/importedEntities";
 import { inSteps } from "../../domain/import/inSteps";
 import {
     type ImportPlan,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
-import { planImport } from "../../domain/import/merge/planImport";
-import { type ImportSummary, summarise } from "../../domain/import/summary";
+import type { Celebration } from "../../domain/streak/milestones";
 import { adoptRecoveryCode } from "../backup/adoptRecoveryCode";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
-import { type ImportPreview, readJournalFor } from "./previewImport";
+import { claimCelebration } from "../streak/claimCelebration";
+import { compareWithJournal, type Comparison } from "./compareWithJournal";
+import type { ImportPreview } from "./previewImport";
 
 /** What was done, with all that it takes to undo it. */
-export type ImportReceipt = {
-    summary: ImportSummary;
-    plan: ImportPlan;
+export type ImportReceipt = Comparison & {
+    /** The milestone that was marked as celebrated without being shown. */
+    celebration: Celebration | null;
 };
 
 async function write<Name extends ImportedName>(
@@ -56,9 +58,10 @@ export function runImport(
     progress = noProgress
 ): Promise<ImportReceipt> {
     return db.transaction(async tx => {
-        const plan = planImport(
-            await readJournalFor(tx, incoming, stageOf(progress, 0, 0.1)),
-            incoming
+        const { plan, summary } = await compareWithJournal(
+            tx,
+            incoming,
+            stageOf(progress, 0, 0.1)
         );
         for (const [name, stage] of stagesOfPlan(
             stageOf(progress, 0.1, 0.9),
@@ -68,7 +71,11 @@ export function runImport(
 
         if (recoveryCode) await adoptRecoveryCode({ db: tx }, recoveryCode);
         await refreshWeeklyReports({ db: tx, clock });
+        const celebration = await claimCelebration(
+            tx,
+            toLocalDate(clock.now())
+        );
         await progress(1);
-        return { summary: summarise(plan, incoming.skipped), plan };
+        return { plan, summary, celebration };
     });
 }

@@ -1,4 +1,5 @@
 import type { Queries } from "../../database/database";
+import { deleteCelebration } from "../../database/repositories/celebrations";
 import {
     deleteRecords,
     replaceRecords,
@@ -37,7 +38,7 @@ async function revert<Name extends ImportedName>(
 /** For straight after the import, before anything has been built on it. */
 export function undoImport(
     { db, clock }: Context<"clock">,
-    { plan }: ImportReceipt,
+    { plan, celebration }: ImportReceipt,
     progress = noProgress
 ): Promise<void> {
     return db.transaction(async tx => {
@@ -47,6 +48,7 @@ export function undoImport(
             CHILDREN_FIRST
         ))
             await revert(tx, name, plan[name], stage);
+        if (celebration) await deleteCelebration(tx, celebration);
         await refreshWeeklyReports({ db: tx, clock });
     });
 }

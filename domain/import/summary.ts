@@ -1,4 +1,5 @@
 import type { DateRange } from "../dates/localDate";
+import type { ActivityTag } from "../entities/activityTag";
 import type { MoodEntry } from "../entities/moodEntry";
 import { type MoodMix, moodMixOf } from "../mood/moodMix";
 import { streakOn } from "../streak/streak";
@@ -9,6 +10,10 @@ import type { Skipped } from "./skipped";
 
 /** Made by the app from the rest, so a user would not count them. */
 const BOOKKEEPING: readonly ImportedName[] = ["ActivityTag", "WeeklyReport"];
+
+const SAMPLES = 3;
+
+export type Sample = MoodEntry & { tags: ActivityTag[] };
 
 type CheckInFigures = {
     distinctDays: number;
@@ -22,6 +27,8 @@ export type ImportSummary = {
     added: Record<ImportedName, number>;
     /** Of the check-ins that are added. */
     figures: CheckInFigures;
+    /** The latest few of them. */
+    samples: Sample[];
     /** Records that give way to a newer edit. */
     updated: number;
     alreadyPresent: number;
@@ -40,7 +47,25 @@ export function figuresOf(checkIns: readonly MoodEntry[]): CheckInFigures {
     };
 }
 
-export function summarise(plan: ImportPlan, skipped: Skipped[]): ImportSummary {
+function samplesOf(
+    checkIns: readonly MoodEntry[],
+    tags: readonly ActivityTag[]
+): Sample[] {
+    const moment = (each: MoodEntry) => each.localDate + (each.localTime ?? "");
+    return [...checkIns]
+        .sort((a, b) => (moment(a) < moment(b) ? 1 : -1))
+        .slice(0, SAMPLES)
+        .map(checkIn => ({
+            ...checkIn,
+            tags: tags.filter(({ id }) => checkIn.tagIds.includes(id)),
+        }));
+}
+
+export function summarise(
+    plan: ImportPlan,
+    ourTags: readonly ActivityTag[],
+    skipped: Skipped[]
+): ImportSummary {
     const counted = IMPORTED_NAMES.filter(
         name => !BOOKKEEPING.includes(name)
     ).map(name => plan[name]);
@@ -48,6 +73,10 @@ export function summarise(plan: ImportPlan, skipped: Skipped[]): ImportSummary {
     return {
         added: Object.fromEntries(added),
         figures: figuresOf(plan.MoodEntry.added),
+        samples: samplesOf(plan.MoodEntry.added, [
+            ...ourTags,
+            ...plan.ActivityTag.added,
+        ]),
         updated: counted.reduce((sum, each) => sum + each.replaced.length, 0),
         alreadyPresent: counted.reduce((sum, each) => sum + each.present, 0),
         changesAnything: Object.values(plan).some(

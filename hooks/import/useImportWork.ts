@@ -29,8 +29,7 @@ export function useImportWork() {
         },
         {
             inline: true,
-            failure:
-                "That didn't work, and nothing has changed. Please try again.",
+            failure: "Nothing has changed. Please try again.",
         }
     );
 

@@ -14,7 +14,7 @@ const SOURCES = [
         icon: "shield-lock",
         color: colors.mint,
         title: "From Moonpond",
-        detail: "A backup with its recovery code, or an export",
+        detail: "A backup or an export",
     },
     {
         icon: "emoticon-happy-outline",
@@ -34,7 +34,7 @@ export function ChooseFileStep({ work, onPick }: Props) {
     return (
         <ImportPage
             work={work}
-            actions={
+            action={
                 <Button
                     label="Choose a file"
                     icon="folder-open-outline"

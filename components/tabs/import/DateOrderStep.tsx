@@ -36,7 +36,7 @@ export function DateOrderStep({
         <ImportPage
             work={work}
             announcement={TITLE}
-            actions={
+            action={
                 <Button label="Continue" disabled={!chosen} onPress={onNext} />
             }
         >

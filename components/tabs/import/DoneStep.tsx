@@ -16,6 +16,9 @@ const TITLE = "Your history is here";
 export function DoneStep({ work, summary, onUndo }: Props) {
     const navigation = useNavigation();
     const additions = listOf(additionsIn(summary));
+    const outcome = additions
+        ? `Added ${additions}.`
+        : "Your journal is up to date.";
 
     function leave() {
         if (navigation.isFocused())
@@ -26,16 +29,12 @@ export function DoneStep({ work, summary, onUndo }: Props) {
         <ImportPage
             work={work}
             announcement={TITLE}
-            actions={<Button label="Done" onPress={leave} />}
+            action={<Button label="Done" onPress={leave} />}
         >
             <EmptyState
                 art={<FrogOnPad pose="good" icon="check" />}
                 title={TITLE}
-                message={
-                    additions
-                        ? `Added ${additions}.`
-                        : "Your journal is up to date."
-                }
+                message={`${outcome} You can undo this until you leave the page.`}
             >
                 <TextButton
                     label="Undo this import"

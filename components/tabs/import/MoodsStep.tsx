@@ -39,7 +39,7 @@ export function MoodsStep({
             fixed
             work={work}
             announcement={TITLE}
-            actions={
+            action={
                 <Button
                     label={
                         isDone

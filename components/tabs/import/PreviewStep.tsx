@@ -14,10 +14,12 @@ import { Button } from "../../common/buttons/Button";
 import { TextButton } from "../../common/buttons/TextButton";
 import { Card } from "../../common/card/Card";
 import { Notice } from "../../common/card/Notice";
+import { RowGroup } from "../../common/rows/RowGroup";
 import { SectionTitle } from "../../common/text/SectionTitle";
 import { Text } from "../../common/text/Text";
 import { CheckInFigures } from "./CheckInFigures";
 import { ImportPage } from "./ImportPage";
+import { SampleCheckIn } from "./SampleCheckIn";
 import { SkippedRow } from "./SkippedRow";
 import { StepHeading } from "./StepHeading";
 
@@ -47,14 +49,14 @@ export function PreviewStep({
     const { span } = summary.figures;
     const [first = "changes", ...others] = additionsIn(summary);
     const title = changesAnything
-        ? `${capitalise(first)} to bring in`
-        : "Nothing new to bring in";
+        ? `${capitalise(first)} to add`
+        : "Nothing new to add";
 
     return (
         <ImportPage
             work={work}
             announcement={title}
-            actions={
+            action={
                 changesAnything ? (
                     <Button
                         label="Import"
@@ -102,6 +104,13 @@ export function PreviewStep({
                         ))}
                     </Card>
                 </>
+            )}
+            {span && (
+                <RowGroup title="The latest">
+                    {summary.samples.map(sample => (
+                        <SampleCheckIn key={sample.id} sample={sample} />
+                    ))}
+                </RowGroup>
             )}
         </ImportPage>
     );

@@ -19,7 +19,7 @@ export function RecoveryCodeStep({ work, onSubmit }: Props) {
         <ImportPage
             work={{ ...work, problem: null }}
             announcement={TITLE}
-            actions={<Button label="Open the backup" onPress={submit} />}
+            action={<Button label="Open the backup" onPress={submit} />}
         >
             <StepHeading
                 title={TITLE}
