@@ -1,7 +1,10 @@
 import type { Queries } from "../../database/database";
 import { recoveryCode } from "../../database/repositories/backupState";
 
-/** After a restore, later backups use the code that the user already keeps. */
+/**
+ * Locks later backups with a code that the user has shown they keep, by the
+ * first backup's check or by restoring with it. An earlier such code stays.
+ */
 export async function adoptRecoveryCode(
     { db }: { db: Queries },
     code: string

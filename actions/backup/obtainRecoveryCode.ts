@@ -1,29 +1,24 @@
-import type { Queries } from "../../database/database";
 import { recoveryCode } from "../../database/repositories/backupState";
 import {
     RECOVERY_CODE_LENGTH,
     recoveryCodeFrom,
 } from "../../domain/archive/recoveryCode";
-import type { Cipher } from "../../services/cipher/cipher";
+import type { Context } from "../context";
 
 /**
  * The journal's code, made the first time it is asked for. It is kept before
  * it is shown, so a code that was written down is never replaced.
  */
-export function obtainRecoveryCode({
-    db,
-    cipher,
-}: {
-    db: Queries;
-    cipher: Cipher;
-}): Promise<string> {
+export function obtainRecoveryCode({ db, cipher }: Context<"cipher">) {
     return db.transaction(async tx => {
         const existing = await recoveryCode.read(tx);
-        if (existing) return existing.code;
-        const code = recoveryCodeFrom(
-            await cipher.randomBytes(RECOVERY_CODE_LENGTH)
-        );
-        await recoveryCode.write(tx, { code, isStoredElsewhere: false });
-        return code;
+        if (existing) return existing;
+        const random = await cipher.randomBytes(RECOVERY_CODE_LENGTH);
+        const fresh = {
+            code: recoveryCodeFrom(random),
+            isStoredElsewhere: false,
+        };
+        await recoveryCode.write(tx, fresh);
+        return fresh;
     });
 }

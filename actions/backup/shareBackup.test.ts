@@ -25,8 +25,10 @@ async function freeUser() {
     return context;
 }
 
+const codeOf = async context => (await obtainRecoveryCode(context)).code;
+
 async function storeCode(context) {
-    const code = await obtainRecoveryCode(context);
+    const code = await codeOf(context);
     await adoptRecoveryCode(context, code);
     return code;
 }
@@ -50,7 +52,7 @@ test("a free user's backup is the whole JSON, which never holds the code", async
 
 test("no backup is made before the user has stored the code", async () => {
     const context = await freeUser();
-    await obtainRecoveryCode(context);
+    await codeOf(context);
 
     await expect(shareBackup(context)).rejects.toThrow("recovery code");
     expect(context.files.shared).toEqual([]);
@@ -68,21 +70,21 @@ test("a backup that could not be shared does not count", async () => {
 test("a journal has one code, also after a double tap, and no two share one", async () => {
     const context = await freeUser();
     const [first, second] = await Promise.all([
-        obtainRecoveryCode(context),
-        obtainRecoveryCode(context),
+        codeOf(context),
+        codeOf(context),
     ]);
 
     expect(parseRecoveryCode(first)).toBe(second);
-    expect(await obtainRecoveryCode(await freeUser())).not.toBe(first);
+    expect(await codeOf(await freeUser())).not.toBe(first);
 });
 
 test("a restored code is used from then on, unless one is already stored", async () => {
     const newPhone = await freeUser();
     await adoptRecoveryCode(newPhone, OLD_PHONES_CODE);
-    expect(await obtainRecoveryCode(newPhone)).toBe(OLD_PHONES_CODE);
+    expect(await codeOf(newPhone)).toBe(OLD_PHONES_CODE);
 
     const phoneInUse = await freeUser();
     const ownCode = await storeCode(phoneInUse);
     await adoptRecoveryCode(phoneInUse, OLD_PHONES_CODE);
-    expect(await obtainRecoveryCode(phoneInUse)).toBe(ownCode);
+    expect(await codeOf(phoneInUse)).toBe(ownCode);
 });

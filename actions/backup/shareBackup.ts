@@ -7,17 +7,14 @@ import { noProgress, stageOf } from "../../domain/archive/progress";
 import { toLocalDate } from "../../domain/dates/localDate";
 import { Refusal } from "../../domain/errors/Refusal";
 import { EVERYTHING } from "../../domain/export/scope";
-import type { Cipher } from "../../services/cipher/cipher";
-import type { Files } from "../../services/files/files";
-import { buildExport, type ExportContext } from "../export/buildExport";
-
-type Context = ExportContext & { cipher: Cipher; files: Files };
+import type { Context } from "../context";
+import { buildExport } from "../export/buildExport";
 
 /** The rest of the time goes on sealing. */
 const EXPORT_SHARE = 0.9;
 
 export async function shareBackup(
-    context: Context,
+    context: Context<"clock" | "cipher" | "files">,
     progress = noProgress
 ): Promise<void> {
     const { db, clock, cipher, files } = context;

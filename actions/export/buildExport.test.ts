@@ -271,7 +271,8 @@ describe.each(["json", "tables"])("a long export to %s", format => {
     test("is one snapshot, and a save made meanwhile is kept", async () => {
         const journal = await journalOf(manyCheckIns(600));
         const saves = [];
-        const saveOne = () =>
+        const saveOne = step =>
+            step > 0 &&
             saves.push(putCheckIn(journal.db, aCheckIn("2020-01-01")));
         const file = await journal[format]({}, progressTo(saveOne));
         await Promise.all(saves);

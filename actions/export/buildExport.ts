@@ -16,11 +16,10 @@ import {
     isComplete,
 } from "../../domain/export/scope";
 import type { ExportFormat, ExportWriter } from "../../domain/export/writer";
-import type { Clock } from "../../services/clock/clock";
 import type { OutgoingFile } from "../../services/files/files";
+import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
 
-export type ExportContext = { db: Queries; clock: Clock };
 export type ExportRequest = { format: ExportFormat; scope: ExportScope };
 
 /** `reading` is the share of the time that goes on reading the records. */
@@ -52,10 +51,11 @@ async function copyRecords(
 
 /** Makes the file from one transaction, so no save can fall between two tables. */
 export async function buildExport(
-    { db, clock }: ExportContext,
+    { db, clock }: Context<"clock">,
     { format, scope }: ExportRequest,
     progress = noProgress
 ): Promise<OutgoingFile> {
+    await progress(0);
     const now = clock.now();
     const { type, createWriter, reading } = FORMATS[format];
     const writer = createWriter(scope, now);

@@ -1,17 +1,11 @@
 import type { Progress } from "../../domain/archive/progress";
 import { Refusal } from "../../domain/errors/Refusal";
-import type { Files } from "../../services/files/files";
-import { type AccessContext, readAccess } from "../pro/readAccess";
-import {
-    buildExport,
-    type ExportContext,
-    type ExportRequest,
-} from "./buildExport";
-
-type Context = ExportContext & AccessContext & { files: Files };
+import type { Context } from "../context";
+import { readAccess } from "../pro/readAccess";
+import { buildExport, type ExportRequest } from "./buildExport";
 
 export async function shareExport(
-    context: Context,
+    context: Context<"clock" | "secrets" | "files">,
     request: ExportRequest,
     progress?: Progress
 ): Promise<void> {

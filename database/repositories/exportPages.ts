@@ -3,6 +3,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Entities, EntityName } from "../../domain/archive/entities";
 import type { ExportScope } from "../../domain/export/scope";
 import type { Queries } from "../database";
+import { isAmong } from "../isAmong";
 import { ENTITY_TABLES } from "../schema/entityTables";
 import {
     cbtProgress,
@@ -72,9 +73,7 @@ export async function readRows<Name extends EntityName>(
     const rows = await tx
         .select()
         .from(tableOf(name))
-        .where(
-            sql`rowid in (select value from json_each(${JSON.stringify(rowIds)}))`
-        )
+        .where(isAmong(rowId, rowIds))
         .orderBy(orderOf(name));
     return rows as Entities[Name][];
 }

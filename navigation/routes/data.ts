@@ -1,3 +1,4 @@
 export type DataRoutes = {
     YourData: undefined;
+    Backup: undefined;
 };

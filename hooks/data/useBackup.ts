@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { adoptRecoveryCode } from "../../actions/backup/adoptRecoveryCode";
+import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
+import { shareBackup } from "../../actions/backup/shareBackup";
+import { useAction } from "../app/useAction";
+import { useConfirmOwner } from "../lock/useOwnerPrompt";
+import { useFileJob } from "./useFileJob";
+
+/** A first backup goes through `store` and `check`. Later, `show` is a reminder. */
+type Step =
+    { name: "overview" } | { name: "store" | "check" | "show"; code: string };
+
+export function useBackup() {
+    const confirmOwner = useConfirmOwner();
+    const [step, goTo] = useState<Step>({ name: "overview" });
+    const job = useFileJob(shareBackup);
+
+    const backUp = useAction(
+        async context => {
+            if (!(await confirmOwner("Back up your journal"))) return;
+            const { code, isStoredElsewhere } =
+                await obtainRecoveryCode(context);
+            if (isStoredElsewhere) job.run();
+            else goTo({ name: "store", code });
+        },
+        { failure: "The backup couldn't be started. Please try again." }
+    );
+
+    const finishFirstBackup = useAction(adoptRecoveryCode, {
+        onDone() {
+            goTo({ name: "overview" });
+            job.run();
+        },
+    });
+
+    const showCode = useAction(
+        async context => {
+            if (!(await confirmOwner("Show your recovery code"))) return;
+            const { code } = await obtainRecoveryCode(context);
+            goTo({ name: "show", code });
+        },
+        { failure: "Your code couldn't be read. Please try again." }
+    );
+
+    return { step, goTo, job, backUp, finishFirstBackup, showCode };
+}

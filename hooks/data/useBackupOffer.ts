@@ -1,0 +1,21 @@
+import { isBackupOfferDue } from "../../actions/backup/isBackupOfferDue";
+import { backupOfferAnswered } from "../../database/repositories/backupState";
+import { appState } from "../../database/schema/internal";
+import { moodEntries } from "../../database/schema/records";
+import { useToday } from "../app/contexts";
+import { useAction } from "../app/useAction";
+import { useIsHardMoment } from "../home/useIsHardMoment";
+import { useRecords } from "../records/useRecords";
+
+export function useBackupOffer() {
+    const today = useToday();
+    const isHardMoment = useIsHardMoment();
+    const { data: isDue = false } = useRecords({
+        key: ["backupOffer", today],
+        from: [moodEntries, appState],
+        read: db => isBackupOfferDue(db, today),
+    });
+    const answer = useAction(({ db }) => backupOfferAnswered.write(db, true));
+
+    return { isShown: isDue && !isHardMoment, putAway: () => answer.run() };
+}

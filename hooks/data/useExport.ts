@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { shareExport } from "../../actions/export/shareExport";
+import { countRecords } from "../../database/repositories/exportSelection";
+import { ENTITY_TABLES } from "../../database/schema/entityTables";
+import { lastDays } from "../../domain/dates/localDate";
+import { EVERYTHING, type ExportScope } from "../../domain/export/scope";
+import type { ExportFormat } from "../../domain/export/writer";
+import { useToday } from "../app/contexts";
+import { useConfirmOwner } from "../lock/useOwnerPrompt";
+import { useRecords } from "../records/useRecords";
+import { useFileJob } from "./useFileJob";
+
+export const RECENT_DAYS = 90;
+
+export type ExportPeriod = "all" | "recent" | "chosen";
+export type ExportContents = Omit<ExportScope, "range">;
+
+export function useExport() {
+    const recent = lastDays(RECENT_DAYS, useToday());
+    const confirmOwner = useConfirmOwner();
+    const [format, setFormat] = useState<ExportFormat>("csv");
+    const [contents, setContents] = useState<ExportContents>(EVERYTHING);
+    const [period, setPeriod] = useState<ExportPeriod>("all");
+    const [chosen, setChosenDates] = useState(recent);
+
+    const range = { all: null, recent, chosen }[period];
+    const scope = { ...contents, range };
+    const counts = useRecords({
+        key: ["exportCounts", range],
+        from: Object.values(ENTITY_TABLES),
+        read: db => countRecords(db, range),
+        keepPrevious: true,
+    });
+    const job = useFileJob((context, progress) =>
+        shareExport(context, { format, scope }, progress)
+    );
+
+    async function start() {
+        if (await confirmOwner("Export your journal")) job.run();
+    }
+
+    return {
+        format,
+        setFormat,
+        scope,
+        setContents,
+        period,
+        setPeriod,
+        setChosenDates,
+        counts,
+        job,
+        start,
+    };
+}

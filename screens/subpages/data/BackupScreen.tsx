@@ -1,0 +1,47 @@
+import { BackupOverview } from "../../../components/tabs/data/backup/BackupOverview";
+import { CodeCheckStep } from "../../../components/tabs/data/backup/CodeCheckStep";
+import { RecoveryCodeStep } from "../../../components/tabs/data/backup/RecoveryCodeStep";
+import { useBackup } from "../../../hooks/data/useBackup";
+
+export function BackupScreen() {
+    const { step, goTo, job, backUp, finishFirstBackup, showCode } =
+        useBackup();
+    const toOverview = () => goTo({ name: "overview" });
+
+    switch (step.name) {
+        case "overview":
+            return (
+                <BackupOverview
+                    job={job}
+                    onBackUp={backUp.run}
+                    onShowCode={showCode.run}
+                />
+            );
+        case "store":
+            return (
+                <RecoveryCodeStep
+                    code={step.code}
+                    nextLabel="I've kept it safe"
+                    onNext={() => goTo({ ...step, name: "check" })}
+                    onBack={toOverview}
+                />
+            );
+        case "check":
+            return (
+                <CodeCheckStep
+                    code={step.code}
+                    onPass={() => finishFirstBackup.run(step.code)}
+                    onBack={() => goTo({ ...step, name: "store" })}
+                />
+            );
+        case "show":
+            return (
+                <RecoveryCodeStep
+                    code={step.code}
+                    nextLabel="Done"
+                    onNext={toOverview}
+                    onBack={toOverview}
+                />
+            );
+    }
+}
