@@ -1,4 +1,3 @@
-import type { Database } from "../../database/database";
 import {
     findJournalEntry,
     putJournalEntry,
@@ -7,16 +6,16 @@ import { Refusal } from "../../domain/errors/Refusal";
 import { entryText } from "../../domain/journal/entryText";
 import type { ModelText } from "../../domain/relay/contract";
 import { ENTRY_TEXT_LIMIT } from "../../domain/relay/limits";
-import type { Relay } from "../../services/relay/relay";
 import { requireAiConsent } from "../coach/aiConsent";
-import { type AccessContext, readAccess } from "../pro/readAccess";
+import type { Context } from "../context";
+import { readAccess } from "../pro/readAccess";
 
 /**
  * Asks the model about a saved entry and keeps its answer. A free user's one
  * insight is spent by being stored, so a failed try costs nothing.
  */
 export async function fetchJournalInsight(
-    context: AccessContext & { db: Database; relay: Relay },
+    context: Context<"clock" | "secrets" | "relay">,
     entryId: string
 ): Promise<ModelText> {
     const { db, clock, relay } = context;

@@ -1,6 +1,9 @@
 import {
-    deleteJournalEntry,
     journalDraft,
+    listJournalDrafts,
+} from "../../database/repositories/journalDrafts";
+import {
+    deleteJournalEntry,
     listJournalEntries,
     putJournalEntry,
 } from "../../database/repositories/journalEntries";
@@ -27,7 +30,7 @@ beforeEach(async () => {
 });
 
 it("stores a trimmed entry on its day and week, and clears the draft", async () => {
-    await journalDraft().write(context.db, form);
+    await journalDraft("a").write(context.db, form);
     await save("a", { title: "  ", body: " Frost.\n" });
     expect(await list()).toMatchObject([
         {
@@ -37,7 +40,7 @@ it("stores a trimmed entry on its day and week, and clears the draft", async () 
             weekStart: "2027-01-18",
         },
     ]);
-    expect(await journalDraft().read(context.db)).toBeNull();
+    expect(await journalDraft("a").read(context.db)).toBeNull();
 });
 
 it.each([
@@ -51,13 +54,25 @@ it.each([
 
 it("keeps an edited entry on its day, and leaves a new entry's draft alone", async () => {
     await save("a");
-    await journalDraft().write(context.db, form);
+    await journalDraft("b").write(context.db, form);
     context.clock.set("2027-03-01T09:00");
     expect(await save("a", { body: "Thaw." })).toMatchObject({
         body: "Thaw.",
         localDate: "2027-01-24",
     });
-    expect(await journalDraft().read(context.db)).toEqual(form);
+    expect(await journalDraft("b").read(context.db)).toEqual(form);
+});
+
+it("tells a new draft from unsaved changes, which go when their entry does", async () => {
+    await save("a");
+    await journalDraft("a").write(context.db, form);
+    await journalDraft("b").write(context.db, form);
+    expect(await listJournalDrafts(context.db)).toEqual([
+        { ...form, id: "b", isNew: true },
+        { ...form, id: "a", isNew: false },
+    ]);
+    await deleteJournalEntry(context.db, "a");
+    expect(await listJournalDrafts(context.db)).toMatchObject([{ id: "b" }]);
 });
 
 it("lists newest first, by type and by words of the title or body", async () => {
@@ -73,9 +88,9 @@ it("lists newest first, by type and by words of the title or body", async () => 
 describe("five a week", () => {
     it("refuses a sixth until Monday, and keeps its draft", async () => {
         await saveFive();
-        await journalDraft().write(context.db, form);
+        await journalDraft("f").write(context.db, form);
         await expect(save("f")).rejects.toThrow(QuotaReached);
-        expect(await journalDraft().read(context.db)).toEqual(form);
+        expect(await journalDraft("f").read(context.db)).toEqual(form);
 
         context.clock.set("2027-01-25T00:01");
         await save("f");

@@ -1,7 +1,6 @@
-import type { Database } from "../../database/database";
+import { journalDraft } from "../../database/repositories/journalDrafts";
 import {
     findJournalEntry,
-    journalDraft,
     putJournalEntry,
 } from "../../database/repositories/journalEntries";
 import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
@@ -17,7 +16,8 @@ import {
     entriesLeftAfter,
     QuotaReached,
 } from "../../domain/journal/journalQuota";
-import { type AccessContext, readAccess } from "../pro/readAccess";
+import type { Context } from "../context";
+import { readAccess } from "../pro/readAccess";
 
 type Written = Pick<JournalEntry, "type" | "title" | "body">;
 
@@ -62,7 +62,7 @@ function edited(
  * leaves one entry and spends one of the week's five.
  */
 export async function saveJournalEntry(
-    context: AccessContext & { db: Database },
+    context: Context<"clock" | "secrets">,
     { id, form }: { id: string; form: JournalForm }
 ): Promise<JournalEntry> {
     const written = checked(form);
@@ -85,7 +85,7 @@ export async function saveJournalEntry(
             await spendQuota(tx, "journalEntries", entry.weekStart);
         }
         await putJournalEntry(tx, entry);
-        await journalDraft(existing?.id).clear(tx);
+        await journalDraft(id).clear(tx);
         return entry;
     });
 }

@@ -3,18 +3,13 @@ import type {
     JournalEntry,
     JournalType,
 } from "../../domain/entities/journalEntry";
-import { journalDraftSchema } from "../../domain/journal/journalForm";
 import type { Queries } from "../database";
 import type { Page } from "../page";
 import { journalEntries } from "../schema/records";
 import { hasWords } from "../textSearch";
-import { draftValue } from "./storedValue";
+import { journalDraft } from "./journalDrafts";
 
 const { id, type, title, body, localDate, createdAt } = journalEntries;
-
-/** Unsaved changes to an entry or, with no id, an entry not yet saved. */
-export const journalDraft = (entryId?: string) =>
-    draftValue(entryId ? `journal:${entryId}` : "journal", journalDraftSchema);
 
 export type JournalFilter = {
     /** Every type when null. */

@@ -9,7 +9,7 @@ export function entryText({
     title,
     body,
 }: Pick<JournalEntry, "title" | "body">): string {
-    return title ? `${title}\n\n${body}` : body;
+    return `${title?.trim() ?? ""}\n\n${body.trim()}`.trim();
 }
 
 /** Splits the text so that every odd piece is a word of the search. */

@@ -1,6 +1,11 @@
 import { z } from "zod";
-import { JOURNAL_TYPES, type JournalEntry } from "../entities/journalEntry";
+import {
+    JOURNAL_TYPES,
+    type JournalEntry,
+    type JournalType,
+} from "../entities/journalEntry";
 import { formatCount } from "../text/wording";
+import { entryText } from "./entryText";
 
 export const TITLE_LIMIT = 80;
 export const BODY_LIMIT = 10_000;
@@ -31,4 +36,27 @@ export type JournalForm = z.infer<typeof journalFormSchema>;
 
 export function formOfEntry({ type, title, body }: JournalEntry): JournalForm {
     return { type, title: title ?? "", body };
+}
+
+type Start = { type?: JournalType; prompt?: string };
+
+/** A prompt is the title, or opens the body when it is too long for one. */
+export function blankForm({
+    type = "reflection",
+    prompt = "",
+}: Start = {}): JournalForm {
+    return prompt.length > TITLE_LIMIT
+        ? { type, title: "", body: `${prompt}\n\n` }
+        : { type, title: prompt, body: "" };
+}
+
+export type Unsaved = "nothing" | "type" | "text";
+
+/** What leaving now would lose. A type alone is nothing until there is an entry. */
+export function unsavedIn(
+    form: JournalForm,
+    saved: JournalEntry | null
+): Unsaved {
+    if (entryText(form) !== (saved ? entryText(saved) : "")) return "text";
+    return saved && form.type !== saved.type ? "type" : "nothing";
 }

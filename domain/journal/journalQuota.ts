@@ -2,6 +2,8 @@ import { Refusal } from "../errors/Refusal";
 
 export const FREE_ENTRIES_PER_WEEK = 5;
 
+export const QUOTA_MESSAGE = `You've used this week's ${FREE_ENTRIES_PER_WEEK} free entries. Your draft is kept, and can be saved from Monday.`;
+
 export function entriesLeftAfter(created: number): number {
     return Math.max(0, FREE_ENTRIES_PER_WEEK - created);
 }
@@ -10,8 +12,6 @@ export class QuotaReached extends Refusal {
     override name = "QuotaReached";
 
     constructor() {
-        super(
-            "This week's free entries are used. Your draft is kept for Monday."
-        );
+        super(QUOTA_MESSAGE);
     }
 }

@@ -1,3 +1,10 @@
+import { JournalEditorScreen } from "../../screens/subpages/journal/JournalEditorScreen";
+import { JournalSearchScreen } from "../../screens/subpages/journal/JournalSearchScreen";
 import { Stack } from "../Stack";
 
-export const journalScreens = <Stack.Group>{null}</Stack.Group>;
+export const journalScreens = (
+    <Stack.Group>
+        <Stack.Screen name="JournalEditor" component={JournalEditorScreen} />
+        <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
+    </Stack.Group>
+);

@@ -1,3 +1,103 @@
+import { StyleSheet } from "react-native";
+import { FrogOnPad } from "../../components/common/art/FrogOnPad";
+import { Button } from "../../components/common/buttons/Button";
+import { IconButton } from "../../components/common/buttons/IconButton";
+import { TabHeader } from "../../components/common/header/TabHeader";
+import { Screen } from "../../components/common/screen/Screen";
+import { EmptyState } from "../../components/common/states/EmptyState";
+import { EntryCard } from "../../components/tabs/journal/EntryCard";
+import { EntryList } from "../../components/tabs/journal/EntryList";
+import { TypeFilter } from "../../components/tabs/journal/TypeFilter";
+import { colors } from "../../constants/colors";
+import { journalTypes } from "../../constants/journalTypes";
+import { radius, spacing } from "../../constants/layout";
+import { FREE_ENTRIES_PER_WEEK } from "../../domain/journal/journalQuota";
+import { useJournalTab } from "../../hooks/journal/useJournalTab";
+
 export function JournalTab() {
-    return null;
+    const { type, setType, entries, entriesLeft, drafts, write, search } =
+        useJournalTab();
+    const look = type && journalTypes[type];
+    const hasDrafts = drafts.length > 0;
+
+    return (
+        <Screen
+            tab
+            fixed
+            header={
+                <TabHeader
+                    title="Journal"
+                    subtitle={
+                        entriesLeft === null
+                            ? undefined
+                            : `${entriesLeft} of ${FREE_ENTRIES_PER_WEEK} free entries left this week`
+                    }
+                    right={
+                        <IconButton
+                            filled
+                            icon="magnify"
+                            label="Search entries"
+                            onPress={search}
+                        />
+                    }
+                />
+            }
+        >
+            <TypeFilter value={type} onChange={setType} />
+            <EntryList
+                type={type}
+                words=""
+                header={
+                    <>
+                        {drafts.map(draft => (
+                            <EntryCard
+                                key={draft.id}
+                                entry={draft}
+                                caption="Draft"
+                                isUnsaved
+                            />
+                        ))}
+                    </>
+                }
+                empty={
+                    !hasDrafts && (
+                        <EmptyState
+                            art={
+                                <FrogOnPad
+                                    pose="good"
+                                    icon={look?.icon ?? "feather"}
+                                    color={look?.color}
+                                />
+                            }
+                            title={
+                                type
+                                    ? `Write your first ${type} entry`
+                                    : "Write your first entry"
+                            }
+                            message="A few lines are plenty, and there's a prompt if you're stuck."
+                            action={{ label: "Write", onPress: write }}
+                        />
+                    )
+                }
+            />
+            {(hasDrafts || Boolean(entries.data?.length)) && (
+                <Button
+                    label="Write"
+                    icon="pencil"
+                    onPress={write}
+                    style={styles.write}
+                />
+            )}
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    write: {
+        position: "absolute",
+        right: spacing.gutter,
+        bottom: spacing.card,
+        borderRadius: radius.round,
+        boxShadow: `0 4px 16px ${colors.scrim}`,
+    },
+});

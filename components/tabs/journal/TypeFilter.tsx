@@ -1,0 +1,29 @@
+import { journalTypes } from "../../../constants/journalTypes";
+import {
+    JOURNAL_TYPES,
+    type JournalType,
+} from "../../../domain/entities/journalEntry";
+import { SegmentedControl } from "../../common/segmented/SegmentedControl";
+
+type Props = {
+    value: JournalType | null;
+    onChange: (type: JournalType | null) => void;
+};
+
+const OPTIONS = [
+    { value: null, label: "All" },
+    ...JOURNAL_TYPES.map(value => ({
+        value,
+        label: journalTypes[value].plural,
+    })),
+];
+
+export function TypeFilter(props: Props) {
+    return (
+        <SegmentedControl
+            label="Entries to show"
+            options={OPTIONS}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { formatDay } from "../../../../domain/dates/format";
+import { QUOTA_MESSAGE } from "../../../../domain/journal/journalQuota";
+import { useToday } from "../../../../hooks/app/contexts";
+import {
+    type EntryFormOptions,
+    useEntryForm,
+} from "../../../../hooks/journal/useEntryForm";
+import { Button } from "../../../common/buttons/Button";
+import { IconButton } from "../../../common/buttons/IconButton";
+import { Notice } from "../../../common/card/Notice";
+import { PageHeader } from "../../../common/header/PageHeader";
+import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { Screen } from "../../../common/screen/Screen";
+import { Problem } from "../../../common/text/Problem";
+import { BodyField } from "./BodyField";
+import { DeleteEntryDialog } from "./DeleteEntryDialog";
+import { InsightSection } from "./InsightSection";
+import { TitleField } from "./TitleField";
+import { TypePicker } from "./TypePicker";
+import { UnsavedChanges } from "./UnsavedChanges";
+
+export function EntryEditor(props: EntryFormOptions) {
+    const { id, saved, unsaved } = props;
+    const today = useToday();
+    const form = useEntryForm(props);
+    const [isDeleting, setIsDeleting] = useState(false);
+    const noun = saved ? "entry" : "draft";
+
+    return (
+        <Screen
+            header={
+                <PageHeader
+                    title={
+                        saved ? formatDay(saved.localDate, today) : "New entry"
+                    }
+                    right={
+                        (saved || form.hasChanges) && (
+                            <IconButton
+                                icon="trash-can-outline"
+                                label={`Delete ${noun}`}
+                                onPress={() => setIsDeleting(true)}
+                            />
+                        )
+                    }
+                />
+            }
+            footer={
+                <>
+                    <Problem center message={form.problem} />
+                    <Button
+                        label="Save entry"
+                        busy={form.isSaving}
+                        onPress={form.saveAndLeave}
+                    />
+                </>
+            }
+        >
+            {form.isOverQuota && <Notice message={QUOTA_MESSAGE} />}
+            {saved && unsaved && form.hasChanges && (
+                <UnsavedChanges onDiscard={form.discardChanges} />
+            )}
+            <TypePicker control={form.control} />
+            <TitleField control={form.control} onNext={form.focusBody} />
+            <BodyField control={form.control} onUsePrompt={form.startFrom} />
+            <InsightSection
+                saved={saved}
+                isRewritten={form.isRewritten}
+                saveThen={form.saveThen}
+            />
+            {isDeleting && (
+                <DeleteEntryDialog
+                    id={id}
+                    noun={noun}
+                    onDeleted={form.abandon}
+                    onClose={() => setIsDeleting(false)}
+                />
+            )}
+            {form.guard.isAsking && (
+                <ConfirmDialog
+                    danger
+                    title="Leave without saving?"
+                    message="Your draft couldn't be kept on this phone, so your latest words would be lost."
+                    confirmLabel="Leave"
+                    cancelLabel="Keep writing"
+                    onConfirm={form.guard.leave}
+                    onClose={form.guard.stay}
+                />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "../../../../constants/colors";
+import type { JournalEntry } from "../../../../domain/entities/journalEntry";
+import { useIsOnline } from "../../../../hooks/coach/useIsOnline";
+import { useIsHardMoment } from "../../../../hooks/home/useIsHardMoment";
+import { useEntryInsight } from "../../../../hooks/journal/useEntryInsight";
+import { useAccess } from "../../../../hooks/pro/useAccess";
+import { AiConsentSheet } from "../../../ai/AiConsentSheet";
+import { Button } from "../../../common/buttons/Button";
+import { Notice } from "../../../common/card/Notice";
+import { Problem } from "../../../common/text/Problem";
+import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { InsightCard } from "./InsightCard";
+
+type Props = {
+    saved: JournalEntry | null;
+    /** The text in the editor is no longer the saved text. */
+    isRewritten: boolean;
+    saveThen: (next: (entry: JournalEntry) => void) => void;
+};
+
+export function InsightSection({ saved, isRewritten, saveThen }: Props) {
+    const navigation = useNavigation();
+    const isOnline = useIsOnline();
+    const isHardMoment = useIsHardMoment();
+    const { ask, consentRequest, isThinking, problem } = useEntryInsight();
+    const insight = saved?.insight;
+    const canAsk = useAccess().can("unlimitedJournal") || !insight;
+    const isOutdated = isRewritten || Boolean(saved?.insightOutdated);
+    const label = insight ? "Get a new insight" : "Get insight";
+    const seePro = {
+        label: "Ask again with Pro",
+        onPress: () => navigation.navigate("Paywall"),
+    };
+
+    return (
+        <>
+            {insight ? (
+                <InsightCard insight={insight} isOutdated={isOutdated} />
+            ) : null}
+            <Problem
+                center
+                message={
+                    problem &&
+                    `${problem} Your entry is saved, and this try didn't count.`
+                }
+            />
+            {canAsk && (
+                <Button
+                    small
+                    tone="secondary"
+                    icon={isOnline ? "creation" : "cloud-off-outline"}
+                    label={isOnline ? label : "Offline"}
+                    disabled={!isOnline}
+                    busy={isThinking}
+                    onPress={() => saveThen(ask)}
+                />
+            )}
+            {canAsk && !isOnline && <CalmShortcuts />}
+            {!canAsk && isOutdated && (
+                <Notice
+                    color={colors.moon}
+                    message="Each entry has one free insight."
+                    action={isHardMoment ? undefined : seePro}
+                />
+            )}
+            {consentRequest && <AiConsentSheet {...consentRequest} />}
+        </>
+    );
+}

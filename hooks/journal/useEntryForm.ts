@@ -1,0 +1,141 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
+import type { Context } from "../../actions/context";
+import { saveJournalEntry } from "../../actions/journal/saveJournalEntry";
+import type { JournalEntry } from "../../domain/entities/journalEntry";
+import { entryText } from "../../domain/journal/entryText";
+import {
+    formOfEntry,
+    type JournalForm,
+    journalFormSchema,
+    type Unsaved,
+    unsavedIn,
+} from "../../domain/journal/journalForm";
+import { useAction } from "../app/useAction";
+import { useGoBack } from "../app/useGoBack";
+import { useLeaveGuard } from "../app/useLeaveGuard";
+import { useCrisisCheck } from "../safety/useCrisisCheck";
+import { useLeaveAfterSaving } from "../safety/useLeaveAfterSaving";
+import { useEntriesLeft } from "./useEntriesLeft";
+
+export type EntryFormOptions = {
+    id: string;
+    saved: JournalEntry | null;
+    /** The draft that was waiting when the editor opened. */
+    unsaved: JournalForm | null;
+    blank: JournalForm;
+    keepDraft: (draft: JournalForm | null) => Promise<boolean>;
+};
+
+type Save = { form: JournalForm; next: (entry: JournalEntry) => void };
+
+export function useEntryForm({
+    id,
+    saved,
+    unsaved,
+    blank,
+    keepDraft,
+}: EntryFormOptions) {
+    const navigation = useNavigation();
+    const goBack = useGoBack();
+    const opensCrisisCard = useCrisisCheck();
+    const leave = useLeaveAfterSaving("Entry saved");
+    const isOverQuota = useEntriesLeft() === 0 && !saved;
+    const stored = saved ? formOfEntry(saved) : blank;
+    const {
+        control,
+        getValues,
+        handleSubmit,
+        reset,
+        setFocus,
+        setValue,
+        subscribe,
+    } = useForm<JournalForm>({
+        defaultValues: unsaved ?? stored,
+        resolver: zodResolver(journalFormSchema),
+    });
+
+    const [changed, setChanged] = useState<Unsaved>(
+        unsaved ? unsavedIn(unsaved, saved) : "nothing"
+    );
+    const [isDraftSafe, setIsDraftSafe] = useState(true);
+    // Back asks no question unless the draft could not be written.
+    const guard = useLeaveGuard(!isDraftSafe && changed !== "nothing");
+
+    function keepUnsaved(form: JournalForm, entry = saved) {
+        const change = unsavedIn(form, entry);
+        setChanged(change);
+        void keepDraft(change === "nothing" ? null : form).then(setIsDraftSafe);
+    }
+
+    const onChange = useEffectEvent(keepUnsaved);
+    useEffect(
+        () =>
+            subscribe({
+                formState: { values: true },
+                callback: ({ values, name }) => name && onChange(values),
+            }),
+        [subscribe]
+    );
+
+    const saving = useAction(
+        (context: Context<"clock" | "secrets">, { form }: Save) =>
+            saveJournalEntry(context, { id, form }),
+        {
+            inline: true,
+            failure:
+                "Your entry couldn't be saved. It's all still here, so please try again.",
+            onDone(entry, { next }) {
+                // Typing may have gone on while it was being saved.
+                keepUnsaved(getValues(), entry);
+                next(entry);
+            },
+        }
+    );
+
+    function saveThen(next: Save["next"]) {
+        // The buttons can still be tapped while the saved form slides away.
+        if (!navigation.isFocused()) return;
+        void handleSubmit(form => {
+            Keyboard.dismiss();
+            if (!isOverQuota) saving.run({ form, next });
+            else if (!opensCrisisCard(entryText(form)))
+                navigation.navigate("Paywall", { reason: "unlimitedJournal" });
+        })();
+    }
+
+    return {
+        control,
+        guard,
+        isOverQuota,
+        hasChanges: changed !== "nothing",
+        isRewritten: changed === "text",
+        isSaving: saving.isRunning,
+        problem: saving.problem,
+        saveThen,
+        saveAndLeave: () =>
+            saveThen(entry => {
+                guard.lift();
+                const text = entryText(entry);
+                leave(saved && text === entryText(saved) ? "" : text);
+            }),
+        focusBody: () => setFocus("body"),
+        startFrom(prompt: string) {
+            setValue("title", prompt);
+            setFocus("body");
+        },
+        /** Closes the editor once its entry has been deleted. */
+        abandon() {
+            void keepDraft(null);
+            guard.lift();
+            goBack();
+        },
+        discardChanges() {
+            reset(stored);
+            keepUnsaved(stored);
+        },
+    };
+}

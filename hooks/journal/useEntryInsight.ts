@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { fetchJournalInsight } from "../../actions/journal/fetchJournalInsight";
+import type { JournalEntry } from "../../domain/entities/journalEntry";
+import { entryText } from "../../domain/journal/entryText";
+import { useAction } from "../app/useAction";
+import { useAiConsent } from "../coach/useAiConsent";
+import { useCrisisCheck } from "../safety/useCrisisCheck";
+
+export function useEntryInsight() {
+    const navigation = useNavigation();
+    const consent = useAiConsent();
+    const opensCrisisCard = useCrisisCheck();
+    const fetching = useAction(fetchJournalInsight, {
+        inline: true,
+        failure: "That didn't work.",
+        onDone: ({ needsHelp }) => needsHelp && navigation.navigate("Crisis"),
+    });
+
+    return {
+        consentRequest: consent.request,
+        isThinking: fetching.isRunning,
+        problem: fetching.problem,
+        ask(entry: JournalEntry) {
+            if (!opensCrisisCard(entryText(entry)))
+                consent.ask(() => fetching.run(entry.id));
+        },
+    };
+}

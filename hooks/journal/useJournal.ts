@@ -1,0 +1,38 @@
+import { useIsFocused } from "@react-navigation/native";
+import { listJournalDrafts } from "../../database/repositories/journalDrafts";
+import {
+    findJournalEntry,
+    type JournalFilter,
+    listJournalEntries,
+} from "../../database/repositories/journalEntries";
+import { drafts } from "../../database/schema/internal";
+import { journalEntries } from "../../database/schema/records";
+import { usePagedRecords, useRecords } from "../records/useRecords";
+
+export function useJournalEntries(filter: JournalFilter) {
+    return usePagedRecords({
+        key: ["journalEntries", filter],
+        from: [journalEntries],
+        read: (db, page) => listJournalEntries(db, filter, page),
+        keepPrevious: true,
+    });
+}
+
+/** Its data is null until an entry with this id is saved. */
+export function useJournalEntry(id: string) {
+    return useRecords({
+        key: ["journalEntry", id],
+        from: [journalEntries],
+        read: db => findJournalEntry(db, id),
+    });
+}
+
+export function useJournalDrafts() {
+    return useRecords({
+        key: ["journalDrafts"],
+        from: [drafts],
+        read: listJournalDrafts,
+        // Or every keystroke in the editor would redraw the list behind it.
+        enabled: useIsFocused(),
+    });
+}
