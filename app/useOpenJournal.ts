@@ -4,6 +4,7 @@ import type { Database } from "../database/database";
 import { openDatabase } from "../database/openDatabase";
 import { useServices } from "../hooks/app/contexts";
 import { toast } from "../hooks/app/toast";
+import { accessQuery } from "../hooks/pro/useAccess";
 import { createRecordCache } from "../hooks/records/recordCache";
 import { settingsQuery } from "../hooks/records/useSettings";
 import type { Services } from "../services/services";
@@ -14,12 +15,19 @@ type Journal =
     | { status: "failed"; error: unknown }
     | { status: "open"; db: Database; cache: QueryClient };
 
-async function open({ databaseFile, clock }: Services): Promise<Journal> {
+async function open({
+    databaseFile,
+    clock,
+    secrets,
+}: Services): Promise<Journal> {
     let db: Database | undefined;
     try {
         db = await openDatabase(databaseFile, clock);
         const cache = createRecordCache(db);
-        await cache.fetchQuery(settingsQuery(db));
+        await Promise.all([
+            cache.fetchQuery(settingsQuery(db)),
+            cache.fetchQuery(accessQuery({ secrets, clock })),
+        ]);
         return { status: "open", db, cache };
     } catch (error) {
         await db?.close().catch(() => {});

@@ -17,6 +17,8 @@ export const colors = {
     moon: "#F7DC8F",
     /** Help and danger. */
     rose: "#F4A0A8",
+    /** The user's own chat bubble. */
+    water: "#28526B",
     sky: "#86BDF2",
     lilac: "#B4A2F2",
 } as const;

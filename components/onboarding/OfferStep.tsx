@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
 import { useBackButton } from "../../hooks/app/useBackButton";
@@ -21,6 +21,8 @@ type Props = StepProps & {
     children?: ReactNode;
 };
 
+const ROOM_FOR_ART = 680;
+
 /** An onboarding page that offers something, and takes "Not now" for an answer. */
 export function OfferStep({
     place,
@@ -32,6 +34,7 @@ export function OfferStep({
     onNext,
     children,
 }: Props) {
+    const hasRoom = useWindowDimensions().height > ROOM_FOR_ART;
     useBackButton(onBack);
     return (
         <Screen
@@ -58,7 +61,15 @@ export function OfferStep({
             }
         >
             <EmptyState
-                art={<FrogOnPad pose="good" icon={icon} color={colors.moon} />}
+                art={
+                    hasRoom && (
+                        <FrogOnPad
+                            pose="good"
+                            icon={icon}
+                            color={colors.moon}
+                        />
+                    )
+                }
                 title={title}
                 message={message}
             >

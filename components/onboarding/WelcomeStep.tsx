@@ -4,8 +4,7 @@ import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { Button } from "../common/buttons/Button";
 import { TextButton } from "../common/buttons/TextButton";
-import { Card } from "../common/card/Card";
-import { Icon } from "../common/icon/Icon";
+import { FactList } from "../common/card/FactList";
 import { Screen } from "../common/screen/Screen";
 import { Text } from "../common/text/Text";
 import { Pond } from "../pond/Pond";
@@ -48,19 +47,7 @@ export function WelcomeStep({ onNext }: Props) {
                         A quiet place to notice how you are.
                     </Text>
                 </View>
-                <Card style={styles.promises}>
-                    {PROMISES.map(({ icon, color, title, detail }) => (
-                        <View key={title} style={styles.promise}>
-                            <Icon name={icon} color={color} size={24} />
-                            <View style={styles.words}>
-                                <Text variant="strong">{title}</Text>
-                                <Text variant="small" soft>
-                                    {detail}
-                                </Text>
-                            </View>
-                        </View>
-                    ))}
-                </Card>
+                <FactList facts={PROMISES} />
                 <View style={styles.actions}>
                     <Button label="I understand" onPress={onNext} />
                     <View style={styles.links}>
@@ -91,9 +78,6 @@ export function WelcomeStep({ onNext }: Props) {
 
 const styles = StyleSheet.create({
     page: { flexGrow: 1, gap: spacing.card, paddingHorizontal: spacing.gutter },
-    promises: { gap: spacing.gap },
-    promise: { flexDirection: "row", gap: spacing.gap },
-    words: { flex: 1 },
     actions: { marginTop: "auto", marginBottom: -spacing.gap },
     links: {
         flexDirection: "row",

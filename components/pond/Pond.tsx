@@ -10,7 +10,7 @@ import { Lily, LILY_ASPECT } from "../common/art/Lily";
 import { LivingFrog } from "../common/art/LivingFrog";
 import { SpeechBubble } from "../common/art/SpeechBubble";
 import { Fireflies } from "./Fireflies";
-import { FIREFLIES, FROG, LILIES, MOON, POND } from "./pondMap";
+import { FIREFLIES, FROG, LILIES, moonBelow, POND } from "./pondMap";
 
 type Props = {
     pose: FrogPose;
@@ -44,8 +44,7 @@ export function Pond({
         )
     );
     const cropped = POND.shore * scale - height;
-    // The moon sinks as the sky is cropped, to stay clear of the buttons on top.
-    const moonY = MOON.y + (0.6 * cropped) / scale;
+    const moon = moonBelow(cropped / scale);
     const lit = Math.min(fireflies, FIREFLIES.length);
     const at = (x: number, y: number) => [
         styles.placed,
@@ -66,12 +65,12 @@ export function Pond({
                     />
                 </View>
                 <View
-                    style={at(MOON.x - MOON.size / 2, moonY - MOON.size / 2)}
+                    style={at(moon.x - moon.size / 2, moon.y - moon.size / 2)}
                     aria-hidden
                 >
                     <Moon
-                        width={MOON.size * scale}
-                        height={MOON.size * scale}
+                        width={moon.size * scale}
+                        height={moon.size * scale}
                     />
                 </View>
                 {LILIES.slice(0, lilies)

@@ -5,7 +5,7 @@ export const POND = {
     height: 520,
     /** Cards may start here. */ shore: 446,
 };
-export const MOON = { x: 318, y: 150, size: 108 };
+
 export const FROG = { x: 136, y: 256, size: 118 };
 
 /** One for each milestone: the middle of its pad, and its width. */
@@ -27,3 +27,13 @@ export const FIREFLIES = [
     [36, 280], [300, 388], [44, 192], [376, 250], [94, 336], [344, 342],
     [14, 262], [328, 256], [40, 372], [264, 282], [66, 222], [372, 360],
 ] as const;
+
+/** As the sky is cropped the moon sinks and moves aside, clear of the buttons and the frog's words. */
+export function moonBelow(cropped: number) {
+    const squeeze = Math.min(1, cropped / 60);
+    return {
+        x: 318 + 44 * squeeze,
+        y: 150 + Math.min(cropped, 95),
+        size: 108 - 40 * squeeze,
+    };
+}

@@ -41,7 +41,10 @@ export function periodTitle(
     today: LocalDate
 ): string {
     if (period === "week") return formatWeek(range, today);
-    return formatDate(range.from, period === "month" ? "monthYear" : "year");
+    return formatDate(
+        range.from,
+        period === "month" ? "monthYearShort" : "year"
+    );
 }
 
 /** The whole weeks that cover a range, each as its seven days. */

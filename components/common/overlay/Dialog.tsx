@@ -47,7 +47,7 @@ export function Dialog({
                             {title}
                         </Text>
                         {message ? (
-                            <Text soft center>
+                            <Text soft center maxScale={1.6}>
                                 {message}
                             </Text>
                         ) : null}

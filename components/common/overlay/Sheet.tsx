@@ -14,65 +14,80 @@ type Props = {
     onClose: () => void;
     /** Full height, for a list that is searched. Otherwise it fits its content. */
     tall?: boolean;
+    /** Stays in reach however long the content is. */
+    footer?: ReactNode;
     children: ReactNode;
 };
 
 const FULL_HEIGHT = ["100%"];
 
 /** A sheet for a choice. It shows for as long as it is rendered. */
-export function Sheet({ title, onClose, tall, children }: Props) {
+export function Sheet({ title, onClose, tall, footer, children }: Props) {
     const insets = useSafeAreaInsets();
+    const foot = { paddingBottom: insets.bottom + spacing.gutter };
     useEffect(() => Keyboard.dismiss(), []);
 
     return (
         <Overlay label={title} onClose={onClose} onPressOutside={onClose}>
-            <BottomSheet
-                accessible={false}
-                accessibilityRole="none"
-                accessibilityLabel={null}
-                backgroundComponent={null}
-                handleComponent={SheetGrip}
-                snapPoints={tall ? FULL_HEIGHT : undefined}
-                enableDynamicSizing={!tall}
-                enableContentPanningGesture={false}
-                enableOverDrag={false}
-                overDragResistanceFactor={0}
-                enablePanDownToClose
-                topInset={insets.top + spacing.section}
-                onClose={onClose}
-            >
-                <BottomSheetScrollView
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode="on-drag"
-                    style={styles.sheet}
-                    contentContainerStyle={[
-                        styles.content,
-                        { paddingBottom: insets.bottom + spacing.gutter },
-                    ]}
+            <View style={styles.stage}>
+                <BottomSheet
+                    accessible={false}
+                    accessibilityRole="none"
+                    accessibilityLabel={null}
+                    backgroundComponent={null}
+                    handleComponent={SheetGrip}
+                    snapPoints={tall ? FULL_HEIGHT : undefined}
+                    enableDynamicSizing={!tall}
+                    enableContentPanningGesture={false}
+                    enableOverDrag={false}
+                    overDragResistanceFactor={0}
+                    enablePanDownToClose
+                    topInset={insets.top + spacing.section}
+                    onClose={onClose}
                 >
-                    <View style={styles.header}>
-                        <Text
-                            variant="heading"
-                            role="heading"
-                            style={styles.title}
-                        >
-                            {title}
-                        </Text>
-                        <IconButton
-                            icon="close"
-                            label="Close"
-                            color={colors.textSoft}
-                            onPress={onClose}
-                        />
-                    </View>
-                    {children}
-                </BottomSheetScrollView>
-            </BottomSheet>
+                    <BottomSheetScrollView
+                        keyboardShouldPersistTaps="handled"
+                        keyboardDismissMode="on-drag"
+                        style={styles.sheet}
+                        contentContainerStyle={[
+                            styles.content,
+                            footer ? styles.aboveFooter : foot,
+                        ]}
+                    >
+                        <View style={styles.header}>
+                            <Text
+                                variant="heading"
+                                role="heading"
+                                style={styles.title}
+                            >
+                                {title}
+                            </Text>
+                            <IconButton
+                                icon="close"
+                                label="Close"
+                                color={colors.textSoft}
+                                onPress={onClose}
+                            />
+                        </View>
+                        {children}
+                    </BottomSheetScrollView>
+                </BottomSheet>
+            </View>
+            {footer && (
+                <View
+                    style={[styles.sheet, styles.content, styles.footer, foot]}
+                >
+                    {footer}
+                </View>
+            )}
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
+    stage: { flex: 1, pointerEvents: "box-none" },
+    aboveFooter: { paddingBottom: spacing.xs },
+    footer: { paddingTop: spacing.sm },
     sheet: { backgroundColor: colors.background },
     content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
     header: { flexDirection: "row", alignItems: "center", marginRight: -10 },

@@ -11,7 +11,7 @@ import { TextButton } from "../buttons/TextButton";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
 
-const BRIEF_MS = 3000;
+const BRIEF_MS = 2500;
 const LONG_MS = 8000;
 /** Clears the tab bar and a screen's main button. */
 const LIFT = sizes.button + 2 * spacing.card;

@@ -32,7 +32,25 @@ export function MomentSheet({ initial, onChoose, onClose }: Props) {
     }
 
     return (
-        <Sheet title="When was this?" onClose={onClose}>
+        <Sheet
+            title="When was this?"
+            footer={
+                <>
+                    <Problem
+                        center
+                        message={
+                            isTooLate ? "That time hasn't come yet." : null
+                        }
+                    />
+                    <Button
+                        label="Done"
+                        disabled={isTooLate}
+                        onPress={finish}
+                    />
+                </>
+            }
+            onClose={onClose}
+        >
             <DatePicker value={localDate} onChange={setDate} />
             {localTime === null ? (
                 <TextButton
@@ -43,11 +61,6 @@ export function MomentSheet({ initial, onChoose, onClose }: Props) {
             ) : (
                 <TimeWheels value={localTime} onChange={setTime} reach={1} />
             )}
-            <Problem
-                center
-                message={isTooLate ? "That time hasn't come yet." : null}
-            />
-            <Button label="Done" disabled={isTooLate} onPress={finish} />
         </Sheet>
     );
 }

@@ -4,6 +4,7 @@ import { colors } from "../../../../constants/colors";
 import { Row } from "../../../common/rows/Row";
 import { RowGroup } from "../../../common/rows/RowGroup";
 import { Text } from "../../../common/text/Text";
+import { LegalLinks } from "../../../pro/LegalLinks";
 
 export function AboutSettings() {
     const navigation = useNavigation();
@@ -18,6 +19,7 @@ export function AboutSettings() {
                     onPress={() => navigation.navigate("Crisis")}
                 />
             </RowGroup>
+            <LegalLinks />
             <Text variant="caption" soft center>
                 Moonpond {Constants.expoConfig?.version} is a self-help tool,
                 not a medical service. Check with a doctor before any medical

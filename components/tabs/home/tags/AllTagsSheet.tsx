@@ -33,7 +33,12 @@ export function AllTagsSheet({
     const found = tagsMatching(tags, name);
 
     return (
-        <Sheet tall title="All tags" onClose={onClose}>
+        <Sheet
+            tall
+            title="All tags"
+            footer={<Button label="Done" onPress={onClose} />}
+            onClose={onClose}
+        >
             <SearchField
                 label="Search tags"
                 value={search}
@@ -57,7 +62,6 @@ export function AllTagsSheet({
                     />
                 )}
             </ChipGroup>
-            <Button label="Done" onPress={onClose} />
         </Sheet>
     );
 }

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { addTag } from "../../../../actions/checkIn/tags";
 import { toggled } from "../../../../domain/checkIn/toggled";
+import { TAG_NAME_LIMIT } from "../../../../domain/entities/activityTag";
 import { useAction } from "../../../../hooks/app/useAction";
 import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
 import { Chip } from "../../../common/chip/Chip";
 import { ChipGroup } from "../../../common/chip/ChipGroup";
+import { NameDialog } from "../../../common/overlay/NameDialog";
 import { AllTagsSheet } from "./AllTagsSheet";
 import { TagChip } from "./TagChip";
-import { TagNameDialog } from "./TagNameDialog";
 
 type Props = { chosen: string[]; onChange: (tagIds: string[]) => void };
 
@@ -73,7 +74,9 @@ export function TagPicker({ chosen, onChange }: Props) {
                 />
             )}
             {newName !== null && (
-                <TagNameDialog
+                <NameDialog
+                    label="Tag name"
+                    limit={TAG_NAME_LIMIT}
                     title="New tag"
                     confirmLabel="Add tag"
                     initial={newName}

@@ -5,13 +5,14 @@ import { colors } from "../../../../constants/colors";
 import { spacing } from "../../../../constants/layout";
 import {
     type ActivityTag,
+    TAG_NAME_LIMIT,
     tagLabel,
 } from "../../../../domain/entities/activityTag";
 import { useAction } from "../../../../hooks/app/useAction";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { tagIcon } from "../../../common/icon/tagIcon";
+import { NameDialog } from "../../../common/overlay/NameDialog";
 import { RowContent } from "../../../common/rows/RowContent";
-import { TagNameDialog } from "./TagNameDialog";
 
 type Props = { tag: ActivityTag };
 
@@ -56,7 +57,9 @@ export function TagRow({ tag }: Props) {
                 />
             </View>
             {isRenaming && (
-                <TagNameDialog
+                <NameDialog
+                    label="Tag name"
+                    limit={TAG_NAME_LIMIT}
                     title="Rename tag"
                     confirmLabel="Rename"
                     initial={name}

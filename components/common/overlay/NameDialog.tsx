@@ -1,10 +1,11 @@
 import { useState } from "react";
-import { TAG_NAME_LIMIT } from "../../../../domain/entities/activityTag";
-import { Field } from "../../../common/field/Field";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { Field } from "../field/Field";
+import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = {
     title: string;
+    label: string;
+    limit: number;
     confirmLabel: string;
     initial: string;
     problem: string | null;
@@ -12,7 +13,10 @@ type Props = {
     onClose: () => void;
 };
 
-export function TagNameDialog({
+/** Asks for one short name. */
+export function NameDialog({
+    label,
+    limit,
     initial,
     problem,
     onConfirm,
@@ -24,8 +28,8 @@ export function TagNameDialog({
         <ConfirmDialog onConfirm={confirm} {...dialog}>
             <Field
                 autoFocus
-                label="Tag name"
-                limit={TAG_NAME_LIMIT}
+                label={label}
+                limit={limit}
                 value={name}
                 error={problem}
                 enterKeyHint="done"
