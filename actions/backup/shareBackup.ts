@@ -37,5 +37,9 @@ export async function shareBackup(
         type,
         bytes,
     });
-    await lastBackupDay.write(db, today);
+    await lastBackupDay.write(db, today).catch(() => {
+        throw new Refusal(
+            "The backup was made, but its date couldn't be saved."
+        );
+    });
 }

@@ -1,6 +1,5 @@
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
-import { countRecords } from "../../database/repositories/exportSelection";
 import { putCheckIn } from "../../database/repositories/moodEntries";
 import { splitList, unescapeFormula } from "../../domain/archive/csvCells";
 import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../../domain/archive/entities";
@@ -13,6 +12,7 @@ import { readJson, readTables, unzip } from "../../test/builders/exportFiles";
 import { anyRecords, storeRecords } from "../../test/builders/records";
 import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
 import { buildExport } from "./buildExport";
+import { countExport } from "./countExport";
 
 const FIRST_WEEK = { from: "2027-01-04", to: "2027-01-10" };
 const SECOND_WEEK = { from: "2027-01-11", to: "2027-01-17" };
@@ -243,8 +243,8 @@ describe("a selection", () => {
         "of %j holds what was counted",
         async range => {
             const journal = await journalOf();
+            const counts = await countExport(journal, range);
             const file = await journal.json({ range });
-            const counts = await countRecords(journal.db, range);
 
             for (const type of RECORD_TYPES)
                 expect(file[type]).toHaveLength(counts[type]);
@@ -278,7 +278,7 @@ describe.each(["json", "tables"])("a long export to %s", format => {
         await Promise.all(saves);
 
         expect(file.MoodEntry).toHaveLength(600);
-        expect((await countRecords(journal.db, null)).MoodEntry).toBe(
+        expect((await countExport(journal, null)).MoodEntry).toBe(
             600 + saves.length
         );
     });
@@ -300,7 +300,7 @@ describe.each(["json", "tables"])("a long export to %s", format => {
                 "Cancelled"
             );
             expect(steps).toHaveLength(1);
-            expect((await countRecords(journal.db, null)).MoodEntry).toBe(2500);
+            expect((await countExport(journal, null)).MoodEntry).toBe(2500);
         }
     );
 });

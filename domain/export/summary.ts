@@ -12,7 +12,7 @@ export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
     MoodEntry: "Check-ins",
     JournalEntry: "Journal entries",
     Conversation: "Coach conversations",
-    CbtProgress: "CBT answers",
+    CbtProgress: "CBT records",
     ToolSession: "Calming exercises",
     HealthDaily: "Health data",
     WeeklyReport: "Weekly reports",

@@ -1,11 +1,11 @@
 import { useState } from "react";
+import { countExport } from "../../actions/export/countExport";
 import { shareExport } from "../../actions/export/shareExport";
-import { countRecords } from "../../database/repositories/exportSelection";
 import { ENTITY_TABLES } from "../../database/schema/entityTables";
 import { lastDays } from "../../domain/dates/localDate";
 import { EVERYTHING, type ExportScope } from "../../domain/export/scope";
 import type { ExportFormat } from "../../domain/export/writer";
-import { useToday } from "../app/contexts";
+import { useServices, useToday } from "../app/contexts";
 import { useConfirmOwner } from "../lock/useOwnerPrompt";
 import { useRecords } from "../records/useRecords";
 import { useFileJob } from "./useFileJob";
@@ -16,6 +16,7 @@ export type ExportPeriod = "all" | "recent" | "chosen";
 export type ExportContents = Omit<ExportScope, "range">;
 
 export function useExport() {
+    const { clock } = useServices();
     const recent = lastDays(RECENT_DAYS, useToday());
     const confirmOwner = useConfirmOwner();
     const [format, setFormat] = useState<ExportFormat>("csv");
@@ -28,7 +29,7 @@ export function useExport() {
     const counts = useRecords({
         key: ["exportCounts", range],
         from: Object.values(ENTITY_TABLES),
-        read: db => countRecords(db, range),
+        read: db => countExport({ db, clock }, range),
         keepPrevious: true,
     });
     const job = useFileJob((context, progress) =>

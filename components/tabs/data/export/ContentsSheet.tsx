@@ -43,7 +43,11 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
         });
 
     return (
-        <Sheet title="What to include" onClose={onClose}>
+        <Sheet
+            title="What to include"
+            onClose={onClose}
+            footer={<Button label="Done" onPress={onClose} />}
+        >
             <SegmentedControl
                 label="Quick choices"
                 options={PRESETS}
@@ -76,7 +80,6 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
             <Text variant="caption" soft center>
                 The coach's memory is left out unless you export everything.
             </Text>
-            <Button label="Done" onPress={onClose} />
         </Sheet>
     );
 }

@@ -2,6 +2,7 @@ import type { DateRange } from "../../../../domain/dates/localDate";
 import { Button } from "../../../common/buttons/Button";
 import { Sheet } from "../../../common/overlay/Sheet";
 import { DateWheels } from "../../../common/picker/DateWheels";
+import { Problem } from "../../../common/text/Problem";
 import { Text } from "../../../common/text/Text";
 
 type Props = {
@@ -11,32 +12,36 @@ type Props = {
     onClose: () => void;
 };
 
-/** One end pushes the other along, so the range is never back to front. */
 export function DatesSheet({ range, counts, onChange, onClose }: Props) {
-    const { from, to } = range;
+    const isBackwards = range.from > range.to;
 
     return (
-        <Sheet title="Choose dates" onClose={onClose}>
+        <Sheet
+            title="Choose dates"
+            onClose={onClose}
+            footer={
+                <Button label="Done" disabled={isBackwards} onPress={onClose} />
+            }
+        >
+            {isBackwards ? (
+                <Problem message="The first day is after the last." />
+            ) : (
+                <Text variant="small" soft>
+                    {counts}
+                </Text>
+            )}
             <Text variant="strong">From</Text>
             <DateWheels
                 label="From"
-                value={from}
-                onChange={day =>
-                    onChange({ from: day, to: day > to ? day : to })
-                }
+                value={range.from}
+                onChange={from => onChange({ ...range, from })}
             />
             <Text variant="strong">To</Text>
             <DateWheels
                 label="To"
-                value={to}
-                onChange={day =>
-                    onChange({ from: day < from ? day : from, to: day })
-                }
+                value={range.to}
+                onChange={to => onChange({ ...range, to })}
             />
-            <Text variant="small" soft center>
-                {counts}
-            </Text>
-            <Button label="Done" onPress={onClose} />
         </Sheet>
     );
 }

@@ -17,7 +17,7 @@ export function ExportSection() {
                 <ProPrompt
                     reason="export"
                     title="Export is part of Pro"
-                    message="Get your records as spreadsheets or JSON, whole or just the part you want to show someone."
+                    message="Get your records as spreadsheets or JSON, all of them or just a part to show someone."
                 />
                 <CalmShortcuts />
             </>
@@ -29,7 +29,7 @@ export function ExportSection() {
                 <Notice
                     icon="calendar-clock"
                     color={colors.moon}
-                    message={`Pro has ended. Your last day to export is ${exportLastDay === today ? "today" : formatDay(exportLastDay, today)}. Your records stay either way.`}
+                    message={`Pro has ended. Your last day to export is ${exportLastDay === today ? "today" : formatDay(exportLastDay, today)}. Your records stay.`}
                 />
             )}
             <ExportForm />

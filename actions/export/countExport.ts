@@ -1,0 +1,14 @@
+import { countRecords } from "../../database/repositories/exportSelection";
+import type { DateRange } from "../../domain/dates/localDate";
+import type { RecordCounts } from "../../domain/export/scope";
+import type { Context } from "../context";
+import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+
+/** How many records of each type an export of these dates would hold. */
+export async function countExport(
+    context: Context<"clock">,
+    range: DateRange | null
+): Promise<RecordCounts> {
+    await refreshWeeklyReports(context);
+    return countRecords(context.db, range);
+}
