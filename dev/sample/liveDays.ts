@@ -10,26 +10,41 @@ import type { Sample, SampleDay } from "./sample";
 
 /** The chance of each habit on a weekday and at the weekend, and what it does to the day. */
 const HABITS = [
-    { name: "exercise", weekday: 0.35, weekend: 0.4, lift: 0.85 },
-    { name: "work", weekday: 0.85, weekend: 0.05, lift: -0.1 },
-    { name: "social", weekday: 0.18, weekend: 0.5, lift: 0.3 },
-    { name: "family", weekday: 0.15, weekend: 0.45, lift: 0 },
-    { name: "outdoors", weekday: 0.25, weekend: 0.45, lift: 0.2 },
-    { name: "screen time", weekday: 0.33, weekend: 0.33, lift: 0 },
-    { name: "reading", weekday: 0.22, weekend: 0.3, lift: 0 },
+    { name: "exercise", weekday: 0.35, weekend: 0.38, lift: 0.85 },
+    { name: "work", weekday: 0.88, weekend: 0.04, lift: 0 },
+    { name: "social", weekday: 0.22, weekend: 0.4, lift: 0.4 },
+    { name: "family", weekday: 0.15, weekend: 0.4, lift: 0 },
+    { name: "reading", weekday: 0.22, weekend: 0.3, lift: 0.3 },
     { name: "cooking", weekday: 0.15, weekend: 0.3, lift: 0 },
     { name: "music", weekday: 0.15, weekend: 0.15, lift: 0 },
+    { name: "screen time", weekday: 0.3, weekend: 0.3, lift: 0 },
 ];
-const LIFT_PER_HOUR_OF_SLEEP = 0.3;
-const DAY_AFTER_SCREEN_TIME = -0.65;
+const LIFT_PER_HOUR_OF_SLEEP = 0.36;
+const DAY_AFTER_SCREEN_TIME = -0.95;
+const ROUGH_DAY = -1.3;
+/** The lengths of the streaks before the current one, latest first, over and over. */
+const EARLIER_STREAKS = [9, 21, 17, 6, 19, 15];
 
-/** Makes up days in which exercise, sleep and screen time really do go with mood. */
+function skippedDays(size: Sample["size"], today: LocalDate): Set<LocalDate> {
+    const skipped = new Set<LocalDate>();
+    for (let daysAgo = size.streak + 1; daysAgo <= size.days;)
+        for (const streak of EARLIER_STREAKS) {
+            skipped.add(addDays(today, -daysAgo));
+            daysAgo += streak + 1;
+        }
+    return skipped;
+}
+
+/**
+ * Makes up days in which exercise, sleep and yesterday's screen time really do
+ * go with mood. The outdoors and sleep tags only come along for the ride.
+ */
 export function liveDays(
     size: Sample["size"],
     today: LocalDate,
     random: Random
 ): SampleDay[] {
-    const lastGap = addDays(today, -size.streak - 1);
+    const skipped = skippedDays(size, today);
     let spell = 0;
     let carried = 0;
 
@@ -39,26 +54,28 @@ export function liveDays(
             random.chance(isWeekend ? habit.weekend : habit.weekday)
         );
         const habits = done.map(habit => habit.name);
+        if (random.chance(habits.includes("exercise") ? 0.7 : 0.12))
+            habits.push("outdoors");
         const sleepMinutes = Math.round(random.normal(425, 60));
-        if (sleepMinutes > 480 && random.chance(0.7)) habits.push("sleep");
+        if (random.chance(0.7) && sleepMinutes > 470) habits.push("sleep");
 
-        spell = 0.8 * spell + random.normal(0, 0.12);
+        spell = 0.8 * spell + random.normal(0, 0.14);
         const lift = done.reduce((sum, habit) => sum + habit.lift, 0);
         const mood =
-            random.normal(3.15, 0.35) +
+            random.normal(3.35, 0.3) +
             spell +
             carried +
             lift +
-            (LIFT_PER_HOUR_OF_SLEEP * (sleepMinutes - 425)) / 60;
+            (LIFT_PER_HOUR_OF_SLEEP * (sleepMinutes - 425)) / 60 +
+            (random.chance(0.05) ? ROUGH_DAY : 0);
         carried = habits.includes("screen time") ? DAY_AFTER_SCREEN_TIME : 0;
 
-        const wasSkipped = random.chance(0.04) || date === lastGap;
         return {
             date,
             mood,
             sleepMinutes,
             habits,
-            hasCheckIn: date > lastGap || !wasSkipped,
+            hasCheckIn: !skipped.has(date),
         };
     });
 }
