@@ -1,4 +1,3 @@
-import type { Database } from "../../database/database";
 import { listTags } from "../../database/repositories/activityTags";
 import { listHealthDays } from "../../database/repositories/healthDaily";
 import {
@@ -12,7 +11,7 @@ import {
 } from "../../domain/insights/patternReport";
 import { withBackDatedDays } from "../../domain/patterns/backDating";
 import { withoutUnfinishedSteps } from "../../domain/patterns/finishedHealth";
-import type { Clock } from "../../services/clock/clock";
+import type { Context } from "../context";
 
 /**
  * Reads the whole journal, and remembers its headlines for the next look. One
@@ -21,10 +20,7 @@ import type { Clock } from "../../services/clock/clock";
 export function lookForPatterns({
     db,
     clock,
-}: {
-    db: Database;
-    clock: Clock;
-}): Promise<PatternReport> {
+}: Context<"clock">): Promise<PatternReport> {
     const today = toLocalDate(clock.now());
     return db.transaction(async tx => {
         const entries = await listScoredCheckIns(tx);

@@ -1,9 +1,11 @@
 import { between, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { DateRange, LocalDate } from "../../domain/dates/localDate";
+import type { RecentRecords } from "../../domain/insights/period";
 import type { ShownHeadline } from "../../domain/patterns/finding";
 import type { Queries } from "../database";
 import { moodEntries } from "../schema/records";
+import { listTags } from "./activityTags";
 import { stateValue } from "./storedValue";
 
 export const shownHeadlines = stateValue<ShownHeadline[]>(
@@ -35,4 +37,15 @@ export async function listScoredCheckIns(db: Queries, range?: DateRange) {
         moodScore: each[2],
         tagIds: each[3],
     }));
+}
+
+/** What the charts need. Null if the journal has no check-in at all. */
+export async function readRecentRecords(
+    db: Queries,
+    range: DateRange
+): Promise<RecentRecords | null> {
+    const checkIns = await listScoredCheckIns(db, range);
+    if (checkIns.length === 0 && (await db.$count(moodEntries)) === 0)
+        return null;
+    return { checkIns, tags: await listTags(db) };
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from "../dates/localDate";
+import { formatMood } from "../mood/formatMood";
 import { type MoodMix, moodMixOf } from "../mood/moodMix";
 import { type DailyTable, valuesOf } from "../patterns/dailyTable";
 import { mean } from "../statistics/mean";
@@ -46,6 +47,28 @@ export function evidenceFor(pattern: Pattern, table: DailyTable): Evidence {
             groupOf(lower, span, "under that"),
         ],
     };
+}
+
+export function describeGroup({ label, average }: DayGroup): string {
+    return average === null
+        ? `${label}.`
+        : `${label}, average ${formatMood(average)}.`;
+}
+
+export function daysTitle({ subject, lead }: Pattern): string {
+    if (subject.kind === "health") return subject.name;
+    return `Days ${lead.lag ? "after" : "with"} ${subject.phrase}`;
+}
+
+export function describeReading(
+    { subject, lead }: Pattern,
+    { value }: PairedDay
+): string | undefined {
+    if (subject.kind === "tag") return undefined;
+    return (
+        HEALTH_WORDING[subject.id].format(value) +
+        (lead.lag ? " the day before" : "")
+    );
 }
 
 function pairedDays(

@@ -75,13 +75,29 @@ export function isEarlySign(pattern: Pattern): pattern is Pattern<EarlySign> {
     return pattern.lead.tier === "early" && pattern.lead.why !== "archived";
 }
 
-/** The tags with the fairest with-and-without comparison so far. */
-export function bestCompared(patterns: readonly Pattern[]): Pattern[] {
+const PREVIEWS = 3;
+
+/**
+ * What to show until there is a headline: early signs, and then the tags with
+ * the fairest with-and-without comparison so far.
+ */
+export function previewsOf({
+    headlines,
+    earlySigns,
+    patterns,
+}: PatternReport): Pattern[] {
+    if (headlines.length > 0) return [];
     const rarerSide = ({ sameDay: { n, daysWith = 0 } }: Pattern) =>
         Math.min(daysWith, n - daysWith);
-    return patterns
-        .filter(pattern => !pattern.factor.archived && rarerSide(pattern) > 0)
+    const comparable = patterns
+        .filter(
+            pattern =>
+                !pattern.lead.tier &&
+                !pattern.factor.archived &&
+                rarerSide(pattern) > 0
+        )
         .sort((a, b) => rarerSide(b) - rarerSide(a));
+    return [...earlySigns, ...comparable].slice(0, PREVIEWS);
 }
 
 function gather(

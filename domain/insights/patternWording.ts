@@ -6,7 +6,10 @@ import { HEALTH_WORDING } from "./healthWording";
 import type { HeadlineGroup, Pattern } from "./patternReport";
 import type { Subject } from "./subject";
 
-const LABELS = {
+export const R_NOTE =
+    "Pearson r over your whole journal: the further from 0, the more closely it moves with your mood.";
+
+export const LABELS = {
     solid: "Solid",
     likely: "Likely",
     early: "Too early",
@@ -81,7 +84,7 @@ export function headlineDetail({
     if (!nextDay) return `${effect} · on ${days}`;
 
     const later = `${formatEffect(nextDay.effect, subject)} the next day`;
-    return lead === nextDay
+    return lead.lag
         ? `${later} · ${countOf(lead.daysWith ?? 0, "day")}`
         : `${effect}, and ${later}`;
 }
@@ -100,11 +103,11 @@ export function patternTitle({ lead, subject }: Pattern): string {
 
 /** The figure behind a pattern, and how far it can be taken. */
 export function describeR({ lead, sameDay, subject }: Pattern): string | null {
-    const figures = [...new Set([lead, sameDay])].flatMap(finding => {
+    const figures = (lead.lag ? [lead, sameDay] : [lead]).flatMap(finding => {
         const r = formatR(finding);
         if (r === null) return [];
         const which =
-            lead === sameDay
+            lead.lag === 0
                 ? ""
                 : finding.lag
                   ? " for the next day"

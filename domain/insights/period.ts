@@ -20,6 +20,8 @@ export type PeriodLength = (typeof PERIOD_LENGTHS)[number];
 /** The one chart that is free. */
 export const BASIC_PERIOD: PeriodLength = 7;
 
+const TAGS_AT_EACH_END = 5;
+
 /** `average` is null for a day without a check-in. */
 export type DayAverage = { date: LocalDate; average: number | null };
 
@@ -102,6 +104,21 @@ export function summarisePeriod(
             (a, b) => b.average - a.average || b.days - a.days
         ),
     };
+}
+
+/** One day is too thin a basis for singling a tag out. */
+export const isRepeated = ({ days }: TagAverage) => days > 1;
+
+/** A short list whole; of a long one, the brightest and the lowest few. */
+export function notableTags(
+    tags: readonly TagAverage[]
+): readonly TagAverage[] {
+    if (tags.length <= 2 * TAGS_AT_EACH_END) return tags;
+    const pool = tags.some(isRepeated) ? tags.filter(isRepeated) : tags;
+    return pool.filter(
+        (_, place) =>
+            place < TAGS_AT_EACH_END || place >= pool.length - TAGS_AT_EACH_END
+    );
 }
 
 function during(range: DateRange, checkIns: readonly ScoredCheckIn[]) {

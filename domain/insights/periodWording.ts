@@ -1,10 +1,7 @@
 import { formatDate } from "../dates/format";
 import { formatMood, formatSigned } from "../mood/formatMood";
 import { capitalise, countOf, listOf } from "../text/wording";
-import type { Period } from "./period";
-
-/** One day is too thin a basis for naming a tag in a sentence. */
-const MIN_DAYS_TO_NAME = 2;
+import { isRepeated, type Period } from "./period";
 
 export function describeChange(change: number, length: number): string {
     const amount = formatSigned(change);
@@ -49,7 +46,7 @@ export function describeTagAverages({ tags }: Period): string {
         return "Add tags to a check-in to see the mood that comes with each.";
     const ends = extremesOf(
         tags
-            .filter(({ days }) => days >= MIN_DAYS_TO_NAME)
+            .filter(isRepeated)
             .map(({ tag, average }) => ({ name: tag.name, average }))
     );
     return typeof ends === "string"

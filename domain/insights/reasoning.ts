@@ -9,6 +9,7 @@ import {
 import { RULES } from "../patterns/rules";
 import { countOf, listOf } from "../text/wording";
 import type { Pattern } from "./patternReport";
+import { labelOf } from "./patternWording";
 import type { Subject } from "./subject";
 
 /** What the headline has been shown not to be. */
@@ -120,4 +121,17 @@ export function nextStepOf(pattern: Pattern): string | null {
     const [caveat] = caveatsOf(pattern);
     const outlook = outlookOf(pattern);
     return caveat ? `${caveat.doubt}. ${outlook ?? caveat.remedy}` : outlook;
+}
+
+/** The same-day label, with whatever would make it misleading by itself. */
+export function describeStanding(pattern: Pattern): string {
+    const { sameDay, nextDay, factor } = pattern;
+    const notes = [
+        labelOf(sameDay),
+        factor.archived && sameDay.status !== "link" && "Archived",
+        sameDay.daysWith === 0 && "Not used yet",
+        nextDay && `${labelOf(nextDay)} the next day`,
+        caveatsOf(pattern)[0]?.doubt,
+    ];
+    return notes.filter(Boolean).join(" · ");
 }

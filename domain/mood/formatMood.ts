@@ -1,14 +1,17 @@
 import { capitalise } from "../text/wording";
 import { moodNearest } from "./moodScale";
 
+/** Makes an exact half round up, in whatever order it was summed. */
+const DUST = 1e-9;
+
 /** An average mood, such as "3.4". */
 export function formatMood(average: number): string {
-    return average.toFixed(1);
+    return (average + DUST).toFixed(1);
 }
 
 /** "+0.3", "−0.4" or "0.0". */
 export function formatSigned(value: number, decimals = 1): string {
-    const digits = Math.abs(value).toFixed(decimals);
+    const digits = (Math.abs(value) + DUST).toFixed(decimals);
     if (Number(digits) === 0) return digits;
     return (value > 0 ? "+" : "−") + digits;
 }

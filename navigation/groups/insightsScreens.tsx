@@ -1,3 +1,19 @@
+import { AllPatternsScreen } from "../../screens/subpages/insights/AllPatternsScreen";
+import { EarlySignsScreen } from "../../screens/subpages/insights/EarlySignsScreen";
+import { HowPatternsWorkScreen } from "../../screens/subpages/insights/HowPatternsWorkScreen";
+import { PatternDaysScreen } from "../../screens/subpages/insights/PatternDaysScreen";
+import { PatternScreen } from "../../screens/subpages/insights/PatternScreen";
 import { Stack } from "../Stack";
 
-export const insightsScreens = <Stack.Group>{null}</Stack.Group>;
+export const insightsScreens = (
+    <Stack.Group>
+        <Stack.Screen name="Pattern" component={PatternScreen} />
+        <Stack.Screen name="PatternDays" component={PatternDaysScreen} />
+        <Stack.Screen name="AllPatterns" component={AllPatternsScreen} />
+        <Stack.Screen name="EarlySigns" component={EarlySignsScreen} />
+        <Stack.Screen
+            name="HowPatternsWork"
+            component={HowPatternsWorkScreen}
+        />
+    </Stack.Group>
+);

@@ -1,3 +1,78 @@
+import { StyleSheet } from "react-native";
+import { Chip } from "../../components/common/chip/Chip";
+import { TabHeader } from "../../components/common/header/TabHeader";
+import { Screen } from "../../components/common/screen/Screen";
+import { SegmentedControl } from "../../components/common/segmented/SegmentedControl";
+import { Loaded } from "../../components/common/states/Loaded";
+import { FullInsights } from "../../components/tabs/insights/FullInsights";
+import { LockedInsights } from "../../components/tabs/insights/LockedInsights";
+import { NoCheckIns } from "../../components/tabs/insights/NoCheckIns";
+import { TrendCard } from "../../components/tabs/insights/period/TrendCard";
+import { spacing } from "../../constants/layout";
+import { PERIOD_LENGTHS } from "../../domain/insights/period";
+import { useIsLargeText } from "../../hooks/app/contexts";
+import { useInsights } from "../../hooks/insights/useInsights";
+
 export function InsightsTab() {
-    return null;
+    const { isUnlocked, period, patterns, chooseLength, openReports } =
+        useInsights();
+    // Large text leaves no room to keep the choice of period in view.
+    const isPinned = !useIsLargeText();
+    const lengths = period.data && (
+        <SegmentedControl
+            label="Period"
+            options={PERIOD_LENGTHS.map(value => ({
+                value,
+                label: `${value} days`,
+            }))}
+            value={period.data.length}
+            onChange={chooseLength}
+            style={isPinned && styles.pinned}
+        />
+    );
+    const header = (
+        <>
+            <TabHeader
+                title="Insights"
+                right={
+                    <Chip
+                        label="Your week"
+                        icon="email-open-heart-outline"
+                        onPress={openReports}
+                    />
+                }
+            />
+            {isPinned && lengths}
+        </>
+    );
+    const Rest = isUnlocked ? FullInsights : LockedInsights;
+
+    return (
+        <Screen tab header={header}>
+            {!isPinned && lengths}
+            <Loaded query={period}>
+                {recent =>
+                    recent ? (
+                        <>
+                            <TrendCard
+                                period={recent}
+                                showsChange={isUnlocked}
+                            />
+                            <Loaded query={patterns}>
+                                {report => (
+                                    <Rest period={recent} report={report} />
+                                )}
+                            </Loaded>
+                        </>
+                    ) : (
+                        <NoCheckIns />
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    pinned: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import { MOODS } from "../../../domain/entities/moodEntry";
+import { capitalise } from "../../../domain/text/wording";
+import { MoodFace } from "../art/MoodFace";
+import { Text } from "../text/Text";
+
+/** Names the colours of a chart that shows no faces. */
+export function MoodKey() {
+    return (
+        <View aria-hidden style={styles.key}>
+            {MOODS.map(mood => (
+                <View key={mood} style={styles.item}>
+                    <MoodFace mood={mood} size={16} />
+                    <Text variant="caption" soft>
+                        {capitalise(mood)}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    key: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        gap: spacing.xs,
+    },
+    item: { flexDirection: "row", alignItems: "center", gap: 2 },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Path, Svg } from "react-native-svg";
+import { colors } from "../../../constants/colors";
+import { MOODS } from "../../../domain/entities/moodEntry";
+import { scoreOf } from "../../../domain/mood/moodScale";
+import { useTextStyle } from "../../../hooks/app/useTextStyle";
+import { MoodFace } from "../art/MoodFace";
+import { Text } from "../text/Text";
+import { FACE_SIZE, PLOT_HEIGHT, plotScale } from "./plotScale";
+
+type Props = {
+    /** 0 until it is known. The plot keeps its height meanwhile. */
+    width: number;
+    ticks: { share: number; label: string }[];
+    /** SVG elements, placed with `plotScale`. */
+    children: ReactNode;
+};
+
+const TICK_WIDTH = 72;
+/** How far the last label may reach into the card's padding. */
+const OVERHANG = 4;
+
+/** The five faces up the side, and labels along the foot. */
+export function MoodPlot({ width, ticks, children }: Props) {
+    const { lineHeight } = useTextStyle("caption", 1.2);
+    const { x, y } = plotScale(width);
+    const frame = { height: PLOT_HEIGHT + lineHeight };
+    if (width === 0) return <View style={frame} />;
+
+    return (
+        <View aria-hidden style={frame}>
+            <Svg width={width} height={PLOT_HEIGHT} style={styles.layer}>
+                <Path
+                    d={MOODS.map(
+                        mood => `M${x(0)} ${y(scoreOf(mood))}H${x(1)}`
+                    ).join("")}
+                    stroke={colors.line}
+                    strokeDasharray={[2, 5]}
+                />
+                {children}
+            </Svg>
+            {MOODS.map(mood => (
+                <View
+                    key={mood}
+                    style={[
+                        styles.layer,
+                        { top: y(scoreOf(mood)) - FACE_SIZE / 2 },
+                    ]}
+                >
+                    <MoodFace mood={mood} size={FACE_SIZE} />
+                </View>
+            ))}
+            {ticks.map(({ share, label }) => (
+                <Text
+                    key={share}
+                    variant="caption"
+                    soft
+                    center
+                    maxScale={1.2}
+                    style={[
+                        styles.tick,
+                        share === 1
+                            ? styles.lastTick
+                            : { left: x(share) - TICK_WIDTH / 2 },
+                    ]}
+                >
+                    {label}
+                </Text>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: { position: "absolute" },
+    tick: { position: "absolute", bottom: 0, width: TICK_WIDTH },
+    lastTick: { right: -OVERHANG, textAlign: "right" },
+});

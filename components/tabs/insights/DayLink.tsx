@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import { sizes, spacing } from "../../../constants/layout";
+import { formatDay } from "../../../domain/dates/format";
+import type { DayAverage } from "../../../domain/insights/period";
+import { describeMood } from "../../../domain/mood/formatMood";
+import { moodNearest } from "../../../domain/mood/moodScale";
+import { useToday } from "../../../hooks/app/contexts";
+import { Touchable } from "../../common/buttons/Touchable";
+import { DayMark } from "../../common/calendar/DayMark";
+import { Icon } from "../../common/icon/Icon";
+import { Text } from "../../common/text/Text";
+
+type Props = DayAverage & { /** Follows the mood. */ note?: string };
+
+/** A day and its mood. It opens that day in History. */
+export function DayLink({ date, average, note }: Props) {
+    const navigation = useNavigation();
+    const today = useToday();
+    const day = formatDay(date, today);
+    const detail = [describeMood(average), note].filter(Boolean).join(" · ");
+    return (
+        <Touchable
+            label={`Open ${day}: ${detail}`}
+            onPress={() => navigation.navigate("History", { date })}
+            style={styles.link}
+        >
+            <DayMark
+                mood={average === null ? undefined : moodNearest(average)}
+                isToday={date === today}
+                size={36}
+            />
+            <View style={styles.words}>
+                <Text variant="strong">{day}</Text>
+                <Text variant="small" soft>
+                    {detail}
+                </Text>
+            </View>
+            <Icon name="chevron-right" color={colors.textSoft} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    link: {
+        minHeight: sizes.touch,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.gap,
+    },
+    words: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import {
+    type Evidence,
+    evidenceFor,
+} from "../../../../domain/insights/evidence";
+import type { Pattern } from "../../../../domain/insights/patternReport";
+import { PageHeader } from "../../../common/header/PageHeader";
+import { Screen } from "../../../common/screen/Screen";
+import { EmptyState } from "../../../common/states/EmptyState";
+import { LoadedReport } from "./LoadedReport";
+
+type Props = {
+    id: string;
+    children: (pattern: Pattern, evidence: Evidence) => ReactNode;
+};
+
+/** Draws a pattern's screen once it is found. Its records may have gone since. */
+export function LoadedPattern({ id, children }: Props) {
+    return (
+        <LoadedReport>
+            {({ patterns, table }) => {
+                const pattern = patterns.find(
+                    ({ subject }) => subject.id === id
+                );
+                return pattern ? (
+                    children(pattern, evidenceFor(pattern, table))
+                ) : (
+                    <Screen header={<PageHeader />}>
+                        <EmptyState
+                            title="Nothing to compare"
+                            message="The records behind this pattern have been removed."
+                        />
+                    </Screen>
+                );
+            }}
+        </LoadedReport>
+    );
+}

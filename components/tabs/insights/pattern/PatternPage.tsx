@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../constants/layout";
+import type { Evidence } from "../../../../domain/insights/evidence";
+import {
+    hasHeadline,
+    type Pattern,
+} from "../../../../domain/insights/patternReport";
+import {
+    describeR,
+    patternTitle,
+} from "../../../../domain/insights/patternWording";
+import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
+import { countOf } from "../../../../domain/text/wording";
+import type { FrogPose } from "../../../common/art/Frog";
+import { Button } from "../../../common/buttons/Button";
+import { TextButton } from "../../../common/buttons/TextButton";
+import { Card } from "../../../common/card/Card";
+import { MoodKey } from "../../../common/charts/MoodKey";
+import { PageHeader } from "../../../common/header/PageHeader";
+import { Screen } from "../../../common/screen/Screen";
+import { Text } from "../../../common/text/Text";
+import { DayGroups } from "../patterns/DayGroups";
+import { TierPill } from "../patterns/TierPill";
+import { Claim } from "./Claim";
+import { EffectCard } from "./EffectCard";
+import { Reasoning } from "./Reasoning";
+import { ScatterCard } from "./ScatterCard";
+
+type Props = { pattern: Pattern; evidence: Evidence };
+
+function poseFor(finding: Finding): FrogPose {
+    if (!isHeadline(finding)) return "calm";
+    return finding.r > 0 ? "great" : "okay";
+}
+
+export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
+    const { subject, lead } = pattern;
+    const navigation = useNavigation();
+    const figure = describeR(pattern);
+
+    return (
+        <Screen
+            header={<PageHeader title={subject.name} />}
+            footer={
+                days.length > 0 && (
+                    <Button
+                        tone="secondary"
+                        label={
+                            days.length === 1
+                                ? "See that day"
+                                : `See those ${countOf(days.length, "day")}`
+                        }
+                        onPress={() =>
+                            navigation.navigate("PatternDays", {
+                                id: subject.id,
+                            })
+                        }
+                    />
+                )
+            }
+        >
+            <Claim words={patternTitle(pattern)} pose={poseFor(lead)}>
+                {lead.tier && <TierPill finding={lead} />}
+            </Claim>
+            {subject.kind === "health" && days.length > 0 && (
+                <ScatterCard id={subject.id} finding={lead} days={days} />
+            )}
+            {days.length > 0 && (
+                <Card style={styles.groups}>
+                    <DayGroups groups={groups} />
+                    <MoodKey />
+                </Card>
+            )}
+            {hasHeadline(pattern) && <EffectCard pattern={pattern} />}
+            <Reasoning pattern={pattern} />
+            <View style={styles.smallPrint}>
+                {figure ? (
+                    <Text variant="small" soft>
+                        {figure}
+                    </Text>
+                ) : null}
+                <TextButton
+                    small
+                    label="How patterns work"
+                    onPress={() => navigation.navigate("HowPatternsWork")}
+                />
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    groups: { gap: spacing.gap },
+    smallPrint: { alignItems: "flex-start", paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,42 @@
+import { useMemo } from "react";
+import {
+    describeGroup,
+    evidenceFor,
+} from "../../../../domain/insights/evidence";
+import {
+    isEarlySign,
+    type Pattern,
+} from "../../../../domain/insights/patternReport";
+import { patternTitle } from "../../../../domain/insights/patternWording";
+import { nextStepOf } from "../../../../domain/insights/reasoning";
+import type { DailyTable } from "../../../../domain/patterns/dailyTable";
+import { Text } from "../../../common/text/Text";
+import { DayGroups } from "./DayGroups";
+import { PatternCard } from "./PatternCard";
+
+type Props = { pattern: Pattern; table: DailyTable };
+
+/** What the days show so far and, for an early sign, what would settle it. */
+export function ComparisonCard({ pattern, table }: Props) {
+    const { groups } = useMemo(
+        () => evidenceFor(pattern, table),
+        [pattern, table]
+    );
+    const [title, nextStep] = isEarlySign(pattern)
+        ? [patternTitle(pattern), nextStepOf(pattern)]
+        : [pattern.subject.name, null];
+    return (
+        <PatternCard
+            pattern={pattern}
+            title={title}
+            spoken={[...groups.map(describeGroup), nextStep].join(" ")}
+        >
+            <DayGroups groups={groups} small />
+            {nextStep ? (
+                <Text variant="small" soft>
+                    {nextStep}
+                </Text>
+            ) : null}
+        </PatternCard>
+    );
+}

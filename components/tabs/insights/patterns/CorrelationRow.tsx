@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { radius, spacing } from "../../../../constants/layout";
+import type { Pattern } from "../../../../domain/insights/patternReport";
+import { formatR } from "../../../../domain/insights/patternWording";
+import { describeStanding } from "../../../../domain/insights/reasoning";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { Touchable } from "../../../common/buttons/Touchable";
+import { Icon } from "../../../common/icon/Icon";
+import { Text } from "../../../common/text/Text";
+import { directionColorOf, iconOf, tierColorOf } from "./patternLook";
+
+type Props = { pattern: Pattern };
+
+/** The bar's length at an r of 1. */
+const REACH = 28;
+
+/** A tag or health value with its same-day r and label. */
+export function CorrelationRow({ pattern }: Props) {
+    const { subject, sameDay } = pattern;
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const standing = describeStanding(pattern);
+    const shownR = formatR(sameDay);
+    const color = directionColorOf(sameDay);
+    const length = REACH * (sameDay.r ?? 0);
+    const bar = {
+        left: REACH + Math.min(0, length),
+        width: Math.abs(length),
+        backgroundColor: color,
+    };
+
+    return (
+        <Touchable
+            label={`${subject.name}, ${standing}${shownR ? `, r ${shownR}` : ""}`}
+            onPress={() => navigation.navigate("Pattern", { id: subject.id })}
+            style={styles.row}
+        >
+            {!isLargeText && (
+                <Icon
+                    name={iconOf(subject)}
+                    size={20}
+                    color={directionColorOf(pattern.lead)}
+                />
+            )}
+            <View style={styles.words}>
+                <Text variant="medium">{subject.name}</Text>
+                <Text variant="caption" color={tierColorOf(pattern.lead)}>
+                    {standing}
+                </Text>
+            </View>
+            {shownR !== null && (
+                <View style={styles.figure}>
+                    <Text variant="smallStrong" color={color} maxScale={1.5}>
+                        r {shownR}
+                    </Text>
+                    <View style={styles.track}>
+                        <View style={[styles.bar, bar]} />
+                        <View style={styles.zero} />
+                    </View>
+                </View>
+            )}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.gap,
+        paddingHorizontal: spacing.card,
+        paddingVertical: 10,
+    },
+    words: { flex: 1 },
+    figure: { alignItems: "center", gap: 5 },
+    track: {
+        width: 2 * REACH,
+        borderRadius: radius.round,
+        backgroundColor: colors.line,
+    },
+    bar: { height: 4 },
+    zero: {
+        position: "absolute",
+        left: REACH - 0.5,
+        top: -2,
+        width: 1,
+        height: 8,
+        backgroundColor: colors.notChosen,
+    },
+});

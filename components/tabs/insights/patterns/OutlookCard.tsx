@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { spacing } from "../../../../constants/layout";
+import type { PatternReport } from "../../../../domain/insights/patternReport";
+import { describeSearch } from "../../../../domain/insights/searchWording";
+import { RULES } from "../../../../domain/patterns/rules";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { Frog } from "../../../common/art/Frog";
+import { Card } from "../../../common/card/Card";
+import { Text } from "../../../common/text/Text";
+import { FirstDays } from "./FirstDays";
+
+type Props = { report: PatternReport };
+
+/** Where the search stands while there is no headline. */
+export function OutlookCard({ report }: Props) {
+    const isLargeText = useIsLargeText();
+    const { title, message } = describeSearch(report);
+    const isStarting = report.dayCount < RULES.minDays;
+    return (
+        <Card style={styles.card}>
+            <View style={styles.top}>
+                <View style={styles.words}>
+                    <Text variant="heading" color={colors.moon}>
+                        {title}
+                    </Text>
+                    <Text variant="small" soft>
+                        {message}
+                    </Text>
+                </View>
+                {!isLargeText && (
+                    <Frog pose={isStarting ? "good" : "calm"} size={60} />
+                )}
+            </View>
+            {isStarting && <FirstDays moods={report.table.mood} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.gap },
+    top: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../constants/layout";
+import type { Pattern } from "../../../../domain/insights/patternReport";
+import { labelOf } from "../../../../domain/insights/patternWording";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { Card } from "../../../common/card/Card";
+import { RowContent } from "../../../common/rows/RowContent";
+import { directionColorOf, iconOf } from "./patternLook";
+import { TierPill } from "./TierPill";
+
+type Props = {
+    pattern: Pattern;
+    title: string;
+    detail?: string;
+    /** What `children` show, for a screen reader. */
+    spoken?: string;
+    children?: ReactNode;
+};
+
+/** Names a pattern with its label, and opens its page. */
+export function PatternCard({
+    pattern: { subject, lead },
+    title,
+    detail,
+    spoken,
+    children,
+}: Props) {
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const pill = <TierPill finding={lead} />;
+    return (
+        <Card
+            label={[title, labelOf(lead), detail, spoken]
+                .filter(Boolean)
+                .join(". ")}
+            onPress={() => navigation.navigate("Pattern", { id: subject.id })}
+            style={styles.card}
+        >
+            {isLargeText && <View style={styles.above}>{pill}</View>}
+            <RowContent
+                title={title}
+                detail={detail}
+                icon={iconOf(subject)}
+                color={directionColorOf(lead)}
+            >
+                {!isLargeText && pill}
+            </RowContent>
+            {children && <View style={styles.below}>{children}</View>}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, padding: 0 },
+    above: {
+        alignItems: "flex-start",
+        padding: spacing.card,
+        paddingBottom: 0,
+    },
+    below: { gap: spacing.gap, padding: spacing.card, paddingTop: 0 },
+});

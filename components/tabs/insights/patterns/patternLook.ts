@@ -1,0 +1,34 @@
+import { colors } from "../../../../constants/colors";
+import type { IconName } from "../../../../constants/icons";
+import type { Subject } from "../../../../domain/insights/subject";
+import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
+import type { HealthValue } from "../../../../domain/patterns/journal";
+import { tagIcon } from "../../../common/icon/tagIcon";
+
+export const HEALTH_ICONS: Record<HealthValue, IconName> = {
+    steps: "shoe-print",
+    sleepMinutes: "weather-night",
+    restingHr: "heart-pulse",
+};
+
+export const TIER_COLORS = {
+    solid: colors.mint,
+    likely: colors.sky,
+    early: colors.lilac,
+};
+
+export function iconOf(subject: Subject): IconName {
+    return subject.kind === "tag"
+        ? tagIcon(subject.id)
+        : HEALTH_ICONS[subject.id];
+}
+
+export function tierColorOf({ tier }: Finding): string {
+    return tier ? TIER_COLORS[tier] : colors.textSoft;
+}
+
+/** Only a headline has earned a colour that says brighter or lower. */
+export function directionColorOf(finding: Finding): string {
+    if (!isHeadline(finding)) return colors.textSoft;
+    return finding.r > 0 ? colors.mint : colors.rose;
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { sizes, spacing } from "../../../../constants/layout";
+import type { LocalDate } from "../../../../domain/dates/localDate";
+import type { Period } from "../../../../domain/insights/period";
+import { describeChange } from "../../../../domain/insights/periodWording";
+import { formatMood } from "../../../../domain/mood/formatMood";
+import { Frog } from "../../../common/art/Frog";
+import { Card } from "../../../common/card/Card";
+import { Pill } from "../../../common/chip/Pill";
+import { EmptyState } from "../../../common/states/EmptyState";
+import { Text } from "../../../common/text/Text";
+import { DayLink } from "../DayLink";
+import { TrendChart } from "./TrendChart";
+
+type Props = { period: Period; showsChange: boolean };
+
+export function TrendCard({ period, showsChange }: Props) {
+    const { length, days, loggedDays, average, change } = period;
+    const navigation = useNavigation();
+    const [chosenDate, setChosenDate] = useState<LocalDate>();
+    const chosen = days.find(({ date }) => date === chosenDate);
+
+    if (average === null)
+        return (
+            <Card>
+                <EmptyState
+                    art={<Frog pose="calm" size={64} />}
+                    title={`A quiet ${length} days`}
+                    message="Your chart picks up again with your next check-in."
+                    action={{
+                        label: "Check in",
+                        onPress: () => navigation.navigate("CheckIn"),
+                    }}
+                />
+            </Card>
+        );
+
+    return (
+        <Card style={styles.card}>
+            <View style={styles.summary}>
+                <Text variant="small" soft>
+                    <Text variant="figure">{formatMood(average)}</Text> average
+                    mood
+                </Text>
+                {showsChange && change !== null && (
+                    <Pill
+                        label={describeChange(change, length)}
+                        color={change >= 0.05 ? colors.mint : colors.textSoft}
+                    />
+                )}
+            </View>
+            <TrendChart
+                period={period}
+                chosen={chosen}
+                onChoose={setChosenDate}
+            />
+            <View style={styles.foot}>
+                {chosen ? (
+                    <DayLink {...chosen} />
+                ) : (
+                    <Text variant="caption" soft>
+                        {loggedDays} of {length} days logged. Each counts once,
+                        however many check-ins it has. Touch a dot to read it.
+                    </Text>
+                )}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.xs, paddingBottom: spacing.sm },
+    summary: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: spacing.xs,
+    },
+    foot: { minHeight: sizes.header, justifyContent: "center" },
+});

@@ -1,0 +1,149 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Circle, Line, Path } from "react-native-svg";
+import { colors, moodColors } from "../../../../constants/colors";
+import { spacing } from "../../../../constants/layout";
+import { formatDate } from "../../../../domain/dates/format";
+import type { LocalDate } from "../../../../domain/dates/localDate";
+import type {
+    DayAverage,
+    Period,
+    PeriodLength,
+} from "../../../../domain/insights/period";
+import { trendOf } from "../../../../domain/insights/trend";
+import { describeMood } from "../../../../domain/mood/formatMood";
+import { moodNearest } from "../../../../domain/mood/moodScale";
+import { useServices } from "../../../../hooks/app/contexts";
+import { useWidth } from "../../../../hooks/app/useWidth";
+import { MoodPlot } from "../../../common/charts/MoodPlot";
+import { PLOT_HEIGHT, plotScale } from "../../../common/charts/plotScale";
+import { adjustable } from "../../../common/picker/adjustable";
+import { trendPaths } from "./trendPaths";
+
+type Props = {
+    period: Period;
+    chosen: DayAverage | undefined;
+    onChoose: (date: LocalDate) => void;
+};
+
+const DOT_RADIUS: Record<PeriodLength, number> = { 7: 6, 30: 3.5, 90: 2.25 };
+
+/** A dot for each logged day. A tap or a drag chooses one. */
+export function TrendChart({ period, chosen, onChoose }: Props) {
+    const { days, length } = period;
+    const { haptics } = useServices();
+    const { width, onLayout } = useWidth();
+    const scale = plotScale(width);
+    const last = length - 1;
+    const xOf = (index: number) => scale.x(index / last);
+    const trend = useMemo(() => trendOf(days), [days]);
+    const { line, bridges } = trendPaths(trend, ({ index, level }) => ({
+        x: xOf(index),
+        y: scale.y(level),
+    }));
+    const position = chosen ? days.indexOf(chosen) : last;
+    const spoken = days[position];
+
+    function choose(index: number) {
+        const day = days[index];
+        if (!day || day === chosen) return;
+        haptics.tick();
+        onChoose(day.date);
+    }
+
+    /** A drag follows the days in order; a tap goes to the nearest dot. */
+    function chooseNearest(x: number, y?: number) {
+        const distances = days.map(({ average }, index) =>
+            average === null
+                ? Infinity
+                : Math.hypot(
+                      xOf(index) - x,
+                      y === undefined
+                          ? 0
+                          : (scale.y(average) - y) * (length / 180)
+                  )
+        );
+        choose(distances.indexOf(Math.min(...distances)));
+    }
+
+    const drag = Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-6, 6])
+        .failOffsetY([-12, 12])
+        .onUpdate(({ x }) => chooseNearest(x));
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .onEnd(({ x, y }) => chooseNearest(x, y));
+
+    return (
+        <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+            <View
+                onLayout={onLayout}
+                {...adjustable({
+                    label: `Mood over the last ${length} days`,
+                    value: position,
+                    valueText: spoken
+                        ? `${formatDate(spoken.date, "long")}: ${describeMood(spoken.average)}`
+                        : "",
+                    min: 0,
+                    max: last,
+                    onChange: choose,
+                })}
+            >
+                <MoodPlot width={width} ticks={ticksOf(period)}>
+                    {chosen && (
+                        <Line
+                            x1={xOf(position)}
+                            x2={xOf(position)}
+                            y2={PLOT_HEIGHT - spacing.xs}
+                            stroke={colors.notChosen}
+                        />
+                    )}
+                    <Path
+                        d={bridges}
+                        fill="none"
+                        stroke={colors.notChosen}
+                        strokeDasharray={[1, 4]}
+                        strokeLinecap="round"
+                    />
+                    <Path
+                        d={line}
+                        fill="none"
+                        stroke={colors.text}
+                        strokeWidth={2.5}
+                        strokeLinecap="round"
+                    />
+                    {days.map(
+                        (day, index) =>
+                            day.average !== null && (
+                                <Circle
+                                    key={day.date}
+                                    cx={xOf(index)}
+                                    cy={scale.y(day.average)}
+                                    r={day === chosen ? 8 : DOT_RADIUS[length]}
+                                    fill={moodColors[moodNearest(day.average)]}
+                                    stroke={colors.text}
+                                    strokeWidth={day === chosen ? 2.5 : 0}
+                                />
+                            )
+                    )}
+                </MoodPlot>
+            </View>
+        </GestureDetector>
+    );
+}
+
+function ticksOf({ days, length }: Period) {
+    const last = length - 1;
+    const isWeek = length === 7;
+    const marked = [0, Math.floor(last / 2), last];
+    return days.flatMap(({ date }, index) =>
+        isWeek || marked.includes(index)
+            ? {
+                  share: index / last,
+                  label: formatDate(date, isWeek ? "weekdayShort" : "short"),
+              }
+            : []
+    );
+}

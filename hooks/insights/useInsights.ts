@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { BASIC_PERIOD, type PeriodLength } from "../../domain/insights/period";
+import { useAccess } from "../pro/useAccess";
+import { useProGate } from "../pro/useProGate";
+import { useHasBeenDrawn } from "./useHasBeenDrawn";
+import { usePatterns } from "./usePatterns";
+import { usePeriod } from "./usePeriod";
+
+export function useInsights() {
+    const navigation = useNavigation();
+    const reports = useProGate("reports");
+    const isUnlocked = useAccess().can("insights");
+    const [length, setLength] = useState<PeriodLength>();
+    const period = usePeriod(isUnlocked ? length : BASIC_PERIOD);
+    // The whole journal is read only once the chart has had its turn.
+    const hasChart = useHasBeenDrawn(period.isStale ? undefined : period.data);
+    const patterns = usePatterns({ enabled: hasChart });
+
+    return {
+        isUnlocked,
+        period,
+        patterns,
+        chooseLength(next: PeriodLength) {
+            // Also while locked, so that it is waiting after a purchase.
+            setLength(next);
+            if (!isUnlocked && next !== BASIC_PERIOD)
+                navigation.navigate("Paywall", { reason: "insights" });
+        },
+        openReports: () =>
+            reports.pass(() => navigation.navigate("WeeklyReports")),
+    };
+}

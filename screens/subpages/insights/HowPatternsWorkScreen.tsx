@@ -1,0 +1,91 @@
+import { StyleSheet, View } from "react-native";
+import { Pill } from "../../../components/common/chip/Pill";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { Text } from "../../../components/common/text/Text";
+import { Claim } from "../../../components/tabs/insights/pattern/Claim";
+import { Point } from "../../../components/tabs/insights/pattern/Point";
+import { TIER_COLORS } from "../../../components/tabs/insights/patterns/patternLook";
+import { TitledCard } from "../../../components/tabs/insights/TitledCard";
+import { colors } from "../../../constants/colors";
+import { spacing } from "../../../constants/layout";
+import { LABELS } from "../../../domain/insights/patternWording";
+import { RULES } from "../../../domain/patterns/rules";
+
+const STEPS = [
+    {
+        icon: "chart-scatter-plot",
+        text: "Do they move together?",
+        detail: `After ${RULES.minDays} days, each tag and health value gets a Pearson r against your daily mood, from −1 to +1. Under ${RULES.minR} either way is no clear link.`,
+    },
+    {
+        icon: "calendar-week",
+        text: "Is it just the time of year, or of the week?",
+        detail: "Each day is compared only with the two weeks either side of it, and weekends are taken out.",
+    },
+    {
+        icon: "dice-multiple-outline",
+        text: "Could it be luck?",
+        detail: "Try enough tags and one will match by chance. So the more you have, the higher the bar.",
+    },
+    {
+        icon: "tag-multiple-outline",
+        text: "Is it something else?",
+        detail: "If another tag explains it, or you tend to skip tags on hard days, Moonpond says so.",
+    },
+] as const;
+
+const TIERS = [
+    {
+        tier: "solid",
+        meaning: `Passed every test with room to spare, over at least ${RULES.solidDays} days.`,
+    },
+    {
+        tier: "likely",
+        meaning:
+            "Passed the tests. It can still fade, above all in the first month or two.",
+    },
+    {
+        tier: "early",
+        meaning: "Worth watching, but it could be chance or something else.",
+    },
+] as const;
+
+export function HowPatternsWorkScreen() {
+    return (
+        <Screen header={<PageHeader title="How patterns work" />}>
+            <Claim pose="calm" words="Slow to speak, so you can trust it" />
+            <Text soft>
+                In a month of days, almost anything can seem to go with your
+                mood. Moonpond tests each link first, here on your phone.
+            </Text>
+            <TitledCard title="Four questions">
+                {STEPS.map(step => (
+                    <Point key={step.text} color={colors.mint} {...step} />
+                ))}
+            </TitledCard>
+            <TitledCard title="Three answers">
+                {TIERS.map(({ tier, meaning }) => (
+                    <View key={tier} style={styles.tier}>
+                        <Pill label={LABELS[tier]} color={TIER_COLORS[tier]} />
+                        <Text variant="small" soft>
+                            {meaning}
+                        </Text>
+                    </View>
+                ))}
+            </TitledCard>
+            <TitledCard
+                title="How often is it wrong?"
+                sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 11 at some point in a year. A real pattern often takes a few months to show."
+            />
+            <TitledCard
+                title="A link is not a cause"
+                sentence="A walk may lift your day, or a good day may get you out walking. Take a pattern as something to be curious about, never as a diagnosis."
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    tier: { alignItems: "flex-start", gap: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+import { Card } from "../../../components/common/card/Card";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { EmptyState } from "../../../components/common/states/EmptyState";
+import { DayLink } from "../../../components/tabs/insights/DayLink";
+import { LoadedPattern } from "../../../components/tabs/insights/pattern/LoadedPattern";
+import { spacing } from "../../../constants/layout";
+import { daysTitle, describeReading } from "../../../domain/insights/evidence";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
+    return (
+        <LoadedPattern id={route.params.id}>
+            {(pattern, { days }) => (
+                <Screen
+                    fixed
+                    header={<PageHeader title={daysTitle(pattern)} />}
+                >
+                    <FlashList
+                        data={[...days].reverse()}
+                        keyExtractor={day => day.date}
+                        renderItem={({ item }) => (
+                            <Card style={styles.day}>
+                                <DayLink
+                                    date={item.date}
+                                    average={item.mood}
+                                    note={describeReading(pattern, item)}
+                                />
+                            </Card>
+                        )}
+                        ListEmptyComponent={
+                            <EmptyState title="No days to show" />
+                        }
+                        showsVerticalScrollIndicator={false}
+                    />
+                </Screen>
+            )}
+        </LoadedPattern>
+    );
+}
+
+const styles = StyleSheet.create({
+    day: { marginBottom: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,13 @@
+import { LoadedPattern } from "../../../components/tabs/insights/pattern/LoadedPattern";
+import { PatternPage } from "../../../components/tabs/insights/pattern/PatternPage";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function PatternScreen({ route }: ScreenProps<"Pattern">) {
+    return (
+        <LoadedPattern id={route.params.id}>
+            {(pattern, evidence) => (
+                <PatternPage pattern={pattern} evidence={evidence} />
+            )}
+        </LoadedPattern>
+    );
+}
