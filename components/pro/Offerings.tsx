@@ -2,10 +2,9 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { messageFor } from "../../domain/errors/Refusal";
-import { useOfferings } from "../../hooks/pro/usePurchase";
+import { useOfferings } from "../../hooks/pro/useOfferings";
 import { Button } from "../common/buttons/Button";
 import { Card } from "../common/card/Card";
-import { IconDisc } from "../common/icon/IconDisc";
 import { Text } from "../common/text/Text";
 import { PlanPicker } from "./PlanPicker";
 
@@ -16,26 +15,21 @@ export function Offerings() {
 
     return (
         <Card style={styles.card}>
+            <Text soft center aria-live="polite">
+                {error
+                    ? messageFor(error, "The prices didn't load.")
+                    : "Asking the store for its prices"}
+            </Text>
             {error ? (
-                <>
-                    <IconDisc name="cloud-off-outline" color={colors.sky} />
-                    <Text soft center role="alert">
-                        {messageFor(error, "The prices didn't load.")}
-                    </Text>
-                    <Button
-                        small
-                        tone="secondary"
-                        label="Try again"
-                        onPress={() => void refetch()}
-                    />
-                </>
+                <Button
+                    small
+                    tone="secondary"
+                    icon="refresh"
+                    label="Try again"
+                    onPress={() => void refetch()}
+                />
             ) : (
-                <>
-                    <ActivityIndicator color={colors.moon} aria-hidden />
-                    <Text soft center>
-                        Asking the store for its prices
-                    </Text>
-                </>
+                <ActivityIndicator color={colors.moon} aria-hidden />
             )}
         </Card>
     );
@@ -43,7 +37,7 @@ export function Offerings() {
 
 const styles = StyleSheet.create({
     card: {
-        minHeight: 240,
+        flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
         gap: spacing.gap,

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
 import {
     type Plan,
     PLAN_WORDS,
@@ -51,7 +50,6 @@ export function PlanPicker({ plans }: Props) {
                 <Notice
                     message={news}
                     icon={isPending ? "timer-sand" : undefined}
-                    color={isPending ? colors.moon : undefined}
                 />
             )}
             {!isPending && (

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
@@ -10,6 +11,8 @@ import { Text } from "../common/text/Text";
 type Props = {
     /** What the user was reaching for. */
     reason?: Feature;
+    /** Goes between the first line and the list. */
+    children?: ReactNode;
 };
 
 const FIRST_LINES: Record<Feature, string> = {
@@ -40,7 +43,7 @@ const BENEFITS: { text: string; features: Feature[] }[] = [
 /** Below this height the lily would push the prices out of sight. */
 const TALL_WINDOW = 700;
 
-export function ProPitch({ reason }: Props) {
+export function ProPitch({ reason, children }: Props) {
     const { height } = useWindowDimensions();
     return (
         <>
@@ -55,6 +58,7 @@ export function ProPitch({ reason }: Props) {
                         : "See what lifts you, and go deeper."}
                 </Text>
             </View>
+            {children}
             <Card>
                 {BENEFITS.map(({ text, features }) => (
                     <View key={text} style={styles.benefit}>

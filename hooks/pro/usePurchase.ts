@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import {
     buyPlan,
@@ -10,15 +9,6 @@ import { useActionContext } from "../app/contexts";
 import { useAction } from "../app/useAction";
 
 const PENDING_CHECK_MS = 3000;
-
-export function useOfferings() {
-    const { purchases } = useActionContext();
-    return useQuery({
-        queryKey: ["offerings"],
-        queryFn: () => purchases.getOfferings(),
-        gcTime: 0,
-    });
-}
 
 export function usePurchase() {
     const context = useActionContext();

@@ -1,4 +1,5 @@
 import { PaywallScreen } from "../../screens/subpages/pro/PaywallScreen";
+import { SupportScreen } from "../../screens/subpages/pro/SupportScreen";
 import { RISES, Stack } from "../Stack";
 
 export const proScreens = (
@@ -8,5 +9,6 @@ export const proScreens = (
             component={PaywallScreen}
             options={RISES}
         />
+        <Stack.Screen name="Support" component={SupportScreen} />
     </Stack.Group>
 );

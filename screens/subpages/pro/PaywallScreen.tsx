@@ -25,6 +25,7 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
                     right={
                         <TextButton
                             label={restore.isRunning ? "Restoring…" : "Restore"}
+                            style={styles.restore}
                             onPress={restore.run}
                         />
                     }
@@ -33,7 +34,9 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
             footer={!isLargeText && <CalmShortcuts />}
             contentStyle={!isLargeText && styles.aboveFooter}
         >
-            <ProPitch reason={route.params?.reason} />
+            <ProPitch reason={route.params?.reason}>
+                {isLargeText && <CalmShortcuts />}
+            </ProPitch>
             <View style={styles.offer}>
                 {isAlreadyPro ? (
                     <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />
@@ -42,12 +45,12 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
                 )}
                 <LegalLinks />
             </View>
-            {isLargeText && <CalmShortcuts />}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     aboveFooter: { paddingBottom: 0 },
-    offer: { marginTop: "auto" },
+    offer: { flexGrow: 1, justifyContent: "flex-end" },
+    restore: { paddingHorizontal: 10 },
 });

@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { Controller } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../constants/layout";
+import {
+    SUPPORT_MESSAGE_LIMIT,
+    SUPPORT_TOPICS,
+    type SupportRequest,
+} from "../../domain/support/supportRequest";
+import { useSupportForm } from "../../hooks/pro/useSupportForm";
+import { Frog } from "../common/art/Frog";
+import { Button } from "../common/buttons/Button";
+import { Notice } from "../common/card/Notice";
+import { Chip } from "../common/chip/Chip";
+import { ChipGroup } from "../common/chip/ChipGroup";
+import { Field } from "../common/field/Field";
+import { PageHeader } from "../common/header/PageHeader";
+import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
+import { Screen } from "../common/screen/Screen";
+import { Text } from "../common/text/Text";
+import { GetHelpButton } from "../crisis/GetHelpButton";
+import { NoMailAppDialog } from "./NoMailAppDialog";
+
+type Props = {
+    unsent: SupportRequest | null;
+    onChange: (draft: SupportRequest | null) => unknown;
+};
+
+export function SupportForm({ unsent, onChange }: Props) {
+    const navigation = useNavigation();
+    const form = useSupportForm(unsent, onChange);
+    return (
+        <Screen
+            header={<PageHeader title="Priority support" />}
+            footer={
+                <Button
+                    icon="email-outline"
+                    label="Open mail draft"
+                    busy={form.isOpening}
+                    onPress={form.submit}
+                />
+            }
+        >
+            <View style={styles.welcome}>
+                <View style={styles.words}>
+                    <Text variant="headline" role="heading">
+                        How can we help?
+                    </Text>
+                    <Text variant="small" soft>
+                        Messages from Pro members are answered first.
+                    </Text>
+                </View>
+                <Frog pose="good" size={76} />
+            </View>
+            <Controller
+                control={form.control}
+                name="topic"
+                render={({ field }) => (
+                    <ChipGroup single label="Topic">
+                        {SUPPORT_TOPICS.map(topic => (
+                            <Chip
+                                key={topic}
+                                single
+                                label={topic}
+                                selected={topic === field.value}
+                                onPress={() => field.onChange(topic)}
+                            />
+                        ))}
+                    </ChipGroup>
+                )}
+            />
+            <Controller
+                control={form.control}
+                name="message"
+                render={({ field, fieldState }) => (
+                    <Field
+                        ref={field.ref}
+                        multiline
+                        lines={6}
+                        label="Message"
+                        placeholder="What happened, or what would you like to know?"
+                        limit={SUPPORT_MESSAGE_LIMIT}
+                        value={field.value}
+                        error={fieldState.error?.message}
+                        onChangeText={field.onChange}
+                    />
+                )}
+            />
+            <Notice
+                icon="lock-outline"
+                message="The draft holds your message and the versions of the app and phone. Nothing from your journal is added."
+            />
+            <Text variant="small" soft center style={styles.foot}>
+                Support is for the app, and can't help in a crisis.
+            </Text>
+            <GetHelpButton onPress={() => navigation.navigate("Crisis")} />
+            {form.handover === "opened" && (
+                <ConfirmDialog
+                    title="Did you send it?"
+                    message="Your message stays here until you have."
+                    confirmLabel="I sent it"
+                    cancelLabel="Not yet"
+                    onConfirm={form.finish}
+                    onClose={form.keepWriting}
+                />
+            )}
+            {form.handover === "noMailApp" && (
+                <NoMailAppDialog
+                    text={form.message()}
+                    onClose={form.keepWriting}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    welcome: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    words: { flex: 1 },
+    foot: { marginTop: "auto" },
+});

@@ -1,0 +1,43 @@
+import { formatDate } from "../dates/format";
+import type { LocalDate } from "../dates/localDate";
+import type { Access } from "./access";
+
+const day = (date: LocalDate) => formatDate(date, "dayMonthYear");
+
+/** The subscription's status, in the user's words. */
+export function describeAccess(access: Access): {
+    title: string;
+    detail: string;
+} {
+    switch (access.status) {
+        case "free":
+            return { title: "Free plan", detail: "See what Pro adds" };
+        case "pro":
+            return {
+                title: "Pro is on",
+                detail: access.paidThrough
+                    ? `Paid until ${day(access.paidThrough)}`
+                    : "Your subscription is active",
+            };
+        case "grace":
+            return {
+                title: "Pro is on for now",
+                detail: `The store hasn't confirmed your renewal. Go online before ${day(access.graceEndsOn)} to keep Pro.`,
+            };
+        case "lapsed": {
+            const [title, cause] = access.isConfirmed
+                ? ["Pro has ended", `It ended on ${day(access.endedOn)}.`]
+                : [
+                      "Pro is paused",
+                      "It comes back when the store confirms your renewal.",
+                  ];
+            const exportNote = access.exportLastDay
+                ? ` Your last day to export is ${day(access.exportLastDay)}.`
+                : "";
+            return {
+                title,
+                detail: `${cause} All your records are kept.${exportNote}`,
+            };
+        }
+    }
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import Constants from "expo-constants";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Keyboard, Platform } from "react-native";
+import { writeToSupport } from "../../actions/pro/writeToSupport";
+import {
+    type SupportRequest,
+    supportRequestSchema,
+} from "../../domain/support/supportRequest";
+import { useAction } from "../app/useAction";
+import { useGoBack } from "../app/useGoBack";
+
+const VERSIONS = `Moonpond ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`;
+
+export function useSupportForm(
+    unsent: SupportRequest | null,
+    keep: (draft: SupportRequest | null) => unknown
+) {
+    const goBack = useGoBack();
+    const [handover, setHandover] = useState<"opened" | "noMailApp" | null>(
+        null
+    );
+    const { control, handleSubmit, subscribe, getValues } =
+        useForm<SupportRequest>({
+            resolver: zodResolver(supportRequestSchema),
+            defaultValues: unsent ?? { topic: "Question", message: "" },
+        });
+    const { run, isRunning } = useAction(writeToSupport, {
+        onDone: isOpen => setHandover(isOpen ? "opened" : "noMailApp"),
+    });
+
+    useEffect(
+        () =>
+            subscribe({
+                formState: { values: true },
+                callback: ({ values }) => keep(values),
+            }),
+        [keep, subscribe]
+    );
+
+    return {
+        control,
+        handover,
+        isOpening: isRunning,
+        message: () => getValues("message"),
+        submit: handleSubmit(request => {
+            Keyboard.dismiss();
+            run({ ...request, versions: VERSIONS });
+        }),
+        keepWriting: () => setHandover(null),
+        /** Phones do not say whether a mail was sent, so the text stays until the user does. */
+        finish() {
+            keep(null);
+            setHandover(null);
+            goBack();
+        },
+    };
+}
