@@ -60,7 +60,7 @@ export function useImportFlow() {
     const goTo = (next: Step) => setTrail([...trail, next]);
 
     const isMidway = step !== undefined && step.kind !== "done";
-    usePreventRemove(isMidway || work.status !== undefined, () => {
+    usePreventRemove(isMidway || work.status !== null, () => {
         work.clearProblem();
         if (work.status) work.cancel();
         else setTrail(trail.slice(0, -1));

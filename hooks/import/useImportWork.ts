@@ -1,7 +1,7 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import type { Context } from "../../actions/context";
-import { type Progress, progressTo } from "../../domain/archive/progress";
-import { useAction } from "../app/useAction";
+import type { Progress } from "../../domain/archive/progress";
+import { useLongAction } from "../app/useLongAction";
 
 export type WorkContext = Context<"files" | "cipher" | "clock" | "ids">;
 
@@ -9,35 +9,22 @@ type Job = (context: WorkContext, progress: Progress) => Promise<void>;
 
 export type ImportWork = ReturnType<typeof useImportWork>;
 
-/** Runs one long job at a time. A job that is cancelled has changed nothing. */
+/** Runs one of the import's jobs at a time. One that fails or is cancelled has changed nothing. */
 export function useImportWork() {
-    const [status, setStatus] = useState<{ label: string; fraction: number }>();
-    const controller = useRef<AbortController>(null);
-
-    const { run, problem, reset } = useAction(
-        async (context, { label, job }: { label: string; job: Job }) => {
-            controller.current = new AbortController();
-            const { signal } = controller.current;
-            const show = (fraction: number) => setStatus({ label, fraction });
-            try {
-                await job(context, progressTo(show, signal));
-            } catch (error) {
-                if (!signal.aborted) throw error;
-            } finally {
-                setStatus(undefined);
-            }
+    const [label, setLabel] = useState("");
+    const { run, fraction, cancel, problem, reset } = useLongAction(
+        (context, progress, next: { label: string; job: Job }) => {
+            setLabel(next.label);
+            return next.job(context, progress);
         },
-        {
-            inline: true,
-            failure: "Nothing has changed. Please try again.",
-        }
+        { failure: "Nothing has changed. Please try again." }
     );
 
     return {
-        status,
+        status: fraction === null ? null : { label, fraction },
         problem,
-        start: (label: string, job: Job) => run({ label, job }),
-        cancel: () => controller.current?.abort(),
+        start: (name: string, job: Job) => run({ label: name, job }),
+        cancel,
         clearProblem() {
             if (problem) reset();
         },

@@ -2,6 +2,7 @@ import { buildExport } from "../../actions/export/buildExport";
 import { type ImportSource, openImport } from "../../actions/import/openImport";
 import { previewImport } from "../../actions/import/previewImport";
 import { runImport } from "../../actions/import/runImport";
+import type { Progress } from "../../domain/archive/progress";
 import type { Mood } from "../../domain/entities/moodEntry";
 import { EVERYTHING, type ExportScope } from "../../domain/export/scope";
 import type { testContext } from "./context";
@@ -16,17 +17,17 @@ export function aPickedFile(contents: string | Uint8Array) {
 export async function previewOf(
     context: Context,
     contents: string | Uint8Array,
-    moods: Record<string, Mood> = {}
+    moods: Record<string, Mood> = {},
+    progress?: Progress
 ) {
-    const source = await openImport(context, aPickedFile(contents));
-    return previewImport(context, source as ImportSource, {
-        dateOrder: null,
-        moods: new Map(Object.entries(moods)),
-    });
+    const source = await openImport(context, aPickedFile(contents), progress);
+    const answers = { dateOrder: null, moods: new Map(Object.entries(moods)) };
+    return previewImport(context, source as ImportSource, answers, progress);
 }
 
 export async function importInto(...args: Parameters<typeof previewOf>) {
-    return runImport(args[0], await previewOf(...args));
+    const [context, , , progress] = args;
+    return runImport(context, await previewOf(...args), progress);
 }
 
 export async function exportJson(

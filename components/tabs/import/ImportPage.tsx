@@ -4,9 +4,9 @@ import type { ImportWork } from "../../../hooks/import/useImportWork";
 import { Button } from "../../common/buttons/Button";
 import { PageHeader } from "../../common/header/PageHeader";
 import { Dialog } from "../../common/overlay/Dialog";
+import { WorkInProgress } from "../../common/progress/WorkInProgress";
 import { Screen } from "../../common/screen/Screen";
 import { SettlesFirst } from "./SettlesFirst";
-import { WorkStatus } from "./WorkStatus";
 
 type Props = {
     work: ImportWork;
@@ -34,7 +34,7 @@ export function ImportPage({
             footer={
                 <SettlesFirst key={status?.label}>
                     {status ? (
-                        <WorkStatus {...status} onCancel={cancel} />
+                        <WorkInProgress {...status} onStop={cancel} />
                     ) : (
                         action
                     )}

@@ -44,7 +44,7 @@ export function RecoveryCodeStep({ work, onSubmit }: Props) {
                 }}
                 onSubmitEditing={submit}
             />
-            <Notice message="Lost the code? The phone that made this backup still shows it, under Your data. Nobody can open the backup without it, not even us." />
+            <Notice message="Lost the code? The phone that made this backup still shows it, under Settings, Back up. Nobody can open the backup without it, not even us." />
         </ImportPage>
     );
 }

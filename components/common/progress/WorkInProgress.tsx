@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../constants/colors";
+import { radius, sizes, spacing } from "../../../constants/layout";
+import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { TextButton } from "../buttons/TextButton";
+import { Text } from "../text/Text";
+import { ProgressBar } from "./ProgressBar";
+
+type Props = { label: string; fraction: number; onStop: () => void };
+
+/** Stands where a button was, while the work that it started goes on. */
+export function WorkInProgress({ label, fraction, onStop }: Props) {
+    useAnnounce(label);
+    return (
+        <View style={styles.working}>
+            <View style={styles.progress}>
+                <Text variant="smallStrong" maxScale={1.6}>
+                    {label}…
+                </Text>
+                <ProgressBar label={label} fraction={fraction} />
+            </View>
+            <TextButton label="Stop" onPress={onStop} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    working: {
+        minHeight: sizes.button,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.card,
+        paddingHorizontal: spacing.card,
+        borderRadius: radius.button,
+        backgroundColor: colors.raised,
+    },
+    progress: { flex: 1, gap: 6, paddingVertical: spacing.gap },
+});

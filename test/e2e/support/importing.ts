@@ -1,0 +1,13 @@
+import type { AppDriver } from "./AppDriver";
+
+/** Hands the Import screen a file, as the phone's picker would. */
+export async function pickFile(app: AppDriver, contents: string | Uint8Array) {
+    const chooser = app.page.waitForEvent("filechooser");
+    await app.tap(/^Choose (a|another) file$/);
+    const file = {
+        name: "diary",
+        mimeType: "application/octet-stream",
+        buffer: Buffer.from(contents),
+    };
+    await (await chooser).setFiles(file);
+}
