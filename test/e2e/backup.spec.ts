@@ -3,6 +3,7 @@ import { parseRecoveryCode } from "../../domain/archive/recoveryCode";
 import { readJson } from "../builders/exportFiles";
 import { SMALL_JOURNAL } from "../builders/smallJournal";
 import { nodeCipher } from "../fakes/nodeCipher";
+import { pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 import {
     downloadAfter,
@@ -50,7 +51,7 @@ test("a free user backs up, deletes everything, and restores from the welcome sc
     await app.tap("Make the backup");
     await expect(app.text("That isn't how your code ends")).toBeVisible();
     await app.field("Last four characters").fill(code.slice(-4).toLowerCase());
-    const { name, bytes } = await downloadAfter(app, "Make the backup");
+    const { bytes } = await downloadAfter(app, "Make the backup");
     await expect(app.text("Last made today")).toBeVisible();
 
     expect(bytes.includes("private")).toBe(false);
@@ -64,11 +65,7 @@ test("a free user backs up, deletes everything, and restores from the welcome sc
     await confirmDeletion(app);
 
     await app.tap("Import or restore");
-    const picker = app.page.waitForEvent("filechooser");
-    await app.tap("Choose a file");
-    await (
-        await picker
-    ).setFiles({ name, mimeType: "application/octet-stream", buffer: bytes });
+    await pickFile(app, bytes);
     await app.field("Recovery code").fill(code);
     await app.tap("Open the backup");
     await app.tap("Import");

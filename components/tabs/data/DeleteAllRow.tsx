@@ -34,7 +34,7 @@ export function DeleteAllRow() {
                     onConfirm={deleteAll.run}
                     onClose={close}
                 >
-                    <Text variant="small" soft center>
+                    <Text variant="small" soft center maxScale={1.6}>
                         Files you have shared stay where they are. To open a
                         backup, you'll need your own copy of its code.
                         {status !== "free" &&

@@ -55,17 +55,6 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
                 onChange={onChange}
             />
             <RowGroup>
-                {RECORD_TYPES.map(type => (
-                    <RecordTypeRow
-                        key={type}
-                        type={type}
-                        count={counts[type]}
-                        isIncluded={types.includes(type)}
-                        onChange={isIncluded => include(type, isIncluded)}
-                    />
-                ))}
-            </RowGroup>
-            <RowGroup>
                 <SwitchRow
                     title="Notes and other writing"
                     detail={
@@ -76,6 +65,17 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
                     value={notes}
                     onChange={isOn => onChange({ types, notes: isOn })}
                 />
+            </RowGroup>
+            <RowGroup>
+                {RECORD_TYPES.map(type => (
+                    <RecordTypeRow
+                        key={type}
+                        type={type}
+                        count={counts[type]}
+                        isIncluded={types.includes(type)}
+                        onChange={isIncluded => include(type, isIncluded)}
+                    />
+                ))}
             </RowGroup>
             <Text variant="caption" soft center>
                 The coach's memory is left out unless you export everything.
