@@ -1,0 +1,55 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- mock factories cannot use imports */
+import { FAKE_RELEASE_ENV } from "../fakes/fakePublisher";
+
+Object.assign(process.env, FAKE_RELEASE_ENV);
+
+jest.mock("expo", () => ({
+    ...jest.requireActual("expo"),
+    registerRootComponent: jest.fn(),
+}));
+jest.mock("expo-crypto", () => ({
+    randomUUID: require("node:crypto").randomUUID,
+}));
+jest.mock("expo-localization", () => ({
+    getLocales: () => [{ regionCode: "GB" }],
+    getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+}));
+jest.mock("expo-network", () => ({
+    getNetworkStateAsync: async () => ({ isConnected: true }),
+    addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock("expo-notifications", () => ({
+    getPermissionsAsync: async () => ({ granted: true }),
+    getLastNotificationResponse: () => null,
+    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
+jest.mock("expo-secure-store", () => {
+    const { get, set, remove } = require("../fakes/fakeSecrets").fakeSecrets();
+    return { getItemAsync: get, setItemAsync: set, deleteItemAsync: remove };
+});
+jest.mock("@kingstinct/react-native-healthkit", () => ({
+    CategoryValueSleepAnalysis: {},
+}));
+jest.mock("react-native-health-connect", () =>
+    jest.requireActual("react-native-health-connect/src/constants")
+);
+jest.mock("react-native-keyboard-controller", () =>
+    require("react-native-keyboard-controller/jest")
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default
+);
+
+// Firebase never answers, which no screen may wait for.
+jest.mock("firebase/app", () => ({ initializeApp() {} }));
+jest.mock("firebase/functions", () => ({ getFunctions() {} }));
+jest.mock("firebase/auth", () => ({
+    getReactNativePersistence() {},
+    initializeAuth: () => ({ authStateReady: () => new Promise(() => {}) }),
+}));
+
+// SQLCipher exists only on phones. Its own test covers the key.
+jest.mock("../../services/sqlite/encryptedFile", () => ({
+    createEncryptedFile: () => require("./sampleFile").sampleFile,
+}));
