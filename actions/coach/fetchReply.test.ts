@@ -12,7 +12,7 @@ import { buyPlan } from "../pro/syncSubscription";
 import { withdrawAiConsent } from "./aiConsent";
 import { deleteConversation } from "./forget";
 import { queueMessage } from "./queueMessage";
-import { readConversationsLeft } from "./readConversationsLeft";
+import { readConversationsLeft } from "./dailyLimit";
 
 let context, db, relay;
 beforeEach(async () => {
@@ -62,9 +62,9 @@ test("a reply that breaks off leaves one failed message and no half answer", asy
 
 test("a message cut off by a closed app fails, and one under way does not", async () => {
     await queueMessage(context, "old", "Hello");
-    await queueMessage(context, "live", "Hello");
+    const live = await queueMessage(context, "live", "Hello");
 
-    await failAbandonedMessages(db, ["live"]);
+    await failAbandonedMessages(db, [live.id]);
 
     expect(await statuses("old")).toEqual(["failed"]);
     expect(await statuses("live")).toEqual(["sending"]);

@@ -17,7 +17,7 @@ import type { Context } from "../context";
 import { requireAiConsent } from "./aiConsent";
 import { type TicketContext, withTicket } from "./withTicket";
 
-type ReplyContext = TicketContext & Context<"ids">;
+export type ReplyContext = TicketContext & Context<"ids">;
 
 /** Its conversation may have been deleted while the relay was answering. */
 async function requireWaiting(tx: Queries, message: Message) {

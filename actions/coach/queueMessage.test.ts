@@ -10,7 +10,7 @@ import { withdrawAiConsent } from "./aiConsent";
 import { fetchReply } from "./fetchReply";
 import { deleteConversation } from "./forget";
 import { queueMessage, requeueMessage } from "./queueMessage";
-import { readConversationsLeft } from "./readConversationsLeft";
+import { readConversationsLeft } from "./dailyLimit";
 
 const ALL = { limit: 100, offset: 0 };
 let context;

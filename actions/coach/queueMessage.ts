@@ -24,9 +24,8 @@ import type { Message } from "../../domain/entities/message";
 import { Refusal } from "../../domain/errors/Refusal";
 import { RelayError } from "../../domain/relay/RelayError";
 import type { Context } from "../context";
-import { readAccess } from "../pro/readAccess";
 import { requireAiConsent } from "./aiConsent";
-import { readConversationsLeft } from "./readConversationsLeft";
+import { mayStartConversation } from "./dailyLimit";
 
 type QueueContext = Context<"clock" | "ids" | "secrets">;
 type Outgoing = Pick<Message, "id" | "conversationId" | "text">;
@@ -38,10 +37,7 @@ async function startConversation(
 ) {
     const now = context.clock.now();
     const localDate = toLocalDate(now);
-    const isAllowed =
-        (await readConversationsLeft(tx, localDate)) > 0 ||
-        (await readAccess(context)).can("unlimitedCoach");
-    if (!isAllowed) throw new RelayError("limit");
+    if (!(await mayStartConversation(tx, context))) throw new RelayError("limit");
 
     const createdAt = now.toISOString();
     await spendQuota(tx, "conversations", localDate);

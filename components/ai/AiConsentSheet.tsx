@@ -1,4 +1,5 @@
 import { colors } from "../../constants/colors";
+import { useServices } from "../../hooks/app/contexts";
 import type { ConsentRequest } from "../../hooks/coach/useAiConsent";
 import { Button } from "../common/buttons/Button";
 import { FactList } from "../common/card/FactList";
@@ -8,6 +9,7 @@ import { Problem } from "../common/text/Problem";
 type Props = ConsentRequest;
 
 export function AiConsentSheet({ problem, onAgree, onClose }: Props) {
+    const { publisher } = useServices();
     return (
         <Sheet title="Before anything is sent" onClose={onClose}>
             <FactList
@@ -22,7 +24,7 @@ export function AiConsentSheet({ problem, onAgree, onClose }: Props) {
                         icon: "server-security",
                         color: colors.lilac,
                         title: "Who gets it",
-                        detail: `Our server on Google's Firebase, which saves none of it, and an outside company, whose AI writes the answer and which may keep it for a time.`,
+                        detail: `Our server on Google's Firebase, which saves none of it, and ${publisher.modelProvider}, whose AI writes the answer and which may keep it for a time.`,
                     },
                     {
                         icon: "account-check-outline",

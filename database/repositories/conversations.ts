@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns } from "drizzle-orm";
+import { and, desc, eq, exists, getTableColumns, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 import type { Conversation } from "../../domain/entities/conversation";
@@ -6,6 +6,7 @@ import type { Message } from "../../domain/entities/message";
 import type { Queries } from "../database";
 import type { Page } from "../page";
 import { conversations, messages } from "../schema/records";
+import { hasWords } from "../textSearch";
 import { draftValue, stateValue } from "./storedValue";
 
 export type ConversationPreview = Conversation & {
@@ -31,10 +32,17 @@ export async function findConversation(
     return row ?? null;
 }
 
-/** Latest first. */
+function mentions(db: Queries, words: string) {
+    if (words.trim() === "") return undefined;
+    const matching = db.select({ id: messages.id }).from(messages).where(and(eq(messages.conversationId, conversations.id), hasWords(messages.text, words)));
+    return or(hasWords(conversations.title, words), exists(matching));
+}
+
+/** Latest first. With `words`, only those whose title or one message holds them all. */
 export function listConversations(
     db: Queries,
-    { limit, offset }: Page
+    { limit, offset }: Page,
+words = ""
 ): Promise<ConversationPreview[]> {
     const last = alias(messages, "last");
     const lastId = db
@@ -54,6 +62,7 @@ export function listConversations(
         })
         .from(conversations)
         .leftJoin(last, eq(last.id, lastId))
+        .where(mentions(db, words))
         .orderBy(desc(conversations.lastMessageAt))
         .limit(limit)
         .offset(offset)

@@ -75,7 +75,7 @@ export async function settleMessage(
 /** A message still `sending` that no call is waiting on was cut off when the app closed. */
 export async function failAbandonedMessages(
     db: Queries,
-    liveConversationIds: string[]
+    attemptedIds: string[]
 ): Promise<void> {
     await db
         .update(messages)
@@ -83,7 +83,7 @@ export async function failAbandonedMessages(
         .where(
             and(
                 eq(messages.status, "sending"),
-                notInArray(messages.conversationId, liveConversationIds)
+                notInArray(messages.id, attemptedIds)
             )
         );
 }

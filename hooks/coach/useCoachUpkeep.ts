@@ -1,1 +1,21 @@
-export function useCoachUpkeep() {}
+import { useEffect } from "react";
+import { condenseConversations } from "../../actions/coach/condenseConversations";
+import { failAbandonedMessages } from "../../database/repositories/messages";
+import { useReplyStore } from "../../stores/replyStore";
+import { useActionContext } from "../app/contexts";
+import { useNow } from "../app/useNow";
+
+/** Neither job reports a failure: each runs again later. */
+export function useCoachUpkeep() {
+    const context = useActionContext();
+    const now = useNow();
+
+    useEffect(() => {
+        const attempted = Object.keys(useReplyStore.getState().attempts);
+        failAbandonedMessages(context.db, attempted).catch(() => {});
+    }, [context]);
+
+    useEffect(() => {
+        condenseConversations(context).catch(() => {});
+    }, [context, now]);
+}

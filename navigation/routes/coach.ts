@@ -1,3 +1,7 @@
 export type CoachRoutes = {
+    /** The conversation is stored under `id` once its first message is sent. */
+    Chat: { id: string; sendAnyway?: boolean };
+    CrisisBeforeSending: { conversationId: string; isUrgent: boolean };
+    CoachMemory: undefined;
     Privacy: undefined;
 };

@@ -1,3 +1,47 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { Button } from "../../components/common/buttons/Button";
+import { SearchField } from "../../components/common/field/SearchField";
+import { Screen } from "../../components/common/screen/Screen";
+import { Loaded } from "../../components/common/states/Loaded";
+import { CoachHeader } from "../../components/tabs/coach/list/CoachHeader";
+import { CoachWelcome } from "../../components/tabs/coach/list/CoachWelcome";
+import { ConversationList } from "../../components/tabs/coach/list/ConversationList";
+import { NoConversations } from "../../components/tabs/coach/list/NoConversations";
+import { useCoachAvailability } from "../../hooks/coach/useCoachAvailability";
+import { useConversationList } from "../../hooks/coach/useConversationList";
+import { useNewConversation } from "../../hooks/coach/useNewConversation";
+
 export function CoachTab() {
-    return null;
+    const { list, search, setSearch } = useConversationList();
+    const { state, conversationsLeft } = useCoachAvailability();
+    const startNew = useNewConversation();
+    const isSearching = search !== null;
+    const welcome = isSearching ? null : <CoachWelcome state={state} />;
+
+    return (
+        <Screen
+            tab
+            fixed
+            header={<CoachHeader conversationsLeft={conversationsLeft} isSearching={isSearching} onToggleSearch={() => setSearch(isSearching ? null : "")} />}
+            footer={!isSearching && <Button label="New conversation" icon="plus" onPress={startNew} />}
+        >
+            {isSearching && <SearchField autoFocus label="Search your conversations" value={search} onChangeText={setSearch} />}
+            <Loaded query={list}>
+                {conversations =>
+                    conversations.length > 0 ? (
+                        <ConversationList conversations={conversations} header={welcome} onEndReached={list.loadMore} />
+                    ) : (
+                        <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.empty}>
+                            {state !== "ready" && welcome}
+                            <NoConversations isSearching={isSearching} />
+                        </ScrollView>
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    empty: { flexGrow: 1 },
+});

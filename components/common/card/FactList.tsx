@@ -8,14 +8,14 @@ import { Text } from "../text/Text";
 import { Card } from "./Card";
 
 type Fact = { icon: IconName; color?: string; title: string; detail: string };
-type Props = { facts: readonly Fact[] };
+type Props = { facts: readonly Fact[]; /** For icons without their own. */ color?: string };
 
 /** A few things to know, on one card. */
-export function FactList({ facts }: Props) {
+export function FactList({ facts, color: common = colors.mint }: Props) {
     const isLargeText = useIsLargeText();
     return (
         <Card style={styles.card}>
-            {facts.map(({ icon, color = colors.mint, title, detail }) => (
+            {facts.map(({ icon, color = common, title, detail }) => (
                 <View key={title} style={styles.fact}>
                     {!isLargeText && <Icon name={icon} color={color} />}
                     <View style={styles.words}>

@@ -1,7 +1,8 @@
 import type { Queries } from "../../database/database";
 import { readQuotaUsed } from "../../database/repositories/quota";
-import type { LocalDate } from "../../domain/dates/localDate";
+import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
 import { FREE_CONVERSATIONS_PER_DAY } from "../../domain/relay/limits";
+import { type AccessContext, readAccess } from "../pro/readAccess";
 
 /** How many more conversations a free user may start on that day. */
 export async function readConversationsLeft(
@@ -10,4 +11,9 @@ export async function readConversationsLeft(
 ): Promise<number> {
     const used = await readQuotaUsed(db, "conversations", date);
     return Math.max(0, FREE_CONVERSATIONS_PER_DAY - used);
+}
+
+export async function mayStartConversation(db: Queries, context: AccessContext): Promise<boolean> {
+    const today = toLocalDate(context.clock.now());
+    return (await readConversationsLeft(db, today)) > 0 || (await readAccess(context)).can("unlimitedCoach");
 }

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import type { Message }  from "../../../../domain/entities/message";
+import { useGoBack } from "../../../../hooks/app/useGoBack";
+import { useChat } from "../../../../hooks/coach/useChat";
+import type { StoredChat } from "../../../../hooks/coach/useConversation";
+import { AiConsentSheet } from "../../../ai/AiConsentSheet";
+import { IconButton } from "../../../common/buttons/IconButton";
+import { PageHeader } from "../../../common/header/PageHeader";
+import { Screen } from "../../../common/screen/Screen";
+import { HelpLink } from "../../../crisis/HelpLink";
+import { ConversationMenu } from "../menu/ConversationMenu";
+import { ChatBanner } from "./ChatBanner";
+import { Composer } from "./Composer";
+import { FullNotice } from "./FullNotice";
+import { MessageList } from "./MessageList";
+import { MessageMenu } from "./MessageMenu";
+import { Starters } from "./Starters";
+
+type Props = { stored: StoredChat };
+
+export function Chat({ stored }: Props) {
+    const { conversation, messages } = stored;
+    const chat = useChat(stored);
+    const goBack = useGoBack();
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const [chosen, setChosen] = useState<Message | null>(null);
+
+    return (
+        <Screen
+            fixed
+            header={
+                <PageHeader
+                    title={conversation?.title ?? "New conversation"}
+                    right={
+                        conversation && (
+                            <IconButton icon="dots-horizontal" label="Conversation options" onPress={() => setIsMenuOpen(true)} />
+                        )
+                    }
+                />
+            }
+            footer={
+                <>
+                    <HelpLink risk={chat.risk} />
+                    {!chat.isOnline && <ChatBanner icon="wifi-off" message="Coach needs a connection" leadsTo="Breathing" />}
+                    {chat.isFull ? (
+                        <FullNotice conversationId={stored.id} disabled={chat.isAwaiting} />
+                    ) : (
+                        <Composer
+                            value={chat.draft}
+                            disabled={!chat.isOnline}
+                            canSend={chat.canSubmit}
+                            onChange={chat.setDraft}
+                            onSend={chat.submit}
+                        />
+                    )}
+                </>
+            }
+        >
+            <ChatBanner icon="information-outline" message="An AI, not a human. Not therapy or medical advice." leadsTo="Crisis" />
+            {messages.length > 0 ? (
+                <MessageList rows={chat.rows} canRetry={chat.isOnline && !chat.isAwaiting} onRetry={chat.retry} onChoose={setChosen} />
+            ) : (
+                <Starters onChoose={chat.isOnline && chat.draft === "" ? chat.setDraft : undefined} />
+            )}
+            {chat.consentRequest && <AiConsentSheet {...chat.consentRequest} />}
+            {chosen && (
+                <MessageMenu
+                    message={chosen}
+                    onDeleted={messages.length === 1 ? goBack : undefined}
+                    onClose={() => setChosen(null)}
+                />
+            )}
+            {isMenuOpen && conversation && (
+                <ConversationMenu conversation={conversation} onDeleted={goBack} onClose={() => setIsMenuOpen(false)} />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,60 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../constants/layout";
+import type { ChatRow } from "../../../../domain/coach/chatRows";
+import type { Message } from "../../../../domain/entities/message";
+import { useFollowEnd } from "../../../../hooks/coach/useFollowEnd";
+import { AiReminder } from "../message/AiReminder";
+import { AwaitedReply } from "../message/AwaitedReply";
+import { FailedNote } from "../message/FailedNote";
+import { MessageBubble } from "../message/MessageBubble";
+
+type Props = {
+    rows: ChatRow[];
+    canRetry: boolean;
+    onRetry: (messageId: string) => void;
+    onChoose: (message: Message) => void;
+};
+
+export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
+    const following = useFollowEnd<ChatRow>(rows.filter(row => row.message.role === "user").at(-1)?.message.createdAt);
+
+    function draw(row: ChatRow) {
+        const { message } = row;
+        switch (row.kind) {
+            case "reminder":
+                return <AiReminder at={message.createdAt} />;
+            case "said":
+                return <MessageBubble message={message} onChoose={onChoose} />;
+            case "awaited":
+                return <AwaitedReply messageId={message.id} />;
+            case "failed":
+                return (
+                    <FailedNote
+                        problem={row.problem}
+                        canRetry={canRetry}
+                        onRetry={() => onRetry(message.id)}
+                        onMore={() => onChoose(message)}
+                    />
+                );
+        }
+    }
+
+    return (
+        <FlashList
+            data={rows}
+            keyExtractor={({ kind, message }) => `${kind} ${message.id}`}
+            getItemType={({ kind, message }) => `${kind} ${message.role}`}
+            renderItem={({ item }) => <View style={styles.row}>{draw(item)}</View>}
+            maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            showsVerticalScrollIndicator={false}
+            {...following}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingVertical: spacing.gap / 2 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { sizes, spacing } from "../../../../constants/layout";
+import type { ConversationPreview } from "../../../../database/repositories/conversations";
+import { formatRelativeDay } from "../../../../domain/dates/format";
+import { toLocalDate } from "../../../../domain/dates/localDate";
+import { excerpt } from "../../../../domain/text/clip";
+import { useToday } from "../../../../hooks/app/contexts";
+import { IconButton } from "../../../common/buttons/IconButton";
+import { Card } from "../../../common/card/Card";
+import { Pill } from "../../../common/chip/Pill";
+import { Text } from "../../../common/text/Text";
+import { plainTextOf } from "../message/replyMarkdown";
+
+type Props = { conversation: ConversationPreview; onMore: () => void };
+
+const PREVIEW_LENGTH = 140;
+
+function previewOf({ lastMessage }: ConversationPreview): string {
+    if (!lastMessage) return "";
+    const words = excerpt(plainTextOf(lastMessage), PREVIEW_LENGTH);
+    return lastMessage.role === "user" ? `You: ${words}` : words;
+}
+
+export function ConversationCard({ conversation, onMore }: Props) {
+    const navigation = useNavigation();
+    const { id, title, lastMessage, lastMessageAt } = conversation;
+    const day = formatRelativeDay(toLocalDate(new Date(lastMessageAt)), useToday());
+    const preview = previewOf(conversation);
+    const flag = lastMessage?.status === "failed" ? "Not sent" : null;
+
+    return (
+        <View style={styles.row}>
+            <Card
+                label={[title, day, flag, preview].filter(Boolean).join(", ")}
+                onPress={() => navigation.navigate("Chat", { id })}
+                style={styles.card}
+            >
+                <Text variant="strong" numberOfLines={2} style={styles.title}>
+                    {title}
+                </Text>
+                <Text variant="small" soft numberOfLines={2}>
+                    {preview}
+                </Text>
+                <View style={styles.foot}>
+                    <Text variant="captionStrong" color={colors.sky}>
+                        {day}
+                    </Text>
+                    {flag !== null && <Pill label={flag} color={colors.rose} />}
+                </View>
+            </Card>
+            <View style={styles.more}>
+                <IconButton icon="dots-horizontal" label={`Options for ${title}`} color={colors.textSoft} onPress={onMore} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingBottom: spacing.gap },
+    card: { gap: spacing.xs },
+    title: { marginRight: sizes.touch - spacing.sm },
+    foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
+    more: { position: "absolute", top: spacing.xs, right: spacing.xs },
+});

@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { clearMemory } from "../../../../actions/coach/forget";
+import { toast } from "../../../../hooks/app/toast";
+import { useAction } from "../../../../hooks/app/useAction";
+import { Button } from "../../../common/buttons/Button";
+import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { Problem } from "../../../common/text/Problem";
+
+export function ClearMemoryButton() {
+    const [isAsking, setIsAsking] = useState(false);
+    const clear = useAction(clearMemory, {
+        inline: true,
+        failure: "That couldn't be cleared. Please try again.",
+        onDone: () => toast("Memory cleared"),
+    });
+    return (
+        <>
+            <Button label="Clear memory" tone="secondary" icon="eraser" onPress={() => setIsAsking(true)} />
+            {isAsking && (
+                <ConfirmDialog
+                    danger
+                    title="Clear the coach's memory?"
+                    message="It will start afresh. Your conversations stay on this phone."
+                    confirmLabel="Clear"
+                    onConfirm={clear.run}
+                    onClose={() => setIsAsking(false)}
+                >
+                    <Problem center message={clear.problem} />
+                </ConfirmDialog>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { spacing } from "../../../../constants/layout";
+import { formatDay } from "../../../../domain/dates/format";
+import { toLocalDate } from "../../../../domain/dates/localDate";
+import type { CoachMemory } from "../../../../domain/entities/coachMemory";
+import { useToday } from "../../../../hooks/app/contexts";
+import { LivingFrog } from "../../../common/art/LivingFrog";
+import { SpeechBubble } from "../../../common/art/SpeechBubble";
+import { Card } from "../../../common/card/Card";
+import { Icon } from "../../../common/icon/Icon";
+import { Text } from "../../../common/text/Text";
+
+type Props = { memory: CoachMemory };
+
+export function MemoryNotes({ memory }: Props) {
+    const day = formatDay(toLocalDate(new Date(memory.updatedAt)), useToday());
+    const notes = memory.summary.split("\n").filter(line => line.trim() !== "");
+    return (
+        <>
+            <View style={styles.frog}>
+                <SpeechBubble words="Here's what I remember." />
+                <LivingFrog pose="good" size={84} />
+            </View>
+            <Card style={styles.notes}>
+                {notes.map((note, index) => (
+                    <View key={index} style={styles.note}>
+                        <Icon name="circle-medium" color={colors.moon} />
+                        <Text selectable style={styles.words}>{note}</Text>
+                    </View>
+                ))}
+            </Card>
+            <Text variant="small" soft center>
+                Written by AI on {day}, so it may have things wrong. These notes are kept on this phone and sent with each message.
+            </Text>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    frog: { alignItems: "center", gap: spacing.xs },
+    notes: { gap: spacing.gap },
+    note: { flexDirection: "row", gap: spacing.xs },
+    words: { flex: 1 },
+});

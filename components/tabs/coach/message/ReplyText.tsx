@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import Markdown, { type RenderRules } from "react-native-markdown-display";
+import { spacing } from "../../../../constants/layout";
+import { fonts } from "../../../../constants/typography";
+import { Text } from "../../../common/text/Text";
+import { replyParser } from "./replyMarkdown";
+
+type Props = { markdown: string };
+
+const isBold = (parents: { type: string }[]) =>
+    parents.some(({ type }) => type === "strong" || type.startsWith("heading"));
+
+/** Draws with the app's own text, so that replies follow its fonts and text size. */
+const RULES: RenderRules = {
+    body: (node, children) => <View key={node.key} style={styles.body}>{children}</View>,
+    paragraph: (node, children) => <View key={node.key}>{children}</View>,
+    textgroup: (node, children, parents) => (
+        <Text key={node.key} style={[styles.words, isBold(parents) && styles.bold]}>{children}</Text>
+    ),
+    strong: (node, children) => <Text key={node.key} style={styles.bold}>{children}</Text>,
+    em: (node, children, parents) => (
+        <Text key={node.key} style={[styles.italic, isBold(parents) && styles.bold]}>{children}</Text>
+    ),
+    list_item: (node, children, [list]) => (
+        <View key={node.key} style={styles.item}>
+            <Text soft>
+                {list?.type === "ordered_list" ? `${(list.attributes.start ?? 1) + node.index}.` : "•"}
+            </Text>
+            <View style={styles.words}>{children}</View>
+        </View>
+    ),
+    text: node => node.content,
+    softbreak: () => "\n",
+    hardbreak: () => "\n",
+};
+
+export function ReplyText({ markdown }: Props) {
+    return (
+        <Markdown markdownit={replyParser} rules={RULES}>
+            {markdown}
+        </Markdown>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { gap: spacing.gap },
+    item: { flexDirection: "row", gap: spacing.sm, paddingVertical: 2 },
+    words: { flexShrink: 1 },
+    bold: { fontFamily: fonts.bold },
+    italic: { fontFamily: fonts.medium, fontStyle: "italic" },
+});

@@ -1,0 +1,41 @@
+export const WHAT_STAYS = [
+    {
+        icon: "cellphone-lock",
+        title: "Everything you record",
+        detail: "Check-ins, entries, conversations and CBT answers are kept only on this phone, encrypted. They may not follow you to a new phone, so make a backup first.",
+    },
+    {
+        icon: "heart-pulse",
+        title: "Health data",
+        detail: "If you link it, steps, sleep and resting heart rate are read to look for patterns. They never go to us or to the AI.",
+    },
+    {
+        icon: "lifebuoy",
+        title: "Asking for help",
+        detail: "The check for words that suggest a crisis runs on this phone. Nobody is told when it finds any, or when you open the help numbers.",
+    },
+] as const;
+
+export const whatLeaves = (modelProvider: string) =>
+    [
+        {
+            icon: "incognito",
+            title: "An anonymous sign-in",
+            detail: "At launch Moonpond signs in to Google's Firebase with a random number, and no name or email. That lets our server count coach use. The daily counts expire after three days.",
+        },
+        {
+            icon: "creation",
+            title: "Text for the AI, if you agree",
+            detail: `The coach gets your conversation, its notes and 7 days of average moods. An insight gets one entry. Our server passes this to ${modelProvider} and saves none of it. They may keep it for a time.`,
+        },
+        {
+            icon: "receipt-text-outline",
+            title: "A receipt, if you buy Pro",
+            detail: "Our server checks it with your app store. We never see your card.",
+        },
+        {
+            icon: "export-variant",
+            title: "What you send yourself",
+            detail: "Exports, backups and mail go only where you choose.",
+        },
+    ] as const;

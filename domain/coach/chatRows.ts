@@ -1,0 +1,43 @@
+import { MS_PER_MINUTE, toLocalDate } from "../dates/localDate";
+import type { Message } from "../entities/message";
+
+export type ChatRow = { message: Message } & (
+    | { kind: "reminder" | "said" | "awaited" }
+    | { kind: "failed"; problem: string }
+);
+
+const REMINDER_EVERY_MS = 60 * MS_PER_MINUTE;
+
+const isReminderDue = (last: Date, now: Date) =>
+    Math.abs(now.getTime() - last.getTime()) >= REMINDER_EVERY_MS ||
+    toLocalDate(now) !== toLocalDate(last);
+
+/**
+ * The chat from top to bottom. A dated reminder that the coach is an AI opens
+ * it and comes back every hour. A reply is awaited only while a call is really
+ * under way, so no stored status can leave the typing indicator stuck.
+ */
+export function chatRows(
+    messages: readonly Message[],
+    attempts: Record<string, { problem: string | null }>
+): ChatRow[] {
+    const rows: ChatRow[] = [];
+    let remindedAt = new Date(0);
+    for (const message of messages) {
+        const at = new Date(message.createdAt);
+        if (message.role === "user" && isReminderDue(remindedAt, at)) {
+            rows.push({ kind: "reminder", message });
+            remindedAt = at;
+        }
+        rows.push({ kind: "said", message });
+        if (message.status === "sent") continue;
+
+        const { problem } = attempts[message.id] ?? { problem: "No reply came." };
+        rows.push(
+            problem === null
+                ? { kind: "awaited", message }
+                : { kind: "failed", message, problem }
+        );
+    }
+    return rows;
+}

@@ -1,0 +1,34 @@
+import { fetchReply, type ReplyContext } from "../../actions/coach/fetchReply";
+import type { Message } from "../../domain/entities/message";
+import { messageFor } from "../../domain/errors/Refusal";
+import { failedWith } from "../../domain/relay/RelayError";
+import { setAttempt, setStreamed } from "../../stores/replyStore";
+
+/**
+ * Fetches a reply into the store, where it outlives the chat screen. A failure
+ * is shown on the message, so this rejects only for the daily limit.
+ */
+export async function streamReply(
+    context: ReplyContext,
+    message: Message,
+    onNeedsHelp: () => void
+): Promise<void> {
+    let text = "";
+    let needsHelp = false;
+    setStreamed(message.id, text);
+    setAttempt(message.id, { problem: null, needsHelp });
+    try {
+        await fetchReply(context, message, piece => {
+            text += piece.text;
+            setStreamed(message.id, text);
+            if (needsHelp || !piece.needsHelp) return;
+            needsHelp = true;
+            setAttempt(message.id, { problem: null, needsHelp });
+            onNeedsHelp();
+        });
+    } catch (error) {
+        const problem = messageFor(error, "The reply couldn't be saved.");
+        setAttempt(message.id, { problem, needsHelp });
+        if (failedWith(error, "limit")) throw error;
+    }
+}

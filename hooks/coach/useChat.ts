@@ -1,0 +1,61 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useMemo } from "react";
+import { chatRows } from "../../domain/coach/chatRows";
+import { isFull } from "../../domain/coach/conversationRules";
+import { MESSAGE_LIMIT } from "../../domain/relay/limits";
+import { assessRisk } from "../../domain/risk/assessRisk";
+import type { ScreenProps } from "../../navigation/routes/routes";
+import { useReplyStore } from "../../stores/replyStore";
+import { toast } from "../app/toast";
+import { useAiConsent } from "./useAiConsent";
+import { useChatRisk } from "./useChatRisk";
+import type { StoredChat } from "./useConversation";
+import { useIsOnline } from "./useIsOnline";
+import { useMessageDraft } from "./useMessageDraft";
+import { useSendMessage } from "./useSendMessage";
+
+export function useChat({ id, conversation, messages }: StoredChat) {
+    const navigation = useNavigation<ScreenProps<"Chat">["navigation"]>();
+    const { sendAnyway } = useRoute<ScreenProps<"Chat">["route"]>().params;
+    const isOnline = useIsOnline();
+    const consent = useAiConsent();
+    const [draft, setDraft] = useMessageDraft(conversation?.id ?? null);
+    const send = useSendMessage(id, () => setDraft(""));
+    const attempts = useReplyStore(state => state.attempts);
+    const rows = useMemo(() => chatRows(messages, attempts), [messages, attempts]);
+
+    const isAwaiting = rows.some(row => row.kind === "awaited");
+    const isReady = isOnline && !isAwaiting && draft.length <= MESSAGE_LIMIT;
+
+    function sendDraft() {
+        if (isReady) consent.ask(() => send({ draft }));
+        else toast("That can't be sent just yet. Your message is still here.", { tone: "problem" });
+    }
+
+    const onSendAnyway = useEffectEvent(() => {
+        navigation.setParams({ sendAnyway: false });
+        sendDraft();
+    });
+    useEffect(() => {
+        if (sendAnyway) onSendAnyway();
+    }, [sendAnyway]);
+
+    return {
+        rows,
+        draft,
+        setDraft,
+        isOnline,
+        isAwaiting,
+        isFull: isFull(messages),
+        risk: useChatRisk(draft, messages),
+        consentRequest: consent.request,
+        /** Nothing that holds a message back may hold back the crisis card. */
+        canSubmit: isReady ? draft.trim() !== "" : assessRisk(draft).level === "crisis",
+        submit() {
+            const { level, isUrgent } = assessRisk(draft);
+            if (level !== "crisis") return sendDraft();
+            navigation.navigate("CrisisBeforeSending", { conversationId: id, isUrgent });
+        },
+        retry: (retryOf: string) => consent.ask(() => send({ retryOf })),
+    };
+}

@@ -1,0 +1,27 @@
+import { readConversationsLeft } from "../../actions/coach/dailyLimit";
+import { quotaUsed } from "../../database/schema/internal";
+import { useToday } from "../app/contexts";
+import { useAccess } from "../pro/useAccess";
+import { useRecords } from "../records/useRecords";
+import { useIsOnline } from "./useIsOnline";
+
+export type CoachAvailability = {
+    state: "ready" | "offline" | "limit";
+    /** Undefined for someone with no daily limit, and until it has been read. */
+    conversationsLeft: number | undefined;
+};
+
+export function useCoachAvailability(): CoachAvailability {
+    const today = useToday();
+    const isOnline = useIsOnline();
+    const isUnlimited = useAccess().can("unlimitedCoach");
+    const { data } = useRecords({
+        key: ["conversationsLeft", today],
+        from: [quotaUsed],
+        read: db => readConversationsLeft(db, today),
+    });
+
+    const conversationsLeft = isUnlimited ? undefined : data;
+    const whenOnline = conversationsLeft === 0 ? "limit" : "ready";
+    return { state: isOnline ? whenOnline : "offline", conversationsLeft };
+}

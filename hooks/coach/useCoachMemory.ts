@@ -1,0 +1,7 @@
+import { findMemory } from "../../database/repositories/coachMemory";
+import { coachMemory } from "../../database/schema/records";
+import { useRecords } from "../records/useRecords";
+
+export function useCoachMemory() {
+    return useRecords({ key: ["coachMemory"], from: [coachMemory], read: findMemory });
+}

@@ -1,0 +1,25 @@
+import { findConversation } from "../../database/repositories/conversations";
+import { listMessages } from "../../database/repositories/messages";
+import { conversations, messages } from "../../database/schema/records";
+import type { Conversation } from "../../domain/entities/conversation";
+import type { Message } from "../../domain/entities/message";
+import { useRecords } from "../records/useRecords";
+
+export type StoredChat = {
+    id: string;
+    /** Null until the first message is sent. */
+    conversation: Conversation | null;
+    messages: Message[];
+};
+
+export function useConversation(id: string) {
+    return useRecords({
+        key: ["conversation", id],
+        from: [conversations, messages],
+        read: async (db): Promise<StoredChat> => ({
+            id,
+            conversation: await findConversation(db, id),
+            messages: await listMessages(db, id),
+        }),
+    });
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import { queueMessage, requeueMessage } from "../../actions/coach/queueMessage";
+import { failedWith } from "../../domain/relay/RelayError";
+import { assessRisk } from "../../domain/risk/assessRisk";
+import { useAction } from "../app/useAction";
+import { streamReply } from "./streamReply";
+
+type Outgoing = { draft: string } | { retryOf: string };
+
+export function useSendMessage(conversationId: string, onDraftSent: () => void) {
+    const navigation = useNavigation();
+
+    return useAction(
+        async (context, outgoing: Outgoing) => {
+            try {
+                const message = await ("draft" in outgoing
+                    ? queueMessage(context, conversationId, outgoing.draft)
+                    : requeueMessage(context, outgoing.retryOf));
+                if ("draft" in outgoing) onDraftSent();
+                await streamReply(context, message, () => {
+                    const hasSeenCard = assessRisk(message.text).level === "crisis";
+                    if (!hasSeenCard) navigation.navigate("Crisis");
+                });
+            } catch (error) {
+                if (!failedWith(error, "limit")) throw error;
+                navigation.navigate("Paywall", { reason: "unlimitedCoach" });
+            }
+        },
+        { failure: "That couldn't be sent. Your message is still here." }
+    ).run;
+}

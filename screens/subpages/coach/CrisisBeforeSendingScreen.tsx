@@ -1,0 +1,26 @@
+import { Button } from "../../../components/common/buttons/Button";
+import { CrisisCard } from "../../../components/crisis/CrisisCard";
+import { useGoBack } from "../../../hooks/app/useGoBack";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+export function CrisisBeforeSendingScreen({ route, navigation }: ScreenProps<"CrisisBeforeSending">) {
+    const { conversationId: id, isUrgent } = route.params;
+    const goBack = useGoBack();
+
+    function sendAnyway() {
+        if (navigation.isFocused()) navigation.popTo("Chat", { id, sendAnyway: true });
+    }
+
+    return (
+        <CrisisCard
+            isUrgent={isUrgent}
+            onClose={goBack}
+            footer={
+                <>
+                    <Button label="Send my message anyway" tone="secondary" small onPress={sendAnyway} />
+                    <Button label="Back to my message" tone="quiet" small onPress={goBack} />
+                </>
+            }
+        />
+    );
+}
