@@ -1,4 +1,5 @@
 import type { Queries } from "../../database/database";
+import { createQueue } from "../../database/queue";
 import { hasAiConsent } from "../../database/repositories/aiConsent";
 import {
     putMemory,
@@ -23,6 +24,9 @@ type MemoryContext = Context<"clock" | "relay">;
 type Job = { item: BacklogItem; memory: string; messages: Message[] };
 
 const IDLE_MS = 5 * MS_PER_MINUTE;
+
+/** Each summary builds on the one before, so runs must not overlap. */
+const inTurn = createQueue();
 
 async function readJob(
     tx: Queries,
@@ -89,6 +93,6 @@ export async function condenseConversations(
     for (const item of await listBacklog(context.db)) {
         // A clock that was set back must not make a conversation wait for it.
         if (Math.abs(now - Date.parse(item.waitingSince)) >= idleMs)
-            await condense(context, item.conversationId);
+            await inTurn(() => condense(context, item.conversationId));
     }
 }

@@ -13,7 +13,13 @@ export async function readConversationsLeft(
     return Math.max(0, FREE_CONVERSATIONS_PER_DAY - used);
 }
 
-export async function mayStartConversation(db: Queries, context: AccessContext): Promise<boolean> {
+export async function mayStartConversation(
+    db: Queries,
+    context: AccessContext
+): Promise<boolean> {
     const today = toLocalDate(context.clock.now());
-    return (await readConversationsLeft(db, today)) > 0 || (await readAccess(context)).can("unlimitedCoach");
+    return (
+        (await readConversationsLeft(db, today)) > 0 ||
+        (await readAccess(context)).can("unlimitedCoach")
+    );
 }

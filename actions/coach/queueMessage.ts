@@ -21,6 +21,7 @@ import {
 } from "../../domain/coach/conversationRules";
 import { toLocalDate } from "../../domain/dates/localDate";
 import type { Message } from "../../domain/entities/message";
+import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
 import { Refusal } from "../../domain/errors/Refusal";
 import { RelayError } from "../../domain/relay/RelayError";
 import type { Context } from "../context";
@@ -37,7 +38,8 @@ async function startConversation(
 ) {
     const now = context.clock.now();
     const localDate = toLocalDate(now);
-    if (!(await mayStartConversation(tx, context))) throw new RelayError("limit");
+    if (!(await mayStartConversation(tx, context)))
+        throw new RelayError("limit");
 
     const createdAt = now.toISOString();
     await spendQuota(tx, "conversations", localDate);
@@ -82,8 +84,7 @@ export function queueMessage(
     draft: string
 ): Promise<Message> {
     return context.db.transaction(async tx => {
-        const { data: text, error } = messageTextSchema.safeParse(draft);
-        if (error) throw new Refusal(error.issues[0]?.message);
+        const text = parseOrRefuse(messageTextSchema, draft);
         await requireAiConsent(tx);
         if (isFull(await listMessages(tx, conversationId)))
             throw new Refusal("This conversation is full. Start a new one.");

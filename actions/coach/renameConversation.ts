@@ -1,5 +1,6 @@
 import { updateConversation } from "../../database/repositories/conversations";
-import { renameSchema } from "../../domain/coach/conversationRules";
+import { titleSchema } from "../../domain/coach/conversationRules";
+import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
 import type { Context } from "../context";
 
 export async function renameConversation(
@@ -7,7 +8,7 @@ export async function renameConversation(
     { id, title }: { id: string; title: string }
 ): Promise<void> {
     await updateConversation(db, id, {
-        ...renameSchema.parse({ title }),
+        title: parseOrRefuse(titleSchema, title),
         updatedAt: clock.now().toISOString(),
     });
 }

@@ -34,7 +34,15 @@ export async function findConversation(
 
 function mentions(db: Queries, words: string) {
     if (words.trim() === "") return undefined;
-    const matching = db.select({ id: messages.id }).from(messages).where(and(eq(messages.conversationId, conversations.id), hasWords(messages.text, words)));
+    const matching = db
+        .select({ id: messages.id })
+        .from(messages)
+        .where(
+            and(
+                eq(messages.conversationId, conversations.id),
+                hasWords(messages.text, words)
+            )
+        );
     return or(hasWords(conversations.title, words), exists(matching));
 }
 
@@ -42,7 +50,7 @@ function mentions(db: Queries, words: string) {
 export function listConversations(
     db: Queries,
     { limit, offset }: Page,
-words = ""
+    words = ""
 ): Promise<ConversationPreview[]> {
     const last = alias(messages, "last");
     const lastId = db

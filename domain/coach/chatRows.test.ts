@@ -10,7 +10,10 @@ const said = (time, fields?) => ({
 
 test("reminds at the start, every hour of steady talk, and on a new day", () => {
     const times = ["21T21:40", "21T22:10", "21T22:40", "21T23:45", "22T00:05"];
-    const rows = chatRows(times.map(time => said(time)), {});
+    const rows = chatRows(
+        times.map(time => said(time)),
+        {}
+    );
 
     expect(
         rows.filter(row => row.kind === "reminder").map(row => row.message.id)

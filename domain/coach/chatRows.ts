@@ -32,7 +32,9 @@ export function chatRows(
         rows.push({ kind: "said", message });
         if (message.status === "sent") continue;
 
-        const { problem } = attempts[message.id] ?? { problem: "No reply came." };
+        const { problem } = attempts[message.id] ?? {
+            problem: "No reply came.",
+        };
         rows.push(
             problem === null
                 ? { kind: "awaited", message }

@@ -16,13 +16,11 @@ export const messageTextSchema = z
         `A message can have up to ${formatCount(MESSAGE_LIMIT)} characters.`
     );
 
-export const renameSchema = z.object({
-    title: z
-        .string()
-        .trim()
-        .min(1, "Give it a name.")
-        .max(TITLE_LIMIT, `Keep it to ${TITLE_LIMIT} characters.`),
-});
+export const titleSchema = z
+    .string()
+    .trim()
+    .min(1, "Give it a name.")
+    .max(TITLE_LIMIT, `Keep it to ${TITLE_LIMIT} characters.`);
 
 /** The opening of the first message: whole sentences once they say enough. */
 export function titleFrom(firstMessage: string): string {

@@ -22,14 +22,20 @@ export function useChat({ id, conversation, messages }: StoredChat) {
     const [draft, setDraft] = useMessageDraft(conversation?.id ?? null);
     const send = useSendMessage(id, () => setDraft(""));
     const attempts = useReplyStore(state => state.attempts);
-    const rows = useMemo(() => chatRows(messages, attempts), [messages, attempts]);
+    const rows = useMemo(
+        () => chatRows(messages, attempts),
+        [messages, attempts]
+    );
 
     const isAwaiting = rows.some(row => row.kind === "awaited");
     const isReady = isOnline && !isAwaiting && draft.length <= MESSAGE_LIMIT;
 
     function sendDraft() {
         if (isReady) consent.ask(() => send({ draft }));
-        else toast("That can't be sent just yet. Your message is still here.", { tone: "problem" });
+        else
+            toast("That can't be sent just yet. Your message is still here.", {
+                tone: "problem",
+            });
     }
 
     const onSendAnyway = useEffectEvent(() => {
@@ -50,11 +56,16 @@ export function useChat({ id, conversation, messages }: StoredChat) {
         risk: useChatRisk(draft, messages),
         consentRequest: consent.request,
         /** Nothing that holds a message back may hold back the crisis card. */
-        canSubmit: isReady ? draft.trim() !== "" : assessRisk(draft).level === "crisis",
+        canSubmit: isReady
+            ? draft.trim() !== ""
+            : assessRisk(draft).level === "crisis",
         submit() {
             const { level, isUrgent } = assessRisk(draft);
             if (level !== "crisis") return sendDraft();
-            navigation.navigate("CrisisBeforeSending", { conversationId: id, isUrgent });
+            navigation.navigate("CrisisBeforeSending", {
+                conversationId: id,
+                isUrgent,
+            });
         },
         retry: (retryOf: string) => consent.ask(() => send({ retryOf })),
     };

@@ -5,8 +5,12 @@ import { useReplyStore } from "../../stores/replyStore";
 import { useRiskOf } from "../safety/useRiskOf";
 
 /** The risk in the draft or in the user's latest message, by the phrases or by the model's word. */
-export function useChatRisk(draft: string, messages: readonly Message[]): RiskAssessment {
-    const { id = "", text = "" } = messages.filter(({ role }) => role === "user").at(-1) ?? {};
+export function useChatRisk(
+    draft: string,
+    messages: readonly Message[]
+): RiskAssessment {
+    const { id = "", text = "" } =
+        messages.filter(({ role }) => role === "user").at(-1) ?? {};
     const typed = useRiskOf(draft);
     const said = useMemo(() => assessRisk(text), [text]);
     const isFlagged = useReplyStore(state => state.attempts[id]?.needsHelp);

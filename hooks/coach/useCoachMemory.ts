@@ -3,5 +3,9 @@ import { coachMemory } from "../../database/schema/records";
 import { useRecords } from "../records/useRecords";
 
 export function useCoachMemory() {
-    return useRecords({ key: ["coachMemory"], from: [coachMemory], read: findMemory });
+    return useRecords({
+        key: ["coachMemory"],
+        from: [coachMemory],
+        read: findMemory,
+    });
 }

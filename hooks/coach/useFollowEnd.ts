@@ -18,14 +18,19 @@ export function useFollowEnd<Item>(latestSend: unknown) {
     }, [latestSend]);
 
     function follow() {
-        if (isFollowing.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+        if (isFollowing.current)
+            ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
 
-    function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    function onScroll({
+        nativeEvent,
+    }: NativeSyntheticEvent<NativeScrollEvent>) {
         const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-        const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        const below =
+            contentSize.height - layoutMeasurement.height - contentOffset.y;
         if (below < NEAR_THE_END) isFollowing.current = true;
-        else if (contentOffset.y < lastOffset.current) isFollowing.current = false;
+        else if (contentOffset.y < lastOffset.current)
+            isFollowing.current = false;
         lastOffset.current = contentOffset.y;
     }
 

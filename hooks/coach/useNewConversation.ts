@@ -9,8 +9,10 @@ export function useNewConversation(after?: string) {
         failure: "That couldn't be opened. Please try again.",
         onDone(id) {
             if (!navigation.isFocused()) return;
-            if (id === null) navigation.navigate("Paywall", { reason: "unlimitedCoach" });
-            else if (after) navigation.dispatch(StackActions.replace("Chat", { id }));
+            if (id === null)
+                navigation.navigate("Paywall", { reason: "unlimitedCoach" });
+            else if (after)
+                navigation.dispatch(StackActions.replace("Chat", { id }));
             else navigation.navigate("Chat", { id });
         },
     }).run;

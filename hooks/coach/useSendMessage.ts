@@ -7,7 +7,10 @@ import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };
 
-export function useSendMessage(conversationId: string, onDraftSent: () => void) {
+export function useSendMessage(
+    conversationId: string,
+    onDraftSent: () => void
+) {
     const navigation = useNavigation();
 
     return useAction(
@@ -18,7 +21,8 @@ export function useSendMessage(conversationId: string, onDraftSent: () => void) 
                     : requeueMessage(context, outgoing.retryOf));
                 if ("draft" in outgoing) onDraftSent();
                 await streamReply(context, message, () => {
-                    const hasSeenCard = assessRisk(message.text).level === "crisis";
+                    const hasSeenCard =
+                        assessRisk(message.text).level === "crisis";
                     if (!hasSeenCard) navigation.navigate("Crisis");
                 });
             } catch (error) {

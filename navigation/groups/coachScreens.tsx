@@ -7,7 +7,11 @@ import { RISES, Stack } from "../Stack";
 export const coachScreens = (
     <Stack.Group>
         <Stack.Screen name="Chat" component={ChatScreen} />
-        <Stack.Screen name="CrisisBeforeSending" component={CrisisBeforeSendingScreen} options={RISES} />
+        <Stack.Screen
+            name="CrisisBeforeSending"
+            component={CrisisBeforeSendingScreen}
+            options={RISES}
+        />
         <Stack.Screen name="CoachMemory" component={CoachMemoryScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Group>

@@ -22,16 +22,45 @@ export function CoachTab() {
         <Screen
             tab
             fixed
-            header={<CoachHeader conversationsLeft={conversationsLeft} isSearching={isSearching} onToggleSearch={() => setSearch(isSearching ? null : "")} />}
-            footer={!isSearching && <Button label="New conversation" icon="plus" onPress={startNew} />}
+            header={
+                <CoachHeader
+                    conversationsLeft={conversationsLeft}
+                    isSearching={isSearching}
+                    onToggleSearch={() => setSearch(isSearching ? null : "")}
+                />
+            }
+            footer={
+                !isSearching && (
+                    <Button
+                        label="New conversation"
+                        icon="plus"
+                        onPress={startNew}
+                    />
+                )
+            }
         >
-            {isSearching && <SearchField autoFocus label="Search your conversations" value={search} onChangeText={setSearch} />}
+            {isSearching && (
+                <SearchField
+                    autoFocus
+                    label="Search your conversations"
+                    value={search}
+                    onChangeText={setSearch}
+                />
+            )}
             <Loaded query={list}>
                 {conversations =>
                     conversations.length > 0 ? (
-                        <ConversationList conversations={conversations} header={welcome} onEndReached={list.loadMore} />
+                        <ConversationList
+                            conversations={conversations}
+                            header={welcome}
+                            onEndReached={list.loadMore}
+                        />
                     ) : (
-                        <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.empty}>
+                        <ScrollView
+                            tabIndex={0}
+                            showsVerticalScrollIndicator={false}
+                            contentContainerStyle={styles.empty}
+                        >
                             {state !== "ready" && welcome}
                             <NoConversations isSearching={isSearching} />
                         </ScrollView>

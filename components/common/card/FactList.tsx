@@ -8,7 +8,10 @@ import { Text } from "../text/Text";
 import { Card } from "./Card";
 
 type Fact = { icon: IconName; color?: string; title: string; detail: string };
-type Props = { facts: readonly Fact[]; /** For icons without their own. */ color?: string };
+type Props = {
+    facts: readonly Fact[];
+    /** For icons without their own. */ color?: string;
+};
 
 /** A few things to know, on one card. */
 export function FactList({ facts, color: common = colors.mint }: Props) {

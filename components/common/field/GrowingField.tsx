@@ -20,7 +20,14 @@ export function GrowingField({ label, disabled, invalid, ...input }: Props) {
     const [isFocused, setIsFocused] = useState(false);
     const font = useTextStyle("body");
     return (
-        <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid, disabled && styles.disabled]}>
+        <View
+            style={[
+                styles.box,
+                isFocused && styles.focused,
+                invalid && styles.invalid,
+                disabled && styles.disabled,
+            ]}
+        >
             {/* An unseen copy sets the height, the same way on every platform. */}
             <Text aria-hidden style={[styles.padded, styles.unseen]}>
                 {`${input.value || input.placeholder} `}
@@ -36,7 +43,12 @@ export function GrowingField({ label, disabled, invalid, ...input }: Props) {
                 selectionColor={colors.mint}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                style={[StyleSheet.absoluteFill, font, styles.padded, styles.input]}
+                style={[
+                    StyleSheet.absoluteFill,
+                    font,
+                    styles.padded,
+                    styles.input,
+                ]}
                 {...input}
             />
         </View>
@@ -56,7 +68,11 @@ const styles = StyleSheet.create({
     focused: { borderColor: colors.mint },
     invalid: { borderColor: colors.rose },
     disabled: { borderColor: colors.card, backgroundColor: colors.background },
-    padded: { paddingHorizontal: spacing.card, paddingTop: 14, paddingBottom: 14 },
+    padded: {
+        paddingHorizontal: spacing.card,
+        paddingTop: 14,
+        paddingBottom: 14,
+    },
     unseen: { opacity: 0 },
     input: {
         color: colors.text,

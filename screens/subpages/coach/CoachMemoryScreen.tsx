@@ -10,14 +10,22 @@ import { useCoachMemory } from "../../../hooks/coach/useCoachMemory";
 export function CoachMemoryScreen() {
     const query = useCoachMemory();
     return (
-        <Screen header={<PageHeader title="Coach's memory" />} footer={query.data?.summary ? <ClearMemoryButton /> : null}>
+        <Screen
+            header={<PageHeader title="Coach's memory" />}
+            footer={query.data?.summary ? <ClearMemoryButton /> : null}
+        >
             <Loaded query={query}>
                 {memory =>
                     memory?.summary ? (
                         <MemoryNotes memory={memory} />
                     ) : (
                         <EmptyState
-                            art={<FrogOnPad pose="calm" icon="thought-bubble-outline" />}
+                            art={
+                                <FrogOnPad
+                                    pose="calm"
+                                    icon="thought-bubble-outline"
+                                />
+                            }
                             title="Nothing remembered"
                             message="A few minutes after a conversation, the coach makes short notes for next time. You can read and clear them here."
                         />

@@ -3,12 +3,16 @@ import { CrisisCard } from "../../../components/crisis/CrisisCard";
 import { useGoBack } from "../../../hooks/app/useGoBack";
 import type { ScreenProps } from "../../../navigation/routes/routes";
 
-export function CrisisBeforeSendingScreen({ route, navigation }: ScreenProps<"CrisisBeforeSending">) {
+export function CrisisBeforeSendingScreen({
+    route,
+    navigation,
+}: ScreenProps<"CrisisBeforeSending">) {
     const { conversationId: id, isUrgent } = route.params;
     const goBack = useGoBack();
 
     function sendAnyway() {
-        if (navigation.isFocused()) navigation.popTo("Chat", { id, sendAnyway: true });
+        if (navigation.isFocused())
+            navigation.popTo("Chat", { id, sendAnyway: true });
     }
 
     return (
@@ -17,8 +21,18 @@ export function CrisisBeforeSendingScreen({ route, navigation }: ScreenProps<"Cr
             onClose={goBack}
             footer={
                 <>
-                    <Button label="Send my message anyway" tone="secondary" small onPress={sendAnyway} />
-                    <Button label="Back to my message" tone="quiet" small onPress={goBack} />
+                    <Button
+                        label="Send my message anyway"
+                        tone="secondary"
+                        small
+                        onPress={sendAnyway}
+                    />
+                    <Button
+                        label="Back to my message"
+                        tone="quiet"
+                        small
+                        onPress={goBack}
+                    />
                 </>
             }
         />

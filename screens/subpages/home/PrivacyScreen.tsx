@@ -9,24 +9,40 @@ import { Text } from "../../../components/common/text/Text";
 import { colors } from "../../../constants/colors";
 import { WHAT_STAYS, whatLeaves } from "../../../data/privacyFacts";
 import { useServices } from "../../../hooks/app/contexts";
+import { useOpenLink } from "../../../hooks/app/useOpenLink";
 
 export function PrivacyScreen() {
-    const { publisher, links } = useServices();
+    const { publisher } = useServices();
+    const openLink = useOpenLink();
     return (
         <Screen header={<PageHeader title="Privacy" />}>
             <EmptyState
-                art={<FrogOnPad pose="calm" icon="shield-check" color={colors.lilac} />}
+                art={
+                    <FrogOnPad
+                        pose="calm"
+                        icon="shield-check"
+                        color={colors.lilac}
+                    />
+                }
                 title="Your journal is yours"
                 message="No sign-up, no ads, no tracking. Nothing you write is sold."
             />
             <SectionTitle title="What stays" />
             <FactList facts={WHAT_STAYS} />
             <SectionTitle title="What leaves" />
-            <FactList facts={whatLeaves(publisher.modelProvider)} color={colors.sky} />
+            <FactList
+                facts={whatLeaves(publisher.modelProvider)}
+                color={colors.sky}
+            />
             <Text variant="small" soft center>
-                In Settings you can turn AI features off. "Delete all data" erases this journal and the anonymous account.
+                In Settings you can turn AI features off. "Delete all data"
+                erases this journal and the anonymous account.
             </Text>
-            <TextButton label="Read the privacy policy" icon="open-in-new" onPress={() => void links.open(publisher.privacyUrl)} />
+            <TextButton
+                label="Read the privacy policy"
+                icon="open-in-new"
+                onPress={() => openLink(publisher.privacyUrl)}
+            />
         </Screen>
     );
 }

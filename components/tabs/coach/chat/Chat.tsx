@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { Message }  from "../../../../domain/entities/message";
+import type { Message } from "../../../../domain/entities/message";
 import { useGoBack } from "../../../../hooks/app/useGoBack";
 import { useChat } from "../../../../hooks/coach/useChat";
 import type { StoredChat } from "../../../../hooks/coach/useConversation";
@@ -33,7 +33,11 @@ export function Chat({ stored }: Props) {
                     title={conversation?.title ?? "New conversation"}
                     right={
                         conversation && (
-                            <IconButton icon="dots-horizontal" label="Conversation options" onPress={() => setIsMenuOpen(true)} />
+                            <IconButton
+                                icon="dots-horizontal"
+                                label="Conversation options"
+                                onPress={() => setIsMenuOpen(true)}
+                            />
                         )
                     }
                 />
@@ -41,9 +45,18 @@ export function Chat({ stored }: Props) {
             footer={
                 <>
                     <HelpLink risk={chat.risk} />
-                    {!chat.isOnline && <ChatBanner icon="wifi-off" message="Coach needs a connection" leadsTo="Breathing" />}
+                    {!chat.isOnline && (
+                        <ChatBanner
+                            icon="wifi-off"
+                            message="Coach needs a connection"
+                            leadsTo="Breathing"
+                        />
+                    )}
                     {chat.isFull ? (
-                        <FullNotice conversationId={stored.id} disabled={chat.isAwaiting} />
+                        <FullNotice
+                            conversationId={stored.id}
+                            disabled={chat.isAwaiting}
+                        />
                     ) : (
                         <Composer
                             value={chat.draft}
@@ -56,11 +69,26 @@ export function Chat({ stored }: Props) {
                 </>
             }
         >
-            <ChatBanner icon="information-outline" message="An AI, not a human. Not therapy or medical advice." leadsTo="Crisis" />
+            <ChatBanner
+                icon="information-outline"
+                message="An AI, not a human. Not therapy or medical advice."
+                leadsTo="Crisis"
+            />
             {messages.length > 0 ? (
-                <MessageList rows={chat.rows} canRetry={chat.isOnline && !chat.isAwaiting} onRetry={chat.retry} onChoose={setChosen} />
+                <MessageList
+                    rows={chat.rows}
+                    canRetry={chat.isOnline && !chat.isAwaiting}
+                    onRetry={chat.retry}
+                    onChoose={setChosen}
+                />
             ) : (
-                <Starters onChoose={chat.isOnline && chat.draft === "" ? chat.setDraft : undefined} />
+                <Starters
+                    onChoose={
+                        chat.isOnline && chat.draft === ""
+                            ? chat.setDraft
+                            : undefined
+                    }
+                />
             )}
             {chat.consentRequest && <AiConsentSheet {...chat.consentRequest} />}
             {chosen && (
@@ -71,7 +99,11 @@ export function Chat({ stored }: Props) {
                 />
             )}
             {isMenuOpen && conversation && (
-                <ConversationMenu conversation={conversation} onDeleted={goBack} onClose={() => setIsMenuOpen(false)} />
+                <ConversationMenu
+                    conversation={conversation}
+                    onDeleted={goBack}
+                    onClose={() => setIsMenuOpen(false)}
+                />
             )}
         </Screen>
     );

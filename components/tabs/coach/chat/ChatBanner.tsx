@@ -8,11 +8,25 @@ import { TextButton } from "../../../common/buttons/TextButton";
 import { Icon } from "../../../common/icon/Icon";
 import { Text } from "../../../common/text/Text";
 
-type Props = { icon: IconName; message: string; leadsTo: keyof typeof WAYS_OUT };
+type Props = {
+    icon: IconName;
+    message: string;
+    leadsTo: keyof typeof WAYS_OUT;
+};
 
 const WAYS_OUT = {
-    Crisis: { label: "Get help", color: colors.rose, ground: colors.card, variant: "caption" },
-    Breathing: { label: "Breathe", color: colors.sky, ground: tint(colors.sky, 0.1), variant: "smallMedium" },
+    Crisis: {
+        label: "Get help",
+        color: colors.rose,
+        ground: colors.card,
+        variant: "caption",
+    },
+    Breathing: {
+        label: "Breathe",
+        color: colors.sky,
+        ground: tint(colors.sky, 0.1),
+        variant: "smallMedium",
+    },
 } as const;
 
 /** A slim line above or below the chat, with help or breathing one tap away. */
@@ -22,11 +36,18 @@ export function ChatBanner({ icon, message, leadsTo }: Props) {
     const { label, color, ground, variant } = WAYS_OUT[leadsTo];
     return (
         <View style={[styles.banner, { backgroundColor: ground }]}>
-            {!isLargeText && <Icon name={icon} size={18} color={colors.textSoft} />}
+            {!isLargeText && (
+                <Icon name={icon} size={18} color={colors.textSoft} />
+            )}
             <Text variant={variant} soft maxScale={1.3} style={styles.words}>
                 {message}
             </Text>
-            <TextButton small label={label} color={color} onPress={() => navigation.navigate(leadsTo)} />
+            <TextButton
+                small
+                label={label}
+                color={color}
+                onPress={() => navigation.navigate(leadsTo)}
+            />
         </View>
     );
 }

@@ -18,12 +18,23 @@ type Props = {
 
 const COUNT_FROM = MESSAGE_LIMIT * 0.9;
 
-export function Composer({ value, disabled, canSend, onChange, onSend }: Props) {
+export function Composer({
+    value,
+    disabled,
+    canSend,
+    onChange,
+    onSend,
+}: Props) {
     const isTooLong = value.length > MESSAGE_LIMIT;
     return (
         <>
             {value.length >= COUNT_FROM && (
-                <Text variant="caption" color={isTooLong ? colors.rose : colors.textSoft} maxScale={1.4} center>
+                <Text
+                    variant="caption"
+                    color={isTooLong ? colors.rose : colors.textSoft}
+                    maxScale={1.4}
+                    center
+                >
                     {isTooLong && "Too long to send · "}
                     {formatCount(value.length)} / {formatCount(MESSAGE_LIMIT)}
                 </Text>
@@ -37,8 +48,17 @@ export function Composer({ value, disabled, canSend, onChange, onSend }: Props) 
                     invalid={isTooLong}
                     onChangeText={onChange}
                 />
-                <Touchable label="Send" disabled={!canSend} onPress={onSend} style={[styles.send, canSend && styles.ready]}>
-                    <Icon name="arrow-up" size={26} color={canSend ? colors.onAccent : colors.notChosen} />
+                <Touchable
+                    label="Send"
+                    disabled={!canSend}
+                    onPress={onSend}
+                    style={[styles.send, canSend && styles.ready]}
+                >
+                    <Icon
+                        name="arrow-up"
+                        size={26}
+                        color={canSend ? colors.onAccent : colors.notChosen}
+                    />
                 </Touchable>
             </View>
         </>

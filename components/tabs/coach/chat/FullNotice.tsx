@@ -9,8 +9,16 @@ export function FullNotice({ conversationId, disabled }: Props) {
     const startNew = useNewConversation(conversationId);
     return (
         <>
-            <ChatBanner icon="flag-checkered" message={`This conversation has reached ${MESSAGES_PER_CONVERSATION} messages`} leadsTo="Breathing" />
-            <Button label="Start a new one" disabled={disabled} onPress={startNew} />
+            <ChatBanner
+                icon="flag-checkered"
+                message={`This conversation has reached ${MESSAGES_PER_CONVERSATION} messages`}
+                leadsTo="Breathing"
+            />
+            <Button
+                label="Start a new one"
+                disabled={disabled}
+                onPress={startNew}
+            />
         </>
     );
 }

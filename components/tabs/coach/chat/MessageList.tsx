@@ -17,7 +17,10 @@ type Props = {
 };
 
 export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
-    const following = useFollowEnd<ChatRow>(rows.filter(row => row.message.role === "user").at(-1)?.message.createdAt);
+    const following = useFollowEnd<ChatRow>(
+        rows.filter(row => row.message.role === "user").at(-1)?.message
+            .createdAt
+    );
 
     function draw(row: ChatRow) {
         const { message } = row;
@@ -45,7 +48,9 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
             data={rows}
             keyExtractor={({ kind, message }) => `${kind} ${message.id}`}
             getItemType={({ kind, message }) => `${kind} ${message.role}`}
-            renderItem={({ item }) => <View style={styles.row}>{draw(item)}</View>}
+            renderItem={({ item }) => (
+                <View style={styles.row}>{draw(item)}</View>
+            )}
             maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -39,10 +39,17 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
         },
     });
 
-    if (step === "report") return <AiReportSheet kind="reply" text={text} onClose={onClose} />;
+    if (step === "report")
+        return <AiReportSheet kind="reply" text={text} onClose={onClose} />;
     if (step === "delete") {
         return (
-            <ConfirmDialog danger title="Delete this message?" confirmLabel="Delete" onConfirm={() => remove.run(message)} onClose={onClose}>
+            <ConfirmDialog
+                danger
+                title="Delete this message?"
+                confirmLabel="Delete"
+                onConfirm={() => remove.run(message)}
+                onClose={onClose}
+            >
                 <Problem center message={remove.problem} />
             </ConfirmDialog>
         );

@@ -25,7 +25,11 @@ export function Starters({ onChoose }: Props) {
             {onChoose && (
                 <View style={styles.starters}>
                     {COACH_STARTERS.map(({ text, ...chip }) => (
-                        <Chip key={text} onPress={() => onChoose(text)} {...chip} />
+                        <Chip
+                            key={text}
+                            onPress={() => onChoose(text)}
+                            {...chip}
+                        />
                     ))}
                 </View>
             )}
@@ -36,5 +40,10 @@ export function Starters({ onChoose }: Props) {
 const styles = StyleSheet.create({
     content: { flexGrow: 1, justifyContent: "center", gap: spacing.section },
     frog: { alignItems: "center" },
-    starters: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+    starters: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "center",
+        gap: spacing.sm,
+    },
 });

@@ -3,18 +3,44 @@ import { FREE_CONVERSATIONS_PER_DAY } from "../../../../domain/relay/limits";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { TabHeader } from "../../../common/header/TabHeader";
 
-type Props = { conversationsLeft: number | undefined; isSearching: boolean; onToggleSearch: () => void };
+type Props = {
+    conversationsLeft: number | undefined;
+    isSearching: boolean;
+    onToggleSearch: () => void;
+};
 
-export function CoachHeader({ conversationsLeft, isSearching, onToggleSearch }: Props) {
+export function CoachHeader({
+    conversationsLeft,
+    isSearching,
+    onToggleSearch,
+}: Props) {
     const navigation = useNavigation();
     return (
         <TabHeader
             title="Coach"
-            subtitle={conversationsLeft === undefined ? undefined : `${conversationsLeft} of ${FREE_CONVERSATIONS_PER_DAY} conversations left today`}
+            subtitle={
+                conversationsLeft === undefined
+                    ? undefined
+                    : `${conversationsLeft} of ${FREE_CONVERSATIONS_PER_DAY} conversations left today`
+            }
             right={
                 <>
-                    <IconButton filled icon="thought-bubble-outline" label="What the coach remembers" onPress={() => navigation.navigate("CoachMemory")} />
-                    <IconButton filled icon={isSearching ? "close" : "magnify"} label={isSearching ? "Close search" : "Search conversations"} onPress={onToggleSearch} />
+                    <IconButton
+                        filled
+                        icon="thought-bubble-outline"
+                        label="What the coach remembers"
+                        onPress={() => navigation.navigate("CoachMemory")}
+                    />
+                    <IconButton
+                        filled
+                        icon={isSearching ? "close" : "magnify"}
+                        label={
+                            isSearching
+                                ? "Close search"
+                                : "Search conversations"
+                        }
+                        onPress={onToggleSearch}
+                    />
                 </>
             }
         />

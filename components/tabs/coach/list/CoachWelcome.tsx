@@ -11,9 +11,18 @@ import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
 type Props = Pick<CoachAvailability, "state">;
 
 const WORDS = {
-    ready: ["What's on your mind?", "An AI to think things through with, at any hour."],
-    offline: ["Coach needs a connection", "The rest of Moonpond works without one."],
-    limit: ["That's all for today", "You can carry on a conversation, or start a new one after midnight."],
+    ready: [
+        "What's on your mind?",
+        "An AI to think things through with, at any hour.",
+    ],
+    offline: [
+        "Coach needs a connection",
+        "The rest of Moonpond works without one.",
+    ],
+    limit: [
+        "That's all for today",
+        "You can carry on a conversation, or start a new one after midnight.",
+    ],
 };
 
 export function CoachWelcome({ state }: Props) {
@@ -21,8 +30,18 @@ export function CoachWelcome({ state }: Props) {
     const [title, detail] = WORDS[state];
     return (
         <View style={styles.welcome}>
-            <LinearGradient colors={[tint(colors.mint, 0.22), tint(colors.sky, 0.1)]} start={{ x: 0, y: 1 }} end={{ x: 1, y: 0 }} style={styles.scene}>
-                {!isLargeText && <LivingFrog pose={state === "ready" ? "good" : "calm"} size={68} />}
+            <LinearGradient
+                colors={[tint(colors.mint, 0.22), tint(colors.sky, 0.1)]}
+                start={{ x: 0, y: 1 }}
+                end={{ x: 1, y: 0 }}
+                style={styles.scene}
+            >
+                {!isLargeText && (
+                    <LivingFrog
+                        pose={state === "ready" ? "good" : "calm"}
+                        size={68}
+                    />
+                )}
                 <View style={styles.words}>
                     <Text variant="heading">{title}</Text>
                     <Text variant="small" soft maxScale={1.4}>
@@ -37,6 +56,12 @@ export function CoachWelcome({ state }: Props) {
 
 const styles = StyleSheet.create({
     welcome: { gap: spacing.gap, paddingBottom: spacing.gap },
-    scene: { flexDirection: "row", alignItems: "center", gap: spacing.card, padding: spacing.card, borderRadius: radius.card },
+    scene: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.card,
+        padding: spacing.card,
+        borderRadius: radius.card,
+    },
     words: { flex: 1, gap: spacing.xs },
 });

@@ -26,7 +26,10 @@ function previewOf({ lastMessage }: ConversationPreview): string {
 export function ConversationCard({ conversation, onMore }: Props) {
     const navigation = useNavigation();
     const { id, title, lastMessage, lastMessageAt } = conversation;
-    const day = formatRelativeDay(toLocalDate(new Date(lastMessageAt)), useToday());
+    const day = formatRelativeDay(
+        toLocalDate(new Date(lastMessageAt)),
+        useToday()
+    );
     const preview = previewOf(conversation);
     const flag = lastMessage?.status === "failed" ? "Not sent" : null;
 
@@ -51,7 +54,12 @@ export function ConversationCard({ conversation, onMore }: Props) {
                 </View>
             </Card>
             <View style={styles.more}>
-                <IconButton icon="dots-horizontal" label={`Options for ${title}`} color={colors.textSoft} onPress={onMore} />
+                <IconButton
+                    icon="dots-horizontal"
+                    label={`Options for ${title}`}
+                    color={colors.textSoft}
+                    onPress={onMore}
+                />
             </View>
         </View>
     );
@@ -61,6 +69,12 @@ const styles = StyleSheet.create({
     row: { paddingBottom: spacing.gap },
     card: { gap: spacing.xs },
     title: { marginRight: sizes.touch - spacing.sm },
-    foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
+    foot: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        gap: spacing.sm,
+        marginTop: spacing.xs,
+    },
     more: { position: "absolute", top: spacing.xs, right: spacing.xs },
 });

@@ -4,16 +4,29 @@ import type { ConversationPreview } from "../../../../database/repositories/conv
 import { ConversationMenu } from "../menu/ConversationMenu";
 import { ConversationCard } from "./ConversationCard";
 
-type Props = { conversations: ConversationPreview[]; header: ReactElement | null; onEndReached: () => void };
+type Props = {
+    conversations: ConversationPreview[];
+    header: ReactElement | null;
+    onEndReached: () => void;
+};
 
-export function ConversationList({ conversations, header, onEndReached }: Props) {
+export function ConversationList({
+    conversations,
+    header,
+    onEndReached,
+}: Props) {
     const [chosen, setChosen] = useState<ConversationPreview | null>(null);
     return (
         <>
             <FlashList
                 data={conversations}
                 keyExtractor={({ id }) => id}
-                renderItem={({ item }) => <ConversationCard conversation={item} onMore={() => setChosen(item)} />}
+                renderItem={({ item }) => (
+                    <ConversationCard
+                        conversation={item}
+                        onMore={() => setChosen(item)}
+                    />
+                )}
                 ListHeaderComponent={header}
                 onEndReached={onEndReached}
                 maintainVisibleContentPosition={{ disabled: true }}
@@ -21,7 +34,12 @@ export function ConversationList({ conversations, header, onEndReached }: Props)
                 keyboardDismissMode="on-drag"
                 showsVerticalScrollIndicator={false}
             />
-            {chosen && <ConversationMenu conversation={chosen} onClose={() => setChosen(null)} />}
+            {chosen && (
+                <ConversationMenu
+                    conversation={chosen}
+                    onClose={() => setChosen(null)}
+                />
+            )}
         </>
     );
 }

@@ -5,7 +5,11 @@ type Props = { isSearching: boolean };
 
 export function NoConversations({ isSearching }: Props) {
     return isSearching ? (
-        <EmptyState art={<FrogOnPad pose="okay" icon="magnify" />} title="No conversations match" message="Try fewer words, or different ones." />
+        <EmptyState
+            art={<FrogOnPad pose="okay" icon="magnify" />}
+            title="No conversations match"
+            message="Try fewer words, or different ones."
+        />
     ) : (
         <EmptyState
             art={<FrogOnPad pose="good" icon="chat-processing" />}

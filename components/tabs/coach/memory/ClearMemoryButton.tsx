@@ -15,7 +15,12 @@ export function ClearMemoryButton() {
     });
     return (
         <>
-            <Button label="Clear memory" tone="secondary" icon="eraser" onPress={() => setIsAsking(true)} />
+            <Button
+                label="Clear memory"
+                tone="secondary"
+                icon="eraser"
+                onPress={() => setIsAsking(true)}
+            />
             {isAsking && (
                 <ConfirmDialog
                     danger

@@ -26,12 +26,15 @@ export function MemoryNotes({ memory }: Props) {
                 {notes.map((note, index) => (
                     <View key={index} style={styles.note}>
                         <Icon name="circle-medium" color={colors.moon} />
-                        <Text selectable style={styles.words}>{note}</Text>
+                        <Text selectable style={styles.words}>
+                            {note}
+                        </Text>
                     </View>
                 ))}
             </Card>
             <Text variant="small" soft center>
-                Written by AI on {day}, so it may have things wrong. These notes are kept on this phone and sent with each message.
+                Written by AI on {day}, so it may have things wrong. These notes
+                are kept on this phone and sent with each message.
             </Text>
         </>
     );

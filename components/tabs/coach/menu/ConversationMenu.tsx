@@ -7,7 +7,11 @@ import { RowGroup } from "../../../common/rows/RowGroup";
 import { DeleteConversationDialog } from "./DeleteConversationDialog";
 import { RenameDialog } from "./RenameDialog";
 
-type Props = { conversation: Conversation; onDeleted?: () => void; onClose: () => void };
+type Props = {
+    conversation: Conversation;
+    onDeleted?: () => void;
+    onClose: () => void;
+};
 
 export function ConversationMenu(props: Props) {
     const [step, setStep] = useState<"choose" | "rename" | "delete">("choose");
@@ -16,8 +20,17 @@ export function ConversationMenu(props: Props) {
     return (
         <Sheet title={props.conversation.title} onClose={props.onClose}>
             <RowGroup>
-                <Row icon="pencil-outline" title="Rename" onPress={() => setStep("rename")} />
-                <Row icon="trash-can-outline" color={colors.rose} title="Delete" onPress={() => setStep("delete")} />
+                <Row
+                    icon="pencil-outline"
+                    title="Rename"
+                    onPress={() => setStep("rename")}
+                />
+                <Row
+                    icon="trash-can-outline"
+                    color={colors.rose}
+                    title="Delete"
+                    onPress={() => setStep("delete")}
+                />
             </RowGroup>
         </Sheet>
     );

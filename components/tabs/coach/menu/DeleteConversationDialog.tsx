@@ -10,9 +10,17 @@ import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
 import { SwitchRow } from "../../../common/rows/SwitchRow";
 import { Problem } from "../../../common/text/Problem";
 
-type Props = { conversation: Conversation; onDeleted?: () => void; onClose: () => void };
+type Props = {
+    conversation: Conversation;
+    onDeleted?: () => void;
+    onClose: () => void;
+};
 
-export function DeleteConversationDialog({ conversation, onDeleted, onClose }: Props) {
+export function DeleteConversationDialog({
+    conversation,
+    onDeleted,
+    onClose,
+}: Props) {
     const [withMemory, setWithMemory] = useState(false);
     const remove = useAction(deleteConversation, {
         inline: true,
@@ -20,7 +28,11 @@ export function DeleteConversationDialog({ conversation, onDeleted, onClose }: P
         onDone() {
             onClose();
             onDeleted?.();
-            toast(withMemory ? "Conversation and memory deleted" : "Conversation deleted");
+            toast(
+                withMemory
+                    ? "Conversation and memory deleted"
+                    : "Conversation deleted"
+            );
         },
     });
     return (
@@ -33,7 +45,12 @@ export function DeleteConversationDialog({ conversation, onDeleted, onClose }: P
             onClose={onClose}
         >
             <View style={styles.option}>
-                <SwitchRow title="Clear the memory too" detail="The coach's notes from all your conversations" value={withMemory} onChange={setWithMemory} />
+                <SwitchRow
+                    title="Clear the memory too"
+                    detail="The coach's notes from all your conversations"
+                    value={withMemory}
+                    onChange={setWithMemory}
+                />
             </View>
             <Problem center message={remove.problem} />
         </ConfirmDialog>
@@ -41,5 +58,8 @@ export function DeleteConversationDialog({ conversation, onDeleted, onClose }: P
 }
 
 const styles = StyleSheet.create({
-    option: { borderRadius: radius.control, backgroundColor: colors.background },
+    option: {
+        borderRadius: radius.control,
+        backgroundColor: colors.background,
+    },
 });

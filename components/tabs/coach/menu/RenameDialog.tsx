@@ -10,10 +10,18 @@ type Props = { conversation: Conversation; onClose: () => void };
 
 export function RenameDialog({ conversation, onClose }: Props) {
     const [title, setTitle] = useState(conversation.title);
-    const rename = useAction(renameConversation, { inline: true, onDone: onClose });
+    const rename = useAction(renameConversation, {
+        inline: true,
+        onDone: onClose,
+    });
     const save = () => rename.run({ id: conversation.id, title });
     return (
-        <ConfirmDialog title="Rename" confirmLabel="Save" onConfirm={save} onClose={onClose}>
+        <ConfirmDialog
+            title="Rename"
+            confirmLabel="Save"
+            onConfirm={save}
+            onClose={onClose}
+        >
             <Field
                 autoFocus
                 selectTextOnFocus

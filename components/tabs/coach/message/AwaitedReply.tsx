@@ -9,5 +9,9 @@ type Props = { messageId: string };
 /** The only part that follows the stream. */
 export function AwaitedReply({ messageId }: Props) {
     const text = closeOpenBold(useStreamedText(messageId));
-    return <CoachBubble>{text ? <ReplyText markdown={text} /> : <TypingDots />}</CoachBubble>;
+    return (
+        <CoachBubble>
+            {text ? <ReplyText markdown={text} /> : <TypingDots />}
+        </CoachBubble>
+    );
 }

@@ -13,10 +13,18 @@ export function CoachBubble({ onMore, children }: Props) {
     return (
         <View style={styles.row}>
             {!isLargeText && <MoodFace mood="good" size={34} />}
-            <View style={[styles.bubble, !isLargeText && styles.besideFace]}>{children}</View>
+            <View style={[styles.bubble, !isLargeText && styles.besideFace]}>
+                {children}
+            </View>
             <View style={styles.more}>
                 {onMore && (
-                    <IconButton icon="dots-horizontal" label="Copy or report this AI reply" size={20} color={colors.notChosen} onPress={onMore} />
+                    <IconButton
+                        icon="dots-horizontal"
+                        label="Copy or report this AI reply"
+                        size={20}
+                        color={colors.notChosen}
+                        onPress={onMore}
+                    />
                 )}
             </View>
         </View>

@@ -5,21 +5,44 @@ import { Button } from "../../../common/buttons/Button";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { Problem } from "../../../common/text/Problem";
 
-type Props = { problem: string; canRetry: boolean; onRetry: () => void; onMore: () => void };
+type Props = {
+    problem: string;
+    canRetry: boolean;
+    onRetry: () => void;
+    onMore: () => void;
+};
 
 export function FailedNote({ problem, canRetry, onRetry, onMore }: Props) {
     return (
         <View style={styles.note}>
             <Problem message={problem} />
             <View style={styles.actions}>
-                <IconButton icon="dots-horizontal" label="Copy or delete this message" color={colors.textSoft} onPress={onMore} />
-                <Button small tone="secondary" icon="refresh" label="Retry" disabled={!canRetry} onPress={onRetry} />
+                <IconButton
+                    icon="dots-horizontal"
+                    label="Copy or delete this message"
+                    color={colors.textSoft}
+                    onPress={onMore}
+                />
+                <Button
+                    small
+                    tone="secondary"
+                    icon="refresh"
+                    label="Retry"
+                    disabled={!canRetry}
+                    onPress={onRetry}
+                />
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    note: { alignSelf: "flex-end", alignItems: "flex-end", maxWidth: "86%", gap: spacing.sm, marginTop: -spacing.xs },
+    note: {
+        alignSelf: "flex-end",
+        alignItems: "flex-end",
+        maxWidth: "86%",
+        gap: spacing.sm,
+        marginTop: -spacing.xs,
+    },
     actions: { flexDirection: "row", gap: spacing.xs },
 });

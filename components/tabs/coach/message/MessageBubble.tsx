@@ -9,7 +9,10 @@ import { ReplyText } from "./ReplyText";
 
 type Props = { message: Message; onChoose: (message: Message) => void };
 
-export const MessageBubble = memo(function MessageBubble({ message, onChoose }: Props) {
+export const MessageBubble = memo(function MessageBubble({
+    message,
+    onChoose,
+}: Props) {
     return message.role === "assistant" ? (
         <CoachBubble onMore={() => onChoose(message)}>
             <ReplyText markdown={message.text} />
@@ -29,6 +32,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.gap,
         borderRadius: radius.button,
         borderBottomRightRadius: spacing.xs,
-        backgroundColor: colors.water,
+        backgroundColor: colors.line,
     },
 });

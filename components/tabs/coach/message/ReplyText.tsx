@@ -12,19 +12,39 @@ const isBold = (parents: { type: string }[]) =>
 
 /** Draws with the app's own text, so that replies follow its fonts and text size. */
 const RULES: RenderRules = {
-    body: (node, children) => <View key={node.key} style={styles.body}>{children}</View>,
+    body: (node, children) => (
+        <View key={node.key} style={styles.body}>
+            {children}
+        </View>
+    ),
     paragraph: (node, children) => <View key={node.key}>{children}</View>,
     textgroup: (node, children, parents) => (
-        <Text key={node.key} style={[styles.words, isBold(parents) && styles.bold]}>{children}</Text>
+        <Text
+            key={node.key}
+            style={[styles.words, isBold(parents) && styles.bold]}
+        >
+            {children}
+        </Text>
     ),
-    strong: (node, children) => <Text key={node.key} style={styles.bold}>{children}</Text>,
+    strong: (node, children) => (
+        <Text key={node.key} style={styles.bold}>
+            {children}
+        </Text>
+    ),
     em: (node, children, parents) => (
-        <Text key={node.key} style={[styles.italic, isBold(parents) && styles.bold]}>{children}</Text>
+        <Text
+            key={node.key}
+            style={[styles.italic, isBold(parents) && styles.bold]}
+        >
+            {children}
+        </Text>
     ),
     list_item: (node, children, [list]) => (
         <View key={node.key} style={styles.item}>
             <Text soft>
-                {list?.type === "ordered_list" ? `${(list.attributes.start ?? 1) + node.index}.` : "•"}
+                {list?.type === "ordered_list"
+                    ? `${(list.attributes.start ?? 1) + node.index}.`
+                    : "•"}
             </Text>
             <View style={styles.words}>{children}</View>
         </View>

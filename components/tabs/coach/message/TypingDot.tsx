@@ -1,9 +1,15 @@
 import { StyleSheet } from "react-native";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, {
+    type SharedValue,
+    useAnimatedStyle,
+} from "react-native-reanimated";
 import { colors } from "../../../../constants/colors";
 import { radius } from "../../../../constants/layout";
 
-type Props = { turns: SharedValue<number>; /** As a fraction of a turn. */ delay: number };
+type Props = {
+    turns: SharedValue<number>;
+    /** As a fraction of a turn. */ delay: number;
+};
 
 export function TypingDot({ turns, delay }: Props) {
     const glow = useAnimatedStyle(() => ({
@@ -13,5 +19,10 @@ export function TypingDot({ turns, delay }: Props) {
 }
 
 const styles = StyleSheet.create({
-    dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.textSoft },
+    dot: {
+        width: 8,
+        height: 8,
+        borderRadius: radius.round,
+        backgroundColor: colors.textSoft,
+    },
 });

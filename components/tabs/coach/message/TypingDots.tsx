@@ -9,7 +9,12 @@ const DELAYS = [0, 0.2, 0.4];
 export function TypingDots() {
     const turns = useLoop(WAVE_MS);
     return (
-        <View accessible role="progressbar" aria-label="The coach is writing" style={styles.dots}>
+        <View
+            accessible
+            role="progressbar"
+            aria-label="The coach is writing"
+            style={styles.dots}
+        >
             {DELAYS.map(delay => (
                 <TypingDot key={delay} turns={turns} delay={delay} />
             ))}

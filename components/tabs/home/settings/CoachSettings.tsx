@@ -16,9 +16,16 @@ export function CoachSettings() {
                     title="Allow AI features"
                     detail="The coach and journal insights send text off this phone"
                     value={consent.isGiven}
-                    onChange={isOn => (isOn ? consent.ask() : consent.withdraw())}
+                    onChange={isOn =>
+                        isOn ? consent.ask() : consent.withdraw()
+                    }
                 />
-                <Row icon="thought-bubble" title="What the coach remembers" detail="Read it or clear it" onPress={() => navigation.navigate("CoachMemory")} />
+                <Row
+                    icon="thought-bubble"
+                    title="What the coach remembers"
+                    detail="Read it or clear it"
+                    onPress={() => navigation.navigate("CoachMemory")}
+                />
             </RowGroup>
             {consent.request && <AiConsentSheet {...consent.request} />}
         </>
