@@ -63,6 +63,12 @@ it("keeps an edited entry on its day, and leaves a new entry's draft alone", asy
     expect(await journalDraft("b").read(context.db)).toEqual(form);
 });
 
+it("does not date an entry as changed when nothing was", async () => {
+    const first = await save("a");
+    context.clock.advance(60_000);
+    expect(await save("a")).toEqual(first);
+});
+
 it("tells a new draft from unsaved changes, which go when their entry does", async () => {
     await save("a");
     await journalDraft("a").write(context.db, form);

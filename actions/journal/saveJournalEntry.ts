@@ -48,6 +48,12 @@ function edited(
     now: Date
 ): JournalEntry {
     const isRewritten = entryText(written) !== entryText(entry);
+    if (
+        !isRewritten &&
+        written.type === entry.type &&
+        written.title === entry.title
+    )
+        return entry;
     return {
         ...entry,
         ...written,

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { AccessibilityInfo } from "react-native";
 import { fetchJournalInsight } from "../../actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "../../domain/entities/journalEntry";
 import { entryText } from "../../domain/journal/entryText";
@@ -13,7 +14,13 @@ export function useEntryInsight() {
     const fetching = useAction(fetchJournalInsight, {
         inline: true,
         failure: "That didn't work.",
-        onDone: ({ needsHelp }) => needsHelp && navigation.navigate("Crisis"),
+        onDone({ needsHelp }) {
+            if (needsHelp) navigation.navigate("Crisis");
+            else
+                AccessibilityInfo.announceForAccessibility(
+                    "Your insight is ready"
+                );
+        },
     });
 
     return {

@@ -5,9 +5,7 @@ import { IconButton } from "../../components/common/buttons/IconButton";
 import { TabHeader } from "../../components/common/header/TabHeader";
 import { Screen } from "../../components/common/screen/Screen";
 import { EmptyState } from "../../components/common/states/EmptyState";
-import { EntryCard } from "../../components/tabs/journal/EntryCard";
 import { EntryList } from "../../components/tabs/journal/EntryList";
-import { TypeFilter } from "../../components/tabs/journal/TypeFilter";
 import { colors } from "../../constants/colors";
 import { journalTypes } from "../../constants/journalTypes";
 import { radius, spacing } from "../../constants/layout";
@@ -43,22 +41,11 @@ export function JournalTab() {
                 />
             }
         >
-            <TypeFilter value={type} onChange={setType} />
             <EntryList
                 type={type}
                 words=""
-                header={
-                    <>
-                        {drafts.map(draft => (
-                            <EntryCard
-                                key={draft.id}
-                                entry={draft}
-                                caption="Draft"
-                                isUnsaved
-                            />
-                        ))}
-                    </>
-                }
+                onChooseType={setType}
+                newDrafts={drafts}
                 empty={
                     !hasDrafts && (
                         <EmptyState

@@ -1,11 +1,15 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../../constants/layout";
+import type { JournalDraft } from "../../../database/repositories/journalDrafts";
 import type { JournalFilter } from "../../../database/repositories/journalEntries";
 import { formatRelativeDay } from "../../../domain/dates/format";
-import type { JournalEntry } from "../../../domain/entities/journalEntry";
+import type {
+    JournalEntry,
+    JournalType,
+} from "../../../domain/entities/journalEntry";
 import { useToday } from "../../../hooks/app/contexts";
 import {
     useJournalDrafts,
@@ -13,16 +17,28 @@ import {
 } from "../../../hooks/journal/useJournal";
 import { Loaded } from "../../common/states/Loaded";
 import { EntryCard } from "./EntryCard";
+import { TypeFilter } from "./TypeFilter";
 
-type Props = JournalFilter & { header?: ReactElement; empty: ReactNode };
+type Props = JournalFilter & {
+    onChooseType: (type: JournalType | null) => void;
+    /** Shown above the entries. */
+    newDrafts?: JournalDraft[];
+    empty: ReactNode;
+};
 
-export function EntryList({ type, words, header, empty }: Props) {
+export function EntryList({
+    type,
+    words,
+    onChooseType,
+    newDrafts,
+    empty,
+}: Props) {
     const today = useToday();
     const entries = useJournalEntries({ type, words });
     const drafts = useJournalDrafts().data;
     const list = useRef<FlashListRef<JournalEntry>>(null);
     useScrollToTop(list);
-    useEffect(() => list.current?.scrollToTop(), [type, words]);
+    useEffect(() => list.current?.scrollToTop(), [words]);
 
     return (
         <FlashList
@@ -42,7 +58,19 @@ export function EntryList({ type, words, header, empty }: Props) {
                     />
                 );
             }}
-            ListHeaderComponent={header}
+            ListHeaderComponent={
+                <>
+                    <TypeFilter value={type} onChange={onChooseType} />
+                    {newDrafts?.map(draft => (
+                        <EntryCard
+                            key={draft.id}
+                            entry={draft}
+                            caption="Draft"
+                            isUnsaved
+                        />
+                    ))}
+                </>
+            }
             ListEmptyComponent={<Loaded query={entries}>{() => empty}</Loaded>}
             onEndReached={entries.loadMore}
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,6 @@
+import { StyleSheet } from "react-native";
 import { journalTypes } from "../../../constants/journalTypes";
+import { spacing } from "../../../constants/layout";
 import {
     JOURNAL_TYPES,
     type JournalType,
@@ -23,7 +25,12 @@ export function TypeFilter(props: Props) {
         <SegmentedControl
             label="Entries to show"
             options={OPTIONS}
+            style={styles.filter}
             {...props}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    filter: { marginBottom: spacing.gap },
+});

@@ -5,7 +5,6 @@ import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Screen } from "../../../components/common/screen/Screen";
 import { EmptyState } from "../../../components/common/states/EmptyState";
 import { EntryList } from "../../../components/tabs/journal/EntryList";
-import { TypeFilter } from "../../../components/tabs/journal/TypeFilter";
 import type { JournalType } from "../../../domain/entities/journalEntry";
 
 export function JournalSearchScreen() {
@@ -26,10 +25,10 @@ export function JournalSearchScreen() {
                 value={words}
                 onChangeText={setWords}
             />
-            <TypeFilter value={type} onChange={setType} />
             <EntryList
                 type={type}
                 words={words}
+                onChooseType={setType}
                 empty={
                     <EmptyState
                         art={<FrogOnPad pose="okay" icon="magnify" />}

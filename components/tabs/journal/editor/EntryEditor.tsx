@@ -17,6 +17,7 @@ import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
 import { InsightSection } from "./InsightSection";
 import { TitleField } from "./TitleField";
+import { TypeGlow } from "./TypeGlow";
 import { TypePicker } from "./TypePicker";
 import { UnsavedChanges } from "./UnsavedChanges";
 
@@ -45,6 +46,7 @@ export function EntryEditor(props: EntryFormOptions) {
                     }
                 />
             }
+            backdrop={<TypeGlow control={form.control} />}
             footer={
                 <>
                     <Problem center message={form.problem} />

@@ -9,6 +9,7 @@ import { AiConsentSheet } from "../../../ai/AiConsentSheet";
 import { Button } from "../../../common/buttons/Button";
 import { Notice } from "../../../common/card/Notice";
 import { Problem } from "../../../common/text/Problem";
+import { Text } from "../../../common/text/Text";
 import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
 import { InsightCard } from "./InsightCard";
 
@@ -55,6 +56,11 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
                     busy={isThinking}
                     onPress={() => saveThen(ask)}
                 />
+            )}
+            {canAsk && isOnline && isRewritten && (
+                <Text variant="caption" soft center>
+                    Asking saves your entry first.
+                </Text>
             )}
             {canAsk && !isOnline && <CalmShortcuts />}
             {!canAsk && isOutdated && (

@@ -12,6 +12,7 @@ import { Text } from "../../../common/text/Text";
 
 type Props = { control: Control<JournalForm>; onNext: () => void };
 
+const PLACEHOLDER = "Title (optional)";
 /** The counter appears only when it is about to matter. */
 const COUNT_FROM = TITLE_LIMIT - 10;
 
@@ -33,7 +34,7 @@ export function TitleField({ control, onNext }: Props) {
                 onLayout={event => setHeight(event.nativeEvent.layout.height)}
                 style={styles.ruler}
             >
-                {value}
+                {value || PLACEHOLDER}
             </Text>
             <Field
                 ref={ref}
@@ -41,7 +42,7 @@ export function TitleField({ control, onNext }: Props) {
                 multiline
                 lines={Math.max(1, Math.round(height / lineHeight))}
                 label="Title"
-                placeholder="Title"
+                placeholder={PLACEHOLDER}
                 variant="heading"
                 value={value}
                 limit={value.length > COUNT_FROM ? TITLE_LIMIT : undefined}

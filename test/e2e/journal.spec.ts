@@ -1,0 +1,185 @@
+import type { AppDriver } from "./support/AppDriver";
+import { expect, test } from "./support/test";
+
+const AGREE = "I'm 18 or over, and agree";
+const left = (app: AppDriver, count: number) =>
+    app.text(`${count} of 5 free entries left this week`);
+
+async function startWriting(app: AppDriver, body: string) {
+    await app.goTo("Journal");
+    await app.tap("Write");
+    await app.field("Entry").fill(body);
+}
+
+test("acceptance 7: a sixth entry opens the Paywall, and editing still works", async ({
+    app,
+}) => {
+    await app.open();
+    await app.goTo("Journal");
+    await expect(app.heading("Write your first entry")).toBeVisible();
+    await app.expectAccessible();
+    for (const number of [1, 2, 3, 4, 5]) {
+        await startWriting(app, `Thought ${number}`);
+        await app.tap("Save entry");
+        await expect(left(app, 5 - number)).toBeVisible();
+    }
+
+    await app.tap("Write");
+    await expect(app.heading("Moonpond Pro")).toBeVisible();
+    await expect(app.text("this week's free entries")).toBeVisible();
+    await app.tap("Close");
+
+    await app.tap(/Thought 5/);
+    await app.field("Entry").fill("Second thoughts");
+    await app.tap("Save entry");
+    await app.tap(/Second thoughts/);
+    await app.tap("Delete entry");
+    await app.tap("Delete");
+    await expect(app.button(/thought/i)).toHaveCount(4);
+    await expect(left(app, 0)).toBeVisible();
+
+    await app.returnAt("2027-01-25T00:01");
+    await expect(left(app, 5)).toBeVisible();
+});
+
+test("a draft survives the lock, Back and a killed app, and costs nothing until saved", async ({
+    app,
+    page,
+}) => {
+    await app.open({ settings: { lockEnabled: true } });
+    await app.goTo("Journal");
+    await app.choose("Goals");
+    await app.tap("Write");
+    await app.tap("Save entry");
+    await expect(app.text("Write a few words first.")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap(/Use this prompt/);
+    await page.keyboard.type("Swim on Thursday");
+
+    await app.returnAt("2027-01-21T22:00");
+    await expect.poll(() => app.get("promptCount")).toBe(2);
+    await expect(app.field("Entry")).toHaveValue("Swim on Thursday");
+    await app.tap("Back");
+    await expect(app.button(/Goal\. Draft\. Swim on Thursday/)).toBeVisible();
+
+    await page.reload();
+    await app.goTo("Journal");
+    await expect(left(app, 5)).toBeVisible();
+    await app.tap("Write");
+    await expect(app.field("Entry")).toHaveValue("Swim on Thursday");
+    await expect(app.field("Title")).toHaveValue(/\?/);
+    await app.button("Save entry").evaluate((button: HTMLElement) => {
+        button.click();
+        button.click();
+    });
+    await expect(left(app, 4)).toBeVisible();
+    await expect(app.button(/Swim on Thursday/)).toHaveAccessibleName(/Today/);
+});
+
+test("unsaved changes are kept until they are discarded", async ({ app }) => {
+    await app.open();
+    await startWriting(app, "As saved");
+    await app.tap("Save entry");
+    await app.tap(/Today\. As saved/);
+    await app.field("Entry").fill("As changed");
+    await app.tap("Back");
+    await app.tap(/Unsaved changes/);
+    await expect(app.field("Entry")).toHaveValue("As changed");
+    await app.tap("Discard changes");
+    await app.tap("Discard");
+    await expect(app.field("Entry")).toHaveValue("As saved");
+    await app.tap("Back");
+    await expect(app.button("Reflection. Today. As saved")).toBeVisible();
+});
+
+test("a failed write loses nothing", async ({ app }) => {
+    await app.open();
+    await startWriting(app, "");
+    await app.set("databaseFault", "write");
+    await app.field("Entry").fill("Worth keeping");
+    await app.tap("Save entry");
+    await expect(app.text("couldn't be saved")).toBeVisible();
+    await app.tap("Back");
+    await app.tap("Keep writing");
+    await app.set("databaseFault", "none");
+    await app.tap("Save entry");
+    await expect(app.button(/Today\. Worth keeping/)).toBeVisible();
+    await expect(left(app, 4)).toBeVisible();
+});
+
+test("an insight needs a connection and consent, survives a failed try, and says when it is outdated", async ({
+    app,
+}) => {
+    await app.open({ standIns: { airplaneMode: true } });
+    await startWriting(app, "A long day #refuse");
+    await expect(app.button("Offline")).toBeDisabled();
+    await app.set("airplaneMode", false);
+    await app.tap("Get insight");
+    await app.tap(AGREE);
+    await expect(app.text("this try didn't count")).toBeVisible();
+
+    await app.field("Entry").fill("A long day, but a friend rang.");
+    await app.tap("Get insight");
+    await expect(app.heading("Insight, made by AI")).toBeVisible();
+    await expect(app.button(/^Get .*insight/)).toHaveCount(0);
+    await expect(app.text("about the earlier text")).toHaveCount(0);
+    await app.expectAccessible();
+
+    await app.field("Entry").fill("A short day.");
+    await app.tap("Save entry");
+    await expect(left(app, 4)).toBeVisible();
+    await app.tap(/A short day/);
+    await expect(app.text("about the earlier text")).toBeVisible();
+});
+
+test("worrying words are saved, and bring help before anything is sent", async ({
+    app,
+}) => {
+    const card = app.heading("You don't have to carry this alone");
+    await app.open();
+    await startWriting(app, "I can't do this any more");
+    await expect(app.button(/Talk to someone/)).toBeVisible();
+    await app.field("Entry").fill("I want to die");
+    await app.tap("Save entry");
+    await expect(card).toBeVisible();
+    await app.tap("Close");
+
+    await app.tap(/Today\. I want to die/);
+    await app.tap("Get insight");
+    await expect(card).toBeVisible();
+    await app.tap("Close");
+
+    await app.field("Entry").fill("I said my goodbyes at lunch.");
+    await app.tap("Get insight");
+    await app.tap(AGREE);
+    await expect(card).toBeVisible();
+});
+
+test("the sample's entries can be filtered, searched and scrolled to the first", async ({
+    app,
+    page,
+}) => {
+    await app.open({ sample: "season" });
+    await app.goTo("Journal");
+    await app.button(/Three small things/).hover();
+    await app.expectAccessible();
+    await expect(async () => {
+        await page.mouse.wheel(0, 5000);
+        await expect(app.button(/Starting this/)).toBeInViewport({
+            timeout: 500,
+        });
+    }).toPass();
+
+    await app.choose("Goals");
+    await expect(app.button(/Phone out of the bedroom/)).toBeInViewport();
+    await expect(app.button(/Gratitude\./)).toHaveCount(0);
+
+    await app.tap("Search entries");
+    await app.field("Search your entries").fill("SCONES gran");
+    await expect(app.button(/(Gratitude|Reflection|Goal)\./)).toHaveText([
+        /Missing Gran/,
+    ]);
+    await app.expectAccessible();
+    await app.choose("Goals");
+    await expect(app.heading("No entries match")).toBeVisible();
+});
