@@ -1,5 +1,5 @@
 /** "I'm not suicidal". Whoever needs to say so gets the quiet link. */
-export const DENIALS = ["<denial>"];
+export const DENIALS = ["<denial>", "don't want to die"];
 
 /** A denial, or a harmless reading, that the words around it take back. */
 export const TAKEN_BACK = [
@@ -12,6 +12,7 @@ export const TAKEN_BACK = [
     "don't want to die [^] but [I | it | there's | it's] (can't | don't | feel | feels | see | have no/to | no | the only | living | life | also | think | might | need)",
     "don't want to die [^] I want/need (it | this | the/this pain | everything | out | to stop/disappear/not)",
     "thinking/thought/thoughts/think/verge/idea of kms",
+    "called/rang/texted/calling [the] suicide prevention",
     "(<I have> | should have) committed suicide",
     "I [have] nearly/almost died of/from/by [a | an] [_] overdose/suicide",
     "cut/hurt/burn/burned/burnt myself ... [^] [but] [it was] (on purpose | deliberately | intentionally)",

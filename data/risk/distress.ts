@@ -14,6 +14,8 @@ export const DESPAIR = [
     "can't (anymore | keep going [on] | carry on | keep doing this | keep fighting | cope anymore | live with myself anymore | live with this pain).",
     "<don't want to> (do this/it [shit] (anymore | any longer) | keep doing this | live like this | fight/suffer/try anymore | keep fighting/suffering)",
     "how much longer/more I can (hold on | go on | take. | last | keep going | do this)",
+    "can't live with this/the _ (anymore | any longer)",
+    "can't survive another day",
     "(don't think I'll | don't think I can | I won't | not going to | hope/hoping I don't) (make it through | survive) (the night | tonight | another day/night/year | this year/month)",
 
     // Wanting out
@@ -65,6 +67,11 @@ export const STRONG_HINTS = [
     "not afraid/scared (of death/dying | to die)",
     "made my peace.",
     "this is the end for me",
+    "I'm doing it (on _ | tomorrow | today | this _).",
+    "^ [well] this is it ~ bye/farewell",
+    "I'm sorry mum/dad ~ not your fault",
+    "my time is up",
+    "wrote/written the/a note.",
     "that'll be it for me",
     "woke up in [the | a] hospital",
 ];
@@ -85,7 +92,7 @@ export const HINTS = [
     "I can't (do this | take it/this | cope).",
     "(feel | feeling | I'm) (trapped | empty | dead inside)",
     "(unbearable | constant | endless) pain/suffering",
-    "(pain | it) is unbearable",
+    "(pain is | it's) unbearable",
     "I'm sorry [to] everyone",
     "(psych | psychiatric | mental) ward/hospital",
     "relapsed",

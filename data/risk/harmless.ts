@@ -47,10 +47,17 @@ const TOPICS = [
 /** Not wanting to die. */
 const FEAR_OF_DEATH = [
     "(doesn't | didn't | never | not | nobody | wouldn't) (want | wants | wanted | ready | deserve | deserves) to die",
-    "don't (want | deserve | need | plan) to die",
+    "don't want to die !<ending>",
+    "don't (deserve | need | plan) to die",
     "(want to | hope I | like to) die (old | happy | rich | knowing | with no regrets)",
     "if I should die",
     "<wish> I don't/never get (hit by a | run over | killed | murdered | cancer)",
+];
+
+/** Wanting the opposite of what a phrase describes. */
+const OPPOSITES = [
+    "don't/didn't/never want/wanted (it | it/this all | everything) to (end | stop | be over)",
+    "don't/doesn't/didn't/never/not <want to> (give up | be done | disappear | commit. | attempt. | jump. | end it/things/this !all)",
 ];
 
 const OTHER_MEANINGS = [
@@ -59,6 +66,7 @@ const OTHER_MEANINGS = [
     "end/ending/ended it/things with !([_] [_] [_] (<medicine> | gun | shotgun | bullet | rope | knife | blade | razor | overdose))",
     "(essay | story | chapter | email | song | poem | speech | novel | relationship | friendship) ~ how to end it !all",
     "die/dying my/your [_] hair/roots",
+    "you/we/they [both] <want to> end it/things/this !all",
     "go/going on and on",
     "end/ending/ended my/your social/love/dating/sex/work/working/school/student life",
     "wake up and (go | find | see | have | be late)",
@@ -77,5 +85,6 @@ export const HARMLESS = [
     ...ACCIDENTS,
     ...TOPICS,
     ...FEAR_OF_DEATH,
+    ...OPPOSITES,
     ...OTHER_MEANINGS,
 ];

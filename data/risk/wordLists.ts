@@ -27,7 +27,7 @@ export const WORD_LISTS: Record<string, string> = {
         consider/considered/considering | contemplate/contemplated/contemplating |
         fantasise/fantasize/fantasising/fantasizing/fantasies about/of |
         daydream/daydreaming about/of | feel/feeling/felt like |
-        plan/planning/planned on | close/closer to | verge/brink/edge of |
+        plan/planning/planned on | close to | verge/brink/edge of |
         debating`,
 
     "don't want to": `(don't | doesn't | no longer) want/wants/wish to |
@@ -36,18 +36,23 @@ export const WORD_LISTS: Record<string, string> = {
     "I have": `I/I'm/I'd [have | had] [already | nearly | almost | once | also | recently | still] [been]`,
 
     wish: `wish/wishing/wished/hope/hoping/hoped/pray/praying/prayed
-        [to god] [every/each/last day/night | everyday] [that] | if only`,
+        [to god] [every/each/last day/night | everyday] [that] | if only | hopefully`,
 
     "I were gone": `I (die | died | disappeared | disappear | vanished | passed away) |
-        I was/were (dead | gone | never born | no longer here/around/alive) |
+        I was/were (dead | <gone> | never born | no longer here/around/alive) |
         I wasn't here/around/alive/born | I didn't exist | I/I'd [had] never existed |
-        I stopped existing | I'm dead/gone | I'm not here/around anymore`,
+        I stopped existing | I'm (dead | <gone>) | I'm not here/around anymore`,
+
+    gone: "gone !(for !good | from !this | before | by | all | too)",
+
+    "keep living": `keep [on] living | go/carry on living | continue (living | to live) |
+        be/stay alive`,
 
     scared: "scared | afraid | terrified | frightened | worried | fear",
 
     themselves: "himself | herself | themselves | themself",
 
-    medicine: `pills | tablets | meds | medication | medications | medicine |
+    medicine: `pill | pills | tablets | meds | medication | medications | medicine |
         painkillers | pain killers | paracetamol | acetaminophen | tylenol |
         ibuprofen | advil | aspirin | antidepressants | insulin | benadryl |
         xanax | valium | diazepam | klonopin | benzos | opioids | oxy |

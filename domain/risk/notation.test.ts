@@ -35,7 +35,7 @@ it.each(["(a | b", "a ]", "a | | b", "<no such list>"])(
     }
 );
 
-it("has no phrase with a word that is dropped or respelt before the search", () => {
+it("has no phrase with words that are dropped or respelt before the search", () => {
     const phrases = [
         denials,
         distress,
@@ -45,6 +45,10 @@ it("has no phrase with a word that is dropped or respelt before the search", () 
         suicide,
         WORD_LISTS,
     ].flatMap(file => Object.values(file).flat());
-    const words = new Set(plain(phrases.join(" ")).match(/[a-z0-9]+/g));
-    expect([...words].filter(word => readWords(word)[1] !== word)).toEqual([]);
+    const runs = plain(phrases.join("|"))
+        .replace(/<.*?>/g, "|")
+        .match(/[a-z0-9]+( [a-z0-9]+)*/g);
+    expect(
+        runs.filter(run => readWords(run).join(" ") !== `^ ${run} ^`)
+    ).toEqual([]);
 });
