@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { putCheckIn } from "../../database/repositories/moodEntries";
 import { aCheckIn } from "../../test/builders/checkIn";
 import { testContext } from "../../test/builders/context";
 import {
@@ -90,6 +91,19 @@ test("of two rows in one minute, the one that is missing is added", async () => 
         "First",
         "Second",
     ]);
+});
+
+test("a row that was moved to another day since is not added again", async () => {
+    const file = "date,time,mood\n2024-03-14,00:30,4";
+    const { plan } = await importInto(context, file);
+    await putCheckIn(context.db, {
+        ...plan.MoodEntry.added[0],
+        localDate: "2024-03-13",
+        updatedAt: context.clock.now().toISOString(),
+    });
+    expect((await importInto(context, file)).summary.changesAnything).toBe(
+        false
+    );
 });
 
 test("a double tap imports once", async () => {

@@ -60,7 +60,7 @@ export function dateQuestionOf({ dateOrder }: Diary): DateQuestion | null {
     return typeof dateOrder === "string" ? null : dateOrder;
 }
 
-/** The mood names that only the user can place, the most used first. */
+/** The mood names that only the user can place: numbers in order, then the most used. */
 export function moodQuestionsOf({ rows }: Diary): MoodQuestion[] {
     const counts = new Map<string, number>();
     for (const { mood, date } of rows) {
@@ -68,8 +68,10 @@ export function moodQuestionsOf({ rows }: Diary): MoodQuestion[] {
             continue;
         counts.set(mood.unknown, (counts.get(mood.unknown) ?? 0) + 1);
     }
+    const rank = ({ name }: MoodQuestion) =>
+        Number.isNaN(Number(name)) ? -Number.MAX_VALUE : Number(name);
     return Array.from(counts, ([name, count]) => ({ name, count })).sort(
-        (a, b) => Number(b.name) - Number(a.name) || b.count - a.count
+        (a, b) => rank(b) - rank(a) || b.count - a.count
     );
 }
 

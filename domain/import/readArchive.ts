@@ -44,7 +44,7 @@ function parseJson(text: string): unknown {
     }
 }
 
-function parseArchive(text: string) {
+export function parseArchive(text: string) {
     const { data: file } = identitySchema.safeParse(parseJson(text));
     if (!file) throw new Refusal("This JSON file wasn't made by Moonpond.");
     if (file.formatVersion > FORMAT_VERSION)
@@ -110,10 +110,9 @@ async function readList<Name extends ImportedName>(
 
 /** Moonpond's own JSON. One bad record is skipped and does not cost the rest. */
 export async function readArchive(
-    text: string,
+    { hasNotes, listOf }: ReturnType<typeof parseArchive>,
     progress: Progress
 ): Promise<Incoming> {
-    const { hasNotes, listOf } = parseArchive(text);
     const incoming: Incoming = {
         records: noRecords(),
         madeIds: new Set(),

@@ -5,7 +5,7 @@ import { readCsv } from "./csv/readCsv";
 import { isDaylioBackup, readDaylioBackup } from "./daylioBackup";
 import type { Diary } from "./diary";
 import type { Incoming } from "./incoming";
-import { readArchive } from "./readArchive";
+import { parseArchive, readArchive } from "./readArchive";
 import { decodeText } from "./text";
 import { isZip, unzipCheckIns } from "./unzip";
 
@@ -22,8 +22,13 @@ export async function readFile(
     const [firstCharacter] = /\S/.exec(text) ?? [];
     if (!firstCharacter) throw new Refusal("This file is empty.");
     await progress(0);
-    if (firstCharacter === "{")
-        return { kind: "archive", incoming: await readArchive(text, progress) };
+    // Not awaited, so that the text can be freed as soon as it is parsed.
+    if (firstCharacter === "{") {
+        return readArchive(parseArchive(text), progress).then(incoming => ({
+            kind: "archive",
+            incoming,
+        }));
+    }
     const diary = isDaylioBackup(text)
         ? await readDaylioBackup(text, progress)
         : await readCsv(text, today, progress);

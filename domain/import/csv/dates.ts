@@ -8,7 +8,7 @@ import { monthNamed } from "./monthNames";
 const SERIAL_EPOCH = "1899-12-30";
 const SERIAL = /^([2-6]\d{4})([.,]\d+)?$/;
 const TIME_AT_END =
-    /(?:t| )((?:[上下]午|午[前後]|오[전후])? ?\d{1,2}(?::\d\d| ?[ap]\.? ?m\b).*)$/;
+    /(?:t| )((?:[上下]午|午[前後]|오[전후])? ?\d{1,2}(?::\d\d| ?[ap]\.? ?m\b).*|(?<=\d{4},? )\d{1,2}\.\d\d.*)$/;
 
 const NO_DATE = inEveryOrder(null);
 

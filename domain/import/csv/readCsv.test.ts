@@ -132,6 +132,7 @@ describe("dates and times", () => {
         ["45365,5", "12:00"],
         ["2024-03-14T23:30:00-08:00", "23:30"],
         ["2024-03-14T00:30:00.000Z", "00:30"],
+        ["14.3.2024 21.15", "21:15"],
         ["3/14/2024 9:15:00 PM", "21:15"],
         ["Mar 14, 2024 at 9 pm", "21:00"],
     ])("reads %s", async (date, localTime) => {
@@ -317,4 +318,13 @@ describe("tags", () => {
         ]);
         expect(tags).toEqual(["eat, pray"]);
     });
+});
+
+test("an intensity is read only from a column that runs from 1 to 5", async () => {
+    const table = (...values) => [
+        "date,mood,intensity",
+        ...values.map(value => `2024-03-14,3,${value}`),
+    ];
+    expect(await column("intensity", table(4, ""))).toEqual([4, null]);
+    expect(await column("intensity", table(4, 9))).toEqual([null, null]);
 });

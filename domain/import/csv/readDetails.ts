@@ -36,8 +36,11 @@ export function detailsReader(
     // People who type their own table list things with commas.
     const isTyped =
         format === "csv" && !rows.some(cell => cell("tags").includes("|"));
+    const isOurScale = rows.every(
+        cell => cell("intensity") === "" || readLevel(cell("intensity"))
+    );
     return cell => ({
-        intensity: null,
+        intensity: isOurScale ? readLevel(cell("intensity")) : null,
         tags: cell("tags").split(isTyped ? /[,;]/ : "|"),
         note: noteFrom(cell("title"), cell("note")),
         own: null,

@@ -45,6 +45,10 @@ function withoutTwins(
     for (const likeness of [andMood, andTags, andNote, moment])
         pairOff(ours, rows, likeness);
 
+    // A row that was imported and then moved to another time keeps `createdAt`.
+    const edited = [...ours].filter(each => each.updatedAt !== each.createdAt);
+    pairOff(new Set(edited), rows, each => each.createdAt);
+
     // One diary imported on two phones has other ids on each.
     const imported = new Set([...ours].filter(each => each.intensity === null));
     const records = new Set(unknown.filter(({ id }) => !madeIds.has(id)));
