@@ -290,8 +290,8 @@ describe("moods", () => {
                 await open(...table("mood", "Foggy", 3.5, "foggy", 3))
             )
         ).toEqual([
-            { name: "Foggy", count: 2 },
             { name: "3.5", count: 1 },
+            { name: "Foggy", count: 2 },
         ]);
     });
 
