@@ -33,9 +33,6 @@ function wordList(name: string): Pattern {
     return pattern;
 }
 
-const joined = (parts: Pattern[], join: (parts: Pattern[]) => Pattern) =>
-    parts.length === 1 && parts[0] ? parts[0] : join(parts);
-
 /** Reads the notation that data/risk/README.md describes. */
 export function parsePhrase(phrase: string): Pattern {
     const symbols = plain(phrase).match(SYMBOL) ?? [];
@@ -47,9 +44,9 @@ export function parsePhrase(phrase: string): Pattern {
             const parts = [readPart()];
             while (symbols[next] !== "|" && symbols[next] !== closer)
                 parts.push(readPart());
-            options.push(joined(parts, sequence));
+            options.push(sequence(parts));
         } while (symbols[next++] === "|");
-        return joined(options, anyOf);
+        return anyOf(options);
     }
 
     function readPart(): Pattern {

@@ -50,19 +50,18 @@ export const comesNext = (pattern: Pattern, isWanted: boolean): Pattern => ({
         pattern.reach(words, from).length > 0 === isWanted ? [from] : NOWHERE,
 });
 
-export const sequence = (parts: Pattern[]): Pattern => ({
-    openers: parts[0]?.openers ?? null,
+const followedBy = (first: Pattern, rest: Pattern): Pattern => ({
+    openers: first.openers,
     reach(words, from) {
-        let starts: readonly number[] = [from];
-        for (const part of parts) {
-            let ends = NOWHERE;
-            for (const at of starts) ends = union(ends, part.reach(words, at));
-            if (ends.length === 0) return NOWHERE;
-            starts = ends;
-        }
-        return starts;
+        let ends = NOWHERE;
+        for (const at of first.reach(words, from))
+            ends = union(ends, rest.reach(words, at));
+        return ends;
     },
 });
+
+export const sequence = (parts: Pattern[]): Pattern =>
+    parts.reduceRight((rest, first) => followedBy(first, rest));
 
 /** Gives the patterns that can start at a word, for the price of one look-up. */
 export function fileByOpener<Filed extends Pattern>(patterns: Filed[]) {
@@ -76,6 +75,7 @@ export function fileByOpener<Filed extends Pattern>(patterns: Filed[]) {
 }
 
 export function anyOf(options: Pattern[]): Pattern {
+    if (options.length === 1 && options[0]) return options[0];
     const opening = fileByOpener(options);
     return {
         openers: options.every(option => option.openers)

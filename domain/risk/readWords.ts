@@ -23,8 +23,8 @@ const MASKABLE_WORD = /[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**/g;
 const HESITATION = /\b(want to|wanna|just|kill|my) ?(?:\.{2,}|,|\n)/g;
 
 function unmask(word: string): string {
-    const letters = word.replace(/[^a-z]/g, "").length;
-    if (letters === word.length || letters < word.length / 2) return word;
+    const masks = word.match(/[^a-z]/g);
+    if (!masks || masks.length > word.length / 2) return word;
     const fits = (target: string) =>
         target.length === word.length &&
         Array.from(word).every((sign, at) => sign === target[at] || sign < "a");
