@@ -19,6 +19,9 @@ export type DailySource = {
     health: HealthDaily[] | null;
 };
 
+/** `row` is its place among the days with a check-in, if it is one. */
+type Day = { date: LocalDate; row: number | undefined };
+
 const LONGEST_FILLED_GAP = 366;
 
 /**
@@ -49,11 +52,7 @@ function withDistinctNames<Row>(columns: Column<Row>[]): Column<Row>[] {
 }
 
 /** One row a day, from the very table that patterns are found in. */
-export function dailySheet({
-    entries,
-    tags,
-    health,
-}: DailySource): Sheet<LocalDate> {
+export function dailySheet({ entries, tags, health }: DailySource): Sheet<Day> {
     const table = toDailyTable({
         entries,
         tags: withBackDatedDays(tags, entries),
@@ -64,21 +63,22 @@ export function dailySheet({
 
     const onCheckInDays = (name: string, values: readonly number[]) => ({
         name,
-        of(date: LocalDate) {
-            const row = rowByDate.get(date);
+        of({ row }: Day) {
             const value = row === undefined ? null : values[row];
             return Number.isNaN(value) ? null : value;
         },
     });
 
     return {
-        rows: calendarOver([...table.dates, ...healthByDate.keys()]),
-        columns: withDistinctNames<LocalDate>([
-            { name: "localDate", of: date => date },
+        rows: calendarOver([...table.dates, ...healthByDate.keys()]).map(
+            date => ({ date, row: rowByDate.get(date) })
+        ),
+        columns: withDistinctNames<Day>([
+            { name: "localDate", of: day => day.date },
             onCheckInDays("avgMood", table.mood),
             ...(health ? HEALTH_VALUES : []).map(name => ({
                 name,
-                of: (date: LocalDate) => healthByDate.get(date)?.[name],
+                of: ({ date }: Day) => healthByDate.get(date)?.[name],
             })),
             ...table.factors.map(tag =>
                 onCheckInDays(
