@@ -10,6 +10,14 @@ import {
     toolSessions,
 } from "../schema/records";
 
+/** The tables that a report is worked out from. */
+export const REPORT_SOURCES = [
+    moodEntries,
+    journalEntries,
+    toolSessions,
+    cbtProgress,
+];
+
 async function readDays(db: Queries, dates: readonly LocalDate[]) {
     const { localDate, moodScore, tagIds } = moodEntries;
     const rows = await db

@@ -64,3 +64,7 @@ export async function deleteReports(
     const mondays = reports.map(report => report.weekStart);
     await db.delete(weeklyReports).where(isAmong(weekStart, mondays));
 }
+
+export async function countReports(db: Queries): Promise<number> {
+    return db.$count(weeklyReports);
+}

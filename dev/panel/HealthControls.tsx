@@ -1,3 +1,30 @@
+import { healthAnswer, healthFails, healthStore } from "../standIns/health";
+import { Choice } from "./Choice";
+
 export function HealthControls() {
-    return null;
+    return (
+        <section>
+            <h2>Health</h2>
+            <Choice
+                label="Health store"
+                setting={healthStore}
+                options={{ Android: "Health Connect", iOS: "Apple Health" }}
+            />
+            <Choice
+                label="Health access"
+                setting={healthAnswer}
+                options={{
+                    Grant: "granted",
+                    Deny: "denied",
+                    "Not installed": "needsInstall",
+                    Unsupported: "unavailable",
+                }}
+            />
+            <Choice
+                label="Health reads"
+                setting={healthFails}
+                options={{ Work: false, Fail: true }}
+            />
+        </section>
+    );
 }

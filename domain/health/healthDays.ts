@@ -6,9 +6,8 @@ import {
     toInstant,
 } from "../dates/localDate";
 import type { HealthDaily } from "../entities/healthDaily";
-
-export const HEALTH_VALUES = ["steps", "sleepMinutes", "restingHr"] as const;
-export type HealthValue = (typeof HEALTH_VALUES)[number];
+import { withoutUnfinishedSteps } from "../patterns/finishedHealth";
+import { HEALTH_VALUES, type HealthValue } from "../patterns/journal";
 
 export type DailyValues = Map<LocalDate, number>;
 export type TimeSpan = { start: Date; end: Date };
@@ -55,13 +54,12 @@ export function changedHealthDays(
     today: LocalDate
 ): HealthDaily[] {
     const storedOn = new Map(stored.map(day => [day.localDate, day]));
-    return read.flatMap(day => {
-        const finished = day.localDate < today ? day : { ...day, steps: null };
+    return withoutUnfinishedSteps(read, today).flatMap(day => {
         const before = (name: HealthValue) =>
             storedOn.get(day.localDate)?.[name] ?? null;
         const merged = healthDay(
             day.localDate,
-            name => finished[name] ?? before(name)
+            name => day[name] ?? before(name)
         );
         return HEALTH_VALUES.some(name => merged[name] !== before(name))
             ? [merged]

@@ -1,35 +1,37 @@
-import { averageOfDays, type ReportDay, tidyScore } from "./week";
+import { averageOfDays } from "../mood/moodScale";
+import { type ReportDay, tidyScore } from "./week";
 
-export const MIN_TAG_DAYS = 2;
-/** The least gap from the week's average that shows at one decimal. */
-const MIN_GAP = 0.1;
+const MIN_TAG_DAYS = 2;
+/** Between the days with a tag and the rest: half a face. */
+const MIN_GAP = 0.5;
 const TAGS_PER_SIDE = 3;
 
 export type RankedTag = { id: string; days: number; average: number };
 
-/** The tags whose days were furthest above and below the week's average. */
+/** The tags whose days were clearly brighter, or clearly harder, than the week's other days. */
 export function rankTags(days: readonly ReportDay[]) {
-    const weekAverage = averageOfDays(days);
-    const candidates = [...new Set(days.flatMap(day => day.tagIds))].flatMap(
-        (id): RankedTag[] => {
-            const tagged = days.filter(day => day.tagIds.includes(id));
-            return tagged.length < MIN_TAG_DAYS
-                ? []
-                : [{ id, days: tagged.length, average: averageOfDays(tagged) }];
-        }
-    );
-    const furthest = (direction: 1 | -1) => {
-        const gapOf = (tag: RankedTag) =>
-            tidyScore(direction * (tag.average - weekAverage));
-        return candidates
-            .filter(tag => gapOf(tag) >= MIN_GAP)
-            .sort(
-                (a, b) =>
-                    gapOf(b) - gapOf(a) ||
-                    b.days - a.days ||
-                    (a.id < b.id ? -1 : 1)
-            )
-            .slice(0, TAGS_PER_SIDE);
-    };
-    return { best: furthest(1), hardest: furthest(-1) };
+    const best: RankedTag[] = [];
+    const hardest: RankedTag[] = [];
+    for (const id of new Set(days.flatMap(day => day.tagIds))) {
+        const tagged = days.filter(day => day.tagIds.includes(id));
+        const others = days.filter(day => !tagged.includes(day));
+        if (tagged.length < MIN_TAG_DAYS || others.length === 0) continue;
+        const average = averageOfDays(tagged);
+        const gap = tidyScore(average - averageOfDays(others));
+        const tag = { id, days: tagged.length, average: tidyScore(average) };
+        if (gap >= MIN_GAP) best.push(tag);
+        if (gap <= -MIN_GAP) hardest.push(tag);
+    }
+    return { best: furthest(best, 1), hardest: furthest(hardest, -1) };
+}
+
+function furthest(tags: RankedTag[], direction: 1 | -1) {
+    return tags
+        .sort(
+            (a, b) =>
+                direction * (b.average - a.average) ||
+                b.days - a.days ||
+                (a.id < b.id ? -1 : 1)
+        )
+        .slice(0, TAGS_PER_SIDE);
 }

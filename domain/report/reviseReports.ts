@@ -1,13 +1,9 @@
 import { addDays, type LocalDate, MONDAY, weekdayOf } from "../dates/localDate";
 import type { WeeklyReport } from "../entities/weeklyReport";
+import { averageOfDays } from "../mood/moodScale";
 import { streakOn } from "../streak/streak";
 import { rankTags } from "./rankTags";
-import {
-    averageOfDays,
-    DAYS_PER_WEEK,
-    tidyScore,
-    type WeekRecords,
-} from "./week";
+import { DAYS_PER_WEEK, tidyScore, type WeekRecords } from "./week";
 
 export function weekBefore(monday: LocalDate): LocalDate {
     return addDays(monday, -DAYS_PER_WEEK);
@@ -21,7 +17,7 @@ function reportAlone(week: WeekRecords, createdAt: string): WeeklyReport {
     const dates = days.map(day => day.localDate);
     return {
         weekStart,
-        avgMood: averageOfDays(days),
+        avgMood: tidyScore(averageOfDays(days)),
         deltaVsPrev: null,
         topTags: best.map(tag => tag.id),
         lowTags: hardest.map(tag => tag.id),

@@ -20,9 +20,3 @@ export type WeekRecords = {
 export function tidyScore(score: number): number {
     return Math.round(score * 10_000) / 10_000;
 }
-
-/** Each day counts once, however many check-ins it has. */
-export function averageOfDays(days: readonly DayMood[]): number {
-    const total = days.reduce((sum, day) => sum + day.average, 0);
-    return tidyScore(total / days.length);
-}

@@ -1,8 +1,8 @@
 import { formatDate } from "../dates/format";
 import { weekdayOf } from "../dates/localDate";
-import { type DayMood, moodNearest } from "../mood/moodScale";
+import { averageOfDays, type DayMood, moodNearest } from "../mood/moodScale";
 import { listOf } from "../text/wording";
-import { averageOfDays, DAYS_PER_WEEK } from "./week";
+import { DAYS_PER_WEEK } from "./week";
 
 /** A report's title, and a question to reflect on that fits it. */
 export type WeekStory = { title: string; question: string };

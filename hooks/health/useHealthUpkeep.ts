@@ -1,1 +1,6 @@
-export function useHealthUpkeep() {}
+import { useOnAppState } from "../app/useForeground";
+import { useHealthSync } from "./useHealthSync";
+
+export function useHealthUpkeep() {
+    useOnAppState("active", useHealthSync().readAgain);
+}

@@ -1,3 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "../../../../constants/colors";
+import { formatWeek } from "../../../../domain/dates/format";
+import { weekOf } from "../../../../domain/dates/localDate";
+import { useToday } from "../../../../hooks/app/contexts";
+import { useNewReport } from "../../../../hooks/reports/useNewReport";
+import { OfferCard } from "./OfferCard";
+
 export function ReportOffer() {
-    return null;
+    const navigation = useNavigation();
+    const today = useToday();
+    const report = useNewReport();
+    if (!report) return null;
+    const { weekStart, dismiss } = report;
+    return (
+        <OfferCard
+            icon="email-open-heart-outline"
+            color={colors.moon}
+            title="Your weekly report is ready"
+            detail={`Look back on ${formatWeek(weekOf(weekStart), today)}`}
+            onPress={() => navigation.navigate("WeeklyReport", { weekStart })}
+            onDismiss={dismiss}
+        />
+    );
 }

@@ -1,0 +1,68 @@
+import { listTags } from "../../database/repositories/activityTags";
+import { listHealthDays } from "../../database/repositories/healthDaily";
+import {
+    findNeighbours,
+    findReport,
+} from "../../database/repositories/weeklyReports";
+import { readWeekRecords } from "../../database/repositories/weekRecords";
+import { type LocalDate, weekOf } from "../../domain/dates/localDate";
+import type { HealthDaily } from "../../domain/entities/healthDaily";
+import type { WeeklyReport } from "../../domain/entities/weeklyReport";
+import { type RankedTag, rankTags } from "../../domain/report/rankTags";
+import { weekBefore } from "../../domain/report/reviseReports";
+import type { ReportDay } from "../../domain/report/week";
+import { tellWeek, type WeekStory } from "../../domain/report/weekStory";
+import { streakThrough, type WeekStreak } from "../../domain/report/weekStreak";
+import {
+    refreshWeeklyReports,
+    type ReportContext,
+} from "./refreshWeeklyReports";
+
+export type NamedTag = RankedTag & { name: string };
+
+/** A report with all that its page shows. */
+export type Week = {
+    report: WeeklyReport;
+    days: ReportDay[];
+    story: WeekStory;
+    bestTags: NamedTag[];
+    hardestTags: NamedTag[];
+    streak: WeekStreak;
+    health: HealthDaily[];
+    earlier: LocalDate | null;
+    later: LocalDate | null;
+};
+
+/** Null for a week that has no check-in, or has not ended. */
+export function readWeek(
+    { db, clock }: ReportContext,
+    weekStart: LocalDate
+): Promise<Week | null> {
+    return db.transaction(async tx => {
+        await refreshWeeklyReports({ db: tx, clock });
+        const report = await findReport(tx, weekStart);
+        const [records] = await readWeekRecords(tx, [weekStart]);
+        if (!report || !records) return null;
+
+        const tags = await listTags(tx);
+        const named = (ranked: RankedTag) => {
+            const name = tags.find(tag => tag.id === ranked.id)?.name;
+            return name ? { ...ranked, name } : [];
+        };
+        const { best, hardest } = rankTags(records.days);
+        const { earlier, later } = await findNeighbours(tx, weekStart);
+        const carriedIn =
+            earlier?.weekStart === weekBefore(weekStart) ? earlier.streak : 0;
+        return {
+            report,
+            days: records.days,
+            story: tellWeek(records.days),
+            bestTags: best.flatMap(named),
+            hardestTags: hardest.flatMap(named),
+            streak: streakThrough(records, carriedIn),
+            health: await listHealthDays(tx, weekOf(weekStart)),
+            earlier: earlier?.weekStart ?? null,
+            later: later?.weekStart ?? null,
+        };
+    });
+}

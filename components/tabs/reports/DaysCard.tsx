@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+    eachDay,
+    type LocalDate,
+    weekOf,
+} from "../../../domain/dates/localDate";
+import { describeBasis } from "../../../domain/report/reportWording";
+import type { ReportDay } from "../../../domain/report/week";
+import { Card } from "../../common/card/Card";
+import { WeekdayBars } from "../../common/charts/WeekdayBars";
+import { Text } from "../../common/text/Text";
+
+type Props = { weekStart: LocalDate; days: readonly ReportDay[] };
+
+export function DaysCard({ weekStart, days }: Props) {
+    const navigation = useNavigation();
+    return (
+        <Card>
+            <Text variant="small" soft>
+                {describeBasis(days)}
+            </Text>
+            <WeekdayBars
+                days={eachDay(weekOf(weekStart)).map(date => ({
+                    date,
+                    average:
+                        days.find(day => day.localDate === date)?.average ??
+                        null,
+                }))}
+                onPressDay={date => navigation.navigate("History", { date })}
+            />
+        </Card>
+    );
+}

@@ -1,0 +1,55 @@
+import { formatDate } from "../dates/format";
+import type { WeeklyReport } from "../entities/weeklyReport";
+import { formatMood } from "../mood/formatMood";
+import { milestoneAfter } from "../streak/milestones";
+import { countOf, formatCount } from "../text/wording";
+import { type ReportDay, tidyScore } from "./week";
+import type { WeekStreak } from "./weekStreak";
+
+/** The gap between the two averages as they are shown, so that the figures on screen add up. */
+function shownChange({ avgMood, deltaVsPrev }: WeeklyReport) {
+    if (deltaVsPrev === null) return null;
+    const previous = tidyScore(avgMood - deltaVsPrev);
+    return Number(formatMood(avgMood)) - Number(formatMood(previous));
+}
+
+export function describeAverage(report: WeeklyReport): string {
+    const average = `Average ${formatMood(report.avgMood)}`;
+    const change = shownChange(report);
+    if (change === null) return `${average} · no check-ins the week before`;
+    if (change === 0) return `${average} · same as the week before`;
+    const direction = change > 0 ? "up" : "down";
+    return `${average} · ${direction} ${formatMood(Math.abs(change))} on the week before`;
+}
+
+export function describeBasis(days: readonly ReportDay[]): string {
+    const checkIns = days.reduce((sum, day) => sum + day.count, 0);
+    const basis = `${countOf(checkIns, "check-in")} on ${countOf(days.length, "day")}.`;
+    return checkIns > days.length
+        ? `${basis} Each day counts once in the average.`
+        : basis;
+}
+
+export function describeStreak(
+    { peak, milestone }: WeekStreak,
+    endedOn: number
+) {
+    const ending = `the week ended on ${endedOn}`;
+    if (milestone)
+        return {
+            title: `A milestone on ${formatDate(milestone.localDate, "weekday")}`,
+            detail: `${milestone.days} days in a row · ${ending}`,
+        };
+    if (endedOn === 0)
+        return {
+            title: `Your streak reached ${countOf(peak, "day")}`,
+            detail: `Sunday had no check-in, so ${ending}`,
+        };
+    const next = milestoneAfter(endedOn);
+    return {
+        title: `The week ended on a streak of ${formatCount(endedOn)}`,
+        detail: next
+            ? `${countOf(next - endedOn, "day")} from the ${next}-day milestone`
+            : "Every lily is open",
+    };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { linkHealth, unlinkHealth } from "../../actions/health/healthLink";
+import type { HealthObstacle } from "../../services/health/health";
+import { toast } from "../app/toast";
+import { useAction } from "../app/useAction";
+import { useAccess } from "../pro/useAccess";
+import { useSettings } from "../records/useSettings";
+import { useStoredHealth } from "./useStoredHealth";
+
+export function useHealthLink() {
+    const navigation = useNavigation();
+    const isLinked = useSettings().healthLinked;
+    const canRead = useAccess().can("health");
+    const storedDays = useStoredHealth().data?.counts.days;
+    const [obstacle, setObstacle] = useState<HealthObstacle | null>(null);
+    const [isAsking, setIsAsking] = useState(false);
+
+    const linking = useAction(linkHealth, {
+        failure: "Your health data couldn't be read. Please try again.",
+        onDone(outcome) {
+            if (outcome === "needsPro")
+                navigation.navigate("Paywall", { reason: "health" });
+            else if (outcome === "linked") toast("Health link is on");
+            else setObstacle(outcome);
+        },
+    });
+    const unlinking = useAction(unlinkHealth, {
+        onDone(_, whatWasRead) {
+            setIsAsking(false);
+            if (whatWasRead === "remove") toast("Health data removed");
+        },
+    });
+
+    return {
+        isLinked,
+        canRead,
+        storedDays: storedDays ?? 0,
+        /** On while the system asks, so that a refusal is seen to turn it off. */
+        isOn: isLinked || (canRead && linking.isRunning),
+        obstacle: isLinked ? null : obstacle,
+        toggle() {
+            setObstacle(null);
+            if (!isLinked) linking.run();
+            else if (storedDays !== 0) setIsAsking(true);
+            else unlinking.run("keep");
+        },
+        /** Whether what was read should be removed. */
+        isAsking,
+        ask: () => setIsAsking(true),
+        stopAsking: () => setIsAsking(false),
+        unlink: unlinking.run,
+    };
+}

@@ -1,0 +1,26 @@
+import { useQuery } from "@tanstack/react-query";
+import { syncHealth } from "../../actions/health/healthLink";
+import { useActionContext, useToday } from "../app/contexts";
+import { useAccess } from "../pro/useAccess";
+import { useSettings } from "../records/useSettings";
+
+/** Reads from the health store when the link becomes active, and as each day turns. */
+export function useHealthSync() {
+    const context = useActionContext();
+    const today = useToday();
+    const canRead = useAccess().can("health");
+    const isActive = useSettings().healthLinked && canRead;
+    const { isError, isSuccess, refetch } = useQuery({
+        queryKey: ["healthSync", isActive, today],
+        queryFn: () => syncHealth(context).then(() => today),
+        enabled: isActive,
+        gcTime: 0,
+    });
+    return {
+        hasSucceeded: isSuccess,
+        hasFailed: isError,
+        readAgain() {
+            if (isActive) void refetch({ cancelRefetch: false });
+        },
+    };
+}

@@ -1,0 +1,81 @@
+import { expect, test } from "./support/test";
+
+const link = app => app.role("switch", /^Health link/);
+
+async function openSettings(app, standIns) {
+    await app.open({ standIns: { subscription: "pro", ...standIns } });
+    await app.tap("Settings");
+}
+
+test("acceptance 12: denying access turns the toggle off and shows the hint", async ({
+    app,
+}) => {
+    await openSettings(app, { healthAnswer: "denied" });
+    await link(app).click();
+    await expect(app.text("Access was denied")).toBeVisible();
+    await expect(link(app)).not.toBeChecked();
+    await app.expectAccessible();
+    await app.tap("Open settings");
+    await expect.poll(() => app.get("lastLink")).toBe("health settings");
+
+    await app.set("healthStore", "Apple Health");
+    await link(app).click();
+    await expect(
+        app.text("Access is off, or Health has no data yet")
+    ).toBeVisible();
+    await expect(link(app)).not.toBeChecked();
+
+    await app.set("healthAnswer", "granted");
+    await link(app).click();
+    await expect(app.text("Health link is on")).toBeVisible();
+    await expect(link(app)).toBeChecked();
+    await expect(app.button("Open settings")).toBeHidden();
+});
+
+test("the link outlasts a failed read, and unlinking offers to remove", async ({
+    app,
+}) => {
+    await openSettings(app, {});
+    await app.tap(/^What is read/);
+    await expect(app.text("Nothing read yet")).toHaveCount(3);
+    await link(app).click();
+    await expect(
+        app.text(/^Yesterday: [\d,]+ steps · 29 days in all/)
+    ).toBeVisible();
+
+    await app.set("healthFails", true);
+    await app.returnAt("2027-01-24T09:00");
+    await expect(app.text("couldn't be read just now")).toBeVisible();
+    await expect(link(app)).toBeChecked();
+    await app.expectAccessible();
+    await app.set("healthFails", false);
+    await app.tap("Try again");
+    await expect(app.text("steps · 32 days in all")).toBeVisible();
+
+    await app.set("healthAnswer", "denied");
+    await app.returnAt("2027-02-02T09:00");
+    await expect(app.text("Nothing has come in for a week")).toBeVisible();
+
+    await link(app).click();
+    await app.tap("Turn off and keep");
+    await expect(link(app)).not.toBeChecked();
+    await app.tap(/^Remove what was read/);
+    await app.tap("Remove");
+    await expect(app.text("Nothing read yet")).toHaveCount(3);
+});
+
+test("turning the link on needs Pro, but turning it off never does", async ({
+    app,
+}) => {
+    await app.open({ sample: "season", standIns: { subscription: "lapsed" } });
+    await app.tap("Settings");
+    await app.choose("Health link, Paused until you have Pro again");
+    await app.tap("Turn off and remove");
+    await expect(link(app)).not.toBeChecked();
+    await expect(app.button(/^Remove what was read/)).toBeHidden();
+
+    await link(app).click();
+    await expect(app.heading("Moonpond Pro")).toBeVisible();
+    await app.tap("Close");
+    await expect(link(app)).not.toBeChecked();
+});

@@ -1,0 +1,95 @@
+import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
+import { aCheckIn } from "../builders/checkIn";
+import { expect, test } from "./support/test";
+
+const { work, outdoors, family } = BUILT_IN_TAGS;
+const moodEntries = [
+    ["09", "good"],
+    ["10", "okay"],
+    ["11", "okay"],
+    ["12", "awful", work],
+    ["13", "low", work],
+    ["14", "okay"],
+    ["15", "good"],
+    ["16", "great", outdoors, family],
+    ["17", "good", outdoors],
+].map(([day, mood, ...tags]) =>
+    aCheckIn(`2027-01-${day}`, { mood, tagIds: tags.map(tag => tag.id) })
+);
+const asPro = { rows: { moodEntries }, standIns: { subscription: "pro" } };
+const ANNOUNCEMENT = "Your weekly report is ready, Look back on 11–17 Jan";
+
+test("Home announces a report once Sunday ends, until it has been read", async ({
+    app,
+}) => {
+    await app.open({ ...asPro, time: "2027-01-17T22:00" });
+    await app.tap("Dismiss: Your weekly report is ready");
+    await expect(app.button(/^Your weekly report/)).toBeHidden();
+
+    await app.returnAt("2027-01-18T08:00");
+    await app.tap(ANNOUNCEMENT);
+    await expect(app.heading("A hard Tuesday, then you climbed")).toBeVisible();
+    for (const words of [
+        "Average 3.1 · down 0.4 on the week before",
+        /^Best days hadOutdoors2 days · mood 4.5$/,
+        /^Hardest days hadWork2 days · mood 1.5$/,
+        "A milestone on Friday",
+        "7 days in a row · the week ended on 9",
+    ])
+        await expect(app.text(words)).toBeVisible();
+    await app.expectAccessible();
+
+    await app.tap("Earlier report, 4–10 Jan");
+    await expect(app.heading("A glimpse of Saturday and Sunday")).toBeVisible();
+    await app.tap("All reports");
+    await expect(app.button(/, Average /)).toHaveCount(2);
+    await app.expectAccessible();
+
+    await app.tap("Back");
+    await app.tap("Back");
+    await expect(app.button("History")).toBeVisible();
+    await expect(app.button(ANNOUNCEMENT)).toBeHidden();
+});
+
+test("a report follows an edit and a delete in History", async ({ app }) => {
+    await app.open(asPro);
+    await app.tap(ANNOUNCEMENT);
+    await app.tap("Tuesday, Awful, 1.0");
+    await app.tap(/^Edit/);
+    await app.choose("Great");
+    await app.tap(/^Save/);
+    await app.tap("Back");
+    await expect(app.text("Average 3.7 · up 0.2")).toBeVisible();
+    await expect(
+        app.heading("A hard Wednesday, then you climbed")
+    ).toBeVisible();
+
+    await app.tap("Wednesday, Low, 2.0");
+    await app.tap(/^Delete/);
+    await app.page
+        .getByRole("dialog")
+        .getByRole("button", { name: "Delete" })
+        .click();
+    await app.tap("Back");
+    await expect(app.button("Wednesday, No check-in")).toBeVisible();
+    await expect(
+        app.text("3 days in a row · the week ended on 4")
+    ).toBeVisible();
+});
+
+test("without Pro a report is neither announced nor shown", async ({ app }) => {
+    await app.open(asPro);
+    await expect(app.button(ANNOUNCEMENT)).toBeVisible();
+    await app.set("subscription", "lapsed");
+    await expect(app.button(ANNOUNCEMENT)).toBeHidden();
+
+    await app.set("subscription", "pro");
+    await app.tap(ANNOUNCEMENT);
+    await app.set("subscription", "lapsed");
+    await expect(app.text("You have 2 reports so far")).toBeVisible();
+    await expect(app.text("Average 3.1")).toBeHidden();
+    await expect(app.button("Get help now")).toBeVisible();
+    await app.tap("About Pro");
+    await app.tap("Continue");
+    await expect(app.text("Average 3.1")).toBeVisible();
+});
