@@ -3,12 +3,12 @@ import {
     BREATHING_KINDS,
     RHYTHMS,
     SESSION_MINUTES,
-    sessionOf,
+    sessionSeconds,
     startOfBreath,
 } from "./breathing";
 
 test("a minute of box breathing finishes its fourth breath, at 64 s", () => {
-    expect(sessionOf(RHYTHMS.box, 1)).toEqual({ breaths: 4, seconds: 64 });
+    expect(sessionSeconds(RHYTHMS.box, 1)).toBe(64);
 });
 
 describe.each(BREATHING_KINDS)("%s", kind => {
@@ -17,7 +17,7 @@ describe.each(BREATHING_KINDS)("%s", kind => {
     test.each(SESSION_MINUTES)(
         "lasts its %i min and ends breathed out",
         minutes => {
-            const { seconds } = sessionOf(rhythm, minutes);
+            const seconds = sessionSeconds(rhythm, minutes);
             const last = breathAt(rhythm, seconds - 0.01);
             expect(seconds).toBeGreaterThanOrEqual(minutes * 60);
             expect(seconds).toBeLessThan(minutes * 60 + 19);

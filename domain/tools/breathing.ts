@@ -29,9 +29,12 @@ function cycleSeconds(rhythm: Rhythm): number {
 }
 
 /** The chosen minutes, rounded up to whole breaths: a session ends breathed out. */
-export function sessionOf(rhythm: Rhythm, minutes: SessionMinutes) {
+export function sessionSeconds(
+    rhythm: Rhythm,
+    minutes: SessionMinutes
+): number {
     const breaths = Math.ceil((minutes * 60) / cycleSeconds(rhythm));
-    return { breaths, seconds: breaths * cycleSeconds(rhythm) };
+    return breaths * cycleSeconds(rhythm);
 }
 
 /** Where a paused session picks up, since nobody can resume halfway through a hold. */

@@ -1,4 +1,4 @@
-export const NOTICED_LIMIT = 300;
+export const NOTICED_LIMIT = 500;
 
 export const SENSES = ["see", "feel", "hear", "smell", "taste"] as const;
 export type Sense = (typeof SENSES)[number];

@@ -1,0 +1,25 @@
+import {
+    groundingDraft,
+    insertToolSession,
+} from "../../database/repositories/toolSessions";
+import { toLocalDate } from "../../domain/dates/localDate";
+import type { ToolSession } from "../../domain/entities/toolSession";
+import type { Context } from "../context";
+
+export type FinishedTool = Pick<ToolSession, "kind" | "durationSec" | "note">;
+
+export function finishTool(
+    { db, clock, ids }: Context<"clock" | "ids">,
+    tool: FinishedTool
+): Promise<void> {
+    const now = clock.now();
+    return db.transaction(async tx => {
+        await insertToolSession(tx, {
+            id: ids.next(),
+            ...tool,
+            completedAt: now.toISOString(),
+            localDate: toLocalDate(now),
+        });
+        if (tool.kind === "grounding") await groundingDraft.clear(tx);
+    });
+}

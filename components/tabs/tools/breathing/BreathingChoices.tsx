@@ -1,0 +1,45 @@
+import { BREATHING_WORDS } from "../../../../data/tools/breathingWords";
+import type { BreathingChoice } from "../../../../database/repositories/toolSessions";
+import {
+    BREATHING_KINDS,
+    SESSION_MINUTES,
+} from "../../../../domain/tools/breathing";
+import { SegmentedControl } from "../../../common/segmented/SegmentedControl";
+import { Text } from "../../../common/text/Text";
+
+type Props = {
+    choice: BreathingChoice;
+    onChoose: (changes: Partial<BreathingChoice>) => void;
+};
+
+const KINDS = BREATHING_KINDS.map(value => ({
+    value,
+    label: BREATHING_WORDS[value].name,
+}));
+const LENGTHS = SESSION_MINUTES.map(value => ({
+    value,
+    label: `${value} min`,
+}));
+
+export function BreathingChoices({ choice, onChoose }: Props) {
+    return (
+        <>
+            <Text center>{BREATHING_WORDS[choice.kind].about}</Text>
+            <SegmentedControl
+                label="Rhythm"
+                options={KINDS}
+                value={choice.kind}
+                onChange={kind => onChoose({ kind })}
+            />
+            <SegmentedControl
+                label="Length"
+                options={LENGTHS}
+                value={choice.minutes}
+                onChange={minutes => onChoose({ minutes })}
+            />
+            <Text variant="caption" soft center>
+                If you feel dizzy, stop and breathe as usual.
+            </Text>
+        </>
+    );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { spacing } from "../../../../constants/layout";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { Frog } from "../../../common/art/Frog";
+import { Card } from "../../../common/card/Card";
+import { Icon } from "../../../common/icon/Icon";
+import { Text } from "../../../common/text/Text";
+
+const TITLE = "Come back to the room";
+const DETAIL = "5-4-3-2-1 grounding · about 3 min";
+
+export function GroundingCard() {
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    return (
+        <Card
+            label={`${TITLE}, ${DETAIL}`}
+            onPress={() => navigation.navigate("Grounding")}
+            style={styles.card}
+        >
+            {!isLargeText && <Frog pose="calm" size={46} />}
+            <View style={styles.words}>
+                <Text variant="strong">{TITLE}</Text>
+                <Text variant="small" soft>
+                    {DETAIL}
+                </Text>
+            </View>
+            <Icon name="chevron-right" color={colors.textSoft} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    words: { flex: 1 },
+});

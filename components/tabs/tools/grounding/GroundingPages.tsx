@@ -1,0 +1,97 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../../constants/layout";
+import { SENSE_WORDS } from "../../../../data/tools/groundingWords";
+import {
+    type Noticed,
+    NOTICED_LIMIT,
+    SENSES,
+} from "../../../../domain/tools/grounding";
+import {
+    type KeepNoticed,
+    useGrounding,
+} from "../../../../hooks/tools/useGrounding";
+import { Button } from "../../../common/buttons/Button";
+import { Notice } from "../../../common/card/Notice";
+import { Field } from "../../../common/field/Field";
+import { PageHeader } from "../../../common/header/PageHeader";
+import { ProgressBar } from "../../../common/progress/ProgressBar";
+import { Screen } from "../../../common/screen/Screen";
+import { Problem } from "../../../common/text/Problem";
+import { Text } from "../../../common/text/Text";
+import { HelpLink } from "../../../crisis/HelpLink";
+import { NightGlow } from "../NightGlow";
+import { SenseGuide } from "./SenseGuide";
+import { SENSE_LOOKS } from "./senseLooks";
+
+type Props = { draft: Noticed | null; keep: KeepNoticed };
+
+export function GroundingPages({ draft, keep }: Props) {
+    const grounding = useGrounding(draft, keep);
+    const { sense, page, back } = grounding;
+    const { color } = SENSE_LOOKS[sense];
+
+    const position = (
+        <Text variant="small" soft maxScale={1.2} style={styles.position}>
+            {page + 1} of {SENSES.length}
+        </Text>
+    );
+    const footer = (
+        <>
+            <HelpLink risk={grounding.risk} />
+            <Problem message={grounding.problem} center />
+            <View style={styles.buttons}>
+                {back && (
+                    <Button label="Back" tone="secondary" onPress={back} />
+                )}
+                <Button
+                    label={grounding.isLast ? "Finish" : "Next"}
+                    busy={grounding.isSaving}
+                    onPress={grounding.next}
+                    style={styles.next}
+                />
+            </View>
+        </>
+    );
+
+    return (
+        <Screen
+            // Each sense starts at the top of its page.
+            key={sense}
+            backdrop={<NightGlow />}
+            header={<PageHeader close title="Grounding" right={position} />}
+            footer={footer}
+        >
+            <ProgressBar
+                label="Senses so far"
+                fraction={(page + 1) / SENSES.length}
+                color={color}
+            />
+            {grounding.isResumed && (
+                <Notice
+                    message="What you wrote last time is still here."
+                    action={{
+                        label: "Clear it",
+                        onPress: grounding.startAfresh,
+                    }}
+                />
+            )}
+            <SenseGuide key={sense} sense={sense} />
+            <Field
+                label="Write it down, if you like"
+                placeholder={SENSE_WORDS[sense].example}
+                multiline
+                lines={2}
+                limit={grounding.error ? NOTICED_LIMIT : undefined}
+                error={grounding.error}
+                value={grounding.text}
+                onChangeText={grounding.type}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    position: { marginRight: 10 },
+    buttons: { flexDirection: "row", gap: spacing.gap },
+    next: { flex: 1 },
+});

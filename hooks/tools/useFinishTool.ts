@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { type FinishedTool, finishTool } from "../../actions/tools/finishTool";
+import { assessRisk } from "../../domain/risk/assessRisk";
+import { useServices } from "../app/contexts";
+import { useAction } from "../app/useAction";
+
+/** Logs a tool, then puts the finish screen in its place, or the crisis card if its note calls for that. */
+export function useFinishTool() {
+    const navigation = useNavigation();
+    const { haptics } = useServices();
+    const { run, isRunning, problem } = useAction(finishTool, {
+        inline: true,
+        onDone(_, tool) {
+            const { level, isUrgent } = assessRisk(tool.note ?? "");
+            if (level === "crisis")
+                return navigation.dispatch(
+                    StackActions.replace("Crisis", { isUrgent })
+                );
+            haptics.success();
+            navigation.dispatch(StackActions.replace("ToolFinished", tool));
+        },
+    });
+    return {
+        finish(tool: FinishedTool) {
+            // A tap while the screen fades out would log it twice.
+            if (navigation.isFocused()) run(tool);
+        },
+        isSaving: isRunning,
+        problem,
+    };
+}

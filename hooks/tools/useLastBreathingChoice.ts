@@ -1,0 +1,17 @@
+import {
+    type BreathingChoice,
+    lastBreathingChoice,
+} from "../../database/repositories/toolSessions";
+import { useStateValue } from "../records/useStateValue";
+
+const FIRST_CHOICE: BreathingChoice = {
+    kind: "box",
+    minutes: 1,
+    vibrates: true,
+};
+
+/** Null while it is being read. Breathing works even if the read fails. */
+export function useLastBreathingChoice(): BreathingChoice | null {
+    const { data, isPending } = useStateValue(lastBreathingChoice);
+    return isPending ? null : (data ?? FIRST_CHOICE);
+}

@@ -1,0 +1,84 @@
+import { StyleSheet } from "react-native";
+import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
+import { Button } from "../../../components/common/buttons/Button";
+import { Card } from "../../../components/common/card/Card";
+import { EqualColumns } from "../../../components/common/card/EqualColumns";
+import { FigureCard } from "../../../components/common/card/FigureCard";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { EmptyState } from "../../../components/common/states/EmptyState";
+import { Text } from "../../../components/common/text/Text";
+import { NightGlow } from "../../../components/tabs/tools/NightGlow";
+import { BREATHING_WORDS } from "../../../data/tools/breathingWords";
+import { formatCount } from "../../../domain/text/wording";
+import { formatSeconds } from "../../../domain/tools/formatSeconds";
+import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { useGoBack } from "../../../hooks/app/useGoBack";
+import { useToolsThisWeek } from "../../../hooks/tools/useToolsThisWeek";
+import type { ScreenProps } from "../../../navigation/routes/routes";
+
+const TITLE = "You took a moment for yourself";
+
+export function ToolFinishedScreen({
+    route,
+    navigation,
+}: ScreenProps<"ToolFinished">) {
+    const { kind, durationSec, note } = route.params;
+    const goBack = useGoBack();
+    const { data: thisWeek } = useToolsThisWeek();
+    const tool =
+        kind === "grounding" ? kind : BREATHING_WORDS[kind].title.toLowerCase();
+    useAnnounce(`Finished. ${TITLE}`);
+
+    return (
+        <Screen
+            backdrop={<NightGlow />}
+            header={<PageHeader close />}
+            footer={
+                <>
+                    <Button
+                        label="Check in"
+                        onPress={() => navigation.replace("CheckIn")}
+                    />
+                    <Button
+                        label="Not now"
+                        tone="quiet"
+                        small
+                        onPress={goBack}
+                    />
+                </>
+            }
+        >
+            <EmptyState
+                art={<FrogOnPad pose="calm" icon="check" />}
+                title={TITLE}
+                message="How do you feel now? Calmer or just the same, either is fine."
+            >
+                <EqualColumns>
+                    <FigureCard
+                        figure={formatSeconds(durationSec)}
+                        label={`of ${tool}`}
+                    />
+                    <FigureCard
+                        figure={
+                            thisWeek === undefined ? "–" : formatCount(thisWeek)
+                        }
+                        label={`calming ${thisWeek === 1 ? "tool" : "tools"} this week`}
+                    />
+                </EqualColumns>
+                {note ? (
+                    <Card style={styles.note}>
+                        <Text variant="strong" role="heading">
+                            What you noticed
+                        </Text>
+                        <Text variant="small" soft>
+                            {note}
+                        </Text>
+                    </Card>
+                ) : null}
+            </EmptyState>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ note: { alignSelf: "stretch" } });

@@ -1,0 +1,140 @@
+import { expect, test } from "./support/test";
+
+const figure = (app, words) => app.role("img", words);
+
+test.describe("breathing", () => {
+    test.beforeEach(({ page }) => page.clock.install());
+
+    /** Begins with the page's timers stopped, so that only the test moves time. */
+    async function begin(app) {
+        await app.button("Begin").waitFor();
+        const now = await app.page.evaluate(() => Date.now());
+        await app.page.clock.pauseAt(now + 30_000);
+        await app.tap("Begin");
+        await expect(app.text("Breathe in")).toBeVisible();
+    }
+
+    async function skipToEnd(app) {
+        await app.page.clock.fastForward("05:30");
+        await app.page.clock.resume();
+    }
+
+    test("marks each phase, keeps time, and pauses in the background", async ({
+        app,
+    }) => {
+        const { clock } = app.page;
+        const frog = app.page.getByTestId("breathing-frog");
+        await app.page.emulateMedia({ reducedMotion: "no-preference" });
+        await app.open();
+        await app.goTo("Tools");
+        await app.expectAccessible();
+        await app.tap("Box breathing, 4-4-4-4");
+        await app.choose("3 min");
+        await app.expectAccessible();
+        const empty = await frog.boundingBox();
+
+        await begin(app);
+        await clock.runFor(4100);
+        await expect(app.text("with soft shoulders · 4")).toBeVisible();
+        expect((await frog.boundingBox()).width).toBeGreaterThan(
+            empty.width * 1.2
+        );
+        await expect.poll(() => app.get("pulseCount")).toBe(2);
+
+        // One very late timer.
+        await clock.fastForward(37_000);
+        await expect(app.text("slowly and evenly · 3")).toBeVisible();
+
+        await app.returnAt("2027-01-21T21:10");
+        await expect(app.text("Paused")).toBeVisible();
+        await clock.fastForward("10:00");
+        await app.tap("Resume");
+        await expect(app.text("through your nose · 4")).toBeVisible();
+        await expect(app.text("2:40 left")).toBeVisible();
+
+        await skipToEnd(app);
+        await expect(figure(app, "3:12 of box breathing")).toBeVisible();
+        await app.expectAccessible();
+        await app.tap("Check in");
+        await expect(app.button("Save check-in")).toBeVisible();
+    });
+
+    test("is offered after a low check-in, and only a finished session is logged", async ({
+        app,
+    }) => {
+        const offer = app.button(/^A minute of breathing/);
+        await app.open();
+        await app.tap("Low");
+        await app.tap("Save check-in");
+        await offer.click();
+        await app.tap("Turn vibration off");
+        await app.tap("Begin");
+        await app.tap("Close");
+
+        await offer.click();
+        await begin(app);
+        await skipToEnd(app);
+        await expect(figure(app, "1:00 of coherent breathing")).toBeVisible();
+        await expect(figure(app, "1 calming tool this week")).toBeVisible();
+        expect(await app.get("pulseCount")).toBeNull();
+        await app.tap("Not now");
+        await expect(app.button("Breathe")).toBeVisible();
+        await expect(offer).toBeHidden();
+    });
+});
+
+test.describe("grounding", () => {
+    const field = app => app.field("Write it down, if you like");
+
+    async function start(app) {
+        await app.goTo("Tools");
+        await app.tap(/^Come back to the room/);
+    }
+
+    async function walkToLastPage(app) {
+        for (const sense of ["see", "feel", "hear", "smell"]) {
+            await expect(
+                app.heading(new RegExp(`you can ${sense}$`))
+            ).toBeVisible();
+            await app.tap("Next");
+        }
+    }
+
+    test("keeps what was typed, and is logged once when finished", async ({
+        app,
+    }) => {
+        await app.open();
+        await start(app);
+        await field(app).fill("A blue mug");
+        await app.expectAccessible();
+        await app.tap("Close");
+
+        await start(app);
+        await expect(field(app)).toHaveValue("A blue mug");
+        await walkToLastPage(app);
+        await field(app).fill("Mint");
+        await app
+            .button("Finish")
+            .evaluate(button => [button.click(), button.click()]);
+        await expect(
+            app.text("I could see: A blue mug I could taste: Mint")
+        ).toBeVisible();
+        await expect(figure(app, "1 calming tool this week")).toBeVisible();
+        await app.tap("Not now");
+
+        await start(app);
+        await expect(field(app)).toHaveValue("");
+    });
+
+    test("ends on the crisis card when its words call for it", async ({
+        app,
+    }) => {
+        await app.open();
+        await start(app);
+        await field(app).fill("I want to kill myself");
+        await expect(app.button(/Talk to someone/)).toBeVisible();
+        await walkToLastPage(app);
+        await app.tap("Finish");
+        await expect(app.button(/^Call 911/)).toBeVisible();
+    });
+});
