@@ -1,15 +1,14 @@
-import type { Queries } from "../../database/database";
 import { findUnfinishedAttempt } from "../../database/repositories/cbtProgress";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { Worksheet } from "../../domain/cbt/worksheet";
-import type { Ids } from "../../services/ids/ids";
+import type { Context } from "../context";
 import { readWorksheet } from "./readWorksheet";
 
 export type OpenedSession = { id: string; stepIndex: number; sheet: Worksheet };
 
 /** The attempt under way, or a new one. Merely opening stores nothing. */
 export async function openSession(
-    { db, ids }: { db: Queries; ids: Ids },
+    { db, ids }: Context<"ids">,
     key: SessionKey
 ): Promise<OpenedSession> {
     const attempt = (await findUnfinishedAttempt(db, key)) ?? {

@@ -10,6 +10,7 @@ import { progressOf } from "../../domain/cbt/progress";
 import { cbtProgressSchema } from "../../domain/entities/cbtProgress";
 import { aNight } from "../../test/builders/cbt";
 import { testContext } from "../../test/builders/context";
+import { deleteAttempt } from "./deleteAttempt";
 import { openSession } from "./openSession";
 import { saveAttempt } from "./saveAttempt";
 import { saveNight } from "./saveNight";
@@ -150,4 +151,29 @@ it("keeps one night for each morning, and counts none as a session", async () =>
         finishedCount: 0,
         upNext: { number: 1, isUnderWay: false },
     });
+});
+
+it("leaves no record of a night that was cleared", async () => {
+    const morning = "2027-01-21";
+    await saveNight(context, { morning, night: aNight() });
+    await saveNight(context, { morning, night: {} });
+    expect(
+        await listNights(context.db, { from: morning, to: morning })
+    ).toEqual([]);
+});
+
+it("keeps the safety answers until the programme's last attempt is deleted", async () => {
+    const first = await finish(sleep("how-sleep-works"), {
+        sleepConditions: ["none"],
+    });
+    const second = await finish(sleep("bed-means-sleep"), {
+        sleepConditions: ["bipolar"],
+    });
+    const known = async () =>
+        (await openSession(context, sleep("wind-down"))).sheet.answers;
+
+    await deleteAttempt(context, second);
+    expect(await known()).toEqual({ sleepConditions: ["bipolar"] });
+    await deleteAttempt(context, first);
+    expect(await known()).toEqual({});
 });

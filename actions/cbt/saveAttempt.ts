@@ -15,7 +15,7 @@ import {
 } from "../../domain/cbt/standing";
 import { toLocalDate } from "../../domain/dates/localDate";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
-import type { Clock } from "../../services/clock/clock";
+import type { Context } from "../context";
 
 export type AttemptDraft = Pick<
     CbtProgress,
@@ -43,7 +43,7 @@ async function updateStanding(
 
 /** Saving twice leaves one attempt, and a finished attempt never changes. */
 export function saveAttempt(
-    { db, clock }: { db: Queries; clock: Clock },
+    { db, clock }: Context<"clock">,
     { isFinished, ...draft }: AttemptDraft
 ): Promise<void> {
     return db.transaction(async tx => {

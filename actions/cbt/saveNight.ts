@@ -1,18 +1,22 @@
-import type { Queries } from "../../database/database";
-import { putProgress } from "../../database/repositories/cbtProgress";
+import {
+    deleteProgress,
+    putProgress,
+} from "../../database/repositories/cbtProgress";
 import { ongoingRecord } from "../../domain/cbt/ongoingRecord";
 import {
     type DiaryNight,
+    isBlankNight,
     nightIdOf,
     SLEEP_DIARY,
 } from "../../domain/cbt/sleep/night";
-import type { Clock } from "../../services/clock/clock";
+import type { Context } from "../context";
 
-/** A morning has one night: saving it again replaces it. */
+/** A morning has one night: saving it again replaces it, and a blank one removes it. */
 export function saveNight(
-    { db, clock }: { db: Queries; clock: Clock },
+    { db, clock }: Context<"clock">,
     { morning, night }: DiaryNight
 ): Promise<void> {
     const fields = { ...SLEEP_DIARY, id: nightIdOf(morning), answers: night };
+    if (isBlankNight(night)) return deleteProgress(db, fields.id);
     return putProgress(db, ongoingRecord(fields, clock.now(), morning));
 }

@@ -65,6 +65,19 @@ export async function findLatestAttempt(
     return row ?? null;
 }
 
+export async function findLastFinished(
+    db: Queries,
+    programme: string
+): Promise<CbtProgress | null> {
+    const [row] = await db
+        .select()
+        .from(cbtProgress)
+        .where(and(eq(programId, programme), isFinished))
+        .orderBy(desc(completedAt))
+        .limit(1);
+    return row ?? null;
+}
+
 /** Newest first. */
 export async function listAttemptIds(
     db: Queries,

@@ -12,8 +12,6 @@ import { sleepWindowSchema } from "./sleep/sleepWindow";
 /** By question id. An imported value can have any shape. */
 export type Answers = CbtProgress["answers"];
 
-export const MAX_ANSWER_LENGTH = 2000;
-export const MAX_ITEM_LENGTH = 200;
 export const MAX_RATING = 100;
 
 const rating = z.number().min(0).max(MAX_RATING);
@@ -69,12 +67,9 @@ export function writtenItems(all: Item[] = []): Item[] {
     return all.filter(item => item.text.trim() !== "");
 }
 
-/** Each piece of text that the user typed for these questions. */
-export function typedAnswers(
-    questions: Question[],
-    answers: Answers
-): string[] {
-    return questions.flatMap(question => {
+/** Everything that the user typed for these questions, as one text. */
+export function typedText(questions: Question[], answers: Answers): string {
+    const pieces = questions.flatMap(question => {
         switch (question.kind) {
             case "text":
                 return answerTo(question, answers) ?? [];
@@ -86,4 +81,5 @@ export function typedAnswers(
                 return [];
         }
     });
+    return pieces.join("\n");
 }

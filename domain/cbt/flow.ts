@@ -1,5 +1,5 @@
 import { assessRisk } from "../risk/assessRisk";
-import { type Answers, answerTo, typedAnswers } from "./answers";
+import { type Answers, answerTo, typedText } from "./answers";
 import {
     type Condition,
     type Session,
@@ -46,9 +46,7 @@ function holds(condition: Condition, answers: Answers): boolean {
 }
 
 const showsRisk = (step: Step, answers: Answers) =>
-    typedAnswers(step.questions, answers).some(
-        text => assessRisk(text).level === "crisis"
-    );
+    assessRisk(typedText(step.questions, answers)).level === "crisis";
 
 /**
  * The steps that these answers lead through. After an answer that shows risk,

@@ -1,4 +1,5 @@
-import { type Answers, answerTo } from "./answers";
+import { assessRisk, type RiskAssessment } from "../risk/assessRisk";
+import { type Answers, answerTo, typedText } from "./answers";
 import { questionsIn } from "./content/catalogue";
 import type { Programme, Session, Step } from "./content/programme";
 import type { Question } from "./content/question";
@@ -23,6 +24,7 @@ export type Recap = {
     shifts: Shift[];
     answered: Answered[];
     practice: string | null;
+    risk: RiskAssessment;
 };
 
 const PRACTICE_IDS = ["practice", "otherPractice"];
@@ -94,5 +96,6 @@ export function recapOf(sheet: Worksheet): Recap {
             answers
         ),
         practice: chosen,
+        risk: assessRisk(typedText(questions, answers)),
     };
 }

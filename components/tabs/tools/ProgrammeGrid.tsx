@@ -1,3 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import { listProgrammes } from "../../../domain/cbt/content/catalogue";
+import { useProgress } from "../../../hooks/cbt/useProgress";
+import { Loaded } from "../../common/states/Loaded";
+import { SectionTitle } from "../../common/text/SectionTitle";
+import { ProgrammeTile } from "../cbt/programme/ProgrammeTile";
+
 export function ProgrammeGrid() {
-    return null;
+    const progress = useProgress();
+    return (
+        <>
+            <SectionTitle title="CBT programmes" />
+            <Loaded query={progress}>
+                {progressIn => (
+                    <View style={styles.grid}>
+                        {listProgrammes().map(programme => (
+                            <ProgrammeTile
+                                key={programme.id}
+                                progress={progressIn(programme)}
+                            />
+                        ))}
+                    </View>
+                )}
+            </Loaded>
+        </>
+    );
 }
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+});

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import sharedSteps from "../../../data/cbt/sharedSteps.json";
-import { answerReference, questionSchema, slug, wording } from "./question";
+import {
+    answerReference,
+    iconName,
+    questionSchema,
+    slug,
+    wording,
+} from "./question";
 
 const conditionSchema = z.union([
     z.enum(["sleepChangesSafe", "sleepChangesRuledOut"]),
@@ -30,7 +36,11 @@ export const stepSchema = z.preprocess(
         body: z.array(wording).default([]),
         points: z
             .array(
-                z.strictObject({ icon: slug, title: wording, text: wording })
+                z.strictObject({
+                    icon: iconName,
+                    title: wording,
+                    text: wording,
+                })
             )
             .default([]),
         example: exampleSchema.optional(),

@@ -1,9 +1,13 @@
 import { z } from "zod";
+import type { IconName } from "../../../constants/icons";
 import optionSets from "../../../data/cbt/options.json";
 import { clockTimeField } from "../../entities/fields";
 
 export const wording = z.string().min(1);
 export const slug = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+
+/** A test checks each name against the icon font. */
+export const iconName = slug.pipe(z.custom<IconName>());
 
 /** A question's id or, for an earlier session's answer, `session.question`. */
 export const answerReference = z.string().regex(/^([a-z-]+\.)?[a-zA-Z]+$/);
@@ -15,7 +19,7 @@ const optionSchema = z.strictObject({
     id: slug,
     label: wording,
     detail: wording.optional(),
-    icon: slug.optional(),
+    icon: iconName.optional(),
     /** Shown once the option is chosen. */
     feedback: wording.optional(),
     /** Choosing it offers the crisis card. */

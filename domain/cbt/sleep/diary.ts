@@ -1,5 +1,10 @@
 import { isWithin, lastDays, type LocalDate } from "../../dates/localDate";
-import { type DiaryNight, readNight, type Sleep } from "./night";
+import {
+    type DiaryNight,
+    type NightTimes,
+    readNight,
+    type Sleep,
+} from "./night";
 
 export const NIGHTS_NEEDED = 7;
 
@@ -24,6 +29,16 @@ export function recentNights(
 ): DiaryNight[] {
     const recent = lastDays(RECENT_DAYS, today);
     return diary.filter(({ morning }) => isWithin(morning, recent));
+}
+
+/** The clock times of the latest whole night. Time awake is never copied. */
+export function usualTimes(diary: DiaryNight[]): NightTimes | null {
+    const latest = diary
+        .filter(({ night }) => readNight(night).status === "complete")
+        .at(-1);
+    if (!latest) return null;
+    const { intoBed, lightsOut, finalWaking, outOfBed } = latest.night;
+    return { intoBed, lightsOut, finalWaking, outOfBed };
 }
 
 /** Its efficiency is that of the totals, not the mean of the nights' own. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { LocalDate } from "../../dates/localDate";
 import { clockTimeField, countField } from "../../entities/fields";
 import type { SessionKey } from "../content/programme";
-import { MINUTES_PER_HOUR, minutesBetween } from "./minutes";
+import { MINUTES_PER_HOUR, minutesBetween } from "../../dates/minutes";
 
 /** Each night is a record of its own under this key, dated by its morning. */
 export const SLEEP_DIARY: SessionKey = {
@@ -38,7 +38,14 @@ export const nightSchema = z.object({
 });
 
 export type Night = z.infer<typeof nightSchema>;
+export type NightTimes = Pick<
+    Night,
+    "intoBed" | "lightsOut" | "finalWaking" | "outOfBed"
+>;
 export type DiaryNight = { morning: LocalDate; night: Night };
+
+export const isBlankNight = (night: Night) =>
+    Object.values(night).every(part => part === undefined);
 
 export const NIGHT_LABELS: Record<keyof Night, string> = {
     intoBed: "Into bed",

@@ -3,7 +3,11 @@ import { formatTime } from "../../dates/format";
 import { addDays, type ClockTime, type LocalDate } from "../../dates/localDate";
 import { clockTimeField, localDateField } from "../../entities/fields";
 import { averageOf, measure, NIGHTS_NEEDED, recentNights } from "./diary";
-import { MINUTES_PER_HOUR, minutesBetween, timeBefore } from "./minutes";
+import {
+    MINUTES_PER_HOUR,
+    minutesBetween,
+    timeBefore,
+} from "../../dates/minutes";
 import { type DiaryNight, efficiencyOf, type Sleep } from "./night";
 
 export const SHORTEST_WINDOW = 6 * MINUTES_PER_HOUR;
@@ -28,7 +32,7 @@ export type WindowAdvice =
     | { kind: "stop" }
     | { kind: "needsRisingTime" }
     | { kind: "needsNights"; missing: number }
-    | { kind: "tooSoon"; reviewOn: LocalDate }
+    | { kind: "tooSoon"; window: SleepWindow; reviewOn: LocalDate }
     | { kind: "offer"; window: SleepWindow; change: WindowChange; week: Sleep };
 
 type Situation = {
@@ -76,8 +80,11 @@ export function adviseWindow({
 }: Situation): WindowAdvice {
     if (hasDozedOff(diary, today)) return { kind: "stop" };
 
-    const reviewOn = current && addDays(current.since, DAYS_BETWEEN_CHANGES);
-    if (reviewOn && today < reviewOn) return { kind: "tooSoon", reviewOn };
+    if (current) {
+        const reviewOn = addDays(current.since, DAYS_BETWEEN_CHANGES);
+        if (today < reviewOn)
+            return { kind: "tooSoon", window: current, reviewOn };
+    }
 
     const nights = measure(recentNights(diary, today))
         .filter(({ morning }) => !current || morning > current.since)

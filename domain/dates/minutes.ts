@@ -1,8 +1,4 @@
-import {
-    type ClockTime,
-    clockTimeOf,
-    partsOfTime,
-} from "../../dates/localDate";
+import { type ClockTime, clockTimeOf, partsOfTime } from "./localDate";
 
 export const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -26,4 +22,13 @@ export function timeBefore(time: ClockTime, minutes: number): ClockTime {
         Math.floor(result / MINUTES_PER_HOUR),
         result % MINUTES_PER_HOUR
     );
+}
+
+/** "45 min", "7 h" or "6 h 20 min". */
+export function formatMinutes(total: number): string {
+    const rounded = Math.round(total);
+    const hours = Math.floor(rounded / MINUTES_PER_HOUR);
+    const minutes = rounded % MINUTES_PER_HOUR;
+    if (hours === 0) return `${minutes} min`;
+    return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

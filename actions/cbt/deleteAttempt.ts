@@ -1,0 +1,23 @@
+import {
+    deleteProgress,
+    listSessionTallies,
+} from "../../database/repositories/cbtProgress";
+import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
+import type { CbtProgress } from "../../domain/entities/cbtProgress";
+import type { Context } from "../context";
+
+/** The programme's standing answers guard its other attempts, so they go only with the last. */
+export function deleteAttempt(
+    { db }: Context,
+    { id, programId }: Pick<CbtProgress, "id" | "programId">
+): Promise<void> {
+    return db.transaction(async tx => {
+        await deleteProgress(tx, id);
+        const hasOthers = (await listSessionTallies(tx)).some(
+            tally =>
+                tally.programId === programId &&
+                tally.sessionId !== STANDING_SESSION_ID
+        );
+        if (!hasOthers) await deleteProgress(tx, standingIdOf(programId));
+    });
+}

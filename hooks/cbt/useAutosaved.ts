@@ -1,0 +1,24 @@
+import { useState } from "react";
+import type { Context } from "../../actions/context";
+import { latestWins } from "../../database/latestWins";
+import { useActionContext } from "../app/contexts";
+
+/** State that is written to the database on every change. */
+export function useAutosaved<Value>(
+    initial: Value,
+    save: (context: Context<"clock">, value: Value) => Promise<void>
+) {
+    const context = useActionContext();
+    const [value, setValue] = useState(initial);
+    const [isUnsaved, setIsUnsaved] = useState(false);
+    const [write] = useState(() =>
+        latestWins((next: Value) => save(context, next))
+    );
+
+    function change(next: Value) {
+        setValue(next);
+        void write(next).then(isSaved => setIsUnsaved(!isSaved));
+    }
+
+    return { value, change, isUnsaved, retry: () => change(value) };
+}

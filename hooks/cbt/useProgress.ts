@@ -1,0 +1,36 @@
+import { useIsFocused } from "@react-navigation/native";
+import { readPractice } from "../../actions/cbt/readThisWeek";
+import { listSessionTallies } from "../../database/repositories/cbtProgress";
+import { cbtProgress } from "../../database/schema/records";
+import type { Programme } from "../../domain/cbt/content/programme";
+import { progressOf } from "../../domain/cbt/progress";
+import { useAccess } from "../pro/useAccess";
+import { useRecords } from "../records/useRecords";
+
+/** Its data tells how far the user has come in any programme. */
+export function useProgress() {
+    const access = useAccess();
+    const {
+        data: tallies,
+        isError,
+        refetch,
+    } = useRecords({
+        key: ["sessionTallies"],
+        from: [cbtProgress],
+        read: listSessionTallies,
+        enabled: useIsFocused(),
+    });
+    const data =
+        tallies &&
+        ((programme: Programme) => progressOf(programme, tallies, access));
+    return { data, isError, refetch };
+}
+
+export function usePractice(programId: string) {
+    return useRecords({
+        key: ["practice", programId],
+        from: [cbtProgress],
+        read: db => readPractice(db, programId),
+        enabled: useIsFocused(),
+    }).data;
+}

@@ -1,0 +1,92 @@
+import { useQuery } from "@tanstack/react-query";
+import { useId, useState } from "react";
+import { type OpenedSession, openSession } from "../../actions/cbt/openSession";
+import { type AttemptDraft, saveAttempt } from "../../actions/cbt/saveAttempt";
+import { typedText } from "../../domain/cbt/answers";
+import type { SessionKey } from "../../domain/cbt/content/programme";
+import type { Question } from "../../domain/cbt/content/question";
+import { placeAt } from "../../domain/cbt/flow";
+import { useActionContext } from "../app/contexts";
+import { useAction } from "../app/useAction";
+import { useGoBack } from "../app/useGoBack";
+import { useLeaveGuard } from "../app/useLeaveGuard";
+import { useCrisisCheck } from "../safety/useCrisisCheck";
+import { useRiskOf } from "../safety/useRiskOf";
+import { useAutosaved } from "./useAutosaved";
+
+/** The session as the screen found it, read once. */
+export function useOpenedSession(key: SessionKey) {
+    const context = useActionContext();
+    return useQuery({
+        queryKey: ["openedSession", key, useId()],
+        queryFn: () => openSession(context, key),
+        gcTime: 0,
+    });
+}
+
+export type SessionControls = ReturnType<typeof useSessionPlayer>;
+
+export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
+    const { programme, session } = sheet;
+    const {
+        value: draft,
+        change,
+        isUnsaved,
+        retry,
+    } = useAutosaved<AttemptDraft>(
+        {
+            id,
+            programId: programme.id,
+            sessionId: session.id,
+            stepIndex,
+            answers: sheet.answers,
+        },
+        saveAttempt
+    );
+    // Kept rather than derived: finding it assesses every answer for risk,
+    // which no keystroke should pay for.
+    const [place, setPlace] = useState(() =>
+        placeAt(session, sheet.answers, stepIndex)
+    );
+    const [isFinished, setIsFinished] = useState(false);
+    const finishing = useAction(saveAttempt, {
+        onDone: () => setIsFinished(true),
+    });
+    const guard = useLeaveGuard(isUnsaved && !isFinished);
+    const goBack = useGoBack();
+
+    const typed = typedText(place.step?.questions ?? [], draft.answers);
+    const risk = useRiskOf(typed);
+    const opensCrisisCard = useCrisisCheck();
+
+    function goTo(index: number) {
+        setPlace(placeAt(session, draft.answers, index));
+        change({ ...draft, stepIndex: index });
+    }
+
+    return {
+        sheet: { ...sheet, answers: draft.answers },
+        place,
+        risk,
+        guard,
+        isUnsaved,
+        retry,
+        isFinishing: finishing.isRunning,
+        isFinished,
+        answer(question: Question, value: unknown) {
+            const answers = { ...draft.answers, [question.id]: value };
+            change({ ...draft, answers });
+            if (question.kind === "choice")
+                setPlace(placeAt(session, answers, draft.stepIndex));
+        },
+        back: () => goTo(place.previousIndex ?? 0),
+        next() {
+            if (opensCrisisCard(typed)) return;
+            if (place.step) goTo(place.nextIndex);
+            else finishing.run({ ...draft, isFinished: true });
+        },
+        close() {
+            if (!opensCrisisCard(typed)) goBack();
+        },
+    };
+}

@@ -1,0 +1,11 @@
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { SleepDiary } from "../../../components/tabs/cbt/sleep/SleepDiary";
+
+export function SleepDiaryScreen() {
+    return (
+        <Screen header={<PageHeader title="Sleep diary" />}>
+            <SleepDiary />
+        </Screen>
+    );
+}
