@@ -29,3 +29,17 @@ export const nightsUpTo = (lastMorning, count, fields = {}) =>
         morning,
         night: aNight(fields),
     }));
+
+export const anAttempt = (programId, sessionId, answers, fields = {}) => ({
+    id: `${programId}-${sessionId}`,
+    programId,
+    sessionId,
+    attempt: 1,
+    stepIndex: 0,
+    answers,
+    status: "in_progress",
+    localDate: "2027-01-20",
+    completedAt: null,
+    updatedAt: "2027-01-20T12:00:00.000Z",
+    ...fields,
+});
