@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { countField, idField, instantField, localDateField } from "./fields";
 
-/** One attempt at one session. Doing a session again adds an attempt. */
+/** One attempt at one session, or one night of the sleep diary: see docs/cbt.md. */
 export const cbtProgressSchema = z.object({
     id: idField,
     programId: idField,
     sessionId: idField,
     attempt: z.int().min(1),
     stepIndex: countField,
-    /** By step id. */
+    /** By question id. */
     answers: z.record(z.string(), z.unknown()),
     status: z.enum(["not_started", "in_progress", "completed"]),
     /** The day it was completed or, until then, begun. */

@@ -1,12 +1,14 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { colors } from "../../../constants/colors";
+import type { IconName } from "../../../constants/icons";
 import { radius, sizes, spacing } from "../../../constants/layout";
 import { Touchable } from "../buttons/Touchable";
+import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
 
 type Props<Value> = {
     label: string;
-    options: readonly { value: Value; label: string }[];
+    options: readonly { value: Value; label: string; icon?: IconName }[];
     value: Value;
     onChange: (value: Value) => void;
     style?: StyleProp<ViewStyle>;
@@ -48,6 +50,13 @@ export function SegmentedControl<Value>({
                             >
                                 {option.label}
                             </Text>
+                            {option.icon && (
+                                <Icon
+                                    name={option.icon}
+                                    size={14}
+                                    color={colors.textSoft}
+                                />
+                            )}
                         </View>
                     </Touchable>
                 );
@@ -71,6 +80,8 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
     },
     segment: {
+        flexDirection: "row",
+        gap: spacing.xs,
         flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
