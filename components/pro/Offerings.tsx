@@ -3,18 +3,22 @@ import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { messageFor } from "../../domain/errors/Refusal";
 import { useOfferings } from "../../hooks/pro/useOfferings";
+import { FrogOnPad } from "../common/art/FrogOnPad";
 import { Button } from "../common/buttons/Button";
 import { Card } from "../common/card/Card";
 import { Text } from "../common/text/Text";
 import { PlanPicker } from "./PlanPicker";
 
+type Props = { withArt: boolean };
+
 /** The store's plans, or why they are not here yet. */
-export function Offerings() {
+export function Offerings({ withArt }: Props) {
     const { data: plans, error, refetch } = useOfferings();
     if (plans) return <PlanPicker plans={plans} />;
 
     return (
         <Card style={styles.card}>
+            {withArt && <FrogOnPad pose="calm" />}
             <Text soft center aria-live="polite">
                 {error
                     ? messageFor(error, "The prices didn't load.")

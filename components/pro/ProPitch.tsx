@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import type { Feature } from "../../domain/entitlement/feature";
@@ -11,6 +11,7 @@ import { Text } from "../common/text/Text";
 type Props = {
     /** What the user was reaching for. */
     reason?: Feature;
+    withArt: boolean;
     /** Goes between the first line and the list. */
     children?: ReactNode;
 };
@@ -40,15 +41,11 @@ const BENEFITS: { text: string; features: Feature[] }[] = [
     { text: "Export and priority support", features: ["export", "support"] },
 ];
 
-/** Below this height the lily would push the prices out of sight. */
-const TALL_WINDOW = 700;
-
-export function ProPitch({ reason, children }: Props) {
-    const { height } = useWindowDimensions();
+export function ProPitch({ reason, withArt, children }: Props) {
     return (
         <>
             <View style={styles.hero}>
-                {height >= TALL_WINDOW && <Lily size={104} />}
+                {withArt && <Lily size={104} />}
                 <Text variant="title" role="heading" center>
                     Moonpond Pro
                 </Text>

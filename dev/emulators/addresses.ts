@@ -2,9 +2,7 @@
 export const PROJECT_ID = "demo-moonpond";
 export const HOST = "127.0.0.1";
 
-const first = Number(process.env.EXPO_PUBLIC_EMULATOR_PORT || 29100);
-
-export const PORTS = {
+export const portsFrom = (first: number) => ({
     auth: first,
     functions: first + 1,
     firestore: first + 2,
@@ -13,7 +11,13 @@ export const PORTS = {
     logging: first + 5,
     eventarc: first + 6,
     tasks: first + 7,
-};
+});
+
+export type Ports = ReturnType<typeof portsFrom>;
+
+export const PORTS = portsFrom(
+    Number(process.env.EXPO_PUBLIC_EMULATOR_PORT || 29100)
+);
 
 export const AUTH_ORIGIN = `http://${HOST}:${PORTS.auth}`;
 export const FUNCTIONS_ORIGIN = `http://${HOST}:${PORTS.functions}`;

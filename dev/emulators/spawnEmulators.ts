@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import which from "which";
 import deployed from "../../firebase.json";
-import { HOST, PORTS, PROJECT_ID } from "./addresses";
+import { HOST, type Ports, PROJECT_ID } from "./addresses";
 
 const CONFIG_FILE = "firebase.dev.json";
 const FUNCTIONS_FOLDER = "dev/functions";
@@ -12,8 +12,7 @@ const FUNCTIONS_FOLDER = "dev/functions";
 const PINNED_CLI = "firebase-tools@14.27.0";
 
 /** firebase.json, with the dev functions and this run's ports. */
-function writeConfig() {
-    const { firestoreSocket, ...ports } = PORTS;
+function writeConfig({ firestoreSocket, ...ports }: Ports) {
     const addresses = Object.fromEntries(
         Object.entries(ports).map(([name, port]) => [
             name,
@@ -39,12 +38,16 @@ function writeConfig() {
 }
 
 /** Builds the dev functions, then runs a Firebase CLI `emulators:` command. */
-export function spawnEmulators(command: string[], options: SpawnOptions) {
+export function spawnEmulators(
+    command: string[],
+    ports: Ports,
+    options: SpawnOptions
+) {
     execFileSync(process.execPath, [path.resolve("functions/build.mjs")], {
         cwd: FUNCTIONS_FOLDER,
         stdio: "pipe",
     });
-    writeConfig();
+    writeConfig(ports);
 
     const args = [
         ...command,

@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from "node:util";
+import type { Ports } from "./addresses";
 import { spawnEmulators } from "./spawnEmulators";
 
 type Listeners = { onReady(): void; onFailure(reason: string): void };
@@ -12,13 +13,20 @@ function reasonIn(output: string): string {
 }
 
 /** Starts the emulators, quietly unless they fail. Returns the way to stop them. */
-export function startEmulators({ onReady, onFailure }: Listeners): () => void {
+export function startEmulators(
+    ports: Ports,
+    { onReady, onFailure }: Listeners
+): () => void {
     // In a process group of its own the CLI hears exactly one signal, ours. A
     // second one would make it quit at once and leave Java running.
-    const cli = spawnEmulators(["emulators:start", "--log-verbosity=QUIET"], {
-        detached: true,
-        stdio: ["ignore", "pipe", "pipe"],
-    });
+    const cli = spawnEmulators(
+        ["emulators:start", "--log-verbosity=QUIET"],
+        ports,
+        {
+            detached: true,
+            stdio: ["ignore", "pipe", "pipe"],
+        }
+    );
     let state: "starting" | "ready" | "ended" = "starting";
     let output = "";
 
@@ -43,7 +51,8 @@ export function startEmulators({ onReady, onFailure }: Listeners): () => void {
     cli.on("close", () => onEnd(reasonIn(output)));
 
     return () => {
-        if (state !== "ended" && cli.pid) process.kill(-cli.pid, "SIGINT");
+        if (state !== "ended" && cli.pid && cli.exitCode === null)
+            process.kill(-cli.pid, "SIGINT");
         state = "ended";
     };
 }

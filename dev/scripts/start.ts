@@ -1,12 +1,15 @@
 // `npm run dev`: the app in a browser, with the Firebase emulators behind it.
 import { spawn } from "node:child_process";
 import { parseArgs } from "node:util";
+import { portsFrom } from "../emulators/addresses";
 import { startEmulators } from "../emulators/startEmulators";
 
 const { port } = parseArgs({
     options: { port: { type: "string", default: "8081" } },
 }).values;
 
+// Not the ports that the tests use, so that both can run at once.
+const firstPort = process.env.EXPO_PUBLIC_EMULATOR_PORT || "29200";
 const modelName = process.env.MODEL_BASE_URL ? process.env.MODEL_NAME : "";
 
 function announce(news: string) {
@@ -28,7 +31,7 @@ function onFailure(reason: string) {
 
 let stopEmulators = () => {};
 try {
-    stopEmulators = startEmulators({
+    stopEmulators = startEmulators(portsFrom(Number(firstPort)), {
         onReady: () =>
             announce(
                 "The emulators are ready. Ctrl-C stops everything.\n" +
@@ -54,7 +57,11 @@ const expo = spawn(
     ],
     {
         stdio: "inherit",
-        env: { ...process.env, EXPO_PUBLIC_MODEL_NAME: modelName },
+        env: {
+            ...process.env,
+            EXPO_PUBLIC_EMULATOR_PORT: firstPort,
+            EXPO_PUBLIC_MODEL_NAME: modelName,
+        },
     }
 );
 

@@ -1,5 +1,6 @@
 // Runs a command while the emulators are up:
-//   tsx dev/scripts/withEmulators.ts "jest --selectProjects emulator"
+//   node --import tsx dev/scripts/withEmulators.ts "jest --selectProjects emulator"
+import { PORTS } from "../emulators/addresses";
 import { spawnEmulators } from "../emulators/spawnEmulators";
 
 const command = process.argv.slice(2).join(" ");
@@ -8,7 +9,7 @@ if (!command) {
     process.exit(2);
 }
 
-const emulators = spawnEmulators(["emulators:exec", command], {
+const emulators = spawnEmulators(["emulators:exec", command], PORTS, {
     stdio: "inherit",
 });
 

@@ -135,10 +135,14 @@ test("Pro ends at its expiry, export thirty days later, and the records stay", a
         app.text("Your last day to export is 22 March 2027")
     ).toBeVisible();
 
-    await app.returnAt("2027-03-23T00:01");
-    await expect(app.text("Your last day to export")).toBeHidden();
+    await app.tap(/Export or import/);
+    await Promise.all([app.page.waitForEvent("download"), app.tap("Export")]);
 
-    await app.tap("Back");
+    await app.returnAt("2027-03-23T00:01");
+    await expect(app.button("About Pro")).toBeVisible();
+    await expect(app.button("Export")).toBeHidden();
+
+    await app.page.reload();
     await app.tap("History");
     await app.tap("Search check-ins");
     await expect(app.text(NOTE)).toBeVisible();

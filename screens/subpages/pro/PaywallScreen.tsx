@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TextButton } from "../../../components/common/buttons/TextButton";
 import { Notice } from "../../../components/common/card/Notice";
 import { PageHeader } from "../../../components/common/header/PageHeader";
@@ -12,10 +12,14 @@ import { usePaywall } from "../../../hooks/pro/usePaywall";
 import { useRestore } from "../../../hooks/pro/useRestore";
 import type { ScreenProps } from "../../../navigation/routes/routes";
 
+/** In a shorter window, drawings would push the prices out of sight. */
+const TALL_WINDOW = 700;
+
 export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
     const { isAlreadyPro } = usePaywall();
     const restore = useRestore();
     const isLargeText = useIsLargeText();
+    const isTall = useWindowDimensions().height >= TALL_WINDOW;
 
     return (
         <Screen
@@ -34,14 +38,14 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
             footer={!isLargeText && <CalmShortcuts />}
             contentStyle={!isLargeText && styles.aboveFooter}
         >
-            <ProPitch reason={route.params?.reason}>
+            <ProPitch reason={route.params?.reason} withArt={isTall}>
                 {isLargeText && <CalmShortcuts />}
             </ProPitch>
             <View style={styles.offer}>
                 {isAlreadyPro ? (
                     <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />
                 ) : (
-                    <Offerings />
+                    <Offerings withArt={isTall} />
                 )}
                 <LegalLinks />
             </View>
