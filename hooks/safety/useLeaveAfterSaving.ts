@@ -16,7 +16,11 @@ export function useLeaveAfterSaving(confirmation: string) {
     return (newText: string): RiskLevel => {
         const { level, isUrgent } = assessRisk(newText);
         if (level === "crisis") {
-            navigation.dispatch(StackActions.replace("Crisis", { isUrgent }));
+            // Back may have closed the form while it was being saved.
+            const open = navigation.isFocused()
+                ? StackActions.replace
+                : StackActions.push;
+            navigation.dispatch(open("Crisis", { isUrgent }));
             return level;
         }
         goBack();

@@ -155,6 +155,30 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await expect(card).toBeVisible();
 });
 
+test("over the limit, help comes before the Paywall and the draft waits for Monday", async ({
+    app,
+}) => {
+    const value = { type: "goal", title: "", body: "I wish I was dead" };
+    await app.open({
+        rows: {
+            quotaUsed: [
+                { kind: "journalEntries", period: "2027-01-18", used: 5 },
+            ],
+            drafts: [{ key: "journal:waiting", value }],
+        },
+    });
+    await app.goTo("Journal");
+    await app.tap(/Draft/);
+    await app.tap("Save entry");
+    await expect(app.button("Call 911")).toBeVisible();
+    await app.tap("Close");
+
+    await app.returnAt("2027-01-25T08:00");
+    await app.field("Entry").fill("A better morning");
+    await app.tap("Save entry");
+    await expect(app.button("Goal. Today. A better morning")).toBeVisible();
+});
+
 test("the sample's entries can be filtered, searched and scrolled to the first", async ({
     app,
     page,

@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { formatDay } from "../../../../domain/dates/format";
+import { formatDate } from "../../../../domain/dates/format";
 import { QUOTA_MESSAGE } from "../../../../domain/journal/journalQuota";
-import { useToday } from "../../../../hooks/app/contexts";
 import {
     type EntryFormOptions,
     useEntryForm,
@@ -17,13 +16,11 @@ import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
 import { InsightSection } from "./InsightSection";
 import { TitleField } from "./TitleField";
-import { TypeGlow } from "./TypeGlow";
 import { TypePicker } from "./TypePicker";
 import { UnsavedChanges } from "./UnsavedChanges";
 
 export function EntryEditor(props: EntryFormOptions) {
     const { id, saved, unsaved } = props;
-    const today = useToday();
     const form = useEntryForm(props);
     const [isDeleting, setIsDeleting] = useState(false);
     const noun = saved ? "entry" : "draft";
@@ -33,7 +30,9 @@ export function EntryEditor(props: EntryFormOptions) {
             header={
                 <PageHeader
                     title={
-                        saved ? formatDay(saved.localDate, today) : "New entry"
+                        saved
+                            ? formatDate(saved.localDate, "dayMonthYear")
+                            : "New entry"
                     }
                     right={
                         (saved || form.hasChanges) && (
@@ -46,7 +45,6 @@ export function EntryEditor(props: EntryFormOptions) {
                     }
                 />
             }
-            backdrop={<TypeGlow control={form.control} />}
             footer={
                 <>
                     <Problem center message={form.problem} />
