@@ -3,7 +3,7 @@ import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { messageFor } from "../../domain/errors/Refusal";
 import { useOfferings } from "../../hooks/pro/useOfferings";
-import { FrogOnPad } from "../common/art/FrogOnPad";
+import { Frog } from "../common/art/Frog";
 import { Button } from "../common/buttons/Button";
 import { Card } from "../common/card/Card";
 import { Text } from "../common/text/Text";
@@ -18,7 +18,7 @@ export function Offerings({ withArt }: Props) {
 
     return (
         <Card style={styles.card}>
-            {withArt && <FrogOnPad pose="calm" />}
+            {withArt && <Frog pose="calm" size={76} />}
             <Text soft center aria-live="polite">
                 {error
                     ? messageFor(error, "The prices didn't load.")

@@ -30,7 +30,7 @@ const FIRST_LINES: Record<Feature, string> = {
 };
 
 const BENEFITS: { text: string; features: Feature[] }[] = [
-    { text: "Patterns between your mood and habits", features: ["insights"] },
+    { text: "Patterns between mood and habits", features: ["insights"] },
     {
         text: "Unlimited coach and journal",
         features: ["unlimitedCoach", "unlimitedJournal"],

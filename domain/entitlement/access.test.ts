@@ -1,9 +1,10 @@
 import { accessOf } from "./access";
-import { NOT_ENTITLED, rememberEntitlement } from "./entitlement";
+import { rememberEntitlement } from "./entitlement";
 import { FEATURES } from "./feature";
 
 const iso = time => new Date(time).toISOString();
 const EXPIRY = iso("2027-01-10T12:00");
+const NOT_ENTITLED = { isPro: false, expiresAt: null };
 const ACTIVE = { isPro: true, expiresAt: EXPIRY };
 const ACTIVE_ON_PLAY = { isPro: true, expiresAt: null };
 

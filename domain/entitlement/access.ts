@@ -8,8 +8,8 @@ import {
 import { type CachedEntitlement, paidUntil } from "./entitlement";
 import type { Feature } from "./feature";
 
-export const GRACE_DAYS = 3;
-export const EXPORT_DAYS_AFTER_LAPSE = 30;
+const GRACE_DAYS = 3;
+const EXPORT_DAYS_AFTER_LAPSE = 30;
 
 /** A yes that came without an expiry is not called overdue any sooner. */
 const FRESH_FOR_MS = 60 * MS_PER_MINUTE;

@@ -9,8 +9,6 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export const NOT_ENTITLED: Entitlement = { isPro: false, expiresAt: null };
-
 /** The store's last word. After a lapse, `expiresAt` is when Pro ended. */
 export const cachedEntitlementSchema = entitlementSchema.extend({
     checkedAt: instantField,

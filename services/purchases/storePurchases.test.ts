@@ -177,6 +177,15 @@ describe("buying", () => {
         });
     });
 
+    it("does not sell a second plan while Play holds a pending one", async () => {
+        const { purchases, store } = setUp("android");
+        store.history = [{ productId: "m", purchaseState: "pending" }];
+        await expect(purchases.purchase("yearly")).rejects.toMatchObject({
+            reason: "pending",
+        });
+        expect(iap.requestPurchase).not.toHaveBeenCalled();
+    });
+
     it("restores what is already owned", async () => {
         const { purchases, failSheet, deliver } = setUp("android");
         deliver("purchased");

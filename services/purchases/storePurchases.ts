@@ -129,16 +129,23 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         return notProAnswer(await readHistory());
     }
 
-    async function buy(planId: PlanId): Promise<StoreAnswer> {
+    /** Play would sell the second plan beside a paid or pending first one. */
+    const heldOnPlay = async () =>
+        platform === "android" ? (await readHistory())[0] : undefined;
+
+    async function pay(planId: PlanId) {
         const offer = (await readOffers()).find(({ id }) => id === planId);
         if (!offer) throw new StoreError("unreachable");
-        const bought = await showSheet(
-            productIds[planId],
-            offer.offerToken
-        ).catch(async (error: unknown) => {
-            if (codeOf(error) !== ErrorCode.AlreadyOwned) throw error;
-            return (await readHistory())[0];
-        });
+        return showSheet(productIds[planId], offer.offerToken).catch(
+            (error: unknown) => {
+                if (codeOf(error) !== ErrorCode.AlreadyOwned) throw error;
+                return heldOnPlay();
+            }
+        );
+    }
+
+    async function buy(planId: PlanId): Promise<StoreAnswer> {
+        const bought = (await heldOnPlay()) ?? (await pay(planId));
         if (bought?.purchaseState === "pending")
             throw new StoreError("pending");
 

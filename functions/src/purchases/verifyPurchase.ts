@@ -10,7 +10,7 @@ import { statusOf } from "./statusOf";
 import type { Stores } from "./store";
 
 /** So short that a refund ends Pro with no webhook and no stored receipt. */
-export const CLAIM_LIFETIME_MS = 3 * MS_PER_DAY;
+const CLAIM_LIFETIME_MS = 3 * MS_PER_DAY;
 
 function cannotTell(error: unknown): never {
     if (error instanceof HttpsError) throw error;

@@ -27,7 +27,7 @@ export function ProSettings() {
 
     const status = {
         ...describeAccess(access),
-        icon: "spa",
+        icon: "moon-waning-crescent",
         color: colors.moon,
     } as const;
     const mayBePaying = access.status === "pro" || awaitsStore(access);
