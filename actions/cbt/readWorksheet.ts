@@ -3,9 +3,10 @@ import {
     findLatestAttempt,
     readStandingAnswers,
 } from "../../database/repositories/cbtProgress";
-import type { Answers } from "../../domain/cbt/answers";
+import { type Answers, pickAnswers } from "../../domain/cbt/answers";
 import { programmeOf, sessionOf } from "../../domain/cbt/content/catalogue";
 import type { SessionKey } from "../../domain/cbt/content/programme";
+import { questionsOnPath } from "../../domain/cbt/flow";
 import type { Worksheet } from "../../domain/cbt/worksheet";
 
 /**
@@ -22,10 +23,18 @@ export async function readWorksheet(
     const standing = await readStandingAnswers(db, programId);
 
     const earlier: Worksheet["earlier"] = {};
-    for (const { id: sessionId } of programme.sessions) {
-        if (sessionId === session.id) break;
-        const latest = await findLatestAttempt(db, { programId, sessionId });
-        if (latest) earlier[sessionId] = latest.answers;
+    for (const past of programme.sessions) {
+        if (past === session) break;
+        const latest = await findLatestAttempt(db, {
+            programId,
+            sessionId: past.id,
+        });
+        if (!latest) continue;
+        // A ladder or a plan that was later ruled out is not quoted back.
+        const asked = questionsOnPath(past, { ...latest.answers, ...standing });
+        earlier[past.id] = pickAnswers(latest.answers, id =>
+            asked.some(question => question.id === id)
+        );
     }
     return {
         programme,

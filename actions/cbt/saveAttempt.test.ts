@@ -177,3 +177,13 @@ it("keeps the safety answers until the programme's last attempt is deleted", asy
     await deleteAttempt(context, first);
     expect(await known()).toEqual({});
 });
+
+it("does not bring back a ladder that turned out to be unsuitable", async () => {
+    const anxiety = sessionId => ({ programId: "anxiety", sessionId });
+    await finish(anxiety("one-rung"), {
+        ladder: [{ text: "Go back there" }],
+        ladderCheck: ["trauma"],
+    });
+    const { sheet } = await openSession(context, anxiety("room-for-maybe"));
+    expect(sheet.earlier).toEqual({ "one-rung": { ladderCheck: ["trauma"] } });
+});

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, max, ne, sql } from "drizzle-orm";
+import { and, between, desc, eq, max, ne, type SQL, sql } from "drizzle-orm";
 import type { Answers } from "../../domain/cbt/answers";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { SessionTally } from "../../domain/cbt/progress";
@@ -30,52 +30,39 @@ const isUnfinished = ne(status, "completed");
 const ofSession = (key: SessionKey) =>
     and(eq(programId, key.programId), eq(sessionId, key.sessionId));
 
-export async function findProgress(
+async function findFirst(
     db: Queries,
-    recordId: string
-): Promise<CbtProgress | null> {
-    const [row] = await db.select().from(cbtProgress).where(eq(id, recordId));
-    return row ?? null;
-}
-
-export async function findUnfinishedAttempt(
-    db: Queries,
-    key: SessionKey
+    where: SQL | undefined,
+    ...order: SQL[]
 ): Promise<CbtProgress | null> {
     const [row] = await db
         .select()
         .from(cbtProgress)
-        .where(and(ofSession(key), isUnfinished))
-        .orderBy(desc(updatedAt))
+        .where(where)
+        .orderBy(...order)
         .limit(1);
     return row ?? null;
+}
+
+export function findProgress(db: Queries, recordId: string) {
+    return findFirst(db, eq(id, recordId));
+}
+
+export function findUnfinishedAttempt(db: Queries, key: SessionKey) {
+    return findFirst(db, and(ofSession(key), isUnfinished), desc(updatedAt));
 }
 
 /** The one finished last or, when none is finished, one that is under way. */
-export async function findLatestAttempt(
-    db: Queries,
-    key: SessionKey
-): Promise<CbtProgress | null> {
-    const [row] = await db
-        .select()
-        .from(cbtProgress)
-        .where(ofSession(key))
-        .orderBy(desc(completedAt), desc(attempt))
-        .limit(1);
-    return row ?? null;
+export function findLatestAttempt(db: Queries, key: SessionKey) {
+    return findFirst(db, ofSession(key), desc(completedAt), desc(attempt));
 }
 
-export async function findLastFinished(
-    db: Queries,
-    programme: string
-): Promise<CbtProgress | null> {
-    const [row] = await db
-        .select()
-        .from(cbtProgress)
-        .where(and(eq(programId, programme), isFinished))
-        .orderBy(desc(completedAt))
-        .limit(1);
-    return row ?? null;
+export function findLastFinished(db: Queries, programme: string) {
+    return findFirst(
+        db,
+        and(eq(programId, programme), isFinished),
+        desc(completedAt)
+    );
 }
 
 /** Newest first. */

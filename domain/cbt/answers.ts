@@ -51,6 +51,15 @@ export function answerTo<Kind extends QuestionKind>(
     return data as AnswerOf<Kind> | undefined;
 }
 
+export function pickAnswers(
+    answers: Answers,
+    keep: (questionId: string) => boolean
+): Answers {
+    return Object.fromEntries(
+        Object.entries(answers).filter(([id]) => keep(id))
+    );
+}
+
 /** What is chosen after a tap. Past the limit, the oldest choice gives way. */
 export function toggleOption(
     { options, max = options.length }: QuestionOf<"choice">,

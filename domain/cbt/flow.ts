@@ -6,7 +6,7 @@ import {
     type Step,
     stepSchema,
 } from "./content/programme";
-import { NONE } from "./content/question";
+import { NONE, type Question } from "./content/question";
 
 /** `index` is the place in the session as written, whatever is left out. */
 export type Page = { index: number; step: Step };
@@ -71,6 +71,13 @@ export function pagesOf(session: Session, answers: Answers): Page[] {
         }
     });
     return pages;
+}
+
+export function questionsOnPath(
+    session: Session,
+    answers: Answers
+): Question[] {
+    return pagesOf(session, answers).flatMap(page => page.step.questions);
 }
 
 export type Place = {

@@ -1,4 +1,4 @@
-import type { Answers } from "./answers";
+import { type Answers, pickAnswers } from "./answers";
 import { questionsIn } from "./content/catalogue";
 import type { Programme, Session } from "./content/programme";
 
@@ -24,10 +24,11 @@ export function splitAnswers(
 ) {
     const anywhere = programme.sessions.flatMap(standingIdsIn);
     const here = standingIdsIn(session);
-    const where = (keep: (id: string) => boolean): Answers =>
-        Object.fromEntries(Object.entries(answers).filter(([id]) => keep(id)));
     return {
-        own: where(id => here.includes(id) || !anywhere.includes(id)),
-        standing: where(id => here.includes(id)),
+        own: pickAnswers(
+            answers,
+            id => here.includes(id) || !anywhere.includes(id)
+        ),
+        standing: pickAnswers(answers, id => here.includes(id)),
     };
 }

@@ -4,7 +4,7 @@ import { questionsIn } from "./content/catalogue";
 import type { Programme, Session, Step } from "./content/programme";
 import type { Question } from "./content/question";
 import { describeAnswer } from "./describeAnswer";
-import { pagesOf } from "./flow";
+import { questionsOnPath } from "./flow";
 
 /** A session with everything that the user has answered for it. */
 export type Worksheet = {
@@ -79,9 +79,7 @@ function shiftOf(question: Question, sheet: Worksheet) {
 /** What the user wrote along the path that their answers took. */
 export function recapOf(sheet: Worksheet): Recap {
     const { session, answers } = sheet;
-    const questions = questionsIn(
-        pagesOf(session, answers).map(page => page.step)
-    );
+    const questions = questionsOnPath(session, answers);
     const rerated = questions.flatMap(question => shiftOf(question, sheet));
     const practice = questions.find(({ id }) => PRACTICE_IDS.includes(id));
     const shownApart = [practice, ...rerated.flatMap(({ pair }) => pair)];

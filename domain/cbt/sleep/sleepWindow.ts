@@ -10,7 +10,7 @@ import {
 } from "../../dates/minutes";
 import { type DiaryNight, efficiencyOf, type Sleep } from "./night";
 
-export const SHORTEST_WINDOW = 6 * MINUTES_PER_HOUR;
+const SHORTEST_WINDOW = 6 * MINUTES_PER_HOUR;
 const DAYS_BETWEEN_CHANGES = 7;
 
 export const sleepWindowSchema = z

@@ -25,6 +25,7 @@ type Props = {
 
 /** In characters, on a small phone. */
 const FITS_ONE_LINE = 22;
+const MOST_LINES = 4;
 
 export function ItemEditor({
     question,
@@ -36,7 +37,7 @@ export function ItemEditor({
     onRemove,
 }: Props) {
     const [isAsking, setIsAsking] = useState(false);
-    const textScale = useTextScale();
+    const width = (item.text || question.hint).length * useTextScale();
     const isOwnWords =
         item.text !== "" && !question.suggestions.includes(item.text);
 
@@ -54,12 +55,10 @@ export function ItemEditor({
                     placeholder={question.hint}
                     autoFocus={autoFocus}
                     multiline
-                    lines={
-                        (item.text || question.hint).length * textScale >
-                        FITS_ONE_LINE
-                            ? 2
-                            : 1
-                    }
+                    lines={Math.min(
+                        MOST_LINES,
+                        Math.ceil(width / FITS_ONE_LINE)
+                    )}
                     returnKeyType="done"
                     submitBehavior="blurAndSubmit"
                     value={item.text}
