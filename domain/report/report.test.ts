@@ -33,6 +33,9 @@ describe("the title", () => {
         ["5 4 4 3 3 2 2", "Brighter at the start"],
         ["3 3 3 5 3 3 3", "Thursday was the bright spot"],
         ["5 1 4 3 5 4 1", "A week of ups and downs"],
+        ["3 3 5 4 4 3 5", "Wednesday and Sunday shone"],
+        ["3 2 3 3 2 3 3", "Tuesday and Friday were the hard ones"],
+        ["4 3 4 4 3 4 4", "More bright days than not"],
         ["3 3 3 3", "A steady week"],
         ["3 4 3 4 3 4 3", "A week of small ripples"],
     ])("of %s is: %s", (days, title) => {

@@ -14,10 +14,15 @@ const ONE_FACE = 1;
 
 const isHard = (score: number) => ["low", "awful"].includes(moodNearest(score));
 const isHardDay = (day: DayMood) => isHard(day.average);
-const isBright = (score: number) =>
-    ["good", "great"].includes(moodNearest(score));
+const isBrightDay = (day: DayMood) =>
+    ["good", "great"].includes(moodNearest(day.average));
 const isWeekend = (day: DayMood) => [6, 0].includes(weekdayOf(day.localDate));
 const nameOf = (day: DayMood) => formatDate(day.localDate, "weekday");
+const namesOf = (days: readonly DayMood[]) => listOf(days.map(nameOf));
+
+/** Few enough to name, and to stand out from the rest. */
+const areFew = (some: readonly DayMood[], all: readonly DayMood[]) =>
+    some.length > 0 && some.length <= 2 && some.length < all.length / 2;
 
 function shapeOf(days: readonly DayMood[]) {
     const half = Math.floor(days.length / 2);
@@ -27,18 +32,17 @@ function shapeOf(days: readonly DayMood[]) {
     return {
         days,
         lowest,
-        highest,
         average: averageOfDays(days),
         spread: highest.average - lowest.average,
         rise:
             averageOfDays(days.slice(-half)) -
             averageOfDays(days.slice(0, half)),
-        standsAlone: (day: DayMood) =>
-            days.every(
-                other =>
-                    other === day ||
-                    Math.abs(other.average - day.average) >= ONE_FACE
-            ),
+        hard: days.filter(isHardDay),
+        bright: days.filter(isBrightDay),
+        /** The days that wear the week's best face. */
+        peaks: days.filter(
+            day => moodNearest(day.average) === moodNearest(highest.average)
+        ),
     };
 }
 
@@ -48,10 +52,7 @@ function climbedBack({ days, lowest }: Shape) {
     const after = days.slice(days.indexOf(lowest) + 1);
     const lastTwo = after.slice(-2);
     return (
-        isHardDay(lowest) &&
-        lastTwo.length === 2 &&
-        !lastTwo.some(isHardDay) &&
-        isBright(averageOfDays(lastTwo))
+        isHardDay(lowest) && lastTwo.length === 2 && lastTwo.every(isBrightDay)
     );
 }
 
@@ -71,7 +72,7 @@ function hasBrighterWeekend({ days }: Shape) {
 const STORIES: ((week: Shape) => WeekStory | false)[] = [
     ({ days }) =>
         days.length < DAYS_FOR_A_SHAPE && {
-            title: `A glimpse of ${listOf(days.map(nameOf))}`,
+            title: `A glimpse of ${namesOf(days)}`,
             question: "What else do you remember of that week?",
         },
     week =>
@@ -86,7 +87,7 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
                 "What would you say to a friend who had a week like this?",
         },
     ({ days, lowest }) =>
-        isBright(lowest.average) && {
+        isBrightDay(lowest) && {
             title:
                 days.length === DAYS_PER_WEEK
                     ? "Bright from start to finish"
@@ -98,8 +99,8 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
             title: "Brighter at the weekend",
             question: "What part of the weekend could fit into a weekday?",
         },
-    ({ days, lowest }) =>
-        days.filter(isHardDay).length === 1 && {
+    ({ hard, lowest }) =>
+        hard.length === 1 && {
             title: `${nameOf(lowest)} was the hard one`,
             question: `What did you need on ${nameOf(lowest)}?`,
         },
@@ -114,17 +115,30 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
             title: "Brighter at the start",
             question: "What was different about the first few days?",
         },
-    ({ highest, standsAlone }) =>
-        isBright(highest.average) &&
-        standsAlone(highest) && {
-            title: `${nameOf(highest)} was the bright spot`,
-            question: `What do you want to remember of ${nameOf(highest)}?`,
-        },
-    ({ lowest, highest }) =>
-        isHardDay(lowest) &&
-        isBright(highest.average) && {
+    ({ hard, bright }) =>
+        hard.length > 1 &&
+        bright.length > 1 && {
             title: "A week of ups and downs",
             question: "What set the better days apart from the harder ones?",
+        },
+    ({ days, peaks, bright }) =>
+        bright.length > 0 &&
+        areFew(peaks, days) && {
+            title:
+                peaks.length === 1
+                    ? `${namesOf(peaks)} was the bright spot`
+                    : `${namesOf(peaks)} shone`,
+            question: `What do you want to remember of ${namesOf(peaks)}?`,
+        },
+    ({ days, hard }) =>
+        areFew(hard, days) && {
+            title: `${namesOf(hard)} were the hard ones`,
+            question: "What did those days have in common?",
+        },
+    ({ days, bright }) =>
+        bright.length > days.length / 2 && {
+            title: "More bright days than not",
+            question: "What did the brighter days have in common?",
         },
     ({ spread }) =>
         spread < ONE_FACE && {

@@ -75,6 +75,11 @@ test("a report follows an edit and a delete in History", async ({ app }) => {
     await expect(
         app.text("3 days in a row · the week ended on 4")
     ).toBeVisible();
+
+    await app.tap("Reflect on this week");
+    await expect(app.field("Title")).toHaveValue(
+        "What do you want to remember of Tuesday and Saturday?"
+    );
 });
 
 test("without Pro a report is neither announced nor shown", async ({ app }) => {

@@ -14,6 +14,16 @@ test.describe("breathing", () => {
         await expect(app.text("Breathe in")).toBeVisible();
     }
 
+    async function watchWakeLock(page) {
+        await page.addInitScript(() => {
+            navigator.wakeLock.request = async () => {
+                window.isAwake = true;
+                return { release: async () => (window.isAwake = false) };
+            };
+        });
+        return () => page.evaluate(() => window.isAwake);
+    }
+
     async function skipToEnd(app) {
         await app.page.clock.fastForward("05:30");
         await app.page.clock.resume();
@@ -24,6 +34,7 @@ test.describe("breathing", () => {
     }) => {
         const { clock } = app.page;
         const frog = app.page.getByTestId("breathing-frog");
+        const isAwake = await watchWakeLock(app.page);
         await app.page.emulateMedia({ reducedMotion: "no-preference" });
         await app.open();
         await app.goTo("Tools");
@@ -40,6 +51,7 @@ test.describe("breathing", () => {
             empty.width * 1.2
         );
         await expect.poll(() => app.get("pulseCount")).toBe(2);
+        await expect.poll(isAwake).toBe(true);
 
         // One very late timer.
         await clock.fastForward(37_000);
@@ -47,6 +59,7 @@ test.describe("breathing", () => {
 
         await app.returnAt("2027-01-21T21:10");
         await expect(app.text("Paused")).toBeVisible();
+        await expect.poll(isAwake).toBe(false);
         await clock.fastForward("10:00");
         await app.tap("Resume");
         await expect(app.text("through your nose · 4")).toBeVisible();

@@ -1,4 +1,3 @@
-import { colors } from "../../../constants/colors";
 import { useServices } from "../../../hooks/app/contexts";
 import { useAction } from "../../../hooks/app/useAction";
 import { useAnnounce } from "../../../hooks/app/useAnnounce";
@@ -57,7 +56,6 @@ export function HealthHint({ reason }: Props) {
     return (
         <Notice
             message={message}
-            color={colors.moon}
             action={
                 action ? { label: action, onPress: opening.run } : undefined
             }

@@ -1,4 +1,3 @@
-import { colors } from "../../../constants/colors";
 import { formatRelativeDay } from "../../../domain/dates/format";
 import { HEALTH_WORDING } from "../../../domain/insights/healthWording";
 import { HEALTH_VALUES } from "../../../domain/patterns/journal";
@@ -24,7 +23,6 @@ export function HealthReadings() {
         <>
             {sync.hasFailed && (
                 <Notice
-                    color={colors.moon}
                     message={`${health.name} couldn't be read just now. What was read before is still here.`}
                     action={{ label: "Try again", onPress: sync.readAgain }}
                 />

@@ -19,7 +19,7 @@ function wordsFor({ choice, breath, secondsLeft }: Props) {
     if (breath)
         return [
             PHASE_CUES[breath.phase],
-            `${phaseHint(choice.kind, breath.phase)} · ${breath.left}`,
+            `${phaseHint(choice.kind, breath.phase)}\u00A0·\u00A0${breath.left}`,
         ];
     return secondsLeft > 0
         ? ["Paused", "You'll pick up with a fresh breath"]

@@ -75,7 +75,7 @@ export function GroundingPages({ draft, keep }: Props) {
                     }}
                 />
             )}
-            <SenseGuide key={sense} sense={sense} />
+            <SenseGuide sense={sense} />
             <Field
                 label="Write it down, if you like"
                 placeholder={SENSE_WORDS[sense].example}
