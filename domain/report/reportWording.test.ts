@@ -15,7 +15,7 @@ test.each([
         4,
         0,
         "Your streak reached 4 days",
-        "Sunday had no check-in, so the week ended on 0",
+        "Back at 0 by Sunday, and that's fine",
     ],
     [
         13,

@@ -34,16 +34,15 @@ export function describeStreak(
     { peak, milestone }: WeekStreak,
     endedOn: number
 ) {
-    const ending = `the week ended on ${endedOn}`;
     if (milestone)
         return {
             title: `A milestone on ${formatDate(milestone.localDate, "weekday")}`,
-            detail: `${milestone.days} days in a row · ${ending}`,
+            detail: `${milestone.days} days in a row · the week ended on ${endedOn}`,
         };
     if (endedOn === 0)
         return {
             title: `Your streak reached ${countOf(peak, "day")}`,
-            detail: `Sunday had no check-in, so ${ending}`,
+            detail: "Back at 0 by Sunday, and that's fine",
         };
     const next = milestoneAfter(endedOn);
     return {

@@ -10,7 +10,7 @@ import { type Rhythm, startOfBreath } from "../../domain/tools/breathing";
 import { useOnAppState } from "../app/useForeground";
 import { useIsVisible } from "../app/useLoop";
 
-export type BreathStatus = "ready" | "running" | "paused" | "over";
+type BreathStatus = "ready" | "running" | "paused" | "over";
 
 /**
  * Times a session. `second` is for the words and `time`, on the UI thread, for
