@@ -1,0 +1,43 @@
+// Writes the fixtures by which every later version is held to today's formats.
+import { mkdirSync, writeFileSync } from "node:fs";
+import { adoptRecoveryCode } from "../../actions/backup/adoptRecoveryCode";
+import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
+import { shareBackup } from "../../actions/backup/shareBackup";
+import { buildExport } from "../../actions/export/buildExport";
+import { FORMAT_VERSION } from "../../domain/archive/format";
+import { toLocalDate } from "../../domain/dates/localDate";
+import { EVERYTHING } from "../../domain/export/scope";
+import { testContext } from "../../test/builders/context";
+import { storeRecords } from "../../test/builders/records";
+import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
+import { fakeFiles } from "../../test/fakes/fakeFiles";
+import { nodeCipher } from "../../test/fakes/nodeCipher";
+import { seedSample } from "../sample/seedSample";
+
+async function keepFormat(folder: string) {
+    // Fails if the folder exists: a released format's files are never remade.
+    mkdirSync(folder);
+    const context = {
+        ...(await testContext("2027-02-18T21:04", `${folder}/journal.db`)),
+        files: fakeFiles(),
+        cipher: nodeCipher,
+    };
+    const { db, clock, files } = context;
+    await seedSample(db, "month", toLocalDate(clock.now()));
+    await storeRecords(db, { ...SMALL_JOURNAL, CoachMemory: [] });
+
+    const { code } = await obtainRecoveryCode(context);
+    await adoptRecoveryCode(context, code);
+    await shareBackup(context);
+    for (const format of ["json", "csv"] as const)
+        await files.share(
+            await buildExport(context, { format, scope: EVERYTHING })
+        );
+    await db.close();
+
+    writeFileSync(`${folder}/recovery-code.txt`, `${code}\n`);
+    for (const { type, bytes } of files.shared)
+        writeFileSync(`${folder}/journal.${type}`, bytes);
+}
+
+void keepFormat(`test/fixtures/format-${FORMAT_VERSION}`);
