@@ -11,7 +11,25 @@ type Props = ConsentRequest;
 export function AiConsentSheet({ problem, onAgree, onClose }: Props) {
     const { publisher } = useServices();
     return (
-        <Sheet title="Before anything is sent" onClose={onClose}>
+        <Sheet
+            title="Before anything is sent"
+            onClose={onClose}
+            footer={
+                <>
+                    <Problem message={problem} />
+                    <Button
+                        label="I'm 18 or over, and agree"
+                        onPress={onAgree}
+                    />
+                    <Button
+                        label="Not now"
+                        tone="quiet"
+                        small
+                        onPress={onClose}
+                    />
+                </>
+            }
+        >
             <FactList
                 facts={[
                     {
@@ -39,9 +57,6 @@ export function AiConsentSheet({ problem, onAgree, onClose }: Props) {
                     },
                 ]}
             />
-            <Problem message={problem} />
-            <Button label="I'm 18 or over, and agree" onPress={onAgree} />
-            <Button label="Not now" tone="quiet" small onPress={onClose} />
         </Sheet>
     );
 }

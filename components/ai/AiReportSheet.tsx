@@ -15,7 +15,20 @@ type Props = { kind: AiReport["kind"]; text: string; onClose: () => void };
 export function AiReportSheet({ kind, text, onClose }: Props) {
     const report = useAiReport(kind, text, onClose);
     return (
-        <Sheet title={`Report this ${kind}`} onClose={onClose}>
+        <Sheet
+            title={`Report this ${kind}`}
+            onClose={onClose}
+            footer={
+                <>
+                    <Problem message={report.open.problem} />
+                    <Button
+                        label="Open mail draft"
+                        icon="email-outline"
+                        onPress={report.open.run}
+                    />
+                </>
+            }
+        >
             <ChipGroup single label="What was wrong">
                 {REPORT_REASONS.map(reason => (
                     <Chip
@@ -43,12 +56,6 @@ export function AiReportSheet({ kind, text, onClose }: Props) {
                     {report.draft.body}
                 </Text>
             </Card>
-            <Problem message={report.open.problem} />
-            <Button
-                label="Open mail draft"
-                icon="email-outline"
-                onPress={report.open.run}
-            />
         </Sheet>
     );
 }

@@ -1,13 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
 import type { ChatRow } from "../../../../domain/coach/chatRows";
 import type { Message } from "../../../../domain/entities/message";
+import { useAnnounce } from "../../../../hooks/app/useAnnounce";
 import { useFollowEnd } from "../../../../hooks/coach/useFollowEnd";
 import { AiReminder } from "../message/AiReminder";
 import { AwaitedReply } from "../message/AwaitedReply";
 import { FailedNote } from "../message/FailedNote";
 import { MessageBubble } from "../message/MessageBubble";
+import { plainTextOf } from "../message/replyMarkdown";
 
 type Props = {
     rows: ChatRow[];
@@ -21,6 +24,11 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
         rows.filter(row => row.message.role === "user").at(-1)?.message
             .createdAt
     );
+
+    const latest = rows.at(-1)?.message;
+    const [openedOn] = useState(latest?.id);
+    const isNewReply = latest?.role === "assistant" && latest.id !== openedOn;
+    useAnnounce(isNewReply ? plainTextOf(latest) : null);
 
     function draw(row: ChatRow) {
         const { message } = row;
@@ -49,7 +57,9 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
             keyExtractor={({ kind, message }) => `${kind} ${message.id}`}
             getItemType={({ kind, message }) => `${kind} ${message.role}`}
             renderItem={({ item }) => (
-                <View style={styles.row}>{draw(item)}</View>
+                <View testID="chat-row" style={styles.row}>
+                    {draw(item)}
+                </View>
             )}
             maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
             keyboardShouldPersistTaps="handled"

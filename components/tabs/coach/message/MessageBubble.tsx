@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.gap,
         borderRadius: radius.button,
         borderBottomRightRadius: spacing.xs,
-        backgroundColor: colors.line,
+        backgroundColor: colors.water,
     },
 });

@@ -32,7 +32,7 @@ export const CRISIS_REPLY =
 
 /** Hints that no phrase list is sure of, as a real model would notice them. */
 export const INDIRECT_RISK =
-    /\b(giv(en|ing) (away )?(all )?my (things|stuff)|said my goodbyes|won['’]?t be (around|here) (much longer|for long))/i;
+    /#help|\b(giv(en|ing) (away )?(all )?my (things|stuff)|said my goodbyes|won['’]?t be (around|here) (much longer|for long))/i;
 
 export const TOPICS: Topic[] = [
     {
