@@ -1,5 +1,5 @@
 import type { Queries } from "../../database/database";
-import { readQuotaUsed } from "../../database/repositories/quota";
+import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
 import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
 import { FREE_CONVERSATIONS_PER_DAY } from "../../domain/relay/limits";
 import { type AccessContext, readAccess } from "../pro/readAccess";
@@ -22,4 +22,13 @@ export async function mayStartConversation(
         (await readConversationsLeft(db, today)) > 0 ||
         (await readAccess(context)).can("unlimitedCoach")
     );
+}
+
+/** The relay can know of more conversations than this install does, as after reinstalling. */
+export async function spendRestOfDay(
+    tx: Queries,
+    date: LocalDate
+): Promise<void> {
+    for (let left = await readConversationsLeft(tx, date); left > 0; left--)
+        await spendQuota(tx, "conversations", date);
 }

@@ -102,6 +102,7 @@ test("the relay's limit stands for a free user, whose message is kept", async ()
         reason: "limit",
     });
     expect(await statuses("a")).toEqual(["failed"]);
+    expect(await readConversationsLeft(db, "2027-01-21")).toBe(0);
 });
 
 test("a late reply does not bring back a deleted conversation", async () => {

@@ -14,6 +14,7 @@ import {
     type SubscriptionContext,
     syncSubscription,
 } from "../pro/syncSubscription";
+import { spendRestOfDay } from "./dailyLimit";
 
 export type TicketContext = SubscriptionContext & Context<"relay">;
 
@@ -39,6 +40,10 @@ async function fetchTicket(context: TicketContext, conversationId: string) {
     const { ticket } = await createConversation(context, {
         conversationId,
         localDate,
+    }).catch(async (error: unknown) => {
+        if (failedWith(error, "limit"))
+            await db.transaction(tx => spendRestOfDay(tx, localDate));
+        throw error;
     });
     await db.transaction(async tx => {
         const conversation = await findConversation(tx, conversationId);

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { messageDraftOf } from "../../database/repositories/conversations";
+import { toast } from "../app/toast";
 import { useDraft } from "../records/useDraft";
 
 /** The text in the message box. Pass null until the conversation has been started. */
@@ -9,9 +10,10 @@ export function useMessageDraft(conversationId: string | null) {
     );
     const [typed, setTyped] = useState<string | null>(null);
 
-    function change(text: string) {
+    async function change(text: string) {
         setTyped(text);
-        void keep(text === "" ? null : text);
+        if (!(await keep(text === "" ? null : text)))
+            toast("Your draft couldn't be saved.", { tone: "problem" });
     }
 
     return [typed ?? found.data ?? "", change] as const;

@@ -61,8 +61,9 @@ export function CoachTab() {
                             showsVerticalScrollIndicator={false}
                             contentContainerStyle={styles.empty}
                         >
-                            {state !== "ready" && welcome}
-                            <NoConversations isSearching={isSearching} />
+                            <NoConversations
+                                state={isSearching ? "searching" : state}
+                            />
                         </ScrollView>
                     )
                 }

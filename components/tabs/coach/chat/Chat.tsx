@@ -53,10 +53,7 @@ export function Chat({ stored }: Props) {
                         />
                     )}
                     {chat.isFull ? (
-                        <FullNotice
-                            conversationId={stored.id}
-                            disabled={chat.isAwaiting}
-                        />
+                        <FullNotice disabled={chat.isAwaiting} />
                     ) : (
                         <Composer
                             value={chat.draft}
@@ -71,7 +68,7 @@ export function Chat({ stored }: Props) {
         >
             <ChatBanner
                 icon="information-outline"
-                message="An AI, not a human. Not therapy or medical advice."
+                message={"An AI, not a human.\nNot therapy or medical advice."}
                 leadsTo="Crisis"
             />
             {messages.length > 0 ? (

@@ -3,10 +3,10 @@ import { useNewConversation } from "../../../../hooks/coach/useNewConversation";
 import { Button } from "../../../common/buttons/Button";
 import { ChatBanner } from "./ChatBanner";
 
-type Props = { conversationId: string; disabled: boolean };
+type Props = { disabled: boolean };
 
-export function FullNotice({ conversationId, disabled }: Props) {
-    const startNew = useNewConversation(conversationId);
+export function FullNotice({ disabled }: Props) {
+    const startNew = useNewConversation("replace");
     return (
         <>
             <ChatBanner

@@ -19,7 +19,7 @@ export function Starters({ onChoose }: Props) {
             contentContainerStyle={styles.content}
         >
             <View style={styles.frog}>
-                <SpeechBubble words="Start anywhere. I'm listening." />
+                <SpeechBubble words="Start anywhere you like." />
                 <FrogOnPad pose="good" />
             </View>
             {onChoose && (

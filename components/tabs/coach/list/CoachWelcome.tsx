@@ -7,27 +7,21 @@ import type { CoachAvailability } from "../../../../hooks/coach/useCoachAvailabi
 import { LivingFrog } from "../../../common/art/LivingFrog";
 import { Text } from "../../../common/text/Text";
 import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = Pick<CoachAvailability, "state">;
 
 const WORDS = {
-    ready: [
-        "What's on your mind?",
-        "An AI to think things through with, at any hour.",
-    ],
-    offline: [
-        "Coach needs a connection",
-        "The rest of Moonpond works without one.",
-    ],
-    limit: [
-        "That's all for today",
-        "You can carry on a conversation, or start a new one after midnight.",
-    ],
+    ready: {
+        title: "What's on your mind?",
+        message: "An AI to think things through with, at any hour.",
+    },
+    ...PAUSED_WORDS,
 };
 
 export function CoachWelcome({ state }: Props) {
     const isLargeText = useIsLargeText();
-    const [title, detail] = WORDS[state];
+    const { title, message } = WORDS[state];
     return (
         <View style={styles.welcome}>
             <LinearGradient
@@ -45,7 +39,7 @@ export function CoachWelcome({ state }: Props) {
                 <View style={styles.words}>
                     <Text variant="heading">{title}</Text>
                     <Text variant="small" soft maxScale={1.4}>
-                        {detail}
+                        {message}
                     </Text>
                 </View>
             </LinearGradient>

@@ -1,20 +1,33 @@
+import type { CoachAvailability } from "../../../../hooks/coach/useCoachAvailability";
 import { FrogOnPad } from "../../../common/art/FrogOnPad";
 import { EmptyState } from "../../../common/states/EmptyState";
+import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { PAUSED_WORDS } from "./pausedWords";
 
-type Props = { isSearching: boolean };
+type Props = { state: CoachAvailability["state"] | "searching" };
 
-export function NoConversations({ isSearching }: Props) {
-    return isSearching ? (
-        <EmptyState
-            art={<FrogOnPad pose="okay" icon="magnify" />}
-            title="No conversations match"
-            message="Try fewer words, or different ones."
-        />
-    ) : (
-        <EmptyState
-            art={<FrogOnPad pose="good" icon="chat-processing" />}
-            title="Talk it through"
-            message="Vent, untangle a worry or plan a small step with an AI coach that remembers what helps you."
-        />
+export function NoConversations({ state }: Props) {
+    if (state === "searching") {
+        return (
+            <EmptyState
+                art={<FrogOnPad pose="okay" icon="magnify" />}
+                title="No conversations match"
+                message="Try fewer words, or different ones."
+            />
+        );
+    }
+    if (state === "ready") {
+        return (
+            <EmptyState
+                art={<FrogOnPad pose="good" icon="chat-processing" />}
+                title="Talk it through"
+                message="Vent, untangle a worry or plan a small step with an AI coach that remembers what helps you."
+            />
+        );
+    }
+    return (
+        <EmptyState {...PAUSED_WORDS[state]}>
+            <CalmShortcuts />
+        </EmptyState>
     );
 }

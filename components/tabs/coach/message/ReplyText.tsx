@@ -1,5 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import Markdown, { type RenderRules } from "react-native-markdown-display";
+import Markdown, {
+    hasParents,
+    type RenderRules,
+} from "react-native-markdown-display";
 import { spacing } from "../../../../constants/layout";
 import { fonts } from "../../../../constants/typography";
 import { Text } from "../../../common/text/Text";
@@ -51,7 +54,9 @@ const RULES: RenderRules = {
     ),
     text: node => node.content,
     softbreak: () => "\n",
-    hardbreak: () => "\n",
+    // The library treats it as a block, so it usually sits between two texts.
+    hardbreak: (_node, _children, parents) =>
+        hasParents(parents, "textgroup") ? "\n" : null,
 };
 
 export function ReplyText({ markdown }: Props) {

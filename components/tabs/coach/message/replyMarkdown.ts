@@ -1,7 +1,13 @@
 import { MarkdownIt } from "react-native-markdown-display";
 import type { Message } from "../../../../domain/entities/message";
 
-type Token = { type: string; content: string; children: Token[] | null };
+type Token = {
+    type: string;
+    content: string;
+    info: string;
+    markup: string;
+    children: Token[] | null;
+};
 
 /**
  * Knows only the listed syntax. Links and images stay plain text, since an
@@ -26,7 +32,15 @@ export function plainTextOf({
     if (role === "user") return text;
     const blocks: Token[] = replyParser.parse(text, {});
     return blocks
-        .flatMap(({ children }) => children?.map(wordsOf).join("") ?? [])
+        .flatMap(({ children }, index) => {
+            if (!children) return [];
+            const opener = blocks[index - 2];
+            const marker =
+                opener?.type === "list_item_open"
+                    ? `${opener.info}${opener.markup} `
+                    : "";
+            return marker + children.map(wordsOf).join("");
+        })
         .join("\n\n");
 }
 
