@@ -12,7 +12,7 @@ import type { Sample, SampleDay } from "./sample";
 const HABITS = [
     { name: "exercise", weekday: 0.35, weekend: 0.38, lift: 0.85 },
     { name: "work", weekday: 0.88, weekend: 0.04, lift: 0 },
-    { name: "social", weekday: 0.22, weekend: 0.4, lift: 0.4 },
+    { name: "social", weekday: 0.22, weekend: 0.4, lift: 0.55 },
     { name: "family", weekday: 0.15, weekend: 0.4, lift: 0 },
     { name: "reading", weekday: 0.22, weekend: 0.3, lift: 0.3 },
     { name: "cooking", weekday: 0.15, weekend: 0.3, lift: 0 },

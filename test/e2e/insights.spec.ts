@@ -1,0 +1,188 @@
+import { addDays } from "../../domain/dates/localDate";
+import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
+import { moodNearest } from "../../domain/mood/moodScale";
+import { aCheckIn } from "../builders/checkIn";
+import { watchPatternLooks } from "./support/patternLooks";
+import { expect, test } from "./support/test";
+
+const TODAY = "2027-01-21";
+const SCORES = [4, 3, 5, 2, 3, 3, 4, 2, 5, 3, 3, 4, 4, 2];
+const EXERCISED = [0, 2, 5, 8, 9, 13];
+const PRO = { subscription: "pro" };
+
+/** The first days of that journal, filled in today and ending yesterday. */
+const firstDays = count => ({
+    moodEntries: SCORES.slice(0, count).map((score, day) =>
+        aCheckIn(addDays(TODAY, day - count), {
+            mood: moodNearest(score),
+            tagIds: EXERCISED.includes(day) ? [BUILT_IN_TAGS.exercise.id] : [],
+            createdAt: `${TODAY}T20:00:00.000Z`,
+        })
+    ),
+});
+
+async function checkIn(app, mood, ...tags) {
+    await app.goTo("Home");
+    await app.tap(mood);
+    for (const tag of tags) await app.choose(tag);
+    await app.tap("Save check-in");
+    await expect(app.button("Save check-in")).toBeHidden();
+}
+
+test("acceptance 11: ten days need more data, and show progress and averages but no r", async ({
+    app,
+}) => {
+    await app.open({ rows: firstDays(10), standIns: PRO });
+    await app.goTo("Insights");
+
+    await expect(app.button("Exercise, Need more data")).toBeVisible();
+    await expect(app.text("10 of 14 days")).toBeVisible();
+    await expect(app.text(/^r [+−0]/)).toHaveCount(0);
+    await app.expectAccessible();
+
+    await app.tap(/5 days with, average 4.0. 5 days without, average 2.8/);
+    await expect(
+        app.text("It can be measured after 4 more days")
+    ).toBeVisible();
+    await expect(app.text(/Pearson r [+−0]/)).toHaveCount(0);
+});
+
+test("the fourteenth day brings r and an early sign, worked out once and only in sight", async ({
+    app,
+    page,
+}) => {
+    await app.open({ rows: firstDays(13), standIns: PRO });
+    const looks = await watchPatternLooks(page);
+    await app.goTo("Insights");
+    await app.choose("90 days");
+    await app.tap("Exercise, Need more data");
+    await app.tap("Back");
+
+    await checkIn(app, "Low", "Exercise");
+    await app.tap("Back to the pond");
+    expect(await looks()).toBe(1);
+
+    await app.goTo("Insights");
+    await app.tap("Exercise, Too early · May just be weekends, r +0.28");
+    await expect(app.heading("Perhaps brighter with exercise")).toBeVisible();
+    await expect(app.heading("What else may explain it")).toBeVisible();
+    expect(await looks()).toBe(2);
+});
+
+test("the chart counts a day once, leaves gaps, and opens the day that is touched", async ({
+    app,
+}) => {
+    const monday = [1, 2, 3].map(() =>
+        aCheckIn("2027-01-18", { mood: "awful" })
+    );
+    const tuesday = aCheckIn("2027-01-19", {
+        mood: "great",
+        note: "Sun at last",
+    });
+    await app.open({ rows: { moodEntries: [...monday, tuesday] } });
+    await app.goTo("Insights");
+    await expect(app.text("3.0 average mood")).toBeVisible();
+    await expect(app.text("A day counts once")).toBeVisible();
+
+    const chart = app.role("slider", "Mood over the last 7 days");
+    await chart.press("ArrowLeft");
+    await expect(chart).toHaveAttribute(
+        "aria-valuetext",
+        "Wednesday 20 January: No check-in"
+    );
+    await chart.click({ position: { x: 220, y: 20 } });
+    await app.tap("Open Tuesday 19 January: Great, 5.0");
+    await expect(app.text("Sun at last")).toBeVisible();
+});
+
+test("the sample's headlines open their evidence and their days", async ({
+    app,
+}) => {
+    await app.open({ sample: "season" });
+    await app.goTo("Insights");
+    await expect(app.button(/^Lower after screen time/)).toBeVisible();
+    await app.expectAccessible();
+
+    await app.tap(/^Brighter after longer sleep/);
+    await expect(app.role("img", /^Scatter plot/)).toBeVisible();
+    await expect(app.heading("How much, in mood points an hour")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("How patterns work");
+    await expect(app.heading("A link is not a cause")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Back");
+    await app.tap("Back");
+
+    await app.tap(/^Still watching/);
+    await expect(
+        app.button(/outdoors\. Too early.*May just be exercise/)
+    ).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Back");
+
+    await app.tap(/^Brighter with exercise\. Solid/);
+    await app.tap(/^See those \d+ days/);
+    await app.expectAccessible();
+    await app.set("subscription", "lapsed");
+    await expect(app.heading("3 patterns found")).toBeVisible();
+    await expect(app.button(/^Open /)).toHaveCount(0);
+});
+
+test("a long list of tags is cut short and can be searched", async ({
+    app,
+}) => {
+    const activityTags = Array.from({ length: 113 }, (_, index) => ({
+        id: `tag-${index}`,
+        name: `hobby ${index}`,
+        builtIn: false,
+        archived: false,
+        since: TODAY,
+        updatedAt: `${TODAY}T12:00:00.000Z`,
+    }));
+    await app.open({ rows: { ...firstDays(14), activityTags }, standIns: PRO });
+    await app.goTo("Insights");
+    await app.tap("See all 120");
+    await app.expectAccessible();
+    await app.field("Find a tag").fill(" HOBBY 112");
+    await expect(app.button(/^Hobby/)).toHaveCount(1);
+    await app.tap("Hobby 112, No clear link · Not used yet");
+    await expect(app.heading("No clear link with hobby 112")).toBeVisible();
+});
+
+test("a free user gets the week's chart and a true count, and the rest on buying", async ({
+    app,
+}) => {
+    await app.open({ rows: firstDays(13) });
+    await app.goTo("Insights");
+    await expect(app.heading("13 of 14 days")).toBeVisible();
+
+    await checkIn(app, "Low", "Exercise");
+    await app.tap("Back to the pond");
+    await app.goTo("Insights");
+    await expect(app.heading("No patterns found yet")).toBeVisible();
+    await expect(app.role("slider", "Mood over the last 7 days")).toBeVisible();
+    await expect(app.heading("Mood mix")).toHaveCount(0);
+    await expect(app.text(/exercise/i)).toHaveCount(0);
+    await expect(app.button("Get help now")).toBeVisible();
+    await app.expectAccessible();
+
+    await app.choose("90 days");
+    await app.tap("Continue");
+    await expect(
+        app.role("slider", "Mood over the last 90 days")
+    ).toBeVisible();
+    await expect(app.heading("Mood mix")).toBeVisible();
+});
+
+test("a failed read offers a retry, and an empty journal a check-in", async ({
+    app,
+}) => {
+    await app.open();
+    await expect(app.button("Good")).toBeVisible();
+    await app.set("databaseFault", "read");
+    await app.goTo("Insights");
+    await expect(app.heading("This didn't load")).toBeVisible();
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.button("Check in")).toBeVisible();
+});
