@@ -1,3 +1,4 @@
+import { formatMinutes, MINUTES_PER_HOUR } from "../dates/minutes";
 import type { HealthValue } from "../patterns/journal";
 import { countOf, formatCount } from "../text/wording";
 
@@ -17,15 +18,6 @@ type HealthWording = {
     formatTick(value: number): string;
 };
 
-const MINUTES_PER_HOUR = 60;
-
-function formatSleep(minutes: number): string {
-    const hours = Math.floor(Math.round(minutes) / MINUTES_PER_HOUR);
-    const rest = Math.round(minutes) % MINUTES_PER_HOUR;
-    if (rest === 0) return `${hours} h`;
-    return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
-}
-
 export const HEALTH_WORDING: Record<HealthValue, HealthWording> = {
     steps: {
         name: "Steps",
@@ -44,8 +36,8 @@ export const HEALTH_WORDING: Record<HealthValue, HealthWording> = {
         span: "night",
         unit: MINUTES_PER_HOUR,
         perUnit: "an hour",
-        format: formatSleep,
-        formatTick: formatSleep,
+        format: formatMinutes,
+        formatTick: formatMinutes,
     },
     restingHr: {
         name: "Resting heart rate",

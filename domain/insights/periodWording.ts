@@ -2,6 +2,7 @@ import { formatDate } from "../dates/format";
 import { formatMood, formatSigned } from "../mood/formatMood";
 import { capitalise, countOf, listOf } from "../text/wording";
 import { isRepeated, type Period } from "./period";
+import { phraseOf } from "./subject";
 
 export function describeChange(change: number, length: number): string {
     const amount = formatSigned(change);
@@ -24,51 +25,53 @@ export function describeMix({ mix }: Period): string {
 }
 
 export function describeRhythm({ weekdays, length }: Period): string {
-    const ends = extremesOf(
-        weekdays.flatMap(({ date, average }) =>
-            average === null
-                ? []
-                : {
-                      name:
-                          formatDate(date, "weekday") + (length > 7 ? "s" : ""),
-                      average,
-                  }
-        )
+    const logged = weekdays.flatMap(({ date, average }) =>
+        average === null
+            ? []
+            : {
+                  name: formatDate(date, "weekday") + (length > 7 ? "s" : ""),
+                  average,
+              }
     );
-    if (ends === "too-few")
-        return "Your week takes shape here as you check in.";
-    if (ends === "level") return "Your mood was level through the week.";
-    return `Brightest on ${ends.highest}, lowest on ${ends.lowest}.`;
+    if (logged.length < 2) return "Your week takes shape here as you check in.";
+    const ends = describeEnds(logged, "on");
+    return ends ? `${ends}.` : "No one day of the week stands out.";
 }
 
 export function describeTagAverages({ tags }: Period): string {
     if (tags.length === 0)
         return "Add tags to a check-in to see the mood that comes with each.";
-    const ends = extremesOf(
+    const ends = describeEnds(
         tags
             .filter(isRepeated)
-            .map(({ tag, average }) => ({ name: tag.name, average }))
+            .map(({ tag, average }) => ({ name: phraseOf(tag), average })),
+        "with"
     );
-    return typeof ends === "string"
-        ? "Your average mood on the days with each tag."
-        : `Of the tags you used more than once, ${ends.highest} had the brightest days and ${ends.lowest} the lowest.`;
+    if (!ends) return "Your average mood on the days with each tag.";
+    const among = tags.every(isRepeated) ? "" : ", leaving out one-offs";
+    return `${ends}${among}. These are plain averages, not tested patterns.`;
 }
 
-/** Averages that look the same on screen share their place. */
-function extremesOf(items: { name: string; average: number }[]) {
-    if (items.length < 2) return "too-few";
+/** Names the top and the bottom, unless too many look the same on screen. */
+function describeEnds(
+    items: { name: string; average: number }[],
+    preposition: string
+): string {
     const averages = items.map(({ average }) => average);
-    const top = formatMood(Math.max(...averages));
-    const bottom = formatMood(Math.min(...averages));
-    if (top === bottom) return "level";
-
-    const namesAt = (shown: string) =>
-        shortList(
-            items
-                .filter(({ average }) => formatMood(average) === shown)
-                .map(({ name }) => name)
-        );
-    return { highest: namesAt(top), lowest: namesAt(bottom) };
+    const describeEnd = (word: string, end: number) => {
+        const names = items
+            .filter(({ average }) => formatMood(average) === formatMood(end))
+            .map(({ name }) => name);
+        return names.length <= 2 && names.length < items.length
+            ? [`${word} ${preposition} ${listOf(names)}`]
+            : [];
+    };
+    return capitalise(
+        [
+            ...describeEnd("brightest", Math.max(...averages)),
+            ...describeEnd("lowest", Math.min(...averages)),
+        ].join(", ")
+    );
 }
 
 /** Up to three names, or two and a count of the rest. */

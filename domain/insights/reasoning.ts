@@ -28,7 +28,7 @@ export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
     if (lead.status !== "link") return [];
     const caveats = rivals.map(({ subject: rival, isDayBefore }) => ({
         doubt: `May just be ${rival.phrase}${isDayBefore ? " the day before" : ""}`,
-        remedy: "The two tend to come together. Days with one but not the other would tell them apart.",
+        remedy: "The two tend to come together, and so far this link doesn't stand by itself. Days with only one of them tell the most.",
     }));
     if (lead.mayBeWeekend)
         caveats.push({
@@ -134,4 +134,12 @@ export function describeStanding(pattern: Pattern): string {
         caveatsOf(pattern)[0]?.doubt,
     ];
     return notes.filter(Boolean).join(" · ");
+}
+
+/** Roughly what share of the evidence is in, for a sign that only needs time. */
+export function evidenceShareOf({ lead }: Pattern): number | null {
+    if (lead.tier !== "early" || lead.why !== "chance") return null;
+    return lead.daysToSettle === null
+        ? null
+        : lead.n / (lead.n + lead.daysToSettle);
 }

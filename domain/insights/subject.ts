@@ -17,13 +17,17 @@ const PHRASES = new Map<string, string>([
     [BUILT_IN_TAGS.outdoors.name, "time outdoors"],
 ]);
 
+export function phraseOf({ name }: ActivityTag): string {
+    return PHRASES.get(name) ?? name;
+}
+
 export function subjectsOf(tags: readonly ActivityTag[]): Subject[] {
     return [
         ...tags.map((tag): Subject => ({
             kind: "tag",
             id: tag.id,
             name: tagLabel(tag),
-            phrase: PHRASES.get(tag.name) ?? tag.name,
+            phrase: phraseOf(tag),
         })),
         ...HEALTH_VALUES.map((id): Subject => {
             const { name, phrase } = HEALTH_WORDING[id];

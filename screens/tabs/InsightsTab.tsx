@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { IconButton } from "../../components/common/buttons/IconButton";
 import { Chip } from "../../components/common/chip/Chip";
 import { TabHeader } from "../../components/common/header/TabHeader";
 import { Screen } from "../../components/common/screen/Screen";
@@ -9,25 +10,30 @@ import { LockedInsights } from "../../components/tabs/insights/LockedInsights";
 import { NoCheckIns } from "../../components/tabs/insights/NoCheckIns";
 import { TrendCard } from "../../components/tabs/insights/period/TrendCard";
 import { spacing } from "../../constants/layout";
-import { PERIOD_LENGTHS } from "../../domain/insights/period";
+import { BASIC_PERIOD, PERIOD_LENGTHS } from "../../domain/insights/period";
 import { useIsLargeText } from "../../hooks/app/contexts";
 import { useInsights } from "../../hooks/insights/useInsights";
 
 export function InsightsTab() {
     const { isUnlocked, period, patterns, chooseLength, openReports } =
         useInsights();
-    // Large text leaves no room to keep the choice of period in view.
-    const isPinned = !useIsLargeText();
+    // Large text leaves the header room for only its title and an icon.
+    const hasRoom = !useIsLargeText();
+    const WeekButton = hasRoom ? Chip : IconButton;
     const lengths = period.data && (
         <SegmentedControl
             label="Period"
             options={PERIOD_LENGTHS.map(value => ({
                 value,
                 label: `${value} days`,
+                icon:
+                    isUnlocked || value === BASIC_PERIOD
+                        ? undefined
+                        : "lock-outline",
             }))}
             value={period.data.length}
             onChange={chooseLength}
-            style={isPinned && styles.pinned}
+            style={hasRoom && styles.pinned}
         />
     );
     const header = (
@@ -35,21 +41,21 @@ export function InsightsTab() {
             <TabHeader
                 title="Insights"
                 right={
-                    <Chip
+                    <WeekButton
                         label="Your week"
                         icon="email-open-heart-outline"
                         onPress={openReports}
                     />
                 }
             />
-            {isPinned && lengths}
+            {hasRoom && lengths}
         </>
     );
     const Rest = isUnlocked ? FullInsights : LockedInsights;
 
     return (
         <Screen tab header={header}>
-            {!isPinned && lengths}
+            {!hasRoom && lengths}
             <Loaded query={period}>
                 {recent =>
                     recent ? (

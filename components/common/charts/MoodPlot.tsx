@@ -18,8 +18,6 @@ type Props = {
 };
 
 const TICK_WIDTH = 72;
-/** How far the last label may reach into the card's padding. */
-const OVERHANG = 4;
 
 /** The five faces up the side, and labels along the foot. */
 export function MoodPlot({ width, ticks, children }: Props) {
@@ -58,12 +56,7 @@ export function MoodPlot({ width, ticks, children }: Props) {
                     soft
                     center
                     maxScale={1.2}
-                    style={[
-                        styles.tick,
-                        share === 1
-                            ? styles.lastTick
-                            : { left: x(share) - TICK_WIDTH / 2 },
-                    ]}
+                    style={[styles.tick, { left: x(share) - TICK_WIDTH / 2 }]}
                 >
                     {label}
                 </Text>
@@ -75,5 +68,4 @@ export function MoodPlot({ width, ticks, children }: Props) {
 const styles = StyleSheet.create({
     layer: { position: "absolute" },
     tick: { position: "absolute", bottom: 0, width: TICK_WIDTH },
-    lastTick: { right: -OVERHANG, textAlign: "right" },
 });

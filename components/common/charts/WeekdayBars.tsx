@@ -4,7 +4,7 @@ import { radius, spacing } from "../../../constants/layout";
 import { formatDate, weekdayInitial } from "../../../domain/dates/format";
 import type { LocalDate } from "../../../domain/dates/localDate";
 import type { DayAverage } from "../../../domain/insights/period";
-import { describeMood } from "../../../domain/mood/formatMood";
+import { describeMood, formatMood } from "../../../domain/mood/formatMood";
 import { moodNearest } from "../../../domain/mood/moodScale";
 import { MoodFace } from "../art/MoodFace";
 import { Touchable } from "../buttons/Touchable";
@@ -12,6 +12,8 @@ import { Text } from "../text/Text";
 
 type Props = {
     days: readonly DayAverage[];
+    /** Writes each average above its face. */
+    showsAverages?: boolean;
     onPressDay?: (date: LocalDate) => void;
 };
 
@@ -19,13 +21,18 @@ const HEIGHT_PER_POINT = 22;
 const BAR_WIDTH = 22;
 
 /** A bar for each day of the week, wearing the face of its mood. */
-export function WeekdayBars({ days, onPressDay }: Props) {
+export function WeekdayBars({ days, showsAverages, onPressDay }: Props) {
     return (
         <View style={styles.bars}>
             {days.map(({ date, average }) => {
                 const label = `${formatDate(date, "weekday")}, ${describeMood(average)}`;
                 const column = (
                     <>
+                        {showsAverages && average !== null && (
+                            <Text variant="captionStrong" maxScale={1.6}>
+                                {formatMood(average)}
+                            </Text>
+                        )}
                         {average === null ? (
                             <View style={styles.gap} />
                         ) : (

@@ -20,7 +20,7 @@ const STEPS = [
     },
     {
         icon: "calendar-week",
-        text: "Is it just the time of year, or of the week?",
+        text: "Is it just the calendar?",
         detail: "Each day is compared only with the two weeks either side of it, and weekends are taken out.",
     },
     {
@@ -74,6 +74,10 @@ export function HowPatternsWorkScreen() {
                     </View>
                 ))}
             </TitledCard>
+            <TitledCard
+                title="Mood points"
+                sentence="Awful is 1 and great is 5, so one point is one face up or down. A day's mood is the average of its check-ins."
+            />
             <TitledCard
                 title="How often is it wrong?"
                 sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 11 at some point in a year. A real pattern often takes a few months to show."

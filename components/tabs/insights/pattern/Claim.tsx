@@ -22,13 +22,13 @@ export function Claim({ words, pose, children }: Props) {
                     {words}
                 </Text>
             </View>
-            {!isLargeText && <Frog pose={pose} size={68} />}
+            {!isLargeText && <Frog pose={pose} size={62} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    claim: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    claim: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
     words: { flex: 1, gap: spacing.xs },
     above: { alignItems: "flex-start" },
 });

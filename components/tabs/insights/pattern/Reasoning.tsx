@@ -11,6 +11,7 @@ import {
     testsPassed,
 } from "../../../../domain/insights/reasoning";
 import { isHeadline } from "../../../../domain/patterns/finding";
+import { EvidenceMeter } from "../patterns/EvidenceMeter";
 import { TitledCard } from "../TitledCard";
 import { Point } from "./Point";
 
@@ -45,7 +46,9 @@ export function Reasoning({ pattern }: Props) {
                                 : "Where it stands"
                         }
                         sentence={outlook}
-                    />
+                    >
+                        <EvidenceMeter pattern={pattern} />
+                    </TitledCard>
                 )
             )}
             {caveats.length > 0 && (

@@ -1,4 +1,7 @@
 import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../../constants/colors";
+import { radius, spacing } from "../../../../constants/layout";
 import {
     describeGroup,
     evidenceFor,
@@ -12,6 +15,7 @@ import { nextStepOf } from "../../../../domain/insights/reasoning";
 import type { DailyTable } from "../../../../domain/patterns/dailyTable";
 import { Text } from "../../../common/text/Text";
 import { DayGroups } from "./DayGroups";
+import { EvidenceMeter } from "./EvidenceMeter";
 import { PatternCard } from "./PatternCard";
 
 type Props = { pattern: Pattern; table: DailyTable };
@@ -33,10 +37,22 @@ export function ComparisonCard({ pattern, table }: Props) {
         >
             <DayGroups groups={groups} small />
             {nextStep ? (
-                <Text variant="small" soft>
-                    {nextStep}
-                </Text>
+                <View style={styles.next}>
+                    <EvidenceMeter pattern={pattern} />
+                    <Text variant="small" soft>
+                        {nextStep}
+                    </Text>
+                </View>
             ) : null}
         </PatternCard>
     );
 }
+
+const styles = StyleSheet.create({
+    next: {
+        gap: 2,
+        padding: spacing.gap,
+        borderRadius: radius.control,
+        backgroundColor: colors.raised,
+    },
+});

@@ -5,6 +5,7 @@ import { radius, spacing } from "../../../../constants/layout";
 import type { Pattern } from "../../../../domain/insights/patternReport";
 import { formatR } from "../../../../domain/insights/patternWording";
 import { describeStanding } from "../../../../domain/insights/reasoning";
+import { RULES } from "../../../../domain/patterns/rules";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Touchable } from "../../../common/buttons/Touchable";
 import { Icon } from "../../../common/icon/Icon";
@@ -50,6 +51,11 @@ export function CorrelationRow({ pattern }: Props) {
                     {standing}
                 </Text>
             </View>
+            {sameDay.status === "need-more-data" && (
+                <Text variant="caption" soft maxScale={1.5}>
+                    {sameDay.n} / {RULES.minDays} days
+                </Text>
+            )}
             {shownR !== null && (
                 <View style={styles.figure}>
                     <Text variant="smallStrong" color={color} maxScale={1.5}>

@@ -6,6 +6,8 @@ import {
 } from "../../../../domain/insights/evidence";
 import { formatMood } from "../../../../domain/mood/formatMood";
 import { describeCounts } from "../../../../domain/mood/moodMix";
+import { moodNearest } from "../../../../domain/mood/moodScale";
+import { MoodFace } from "../../../common/art/MoodFace";
 import { MixBar } from "../../../common/charts/MixBar";
 import { Text } from "../../../common/text/Text";
 
@@ -31,9 +33,17 @@ export function DayGroups({ groups, small }: Props) {
                             {group.label}
                         </Text>
                         {group.average !== null && (
-                            <Text variant={small ? "smallStrong" : "strong"}>
-                                {formatMood(group.average)}
-                            </Text>
+                            <>
+                                <MoodFace
+                                    mood={moodNearest(group.average)}
+                                    size={small ? 20 : 24}
+                                />
+                                <Text
+                                    variant={small ? "smallStrong" : "strong"}
+                                >
+                                    {formatMood(group.average)}
+                                </Text>
+                            </>
                         )}
                     </View>
                     <MixBar mix={group.mix} height={small ? 10 : 22} />
@@ -46,6 +56,6 @@ export function DayGroups({ groups, small }: Props) {
 const styles = StyleSheet.create({
     groups: { gap: spacing.sm },
     group: { gap: spacing.xs },
-    words: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+    words: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
     label: { flex: 1 },
 });

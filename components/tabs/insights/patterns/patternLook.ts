@@ -2,14 +2,8 @@ import { colors } from "../../../../constants/colors";
 import type { IconName } from "../../../../constants/icons";
 import type { Subject } from "../../../../domain/insights/subject";
 import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
-import type { HealthValue } from "../../../../domain/patterns/journal";
+import { HEALTH_LOOKS } from "../../../common/icon/healthLooks";
 import { tagIcon } from "../../../common/icon/tagIcon";
-
-export const HEALTH_ICONS: Record<HealthValue, IconName> = {
-    steps: "shoe-print",
-    sleepMinutes: "weather-night",
-    restingHr: "heart-pulse",
-};
 
 export const TIER_COLORS = {
     solid: colors.mint,
@@ -20,7 +14,7 @@ export const TIER_COLORS = {
 export function iconOf(subject: Subject): IconName {
     return subject.kind === "tag"
         ? tagIcon(subject.id)
-        : HEALTH_ICONS[subject.id];
+        : HEALTH_LOOKS[subject.id].icon;
 }
 
 export function tierColorOf({ tier }: Finding): string {

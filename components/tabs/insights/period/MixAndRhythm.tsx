@@ -19,7 +19,7 @@ export function MixAndRhythm({ period }: Props) {
                 title="Weekday rhythm"
                 sentence={describeRhythm(period)}
             >
-                <WeekdayBars days={period.weekdays} />
+                <WeekdayBars days={period.weekdays} showsAverages />
             </TitledCard>
         </>
     );

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     },
     measure: { flex: 1, gap: spacing.xs },
     words: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
     bar: {
         height: 5,
         borderRadius: radius.round,

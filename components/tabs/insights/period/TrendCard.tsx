@@ -18,7 +18,7 @@ import { TrendChart } from "./TrendChart";
 type Props = { period: Period; showsChange: boolean };
 
 export function TrendCard({ period, showsChange }: Props) {
-    const { length, days, loggedDays, average, change } = period;
+    const { length, days, average, change } = period;
     const navigation = useNavigation();
     const [chosenDate, setChosenDate] = useState<LocalDate>();
     const chosen = days.find(({ date }) => date === chosenDate);
@@ -62,8 +62,8 @@ export function TrendCard({ period, showsChange }: Props) {
                     <DayLink {...chosen} />
                 ) : (
                     <Text variant="caption" soft>
-                        {loggedDays} of {length} days logged. Each counts once,
-                        however many check-ins it has. Touch a dot to read it.
+                        Each dot is a day: touch one to read it. A day counts
+                        once, however many check-ins it has.
                     </Text>
                 )}
             </View>

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { colors, tint } from "../../../../constants/colors";
+import { radius, spacing } from "../../../../constants/layout";
+import type { Pattern } from "../../../../domain/insights/patternReport";
+import { evidenceShareOf } from "../../../../domain/insights/reasoning";
+import { Icon } from "../../../common/icon/Icon";
+import { Text } from "../../../common/text/Text";
+
+type Props = { pattern: Pattern };
+
+const PHASES = [
+    "moon-waxing-crescent",
+    "moon-first-quarter",
+    "moon-waxing-gibbous",
+    "moon-full",
+] as const;
+const AMOUNTS = [
+    "A little evidence",
+    "Some evidence",
+    "Nearly enough evidence",
+];
+
+/** A moon that waxes as an early sign firms up. Only a headline would fill it. */
+export function EvidenceMeter({ pattern }: Props) {
+    const share = evidenceShareOf(pattern);
+    if (share === null) return null;
+    const reached = Math.floor(share * AMOUNTS.length);
+    return (
+        <View style={styles.meter}>
+            <Text
+                variant="smallStrong"
+                color={colors.moon}
+                style={styles.amount}
+            >
+                {AMOUNTS[reached]}
+            </Text>
+            {PHASES.map((phase, place) => (
+                <View key={phase} style={styles.sky}>
+                    <Icon
+                        name={phase}
+                        size={20}
+                        color={
+                            place <= reached
+                                ? colors.moon
+                                : tint(colors.notChosen, 0.5)
+                        }
+                    />
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    meter: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+    amount: { flex: 1 },
+    sky: { borderRadius: radius.round, backgroundColor: colors.background },
+});
