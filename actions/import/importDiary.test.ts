@@ -1,6 +1,8 @@
+import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { putCheckIn } from "../../database/repositories/moodEntries";
+import { EVERYTHING } from "../../domain/export/scope";
 import { aCheckIn } from "../../test/builders/checkIn";
 import { testContext } from "../../test/builders/context";
 import {
@@ -8,7 +10,8 @@ import {
     previewOf,
     recordsIn,
 } from "../../test/builders/importing";
-import { storeRecords } from "../../test/builders/records";
+import { anyRecords, storeRecords } from "../../test/builders/records";
+import { buildExport } from "../export/buildExport";
 import { claimCelebration } from "../streak/claimCelebration";
 import { openImport } from "./openImport";
 import { runImport } from "./runImport";
@@ -153,4 +156,34 @@ test("an imported streak is not celebrated, and undo leaves its milestone to be 
     expect(await claimCelebration(context.db, "2027-01-21")).toMatchObject({
         days: 3,
     });
+});
+
+test("our own table gives back its check-ins", () => {
+    async function checkInsIn(phone) {
+        const { MoodEntry, ActivityTag } = await recordsIn(phone);
+        return MoodEntry.map(({ tagIds, ...fields }) => ({
+            ...fields,
+            tags: tagIds.map(id => ActivityTag.find(tag => tag.id === id).name),
+        }));
+    }
+    return fc.assert(
+        fc.asyncProperty(anyRecords, async records => {
+            const [here, there] = [await testContext(), await testContext()];
+            const asSaved = records.MoodEntry.map(each => ({
+                ...each,
+                note: each.note?.replaceAll("\r", "").trim() || null,
+            }));
+            await storeRecords(there.db, {
+                ...records,
+                MoodEntry: [...asSaved, aCheckIn("2027-01-04")],
+            });
+            const zip = await buildExport(there, {
+                format: "csv",
+                scope: EVERYTHING,
+            });
+            await importInto(here, zip.bytes);
+            expect(await checkInsIn(here)).toEqual(await checkInsIn(there));
+        }),
+        { seed: 4, numRuns: 25 }
+    );
 });

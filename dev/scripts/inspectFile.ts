@@ -21,7 +21,7 @@ import { figuresOf } from "../../domain/import/summary";
 import { testContext } from "../../test/builders/context";
 import { nodeCipher } from "../../test/fakes/nodeCipher";
 
-export type InspectOptions = {
+type InspectOptions = {
     moods?: ReadonlyMap<string, Mood>;
     otherMoods?: Mood;
     dateOrder?: DateOrder;

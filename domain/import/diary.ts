@@ -11,7 +11,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateReadings = Record<DateOrder, LocalDate | null>;
 
 /** A check-in as a table or another app has it: tags by name. */
-export type DiaryCheckIn = {
+type DiaryCheckIn = {
     localDate: LocalDate;
     localTime: ClockTime | null;
     mood: Mood;
@@ -29,7 +29,7 @@ export type DiaryRow = Omit<DiaryCheckIn, "localDate" | "mood"> & {
     mood: Mood | { unknown: string } | null;
 };
 
-export type DateChoice = { order: DateOrder; range: DateRange };
+type DateChoice = { order: DateOrder; range: DateRange };
 export type DateQuestion = { example: string; choices: DateChoice[] };
 export type MoodQuestion = { name: string; count: number };
 

@@ -56,7 +56,11 @@ test.each([
         zipOf("xl/workbook.xml", "<x/>"),
         "spreadsheet's own format",
     ],
-    ["another zip", zipOf("photo.jpg", "x"), "isn't from Moonpond or Daylio"],
+    [
+        "another zip",
+        zipOf("photo.jpg", "x"),
+        "has no check-ins from Moonpond or Daylio",
+    ],
     [
         "half a zip",
         zipOf("backup.daylio", "x").then(zip => zip.slice(0, 40)),

@@ -43,6 +43,6 @@ export async function unzipCheckIns(bytes: Uint8Array): Promise<Uint8Array> {
     throw new Refusal(
         zip.file(WORKBOOK).length > 0
             ? "This is a spreadsheet's own format. Save it as “CSV UTF-8” and try again."
-            : "This zip isn't from Moonpond or Daylio. If your file is inside, unzip it first."
+            : "This zip has no check-ins from Moonpond or Daylio. If your file is inside, unzip it first."
     );
 }

@@ -21,7 +21,7 @@ const HEADINGS = {
     updatedAt: "updatedat",
 };
 
-export type ColumnName = keyof typeof HEADINGS;
+type ColumnName = keyof typeof HEADINGS;
 
 /** Where each column is, from 0. */
 export type Columns = Partial<Record<ColumnName, number>>;
