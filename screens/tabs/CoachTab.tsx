@@ -31,11 +31,7 @@ export function CoachTab() {
             }
             footer={
                 !isSearching && (
-                    <Button
-                        label="New conversation"
-                        icon="plus"
-                        onPress={startNew}
-                    />
+                    <Button label="New conversation" onPress={startNew} />
                 )
             }
         >

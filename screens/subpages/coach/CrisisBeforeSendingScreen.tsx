@@ -1,5 +1,6 @@
 import { Button } from "../../../components/common/buttons/Button";
 import { CrisisCard } from "../../../components/crisis/CrisisCard";
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { useGoBack } from "../../../hooks/app/useGoBack";
 import type { ScreenProps } from "../../../navigation/routes/routes";
 
@@ -9,6 +10,8 @@ export function CrisisBeforeSendingScreen({
 }: ScreenProps<"CrisisBeforeSending">) {
     const { conversationId: id, isUrgent } = route.params;
     const goBack = useGoBack();
+    // Large buttons would cover the emergency call.
+    const isLargeText = useIsLargeText();
 
     function sendAnyway() {
         if (navigation.isFocused())
@@ -22,17 +25,23 @@ export function CrisisBeforeSendingScreen({
             footer={
                 <>
                     <Button
-                        label="Send my message anyway"
+                        label={
+                            isLargeText
+                                ? "Send anyway"
+                                : "Send my message anyway"
+                        }
                         tone="secondary"
                         small
                         onPress={sendAnyway}
                     />
-                    <Button
-                        label="Back to my message"
-                        tone="quiet"
-                        small
-                        onPress={goBack}
-                    />
+                    {!isLargeText && (
+                        <Button
+                            label="Back to my message"
+                            tone="quiet"
+                            small
+                            onPress={goBack}
+                        />
+                    )}
                 </>
             }
         />

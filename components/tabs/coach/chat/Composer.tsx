@@ -3,6 +3,7 @@ import { colors } from "../../../../constants/colors";
 import { radius, spacing } from "../../../../constants/layout";
 import { MESSAGE_LIMIT } from "../../../../domain/relay/limits";
 import { formatCount } from "../../../../domain/text/wording";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Touchable } from "../../../common/buttons/Touchable";
 import { GrowingField } from "../../../common/field/GrowingField";
 import { Icon } from "../../../common/icon/Icon";
@@ -25,6 +26,7 @@ export function Composer({
     onChange,
     onSend,
 }: Props) {
+    const isLargeText = useIsLargeText();
     const isTooLong = value.length > MESSAGE_LIMIT;
     return (
         <>
@@ -42,7 +44,9 @@ export function Composer({
             <View style={styles.composer}>
                 <GrowingField
                     label="Message"
-                    placeholder="Say what's on your mind"
+                    placeholder={
+                        isLargeText ? "Message" : "Say what's on your mind"
+                    }
                     value={value}
                     disabled={disabled}
                     invalid={isTooLong}

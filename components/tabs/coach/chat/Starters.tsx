@@ -1,7 +1,14 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from "react-native";
 import { spacing } from "../../../../constants/layout";
 import { COACH_STARTERS } from "../../../../data/coachStarters";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { FrogOnPad } from "../../../common/art/FrogOnPad";
+import { MoodFace } from "../../../common/art/MoodFace";
 import { SpeechBubble } from "../../../common/art/SpeechBubble";
 import { Chip } from "../../../common/chip/Chip";
 
@@ -10,7 +17,11 @@ type Props = {
     onChoose?: (text: string) => void;
 };
 
+const SHORT_SCREEN = 700;
+
 export function Starters({ onChoose }: Props) {
+    const isShort = useWindowDimensions().height < SHORT_SCREEN;
+    const isCramped = useIsLargeText() || isShort;
     return (
         <ScrollView
             tabIndex={0}
@@ -20,7 +31,11 @@ export function Starters({ onChoose }: Props) {
         >
             <View style={styles.frog}>
                 <SpeechBubble words="Start anywhere you like." />
-                <FrogOnPad pose="good" />
+                {isCramped ? (
+                    <MoodFace mood="good" size={48} />
+                ) : (
+                    <FrogOnPad pose="good" />
+                )}
             </View>
             {onChoose && (
                 <View style={styles.starters}>
@@ -38,7 +53,7 @@ export function Starters({ onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, justifyContent: "center", gap: spacing.section },
+    content: { flexGrow: 1, justifyContent: "center", gap: spacing.card },
     frog: { alignItems: "center" },
     starters: {
         flexDirection: "row",

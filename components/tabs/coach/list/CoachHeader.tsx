@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FREE_CONVERSATIONS_PER_DAY } from "../../../../domain/relay/limits";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { TabHeader } from "../../../common/header/TabHeader";
 
@@ -15,13 +16,14 @@ export function CoachHeader({
     onToggleSearch,
 }: Props) {
     const navigation = useNavigation();
+    const words = useIsLargeText() ? "left today" : "conversations left today";
     return (
         <TabHeader
             title="Coach"
             subtitle={
                 conversationsLeft === undefined
                     ? undefined
-                    : `${conversationsLeft} of ${FREE_CONVERSATIONS_PER_DAY} conversations left today`
+                    : `${conversationsLeft} of ${FREE_CONVERSATIONS_PER_DAY} ${words}`
             }
             right={
                 <>

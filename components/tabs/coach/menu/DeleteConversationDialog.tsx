@@ -38,8 +38,8 @@ export function DeleteConversationDialog({
     return (
         <ConfirmDialog
             danger
-            title="Delete this conversation?"
-            message="This can't be undone."
+            title="Delete for good?"
+            message="This conversation can't be brought back."
             confirmLabel="Delete"
             onConfirm={() => remove.run({ id: conversation.id, withMemory })}
             onClose={onClose}
@@ -47,7 +47,7 @@ export function DeleteConversationDialog({
             <View style={styles.option}>
                 <SwitchRow
                     title="Clear the memory too"
-                    detail="The coach's notes from all your conversations"
+                    detail="All that the coach has noted about you"
                     value={withMemory}
                     onChange={setWithMemory}
                 />
