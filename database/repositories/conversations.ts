@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, getTableColumns, or } from "drizzle-orm";
+import { and, desc, eq, exists, getTableColumns, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 import type { Conversation } from "../../domain/entities/conversation";
@@ -53,8 +53,9 @@ export function listConversations(
     words = ""
 ): Promise<ConversationPreview[]> {
     const last = alias(messages, "last");
-    const lastId = db
-        .select({ id: messages.id })
+    // By rowid, which the index holds, so no other page has to be read.
+    const lastRow = db
+        .select({ rowid: sql`${messages}.rowid` })
         .from(messages)
         .where(eq(messages.conversationId, conversations.id))
         .orderBy(desc(messages.position))
@@ -69,7 +70,7 @@ export function listConversations(
             },
         })
         .from(conversations)
-        .leftJoin(last, eq(last.id, lastId))
+        .leftJoin(last, eq(sql`${last}.rowid`, lastRow))
         .where(mentions(db, words))
         .orderBy(desc(conversations.lastMessageAt))
         .limit(limit)
