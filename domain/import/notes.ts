@@ -1,4 +1,5 @@
 import { decodeHTMLStrict } from "entities/decode";
+import { withoutControls } from "./text";
 
 /** Attributes need a quoted value, so "a <b and c> d" is not markup. */
 const tagsNamed = (names: string) =>
@@ -14,12 +15,10 @@ const BLOCK_EDGES = new RegExp(
     `(?:${tagsNamed("/?(?:p|div|ul|ol|li)")}\\n?)+`,
     "gi"
 );
-const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f]/g;
 
 function toPlainText(markup: string): string {
     return decodeHTMLStrict(
-        markup
-            .replace(CONTROL_CHARACTERS, "")
+        withoutControls(markup)
             .replace(STYLE, "")
             .replace(LIST_ITEM, "$&• ")
             .replace(BLOCK_EDGES, "\n")

@@ -19,3 +19,8 @@ export function fold(text: string): string {
         .trim()
         .toLowerCase();
 }
+
+/** Keeps tabs and line breaks. Some exports pad their cells with NULs. */
+export function withoutControls(text: string): string {
+    return text.replace(/[\0-\x08\x0b-\x1f]/g, "");
+}

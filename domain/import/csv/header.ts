@@ -44,8 +44,15 @@ function impliedBy({ separator, headings: row, linesAbove }: Header): Header[] {
     const headings = daylioHeaderFor(row);
     if (!headings) return [];
     const columns = findColumns(headings);
+    // A damaged row above this one is still a row, to be read or reported.
+    const first = linesAbove.findIndex(line => /^\W*\d/.test(line));
     return [
-        { separator, headings, columns, linesAbove: linesAbove.slice(0, -1) },
+        {
+            separator,
+            headings,
+            columns,
+            linesAbove: linesAbove.slice(0, first),
+        },
     ];
 }
 

@@ -76,6 +76,16 @@ describe("the shape of the table", () => {
         ]);
     });
 
+    test("a Daylio file without its header loses no odd first row", async () => {
+        expect(
+            await column("mood", [
+                "My diary",
+                "2024-03-15,March 15,Friday,8:00,rad",
+                "2024-03-14,March 14,Thursday,8:00,bad,,",
+            ])
+        ).toEqual(["great", "low"]);
+    });
+
     test("empty rows do not count towards the limit", async () => {
         const row = "2024-03-14,3\n";
         expect(
@@ -306,7 +316,7 @@ describe("tags", () => {
     test("a typed list may use commas", async () => {
         const [tags] = await column("tags", [
             "date,mood,tags",
-            '2024-03-14,3,"work,tea;rain"',
+            '2024-03-14,3,"work,tea;rain\0"',
         ]);
         expect(tags).toEqual(["work", "tea", "rain"]);
     });

@@ -2,6 +2,7 @@ import { splitList, unescapeFormula } from "../../archive/csvCells";
 import { moodEntrySchema } from "../../entities/moodEntry";
 import type { Diary, DiaryRow } from "../diary";
 import { noteFrom } from "../notes";
+import { withoutControls } from "../text";
 import type { Cells } from "./columns";
 import { readLevel } from "./moods";
 
@@ -41,7 +42,7 @@ export function detailsReader(
     );
     return cell => ({
         intensity: isOurScale ? readLevel(cell("intensity")) : null,
-        tags: cell("tags").split(isTyped ? /[,;]/ : "|"),
+        tags: withoutControls(cell("tags")).split(isTyped ? /[,;]/ : "|"),
         note: noteFrom(cell("title"), cell("note")),
         own: null,
     });
