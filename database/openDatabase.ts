@@ -7,6 +7,14 @@ import { createDatabase, type Database, type Queries } from "./database";
 import { migrate } from "./migrations/migrate";
 import { activityTags, settings } from "./schema/records";
 
+const PRAGMAS = `
+    PRAGMA foreign_keys = ON;
+    -- Overwrites deleted text, which would otherwise stay in the file.
+    PRAGMA secure_delete = ON;
+    -- Up to 32 MB: random ids scatter a long import over the whole index.
+    PRAGMA cache_size = -32000;
+`;
+
 /** Older than any edit, so a renamed built-in tag wins when it is imported. */
 const NEVER_EDITED = new Date(0).toISOString();
 
@@ -31,10 +39,7 @@ export async function openDatabase(
 ): Promise<Database> {
     const connection = await file.open();
     try {
-        // secure_delete overwrites deleted text, which would otherwise stay in the file.
-        await connection.exec(
-            "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON"
-        );
+        await connection.exec(PRAGMAS);
         await migrate(connection);
         const db = createDatabase(connection);
         await db.transaction(tx => addFirstRows(tx, clock));
