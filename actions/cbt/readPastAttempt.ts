@@ -1,7 +1,8 @@
 import type { Queries } from "../../database/database";
 import {
-    findProgress,
-    listAttemptIds,
+    countAttempts,
+    findLatestAttempt,
+    findUnfinishedAttempt,
 } from "../../database/repositories/cbtProgress";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { Worksheet } from "../../domain/cbt/worksheet";
@@ -16,15 +17,17 @@ export type PastAttempt = {
     count: number;
 };
 
+/** The attempt under way counts as the newest. */
 export async function readPastAttempt(
     db: Queries,
     key: SessionKey,
     age: number
 ): Promise<PastAttempt | null> {
-    const ids = await listAttemptIds(db, key);
-    const id = ids[age];
-    const attempt = id ? await findProgress(db, id) : null;
+    const underWay = await findUnfinishedAttempt(db, key);
+    const skip = underWay ? age - 1 : age;
+    const attempt =
+        skip < 0 ? underWay : await findLatestAttempt(db, key, skip);
     if (!attempt) return null;
     const sheet = await readWorksheet(db, attempt);
-    return { attempt, sheet, age, count: ids.length };
+    return { attempt, sheet, age, count: await countAttempts(db, key) };
 }

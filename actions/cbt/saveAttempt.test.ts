@@ -1,6 +1,5 @@
 import {
     findProgress,
-    listAttemptIds,
     listNights,
     listSessionTallies,
 } from "../../database/repositories/cbtProgress";
@@ -12,6 +11,7 @@ import { aNight } from "../../test/builders/cbt";
 import { testContext } from "../../test/builders/context";
 import { deleteAttempt } from "./deleteAttempt";
 import { openSession } from "./openSession";
+import { readPastAttempt } from "./readPastAttempt";
 import { saveAttempt } from "./saveAttempt";
 import { saveNight } from "./saveNight";
 
@@ -96,10 +96,11 @@ it("starts a repeat blank and keeps the earlier answers", async () => {
     expect((await findProgress(context.db, second.id)).answers).toEqual({
         situation: "A queue",
     });
-    expect(await listAttemptIds(context.db, LOOP)).toEqual([
-        second.id,
-        first.id,
-    ]);
+    for (const [age, { id }] of [second, first].entries())
+        expect(await readPastAttempt(context.db, LOOP, age)).toMatchObject({
+            attempt: { id },
+            count: 2,
+        });
     expect((await progress("stress")).finishedCount).toBe(1);
 });
 
@@ -186,4 +187,13 @@ it("does not bring back a ladder that turned out to be unsuitable", async () => 
     });
     const { sheet } = await openSession(context, anxiety("room-for-maybe"));
     expect(sheet.earlier).toEqual({ "one-rung": { ladderCheck: ["trauma"] } });
+});
+
+it("lets both of two unfinished attempts be reread", async () => {
+    for (const id of ["a", "b"])
+        await saveAttempt(context, { ...LOOP, id, stepIndex: 1, answers: {} });
+    const pages = await Promise.all(
+        [0, 1].map(age => readPastAttempt(context.db, LOOP, age))
+    );
+    expect(pages.map(page => page.attempt.id)).toEqual(["a", "b"]);
 });

@@ -1,4 +1,15 @@
-import { and, between, desc, eq, max, ne, type SQL, sql } from "drizzle-orm";
+import {
+    and,
+    asc,
+    between,
+    count,
+    desc,
+    eq,
+    max,
+    ne,
+    type SQL,
+    sql,
+} from "drizzle-orm";
 import type { Answers } from "../../domain/cbt/answers";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { SessionTally } from "../../domain/cbt/progress";
@@ -22,7 +33,6 @@ const {
     status,
     localDate,
     completedAt,
-    updatedAt,
 } = cbtProgress;
 const isFinished = eq(status, "completed");
 const isUnfinished = ne(status, "completed");
@@ -33,14 +43,16 @@ const ofSession = (key: SessionKey) =>
 async function findFirst(
     db: Queries,
     where: SQL | undefined,
-    ...order: SQL[]
+    order: SQL[] = [],
+    skip = 0
 ): Promise<CbtProgress | null> {
     const [row] = await db
         .select()
         .from(cbtProgress)
         .where(where)
         .orderBy(...order)
-        .limit(1);
+        .limit(1)
+        .offset(skip);
     return row ?? null;
 }
 
@@ -48,34 +60,39 @@ export function findProgress(db: Queries, recordId: string) {
     return findFirst(db, eq(id, recordId));
 }
 
+/** An import can bring a second one. They are taken up in order. */
 export function findUnfinishedAttempt(db: Queries, key: SessionKey) {
-    return findFirst(db, and(ofSession(key), isUnfinished), desc(updatedAt));
+    return findFirst(db, and(ofSession(key), isUnfinished), [
+        asc(attempt),
+        asc(id),
+    ]);
 }
 
-/** The one finished last or, when none is finished, one that is under way. */
-export function findLatestAttempt(db: Queries, key: SessionKey) {
-    return findFirst(db, ofSession(key), desc(completedAt), desc(attempt));
-}
-
-export function findLastFinished(db: Queries, programme: string) {
+/** The one finished last, after skipping so many. One under way comes after them all. */
+export function findLatestAttempt(db: Queries, key: SessionKey, skip = 0) {
     return findFirst(
         db,
-        and(eq(programId, programme), isFinished),
-        desc(completedAt)
+        ofSession(key),
+        [desc(completedAt), desc(attempt), desc(id)],
+        skip
     );
 }
 
-/** Newest first. */
-export async function listAttemptIds(
+export function findLastFinished(db: Queries, programme: string) {
+    return findFirst(db, and(eq(programId, programme), isFinished), [
+        desc(completedAt),
+    ]);
+}
+
+export async function countAttempts(
     db: Queries,
     key: SessionKey
-): Promise<string[]> {
-    const rows = await db
-        .select({ id })
+): Promise<number> {
+    const [row] = await db
+        .select({ attempts: count() })
         .from(cbtProgress)
-        .where(ofSession(key))
-        .orderBy(desc(localDate), desc(attempt));
-    return rows.map(row => row.id);
+        .where(ofSession(key));
+    return row?.attempts ?? 0;
 }
 
 export async function nextAttemptNumber(
