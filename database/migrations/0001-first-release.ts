@@ -79,7 +79,9 @@ CREATE TABLE cbt_progress (
     completed_at TEXT,
     updated_at TEXT NOT NULL
 ) STRICT;
-CREATE INDEX cbt_progress_by_session ON cbt_progress (program_id, session_id, attempt);
+CREATE INDEX cbt_progress_by_session
+    ON cbt_progress (program_id, session_id, completed_at, attempt, status, local_date);
+CREATE INDEX cbt_progress_by_finish ON cbt_progress (program_id, completed_at);
 
 CREATE TABLE tool_sessions (
     id TEXT PRIMARY KEY,

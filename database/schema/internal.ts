@@ -28,4 +28,7 @@ export const celebrations = sqliteTable("celebrations", {
     localDate: text().notNull(),
 });
 
-export { staleWeeks } from "./staleWeeks";
+/** Weeks written to since their report was made. Triggers add the rows. */
+export const staleWeeks = sqliteTable("stale_weeks", {
+    weekStart: text().primaryKey(),
+});
