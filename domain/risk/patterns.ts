@@ -6,20 +6,24 @@ export type Words = readonly string[];
 export type Pattern = {
     /** The words that a match can start with. Null when it could be any. */
     openers: Words | null;
+    /** False when a text with only these words cannot hold a match. */
+    isPossibleWith(vocabulary: ReadonlySet<string>): boolean;
     /** Every position at which a match that starts at `from` can end. */
     reach(words: Words, from: number): readonly number[];
 };
 
 const NOWHERE: readonly number[] = [];
+const NEEDS_NO_WORD = { openers: null, isPossibleWith: () => true };
 
 export const oneWordOf = (openers: Words): Pattern => ({
     openers,
+    isPossibleWith: vocabulary => openers.some(word => vocabulary.has(word)),
     reach: (words, from) =>
         openers.includes(words[from] ?? "") ? [from + 1] : NOWHERE,
 });
 
 export const wordLike = (shape: RegExp): Pattern => ({
-    openers: null,
+    ...NEEDS_NO_WORD,
     reach: (words, from) =>
         shape.test(words[from] ?? "") ? [from + 1] : NOWHERE,
 });
@@ -27,7 +31,7 @@ export const wordLike = (shape: RegExp): Pattern => ({
 type GapOptions = { least: number; most: number; crossesBreaks?: boolean };
 
 export const gap = ({ least, most, crossesBreaks }: GapOptions): Pattern => ({
-    openers: null,
+    ...NEEDS_NO_WORD,
     reach(words, from) {
         const ends = [];
         for (let at = from; at <= from + most && at < words.length; at++) {
@@ -39,19 +43,21 @@ export const gap = ({ least, most, crossesBreaks }: GapOptions): Pattern => ({
 });
 
 export const optional = (pattern: Pattern): Pattern => ({
-    openers: null,
+    ...NEEDS_NO_WORD,
     reach: (words, from) => union([from], pattern.reach(words, from)),
 });
 
 /** Takes no words: only asks whether the pattern comes next. */
 export const comesNext = (pattern: Pattern, isWanted: boolean): Pattern => ({
-    openers: null,
+    ...NEEDS_NO_WORD,
     reach: (words, from) =>
         pattern.reach(words, from).length > 0 === isWanted ? [from] : NOWHERE,
 });
 
 const followedBy = (first: Pattern, rest: Pattern): Pattern => ({
     openers: first.openers,
+    isPossibleWith: vocabulary =>
+        rest.isPossibleWith(vocabulary) && first.isPossibleWith(vocabulary),
     reach(words, from) {
         let ends = NOWHERE;
         for (const at of first.reach(words, from))
@@ -81,6 +87,8 @@ export function anyOf(options: Pattern[]): Pattern {
         openers: options.every(option => option.openers)
             ? options.flatMap(option => option.openers ?? [])
             : null,
+        isPossibleWith: vocabulary =>
+            options.some(option => option.isPossibleWith(vocabulary)),
         reach(words, from) {
             let ends = NOWHERE;
             for (const option of opening(words[from]))

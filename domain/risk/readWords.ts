@@ -56,6 +56,10 @@ const fixTypo = (word: string) =>
         ? word
         : (MISTYPED.find(target => isOneSlipFrom(word, target)) ?? word);
 
+/** "I I want to to die". The last letters of "k i l l" are no stammer. */
+const isNoStammer = (word: string, at: number, words: Words) =>
+    word !== words[at - 1] || word === "l";
+
 const findSpellings = phraseFinder(SPELLINGS);
 
 function respell(words: Words): Words {
@@ -80,6 +84,9 @@ export function readWords(text: string): Words {
         .replace(/[.!?;,:\n—][^a-z0-9]*/g, ` ${BREAK} `)
         .split(" ");
     return respell(
-        words.filter(word => word && !FILLERS.has(word)).map(fixTypo)
+        words
+            .filter(word => word && !FILLERS.has(word))
+            .filter(isNoStammer)
+            .map(fixTypo)
     );
 }
