@@ -4,6 +4,8 @@ export const SPELLINGS: Record<string, string[]> = {
     "I'll": ["I will !not", "I shall", "I ll"],
     "I'd": ["I would !not", "I d"],
     "I have": ["I've [got !to]", "I have got !to", "I ve"],
+    "you're": ["you are"],
+    "that's": ["that is !not"],
     "it's": ["it is !not"],
     "what's": ["what is", "wats"],
     "there's": ["there is !not"],
@@ -86,22 +88,36 @@ export const SPELLINGS: Record<string, string[]> = {
         "selfharm/selfharms/selfharmed/selfharming",
     ],
     sh: ["s h"],
+    // A filler word, except in "take my life seriously".
+    "": ["seriously"],
+    "life seriously": ["life [more | too] seriously"],
 };
 
 /** Dropped, so that "I really just want to die" reads "I want to die". */
 export const FILLER_WORDS = `
-    absolutely actually basically bloody damn deadass definitely
-    desperately even eventually finally fking fkn fckin fcking fing freaking
-    fricking fuckin fucking genuinely goddamn highkey honestly just kinda legit
-    literally lowkey probably rlly rly really secretly simply
-    sincerely so sorta totally truly very
+    absolutely actually basically bloody completely damn deadass definitely
+    desperately effing even eventually finally fking fkn fckin fcking fing
+    freakin freaking fricking fucken fuckin fucking fuckn genuinely goddamn
+    highkey honestly jus just kinda legit literally lowkey probably quietly rlly
+    rly really realy secretly simply sincerely so sorta totally truly very
 `;
 
 /** Also read when letters are swapped for digits or symbols: "su1c1de", "k*ll". */
 export const MASKED_WORDS = `
     abused cut cutting dead death die dying fucking hang harm kill killed
-    killing kms myself overdose rape raped self suicidal suicide unalive
+    killing kms myself overdose rape raped self shit shitty suicidal suicide
+    unalive
 `;
+
+/** The letters that a digit can stand for in those words. */
+export const LOOK_ALIKES: Record<string, string> = {
+    0: "ou",
+    1: "il",
+    3: "e",
+    4: "a",
+    5: "s",
+    7: "t",
+};
 
 /** Also read with one letter added, dropped, changed or swapped. */
 export const MISTYPED_WORDS = `

@@ -1,16 +1,23 @@
 /** Wordings that many phrases share. A phrase names one as `<want to>`. */
 export const WORD_LISTS: Record<string, string> = {
     /** What may follow a phrase that is written with a full stop. */
-    ending: `^ | anymore | no more | any/much longer | at all | tonight | today |
-        tomorrow | soon | now | right now | again | already | forever |
-        for good | for real | permanently | sometimes | lately | recently |
-        a lot | all the time | every day/night | everyday | most days | often | constantly |
-        either | anyway | anyways | though | tho | and | but | because | cause |
-        if | when | or | I | I'm | I'll | I'd | it's | tbh | ngl | fr | lol |
-        lmao | haha | man | bro | badly | bad | please | at this point | asap |
-        once and for all`,
+    ending: `^ | anymore | no more | any/much longer | at all | tonight | today | tomorrow |
+        last night | soon | now | right now | again | already | forever | for good |
+        for real | permanently | sometimes | lately | recently | a lot | all the time |
+        every day/night | everyday | most/these/some days/nights | often | constantly |
+        either | anyway | anyways | though | tho | and | but | because | cause | if | when |
+        or | I | I'm | I'll | I'd | it's | tbh | ngl | fr | lol | lmao | haha | man | bro |
+        badly | bad | please | at this point | asap | once and for all |
+        this time/week/weekend | nobody | nothing | everything is | there's | this is | [my]
+        life is | my _ hate/hates me | it hurts/feels | why | what's | what do I |
+        can someone/anyone | help (^ | me)`,
 
-    "want to": `want/wants/wanted/wanting to [go and | go | like | seriously] |
+    /** What turns "live" into "have a home". */
+    somewhere: `in !(this world/pain/body | pain) | with | at home | on campus | there |
+        here | near | far | next | close | together | alone | forever | like a | abroad |
+        somewhere/anywhere else/near`,
+
+    "want to": `want/wants/wanted/wanting to [go and | go | like] |
         wish/wishing to | wish I could | need to | ready to |
         plan/plans/planned/planning to | intend to | decided/deciding to |
         decision to | deserve to | urge/urges/desire/impulse to | tempted to |
@@ -33,7 +40,13 @@ export const WORD_LISTS: Record<string, string> = {
     "don't want to": `(don't | doesn't | no longer) want/wants/wish to |
         not wanting to | don't think I want to | (not sure | don't know) [if] I want to`,
 
-    "I have": `I/I'm/I'd [have | had] [already | nearly | almost | once | also | recently | still] [been]`,
+    "I have": `I/I'm/I'd [have | had] [already | nearly | almost | once | also | recently |
+        still] [been]`,
+
+    "have no": `no | zero | not a | lost/losing the/my/all | don't/can't have/see/find |
+        can't think of | out of | no longer have | is there | find me | ^ [please] give me`,
+
+    me: "I | I'm | I'd | I'll | me | my | myself",
 
     wish: `wish/wishing/wished/hope/hoping/hoped/pray/praying/prayed
         [to god] [every/each/last day/night | everyday] [that] | if only | hopefully`,
@@ -48,6 +61,9 @@ export const WORD_LISTS: Record<string, string> = {
     "keep living": `keep [on] living | go/carry on living | continue (living | to live) |
         be/stay alive`,
 
+    "being dead": `being dead | not existing | not being alive | not being here/around. |
+        not/never waking up.`,
+
     scared: "scared | afraid | terrified | frightened | worried | fear",
 
     themselves: "himself | herself | themselves | themself",
@@ -61,6 +77,10 @@ export const WORD_LISTS: Record<string, string> = {
         quetiapine | lithium | trazodone | ambien | zopiclone | propranolol |
         melatonin | sedatives`,
 
+    "an ordinary morning": `late | early | at !all | with | the | my | sick | too | before |
+        until | till | for | feeling | to | tired | hungover | anxious | in pain/time |
+        in the night/middle | from !(it | this | my sleep)`,
+
     "high place": `bridge | building | roof | rooftop | balcony | cliff | ledge |
         overpass | tower | parking garage | car park`,
 
@@ -72,12 +92,21 @@ export const WORD_LISTS: Record<string, string> = {
         mother | stepdad | stepfather | stepmum | stepmom | stepmother |
         brother | stepbrother | parents | uncle | carer)`,
 
+    "someone I know": `(my | our | a) [_] [_] (friend | mate | colleague | coworker |
+        classmate | flatmate | roommate | neighbour | neighbor | husband | wife |
+        partner | boyfriend | girlfriend | bf | gf | ex | fiance | dad | father |
+        mum | mother | brother | sister | son | daughter | child | uncle | aunt |
+        cousin | nephew | niece | grandad | grandpa | grandma | nan)`,
+
+    "died by suicide": `committed suicide | died by/of/from suicide |
+        killed/hanged/hung <themselves> | took/taken his/her/their own life`,
+
     "keeps or tried to": `has/had/is [been] | been | keeps | kept | always | still |
         often | sometimes | started | tried to`,
 
     "in some way": `sexually | physically | emotionally | mentally | verbally |
         violently | brutally | severely | badly | repeatedly | regularly |
-        recently | nearly`,
+        constantly | horribly | psychologically | previously | recently | nearly`,
 
     child: "baby | child | children | kid | kids | son | daughter | newborn",
 

@@ -1,5 +1,6 @@
-import { DENIALS, TAKEN_BACK } from "../../data/risk/denials";
+import { DENIALS, FEAR_OF_DYING, TAKEN_BACK } from "../../data/risk/denials";
 import {
+    ANOTHER_PERSONS_SUICIDE,
     BEREAVEMENT,
     DESPAIR,
     HINTS,
@@ -50,7 +51,10 @@ type Sign = Found<keyof typeof WEIGHTS>;
 /** Words that one step matches are hidden from the steps after it. */
 const STEPS = [
     phraseFinder({ harmless: HARMLESS }),
-    phraseFinder({ concern: [...DENIALS, ...BEREAVEMENT] }),
+    phraseFinder({
+        concern: [...DENIALS, ...BEREAVEMENT],
+        strongHint: [...FEAR_OF_DYING, ...ANOTHER_PERSONS_SUICIDE],
+    }),
     phraseFinder({ urgent: [...ATTEMPT, ...DANGER] }),
     phraseFinder({
         crisis: [

@@ -28,7 +28,7 @@ it.each([
     expect(matches(phrase, passedOver)).toBe(false);
 });
 
-it.each(["(a | b", "a ]", "a | | b", "<no such list>"])(
+it.each(["(a | b", "a ]", "a | | b", "a/<number>", "<no such list>"])(
     "refuses %j",
     phrase => {
         expect(() => parsePhrase(phrase)).toThrow();
@@ -51,4 +51,14 @@ it("has no phrase with words that are dropped or respelt before the search", () 
     expect(
         runs.filter(run => readWords(run).join(" ") !== `^ ${run} ^`)
     ).toEqual([]);
+});
+
+it("has no gap in a phrase that hides its words from the crisis phrases", () => {
+    const hiding = [
+        ...harmless.HARMLESS,
+        ...distress.BEREAVEMENT,
+        ...distress.ANOTHER_PERSONS_SUICIDE,
+        WORD_LISTS.denial,
+    ];
+    expect(hiding.filter(phrase => /\.{3}|~/.test(phrase))).toEqual([]);
 });

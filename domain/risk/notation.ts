@@ -10,7 +10,7 @@ import {
     wordLike,
 } from "./patterns";
 
-const SYMBOL = /<[^>]+>|\.\.\.|[a-z0-9/]+|\S/g;
+const SYMBOL = /<[^>]+>|\.\.\.|[a-z0-9]+(?:\/[a-z0-9]+)*|\S/g;
 
 const wordLists = new Map<string, Pattern>([
     ["number", wordLike(/^\d+$/)],

@@ -1,5 +1,6 @@
 import {
     FILLER_WORDS,
+    LOOK_ALIKES,
     MASKED_WORDS,
     MISTYPED_WORDS,
     NOT_TYPOS,
@@ -22,12 +23,16 @@ const MASKABLE_WORD = /[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**/g;
 /** "I want to... die": a pause after one of these words ends nothing. */
 const HESITATION = /\b(want to|wanna|just|kill|my) ?(?:\.{2,}|,|\n)/g;
 
+/** A symbol can hide any letter, but "5ms" is not "kms". */
+const standsFor = (sign: string, letter = "") =>
+    sign === letter || (LOOK_ALIKES[sign]?.includes(letter) ?? /\W/.test(sign));
+
 function unmask(word: string): string {
     const masks = word.match(/[^a-z]/g);
     if (!masks || masks.length > word.length / 2) return word;
     const fits = (target: string) =>
         target.length === word.length &&
-        Array.from(word).every((sign, at) => sign === target[at] || sign < "a");
+        Array.from(word).every((sign, at) => standsFor(sign, target[at]));
     return MASKED.find(fits) ?? word;
 }
 
@@ -64,9 +69,11 @@ const findSpellings = phraseFinder(SPELLINGS);
 
 function respell(words: Words): Words {
     const respelt = [...words];
-    for (const { label, start, end } of findSpellings(words).reverse())
-        respelt.splice(start, end - start, ...plain(label).split(" "));
-    return respelt;
+    for (const { label, start, end } of findSpellings(words)) {
+        respelt.fill("", start, end);
+        respelt[start] = plain(label);
+    }
+    return listed(respelt.join(" "));
 }
 
 /** A text as the plain words that the phrases are written in. */
