@@ -26,7 +26,7 @@ export const TAKEN_BACK = [
     "thinking/thought/thoughts/think/verge/idea of kms",
     "never wanted to die (more | this much/bad/badly | as much/bad/badly | much | badly)",
     "(I want | urge/urges) to cut/burn myself on/with",
-    "called/rang/texted/calling [the] suicide prevention",
+    "called/rang/texted/calling/tried [a | the] suicide prevention/hotline/helpline/line",
     "(<I have> | I ever | should have | I could/might have) committed suicide",
     "I [have | had] [nearly | almost] died of/from/by [a | an] [_] overdose/suicide",
     `cut/hurt/burn/burned/burnt myself ... [^] [but] [it was]
