@@ -32,7 +32,7 @@ export function formatR({ r, status }: Finding): string | null {
 }
 
 /** Mood points for a tag, an hour of sleep, 1,000 steps or 5 beats a minute. */
-export function inHumanUnits(effect: number, subject: Subject): number {
+function inHumanUnits(effect: number, subject: Subject): number {
     return subject.kind === "tag"
         ? effect
         : effect * HEALTH_WORDING[subject.id].unit;
@@ -44,10 +44,7 @@ export function formatEffect(effect: number, subject: Subject): string {
 }
 
 /** "41 of 118 days" for a tag, "96 nights" for a health value. */
-export function describeDays(
-    { n, daysWith = 0 }: Finding,
-    subject: Subject
-): string {
+function describeDays({ n, daysWith = 0 }: Finding, subject: Subject): string {
     return subject.kind === "tag"
         ? `${formatCount(daysWith)} of ${countOf(n, "day")}`
         : countOf(n, HEALTH_WORDING[subject.id].span);

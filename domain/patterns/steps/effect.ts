@@ -45,7 +45,8 @@ export function estimateDaysToSettle(
 ): number | null {
     const { fit, link, counts } = trial;
     if (!supports(fit, link)) return null;
-    const needed = criticalT(RULES.likelyQ / tried, fit.freedom);
+    const penalty = link.lag ? RULES.nextDayPenalty : 1;
+    const needed = criticalT(RULES.likelyQ / tried / penalty, fit.freedom);
     const expected = tScore(fit) * shareToKeep(fit, spanOf(trial));
     const days = Math.ceil(counts.days * (needed / expected) ** 2);
     return days > RULES.recentDays ? null : Math.max(1, days - counts.days);
