@@ -17,7 +17,7 @@ export async function startLocalServer(first: Respond = res => res.end()) {
         requests.push({
             url: request.url,
             authorization: request.headers.authorization,
-            body: await json(request),
+            body: await json(request).catch(() => null),
         });
         await respond(response);
     });
