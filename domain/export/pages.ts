@@ -1,4 +1,4 @@
-/** Few enough that a slow phone writes them between two frames or so. */
+/** Few enough that writing one page does not hold up the screen. */
 const ROWS_PER_PAGE = 250;
 
 /** No rows make one empty page, so that an empty table is still written. */

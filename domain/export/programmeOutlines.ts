@@ -1,6 +1,6 @@
 import { listProgrammes } from "../cbt/content/catalogue";
 
-export type ProgrammeOutline = {
+type ProgrammeOutline = {
     id: string;
     title: string;
     theme: string;

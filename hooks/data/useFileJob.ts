@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useIsConcealed } from "../app/contexts";
 import { toast } from "../app/toast";
@@ -16,7 +17,8 @@ export function useFileJob(action: Parameters<typeof useLongAction<void>>[0]) {
     // Leaving or locking stops it, since the sheet would open above the lock.
     const { cancel } = job;
     const isConcealed = useIsConcealed();
-    useEffect(() => (isConcealed ? undefined : cancel), [isConcealed, cancel]);
+    const isInFront = useIsFocused() && !isConcealed;
+    useEffect(() => (isInFront ? cancel : undefined), [isInFront, cancel]);
 
     return job;
 }
