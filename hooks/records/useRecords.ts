@@ -3,6 +3,7 @@ import {
     type QueryKey,
     useInfiniteQuery,
     useQuery,
+    useQueryClient,
 } from "@tanstack/react-query";
 import type { Table } from "drizzle-orm";
 import type { Database } from "../../database/database";
@@ -48,18 +49,33 @@ export function usePagedRecords<Row>({
     ...options
 }: Options & { read: (db: Database, page: Page) => Promise<Row[]> }) {
     const db = useDatabase();
-    const { data, isError, refetch, hasNextPage, fetchNextPage } =
-        useInfiniteQuery<Row[], Error, Row[], QueryKey, number>({
-            ...toQueryOptions(options),
-            queryFn: ({ pageParam }) =>
-                read(db, { limit: PAGE_SIZE, offset: pageParam }),
-            initialPageParam: 0,
-            getNextPageParam: (page, _pages, offset) =>
-                page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-            select: joinPages,
-        });
+    const { data, isError, hasNextPage, fetchNextPage } = useInfiniteQuery<
+        Row[],
+        Error,
+        Row[],
+        QueryKey,
+        number
+    >({
+        ...toQueryOptions(options),
+        queryFn: ({ pageParam }) =>
+            read(db, { limit: PAGE_SIZE, offset: pageParam }),
+        initialPageParam: 0,
+        getNextPageParam: (page, _pages, offset) =>
+            page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+        select: joinPages,
+    });
     const loadMore = () => {
         if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     };
-    return { data, isError, refetch, hasMore: hasNextPage, loadMore };
+    return { data, isError, hasMore: hasNextPage, loadMore };
+}
+
+/** Reads often fail together, so "Try again" tries them all. */
+export function useRetryFailedReads(): () => void {
+    const cache = useQueryClient();
+    return () =>
+        void cache.refetchQueries({
+            type: "active",
+            predicate: query => query.state.status === "error",
+        });
 }

@@ -2,16 +2,18 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors } from "../../../constants/colors";
 import { spacing } from "../../../constants/layout";
+import { useRetryFailedReads } from "../../../hooks/records/useRecords";
 import { FrogOnPad } from "../art/FrogOnPad";
 import { EmptyState } from "./EmptyState";
 
 type Props<Data> = {
-    query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+    query: { data: Data | undefined; isError: boolean };
     children: (data: Data) => ReactNode;
 };
 
 /** Draws a read's loading and failed states, and its children once it has data. */
 export function Loaded<Data>({ query, children }: Props<Data>) {
+    const retry = useRetryFailedReads();
     if (query.isError) {
         return (
             <EmptyState
@@ -20,7 +22,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
                 message="Your records are still on this phone."
                 action={{
                     label: "Try again",
-                    onPress: () => void query.refetch(),
+                    onPress: retry,
                 }}
             />
         );
