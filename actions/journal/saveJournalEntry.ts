@@ -6,7 +6,7 @@ import {
 import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
 import { toLocalDate, weekOf } from "../../domain/dates/localDate";
 import type { JournalEntry } from "../../domain/entities/journalEntry";
-import { Refusal } from "../../domain/errors/Refusal";
+import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
 import { entryText } from "../../domain/journal/entryText";
 import {
     type JournalForm,
@@ -22,9 +22,8 @@ import { readAccess } from "../pro/readAccess";
 type Written = Pick<JournalEntry, "type" | "title" | "body">;
 
 function checked(form: JournalForm): Written {
-    const { data, error } = journalFormSchema.safeParse(form);
-    if (error) throw new Refusal(error.issues[0]?.message);
-    return { ...data, title: data.title || null };
+    const { type, title, body } = parseOrRefuse(journalFormSchema, form);
+    return { type, title: title || null, body };
 }
 
 function created(id: string, written: Written, now: Date): JournalEntry {

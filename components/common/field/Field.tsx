@@ -30,10 +30,17 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     lines?: number;
     /** Takes the height that is left instead. */
     fill?: boolean;
+    /** Starts at `lines` and grows with its text, as far as `maxHeight`. */
+    grows?: boolean;
+    maxHeight?: number;
+    /** With round ends, as in a chat. */
+    round?: boolean;
     variant?: TextVariant;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<TextInput>;
 };
+
+const PADDING = 13;
 
 export function Field({
     label,
@@ -41,8 +48,11 @@ export function Field({
     limit,
     error,
     icon,
-    lines = 3,
     fill,
+    grows,
+    lines = grows ? 1 : 3,
+    maxHeight,
+    round,
     variant = "body",
     style,
     onFocus,
@@ -52,6 +62,8 @@ export function Field({
     const [isFocused, setIsFocused] = useState(false);
     const { lineHeight, ...font } = useTextStyle(variant);
     const isTooLong = limit !== undefined && input.value.length > limit;
+    const multiline = grows || input.multiline;
+    const height = lines * lineHeight + 2 * PADDING;
 
     return (
         <View style={[styles.field, fill && styles.fill, style]}>
@@ -64,18 +76,36 @@ export function Field({
                 style={[
                     styles.box,
                     fill && styles.fill,
+                    round && styles.round,
                     isFocused && styles.focused,
                     (Boolean(error) || isTooLong) && styles.invalid,
+                    input.readOnly && styles.readOnly,
                 ]}
             >
-                <View style={[styles.line, fill && styles.fill]}>
+                <View style={[styles.line, fill && styles.fill, { maxHeight }]}>
                     {icon && (
                         <View style={styles.icon}>
                             <Icon name={icon} color={colors.textSoft} />
                         </View>
                     )}
+                    {/* An unseen copy sets the height, the same way on every platform. */}
+                    {grows && (
+                        <Text
+                            aria-hidden
+                            variant={variant}
+                            style={[
+                                styles.input,
+                                styles.unseen,
+                                { minHeight: height },
+                            ]}
+                        >
+                            {`${input.value || input.placeholder || ""} `}
+                        </Text>
+                    )}
                     <TextInput
+                        multiline={multiline}
                         aria-label={label}
+                        aria-disabled={input.readOnly}
                         allowFontScaling={false}
                         keyboardAppearance="dark"
                         placeholderTextColor={colors.textSoft}
@@ -91,15 +121,12 @@ export function Field({
                         style={[
                             styles.input,
                             font,
-                            input.multiline && {
+                            multiline && {
                                 lineHeight,
                                 textAlignVertical: "top",
                             },
-                            input.multiline &&
-                                !fill && {
-                                    height:
-                                        lines * lineHeight + 2 * spacing.gap,
-                                },
+                            multiline && !fill && !grows && { height },
+                            grows && StyleSheet.absoluteFill,
                         ]}
                         {...input}
                     />
@@ -128,21 +155,24 @@ const styles = StyleSheet.create({
         borderColor: colors.line,
         backgroundColor: colors.card,
     },
+    round: { borderRadius: 26, paddingHorizontal: 2 },
     focused: { borderColor: colors.mint },
     invalid: { borderColor: colors.rose },
-    line: { flexDirection: "row" },
+    readOnly: { borderColor: colors.card, backgroundColor: colors.background },
+    line: { flexDirection: "row", overflow: "hidden" },
     icon: { justifyContent: "center", marginLeft: 14, marginRight: -6 },
     input: {
         flex: 1,
         minWidth: 0,
         minHeight: 48,
         paddingHorizontal: 14,
-        paddingVertical: spacing.gap,
+        paddingVertical: PADDING,
         color: colors.text,
         // The box's border shows the focus.
         outlineStyle: "solid",
         outlineWidth: 0,
     },
+    unseen: { opacity: 0 },
     counter: {
         alignSelf: "flex-end",
         paddingHorizontal: 14,

@@ -79,7 +79,7 @@ export function GroundingPages({ draft, keep }: Props) {
             <Field
                 label="Write it down, if you like"
                 placeholder={SENSE_WORDS[sense].example}
-                multiline
+                grows
                 lines={2}
                 limit={grounding.error ? NOTICED_LIMIT : undefined}
                 error={grounding.error}
