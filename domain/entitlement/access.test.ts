@@ -102,6 +102,16 @@ describe("when the store says no", () => {
         );
         expect(at(cached, "2027-01-02T09:00").can("insights")).toBe(false);
     });
+
+    it("keeps the days left to export when the clock is briefly wrong", () => {
+        const cached = heard(
+            ["2027-01-01T09:00", ACTIVE],
+            ["2027-01-11T09:00", NOT_ENTITLED],
+            ["2020-01-01T09:00", NOT_ENTITLED],
+            ["2027-01-12T09:00", NOT_ENTITLED]
+        );
+        expect(at(cached, "2027-01-12T09:00").exportLastDay).toBe("2027-02-09");
+    });
 });
 
 describe("when Play gives no expiry", () => {

@@ -47,7 +47,7 @@ export function rememberEntitlement(
     // A refund ends Pro now, whatever expiry the purchase still carries.
     const before = paidUntil(previous);
     const expiresAt = latestOf([
-        isAhead(before) ? checkedAt : before,
+        previous?.isPro && isAhead(before) ? checkedAt : before,
         isAhead(answer.expiresAt) ? null : answer.expiresAt,
     ]);
     return { isPro: false, expiresAt, checkedAt };
