@@ -186,6 +186,14 @@ describe("buying", () => {
         expect(iap.requestPurchase).not.toHaveBeenCalled();
     });
 
+    it("gives Pro when Apple answers with the other plan, already owned", async () => {
+        const { purchases, store } = setUp("ios");
+        const owned = { productId: "y", purchaseState: "purchased" };
+        store.active = [{ ...owned, isActive: true }];
+        iap.requestPurchase.mockResolvedValue(owned);
+        expect((await purchases.purchase("monthly")).isPro).toBe(true);
+    });
+
     it("restores what is already owned", async () => {
         const { purchases, failSheet, deliver } = setUp("android");
         deliver("purchased");

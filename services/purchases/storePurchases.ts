@@ -51,19 +51,19 @@ const isUnacknowledged = (purchase: Purchase) =>
     "isAcknowledgedAndroid" in purchase &&
     purchase.isAcknowledgedAndroid === false;
 
-/** Shows the store's sheet. Its outcome comes by event, and on iOS twice. */
+/**
+ * Shows the store's sheet. Its outcome comes by event. But Apple answers a
+ * subscriber with their old transaction, perhaps of the other plan, and only
+ * the returned value ties that to this request.
+ */
 function showSheet(sku: string, offerToken?: string | null): Promise<Purchase> {
     const listeners: { remove(): void }[] = [];
     return new Promise<Purchase>((resolve, reject) => {
         listeners.push(
             purchaseErrorListener(reject),
-            purchaseUpdatedListener(
-                purchase => {
-                    if (purchase.productId === sku) resolve(purchase);
-                },
-                // Buying what is already owned repeats its old transaction.
-                { dedupeTransactionIOS: false }
-            )
+            purchaseUpdatedListener(purchase => {
+                if (purchase.productId === sku) resolve(purchase);
+            })
         );
         const subscriptionOffers = offerToken ? [{ sku, offerToken }] : null;
         requestPurchase({
@@ -72,7 +72,10 @@ function showSheet(sku: string, offerToken?: string | null): Promise<Purchase> {
                 apple: { sku },
                 google: { skus: [sku], subscriptionOffers },
             },
-        }).catch(reject);
+        }).then(result => {
+            const [purchase] = [result].flat();
+            if (purchase) resolve(purchase);
+        }, reject);
     }).finally(() => listeners.forEach(listener => listener.remove()));
 }
 
