@@ -2,21 +2,20 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
-import type { Feature } from "../../domain/entitlement/feature";
+import type { PaywallReason } from "../../domain/entitlement/feature";
 import { Lily } from "../common/art/Lily";
 import { Card } from "../common/card/Card";
 import { Icon } from "../common/icon/Icon";
 import { Text } from "../common/text/Text";
 
 type Props = {
-    /** What the user was reaching for. */
-    reason?: Feature;
+    reason?: PaywallReason;
     withArt: boolean;
     /** Goes between the first line and the list. */
     children?: ReactNode;
 };
 
-const FIRST_LINES: Record<Feature, string> = {
+const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
     reports: "Look back on each week, in one page.",
     health: "See how sleep and steps go with your mood.",
@@ -26,19 +25,21 @@ const FIRST_LINES: Record<Feature, string> = {
         "That's today's free conversations. More come at midnight, or now with Pro.",
     unlimitedJournal:
         "That's this week's free entries. More come on Monday, or now with Pro.",
+    anotherInsight:
+        "That's this entry's free insight. With Pro, ask again as it changes.",
     support: "Write to us, and go to the front of the queue.",
 };
 
-const BENEFITS: { text: string; features: Feature[] }[] = [
-    { text: "Patterns between mood and habits", features: ["insights"] },
+const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
+    { text: "Patterns between mood and habits", reasons: ["insights"] },
     {
         text: "Unlimited coach and journal",
-        features: ["unlimitedCoach", "unlimitedJournal"],
+        reasons: ["unlimitedCoach", "unlimitedJournal", "anotherInsight"],
     },
-    { text: "All four CBT programmes", features: ["allSessions"] },
-    { text: "Weekly reports", features: ["reports"] },
-    { text: "Steps, sleep and heart rate", features: ["health"] },
-    { text: "Export and priority support", features: ["export", "support"] },
+    { text: "All four CBT programmes", reasons: ["allSessions"] },
+    { text: "Weekly reports", reasons: ["reports"] },
+    { text: "Steps, sleep and heart rate", reasons: ["health"] },
+    { text: "Export and priority support", reasons: ["export", "support"] },
 ];
 
 export function ProPitch({ reason, withArt, children }: Props) {
@@ -57,7 +58,7 @@ export function ProPitch({ reason, withArt, children }: Props) {
             </View>
             {children}
             <Card>
-                {BENEFITS.map(({ text, features }) => (
+                {BENEFITS.map(({ text, reasons }) => (
                     <View key={text} style={styles.benefit}>
                         <Icon
                             name="check-circle"
@@ -66,7 +67,7 @@ export function ProPitch({ reason, withArt, children }: Props) {
                         />
                         <Text
                             variant={
-                                reason && features.includes(reason)
+                                reason && reasons.includes(reason)
                                     ? "strong"
                                     : "body"
                             }

@@ -11,3 +11,6 @@ export const FEATURES = [
 ] as const;
 
 export type Feature = (typeof FEATURES)[number];
+
+/** What the user was reaching for. The journal has two limits. */
+export type PaywallReason = Feature | "anotherInsight";

@@ -1,6 +1,6 @@
-import type { Feature } from "../../domain/entitlement/feature";
+import type { PaywallReason } from "../../domain/entitlement/feature";
 
 export type ProRoutes = {
-    Paywall: { reason: Feature } | undefined;
+    Paywall: { reason: PaywallReason } | undefined;
     Support: undefined;
 };

@@ -31,7 +31,8 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
     const label = insight ? "Get a new insight" : "Get insight";
     const seePro = {
         label: "Ask again with Pro",
-        onPress: () => navigation.navigate("Paywall"),
+        onPress: () =>
+            navigation.navigate("Paywall", { reason: "anotherInsight" }),
     };
 
     return (
