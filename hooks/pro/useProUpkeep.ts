@@ -1,4 +1,3 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import {
     checkEntitlement,
@@ -8,12 +7,12 @@ import { awaitsStore } from "../../domain/entitlement/access";
 import { useActionContext } from "../app/contexts";
 import { useIsForeground, useOnAppState } from "../app/useForeground";
 import { useNow } from "../app/useNow";
-import { accessQuery, useAccess } from "./useAccess";
+import { useAccess, useRenewAccess } from "./useAccess";
 
 /** Keeps access in step with the store and the clock. */
 export function useProUpkeep() {
     const context = useActionContext();
-    const cache = useQueryClient();
+    const renewAccess = useRenewAccess();
     const isOverdue = awaitsStore(useAccess());
     const isForeground = useIsForeground();
     const minute = useNow();
@@ -24,7 +23,7 @@ export function useProUpkeep() {
     useEffect(() => {
         // The keychain is shut while the phone is locked.
         if (!isForeground) return;
-        void cache.invalidateQueries(accessQuery(context));
+        renewAccess();
         if (isOverdue) void checkEntitlement(context);
-    }, [cache, context, isForeground, isOverdue, minute]);
+    }, [context, isForeground, isOverdue, minute, renewAccess]);
 }

@@ -7,16 +7,21 @@ import {
 import type { PlanId } from "../../domain/entitlement/plan";
 import { useActionContext } from "../app/contexts";
 import { useAction } from "../app/useAction";
+import { useRenewAccess } from "./useAccess";
 
 const PENDING_CHECK_MS = 3000;
 
 export function usePurchase() {
     const context = useActionContext();
+    const renewAccess = useRenewAccess();
     const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
     const { run, isRunning, problem } = useAction(buyPlan, {
         inline: true,
         failure: "That didn't finish. If you were charged, tap Restore.",
-        onDone: result => setOutcome(result),
+        onDone(result) {
+            setOutcome(result);
+            renewAccess();
+        },
     });
 
     useEffect(() => {

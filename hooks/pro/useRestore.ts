@@ -1,15 +1,19 @@
 import { restorePurchases } from "../../actions/pro/syncSubscription";
 import { toast } from "../app/toast";
 import { useAction } from "../app/useAction";
+import { useRenewAccess } from "./useAccess";
 
 export function useRestore() {
+    const renewAccess = useRenewAccess();
     return useAction(restorePurchases, {
         failure: "Pro couldn't be restored. Please try again.",
-        onDone: isPro =>
-            toast(
-                isPro
-                    ? "Pro is on."
-                    : "This store account has no subscription to restore."
-            ),
+        onDone(isPro) {
+            renewAccess();
+            if (isPro) toast("Pro is on.");
+            else
+                toast("This store account has no subscription to restore.", {
+                    tone: "problem",
+                });
+        },
     });
 }
