@@ -22,7 +22,7 @@ export function describeAccess(access: Access): {
         case "grace":
             return {
                 title: "Pro is on for now",
-                detail: `The store hasn't confirmed your renewal. Go online before ${day(access.graceEndsOn)} to keep Pro.`,
+                detail: `The store hasn't confirmed your renewal. Go online, or Pro pauses on ${day(access.graceEndsOn)}.`,
             };
         case "lapsed": {
             const [title, cause] = access.isConfirmed

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { awaitsStore } from "../../domain/entitlement/access";
 import { toast } from "../app/toast";
 import { useAccess } from "./useAccess";
 
@@ -7,7 +8,8 @@ import { useAccess } from "./useAccess";
 export function usePaywall() {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
-    const isPro = useAccess().status === "pro";
+    const access = useAccess();
+    const isPro = access.status === "pro";
     const [openedAsPro] = useState(isPro);
     const isDone = isPro && !openedAsPro && isFocused;
 
@@ -17,5 +19,8 @@ export function usePaywall() {
         navigation.goBack();
     }, [isDone, navigation]);
 
-    return { isAlreadyPro: isPro && openedAsPro };
+    return {
+        isAlreadyPro: isPro && openedAsPro,
+        mayHaveRenewed: awaitsStore(access),
+    };
 }

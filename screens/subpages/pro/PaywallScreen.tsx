@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TextButton } from "../../../components/common/buttons/TextButton";
 import { Notice } from "../../../components/common/card/Notice";
 import { PageHeader } from "../../../components/common/header/PageHeader";
@@ -12,14 +13,16 @@ import { usePaywall } from "../../../hooks/pro/usePaywall";
 import { useRestore } from "../../../hooks/pro/useRestore";
 import type { ScreenProps } from "../../../navigation/routes/routes";
 
-/** In a shorter window, drawings would push the prices out of sight. */
-const TALL_WINDOW = 700;
+/** With less room, drawings would push the renewal terms out of sight. */
+const HEIGHT_FOR_ART = 760;
 
 export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
-    const { isAlreadyPro } = usePaywall();
+    const { isAlreadyPro, mayHaveRenewed } = usePaywall();
     const restore = useRestore();
     const isLargeText = useIsLargeText();
-    const isTall = useWindowDimensions().height >= TALL_WINDOW;
+    const { top, bottom } = useSafeAreaInsets();
+    const isTall =
+        useWindowDimensions().height - top - bottom >= HEIGHT_FOR_ART;
 
     return (
         <Screen
@@ -40,12 +43,15 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
         >
             <ProPitch reason={route.params?.reason} withArt={isTall}>
                 {isLargeText && <CalmShortcuts />}
+                {mayHaveRenewed && (
+                    <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
+                )}
             </ProPitch>
             <View style={styles.offer}>
                 {isAlreadyPro ? (
                     <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />
                 ) : (
-                    <Offerings withArt={isTall} />
+                    <Offerings withArt={isTall && !mayHaveRenewed} />
                 )}
                 <LegalLinks />
             </View>
