@@ -7,6 +7,7 @@ import {
     SUPPORT_TOPICS,
     type SupportRequest,
 } from "../../domain/support/supportRequest";
+import { useIsLargeText } from "../../hooks/app/contexts";
 import { useSupportForm } from "../../hooks/pro/useSupportForm";
 import { Frog } from "../common/art/Frog";
 import { Button } from "../common/buttons/Button";
@@ -17,6 +18,7 @@ import { Field } from "../common/field/Field";
 import { PageHeader } from "../common/header/PageHeader";
 import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
 import { Screen } from "../common/screen/Screen";
+import { Problem } from "../common/text/Problem";
 import { Text } from "../common/text/Text";
 import { GetHelpButton } from "../crisis/GetHelpButton";
 import { NoMailAppDialog } from "./NoMailAppDialog";
@@ -28,17 +30,21 @@ type Props = {
 
 export function SupportForm({ unsent, onChange }: Props) {
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     const form = useSupportForm(unsent, onChange);
     return (
         <Screen
             header={<PageHeader title="Priority support" />}
             footer={
-                <Button
-                    icon="email-outline"
-                    label="Open mail draft"
-                    busy={form.isOpening}
-                    onPress={form.submit}
-                />
+                <>
+                    <Problem center message={form.problem} />
+                    <Button
+                        icon="email-outline"
+                        label="Open mail draft"
+                        busy={form.isOpening}
+                        onPress={form.submit}
+                    />
+                </>
             }
         >
             <View style={styles.welcome}>
@@ -50,7 +56,7 @@ export function SupportForm({ unsent, onChange }: Props) {
                         Messages from Pro members are answered first.
                     </Text>
                 </View>
-                <Frog pose="good" size={76} />
+                {!isLargeText && <Frog pose="good" size={76} />}
             </View>
             <Controller
                 control={form.control}
@@ -72,7 +78,7 @@ export function SupportForm({ unsent, onChange }: Props) {
             <Controller
                 control={form.control}
                 name="message"
-                render={({ field, fieldState }) => (
+                render={({ field }) => (
                     <Field
                         ref={field.ref}
                         multiline
@@ -81,7 +87,6 @@ export function SupportForm({ unsent, onChange }: Props) {
                         placeholder="What happened, or what would you like to know?"
                         limit={SUPPORT_MESSAGE_LIMIT}
                         value={field.value}
-                        error={fieldState.error?.message}
                         onChangeText={field.onChange}
                     />
                 )}

@@ -21,7 +21,7 @@ export function useSupportForm(
     const [handover, setHandover] = useState<"opened" | "noMailApp" | null>(
         null
     );
-    const { control, handleSubmit, subscribe, getValues } =
+    const { control, formState, handleSubmit, subscribe, getValues } =
         useForm<SupportRequest>({
             resolver: zodResolver(supportRequestSchema),
             defaultValues: unsent ?? { topic: "Question", message: "" },
@@ -42,6 +42,7 @@ export function useSupportForm(
     return {
         control,
         handover,
+        problem: formState.errors.message?.message,
         isOpening: isRunning,
         message: () => getValues("message"),
         submit: handleSubmit(request => {
