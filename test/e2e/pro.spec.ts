@@ -65,6 +65,43 @@ test("buying returns to where the user was, and lasts with the store and server 
     await expectSupportToOpen(app, "How can we help?");
 });
 
+test("asking for a second insight says so, and buying keeps the rewritten entry", async ({
+    app,
+}) => {
+    const writtenAt = "2027-01-20T17:00:00.000Z";
+    const entry = {
+        id: "entry",
+        type: "reflection",
+        body: "A long day.",
+        localDate: "2027-01-20",
+        weekStart: "2027-01-18",
+        createdAt: writtenAt,
+        updatedAt: writtenAt,
+        insight: "You kept going.",
+        insightAt: writtenAt,
+        insightOutdated: false,
+    };
+    await app.open({ rows: { journalEntries: [entry] } });
+    await app.goTo("Journal");
+    await app.tap(/A long day/);
+    await app.field("Entry").fill("A short day.");
+    await app.tap("Ask again with Pro");
+    await expect(app.text("this entry's free insight")).toBeVisible();
+
+    await app.tap("Continue");
+    await expect(app.button("Get a new insight")).toBeVisible();
+    await expect(app.field("Entry")).toHaveValue("A short day.");
+});
+
+test("a purchase unlocks at once when nothing can be saved", async ({
+    app,
+}) => {
+    await openPaywall(app);
+    await app.set("databaseFault", "write");
+    await app.tap("Continue");
+    await expect(app.text("Paid until 21 January 2028")).toBeVisible();
+});
+
 test("an unreachable store, a cancelled, a failed and a pending payment each say so", async ({
     app,
 }) => {
@@ -108,12 +145,14 @@ test("with the store unreachable, Pro lasts three days past its expiry", async (
     await app.set("storeAnswer", "unreachable");
 
     await app.returnAt("2027-02-23T20:00");
-    await expect(app.text("Go online before 23 February 2027")).toBeVisible();
+    await expect(app.text("Pro pauses on 23 February 2027")).toBeVisible();
     await expectSupportToOpen(app, "How can we help?");
 
     await app.returnAt("2027-02-23T22:00");
     await expect(app.text("Pro is paused")).toBeVisible();
-    await expectSupportToOpen(app, "Moonpond Pro");
+    await app.tap("Priority support");
+    await expect(app.text("no need to buy it again")).toBeVisible();
+    await app.tap("Close");
 
     await app.set("paidUntil", "2027-03-22T16:00:00.000Z");
     await app.set("storeAnswer", "paid");
@@ -169,9 +208,10 @@ test("the support draft holds only what was typed, which is kept until it is sen
         rows,
         standIns: { subscription: "pro", canOpenLinks: false },
     });
+    await page.setViewportSize({ width: 320, height: 568 });
     await openForm();
     await app.tap("Open mail draft");
-    await expect(app.text("Write a few words first.")).toBeVisible();
+    await expect(app.text("Write a few words first.")).toBeInViewport();
 
     await app.choose("Problem");
     await app.field("Message").fill(message);
