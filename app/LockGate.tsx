@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Cover } from "../components/common/screen/Cover";
 import { ConcealedContext } from "../hooks/app/contexts";
 import { useLockState } from "../hooks/lock/useLockState";
@@ -32,5 +32,10 @@ export function LockGate({ children }: Props) {
 
 const styles = StyleSheet.create({
     shown: { flex: 1 },
-    hidden: { display: "none" },
+    // On iOS `display: "none"` destroys the native views, and with them the
+    // native stack, every scroll position and the cursor.
+    hidden: Platform.select({
+        ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: "none" },
+        default: { display: "none" },
+    }),
 });

@@ -8,10 +8,15 @@ type LockState = {
     leftAt: Date | null;
     /** The system prompt that is on screen now. */
     prompt: Promise<Verdict> | null;
+    /** What became of the lock screen's prompts since the last absence. */
+    failures: number;
+    wasCancelled: boolean;
 };
 
 export const useLockStore = createUiStore<LockState>({
     isUnlocked: null,
     leftAt: null,
     prompt: null,
+    failures: 0,
+    wasCancelled: false,
 });

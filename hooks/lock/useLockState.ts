@@ -2,14 +2,15 @@ import { useEffect } from "react";
 import { mustRelock } from "../../domain/lock/relock";
 import { useLockStore } from "../../stores/lockStore";
 import { useServices } from "../app/contexts";
-import { useOnAppState } from "../app/useForeground";
+import { useIsForeground, useOnAppState } from "../app/useForeground";
 import { useSettings } from "../records/useSettings";
 
 /** Watches the app come and go, and says what may be shown. */
 export function useLockState() {
     const { clock, screenCover } = useServices();
     const { lockEnabled } = useSettings();
-    const { isUnlocked, leftAt } = useLockStore();
+    const { isUnlocked, leftAt, prompt } = useLockStore();
+    const isForeground = useIsForeground();
 
     useOnAppState("background", () =>
         useLockStore.setState(state => ({
@@ -19,9 +20,12 @@ export function useLockState() {
     useOnAppState("active", () =>
         useLockStore.setState(state => ({
             leftAt: null,
-            isUnlocked:
-                state.isUnlocked &&
-                !(state.leftAt && mustRelock(state.leftAt, clock.now())),
+            ...(state.leftAt &&
+                mustRelock(state.leftAt, clock.now()) && {
+                    isUnlocked: state.isUnlocked === null ? null : false,
+                    failures: 0,
+                    wasCancelled: false,
+                }),
         }))
     );
     useEffect(() => {
@@ -29,10 +33,13 @@ export function useLockState() {
         screenCover.setEnabled(lockEnabled).catch(() => {});
     }, [lockEnabled, screenCover]);
 
+    // In the iOS switcher the app is only inactive, and the system's blur lies
+    // under any open sheet or dialog.
+    const isInactive = !isForeground && prompt === null;
     return {
         mayMount: !lockEnabled || isUnlocked !== null,
         isLocked: lockEnabled && !isUnlocked,
         /** Covered from the moment of leaving, so no frame shows on return. */
-        isAway: lockEnabled && leftAt !== null,
+        isAway: lockEnabled && (leftAt !== null || isInactive),
     };
 }

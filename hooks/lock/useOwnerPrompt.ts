@@ -11,7 +11,7 @@ const letsIn = (verdict: Verdict) =>
 
 /** Shows the system prompt, or joins the one on screen. Passing it unlocks the app. */
 export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
-    const { db, biometrics } = useActionContext();
+    const { db, biometrics, clock } = useActionContext();
 
     return useCallback(
         reason => {
@@ -29,17 +29,22 @@ export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
                         { tone: "problem" }
                     );
                 }
-                useLockStore.setState({
+                useLockStore.setState(({ leftAt }) => ({
                     prompt: null,
-                    ...(letsIn(verdict) && { isUnlocked: true, leftAt: null }),
-                });
+                    ...(letsIn(verdict) && {
+                        isUnlocked: true,
+                        // Android's passcode page puts the app in the
+                        // background. Only the time from now on is an absence.
+                        leftAt: leftAt && clock.now(),
+                    }),
+                }));
                 return verdict;
             }
             const prompt = useLockStore.getState().prompt ?? ask();
             useLockStore.setState({ prompt });
             return prompt;
         },
-        [biometrics, db]
+        [biometrics, clock, db]
     );
 }
 

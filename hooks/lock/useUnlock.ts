@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { AUTOMATIC_PROMPTS } from "../../domain/lock/relock";
+import { useLockStore } from "../../stores/lockStore";
 import { useIsForeground } from "../app/useForeground";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 
@@ -7,13 +8,14 @@ import { useOwnerPrompt } from "./useOwnerPrompt";
 export function useUnlock({ isPaused }: { isPaused: boolean }) {
     const prompt = useOwnerPrompt();
     const isForeground = useIsForeground();
-    const [failures, setFailures] = useState(0);
-    const [wasCancelled, setWasCancelled] = useState(false);
+    const { failures, wasCancelled } = useLockStore();
 
     const unlock = () =>
         void prompt("Unlock Moonpond").then(verdict => {
-            if (verdict === "failed") setFailures(failures + 1);
-            if (verdict === "cancelled") setWasCancelled(true);
+            if (verdict === "failed")
+                useLockStore.setState({ failures: failures + 1 });
+            if (verdict === "cancelled")
+                useLockStore.setState({ wasCancelled: true });
         });
 
     const hasGivenUp = failures >= AUTOMATIC_PROMPTS;

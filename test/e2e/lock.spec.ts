@@ -93,3 +93,29 @@ test("a phone that has lost its passcode opens the journal and says why", async 
     await app.tap("Settings");
     await expect(app.role("switch", /^App lock/)).not.toBeChecked();
 });
+
+test("a cancelled prompt opens again after another absence", async ({
+    app,
+}) => {
+    await app.open({ settings, standIns: { biometricsVerdict: "cancelled" } });
+    await expect.poll(() => app.get("promptCount")).toBe(1);
+    await app.set("biometricsVerdict", "passed");
+    await app.returnAt("2027-01-22T09:00");
+    await expect(app.button("Good")).toBeVisible();
+});
+
+test("leaving just as the prompt passes still counts as an absence", async ({
+    app,
+}) => {
+    await app.open({ settings, standIns: { biometricsVerdict: "cancelled" } });
+    await expect.poll(() => app.get("promptCount")).toBe(1);
+    await app.set("biometricsVerdict", "passed");
+    await app.setVisibility("hidden");
+    await app.tap("Unlock");
+    await expect.poll(() => app.get("promptCount")).toBe(2);
+    await app.set("biometricsVerdict", "cancelled");
+    await app.setTime("2027-01-22T09:00");
+    await app.setVisibility("visible");
+    await expect.poll(() => app.get("promptCount")).toBe(3);
+    await expect(app.heading("Moonpond is locked")).toBeVisible();
+});
