@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Cover } from "../components/common/screen/Cover";
+import { ToastHost } from "../components/common/toast/ToastHost";
 import { DatabaseContext, StartOverContext } from "../hooks/app/contexts";
 import { UnopenedScreen } from "../screens/gates/UnopenedScreen";
 import { useOpenJournal } from "./useOpenJournal";
@@ -13,11 +14,14 @@ export function DatabaseGate({ children }: Props) {
     if (journal.status === "opening") return <Cover />;
     if (journal.status === "failed") {
         return (
-            <UnopenedScreen
-                error={journal.error}
-                onRetry={retry}
-                onStartOver={startOver}
-            />
+            <>
+                <UnopenedScreen
+                    error={journal.error}
+                    onRetry={retry}
+                    onStartOver={startOver}
+                />
+                <ToastHost />
+            </>
         );
     }
     return (

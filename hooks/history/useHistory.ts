@@ -9,6 +9,7 @@ import {
     stepBy,
 } from "../../domain/history/period";
 import { useServices, useToday } from "../app/contexts";
+import { useDayMoods } from "../records/useCheckIns";
 import { useRecords } from "../records/useRecords";
 
 /** The chosen day, and the week, month or year around it. */
@@ -25,6 +26,7 @@ export function useHistory(initial?: LocalDate) {
 
     const latest = span && span.to > today ? span.to : today;
     const range = rangeOf(period, date, locale.firstWeekday());
+    const moods = useDayMoods(range);
     const hasNext = range.to < latest;
 
     return {
@@ -33,6 +35,7 @@ export function useHistory(initial?: LocalDate) {
         date,
         setDate,
         range,
+        moods,
         title: periodTitle(period, range, today),
         /** From the first check-in to the last day that can be shown. */
         bounds: { from: span?.from ?? today, to: latest },

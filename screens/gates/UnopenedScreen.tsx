@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { BackHandler } from "react-native";
 import { FrogOnPad } from "../../components/common/art/FrogOnPad";
 import { Button } from "../../components/common/buttons/Button";
 import { TypedConfirmDialog } from "../../components/common/overlay/TypedConfirmDialog";
@@ -8,6 +9,7 @@ import { CrisisPage } from "../../components/crisis/CrisisPage";
 import { GetHelpButton } from "../../components/crisis/GetHelpButton";
 import { messageFor } from "../../domain/errors/Refusal";
 import { useServices } from "../../hooks/app/contexts";
+import { useBackButton } from "../../hooks/app/useBackButton";
 
 type Props = { error: unknown; onRetry: () => void; onStartOver: () => void };
 
@@ -17,6 +19,7 @@ export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
     const [showing, setShowing] = useState<"help" | "startOver" | null>(null);
     const [regionCode, setRegionCode] = useState(() => locale.region());
     const close = () => setShowing(null);
+    useBackButton(() => (showing ? close() : BackHandler.exitApp()));
 
     if (showing === "help")
         return (

@@ -43,7 +43,35 @@ test("a failed read says so instead of showing an empty day", async ({
     await expect(app.button(/^Edit good check-in/)).toBeVisible();
 });
 
-test("a second tab waits for the first to close", async ({
+test("Home that failed to load shows no streak of 0", async ({ app }) => {
+    await app.open({ rows });
+    await app.button(/^1-day streak/).waitFor();
+    await app.set("databaseFault", "read");
+    await app.returnAt("2027-01-20T22:00");
+    await expect(app.text("Today didn't load")).toBeVisible();
+    await expect(app.button(/-day streak/)).toBeHidden();
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.button(/^1-day streak/)).toBeVisible();
+});
+
+test("a month that failed to load is not drawn as empty, and one retry brings it back", async ({
+    app,
+}) => {
+    await app.open({ rows: { moodEntries: [aCheckIn("2026-12-21")] } });
+    await app.tap("History");
+    await app.text("No check-in yet today.").waitFor();
+    await app.set("databaseFault", "read");
+    await app.tap("Previous month");
+    await expect(app.heading("This didn't load")).toBeVisible();
+    await expect(app.role("radio", /December.*no check-in/)).toHaveCount(0);
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.role("radio", /^Monday 21 December.*good/)).toBeVisible();
+    await expect(app.button(/^Edit good check-in/)).toBeVisible();
+});
+
+test("a second tab can erase nothing, and waits for the first to close", async ({
     app,
     page,
     context,
@@ -52,6 +80,10 @@ test("a second tab waits for the first to close", async ({
     const second = await context.newPage();
     await second.goto("/");
     await expect(second.getByText("open in another tab")).toBeVisible();
+    await second.getByRole("button", { name: "Start over" }).click();
+    await second.getByRole("textbox").fill("delete");
+    await second.getByRole("button", { name: "Delete and start over" }).click();
+    await expect(second.getByText("couldn't be deleted")).toBeVisible();
     await page.close();
     await second.getByRole("button", { name: "Retry" }).click();
     await expect(second.getByText("1-day streak")).toBeVisible();

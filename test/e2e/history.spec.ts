@@ -47,7 +47,7 @@ test("search narrows by note, mood and tag", async ({ app }) => {
     await app.tap("Search check-ins");
     const results = app.button(/^Edit /);
     await expect(results).toHaveCount(3);
-    await app.field("Search your notes").fill("lake");
+    await app.field("Search notes").fill("lake");
     await expect(results).toHaveCount(2);
     await app.choose("Great");
     await expect(results).toHaveCount(1);

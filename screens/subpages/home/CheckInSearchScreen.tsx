@@ -40,7 +40,7 @@ export function CheckInSearchScreen({
     return (
         <Screen fixed header={<PageHeader title="Search" />}>
             <SearchField
-                label="Search your notes"
+                label="Search notes"
                 value={filter.words}
                 onChangeText={words => change({ words })}
             />

@@ -4,6 +4,7 @@ import { Calendar } from "../../../components/common/calendar/Calendar";
 import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Screen } from "../../../components/common/screen/Screen";
 import { SegmentedControl } from "../../../components/common/segmented/SegmentedControl";
+import { Loaded } from "../../../components/common/states/Loaded";
 import { DayCheckIns } from "../../../components/tabs/home/history/DayCheckIns";
 import { JumpSheet } from "../../../components/tabs/home/history/JumpSheet";
 import { PeriodPager } from "../../../components/tabs/home/history/PeriodPager";
@@ -25,6 +26,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
         date,
         setDate,
         range,
+        moods,
         title,
         bounds,
         hasNext,
@@ -65,8 +67,11 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
                 onTurn={turn}
                 onJump={() => setIsJumping(true)}
             >
-                {period === "year" ? (
+                {moods.isError ? (
+                    <Loaded query={moods}>{() => null}</Loaded>
+                ) : period === "year" ? (
                     <YearOfDots
+                        days={moods.data}
                         year={range}
                         latest={bounds.to}
                         onOpen={openMonth}
@@ -79,7 +84,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
                     />
                 )}
             </PeriodPager>
-            {period !== "year" && <DayCheckIns date={date} />}
+            {period !== "year" && !moods.isError && <DayCheckIns date={date} />}
             {isJumping && (
                 <JumpSheet
                     initial={date}

@@ -22,13 +22,19 @@ export function CheckInCard({ checkIn }: Props) {
     const [deletingId, setDeletingId] = useState<string | null>(null);
     const { time, tags } = useCheckInWords(checkIn);
     const name = time ? `${mood} check-in at ${time}` : `${mood} check-in`;
-    const facts = [time, intensity && `intensity ${intensity}`]
-        .filter(Boolean)
-        .join(" · ");
-    const factLine = facts !== "" && (
-        <Text variant="small" soft>
-            {facts}
-        </Text>
+    const facts = (
+        <View style={styles.facts}>
+            {time !== "" && (
+                <Text variant="small" soft>
+                    {time}
+                </Text>
+            )}
+            {intensity !== null && (
+                <Text variant="small" soft>
+                    Intensity {intensity}
+                </Text>
+            )}
+        </View>
     );
 
     return (
@@ -39,7 +45,7 @@ export function CheckInCard({ checkIn }: Props) {
                     <Text variant="strong" color={moodColors[mood]}>
                         {capitalise(mood)}
                     </Text>
-                    {!isLargeText && factLine}
+                    {!isLargeText && facts}
                 </View>
                 <IconButton
                     icon="pencil-outline"
@@ -56,7 +62,7 @@ export function CheckInCard({ checkIn }: Props) {
                     onPress={() => setDeletingId(id)}
                 />
             </View>
-            {isLargeText && factLine}
+            {isLargeText && facts}
             {tags !== "" && (
                 <Text variant="smallMedium" soft>
                     {tags}
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
         alignItems: "center",
         marginRight: -spacing.gap,
     },
+    facts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.gap },
     words: { flex: 1, marginLeft: spacing.gap },
 });

@@ -7,20 +7,20 @@ import {
     monthOf,
 } from "../../../../domain/dates/localDate";
 import { monthsOfYear } from "../../../../domain/history/period";
+import type { DayMood } from "../../../../domain/mood/moodScale";
 import { countOf } from "../../../../domain/text/wording";
-import { useDayMoods } from "../../../../hooks/records/useCheckIns";
-import { Loaded } from "../../../common/states/Loaded";
 import { Text } from "../../../common/text/Text";
 import { MonthOfDots } from "./MonthOfDots";
 
 type Props = {
     year: DateRange;
+    /** Undefined while they load. */
+    days: DayMood[] | undefined;
     latest: LocalDate;
     onOpen: (date: LocalDate) => void;
 };
 
-export function YearOfDots({ year, latest, onOpen }: Props) {
-    const query = useDayMoods(year);
+export function YearOfDots({ year, days, latest, onOpen }: Props) {
     return (
         <>
             <View style={styles.months}>
@@ -31,7 +31,7 @@ export function YearOfDots({ year, latest, onOpen }: Props) {
                             key={month.from}
                             month={month}
                             days={
-                                query.data?.filter(day =>
+                                days?.filter(day =>
                                     isWithin(day.localDate, month)
                                 ) ?? []
                             }
@@ -40,15 +40,13 @@ export function YearOfDots({ year, latest, onOpen }: Props) {
                         />
                     ))}
             </View>
-            <Loaded query={query}>
-                {days => (
-                    <Text variant="small" soft center style={styles.summary}>
-                        {days.length === 0
-                            ? "No check-ins in this year."
-                            : `You checked in on ${countOf(days.length, "day")}. The bigger the dot, the brighter the day.`}
-                    </Text>
-                )}
-            </Loaded>
+            {days && (
+                <Text variant="small" soft center style={styles.summary}>
+                    {days.length === 0
+                        ? "No check-ins in this year."
+                        : `You checked in on ${countOf(days.length, "day")}. The bigger the dot, the brighter the day.`}
+                </Text>
+            )}
         </>
     );
 }
