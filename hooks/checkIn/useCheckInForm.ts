@@ -7,10 +7,13 @@ import {
     type CheckInDraft,
     type CheckInForm,
     checkInFormSchema,
+    momentOf,
     noteLimitFor,
 } from "../../domain/checkIn/checkInForm";
 import type { MoodEntry } from "../../domain/entities/moodEntry";
+import { useServices } from "../app/contexts";
 import { useAction } from "../app/useAction";
+import { useOnAppState } from "../app/useForeground";
 import { useLeaveGuard } from "../app/useLeaveGuard";
 import { useCelebration } from "../home/useCelebration";
 import { useLeaveAfterSaving } from "../safety/useLeaveAfterSaving";
@@ -19,28 +22,39 @@ export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;
     /** The check-in that is being edited. */
     saved?: MoodEntry;
+    /** No day was asked for, so the form follows the clock until it is begun. */
+    isForNow?: boolean;
     keepDraft?: (draft: CheckInDraft | null) => unknown;
 };
 
 export function useCheckInForm({
     initial,
     saved,
+    isForNow,
     keepDraft,
 }: CheckInFormOptions) {
     const navigation = useNavigation();
+    const { clock } = useServices();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
     const noteLimit = noteLimitFor(saved ?? null);
-    const { control, formState, handleSubmit, subscribe } =
+    const { control, formState, handleSubmit, reset, subscribe } =
         useForm<CheckInForm>({
             defaultValues: initial,
             resolver: zodResolver(checkInFormSchema(noteLimit)),
         });
 
-    const { note, tagIds } = formState.dirtyFields;
+    const { isDirty, dirtyFields } = formState;
     const guard = useLeaveGuard(
-        saved ? formState.isDirty : Boolean(note || tagIds || initial.note)
+        saved
+            ? isDirty
+            : Boolean(dirtyFields.note || dirtyFields.tagIds || initial.note)
     );
+
+    useOnAppState("active", () => {
+        if (isForNow && !isDirty)
+            reset({ ...initial, ...momentOf(clock.now()) });
+    });
 
     useEffect(
         () =>
@@ -53,6 +67,8 @@ export function useCheckInForm({
     );
 
     function afterSaving(form: CheckInForm) {
+        // A keystroke's draft can reach a busy database after the save.
+        keepDraft?.(null);
         guard.lift();
         const risk = leave(form.note === saved?.note ? "" : form.note);
         if (risk === "none") celebration.considerAfter(form.mood);

@@ -196,3 +196,27 @@ test("a note that speaks of suicide is saved, and then the crisis card opens", a
     await app.tap("Close");
     await expect(app.text("Feeling low today")).toBeVisible();
 });
+
+test("a form left open overnight is for today, unless it was begun", async ({
+    app,
+}) => {
+    await app.open();
+    await app.tap("Good");
+    await app.button(/^Today, 9:0\d pm/).waitFor();
+    await app.returnAt("2027-01-22T20:00");
+    await expect(app.button(/^Today, 8:00 pm/)).toBeVisible();
+    await expect(app.role("radio", "Good")).toBeChecked();
+    await app.field("Note").fill("About Friday");
+    await app.returnAt("2027-01-23T07:00");
+    await expect(app.button(/^Yesterday, 8:00 pm/)).toBeVisible();
+});
+
+test("a note over 500 characters is refused, and not cut", async ({ app }) => {
+    const note = "a".repeat(501);
+    await app.open();
+    await app.tap("Good");
+    await app.field("Note").fill(note);
+    await app.tap("Save check-in");
+    await expect(app.text("holds up to 500 characters")).toBeVisible();
+    await expect(app.field("Note")).toHaveValue(note);
+});

@@ -20,7 +20,7 @@ export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
         tagIds: [],
         note: "",
     }));
-    const { mood, date = blank.localDate } = route.params ?? {};
+    const { mood, date } = route.params ?? {};
 
     return (
         <LoadedPage close title="Check in" query={draft.found}>
@@ -29,9 +29,10 @@ export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
                     initial={{
                         ...blank,
                         ...unsaved,
-                        localDate: date,
+                        localDate: date ?? blank.localDate,
                         mood: mood ?? unsaved?.mood,
                     }}
+                    isForNow={date === undefined}
                     keepDraft={draft.keep}
                 />
             )}
