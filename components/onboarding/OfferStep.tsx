@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
+import { spacing } from "../../constants/layout";
 import { useBackButton } from "../../hooks/app/useBackButton";
 import { FrogOnPad } from "../common/art/FrogOnPad";
 import { Button } from "../common/buttons/Button";
@@ -9,6 +10,7 @@ import { HeaderBar } from "../common/header/HeaderBar";
 import { Screen } from "../common/screen/Screen";
 import { EmptyState } from "../common/states/EmptyState";
 import { Text } from "../common/text/Text";
+import { SettlesFirst } from "../tabs/import/SettlesFirst";
 
 export type StepProps = { onBack: () => void; onNext: () => void };
 
@@ -49,15 +51,15 @@ export function OfferStep({
                 />
             }
             footer={
-                <>
-                    <Button {...offer} />
+                <SettlesFirst>
+                    <Button {...offer} style={styles.offer} />
                     <Button
                         label="Not now"
                         tone="quiet"
                         small
                         onPress={onNext}
                     />
-                </>
+                </SettlesFirst>
             }
         >
             <EmptyState
@@ -80,5 +82,6 @@ export function OfferStep({
 }
 
 const styles = StyleSheet.create({
+    offer: { marginBottom: spacing.sm },
     place: { marginRight: 10 },
 });

@@ -23,7 +23,11 @@ export function ReminderStep(step: StepProps) {
                 label: `Remind me at ${formatTime(time)}`,
                 onPress: () => reminder.set(time),
             }}
-            {...step}
+            onBack={step.onBack}
+            // It may have been set before the user came back to this page.
+            onNext={() =>
+                reminder.time === null ? step.onNext() : reminder.set(null)
+            }
         >
             {reminder.isBlocked && <NotificationsOffNotice />}
             <TimeWheels value={time} onChange={setTime} reach={1} />

@@ -39,3 +39,13 @@ test("denied notifications leave the reminder off and point to the phone's setti
     await expect(app.role("switch", "Daily reminder")).not.toBeChecked();
     expect(await app.get("lastLink")).toBe("system settings");
 });
+
+test("in onboarding, Not now takes back a reminder", async ({ app }) => {
+    await app.open({ fresh: true });
+    await app.tap("I understand");
+    await app.tap(/^Remind me/);
+    await app.heading("For your eyes only?").waitFor();
+    await app.tap("Back");
+    await app.tap("Not now");
+    await expect.poll(() => app.get("scheduledReminder")).toBeNull();
+});
