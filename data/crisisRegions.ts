@@ -151,6 +151,7 @@ export const CRISIS_REGIONS: CrisisRegion[] = [
     {
         code: "NL",
         name: "the Netherlands",
+        otherNames: ["Holland"],
         emergency: "112",
         lines: [
             {
@@ -262,6 +263,14 @@ export const CRISIS_REGIONS: CrisisRegion[] = [
     {
         code: "GB",
         name: "the United Kingdom",
+        otherNames: [
+            "UK",
+            "Great Britain",
+            "England",
+            "Scotland",
+            "Wales",
+            "Northern Ireland",
+        ],
         emergency: "999",
         lines: [
             { name: "Samaritans", note: ALWAYS, call: "116 123" },
@@ -275,6 +284,7 @@ export const CRISIS_REGIONS: CrisisRegion[] = [
     {
         code: "US",
         name: "the United States",
+        otherNames: ["USA", "America"],
         emergency: "911",
         lines: [
             {

@@ -10,9 +10,10 @@ type Props = {
     onClose: () => void;
 };
 
-const COUNTRIES = CRISIS_REGIONS.map(({ code, name }) => ({
+const COUNTRIES = CRISIS_REGIONS.map(({ code, name, otherNames = [] }) => ({
     code,
     name: name.replace(/^the /, ""),
+    searched: [code, name, ...otherNames].join("\n").toLowerCase(),
 }));
 const ELSEWHERE = { code: "ZZ", name: "Somewhere else" };
 
@@ -22,14 +23,14 @@ export function CountrySheet({
     onClose,
 }: Props) {
     const [search, setSearch] = useState("");
-    const found = COUNTRIES.filter(({ name }) =>
-        name.toLowerCase().includes(search.trim().toLowerCase())
+    const found = COUNTRIES.filter(({ searched }) =>
+        searched.includes(search.trim().toLowerCase())
     );
 
     return (
         <Sheet tall title="Where are you?" onClose={onClose}>
             <SearchField
-                label="Search countries"
+                label="Country name"
                 value={search}
                 onChangeText={setSearch}
             />

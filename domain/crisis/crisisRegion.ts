@@ -11,6 +11,8 @@ export type CrisisRegion = {
     /** ISO 3166, as in the phone's region setting. */
     code: string;
     name: string;
+    /** What else people type when they search for it. */
+    otherNames?: string[];
     /** The number to dial first. */
     emergency: string;
     otherEmergency?: { service: string; number: string }[];
