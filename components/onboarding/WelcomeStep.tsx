@@ -36,7 +36,7 @@ export function WelcomeStep({ onNext }: Props) {
                 fireflies={12}
                 lilies={2}
                 roomBelow={410}
-                minHeight={190}
+                headroom={spacing.section}
             />
             <View style={styles.page}>
                 <View>

@@ -19,7 +19,8 @@ type Props = {
     words?: string;
     /** The sky is cropped to leave this much of the window for what follows. */
     roomBelow: number;
-    minHeight: number;
+    /** But this much always stays between the status bar and the frog. */
+    headroom: number;
     /** Set over the sky. */
     children?: ReactNode;
 };
@@ -30,16 +31,17 @@ export function Pond({
     lilies,
     words,
     roomBelow,
-    minHeight,
+    headroom,
     children,
 }: Props) {
     const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const scale = Math.min(window.width, sizes.column) / POND.width;
+    const frogHeight = (POND.shore - FROG.y) * scale;
     const height = Math.min(
         POND.shore * scale,
         Math.max(
-            minHeight + insets.top,
+            frogHeight + headroom + insets.top,
             window.height - insets.bottom - roomBelow
         )
     );
@@ -93,12 +95,7 @@ export function Pond({
             </View>
             {children}
             {words !== undefined && (
-                <View
-                    style={[
-                        styles.speech,
-                        { bottom: (POND.shore - FROG.y) * scale },
-                    ]}
-                >
+                <View style={[styles.speech, { bottom: frogHeight }]}>
                     <SpeechBubble words={words} />
                 </View>
             )}

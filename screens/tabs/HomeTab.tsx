@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { Notice } from "../../components/common/card/Notice";
 import { Screen } from "../../components/common/screen/Screen";
-import { Loaded } from "../../components/common/states/Loaded";
 import { CalmShortcuts } from "../../components/crisis/CalmShortcuts";
 import { Pond } from "../../components/pond/Pond";
 import { AskCard } from "../../components/tabs/home/AskCard";
@@ -10,6 +10,7 @@ import { BreathingOffer } from "../../components/tabs/home/offers/BreathingOffer
 import { ReportOffer } from "../../components/tabs/home/offers/ReportOffer";
 import { StreakCard } from "../../components/tabs/home/StreakCard";
 import { TodayCard } from "../../components/tabs/home/TodayCard";
+import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { frogWords } from "../../domain/home/homeWords";
 import { milestonesWithin } from "../../domain/streak/milestones";
@@ -17,11 +18,17 @@ import { useTextScale } from "../../hooks/app/contexts";
 import { useHome } from "../../hooks/home/useHome";
 import { useReminderTap } from "../../hooks/reminder/useReminderTap";
 
+/** The cards that are always there, and the tab bar. */
+const CARDS_HEIGHT = 396;
+const HEADER_AND_WORDS = 156;
+
 export function HomeTab() {
     const home = useHome();
+    const data = home.isError ? undefined : home.data;
     const textScale = useTextScale();
-    const streak = home.data?.streak;
-    const latest = home.data?.checkIns[0];
+    const streak = data?.streak;
+    const latest = data?.checkIns[0];
+    const isHelpFirst = latest?.mood === "low" || latest?.mood === "awful";
     useReminderTap();
 
     return (
@@ -31,33 +38,43 @@ export function HomeTab() {
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
                 words={streak && frogWords(streak, latest?.mood)}
-                roomBelow={396}
-                minHeight={310 * textScale}
+                roomBelow={CARDS_HEIGHT}
+                headroom={HEADER_AND_WORDS * textScale}
             >
                 <HomeHeader />
             </Pond>
             <View style={styles.cards}>
-                <Loaded query={home}>
-                    {data => (
-                        <>
-                            {latest ? (
-                                <TodayCard
-                                    latest={latest}
-                                    count={data.checkIns.length}
-                                />
-                            ) : (
-                                <AskCard isNew={data.isNew} />
-                            )}
-                            <BreathingOffer />
-                            <StreakCard
-                                streak={data.streak}
-                                week={data.week}
-                                today={data.today}
+                {isHelpFirst && <CalmShortcuts />}
+                {home.isError && (
+                    <Notice
+                        icon="alert-circle"
+                        color={colors.rose}
+                        message="Today didn't load. Your records are still on this phone."
+                        action={{
+                            label: "Try again",
+                            onPress: () => void home.refetch(),
+                        }}
+                    />
+                )}
+                {data && (
+                    <>
+                        {latest ? (
+                            <TodayCard
+                                latest={latest}
+                                count={data.checkIns.length}
                             />
-                        </>
-                    )}
-                </Loaded>
-                <CalmShortcuts />
+                        ) : (
+                            <AskCard isNew={data.isNew} />
+                        )}
+                        <BreathingOffer />
+                        <StreakCard
+                            streak={data.streak}
+                            week={data.week}
+                            today={data.today}
+                        />
+                    </>
+                )}
+                {!isHelpFirst && <CalmShortcuts />}
                 <ReportOffer />
                 <BackupOffer />
             </View>

@@ -14,7 +14,9 @@ test("the crisis card works offline, and remembers another country", async ({
     await app.expectAccessible();
 
     await app.tap("Change country");
-    await app.field("Search countries").fill("austral");
+    await app.field("Country name").fill("uk");
+    await expect(app.role("radio", "United Kingdom")).toBeVisible();
+    await app.field("Country name").fill("austral");
     await app.choose("Australia");
     await app.set("canOpenLinks", false);
     await app.tap("Call 000");
@@ -36,4 +38,18 @@ test.describe("in a region that is not listed", () => {
         ).toBeVisible();
         await expect(app.text("988")).toBeHidden();
     });
+});
+
+test("after an awful check-in, help is in view on the smallest phone", async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open();
+    await app.tap("Awful");
+    await app.tap("Save check-in");
+    await app.text("Feeling awful today").waitFor();
+    const help = await app.button("Get help now").boundingBox();
+    const tab = await app.role("tab", "Home").boundingBox();
+    expect(help.y + help.height).toBeLessThan(tab.y);
 });

@@ -117,7 +117,8 @@ test.describe("in Berlin", () => {
 });
 
 test.describe("on a journey", () => {
-    test.use({ timezoneId: null });
+    // Chromium takes one override only, and a plain undefined means the default.
+    test.use({ timezoneId: ({ locale: _ }, provide) => provide(undefined) });
 
     test("a check-in keeps its day and time, also after an edit", async ({
         app,
@@ -149,4 +150,15 @@ test.describe("on a journey", () => {
             app.button(/^Edit great check-in at 10:0\d pm/)
         ).toBeVisible();
     });
+});
+
+test("on a short, wide window the frog's words stay clear of the greeting", async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 1366, height: 640 });
+    await app.open();
+    const greeting = await app.heading("Good evening").boundingBox();
+    const words = await app.text("lights a firefly").boundingBox();
+    expect(words.y).toBeGreaterThan(greeting.y + greeting.height);
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { spacing } from "../../../constants/layout";
 import { MILESTONES } from "../../../domain/streak/milestones";
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { useCelebration } from "../../../hooks/home/useCelebration";
 import { Lily } from "../../common/art/Lily";
 import { Button } from "../../common/buttons/Button";
@@ -10,6 +11,7 @@ import { Text } from "../../common/text/Text";
 
 export function MilestoneDialog() {
     const { milestone, dismiss } = useCelebration();
+    const isLargeText = useIsLargeText();
     if (milestone === null) return null;
 
     return (
@@ -21,7 +23,7 @@ export function MilestoneDialog() {
                     entering={ZoomIn.duration(600)}
                     style={styles.bloom}
                 >
-                    <Lily size={160} />
+                    <Lily size={isLargeText ? 64 : 160} />
                 </Animated.View>
             }
             onClose={dismiss}

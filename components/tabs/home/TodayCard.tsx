@@ -28,7 +28,9 @@ export function TodayCard({ latest, count }: Props) {
             >
                 <MoodFace mood={latest.mood} size={56} />
                 <View style={styles.words}>
-                    <Text variant="heading">{title}</Text>
+                    <Text variant="heading" maxScale={1.4}>
+                        {title}
+                    </Text>
                     <Text variant="small" soft numberOfLines={2}>
                         {detail}
                     </Text>
