@@ -55,7 +55,9 @@ export function Chip({
 const styles = StyleSheet.create({
     chip: {
         minHeight: sizes.touch,
+        minWidth: sizes.touch,
         maxWidth: "100%",
+        justifyContent: "center",
         flexDirection: "row",
         alignItems: "center",
         gap: 6,
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
         borderColor: colors.line,
         backgroundColor: colors.card,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });
