@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useAnnounce } from "../../../hooks/app/useAnnounce";
 import type { ImportWork } from "../../../hooks/import/useImportWork";
 import { Button } from "../../common/buttons/Button";
+import { SettlesFirst } from "../../common/buttons/SettlesFirst";
 import { PageHeader } from "../../common/header/PageHeader";
 import { Dialog } from "../../common/overlay/Dialog";
 import { WorkInProgress } from "../../common/progress/WorkInProgress";
 import { Screen } from "../../common/screen/Screen";
-import { SettlesFirst } from "./SettlesFirst";
 
 type Props = {
     work: ImportWork;

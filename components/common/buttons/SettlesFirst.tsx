@@ -6,8 +6,8 @@ type Props = { children: ReactNode };
 const DOUBLE_TAP_MS = 350;
 
 /**
- * Takes no taps for a moment after it appears. Continue, Import and Done follow
- * each other in one spot, so a double tap would skip the preview or the undo.
+ * Takes no taps for a moment after it appears. Where buttons follow each other
+ * in one spot, a double tap would otherwise skip a step.
  */
 export function SettlesFirst({ children }: Props) {
     const [isSettled, setIsSettled] = useState(false);
