@@ -1,10 +1,7 @@
-import {
-    lastBackupDay,
-    recoveryCode,
-} from "../../database/repositories/backupState";
+import { recoveryCode } from "../../database/repositories/backupState";
 import { sealBackup } from "../../domain/archive/backupEnvelope";
 import { noProgress, stageOf } from "../../domain/archive/progress";
-import { toLocalDate } from "../../domain/dates/localDate";
+import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
 import { Refusal } from "../../domain/errors/Refusal";
 import { EVERYTHING } from "../../domain/export/scope";
 import type { Context } from "../context";
@@ -13,10 +10,11 @@ import { buildExport } from "../export/buildExport";
 /** The rest of the time goes on sealing. */
 const EXPORT_SHARE = 0.9;
 
+/** Gives the backup's day. It does not count yet: the sheet may have been dismissed. */
 export async function shareBackup(
     context: Context<"clock" | "cipher" | "files">,
     progress = noProgress
-): Promise<void> {
+): Promise<LocalDate> {
     const { db, clock, cipher, files } = context;
     const recovery = await recoveryCode.read(db);
     if (!recovery?.isStoredElsewhere)
@@ -37,9 +35,5 @@ export async function shareBackup(
         type,
         bytes,
     });
-    await lastBackupDay.write(db, today).catch(() => {
-        throw new Refusal(
-            "The backup was made, but its date couldn't be saved."
-        );
-    });
+    return today;
 }

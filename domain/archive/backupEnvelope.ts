@@ -43,13 +43,18 @@ export async function sealBackup(
             `Your journal is over the ${MAX_FILE_MB} MB that a backup can hold. Deleting old conversations makes the most room.`
         );
     }
-    return joinBytes([
+    const file = joinBytes([
         SIGNATURE,
         Uint8Array.of(ENVELOPE_VERSION),
         // Opening this first tells a wrong code from a damaged file.
         await sealer.seal(SIGNATURE, code),
         await sealer.seal(json, code),
     ]);
+    // The next time that it is opened, the journal may be gone.
+    await openBackup(file, code, sealer).catch(cause => {
+        throw new Error("The new backup does not open", { cause });
+    });
+    return file;
 }
 
 /** Refuses a backup that no code could open, so that none need be asked for. */

@@ -1,6 +1,5 @@
 import {
     groupsOfCode,
-    isEndOfCode,
     parseRecoveryCode,
     recoveryCodeFrom,
 } from "./recoveryCode";
@@ -29,13 +28,3 @@ test.each(["", CODE.slice(1), `${CODE}A`, CODE.replace("A", "?")])(
     "%j is no code",
     typed => expect(parseRecoveryCode(typed)).toBeNull()
 );
-
-test.each([
-    ["wxyz", true],
-    [groupsOfCode(CODE).join("-"), true],
-    ["XYZ", false],
-    ["RSTV", false],
-    ["", false],
-])("%j shows that the code was kept: %s", (typed, isKept) => {
-    expect(isEndOfCode(typed, CODE)).toBe(isKept);
-});

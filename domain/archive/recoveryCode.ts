@@ -20,23 +20,12 @@ export function groupsOfCode(code: string): string[] {
     return code.match(new RegExp(`.{1,${GROUP_LENGTH}}`, "g")) ?? [];
 }
 
-/** Forgives letter case, spaces, dashes and look-alikes. */
-function tidy(typed: string): string {
-    return typed
+/** Forgives letter case, spaces, dashes and look-alikes. Null if it is no code. */
+export function parseRecoveryCode(typed: string): string | null {
+    const code = typed
         .toUpperCase()
         .replace(/[\s\-‐-―]/g, "")
         .replace(/O/g, "0")
         .replace(/[IL]/g, "1");
-}
-
-/** Null if what was typed is no code. */
-export function parseRecoveryCode(typed: string): string | null {
-    const code = tidy(typed);
     return WHOLE_CODE.test(code) ? code : null;
-}
-
-/** True for its last group, or for more of it, as when it is pasted. */
-export function isEndOfCode(typed: string, code: string): boolean {
-    const ending = tidy(typed);
-    return ending.length >= GROUP_LENGTH && code.endsWith(ending);
 }

@@ -3,7 +3,6 @@ import { daysBetween, type LocalDate } from "../dates/localDate";
 
 const MOST_DAYS_COUNTED = 60;
 
-/** "Made", since the share sheet never says whether the file was kept. */
 export function describeLastBackup(
     day: LocalDate | null,
     today: LocalDate

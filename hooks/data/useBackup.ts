@@ -2,18 +2,24 @@ import { useState } from "react";
 import { adoptRecoveryCode } from "../../actions/backup/adoptRecoveryCode";
 import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
 import { shareBackup } from "../../actions/backup/shareBackup";
+import { lastBackupDay } from "../../database/repositories/backupState";
+import type { LocalDate } from "../../domain/dates/localDate";
 import { useAction } from "../app/useAction";
 import { useConfirmOwner } from "../lock/useOwnerPrompt";
 import { useFileJob } from "./useFileJob";
 
 /** A first backup goes through `store` and `check`. Later, `show` is a reminder. */
 type Step =
-    { name: "overview" } | { name: "store" | "check" | "show"; code: string };
+    | { name: "overview" }
+    | { name: "store" | "check" | "show"; code: string }
+    | { name: "confirm"; day: LocalDate };
 
 export function useBackup() {
     const confirmOwner = useConfirmOwner();
     const [step, goTo] = useState<Step>({ name: "overview" });
-    const job = useFileJob(shareBackup);
+    const job = useFileJob(async (context, progress) =>
+        goTo({ name: "confirm", day: await shareBackup(context, progress) })
+    );
 
     const backUp = useAction(
         async context => {
@@ -33,6 +39,15 @@ export function useBackup() {
         },
     });
 
+    const confirmSaved = useAction(
+        ({ db }, day: LocalDate) => lastBackupDay.write(db, day),
+        {
+            onDone: () => goTo({ name: "overview" }),
+            failure:
+                "Your file is fine, but its date couldn't be noted. Please try again.",
+        }
+    );
+
     const showCode = useAction(
         async context => {
             if (!(await confirmOwner("Show your recovery code"))) return;
@@ -42,5 +57,13 @@ export function useBackup() {
         { failure: "Your code couldn't be read. Please try again." }
     );
 
-    return { step, goTo, job, backUp, finishFirstBackup, showCode };
+    return {
+        step,
+        goTo,
+        job,
+        backUp,
+        finishFirstBackup,
+        confirmSaved,
+        showCode,
+    };
 }

@@ -47,11 +47,17 @@ test("a free user backs up, deletes everything, and restores from the welcome sc
     await app.expectAccessible();
 
     await app.tap("I've kept it safe");
-    await app.field("Last four characters").fill("????");
+    await app.field("Recovery code").fill(code.slice(-4));
     await app.tap("Make the backup");
-    await expect(app.text("That isn't how your code ends")).toBeVisible();
-    await app.field("Last four characters").fill(code.slice(-4).toLowerCase());
-    const { bytes } = await downloadAfter(app, "Make the backup");
+    await expect(app.text("That isn't your code")).toBeVisible();
+    await app.field("Recovery code").fill(code.toLowerCase());
+    await downloadAfter(app, "Make the backup");
+    await app.tap("Not yet");
+    await expect(app.button("Back up now")).toBeVisible();
+    await expect(app.text("Last made")).toHaveCount(0);
+
+    const { bytes } = await downloadAfter(app, "Back up now");
+    await app.tap("Yes, it's saved");
     await expect(app.text("Last made today")).toBeVisible();
 
     expect(bytes.includes("private")).toBe(false);
@@ -136,6 +142,7 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
 
     const backup = await downloadAfter(app, "Back up now");
     expect(downloads).toEqual([backup.name]);
+    await app.tap("Yes, it's saved");
     await app.tap(/^Show recovery code/);
     await expect(shownCode(app)).toHaveText(value.code);
 });

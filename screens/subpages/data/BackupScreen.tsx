@@ -1,11 +1,19 @@
 import { BackupOverview } from "../../../components/tabs/data/backup/BackupOverview";
 import { CodeCheckStep } from "../../../components/tabs/data/backup/CodeCheckStep";
 import { RecoveryCodeStep } from "../../../components/tabs/data/backup/RecoveryCodeStep";
+import { SavedCheckStep } from "../../../components/tabs/data/backup/SavedCheckStep";
 import { useBackup } from "../../../hooks/data/useBackup";
 
 export function BackupScreen() {
-    const { step, goTo, job, backUp, finishFirstBackup, showCode } =
-        useBackup();
+    const {
+        step,
+        goTo,
+        job,
+        backUp,
+        finishFirstBackup,
+        confirmSaved,
+        showCode,
+    } = useBackup();
     const toOverview = () => goTo({ name: "overview" });
 
     switch (step.name) {
@@ -32,6 +40,13 @@ export function BackupScreen() {
                     code={step.code}
                     onPass={() => finishFirstBackup.run(step.code)}
                     onBack={() => goTo({ ...step, name: "store" })}
+                />
+            );
+        case "confirm":
+            return (
+                <SavedCheckStep
+                    onSaved={() => confirmSaved.run(step.day)}
+                    onBack={toOverview}
                 />
             );
         case "show":

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { isEndOfCode } from "../../../../domain/archive/recoveryCode";
+import { parseRecoveryCode } from "../../../../domain/archive/recoveryCode";
 import { useBackButton } from "../../../../hooks/app/useBackButton";
 import { Button } from "../../../common/buttons/Button";
 import { TextButton } from "../../../common/buttons/TextButton";
@@ -10,17 +10,16 @@ import { BackupIntro } from "./BackupIntro";
 
 type Props = { code: string; onPass: () => void; onBack: () => void };
 
-const MISMATCH =
-    "That isn't how your code ends. Look at it again, and check your whole copy.";
+const MISMATCH = "That isn't your code. Look at it again, and check your copy.";
 
-/** Makes sure that the code was really put somewhere. */
+/** Asks for the whole code, since one miscopied character would lose every backup. */
 export function CodeCheckStep({ code, onPass, onBack }: Props) {
     const [typed, setTyped] = useState("");
     const [refused, setRefused] = useState<string | null>(null);
     useBackButton(onBack);
 
     const check = () =>
-        isEndOfCode(typed, code) ? onPass() : setRefused(typed);
+        parseRecoveryCode(typed) === code ? onPass() : setRefused(typed);
 
     return (
         <Screen
@@ -28,11 +27,12 @@ export function CodeCheckStep({ code, onPass, onBack }: Props) {
             footer={<Button label="Make the backup" onPress={check} />}
         >
             <BackupIntro
-                title="One quick check"
-                message="Look at the copy you kept, and type how it ends."
+                title="Check your copy"
+                message="Enter the code from where you kept it, as you would on a new phone."
             />
             <Field
-                label="Last four characters"
+                label="Recovery code"
+                placeholder="Six groups of four"
                 value={typed}
                 onChangeText={setTyped}
                 onSubmitEditing={check}
