@@ -216,7 +216,7 @@ test("a bad record is skipped with its reason, and the rest arrive", async () =>
     expect((await recordsIn(phone)).MoodEntry).toEqual([good]);
 });
 
-test("a backup opens only with its code, which later backups then use", async () => {
+test("a backup opens only with its code, which later backups use unless it is undone", async () => {
     const CODE = "0123456789ABCDEFGHJKMNPQ";
     const old = await phoneWith({ MoodEntry: [aCheckIn("2027-01-04")] });
     const backup = await sealBackup(
@@ -231,8 +231,14 @@ test("a backup opens only with its code, which later backups then use", async ()
         WrongRecoveryCode
     );
     const source = await unlockImport(phone, locked, CODE);
-    await runImport(phone, await previewImport(phone, source, NO_ANSWERS));
+    const receipt = await runImport(
+        phone,
+        await previewImport(phone, source, NO_ANSWERS)
+    );
 
     expect(await recordsIn(phone)).toEqual(await recordsIn(old));
     expect(await recoveryCode.read(phone.db)).toMatchObject({ code: CODE });
+
+    await undoImport(phone, receipt);
+    expect(await recoveryCode.read(phone.db)).toBeNull();
 });

@@ -27,6 +27,8 @@ import type { ImportPreview } from "./previewImport";
 export type ImportReceipt = Comparison & {
     /** The milestone that was marked as celebrated without being shown. */
     celebration: Celebration | null;
+    /** The file's recovery code became this journal's. */
+    adoptedCode: boolean;
 };
 
 async function write<Name extends ImportedName>(
@@ -69,13 +71,15 @@ export function runImport(
         ))
             await write(tx, name, plan[name], stage);
 
-        if (recoveryCode) await adoptRecoveryCode({ db: tx }, recoveryCode);
+        const adoptedCode =
+            recoveryCode !== undefined &&
+            (await adoptRecoveryCode({ db: tx }, recoveryCode));
         await refreshWeeklyReports({ db: tx, clock });
         const celebration = await claimCelebration(
             tx,
             toLocalDate(clock.now())
         );
         await progress(1);
-        return { plan, summary, celebration };
+        return { plan, summary, celebration, adoptedCode };
     });
 }

@@ -1,4 +1,5 @@
 import type { Queries } from "../../database/database";
+import { recoveryCode } from "../../database/repositories/backupState";
 import { deleteCelebration } from "../../database/repositories/celebrations";
 import {
     deleteRecords,
@@ -38,7 +39,7 @@ async function revert<Name extends ImportedName>(
 /** For straight after the import, before anything has been built on it. */
 export function undoImport(
     { db, clock }: Context<"clock">,
-    { plan, celebration }: ImportReceipt,
+    { plan, celebration, adoptedCode }: ImportReceipt,
     progress = noProgress
 ): Promise<void> {
     return db.transaction(async tx => {
@@ -49,6 +50,7 @@ export function undoImport(
         ))
             await revert(tx, name, plan[name], stage);
         if (celebration) await deleteCelebration(tx, celebration);
+        if (adoptedCode) await recoveryCode.clear(tx);
         await refreshWeeklyReports({ db: tx, clock });
     });
 }
