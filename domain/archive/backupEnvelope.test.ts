@@ -48,7 +48,7 @@ test("a newer envelope asks for an update", async () => {
 });
 
 test("the largest backup is exactly the largest file that is read", async () => {
-    const room = MAX_FILE_BYTES - (await seal(new Uint8Array())).length;
+    const room = MAX_FILE_BYTES - (await seal(new Uint8Array(1))).length + 1;
 
     expect((await seal(new Uint8Array(room))).length).toBe(MAX_FILE_BYTES);
     await expect(seal(new Uint8Array(room + 1))).rejects.toThrow("100 MB");
