@@ -15,6 +15,12 @@ const zipOf = (name, contents) =>
         .file(name, contents)
         .generateAsync({ type: "uint8array", compression: "DEFLATE" });
 
+async function zipStating(size, contents) {
+    const zip = Buffer.from(await zipOf("backup.daylio", contents));
+    zip.writeUInt32LE(size, zip.indexOf("PK\x01\x02") + 24);
+    return zip;
+}
+
 const daylioBackup = dayEntries =>
     Buffer.from(
         JSON.stringify({
@@ -66,9 +72,10 @@ test.each([
         zipOf("backup.daylio", "x").then(zip => zip.slice(0, 40)),
         "damaged",
     ],
+    ["a zip by the size that it states", zipStating(100_001, "e"), "100 MB"],
     [
-        "a zip that unpacks past the limit",
-        zipOf("backup.daylio", "e".repeat(100_001)),
+        "a zip that understates its size",
+        zipStating(10, "e".repeat(100_001)),
         "100 MB",
     ],
     [
