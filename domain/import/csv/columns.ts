@@ -40,6 +40,12 @@ export function findColumns(header: readonly string[]): Columns {
     return columns;
 }
 
+/** More than one for "Mood (morning)" beside "Mood (evening)". */
+export function moodHeadings(header: readonly string[], columns: Columns) {
+    const key = keyOf(cellsOf(header, columns)("mood"));
+    return header.filter(heading => keyOf(heading) === key);
+}
+
 /** One row's cell in a column. Empty when the table or the row has none. */
 export type Cells = (name: ColumnName) => string;
 

@@ -81,7 +81,7 @@ export function withYear(text: string, year: string): string {
 
 /** Daylio writes each day again in words, which settles 03/04/2024. */
 export function settleByWords(readings: DateReadings, words: string) {
-    if (readings["day-first"] === readings["month-first"]) return readings;
+    if (new Set(Object.values(readings)).size === 1) return readings;
     const month = monthIn(fold(words));
     const day = Number(/\d+/.exec(words)?.[0]);
     const agreed = DATE_ORDERS.map(order => readings[order]).find(

@@ -1,6 +1,12 @@
 import Papa from "papaparse";
 import { Refusal } from "../../errors/Refusal";
-import { type Columns, daylioHeaderFor, findColumns } from "./columns";
+import { listOf } from "../../text/wording";
+import {
+    type Columns,
+    daylioHeaderFor,
+    findColumns,
+    moodHeadings,
+} from "./columns";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const LINES_SEARCHED = 50;
@@ -56,6 +62,14 @@ function impliedBy({ separator, headings: row, linesAbove }: Header): Header[] {
     ];
 }
 
+function withOneMood(header: Header): Header {
+    const names = moodHeadings(header.headings, header.columns);
+    if (names.length === 1) return header;
+    throw new Refusal(
+        `This table has moods under ${listOf(names.map(name => `“${name}”`))}. Put them in one column, with a row for each, and try again.`
+    );
+}
+
 /** Looks past titles and notes for the line that names the most columns. */
 export function findHeader(text: string): Header {
     const candidates = candidatesIn(text);
@@ -64,7 +78,7 @@ export function findHeader(text: string): Header {
     const [written] = dated
         .filter(header => withMood.includes(header))
         .sort((a, b) => columnsNamed(b) - columnsNamed(a));
-    if (written) return written;
+    if (written) return withOneMood(written);
 
     if (dated.length + withMood.length > 0) {
         const missing = dated.length > 0 ? "mood" : "date";

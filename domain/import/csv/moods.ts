@@ -33,8 +33,12 @@ export function readLevel(text: string): number | null {
     return Number.isInteger(level) && level >= 1 && level <= 5 ? level : null;
 }
 
+const BEST_FIRST =
+    /\b1\W+(?:is )?(?:best|great|excellent)|\b5\W+(?:is )?(?:worst|awful|terrible)/i;
+
 /** One 7, or a heading like "Mood (1-10)", and a 4 no longer means good. */
 function isAnotherScale(heading: string, values: readonly string[]): boolean {
+    if (BEST_FIRST.test(heading)) return true;
     return [...(heading.match(/\d+/g) ?? []), ...new Set(values)].some(text => {
         const value = numberIn(fold(text));
         return value < 1 || value > 5;

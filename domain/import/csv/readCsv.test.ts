@@ -33,6 +33,22 @@ describe("the shape of the table", () => {
         ["tabs", rows("\t")],
         ["bars", rows("|")],
         ["a space after each comma", rows(", ")],
+        [
+            "each line in one cell, as a semicolon Excel saves a comma table",
+            [
+                "date,mood,note;",
+                '"2024-03-14,5,""Soup, then";" tea"""',
+                "2024-03-15,2,;",
+            ],
+        ],
+        [
+            "lines that such an Excel has only padded",
+            [
+                "date,mood,note;",
+                "2024-03-14,5,Soup, then; tea",
+                "2024-03-15,2,;",
+            ],
+        ],
         ["old Mac line ends", [rows().join("\r")]],
         ["mixed line ends", [`${rows()[0]}\r`, ...rows().slice(1)]],
         ["Excel's sep line", ["sep=;", ...rows(";")]],
@@ -86,6 +102,23 @@ describe("the shape of the table", () => {
         ).toEqual(["great", "low"]);
     });
 
+    test("a comma in a Daylio mood's name moves no cell", async () => {
+        const { checkIns } = await read(
+            [
+                DAYLIO,
+                '2024-03-15,March 15,Friday,8:00,good, I guess,"work | tea","","Hi"',
+                '2024-03-14,March 14,Thursday,8:00,good, I guess,"","",""',
+                '2024-03-13,March 13,Wednesday,8:00,good,tea,,"One, two",,',
+            ],
+            { moods: { "good, I guess": "okay" } }
+        );
+        expect(checkIns).toMatchObject([
+            { mood: "okay", tags: ["work ", " tea"], note: "Hi" },
+            { mood: "okay", note: null },
+            { mood: "good", tags: ["tea"], note: "One, two" },
+        ]);
+    });
+
     test("empty rows do not count towards the limit", async () => {
         const row = "2024-03-14,3\n";
         expect(
@@ -117,6 +150,10 @@ describe("the shape of the table", () => {
     test.each([
         [["date,steps", "2024-03-01,9000"], "no mood column"],
         [["when,mood", "2024-03-01,3"], "no date column"],
+        [
+            ["date,Mood (am),Mood (pm)", "2024-03-01,3,4"],
+            "“Mood (am)” and “Mood (pm)”",
+        ],
         [["Dear diary"], "isn't a file that Moonpond can read"],
         [["date,mood", ""], "no rows"],
     ])("refuses %j", async (lines, message) => {
@@ -173,7 +210,11 @@ describe("dates and times", () => {
         ["0.30", "00:30"],
         ["20h30", "20:30"],
         ["0.75", "18:00"],
+        ["9:04:11 PM EST", "21:04"],
+        ["9:04:11 PM GMT+1", "21:04"],
+        ["1899-12-30 21:04:00", "21:04"],
         ["8:00 ÖS", null],
+        ["ÖS 8:00", null],
         ["25:00", null],
         ["evening", null],
     ])("reads the time %s as %s", async (time, localTime) => {
@@ -234,8 +275,9 @@ describe("dates and times", () => {
             await column("localDate", [
                 DAYLIO,
                 "03/04/2024,4-Mar,Monday,8:00,rad,,,",
+                "03.03.24,3-Mar,Sunday,8:00,rad,,,",
             ])
-        ).toEqual(["2024-03-04"]);
+        ).toEqual(["2024-03-04", "2024-03-03"]);
     });
 
     test.each(["14-Mar", "14-Mar-27", "3/14/2027", "2027-03-14"])(
@@ -292,6 +334,8 @@ describe("moods", () => {
         expect(await asked(table("mood", 4, 10, 7))).toEqual(["10", "7", "4"]);
         expect(await asked(table("mood", 0, 4))).toEqual(["4", "0"]);
         expect(await asked(table("Mood (1-10)", 4, 5))).toEqual(["5", "4"]);
+        expect(await asked(table("Mood (1 = best)", 1))).toEqual(["1"]);
+        expect(await asked(table("Mood (5 = best)", 1))).toEqual([]);
     });
 
     test("asks once about a name in any letter case, and rounds nothing", async () => {

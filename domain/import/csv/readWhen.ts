@@ -5,6 +5,12 @@ import { type Cells, type Columns, formatOf } from "./columns";
 import { readDate, settleByWords, splitDateAndTime, withYear } from "./dates";
 import { readTime } from "./times";
 
+/** A spreadsheet may put a date before a time. A word there may be a "pm". */
+function timeAfterDate(text: string) {
+    const [date, time] = splitDateAndTime(text);
+    return /\d/.test(date) ? readTime(time) : null;
+}
+
 /** Reads a row's date and time from whichever columns the table has them in. */
 export function whenReader(columns: Columns, today: LocalDate) {
     const isDaylio = formatOf(columns) === "daylio-csv";
@@ -27,9 +33,7 @@ export function whenReader(columns: Columns, today: LocalDate) {
         );
         const time = columns.time === columns.date ? "" : fold(cell("time"));
         const localTime =
-            readTime(time) ??
-            readTime(splitDateAndTime(time)[1]) ??
-            readTime(timeInDate);
+            readTime(time) ?? timeAfterDate(time) ?? readTime(timeInDate);
         const isTimeUnread = !localTime && (time || timeInDate) !== "";
         return { text, readings, localTime, isTimeUnread };
     };

@@ -2,6 +2,7 @@ import Papa from "papaparse";
 import { Refusal } from "../../errors/Refusal";
 import { formatCount } from "../../text/wording";
 import { findHeader, type Header } from "./header";
+import { closeUpQuotes, rejoinOverflow, unwrapLines } from "./repairs";
 
 /** Fifty a day for ten years. Many more would not fit in a phone's memory. */
 export const MAX_ROWS = 200_000;
@@ -12,15 +13,11 @@ type TableRow = { number: number; cells: string[] };
 /** Nothing, or a rule drawn in dashes or backticks. */
 const BLANK = /^[`=_-]*$/;
 
-/** With `a, "b, c"` the space would hide the quote from the parser. */
-function closeUpQuotes(body: string, { separator, headings }: Header) {
-    if (!headings.slice(1).every(heading => heading.startsWith(" ")))
-        return body;
-    const quotedCell = new RegExp(`(^|[${separator}\\n]) *((?:"[^"]*")+)`, "g");
-    return body.replace(quotedCell, "$1$2");
-}
-
-function eachRow(body: string, header: Header, take: (row: string[]) => void) {
+function eachRow(
+    body: string,
+    header: Header,
+    take: (row: string[], source: string) => void
+) {
     const config = { delimiter: header.separator, newline: "\n" } as const;
     const { date = 0, mood = 0 } = header.columns;
     const cell = `[^${header.separator}\\n]*[${header.separator}]`;
@@ -31,33 +28,29 @@ function eachRow(body: string, header: Header, take: (row: string[]) => void) {
         step({ data, errors, meta }) {
             const source = body.slice(start, meta.cursor);
             start = meta.cursor;
-            if (errors.length === 0) return take(data);
+            if (errors.length === 0) return take(data, source);
             // A stray quote runs on into the rows below. Read each on its own.
             for (const line of source.split(rowStart))
-                Papa.parse<string[]>(line.trimEnd(), config).data.forEach(take);
+                for (const row of Papa.parse<string[]>(line.trimEnd(), config)
+                    .data)
+                    take(row, line);
         },
     });
 }
 
-/** Commas typed without quotes in a last column of text still belong to it. */
-function rejoinOverflow(cells: string[], header: Header): string[] {
-    const last = header.headings.length - 1;
-    const { note, tags } = header.columns;
-    const overflows = cells.slice(last + 1).some(cell => cell.trim() !== "");
-    if (!overflows || (last !== note && last !== tags)) return cells;
-    return [...cells.slice(0, last), cells.slice(last).join(header.separator)];
-}
-
 export function readTable(fileText: string) {
-    const text = fileText.replace(/\r\n?/g, "\n");
+    const text = unwrapLines(fileText.replace(/\r\n?/g, "\n"));
     const header = findHeader(text);
     const above = header.linesAbove.map(line => `${line}\n`).join("");
     const rows: TableRow[] = [];
     let number = header.linesAbove.length;
 
-    eachRow(closeUpQuotes(text.slice(above.length), header), header, row => {
+    const body = closeUpQuotes(text.slice(above.length), header);
+    eachRow(body, header, (row, source) => {
         number += 1;
-        const cells = rejoinOverflow(row, header).map(cell => cell.trim());
+        const cells = rejoinOverflow(row, source, header).map(cell =>
+            cell.trim()
+        );
         if (cells.every(cell => BLANK.test(cell))) return;
         if (rows.length === MAX_ROWS) {
             throw new Refusal(

@@ -6,7 +6,8 @@ const MORNING = /^(?:a\.? ?m\.?|vorm\.|上午|早上|清晨|凌晨|午前|오전
 const AFTERNOON = /^(?:p\.? ?m\.?|nachm\.|中午|下午|傍晚|晚上|午後|오후)$/;
 const TIME =
     /^(\D*)(\d{1,2})(?: ?[:.h] ?(\d\d)(?:[:.]\d\d(?:[.,]\d+)?)?)?(\D*)$/;
-const ZONE = /(?:z|utc|gmt|(?:utc|gmt)?[+-]\d\d:?(?:\d\d)?)$/;
+const ZONE =
+    /(?:z|(?:utc|gmt)(?:[+-][\d:]+)?|[+-]\d\d:?(?:\d\d)?| [a-z]{1,2}[dse]t)$/;
 const FRACTION_OF_DAY = /^0[.,](?:\d{3,}|5|75)$/;
 
 function timeAt(fractionOfDay: number): ClockTime {
