@@ -6,11 +6,11 @@ import { spacing } from "../../constants/layout";
 import { useBackButton } from "../../hooks/app/useBackButton";
 import { FrogOnPad } from "../common/art/FrogOnPad";
 import { Button } from "../common/buttons/Button";
+import { SettlesFirst } from "../common/buttons/SettlesFirst";
 import { HeaderBar } from "../common/header/HeaderBar";
 import { Screen } from "../common/screen/Screen";
 import { EmptyState } from "../common/states/EmptyState";
 import { Text } from "../common/text/Text";
-import { SettlesFirst } from "../tabs/import/SettlesFirst";
 
 export type StepProps = { onBack: () => void; onNext: () => void };
 
