@@ -12,12 +12,14 @@ export function useFinishTool() {
         inline: true,
         onDone(_, tool) {
             const { level, isUrgent } = assessRisk(tool.note ?? "");
+            // Closed while it was being logged: the screen below must stay.
+            const open = navigation.isFocused()
+                ? StackActions.replace
+                : StackActions.push;
             if (level === "crisis")
-                return navigation.dispatch(
-                    StackActions.replace("Crisis", { isUrgent })
-                );
+                return navigation.dispatch(open("Crisis", { isUrgent }));
             haptics.success();
-            navigation.dispatch(StackActions.replace("ToolFinished", tool));
+            navigation.dispatch(open("ToolFinished", tool));
         },
     });
     return {

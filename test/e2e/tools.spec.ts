@@ -139,6 +139,14 @@ test.describe("grounding", () => {
         await expect(field(app)).toHaveValue("");
     });
 
+    test("works while the records can't be read", async ({ app }) => {
+        await app.open();
+        await app.set("databaseFault", "read");
+        await start(app);
+        await walkToLastPage(app);
+        await expect(app.heading("One thing you can taste")).toBeVisible();
+    });
+
     test("ends on the crisis card when its words call for it", async ({
         app,
     }) => {

@@ -1,19 +1,19 @@
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
 import { GroundingPages } from "../../../components/tabs/tools/grounding/GroundingPages";
 import { StayAwake } from "../../../components/tabs/tools/StayAwake";
 import { groundingDraft } from "../../../database/repositories/toolSessions";
 import { useDraft } from "../../../hooks/records/useDraft";
 
+/** Grounding works even if its draft can't be read. */
 export function GroundingScreen() {
     const { found, keep } = useDraft(groundingDraft);
+    if (found.isPending)
+        return <Screen header={<PageHeader close />}>{null}</Screen>;
     return (
-        <LoadedPage title="Grounding" close query={found}>
-            {draft => (
-                <>
-                    <StayAwake />
-                    <GroundingPages draft={draft} keep={keep} />
-                </>
-            )}
-        </LoadedPage>
+        <>
+            <StayAwake />
+            <GroundingPages draft={found.data ?? null} keep={keep} />
+        </>
     );
 }

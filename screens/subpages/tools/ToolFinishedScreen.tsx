@@ -4,7 +4,6 @@ import { Button } from "../../../components/common/buttons/Button";
 import { Card } from "../../../components/common/card/Card";
 import { EqualColumns } from "../../../components/common/card/EqualColumns";
 import { FigureCard } from "../../../components/common/card/FigureCard";
-import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Screen } from "../../../components/common/screen/Screen";
 import { EmptyState } from "../../../components/common/states/EmptyState";
 import { Text } from "../../../components/common/text/Text";
@@ -33,7 +32,6 @@ export function ToolFinishedScreen({
     return (
         <Screen
             backdrop={<NightGlow />}
-            header={<PageHeader close />}
             footer={
                 <>
                     <Button

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
 import { PHASE_CUES, phaseHint } from "../../../../data/tools/breathingWords";
 import type { BreathingChoice } from "../../../../database/repositories/toolSessions";
-import { countOf } from "../../../../domain/text/wording";
 import type { Breath } from "../../../../domain/tools/breathing";
 import { formatSeconds } from "../../../../domain/tools/formatSeconds";
 import { useTextStyle } from "../../../../hooks/app/useTextStyle";
@@ -49,8 +48,7 @@ export function BreathWords(props: Props) {
                 role="timer"
                 style={[styles.count, styles.left]}
             >
-                {formatSeconds(props.secondsLeft)} left of about{" "}
-                {countOf(props.choice.minutes, "minute")}
+                {formatSeconds(props.secondsLeft)} left
             </Text>
         </View>
     );
