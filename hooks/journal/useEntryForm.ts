@@ -61,6 +61,9 @@ export function useEntryForm({
     const [changed, setChanged] = useState<Unsaved>(
         unsaved ? unsavedIn(unsaved, saved) : "nothing"
     );
+    const [isResumed, setIsResumed] = useState(
+        saved !== null && changed !== "nothing"
+    );
     const [isDraftSafe, setIsDraftSafe] = useState(true);
     // Back asks no question unless the draft could not be written.
     const guard = useLeaveGuard(!isDraftSafe && changed !== "nothing");
@@ -68,6 +71,7 @@ export function useEntryForm({
     function keepUnsaved(form: JournalForm, entry = saved) {
         const change = unsavedIn(form, entry);
         setChanged(change);
+        if (change === "nothing") setIsResumed(false);
         void keepDraft(change === "nothing" ? null : form).then(setIsDraftSafe);
     }
 
@@ -99,8 +103,10 @@ export function useEntryForm({
     function saveThen(next: Save["next"]) {
         // The buttons can still be tapped while the saved form slides away.
         if (!navigation.isFocused()) return;
+        Keyboard.dismiss();
+        // An imported entry can be longer than the form would accept.
+        if (saved && changed === "nothing") return next(saved);
         void handleSubmit(form => {
-            Keyboard.dismiss();
             if (!isOverQuota) saving.run({ form, next });
             else if (!opensCrisisCard(entryText(form)))
                 navigation.navigate("Paywall", { reason: "unlimitedJournal" });
@@ -111,6 +117,7 @@ export function useEntryForm({
         control,
         guard,
         isOverQuota,
+        isResumed,
         hasChanges: changed !== "nothing",
         isRewritten: changed === "text",
         isSaving: saving.isRunning,

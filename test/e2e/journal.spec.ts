@@ -88,8 +88,32 @@ test("unsaved changes are kept until they are discarded", async ({ app }) => {
     await app.tap("Discard changes");
     await app.tap("Discard");
     await expect(app.field("Entry")).toHaveValue("As saved");
+    await app.field("Entry").fill("As changed again");
+    await expect(app.button("Discard changes")).toBeHidden();
+    await app.field("Entry").fill("As saved");
     await app.tap("Back");
     await expect(app.button("Reflection. Today. As saved")).toBeVisible();
+});
+
+test("a long entry is shown whole, with its last line and any help in view", async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open();
+    await startWriting(app, "One more line\n".repeat(28));
+    await page.keyboard.type("A\nB");
+    const entry = app.field("Entry");
+    expect(
+        await entry.evaluate(box => box.scrollHeight - box.clientHeight)
+    ).toBe(0);
+    const { y, height } = await entry.boundingBox();
+    const save = await app.button("Save entry").boundingBox();
+    const padding = 13;
+    expect(y + height - padding).toBeLessThanOrEqual(save.y);
+
+    await page.keyboard.insertText(". I can't do this any more");
+    await expect(app.button(/Talk to someone/)).toBeInViewport();
 });
 
 test("a failed write loses nothing", async ({ app }) => {

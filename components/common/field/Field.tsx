@@ -28,7 +28,7 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     icon?: IconName;
     /** The height of a multiline field, beyond which it scrolls. */
     lines?: number;
-    /** Takes the height that is left instead. */
+    /** Takes at least the height that is left. */
     fill?: boolean;
     /** Starts at `lines` and grows with its text, as far as `maxHeight`. */
     grows?: boolean;
@@ -93,6 +93,8 @@ export function Field({
                         <Text
                             aria-hidden
                             variant={variant}
+                            // Android wraps a field's lines this way.
+                            textBreakStrategy="simple"
                             style={[
                                 styles.input,
                                 styles.unseen,
@@ -125,7 +127,7 @@ export function Field({
                                 lineHeight,
                                 textAlignVertical: "top",
                             },
-                            multiline && !fill && !grows && { height },
+                            multiline && !grows && { height },
                             grows && StyleSheet.absoluteFill,
                         ]}
                         {...input}
@@ -148,7 +150,7 @@ export function Field({
 
 const styles = StyleSheet.create({
     field: { gap: spacing.sm },
-    fill: { flex: 1 },
+    fill: { flexGrow: 1 },
     box: {
         borderRadius: radius.button,
         borderWidth: 1,

@@ -17,6 +17,7 @@ export function FoundText({ text, search, ...look }: Props) {
                     <Text
                         key={index}
                         variant={look.variant}
+                        maxScale={look.maxScale}
                         color={colors.moon}
                         style={styles.found}
                     >

@@ -14,16 +14,18 @@ import { Screen } from "../../../common/screen/Screen";
 import { Problem } from "../../../common/text/Problem";
 import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
+import { EntryHelpLink } from "./EntryHelpLink";
 import { InsightSection } from "./InsightSection";
 import { TitleField } from "./TitleField";
 import { TypePicker } from "./TypePicker";
 import { UnsavedChanges } from "./UnsavedChanges";
 
 export function EntryEditor(props: EntryFormOptions) {
-    const { id, saved, unsaved } = props;
+    const { id, saved } = props;
     const form = useEntryForm(props);
     const [isDeleting, setIsDeleting] = useState(false);
     const noun = saved ? "entry" : "draft";
+    const hasWords = saved !== null || form.hasChanges;
 
     return (
         <Screen
@@ -35,7 +37,7 @@ export function EntryEditor(props: EntryFormOptions) {
                             : "New entry"
                     }
                     right={
-                        (saved || form.hasChanges) && (
+                        hasWords && (
                             <IconButton
                                 icon="trash-can-outline"
                                 label={`Delete ${noun}`}
@@ -47,6 +49,7 @@ export function EntryEditor(props: EntryFormOptions) {
             }
             footer={
                 <>
+                    <EntryHelpLink control={form.control} />
                     <Problem center message={form.problem} />
                     <Button
                         label="Save entry"
@@ -57,17 +60,19 @@ export function EntryEditor(props: EntryFormOptions) {
             }
         >
             {form.isOverQuota && <Notice message={QUOTA_MESSAGE} />}
-            {saved && unsaved && form.hasChanges && (
+            {form.isResumed && (
                 <UnsavedChanges onDiscard={form.discardChanges} />
             )}
             <TypePicker control={form.control} />
             <TitleField control={form.control} onNext={form.focusBody} />
             <BodyField control={form.control} onUsePrompt={form.startFrom} />
-            <InsightSection
-                saved={saved}
-                isRewritten={form.isRewritten}
-                saveThen={form.saveThen}
-            />
+            {hasWords && (
+                <InsightSection
+                    saved={saved}
+                    isRewritten={form.isRewritten}
+                    saveThen={form.saveThen}
+                />
+            )}
             {isDeleting && (
                 <DeleteEntryDialog
                     id={id}

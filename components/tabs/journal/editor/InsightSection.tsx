@@ -63,7 +63,14 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
                     Asking saves your entry first.
                 </Text>
             )}
-            {canAsk && !isOnline && <CalmShortcuts />}
+            {canAsk && !isOnline && (
+                <>
+                    <Text variant="caption" soft center>
+                        An insight needs a connection. Saving doesn't.
+                    </Text>
+                    <CalmShortcuts />
+                </>
+            )}
             {!canAsk && isOutdated && (
                 <Notice
                     color={colors.moon}
