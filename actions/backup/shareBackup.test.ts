@@ -1,8 +1,10 @@
+import { sql } from "drizzle-orm";
 import { openBackup } from "../../domain/archive/backupEnvelope";
 import { parseRecoveryCode } from "../../domain/archive/recoveryCode";
 import { EVERYTHING } from "../../domain/export/scope";
 import { testContext } from "../../test/builders/context";
 import { readJson } from "../../test/builders/exportFiles";
+import { importInto, recordsIn } from "../../test/builders/importing";
 import { storeRecords } from "../../test/builders/records";
 import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
 import { fakeFiles } from "../../test/fakes/fakeFiles";
@@ -35,17 +37,30 @@ async function storeCode(context) {
 test("a free user's backup is the whole JSON, which never holds the code", async () => {
     const context = await freeUser();
     const code = await storeCode(context);
-    expect(await shareBackup(context)).toBe("2027-01-21");
-
-    const [file] = context.files.shared;
-    const inside = readJson(await openBackup(file.bytes, code, nodeCipher));
     const json = await buildExport(context, {
         format: "json",
         scope: EVERYTHING,
     });
+    expect(await shareBackup(context)).toBe("2027-01-21");
+
+    const [file] = context.files.shared;
+    const inside = readJson(await openBackup(file.bytes, code, nodeCipher));
     expect(file.name).toBe("moonpond-backup-2027-01-21.moonpond");
     expect(inside).toEqual(readJson(json.bytes));
     expect(JSON.stringify(inside)).not.toContain(code);
+});
+
+test("a journal that can no longer be written to is backed up whole", async () => {
+    const context = await freeUser();
+    const code = await storeCode(context);
+    await context.db.run(sql`pragma query_only = on`);
+    await shareBackup(context);
+    await context.db.run(sql`pragma query_only = off`);
+
+    const newPhone = await testContext();
+    const [{ bytes }] = context.files.shared;
+    await importInto(newPhone, await openBackup(bytes, code, nodeCipher));
+    expect(await recordsIn(newPhone)).toEqual(await recordsIn(context));
 });
 
 test("no backup is made before the user has stored the code", async () => {

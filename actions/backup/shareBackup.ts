@@ -20,9 +20,10 @@ export async function shareBackup(
     if (!recovery?.isStoredElsewhere)
         throw new Refusal("Store your recovery code before you back up.");
 
+    // It must work when nothing can be saved. A restore updates the reports.
     const json = await buildExport(
         context,
-        { format: "json", scope: EVERYTHING },
+        { format: "json", scope: EVERYTHING, readOnly: true },
         stageOf(progress, 0, EXPORT_SHARE)
     );
     const bytes = await sealBackup(json.bytes, recovery.code, cipher);

@@ -20,7 +20,12 @@ import type { OutgoingFile } from "../../services/files/files";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
 
-export type ExportRequest = { format: ExportFormat; scope: ExportScope };
+export type ExportRequest = {
+    format: ExportFormat;
+    scope: ExportScope;
+    /** Takes the weekly reports as they are, where updating them would write. */
+    readOnly?: boolean;
+};
 
 /** `reading` is the share of the time that goes on reading the records. */
 const FORMATS = {
@@ -52,7 +57,7 @@ async function copyRecords(
 /** Makes the file from one transaction, so no save can fall between two tables. */
 export async function buildExport(
     { db, clock }: Context<"clock">,
-    { format, scope }: ExportRequest,
+    { format, scope, readOnly }: ExportRequest,
     progress = noProgress
 ): Promise<OutgoingFile> {
     await progress(0);
@@ -60,7 +65,7 @@ export async function buildExport(
     const { type, createWriter, reading } = FORMATS[format];
     const writer = createWriter(scope, now);
     await db.transaction(async tx => {
-        await refreshWeeklyReports({ db: tx, clock });
+        if (!readOnly) await refreshWeeklyReports({ db: tx, clock });
         await copyRecords(tx, scope, writer, stageOf(progress, 0, reading));
     });
     const bytes = await writer.finish(stageOf(progress, reading, 1));
