@@ -23,7 +23,7 @@ export function RecoveryCodeStep({ work, onSubmit }: Props) {
         >
             <StepHeading
                 title={TITLE}
-                detail="Enter the code that you stored when you first backed up."
+                detail="Enter the code that you kept for it."
                 art={
                     <IconDisc name="shield-lock" color={colors.sky} size={56} />
                 }

@@ -10,7 +10,7 @@ import { BackupIntro } from "./BackupIntro";
 
 type Props = { code: string; onPass: () => void; onBack: () => void };
 
-const MISMATCH = "That isn't your code. Look at it again, and check your copy.";
+const MISMATCH = "That isn't your code. Check your copy.";
 
 /** Asks for the whole code, since one miscopied character would lose every backup. */
 export function CodeCheckStep({ code, onPass, onBack }: Props) {
@@ -28,7 +28,7 @@ export function CodeCheckStep({ code, onPass, onBack }: Props) {
         >
             <BackupIntro
                 title="Check your copy"
-                message="Enter the code from where you kept it, as you would on a new phone."
+                message="Enter the code from where you kept it."
             />
             <Field
                 label="Recovery code"
