@@ -1,6 +1,7 @@
 import type { Queries } from "../../database/database";
 import {
     findLastFinished,
+    hasDozedOffSince,
     readStandingAnswers,
 } from "../../database/repositories/cbtProgress";
 import { answerTo } from "../../domain/cbt/answers";
@@ -20,13 +21,16 @@ export async function readPractice(
     return recapOf(await readWorksheet(db, attempt)).practice;
 }
 
-/** The window that the user took on, for as long as their safety answers allow it. */
+/** The window that the user took on, for as long as their safety answers and diary allow it. */
 export async function readSleepWindow(
     db: Queries
 ): Promise<SleepWindow | null> {
     const answers = await readStandingAnswers(db, "insomnia");
     if (!areSleepChangesSafe(answers)) return null;
-    return (
-        answerTo({ id: "sleepWindow", kind: "sleepWindow" }, answers) ?? null
+    const window = answerTo(
+        { id: "sleepWindow", kind: "sleepWindow" },
+        answers
     );
+    if (!window || (await hasDozedOffSince(db, window.since))) return null;
+    return window;
 }

@@ -12,6 +12,7 @@ import { testContext } from "../../test/builders/context";
 import { deleteAttempt } from "./deleteAttempt";
 import { openSession } from "./openSession";
 import { readPastAttempt } from "./readPastAttempt";
+import { readSleepWindow } from "./readThisWeek";
 import { saveAttempt } from "./saveAttempt";
 import { saveNight } from "./saveNight";
 
@@ -138,6 +139,43 @@ it("lets a warning sign in one session rule out the window in another", async ()
     expect(areSleepChangesSafe(resumed.answers)).toBe(false);
     expect((await findProgress(context.db, id)).answers).toEqual({
         sleepWarningSigns: ["high-energy"],
+    });
+});
+
+describe("a sleep window", () => {
+    const sleepWindow = {
+        bedtime: "23:30",
+        risingTime: "07:00",
+        since: "2027-01-21",
+    };
+    const dozeOff = morning =>
+        saveNight(context, { morning, night: { sleepiness: "dozed-off" } });
+    beforeEach(() =>
+        finish(sleep("sleep-window"), {
+            sleepConditions: ["none"],
+            sleepWindow,
+        })
+    );
+
+    it("does not return when a warning sign has passed", async () => {
+        await finish(sleep("wind-down"), {
+            sleepWarningSigns: ["high-energy"],
+        });
+        await work(sleep("night-thoughts"), { sleepWarningSigns: ["none"] });
+        expect(await readSleepWindow(context.db)).toBeNull();
+    });
+
+    it("outlasts a warning sign that was ticked by mistake", async () => {
+        await work(sleep("wind-down"), { sleepWarningSigns: ["high-energy"] });
+        await work(sleep("wind-down"), { sleepWarningSigns: ["none"] });
+        expect(await readSleepWindow(context.db)).toEqual(sleepWindow);
+    });
+
+    it("ends with any dozing off since it began", async () => {
+        await dozeOff("2026-12-01");
+        expect(await readSleepWindow(context.db)).toEqual(sleepWindow);
+        await dozeOff("2027-01-23");
+        expect(await readSleepWindow(context.db)).toBeNull();
     });
 });
 

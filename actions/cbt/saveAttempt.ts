@@ -9,6 +9,7 @@ import type { Answers } from "../../domain/cbt/answers";
 import { programmeOf, sessionOf } from "../../domain/cbt/content/catalogue";
 import { ongoingRecord } from "../../domain/cbt/ongoingRecord";
 import {
+    changeStanding,
     splitAnswers,
     STANDING_SESSION_ID,
     standingIdOf,
@@ -29,7 +30,7 @@ async function updateStanding(
     now: Date
 ) {
     const before = await readStandingAnswers(db, programId);
-    const answers = { ...before, ...changes };
+    const answers = changeStanding(before, changes);
     if (JSON.stringify(answers) === JSON.stringify(before)) return;
     const id = standingIdOf(programId);
     await putProgress(

@@ -2,9 +2,9 @@ import {
     and,
     asc,
     between,
-    count,
     desc,
     eq,
+    gte,
     max,
     ne,
     type SQL,
@@ -17,9 +17,10 @@ import {
     type DiaryNight,
     nightSchema,
     SLEEP_DIARY,
+    type Sleepiness,
 } from "../../domain/cbt/sleep/night";
 import { standingIdOf } from "../../domain/cbt/standing";
-import type { DateRange } from "../../domain/dates/localDate";
+import type { DateRange, LocalDate } from "../../domain/dates/localDate";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
 import type { Queries } from "../database";
 import { cbtProgress } from "../schema/records";
@@ -88,11 +89,7 @@ export async function countAttempts(
     db: Queries,
     key: SessionKey
 ): Promise<number> {
-    const [row] = await db
-        .select({ attempts: count() })
-        .from(cbtProgress)
-        .where(ofSession(key));
-    return row?.attempts ?? 0;
+    return db.$count(cbtProgress, ofSession(key));
 }
 
 export async function nextAttemptNumber(
@@ -144,6 +141,18 @@ export async function listNights(
         morning: row.morning,
         night: nightSchema.parse(row.answers),
     }));
+}
+
+export async function hasDozedOffSince(
+    db: Queries,
+    day: LocalDate
+): Promise<boolean> {
+    const dozedOff = eq(
+        sql`json_extract(${answers}, '$.sleepiness')`,
+        "dozed-off" satisfies Sleepiness
+    );
+    const where = and(ofSession(SLEEP_DIARY), gte(localDate, day), dozedOff);
+    return (await findFirst(db, where)) !== null;
 }
 
 export async function putProgress(

@@ -19,19 +19,23 @@ function isOnlyChoice(id: string, optionId: string, answers: Answers): boolean {
     return chosen?.length === 1 && chosen[0] === optionId;
 }
 
-/**
- * Whether getting up at night and a sleep window may be offered. Skipped
- * safety questions, and answers that cannot be read, count as no.
- */
-export function areSleepChangesSafe(answers: Answers): boolean {
+/** An answer that cannot be read counts as a warning sign. */
+export function hasSleepWarningSign(answers: Answers): boolean {
     const signs = chosenFor("sleepWarningSigns", {
         sleepWarningSigns: [],
         ...answers,
     });
+    return !signs?.every(sign => sign === NONE);
+}
+
+/**
+ * Whether getting up at night and a sleep window may be offered. Skipping the
+ * question about conditions counts as no.
+ */
+export function areSleepChangesSafe(answers: Answers): boolean {
     return (
         isOnlyChoice("sleepConditions", NONE, answers) &&
-        signs !== undefined &&
-        signs.every(sign => sign === NONE)
+        !hasSleepWarningSign(answers)
     );
 }
 

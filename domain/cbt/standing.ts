@@ -1,6 +1,7 @@
 import { type Answers, pickAnswers } from "./answers";
 import { questionsIn } from "./content/catalogue";
 import type { Programme, Session } from "./content/programme";
+import { hasSleepWarningSign } from "./flow";
 
 /**
  * The record that holds a programme's standing answers, such as the sleep
@@ -31,4 +32,12 @@ export function splitAnswers(
         ),
         standing: pickAnswers(answers, id => here.includes(id)),
     };
+}
+
+/** A warning sign ends the sleep window, so that it does not return when the sign passes. */
+export function changeStanding(before: Answers, changes: Answers): Answers {
+    const answers = { ...before, ...changes };
+    return hasSleepWarningSign(answers)
+        ? pickAnswers(answers, id => id !== "sleepWindow")
+        : answers;
 }
