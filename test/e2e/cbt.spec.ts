@@ -97,6 +97,21 @@ test("doing a session again keeps the earlier answers", async ({ app }) => {
     await expect(app.text("Session 4 under way")).toBeVisible();
 });
 
+test("a quiz's verdict is in view on a small phone", async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const cbtProgress = [leftAt("stress", "thinking-traps", "quiz-1")];
+    await openProgramme(app, "Stress", {
+        standIns: PRO,
+        rows: { cbtProgress },
+    });
+    await app.tap("Continue session 3");
+    await app.choose(/^Labelling/);
+    await expect(app.text(/^Not quite/)).toBeInViewport();
+    await app.tap("Choose again");
+    await app.choose(/^Fortune telling/);
+    await expect(app.text("Yes, that's it")).toBeInViewport();
+});
+
 test("a thought of suicide is saved, opens the crisis card and is never weighed", async ({
     app,
 }) => {

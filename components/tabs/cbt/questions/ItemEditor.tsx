@@ -4,7 +4,6 @@ import { colors } from "../../../../constants/colors";
 import { radius, spacing } from "../../../../constants/layout";
 import type { Item } from "../../../../domain/cbt/answers";
 import type { QuestionOf } from "../../../../domain/cbt/content/question";
-import { useTextScale } from "../../../../hooks/app/contexts";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { Chip } from "../../../common/chip/Chip";
 import { ChipGroup } from "../../../common/chip/ChipGroup";
@@ -23,10 +22,6 @@ type Props = {
     onRemove: () => void;
 };
 
-/** In characters, on a small phone. */
-const FITS_ONE_LINE = 22;
-const MOST_LINES = 4;
-
 export function ItemEditor({
     question,
     name,
@@ -37,7 +32,6 @@ export function ItemEditor({
     onRemove,
 }: Props) {
     const [isAsking, setIsAsking] = useState(false);
-    const width = (item.text || question.hint).length * useTextScale();
     const isOwnWords =
         item.text !== "" && !question.suggestions.includes(item.text);
 
@@ -54,11 +48,7 @@ export function ItemEditor({
                     label={name}
                     placeholder={question.hint}
                     autoFocus={autoFocus}
-                    multiline
-                    lines={Math.min(
-                        MOST_LINES,
-                        Math.ceil(width / FITS_ONE_LINE)
-                    )}
+                    grows
                     returnKeyType="done"
                     submitBehavior="blurAndSubmit"
                     value={item.text}

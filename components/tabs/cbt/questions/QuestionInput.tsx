@@ -30,7 +30,7 @@ export function QuestionInput({
         case "text":
             return (
                 <Field
-                    multiline
+                    grows
                     label={label}
                     placeholder={question.hint}
                     lines={isAlone ? 4 : 3}

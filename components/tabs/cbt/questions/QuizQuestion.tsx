@@ -1,8 +1,8 @@
-import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
 import type { QuestionOf } from "../../../../domain/cbt/content/question";
 import { quizOptions, quizVerdict } from "../../../../domain/cbt/quiz";
+import { TextButton } from "../../../common/buttons/TextButton";
 import { OptionCard } from "../../../common/card/OptionCard";
 import { FrogSays } from "../parts/FrogSays";
 import { Quote } from "../parts/Quote";
@@ -14,7 +14,10 @@ type Props = {
     onChange: (chosen: string[]) => void;
 };
 
+/** Once answered, the other options make way, so that the verdict is in view on a small phone. */
 export function QuizQuestion({ question, chosen, color, onChange }: Props) {
+    const options = quizOptions(question);
+    const answer = options.find(({ id }) => id === chosen);
     return (
         <>
             <Quote
@@ -27,9 +30,10 @@ export function QuizQuestion({ question, chosen, color, onChange }: Props) {
                 aria-label={question.label}
                 style={styles.options}
             >
-                {quizOptions(question).map(({ id, label, detail, icon }) => (
-                    <Fragment key={id}>
+                {(answer ? [answer] : options).map(
+                    ({ id, label, detail, icon }) => (
                         <OptionCard
+                            key={id}
                             title={label}
                             detail={detail}
                             icon={icon}
@@ -37,15 +41,23 @@ export function QuizQuestion({ question, chosen, color, onChange }: Props) {
                             selected={id === chosen}
                             onPress={() => onChange([id])}
                         />
-                        {id === chosen && (
-                            <FrogSays
-                                title={quizVerdict(question, id)}
-                                words={question.explanation}
-                            />
-                        )}
-                    </Fragment>
-                ))}
+                    )
+                )}
             </View>
+            {answer && (
+                <>
+                    <FrogSays
+                        title={quizVerdict(question, answer.id)}
+                        words={question.explanation}
+                    />
+                    <TextButton
+                        small
+                        label="Choose again"
+                        color={color}
+                        onPress={() => onChange([])}
+                    />
+                </>
+            )}
         </>
     );
 }
