@@ -18,7 +18,7 @@ export function SleepComparison() {
                     <WeekComparison {...weeks} />
                 ) : (
                     <>
-                        <Notice message="Comparing takes 14 nights in your diary. Until then, ask yourself how bedtime feels now, beside how it felt when you began." />
+                        <Notice message="Comparing takes 14 nights in your diary. Until then, ask yourself whether bedtime feels different from when you began." />
                         <WeekSummary diary={diary} />
                     </>
                 );
