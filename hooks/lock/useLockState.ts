@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { mustRelock } from "../../domain/lock/relock";
 import { useLockStore } from "../../stores/lockStore";
 import { useServices } from "../app/contexts";
@@ -17,7 +17,7 @@ export function useLockState() {
             leftAt: state.leftAt ?? clock.now(),
         }))
     );
-    useOnAppState("active", () =>
+    const comeBack = () =>
         useLockStore.setState(state => ({
             leftAt: null,
             ...(state.leftAt &&
@@ -26,8 +26,14 @@ export function useLockState() {
                     failures: 0,
                     wasCancelled: false,
                 }),
-        }))
-    );
+        }));
+    useOnAppState("active", comeBack);
+    // Android remounts the app for a new text size or language, and has
+    // reported the return before anything listens.
+    const onMount = useEffectEvent(() => {
+        if (isForeground) comeBack();
+    });
+    useEffect(() => onMount(), []);
     useEffect(() => {
         // The app's own cover still goes up if the system refuses this one.
         screenCover.setEnabled(lockEnabled).catch(() => {});

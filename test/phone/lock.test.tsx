@@ -8,6 +8,8 @@ import { registerRootComponent } from "expo";
 import { authenticateAsync } from "expo-local-authentication";
 import { AppState } from "react-native";
 import "../../index";
+import { resetUiStores } from "../../stores/createUiStore";
+import { sampleFile } from "./sampleFile";
 
 jest.mock("expo-local-authentication", () => ({
     SecurityLevel: { NONE: 0 },
@@ -36,18 +38,21 @@ const enter = state =>
         [...listeners].forEach(listener => listener(state));
     });
 
-test("an open dialog leaves in the app switcher and behind the lock, and comes back", async () => {
+const openSample = sampleFile.open;
+jest.spyOn(sampleFile, "open").mockImplementation(async () => {
+    const connection = await openSample();
+    await connection.exec("UPDATE settings SET lock_enabled = 1");
+    return connection;
+});
+
+beforeEach(async () => {
     jest.useFakeTimers({ now: new Date("2027-01-21T21:04") });
+    resetUiStores();
     AppState.currentState = "active";
     await renderAsync(<App />);
-    await tap("Settings");
-    await tap(/^App lock/);
-    await screen.findByRole(
-        "switch",
-        { name: /^App lock/, checked: true },
-        PATIENTLY
-    );
-    await tap("Back");
+});
+
+test("an open dialog leaves in the app switcher and behind the lock, and comes back", async () => {
     await tap("Good");
     await tap("New tag");
 
@@ -67,4 +72,15 @@ test("an open dialog leaves in the app switcher and behind the lock, and comes b
 
     await tap("Unlock");
     expect(await screen.findByText("Add tag", {}, PATIENTLY)).toBeOnTheScreen();
+});
+
+test("the cover lifts when the system remounts the app on its return", async () => {
+    await screen.findByText("12-day streak", {}, PATIENTLY);
+    await enter("background");
+    await screen.unmountAsync();
+    await enter("active");
+    await renderAsync(<App />);
+    expect(
+        await screen.findByText("12-day streak", {}, PATIENTLY)
+    ).toBeVisible();
 });
