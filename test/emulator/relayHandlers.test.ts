@@ -198,6 +198,7 @@ describe("the model's answer", () => {
     it.each([
         ["You walk a lot. ".repeat(200), "You walk a lot. ".repeat(93).trim()],
         ["NONE", "Old notes."],
+        ["**None.**", "Old notes."],
     ])("becomes a memory of at most 1,500 characters", async (text, kept) => {
         server.answerWith(answer(text));
         const { messages } = aReplyRequest("Hi");

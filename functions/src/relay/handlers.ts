@@ -19,7 +19,7 @@ import { readHelpMarker } from "./helpMarker";
 import type { ChatMessage, Model } from "./model/model";
 import { coachPrompt } from "./prompts/coachPrompt";
 import { insightPrompt } from "./prompts/insightPrompt";
-import { memoryPrompt, NO_NOTES } from "./prompts/memoryPrompt";
+import { memoryPrompt, saysNoNotes } from "./prompts/memoryPrompt";
 import type { Usage } from "./usage";
 
 /** One signed-in call, and what it may use. */
@@ -111,7 +111,7 @@ export const handlers: Handlers = {
 
     async condenseMemory(request, context) {
         const { text } = await askModel(memoryPrompt(request), context);
-        return { summary: text === NO_NOTES ? request.memory : fitNotes(text) };
+        return { summary: saysNoNotes(text) ? request.memory : fitNotes(text) };
     },
 
     journalInsight: (request, context) =>

@@ -2,7 +2,11 @@ import type { RelayRequest } from "../../../../domain/relay/contract";
 import type { ChatMessage } from "../model/model";
 
 /** The model's answer when there is nothing to keep. */
-export const NO_NOTES = "NONE";
+const NO_NOTES = "NONE";
+
+/** Models add a full stop, quotes or bold to a one-word answer. */
+export const saysNoNotes = (answer: string) =>
+    answer.replace(/\p{P}/gu, "").toUpperCase() === NO_NOTES;
 
 export const MEMORY_INSTRUCTIONS = `You keep the notes that an AI wellbeing coach reads before it talks with one person. The person can read the notes too.
 
