@@ -1,6 +1,10 @@
 import type { Queries } from "../../database/database";
 import { removeMemory } from "../../database/repositories/coachMemory";
-import { removeConversation } from "../../database/repositories/conversations";
+import {
+    findConversation,
+    removeConversation,
+    updateConversation,
+} from "../../database/repositories/conversations";
 import {
     clearBacklog,
     removeBacklogItem,
@@ -9,6 +13,7 @@ import {
     listMessages,
     removeMessage,
 } from "../../database/repositories/messages";
+import { titleFrom } from "../../domain/coach/conversationRules";
 import type { Message } from "../../domain/entities/message";
 import type { Context } from "../context";
 
@@ -37,15 +42,21 @@ export function deleteConversation(
     });
 }
 
-/** A conversation with nothing else in it goes too, since its title is that message. */
+/** A title that was made from it goes too, and so does a conversation with nothing else in it. */
 export function deleteUnsentMessage(
     { db, clock }: Context<"clock">,
     message: Message
 ): Promise<void> {
+    const { conversationId: id, text } = message;
+    const updatedAt = clock.now().toISOString();
     return db.transaction(async tx => {
-        await removeMessage(tx, message, clock.now().toISOString());
-        const left = await listMessages(tx, message.conversationId);
-        if (left.length === 0)
-            await forgetConversation(tx, message.conversationId);
+        await removeMessage(tx, message, updatedAt);
+        const [first] = await listMessages(tx, id);
+        if (!first) return forgetConversation(tx, id);
+        if ((await findConversation(tx, id))?.title === titleFrom(text))
+            await updateConversation(tx, id, {
+                title: titleFrom(first.text),
+                updatedAt,
+            });
     });
 }

@@ -7,10 +7,11 @@ import { listMessages } from "../../database/repositories/messages";
 import { coachContext, failToSay, say } from "../../test/builders/coach";
 import { makePro } from "../../test/builders/pro";
 import { withdrawAiConsent } from "./aiConsent";
-import { fetchReply } from "./fetchReply";
-import { deleteConversation } from "./forget";
-import { queueMessage, requeueMessage } from "./queueMessage";
 import { readConversationsLeft } from "./dailyLimit";
+import { fetchReply } from "./fetchReply";
+import { deleteConversation, deleteUnsentMessage } from "./forget";
+import { queueMessage, requeueMessage } from "./queueMessage";
+import { renameConversation } from "./renameConversation";
 
 const ALL = { limit: 100, offset: 0 };
 let context;
@@ -100,6 +101,24 @@ test.each([
     await expect(say(context, "a", text)).rejects.toThrow(message);
     expect(await readConversationsLeft(context.db, "2027-01-21")).toBe(10);
 });
+
+test.each([
+    [null, "Something else"],
+    ["My own title", "My own title"],
+])(
+    "a deleted first message does not live on as the title",
+    async (title, expected) => {
+        const failed = await failToSay(context, "a", "A secret about Sam");
+        await say(context, "a", "Something else");
+        if (title) await renameConversation(context, { id: "a", title });
+
+        await deleteUnsentMessage(context, failed);
+
+        expect(await listConversations(context.db, ALL)).toMatchObject([
+            { title: expected, messageCount: 2 },
+        ]);
+    }
+);
 
 test("sends and retries nothing without consent", async () => {
     const failed = await failToSay(context, "a", "First");
