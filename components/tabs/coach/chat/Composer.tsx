@@ -2,12 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../../../constants/colors";
 import { radius, spacing } from "../../../../constants/layout";
 import { MESSAGE_LIMIT } from "../../../../domain/relay/limits";
-import { formatCount } from "../../../../domain/text/wording";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Touchable } from "../../../common/buttons/Touchable";
-import { GrowingField } from "../../../common/field/GrowingField";
+import { Field } from "../../../common/field/Field";
 import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Problem } from "../../../common/text/Problem";
 
 type Props = {
     value: string;
@@ -18,6 +17,7 @@ type Props = {
 };
 
 const COUNT_FROM = MESSAGE_LIMIT * 0.9;
+const MAX_HEIGHT = 140;
 
 export function Composer({
     value,
@@ -27,30 +27,30 @@ export function Composer({
     onSend,
 }: Props) {
     const isLargeText = useIsLargeText();
-    const isTooLong = value.length > MESSAGE_LIMIT;
     return (
         <>
-            {value.length >= COUNT_FROM && (
-                <Text
-                    variant="caption"
-                    color={isTooLong ? colors.rose : colors.textSoft}
-                    maxScale={1.4}
-                    center
-                >
-                    {isTooLong && "Too long to send · "}
-                    {formatCount(value.length)} / {formatCount(MESSAGE_LIMIT)}
-                </Text>
-            )}
+            <Problem
+                message={
+                    value.length > MESSAGE_LIMIT ? "Too long to send." : null
+                }
+            />
             <View style={styles.composer}>
-                <GrowingField
+                <Field
+                    hideLabel
+                    grows
+                    round
                     label="Message"
                     placeholder={
                         isLargeText ? "Message" : "Say what's on your mind"
                     }
                     value={value}
-                    disabled={disabled}
-                    invalid={isTooLong}
+                    readOnly={disabled}
+                    maxHeight={MAX_HEIGHT}
+                    limit={
+                        value.length >= COUNT_FROM ? MESSAGE_LIMIT : undefined
+                    }
                     onChangeText={onChange}
+                    style={styles.field}
                 />
                 <Touchable
                     label="Send"
@@ -71,9 +71,10 @@ export function Composer({
 
 const styles = StyleSheet.create({
     composer: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+    field: { flex: 1 },
     send: {
-        width: 52,
-        height: 52,
+        width: 50,
+        height: 50,
         alignItems: "center",
         justifyContent: "center",
         borderRadius: radius.round,

@@ -8,7 +8,8 @@ import { radius } from "../../../../constants/layout";
 
 type Props = {
     turns: SharedValue<number>;
-    /** As a fraction of a turn. */ delay: number;
+    /** As a fraction of a turn. */
+    delay: number;
 };
 
 export function TypingDot({ turns, delay }: Props) {
