@@ -7,7 +7,6 @@ import { MESSAGE_LIMIT } from "../../domain/relay/limits";
 import { assessRisk } from "../../domain/risk/assessRisk";
 import type { ScreenProps } from "../../navigation/routes/routes";
 import { useReplyStore } from "../../stores/replyStore";
-import { toast } from "../app/toast";
 import { useAiConsent } from "./useAiConsent";
 import { useChatRisk } from "./useChatRisk";
 import type { StoredChat } from "./useConversation";
@@ -33,10 +32,6 @@ export function useChat({ id, conversation, messages }: StoredChat) {
 
     function sendDraft() {
         if (isReady) consent.ask(() => send({ draft }));
-        else
-            toast("That can't be sent just yet. Your message is still here.", {
-                tone: "problem",
-            });
     }
 
     const onSendAnyway = useEffectEvent(() => {
@@ -67,6 +62,7 @@ export function useChat({ id, conversation, messages }: StoredChat) {
             navigation.navigate("CrisisBeforeSending", {
                 conversationId: id,
                 isUrgent,
+                canSend: isReady,
             });
         },
         retry: (retryOf: string) => consent.ask(() => send({ retryOf })),

@@ -27,7 +27,11 @@ export function useSendMessage(
                 });
             } catch (error) {
                 if (!failedWith(error, "limit")) throw error;
-                navigation.navigate("Paywall", { reason: "unlimitedCoach" });
+                // The user may have gone to the crisis card while waiting.
+                if (navigation.isFocused())
+                    navigation.navigate("Paywall", {
+                        reason: "unlimitedCoach",
+                    });
             }
         },
         { failure: "That couldn't be sent. Your message is still here." }

@@ -94,6 +94,7 @@ test("acceptance 6: a risk phrase shows the crisis card before anything is sent"
     await app.tap("Send");
 
     await expect(app.heading(CARD)).toBeVisible();
+    await expect(app.button("Send my message anyway")).toBeHidden();
     await app.tap("Back to my message");
     await expect(app.field("Message")).toHaveValue("I want to kill myself");
     expect(calls).toEqual([]);
@@ -218,7 +219,7 @@ test("every way of failing ends in Retry, with no double and no Paywall", async 
 
     await retryIntoSilence();
     await page.reload();
-    await openChat(app, /^Hello there, Today, Not sent/);
+    await openChat(app, /^Hello there, Today, No reply/);
     await expectFailure("No reply came");
 
     await app.tap("Retry");
@@ -226,17 +227,38 @@ test("every way of failing ends in Retry, with no double and no Paywall", async 
     await expect(rowsWith(page, "Hello there")).toHaveCount(1);
 });
 
-test("the relay's own limit opens the Paywall, and the message waits", async ({
+test("the relay's own limit opens the Paywall, but never over the crisis card", async ({
     app,
     page,
 }) => {
     await app.open({ rows: CONSENTED });
     await openChat(app);
-    await answerOnce(page, /\/createConversation/, 200, {
-        error: { status: "RESOURCE_EXHAUSTED", details: { reason: "limit" } },
-    });
+    const url = /\/createConversation/;
+    const refuseOnce = () =>
+        answerOnce(page, url, 200, {
+            error: {
+                status: "RESOURCE_EXHAUSTED",
+                details: { reason: "limit" },
+            },
+        });
+    await refuseOnce();
     await say(app, "Hello there");
     await expect(app.heading("Moonpond Pro")).toBeVisible();
+    await app.tap("Close");
+
+    await refuseOnce();
+    await page.route(
+        url,
+        async route => {
+            await app.tap("Get help");
+            await route.fallback();
+        },
+        { times: 1 }
+    );
+    await app.tap("Retry");
+    await expect(app.heading(CARD)).toBeVisible();
+    await expect(rowsWith(page, "today's free conversations")).toHaveCount(1);
+    await expect(app.heading("Moonpond Pro")).toBeHidden();
     await app.tap("Close");
 
     await app.tap("Copy or delete this message");

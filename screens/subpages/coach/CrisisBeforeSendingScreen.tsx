@@ -8,7 +8,7 @@ export function CrisisBeforeSendingScreen({
     route,
     navigation,
 }: ScreenProps<"CrisisBeforeSending">) {
-    const { conversationId: id, isUrgent } = route.params;
+    const { conversationId: id, isUrgent, canSend } = route.params;
     const goBack = useGoBack();
     // Large buttons would cover the emergency call.
     const isLargeText = useIsLargeText();
@@ -24,17 +24,19 @@ export function CrisisBeforeSendingScreen({
             onClose={goBack}
             footer={
                 <>
-                    <Button
-                        label={
-                            isLargeText
-                                ? "Send anyway"
-                                : "Send my message anyway"
-                        }
-                        tone="secondary"
-                        small
-                        onPress={sendAnyway}
-                    />
-                    {!isLargeText && (
+                    {canSend && (
+                        <Button
+                            label={
+                                isLargeText
+                                    ? "Send anyway"
+                                    : "Send my message anyway"
+                            }
+                            tone="secondary"
+                            small
+                            onPress={sendAnyway}
+                        />
+                    )}
+                    {!(canSend && isLargeText) && (
                         <Button
                             label="Back to my message"
                             tone="quiet"

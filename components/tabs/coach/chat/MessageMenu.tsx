@@ -13,7 +13,7 @@ import { Problem } from "../../../common/text/Problem";
 import { plainTextOf } from "../message/replyMarkdown";
 
 type Props = {
-    /** A reply, or a message of the user's that was not sent. */
+    /** A reply, or a message of the user's that got none. */
     message: Message;
     onDeleted?: () => void;
     onClose: () => void;
@@ -55,7 +55,7 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
         );
     }
     return (
-        <Sheet title={isReply ? "Written by AI" : "Not sent"} onClose={onClose}>
+        <Sheet title={isReply ? "Written by AI" : "No reply"} onClose={onClose}>
             <RowGroup>
                 <Row icon="content-copy" title="Copy" onPress={copy.run} />
                 <Row

@@ -31,7 +31,7 @@ export function ConversationCard({ conversation, onMore }: Props) {
         useToday()
     );
     const preview = previewOf(conversation);
-    const flag = lastMessage?.status === "failed" ? "Not sent" : null;
+    const flag = lastMessage?.status === "failed" ? "No reply" : null;
 
     return (
         <View style={styles.row}>
