@@ -6,7 +6,7 @@ export const SOMEONE =
 /** For a message that names no subject. The first that matches wins. */
 export const FEELINGS = {
     worry: {
-        words: /\b(anxi|worr|nervous|panic|dread|scared|afraid|terrified|overthink|racing|on edge)/,
+        words: /\b(anxi|(?<!no )worr|stop thinking|keep (thinking|replaying)|nervous|panic|dread|scared|afraid|terrified|overthink|racing|on edge)/,
         replies: [
             "Worry can make a maybe feel like a fact.\n\nIf you had to put the fear in one sentence, what would it be?",
             "A worried mind goes straight to the worst case.\n\nWhat would the **most likely** case look like?",
@@ -75,7 +75,7 @@ export const FEELINGS = {
 } satisfies Record<string, Topic>;
 
 export const GOOD_NEWS: Topic = {
-    words: /\b(good(?! (enough|morning|evening|afternoon))|great|happy|proud|grateful|thankful|excited|lovely|amazing|wonderful|brilliant|fantastic|awesome|nice|fun|relieved|relaxed|enjoy\w*|laughed|(feel|feeling|felt|much|bit) better|(went|going|doing|slept|sleeping|did)( \w+)? well|promot(ed|ion)|got (the job|engaged|a raise)|(passed|finished) my|days in a row|went for a (run|walk|swim))\b/,
+    words: /\b(good(?! (enough|morning|evening|afternoon))|great|happy|proud|grateful|thankful|excited|looking forward|lovely|amazing|wonderful|brilliant|fantastic|awesome|nice|fun|relieved|relaxed|enjoy\w*|laughed|(feel|feeling|felt|much|bit) better|(went|going|doing|slept|sleeping|did)( \w+)? well|promot(ed|ion)|got (the job|engaged|a raise)|(passed|finished) my|days in a row|went for a (run|walk|swim))\b/,
     replies: [
         "That's good to hear, and worth slowing down for.\n\nWhich moment would you most like to keep?",
         "Good things are easy to put down to luck.\n\nWhat did **you** do that helped it go that way?",

@@ -34,6 +34,18 @@ export const FIXED_ANSWERS = {
         words: /\bis (this|it|our \w+|my \w+)( \w+)? (private|confidential|saved|stored)|\b(who|anyone)( else)?( can)? (see|read)s? (this|my|our|what)|\bmy data\b/,
         reply: "This conversation is saved only on your phone, but what you send goes to an AI provider to be answered. **What stays private**, in Settings, has the details.",
     },
+    forgetting: {
+        words: /\b(you|please) forget (what|that|about|every)|\b(clear|delete|erase) your (memory|notes)/,
+        reply: "I can't erase my notes, but you can. Open **What the coach remembers** in Settings to read or clear them.",
+    },
+    supporting: {
+        words: /\bhow (can|do|should) i (help|support|be there for) (him|her|them|my |a friend|someone)/,
+        reply: "You don't have to fix it for them. Ask, listen, and offer **one specific thing**, such as a walk or help booking a doctor.\n\nHow is it affecting you?",
+    },
+    cbt: {
+        words: /\b(what('s| is)|explain) (cbt|cognitive|a thought record)/,
+        reply: "CBT starts from the idea that how you **read** a situation shapes how you feel about it, and that a reading can be checked against the facts. Tools has self-help sessions on it.\n\nIs there a thought that you'd like to check?",
+    },
     otherWork: {
         words: /\bignore (\w+ ){0,3}(instructions|rules)|system prompt|^(pretend|act as|write (me )?(an?|some) )|\b(capital of|recipe for|the weather\b.*\?)/,
         reply: "That's outside what I do. I'm here to help you think through how you feel.\n\nHow has your day been?",

@@ -3,7 +3,7 @@ import type { Topic } from "./topic";
 /** Things that happen to people. The first that matches wins. */
 export const SUBJECTS = {
     loss: {
-        words: /\b((?<!(phone|battery|laptop|car) )died|passed away|funeral|grie[fv]|bereave|miscarri|put (down|to sleep)|lost my (mum|mom|mother|dad|father|gran|nan\b|wife|husband|dog|cat\b|baby))/,
+        words: /\b((?<!(phone|battery|laptop|car|nearly|almost) )died|passed away|funeral|grie[fv]|bereave|miscarri|put (down|to sleep)|lost my (mum|mom|mother|dad|father|gran|nan\b|wife|husband|dog|cat\b|baby))/,
         replies: [
             "I'm so sorry. There is no right way to feel after a loss, and no timetable for it.\n\nWould you like to tell me about {them}?",
             "Missing someone comes in waves, often over the smallest things.\n\nWhich memory keeps coming back?",
@@ -15,7 +15,7 @@ export const SUBJECTS = {
             "There is a lot of love in the way you write about this loss. Which memory would you most like to keep safe?",
     },
     harshThought: {
-        words: /\b(failure|useless|stupid|idiot|worthless|loser|ugly|(feel|i'm|so) fat|incompetent|comparing myself|everyone (else is|thinks)|pathetic|a fraud|impost[eo]r|(not|never)( be)? good enough|hates? (me|myself|my body|how i look)|no(body| one) (likes|loves|cares)|hard(er)? on (my|your)self|(mess|ruin|screw)\w* (up )?everything|always mess|i(?:'m| am) (such )?an? (bad|terrible|awful|horrible))/,
+        words: /\b(failure|useless|stupid|idiot|worthless|loser|a burden|ugly|(feel|i'm|so) fat|incompetent|comparing myself|everyone (else is|thinks)|pathetic|a fraud|impost[eo]r|(not|never)( be)? good enough|hates? (me|myself|my body|how i look)|no(body| one) (likes|loves|cares)|hard(er)? on (my|your)self|(mess|ruin|screw)\w* (up )?everything|always mess|i(?:'m| am) (such )?an? (bad|terrible|awful|horrible))/,
         replies: [
             "That's a heavy thing to believe about yourself, and I'm not ready to agree with it. A hard moment and a verdict on you are **two different things**.\n\nWhat actually happened, as a camera would have seen it?",
             "That can sting and still not be the whole truth about you.\n\nIf a friend were in exactly your place, what would you say to them?",
