@@ -14,17 +14,20 @@ type Props = { kind: AiReport["kind"]; text: string; onClose: () => void };
 
 export function AiReportSheet({ kind, text, onClose }: Props) {
     const report = useAiReport(kind, text, onClose);
+    // iOS would present the draft on this sheet's modal. Closing the sheet, as
+    // the lock does, would then close the draft and leave the modal stuck.
+    if (report.isOpening) return null;
     return (
         <Sheet
             title={`Report this ${kind}`}
             onClose={onClose}
             footer={
                 <>
-                    <Problem message={report.open.problem} />
+                    <Problem message={report.problem} />
                     <Button
                         label="Open mail draft"
                         icon="email-outline"
-                        onPress={report.open.run}
+                        onPress={report.open}
                     />
                 </>
             }

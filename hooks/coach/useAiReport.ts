@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import {
     type AiReport,
     REPORT_REASONS,
@@ -20,12 +20,28 @@ export function useAiReport(
         to,
         ...reportMail({ kind, reason, quote: isQuoted ? text : null }),
     };
-    const open = useAction(
+    const [isOpening, setIsOpening] = useState(false);
+    const { run, problem } = useAction(
         async ({ mail }) => {
-            if (!(await mail.compose(draft)))
-                throw new Refusal(`No mail app opened. Please write to ${to}.`);
+            if (await mail.compose(draft).catch(() => false)) return;
+            setIsOpening(false);
+            throw new Refusal(`No mail app opened. Please write to ${to}.`);
         },
         { inline: true, onDone: onOpened }
     );
-    return { draft, reason, setReason, isQuoted, setIsQuoted, open };
+    // From an effect, so that the sheet has gone by then.
+    useEffect(() => {
+        if (isOpening) run();
+    }, [isOpening, run]);
+
+    return {
+        draft,
+        reason,
+        setReason,
+        isQuoted,
+        setIsQuoted,
+        isOpening,
+        problem,
+        open: () => setIsOpening(true),
+    };
 }
