@@ -23,7 +23,7 @@ export function useAiReport(
     const [isOpening, setIsOpening] = useState(false);
     const { run, problem } = useAction(
         async ({ mail }) => {
-            if (await mail.compose(draft).catch(() => false)) return;
+            if (await mail.compose(draft)) return;
             setIsOpening(false);
             throw new Refusal(`No mail app opened. Please write to ${to}.`);
         },

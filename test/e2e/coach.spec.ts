@@ -297,6 +297,10 @@ test("a reply shows markdown but no link or image, and can be copied and reporte
     await app.tap("Report");
     await app.choose("Wrong or misleading");
     await app.expectAccessible();
+    await app.set("canOpenLinks", false);
+    await app.tap("Open mail draft");
+    await expect(app.text("No mail app opened")).toBeVisible();
+    await app.set("canOpenLinks", true);
     await app.tap("Open mail draft");
     await expect
         .poll(() => app.get("lastMail"))
