@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { CRISIS_REGIONS } from "../../data/crisisRegions";
@@ -36,6 +36,8 @@ export function CrisisPage({
     const [isChoosing, setIsChoosing] = useState(false);
     const [byHand, setByHand] = useState<string | null>(null);
     const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
+    // It can open while the user is typing.
+    useEffect(() => Keyboard.dismiss(), []);
 
     async function reach(url: string, instruction: string) {
         if (!(await links.open(url))) setByHand(instruction);

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
-import { Keyboard } from "react-native";
 import { chatRows } from "../../domain/coach/chatRows";
 import { isFull } from "../../domain/coach/conversationRules";
 import { MESSAGE_LIMIT } from "../../domain/relay/limits";
@@ -58,7 +57,6 @@ export function useChat({ id, conversation, messages }: StoredChat) {
         submit() {
             const { level, isUrgent } = assessRisk(draft);
             if (level !== "crisis") return sendDraft();
-            Keyboard.dismiss();
             navigation.navigate("CrisisBeforeSending", {
                 conversationId: id,
                 isUrgent,
