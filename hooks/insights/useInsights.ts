@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { BASIC_PERIOD, type PeriodLength } from "../../domain/insights/period";
+import { useWidth } from "../app/useWidth";
 import { useAccess } from "../pro/useAccess";
 import { useProGate } from "../pro/useProGate";
 import { useHasBeenDrawn } from "./useHasBeenDrawn";
@@ -13,13 +14,19 @@ export function useInsights() {
     const isUnlocked = useAccess().can("insights");
     const [length, setLength] = useState<PeriodLength>();
     const period = usePeriod(isUnlocked ? length : BASIC_PERIOD);
-    // The whole journal is read only once the chart has had its turn.
-    const hasChart = useHasBeenDrawn(period.isStale ? undefined : period.data);
+    // The whole journal is read only once the chart has had its turn, and the
+    // chart is blank until it knows its width.
+    const plot = useWidth();
+    const isPending =
+        period.isStale ||
+        (Boolean(period.data?.loggedDays) && plot.width === 0);
+    const hasChart = useHasBeenDrawn(isPending ? undefined : period.data);
     const patterns = usePatterns({ enabled: hasChart });
 
     return {
         isUnlocked,
         period,
+        plot,
         patterns,
         chooseLength(next: PeriodLength) {
             // Also while locked, so that it is waiting after a purchase.

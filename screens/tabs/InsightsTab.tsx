@@ -15,7 +15,7 @@ import { useIsLargeText } from "../../hooks/app/contexts";
 import { useInsights } from "../../hooks/insights/useInsights";
 
 export function InsightsTab() {
-    const { isUnlocked, period, patterns, chooseLength, openReports } =
+    const { isUnlocked, period, plot, patterns, chooseLength, openReports } =
         useInsights();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
@@ -62,6 +62,7 @@ export function InsightsTab() {
                         <>
                             <TrendCard
                                 period={recent}
+                                plot={plot}
                                 showsChange={isUnlocked}
                             />
                             <Loaded query={patterns}>

@@ -13,11 +13,11 @@ import { Pill } from "../../../common/chip/Pill";
 import { EmptyState } from "../../../common/states/EmptyState";
 import { Text } from "../../../common/text/Text";
 import { DayLink } from "../DayLink";
-import { TrendChart } from "./TrendChart";
+import { type Plot, TrendChart } from "./TrendChart";
 
-type Props = { period: Period; showsChange: boolean };
+type Props = { period: Period; plot: Plot; showsChange: boolean };
 
-export function TrendCard({ period, showsChange }: Props) {
+export function TrendCard({ period, plot, showsChange }: Props) {
     const { length, days, average, change } = period;
     const navigation = useNavigation();
     const [chosenDate, setChosenDate] = useState<LocalDate>();
@@ -54,6 +54,7 @@ export function TrendCard({ period, showsChange }: Props) {
             </View>
             <TrendChart
                 period={period}
+                plot={plot}
                 chosen={chosen}
                 onChoose={setChosenDate}
             />

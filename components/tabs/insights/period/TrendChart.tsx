@@ -15,14 +15,17 @@ import { trendOf } from "../../../../domain/insights/trend";
 import { describeMood } from "../../../../domain/mood/formatMood";
 import { moodNearest } from "../../../../domain/mood/moodScale";
 import { useServices } from "../../../../hooks/app/contexts";
-import { useWidth } from "../../../../hooks/app/useWidth";
+import type { useWidth } from "../../../../hooks/app/useWidth";
 import { MoodPlot } from "../../../common/charts/MoodPlot";
 import { PLOT_HEIGHT, plotScale } from "../../../common/charts/plotScale";
 import { adjustable } from "../../../common/picker/adjustable";
 import { trendPaths } from "./trendPaths";
 
+export type Plot = ReturnType<typeof useWidth>;
+
 type Props = {
     period: Period;
+    plot: Plot;
     chosen: DayAverage | undefined;
     onChoose: (date: LocalDate) => void;
 };
@@ -30,10 +33,10 @@ type Props = {
 const DOT_RADIUS: Record<PeriodLength, number> = { 7: 6, 30: 3.5, 90: 2.25 };
 
 /** A dot for each logged day. A tap or a drag chooses one. */
-export function TrendChart({ period, chosen, onChoose }: Props) {
+export function TrendChart({ period, plot, chosen, onChoose }: Props) {
     const { days, length } = period;
     const { haptics } = useServices();
-    const { width, onLayout } = useWidth();
+    const { width, onLayout } = plot;
     const scale = plotScale(width);
     const last = length - 1;
     const xOf = (index: number) => scale.x(index / last);
