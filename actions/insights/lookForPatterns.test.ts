@@ -78,3 +78,10 @@ test("headlines are remembered, and written only when they change", async () => 
     await lookForPatterns(context);
     expect(onChange).not.toHaveBeenCalled();
 });
+
+test("headlines are shown even when they cannot be remembered", async () => {
+    const context = await installedAfter(liftedEveryThirdDay(60, EXERCISE));
+    await context.db.run("pragma query_only = on");
+    expect((await lookForPatterns(context)).headlines).toHaveLength(1);
+    expect(await shownHeadlines.read(context.db)).toBeNull();
+});

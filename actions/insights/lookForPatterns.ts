@@ -29,8 +29,9 @@ export function lookForPatterns({
         const previous = (await shownHeadlines.read(tx)) ?? [];
 
         const report = reportPatterns({ entries, tags, health }, previous);
+        // Remembering only steadies the next look, so a full disk hides nothing.
         if (JSON.stringify(report.toRemember) !== JSON.stringify(previous))
-            await shownHeadlines.write(tx, report.toRemember);
+            await shownHeadlines.write(tx, report.toRemember).catch(() => {});
         return report;
     });
 }
