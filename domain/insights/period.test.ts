@@ -52,8 +52,26 @@ test("the change compares with exactly the period before", () => {
         aCheckIn(addDays(MONDAY, -7), { mood: "good" }),
         aCheckIn(addDays(MONDAY, -8), { mood: "awful" }),
     ]);
-    expect(describeChange(period.change, 7)).toBe("−1.5 on the 7 before");
-    expect(describeChange(-0.04, 30)).toBe("Same as the 30 before");
+    expect(describeChange(period)).toBe("−1.5 on 2 earlier days");
+});
+
+test.each([
+    [30, null],
+    [31, "Same as 1 earlier day"],
+    [40, "Same as the 30 before"],
+])("after %i days in a row the month's change reads %s", (length, words) => {
+    const checkIns = Array.from({ length }, (_, age) =>
+        aCheckIn(addDays(TODAY, -age))
+    );
+    expect(describeChange(week(checkIns, 30))).toBe(words);
+});
+
+test("a tag used once comes last, however bright its day", () => {
+    const period = week([
+        aCheckIn(MONDAY, { mood: "low", tagIds: ["Work"] }),
+        aCheckIn(TUESDAY, { mood: "great", tagIds: ["Work", "Walk"] }),
+    ]);
+    expect(period.tags.map(({ tag }) => tag.name)).toEqual(["Work", "Walk"]);
 });
 
 test("the mix counts check-ins and names every mood that ties", () => {
@@ -77,7 +95,7 @@ test("the weekday rhythm averages each weekday over the weeks", () => {
         null,
     ]);
     expect(describeRhythm(period)).toBe(
-        "Brightest on Tuesdays, lowest on Mondays."
+        "Brightest on Tuesday, lowest on Mondays."
     );
 });
 

@@ -35,12 +35,12 @@ export type Period = {
     loggedDays: number;
     average: number | null;
     /** Null unless this period and the one before both have a check-in. */
-    change: number | null;
+    change: { amount: number; earlierDays: number } | null;
     /** Counts check-ins, not days. */
     mix: MoodMix;
     /** Monday to Sunday. Each `date` only names its weekday. */
-    weekdays: DayAverage[];
-    /** The tags that were used, brightest first. */
+    weekdays: (DayAverage & { days: number })[];
+    /** The tags that were used, brightest first, with the one-offs last. */
     tags: TagAverage[];
 };
 
@@ -73,7 +73,8 @@ export function summarisePeriod(
     const average = mean(mood);
 
     const earlier = during(lastDays(length, addDays(range.from, -1)), checkIns);
-    const before = mean(toDailyTable({ entries: earlier, tags: [] }).mood);
+    const earlierMood = toDailyTable({ entries: earlier, tags: [] }).mood;
+    const before = mean(earlierMood);
 
     const tagAverages = tags.flatMap((tag, index) => {
         const factor = factors[index];
@@ -93,21 +94,27 @@ export function summarisePeriod(
         })),
         loggedDays: dates.length,
         average,
-        change: average === null || before === null ? null : average - before,
+        change:
+            average === null || before === null
+                ? null
+                : { amount: average - before, earlierDays: earlierMood.length },
         mix: moodMixOf(entries.map(entry => entry.moodScore)),
         weekdays: eachDay(weekOf(today)).map(date => {
             const weekday = weekdayOf(date);
             const moods = mood.filter((_, row) => weekdays[row] === weekday);
-            return { date, average: mean(moods) };
+            return { date, average: mean(moods), days: moods.length };
         }),
         tags: tagAverages.sort(
-            (a, b) => b.average - a.average || b.days - a.days
+            (a, b) =>
+                Number(isRepeated(b)) - Number(isRepeated(a)) ||
+                b.average - a.average ||
+                b.days - a.days
         ),
     };
 }
 
 /** One day is too thin a basis for singling a tag out. */
-export const isRepeated = ({ days }: TagAverage) => days > 1;
+export const isRepeated = ({ days }: { days: number }) => days > 1;
 
 /** A short list whole; of a long one, the brightest and the lowest few. */
 export function notableTags(

@@ -4,11 +4,17 @@ import { capitalise, countOf, listOf } from "../text/wording";
 import { isRepeated, type Period } from "./period";
 import { phraseOf } from "./subject";
 
-export function describeChange(change: number, length: number): string {
-    const amount = formatSigned(change);
+/** A day or two must not pass for the whole period before. */
+export function describeChange({ change, length }: Period): string | null {
+    if (!change) return null;
+    const amount = formatSigned(change.amount);
+    const before =
+        change.earlierDays < length / 3
+            ? countOf(change.earlierDays, "earlier day")
+            : `the ${length} before`;
     return amount === formatSigned(0)
-        ? `Same as the ${length} before`
-        : `${amount} on the ${length} before`;
+        ? `Same as ${before}`
+        : `${amount} on ${before}`;
 }
 
 export function describeMix({ mix }: Period): string {
@@ -24,12 +30,12 @@ export function describeMix({ mix }: Period): string {
         : `You felt ${listOf(moods)} most often.`;
 }
 
-export function describeRhythm({ weekdays, length }: Period): string {
-    const logged = weekdays.flatMap(({ date, average }) =>
+export function describeRhythm({ weekdays }: Period): string {
+    const logged = weekdays.flatMap(({ date, average, days }) =>
         average === null
             ? []
             : {
-                  name: formatDate(date, "weekday") + (length > 7 ? "s" : ""),
+                  name: formatDate(date, "weekday") + (days > 1 ? "s" : ""),
                   average,
               }
     );
@@ -47,9 +53,7 @@ export function describeTagAverages({ tags }: Period): string {
             .map(({ tag, average }) => ({ name: phraseOf(tag), average })),
         "with"
     );
-    if (!ends) return "Your average mood on the days with each tag.";
-    const among = tags.every(isRepeated) ? "" : ", leaving out one-offs";
-    return `${ends}${among}. These are plain averages, not tested patterns.`;
+    return ends ? `${ends}.` : "Your average mood on the days with each tag.";
 }
 
 /** Names the top and the bottom, unless too many look the same on screen. */

@@ -1,3 +1,4 @@
+import type { Mood } from "../entities/moodEntry";
 import { capitalise } from "../text/wording";
 import { moodNearest } from "./moodScale";
 
@@ -7,6 +8,11 @@ const DUST = 1e-9;
 /** An average mood, such as "3.4". */
 export function formatMood(average: number): string {
     return (average + DUST).toFixed(1);
+}
+
+/** The face to put beside that figure: 3.46 reads 3.5, so it wears the same one. */
+export function moodShown(average: number): Mood {
+    return moodNearest(Number(formatMood(average)));
 }
 
 /** "+0.3", "−0.4" or "0.0". */
@@ -19,5 +25,5 @@ export function formatSigned(value: number, decimals = 1): string {
 /** "Good, 3.8", or "No check-in". */
 export function describeMood(average: number | null): string {
     if (average === null) return "No check-in";
-    return `${capitalise(moodNearest(average))}, ${formatMood(average)}`;
+    return `${capitalise(moodShown(average))}, ${formatMood(average)}`;
 }

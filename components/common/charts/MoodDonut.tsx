@@ -19,7 +19,7 @@ const RADIUS = (SIZE - THICKNESS) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
 const PARTING = 3;
 
-/** A ring of the five moods, beside their names and shares. */
+/** A ring of the five moods, beside their names and counts. */
 export function MoodDonut({ mix }: Props) {
     const total = totalOf(mix);
     const felt = mix.filter(({ count }) => count > 0);
@@ -68,7 +68,7 @@ export function MoodDonut({ mix }: Props) {
                             {capitalise(mood)}
                         </Text>
                         <Text variant="smallStrong" soft={count === 0}>
-                            {Math.round((100 * count) / total)}%
+                            {formatCount(count)}
                         </Text>
                     </View>
                 ))}

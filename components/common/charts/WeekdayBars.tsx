@@ -4,8 +4,11 @@ import { radius, spacing } from "../../../constants/layout";
 import { formatDate, weekdayInitial } from "../../../domain/dates/format";
 import type { LocalDate } from "../../../domain/dates/localDate";
 import type { DayAverage } from "../../../domain/insights/period";
-import { describeMood, formatMood } from "../../../domain/mood/formatMood";
-import { moodNearest } from "../../../domain/mood/moodScale";
+import {
+    describeMood,
+    formatMood,
+    moodShown,
+} from "../../../domain/mood/formatMood";
 import { MoodFace } from "../art/MoodFace";
 import { Touchable } from "../buttons/Touchable";
 import { Text } from "../text/Text";
@@ -69,7 +72,7 @@ export function WeekdayBars({ days, showsAverages, onPressDay }: Props) {
 }
 
 function drawBar(average: number) {
-    const mood = moodNearest(average);
+    const mood = moodShown(average);
     const bar = {
         height: average * HEIGHT_PER_POINT,
         backgroundColor: tint(moodColors[mood], 0.5),

@@ -4,8 +4,7 @@ import { colors } from "../../../constants/colors";
 import { sizes, spacing } from "../../../constants/layout";
 import { formatDay } from "../../../domain/dates/format";
 import type { DayAverage } from "../../../domain/insights/period";
-import { describeMood } from "../../../domain/mood/formatMood";
-import { moodNearest } from "../../../domain/mood/moodScale";
+import { describeMood, moodShown } from "../../../domain/mood/formatMood";
 import { useToday } from "../../../hooks/app/contexts";
 import { Touchable } from "../../common/buttons/Touchable";
 import { DayMark } from "../../common/calendar/DayMark";
@@ -27,7 +26,7 @@ export function DayLink({ date, average, note }: Props) {
             style={styles.link}
         >
             <DayMark
-                mood={average === null ? undefined : moodNearest(average)}
+                mood={average === null ? undefined : moodShown(average)}
                 isToday={date === today}
                 size={36}
             />

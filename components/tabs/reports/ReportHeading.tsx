@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import type { Week } from "../../../actions/reports/readWeek";
 import { spacing } from "../../../constants/layout";
-import { moodNearest } from "../../../domain/mood/moodScale";
+import { moodShown } from "../../../domain/mood/formatMood";
 import { describeAverage } from "../../../domain/report/reportWording";
 import { useIsLargeText } from "../../../hooks/app/contexts";
 import { LivingFrog } from "../../common/art/LivingFrog";
@@ -11,7 +11,7 @@ type Props = Pick<Week, "report" | "story">;
 
 export function ReportHeading({ report, story }: Props) {
     const isLargeText = useIsLargeText();
-    const mood = moodNearest(report.avgMood);
+    const mood = moodShown(report.avgMood);
     // After a hard week the frog keeps you company rather than acting it out.
     const pose = mood === "great" || mood === "good" ? mood : "calm";
     return (

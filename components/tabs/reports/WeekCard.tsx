@@ -5,8 +5,7 @@ import { moodColors } from "../../../constants/colors";
 import { spacing } from "../../../constants/layout";
 import { formatWeek } from "../../../domain/dates/format";
 import { weekOf } from "../../../domain/dates/localDate";
-import { formatMood } from "../../../domain/mood/formatMood";
-import { moodNearest } from "../../../domain/mood/moodScale";
+import { formatMood, moodShown } from "../../../domain/mood/formatMood";
 import { describeAverage } from "../../../domain/report/reportWording";
 import { useToday } from "../../../hooks/app/contexts";
 import { Card } from "../../common/card/Card";
@@ -33,7 +32,7 @@ export function WeekCard({ week: { report, days, story } }: Props) {
                     </Text>
                     <Pill
                         label={`Average ${formatMood(avgMood)}`}
-                        color={moodColors[moodNearest(avgMood)]}
+                        color={moodColors[moodShown(avgMood)]}
                     />
                 </View>
                 <Text variant="voice">{story.title}</Text>

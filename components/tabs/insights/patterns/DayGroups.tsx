@@ -4,9 +4,8 @@ import {
     type DayGroup,
     describeGroup,
 } from "../../../../domain/insights/evidence";
-import { formatMood } from "../../../../domain/mood/formatMood";
+import { formatMood, moodShown } from "../../../../domain/mood/formatMood";
 import { describeCounts } from "../../../../domain/mood/moodMix";
-import { moodNearest } from "../../../../domain/mood/moodScale";
 import { MoodFace } from "../../../common/art/MoodFace";
 import { MixBar } from "../../../common/charts/MixBar";
 import { Text } from "../../../common/text/Text";
@@ -35,7 +34,7 @@ export function DayGroups({ groups, small }: Props) {
                         {group.average !== null && (
                             <>
                                 <MoodFace
-                                    mood={moodNearest(group.average)}
+                                    mood={moodShown(group.average)}
                                     size={small ? 20 : 24}
                                 />
                                 <Text

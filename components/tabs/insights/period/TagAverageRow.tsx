@@ -3,9 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { colors, moodColors } from "../../../../constants/colors";
 import { radius, sizes, spacing } from "../../../../constants/layout";
 import { tagLabel } from "../../../../domain/entities/activityTag";
-import type { TagAverage } from "../../../../domain/insights/period";
-import { describeMood, formatMood } from "../../../../domain/mood/formatMood";
-import { moodNearest, scoreOf } from "../../../../domain/mood/moodScale";
+import {
+    isRepeated,
+    type TagAverage,
+} from "../../../../domain/insights/period";
+import {
+    describeMood,
+    formatMood,
+    moodShown,
+} from "../../../../domain/mood/formatMood";
+import { scoreOf } from "../../../../domain/mood/moodScale";
 import { countOf } from "../../../../domain/text/wording";
 import { MoodFace } from "../../../common/art/MoodFace";
 import { Touchable } from "../../../common/buttons/Touchable";
@@ -15,11 +22,13 @@ type Props = TagAverage;
 
 export function TagAverageRow({ tag, average, days }: Props) {
     const navigation = useNavigation();
-    const mood = moodNearest(average);
+    const mood = moodShown(average);
     const dayCount = countOf(days, "day");
     const fill = {
         width: `${(100 * average) / scoreOf("great")}%`,
-        backgroundColor: moodColors[mood],
+        backgroundColor: isRepeated({ days })
+            ? moodColors[mood]
+            : colors.notChosen,
     } as const;
     return (
         <Touchable

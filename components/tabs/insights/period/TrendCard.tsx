@@ -18,9 +18,10 @@ import { type Plot, TrendChart } from "./TrendChart";
 type Props = { period: Period; plot: Plot; showsChange: boolean };
 
 export function TrendCard({ period, plot, showsChange }: Props) {
-    const { length, days, average, change } = period;
+    const { length, days, average } = period;
     const navigation = useNavigation();
     const [chosenDate, setChosenDate] = useState<LocalDate>();
+    const comparison = showsChange ? describeChange(period) : null;
     const chosen = days.find(({ date }) => date === chosenDate);
 
     if (average === null)
@@ -45,10 +46,14 @@ export function TrendCard({ period, plot, showsChange }: Props) {
                     <Text variant="figure">{formatMood(average)}</Text> average
                     mood
                 </Text>
-                {showsChange && change !== null && (
+                {comparison !== null && (
                     <Pill
-                        label={describeChange(change, length)}
-                        color={change >= 0.05 ? colors.mint : colors.textSoft}
+                        label={comparison}
+                        color={
+                            comparison.startsWith("+")
+                                ? colors.mint
+                                : colors.textSoft
+                        }
                     />
                 )}
             </View>
