@@ -77,7 +77,7 @@ test("headlines come strongest first, and sleep is given by the hour", () => {
 
 test("a link with a caveat gives that instead of asking for more days", () => {
     expect(nextStepOf(everything.patternFor("outdoors"))).toBe(
-        "May just be exercise. The two tend to come together, and so far this link doesn't stand by itself. Days with only one of them tell the most."
+        "May just be exercise. They often come together, so days with only one of them would tell."
     );
 });
 

@@ -38,7 +38,7 @@ export type PatternReport = {
     table: DailyTable;
     /** Days with a check-in, in the whole journal. */
     dayCount: number;
-    /** Headlines, then early signs, then the rest: each strongest first. */
+    /** Headlines, early signs, the rest, then the unused: each strongest first. */
     patterns: Pattern[];
     headlines: HeadlineGroup[];
     /** Those that more days could settle come before those with a caveat. */
@@ -73,6 +73,11 @@ export function hasHeadline(pattern: Pattern): pattern is Pattern<Headline> {
 
 export function isEarlySign(pattern: Pattern): pattern is Pattern<EarlySign> {
     return pattern.lead.tier === "early" && pattern.lead.why !== "archived";
+}
+
+/** False for a tag that was never chosen, or a health value without a reading. */
+export function isInUse({ sameDay: { n, daysWith = n } }: Pattern): boolean {
+    return daysWith > 0;
 }
 
 const PREVIEWS = 3;
@@ -138,8 +143,12 @@ function strengthOf(finding: Finding): number {
     return Math.abs(finding.r ?? 0);
 }
 
-function strongestFirst({ lead: a }: Pattern, { lead: b }: Pattern): number {
-    return rankOf(a) - rankOf(b) || strengthOf(b) - strengthOf(a);
+function strongestFirst(a: Pattern, b: Pattern): number {
+    return (
+        Number(isInUse(b)) - Number(isInUse(a)) ||
+        rankOf(a.lead) - rankOf(b.lead) ||
+        strengthOf(b.lead) - strengthOf(a.lead)
+    );
 }
 
 function groupHeadlines(patterns: readonly Pattern[]): HeadlineGroup[] {

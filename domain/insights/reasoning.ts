@@ -1,6 +1,7 @@
 // Why a pattern looks real, what else may explain it, and what would settle it.
 import {
     type EarlySign,
+    type Finding,
     type Headline,
     isHeadline,
     type NoLink,
@@ -9,7 +10,7 @@ import {
 import { RULES } from "../patterns/rules";
 import { countOf, listOf } from "../text/wording";
 import type { Pattern } from "./patternReport";
-import { labelOf } from "./patternWording";
+import { formatR, labelOf } from "./patternWording";
 import type { Subject } from "./subject";
 
 /** What the headline has been shown not to be. */
@@ -28,7 +29,7 @@ export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
     if (lead.status !== "link") return [];
     const caveats = rivals.map(({ subject: rival, isDayBefore }) => ({
         doubt: `May just be ${rival.phrase}${isDayBefore ? " the day before" : ""}`,
-        remedy: "The two tend to come together, and so far this link doesn't stand by itself. Days with only one of them tell the most.",
+        remedy: "They often come together, so days with only one of them would tell.",
     }));
     if (lead.mayBeWeekend)
         caveats.push({
@@ -85,8 +86,8 @@ function whileEarly(sign: EarlySign): string | null {
             return `It can be tested after ${describeShortfall(sign.shortfall)}.`;
         case "chance":
             return sign.daysToSettle === null
-                ? "It is faint once each day is compared with those around it, so it could be chance or a passing stretch. Only time will tell."
-                : `It could still be chance. If it keeps up, ${describeWait(sign.daysToSettle)} of check-ins could settle it.`;
+                ? "It could be chance or a passing stretch. The gap would need to grow, and hold from week to week."
+                : `It could be chance. If it keeps up, ${describeWait(sign.daysToSettle)} could settle it.`;
         case "explained":
             // More days would not help: its caveats say what would.
             return null;
@@ -123,23 +124,23 @@ export function nextStepOf(pattern: Pattern): string | null {
     return caveat ? `${caveat.doubt}. ${outlook ?? caveat.remedy}` : outlook;
 }
 
-/** The same-day label, with whatever would make it misleading by itself. */
-export function describeStanding(pattern: Pattern): string {
-    const { sameDay, nextDay, factor } = pattern;
+/** A finding's label in the list, with whatever would make it misleading by itself. */
+export function describeStanding(pattern: Pattern, finding: Finding): string {
+    const label = labelOf(finding);
     const notes = [
-        labelOf(sameDay),
-        factor.archived && sameDay.status !== "link" && "Archived",
-        sameDay.daysWith === 0 && "Not used yet",
-        nextDay && `${labelOf(nextDay)} the next day`,
-        caveatsOf(pattern)[0]?.doubt,
+        finding.lag
+            ? `Next day: ${label}, r ${formatR(finding)}`
+            : `${pattern.nextDay ? "Same day: " : ""}${label}`,
+        pattern.factor.archived && finding.status !== "link" && "Archived",
+        finding.daysWith === 0 && "Not used yet",
+        finding.lag === pattern.lead.lag && caveatsOf(pattern)[0]?.doubt,
     ];
     return notes.filter(Boolean).join(" · ");
 }
 
-/** Roughly what share of the evidence is in, for a sign that only needs time. */
+/** Roughly what share of the evidence is in, for a sign that could be chance. */
 export function evidenceShareOf({ lead }: Pattern): number | null {
     if (lead.tier !== "early" || lead.why !== "chance") return null;
-    return lead.daysToSettle === null
-        ? null
-        : lead.n / (lead.n + lead.daysToSettle);
+    const tested = Math.min(lead.n, RULES.recentDays);
+    return tested / (tested + (lead.daysToSettle ?? Infinity));
 }

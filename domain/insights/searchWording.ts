@@ -1,6 +1,6 @@
 import { RULES } from "../patterns/rules";
 import { countOf } from "../text/wording";
-import type { PatternReport } from "./patternReport";
+import { isInUse, type PatternReport } from "./patternReport";
 
 /** After about this many days, having no headline is no longer a matter of time. */
 const FIRST_MONTHS = 180;
@@ -15,31 +15,40 @@ const daysToGo = (dayCount: number) =>
 export function describeSearch({
     dayCount,
     earlySigns,
+    patterns,
     table,
 }: PatternReport): Words {
     if (dayCount < RULES.minDays)
         return {
             title: progressOf(dayCount),
-            message: `Need more data: ${daysToGo(dayCount)} with a check-in, and the search for patterns begins. They needn't be in a row.`,
+            message: `Need more data for patterns: ${daysToGo(dayCount)}, in a row or not.`,
         };
     if (earlySigns.length > 0)
         return {
             title: countOf(earlySigns.length, "early sign"),
             message:
                 dayCount <= FIRST_MONTHS
-                    ? "Nothing is firm yet, which is usual in the first months. Many early signs fade, and real ones grow clearer."
-                    : "Nothing has passed every test yet. Many early signs fade, and real ones grow clearer.",
+                    ? "Nothing is firm yet, which is usual in the first months."
+                    : "Nothing is firm yet. Many early signs fade, and real ones grow clearer.",
         };
     if (!table.hasAnyTag.includes(true))
         return {
             title: "Ready for some tags",
-            message:
-                "Add what was part of your day when you check in, and Moonpond will see what goes with your mood.",
+            message: "Add what was part of your day when you check in.",
+        };
+    // Tags can be days old in a journal of years, as after an import.
+    const pairedDays = Math.max(
+        ...patterns.filter(isInUse).map(({ sameDay }) => sameDay.n)
+    );
+    if (pairedDays < RULES.minDays)
+        return {
+            title: progressOf(pairedDays),
+            message: `Need more data since your tags began: ${daysToGo(pairedDays)}, in a row or not.`,
         };
     return {
         title: "Nothing stands out yet",
         message:
-            "No one tag goes clearly with your mood, and that is worth knowing too. If you have a hunch, give it a tag of its own.",
+            "No tag goes clearly with your mood so far. Have a hunch? Give it a tag.",
     };
 }
 
@@ -49,12 +58,11 @@ export function describeLocked({
     headlines,
     earlySigns,
 }: PatternReport): Words {
-    const charts =
-        "longer charts, your mood mix, your weekday rhythm and each tag's average";
+    const charts = "longer charts and your mood by tag";
     if (dayCount < RULES.minDays)
         return {
             title: progressOf(dayCount),
-            message: `Patterns need ${daysToGo(dayCount)} with a check-in, with or without Pro. Until then, Pro shows ${charts}.`,
+            message: `Patterns need ${daysToGo(dayCount)}, with or without Pro. Until then, it shows ${charts}.`,
         };
     if (headlines.length > 0)
         return {

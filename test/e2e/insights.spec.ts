@@ -101,6 +101,7 @@ test("the sample's headlines open their evidence and their days", async ({
     await app.open({ sample: "season" });
     await app.goTo("Insights");
     await expect(app.button(/^Lower after screen time/)).toBeVisible();
+    await expect(app.text("Next day: Likely, r −0.39")).toBeVisible();
     await app.expectAccessible();
 
     await app.tap(/^Brighter after longer sleep/);

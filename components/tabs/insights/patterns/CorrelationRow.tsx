@@ -17,13 +17,18 @@ type Props = { pattern: Pattern };
 /** The bar's length at an r of 1. */
 const REACH = 28;
 
-/** A tag or health value with its same-day r and label. */
+/** A tag or health value with its r and label, and the next day's if that is a headline. */
 export function CorrelationRow({ pattern }: Props) {
-    const { subject, sameDay } = pattern;
+    const { subject, sameDay, nextDay } = pattern;
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
-    const standing = describeStanding(pattern);
     const shownR = formatR(sameDay);
+    const spoken = [
+        subject.name,
+        describeStanding(pattern, sameDay),
+        shownR && `r ${shownR}`,
+        nextDay && describeStanding(pattern, nextDay),
+    ];
     const color = directionColorOf(sameDay);
     const length = REACH * (sameDay.r ?? 0);
     const bar = {
@@ -34,7 +39,7 @@ export function CorrelationRow({ pattern }: Props) {
 
     return (
         <Touchable
-            label={`${subject.name}, ${standing}${shownR ? `, r ${shownR}` : ""}`}
+            label={spoken.filter(Boolean).join(", ")}
             onPress={() => navigation.navigate("Pattern", { id: subject.id })}
             style={styles.row}
         >
@@ -47,9 +52,18 @@ export function CorrelationRow({ pattern }: Props) {
             )}
             <View style={styles.words}>
                 <Text variant="medium">{subject.name}</Text>
-                <Text variant="caption" color={tierColorOf(pattern.lead)}>
-                    {standing}
-                </Text>
+                {[sameDay, nextDay].map(
+                    finding =>
+                        finding && (
+                            <Text
+                                key={finding.lag}
+                                variant="caption"
+                                color={tierColorOf(finding)}
+                            >
+                                {describeStanding(pattern, finding)}
+                            </Text>
+                        )
+                )}
             </View>
             {sameDay.status === "need-more-data" && (
                 <Text variant="caption" soft maxScale={1.5}>

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "../../../../constants/colors";
-import type { Pattern } from "../../../../domain/insights/patternReport";
+import {
+    isInUse,
+    type Pattern,
+} from "../../../../domain/insights/patternReport";
 import { R_NOTE } from "../../../../domain/insights/patternWording";
 import { useSettings } from "../../../../hooks/records/useSettings";
 import { Row } from "../../../common/rows/Row";
@@ -17,20 +20,19 @@ const FIRST_FEW = 8;
 export function Correlations({ patterns }: Props) {
     const navigation = useNavigation();
     const { healthLinked } = useSettings();
-    const isCut = patterns.length > FULL_LIST;
+    const inUse = patterns.filter(isInUse);
+    const shown = inUse.length > FULL_LIST ? inUse.slice(0, FIRST_FEW) : inUse;
     return (
         <>
             <SectionIntro title="Every tag and health value" note={R_NOTE} />
             <RowGroup>
-                {(isCut ? patterns.slice(0, FIRST_FEW) : patterns).map(
-                    pattern => (
-                        <CorrelationRow
-                            key={pattern.subject.id}
-                            pattern={pattern}
-                        />
-                    )
-                )}
-                {isCut && (
+                {shown.map(pattern => (
+                    <CorrelationRow
+                        key={pattern.subject.id}
+                        pattern={pattern}
+                    />
+                ))}
+                {shown.length < patterns.length && (
                     <Row
                         title={`See all ${patterns.length}`}
                         onPress={() => navigation.navigate("AllPatterns")}
