@@ -6,8 +6,7 @@ import { HEALTH_WORDING } from "./healthWording";
 import type { HeadlineGroup, Pattern } from "./patternReport";
 import type { Subject } from "./subject";
 
-export const R_NOTE =
-    "Pearson r over your whole journal: the further from 0, the more closely it moves with your mood.";
+export const R_NOTE = "The further Pearson r is from 0, the closer the link.";
 
 export const LABELS = {
     solid: "Solid",

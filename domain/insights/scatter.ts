@@ -28,7 +28,7 @@ export function scatterOf(
         days.length < allDays.length
             ? `one of the latest ${days.length} days`
             : "a day";
-    const across = finding.lag ? `${phrase} the day before` : phrase;
+    const across = finding.lag ? `, against your ${phrase} the day before` : "";
     return {
         dots: days.map(({ value, mood }) => ({ share: shareOf(value), mood })),
         ticks: Array.from({ length: gaps + 1 }, (_, tick) => ({
@@ -40,7 +40,7 @@ export function scatterOf(
                   ({ value, mood }) => ({ share: shareOf(value), mood })
               )
             : null,
-        sentence: `Each dot is ${which}: your mood against your ${across}.`,
+        sentence: `Each dot is ${which}${across}.`,
     };
 }
 

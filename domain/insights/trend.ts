@@ -1,7 +1,7 @@
 import type { DayAverage } from "./period";
 
 /** The smoothing reaches about this share of the period to each side. */
-const REACH = 1 / 15;
+const REACH = 1 / 10;
 /** A period this short is drawn through its days exactly. */
 const UNSMOOTHED_DAYS = 7;
 

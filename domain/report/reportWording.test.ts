@@ -15,7 +15,7 @@ test.each([
         4,
         0,
         "Your streak reached 4 days",
-        "Back at 0 by Sunday, and that's fine",
+        "The week ended on 0, and that's fine",
     ],
     [
         13,

@@ -25,9 +25,7 @@ export function describeAverage(report: WeeklyReport): string {
 export function describeBasis(days: readonly ReportDay[]): string {
     const checkIns = days.reduce((sum, day) => sum + day.count, 0);
     const basis = `${countOf(checkIns, "check-in")} on ${countOf(days.length, "day")}.`;
-    return checkIns > days.length
-        ? `${basis} Each day counts once in the average.`
-        : basis;
+    return checkIns > days.length ? `${basis} Each day counts once.` : basis;
 }
 
 export function describeStreak(
@@ -42,7 +40,7 @@ export function describeStreak(
     if (endedOn === 0)
         return {
             title: `Your streak reached ${countOf(peak, "day")}`,
-            detail: "Back at 0 by Sunday, and that's fine",
+            detail: "The week ended on 0, and that's fine",
         };
     const next = milestoneAfter(endedOn);
     return {

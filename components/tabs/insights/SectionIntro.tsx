@@ -1,19 +1,25 @@
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { SectionTitle } from "../../common/text/SectionTitle";
 import { Text } from "../../common/text/Text";
 
-type Props = {
-    title: string;
-    /** Which days the section reads. */ note: string;
-};
+type Props = { title: string; note: string; right?: ReactNode };
 
-export function SectionIntro({ title, note }: Props) {
+export function SectionIntro({ title, note, right }: Props) {
     return (
-        <View>
-            <SectionTitle title={title} />
-            <Text variant="caption" soft>
-                {note}
-            </Text>
+        <View style={styles.intro}>
+            <View style={styles.words}>
+                <SectionTitle title={title} />
+                <Text variant="caption" soft>
+                    {note}
+                </Text>
+            </View>
+            {right}
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    intro: { flexDirection: "row", alignItems: "flex-start" },
+    words: { flex: 1 },
+});

@@ -16,9 +16,6 @@ export function DaysCard({ weekStart, days }: Props) {
     const navigation = useNavigation();
     return (
         <Card>
-            <Text variant="small" soft>
-                {describeBasis(days)}
-            </Text>
             <WeekdayBars
                 days={eachDay(weekOf(weekStart)).map(date => ({
                     date,
@@ -28,6 +25,9 @@ export function DaysCard({ weekStart, days }: Props) {
                 }))}
                 onPressDay={date => navigation.navigate("History", { date })}
             />
+            <Text variant="caption" soft center>
+                {describeBasis(days)}
+            </Text>
         </Card>
     );
 }

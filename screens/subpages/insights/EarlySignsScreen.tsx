@@ -25,9 +25,7 @@ export function EarlySignsScreen() {
                         )}
                         ListHeaderComponent={
                             <Text variant="small" soft style={styles.item}>
-                                These go with your mood so far, but haven't
-                                passed the tests. Many will fade, so hold them
-                                lightly.
+                                Many of these will fade, so hold them lightly.
                             </Text>
                         }
                         ListEmptyComponent={

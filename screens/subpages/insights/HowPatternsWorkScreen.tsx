@@ -80,7 +80,7 @@ export function HowPatternsWorkScreen() {
             />
             <TitledCard
                 title="How often is it wrong?"
-                sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 11 at some point in a year. A real pattern often takes a few months to show."
+                sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 11 in a year of looking each week. A real pattern often takes a few months to show."
             />
             <TitledCard
                 title="A link is not a cause"

@@ -5,6 +5,7 @@ import { HEALTH_WORDING } from "../../../../domain/insights/healthWording";
 import type { Pattern } from "../../../../domain/insights/patternReport";
 import { formatEffect } from "../../../../domain/insights/patternWording";
 import { type Headline, isHeadline } from "../../../../domain/patterns/finding";
+import { RULES } from "../../../../domain/patterns/rules";
 import { Text } from "../../../common/text/Text";
 import { directionColorOf } from "../patterns/patternLook";
 import { TitledCard } from "../TitledCard";
@@ -52,12 +53,19 @@ export function EffectCard({ pattern: { subject, sameDay, nextDay } }: Props) {
                         </View>
                         <View style={styles.scale}>
                             <View style={styles.axis} />
-                            <View
+                            <Text
+                                aria-hidden
+                                variant="caption"
+                                soft
+                                center
+                                maxScale={1}
                                 style={[
                                     styles.zero,
                                     { left: percent(-lowest) },
                                 ]}
-                            />
+                            >
+                                0
+                            </Text>
                             <View style={[styles.range, range]} />
                             <View
                                 style={[
@@ -73,8 +81,10 @@ export function EffectCard({ pattern: { subject, sameDay, nextDay } }: Props) {
                 );
             })}
             <Text variant="caption" soft>
-                The upright mark is no difference. Weekends and good or hard
-                stretches are taken out, so this can differ from the gap above.
+                Adjusted for weekends and good or hard stretches
+                {sameDay.n > RULES.recentDays &&
+                    `, over your latest ${RULES.recentDays} days`}
+                .
             </Text>
         </TitledCard>
     );
@@ -85,15 +95,17 @@ const DOT = 14;
 const styles = StyleSheet.create({
     words: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
     label: { flex: 1 },
-    scale: { height: 24, justifyContent: "center" },
+    scale: {
+        height: 24,
+        justifyContent: "center",
+        marginHorizontal: spacing.xs,
+    },
     axis: { height: 1, backgroundColor: colors.line },
     zero: {
         position: "absolute",
-        width: 2,
-        height: 16,
-        marginLeft: -1,
-        borderRadius: radius.round,
-        backgroundColor: colors.textSoft,
+        width: DOT,
+        marginLeft: -DOT / 2,
+        backgroundColor: colors.card,
     },
     range: { position: "absolute", height: 10, borderRadius: radius.round },
     dot: {

@@ -13,6 +13,7 @@ import {
 import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
 import { countOf } from "../../../../domain/text/wording";
 import type { FrogPose } from "../../../common/art/Frog";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Button } from "../../../common/buttons/Button";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { Card } from "../../../common/card/Card";
@@ -37,11 +38,15 @@ function poseFor(finding: Finding): FrogPose {
 export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
     const { subject, lead } = pattern;
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const pill = lead.tier && <TierPill finding={lead} />;
     const figure = describeR(pattern);
 
     return (
         <Screen
-            header={<PageHeader title={subject.name} />}
+            header={
+                <PageHeader title={subject.name} right={!isLargeText && pill} />
+            }
             footer={
                 days.length > 0 && (
                     <Button
@@ -61,7 +66,7 @@ export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
             }
         >
             <Claim words={patternTitle(pattern)} pose={poseFor(lead)}>
-                {lead.tier && <TierPill finding={lead} />}
+                {isLargeText && pill}
             </Claim>
             {subject.kind === "health" && days.length > 0 && (
                 <ScatterCard id={subject.id} finding={lead} days={days} />
@@ -76,7 +81,7 @@ export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
             <Reasoning pattern={pattern} />
             <View style={styles.smallPrint}>
                 {figure ? (
-                    <Text variant="small" soft>
+                    <Text variant="caption" soft>
                         {figure}
                     </Text>
                 ) : null}

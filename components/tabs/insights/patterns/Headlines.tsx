@@ -9,7 +9,8 @@ import {
     headlineTitle,
 } from "../../../../domain/insights/patternWording";
 import { shortList } from "../../../../domain/insights/periodWording";
-import { countOf } from "../../../../domain/text/wording";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { TextButton } from "../../../common/buttons/TextButton";
 import { Row } from "../../../common/rows/Row";
 import { RowGroup } from "../../../common/rows/RowGroup";
 import { SectionIntro } from "../SectionIntro";
@@ -22,7 +23,8 @@ type Props = { report: PatternReport };
 /** The headlines or, until there is one, the most telling comparisons. */
 export function Headlines({ report }: Props) {
     const navigation = useNavigation();
-    const { headlines, earlySigns, table, dayCount } = report;
+    const isLargeText = useIsLargeText();
+    const { headlines, earlySigns, table } = report;
     const previews = previewsOf(report);
     const watched = earlySigns.filter(
         sign => !previews.some(({ subject }) => subject.id === sign.subject.id)
@@ -32,7 +34,17 @@ export function Headlines({ report }: Props) {
         <>
             <SectionIntro
                 title="What goes with your mood"
-                note={`From your whole journal (${countOf(dayCount, "day")}), whatever the chart shows.`}
+                note="From your whole journal, not just the chart."
+                right={
+                    !isLargeText && (
+                        <TextButton
+                            small
+                            label="All tags"
+                            color={colors.textSoft}
+                            onPress={() => navigation.navigate("AllPatterns")}
+                        />
+                    )
+                }
             />
             {headlines.length === 0 && <OutlookCard report={report} />}
             {headlines.map(group => (

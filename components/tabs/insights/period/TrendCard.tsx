@@ -67,9 +67,8 @@ export function TrendCard({ period, plot, showsChange }: Props) {
                 {chosen ? (
                     <DayLink {...chosen} />
                 ) : (
-                    <Text variant="caption" soft>
-                        Each dot is a day: touch one to read it. A day counts
-                        once, however many check-ins it has.
+                    <Text variant="caption" soft center maxScale={1.5}>
+                        Touch a day. Each counts once in the average.
                     </Text>
                 )}
             </View>

@@ -106,8 +106,9 @@ export function TrendChart({ period, plot, chosen, onChoose }: Props) {
                     <Path
                         d={bridges}
                         fill="none"
-                        stroke={colors.notChosen}
-                        strokeDasharray={[1, 4]}
+                        stroke={colors.textSoft}
+                        strokeWidth={1.5}
+                        strokeDasharray={[0.5, 4]}
                         strokeLinecap="round"
                     />
                     <Path
