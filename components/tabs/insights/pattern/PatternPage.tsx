@@ -30,6 +30,9 @@ import { ScatterCard } from "./ScatterCard";
 
 type Props = { pattern: Pattern; evidence: Evidence };
 
+/** A longer name leaves a small phone's header no room for the label. */
+const SHORT_NAME = 12;
+
 function poseFor(finding: Finding): FrogPose {
     if (!isHeadline(finding)) return "calm";
     return finding.r > 0 ? "great" : "okay";
@@ -38,14 +41,17 @@ function poseFor(finding: Finding): FrogPose {
 export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
     const { subject, lead } = pattern;
     const navigation = useNavigation();
-    const isLargeText = useIsLargeText();
+    const hasRoom = !useIsLargeText() && subject.name.length <= SHORT_NAME;
     const pill = lead.tier && <TierPill finding={lead} />;
     const figure = describeR(pattern);
 
     return (
         <Screen
             header={
-                <PageHeader title={subject.name} right={!isLargeText && pill} />
+                <PageHeader
+                    title={subject.name}
+                    right={hasRoom && <View style={styles.pill}>{pill}</View>}
+                />
             }
             footer={
                 days.length > 0 && (
@@ -66,7 +72,7 @@ export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
             }
         >
             <Claim words={patternTitle(pattern)} pose={poseFor(lead)}>
-                {isLargeText && pill}
+                {!hasRoom && pill}
             </Claim>
             {subject.kind === "health" && days.length > 0 && (
                 <ScatterCard id={subject.id} finding={lead} days={days} />
@@ -96,6 +102,7 @@ export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
 }
 
 const styles = StyleSheet.create({
+    pill: { marginRight: 10 },
     groups: { gap: spacing.gap },
     smallPrint: { alignItems: "flex-start", paddingHorizontal: spacing.xs },
 });
