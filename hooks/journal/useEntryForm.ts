@@ -64,6 +64,8 @@ export function useEntryForm({
     const [isResumed, setIsResumed] = useState(
         saved !== null && changed !== "nothing"
     );
+    // `saved` arrives a moment after the first save.
+    const [hasSaved, setHasSaved] = useState(saved !== null);
     const [isDraftSafe, setIsDraftSafe] = useState(true);
     // Back asks no question unless the draft could not be written.
     const guard = useLeaveGuard(!isDraftSafe && changed !== "nothing");
@@ -93,6 +95,7 @@ export function useEntryForm({
             failure:
                 "Your entry couldn't be saved. It's all still here, so please try again.",
             onDone(entry, { next }) {
+                setHasSaved(true);
                 // Typing may have gone on while it was being saved.
                 keepUnsaved(getValues(), entry);
                 next(entry);
@@ -118,7 +121,7 @@ export function useEntryForm({
         guard,
         isOverQuota,
         isResumed,
-        hasChanges: changed !== "nothing",
+        hasWords: hasSaved || changed !== "nothing",
         isRewritten: changed === "text",
         isSaving: saving.isRunning,
         problem: saving.problem,

@@ -25,7 +25,6 @@ export function EntryEditor(props: EntryFormOptions) {
     const form = useEntryForm(props);
     const [isDeleting, setIsDeleting] = useState(false);
     const noun = saved ? "entry" : "draft";
-    const hasWords = saved !== null || form.hasChanges;
 
     return (
         <Screen
@@ -37,7 +36,7 @@ export function EntryEditor(props: EntryFormOptions) {
                             : "New entry"
                     }
                     right={
-                        hasWords && (
+                        form.hasWords && (
                             <IconButton
                                 icon="trash-can-outline"
                                 label={`Delete ${noun}`}
@@ -66,7 +65,7 @@ export function EntryEditor(props: EntryFormOptions) {
             <TypePicker control={form.control} />
             <TitleField control={form.control} onNext={form.focusBody} />
             <BodyField control={form.control} onUsePrompt={form.startFrom} />
-            {hasWords && (
+            {form.hasWords && (
                 <InsightSection
                     saved={saved}
                     isRewritten={form.isRewritten}
