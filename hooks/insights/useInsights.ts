@@ -34,6 +34,7 @@ export function useInsights() {
             if (!isUnlocked && next !== BASIC_PERIOD)
                 navigation.navigate("Paywall", { reason: "insights" });
         },
+        areReportsLocked: reports.isLocked,
         openReports: () =>
             reports.pass(() => navigation.navigate("WeeklyReports")),
     };

@@ -15,8 +15,15 @@ import { useIsLargeText } from "../../hooks/app/contexts";
 import { useInsights } from "../../hooks/insights/useInsights";
 
 export function InsightsTab() {
-    const { isUnlocked, period, plot, patterns, chooseLength, openReports } =
-        useInsights();
+    const {
+        isUnlocked,
+        period,
+        plot,
+        patterns,
+        chooseLength,
+        areReportsLocked,
+        openReports,
+    } = useInsights();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
     const WeekButton = hasRoom ? Chip : IconButton;
@@ -43,7 +50,11 @@ export function InsightsTab() {
                 right={
                     <WeekButton
                         label="Your week"
-                        icon="email-open-heart-outline"
+                        icon={
+                            areReportsLocked
+                                ? "lock-outline"
+                                : "email-open-heart-outline"
+                        }
                         onPress={openReports}
                     />
                 }
