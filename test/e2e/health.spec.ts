@@ -15,7 +15,7 @@ test("acceptance 12: denying access turns the toggle off and shows the hint", as
     await expect(app.text("Access was denied")).toBeVisible();
     await expect(link(app)).not.toBeChecked();
     await app.expectAccessible();
-    await app.tap("Open settings");
+    await app.tap("Open phone settings");
     await expect.poll(() => app.get("lastLink")).toBe("health settings");
 
     await app.set("healthStore", "Apple Health");
@@ -29,7 +29,7 @@ test("acceptance 12: denying access turns the toggle off and shows the hint", as
     await link(app).click();
     await expect(app.text("Health link is on")).toBeVisible();
     await expect(link(app)).toBeChecked();
-    await expect(app.button("Open settings")).toBeHidden();
+    await expect(app.button("Open phone settings")).toBeHidden();
 });
 
 test("the link outlasts a failed read, and unlinking offers to remove", async ({

@@ -98,3 +98,16 @@ test("without Pro a report is neither announced nor shown", async ({ app }) => {
     await app.tap("Continue");
     await expect(app.text("Average 3.1")).toBeVisible();
 });
+
+test("a failed read does not pass for an empty week", async ({ app }) => {
+    await app.open(asPro);
+    await app.goTo("Insights");
+    await expect(app.heading("Mood mix")).toBeVisible();
+    await app.set("databaseFault", "read");
+    await app.tap("Your week");
+    await expect(app.heading("This didn't load")).toBeVisible();
+    await expect(app.text("This week so far")).toBeHidden();
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.text("This week so far")).toBeVisible();
+});

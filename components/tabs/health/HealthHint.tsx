@@ -19,7 +19,7 @@ const WAY_TO_ALLOW: Record<HealthStoreName, string> = {
 function hintFor(reason: Props["reason"], store: HealthStoreName) {
     const toSettings = (cause: string) => ({
         message: `${cause} ${WAY_TO_ALLOW[store]}`,
-        action: "Open settings",
+        action: "Open phone settings",
     });
     switch (reason) {
         case "denied":

@@ -20,16 +20,19 @@ export function HealthReadings() {
     const stored = useStoredHealth();
     const isSilent = sync.hasSucceeded && stored.data?.lastWeek.length === 0;
     return (
-        <>
-            {sync.hasFailed && (
-                <Notice
-                    message={`${health.name} couldn't be read just now. What was read before is still here.`}
-                    action={{ label: "Try again", onPress: sync.readAgain }}
-                />
-            )}
-            {isSilent && <HealthHint reason="silent" />}
-            <Loaded query={stored}>
-                {({ counts, lastWeek }) => (
+        <Loaded query={stored}>
+            {({ counts, lastWeek }) => (
+                <>
+                    {sync.hasFailed && (
+                        <Notice
+                            message={`${health.name} couldn't be read just now. What was read before is still here.`}
+                            action={{
+                                label: "Try again",
+                                onPress: sync.readAgain,
+                            }}
+                        />
+                    )}
+                    {isSilent && <HealthHint reason="silent" />}
                     <RowGroup title="What is read">
                         {HEALTH_VALUES.map(value => {
                             const { name, span, format } =
@@ -56,8 +59,8 @@ export function HealthReadings() {
                             );
                         })}
                     </RowGroup>
-                )}
-            </Loaded>
-        </>
+                </>
+            )}
+        </Loaded>
     );
 }

@@ -13,8 +13,9 @@ import { WeekFaces } from "./WeekFaces";
 export function ThisWeekCard() {
     const today = useToday();
     const week = weekOf(today);
-    const { data: days } = useDayMoods(week);
+    const { data: days, isError } = useDayMoods(week);
     const due = formatDay(addDays(week.to, 1), today);
+    if (isError) return null;
     return (
         <Card style={styles.card}>
             <View>
