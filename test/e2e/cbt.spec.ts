@@ -226,7 +226,7 @@ test("a failed save is shown, and nothing is lost", async ({ app }) => {
     await app.field("Your small goal").fill("Lunch outside");
     await expect(app.text("couldn't be saved")).toBeVisible();
     await app.tap("Close");
-    await app.tap("Stay");
+    await app.tap("Keep writing");
 
     await app.set("databaseFault", "none");
     await app.tap("Try again");

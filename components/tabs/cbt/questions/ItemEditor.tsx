@@ -94,6 +94,7 @@ export function ItemEditor({
                     title="Remove this?"
                     message={item.text}
                     confirmLabel="Remove"
+                    cancelLabel="Keep it"
                     onConfirm={remove}
                     onClose={() => setIsAsking(false)}
                 />

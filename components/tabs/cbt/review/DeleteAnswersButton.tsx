@@ -25,8 +25,9 @@ export function DeleteAnswersButton({ onDelete }: Props) {
                 <ConfirmDialog
                     danger
                     title="Delete these answers?"
-                    message="This can't be undone. Answers from other times that you did this session are kept."
+                    message="They will be gone for good. Answers from other times you did this session are kept."
                     confirmLabel="Delete"
+                    cancelLabel="Keep them"
                     onConfirm={confirm}
                     onClose={() => setIsAsking(false)}
                 />

@@ -48,7 +48,7 @@ export function SessionPlayer({ opened }: Props) {
                     title="Leave without saving?"
                     message="Your last change couldn't be saved, and will be lost."
                     confirmLabel="Leave"
-                    cancelLabel="Stay"
+                    cancelLabel="Keep writing"
                     onConfirm={guard.leave}
                     onClose={guard.stay}
                 />
