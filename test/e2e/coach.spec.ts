@@ -330,6 +330,20 @@ test("a reply redraws only its own bubble, and the 60th message ends the convers
     await expect(app.field("Message")).toBeEditable();
 });
 
+test("the message box keeps the focus while a reply scrolls the chat", async ({
+    app,
+}) => {
+    await app.open({
+        rows: { ...CONSENTED, ...aConversation(numberedLines(20)) },
+    });
+    await openChat(app, /^Earlier talk/);
+    await say(app, "I can't sleep");
+    await app.field("Message").focus();
+
+    await expect(app.text("settle?")).toBeInViewport();
+    await expect(app.field("Message")).toBeFocused();
+});
+
 test("a conversation can be found, renamed and deleted with the memory", async ({
     app,
 }) => {

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
 import type { ChatRow } from "../../../../domain/coach/chatRows";
 import type { Message } from "../../../../domain/entities/message";
@@ -63,7 +63,8 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
             )}
             maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            // In a browser, "on-drag" takes the focus at any scroll, our own too.
+            onScrollBeginDrag={Keyboard.dismiss}
             showsVerticalScrollIndicator={false}
             {...following}
         />

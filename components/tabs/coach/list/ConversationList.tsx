@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
 import type { ConversationPreview } from "../../../../database/repositories/conversations";
 import { ConversationMenu } from "../menu/ConversationMenu";
 import { ConversationCard } from "./ConversationCard";
@@ -31,7 +32,7 @@ export function ConversationList({
                 onEndReached={onEndReached}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
+                onScrollBeginDrag={Keyboard.dismiss}
                 showsVerticalScrollIndicator={false}
             />
             {chosen && (
