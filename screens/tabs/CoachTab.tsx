@@ -54,11 +54,13 @@ export function CoachTab() {
                     ) : (
                         <ScrollView
                             tabIndex={0}
+                            keyboardShouldPersistTaps="handled"
                             showsVerticalScrollIndicator={false}
                             contentContainerStyle={styles.empty}
                         >
                             <NoConversations
                                 state={isSearching ? "searching" : state}
+                                onClearSearch={() => setSearch(null)}
                             />
                         </ScrollView>
                     )

@@ -47,6 +47,7 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
                 danger
                 title="Delete this message?"
                 confirmLabel="Delete"
+                cancelLabel="Keep it"
                 onConfirm={() => remove.run(message)}
                 onClose={onClose}
             >

@@ -4,15 +4,19 @@ import { EmptyState } from "../../../common/states/EmptyState";
 import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
 import { PAUSED_WORDS } from "./pausedWords";
 
-type Props = { state: CoachAvailability["state"] | "searching" };
+type Props = {
+    state: CoachAvailability["state"] | "searching";
+    onClearSearch: () => void;
+};
 
-export function NoConversations({ state }: Props) {
+export function NoConversations({ state, onClearSearch }: Props) {
     if (state === "searching") {
         return (
             <EmptyState
                 art={<FrogOnPad pose="okay" icon="magnify" />}
                 title="No conversations match"
                 message="Try fewer words, or different ones."
+                action={{ label: "Clear the search", onPress: onClearSearch }}
             />
         );
     }

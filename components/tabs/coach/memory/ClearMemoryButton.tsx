@@ -27,6 +27,7 @@ export function ClearMemoryButton() {
                     title="Clear the coach's memory?"
                     message="It will start afresh. Your conversations stay on this phone."
                     confirmLabel="Clear"
+                    cancelLabel="Keep it"
                     onConfirm={clear.run}
                     onClose={() => setIsAsking(false)}
                 >

@@ -4,6 +4,7 @@ import { deleteConversation } from "../../../../actions/coach/forget";
 import { colors } from "../../../../constants/colors";
 import { radius } from "../../../../constants/layout";
 import type { Conversation } from "../../../../domain/entities/conversation";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { toast } from "../../../../hooks/app/toast";
 import { useAction } from "../../../../hooks/app/useAction";
 import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
@@ -21,6 +22,7 @@ export function DeleteConversationDialog({
     onDeleted,
     onClose,
 }: Props) {
+    const isLargeText = useIsLargeText();
     const [withMemory, setWithMemory] = useState(false);
     const remove = useAction(deleteConversation, {
         inline: true,
@@ -38,9 +40,10 @@ export function DeleteConversationDialog({
     return (
         <ConfirmDialog
             danger
-            title="Delete for good?"
-            message="This conversation can't be brought back."
+            title={isLargeText ? "Delete it?" : "Delete this conversation?"}
+            message="Its messages will be gone for good."
             confirmLabel="Delete"
+            cancelLabel="Keep it"
             onConfirm={() => remove.run({ id: conversation.id, withMemory })}
             onClose={onClose}
         >
