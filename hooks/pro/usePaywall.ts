@@ -15,7 +15,7 @@ export function usePaywall() {
 
     useEffect(() => {
         if (!isDone) return;
-        toast("Pro is on.");
+        toast("Pro is on");
         navigation.goBack();
     }, [isDone, navigation]);
 

@@ -9,7 +9,7 @@ export function useRestore() {
         failure: "Pro couldn't be restored. Please try again.",
         onDone(isPro) {
             renewAccess();
-            if (isPro) toast("Pro is on.");
+            if (isPro) toast("Pro is on");
             else
                 toast("This store account has no subscription to restore.", {
                     tone: "problem",

@@ -1,6 +1,5 @@
 import { colors } from "../../../../constants/colors";
-import { formatDay } from "../../../../domain/dates/format";
-import { useToday } from "../../../../hooks/app/contexts";
+import { describeAccess } from "../../../../domain/entitlement/describeAccess";
 import { useAccess } from "../../../../hooks/pro/useAccess";
 import { Notice } from "../../../common/card/Notice";
 import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
@@ -8,10 +7,10 @@ import { ProPrompt } from "../../../pro/ProPrompt";
 import { ExportForm } from "./ExportForm";
 
 export function ExportSection() {
-    const today = useToday();
-    const { can, exportLastDay } = useAccess();
+    const access = useAccess();
+    const { title, detail } = describeAccess(access);
 
-    if (!can("export")) {
+    if (!access.can("export")) {
         return (
             <>
                 <ProPrompt
@@ -25,11 +24,11 @@ export function ExportSection() {
     }
     return (
         <>
-            {exportLastDay !== null && (
+            {access.exportLastDay !== null && (
                 <Notice
                     icon="calendar-clock"
                     color={colors.moon}
-                    message={`Pro has ended. Your last day to export is ${exportLastDay === today ? "today" : formatDay(exportLastDay, today)}. Your records stay.`}
+                    message={`${title}. ${detail}`}
                 />
             )}
             <ExportForm />
