@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { checkInDraft } from "../../../actions/checkIn/saveCheckIn";
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
 import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
+import { LoadedCheckIn } from "../../../components/tabs/home/checkIn/LoadedCheckIn";
 import {
     momentOf,
     STARTING_INTENSITY,
@@ -23,7 +23,7 @@ export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
     const { mood, date } = route.params ?? {};
 
     return (
-        <LoadedPage close title="Check in" query={draft.found}>
+        <LoadedCheckIn title="Check in" query={draft.found}>
             {unsaved => (
                 <CheckInEditor
                     initial={{
@@ -36,6 +36,6 @@ export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
                     keepDraft={draft.keep}
                 />
             )}
-        </LoadedPage>
+        </LoadedCheckIn>
     );
 }

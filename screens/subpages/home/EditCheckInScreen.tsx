@@ -1,12 +1,11 @@
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
 import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
+import { LoadedCheckIn } from "../../../components/tabs/home/checkIn/LoadedCheckIn";
 import { useCheckIn } from "../../../hooks/records/useCheckIns";
 import type { ScreenProps } from "../../../navigation/routes/routes";
 
 export function EditCheckInScreen({ route }: ScreenProps<"EditCheckIn">) {
     return (
-        <LoadedPage
-            close
+        <LoadedCheckIn
             title="Edit check-in"
             query={useCheckIn(route.params.id)}
         >
@@ -16,6 +15,6 @@ export function EditCheckInScreen({ route }: ScreenProps<"EditCheckIn">) {
                     saved={saved}
                 />
             )}
-        </LoadedPage>
+        </LoadedCheckIn>
     );
 }

@@ -1,0 +1,20 @@
+import type { ComponentProps } from "react";
+import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
+import { LoadedPage } from "../../../common/states/LoadedPage";
+
+type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
+
+/** Also waits for the tags, which would otherwise push the note away from under a finger. */
+export function LoadedCheckIn<Data>({ query, ...page }: Props<Data>) {
+    const tags = useRankedTags();
+    return (
+        <LoadedPage
+            close
+            query={{
+                data: tags.data && query.data,
+                isError: tags.isError || query.isError,
+            }}
+            {...page}
+        />
+    );
+}
