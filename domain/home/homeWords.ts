@@ -16,11 +16,15 @@ export function greetingAt(hour: number): string {
 /** What the frog says: no guilt about a missed day, and no cheer at a bad one. */
 export function frogWords(
     { length, best }: Streak,
-    moodToday: Mood | undefined
+    moodToday: Mood | undefined,
+    hasNewReport: boolean
 ): string {
     if (moodToday === "awful")
         return "That sounds really hard. I'll sit here with you.";
     if (moodToday === "low") return "A heavy one. Thank you for telling me.";
+    // Its card is below the fold on most phones.
+    if (moodToday && hasNewReport)
+        return "Your weekly report has come. It's just below.";
     if (best === 0) return "Hello! Each day you check in lights a firefly.";
     if (length === 0) return "It's good to see you. I kept your place.";
     if (length > FULL_OF_FIREFLIES)

@@ -17,6 +17,7 @@ import { milestonesWithin } from "../../domain/streak/milestones";
 import { useTextScale } from "../../hooks/app/contexts";
 import { useHome } from "../../hooks/home/useHome";
 import { useReminderTap } from "../../hooks/reminder/useReminderTap";
+import { useNewReport } from "../../hooks/reports/useNewReport";
 
 /** The cards that are always there, and the tab bar. */
 const CARDS_HEIGHT = 396;
@@ -29,6 +30,7 @@ export function HomeTab() {
     const streak = data?.streak;
     const latest = data?.checkIns[0];
     const isHelpFirst = latest?.mood === "low" || latest?.mood === "awful";
+    const hasNewReport = useNewReport() !== null;
     useReminderTap();
 
     return (
@@ -37,7 +39,7 @@ export function HomeTab() {
                 pose={latest?.mood ?? "good"}
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
-                words={streak && frogWords(streak, latest?.mood)}
+                words={streak && frogWords(streak, latest?.mood, hasNewReport)}
                 roomBelow={CARDS_HEIGHT}
                 headroom={HEADER_AND_WORDS * textScale}
             >
