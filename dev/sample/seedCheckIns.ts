@@ -2,7 +2,7 @@ import { insertMany } from "../../database/insertMany";
 import { listTags } from "../../database/repositories/activityTags";
 import { activityTags, moodEntries } from "../../database/schema/records";
 import { addDays, clockTimeOf, toInstant } from "../../domain/dates/localDate";
-import type { MoodEntry } from "../../domain/entities/moodEntry";
+import type { Mood, MoodEntry } from "../../domain/entities/moodEntry";
 import { moodNearest, scoreOf } from "../../domain/mood/moodScale";
 import { CUSTOM_TAG_NAMES, NOTES } from "./checkInWords";
 import type { SampleDay, Seeder } from "./sample";
@@ -31,6 +31,15 @@ export const seedCheckIns: Seeder = async (
     const tags = [...builtIn, ...custom];
     const strays = tags.slice(HABIT_TAGS);
 
+    let latestNotes: string[] = [];
+    function freshNote(mood: Mood): string {
+        const note = random.pick(
+            NOTES[mood].filter(each => !latestNotes.includes(each))
+        );
+        latestNotes = [...latestNotes.slice(-1), note];
+        return note;
+    }
+
     function checkInsOn(day: SampleDay, count: number): MoodEntry[] {
         const dayTags = tags.filter(tag => day.habits.includes(tag.name));
         if (strays.length > 0 && random.chance(0.4))
@@ -54,7 +63,7 @@ export const seedCheckIns: Seeder = async (
                 tagIds: dayTags
                     .filter((_tag, index) => index % count === slot)
                     .map(tag => tag.id),
-                note: random.chance(0.45) ? random.pick(NOTES[mood]) : null,
+                note: random.chance(0.45) ? freshNote(mood) : null,
                 updatedAt: createdAt,
             };
         });
