@@ -1,5 +1,7 @@
 import { aCheckIn } from "../builders/checkIn";
+import { readJson } from "../builders/exportFiles";
 import { expect, test } from "./support/test";
+import { downloadAfter, openYourData } from "./support/yourData";
 
 const checkedInOn = (...dates) => ({
     moodEntries: dates.map(date => aCheckIn(date)),
@@ -120,7 +122,7 @@ test.describe("on a journey", () => {
     // Chromium takes one override only, and a plain undefined means the default.
     test.use({ timezoneId: ({ locale: _ }, provide) => provide(undefined) });
 
-    test("a check-in keeps its day and time, also after an edit", async ({
+    test("a check-in keeps its day and time, also after an edit and in an export", async ({
         app,
         page,
         context,
@@ -129,7 +131,10 @@ test.describe("on a journey", () => {
         const flyTo = timezoneId =>
             devTools.send("Emulation.setTimezoneOverride", { timezoneId });
         await flyTo("America/Los_Angeles");
-        await app.open({ time: "2026-06-10T22:00" });
+        await app.open({
+            time: "2026-06-10T22:00",
+            standIns: { subscription: "pro" },
+        });
         await app.tap("Good");
         await app.tap("Save check-in");
         await expectStreak(app, 1);
@@ -149,6 +154,14 @@ test.describe("on a journey", () => {
         await expect(
             app.button(/^Edit great check-in at 10:0\d pm/)
         ).toBeVisible();
+
+        await app.tap("Back");
+        await openYourData(app);
+        await app.choose(/JSON/);
+        const { bytes } = await downloadAfter(app, "Export");
+        expect(readJson(bytes).MoodEntry).toMatchObject([
+            { localDate: "2026-06-10", mood: "great" },
+        ]);
     });
 });
 
