@@ -1,4 +1,4 @@
-export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one at a time, in order. A job that fails does not stop the rest. */
 export function createQueue(): Queue {

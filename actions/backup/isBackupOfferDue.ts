@@ -3,7 +3,7 @@ import {
     backupOfferAnswered,
     lastBackupDay,
 } from "../../database/repositories/backupState";
-import { findFirstCheckInDate } from "../../database/repositories/firstCheckIn";
+import { findFirstCheckInDate } from "../../database/repositories/moodEntries";
 import { addMonths, type LocalDate } from "../../domain/dates/localDate";
 
 /** After a month of check-ins, for someone who has no backup. */

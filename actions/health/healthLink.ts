@@ -5,7 +5,7 @@ import {
     putHealthDays,
 } from "../../database/repositories/healthDaily";
 import { healthProgress } from "../../database/repositories/healthProgress";
-import { findFirstCheckInDate } from "../../database/repositories/firstCheckIn";
+import { findFirstCheckInDate } from "../../database/repositories/moodEntries";
 import { updateSettings } from "../../database/repositories/settings";
 import {
     type DateRange,

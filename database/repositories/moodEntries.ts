@@ -48,14 +48,21 @@ export async function findLatestCheckIn(
     return row ?? null;
 }
 
+export async function findFirstCheckInDate(
+    db: Queries
+): Promise<LocalDate | null> {
+    const [row] = await db
+        .select({ date: min(moodEntries.localDate) })
+        .from(moodEntries);
+    return row?.date ?? null;
+}
+
 /** From the first day with a check-in to the last; null when there is none. */
 export async function readCheckInSpan(db: Queries): Promise<DateRange | null> {
     // Asked for one at a time, each is a single step in the index.
-    const [first] = await db.select({ date: min(localDate) }).from(moodEntries);
+    const from = await findFirstCheckInDate(db);
     const [last] = await db.select({ date: max(localDate) }).from(moodEntries);
-    return first?.date && last?.date
-        ? { from: first.date, to: last.date }
-        : null;
+    return from && last?.date ? { from, to: last.date } : null;
 }
 
 /** Newest first. */

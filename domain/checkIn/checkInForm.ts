@@ -8,7 +8,7 @@ import {
 } from "../dates/localDate";
 import { type MoodEntry, moodEntrySchema, MOODS } from "../entities/moodEntry";
 
-export const NOTE_LIMIT = 500;
+const NOTE_LIMIT = 500;
 export const STARTING_INTENSITY = 3;
 
 /** Until this time, a check-in may well be meant for the evening before. */

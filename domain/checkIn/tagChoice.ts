@@ -5,7 +5,7 @@ import {
     tagKey,
     tidyTagName,
 } from "../entities/activityTag";
-import { Refusal } from "../errors/Refusal";
+import { parseOrRefuse } from "../errors/parseOrRefuse";
 
 const tagNameSchema = z
     .string()
@@ -16,9 +16,7 @@ const tagNameSchema = z
     );
 
 export function parseTagName(typed: string): string {
-    const result = tagNameSchema.safeParse(tidyTagName(typed));
-    if (!result.success) throw new Refusal(result.error.issues[0]?.message);
-    return result.data;
+    return parseOrRefuse(tagNameSchema, tidyTagName(typed));
 }
 
 export function findTagNamed(

@@ -18,7 +18,7 @@ export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
     WeeklyReport: "Weekly reports",
 };
 
-export type ScopeSummary = { title: string; counts: string; isEmpty: boolean };
+type ScopeSummary = { title: string; counts: string; isEmpty: boolean };
 
 const TYPES_NAMED = 3;
 

@@ -23,7 +23,7 @@ export function testsPassed({ r, mayBe }: Headline): string[] {
     ];
 }
 
-export type Caveat = { doubt: string; remedy: string };
+type Caveat = { doubt: string; remedy: string };
 
 export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
     if (lead.status !== "link") return [];

@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import JSZip from "jszip";
 
-export type CsvRow = Record<string, string>;
+type CsvRow = Record<string, string>;
 
 export const readJson = (bytes: Uint8Array) =>
     JSON.parse(new TextDecoder().decode(bytes));

@@ -1,6 +1,6 @@
 import type { Clock } from "../../services/clock/clock";
 
-export type FakeClock = Clock & {
+type FakeClock = Clock & {
     set(time: string): void;
     advance(milliseconds: number): void;
 };

@@ -2,12 +2,12 @@ import { createServer, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 
-export type SeenRequest = {
+type SeenRequest = {
     url?: string;
     authorization?: string;
     body: unknown;
 };
-export type Respond = (response: ServerResponse) => unknown;
+type Respond = (response: ServerResponse) => unknown;
 
 /** An HTTP server on loopback that records JSON requests and answers as told. */
 export async function startLocalServer(first: Respond = res => res.end()) {

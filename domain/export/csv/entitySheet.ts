@@ -7,7 +7,7 @@ import { type AddedFields, AI_MARKS } from "../addedFields";
 import { fieldColumn, type Sheet } from "./sheet";
 
 /** The records that others refer to, by id. */
-export type Parents = {
+type Parents = {
     tags: ReadonlyMap<string, { name: string }>;
     conversations: ReadonlyMap<string, { title: string }>;
 };
