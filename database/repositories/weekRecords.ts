@@ -1,5 +1,6 @@
 import { and, count, eq, type SQL, sql } from "drizzle-orm";
 import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
+import { sumOf } from "../../domain/lists/sumOf";
 import type { ReportDay, WeekRecords } from "../../domain/report/week";
 import type { Queries } from "../database";
 import { isAmong } from "../isAmong";
@@ -49,7 +50,7 @@ async function readCounts(
         .groupBy(table.localDate);
     const totals = new Map(rows.map(row => [row.date, row.total]));
     return (days: readonly LocalDate[]) =>
-        days.reduce((sum, day) => sum + (totals.get(day) ?? 0), 0);
+        sumOf(days, day => totals.get(day) ?? 0);
 }
 
 /** The records of each of these weeks, in the order given. No other week is read. */

@@ -5,6 +5,7 @@ import {
     type LocalDate,
     weekdayOf,
 } from "../../domain/dates/localDate";
+import { sumOf } from "../../domain/lists/sumOf";
 import type { Random } from "./random";
 import type { Sample, SampleDay } from "./sample";
 
@@ -60,7 +61,7 @@ export function liveDays(
         if (random.chance(0.7) && sleepMinutes > 470) habits.push("sleep");
 
         spell = 0.8 * spell + random.normal(0, 0.14);
-        const lift = done.reduce((sum, habit) => sum + habit.lift, 0);
+        const lift = sumOf(done, habit => habit.lift);
         const mood =
             random.normal(3.35, 0.3) +
             spell +

@@ -1,3 +1,5 @@
+import { sumOf } from "../lists/sumOf";
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 export function toUtf8(text: string): Bytes {
@@ -5,9 +7,7 @@ export function toUtf8(text: string): Bytes {
 }
 
 export function joinBytes(parts: readonly Uint8Array[]): Bytes {
-    const whole = new Uint8Array(
-        parts.reduce((size, part) => size + part.length, 0)
-    );
+    const whole = new Uint8Array(sumOf(parts, part => part.length));
     let offset = 0;
     for (const part of parts) {
         whole.set(part, offset);

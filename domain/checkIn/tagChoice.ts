@@ -6,6 +6,7 @@ import {
     tidyTagName,
 } from "../entities/activityTag";
 import { parseOrRefuse } from "../errors/parseOrRefuse";
+import { countEach } from "../lists/countEach";
 
 const tagNameSchema = z
     .string()
@@ -40,8 +41,7 @@ export function mostUsedFirst(
     tags: readonly ActivityTag[],
     uses: readonly string[]
 ): ActivityTag[] {
-    const counts = new Map<string, number>();
-    const countOf = (id: string) => counts.get(id) ?? 0;
-    for (const id of uses) counts.set(id, countOf(id) + 1);
-    return [...tags].sort((a, b) => countOf(b.id) - countOf(a.id));
+    const counts = countEach(uses);
+    const usesOf = (tag: ActivityTag) => counts.get(tag.id) ?? 0;
+    return [...tags].sort((a, b) => usesOf(b) - usesOf(a));
 }

@@ -1,4 +1,5 @@
 import { countOfEntity } from "../archive/entityWording";
+import { sumOf } from "../lists/sumOf";
 import { countOf, listOf } from "../text/wording";
 import {
     type ExportScope,
@@ -54,9 +55,7 @@ export function summariseScope(
         present.length > TYPES_NAMED + 1
             ? present.slice(0, TYPES_NAMED)
             : present;
-    const rest = present
-        .slice(named.length)
-        .reduce((sum, type) => sum + counts[type], 0);
+    const rest = sumOf(present.slice(named.length), type => counts[type]);
     return {
         isEmpty: false,
         title: titleOf(scope),

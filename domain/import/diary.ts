@@ -1,6 +1,7 @@
 import type { ClockTime, DateRange, LocalDate } from "../dates/localDate";
 import type { Mood, MoodEntry } from "../entities/moodEntry";
 import { Refusal } from "../errors/Refusal";
+import { countEach } from "../lists/countEach";
 import { listOf } from "../text/wording";
 import type { Skipped } from "./skipped";
 
@@ -62,12 +63,13 @@ export function dateQuestionOf({ dateOrder }: Diary): DateQuestion | null {
 
 /** The mood names that only the user can place: numbers in order, then the most used. */
 export function moodQuestionsOf({ rows }: Diary): MoodQuestion[] {
-    const counts = new Map<string, number>();
-    for (const { mood, date } of rows) {
-        if (mood === null || typeof mood === "string" || !hasDate(date))
-            continue;
-        counts.set(mood.unknown, (counts.get(mood.unknown) ?? 0) + 1);
-    }
+    const counts = countEach(
+        rows.flatMap(({ mood, date }) =>
+            mood && typeof mood !== "string" && hasDate(date)
+                ? mood.unknown
+                : []
+        )
+    );
     const rank = ({ name }: MoodQuestion) =>
         Number.isNaN(Number(name)) ? -Number.MAX_VALUE : Number(name);
     return Array.from(counts, ([name, count]) => ({ name, count })).sort(

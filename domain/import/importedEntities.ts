@@ -4,6 +4,7 @@ import {
     type EntityName,
 } from "../archive/entities";
 import { type Progress, stageOf } from "../archive/progress";
+import { sumOf } from "../lists/sumOf";
 
 /** Settings belong to the phone: no file grants Pro or changes the lock. */
 export type ImportedName = Exclude<EntityName, "Settings">;
@@ -45,7 +46,7 @@ export function stagesBySize(
     order: readonly ImportedName[] = IMPORTED_NAMES
 ): [ImportedName, Progress][] {
     const names = order.filter(name => sizeOf(name) > 0);
-    const total = names.reduce((sum, name) => sum + sizeOf(name), 0);
+    const total = sumOf(names, sizeOf);
     let done = 0;
     return names.map(name => {
         const start = done;

@@ -1,6 +1,7 @@
 import type { DateRange } from "../dates/localDate";
 import type { ActivityTag } from "../entities/activityTag";
 import type { MoodEntry } from "../entities/moodEntry";
+import { sumOf } from "../lists/sumOf";
 import { type MoodMix, moodMixOf } from "../mood/moodMix";
 import { streakOn } from "../streak/streak";
 import { spanOf } from "./calendar";
@@ -77,8 +78,8 @@ export function summarise(
             ...ourTags,
             ...plan.ActivityTag.added,
         ]),
-        updated: counted.reduce((sum, each) => sum + each.replaced.length, 0),
-        alreadyPresent: counted.reduce((sum, each) => sum + each.present, 0),
+        updated: sumOf(counted, each => each.replaced.length),
+        alreadyPresent: sumOf(counted, each => each.present),
         changesAnything: Object.values(plan).some(
             each => each.added.length + each.replaced.length > 0
         ),

@@ -77,10 +77,3 @@ function describeEnds(
         ].join(", ")
     );
 }
-
-/** Up to three names, or two and a count of the rest. */
-export function shortList(names: readonly string[]): string {
-    return names.length <= 3
-        ? listOf(names)
-        : listOf([...names.slice(0, 2), countOf(names.length - 2, "other")]);
-}

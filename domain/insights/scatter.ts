@@ -1,6 +1,7 @@
 import { type Finding, isHeadline } from "../patterns/finding";
 import type { HealthValue } from "../patterns/journal";
 import { RULES } from "../patterns/rules";
+import { clamp } from "../statistics/clamp";
 import { mean } from "../statistics/mean";
 import type { PairedDay } from "./evidence";
 import { HEALTH_WORDING } from "./healthWording";
@@ -55,10 +56,7 @@ function endsOfLine(days: readonly PairedDay[], slope: number, ends: number[]) {
     const usualValue = mean(days.map(({ value }) => value)) ?? 0;
     const usualMood = mean(days.map(({ mood }) => mood)) ?? 0;
     return ends.map(end => {
-        const mood = Math.min(
-            5,
-            Math.max(1, usualMood + slope * (end - usualValue))
-        );
+        const mood = clamp(usualMood + slope * (end - usualValue), 1, 5);
         return { value: usualValue + (mood - usualMood) / slope, mood };
     });
 }

@@ -1,4 +1,5 @@
 import { type Mood, MOODS } from "../entities/moodEntry";
+import { sumOf } from "../lists/sumOf";
 import { formatCount, listOf } from "../text/wording";
 import { moodNearest } from "./moodScale";
 
@@ -14,7 +15,7 @@ export function moodMixOf(scores: readonly number[]): MoodMix {
 }
 
 export function totalOf(mix: MoodMix): number {
-    return mix.reduce((total, { count }) => total + count, 0);
+    return sumOf(mix, ({ count }) => count);
 }
 
 /** "3 great, 12 good and 1 low". */

@@ -1,5 +1,6 @@
 import type { LocalDate } from "../dates/localDate";
 import { type Mood, MOODS } from "../entities/moodEntry";
+import { sumOf } from "../lists/sumOf";
 
 /** A day with at least one check-in, and the average of their scores. */
 export type DayMood = { localDate: LocalDate; average: number; count: number };
@@ -16,7 +17,7 @@ export function moodNearest(score: number): Mood {
 
 /** Each day counts once, however many check-ins it has. */
 export function averageOfDays(days: readonly DayMood[]): number {
-    return days.reduce((sum, day) => sum + day.average, 0) / days.length;
+    return sumOf(days, day => day.average) / days.length;
 }
 
 export function moodsByDate(days: readonly DayMood[]): Map<LocalDate, Mood> {

@@ -1,6 +1,6 @@
 import { type LocalDate, toInstant } from "../dates/localDate";
 import type { MoodEntry } from "../entities/moodEntry";
-import { countLeading } from "../statistics/countLeading";
+import { countLeading } from "../lists/countLeading";
 
 /**
  * Someone who installs the app and fills in last week could choose every tag

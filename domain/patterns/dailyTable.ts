@@ -1,5 +1,5 @@
 import { dayNumber, type LocalDate } from "../dates/localDate";
-import { countLeading } from "../statistics/countLeading";
+import { countLeading } from "../lists/countLeading";
 import { type Series, UNKNOWN } from "../statistics/series";
 import { HEALTH_VALUES, type Journal, type ScoredCheckIn } from "./journal";
 

@@ -1,5 +1,6 @@
 import { formatDate } from "../dates/format";
 import type { WeeklyReport } from "../entities/weeklyReport";
+import { sumOf } from "../lists/sumOf";
 import { formatMood } from "../mood/formatMood";
 import { milestoneAfter } from "../streak/milestones";
 import { countOf, formatCount } from "../text/wording";
@@ -23,7 +24,7 @@ export function describeAverage(report: WeeklyReport): string {
 }
 
 export function describeBasis(days: readonly ReportDay[]): string {
-    const checkIns = days.reduce((sum, day) => sum + day.count, 0);
+    const checkIns = sumOf(days, day => day.count);
     const basis = `${countOf(checkIns, "check-in")} on ${countOf(days.length, "day")}.`;
     return checkIns > days.length ? `${basis} Each day counts once.` : basis;
 }

@@ -1,3 +1,4 @@
+import { clamp } from "./clamp";
 import { isKnown, type Series } from "./series";
 
 /** Totals over the days on which both x and y are known. */
@@ -36,7 +37,7 @@ export function pearson({ n, x, y, xx, yy, xy }: PairSums): number | null {
     const bothVary = spreadX > ROUNDING * xx && spreadY > ROUNDING * yy;
     if (!bothVary) return null;
     const r = (xy - (x * y) / n) / Math.sqrt(spreadX * spreadY);
-    return Math.max(-1, Math.min(1, r));
+    return clamp(r, -1, 1);
 }
 
 /** Pearson's r of two series, with 0 where it is undefined. */

@@ -1,5 +1,7 @@
+import { sumOf } from "../lists/sumOf";
+
 /** Null for an empty list. */
 export function mean(values: readonly number[]): number | null {
     if (values.length === 0) return null;
-    return values.reduce((total, value) => total + value) / values.length;
+    return sumOf(values, value => value) / values.length;
 }

@@ -17,3 +17,10 @@ export function listOf(items: readonly string[]): string {
 export function capitalise(text: string): string {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Up to three names, or two and a count of the rest. */
+export function shortList(names: readonly string[]): string {
+    return names.length <= 3
+        ? listOf(names)
+        : listOf([...names.slice(0, 2), countOf(names.length - 2, "other")]);
+}

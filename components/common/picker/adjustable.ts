@@ -1,4 +1,5 @@
 import type { ViewProps } from "react-native";
+import { clamp } from "../../../domain/statistics/clamp";
 
 type Options = {
     label: string;
@@ -28,7 +29,7 @@ export function adjustable({
     onChange,
 }: Options): ViewProps {
     const move = (steps: number) =>
-        onChange(Math.min(max, Math.max(min, value + steps * step)));
+        onChange(clamp(value + steps * step, min, max));
     return {
         accessible: true,
         tabIndex: 0,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius } from "../../../constants/layout";
+import { clamp } from "../../../domain/statistics/clamp";
 
 type Props = {
     label: string;
@@ -10,7 +11,7 @@ type Props = {
 };
 
 export function ProgressBar({ label, fraction, color = colors.mint }: Props) {
-    const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+    const percent = Math.round(clamp(fraction, 0, 1) * 100);
     return (
         <View
             accessible

@@ -1,6 +1,8 @@
 import JSZip from "jszip";
 import { type Bytes, joinBytes } from "../../archive/bytes";
 import type { Progress } from "../../archive/progress";
+import { sumOf } from "../../lists/sumOf";
+import { clamp } from "../../statistics/clamp";
 
 /** Of zipped output. */
 const BYTES_PER_STEP = 32_768;
@@ -17,15 +19,14 @@ export function zipFiles(
         zip.file(name, bytes, { date });
         return bytes.length;
     });
-    const total = sizes.reduce((sum, size) => sum + size, 0);
+    const total = sumOf(sizes, size => size);
 
     /** JSZip's percent gives each file the same weight, whatever its size. */
     function shareOfBytes(percent: number) {
         const filesDone = (percent / 100) * sizes.length;
-        const done = sizes.reduce(
-            (sum, size, index) =>
-                sum + size * Math.min(1, Math.max(0, filesDone - index)),
-            0
+        const done = sumOf(
+            sizes,
+            (size, index) => size * clamp(filesDone - index, 0, 1)
         );
         return done / total;
     }

@@ -1,6 +1,7 @@
 import type { Conversation } from "../../entities/conversation";
 import type { Message } from "../../entities/message";
 import type { Entities } from "../../archive/entities";
+import { countEach } from "../../lists/countEach";
 import type { ImportedName, ImportedRecords } from "../importedEntities";
 import type { Incoming } from "../incoming";
 import {
@@ -22,9 +23,7 @@ import {
 
 /** An export of some dates can hold only part of a conversation. */
 function recounter(messages: readonly Message[]) {
-    const counts = new Map<string, number>();
-    for (const { conversationId } of messages)
-        counts.set(conversationId, (counts.get(conversationId) ?? 0) + 1);
+    const counts = countEach(messages.map(each => each.conversationId));
     return (conversation: Conversation) =>
         withValues(conversation, {
             messageCount: counts.get(conversation.id) ?? 0,

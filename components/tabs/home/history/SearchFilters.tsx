@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
 import type { CheckInFilter } from "../../../../database/repositories/moodEntries";
-import { toggled } from "../../../../domain/checkIn/toggled";
+import { toggled } from "../../../../domain/lists/toggled";
 import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
 import { Chip } from "../../../common/chip/Chip";
 import { ChipGroup } from "../../../common/chip/ChipGroup";

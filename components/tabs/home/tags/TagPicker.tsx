@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { addTag } from "../../../../actions/checkIn/tags";
-import { toggled } from "../../../../domain/checkIn/toggled";
 import { TAG_NAME_LIMIT } from "../../../../domain/entities/activityTag";
+import { toggled } from "../../../../domain/lists/toggled";
 import { useAction } from "../../../../hooks/app/useAction";
 import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
 import { Chip } from "../../../common/chip/Chip";

@@ -8,7 +8,7 @@ import {
     headlineDetail,
     headlineTitle,
 } from "../../../../domain/insights/patternWording";
-import { shortList } from "../../../../domain/insights/periodWording";
+import { shortList } from "../../../../domain/text/wording";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { Row } from "../../../common/rows/Row";
