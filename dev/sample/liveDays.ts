@@ -1,9 +1,10 @@
 import {
     addDays,
+    dayNumber,
     eachDay,
+    isWeekend,
     lastDays,
     type LocalDate,
-    weekdayOf,
 } from "../../domain/dates/localDate";
 import { sumOf } from "../../domain/lists/sumOf";
 import type { Random } from "./random";
@@ -50,10 +51,8 @@ export function liveDays(
     let carried = 0;
 
     return eachDay(lastDays(size.days, addDays(today, -1))).map(date => {
-        const isWeekend = weekdayOf(date) % 6 === 0;
-        const done = HABITS.filter(habit =>
-            random.chance(isWeekend ? habit.weekend : habit.weekday)
-        );
+        const kind = isWeekend(dayNumber(date)) ? "weekend" : "weekday";
+        const done = HABITS.filter(habit => random.chance(habit[kind]));
         const habits = done.map(habit => habit.name);
         if (random.chance(habits.includes("exercise") ? 0.7 : 0.12))
             habits.push("outdoors");

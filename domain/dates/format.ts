@@ -68,3 +68,8 @@ export function formatTime(time: ClockTime, uses24Hours: boolean): string {
     const { hour } = partsOfTime(time);
     return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "am" : "pm"}`;
 }
+
+export function formatSpan({ from, to }: DateRange): string {
+    const days = from === to ? [from] : [from, to];
+    return days.map(day => formatDate(day, "medium")).join(" to ");
+}

@@ -14,6 +14,7 @@ export type DateRange = { from: LocalDate; to: LocalDate };
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 export const MONDAY = 1;
 
 const DATE_FORMAT = "YYYY-MM-DD";
@@ -65,6 +66,11 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
 /** 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(date: LocalDate): number {
     return new Date(date).getUTCDay();
+}
+
+/** Takes a day number. Day 0 was a Thursday, so days 2 and 3 were a weekend. */
+export function isWeekend(day: number): boolean {
+    return (((day - 2) % 7) + 7) % 7 < 2;
 }
 
 /** Quotas and reports run Monday to Sunday; only calendars pass another day. */

@@ -1,7 +1,7 @@
 import { type ClockTime, clockTimeOf, partsOfTime } from "./localDate";
 
 export const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const withinDay = (minutes: number) =>
     (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
@@ -11,17 +11,20 @@ function sinceMidnight(time: ClockTime): number {
     return hour * MINUTES_PER_HOUR + minute;
 }
 
+export function timeAfterMidnight(minutes: number): ClockTime {
+    return clockTimeOf(
+        Math.floor(minutes / MINUTES_PER_HOUR),
+        minutes % MINUTES_PER_HOUR
+    );
+}
+
 /** Forwards round the clock, past midnight if need be. */
 export function minutesBetween(from: ClockTime, to: ClockTime): number {
     return withinDay(sinceMidnight(to) - sinceMidnight(from));
 }
 
 export function timeBefore(time: ClockTime, minutes: number): ClockTime {
-    const result = withinDay(sinceMidnight(time) - minutes);
-    return clockTimeOf(
-        Math.floor(result / MINUTES_PER_HOUR),
-        result % MINUTES_PER_HOUR
-    );
+    return timeAfterMidnight(withinDay(sinceMidnight(time) - minutes));
 }
 
 /** "45 min", "7 h" or "6 h 20 min". */

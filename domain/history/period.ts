@@ -3,7 +3,6 @@ import {
     addDays,
     addMonths,
     type DateRange,
-    eachDay,
     type LocalDate,
     monthOf,
     weekOf,
@@ -44,26 +43,5 @@ export function periodTitle(
     return formatDate(
         range.from,
         period === "month" ? "monthYearShort" : "year"
-    );
-}
-
-/** The whole weeks that cover a range, each as its seven days. */
-export function calendarWeeks(
-    { from, to }: DateRange,
-    firstWeekday: number
-): LocalDate[][] {
-    const days = eachDay({
-        from: weekOf(from, firstWeekday).from,
-        to: weekOf(to, firstWeekday).to,
-    });
-    return Array.from({ length: days.length / 7 }, (_, week) =>
-        days.slice(week * 7, week * 7 + 7)
-    );
-}
-
-/** The first day of each month in the date's year. */
-export function monthsOfYear(date: LocalDate): LocalDate[] {
-    return Array.from({ length: 12 }, (_, month) =>
-        addMonths(yearOf(date).from, month)
     );
 }

@@ -1,10 +1,10 @@
 import { toByteArray } from "base64-js";
 import { z } from "zod";
 import type { Progress } from "../archive/progress";
+import { calendarDate } from "../dates/calendar";
 import { clockTimeOf } from "../dates/localDate";
 import { MOODS } from "../entities/moodEntry";
 import { Refusal } from "../errors/Refusal";
-import { calendarDate } from "./calendar";
 import { type Diary, type DiaryRow, inEveryOrder } from "./diary";
 import { mapInSteps } from "./inSteps";
 import { noteFrom } from "./notes";

@@ -1,6 +1,5 @@
 import { countOfEntity } from "../archive/entityWording";
-import { formatDate } from "../dates/format";
-import type { DateRange, LocalDate } from "../dates/localDate";
+import type { LocalDate } from "../dates/localDate";
 import { countOf } from "../text/wording";
 import type { ImportedName } from "./importedEntities";
 import type { FileContents } from "./readFile";
@@ -22,11 +21,6 @@ export function additionsIn({ added }: ImportSummary): string[] {
         countOfEntity(name, added[name])
     );
     return added.CoachMemory ? [...counted, "the coach's memory"] : counted;
-}
-
-export function formatSpan({ from, to }: DateRange): string {
-    const days = from === to ? [from] : [from, to];
-    return days.map(day => formatDate(day, "medium")).join(" to ");
 }
 
 /** What a user should know before importing, beyond the counts. */

@@ -1,10 +1,10 @@
+import { spanOf } from "../dates/calendar";
 import type { DateRange } from "../dates/localDate";
 import type { ActivityTag } from "../entities/activityTag";
 import type { MoodEntry } from "../entities/moodEntry";
 import { sumOf } from "../lists/sumOf";
 import { type MoodMix, moodMixOf } from "../mood/moodMix";
 import { streakOn } from "../streak/streak";
-import { spanOf } from "./calendar";
 import { IMPORTED_NAMES, type ImportedName } from "./importedEntities";
 import type { ImportPlan } from "./merge/changes";
 import type { Skipped } from "./skipped";

@@ -1,3 +1,4 @@
+import { isWeekend } from "../dates/localDate";
 import { type Centred, centre } from "../statistics/centre";
 import { correlation } from "../statistics/correlation";
 import type { Series } from "../statistics/series";
@@ -19,9 +20,6 @@ export type RecentDays = {
     /** Compares each day with those around it, which takes out the seasons. */
     centre(series: Series): Centred;
 };
-
-/** Day 0 was a Thursday, so the first weekend was days 2 and 3. */
-const isWeekend = (day: number) => (((day - 2) % 7) + 7) % 7 < 2;
 
 export function recentDaysOf(table: DailyTable): RecentDays {
     const end = table.days.length;

@@ -1,9 +1,15 @@
-import { addDays, type LocalDate, MONDAY, weekdayOf } from "../dates/localDate";
+import {
+    addDays,
+    DAYS_PER_WEEK,
+    type LocalDate,
+    MONDAY,
+    weekdayOf,
+} from "../dates/localDate";
 import type { WeeklyReport } from "../entities/weeklyReport";
 import { averageOfDays } from "../mood/moodScale";
 import { streakOn } from "../streak/streak";
 import { rankTags } from "./rankTags";
-import { DAYS_PER_WEEK, tidyScore, type WeekRecords } from "./week";
+import { tidyScore, type WeekRecords } from "./week";
 
 export function weekBefore(monday: LocalDate): LocalDate {
     return addDays(monday, -DAYS_PER_WEEK);

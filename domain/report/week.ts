@@ -1,8 +1,6 @@
 import type { LocalDate } from "../dates/localDate";
 import type { DayMood } from "../mood/moodScale";
 
-export const DAYS_PER_WEEK = 7;
-
 /** A tag on any of a day's check-ins marks the day. */
 export type ReportDay = DayMood & { tagIds: string[] };
 

@@ -1,8 +1,7 @@
 import { formatDate } from "../dates/format";
-import { weekdayOf } from "../dates/localDate";
+import { dayNumber, DAYS_PER_WEEK, isWeekend } from "../dates/localDate";
 import { averageOfDays, type DayMood, moodNearest } from "../mood/moodScale";
 import { listOf } from "../text/wording";
-import { DAYS_PER_WEEK } from "./week";
 
 /** A report's title, and a question to reflect on that fits it. */
 export type WeekStory = { title: string; question: string };
@@ -16,7 +15,7 @@ const isHard = (score: number) => ["low", "awful"].includes(moodNearest(score));
 const isHardDay = (day: DayMood) => isHard(day.average);
 const isBrightDay = (day: DayMood) =>
     ["good", "great"].includes(moodNearest(day.average));
-const isWeekend = (day: DayMood) => [6, 0].includes(weekdayOf(day.localDate));
+const isWeekendDay = (day: DayMood) => isWeekend(dayNumber(day.localDate));
 const nameOf = (day: DayMood) => formatDate(day.localDate, "weekday");
 const namesOf = (days: readonly DayMood[]) => listOf(days.map(nameOf));
 
@@ -57,8 +56,8 @@ function climbedBack({ days, lowest }: Shape) {
 }
 
 function hasBrighterWeekend({ days }: Shape) {
-    const weekend = days.filter(isWeekend);
-    const weekdays = days.filter(day => !isWeekend(day));
+    const weekend = days.filter(isWeekendDay);
+    const weekdays = days.filter(day => !isWeekendDay(day));
     return (
         weekend.length === 2 &&
         weekend.every(day =>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
+import { calendarWeeks } from "../../../domain/dates/calendar";
 import {
     formatDate,
     formatDay,
@@ -11,7 +12,6 @@ import {
     isWithin,
     type LocalDate,
 } from "../../../domain/dates/localDate";
-import { calendarWeeks } from "../../../domain/history/period";
 import { moodsByDate } from "../../../domain/mood/moodScale";
 import { useServices, useToday } from "../../../hooks/app/contexts";
 import { useDayMoods } from "../../../hooks/records/useCheckIns";

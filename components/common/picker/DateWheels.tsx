@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { monthsOfYear } from "../../../domain/dates/calendar";
 import {
     type DatePart,
     partOf,
@@ -6,7 +7,6 @@ import {
 } from "../../../domain/dates/dateParts";
 import { formatDate } from "../../../domain/dates/format";
 import { type LocalDate, monthOf } from "../../../domain/dates/localDate";
-import { monthsOfYear } from "../../../domain/history/period";
 import { useToday } from "../../../hooks/app/contexts";
 import { Wheel } from "./Wheel";
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
+import { formatSpan } from "../../../domain/dates/format";
 import type { DateOrder, DateQuestion } from "../../../domain/import/diary";
-import { formatSpan } from "../../../domain/import/remarks";
 import type { ImportWork } from "../../../hooks/import/useImportWork";
 import { Frog } from "../../common/art/Frog";
 import { Button } from "../../common/buttons/Button";

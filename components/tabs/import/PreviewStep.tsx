@@ -1,9 +1,6 @@
+import { formatSpan } from "../../../domain/dates/format";
 import type { FileContents } from "../../../domain/import/readFile";
-import {
-    additionsIn,
-    formatSpan,
-    remarksOn,
-} from "../../../domain/import/remarks";
+import { additionsIn, remarksOn } from "../../../domain/import/remarks";
 import type { Skipped } from "../../../domain/import/skipped";
 import type { ImportSummary } from "../../../domain/import/summary";
 import { capitalise, formatCount, listOf } from "../../../domain/text/wording";

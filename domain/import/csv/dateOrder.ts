@@ -1,4 +1,4 @@
-import { spanOf } from "../calendar";
+import { spanOf } from "../../dates/calendar";
 import {
     DATE_ORDERS,
     type DateOrder,

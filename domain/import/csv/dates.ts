@@ -1,5 +1,5 @@
+import { calendarDate } from "../../dates/calendar";
 import { addDays, type LocalDate } from "../../dates/localDate";
-import { calendarDate } from "../calendar";
 import { DATE_ORDERS, type DateReadings, inEveryOrder } from "../diary";
 import { fold } from "../text";
 import { monthNamed } from "./monthNames";

@@ -1,6 +1,5 @@
 import { type ClockTime, clockTimeOf } from "../../dates/localDate";
-
-const MINUTES_PER_DAY = 1440;
+import { MINUTES_PER_DAY, timeAfterMidnight } from "../../dates/minutes";
 
 const MORNING = /^(?:a\.? ?m\.?|vorm\.|上午|早上|清晨|凌晨|午前|오전)$/;
 const AFTERNOON = /^(?:p\.? ?m\.?|nachm\.|中午|下午|傍晚|晚上|午後|오후)$/;
@@ -15,7 +14,7 @@ function timeAt(fractionOfDay: number): ClockTime {
         Math.round(fractionOfDay * MINUTES_PER_DAY),
         MINUTES_PER_DAY - 1
     );
-    return clockTimeOf(Math.floor(minutes / 60), minutes % 60);
+    return timeAfterMidnight(minutes);
 }
 
 /** The clock time in folded text, as written: a zone after it moves nothing. */

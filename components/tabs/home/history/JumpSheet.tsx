@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { monthsOfYear } from "../../../../domain/dates/calendar";
 import { formatDate } from "../../../../domain/dates/format";
 import type { DateRange, LocalDate } from "../../../../domain/dates/localDate";
-import { monthsOfYear, stepBy } from "../../../../domain/history/period";
+import { stepBy } from "../../../../domain/history/period";
 import { useToday } from "../../../../hooks/app/contexts";
 import { Button } from "../../../common/buttons/Button";
 import { Sheet } from "../../../common/overlay/Sheet";

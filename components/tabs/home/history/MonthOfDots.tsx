@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { colors, moodColors } from "../../../../constants/colors";
 import { spacing } from "../../../../constants/layout";
+import { calendarWeeks } from "../../../../domain/dates/calendar";
 import { formatDate } from "../../../../domain/dates/format";
 import {
     type DateRange,
     isWithin,
     type LocalDate,
 } from "../../../../domain/dates/localDate";
-import { calendarWeeks } from "../../../../domain/history/period";
 import {
     averageOfDays,
     type DayMood,

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
+import { monthsOfYear } from "../../../../domain/dates/calendar";
 import {
     type DateRange,
     isWithin,
     type LocalDate,
     monthOf,
 } from "../../../../domain/dates/localDate";
-import { monthsOfYear } from "../../../../domain/history/period";
 import type { DayMood } from "../../../../domain/mood/moodScale";
 import { countOf } from "../../../../domain/text/wording";
 import { Text } from "../../../common/text/Text";

@@ -1,4 +1,11 @@
-import type { DateRange, LocalDate } from "../dates/localDate";
+import {
+    addMonths,
+    type DateRange,
+    eachDay,
+    type LocalDate,
+    weekOf,
+    yearOf,
+} from "./localDate";
 
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2099;
@@ -25,4 +32,25 @@ export function spanOf(dates: Iterable<LocalDate>): DateRange | null {
         if (date > span.to) span.to = date;
     }
     return span;
+}
+
+/** The whole weeks that cover a range, each as its seven days. */
+export function calendarWeeks(
+    { from, to }: DateRange,
+    firstWeekday: number
+): LocalDate[][] {
+    const days = eachDay({
+        from: weekOf(from, firstWeekday).from,
+        to: weekOf(to, firstWeekday).to,
+    });
+    return Array.from({ length: days.length / 7 }, (_, week) =>
+        days.slice(week * 7, week * 7 + 7)
+    );
+}
+
+/** The first day of each month in the date's year. */
+export function monthsOfYear(date: LocalDate): LocalDate[] {
+    return Array.from({ length: 12 }, (_, month) =>
+        addMonths(yearOf(date).from, month)
+    );
 }
