@@ -1,9 +1,9 @@
 import { recoveryCode } from "../../database/repositories/backupState";
 import { sealBackup } from "../../domain/archive/backupEnvelope";
-import { noProgress, stageOf } from "../../domain/archive/progress";
 import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
 import { Refusal } from "../../domain/errors/Refusal";
 import { EVERYTHING } from "../../domain/export/scope";
+import { noProgress, stageOf } from "../../domain/work/progress";
 import type { Context } from "../context";
 import { buildExport } from "../export/buildExport";
 

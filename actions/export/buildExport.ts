@@ -1,21 +1,17 @@
 import type { Queries } from "../../database/database";
-import { listRowIds, readRows } from "../../database/repositories/exportPages";
-import {
-    noProgress,
-    type Progress,
-    stageOf,
-} from "../../domain/archive/progress";
+import { listRowIds, readRows } from "../../database/repositories/recordPages";
 import { BLANK_WRITING } from "../../domain/archive/writing";
 import { toLocalDate } from "../../domain/dates/localDate";
 import { createCsvWriter } from "../../domain/export/csv/csvWriter";
 import { createJsonWriter } from "../../domain/export/jsonWriter";
-import { pagesOf } from "../../domain/export/pages";
 import {
     entitiesIn,
     type ExportScope,
     isComplete,
 } from "../../domain/export/scope";
 import type { ExportFormat, ExportWriter } from "../../domain/export/writer";
+import { pagesOf } from "../../domain/work/pages";
+import { noProgress, type Progress, stageOf } from "../../domain/work/progress";
 import type { OutgoingFile } from "../../services/files/files";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";

@@ -1,5 +1,5 @@
-import type { Progress } from "../../domain/archive/progress";
 import { Refusal } from "../../domain/errors/Refusal";
+import type { Progress } from "../../domain/work/progress";
 import type { Context } from "../context";
 import { readAccess } from "../pro/readAccess";
 import { buildExport, type ExportRequest } from "./buildExport";

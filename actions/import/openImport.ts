@@ -3,7 +3,6 @@ import {
     isBackup,
     openBackup,
 } from "../../domain/archive/backupEnvelope";
-import { noProgress } from "../../domain/archive/progress";
 import {
     parseRecoveryCode,
     RECOVERY_CODE_LENGTH,
@@ -12,6 +11,7 @@ import { toLocalDate } from "../../domain/dates/localDate";
 import { Refusal } from "../../domain/errors/Refusal";
 import { type FileContents, readFile } from "../../domain/import/readFile";
 import { FileTooLarge, isTooLarge } from "../../domain/import/sizeLimit";
+import { noProgress } from "../../domain/work/progress";
 import type { PickedFile } from "../../services/files/files";
 import type { Context } from "../context";
 

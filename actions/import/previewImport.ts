@@ -1,7 +1,7 @@
-import { noProgress, stageOf } from "../../domain/archive/progress";
 import type { Answers } from "../../domain/import/diary";
 import { type Incoming, incomingFromDiary } from "../../domain/import/incoming";
 import type { ImportSummary } from "../../domain/import/summary";
+import { noProgress, stageOf } from "../../domain/work/progress";
 import type { Context } from "../context";
 import { compareWithJournal } from "./compareWithJournal";
 import type { ImportSource } from "./openImport";

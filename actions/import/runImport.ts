@@ -3,19 +3,15 @@ import {
     insertRecords,
     replaceRecords,
 } from "../../database/repositories/importedRecords";
-import {
-    noProgress,
-    type Progress,
-    stageOf,
-} from "../../domain/archive/progress";
 import { toLocalDate } from "../../domain/dates/localDate";
 import type { ImportedName } from "../../domain/import/importedEntities";
-import { inSteps } from "../../domain/import/inSteps";
 import {
     type ImportPlan,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
 import type { Celebration } from "../../domain/streak/milestones";
+import { inSteps } from "../../domain/work/inSteps";
+import { noProgress, type Progress, stageOf } from "../../domain/work/progress";
 import { adoptRecoveryCode } from "../backup/adoptRecoveryCode";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";

@@ -5,16 +5,16 @@ import {
     deleteRecords,
     replaceRecords,
 } from "../../database/repositories/importedRecords";
-import { noProgress, type Progress } from "../../domain/archive/progress";
 import {
     IMPORTED_NAMES,
     type ImportedName,
 } from "../../domain/import/importedEntities";
-import { inSteps } from "../../domain/import/inSteps";
 import {
     type ImportPlan,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
+import { inSteps } from "../../domain/work/inSteps";
+import { noProgress, type Progress } from "../../domain/work/progress";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
 import type { ImportReceipt } from "./runImport";

@@ -5,12 +5,12 @@ import {
     shownHeadlines,
 } from "../../database/repositories/insights";
 import { toLocalDate } from "../../domain/dates/localDate";
+import { withoutUnfinishedSteps } from "../../domain/health/healthDays";
 import {
     type PatternReport,
     reportPatterns,
 } from "../../domain/insights/patternReport";
 import { withBackDatedDays } from "../../domain/patterns/backDating";
-import { withoutUnfinishedSteps } from "../../domain/patterns/finishedHealth";
 import type { Context } from "../context";
 
 /**

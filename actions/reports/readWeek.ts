@@ -8,11 +8,14 @@ import { readWeekRecords } from "../../database/repositories/weekRecords";
 import { type LocalDate, weekOf } from "../../domain/dates/localDate";
 import type { HealthDaily } from "../../domain/entities/healthDaily";
 import type { WeeklyReport } from "../../domain/entities/weeklyReport";
-import { type RankedTag, rankTags } from "../../domain/report/rankTags";
-import { weekBefore } from "../../domain/report/reviseReports";
-import type { ReportDay } from "../../domain/report/week";
-import { tellWeek, type WeekStory } from "../../domain/report/weekStory";
-import { streakThrough, type WeekStreak } from "../../domain/report/weekStreak";
+import { type RankedTag, rankTags } from "../../domain/reports/rankTags";
+import { weekBefore } from "../../domain/reports/reviseReports";
+import type { ReportDay } from "../../domain/reports/week";
+import { tellWeek, type WeekStory } from "../../domain/reports/weekStory";
+import {
+    streakThrough,
+    type WeekStreak,
+} from "../../domain/reports/weekStreak";
 import {
     refreshWeeklyReports,
     type ReportContext,

@@ -10,7 +10,7 @@ import {
 } from "../../database/repositories/weeklyReports";
 import { readWeekRecords } from "../../database/repositories/weekRecords";
 import { toLocalDate, weekOf } from "../../domain/dates/localDate";
-import { reviseReports, weekBefore } from "../../domain/report/reviseReports";
+import { reviseReports, weekBefore } from "../../domain/reports/reviseReports";
 import type { Clock } from "../../services/clock/clock";
 
 export type ReportContext = { db: Queries; clock: Clock };

@@ -1,7 +1,7 @@
 import { and, count, eq, type SQL, sql } from "drizzle-orm";
 import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
 import { sumOf } from "../../domain/lists/sumOf";
-import type { ReportDay, WeekRecords } from "../../domain/report/week";
+import type { ReportDay, WeekRecords } from "../../domain/reports/week";
 import type { Queries } from "../database";
 import { isAmong } from "../isAmong";
 import {

@@ -10,3 +10,6 @@ export const healthDailySchema = z.object({
 });
 
 export type HealthDaily = z.infer<typeof healthDailySchema>;
+
+export const HEALTH_VALUES = ["steps", "sleepMinutes", "restingHr"] as const;
+export type HealthValue = (typeof HEALTH_VALUES)[number];

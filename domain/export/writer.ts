@@ -1,6 +1,6 @@
 import type { Bytes } from "../archive/bytes";
 import type { Entities, EntityName } from "../archive/entities";
-import type { Progress } from "../archive/progress";
+import type { Progress } from "../work/progress";
 
 export type ExportFormat = "csv" | "json";
 

@@ -5,9 +5,11 @@ import {
     type LocalDate,
     toInstant,
 } from "../dates/localDate";
-import type { HealthDaily } from "../entities/healthDaily";
-import { withoutUnfinishedSteps } from "../patterns/finishedHealth";
-import { HEALTH_VALUES, type HealthValue } from "../patterns/journal";
+import {
+    HEALTH_VALUES,
+    type HealthDaily,
+    type HealthValue,
+} from "../entities/healthDaily";
 
 export type DailyValues = Map<LocalDate, number>;
 export type TimeSpan = { start: Date; end: Date };
@@ -65,4 +67,14 @@ export function changedHealthDays(
             ? [merged]
             : [];
     });
+}
+
+/** Today's steps are still being counted, so they would look like a slow day. */
+export function withoutUnfinishedSteps(
+    days: readonly HealthDaily[],
+    today: LocalDate
+): HealthDaily[] {
+    return days.map(day =>
+        day.localDate < today ? day : { ...day, steps: null }
+    );
 }

@@ -1,12 +1,12 @@
 import { toByteArray } from "base64-js";
 import { z } from "zod";
-import type { Progress } from "../archive/progress";
 import { calendarDate } from "../dates/calendar";
 import { clockTimeOf } from "../dates/localDate";
 import { MOODS } from "../entities/moodEntry";
 import { Refusal } from "../errors/Refusal";
+import { mapInSteps } from "../work/inSteps";
+import type { Progress } from "../work/progress";
 import { type Diary, type DiaryRow, inEveryOrder } from "./diary";
-import { mapInSteps } from "./inSteps";
 import { noteFrom } from "./notes";
 import { decodeText } from "./text";
 

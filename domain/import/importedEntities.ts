@@ -3,8 +3,8 @@ import {
     ENTITY_NAMES,
     type EntityName,
 } from "../archive/entities";
-import { type Progress, stageOf } from "../archive/progress";
 import { sumOf } from "../lists/sumOf";
+import { type Progress, stageOf } from "../work/progress";
 
 /** Settings belong to the phone: no file grants Pro or changes the lock. */
 export type ImportedName = Exclude<EntityName, "Settings">;

@@ -1,11 +1,11 @@
 import { toInstant } from "../dates/localDate";
 import { type ActivityTag, tagKey, tidyTagName } from "../entities/activityTag";
 import type { MoodEntry } from "../entities/moodEntry";
-import type { Progress } from "../archive/progress";
 import { scoreOf } from "../mood/moodScale";
+import { mapInSteps } from "../work/inSteps";
+import type { Progress } from "../work/progress";
 import { type Answers, type Diary, settleDiary } from "./diary";
 import { type ImportedRecords, noRecords } from "./importedEntities";
-import { mapInSteps } from "./inSteps";
 import type { Skipped } from "./skipped";
 
 /** Whatever the file was, it comes down to this before it meets the journal. */

@@ -6,9 +6,10 @@ import {
     FORMAT_VERSION,
     NEWER_FILE_MESSAGE,
 } from "../archive/format";
-import type { Progress } from "../archive/progress";
 import { Refusal } from "../errors/Refusal";
 import { scoreOf } from "../mood/moodScale";
+import { mapInSteps } from "../work/inSteps";
+import type { Progress } from "../work/progress";
 import {
     type ImportedName,
     keyOf,
@@ -16,7 +17,6 @@ import {
     stagesBySize,
 } from "./importedEntities";
 import type { Incoming } from "./incoming";
-import { mapInSteps } from "./inSteps";
 import type { SkipReason } from "./skipped";
 
 /** Without their writing these are empty shells. */

@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { noProgress } from "../archive/progress";
+import { noProgress } from "../work/progress";
 import { readFile } from "./readFile";
 
 jest.mock("../archive/format", () => ({

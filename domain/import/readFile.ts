@@ -1,6 +1,6 @@
-import type { Progress } from "../archive/progress";
 import type { LocalDate } from "../dates/localDate";
 import { Refusal } from "../errors/Refusal";
+import type { Progress } from "../work/progress";
 import { readCsv } from "./csv/readCsv";
 import { isDaylioBackup, readDaylioBackup } from "./daylioBackup";
 import type { Diary } from "./diary";

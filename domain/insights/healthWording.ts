@@ -1,5 +1,5 @@
 import { formatMinutes, MINUTES_PER_HOUR } from "../dates/minutes";
-import type { HealthValue } from "../patterns/journal";
+import type { HealthValue } from "../entities/healthDaily";
 import { countOf, formatCount } from "../text/wording";
 
 type HealthWording = {

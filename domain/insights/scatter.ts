@@ -1,5 +1,5 @@
+import type { HealthValue } from "../entities/healthDaily";
 import { type Finding, isHeadline } from "../patterns/finding";
-import type { HealthValue } from "../patterns/journal";
 import { RULES } from "../patterns/rules";
 import { clamp } from "../statistics/clamp";
 import { mean } from "../statistics/mean";

@@ -3,7 +3,7 @@ import {
     BUILT_IN_TAGS,
     tagLabel,
 } from "../entities/activityTag";
-import { HEALTH_VALUES, type HealthValue } from "../patterns/journal";
+import { HEALTH_VALUES, type HealthValue } from "../entities/healthDaily";
 import { HEALTH_WORDING } from "./healthWording";
 
 /** A tag or a health value. `phrase` is its name inside a sentence. */

@@ -1,7 +1,8 @@
 import { dayNumber, type LocalDate } from "../dates/localDate";
+import { HEALTH_VALUES } from "../entities/healthDaily";
 import { countLeading } from "../lists/countLeading";
 import { type Series, UNKNOWN } from "../statistics/series";
-import { HEALTH_VALUES, type Journal, type ScoredCheckIn } from "./journal";
+import type { Journal, ScoredCheckIn } from "./journal";
 
 /** Most tags are on few days, so a tag lists its rows instead of its values. */
 export type TagFactor = {

@@ -2,9 +2,6 @@ import type { LocalDate } from "../dates/localDate";
 import type { HealthDaily } from "../entities/healthDaily";
 import type { MoodEntry } from "../entities/moodEntry";
 
-export const HEALTH_VALUES = ["steps", "sleepMinutes", "restingHr"] as const;
-export type HealthValue = (typeof HEALTH_VALUES)[number];
-
 export type ScoredCheckIn = Pick<
     MoodEntry,
     "localDate" | "moodScore" | "tagIds"

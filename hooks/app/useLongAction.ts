@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 import type { Context } from "../../actions/context";
-import { type Progress, progressTo } from "../../domain/archive/progress";
+import { type Progress, progressTo } from "../../domain/work/progress";
 import type { Services } from "../../services/services";
 import { useAction } from "./useAction";
 

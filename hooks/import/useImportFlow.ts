@@ -12,7 +12,6 @@ import {
 } from "../../actions/import/previewImport";
 import { type ImportReceipt, runImport } from "../../actions/import/runImport";
 import { undoImport } from "../../actions/import/undoImport";
-import { type Progress, stageOf } from "../../domain/archive/progress";
 import type { Mood } from "../../domain/entities/moodEntry";
 import {
     type DateOrder,
@@ -23,6 +22,7 @@ import {
     NO_ANSWERS,
 } from "../../domain/import/diary";
 import type { Skipped } from "../../domain/import/skipped";
+import { type Progress, stageOf } from "../../domain/work/progress";
 import { toast } from "../app/toast";
 import { useImportWork, type WorkContext } from "./useImportWork";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Context } from "../../actions/context";
-import type { Progress } from "../../domain/archive/progress";
+import type { Progress } from "../../domain/work/progress";
 import { useLongAction } from "../app/useLongAction";
 
 export type WorkContext = Context<"files" | "cipher" | "clock" | "ids">;

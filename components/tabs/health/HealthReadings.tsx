@@ -1,6 +1,6 @@
 import { formatRelativeDay } from "../../../domain/dates/format";
+import { HEALTH_VALUES } from "../../../domain/entities/healthDaily";
 import { HEALTH_WORDING } from "../../../domain/insights/healthWording";
-import { HEALTH_VALUES } from "../../../domain/patterns/journal";
 import { countOf } from "../../../domain/text/wording";
 import { useServices, useToday } from "../../../hooks/app/contexts";
 import { useHealthSync } from "../../../hooks/health/useHealthSync";

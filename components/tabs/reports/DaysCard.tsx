@@ -4,8 +4,8 @@ import {
     type LocalDate,
     weekOf,
 } from "../../../domain/dates/localDate";
-import { describeBasis } from "../../../domain/report/reportWording";
-import type { ReportDay } from "../../../domain/report/week";
+import { describeBasis } from "../../../domain/reports/reportWording";
+import type { ReportDay } from "../../../domain/reports/week";
 import { Card } from "../../common/card/Card";
 import { WeekdayBars } from "../../common/charts/WeekdayBars";
 import { Text } from "../../common/text/Text";

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { Week } from "../../../actions/reports/readWeek";
 import { spacing } from "../../../constants/layout";
 import { moodShown } from "../../../domain/mood/formatMood";
-import { describeAverage } from "../../../domain/report/reportWording";
+import { describeAverage } from "../../../domain/reports/reportWording";
 import { useIsLargeText } from "../../../hooks/app/contexts";
 import { LivingFrog } from "../../common/art/LivingFrog";
 import { Text } from "../../common/text/Text";

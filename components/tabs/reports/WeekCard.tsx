@@ -6,7 +6,7 @@ import { spacing } from "../../../constants/layout";
 import { formatWeek } from "../../../domain/dates/format";
 import { weekOf } from "../../../domain/dates/localDate";
 import { formatMood, moodShown } from "../../../domain/mood/formatMood";
-import { describeAverage } from "../../../domain/report/reportWording";
+import { describeAverage } from "../../../domain/reports/reportWording";
 import { useToday } from "../../../hooks/app/contexts";
 import { Card } from "../../common/card/Card";
 import { Pill } from "../../common/chip/Pill";

@@ -1,6 +1,8 @@
-import type { HealthDaily } from "../../../domain/entities/healthDaily";
+import {
+    HEALTH_VALUES,
+    type HealthDaily,
+} from "../../../domain/entities/healthDaily";
 import { HEALTH_WORDING } from "../../../domain/insights/healthWording";
-import { HEALTH_VALUES } from "../../../domain/patterns/journal";
 import { mean } from "../../../domain/statistics/mean";
 import { countOf } from "../../../domain/text/wording";
 import { HEALTH_LOOKS } from "../../common/icon/healthLooks";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
-import { describeStreak } from "../../../domain/report/reportWording";
-import type { WeekStreak } from "../../../domain/report/weekStreak";
+import { describeStreak } from "../../../domain/reports/reportWording";
+import type { WeekStreak } from "../../../domain/reports/weekStreak";
 import { milestonesWithin } from "../../../domain/streak/milestones";
 import { useIsLargeText } from "../../../hooks/app/contexts";
 import { Lily } from "../../common/art/Lily";

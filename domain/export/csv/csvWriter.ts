@@ -1,12 +1,12 @@
 import { toUtf8 } from "../../archive/bytes";
 import type { Entities, EntityName } from "../../archive/entities";
-import { type Progress, stageOf } from "../../archive/progress";
 import { toLocalDate } from "../../dates/localDate";
 import type { ActivityTag } from "../../entities/activityTag";
 import type { Conversation } from "../../entities/conversation";
 import type { HealthDaily } from "../../entities/healthDaily";
-import { withoutUnfinishedSteps } from "../../patterns/finishedHealth";
-import { pagesOf } from "../pages";
+import { withoutUnfinishedSteps } from "../../health/healthDays";
+import { pagesOf } from "../../work/pages";
+import { type Progress, stageOf } from "../../work/progress";
 import type { ExportScope } from "../scope";
 import type { ExportWriter } from "../writer";
 import { answerSheet, programmeSheet } from "./cbtSheets";

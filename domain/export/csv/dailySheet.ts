@@ -4,11 +4,11 @@ import {
     type LocalDate,
 } from "../../dates/localDate";
 import { type ActivityTag, tagKey } from "../../entities/activityTag";
-import type { HealthDaily } from "../../entities/healthDaily";
+import { HEALTH_VALUES, type HealthDaily } from "../../entities/healthDaily";
 import type { MoodEntry } from "../../entities/moodEntry";
 import { withBackDatedDays } from "../../patterns/backDating";
 import { toDailyTable, valuesOf } from "../../patterns/dailyTable";
-import { HEALTH_VALUES, type ScoredCheckIn } from "../../patterns/journal";
+import type { ScoredCheckIn } from "../../patterns/journal";
 import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {

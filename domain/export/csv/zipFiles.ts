@@ -1,8 +1,8 @@
 import JSZip from "jszip";
 import { type Bytes, joinBytes } from "../../archive/bytes";
-import type { Progress } from "../../archive/progress";
 import { sumOf } from "../../lists/sumOf";
 import { clamp } from "../../statistics/clamp";
+import type { Progress } from "../../work/progress";
 
 /** Of zipped output. */
 const BYTES_PER_STEP = 32_768;

@@ -1,9 +1,9 @@
 import dayjs from "dayjs";
 import fc from "fast-check";
-import { noProgress } from "../../archive/progress";
 import { addDays, clockTimeOf } from "../../dates/localDate";
 import { MOODS } from "../../entities/moodEntry";
 import { scoreOf } from "../../mood/moodScale";
+import { noProgress } from "../../work/progress";
 import { settleDiary } from "../diary";
 import { readCsv } from "./readCsv";
 

@@ -1,4 +1,4 @@
-import { noProgress } from "../../archive/progress";
+import { noProgress } from "../../work/progress";
 import { dateQuestionOf, moodQuestionsOf, settleDiary } from "../diary";
 import { readCsv } from "./readCsv";
 import { MAX_ROWS } from "./table";

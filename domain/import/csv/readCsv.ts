@@ -1,7 +1,7 @@
-import { type Progress, stageOf } from "../../archive/progress";
 import type { LocalDate } from "../../dates/localDate";
+import { mapInSteps } from "../../work/inSteps";
+import { type Progress, stageOf } from "../../work/progress";
 import { type Diary, hasDate } from "../diary";
-import { mapInSteps } from "../inSteps";
 import { cellsOf, formatOf } from "./columns";
 import { findDateOrder } from "./dateOrder";
 import { moodReader } from "./moods";

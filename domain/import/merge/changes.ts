@@ -1,5 +1,5 @@
 import type { Entities } from "../../archive/entities";
-import type { Progress } from "../../archive/progress";
+import type { Progress } from "../../work/progress";
 import { type ImportedName, keyOf, stagesBySize } from "../importedEntities";
 
 /** What an import does to one kind of record. */

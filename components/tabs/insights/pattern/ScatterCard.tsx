@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { colors, moodColors } from "../../../../constants/colors";
+import type { HealthValue } from "../../../../domain/entities/healthDaily";
 import { type Mood, MOODS } from "../../../../domain/entities/moodEntry";
 import type { PairedDay } from "../../../../domain/insights/evidence";
 import { HEALTH_WORDING } from "../../../../domain/insights/healthWording";
 import { scatterOf } from "../../../../domain/insights/scatter";
 import { moodNearest } from "../../../../domain/mood/moodScale";
 import type { Finding } from "../../../../domain/patterns/finding";
-import type { HealthValue } from "../../../../domain/patterns/journal";
 import { countOf } from "../../../../domain/text/wording";
 import { useWidth } from "../../../../hooks/app/useWidth";
 import { MoodPlot } from "../../../common/charts/MoodPlot";

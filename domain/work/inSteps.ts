@@ -1,5 +1,5 @@
-import type { Progress } from "../archive/progress";
-import { pagesOf } from "../export/pages";
+import { pagesOf } from "./pages";
+import type { Progress } from "./progress";
 
 /** Works through a long list a page at a time, so the screen keeps drawing. */
 export async function inSteps<Item>(
