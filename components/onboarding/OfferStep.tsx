@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
 import { spacing } from "../../constants/layout";
 import { useBackButton } from "../../hooks/app/useBackButton";
 import { FrogOnPad } from "../common/art/FrogOnPad";
 import { Button } from "../common/buttons/Button";
-import { SettlesFirst } from "../common/buttons/SettlesFirst";
 import { HeaderBar } from "../common/header/HeaderBar";
 import { Screen } from "../common/screen/Screen";
 import { EmptyState } from "../common/states/EmptyState";
@@ -51,7 +50,7 @@ export function OfferStep({
                 />
             }
             footer={
-                <SettlesFirst>
+                <View>
                     <Button {...offer} style={styles.offer} />
                     <Button
                         label="Not now"
@@ -59,7 +58,7 @@ export function OfferStep({
                         small
                         onPress={onNext}
                     />
-                </SettlesFirst>
+                </View>
             }
         >
             <EmptyState

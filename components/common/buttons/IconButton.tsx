@@ -14,6 +14,7 @@ type Props = {
     color?: string;
     size?: number;
     disabled?: boolean;
+    repeats?: boolean;
 };
 
 export function IconButton({

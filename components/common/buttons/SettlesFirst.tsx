@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { DOUBLE_TAP_MS } from "../../../hooks/app/lastTap";
 
 type Props = { children: ReactNode };
 
-const DOUBLE_TAP_MS = 350;
-
 /**
- * Takes no taps for a moment after it appears. Where buttons follow each other
- * in one spot, a double tap would otherwise skip a step.
+ * Takes no taps for a moment after it appears. For buttons that arrive when
+ * work ends, in the spot where a finger may be on its way to Stop.
  */
 export function SettlesFirst({ children }: Props) {
     const [isSettled, setIsSettled] = useState(false);

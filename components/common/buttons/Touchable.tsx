@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+    type GestureResponderEvent,
     Pressable,
     type PressableProps,
     type StyleProp,
@@ -7,11 +8,14 @@ import {
     type ViewStyle,
 } from "react-native";
 import { useServices } from "../../../hooks/app/contexts";
+import { noteTap } from "../../../hooks/app/lastTap";
 
 type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
     /** What a screen reader calls it. */
     label: string;
     onPress: () => void;
+    /** Meant to be tapped quickly again and again, like a pager's arrow. */
+    repeats?: boolean;
     style?: StyleProp<ViewStyle>;
     children?: ReactNode;
 };
@@ -23,14 +27,18 @@ export function Touchable({
     label,
     role = "button",
     onPress,
+    repeats,
     style,
     ...rest
 }: Props) {
     const { haptics } = useServices();
     const isChoice = CHOICE_ROLES.includes(role);
 
-    function press() {
+    function press(event?: GestureResponderEvent) {
+        // A key press has no position.
+        const y = event?.nativeEvent.pageY;
         if (isChoice) haptics.tick();
+        else if (y && !repeats) noteTap(y);
         onPress();
     }
 

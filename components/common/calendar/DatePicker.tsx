@@ -26,6 +26,7 @@ export function DatePicker({ value, onChange }: Props) {
         <Card style={styles.card}>
             <View style={styles.header}>
                 <IconButton
+                    repeats
                     icon="chevron-left"
                     label="Previous month"
                     onPress={() => turn(-1)}
@@ -39,6 +40,7 @@ export function DatePicker({ value, onChange }: Props) {
                     {formatDate(month.from, "monthYear")}
                 </Text>
                 <IconButton
+                    repeats
                     icon="chevron-right"
                     label="Next month"
                     disabled={month.to >= today}

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { colors } from "../../../constants/colors";
 import { sizes } from "../../../constants/layout";
 import { useIsConcealed } from "../../../hooks/app/contexts";
+import { TapShield } from "../buttons/TapShield";
 
 type Props = {
     label: string;
@@ -32,6 +33,7 @@ export function Overlay({ label, onClose, onPressOutside, children }: Props) {
             <GestureHandlerRootView style={styles.root}>
                 <View style={styles.column} onAccessibilityEscape={onClose}>
                     {children}
+                    <TapShield />
                 </View>
                 <Animated.View
                     entering={FadeIn.duration(150)}

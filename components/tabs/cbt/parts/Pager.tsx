@@ -19,6 +19,7 @@ export function Pager({ thing, title, detail, age, count, onChange }: Props) {
     return (
         <View style={styles.pager}>
             <IconButton
+                repeats
                 icon="chevron-left"
                 label={`Earlier ${thing}`}
                 disabled={age === count - 1}
@@ -33,6 +34,7 @@ export function Pager({ thing, title, detail, age, count, onChange }: Props) {
                 </Text>
             </View>
             <IconButton
+                repeats
                 icon="chevron-right"
                 label={`Later ${thing}`}
                 disabled={age === 0}

@@ -70,12 +70,14 @@ export function PeriodPager({
                     <Icon name="chevron-down" />
                 </Touchable>
                 <IconButton
+                    repeats
                     icon="chevron-left"
                     color={colors.textSoft}
                     label={`Previous ${period}`}
                     onPress={() => onTurn(-1)}
                 />
                 <IconButton
+                    repeats
                     icon="chevron-right"
                     color={colors.textSoft}
                     label={`Next ${period}`}

@@ -38,6 +38,7 @@ export function PromptCard({ type, onUse }: Props) {
                 </Text>
             </Touchable>
             <IconButton
+                repeats
                 icon="autorenew"
                 label="Another prompt"
                 color={color}
