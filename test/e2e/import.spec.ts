@@ -7,10 +7,8 @@ import { testContext } from "../builders/context";
 import { exportJson } from "../builders/importing";
 import { storeRecords } from "../builders/records";
 import { nodeCipher } from "../fakes/nodeCipher";
-import type { AppDriver } from "./support/AppDriver";
-import { pickFile } from "./support/importing";
+import { openImport, pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
-import { openYourData } from "./support/yourData";
 
 const TEN_DAYS = eachDay(lastDays(10, "2027-01-20"));
 const TEN_DAY_TABLE = ["date,mood", ...TEN_DAYS.map(day => `${day},4`)].join(
@@ -20,16 +18,11 @@ const TEN_DAY_TABLE = ["date,mood", ...TEN_DAYS.map(day => `${day},4`)].join(
 const fixture = (name: string) =>
     readFileSync(join(__dirname, "../fixtures/imports", name));
 
-async function goToImport(app: AppDriver) {
-    await openYourData(app);
-    await app.tap(/^Import a file/);
-}
-
 test("ten imported days carry on the streak at once, with no celebration", async ({
     app,
 }) => {
     await app.open();
-    await goToImport(app);
+    await openImport(app);
     await app.expectAccessible();
     await pickFile(app, TEN_DAY_TABLE);
     await expect(app.text("11 Jan 2027 to 20 Jan 2027")).toBeVisible();
@@ -43,7 +36,7 @@ test("ten imported days carry on the streak at once, with no celebration", async
     await app.tap("Save check-in");
     await expect(app.text("11-day streak")).toBeVisible();
 
-    await goToImport(app);
+    await openImport(app);
     await pickFile(app, TEN_DAY_TABLE);
     await expect(app.heading("Nothing new to add")).toBeVisible();
     await expect(app.text("7 days in a row")).toHaveCount(0);
@@ -53,7 +46,7 @@ test("asks about four mood names, keeps all seven rows, and can undo", async ({
     app,
 }) => {
     await app.open();
-    await goToImport(app);
+    await openImport(app);
     await pickFile(app, fixture("daylio-custom-moods.csv"));
     await expect(app.button("4 left to match")).toBeDisabled();
     await app.expectAccessible();
@@ -88,7 +81,7 @@ test("explains a wrong file, skipped rows and a failed write", async ({
     app,
 }) => {
     await app.open();
-    await goToImport(app);
+    await openImport(app);
     await pickFile(app, Buffer.from("\uFEFFdate,mood", "utf16le"));
     await expect(app.text(/save it as “CSV UTF-8”/)).toBeVisible();
     await app.tap("OK");
@@ -113,7 +106,7 @@ test("explains a wrong file, skipped rows and a failed write", async ({
 
 test("asks whether the day or the month comes first", async ({ app }) => {
     await app.open();
-    await goToImport(app);
+    await openImport(app);
     await pickFile(app, "Date;Mood\n03/04/2024;5\n03/05/2024;2");
     await expect(app.button("Continue")).toBeDisabled();
     await app.expectAccessible();

@@ -1,4 +1,10 @@
 import type { AppDriver } from "./AppDriver";
+import { openYourData } from "./yourData";
+
+export async function openImport(app: AppDriver) {
+    await openYourData(app);
+    await app.tap(/^Import a file/);
+}
 
 /** Hands the Import screen a file, as the phone's picker would. */
 export async function pickFile(app: AppDriver, contents: string | Uint8Array) {
