@@ -1,4 +1,4 @@
-import type { Answers } from "../../domain/import/diary";
+import type { ImportAnswers } from "../../domain/import/diary";
 import { type Incoming, incomingFromDiary } from "../../domain/import/incoming";
 import type { ImportSummary } from "../../domain/import/summary";
 import { noProgress, stageOf } from "../../domain/work/progress";
@@ -16,7 +16,7 @@ export type ImportPreview = {
 export async function previewImport(
     { db, ids }: Context<"ids">,
     source: ImportSource,
-    answers: Answers,
+    answers: ImportAnswers,
     progress = noProgress
 ): Promise<ImportPreview> {
     const converting = source.kind === "diary" ? 0.5 : 0;

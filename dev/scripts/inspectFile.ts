@@ -11,9 +11,9 @@ import type { Mood } from "../../domain/entities/moodEntry";
 import { Refusal } from "../../domain/errors/Refusal";
 import { EVERYTHING } from "../../domain/export/scope";
 import {
-    type Answers,
     type DateOrder,
     type Diary,
+    type ImportAnswers,
     moodQuestionsOf,
     NO_ANSWERS,
 } from "../../domain/import/diary";
@@ -45,7 +45,7 @@ async function open(context: Context, path: string, code?: string) {
     return unlockImport({ ...context, cipher: nodeCipher }, source, code);
 }
 
-function answersFor(diary: Diary, options: InspectOptions): Answers {
+function answersFor(diary: Diary, options: InspectOptions): ImportAnswers {
     const moods = new Map<string, Mood>();
     for (const { name } of moodQuestionsOf(diary)) {
         const mood = options.moods?.get(name) ?? options.otherMoods;

@@ -14,7 +14,7 @@ const LONGEST_WAKING = 120 * MS_PER_MINUTE;
  * From the noon before to the noon after. Cut at midnight, the first night
  * would lose its evening, and the last evening would pass for a sleep of its own.
  */
-export function sleepWindow({ from, to }: DateRange): TimeSpan {
+export function noonsAround({ from, to }: DateRange): TimeSpan {
     return {
         start: toInstant(addDays(from, -1), "12:00"),
         end: toInstant(addDays(to, 1), "12:00"),

@@ -42,12 +42,12 @@ export type Diary = {
     unreadTimes: number;
 };
 
-export type Answers = {
+export type ImportAnswers = {
     dateOrder: DateOrder | null;
     moods: ReadonlyMap<string, Mood>;
 };
 
-export const NO_ANSWERS: Answers = { dateOrder: null, moods: new Map() };
+export const NO_ANSWERS: ImportAnswers = { dateOrder: null, moods: new Map() };
 
 export function inEveryOrder(date: LocalDate | null): DateReadings {
     return { "day-first": date, "month-first": date, "year-first": date };
@@ -77,7 +77,7 @@ export function moodQuestionsOf({ rows }: Diary): MoodQuestion[] {
     );
 }
 
-function settleOrder({ dateOrder }: Diary, answers: Answers): DateOrder {
+function settleOrder({ dateOrder }: Diary, answers: ImportAnswers): DateOrder {
     if (typeof dateOrder === "string") return dateOrder;
     if (answers.dateOrder) return answers.dateOrder;
     throw new Refusal(
@@ -86,7 +86,7 @@ function settleOrder({ dateOrder }: Diary, answers: Answers): DateOrder {
 }
 
 /** Refuses while a question is open, since nothing is ever guessed. */
-export function settleDiary(diary: Diary, answers: Answers) {
+export function settleDiary(diary: Diary, answers: ImportAnswers) {
     const order = settleOrder(diary, answers);
     const open = moodQuestionsOf(diary).filter(
         ({ name }) => !answers.moods.has(name)

@@ -4,7 +4,7 @@ import type { MoodEntry } from "../entities/moodEntry";
 import { scoreOf } from "../mood/moodScale";
 import { mapInSteps } from "../work/inSteps";
 import type { Progress } from "../work/progress";
-import { type Answers, type Diary, settleDiary } from "./diary";
+import { type Diary, type ImportAnswers, settleDiary } from "./diary";
 import { type ImportedRecords, noRecords } from "./importedEntities";
 import type { Skipped } from "./skipped";
 
@@ -22,11 +22,11 @@ const TIME_IF_NONE = "12:00";
 
 export async function incomingFromDiary(
     diary: Diary,
-    answers: Answers,
+    answers: ImportAnswers,
     nextId: () => string,
     progress: Progress
 ): Promise<Incoming> {
-    const { checkIns, skipped } = settleDiary(diary, answers);
+    const { checkIns: rows, skipped } = settleDiary(diary, answers);
     const madeIds = new Set<string>();
     const tags = new Map<string, ActivityTag>();
 
@@ -52,12 +52,12 @@ export async function incomingFromDiary(
         return tag.id;
     }
 
-    const entries = await mapInSteps(checkIns, progress, checkIn => {
-        const { localDate, localTime, mood, intensity, note, own } = checkIn;
+    const checkIns = await mapInSteps(rows, progress, row => {
+        const { localDate, localTime, mood, intensity, note, own } = row;
         const createdAt =
             own?.createdAt ??
             toInstant(localDate, localTime ?? TIME_IF_NONE).toISOString();
-        const entry: MoodEntry = {
+        const checkIn: MoodEntry = {
             id: own?.id ?? makeId(),
             createdAt,
             localDate,
@@ -69,18 +69,18 @@ export async function incomingFromDiary(
             note,
             updatedAt: own?.updatedAt ?? createdAt,
         };
-        const tagIds = checkIn.tags.flatMap(name => tagIdFor(name, entry));
-        return { ...entry, tagIds: [...new Set(tagIds)] };
+        const tagIds = row.tags.flatMap(name => tagIdFor(name, checkIn));
+        return { ...checkIn, tagIds: [...new Set(tagIds)] };
     });
 
     return {
         records: {
             ...noRecords(),
             ActivityTag: [...tags.values()],
-            MoodEntry: entries,
+            MoodEntry: checkIns,
         },
         madeIds,
-        hasNotes: entries.some(entry => entry.note !== null),
+        hasNotes: checkIns.some(checkIn => checkIn.note !== null),
         skipped,
     };
 }

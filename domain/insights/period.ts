@@ -28,7 +28,7 @@ export type DayAverage = { date: LocalDate; average: number | null };
 export type TagAverage = { tag: ActivityTag; average: number; days: number };
 
 /** In every average a day counts once, however many check-ins it has. */
-export type Period = {
+export type PeriodSummary = {
     length: PeriodLength;
     /** Every day of the period, oldest first. */
     days: DayAverage[];
@@ -66,7 +66,7 @@ export function summarisePeriod(
     { checkIns, tags }: RecentRecords,
     length: PeriodLength,
     today: LocalDate
-): Period {
+): PeriodSummary {
     const range = lastDays(length, today);
     const entries = during(range, checkIns);
     const { dates, mood, factors } = toDailyTable({ entries, tags });

@@ -1,11 +1,14 @@
 import { formatDate } from "../dates/format";
 import { formatMood, formatSigned } from "../mood/formatMood";
 import { capitalise, countOf, listOf } from "../text/wording";
-import { isRepeated, type Period } from "./period";
+import { isRepeated, type PeriodSummary } from "./period";
 import { phraseOf } from "./subject";
 
 /** A day or two must not pass for the whole period before. */
-export function describeChange({ change, length }: Period): string | null {
+export function describeChange({
+    change,
+    length,
+}: PeriodSummary): string | null {
     if (!change) return null;
     const amount = formatSigned(change.amount);
     const before =
@@ -17,7 +20,7 @@ export function describeChange({ change, length }: Period): string | null {
         : `${amount} on ${before}`;
 }
 
-export function describeMix({ mix }: Period): string {
+export function describeMix({ mix }: PeriodSummary): string {
     const most = Math.max(...mix.map(({ count }) => count));
     const moods = mix
         .filter(({ count }) => count === most)
@@ -30,7 +33,7 @@ export function describeMix({ mix }: Period): string {
         : `You felt ${listOf(moods)} most often.`;
 }
 
-export function describeRhythm({ weekdays }: Period): string {
+export function describeRhythm({ weekdays }: PeriodSummary): string {
     const logged = weekdays.flatMap(({ date, average, days }) =>
         average === null
             ? []
@@ -44,7 +47,7 @@ export function describeRhythm({ weekdays }: Period): string {
     return ends ? `${ends}.` : "No one day of the week stands out.";
 }
 
-export function describeTagAverages({ tags }: Period): string {
+export function describeTagAverages({ tags }: PeriodSummary): string {
     if (tags.length === 0)
         return "Add tags to a check-in to see the mood that comes with each.";
     const ends = describeEnds(

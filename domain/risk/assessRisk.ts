@@ -20,7 +20,7 @@ import {
     SUICIDAL_THOUGHTS,
     WISH_TO_BE_DEAD,
 } from "../../data/risk/suicide";
-import { BREAK } from "./patterns";
+import { BREAK } from "./matchers";
 import { type Found, phraseFinder } from "./phraseFinder";
 import { readWords } from "./readWords";
 

@@ -3,16 +3,16 @@ import {
     anyOf,
     comesNext,
     gap,
+    type Matcher,
     oneWordOf,
     optional,
-    type Pattern,
     sequence,
     wordLike,
-} from "./patterns";
+} from "./matchers";
 
 const SYMBOL = /<[^>]+>|\.\.\.|[a-z0-9]+(?:\/[a-z0-9]+)*|\S/g;
 
-const wordLists = new Map<string, Pattern>([
+const wordLists = new Map<string, Matcher>([
     ["number", wordLike(/^\d+$/)],
     ["ten or more", wordLike(/^([1-9]\d|ten|fifteen|(twen|thir|for|fif)ty)$/)],
     ["thousands", wordLike(/^([3-9]|\d{2,})\d{3}$/)],
@@ -21,24 +21,24 @@ const wordLists = new Map<string, Pattern>([
 /** Phrases are written with capitals and apostrophes, and matched without. */
 export const plain = (phrase: string) => phrase.toLowerCase().replace(/'/g, "");
 
-function wordList(name: string): Pattern {
+function wordList(name: string): Matcher {
     const known = wordLists.get(name);
     if (known) return known;
     const entry = Object.entries(WORD_LISTS).find(
         ([key]) => plain(key) === name
     );
     if (!entry) throw new Error(`No word list is called <${name}>`);
-    const pattern = parsePhrase(entry[1]);
-    wordLists.set(name, pattern);
-    return pattern;
+    const matcher = parsePhrase(entry[1]);
+    wordLists.set(name, matcher);
+    return matcher;
 }
 
 /** Reads the notation that data/risk/README.md describes. */
-export function parsePhrase(phrase: string): Pattern {
+export function parsePhrase(phrase: string): Matcher {
     const symbols = plain(phrase).match(SYMBOL) ?? [];
     let next = 0;
 
-    function readOptions(closer?: string): Pattern {
+    function readOptions(closer?: string): Matcher {
         const options = [];
         do {
             const parts = [readPart()];
@@ -49,7 +49,7 @@ export function parsePhrase(phrase: string): Pattern {
         return anyOf(options);
     }
 
-    function readPart(): Pattern {
+    function readPart(): Matcher {
         const symbol = symbols[next++] ?? "";
         switch (symbol) {
             case "(":

@@ -1,5 +1,5 @@
+import { BREAK, fileByOpener, type Matcher, type Words } from "./matchers";
 import { parsePhrase } from "./notation";
-import { BREAK, fileByOpener, type Pattern, type Words } from "./patterns";
 
 export type Found<Label> = {
     label: Label;
@@ -10,7 +10,7 @@ export type Found<Label> = {
 
 type PhraseLists<Label extends string> = Record<Label, readonly string[]>;
 
-type Phrase<Label> = Pattern & { label: Label; phrase: string };
+type Phrase<Label> = Matcher & { label: Label; phrase: string };
 
 const parseAll = <Label extends string>(lists: PhraseLists<Label>) =>
     (Object.keys(lists) as Label[]).flatMap(label =>

@@ -6,8 +6,8 @@ import {
     NOT_TYPOS,
     SPELLINGS,
 } from "../../data/risk/spellings";
+import { BREAK, type Words } from "./matchers";
 import { plain } from "./notation";
-import { BREAK, type Words } from "./patterns";
 import { phraseFinder } from "./phraseFinder";
 
 const listed = (words: string) => words.trim().split(/\s+/);

@@ -19,7 +19,7 @@ import {
     type TimeSpan,
     toHealthDays,
 } from "../../domain/health/healthDays";
-import { sleepMinutesByDay, sleepWindow } from "../../domain/health/sleep";
+import { noonsAround, sleepMinutesByDay } from "../../domain/health/sleep";
 import type { HealthSource } from "./health";
 
 const RECORD_TYPES = ["Steps", "SleepSession", "RestingHeartRate"] as const;
@@ -81,7 +81,7 @@ function timeAsleep(session: RecordResult<"SleepSession">): TimeSpan[] {
 }
 
 async function readSleep(range: DateRange): Promise<DailyValues> {
-    const timeRangeFilter = between(sleepWindow(range));
+    const timeRangeFilter = between(noonsAround(range));
     const sessions: RecordResult<"SleepSession">[] = [];
     let pageToken: string | undefined;
     do {

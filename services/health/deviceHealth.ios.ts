@@ -12,7 +12,7 @@ import {
     midnightsAround,
     toHealthDays,
 } from "../../domain/health/healthDays";
-import { sleepMinutesByDay, sleepWindow } from "../../domain/health/sleep";
+import { noonsAround, sleepMinutesByDay } from "../../domain/health/sleep";
 import type { HealthSource } from "./health";
 
 const STEPS = {
@@ -62,7 +62,7 @@ async function readStatistic(
 }
 
 async function readSleep(range: DateRange): Promise<DailyValues> {
-    const { start, end } = sleepWindow(range);
+    const { start, end } = noonsAround(range);
     const samples = await queryCategorySamples(SLEEP, {
         // Zero means all of them.
         limit: 0,

@@ -1,12 +1,12 @@
 import type { PatternReport } from "../../../domain/insights/patternReport";
-import type { Period } from "../../../domain/insights/period";
+import type { PeriodSummary } from "../../../domain/insights/period";
 import { SectionTitle } from "../../common/text/SectionTitle";
 import { Correlations } from "./patterns/Correlations";
 import { Headlines } from "./patterns/Headlines";
 import { MixAndRhythm } from "./period/MixAndRhythm";
 import { TagAveragesCard } from "./period/TagAveragesCard";
 
-type Props = { period: Period; report: PatternReport };
+type Props = { period: PeriodSummary; report: PatternReport };
 
 /** Everything below the chart, for those who may see it. */
 export function FullInsights({ period, report }: Props) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
 import type { PatternReport } from "../../../domain/insights/patternReport";
-import type { Period } from "../../../domain/insights/period";
+import type { PeriodSummary } from "../../../domain/insights/period";
 import { describeLocked } from "../../../domain/insights/searchWording";
 import { RULES } from "../../../domain/patterns/rules";
 import { CalmShortcuts } from "../../crisis/CalmShortcuts";
@@ -10,7 +10,7 @@ import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";
 import { MixAndRhythm } from "./period/MixAndRhythm";
 
-type Props = { period: Period; report: PatternReport };
+type Props = { period: PeriodSummary; report: PatternReport };
 
 /** The user's own charts, blurred, behind a true account of what Pro would show. */
 export function LockedInsights({ period, report }: Props) {

@@ -1,4 +1,4 @@
-import type { Period } from "../../../../domain/insights/period";
+import type { PeriodSummary } from "../../../../domain/insights/period";
 import {
     describeMix,
     describeRhythm,
@@ -7,7 +7,7 @@ import { MoodDonut } from "../../../common/charts/MoodDonut";
 import { WeekdayBars } from "../../../common/charts/WeekdayBars";
 import { TitledCard } from "../TitledCard";
 
-type Props = { period: Period };
+type Props = { period: PeriodSummary };
 
 export function MixAndRhythm({ period }: Props) {
     return (

@@ -1,12 +1,15 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { notableTags, type Period } from "../../../../domain/insights/period";
+import {
+    notableTags,
+    type PeriodSummary,
+} from "../../../../domain/insights/period";
 import { describeTagAverages } from "../../../../domain/insights/periodWording";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { TitledCard } from "../TitledCard";
 import { TagAverageRow } from "./TagAverageRow";
 
-type Props = { period: Period };
+type Props = { period: PeriodSummary };
 
 export function TagAveragesCard({ period }: Props) {
     const [showsAll, setShowsAll] = useState(false);

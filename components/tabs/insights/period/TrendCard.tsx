@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../../../constants/colors";
 import { sizes, spacing } from "../../../../constants/layout";
 import type { LocalDate } from "../../../../domain/dates/localDate";
-import type { Period } from "../../../../domain/insights/period";
+import type { PeriodSummary } from "../../../../domain/insights/period";
 import { describeChange } from "../../../../domain/insights/periodWording";
 import { formatMood } from "../../../../domain/mood/formatMood";
 import { Frog } from "../../../common/art/Frog";
@@ -15,7 +15,7 @@ import { Text } from "../../../common/text/Text";
 import { DayLink } from "../DayLink";
 import { type Plot, TrendChart } from "./TrendChart";
 
-type Props = { period: Period; plot: Plot; showsChange: boolean };
+type Props = { period: PeriodSummary; plot: Plot; showsChange: boolean };
 
 export function TrendCard({ period, plot, showsChange }: Props) {
     const { length, days, average } = period;

@@ -8,8 +8,8 @@ import { formatDate } from "../../../../domain/dates/format";
 import type { LocalDate } from "../../../../domain/dates/localDate";
 import type {
     DayAverage,
-    Period,
     PeriodLength,
+    PeriodSummary,
 } from "../../../../domain/insights/period";
 import { trendOf } from "../../../../domain/insights/trend";
 import { describeMood } from "../../../../domain/mood/formatMood";
@@ -24,7 +24,7 @@ import { trendPaths } from "./trendPaths";
 export type Plot = ReturnType<typeof useWidth>;
 
 type Props = {
-    period: Period;
+    period: PeriodSummary;
     plot: Plot;
     chosen: DayAverage | undefined;
     onChoose: (date: LocalDate) => void;
@@ -138,7 +138,7 @@ export function TrendChart({ period, plot, chosen, onChoose }: Props) {
     );
 }
 
-function ticksOf({ days, length }: Period) {
+function ticksOf({ days, length }: PeriodSummary) {
     const last = length - 1;
     const isWeek = length === 7;
     const marked = [0, Math.floor(last / 2), last];

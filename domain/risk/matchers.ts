@@ -3,7 +3,7 @@ export const BREAK = "^";
 
 export type Words = readonly string[];
 
-export type Pattern = {
+export type Matcher = {
     /** The words that a match can start with. Null when it could be any. */
     openers: Words | null;
     /** False when a text with only these words cannot hold a match. */
@@ -15,14 +15,14 @@ export type Pattern = {
 const NOWHERE: readonly number[] = [];
 const NEEDS_NO_WORD = { openers: null, isPossibleWith: () => true };
 
-export const oneWordOf = (openers: Words): Pattern => ({
+export const oneWordOf = (openers: Words): Matcher => ({
     openers,
     isPossibleWith: vocabulary => openers.some(word => vocabulary.has(word)),
     reach: (words, from) =>
         openers.includes(words[from] ?? "") ? [from + 1] : NOWHERE,
 });
 
-export const wordLike = (shape: RegExp): Pattern => ({
+export const wordLike = (shape: RegExp): Matcher => ({
     ...NEEDS_NO_WORD,
     reach: (words, from) =>
         shape.test(words[from] ?? "") ? [from + 1] : NOWHERE,
@@ -30,7 +30,7 @@ export const wordLike = (shape: RegExp): Pattern => ({
 
 type GapOptions = { least: number; most: number; crossesBreaks?: boolean };
 
-export const gap = ({ least, most, crossesBreaks }: GapOptions): Pattern => ({
+export const gap = ({ least, most, crossesBreaks }: GapOptions): Matcher => ({
     ...NEEDS_NO_WORD,
     reach(words, from) {
         const ends = [];
@@ -42,19 +42,19 @@ export const gap = ({ least, most, crossesBreaks }: GapOptions): Pattern => ({
     },
 });
 
-export const optional = (pattern: Pattern): Pattern => ({
+export const optional = (matcher: Matcher): Matcher => ({
     ...NEEDS_NO_WORD,
-    reach: (words, from) => union([from], pattern.reach(words, from)),
+    reach: (words, from) => union([from], matcher.reach(words, from)),
 });
 
-/** Takes no words: only asks whether the pattern comes next. */
-export const comesNext = (pattern: Pattern, isWanted: boolean): Pattern => ({
+/** Takes no words: only asks whether the matcher comes next. */
+export const comesNext = (matcher: Matcher, isWanted: boolean): Matcher => ({
     ...NEEDS_NO_WORD,
     reach: (words, from) =>
-        pattern.reach(words, from).length > 0 === isWanted ? [from] : NOWHERE,
+        matcher.reach(words, from).length > 0 === isWanted ? [from] : NOWHERE,
 });
 
-const followedBy = (first: Pattern, rest: Pattern): Pattern => ({
+const followedBy = (first: Matcher, rest: Matcher): Matcher => ({
     openers: first.openers,
     isPossibleWith: vocabulary =>
         rest.isPossibleWith(vocabulary) && first.isPossibleWith(vocabulary),
@@ -66,21 +66,21 @@ const followedBy = (first: Pattern, rest: Pattern): Pattern => ({
     },
 });
 
-export const sequence = (parts: Pattern[]): Pattern =>
+export const sequence = (parts: Matcher[]): Matcher =>
     parts.reduceRight((rest, first) => followedBy(first, rest));
 
-/** Gives the patterns that can start at a word, for the price of one look-up. */
-export function fileByOpener<Filed extends Pattern>(patterns: Filed[]) {
-    const unfiled = patterns.filter(pattern => !pattern.openers);
+/** Gives the matchers that can start at a word, for the price of one look-up. */
+export function fileByOpener<Filed extends Matcher>(matchers: Filed[]) {
+    const unfiled = matchers.filter(matcher => !matcher.openers);
     const filed = new Map<string | undefined, Filed[]>();
     const opening = (word?: string) => filed.get(word) ?? unfiled;
-    for (const pattern of patterns)
-        for (const word of new Set(pattern.openers))
-            filed.set(word, opening(word).concat(pattern));
+    for (const matcher of matchers)
+        for (const word of new Set(matcher.openers))
+            filed.set(word, opening(word).concat(matcher));
     return opening;
 }
 
-export function anyOf(options: Pattern[]): Pattern {
+export function anyOf(options: Matcher[]): Matcher {
     if (options.length === 1 && options[0]) return options[0];
     const opening = fileByOpener(options);
     return {
