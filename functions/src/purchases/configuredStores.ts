@@ -1,38 +1,31 @@
 import { HttpsError } from "firebase-functions/https";
-import * as logger from "firebase-functions/logger";
 import { z } from "zod";
+import { type Env, readSettings, textSetting } from "../readSettings";
 import type { Store, Stores } from "./store";
 
-type Env = Record<string, string | undefined>;
-
-const text = z.string().trim().min(1);
-const list = text.transform(value => value.split(/\s*,\s*/));
+const list = textSetting.transform(value => value.split(/\s*,\s*/));
 
 const appleSettings = z.object({
     PRO_PRODUCT_IDS: list,
-    APPLE_BUNDLE_ID: text,
+    APPLE_BUNDLE_ID: textSetting,
     APPLE_APP_ID: z.coerce.number().int().positive(),
-    APPLE_KEY_ID: text,
-    APPLE_ISSUER_ID: text,
-    APPLE_PRIVATE_KEY: text,
+    APPLE_KEY_ID: textSetting,
+    APPLE_ISSUER_ID: textSetting,
+    APPLE_PRIVATE_KEY: textSetting,
     APPLE_ROOT_CERTIFICATES: list,
 });
 
 const playSettings = z.object({
     PRO_PRODUCT_IDS: list,
-    PLAY_PACKAGE_NAME: text,
+    PLAY_PACKAGE_NAME: textSetting,
 });
 
-function readSettings<Settings>(schema: z.ZodType<Settings>, env: Env) {
-    const result = schema.safeParse(env);
-    if (result.success) return result.data;
-    const missing = result.error.issues.map(issue => issue.path[0]);
-    logger.error("Store settings are missing", { missing });
+function notSetUp(): never {
     throw new HttpsError("failed-precondition", "This store is not set up.");
 }
 
 async function openAppStore(env: Env): Promise<Store> {
-    const settings = readSettings(appleSettings, env);
+    const settings = readSettings("Store", appleSettings, env) ?? notSetUp();
     const { AppStoreServerAPIClient } =
         await import("@apple/app-store-server-library");
     const { appStore } = await import("./appStore");
@@ -56,7 +49,7 @@ async function openAppStore(env: Env): Promise<Store> {
 }
 
 async function openPlayStore(env: Env): Promise<Store> {
-    const settings = readSettings(playSettings, env);
+    const settings = readSettings("Store", playSettings, env) ?? notSetUp();
     const { androidpublisher, auth } =
         await import("@googleapis/androidpublisher");
     const { playStore } = await import("./playStore");
