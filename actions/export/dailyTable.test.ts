@@ -6,19 +6,11 @@ import { aCheckIn } from "../../test/builders/checkIn";
 import { testContext } from "../../test/builders/context";
 import { readTables } from "../../test/builders/exportFiles";
 import { storeRecords } from "../../test/builders/records";
+import { aTag } from "../../test/builders/tag";
 import { lookForPatterns } from "../insights/lookForPatterns";
 import { buildExport } from "./buildExport";
 
 const TODAY = "2027-01-21";
-
-const aTag = (name, since = "2020-01-01", id = name) => ({
-    id,
-    name,
-    since,
-    builtIn: false,
-    archived: false,
-    updatedAt: "2027-01-01T00:00:00.000Z",
-});
 
 async function dailyTableOf(records) {
     const context = await testContext(`${TODAY}T21:00`);
@@ -48,7 +40,7 @@ function correl(left, right) {
 
 test("a day averages its check-ins, and what is unknown is empty, never 0", async () => {
     const { rows } = await dailyTableOf({
-        ActivityTag: [aTag("Choir"), aTag("Swim", "2027-01-20")],
+        ActivityTag: [aTag("Choir"), aTag("Swim", { since: "2027-01-20" })],
         MoodEntry: [
             aCheckIn("2027-01-18", { mood: "awful", tagIds: ["Choir"] }),
             aCheckIn("2027-01-18", { mood: "good" }),
@@ -92,7 +84,7 @@ test("every tag has its own heading, and none is a formula", async () => {
         ActivityTag: [
             aTag("=1+1"),
             aTag("Steps"),
-            aTag("Work", undefined, "old-work"),
+            aTag("Work", { id: "old-work" }),
         ],
         MoodEntry: [aCheckIn(TODAY, { tagIds: ["=1+1", "Steps", "old-work"] })],
     });
@@ -145,8 +137,8 @@ test("CORREL gives the r that Insights shows, for old and new tags and for healt
     const { context, rows } = await dailyTableOf({
         ActivityTag: [
             aTag("Choir"),
-            aTag("Swim", swimSince),
-            aTag("Late shift", TODAY),
+            aTag("Swim", { since: swimSince }),
+            aTag("Late shift", { since: TODAY }),
         ],
         MoodEntry: [
             aCheckIn(TODAY),

@@ -21,6 +21,7 @@ import {
     recordsIn,
 } from "../../test/builders/importing";
 import { anyRecords, storeRecords } from "../../test/builders/records";
+import { aTag } from "../../test/builders/tag";
 import { nodeCipher } from "../../test/fakes/nodeCipher";
 import { openImport, unlockImport } from "./openImport";
 import { previewImport } from "./previewImport";
@@ -34,15 +35,6 @@ async function phoneWith(records = {}) {
     await storeRecords(context.db, records);
     return context;
 }
-
-const aTag = (id, name) => ({
-    id,
-    name,
-    builtIn: false,
-    archived: false,
-    since: "2027-01-01",
-    updatedAt: "2027-01-01T12:00:00.000Z",
-});
 
 test("export, delete, import, export gives the same records", () =>
     fc.assert(
@@ -127,22 +119,24 @@ test("an export without notes erases none, and a full one brings them later", as
 });
 
 test("a tag made on both phones becomes one", async () => {
-    const here = await phoneWith({ ActivityTag: [aTag("ours", "Yoga")] });
+    const here = await phoneWith({
+        ActivityTag: [aTag("Yoga", { id: "ours" })],
+    });
     const there = await phoneWith({
-        ActivityTag: [aTag("theirs", "yoga")],
+        ActivityTag: [aTag("yoga", { id: "theirs" })],
         MoodEntry: [aCheckIn("2027-01-04", { tagIds: ["theirs"] })],
     });
     await importInto(here, await exportJson(there));
     const { ActivityTag, MoodEntry } = await recordsIn(here);
     expect(ActivityTag.filter(tag => !tag.builtIn)).toEqual([
-        aTag("ours", "Yoga"),
+        aTag("Yoga", { id: "ours" }),
     ]);
     expect(MoodEntry[0].tagIds).toEqual(["ours"]);
 });
 
 test("a renamed built-in tag stays apart from a new tag with its old name", async () => {
     const { id, name } = BUILT_IN_TAGS.work;
-    const there = await phoneWith({ ActivityTag: [aTag("new", name)] });
+    const there = await phoneWith({ ActivityTag: [aTag(name, { id: "new" })] });
     await updateTag(there.db, id, { name: "old job", updatedAt: LATER });
     const here = await phoneWith();
     await importInto(here, await exportJson(there));

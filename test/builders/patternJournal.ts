@@ -1,6 +1,7 @@
 import { addDays } from "../../domain/dates/localDate";
 import { reportPatterns } from "../../domain/insights/patternReport";
 import type { Journal } from "../../domain/patterns/journal";
+import { aTag } from "./tag";
 
 /** A Monday. */
 export const FIRST_DAY = "2026-03-02";
@@ -34,14 +35,7 @@ export function liftedEveryThirdDay(length: number, ...ids: string[]) {
 
 /** The report on a journal whose tags are named after their ids. */
 export function reportOn(journal: Journal) {
-    const tags = journal.tags.map(tag => ({
-        name: tag.id,
-        builtIn: false,
-        archived: false,
-        since: "2000-01-01",
-        updatedAt: "2000-01-01T00:00:00.000Z",
-        ...tag,
-    }));
+    const tags = journal.tags.map(tag => aTag(tag.id, tag));
     const report = reportPatterns({ ...journal, tags });
     const patternFor = (id: string) =>
         report.patterns.find(({ subject }) => subject.id === id)!;

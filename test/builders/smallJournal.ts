@@ -1,20 +1,14 @@
 import type { Records } from "../../domain/archive/entities";
 import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
 import { aCheckIn } from "./checkIn";
+import { aTag } from "./tag";
 
 const { work, outdoors } = BUILT_IN_TAGS;
 
 /** Noon on the phone's clock, so that it is that day in every time zone. */
 const noon = (date: string) => new Date(`${date}T12:00`).toISOString();
 
-const tag = (id: string, name: string, archived = false) => ({
-    id,
-    name,
-    builtIn: false,
-    archived,
-    since: "2027-01-04",
-    updatedAt: noon("2027-01-04"),
-});
+const MADE = { since: "2027-01-04", updatedAt: noon("2027-01-04") };
 
 const message = (position: number, date: string, text: string) =>
     ({
@@ -33,8 +27,8 @@ const message = (position: number, date: string, text: string) =>
  */
 export const SMALL_JOURNAL = {
     ActivityTag: [
-        tag("choir", "Chór 🎶"),
-        tag("night-shift", "Night shift", true),
+        aTag("Chór 🎶", { id: "choir", ...MADE }),
+        aTag("Night shift", { id: "night-shift", archived: true, ...MADE }),
     ],
     MoodEntry: [
         aCheckIn("2027-01-04", {

@@ -1,4 +1,5 @@
 import { aCheckIn } from "../builders/checkIn";
+import { aTag } from "../builders/tag";
 import { expect, test } from "./support/test";
 
 test("acceptance 1: a fresh install leads to an empty Home, where two taps check in", async ({
@@ -136,14 +137,9 @@ test("a tag is made in place, renamed and archived", async ({ app }) => {
 test("with 120 tags the form stays short, and the rest are searched", async ({
     app,
 }) => {
-    const activityTags = Array.from({ length: 113 }, (_, index) => ({
-        id: `tag-${index}`,
-        name: `Habit ${index}`,
-        builtIn: false,
-        archived: false,
-        since: "2027-01-01",
-        updatedAt: "2027-01-01T00:00:00.000Z",
-    }));
+    const activityTags = Array.from({ length: 113 }, (_, index) =>
+        aTag(`Habit ${index}`, { id: `tag-${index}` })
+    );
     await app.open({
         rows: {
             activityTags,

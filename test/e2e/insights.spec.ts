@@ -2,6 +2,7 @@ import { addDays } from "../../domain/dates/localDate";
 import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
 import { moodNearest } from "../../domain/mood/moodScale";
 import { aCheckIn } from "../builders/checkIn";
+import { aTag } from "../builders/tag";
 import { watchPatternLooks } from "./support/patternLooks";
 import { expect, test } from "./support/test";
 
@@ -132,14 +133,9 @@ test("the sample's headlines open their evidence and their days", async ({
 test("a long list of tags is cut short and can be searched", async ({
     app,
 }) => {
-    const activityTags = Array.from({ length: 113 }, (_, index) => ({
-        id: `tag-${index}`,
-        name: `hobby ${index}`,
-        builtIn: false,
-        archived: false,
-        since: TODAY,
-        updatedAt: `${TODAY}T12:00:00.000Z`,
-    }));
+    const activityTags = Array.from({ length: 113 }, (_, index) =>
+        aTag(`hobby ${index}`, { since: TODAY })
+    );
     await app.open({ rows: { ...firstDays(14), activityTags }, standIns: PRO });
     await app.goTo("Insights");
     await app.tap("See all 120");

@@ -1,10 +1,9 @@
 import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
 import { androidpublisher, auth } from "@googleapis/androidpublisher";
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { appStore } from "../../functions/src/purchases/appStore";
 import { playStore } from "../../functions/src/purchases/playStore";
 import { appleSigner } from "./appleSigner";
+import { startLocalServer } from "./localServer";
 
 export const APP_ID = "app.moonpond.test";
 export const PRODUCT_ID = "pro.monthly";
@@ -17,19 +16,18 @@ export const playPath = (packageName, token) =>
 /** The real store code on Apple's and Google's libraries, talking to a local server. */
 export async function localStores() {
     const answers = new Map();
-    const server = createServer((request, response) => {
-        const unknown = request.url.includes("/inApps/")
+    const { url: origin, close } = await startLocalServer(response => {
+        const { url } = response.req;
+        const unknown = url.includes("/inApps/")
             ? [404, { errorCode: 4040010 }]
             : [400, { error: { message: "Invalid Value" } }];
-        const [status, body] = answers.get(request.url) ?? unknown;
+        const [status, body] = answers.get(url) ?? unknown;
         response.writeHead(status, {
             "content-type": "application/json",
             connection: "close",
         });
         response.end(JSON.stringify(body));
     });
-    await once(server.listen(0, "127.0.0.1"), "listening");
-    const origin = `http://127.0.0.1:${server.address().port}`;
 
     const signer = appleSigner();
     function apiFor(environment) {
@@ -56,7 +54,7 @@ export async function localStores() {
     return {
         signer,
         answers,
-        close: () => once(server.close(), "close"),
+        close,
         stores: {
             ios: appStore({
                 productIds: [PRODUCT_ID],
