@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import {
     cancelAnimation,
@@ -8,16 +7,7 @@ import {
     withRepeat,
     withTiming,
 } from "react-native-reanimated";
-import { useIsConcealed } from "./contexts";
-import { useIsForeground } from "./useForeground";
-
-/** True while the user can see this screen. */
-export function useIsVisible(): boolean {
-    const isFocused = useIsFocused();
-    const isForeground = useIsForeground();
-    const isConcealed = useIsConcealed();
-    return isFocused && isForeground && !isConcealed;
-}
+import { useIsVisible } from "./useIsVisible";
 
 /**
  * Goes round once in `duration` ms on the UI thread; its fraction is the

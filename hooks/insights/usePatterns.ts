@@ -5,7 +5,7 @@ import {
     moodEntries,
 } from "../../database/schema/records";
 import { useServices } from "../app/contexts";
-import { useIsVisible } from "../app/useLoop";
+import { useIsVisible } from "../app/useIsVisible";
 import { useRecords } from "../records/useRecords";
 
 /**

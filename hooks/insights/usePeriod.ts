@@ -8,7 +8,7 @@ import {
     summarisePeriod,
 } from "../../domain/insights/period";
 import { useToday } from "../app/contexts";
-import { useIsVisible } from "../app/useLoop";
+import { useIsVisible } from "../app/useIsVisible";
 import { useRecords } from "../records/useRecords";
 
 /** The last `length` days, or whichever length suits the journal best. */

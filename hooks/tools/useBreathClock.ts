@@ -8,7 +8,7 @@ import {
 } from "react-native-reanimated";
 import { type Rhythm, startOfBreath } from "../../domain/tools/breathing";
 import { useOnAppState } from "../app/useForeground";
-import { useIsVisible } from "../app/useLoop";
+import { useIsVisible } from "../app/useIsVisible";
 
 type BreathStatus = "ready" | "running" | "paused" | "over";
 
