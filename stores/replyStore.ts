@@ -1,7 +1,7 @@
 import { createUiStore } from "./createUiStore";
 
 /** The latest try, since launch, at getting a reply to one message. */
-export type Attempt = { problem: string | null; needsHelp: boolean };
+type Attempt = { problem: string | null; needsHelp: boolean };
 
 type ReplyState = {
     /** Both are keyed by the id of the user's message. */

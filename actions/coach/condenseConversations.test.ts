@@ -5,7 +5,7 @@ import { RelayError } from "../../domain/relay/RelayError";
 import { coachContext, failToSay, say } from "../../test/builders/coach";
 import { giveAiConsent, withdrawAiConsent } from "./aiConsent";
 import { condenseConversations } from "./condenseConversations";
-import { clearMemory, deleteConversation, deleteUnsentMessage } from "./forget";
+import { clearMemory, deleteUnsentMessage, forgetConversation } from "./forget";
 
 let context, relay;
 beforeEach(async () => {
@@ -53,7 +53,7 @@ test("never sends unsent or deleted text", async () => {
     await failToSay(context, "b", "Only unsent");
     await deleteUnsentMessage(context, await failToSay(context, "c", "Gone"));
     await say(context, "d", "Deleted");
-    await deleteConversation(context, { id: "d", withMemory: false });
+    await forgetConversation(context, { id: "d", withMemory: false });
 
     await condenseAfter(5);
 
@@ -65,7 +65,7 @@ test.each([
     ["clearing the memory", () => clearMemory(context)],
     [
         "deleting the conversation",
-        () => deleteConversation(context, { id: "a", withMemory: false }),
+        () => forgetConversation(context, { id: "a", withMemory: false }),
     ],
     [
         "withdrawing consent, even if it is given again",

@@ -7,10 +7,10 @@ import {
 } from "../../database/repositories/coachMemory";
 import {
     type BacklogItem,
+    deleteBacklogItem,
     findBacklogItem,
     listBacklog,
     putBacklogItem,
-    removeBacklogItem,
 } from "../../database/repositories/memoryBacklog";
 import { listMessages } from "../../database/repositories/messages";
 import { toTurns } from "../../domain/coach/modelContext";
@@ -80,7 +80,7 @@ async function condense(
                   ...current.item,
                   fromPosition: saidSince.position,
               })
-            : removeBacklogItem(tx, conversationId));
+            : deleteBacklogItem(tx, conversationId));
     });
 }
 

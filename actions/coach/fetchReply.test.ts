@@ -10,7 +10,7 @@ import { aCheckIn } from "../../test/builders/checkIn";
 import { coachContext, failToSay, say } from "../../test/builders/coach";
 import { buyPlan } from "../pro/syncSubscription";
 import { withdrawAiConsent } from "./aiConsent";
-import { deleteConversation } from "./forget";
+import { forgetConversation } from "./forget";
 import { queueMessage } from "./queueMessage";
 import { readConversationsLeft } from "./dailyLimit";
 
@@ -107,7 +107,7 @@ test("the relay's limit stands for a free user, whose message is kept", async ()
 
 test("a late reply does not bring back a deleted conversation", async () => {
     relay.coachReply.mockImplementationOnce(async () => {
-        await deleteConversation(context, { id: "a", withMemory: false });
+        await forgetConversation(context, { id: "a", withMemory: false });
         return { text: "Too late", needsHelp: false };
     });
     await expect(say(context, "a", "Hello")).rejects.toMatchObject({

@@ -1,17 +1,17 @@
 import type { Queries } from "../../database/database";
-import { removeMemory } from "../../database/repositories/coachMemory";
+import { deleteMemory } from "../../database/repositories/coachMemory";
 import {
+    deleteConversation,
     findConversation,
-    removeConversation,
     updateConversation,
 } from "../../database/repositories/conversations";
 import {
     clearBacklog,
-    removeBacklogItem,
+    deleteBacklogItem,
 } from "../../database/repositories/memoryBacklog";
 import {
+    deleteMessage,
     listMessages,
-    removeMessage,
 } from "../../database/repositories/messages";
 import { titleFrom } from "../../domain/coach/conversationRules";
 import type { Message } from "../../domain/entities/message";
@@ -19,25 +19,25 @@ import type { Context } from "../context";
 
 /** Talk that was still waiting to be condensed goes too, or it would refill the memory. */
 async function forgetEverything(tx: Queries) {
-    await removeMemory(tx);
+    await deleteMemory(tx);
     await clearBacklog(tx);
 }
 
-async function forgetConversation(tx: Queries, id: string) {
-    await removeConversation(tx, id);
-    await removeBacklogItem(tx, id);
+async function dropConversation(tx: Queries, id: string) {
+    await deleteConversation(tx, id);
+    await deleteBacklogItem(tx, id);
 }
 
 export function clearMemory({ db }: Context): Promise<void> {
     return db.transaction(forgetEverything);
 }
 
-export function deleteConversation(
+export function forgetConversation(
     { db }: Context,
     { id, withMemory }: { id: string; withMemory: boolean }
 ): Promise<void> {
     return db.transaction(async tx => {
-        await forgetConversation(tx, id);
+        await dropConversation(tx, id);
         if (withMemory) await forgetEverything(tx);
     });
 }
@@ -50,9 +50,9 @@ export function deleteUnsentMessage(
     const { conversationId: id, text } = message;
     const updatedAt = clock.now().toISOString();
     return db.transaction(async tx => {
-        await removeMessage(tx, message, updatedAt);
+        await deleteMessage(tx, message, updatedAt);
         const [first] = await listMessages(tx, id);
-        if (!first) return forgetConversation(tx, id);
+        if (!first) return dropConversation(tx, id);
         if ((await findConversation(tx, id))?.title === titleFrom(text))
             await updateConversation(tx, id, {
                 title: titleFrom(first.text),

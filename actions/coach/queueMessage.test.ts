@@ -9,7 +9,7 @@ import { makePro } from "../../test/builders/pro";
 import { withdrawAiConsent } from "./aiConsent";
 import { readConversationsLeft } from "./dailyLimit";
 import { fetchReply } from "./fetchReply";
-import { deleteConversation, deleteUnsentMessage } from "./forget";
+import { deleteUnsentMessage, forgetConversation } from "./forget";
 import { queueMessage, requeueMessage } from "./queueMessage";
 import { renameConversation } from "./renameConversation";
 
@@ -47,7 +47,7 @@ test("a free user starts ten a day, deleting restores none, and midnight does", 
     await startMany(12);
     expect(await listConversations(context.db, ALL)).toHaveLength(10);
 
-    await deleteConversation(context, { id: "c0", withMemory: false });
+    await forgetConversation(context, { id: "c0", withMemory: false });
     await messageDraftOf(null).write(context.db, "One more");
     await expect(say(context, "x", "One more")).rejects.toMatchObject({
         reason: "limit",

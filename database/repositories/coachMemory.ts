@@ -24,6 +24,6 @@ export async function putMemory(
         .onConflictDoUpdate({ target: coachMemory.id, set: fields });
 }
 
-export async function removeMemory(db: Queries): Promise<void> {
+export async function deleteMemory(db: Queries): Promise<void> {
     await db.delete(coachMemory);
 }

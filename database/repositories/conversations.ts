@@ -94,7 +94,7 @@ export async function updateConversation(
 }
 
 /** With its messages, ticket and draft. Call it inside a transaction. */
-export async function removeConversation(
+export async function deleteConversation(
     tx: Queries,
     id: string
 ): Promise<void> {

@@ -42,6 +42,6 @@ export async function putBacklogItem(tx: Queries, item: BacklogItem) {
 }
 
 /** Call it inside a transaction. */
-export async function removeBacklogItem(tx: Queries, conversationId: string) {
+export async function deleteBacklogItem(tx: Queries, conversationId: string) {
     await backlog.write(tx, await listOthers(tx, conversationId));
 }

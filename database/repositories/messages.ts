@@ -51,7 +51,7 @@ export async function appendMessage(
 }
 
 /** Call it inside a transaction. */
-export async function removeMessage(
+export async function deleteMessage(
     tx: Queries,
     message: Message,
     now: string

@@ -23,7 +23,7 @@ import { memoryPrompt, saysNoNotes } from "./prompts/memoryPrompt";
 import type { Usage } from "./usage";
 
 /** One signed-in call, and what it may use. */
-export type CallContext = Caller & {
+type CallContext = Caller & {
     now: Date;
     model: Model;
     usage: Usage;

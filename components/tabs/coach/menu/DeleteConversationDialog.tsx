@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { deleteConversation } from "../../../../actions/coach/forget";
+import { forgetConversation } from "../../../../actions/coach/forget";
 import { colors } from "../../../../constants/colors";
 import { radius } from "../../../../constants/layout";
 import type { Conversation } from "../../../../domain/entities/conversation";
@@ -24,7 +24,7 @@ export function DeleteConversationDialog({
 }: Props) {
     const isLargeText = useIsLargeText();
     const [withMemory, setWithMemory] = useState(false);
-    const remove = useAction(deleteConversation, {
+    const remove = useAction(forgetConversation, {
         inline: true,
         failure: "That couldn't be deleted. Please try again.",
         onDone() {

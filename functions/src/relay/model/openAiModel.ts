@@ -6,7 +6,7 @@ import type { Model } from "./model";
 
 export const TOKEN_FIELDS = ["max_tokens", "max_completion_tokens"] as const;
 
-export type ModelSettings = {
+type ModelSettings = {
     baseUrl: string;
     name: string;
     apiKey: string;
