@@ -1,4 +1,4 @@
-import { createQueue } from "./queue";
+import { createQueue } from "../domain/work/queue";
 
 /**
  * For saving as the user types: while one write runs, only the newest value

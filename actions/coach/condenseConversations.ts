@@ -1,5 +1,4 @@
 import type { Queries } from "../../database/database";
-import { createQueue } from "../../database/queue";
 import { hasAiConsent } from "../../database/repositories/aiConsent";
 import {
     putMemory,
@@ -17,6 +16,7 @@ import { toTurns } from "../../domain/coach/modelContext";
 import { MS_PER_MINUTE } from "../../domain/dates/localDate";
 import type { Message } from "../../domain/entities/message";
 import { failedWith } from "../../domain/relay/RelayError";
+import { createQueue } from "../../domain/work/queue";
 import type { Relay } from "../../services/relay/relay";
 import type { Context } from "../context";
 

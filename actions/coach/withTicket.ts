@@ -13,7 +13,7 @@ import { readAccess } from "../pro/readAccess";
 import {
     type SubscriptionContext,
     syncSubscription,
-} from "../pro/syncSubscription";
+} from "../pro/subscription";
 import { spendRestOfDay } from "./dailyLimit";
 
 export type TicketContext = SubscriptionContext & Context<"relay">;

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import {
     checkEntitlement,
     syncSubscription,
-} from "../../actions/pro/syncSubscription";
+} from "../../actions/pro/subscription";
 import { awaitsStore } from "../../domain/entitlement/access";
 import { useActionContext } from "../app/contexts";
 import { useIsForeground, useOnAppState } from "../app/useForeground";

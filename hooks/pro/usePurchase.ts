@@ -3,7 +3,7 @@ import {
     buyPlan,
     checkEntitlement,
     type PurchaseOutcome,
-} from "../../actions/pro/syncSubscription";
+} from "../../actions/pro/subscription";
 import type { PlanId } from "../../domain/entitlement/plan";
 import { useActionContext } from "../app/contexts";
 import { useAction } from "../app/useAction";

@@ -1,4 +1,4 @@
-import { restorePurchases } from "../../actions/pro/syncSubscription";
+import { restorePurchases } from "../../actions/pro/subscription";
 import { toast } from "../app/toast";
 import { useAction } from "../app/useAction";
 import { useRenewAccess } from "./useAccess";

@@ -8,7 +8,7 @@ import {
     checkEntitlement,
     restorePurchases,
     syncSubscription,
-} from "./syncSubscription";
+} from "./subscription";
 
 async function setUp() {
     const context = await testContext("2027-01-01T12:00");

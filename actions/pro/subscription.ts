@@ -1,8 +1,8 @@
-import { createQueue } from "../../database/queue";
 import { updateSettings } from "../../database/repositories/settings";
 import type { PlanId } from "../../domain/entitlement/plan";
 import type { Receipt } from "../../domain/entitlement/receipt";
 import { StoreError } from "../../domain/entitlement/StoreError";
+import { createQueue } from "../../domain/work/queue";
 import type { StoreAnswer } from "../../services/purchases/purchases";
 import type { Context } from "../context";
 import { cacheEntitlement, readCachedEntitlement } from "./entitlementCache";
