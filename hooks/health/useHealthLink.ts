@@ -26,11 +26,18 @@ export function useHealthLink() {
         },
     });
     const unlinking = useAction(unlinkHealth, {
+        inline: isAsking,
+        failure: "Nothing was changed. Please try again.",
         onDone(_, whatWasRead) {
             setIsAsking(false);
             if (whatWasRead === "remove") toast("Health data removed");
         },
     });
+
+    function ask() {
+        unlinking.reset();
+        setIsAsking(true);
+    }
 
     return {
         isLinked,
@@ -42,13 +49,14 @@ export function useHealthLink() {
         toggle() {
             setObstacle(null);
             if (!isLinked) linking.run();
-            else if (storedDays !== 0) setIsAsking(true);
+            else if (storedDays !== 0) ask();
             else unlinking.run("keep");
         },
         /** Whether what was read should be removed. */
         isAsking,
-        ask: () => setIsAsking(true),
+        ask,
         stopAsking: () => setIsAsking(false),
         unlink: unlinking.run,
+        unlinkProblem: unlinking.problem,
     };
 }

@@ -70,6 +70,12 @@ test("turning the link on needs Pro, but turning it off never does", async ({
     await app.open({ sample: "season", standIns: { subscription: "lapsed" } });
     await app.tap("Settings");
     await app.choose("Health link, Paused until you have Pro again");
+    await app.set("databaseFault", "write");
+    await app.tap("Turn off and remove");
+    await expect(app.role("dialog", "Turn off the health link?")).toContainText(
+        "Nothing was changed"
+    );
+    await app.set("databaseFault", "none");
     await app.tap("Turn off and remove");
     await expect(link(app)).not.toBeChecked();
     await expect(app.button(/^Remove what was read/)).toBeHidden();

@@ -61,6 +61,7 @@ export function HealthLinkRows({ title, children }: Props) {
                 <RemoveHealthDialog
                     days={link.storedDays}
                     isLinked={link.isLinked}
+                    problem={link.unlinkProblem}
                     onChoose={link.unlink}
                     onClose={link.stopAsking}
                 />

@@ -2,10 +2,12 @@ import { countOf } from "../../../domain/text/wording";
 import { useServices } from "../../../hooks/app/contexts";
 import { Button } from "../../common/buttons/Button";
 import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { Problem } from "../../common/text/Problem";
 
 type Props = {
     days: number;
     isLinked: boolean;
+    problem: string | null;
     onChoose: (whatWasRead: "keep" | "remove") => void;
     onClose: () => void;
 };
@@ -13,6 +15,7 @@ type Props = {
 export function RemoveHealthDialog({
     days,
     isLinked,
+    problem,
     onChoose,
     onClose,
 }: Props) {
@@ -29,6 +32,7 @@ export function RemoveHealthDialog({
             onConfirm={() => onChoose("remove")}
             onClose={onClose}
         >
+            <Problem message={problem} center />
             {isLinked && (
                 <Button
                     label="Turn off and keep"
