@@ -10,8 +10,8 @@ const FIRST_CHOICE: BreathingChoice = {
     vibrates: true,
 };
 
-/** Null while it is being read. Breathing works even if the read fails. */
-export function useLastBreathingChoice(): BreathingChoice | null {
+/** Undefined while it is being read. Breathing works even if the read fails. */
+export function useLastBreathingChoice(): BreathingChoice | undefined {
     const { data, isPending } = useStateValue(lastBreathingChoice);
-    return isPending ? null : (data ?? FIRST_CHOICE);
+    return isPending ? undefined : (data ?? FIRST_CHOICE);
 }

@@ -1,5 +1,4 @@
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
+import { LoadedPage } from "../../../components/common/states/LoadedPage";
 import { GroundingPages } from "../../../components/tabs/tools/grounding/GroundingPages";
 import { StayAwake } from "../../../components/tabs/tools/StayAwake";
 import { groundingDraft } from "../../../database/repositories/toolSessions";
@@ -8,12 +7,15 @@ import { useDraft } from "../../../hooks/records/useDraft";
 /** Grounding works even if its draft can't be read. */
 export function GroundingScreen() {
     const { found, keep } = useDraft(groundingDraft);
-    if (found.isPending)
-        return <Screen header={<PageHeader close />}>{null}</Screen>;
+    const data = found.isPending ? undefined : (found.data ?? null);
     return (
-        <>
-            <StayAwake />
-            <GroundingPages draft={found.data ?? null} keep={keep} />
-        </>
+        <LoadedPage close query={{ data, isError: false }}>
+            {draft => (
+                <>
+                    <StayAwake />
+                    <GroundingPages draft={draft} keep={keep} />
+                </>
+            )}
+        </LoadedPage>
     );
 }
