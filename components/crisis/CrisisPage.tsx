@@ -85,7 +85,7 @@ export function CrisisPage({
             {byHand !== null && (
                 <Dialog
                     title={byHand}
-                    message="This device can't open that for you. Please use another phone."
+                    message="That didn't go through. You can try again, or use another phone."
                     onClose={() => setByHand(null)}
                 >
                     <Button
