@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { sizes, spacing } from "../../../constants/layout";
 import type { JournalDraft } from "../../../database/repositories/journalDrafts";
 import type { JournalFilter } from "../../../database/repositories/journalEntries";
@@ -75,7 +75,7 @@ export function EntryList({
             onEndReached={entries.loadMore}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            onScrollBeginDrag={Keyboard.dismiss}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.content}
         />

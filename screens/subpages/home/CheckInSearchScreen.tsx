@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
 import { SearchField } from "../../../components/common/field/SearchField";
 import { PageHeader } from "../../../components/common/header/PageHeader";
@@ -77,7 +77,7 @@ export function CheckInSearchScreen({
                 onEndReached={results.loadMore}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
+                onScrollBeginDrag={Keyboard.dismiss}
                 showsVerticalScrollIndicator={false}
             />
         </Screen>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { colors } from "../../../../constants/colors";
 import { radius, spacing } from "../../../../constants/layout";
 import { tagKey } from "../../../../domain/entities/activityTag";
@@ -58,7 +58,7 @@ export function PatternSearch({ patterns }: Props) {
                 }
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
+                onScrollBeginDrag={Keyboard.dismiss}
                 showsVerticalScrollIndicator={false}
             />
         </>
