@@ -9,7 +9,7 @@ const NOUNS: Record<EntityName, [one: string, many?: string]> = {
     Message: ["message"],
     CoachMemory: ["coach memory", "coach memories"],
     CbtProgress: ["CBT record"],
-    ToolSession: ["calming exercise"],
+    ToolSession: ["calming tool"],
     HealthDaily: ["day of health data", "days of health data"],
     WeeklyReport: ["weekly report"],
     Settings: ["set of settings", "sets of settings"],

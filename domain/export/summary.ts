@@ -14,7 +14,7 @@ export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
     JournalEntry: "Journal entries",
     Conversation: "Coach conversations",
     CbtProgress: "CBT records",
-    ToolSession: "Calming exercises",
+    ToolSession: "Calming tools",
     HealthDaily: "Health data",
     WeeklyReport: "Weekly reports",
 };
