@@ -15,9 +15,14 @@ jest.mock("expo-file-system", () => ({
 jest.mock("expo-sqlite", () => ({
     async openDatabaseAsync(name) {
         mockPhone.files.add(name);
+        let isOpen = true;
         return {
             execAsync: async sql => mockPhone.calls.push(sql),
-            closeAsync: async () => mockPhone.calls.push("close"),
+            async closeAsync() {
+                if (!isOpen) throw new Error("Access to closed resource");
+                isOpen = false;
+                mockPhone.calls.push("close");
+            },
             prepareAsync: async () => ({
                 executeForRawResultAsync: async () => ({
                     getAllAsync: async () => mockPhone.cipherVersion,
@@ -53,6 +58,20 @@ test("a build without SQLCipher refuses to write in the clear", async () => {
     );
     expect(mockPhone.calls.at(-1)).toBe("close");
 });
+
+test.each([
+    ["left open", () => {}],
+    ["closed", connection => connection.close()],
+])(
+    "opening again leaves one connection when the first was %s",
+    async (_, use) => {
+        const file = createEncryptedFile(fakeSecrets());
+        await use(await file.open());
+        await file.open();
+        const key = expect.stringContaining("PRAGMA key");
+        expect(mockPhone.calls).toEqual([key, "close", key]);
+    }
+);
 
 test("erasing removes the side files and the key", async () => {
     const secrets = fakeSecrets();

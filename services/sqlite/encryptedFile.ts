@@ -35,10 +35,16 @@ async function applyKey(connection: SqlConnection, key: string) {
 
 /** The phone's database: SQLCipher, with a random key in secure store. */
 export function createEncryptedFile(secrets: Secrets): DatabaseFile {
+    let previous: SqlConnection | undefined;
     return {
         async open() {
+            // Android mounts the app anew when the text size or language changes.
+            // expo-sqlite would share the connection that was left open, and it
+            // would outlive `close` and `erase`. One already closed rejects.
+            await previous?.close().catch(() => {});
             const key = await keyFrom(secrets);
             const connection = toConnection(await openDatabaseAsync(FILE_NAME));
+            previous = connection;
             try {
                 await applyKey(connection, key);
                 return connection;
