@@ -13,9 +13,11 @@ export const deviceScreenCover = Platform.select<ScreenCover>({
     },
     // Android has one switch for the preview and for screenshots.
     default: {
-        setEnabled: isEnabled =>
-            isEnabled
-                ? ScreenCapture.preventScreenCaptureAsync()
-                : ScreenCapture.allowScreenCaptureAsync(),
+        async setEnabled(isEnabled) {
+            // A recreated activity has lost the flag, but the library believes
+            // that it is still set, and would do nothing.
+            await ScreenCapture.allowScreenCaptureAsync();
+            if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
+        },
     },
 });
