@@ -1,5 +1,6 @@
 import { type Ref, useState } from "react";
 import {
+    Platform,
     type StyleProp,
     StyleSheet,
     TextInput,
@@ -7,11 +8,12 @@ import {
     View,
     type ViewStyle,
 } from "react-native";
-import { colors } from "../../../constants/colors";
+import { colors, tint } from "../../../constants/colors";
 import type { IconName } from "../../../constants/icons";
 import { radius, spacing } from "../../../constants/layout";
 import type { TextVariant } from "../../../constants/typography";
 import { formatCount } from "../../../domain/text/wording";
+import { useFooterProblem } from "../../../hooks/app/useFooterProblem";
 import { useTextStyle } from "../../../hooks/app/useTextStyle";
 import { Icon } from "../icon/Icon";
 import { Problem } from "../text/Problem";
@@ -24,6 +26,7 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     value: string;
     /** Shows a counter. Longer text is kept, so that pasting loses nothing: the form refuses it. */
     limit?: number;
+    /** Under a single line. More lines can push that out of sight, so theirs is in the screen's footer. */
     error?: string | null;
     icon?: IconName;
     /** The height of a multiline field, beyond which it scrolls. */
@@ -41,6 +44,9 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
 };
 
 const PADDING = 13;
+/** iOS thins this colour behind selected text. Android paints it as given. */
+const SELECTION =
+    Platform.OS === "android" ? tint(colors.mint, 0.35) : colors.mint;
 
 export function Field({
     label,
@@ -64,6 +70,7 @@ export function Field({
     const isTooLong = limit !== undefined && input.value.length > limit;
     const multiline = grows || input.multiline;
     const height = lines * lineHeight + 2 * PADDING;
+    const isErrorInFooter = useFooterProblem(multiline ? error : null);
 
     return (
         <View style={[styles.field, fill && styles.fill, style]}>
@@ -111,7 +118,9 @@ export function Field({
                         allowFontScaling={false}
                         keyboardAppearance="dark"
                         placeholderTextColor={colors.textSoft}
-                        selectionColor={colors.mint}
+                        selectionColor={SELECTION}
+                        cursorColor={colors.mint}
+                        selectionHandleColor={colors.mint}
                         onFocus={event => {
                             setIsFocused(true);
                             onFocus?.(event);
@@ -143,7 +152,7 @@ export function Field({
                     </Text>
                 )}
             </View>
-            <Problem message={error} />
+            {!isErrorInFooter && <Problem message={error} />}
         </View>
     );
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import {
@@ -6,8 +7,11 @@ import {
     KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors } from "../../../constants/colors";
+import { colors, tint } from "../../../constants/colors";
 import { sizes, spacing } from "../../../constants/layout";
+import { FooterProblemsContext } from "../../../hooks/app/useFooterProblem";
+import { Problem } from "../text/Problem";
+import { ScreenFooter } from "./ScreenFooter";
 
 type Props = {
     header?: ReactNode;
@@ -25,6 +29,15 @@ type Props = {
     children: ReactNode;
 };
 
+/** Room for the foot of a field, and its counter or error. */
+const BELOW_CURSOR = 64;
+/** Keeps the clock legible when content scrolls under it. */
+const STATUS_BAR_SHADE = [
+    colors.background,
+    tint(colors.background, 0.85),
+    tint(colors.background, 0),
+] as const;
+
 /** Owns the safe areas, scrolling and the keyboard. */
 export function Screen({
     header,
@@ -38,6 +51,7 @@ export function Screen({
 }: Props) {
     const insets = useSafeAreaInsets();
     const [footerHeight, setFooterHeight] = useState(0);
+    const [problems, setProblems] = useState<string[]>([]);
     const safeArea = {
         paddingTop: fullBleed ? 0 : insets.top + spacing.sm,
         paddingBottom: tab ? 0 : insets.bottom,
@@ -47,13 +61,16 @@ export function Screen({
         !fullBleed && styles.gutters,
         contentStyle,
     ];
+    const page = (
+        <FooterProblemsContext value={footer ? setProblems : null}>
+            {children}
+        </FooterProblemsContext>
+    );
     const foot = footer && (
-        <View
-            style={styles.footer}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        >
+        <ScreenFooter onHeight={setFooterHeight}>
+            <Problem center message={problems.at(-1)} />
             {footer}
-        </View>
+        </ScreenFooter>
     );
 
     return (
@@ -68,19 +85,19 @@ export function Screen({
                         behavior="padding"
                         style={styles.fill}
                     >
-                        <View style={[styles.fill, content]}>{children}</View>
+                        <View style={[styles.fill, content]}>{page}</View>
                         {foot}
                     </KeyboardAvoidingView>
                 ) : (
                     <>
                         <KeyboardAwareScrollView
                             tabIndex={0}
-                            bottomOffset={footerHeight + spacing.section}
+                            bottomOffset={footerHeight + BELOW_CURSOR}
                             keyboardShouldPersistTaps="handled"
                             showsVerticalScrollIndicator={false}
                             contentContainerStyle={[styles.scrolled, content]}
                         >
-                            {children}
+                            {page}
                         </KeyboardAwareScrollView>
                         <KeyboardStickyView
                             offset={{ opened: safeArea.paddingBottom }}
@@ -90,6 +107,13 @@ export function Screen({
                     </>
                 )}
             </View>
+            {fullBleed && (
+                <LinearGradient
+                    colors={STATUS_BAR_SHADE}
+                    locations={[0, 0.7, 1]}
+                    style={[styles.shade, { height: insets.top }]}
+                />
+            )}
         </View>
     );
 }
@@ -105,10 +129,10 @@ const styles = StyleSheet.create({
     content: { gap: spacing.gap },
     gutters: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
     scrolled: { flexGrow: 1, paddingBottom: spacing.gutter },
-    footer: {
-        gap: spacing.sm,
-        paddingHorizontal: spacing.gutter,
-        paddingTop: spacing.sm,
-        paddingBottom: spacing.card,
+    shade: {
+        position: "absolute",
+        top: 0,
+        width: "100%",
+        pointerEvents: "none",
     },
 });

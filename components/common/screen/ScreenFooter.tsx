@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { colors } from "../../../constants/colors";
+import { spacing } from "../../../constants/layout";
+
+type Props = { onHeight: (height: number) => void; children: ReactNode };
+
+/** Lifted by the keyboard it lies over the page, so then it is opaque. */
+export function ScreenFooter({ onHeight, children }: Props) {
+    const isLifted = useKeyboardState(keyboard => keyboard.isVisible);
+    return (
+        <View
+            style={[styles.footer, isLifted && styles.opaque]}
+            onLayout={event => onHeight(event.nativeEvent.layout.height)}
+        >
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.gutter,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.card,
+    },
+    opaque: { backgroundColor: colors.background },
+});

@@ -1,0 +1,23 @@
+import {
+    createContext,
+    type Dispatch,
+    type SetStateAction,
+    use,
+    useEffect,
+} from "react";
+
+export const FooterProblemsContext = createContext<Dispatch<
+    SetStateAction<string[]>
+> | null>(null);
+
+/** Shows `message` in the screen's footer, which is always in view. False if there is none. */
+export function useFooterProblem(message: string | null | undefined): boolean {
+    const setProblems = use(FooterProblemsContext);
+    useEffect(() => {
+        if (!message || !setProblems) return;
+        setProblems(shown => [...shown, message]);
+        return () =>
+            setProblems(shown => shown.filter(other => other !== message));
+    }, [message, setProblems]);
+    return Boolean(message && setProblems);
+}

@@ -1,0 +1,22 @@
+import { BODY_LIMIT } from "../../domain/journal/journalForm";
+import { expect, test } from "./support/test";
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test("a tall field's error stays in view until it is put right", async ({
+    app,
+}) => {
+    await app.open();
+    await app.goTo("Journal");
+    await app.tap("Write");
+    await app.field("Entry").fill("word ".repeat(BODY_LIMIT / 5 + 1));
+    await app.tap("Save entry");
+
+    const error = app.text(/^An entry holds up to/);
+    await expect(error).toBeInViewport({ ratio: 1 });
+    await app.field("Title").scrollIntoViewIfNeeded();
+    await expect(error).toBeInViewport({ ratio: 1 });
+
+    await app.field("Entry").fill("Shorter.");
+    await expect(error).toBeHidden();
+});
