@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { type ComponentRef, useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { Field } from "../field/Field";
 import { ConfirmDialog } from "./ConfirmDialog";
 
@@ -13,6 +14,10 @@ type Props = {
     onClose: () => void;
 };
 
+/** Android shows no keyboard for a field that is focused before its dialog's window is. */
+const FOCUSES_LATE = Platform.OS === "android";
+const WINDOW_READY_MS = 200;
+
 /** Asks for one short name. */
 export function NameDialog({
     label,
@@ -24,10 +29,19 @@ export function NameDialog({
 }: Props) {
     const [name, setName] = useState(initial);
     const confirm = () => onConfirm(name);
+    const field = useRef<ComponentRef<typeof Field>>(null);
+
+    useEffect(() => {
+        if (!FOCUSES_LATE) return;
+        const timer = setTimeout(() => field.current?.focus(), WINDOW_READY_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
     return (
         <ConfirmDialog onConfirm={confirm} {...dialog}>
             <Field
-                autoFocus
+                ref={field}
+                autoFocus={!FOCUSES_LATE}
                 label={label}
                 limit={limit}
                 value={name}

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../../constants/colors";
 import { spacing } from "../../../constants/layout";
@@ -24,7 +25,11 @@ const FULL_HEIGHT = ["100%"];
 /** A sheet for a choice. It shows for as long as it is rendered. */
 export function Sheet({ title, onClose, tall, footer, children }: Props) {
     const insets = useSafeAreaInsets();
-    const foot = { paddingBottom: insets.bottom + spacing.gutter };
+    const keyboard = useKeyboardState(({ isVisible, height }) =>
+        isVisible ? height : 0
+    );
+    const covered = Math.max(insets.bottom, tall ? keyboard : 0);
+    const foot = { paddingBottom: covered + spacing.gutter };
     useEffect(() => Keyboard.dismiss(), []);
 
     return (
@@ -47,7 +52,7 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
                 >
                     <BottomSheetScrollView
                         keyboardShouldPersistTaps="handled"
-                        keyboardDismissMode="on-drag"
+                        onScrollBeginDrag={Keyboard.dismiss}
                         style={styles.sheet}
                         contentContainerStyle={[
                             styles.content,
