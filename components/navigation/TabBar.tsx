@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
 import { radius, sizes, spacing } from "../../constants/layout";
@@ -19,7 +19,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
         <View
-            role="tablist"
+            accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
             style={[styles.bar, { paddingBottom: insets.bottom }]}
         >
             {state.routes.map(({ key, name }, index) => {

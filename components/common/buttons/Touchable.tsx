@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import {
     type GestureResponderEvent,
+    Platform,
     Pressable,
     type PressableProps,
     type StyleProp,
@@ -44,7 +45,8 @@ export function Touchable({
 
     return (
         <Pressable
-            role={role}
+            // iOS has no such role: a tab is a button in a tab bar.
+            role={role === "tab" && Platform.OS === "ios" ? "button" : role}
             aria-label={label}
             onPress={press}
             onKeyDown={event => {
