@@ -1,3 +1,4 @@
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { Field } from "./Field";
 
 type Props = {
@@ -8,11 +9,12 @@ type Props = {
 };
 
 export function SearchField(props: Props) {
+    const isLargeText = useIsLargeText();
     return (
         <Field
             hideLabel
             icon="magnify"
-            placeholder={props.label}
+            placeholder={isLargeText ? "Search" : props.label}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"

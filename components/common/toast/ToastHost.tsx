@@ -42,7 +42,10 @@ export function ToastHost() {
             ]}
         >
             <Animated.View key={message} entering={FadeInDown.duration(180)}>
-                <View role="status" style={styles.toast}>
+                <View
+                    role="status"
+                    style={[styles.toast, !action && styles.snug]}
+                >
                     <Icon
                         name={isProblem ? "alert-circle" : "check-circle"}
                         color={isProblem ? colors.rose : colors.mint}
@@ -88,5 +91,10 @@ const styles = StyleSheet.create({
         borderColor: colors.notChosen,
         backgroundColor: colors.raised,
     },
-    message: { flex: 1, paddingVertical: spacing.card },
+    snug: { alignSelf: "center", maxWidth: "100%" },
+    message: {
+        flexShrink: 1,
+        marginRight: "auto",
+        paddingVertical: spacing.card,
+    },
 });
