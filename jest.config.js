@@ -16,7 +16,10 @@ const node = {
 const phone = platform => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/test/phone/*.test.tsx"],
+    testMatch: [
+        "<rootDir>/test/phone/*.test.tsx",
+        `<rootDir>/test/phone/${platform}/*.test.tsx`,
+    ],
     transform: {
         "\\.[jt]sx?$": [
             "babel-jest",

@@ -10,6 +10,9 @@ jest.mock("expo", () => ({
 jest.mock("expo-crypto", () => ({
     randomUUID: require("node:crypto").randomUUID,
 }));
+jest.mock("expo-local-authentication", () => ({
+    isEnrolledAsync: async () => true,
+}));
 jest.mock("expo-localization", () => ({
     getLocales: () => [{ regionCode: "GB" }],
     getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
@@ -27,6 +30,10 @@ jest.mock("expo-secure-store", () => {
     const { get, set, remove } = require("../fakes/fakeSecrets").fakeSecrets();
     return { getItemAsync: get, setItemAsync: set, deleteItemAsync: remove };
 });
+jest.mock("@gorhom/bottom-sheet", () => ({
+    __esModule: true,
+    ...require("@gorhom/bottom-sheet/mock"),
+}));
 jest.mock("@kingstinct/react-native-healthkit", () => ({
     CategoryValueSleepAnalysis: {},
 }));
@@ -40,6 +47,19 @@ jest.mock(
     "react-native-safe-area-context",
     () => require("react-native-safe-area-context/jest/mock").default
 );
+
+// Nothing is laid out here, and a list with no size draws no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+    const box = height => () => ({ x: 0, y: 0, width: 350, height });
+    return {
+        ...jest.requireActual(
+            "@shopify/flash-list/dist/recyclerview/utils/measureLayout"
+        ),
+        measureParentSize: box(700),
+        measureFirstChildLayout: box(700),
+        measureItemLayout: box(100),
+    };
+});
 
 // Firebase never answers, which no screen may wait for.
 jest.mock("firebase/app", () => ({ initializeApp() {} }));
