@@ -34,7 +34,7 @@ const BELOW_CURSOR = 64;
 /** Keeps the clock legible when content scrolls under it. */
 const STATUS_BAR_SHADE = [
     colors.background,
-    tint(colors.background, 0.85),
+    tint(colors.background, 0.8),
     tint(colors.background, 0),
 ] as const;
 
@@ -110,8 +110,8 @@ export function Screen({
             {fullBleed && (
                 <LinearGradient
                     colors={STATUS_BAR_SHADE}
-                    locations={[0, 0.7, 1]}
-                    style={[styles.shade, { height: insets.top }]}
+
+                    style={[styles.shade, { height: 1.4 * insets.top }]}
                 />
             )}
         </View>
