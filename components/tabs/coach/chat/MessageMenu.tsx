@@ -5,11 +5,10 @@ import type { Message } from "../../../../domain/entities/message";
 import { toast } from "../../../../hooks/app/toast";
 import { useAction } from "../../../../hooks/app/useAction";
 import { AiReportSheet } from "../../../ai/AiReportSheet";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
 import { Sheet } from "../../../common/overlay/Sheet";
 import { Row } from "../../../common/rows/Row";
 import { RowGroup } from "../../../common/rows/RowGroup";
-import { Problem } from "../../../common/text/Problem";
 import { plainTextOf } from "../message/replyMarkdown";
 
 type Props = {
@@ -30,29 +29,17 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
             else toast("That couldn't be copied.", { tone: "problem" });
         },
     });
-    const remove = useAction(deleteUnsentMessage, {
-        inline: true,
-        failure: "That couldn't be deleted. Please try again.",
-        onDone() {
-            onClose();
-            onDeleted?.();
-        },
-    });
 
     if (step === "report")
         return <AiReportSheet kind="reply" text={text} onClose={onClose} />;
     if (step === "delete") {
         return (
-            <ConfirmDialog
-                danger
+            <DeleteDialog
                 title="Delete this message?"
-                confirmLabel="Delete"
-                cancelLabel="Keep it"
-                onConfirm={() => remove.run(message)}
+                action={context => deleteUnsentMessage(context, message)}
+                onDeleted={onDeleted}
                 onClose={onClose}
-            >
-                <Problem center message={remove.problem} />
-            </ConfirmDialog>
+            />
         );
     }
     return (

@@ -6,10 +6,8 @@ import { radius } from "../../../../constants/layout";
 import type { Conversation } from "../../../../domain/entities/conversation";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { toast } from "../../../../hooks/app/toast";
-import { useAction } from "../../../../hooks/app/useAction";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
 import { SwitchRow } from "../../../common/rows/SwitchRow";
-import { Problem } from "../../../common/text/Problem";
 
 type Props = {
     conversation: Conversation;
@@ -24,27 +22,21 @@ export function DeleteConversationDialog({
 }: Props) {
     const isLargeText = useIsLargeText();
     const [withMemory, setWithMemory] = useState(false);
-    const remove = useAction(forgetConversation, {
-        inline: true,
-        failure: "That couldn't be deleted. Please try again.",
-        onDone() {
-            onClose();
-            onDeleted?.();
-            toast(
-                withMemory
-                    ? "Conversation and memory deleted"
-                    : "Conversation deleted"
-            );
-        },
-    });
     return (
-        <ConfirmDialog
-            danger
+        <DeleteDialog
             title={isLargeText ? "Delete it?" : "Delete this conversation?"}
             message="Its messages will be gone for good."
-            confirmLabel="Delete"
-            cancelLabel="Keep it"
-            onConfirm={() => remove.run({ id: conversation.id, withMemory })}
+            action={context =>
+                forgetConversation(context, { id: conversation.id, withMemory })
+            }
+            onDeleted={() => {
+                onDeleted?.();
+                toast(
+                    withMemory
+                        ? "Conversation and memory deleted"
+                        : "Conversation deleted"
+                );
+            }}
             onClose={onClose}
         >
             <View style={styles.option}>
@@ -55,8 +47,7 @@ export function DeleteConversationDialog({
                     onChange={setWithMemory}
                 />
             </View>
-            <Problem center message={remove.problem} />
-        </ConfirmDialog>
+        </DeleteDialog>
     );
 }
 
