@@ -1,4 +1,5 @@
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { wordsIn } from "../domain/text/spacing";
 
 /** LIKE ignores case only for A to Z, so each letter becomes a GLOB class. */
 function inAnyCase(character: string): string {
@@ -21,9 +22,8 @@ const toGlob = (character: string) =>
  * No character is a wildcard. Undefined, so no condition, for a blank search.
  */
 export function hasWords(text: SQLWrapper, search: string): SQL | undefined {
-    const words = search.split(/\s+/).filter(Boolean);
     return and(
-        ...words.map(
+        ...wordsIn(search).map(
             word =>
                 sql`${text} glob ${`*${Array.from(word, toGlob).join("")}*`}`
         )

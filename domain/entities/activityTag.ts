@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { oneLine } from "../text/spacing";
 import { capitalise } from "../text/wording";
 import { idField, instantField, localDateField } from "./fields";
 
@@ -34,7 +35,7 @@ export const BUILT_IN_TAGS = {
 } as const;
 
 export function tidyTagName(name: string): string {
-    return name.normalize("NFC").replace(/\s+/g, " ").trim();
+    return oneLine(name.normalize("NFC"));
 }
 
 /** Two names with the same key are the same tag. */

@@ -1,4 +1,5 @@
 import { Refusal } from "../errors/Refusal";
+import { oneLine } from "../text/spacing";
 
 export function decodeText(bytes: Uint8Array): string {
     try {
@@ -12,12 +13,8 @@ export function decodeText(bytes: Uint8Array): string {
 
 /** For comparing: letter case, width and kind of space no longer count. */
 export function fold(text: string): string {
-    return text
-        .normalize("NFKC")
-        .replace(/[\u200b\u200e\u200f]/g, "")
-        .replace(/\s+/g, " ")
-        .trim()
-        .toLowerCase();
+    const visible = text.normalize("NFKC").replace(/[\u200b\u200e\u200f]/g, "");
+    return oneLine(visible).toLowerCase();
 }
 
 /** Keeps tabs and line breaks. Some exports pad their cells with NULs. */

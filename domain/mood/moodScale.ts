@@ -10,6 +10,10 @@ export function scoreOf(mood: Mood): number {
     return MOODS.length - MOODS.indexOf(mood);
 }
 
+export function isHardMood(mood: Mood | undefined): boolean {
+    return mood === "low" || mood === "awful";
+}
+
 /** The face nearest to a score or an average of scores. */
 export function moodNearest(score: number): Mood {
     return MOODS.find(mood => score >= scoreOf(mood) - 0.5) ?? "awful";

@@ -1,6 +1,11 @@
 import { formatDate } from "../dates/format";
 import { dayNumber, DAYS_PER_WEEK, isWeekend } from "../dates/localDate";
-import { averageOfDays, type DayMood, moodNearest } from "../mood/moodScale";
+import {
+    averageOfDays,
+    type DayMood,
+    isHardMood,
+    moodNearest,
+} from "../mood/moodScale";
 import { listOf } from "../text/wording";
 
 /** A report's title, and a question to reflect on that fits it. */
@@ -11,7 +16,7 @@ const DAYS_FOR_A_SHAPE = 3;
 /** A difference worth a title: one whole face. */
 const ONE_FACE = 1;
 
-const isHard = (score: number) => ["low", "awful"].includes(moodNearest(score));
+const isHard = (score: number) => isHardMood(moodNearest(score));
 const isHardDay = (day: DayMood) => isHard(day.average);
 const isBrightDay = (day: DayMood) =>
     ["good", "great"].includes(moodNearest(day.average));

@@ -6,15 +6,15 @@ import {
     NOT_TYPOS,
     SPELLINGS,
 } from "../../data/risk/spellings";
+import { wordsIn } from "../text/spacing";
 import { BREAK, type Words } from "./matchers";
 import { plain } from "./notation";
 import { phraseFinder } from "./phraseFinder";
 
-const listed = (words: string) => words.trim().split(/\s+/);
-const FILLERS = new Set(listed(FILLER_WORDS));
-const MASKED = listed(MASKED_WORDS);
-const MISTYPED = listed(MISTYPED_WORDS);
-const SPELT_RIGHT = new Set([...MISTYPED, ...listed(NOT_TYPOS)]);
+const FILLERS = new Set(wordsIn(FILLER_WORDS));
+const MASKED = wordsIn(MASKED_WORDS);
+const MISTYPED = wordsIn(MISTYPED_WORDS);
+const SPELT_RIGHT = new Set([...MISTYPED, ...wordsIn(NOT_TYPOS)]);
 
 const APOSTROPHES = /['‘’ʼ`´′]/g;
 const ACCENTS_AND_INVISIBLES =
@@ -73,7 +73,7 @@ function respell(words: Words): Words {
         respelt.fill("", start, end);
         respelt[start] = plain(label);
     }
-    return listed(respelt.join(" "));
+    return wordsIn(respelt.join(" "));
 }
 
 /** A text as the plain words that the phrases are written in. */

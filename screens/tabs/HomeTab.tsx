@@ -13,6 +13,7 @@ import { TodayCard } from "../../components/tabs/home/TodayCard";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { frogWords } from "../../domain/home/homeWords";
+import { isHardMood } from "../../domain/mood/moodScale";
 import { milestonesWithin } from "../../domain/streak/milestones";
 import { useTextScale } from "../../hooks/app/contexts";
 import { useHome } from "../../hooks/home/useHome";
@@ -29,7 +30,7 @@ export function HomeTab() {
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
-    const isHelpFirst = latest?.mood === "low" || latest?.mood === "awful";
+    const isHelpFirst = isHardMood(latest?.mood);
     const hasNewReport = useNewReport() !== null;
     useReminderTap();
 
