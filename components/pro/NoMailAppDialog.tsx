@@ -1,18 +1,17 @@
 import { useServices } from "../../hooks/app/contexts";
-import { toast } from "../../hooks/app/toast";
+import { useCopy } from "../../hooks/app/useCopy";
 import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
 import { Text } from "../common/text/Text";
 
 type Props = { text: string; onClose: () => void };
 
 export function NoMailAppDialog({ text, onClose }: Props) {
-    const { clipboard, publisher } = useServices();
+    const { publisher } = useServices();
+    const copy = useCopy();
 
-    async function copy() {
+    function copyMessage() {
         onClose();
-        if (await clipboard.copy(text))
-            toast(`Copied. Send it to ${publisher.supportEmail}`);
-        else toast("That couldn't be copied.", { tone: "problem" });
+        copy(text, `Copied. Send it to ${publisher.supportEmail}`);
     }
 
     return (
@@ -20,7 +19,7 @@ export function NoMailAppDialog({ text, onClose }: Props) {
             title="No mail app opened"
             message="Copy your message and send it, from any mail account, to"
             confirmLabel="Copy message"
-            onConfirm={copy}
+            onConfirm={copyMessage}
             onClose={onClose}
         >
             <Text variant="strong" center selectable>

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { deleteUnsentMessage } from "../../../../actions/coach/forget";
 import { colors } from "../../../../constants/colors";
 import type { Message } from "../../../../domain/entities/message";
-import { toast } from "../../../../hooks/app/toast";
-import { useAction } from "../../../../hooks/app/useAction";
+import { useCopy } from "../../../../hooks/app/useCopy";
 import { AiReportSheet } from "../../../ai/AiReportSheet";
 import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
 import { Sheet } from "../../../common/overlay/Sheet";
@@ -22,13 +21,12 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
     const [step, setStep] = useState<"choose" | "report" | "delete">("choose");
     const text = plainTextOf(message);
     const isReply = message.role === "assistant";
-    const copy = useAction(({ clipboard }) => clipboard.copy(text), {
-        onDone(isCopied) {
-            onClose();
-            if (isCopied) toast("Copied");
-            else toast("That couldn't be copied.", { tone: "problem" });
-        },
-    });
+    const copy = useCopy();
+
+    function copyText() {
+        onClose();
+        copy(text, "Copied");
+    }
 
     if (step === "report")
         return <AiReportSheet kind="reply" text={text} onClose={onClose} />;
@@ -45,7 +43,7 @@ export function MessageMenu({ message, onDeleted, onClose }: Props) {
     return (
         <Sheet title={isReply ? "Written by AI" : "No reply"} onClose={onClose}>
             <RowGroup>
-                <Row icon="content-copy" title="Copy" onPress={copy.run} />
+                <Row icon="content-copy" title="Copy" onPress={copyText} />
                 <Row
                     icon={isReply ? "flag-outline" : "trash-can-outline"}
                     color={colors.rose}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../../../constants/colors";
 import { radius, spacing } from "../../../../constants/layout";
 import { groupsOfCode } from "../../../../domain/archive/recoveryCode";
-import { useIsLargeText, useServices } from "../../../../hooks/app/contexts";
-import { toast } from "../../../../hooks/app/toast";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useCopy } from "../../../../hooks/app/useCopy";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { Card } from "../../../common/card/Card";
 import { Text } from "../../../common/text/Text";
@@ -11,15 +11,10 @@ import { Text } from "../../../common/text/Text";
 type Props = { code: string };
 
 export function RecoveryCodeCard({ code }: Props) {
-    const { clipboard } = useServices();
+    const copy = useCopy();
     const flexBasis = useIsLargeText() ? "40%" : "30%";
     const groups = groupsOfCode(code);
     const spelledOut = groups.map(group => [...group].join(" ")).join(", ");
-
-    async function copy() {
-        if (await clipboard.copy(groups.join("-"))) toast("Code copied");
-        else toast("The code couldn't be copied.", { tone: "problem" });
-    }
 
     return (
         <Card style={styles.card}>
@@ -41,7 +36,11 @@ export function RecoveryCodeCard({ code }: Props) {
                     </View>
                 ))}
             </View>
-            <TextButton label="Copy code" icon="content-copy" onPress={copy} />
+            <TextButton
+                label="Copy code"
+                icon="content-copy"
+                onPress={() => copy(groups.join("-"), "Code copied")}
+            />
         </Card>
     );
 }

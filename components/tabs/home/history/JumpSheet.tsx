@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { monthsOfYear } from "../../../../domain/dates/calendar";
+import { partOf } from "../../../../domain/dates/dateParts";
 import { formatDate } from "../../../../domain/dates/format";
 import type { DateRange, LocalDate } from "../../../../domain/dates/localDate";
 import { stepBy } from "../../../../domain/history/period";
@@ -16,18 +17,15 @@ type Props = {
     onClose: () => void;
 };
 
-const yearNumber = (date: LocalDate) => Number(date.slice(0, 4));
-const monthIndex = (date: LocalDate) => Number(date.slice(5, 7)) - 1;
-
 export function JumpSheet({ initial, bounds, onJump, onClose }: Props) {
     const today = useToday();
-    const [month, setMonth] = useState(monthIndex(initial));
-    const [year, setYear] = useState(yearNumber(initial));
+    const [month, setMonth] = useState(partOf(initial, "month"));
+    const [year, setYear] = useState(partOf(initial, "year"));
 
-    const lastYear = yearNumber(bounds.to);
+    const lastYear = partOf(bounds.to, "year");
     const firstYear = Math.min(
-        yearNumber(bounds.from),
-        yearNumber(initial),
+        partOf(bounds.from, "year"),
+        partOf(initial, "year"),
         lastYear - 1
     );
     const years = Array.from(
@@ -35,7 +33,9 @@ export function JumpSheet({ initial, bounds, onJump, onClose }: Props) {
         (_, offset) => String(firstYear + offset)
     );
     const monthsAway =
-        12 * (year - yearNumber(initial)) + month - monthIndex(initial);
+        12 * (year - partOf(initial, "year")) +
+        month -
+        partOf(initial, "month");
     const target = stepBy("month", initial, monthsAway, bounds.to);
 
     function jumpTo(date: LocalDate) {
