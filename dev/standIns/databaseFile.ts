@@ -11,6 +11,12 @@ export const databaseFault = devSetting<"none" | "open" | "read" | "write">(
     "none"
 );
 
+declare global {
+    /** Lets a browser test wait until what it typed has been written. */
+    var statementsUnderWay: number;
+}
+globalThis.statementsUnderWay = 0;
+
 const FILE_NAME = `${installName}.db`;
 let isOnlyTab = false;
 
@@ -52,7 +58,10 @@ export const devDatabaseFile: DatabaseFile = {
                     (fault === "read" && /^select/.test(sql)) ||
                     (fault === "write" && /^(insert|update|delete)/.test(sql));
                 if (isHit) throw new Error("Failing as asked");
-                return connection.query(sql, params);
+                globalThis.statementsUnderWay += 1;
+                return connection
+                    .query(sql, params)
+                    .finally(() => (globalThis.statementsUnderWay -= 1));
             },
         };
     },

@@ -29,7 +29,7 @@ test("acceptance 8: a session left at step 3 resumes there with its answers", as
     await app.field("The worry").pressSequentially("The rent");
     await app.expectAccessible();
 
-    await page.reload();
+    await app.reopen();
     await openProgramme(app, "Anxiety");
     await app.tap("Continue session 2");
     await expect(app.text("3 of 7")).toBeVisible();

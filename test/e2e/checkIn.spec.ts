@@ -20,7 +20,7 @@ test("acceptance 1: a fresh install leads to an empty Home, where two taps check
     await app.tap("Good");
     await app.tap("Save check-in");
     await expect(app.button(/^1-day streak/)).toBeVisible();
-    await page.reload();
+    await app.reopen();
     await expect(app.button(/^1-day streak/)).toBeVisible();
     await expect(app.text("Feeling good today")).toBeVisible();
 });
@@ -99,7 +99,7 @@ test("a typed note outlasts Close, a failed save and a killed app", async ({
     await expect(app.field("Note")).toHaveValue(note);
 
     await app.set("databaseFault", "none");
-    await page.reload();
+    await app.reopen();
     await app.tap("Okay");
     await app.tap("Save check-in");
     await app.tap("Check in again");

@@ -138,7 +138,7 @@ test("asks first, keeps the draft, remembers after a restart, and forgets when t
     await app.tap("Not now");
     expect(calls).toEqual([]);
 
-    await page.reload();
+    await app.reopen();
     await openChat(app);
     await expect(app.field("Message")).toHaveValue(/get to sleep/);
     await app.tap("Send");
@@ -149,7 +149,7 @@ test("asks first, keeps the draft, remembers after a restart, and forgets when t
     ).toBeVisible();
 
     await app.setTime("2027-01-22T08:00");
-    await page.reload();
+    await app.reopen();
     await app.tap("Settings");
     await app.tap(/^What the coach remembers/);
     await expect(app.text("lie awake with a busy mind")).toBeVisible();
@@ -218,7 +218,7 @@ test("every way of failing ends in Retry, with no double and no Paywall", async 
     await expectFailure("didn't get through");
 
     await retryIntoSilence();
-    await page.reload();
+    await app.reopen();
     await openChat(app, /^Hello there, Today, No reply/);
     await expectFailure("No reply came");
 

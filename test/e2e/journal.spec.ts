@@ -62,7 +62,7 @@ test("a draft survives the lock, Back and a killed app, and costs nothing until 
     await app.tap("Back");
     await expect(app.button(/Goal\. Draft\. Swim on Thursday/)).toBeVisible();
 
-    await page.reload();
+    await app.reopen();
     await app.goTo("Journal");
     await expect(left(app, 5)).toBeVisible();
     await app.tap("Write");

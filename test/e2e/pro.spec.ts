@@ -60,7 +60,7 @@ test("buying returns to where the user was, and lasts with the store and server 
     await expect(app.heading("Settings")).toBeVisible();
 
     await app.set("storeAnswer", "unreachable");
-    await page.reload();
+    await app.reopen();
     await app.tap("Settings");
     await expectSupportToOpen(app, "How can we help?");
 });
@@ -181,7 +181,7 @@ test("Pro ends at its expiry, export thirty days later, and the records stay", a
     await expect(app.button("About Pro")).toBeVisible();
     await expect(app.button("Export")).toBeHidden();
 
-    await app.page.reload();
+    await app.reopen();
     await app.tap("History");
     await app.tap("Search check-ins");
     await expect(app.text(NOTE)).toBeVisible();
@@ -220,7 +220,7 @@ test("the support draft holds only what was typed, which is kept until it is sen
     await expect(app.text(fakePublisher.supportEmail)).toBeVisible();
 
     await app.set("canOpenLinks", true);
-    await page.reload();
+    await app.reopen();
     await openForm();
     await app.tap("Open mail draft");
     await app.tap("I sent it");

@@ -57,6 +57,14 @@ export class AppDriver {
             .waitFor({ timeout: 90_000 });
     }
 
+    /** Kills the app once its writes have finished, and launches it again. */
+    async reopen() {
+        await this.page.waitForFunction(
+            () => globalThis.statementsUnderWay === 0
+        );
+        await this.page.reload();
+    }
+
     role(role: Parameters<Page["getByRole"]>[0], name: Name) {
         return this.page.getByRole(role, { name, exact: true });
     }
