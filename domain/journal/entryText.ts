@@ -1,4 +1,5 @@
 import type { JournalEntry } from "../entities/journalEntry";
+import { oneLine, wordsIn } from "../text/spacing";
 
 const EXCERPT_LENGTH = 240;
 /** How much of what comes before a found word is kept, to give it context. */
@@ -14,12 +15,9 @@ export function entryText({
 
 /** Splits the text so that every odd piece is a word of the search. */
 export function splitAtWords(text: string, search: string): string[] {
-    const words = search
-        .split(/\s+/)
-        .filter(Boolean)
-        .map(word =>
-            word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replace(/['’]/g, "['’]")
-        );
+    const words = wordsIn(search).map(word =>
+        word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replace(/['’]/g, "['’]")
+    );
     return words.length > 0
         ? text.split(new RegExp(`(${words.join("|")})`, "i"))
         : [text];
@@ -27,7 +25,7 @@ export function splitAtWords(text: string, search: string): string[] {
 
 /** Enough of the body for a card: its start, or where a search found a word. */
 export function excerptOf(body: string, search = ""): string {
-    const text = body.replace(/\s+/g, " ").trim();
+    const text = oneLine(body);
     const [before = "", found] = splitAtWords(text, search);
     const skipped = found
         ? before.slice(0, -LEAD_IN).replace(/\S{0,20}$/, "")

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE, toLocalDate } from "../dates/localDate";
 import type { MoodEntry } from "../entities/moodEntry";
+import { isHardMood } from "../mood/moodScale";
 
 const OFFER_LASTS_MS = 120 * MS_PER_MINUTE;
 
@@ -12,7 +13,7 @@ export function callsForBreathing(
     const madeAt = Date.parse(checkIn.createdAt);
     const age = now.getTime() - madeAt;
     return (
-        (checkIn.mood === "low" || checkIn.mood === "awful") &&
+        isHardMood(checkIn.mood) &&
         // Filling in a hard day from last week says nothing about now.
         checkIn.localDate >=
             toLocalDate(new Date(now.getTime() - OFFER_LASTS_MS)) &&

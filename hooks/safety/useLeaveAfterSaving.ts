@@ -1,8 +1,9 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { assessRisk, type RiskLevel } from "../../domain/risk/assessRisk";
 import { useServices } from "../app/contexts";
 import { toast } from "../app/toast";
 import { useGoBack } from "../app/useGoBack";
+import { useOpenInPlace } from "../app/useOpenInPlace";
 
 /**
  * Closes a form whose text has been saved. In a crisis the crisis card takes
@@ -10,17 +11,14 @@ import { useGoBack } from "../app/useGoBack";
  */
 export function useLeaveAfterSaving(confirmation: string) {
     const navigation = useNavigation();
+    const openInPlace = useOpenInPlace();
     const goBack = useGoBack();
     const { haptics } = useServices();
 
     return (newText: string): RiskLevel => {
         const { level, isUrgent } = assessRisk(newText);
         if (level === "crisis") {
-            // Back may have closed the form while it was being saved.
-            const open = navigation.isFocused()
-                ? StackActions.replace
-                : StackActions.push;
-            navigation.dispatch(open("Crisis", { isUrgent }));
+            openInPlace("Crisis", { isUrgent });
             return level;
         }
         goBack();

@@ -1,25 +1,22 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { type FinishedTool, finishTool } from "../../actions/tools/finishTool";
 import { assessRisk } from "../../domain/risk/assessRisk";
 import { useServices } from "../app/contexts";
 import { useAction } from "../app/useAction";
+import { useOpenInPlace } from "../app/useOpenInPlace";
 
 /** Logs a tool, then puts the finish screen in its place, or the crisis card if its note calls for that. */
 export function useFinishTool() {
     const navigation = useNavigation();
+    const openInPlace = useOpenInPlace();
     const { haptics } = useServices();
     const { run, isRunning, problem } = useAction(finishTool, {
         inline: true,
         onDone(_, tool) {
             const { level, isUrgent } = assessRisk(tool.note ?? "");
-            // Closed while it was being logged: the screen below must stay.
-            const open = navigation.isFocused()
-                ? StackActions.replace
-                : StackActions.push;
-            if (level === "crisis")
-                return navigation.dispatch(open("Crisis", { isUrgent }));
+            if (level === "crisis") return openInPlace("Crisis", { isUrgent });
             haptics.success();
-            navigation.dispatch(open("ToolFinished", tool));
+            openInPlace("ToolFinished", tool);
         },
     });
     return {

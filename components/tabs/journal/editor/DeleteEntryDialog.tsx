@@ -1,9 +1,7 @@
 import { deleteJournalEntry } from "../../../../database/repositories/journalEntries";
 import { capitalise } from "../../../../domain/text/wording";
 import { toast } from "../../../../hooks/app/toast";
-import { useAction } from "../../../../hooks/app/useAction";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
-import { Problem } from "../../../common/text/Problem";
+import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
 
 type Props = {
     id: string;
@@ -13,26 +11,16 @@ type Props = {
 };
 
 export function DeleteEntryDialog({ id, noun, onDeleted, onClose }: Props) {
-    const deleting = useAction(({ db }) => deleteJournalEntry(db, id), {
-        inline: true,
-        failure: "It couldn't be deleted. Please try again.",
-        onDone() {
-            onClose();
-            onDeleted();
-            toast(`${capitalise(noun)} deleted`);
-        },
-    });
     return (
-        <ConfirmDialog
-            danger
+        <DeleteDialog
             title={`Delete this ${noun}?`}
             message="What you wrote will be gone for good."
-            confirmLabel="Delete"
-            cancelLabel="Keep it"
-            onConfirm={deleting.run}
+            action={({ db }) => deleteJournalEntry(db, id)}
+            onDeleted={() => {
+                onDeleted();
+                toast(`${capitalise(noun)} deleted`);
+            }}
             onClose={onClose}
-        >
-            <Problem center message={deleting.problem} />
-        </ConfirmDialog>
+        />
     );
 }
