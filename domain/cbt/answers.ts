@@ -36,7 +36,7 @@ const ANSWER_SCHEMAS = {
 } satisfies Record<QuestionKind, z.ZodType>;
 
 export type Item = z.infer<typeof itemSchema>;
-export type AnswerOf<Kind extends QuestionKind> = z.infer<
+type AnswerOf<Kind extends QuestionKind> = z.infer<
     (typeof ANSWER_SCHEMAS)[Kind]
 >;
 

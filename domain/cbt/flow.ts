@@ -9,7 +9,7 @@ import {
 import { NONE, type Question } from "./content/question";
 
 /** `index` is the place in the session as written, whatever is left out. */
-export type Page = { index: number; step: Step };
+type Page = { index: number; step: Step };
 
 const chosenFor = (id: string, answers: Answers) =>
     answerTo({ id, kind: "choice" }, answers);

@@ -1,17 +1,17 @@
 import type { CbtProgress } from "../entities/cbtProgress";
 import { answerTo } from "./answers";
-import { findSession, listProgrammes, questionsIn } from "./content/catalogue";
+import { findProgramme, findSession, questionsIn } from "./content/catalogue";
 import { describeAnswer } from "./describeAnswer";
 import { NIGHT_LABELS, SLEEP_DIARY } from "./sleep/night";
 import { STANDING_SESSION_ID } from "./standing";
 
-export type ReadableAnswer = {
+type ReadableAnswer = {
     questionId: string;
     question: string;
     answer: string | number;
 };
 
-export type ReadableRecord = {
+type ReadableRecord = {
     programme: string;
     session: string;
     answers: ReadableAnswer[];
@@ -34,7 +34,7 @@ const asStored = (value: unknown) =>
  */
 export function readableRecord(record: CbtProgress): ReadableRecord {
     const { programId, sessionId, answers } = record;
-    const programme = listProgrammes().find(({ id }) => id === programId);
+    const programme = findProgramme(programId);
     const session = findSession(record);
     const steps =
         sessionId === STANDING_SESSION_ID

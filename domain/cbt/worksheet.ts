@@ -20,7 +20,7 @@ export type Answered = { question: Question; answers: Answers };
 /** A rating that was taken twice. */
 export type Shift = { label: string; before: number; after: number };
 
-export type Recap = {
+type Recap = {
     shifts: Shift[];
     answered: Answered[];
     practice: string | null;

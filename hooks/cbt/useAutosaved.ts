@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Context } from "../../actions/context";
-import { latestWins } from "../../database/latestWins";
+import { latestWins } from "../../domain/work/latestWins";
 import { useActionContext } from "../app/contexts";
 
 /** State that is written to the database on every change. */

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useId, useMemo } from "react";
-import { latestWins } from "../../database/latestWins";
 import type { StoredValue } from "../../database/repositories/storedValue";
+import { latestWins } from "../../domain/work/latestWins";
 import { useDatabase } from "../app/contexts";
 
 /**

@@ -21,17 +21,21 @@ export function listProgrammes(): Programme[] {
     return programmes;
 }
 
+export function findProgramme(programId: string): Programme | undefined {
+    return listProgrammes().find(({ id }) => id === programId);
+}
+
 export function programmeOf(programId: string): Programme {
-    const programme = listProgrammes().find(({ id }) => id === programId);
+    const programme = findProgramme(programId);
     if (!programme) throw new Error(`No programme is called ${programId}`);
     return programme;
 }
 
 /** An imported record can name a session that this release does not have. */
 export function findSession(key: SessionKey): Session | undefined {
-    return listProgrammes()
-        .find(({ id }) => id === key.programId)
-        ?.sessions.find(({ id }) => id === key.sessionId);
+    return findProgramme(key.programId)?.sessions.find(
+        ({ id }) => id === key.sessionId
+    );
 }
 
 export function sessionOf(key: SessionKey): Session {

@@ -1,4 +1,5 @@
 import { isWithin, lastDays, type LocalDate } from "../../dates/localDate";
+import { sumOf } from "../../lists/sumOf";
 import {
     type DiaryNight,
     type NightTimes,
@@ -11,7 +12,7 @@ export const NIGHTS_NEEDED = 7;
 /** How far back a night can be filled in, and still speaks for the present. */
 export const RECENT_DAYS = 14;
 
-export type MeasuredNight = Sleep & { morning: LocalDate };
+type MeasuredNight = Sleep & { morning: LocalDate };
 
 /** The nights that are filled in and add up. */
 export function measure(diary: DiaryNight[]): MeasuredNight[] {
@@ -44,7 +45,7 @@ export function usualTimes(diary: DiaryNight[]): NightTimes | null {
 /** Its efficiency is that of the totals, not the mean of the nights' own. */
 export function averageOf(nights: Sleep[]): Sleep {
     const mean = (part: keyof Sleep) =>
-        nights.reduce((sum, night) => sum + night[part], 0) / nights.length;
+        sumOf(nights, night => night[part]) / nights.length;
     return { inBed: mean("inBed"), asleep: mean("asleep") };
 }
 

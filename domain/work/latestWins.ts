@@ -1,4 +1,4 @@
-import { createQueue } from "../domain/work/queue";
+import { createQueue } from "./queue";
 
 /**
  * For saving as the user types: while one write runs, only the newest value
