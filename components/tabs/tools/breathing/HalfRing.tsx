@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Animated, {
+    clamp,
     type DerivedValue,
     useAnimatedStyle,
 } from "react-native-reanimated";
@@ -20,7 +21,7 @@ export function HalfRing({ size, degrees, startsAt }: Props) {
     const half = size / 2;
     const reach = half - RING_WIDTH / 2;
     const turn = useAnimatedStyle(() => {
-        const shown = Math.min(180, Math.max(0, degrees.get() - startsAt));
+        const shown = clamp(degrees.get() - startsAt, 0, 180);
         return { transform: [{ rotate: `${shown}deg` }] };
     });
     return (
