@@ -88,7 +88,7 @@ test.describe("killed in the middle of", () => {
             say(app, "Hello there")
         );
 
-        await openChat(app, /^Hello there, Today, Not sent/);
+        await openChat(app, /^Hello there, Today, No reply/);
         await app.tap("Retry");
         await expect(wholeReplies(app)).toHaveCount(1);
         await app.tap("Back");
