@@ -84,7 +84,7 @@ module.exports = defineConfig([
         }),
     },
     {
-        files: ["{data,constants,navigation/routes}/**/*.ts"],
+        files: ["{data,constants}/**/*.ts", "navigation/routes.ts"],
         ignores: TESTS,
         rules: restrict({
             patterns: [

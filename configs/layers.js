@@ -27,7 +27,7 @@ const upward = LAYERS.slice(1).flatMap((target, row) =>
         .map(from => ({
             target,
             from,
-            ...(from === "navigation" && { except: ["./routes"] }),
+            ...(from === "navigation" && { except: ["./routes.ts"] }),
             message: "Imports point down the layers: see docs/architecture.md.",
         }))
 );

@@ -7,15 +7,11 @@ import { CrashBoundary } from "../components/common/states/CrashBoundary";
 import { colors } from "../constants/colors";
 import { useSettings } from "../hooks/records/useSettings";
 import { OnboardingScreen } from "../screens/gates/OnboardingScreen";
-import { cbtScreens } from "./groups/cbtScreens";
 import { coachScreens } from "./groups/coachScreens";
-import { dataScreens } from "./groups/dataScreens";
 import { homeScreens } from "./groups/homeScreens";
-import { importScreens } from "./groups/importScreens";
 import { insightsScreens } from "./groups/insightsScreens";
 import { journalScreens } from "./groups/journalScreens";
-import { proScreens } from "./groups/proScreens";
-import { reportsScreens } from "./groups/reportsScreens";
+import { settingsScreens } from "./groups/settingsScreens";
 import { toolsScreens } from "./groups/toolsScreens";
 import { Stack } from "./Stack";
 import { TabNavigator } from "./TabNavigator";
@@ -51,16 +47,12 @@ export function RootNavigator() {
                         component={OnboardingScreen}
                     />
                 )}
-                {cbtScreens}
-                {coachScreens}
-                {dataScreens}
                 {homeScreens}
-                {importScreens}
-                {insightsScreens}
+                {coachScreens}
                 {journalScreens}
-                {proScreens}
-                {reportsScreens}
                 {toolsScreens}
+                {insightsScreens}
+                {settingsScreens}
             </Stack.Navigator>
         </NavigationContainer>
     );

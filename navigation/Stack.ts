@@ -2,7 +2,7 @@ import {
     createNativeStackNavigator,
     type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { Routes } from "./routes/routes";
+import type { Routes } from "./routes";
 
 export const Stack = createNativeStackNavigator<Routes>();
 

@@ -6,7 +6,7 @@ import { HomeTab } from "../screens/tabs/HomeTab";
 import { InsightsTab } from "../screens/tabs/InsightsTab";
 import { JournalTab } from "../screens/tabs/JournalTab";
 import { ToolsTab } from "../screens/tabs/ToolsTab";
-import type { TabRoutes } from "./routes/routes";
+import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

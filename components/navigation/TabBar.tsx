@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
 import { radius, sizes, spacing } from "../../constants/layout";
-import type { TabRoutes } from "../../navigation/routes/routes";
+import type { TabRoutes } from "../../navigation/routes";
 import { Touchable } from "../common/buttons/Touchable";
 import { Icon } from "../common/icon/Icon";
 import { Text } from "../common/text/Text";

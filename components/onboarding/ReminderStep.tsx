@@ -5,7 +5,7 @@ import {
     useReminder,
 } from "../../hooks/reminder/useReminder";
 import { TimeWheels } from "../common/picker/TimeWheels";
-import { NotificationsOffNotice } from "../tabs/home/settings/NotificationsOffNotice";
+import { NotificationsOffNotice } from "../settings/NotificationsOffNotice";
 import { OfferStep, type StepProps } from "./OfferStep";
 
 export function ReminderStep(step: StepProps) {

@@ -10,8 +10,8 @@ import { useActionContext } from "../app/contexts";
 import { useAction } from "../app/useAction";
 import { useGoBack } from "../app/useGoBack";
 import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useCrisisCheck } from "../safety/useCrisisCheck";
-import { useRiskOf } from "../safety/useRiskOf";
+import { useCrisisCheck } from "../crisis/useCrisisCheck";
+import { useRiskOf } from "../crisis/useRiskOf";
 import { useAutosaved } from "./useAutosaved";
 
 /** The session as the screen found it, read once. */

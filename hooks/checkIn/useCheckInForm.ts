@@ -15,8 +15,8 @@ import { useServices } from "../app/contexts";
 import { useAction } from "../app/useAction";
 import { useOnAppState } from "../app/useForeground";
 import { useLeaveGuard } from "../app/useLeaveGuard";
+import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
 import { useCelebration } from "../home/useCelebration";
-import { useLeaveAfterSaving } from "../safety/useLeaveAfterSaving";
 
 export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;

@@ -4,7 +4,7 @@ import { chatRows } from "../../domain/coach/chatRows";
 import { isFull } from "../../domain/coach/conversationRules";
 import { MESSAGE_LIMIT } from "../../domain/relay/limits";
 import { assessRisk } from "../../domain/risk/assessRisk";
-import type { ScreenProps } from "../../navigation/routes/routes";
+import type { ScreenProps } from "../../navigation/routes";
 import { useReplyStore } from "../../stores/replyStore";
 import { useAiConsent } from "./useAiConsent";
 import { useChatRisk } from "./useChatRisk";

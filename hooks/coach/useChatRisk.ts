@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import type { Message } from "../../domain/entities/message";
 import { assessRisk, type RiskAssessment } from "../../domain/risk/assessRisk";
 import { useReplyStore } from "../../stores/replyStore";
-import { useRiskOf } from "../safety/useRiskOf";
+import { useRiskOf } from "../crisis/useRiskOf";
 
 /** The risk in the draft or in the user's latest message, by the phrases or by the model's word. */
 export function useChatRisk(

@@ -17,8 +17,8 @@ import {
 import { useAction } from "../app/useAction";
 import { useGoBack } from "../app/useGoBack";
 import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useCrisisCheck } from "../safety/useCrisisCheck";
-import { useLeaveAfterSaving } from "../safety/useLeaveAfterSaving";
+import { useCrisisCheck } from "../crisis/useCrisisCheck";
+import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
 import { useEntriesLeft } from "./useEntriesLeft";
 
 export type EntryFormOptions = {

@@ -5,7 +5,7 @@ import type { JournalEntry } from "../../domain/entities/journalEntry";
 import { entryText } from "../../domain/journal/entryText";
 import { useAction } from "../app/useAction";
 import { useAiConsent } from "../coach/useAiConsent";
-import { useCrisisCheck } from "../safety/useCrisisCheck";
+import { useCrisisCheck } from "../crisis/useCrisisCheck";
 
 export function useEntryInsight() {
     const navigation = useNavigation();

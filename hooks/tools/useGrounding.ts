@@ -7,7 +7,7 @@ import {
     type Sense,
     SENSES,
 } from "../../domain/tools/grounding";
-import { useRiskOf } from "../safety/useRiskOf";
+import { useRiskOf } from "../crisis/useRiskOf";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
 

@@ -1,7 +1,5 @@
 import { ChatScreen } from "../../screens/subpages/coach/ChatScreen";
-import { CoachMemoryScreen } from "../../screens/subpages/coach/CoachMemoryScreen";
 import { CrisisBeforeSendingScreen } from "../../screens/subpages/coach/CrisisBeforeSendingScreen";
-import { PrivacyScreen } from "../../screens/subpages/home/PrivacyScreen";
 import { RISES, Stack } from "../Stack";
 
 export const coachScreens = (
@@ -12,7 +10,5 @@ export const coachScreens = (
             component={CrisisBeforeSendingScreen}
             options={RISES}
         />
-        <Stack.Screen name="CoachMemory" component={CoachMemoryScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Group>
 );

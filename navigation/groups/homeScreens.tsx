@@ -3,8 +3,6 @@ import { CheckInSearchScreen } from "../../screens/subpages/home/CheckInSearchSc
 import { CrisisScreen } from "../../screens/subpages/home/CrisisScreen";
 import { EditCheckInScreen } from "../../screens/subpages/home/EditCheckInScreen";
 import { HistoryScreen } from "../../screens/subpages/home/HistoryScreen";
-import { SettingsScreen } from "../../screens/subpages/home/SettingsScreen";
-import { TagsScreen } from "../../screens/subpages/home/TagsScreen";
 import { RISES, Stack } from "../Stack";
 
 export const homeScreens = (
@@ -22,7 +20,5 @@ export const homeScreens = (
         <Stack.Screen name="Crisis" component={CrisisScreen} options={RISES} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="CheckInSearch" component={CheckInSearchScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Tags" component={TagsScreen} />
     </Stack.Group>
 );

@@ -3,6 +3,8 @@ import { EarlySignsScreen } from "../../screens/subpages/insights/EarlySignsScre
 import { HowPatternsWorkScreen } from "../../screens/subpages/insights/HowPatternsWorkScreen";
 import { PatternDaysScreen } from "../../screens/subpages/insights/PatternDaysScreen";
 import { PatternScreen } from "../../screens/subpages/insights/PatternScreen";
+import { WeeklyReportScreen } from "../../screens/subpages/insights/WeeklyReportScreen";
+import { WeeklyReportsScreen } from "../../screens/subpages/insights/WeeklyReportsScreen";
 import { Stack } from "../Stack";
 
 export const insightsScreens = (
@@ -15,5 +17,7 @@ export const insightsScreens = (
             name="HowPatternsWork"
             component={HowPatternsWorkScreen}
         />
+        <Stack.Screen name="WeeklyReports" component={WeeklyReportsScreen} />
+        <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
     </Stack.Group>
 );

@@ -1,16 +1,36 @@
 import { BreathingScreen } from "../../screens/subpages/tools/BreathingScreen";
 import { GroundingScreen } from "../../screens/subpages/tools/GroundingScreen";
+import { ProgrammeScreen } from "../../screens/subpages/tools/ProgrammeScreen";
+import { SessionReviewScreen } from "../../screens/subpages/tools/SessionReviewScreen";
+import { SessionScreen } from "../../screens/subpages/tools/SessionScreen";
+import { SleepDiaryScreen } from "../../screens/subpages/tools/SleepDiaryScreen";
 import { ToolFinishedScreen } from "../../screens/subpages/tools/ToolFinishedScreen";
 import { RISES, Stack } from "../Stack";
 
 export const toolsScreens = (
-    <Stack.Group screenOptions={RISES}>
-        <Stack.Screen name="Breathing" component={BreathingScreen} />
-        <Stack.Screen name="Grounding" component={GroundingScreen} />
+    <Stack.Group>
+        <Stack.Screen
+            name="Breathing"
+            component={BreathingScreen}
+            options={RISES}
+        />
+        <Stack.Screen
+            name="Grounding"
+            component={GroundingScreen}
+            options={RISES}
+        />
         <Stack.Screen
             name="ToolFinished"
             component={ToolFinishedScreen}
-            options={{ animation: "fade" }}
+            options={{ ...RISES, animation: "fade" }}
         />
+        <Stack.Screen name="Programme" component={ProgrammeScreen} />
+        <Stack.Screen
+            name="Session"
+            component={SessionScreen}
+            options={RISES}
+        />
+        <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
+        <Stack.Screen name="SleepDiary" component={SleepDiaryScreen} />
     </Stack.Group>
 );

@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
 import { listProgrammes } from "../../../domain/cbt/content/catalogue";
 import { useProgress } from "../../../hooks/cbt/useProgress";
+import { ProgrammeTile } from "../../cbt/programme/ProgrammeTile";
 import { Loaded } from "../../common/states/Loaded";
 import { SectionTitle } from "../../common/text/SectionTitle";
-import { ProgrammeTile } from "../cbt/programme/ProgrammeTile";
 
 export function ProgrammeGrid() {
     const progress = useProgress();

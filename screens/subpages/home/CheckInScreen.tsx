@@ -8,7 +8,7 @@ import {
 } from "../../../domain/checkIn/checkInForm";
 import { useServices } from "../../../hooks/app/contexts";
 import { useDraft } from "../../../hooks/records/useDraft";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
     const { clock, ids } = useServices();

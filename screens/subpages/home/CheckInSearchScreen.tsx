@@ -13,7 +13,7 @@ import { spacing } from "../../../constants/layout";
 import { formatDay } from "../../../domain/dates/format";
 import { useToday } from "../../../hooks/app/contexts";
 import { useCheckInSearch } from "../../../hooks/history/useCheckInSearch";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 export function CheckInSearchScreen({
     route,

@@ -11,7 +11,7 @@ import { PeriodPager } from "../../../components/tabs/home/history/PeriodPager";
 import { YearOfDots } from "../../../components/tabs/home/history/YearOfDots";
 import type { LocalDate } from "../../../domain/dates/localDate";
 import { useHistory } from "../../../hooks/history/useHistory";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 const PERIODS = [
     { value: "week", label: "Week" },

@@ -8,7 +8,7 @@ import { DayLink } from "../../../components/tabs/insights/DayLink";
 import { LoadedPattern } from "../../../components/tabs/insights/pattern/LoadedPattern";
 import { spacing } from "../../../constants/layout";
 import { daysTitle, describeReading } from "../../../domain/insights/evidence";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
     return (

@@ -6,7 +6,7 @@ import { blankForm } from "../../../domain/journal/journalForm";
 import { useServices } from "../../../hooks/app/contexts";
 import { useJournalEntry } from "../../../hooks/journal/useJournal";
 import { useDraft } from "../../../hooks/records/useDraft";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 export function JournalEditorScreen({ route }: ScreenProps<"JournalEditor">) {
     const { ids } = useServices();

@@ -14,7 +14,7 @@ import { formatSeconds } from "../../../domain/tools/formatSeconds";
 import { useAnnounce } from "../../../hooks/app/useAnnounce";
 import { useGoBack } from "../../../hooks/app/useGoBack";
 import { useToolsThisWeek } from "../../../hooks/tools/useToolsThisWeek";
-import type { ScreenProps } from "../../../navigation/routes/routes";
+import type { ScreenProps } from "../../../navigation/routes";
 
 const TITLE = "You took a moment for yourself";
 

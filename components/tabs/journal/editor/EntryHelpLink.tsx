@@ -1,7 +1,7 @@
 import { type Control, useWatch } from "react-hook-form";
 import { entryText } from "../../../../domain/journal/entryText";
 import type { JournalForm } from "../../../../domain/journal/journalForm";
-import { useRiskOf } from "../../../../hooks/safety/useRiskOf";
+import { useRiskOf } from "../../../../hooks/crisis/useRiskOf";
 import { HelpLink } from "../../../crisis/HelpLink";
 
 type Props = { control: Control<JournalForm> };

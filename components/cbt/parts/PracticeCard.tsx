@@ -1,0 +1,17 @@
+import { Text } from "../../common/text/Text";
+import { Highlight } from "./Highlight";
+
+type Props = { practice: string | null | undefined; color: string };
+
+export function PracticeCard({ practice, color }: Props) {
+    if (!practice) return null;
+    return (
+        <Highlight
+            icon="sprout-outline"
+            label="Your practice for the week"
+            color={color}
+        >
+            <Text variant="medium">{practice}</Text>
+        </Highlight>
+    );
+}

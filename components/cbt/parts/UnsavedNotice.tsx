@@ -1,0 +1,19 @@
+import { colors } from "../../../constants/colors";
+import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { Notice } from "../../common/card/Notice";
+
+type Props = { onRetry: () => void };
+
+const MESSAGE = "Your last change couldn't be saved.";
+
+export function UnsavedNotice({ onRetry }: Props) {
+    useAnnounce(MESSAGE);
+    return (
+        <Notice
+            icon="alert-circle-outline"
+            color={colors.rose}
+            message={MESSAGE}
+            action={{ label: "Try again", onPress: onRetry }}
+        />
+    );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import { programmeColors } from "../../../constants/programmeColors";
+import type { ProgrammeProgress } from "../../../domain/cbt/progress";
+import { describeProgress } from "../../../domain/cbt/progressWording";
+import { ProgressBar } from "../../common/progress/ProgressBar";
+import { Text } from "../../common/text/Text";
+
+type Props = { progress: ProgrammeProgress };
+
+export function ProgressLine({ progress }: Props) {
+    const { programme, finishedCount, sessions } = progress;
+    return (
+        <View style={styles.line}>
+            <Text variant="caption" soft>
+                {describeProgress(progress)}
+            </Text>
+            <ProgressBar
+                label={`${programme.title} progress`}
+                fraction={finishedCount / sessions.length}
+                color={programmeColors[programme.id]}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { gap: spacing.sm },
+});

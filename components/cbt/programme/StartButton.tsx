@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SessionProgress } from "../../../domain/cbt/progress";
+import { useIsHardMoment } from "../../../hooks/home/useIsHardMoment";
+import { Button } from "../../common/buttons/Button";
+
+type Props = { progress: SessionProgress };
+
+/** Starts, resumes or repeats a session, or leads to Pro if it is locked. */
+export function StartButton({ progress }: Props) {
+    const navigation = useNavigation();
+    const isHardMoment = useIsHardMoment();
+    const { programId, sessionId, number, isUnderWay, timesFinished } =
+        progress;
+
+    if (progress.isLocked) {
+        return isHardMoment ? null : (
+            <Button
+                label="Unlock with Pro"
+                tone="pro"
+                icon="lock-open-outline"
+                onPress={() =>
+                    navigation.navigate("Paywall", { reason: "allSessions" })
+                }
+            />
+        );
+    }
+    const start = timesFinished > 0 ? "Do it again" : `Start session ${number}`;
+    return (
+        <Button
+            label={isUnderWay ? `Continue session ${number}` : start}
+            onPress={() =>
+                navigation.navigate("Session", { programId, sessionId })
+            }
+        />
+    );
+}

@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../constants/layout";
+import { type Item, writtenItems } from "../../../domain/cbt/answers";
+import type { QuestionOf } from "../../../domain/cbt/content/question";
+import { Chip } from "../../common/chip/Chip";
+import { ChipGroup } from "../../common/chip/ChipGroup";
+import { Text } from "../../common/text/Text";
+import { ItemEditor } from "./ItemEditor";
+import { LadderAdvice } from "./LadderAdvice";
+
+type Props = {
+    question: QuestionOf<"list" | "sort" | "ladder">;
+    items: Item[];
+    color: string;
+    onChange: (items: Item[]) => void;
+};
+
+const BLANK: Item = { text: "" };
+
+export function ItemsQuestion({ question, items, color, onChange }: Props) {
+    const [hasAddedRow, setHasAddedRow] = useState(false);
+    const rows = items.length > 0 ? items : [BLANK];
+    const unused = question.suggestions.filter(
+        text => !items.some(item => item.text === text)
+    );
+
+    function addRow() {
+        setHasAddedRow(true);
+        onChange([...rows, BLANK]);
+    }
+
+    return (
+        <View style={styles.list}>
+            <Text variant="strong">{question.label}</Text>
+            {rows.map((item, index) => (
+                <ItemEditor
+                    key={index}
+                    question={question}
+                    name={`${question.label} ${index + 1}`}
+                    item={item}
+                    autoFocus={hasAddedRow && item.text === ""}
+                    color={color}
+                    onChange={changed =>
+                        onChange(
+                            rows.map((row, at) =>
+                                at === index ? changed : row
+                            )
+                        )
+                    }
+                    onRemove={() =>
+                        onChange(rows.filter((_, at) => at !== index))
+                    }
+                />
+            ))}
+            {rows.length < question.most && (
+                <ChipGroup label="Add to the list">
+                    <Chip
+                        icon="pencil-plus-outline"
+                        label="Add another"
+                        onPress={addRow}
+                    />
+                    {unused.map(text => (
+                        <Chip
+                            key={text}
+                            icon="plus"
+                            label={text}
+                            spokenLabel={`Add ${text}`}
+                            onPress={() =>
+                                onChange([...writtenItems(items), { text }])
+                            }
+                        />
+                    ))}
+                </ChipGroup>
+            )}
+            {question.kind === "ladder" && (
+                <LadderAdvice question={question} items={items} color={color} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: spacing.sm },
+});

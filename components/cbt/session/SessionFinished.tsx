@@ -1,0 +1,41 @@
+import { recapOf, type Worksheet } from "../../../domain/cbt/worksheet";
+import { useGoBack } from "../../../hooks/app/useGoBack";
+import { useIsHardMoment } from "../../../hooks/home/useIsHardMoment";
+import { FrogOnPad } from "../../common/art/FrogOnPad";
+import { Button } from "../../common/buttons/Button";
+import { Screen } from "../../common/screen/Screen";
+import { EmptyState } from "../../common/states/EmptyState";
+import { PracticeCard } from "../parts/PracticeCard";
+
+type Props = { sheet: Worksheet; color: string };
+
+export function SessionFinished({ sheet, color }: Props) {
+    const goBack = useGoBack();
+    const isHardMoment = useIsHardMoment();
+    const { sessions } = sheet.programme;
+    const following = sessions[sessions.indexOf(sheet.session) + 1];
+    return (
+        <Screen footer={<Button label="Done" onPress={goBack} />}>
+            <EmptyState
+                art={
+                    <FrogOnPad
+                        pose={isHardMoment ? "calm" : "good"}
+                        icon="check-bold"
+                        color={color}
+                    />
+                }
+                title="Session finished"
+                message={
+                    following
+                        ? `Next is “${following.title}”, in about a week or whenever you are ready.`
+                        : "That was the last one. You can reread any session, or do it again."
+                }
+            >
+                <PracticeCard
+                    practice={recapOf(sheet).practice}
+                    color={color}
+                />
+            </EmptyState>
+        </Screen>
+    );
+}

@@ -1,0 +1,58 @@
+import type { OpenedSession } from "../../../actions/cbt/openSession";
+import { programmeColors } from "../../../constants/programmeColors";
+import { useSessionPlayer } from "../../../hooks/cbt/useSessionPlayer";
+import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { Screen } from "../../common/screen/Screen";
+import { RecapPage } from "./RecapPage";
+import { SessionFinished } from "./SessionFinished";
+import { SessionFooter } from "./SessionFooter";
+import { SessionHeader } from "./SessionHeader";
+import { StepPage } from "./StepPage";
+
+type Props = { opened: OpenedSession };
+
+export function SessionPlayer({ opened }: Props) {
+    const player = useSessionPlayer(opened);
+    const { sheet, place, guard } = player;
+    const color = programmeColors[sheet.programme.id];
+
+    if (player.isFinished)
+        return <SessionFinished sheet={sheet} color={color} />;
+    return (
+        <Screen
+            // Each step starts scrolled to its top.
+            key={place.number}
+            header={
+                <SessionHeader
+                    title={sheet.session.title}
+                    place={place}
+                    color={color}
+                    onClose={player.close}
+                />
+            }
+            footer={<SessionFooter player={player} />}
+        >
+            {place.step ? (
+                <StepPage
+                    step={place.step}
+                    sheet={sheet}
+                    color={color}
+                    onAnswer={player.answer}
+                />
+            ) : (
+                <RecapPage sheet={sheet} color={color} />
+            )}
+            {guard.isAsking && (
+                <ConfirmDialog
+                    danger
+                    title="Leave without saving?"
+                    message="Your last change couldn't be saved, and will be lost."
+                    confirmLabel="Leave"
+                    cancelLabel="Keep writing"
+                    onConfirm={guard.leave}
+                    onClose={guard.stay}
+                />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "../../../constants/colors";
+import type { Step } from "../../../domain/cbt/content/programme";
+import { Row } from "../../common/rows/Row";
+import { RowGroup } from "../../common/rows/RowGroup";
+
+type Props = { links: Step["links"]; color: string };
+
+export function StepLinks({ links, color }: Props) {
+    const navigation = useNavigation();
+    if (links.length === 0) return null;
+    return (
+        <RowGroup>
+            {links.includes("breathing") && (
+                <Row
+                    icon="weather-windy"
+                    color={color}
+                    title="Slow breathing"
+                    detail="In for five, out for five"
+                    onPress={() =>
+                        navigation.navigate("Breathing", {
+                            kind: "coherent",
+                            minutes: 3,
+                        })
+                    }
+                />
+            )}
+            {links.includes("grounding") && (
+                <Row
+                    icon="eye-outline"
+                    color={color}
+                    title="5-4-3-2-1 grounding"
+                    detail="One sense at a time"
+                    onPress={() => navigation.navigate("Grounding")}
+                />
+            )}
+            {links.includes("help") && (
+                <Row
+                    icon="lifebuoy"
+                    color={colors.rose}
+                    title="Get help now"
+                    onPress={() => navigation.navigate("Crisis")}
+                />
+            )}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,28 @@
+import { DOZED_OFF, WINDOW_REMINDER } from "../../../data/cbt/sleepWording";
+import { hasDozedOff } from "../../../domain/cbt/sleep/sleepWindow";
+import { useToday } from "../../../hooks/app/contexts";
+import {
+    useSleepDiary,
+    useSleepWindow,
+} from "../../../hooks/cbt/useSleepDiary";
+import { Text } from "../../common/text/Text";
+import { Caution } from "../parts/Caution";
+import { WindowCard } from "./WindowCard";
+
+/** The window that the user is keeping, unless their diary says to stop. */
+export function CurrentWindow() {
+    const today = useToday();
+    const { data: diary } = useSleepDiary();
+    const window = useSleepWindow();
+
+    if (!diary) return null;
+    if (hasDozedOff(diary, today)) return <Caution message={DOZED_OFF} />;
+    if (!window) return null;
+    return (
+        <WindowCard label="Your sleep window" window={window}>
+            <Text variant="small" soft>
+                {WINDOW_REMINDER}
+            </Text>
+        </WindowCard>
+    );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { programmeColors } from "../../../constants/programmeColors";
+import { measure } from "../../../domain/cbt/sleep/diary";
+import { useToday } from "../../../hooks/app/contexts";
+import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
+import { Row } from "../../common/rows/Row";
+import { RowGroup } from "../../common/rows/RowGroup";
+
+export function DiaryRow() {
+    const navigation = useNavigation();
+    const today = useToday();
+    const { data: diary = [] } = useSleepDiary();
+    const isUpToDate = measure(diary).at(-1)?.morning === today;
+
+    return (
+        <RowGroup>
+            <Row
+                icon="notebook-outline"
+                color={programmeColors.insomnia}
+                title="Sleep diary"
+                detail={
+                    isUpToDate ? "Last night is filled in" : "Add last night"
+                }
+                onPress={() => navigation.navigate("SleepDiary")}
+            />
+        </RowGroup>
+    );
+}

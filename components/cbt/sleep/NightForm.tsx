@@ -1,0 +1,111 @@
+import { saveNight } from "../../../actions/cbt/saveNight";
+import { colors } from "../../../constants/colors";
+import { programmeColors } from "../../../constants/programmeColors";
+import { NIGHT_PROBLEMS } from "../../../data/cbt/sleepWording";
+import {
+    type DiaryNight,
+    isBlankNight,
+    type Night,
+    NIGHT_LABELS,
+    type NightTimes,
+    readNight,
+} from "../../../domain/cbt/sleep/night";
+import type { ClockTime } from "../../../domain/dates/localDate";
+import { toast } from "../../../hooks/app/toast";
+import { useAutosaved } from "../../../hooks/cbt/useAutosaved";
+import { Button } from "../../common/buttons/Button";
+import { TextButton } from "../../common/buttons/TextButton";
+import { Card } from "../../common/card/Card";
+import { RowGroup } from "../../common/rows/RowGroup";
+import { Problem } from "../../common/text/Problem";
+import { TimeRow } from "../parts/TimeRow";
+import { UnsavedNotice } from "../parts/UnsavedNotice";
+import { MinutesRow } from "./MinutesRow";
+import { SleepFigures } from "./SleepFigures";
+import { SleepinessQuestion } from "./SleepinessQuestion";
+
+type Props = { initial: DiaryNight; usual: NightTimes | null };
+
+const color = programmeColors.insomnia;
+
+export function NightForm({ initial, usual }: Props) {
+    const { value, change, isUnsaved, retry } = useAutosaved(
+        initial,
+        saveNight
+    );
+    const { morning, night } = value;
+    const reading = readNight(night);
+    const isBlank = isBlankNight(night);
+    const fill = (parts: Night) =>
+        change({ morning, night: { ...night, ...parts } });
+
+    function clear() {
+        change({ morning, night: {} });
+        toast("Night cleared", {
+            action: { label: "Undo", onPress: () => change(value) },
+        });
+    }
+
+    const time = (part: keyof NightTimes, suggested: ClockTime) => (
+        <TimeRow
+            label={NIGHT_LABELS[part]}
+            value={night[part]}
+            suggested={suggested}
+            color={color}
+            onChange={chosen => fill({ [part]: chosen })}
+        />
+    );
+    const minutes = (
+        part: "minutesToFallAsleep" | "minutesAwake",
+        label: string
+    ) => (
+        <MinutesRow
+            label={label}
+            value={night[part]}
+            color={color}
+            onChange={chosen => fill({ [part]: chosen })}
+        />
+    );
+
+    return (
+        <>
+            {isUnsaved && <UnsavedNotice onRetry={retry} />}
+            {isBlank && usual && (
+                <Button
+                    small
+                    tone="secondary"
+                    icon="content-copy"
+                    label="Start from my latest times"
+                    onPress={() => fill(usual)}
+                />
+            )}
+            <RowGroup>
+                {time("intoBed", usual?.intoBed ?? "23:00")}
+                {time("lightsOut", night.intoBed ?? "23:00")}
+                {minutes("minutesToFallAsleep", "Time to fall asleep")}
+                {minutes("minutesAwake", "Awake in the night")}
+                {time("finalWaking", usual?.finalWaking ?? "07:00")}
+                {time("outOfBed", night.finalWaking ?? "07:00")}
+            </RowGroup>
+            <Problem message={NIGHT_PROBLEMS[reading.status]} />
+            {reading.status === "complete" && (
+                <Card>
+                    <SleepFigures sleep={reading} />
+                </Card>
+            )}
+            <SleepinessQuestion
+                value={night.sleepiness}
+                color={color}
+                onChange={sleepiness => fill({ sleepiness })}
+            />
+            {!isBlank && (
+                <TextButton
+                    small
+                    label="Clear this night"
+                    color={colors.textSoft}
+                    onPress={clear}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "../../../constants/colors";
+import { recoveryCode } from "../../../database/repositories/backupState";
+import type { FileJob } from "../../../hooks/data/useFileJob";
+import { useLastBackup } from "../../../hooks/data/useLastBackup";
+import { useStateValue } from "../../../hooks/records/useStateValue";
+import { FrogOnPad } from "../../common/art/FrogOnPad";
+import { PageHeader } from "../../common/header/PageHeader";
+import { Row } from "../../common/rows/Row";
+import { RowContent } from "../../common/rows/RowContent";
+import { RowGroup } from "../../common/rows/RowGroup";
+import { Screen } from "../../common/screen/Screen";
+import { FileJobButton } from "../FileJobButton";
+import { BackupIntro } from "./BackupIntro";
+
+type Props = { job: FileJob; onBackUp: () => void; onShowCode: () => void };
+
+export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
+    const navigation = useNavigation();
+    const lastBackup = useLastBackup();
+    const hasCode = useStateValue(recoveryCode).data?.isStoredElsewhere;
+
+    return (
+        <Screen
+            header={<PageHeader title="Back up" />}
+            footer={
+                <FileJobButton
+                    label="Back up now"
+                    icon="export-variant"
+                    job={job}
+                    onPress={onBackUp}
+                />
+            }
+        >
+            <BackupIntro
+                art={
+                    <FrogOnPad
+                        pose="good"
+                        icon="shield-lock"
+                        color={colors.sky}
+                    />
+                }
+                title="Take your pond with you"
+                message="Your journal lives only on this phone. A backup is one locked file with all of it inside."
+            />
+            <RowGroup>
+                <RowContent
+                    icon="history"
+                    color={colors.sky}
+                    title={lastBackup}
+                    detail="Keep the file off this phone, such as in a cloud drive or on a computer."
+                />
+                {hasCode ? (
+                    <Row
+                        icon="key-variant"
+                        color={colors.sky}
+                        title="Show recovery code"
+                        detail="It opens every backup you make"
+                        onPress={onShowCode}
+                    />
+                ) : (
+                    <RowContent
+                        icon="key-variant"
+                        color={colors.sky}
+                        title="Only you can open it"
+                        detail="You'll get a recovery code to keep."
+                    />
+                )}
+            </RowGroup>
+            <RowGroup>
+                <Row
+                    icon="cellphone-arrow-down"
+                    title="Restore a backup"
+                    detail="With the file and its code"
+                    onPress={() => navigation.navigate("Import")}
+                />
+            </RowGroup>
+        </Screen>
+    );
+}

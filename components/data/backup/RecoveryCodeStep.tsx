@@ -1,0 +1,44 @@
+import { colors } from "../../../constants/colors";
+import { useBackButton } from "../../../hooks/app/useBackButton";
+import { Button } from "../../common/buttons/Button";
+import { Notice } from "../../common/card/Notice";
+import { PageHeader } from "../../common/header/PageHeader";
+import { IconDisc } from "../../common/icon/IconDisc";
+import { Screen } from "../../common/screen/Screen";
+import { BackupIntro } from "./BackupIntro";
+import { RecoveryCodeCard } from "./RecoveryCodeCard";
+
+type Props = {
+    code: string;
+    nextLabel: string;
+    onNext: () => void;
+    onBack: () => void;
+};
+
+export function RecoveryCodeStep({ code, nextLabel, onNext, onBack }: Props) {
+    useBackButton(onBack);
+    return (
+        <Screen
+            header={<PageHeader onBack={onBack} />}
+            footer={<Button label={nextLabel} onPress={onNext} />}
+        >
+            <BackupIntro
+                art={
+                    <IconDisc
+                        name="key-variant"
+                        color={colors.moon}
+                        size={72}
+                    />
+                }
+                title="Your recovery code"
+                message="It opens your backups on a new phone. Write it down, or keep it in a password manager."
+            />
+            <RecoveryCodeCard code={code} />
+            <Notice
+                icon="alert-outline"
+                color={colors.moon}
+                message="If you lose both this phone and the code, nobody can open your backups, not even us."
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,37 @@
+import { colors } from "../../../constants/colors";
+import { describeAccess } from "../../../domain/entitlement/describeAccess";
+import { useAccess } from "../../../hooks/pro/useAccess";
+import { Notice } from "../../common/card/Notice";
+import { CalmShortcuts } from "../../crisis/CalmShortcuts";
+import { ProPrompt } from "../../pro/ProPrompt";
+import { ExportForm } from "./ExportForm";
+
+export function ExportSection() {
+    const access = useAccess();
+    const { title, detail } = describeAccess(access);
+
+    if (!access.can("export")) {
+        return (
+            <>
+                <ProPrompt
+                    reason="export"
+                    title="Export is part of Pro"
+                    message="Get your records as spreadsheets or JSON, all of them or just a part to show someone."
+                />
+                <CalmShortcuts />
+            </>
+        );
+    }
+    return (
+        <>
+            {access.exportLastDay !== null && (
+                <Notice
+                    icon="calendar-clock"
+                    color={colors.moon}
+                    message={`${title}. ${detail}`}
+                />
+            )}
+            <ExportForm />
+        </>
+    );
+}

@@ -1,0 +1,63 @@
+import { colors } from "../../constants/colors";
+import type { ImportWork } from "../../hooks/import/useImportWork";
+import { FrogOnPad } from "../common/art/FrogOnPad";
+import { Button } from "../common/buttons/Button";
+import { RowContent } from "../common/rows/RowContent";
+import { RowGroup } from "../common/rows/RowGroup";
+import { EmptyState } from "../common/states/EmptyState";
+import { ImportPage } from "./ImportPage";
+
+type Props = { work: ImportWork; onPick: () => void };
+
+const SOURCES = [
+    {
+        icon: "shield-lock",
+        color: colors.mint,
+        title: "From Moonpond",
+        detail: "A backup or an export",
+    },
+    {
+        icon: "emoticon-happy-outline",
+        color: colors.moon,
+        title: "From Daylio",
+        detail: "Its backup file, or its CSV export",
+    },
+    {
+        icon: "table",
+        color: colors.sky,
+        title: "From a spreadsheet",
+        detail: "Any CSV with a date and a mood column",
+    },
+] as const;
+
+export function ChooseFileStep({ work, onPick }: Props) {
+    return (
+        <ImportPage
+            work={work}
+            action={
+                <Button
+                    label="Choose a file"
+                    icon="folder-open-outline"
+                    onPress={onPick}
+                />
+            }
+        >
+            <EmptyState
+                art={
+                    <FrogOnPad
+                        pose="good"
+                        icon="tray-arrow-down"
+                        color={colors.sky}
+                    />
+                }
+                title="Bring your history along"
+                message="It's read on this phone, and you'll see what it holds before anything is added."
+            />
+            <RowGroup>
+                {SOURCES.map(source => (
+                    <RowContent key={source.title} {...source} />
+                ))}
+            </RowGroup>
+        </ImportPage>
+    );
+}

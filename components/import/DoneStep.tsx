@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { additionsIn } from "../../domain/import/remarks";
+import type { ImportSummary } from "../../domain/import/summary";
+import { listOf } from "../../domain/text/wording";
+import type { ImportWork } from "../../hooks/import/useImportWork";
+import { FrogOnPad } from "../common/art/FrogOnPad";
+import { Button } from "../common/buttons/Button";
+import { TextButton } from "../common/buttons/TextButton";
+import { EmptyState } from "../common/states/EmptyState";
+import { ImportPage } from "./ImportPage";
+
+type Props = { work: ImportWork; summary: ImportSummary; onUndo: () => void };
+
+const TITLE = "Your history is here";
+
+export function DoneStep({ work, summary, onUndo }: Props) {
+    const navigation = useNavigation();
+    const additions = listOf(additionsIn(summary));
+    const outcome = additions
+        ? `Added ${additions}.`
+        : "Your journal is up to date.";
+
+    function leave() {
+        if (navigation.isFocused())
+            navigation.dispatch(StackActions.popToTop());
+    }
+
+    return (
+        <ImportPage
+            work={work}
+            announcement={TITLE}
+            action={<Button label="Done" onPress={leave} />}
+        >
+            <EmptyState
+                art={<FrogOnPad pose="good" icon="check" />}
+                title={TITLE}
+                message={`${outcome} You can undo this until you leave the page.`}
+            >
+                <TextButton
+                    label="Undo this import"
+                    icon="undo"
+                    onPress={onUndo}
+                />
+            </EmptyState>
+        </ImportPage>
+    );
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { colors } from "../../constants/colors";
+import type { ImportWork } from "../../hooks/import/useImportWork";
+import { Button } from "../common/buttons/Button";
+import { Notice } from "../common/card/Notice";
+import { Field } from "../common/field/Field";
+import { IconDisc } from "../common/icon/IconDisc";
+import { ImportPage } from "./ImportPage";
+import { StepHeading } from "./StepHeading";
+
+type Props = { work: ImportWork; onSubmit: (typedCode: string) => void };
+
+const TITLE = "This backup is locked";
+
+export function RecoveryCodeStep({ work, onSubmit }: Props) {
+    const [code, setCode] = useState("");
+    const submit = () => onSubmit(code);
+    return (
+        <ImportPage
+            work={{ ...work, problem: null }}
+            announcement={TITLE}
+            action={<Button label="Open the backup" onPress={submit} />}
+        >
+            <StepHeading
+                title={TITLE}
+                detail="Enter the code that you kept for it."
+                art={
+                    <IconDisc name="shield-lock" color={colors.sky} size={56} />
+                }
+            />
+            <Field
+                autoFocus
+                label="Recovery code"
+                placeholder="Six groups of four"
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="go"
+                value={code}
+                error={work.problem}
+                onChangeText={typed => {
+                    setCode(typed);
+                    work.clearProblem();
+                }}
+                onSubmitEditing={submit}
+            />
+            <Notice message="Lost the code? The phone that made this backup still shows it, under Settings, Back up. Nobody can open the backup without it, not even us." />
+        </ImportPage>
+    );
+}

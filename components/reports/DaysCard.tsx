@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
+import { describeBasis } from "../../domain/reports/reportWording";
+import type { ReportDay } from "../../domain/reports/week";
+import { Card } from "../common/card/Card";
+import { WeekdayBars } from "../common/charts/WeekdayBars";
+import { Text } from "../common/text/Text";
+
+type Props = { weekStart: LocalDate; days: readonly ReportDay[] };
+
+export function DaysCard({ weekStart, days }: Props) {
+    const navigation = useNavigation();
+    return (
+        <Card>
+            <WeekdayBars
+                days={eachDay(weekOf(weekStart)).map(date => ({
+                    date,
+                    average:
+                        days.find(day => day.localDate === date)?.average ??
+                        null,
+                }))}
+                onPressDay={date => navigation.navigate("History", { date })}
+            />
+            <Text variant="caption" soft center>
+                {describeBasis(days)}
+            </Text>
+        </Card>
+    );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/colors";
+import { spacing } from "../../constants/layout";
+import { formatDay } from "../../domain/dates/format";
+import { addDays, weekOf } from "../../domain/dates/localDate";
+import { useToday } from "../../hooks/app/contexts";
+import { useDayMoods } from "../../hooks/records/useCheckIns";
+import { Card } from "../common/card/Card";
+import { Text } from "../common/text/Text";
+import { WeekFaces } from "./WeekFaces";
+
+/** The week that has no report yet. */
+export function ThisWeekCard() {
+    const today = useToday();
+    const week = weekOf(today);
+    const { data: days, isError } = useDayMoods(week);
+    const due = formatDay(addDays(week.to, 1), today);
+    if (isError) return null;
+    return (
+        <Card style={styles.card}>
+            <View>
+                <Text variant="voice">This week so far</Text>
+                <Text variant="small" soft>
+                    {days?.length === 0
+                        ? `One check-in is enough for a report on ${due}.`
+                        : `Its report arrives on ${due}.`}
+                </Text>
+            </View>
+            <WeekFaces weekStart={week.from} days={days ?? []} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        marginBottom: spacing.gap,
+        borderWidth: 1,
+        borderStyle: "dashed",
+        borderColor: colors.notChosen,
+        backgroundColor: "transparent",
+    },
+});

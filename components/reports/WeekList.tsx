@@ -1,0 +1,40 @@
+import { FlashList } from "@shopify/flash-list";
+import { colors } from "../../constants/colors";
+import { useWeeks } from "../../hooks/reports/useWeeks";
+import { FrogOnPad } from "../common/art/FrogOnPad";
+import { EmptyState } from "../common/states/EmptyState";
+import { Loaded } from "../common/states/Loaded";
+import { ThisWeekCard } from "./ThisWeekCard";
+import { WeekCard } from "./WeekCard";
+
+export function WeekList() {
+    const weeks = useWeeks();
+    return (
+        <FlashList
+            data={weeks.isError ? [] : weeks.data}
+            keyExtractor={week => week.report.weekStart}
+            renderItem={({ item }) => <WeekCard week={item} />}
+            ListHeaderComponent={ThisWeekCard}
+            ListEmptyComponent={
+                <Loaded query={weeks}>
+                    {() => (
+                        <EmptyState
+                            art={
+                                <FrogOnPad
+                                    pose="calm"
+                                    icon="email-open-heart-outline"
+                                    color={colors.moon}
+                                />
+                            }
+                            title="No reports yet"
+                            message="Each Monday brings a look back at your week: its moods, its best days and what you did for yourself."
+                        />
+                    )}
+                </Loaded>
+            }
+            onEndReached={weeks.loadMore}
+            maintainVisibleContentPosition={{ disabled: true }}
+            showsVerticalScrollIndicator={false}
+        />
+    );
+}

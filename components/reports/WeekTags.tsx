@@ -1,0 +1,31 @@
+import type { Week } from "../../actions/reports/readWeek";
+import { colors } from "../../constants/colors";
+import { EqualColumns } from "../common/card/EqualColumns";
+import { Notice } from "../common/card/Notice";
+import { RankedTagsCard } from "./RankedTagsCard";
+
+type Props = Pick<Week, "bestTags" | "hardestTags">;
+
+export function WeekTags({ bestTags, hardestTags }: Props) {
+    if (bestTags.length + hardestTags.length === 0)
+        return (
+            <Notice
+                icon="tag-outline"
+                message="No tag stood out this week. To show here, a tag needs two days that were brighter or harder than the rest."
+            />
+        );
+    return (
+        <EqualColumns>
+            <RankedTagsCard
+                title="Best days had"
+                color={colors.mint}
+                tags={bestTags}
+            />
+            <RankedTagsCard
+                title="Hardest days had"
+                color={colors.rose}
+                tags={hardestTags}
+            />
+        </EqualColumns>
+    );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
+import { colors } from "../../constants/colors";
+import { Row } from "../common/rows/Row";
+import { RowGroup } from "../common/rows/RowGroup";
+import { Text } from "../common/text/Text";
+import { LegalLinks } from "../pro/LegalLinks";
+
+export function AboutSettings() {
+    const navigation = useNavigation();
+    return (
+        <>
+            <RowGroup title="Help">
+                <Row
+                    icon="lifebuoy"
+                    color={colors.rose}
+                    title="Get help now"
+                    detail="Emergency and crisis numbers"
+                    onPress={() => navigation.navigate("Crisis")}
+                />
+            </RowGroup>
+            <LegalLinks />
+            <Text variant="caption" soft center>
+                Moonpond {Constants.expoConfig?.version} is a self-help tool,
+                not a medical service. Check with a doctor before any medical
+                decision.
+            </Text>
+        </>
+    );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { colors } from "../../constants/colors";
+import { useTimeFormat } from "../../hooks/app/useTimeFormat";
+import {
+    SUGGESTED_REMINDER,
+    useReminder,
+} from "../../hooks/reminder/useReminder";
+import { TimeSheet } from "../common/picker/TimeSheet";
+import { Row } from "../common/rows/Row";
+import { RowGroup } from "../common/rows/RowGroup";
+import { SwitchRow } from "../common/rows/SwitchRow";
+import { NotificationsOffNotice } from "./NotificationsOffNotice";
+
+export function CheckInSettings() {
+    const navigation = useNavigation();
+    const formatTime = useTimeFormat();
+    const { time, set, isBlocked } = useReminder();
+    const [isChoosing, setIsChoosing] = useState(false);
+
+    return (
+        <>
+            <RowGroup title="Checking in">
+                <SwitchRow
+                    icon="bell"
+                    color={colors.moon}
+                    title="Daily reminder"
+                    value={time !== null}
+                    onChange={isOn => set(isOn ? SUGGESTED_REMINDER : null)}
+                />
+                {time !== null && (
+                    <Row
+                        icon="clock-outline"
+                        color={colors.moon}
+                        title="Reminder time"
+                        detail={formatTime(time)}
+                        onPress={() => setIsChoosing(true)}
+                    />
+                )}
+                <Row
+                    icon="tag"
+                    title="Your tags"
+                    detail="Rename or archive"
+                    onPress={() => navigation.navigate("Tags")}
+                />
+            </RowGroup>
+            {isBlocked && <NotificationsOffNotice />}
+            {isChoosing && time !== null && (
+                <TimeSheet
+                    title="Remind me at"
+                    initial={time}
+                    onChoose={set}
+                    onClose={() => setIsChoosing(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { Row } from "../common/rows/Row";
+import { RowGroup } from "../common/rows/RowGroup";
+import { BackupRow } from "../data/backup/BackupRow";
+import { DeleteAllRow } from "../data/DeleteAllRow";
+
+export function DataSettings() {
+    const navigation = useNavigation();
+    return (
+        <RowGroup title="Your data">
+            <Row
+                icon="swap-vertical"
+                title="Export or import"
+                detail="Spreadsheets, JSON and Daylio"
+                onPress={() => navigation.navigate("YourData")}
+            />
+            <BackupRow />
+            <DeleteAllRow />
+        </RowGroup>
+    );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActivityIndicator, Platform } from "react-native";
+import { colors } from "../../constants/colors";
+import { awaitsStore } from "../../domain/entitlement/access";
+import { describeAccess } from "../../domain/entitlement/describeAccess";
+import { useOpenLink } from "../../hooks/app/useOpenLink";
+import { useAccess } from "../../hooks/pro/useAccess";
+import { useProGate } from "../../hooks/pro/useProGate";
+import { useRestore } from "../../hooks/pro/useRestore";
+import { Pill } from "../common/chip/Pill";
+import { Icon } from "../common/icon/Icon";
+import { Row } from "../common/rows/Row";
+import { RowContent } from "../common/rows/RowContent";
+import { RowGroup } from "../common/rows/RowGroup";
+
+const STORE_SUBSCRIPTIONS =
+    Platform.OS === "android"
+        ? "https://play.google.com/store/account/subscriptions"
+        : "https://apps.apple.com/account/subscriptions";
+
+export function ProSettings() {
+    const navigation = useNavigation();
+    const access = useAccess();
+    const support = useProGate("support");
+    const restore = useRestore();
+    const openLink = useOpenLink();
+
+    const status = {
+        ...describeAccess(access),
+        icon: "moon-waning-crescent",
+        color: colors.moon,
+    } as const;
+    const mayBePaying = access.status === "pro" || awaitsStore(access);
+
+    return (
+        <RowGroup title="Subscription">
+            {mayBePaying ? (
+                <RowContent {...status} />
+            ) : (
+                <Row
+                    {...status}
+                    onPress={() => navigation.navigate("Paywall")}
+                />
+            )}
+            <Row icon="restore" title="Restore purchases" onPress={restore.run}>
+                {restore.isRunning && (
+                    <ActivityIndicator color={colors.mint} aria-hidden />
+                )}
+            </Row>
+            {access.status !== "free" && (
+                <Row
+                    icon="credit-card-outline"
+                    title="Manage subscription"
+                    detail="Change or cancel in the store"
+                    onPress={() => openLink(STORE_SUBSCRIPTIONS)}
+                >
+                    <Icon
+                        name="open-in-new"
+                        size={20}
+                        color={colors.textSoft}
+                    />
+                </Row>
+            )}
+            <Row
+                icon="email-outline"
+                title="Priority support"
+                onPress={() =>
+                    support.pass(() => navigation.navigate("Support"))
+                }
+            >
+                {support.isLocked ? (
+                    <Pill label="Pro" color={colors.moon} />
+                ) : undefined}
+            </Row>
+        </RowGroup>
+    );
+}

@@ -1,0 +1,30 @@
+import { BackupScreen } from "../../screens/subpages/settings/BackupScreen";
+import { CoachMemoryScreen } from "../../screens/subpages/settings/CoachMemoryScreen";
+import { HealthLinkScreen } from "../../screens/subpages/settings/HealthLinkScreen";
+import { ImportScreen } from "../../screens/subpages/settings/ImportScreen";
+import { PaywallScreen } from "../../screens/subpages/settings/PaywallScreen";
+import { PrivacyScreen } from "../../screens/subpages/settings/PrivacyScreen";
+import { SettingsScreen } from "../../screens/subpages/settings/SettingsScreen";
+import { SupportScreen } from "../../screens/subpages/settings/SupportScreen";
+import { TagsScreen } from "../../screens/subpages/settings/TagsScreen";
+import { YourDataScreen } from "../../screens/subpages/settings/YourDataScreen";
+import { RISES, Stack } from "../Stack";
+
+export const settingsScreens = (
+    <Stack.Group>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Tags" component={TagsScreen} />
+        <Stack.Screen name="CoachMemory" component={CoachMemoryScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="HealthLink" component={HealthLinkScreen} />
+        <Stack.Screen name="YourData" component={YourDataScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={RISES}
+        />
+        <Stack.Screen name="Support" component={SupportScreen} />
+    </Stack.Group>
+);

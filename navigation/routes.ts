@@ -1,0 +1,85 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SessionKey } from "../domain/cbt/content/programme";
+import type { LocalDate } from "../domain/dates/localDate";
+import type { JournalType } from "../domain/entities/journalEntry";
+import type { Mood } from "../domain/entities/moodEntry";
+import type { ToolSession } from "../domain/entities/toolSession";
+import type { PaywallReason } from "../domain/entitlement/feature";
+import type { BreathingKind, SessionMinutes } from "../domain/tools/breathing";
+
+export type TabRoutes = {
+    Home: undefined;
+    Coach: undefined;
+    Journal: undefined;
+    Tools: undefined;
+    Insights: undefined;
+};
+
+export type Routes = {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+    CheckIn: { mood?: Mood; date?: LocalDate } | undefined;
+    EditCheckIn: { id: string };
+    History: { date?: LocalDate } | undefined;
+    CheckInSearch: { tagId?: string } | undefined;
+    Crisis: { isUrgent?: boolean } | undefined;
+    Settings: undefined;
+    Tags: undefined;
+
+    /** The conversation is stored under `id` once its first message is sent. */
+    Chat: { id: string; sendAnyway?: boolean };
+    CrisisBeforeSending: {
+        conversationId: string;
+        isUrgent: boolean;
+        canSend: boolean;
+    };
+    CoachMemory: undefined;
+    Privacy: undefined;
+
+    JournalEditor:
+        { id?: string; type?: JournalType; prompt?: string } | undefined;
+    JournalSearch: undefined;
+
+    /** What is left out is as it was last time. */
+    Breathing: { kind?: BreathingKind; minutes?: SessionMinutes } | undefined;
+    Grounding: undefined;
+    ToolFinished: Pick<ToolSession, "kind" | "durationSec" | "note">;
+
+    Programme: { programId: string };
+    Session: SessionKey;
+    SessionReview: SessionKey;
+    SleepDiary: undefined;
+
+    /** `id` is a tag's id or the name of a health value. */
+    Pattern: { id: string };
+    PatternDays: { id: string };
+    AllPatterns: undefined;
+    EarlySigns: undefined;
+    HowPatternsWork: undefined;
+
+    HealthLink: undefined;
+    WeeklyReports: undefined;
+    WeeklyReport: { weekStart: LocalDate };
+
+    YourData: undefined;
+    Backup: undefined;
+
+    Import: undefined;
+
+    Paywall: { reason: PaywallReason } | undefined;
+    Support: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+    Routes,
+    Name
+>;
+
+declare global {
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends Routes {}
+    }
+}

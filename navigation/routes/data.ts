@@ -1,4 +1,0 @@
-export type DataRoutes = {
-    YourData: undefined;
-    Backup: undefined;
-};

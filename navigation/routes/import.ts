@@ -1,3 +1,0 @@
-export type ImportRoutes = {
-    Import: undefined;
-};

@@ -1,7 +1,0 @@
-import type { LocalDate } from "../../domain/dates/localDate";
-
-export type ReportsRoutes = {
-    HealthLink: undefined;
-    WeeklyReports: undefined;
-    WeeklyReport: { weekStart: LocalDate };
-};

@@ -1,0 +1,14 @@
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { LockedReports } from "../../../components/reports/LockedReports";
+import { WeekList } from "../../../components/reports/WeekList";
+import { useAccess } from "../../../hooks/pro/useAccess";
+
+export function WeeklyReportsScreen() {
+    if (!useAccess().can("reports")) return <LockedReports />;
+    return (
+        <Screen fixed header={<PageHeader title="Weekly reports" />}>
+            <WeekList />
+        </Screen>
+    );
+}

@@ -1,0 +1,62 @@
+import { BackupOverview } from "../../../components/data/backup/BackupOverview";
+import { CodeCheckStep } from "../../../components/data/backup/CodeCheckStep";
+import { RecoveryCodeStep } from "../../../components/data/backup/RecoveryCodeStep";
+import { SavedCheckStep } from "../../../components/data/backup/SavedCheckStep";
+import { useBackup } from "../../../hooks/data/useBackup";
+
+export function BackupScreen() {
+    const {
+        step,
+        goTo,
+        job,
+        backUp,
+        finishFirstBackup,
+        confirmSaved,
+        showCode,
+    } = useBackup();
+    const toOverview = () => goTo({ name: "overview" });
+
+    switch (step.name) {
+        case "overview":
+            return (
+                <BackupOverview
+                    job={job}
+                    onBackUp={backUp.run}
+                    onShowCode={showCode.run}
+                />
+            );
+        case "store":
+            return (
+                <RecoveryCodeStep
+                    code={step.code}
+                    nextLabel="I've kept it safe"
+                    onNext={() => goTo({ ...step, name: "check" })}
+                    onBack={toOverview}
+                />
+            );
+        case "check":
+            return (
+                <CodeCheckStep
+                    code={step.code}
+                    onPass={() => finishFirstBackup.run(step.code)}
+                    onBack={() => goTo({ ...step, name: "store" })}
+                />
+            );
+        case "confirm":
+            return (
+                <SavedCheckStep
+                    onSaved={() => confirmSaved.run(step.day)}
+                    onBack={toOverview}
+                />
+            );
+        case "show":
+            return (
+                <RecoveryCodeStep
+                    code={step.code}
+                    nextLabel="Done"
+                    onNext={toOverview}
+                    onBack={toOverview}
+                />
+            );
+    }
+}

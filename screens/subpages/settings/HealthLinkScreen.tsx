@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
+import { Notice } from "../../../components/common/card/Notice";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { Text } from "../../../components/common/text/Text";
+import { HealthLinkRows } from "../../../components/health/HealthLinkRows";
+import { HealthReadings } from "../../../components/health/HealthReadings";
+import { colors } from "../../../constants/colors";
+import { spacing } from "../../../constants/layout";
+
+export function HealthLinkScreen() {
+    return (
+        <Screen header={<PageHeader title="Health" />}>
+            <View style={styles.welcome}>
+                <FrogOnPad pose="good" icon="heart-pulse" color={colors.rose} />
+                <Text variant="heading" role="heading" center>
+                    See how rest and movement go with your mood
+                </Text>
+            </View>
+            <HealthLinkRows />
+            <HealthReadings />
+            <Notice
+                icon="shield-check"
+                message="Moonpond only reads, and only these three. They stay on this phone unless you export them, and the coach never sees them."
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    welcome: {
+        alignItems: "center",
+        gap: spacing.sm,
+        marginBottom: spacing.xs,
+    },
+});

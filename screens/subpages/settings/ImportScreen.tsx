@@ -1,0 +1,67 @@
+import { ChooseFileStep } from "../../../components/import/ChooseFileStep";
+import { DateOrderStep } from "../../../components/import/DateOrderStep";
+import { DoneStep } from "../../../components/import/DoneStep";
+import { MoodsStep } from "../../../components/import/MoodsStep";
+import { PreviewStep } from "../../../components/import/PreviewStep";
+import { RecoveryCodeStep } from "../../../components/import/RecoveryCodeStep";
+import { SkippedStep } from "../../../components/import/SkippedStep";
+import { useImportFlow } from "../../../hooks/import/useImportFlow";
+
+export function ImportScreen() {
+    const flow = useImportFlow();
+    const { step, work, answers } = flow;
+
+    switch (step?.kind) {
+        case undefined:
+            return <ChooseFileStep work={work} onPick={flow.pickFile} />;
+        case "locked":
+            return (
+                <RecoveryCodeStep
+                    work={work}
+                    onSubmit={code => flow.unlock(step, code)}
+                />
+            );
+        case "dates":
+            return (
+                <DateOrderStep
+                    work={work}
+                    question={step.question}
+                    chosen={answers.dateOrder}
+                    onChoose={flow.chooseDateOrder}
+                    onNext={() => flow.goOn(step.source)}
+                />
+            );
+        case "moods":
+            return (
+                <MoodsStep
+                    work={work}
+                    questions={step.questions}
+                    chosen={answers.moods}
+                    onChoose={flow.chooseMood}
+                    onNext={() => flow.goOn(step.source)}
+                />
+            );
+        case "preview":
+            return (
+                <PreviewStep
+                    work={work}
+                    fileName={flow.fileName}
+                    contents={step.source}
+                    summary={step.preview.summary}
+                    onShowSkipped={flow.showSkipped}
+                    onPickAgain={flow.pickFile}
+                    onConfirm={() => flow.confirm(step.preview)}
+                />
+            );
+        case "skipped":
+            return <SkippedStep rows={step.rows} />;
+        case "done":
+            return (
+                <DoneStep
+                    work={work}
+                    summary={step.receipt.summary}
+                    onUndo={() => flow.undo(step.receipt)}
+                />
+            );
+    }
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TextButton } from "../../../components/common/buttons/TextButton";
+import { Notice } from "../../../components/common/card/Notice";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
+import { LegalLinks } from "../../../components/pro/LegalLinks";
+import { Offerings } from "../../../components/pro/Offerings";
+import { ProPitch } from "../../../components/pro/ProPitch";
+import { useIsLargeText } from "../../../hooks/app/contexts";
+import { usePaywall } from "../../../hooks/pro/usePaywall";
+import { useRestore } from "../../../hooks/pro/useRestore";
+import type { ScreenProps } from "../../../navigation/routes";
+
+/** With less room, drawings would push the renewal terms out of sight. */
+const HEIGHT_FOR_ART = 760;
+
+export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
+    const { isAlreadyPro, mayHaveRenewed } = usePaywall();
+    const restore = useRestore();
+    const isLargeText = useIsLargeText();
+    const { top, bottom } = useSafeAreaInsets();
+    const isTall =
+        useWindowDimensions().height - top - bottom >= HEIGHT_FOR_ART;
+
+    return (
+        <Screen
+            header={
+                <PageHeader
+                    close
+                    right={
+                        <TextButton
+                            label={restore.isRunning ? "Restoring…" : "Restore"}
+                            style={styles.restore}
+                            onPress={restore.run}
+                        />
+                    }
+                />
+            }
+            footer={!isLargeText && <CalmShortcuts />}
+            contentStyle={!isLargeText && styles.aboveFooter}
+        >
+            <ProPitch reason={route.params?.reason} withArt={isTall}>
+                {isLargeText && <CalmShortcuts />}
+                {mayHaveRenewed && (
+                    <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
+                )}
+            </ProPitch>
+            <View style={styles.offer}>
+                {isAlreadyPro ? (
+                    <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />
+                ) : (
+                    <Offerings withArt={isTall && !mayHaveRenewed} />
+                )}
+                <LegalLinks />
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    aboveFooter: { paddingBottom: 0 },
+    offer: { flexGrow: 1, justifyContent: "flex-end" },
+    restore: { paddingHorizontal: 10 },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Row } from "../../../components/common/rows/Row";
+import { RowGroup } from "../../../components/common/rows/RowGroup";
+import { Screen } from "../../../components/common/screen/Screen";
+import { BackupRow } from "../../../components/data/backup/BackupRow";
+import { DeleteAllRow } from "../../../components/data/DeleteAllRow";
+import { ExportSection } from "../../../components/data/export/ExportSection";
+import { colors } from "../../../constants/colors";
+
+export function YourDataScreen() {
+    const navigation = useNavigation();
+    return (
+        <Screen header={<PageHeader title="Your data" />}>
+            <ExportSection />
+            <RowGroup title="Always free">
+                <Row
+                    icon="tray-arrow-down"
+                    color={colors.sky}
+                    title="Import a file"
+                    detail="From Moonpond, Daylio or a spreadsheet"
+                    onPress={() => navigation.navigate("Import")}
+                />
+                <BackupRow />
+                <DeleteAllRow />
+            </RowGroup>
+        </Screen>
+    );
+}

@@ -1,0 +1,65 @@
+import { PracticeCard } from "../../../components/cbt/parts/PracticeCard";
+import { AboutProgramme } from "../../../components/cbt/programme/AboutProgramme";
+import { ProgrammeCover } from "../../../components/cbt/programme/ProgrammeCover";
+import { ProgressLine } from "../../../components/cbt/programme/ProgressLine";
+import { SessionRow } from "../../../components/cbt/programme/SessionRow";
+import { StartButton } from "../../../components/cbt/programme/StartButton";
+import { CurrentWindow } from "../../../components/cbt/sleep/CurrentWindow";
+import { DiaryRow } from "../../../components/cbt/sleep/DiaryRow";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { RowGroup } from "../../../components/common/rows/RowGroup";
+import { Screen } from "../../../components/common/screen/Screen";
+import { LoadedPage } from "../../../components/common/states/LoadedPage";
+import { Text } from "../../../components/common/text/Text";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
+import { programmeColors } from "../../../constants/programmeColors";
+import { programmeOf } from "../../../domain/cbt/content/catalogue";
+import { usePractice, useProgress } from "../../../hooks/cbt/useProgress";
+import type { ScreenProps } from "../../../navigation/routes";
+
+export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
+    const programme = programmeOf(route.params.programId);
+    const color = programmeColors[programme.id];
+    const query = useProgress();
+    const practice = usePractice(programme.id);
+
+    return (
+        <LoadedPage title={programme.title} query={query}>
+            {progressIn => {
+                const progress = progressIn(programme);
+                return (
+                    <Screen
+                        header={<PageHeader title={programme.title} />}
+                        footer={
+                            progress.upNext && (
+                                <StartButton progress={progress.upNext} />
+                            )
+                        }
+                    >
+                        <ProgrammeCover rounded id={programme.id} />
+                        <Text variant="heading">{programme.theme}</Text>
+                        <ProgressLine progress={progress} />
+                        <PracticeCard practice={practice} color={color} />
+                        {programme.id === "insomnia" && (
+                            <>
+                                <CurrentWindow />
+                                <DiaryRow />
+                            </>
+                        )}
+                        <RowGroup title="Sessions">
+                            {progress.sessions.map(session => (
+                                <SessionRow
+                                    key={session.sessionId}
+                                    progress={session}
+                                    color={color}
+                                />
+                            ))}
+                        </RowGroup>
+                        <AboutProgramme programme={programme} />
+                        <CalmShortcuts />
+                    </Screen>
+                );
+            }}
+        </LoadedPage>
+    );
+}

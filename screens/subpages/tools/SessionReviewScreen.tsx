@@ -1,0 +1,68 @@
+import { StartButton } from "../../../components/cbt/programme/StartButton";
+import { AttemptPager } from "../../../components/cbt/review/AttemptPager";
+import { DeleteAnswersButton } from "../../../components/cbt/review/DeleteAnswersButton";
+import { Transcript } from "../../../components/cbt/review/Transcript";
+import { Notice } from "../../../components/common/card/Notice";
+import { PageHeader } from "../../../components/common/header/PageHeader";
+import { Screen } from "../../../components/common/screen/Screen";
+import { Loaded } from "../../../components/common/states/Loaded";
+import { colors } from "../../../constants/colors";
+import { programmeColors } from "../../../constants/programmeColors";
+import { programmeOf, sessionOf } from "../../../domain/cbt/content/catalogue";
+import { isSessionLocked } from "../../../domain/cbt/progress";
+import { usePastAttempts } from "../../../hooks/cbt/usePastAttempts";
+import { useProgress } from "../../../hooks/cbt/useProgress";
+import { useAccess } from "../../../hooks/pro/useAccess";
+import type { ScreenProps } from "../../../navigation/routes";
+
+export function SessionReviewScreen({
+    route: { params: key },
+}: ScreenProps<"SessionReview">) {
+    const programme = programmeOf(key.programId);
+    const { query, show, remove } = usePastAttempts(key);
+    const isLocked = isSessionLocked(key, useAccess());
+    const progress = useProgress()
+        .data?.(programme)
+        .sessions.find(each => each.sessionId === key.sessionId);
+    const shown = query.data?.attempt;
+
+    return (
+        <Screen
+            header={
+                <PageHeader
+                    title={sessionOf(key).title}
+                    right={
+                        shown && (
+                            <DeleteAnswersButton
+                                onDelete={() => remove(shown)}
+                            />
+                        )
+                    }
+                />
+            }
+            footer={progress && <StartButton progress={progress} />}
+        >
+            <Loaded query={query}>
+                {past =>
+                    past && (
+                        <>
+                            <AttemptPager past={past} onChange={show} />
+                            {isLocked && (
+                                <Notice
+                                    icon="lock-outline"
+                                    color={colors.moon}
+                                    message="This session is part of Pro. What you wrote in it is always yours to read."
+                                />
+                            )}
+                            <Transcript
+                                past={past}
+                                isLocked={isLocked}
+                                color={programmeColors[programme.id]}
+                            />
+                        </>
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
+}
