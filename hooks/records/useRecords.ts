@@ -20,7 +20,7 @@ type Options = {
     keepPrevious?: boolean;
 };
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 15;
 
 const toQueryOptions = ({ key, from, enabled, keepPrevious }: Options) => ({
     queryKey: key,
