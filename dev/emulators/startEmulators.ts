@@ -5,6 +5,8 @@ import { spawnEmulators } from "./spawnEmulators";
 type Listeners = { onReady(): void; onFailure(reason: string): void };
 
 const READY = "All emulators ready";
+/** The line that the functions SDK logs for every call. */
+const ROUTINE = /^.*Callable request verification passed.*\n?/gm;
 
 /** The CLI ends a failed start with "Error: …". */
 function reasonIn(output: string): string {
@@ -31,7 +33,8 @@ export function startEmulators(
     let output = "";
 
     function onOutput(chunk: Buffer) {
-        if (state === "ready") process.stdout.write(chunk);
+        if (state === "ready")
+            process.stdout.write(chunk.toString().replace(ROUTINE, ""));
         if (state !== "starting") return;
         output += chunk.toString();
         if (!output.includes(READY)) return;
