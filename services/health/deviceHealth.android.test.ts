@@ -92,6 +92,31 @@ test("the zeros that stand for no data stay blank", async () => {
     expect(connect.readRecords).not.toHaveBeenCalled();
 });
 
+describe("a day that does not start at midnight", () => {
+    function readDayFrom(startTime) {
+        connect.getGrantedPermissions.mockResolvedValue(toRead("Steps"));
+        connect.aggregateGroupByPeriod.mockResolvedValue([
+            { startTime, result: { COUNT_TOTAL: 9100 } },
+        ]);
+        return deviceHealth.read(RANGE);
+    }
+
+    test.each(["11T23:00", "11T19:00", "12T09:00"])(
+        "fails the read when another zone cut it at %s",
+        async time => {
+            await expect(readDayFrom(`2027-01-${time}`)).rejects.toThrow(
+                "time zone"
+            );
+        }
+    );
+
+    test("counts when the clocks skipped midnight", async () => {
+        expect(await readDayFrom("2027-01-12T01:00")).toMatchObject([
+            { localDate: "2027-01-12", steps: 9100 },
+        ]);
+    });
+});
+
 test("reads every page of sleep, by its stages where it has any", async () => {
     const staged = {
         ...span("10T23:00", "11T07:00"),

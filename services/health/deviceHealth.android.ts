@@ -47,6 +47,14 @@ const between = ({ start, end }: TimeSpan) => ({
     endTime: end.toISOString(),
 });
 
+/**
+ * Hermes keeps the old time zone until the app restarts, while the library
+ * cuts days in the new one, so a bucket can straddle two dates. Where clocks
+ * go forward at midnight, a day starts at 01:00.
+ */
+const isWholeDay = ({ startTime }: { startTime: string }) =>
+    /T0[01]:00/.test(startTime);
+
 async function readAggregate<Type extends "Steps" | "RestingHeartRate">(
     recordType: Type,
     range: DateRange,
@@ -57,6 +65,9 @@ async function readAggregate<Type extends "Steps" | "RestingHeartRate">(
         timeRangeFilter: between(midnightsAround(range)),
         timeRangeSlicer: { period: "DAYS", length: 1 },
     });
+    // A failed read is tried again, while an empty one would count as done.
+    if (!buckets.every(isWholeDay))
+        throw new Error("The time zone has changed");
     // A day without data comes back as 0, and `startTime` is local, with no zone.
     return new Map(
         buckets
