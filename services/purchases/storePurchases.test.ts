@@ -275,3 +275,34 @@ describe("the entitlement", () => {
         expect(iap.restorePurchases).toHaveBeenCalledTimes(1);
     });
 });
+
+describe("a Restore whose password prompt is cancelled", () => {
+    function setUpCancelled() {
+        const ios = setUp("ios");
+        iap.restorePurchases.mockRejectedValue({ code: "ERR_UNEXPECTED" });
+        return ios;
+    }
+
+    it("still finds a subscription that the phone knows of", async () => {
+        const { purchases, store } = setUpCancelled();
+        store.active = [
+            { isActive: true, expirationDateIOS: Date.parse(JUNE) },
+        ];
+        expect(await purchases.restore()).toMatchObject({
+            isPro: true,
+            expiresAt: JUNE,
+        });
+    });
+
+    it.each([
+        [true, "failed"],
+        [false, "unreachable"],
+    ])(
+        "blames the connection only when offline (online: %s)",
+        async (isOnline, reason) => {
+            const { purchases } = setUpCancelled();
+            deviceNetwork.isOnline = async () => isOnline;
+            await expect(purchases.restore()).rejects.toMatchObject({ reason });
+        }
+    );
+});

@@ -157,13 +157,21 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         return answer;
     }
 
+    /** On iOS a cancelled password prompt and a failed sync reject alike, with no store code. */
+    async function restore(): Promise<StoreAnswer> {
+        const isSynced = await restorePurchases().then(
+            () => true,
+            () => false
+        );
+        const answer = await readEntitlement();
+        if (!answer.isPro && !isSynced) throw new StoreError("failed");
+        return answer;
+    }
+
     return {
         getOfferings: () => withStore("unreachable", readOffers),
         purchase: planId => withStore("failed", () => buy(planId)),
-        restore: () =>
-            withStore("unreachable", () =>
-                restorePurchases().then(readEntitlement)
-            ),
+        restore: () => withStore("unreachable", restore),
         getEntitlement: () => withStore("unreachable", readEntitlement),
     };
 }
