@@ -14,12 +14,22 @@ async function ensureChannel() {
     });
 }
 
+/** On Android the channel can be turned off while the permission stays granted. */
+async function canShow({ granted }: { granted: boolean }) {
+    if (!granted || Platform.OS !== "android") return granted;
+    const channel =
+        await Notifications.getNotificationChannelAsync(REMINDER_ID);
+    return (
+        !channel || channel.importance !== Notifications.AndroidImportance.NONE
+    );
+}
+
 export const deviceReminders: Reminders = {
-    isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+    isAllowed: async () => canShow(await Notifications.getPermissionsAsync()),
 
     async askPermission() {
         await ensureChannel();
-        return (await Notifications.requestPermissionsAsync()).granted;
+        return canShow(await Notifications.requestPermissionsAsync());
     },
 
     async schedule(time) {
