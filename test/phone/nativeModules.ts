@@ -23,6 +23,7 @@ jest.mock("expo-network", () => ({
 }));
 jest.mock("expo-notifications", () => ({
     getPermissionsAsync: async () => ({ granted: true }),
+    getNotificationChannelAsync: async () => null,
     getLastNotificationResponse: () => null,
     addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
