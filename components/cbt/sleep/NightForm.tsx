@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { saveNight } from "../../../actions/cbt/saveNight";
 import { colors } from "../../../constants/colors";
 import { programmeColors } from "../../../constants/programmeColors";
@@ -38,6 +39,11 @@ export function NightForm({ initial, usual }: Props) {
     const isBlank = isBlankNight(night);
     const fill = (parts: Night) =>
         change({ morning, night: { ...night, ...parts } });
+
+    // The notice is above the form, which may have scrolled it out of sight.
+    useEffect(() => {
+        if (isUnsaved) toast("This night wasn't saved", { tone: "problem" });
+    }, [isUnsaved]);
 
     function clear() {
         change({ morning, night: {} });
