@@ -34,7 +34,7 @@ export function DoneStep({ work, summary, onUndo }: Props) {
             <EmptyState
                 art={<FrogOnPad pose="good" icon="check" />}
                 title={TITLE}
-                message={`${outcome} You can undo this until you leave the page.`}
+                message={`${outcome} You can undo this until you leave.`}
             >
                 <TextButton
                     label="Undo this import"

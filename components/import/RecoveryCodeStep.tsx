@@ -31,7 +31,7 @@ export function RecoveryCodeStep({ work, onSubmit }: Props) {
             <Field
                 autoFocus
                 label="Recovery code"
-                placeholder="Six groups of four"
+                placeholder="6 groups of 4"
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}

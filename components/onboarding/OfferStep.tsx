@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors } from "../../constants/colors";
 import type { IconName } from "../../constants/icons";
 import { spacing } from "../../constants/layout";
+import { useTextScale } from "../../hooks/app/contexts";
 import { useBackButton } from "../../hooks/app/useBackButton";
 import { FrogOnPad } from "../common/art/FrogOnPad";
 import { Button } from "../common/buttons/Button";
@@ -22,7 +23,8 @@ type Props = StepProps & {
     children?: ReactNode;
 };
 
-const ROOM_FOR_ART = 680;
+const ROOM_FOR_ART = 400;
+const ROOM_FOR_ART_AND_MORE = 640;
 
 /** An onboarding page that offers something, and takes "Not now" for an answer. */
 export function OfferStep({
@@ -35,7 +37,8 @@ export function OfferStep({
     onNext,
     children,
 }: Props) {
-    const hasRoom = useWindowDimensions().height > ROOM_FOR_ART;
+    const room = useWindowDimensions().height / useTextScale();
+    const hasRoom = room > (children ? ROOM_FOR_ART_AND_MORE : ROOM_FOR_ART);
     useBackButton(onBack);
     return (
         <Screen

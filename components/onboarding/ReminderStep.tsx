@@ -18,9 +18,9 @@ export function ReminderStep(step: StepProps) {
             place="2 of 3"
             icon="bell"
             title="A gentle nudge each day?"
-            message="One quiet reminder, at a time that suits you."
+            message="Just one, when it suits you."
             offer={{
-                label: `Remind me at ${formatTime(time)}`,
+                label: `Remind me at ${formatTime(time).replace(" ", "\u00A0")}`,
                 onPress: () => reminder.set(time),
             }}
             onBack={step.onBack}

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/colors";
 import { useWeeks } from "../../hooks/reports/useWeeks";
 import { FrogOnPad } from "../common/art/FrogOnPad";
@@ -11,6 +12,7 @@ export function WeekList() {
     const weeks = useWeeks();
     return (
         <FlashList
+            tabIndex={0}
             data={weeks.isError ? [] : weeks.data}
             keyExtractor={week => week.report.weekStart}
             renderItem={({ item }) => <WeekCard week={item} />}
@@ -35,6 +37,9 @@ export function WeekList() {
             onEndReached={weeks.loadMore}
             maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.content}
         />
     );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -48,7 +48,7 @@ export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
                 title="Your journal didn't open"
                 message={messageFor(
                     error,
-                    "Nothing has been deleted. This often passes, so please retry, or restart your phone first."
+                    "Nothing has been deleted. Retry, or restart your phone."
                 )}
             >
                 <GetHelpButton onPress={() => setShowing("help")} />

@@ -43,29 +43,29 @@ export function CoachTab() {
                     onChangeText={setSearch}
                 />
             )}
-            <Loaded query={list}>
-                {conversations =>
-                    conversations.length > 0 ? (
-                        <ConversationList
-                            conversations={conversations}
-                            header={welcome}
-                            onEndReached={list.loadMore}
-                        />
-                    ) : (
-                        <ScrollView
-                            tabIndex={0}
-                            keyboardShouldPersistTaps="handled"
-                            showsVerticalScrollIndicator={false}
-                            contentContainerStyle={styles.empty}
-                        >
+            {list.data?.length && !list.isError ? (
+                <ConversationList
+                    conversations={list.data}
+                    header={welcome}
+                    onEndReached={list.loadMore}
+                />
+            ) : (
+                <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    showsVerticalScrollIndicator={false}
+                    contentContainerStyle={styles.empty}
+                >
+                    <Loaded query={list}>
+                        {() => (
                             <NoConversations
-                                state={isSearching ? "searching" : state}
+                                state={search?.trim() ? "searching" : state}
                                 onClearSearch={() => setSearch(null)}
                             />
-                        </ScrollView>
-                    )
-                }
-            </Loaded>
+                        )}
+                    </Loaded>
+                </ScrollView>
+            )}
         </Screen>
     );
 }

@@ -51,7 +51,7 @@ export function InsightsTab() {
                     <WeekButton
                         label="Your week"
                         icon={
-                            areReportsLocked
+                            areReportsLocked && hasRoom
                                 ? "lock-outline"
                                 : "email-open-heart-outline"
                         }

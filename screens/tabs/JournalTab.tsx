@@ -10,6 +10,7 @@ import { colors } from "../../constants/colors";
 import { journalTypes } from "../../constants/journalTypes";
 import { radius, spacing } from "../../constants/layout";
 import { FREE_ENTRIES_PER_WEEK } from "../../domain/journal/journalQuota";
+import { useIsLargeText } from "../../hooks/app/contexts";
 import { useJournalTab } from "../../hooks/journal/useJournalTab";
 
 export function JournalTab() {
@@ -17,6 +18,7 @@ export function JournalTab() {
         useJournalTab();
     const look = type && journalTypes[type];
     const hasDrafts = drafts.length > 0;
+    const left = useIsLargeText() ? "left" : "free entries left";
 
     return (
         <Screen
@@ -28,7 +30,7 @@ export function JournalTab() {
                     subtitle={
                         entriesLeft === null
                             ? undefined
-                            : `${entriesLeft} of ${FREE_ENTRIES_PER_WEEK} free entries left this week`
+                            : `${entriesLeft} of ${FREE_ENTRIES_PER_WEEK} ${left} this week`
                     }
                     right={
                         <IconButton

@@ -36,3 +36,15 @@ test("at 200% text on the smallest phone, no label is cut and the crisis call ca
     await expectWholeThenTap(/^Call 911/);
     await expect.poll(() => app.get("lastLink")).toBe("tel:911");
 });
+
+test("at 200% text the whole recovery code shows before it can be called safe", async ({
+    app,
+}) => {
+    await app.open({ standIns: { textScale: 2 } });
+    await app.tap("Settings");
+    await app.tap(/^Back up/);
+    await app.tap("Back up now");
+    await expect(app.role("group", /^Recovery code/)).toBeInViewport({
+        ratio: 1,
+    });
+});

@@ -20,3 +20,27 @@ test("a tall field's error stays in view until it is put right", async ({
     await app.field("Entry").fill("Shorter.");
     await expect(error).toBeHidden();
 });
+
+test("an empty or failed tab shows its button without scrolling", async ({
+    app,
+}) => {
+    await app.open();
+    await app.goTo("Journal");
+    await expect(app.button("Write")).toBeInViewport({ ratio: 1 });
+
+    await app.set("databaseFault", "read");
+    await app.goTo("Coach");
+    await expect(app.button("Try again")).toBeInViewport({ ratio: 1 });
+});
+
+test("a failed save at the foot of the sleep diary is seen", async ({
+    app,
+}) => {
+    await app.open();
+    await app.goTo("Tools");
+    await app.tap(/^Insomnia, /);
+    await app.tap(/^Sleep diary/);
+    await app.set("databaseFault", "write");
+    await app.choose("I dozed off");
+    await expect(app.text("This night wasn't saved")).toBeInViewport();
+});

@@ -2,18 +2,20 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
 import { efficiencyOf, type Sleep } from "../../../domain/cbt/sleep/night";
 import { formatMinutes } from "../../../domain/dates/minutes";
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { Text } from "../../common/text/Text";
 
 type Props = { sleep: Sleep };
 
 export function SleepFigures({ sleep }: Props) {
+    const isRow = !useIsLargeText();
     const figures = {
         "In bed": formatMinutes(sleep.inBed),
         Asleep: formatMinutes(sleep.asleep),
         Efficiency: `${efficiencyOf(sleep)}%`,
     };
     return (
-        <View style={styles.figures}>
+        <View style={[styles.figures, isRow && styles.row]}>
             {Object.entries(figures).map(([label, figure]) => (
                 <View key={label} accessible>
                     <Text variant="caption" soft>
@@ -27,10 +29,10 @@ export function SleepFigures({ sleep }: Props) {
 }
 
 const styles = StyleSheet.create({
-    figures: {
+    figures: { gap: spacing.gap },
+    row: {
         flexDirection: "row",
         flexWrap: "wrap",
         justifyContent: "space-between",
-        gap: spacing.gap,
     },
 });

@@ -1,6 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Clearing from "../../../assets/art/clearing.svg";
 import type { IconName } from "../../../constants/icons";
+import { clamp } from "../../../domain/statistics/clamp";
+import { useTextScale } from "../../../hooks/app/contexts";
 import { IconDisc } from "../icon/IconDisc";
 import { Frog, type FrogPose } from "./Frog";
 
@@ -10,17 +12,26 @@ type Props = {
     color?: string;
 };
 
-/** The frog in a small moonlit clearing. */
+const HEIGHT_FOR_FULL_SIZE = 840;
+const SMALLEST = 0.45;
+
+/**
+ * The frog in a small moonlit clearing. On a short screen or with large text
+ * it shrinks, to keep the words and button under it in sight.
+ */
 export function FrogOnPad({ pose, icon, color }: Props) {
+    const room = useWindowDimensions().height / useTextScale();
+    const scale = clamp(room / HEIGHT_FOR_FULL_SIZE, SMALLEST, 1);
+
     return (
         <View aria-hidden>
-            <Clearing width={220} height={170} />
+            <Clearing width={220 * scale} height={170 * scale} />
             <View style={styles.frog}>
-                <Frog pose={pose} size={90} />
+                <Frog pose={pose} size={90 * scale} />
             </View>
             {icon && (
                 <View style={styles.badge}>
-                    <IconDisc name={icon} color={color} size={52} />
+                    <IconDisc name={icon} color={color} size={52 * scale} />
                 </View>
             )}
         </View>
@@ -28,6 +39,6 @@ export function FrogOnPad({ pose, icon, color }: Props) {
 }
 
 const styles = StyleSheet.create({
-    frog: { position: "absolute", left: 65, top: 38 },
-    badge: { position: "absolute", right: 14, bottom: 8 },
+    frog: { position: "absolute", left: "29.5%", top: "22.5%" },
+    badge: { position: "absolute", right: "6%", bottom: "5%" },
 });

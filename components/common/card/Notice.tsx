@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, tint } from "../../../constants/colors";
 import type { IconName } from "../../../constants/icons";
 import { radius, spacing } from "../../../constants/layout";
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { TextButton } from "../buttons/TextButton";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
@@ -20,9 +21,11 @@ export function Notice({
     color = colors.sky,
     action,
 }: Props) {
+    const isLargeText = useIsLargeText();
+
     return (
         <View style={[styles.notice, { backgroundColor: tint(color, 0.1) }]}>
-            <Icon name={icon} size={20} color={color} />
+            {!isLargeText && <Icon name={icon} size={20} color={color} />}
             <View style={styles.words}>
                 <Text variant="small">{message}</Text>
                 {action && (

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "center",
         gap: spacing.gap,
-        paddingVertical: spacing.section,
+        paddingVertical: spacing.sm,
     },
     action: { minWidth: 180, maxWidth: "100%", marginTop: spacing.sm },
 });

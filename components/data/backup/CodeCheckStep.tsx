@@ -32,7 +32,7 @@ export function CodeCheckStep({ code, onPass, onBack }: Props) {
             />
             <Field
                 label="Recovery code"
-                placeholder="Six groups of four"
+                placeholder="6 groups of 4"
                 value={typed}
                 onChangeText={setTyped}
                 onSubmitEditing={check}

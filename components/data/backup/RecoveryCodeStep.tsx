@@ -31,13 +31,13 @@ export function RecoveryCodeStep({ code, nextLabel, onNext, onBack }: Props) {
                     />
                 }
                 title="Your recovery code"
-                message="It opens your backups on a new phone. Write it down, or keep it in a password manager."
+                message="It opens all your backups."
             />
             <RecoveryCodeCard code={code} />
             <Notice
                 icon="alert-outline"
                 color={colors.moon}
-                message="If you lose both this phone and the code, nobody can open your backups, not even us."
+                message="Write it down, or keep it in a password manager. If you lose both this phone and the code, nobody can open your backups, not even us."
             />
         </Screen>
     );

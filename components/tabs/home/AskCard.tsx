@@ -14,7 +14,7 @@ export function AskCard({ isNew }: Props) {
     const navigation = useNavigation();
     return (
         <Card>
-            <Text variant="heading" role="heading" maxScale={1.4}>
+            <Text variant="heading" role="heading" maxScale={isNew ? 1.2 : 1.4}>
                 {isNew
                     ? "No check-ins yet — how are you today?"
                     : "How are you today?"}

@@ -27,7 +27,7 @@ export function CoachMemoryScreen() {
                                 />
                             }
                             title="Nothing remembered"
-                            message="A few minutes after a conversation, the coach makes short notes for next time. You can read and clear them here."
+                            message="Soon after you talk, the coach makes short notes for next time. Read or clear them here."
                         />
                     )
                 }

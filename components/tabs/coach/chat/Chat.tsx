@@ -80,6 +80,7 @@ export function Chat({ stored }: Props) {
                 />
             ) : (
                 <Starters
+                    isOnline={chat.isOnline}
                     onChoose={
                         chat.isOnline && chat.draft === ""
                             ? chat.setDraft

@@ -13,13 +13,14 @@ import { SpeechBubble } from "../../../common/art/SpeechBubble";
 import { Chip } from "../../../common/chip/Chip";
 
 type Props = {
+    isOnline: boolean;
     /** Without it, only the frog shows. */
     onChoose?: (text: string) => void;
 };
 
 const SHORT_SCREEN = 700;
 
-export function Starters({ onChoose }: Props) {
+export function Starters({ isOnline, onChoose }: Props) {
     const isShort = useWindowDimensions().height < SHORT_SCREEN;
     const isCramped = useIsLargeText() || isShort;
     return (
@@ -30,7 +31,13 @@ export function Starters({ onChoose }: Props) {
             contentContainerStyle={styles.content}
         >
             <View style={styles.frog}>
-                <SpeechBubble words="Start anywhere you like." />
+                <SpeechBubble
+                    words={
+                        isOnline
+                            ? "Start anywhere you like."
+                            : "I'll be here when you're back online."
+                    }
+                />
                 {isCramped ? (
                     <MoodFace mood="good" size={48} />
                 ) : (

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { useWindowDimensions } from "react-native";
 import { FREE_CONVERSATIONS_PER_DAY } from "../../../../domain/relay/limits";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useTextScale } from "../../../../hooks/app/contexts";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { TabHeader } from "../../../common/header/TabHeader";
 
@@ -10,13 +11,17 @@ type Props = {
     onToggleSearch: () => void;
 };
 
+const WIDTH_FOR_ALL_WORDS = 360;
+
 export function CoachHeader({
     conversationsLeft,
     isSearching,
     onToggleSearch,
 }: Props) {
     const navigation = useNavigation();
-    const words = useIsLargeText() ? "left today" : "conversations left today";
+    const room = useWindowDimensions().width / useTextScale();
+    const words =
+        room < WIDTH_FOR_ALL_WORDS ? "left today" : "conversations left today";
     return (
         <TabHeader
             title="Coach"

@@ -1,3 +1,4 @@
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import type { CoachAvailability } from "../../../../hooks/coach/useCoachAvailability";
 import { FrogOnPad } from "../../../common/art/FrogOnPad";
 import { EmptyState } from "../../../common/states/EmptyState";
@@ -10,6 +11,8 @@ type Props = {
 };
 
 export function NoConversations({ state, onClearSearch }: Props) {
+    const isLargeText = useIsLargeText();
+
     if (state === "searching") {
         return (
             <EmptyState
@@ -25,12 +28,15 @@ export function NoConversations({ state, onClearSearch }: Props) {
             <EmptyState
                 art={<FrogOnPad pose="good" icon="chat-processing" />}
                 title="Talk it through"
-                message="Vent, untangle a worry or plan a small step with an AI coach that remembers what helps you."
+                message="Vent or untangle a worry with an AI coach."
             />
         );
     }
     return (
-        <EmptyState {...PAUSED_WORDS[state]}>
+        <EmptyState
+            art={!isLargeText && <FrogOnPad pose="calm" />}
+            {...PAUSED_WORDS[state]}
+        >
             <CalmShortcuts />
         </EmptyState>
     );

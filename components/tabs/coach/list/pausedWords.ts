@@ -6,6 +6,6 @@ export const PAUSED_WORDS = {
     },
     limit: {
         title: "That's all for today",
-        message: "You can start new conversations again after midnight.",
+        message: "You can start again after midnight.",
     },
 };
