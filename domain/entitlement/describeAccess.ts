@@ -26,7 +26,7 @@ export function describeAccess(access: Access): {
             };
         case "lapsed": {
             const [title, cause] = access.isConfirmed
-                ? ["Pro has ended", `It ended on ${day(access.endedOn)}.`]
+                ? ["Pro has ended", `It ran until ${day(access.endedOn)}.`]
                 : [
                       "Pro is paused",
                       "It comes back when the store confirms your renewal.",

@@ -166,7 +166,7 @@ test("Pro ends at its expiry, export thirty days later, and the records stay", a
     await buyAMonth(app, { rows });
 
     await app.returnAt("2027-02-20T22:00");
-    await expect(app.text("It ended on 20 February 2027")).toBeVisible();
+    await expect(app.text("It ran until 20 February 2027")).toBeVisible();
     await expectSupportToOpen(app, "Moonpond Pro");
 
     await app.returnAt("2027-03-22T23:30");

@@ -31,7 +31,9 @@ export function DayLink({ date, average, note }: Props) {
                 size={36}
             />
             <View style={styles.words}>
-                <Text variant="strong">{day}</Text>
+                <Text variant="strong" maxScale={1.6}>
+                    {day}
+                </Text>
                 <Text variant="small" soft>
                     {detail}
                 </Text>
