@@ -8,10 +8,11 @@ import { useRecords } from "../records/useRecords";
 const RECENT_CHECK_INS = 200;
 
 /** Every tag, the most used first. */
-export function useRankedTags() {
+export function useRankedTags({ enabled = true } = {}) {
     return useRecords({
         key: ["rankedTags"],
         from: [activityTags, moodEntries],
+        enabled,
         read: async db =>
             mostUsedFirst(
                 await listTags(db),

@@ -4,6 +4,7 @@ import { spacing } from "../../../../constants/layout";
 import type { CheckInFilter } from "../../../../database/repositories/moodEntries";
 import { toggled } from "../../../../domain/lists/toggled";
 import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
+import { useTags } from "../../../../hooks/records/useTags";
 import { Chip } from "../../../common/chip/Chip";
 import { ChipGroup } from "../../../common/chip/ChipGroup";
 import { MoodPicker } from "../checkIn/MoodPicker";
@@ -17,7 +18,8 @@ type Props = {
 
 export function SearchFilters({ filter: { moods, tagIds }, onChange }: Props) {
     const [isBrowsing, setIsBrowsing] = useState(false);
-    const { data: tags = [] } = useRankedTags();
+    const { data: tags = [] } = useTags();
+    const ranked = useRankedTags({ enabled: isBrowsing });
     const toggleTag = (id: string) => onChange({ tagIds: toggled(tagIds, id) });
 
     return (
@@ -45,9 +47,9 @@ export function SearchFilters({ filter: { moods, tagIds }, onChange }: Props) {
                         />
                     ))}
             </ChipGroup>
-            {isBrowsing && (
+            {isBrowsing && !ranked.isPending && (
                 <AllTagsSheet
-                    tags={tags}
+                    tags={ranked.data ?? tags}
                     chosen={tagIds}
                     onToggle={toggleTag}
                     onClose={() => setIsBrowsing(false)}
