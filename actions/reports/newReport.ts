@@ -5,13 +5,16 @@ import type { LocalDate } from "../../domain/dates/localDate";
 import { localDateField } from "../../domain/entities/fields";
 import type { Context } from "../context";
 
-const newestSeen = stateValue("reports.newestSeen", localDateField);
+/** Not just the latest, or a clock once set ahead would silence the weeks between. */
+const seenWeeks = stateValue("reports.seen", localDateField.array());
 
 /** The Monday of the newest report, until it has been opened or put away. */
 export async function findNewReport(db: Queries): Promise<LocalDate | null> {
     const [newest] = await listReports(db, { limit: 1, offset: 0 });
-    const seen = await newestSeen.read(db);
-    return newest && newest.weekStart > (seen ?? "") ? newest.weekStart : null;
+    const seen = await seenWeeks.read(db);
+    return newest && !seen?.includes(newest.weekStart)
+        ? newest.weekStart
+        : null;
 }
 
 export function markReportSeen(
@@ -19,7 +22,8 @@ export function markReportSeen(
     weekStart: LocalDate
 ): Promise<void> {
     return db.transaction(async tx => {
-        if (weekStart === (await findNewReport(tx)))
-            await newestSeen.write(tx, weekStart);
+        const seen = (await seenWeeks.read(tx)) ?? [];
+        if (!seen.includes(weekStart))
+            await seenWeeks.write(tx, [...seen, weekStart]);
     });
 }
