@@ -235,3 +235,24 @@ test("a failed save is shown, and nothing is lost", async ({ app }) => {
     await app.tap("Continue session 1");
     await expect(app.field("Your small goal")).toHaveValue("Lunch outside");
 });
+
+test("the night on which the clocks go forward is an hour shorter", async ({
+    app,
+}) => {
+    const [{ morning, night }] = nightsUpTo("2027-03-13", 1);
+    const cbtProgress = [
+        anAttempt("insomnia", "sleep-diary", night, { localDate: morning }),
+    ];
+    await openProgramme(app, "Insomnia", {
+        time: "2027-03-14T09:00",
+        rows: { cbtProgress },
+    });
+    await app.tap(/^Sleep diary/);
+    await app.tap("Start from my latest times");
+    for (const row of [/^Time to fall asleep/, /^Awake in the night/]) {
+        await app.tap(row);
+        await app.choose("30 min");
+    }
+    // Six hours of seven, where the clock alone says seven of eight.
+    await expect(app.text("86%").first()).toBeVisible();
+});

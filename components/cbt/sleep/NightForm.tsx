@@ -10,6 +10,7 @@ import {
     NIGHT_LABELS,
     type NightTimes,
     readNight,
+    withClockChange,
 } from "../../../domain/cbt/sleep/night";
 import type { ClockTime } from "../../../domain/dates/localDate";
 import { toast } from "../../../hooks/app/toast";
@@ -38,7 +39,7 @@ export function NightForm({ initial, usual }: Props) {
     const reading = readNight(night);
     const isBlank = isBlankNight(night);
     const fill = (parts: Night) =>
-        change({ morning, night: { ...night, ...parts } });
+        change(withClockChange({ morning, night: { ...night, ...parts } }));
 
     // The notice is above the form, which may have scrolled it out of sight.
     useEffect(() => {

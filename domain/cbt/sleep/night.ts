@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { LocalDate } from "../../dates/localDate";
+import { addDays, type LocalDate, toInstant } from "../../dates/localDate";
 import { clockTimeField, countField } from "../../entities/fields";
 import type { SessionKey } from "../content/programme";
 import { MINUTES_PER_HOUR, minutesBetween } from "../../dates/minutes";
@@ -35,6 +35,8 @@ export const nightSchema = z.object({
     finalWaking: orBlank(clockTimeField),
     outOfBed: orBlank(clockTimeField),
     sleepiness: orBlank(z.enum(SLEEPINESS)),
+    /** Negative when they went back. */
+    minutesClocksGained: orBlank(z.int()),
 });
 
 export type Night = z.infer<typeof nightSchema>;
@@ -55,7 +57,22 @@ export const NIGHT_LABELS: Record<keyof Night, string> = {
     finalWaking: "Final waking",
     outOfBed: "Out of bed",
     sleepiness: "Sleepiness the day before",
+    minutesClocksGained: "Minutes that the clocks went forward",
 };
+
+/** Notes a clock change with the night, so that later travel cannot alter its length. */
+export function withClockChange({ morning, night }: DiaryNight): DiaryNight {
+    const { intoBed, outOfBed } = night;
+    if (!intoBed || !outOfBed) return { morning, night };
+    const evening = intoBed > outOfBed ? addDays(morning, -1) : morning;
+    const gained =
+        toInstant(evening, intoBed).getTimezoneOffset() -
+        toInstant(morning, outOfBed).getTimezoneOffset();
+    return {
+        morning,
+        night: { ...night, minutesClocksGained: gained || undefined },
+    };
+}
 
 /** In minutes. */
 export type Sleep = { inBed: number; asleep: number };
@@ -67,6 +84,7 @@ export type NightReading =
 export function readNight(night: Night): NightReading {
     const { intoBed, lightsOut, finalWaking, outOfBed } = night;
     const { minutesToFallAsleep, minutesAwake } = night;
+    const gained = night.minutesClocksGained ?? 0;
     if (!intoBed || !lightsOut || !finalWaking || !outOfBed)
         return { status: "unfinished" };
 
@@ -78,10 +96,10 @@ export function readNight(night: Night): NightReading {
     if (minutesToFallAsleep === undefined || minutesAwake === undefined)
         return { status: "unfinished" };
 
-    const asleep = woke - dark - minutesToFallAsleep - minutesAwake;
-    return asleep < 0
+    const asleep = woke - dark - gained - minutesToFallAsleep - minutesAwake;
+    return asleep < 0 || inBed === gained
         ? { status: "tooMuchAwake" }
-        : { status: "complete", inBed, asleep };
+        : { status: "complete", inBed: inBed - gained, asleep };
 }
 
 /** A whole percentage, so that the figure shown is the figure that decides. */
