@@ -92,6 +92,14 @@ describe("the shape of the table", () => {
         ]);
     });
 
+    test("quotes that were not doubled stay where they were typed", async () => {
+        const notes = ['It was "fine", I guess', 'Watched "Dune"', "Plain"];
+        const lines = notes.map((note, day) => `2024-03-1${day},3,"${note}"`);
+        expect(await column("note", ["date,mood,note", ...lines])).toEqual(
+            notes
+        );
+    });
+
     test("a Daylio file without its header loses no odd first row", async () => {
         expect(
             await column("mood", [

@@ -60,3 +60,14 @@ export function rejoinOverflow(
     const hasText = cells.slice(last + 1).some(cell => cell.trim() !== "");
     return hasText && (last === note || last === tags) ? joinedAt(last) : cells;
 }
+
+/** Doubles the quotes in a last cell like `"It was "fine", I guess"`. */
+export function escapeLastCell(line: string, { separator, headings }: Header) {
+    const cell = `(?:"[^"]*"|[^"${separator}]*)[${separator}]`;
+    const shape = new RegExp(`^((?:${cell}){${headings.length - 1}})"([^]*)"$`);
+    return line.replace(shape, (whole, before: string, text: string) =>
+        text.replaceAll('""', "").includes('"')
+            ? `${before}"${text.replaceAll('"', '""')}"`
+            : whole
+    );
+}

@@ -2,7 +2,12 @@ import Papa from "papaparse";
 import { Refusal } from "../../errors/Refusal";
 import { formatCount } from "../../text/wording";
 import { findHeader, type Header } from "./header";
-import { closeUpQuotes, rejoinOverflow, unwrapLines } from "./repairs";
+import {
+    closeUpQuotes,
+    escapeLastCell,
+    rejoinOverflow,
+    unwrapLines,
+} from "./repairs";
 
 /** Fifty a day for ten years. Many more would not fit in a phone's memory. */
 export const MAX_ROWS = 200_000;
@@ -31,8 +36,10 @@ function eachRow(
             if (errors.length === 0) return take(data, source);
             // A stray quote runs on into the rows below. Read each on its own.
             for (const line of source.split(rowStart))
-                for (const row of Papa.parse<string[]>(line.trimEnd(), config)
-                    .data)
+                for (const row of Papa.parse<string[]>(
+                    escapeLastCell(line.trimEnd(), header),
+                    config
+                ).data)
                     take(row, line);
         },
     });
