@@ -36,6 +36,10 @@ export function EntryList({
     const today = useToday();
     const entries = useJournalEntries({ type, words });
     const drafts = useJournalDrafts().data;
+    // After a save the entries are read again a moment before the drafts are.
+    const unsaved = newDrafts?.filter(
+        draft => !entries.data?.some(entry => entry.id === draft.id)
+    );
     const list = useRef<FlashListRef<JournalEntry>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToTop(), [words]);
@@ -47,7 +51,9 @@ export function EntryList({
             keyExtractor={entry => entry.id}
             renderItem={({ item }) => {
                 const day = formatRelativeDay(item.localDate, today);
-                const isUnsaved = drafts?.some(draft => draft.id === item.id);
+                const isUnsaved = drafts?.some(
+                    draft => draft.id === item.id && !draft.isNew
+                );
                 return (
                     <EntryCard
                         entry={item}
@@ -61,7 +67,7 @@ export function EntryList({
             ListHeaderComponent={
                 <>
                     <TypeFilter value={type} onChange={onChooseType} />
-                    {newDrafts?.map(draft => (
+                    {unsaved?.map(draft => (
                         <EntryCard
                             key={draft.id}
                             entry={draft}
