@@ -8,6 +8,8 @@ export default defineConfig({
     testMatch: "*.spec.ts",
     fullyParallel: true,
     forbidOnly: true,
+    // A test that needs its retry is reported as flaky.
+    retries: process.env.CI ? 1 : 0,
     workers: availableParallelism() > 3 ? 3 : 2,
     timeout: 120_000,
     expect: { timeout: 20_000 },
