@@ -9,7 +9,7 @@ import {
     type ViewStyle,
 } from "react-native";
 import { useServices } from "../../../hooks/app/contexts";
-import { noteTap } from "../../../hooks/app/lastTap";
+import { isSecondHalf, noteTap } from "../../../hooks/app/lastTap";
 
 type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
     /** What a screen reader calls it. */
@@ -38,6 +38,7 @@ export function Touchable({
     function press(event?: GestureResponderEvent) {
         // A key press has no position.
         const y = event?.nativeEvent.pageY;
+        if (y && isSecondHalf(y)) return;
         if (isChoice) haptics.tick();
         else if (y && !repeats) noteTap(y);
         onPress();
