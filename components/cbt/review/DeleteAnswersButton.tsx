@@ -1,17 +1,17 @@
 import { useState } from "react";
+import { deleteAttempt } from "../../../actions/cbt/deleteAttempt";
 import { colors } from "../../../constants/colors";
+import type { CbtProgress } from "../../../domain/entities/cbtProgress";
+import { toast } from "../../../hooks/app/toast";
+import { useGoBack } from "../../../hooks/app/useGoBack";
 import { IconButton } from "../../common/buttons/IconButton";
-import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { DeleteDialog } from "../../common/overlay/DeleteDialog";
 
-type Props = { onDelete: () => void };
+type Props = { attempt: CbtProgress };
 
-export function DeleteAnswersButton({ onDelete }: Props) {
+export function DeleteAnswersButton({ attempt }: Props) {
     const [isAsking, setIsAsking] = useState(false);
-
-    function confirm() {
-        setIsAsking(false);
-        onDelete();
-    }
+    const goBack = useGoBack();
 
     return (
         <>
@@ -22,13 +22,15 @@ export function DeleteAnswersButton({ onDelete }: Props) {
                 onPress={() => setIsAsking(true)}
             />
             {isAsking && (
-                <ConfirmDialog
-                    danger
+                <DeleteDialog
                     title="Delete these answers?"
                     message="They will be gone for good. Answers from other times you did this session are kept."
-                    confirmLabel="Delete"
                     cancelLabel="Keep them"
-                    onConfirm={confirm}
+                    action={context => deleteAttempt(context, attempt)}
+                    onDeleted={() => {
+                        toast("Answers deleted");
+                        goBack();
+                    }}
                     onClose={() => setIsAsking(false)}
                 />
             )}

@@ -6,6 +6,7 @@ import type { DialogProps } from "./Dialog";
 
 type Props = DialogProps & {
     action: (context: Context<"clock">) => Promise<void>;
+    cancelLabel?: string;
     onDeleted?: () => void;
 };
 

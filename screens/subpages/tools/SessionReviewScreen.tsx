@@ -19,7 +19,7 @@ export function SessionReviewScreen({
     route: { params: key },
 }: ScreenProps<"SessionReview">) {
     const programme = programmeOf(key.programId);
-    const { query, show, remove } = usePastAttempts(key);
+    const { query, show } = usePastAttempts(key);
     const isLocked = isSessionLocked(key, useAccess());
     const progress = useProgress()
         .data?.(programme)
@@ -31,13 +31,7 @@ export function SessionReviewScreen({
             header={
                 <PageHeader
                     title={sessionOf(key).title}
-                    right={
-                        shown && (
-                            <DeleteAnswersButton
-                                onDelete={() => remove(shown)}
-                            />
-                        )
-                    }
+                    right={shown && <DeleteAnswersButton attempt={shown} />}
                 />
             }
             footer={progress && <StartButton progress={progress} />}
