@@ -122,14 +122,53 @@ test.describe("on a journey", () => {
     // Chromium takes one override only, and a plain undefined means the default.
     test.use({ timezoneId: ({ locale: _ }, provide) => provide(undefined) });
 
-    test("a check-in keeps its day and time, also after an edit and in an export", async ({
+    async function board(page) {
+        const devTools = await page.context().newCDPSession(page);
+        return timezoneId =>
+            devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+    }
+
+    test("west over the date line, a check-in waits in tomorrow and then counts once", async ({
         app,
         page,
-        context,
     }) => {
-        const devTools = await context.newCDPSession(page);
-        const flyTo = timezoneId =>
-            devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+        const flyTo = await board(page);
+        await flyTo("Pacific/Auckland");
+        await app.open({
+            time: "2026-06-11T09:00",
+            rows: checkedInOn("2026-06-10"),
+        });
+        await app.tap("Great");
+        await app.tap("Save check-in");
+        await expectStreak(app, 2);
+
+        await app.setVisibility("hidden");
+        await flyTo("Pacific/Honolulu");
+        await app.setVisibility("visible");
+        await expect(app.text("Wednesday 10 June")).toBeVisible();
+        await expectStreak(app, 1);
+        await app.tap("History");
+        await app.choose("Thursday 11 June, great");
+        await app.tap(/^Edit great check-in at 9:0\d am/);
+        await app.choose("Okay");
+        await app.tap("Save changes");
+        await expect(app.role("radio", "Thursday 11 June, okay")).toBeChecked();
+        await app.tap("Back");
+
+        await app.returnAt("2026-06-11T08:00");
+        await expectStreak(app, 2);
+        await app.tap("History");
+        await expect(app.button(/^Edit /)).toHaveCount(1);
+        await expect(
+            app.button(/^Edit okay check-in at 9:0\d am/)
+        ).toBeVisible();
+    });
+
+    test("east, a check-in keeps its day and time, also after an edit and in an export", async ({
+        app,
+        page,
+    }) => {
+        const flyTo = await board(page);
         await flyTo("America/Los_Angeles");
         await app.open({
             time: "2026-06-10T22:00",
