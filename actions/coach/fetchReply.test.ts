@@ -8,7 +8,7 @@ import { RELAY_CALLS } from "../../domain/relay/contract";
 import { RelayError } from "../../domain/relay/RelayError";
 import { aCheckIn } from "../../test/builders/checkIn";
 import { coachContext, failToSay, say } from "../../test/builders/coach";
-import { buyPlan } from "../pro/subscription";
+import { buyPlan } from "../pro/purchase";
 import { withdrawAiConsent } from "./aiConsent";
 import { forgetConversation } from "./forget";
 import { queueMessage } from "./queueMessage";

@@ -1,14 +1,11 @@
 import { readSettings } from "../../database/repositories/settings";
+import { StoreError } from "../../domain/entitlement/StoreError";
 import { testContext } from "../../test/builders/context";
 import { fakeAccount } from "../../test/fakes/fakeAccount";
 import { fakePurchases } from "../../test/fakes/fakePurchases";
+import { buyPlan, restorePurchases } from "./purchase";
 import { readAccess } from "./readAccess";
-import {
-    buyPlan,
-    checkEntitlement,
-    restorePurchases,
-    syncSubscription,
-} from "./subscription";
+import { checkEntitlement, syncSubscription } from "./subscription";
 
 async function setUp() {
     const context = await testContext("2027-01-01T12:00");
@@ -153,6 +150,18 @@ describe("at launch", () => {
         expect((await readSettings(context.db)).userId).toBe("second-uid");
     });
 
+    it("stops showing the server the receipt of a store account that has left the phone", async () => {
+        const context = await setUp();
+        context.purchases.store.paidUntil = iso("2027-06-01T12:00");
+        await syncSubscription(context);
+        context.purchases.store.paidUntil = null;
+        await syncSubscription(context);
+        context.account.verified.length = 0;
+        await syncSubscription(context);
+        expect(context.account.verified).toEqual([]);
+        expect(await statusOf(context)).toBe("lapsed");
+    });
+
     it("mends a cache that cannot be read", async () => {
         const context = await setUp();
         context.secrets.values.set("entitlement", "{cut off");
@@ -187,6 +196,19 @@ describe("on Android", () => {
         );
     });
 
+    it("learns a renewal's expiry on return to the app, and then asks no more", async () => {
+        const context = await subscribed();
+        context.clock.set("2027-02-02T12:00");
+        context.account.verifyPurchase = jest.fn(async () => ({
+            isPro: true,
+            expiresAt: iso("2027-02-28T12:00"),
+        }));
+        await checkEntitlement(context);
+        await checkEntitlement(context);
+        expect(context.account.verifyPurchase).toHaveBeenCalledTimes(1);
+        expect((await readAccess(context)).paidThrough).toBe("2027-02-28");
+    });
+
     it("asks the server, once, when a subscription that renewed unseen ended", async () => {
         const context = await subscribed();
         context.clock.set("2027-03-05T12:00");
@@ -199,5 +221,65 @@ describe("on Android", () => {
         await syncSubscription(context);
         expect(context.account.verifyPurchase.mock.calls).toEqual([[receipt]]);
         expect((await readAccess(context)).exportLastDay).toBe("2027-03-30");
+    });
+});
+
+describe("while Screen Time blocks purchases", () => {
+    const RENEWED = { isPro: true, expiresAt: iso("2027-03-02T12:00") };
+    const ENDED = { isPro: false, expiresAt: iso("2027-01-10T12:00") };
+
+    async function blockedOn(day, verdict) {
+        const context = await setUp();
+        context.purchases.store.paidUntil = iso("2027-01-31T12:00");
+        await syncSubscription(context);
+        context.clock.set(`${day}T12:00`);
+        context.purchases.getEntitlement = () =>
+            Promise.reject(new StoreError("notAllowed"));
+        context.account.verifyPurchase = jest.fn(async () => verdict);
+        return context;
+    }
+
+    it.each([syncSubscription, checkEntitlement])(
+        "%p follows a renewal through the server",
+        async check => {
+            const context = await blockedOn("2027-02-10", RENEWED);
+            await check(context);
+            expect(context.account.verifyPurchase.mock.calls).toEqual([
+                [context.account.verified[0].receipt],
+            ]);
+            expect(await readAccess(context)).toMatchObject({
+                status: "pro",
+                paidThrough: "2027-03-02",
+            });
+        }
+    );
+
+    it("ends Pro on a refund, and then asks no more", async () => {
+        const context = await blockedOn("2027-01-10", ENDED);
+        await syncSubscription(context);
+        await syncSubscription(context);
+        expect(context.account.verifyPurchase).toHaveBeenCalledTimes(1);
+        expect(await readAccess(context)).toMatchObject({
+            status: "lapsed",
+            endedOn: "2027-01-10",
+        });
+    });
+
+    it("keeps the paid time when the server does not know the receipt", async () => {
+        const context = await blockedOn("2027-01-10", NO);
+        await syncSubscription(context);
+        expect((await readAccess(context)).paidThrough).toBe("2027-01-31");
+    });
+
+    it("lets no slow answer undo a purchase made once it is lifted", async () => {
+        const context = await blockedOn("2027-02-10", null);
+        context.account.verifyPurchase
+            .mockImplementation(never)
+            .mockImplementationOnce(async () => {
+                await buyPlan(context, "yearly");
+                return ENDED;
+            });
+        await checkEntitlement(context);
+        expect(await statusOf(context)).toBe("pro");
     });
 });

@@ -1,103 +1,95 @@
 import { updateSettings } from "../../database/repositories/settings";
-import type { PlanId } from "../../domain/entitlement/plan";
 import type { Receipt } from "../../domain/entitlement/receipt";
 import { StoreError } from "../../domain/entitlement/StoreError";
 import { createQueue } from "../../domain/work/queue";
 import type { StoreAnswer } from "../../services/purchases/purchases";
 import type { Context } from "../context";
 import { cacheEntitlement, readCachedEntitlement } from "./entitlementCache";
+import { forgetReceipt, keepReceipt, readLastReceipt } from "./lastReceipt";
 
 export type SubscriptionContext = Context<
     "secrets" | "clock" | "purchases" | "account"
 >;
 
-export type PurchaseOutcome = "paid" | "cancelled" | "pending";
-
-/** Play forgets a purchase when it ends. With its token, the server can say when. */
-const LAST_PLAY_TOKEN = "entitlement.playToken";
-
 /** A slow check must not land after a purchase and undo it. */
 const inTurn = createQueue();
 
-function askStore(
+export function askStore(
     context: SubscriptionContext,
     ask: () => Promise<StoreAnswer>
-) {
+): Promise<StoreAnswer> {
     return inTurn(async () => {
         const answer = await ask();
         await cacheEntitlement(context, answer);
-        if (answer.receipt?.platform === "android")
-            await context.secrets.set(LAST_PLAY_TOKEN, answer.receipt.token);
+        if (answer.receipt) await keepReceipt(context.secrets, answer.receipt);
         return answer;
     });
 }
 
-/** On the phone the store's word decides. The server only adds the expiry. */
-async function verify(context: SubscriptionContext, receipt: Receipt) {
-    const verdict = await context.account.verifyPurchase(receipt);
+/**
+ * The store's word decides, and the server only adds the expiry. In the place
+ * of a store that may not be asked, it decides about a purchase that it knows.
+ */
+async function askServer(
+    context: SubscriptionContext,
+    receipt: Receipt,
+    { inPlaceOfStore = false } = {}
+) {
+    const { account, secrets } = context;
+    const before = await readCachedEntitlement(secrets);
+    const verdict = await account.verifyPurchase(receipt);
     await inTurn(async () => {
-        const cached = await readCachedEntitlement(context.secrets);
-        if (cached?.isPro === verdict.isPro)
-            await cacheEntitlement(context, verdict);
+        const cached = await readCachedEntitlement(secrets);
+        const decides =
+            inPlaceOfStore &&
+            verdict.expiresAt !== null &&
+            cached?.checkedAt === before?.checkedAt;
+        const isBelieved = decides || cached?.isPro === verdict.isPro;
+        if (isBelieved) await cacheEntitlement(context, verdict);
+        if (!isBelieved || !verdict.isPro) await forgetReceipt(secrets);
     });
 }
 
 /** Never rejects: nothing on the phone needs the server, and each launch tries again. */
-async function tellServer(
+export async function tellServer(
     context: SubscriptionContext,
-    answer: StoreAnswer | null
-) {
+    answer: StoreAnswer | "notAllowed" | "unreachable"
+): Promise<void> {
     const { db, account, secrets } = context;
     try {
         await updateSettings(db, { userId: await account.signIn() });
-        if (answer?.receipt) await verify(context, answer.receipt);
-
-        const token = await secrets.get(LAST_PLAY_TOKEN);
-        if (token && answer?.isPro === false) {
-            await verify(context, { platform: "android", token });
-            await secrets.remove(LAST_PLAY_TOKEN);
-        }
+        if (answer === "unreachable") return;
+        const inPlaceOfStore = answer === "notAllowed";
+        const fresh = inPlaceOfStore ? null : answer.receipt;
+        const receipt = fresh ?? (await readLastReceipt(secrets));
+        if (receipt) await askServer(context, receipt, { inPlaceOfStore });
     } catch {}
 }
 
-/** Asks only the store. If it cannot be reached, the cache stands and this gives null. */
-export function checkEntitlement(
-    context: SubscriptionContext
-): Promise<StoreAnswer | null> {
+/** Without an answer, the cache stands. */
+function tryStore(context: SubscriptionContext) {
     return askStore(context, () => context.purchases.getEntitlement()).catch(
-        () => null
+        (error: unknown) =>
+            error instanceof StoreError && error.reason === "notAllowed"
+                ? error.reason
+                : ("unreachable" as const)
     );
+}
+
+/** Asks the store, and the server only for what the store cannot say. Never rejects. */
+export async function checkEntitlement(
+    context: SubscriptionContext
+): Promise<void> {
+    const answer = await tryStore(context);
+    if (answer === "unreachable") return;
+    const cached = await readCachedEntitlement(context.secrets);
+    if (cached?.isPro && (answer === "notAllowed" || !cached.expiresAt))
+        await tellServer(context, answer);
 }
 
 /** Asks the store, signs in, and renews the server's claim. Never rejects. */
 export async function syncSubscription(
     context: SubscriptionContext
 ): Promise<void> {
-    await tellServer(context, await checkEntitlement(context));
-}
-
-export async function buyPlan(
-    context: SubscriptionContext,
-    planId: PlanId
-): Promise<PurchaseOutcome> {
-    try {
-        const answer = await askStore(context, () =>
-            context.purchases.purchase(planId)
-        );
-        void tellServer(context, answer);
-        return "paid";
-    } catch (error) {
-        const reason = error instanceof StoreError && error.reason;
-        if (reason === "cancelled" || reason === "pending") return reason;
-        throw error;
-    }
-}
-
-/** Whether there was a subscription to restore. */
-export async function restorePurchases(
-    context: SubscriptionContext
-): Promise<boolean> {
-    const answer = await askStore(context, () => context.purchases.restore());
-    void tellServer(context, answer);
-    return answer.isPro;
+    await tellServer(context, await tryStore(context));
 }

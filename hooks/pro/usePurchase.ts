@@ -1,9 +1,6 @@
 import { useEffect, useState } from "react";
-import {
-    buyPlan,
-    checkEntitlement,
-    type PurchaseOutcome,
-} from "../../actions/pro/subscription";
+import { buyPlan, type PurchaseOutcome } from "../../actions/pro/purchase";
+import { checkEntitlement } from "../../actions/pro/subscription";
 import type { PlanId } from "../../domain/entitlement/plan";
 import { useActionContext } from "../app/contexts";
 import { useAction } from "../app/useAction";

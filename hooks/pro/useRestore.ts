@@ -1,4 +1,4 @@
-import { restorePurchases } from "../../actions/pro/subscription";
+import { restorePurchases } from "../../actions/pro/purchase";
 import { toast } from "../app/toast";
 import { useAction } from "../app/useAction";
 import { useRenewAccess } from "./useAccess";

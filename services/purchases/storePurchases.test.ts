@@ -194,6 +194,15 @@ describe("buying", () => {
         expect((await purchases.purchase("monthly")).isPro).toBe(true);
     });
 
+    it("gives Pro when the connection drops just after paying", async () => {
+        const { purchases, deliver } = setUp("android");
+        iap.requestPurchase.mockImplementation(async () => {
+            deliver("purchased");
+            deviceNetwork.isOnline = async () => false;
+        });
+        expect((await purchases.purchase("yearly")).isPro).toBe(true);
+    });
+
     it("restores what is already owned", async () => {
         const { purchases, failSheet, deliver } = setUp("android");
         deliver("purchased");
@@ -239,6 +248,38 @@ describe("the entitlement", () => {
         deviceNetwork.isOnline = async () => false;
         await expect(purchases.getEntitlement()).rejects.toMatchObject({
             reason: "unreachable",
+        });
+    });
+
+    it("is unknown offline when Play's copy says active, as it would for ever", async () => {
+        const { purchases, deliver } = setUp("android");
+        deliver("purchased");
+        deviceNetwork.isOnline = async () => false;
+        for (const ask of [purchases.getEntitlement, purchases.restore])
+            await expect(ask()).rejects.toMatchObject({
+                reason: "unreachable",
+            });
+    });
+
+    it("holds offline until Apple's own expiry", async () => {
+        const { purchases, store } = setUp("ios");
+        store.active = [
+            { isActive: true, expirationDateIOS: Date.parse(JUNE) },
+        ];
+        deviceNetwork.isOnline = async () => false;
+        expect(await purchases.getEntitlement()).toMatchObject({
+            isPro: true,
+            expiresAt: JUNE,
+        });
+    });
+
+    it("is not allowed while Screen Time blocks purchases", async () => {
+        const { purchases } = setUp("ios");
+        iap.getActiveSubscriptions.mockRejectedValue({
+            code: "iap-not-available",
+        });
+        await expect(purchases.getEntitlement()).rejects.toMatchObject({
+            reason: "notAllowed",
         });
     });
 

@@ -119,17 +119,25 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         return all.filter(purchase => skus.includes(purchase.productId));
     }
 
-    async function readEntitlement(): Promise<StoreAnswer> {
+    /** Both stores answer from a copy on the phone. */
+    async function readCopy(): Promise<StoreAnswer> {
         if (platform === "android")
             (await readHistory()).filter(isUnacknowledged).forEach(finish);
         const paid = (await getActiveSubscriptions(skus)).find(isPaidFor);
-        if (paid) return proAnswer(platform, paid);
+        return paid
+            ? proAnswer(platform, paid)
+            : notProAnswer(await readHistory());
+    }
 
-        // Both stores answer from a copy on the phone. Offline, that copy
-        // cannot know of a renewal, so its no is not the store's.
-        if (!(await deviceNetwork.isOnline()))
-            throw new StoreError("unreachable");
-        return notProAnswer(await readHistory());
+    /**
+     * Offline, the copy hears of neither a renewal nor an ending. Only a yes
+     * with its own expiry still holds, and Play's has none.
+     */
+    async function readEntitlement(): Promise<StoreAnswer> {
+        const answer = await readCopy();
+        const holdsOffline = answer.isPro && answer.expiresAt !== null;
+        if (holdsOffline || (await deviceNetwork.isOnline())) return answer;
+        throw new StoreError("unreachable");
     }
 
     /** Play would sell the second plan beside a paid or pending first one. */
@@ -152,7 +160,7 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         if (bought?.purchaseState === "pending")
             throw new StoreError("pending");
 
-        const answer = await readEntitlement();
+        const answer = await readCopy();
         if (!answer.isPro) throw new StoreError("failed");
         return answer;
     }
