@@ -1,4 +1,7 @@
-import { listHealthDays } from "../../database/repositories/healthDaily";
+import {
+    listHealthDays,
+    putHealthDays,
+} from "../../database/repositories/healthDaily";
 import { putCheckIn } from "../../database/repositories/moodEntries";
 import { readSettings } from "../../database/repositories/settings";
 import { eachDay } from "../../domain/dates/localDate";
@@ -96,6 +99,60 @@ test("the last week is read again, and written only if it changed", async () => 
     await syncHealth(context);
     const days = await listHealthDays(context.db);
     expect(days.filter(day => day.sleepMinutes === 500)).toHaveLength(7);
+});
+
+describe("a blank where the journal has a value", () => {
+    const localDate = "2027-01-18";
+    const storedDay = ({ db }) =>
+        listHealthDays(db, { from: localDate, to: localDate });
+    const only = isShared => async range =>
+        (await everyDay()(range)).filter(day => isShared(day.localDate));
+    const allButThatDay = only(date => date !== localDate);
+
+    it("erases a value that was deleted in the health store, also weeks later", async () => {
+        const context = await linked();
+        await putCheckIn(context.db, aCheckIn("2026-10-01"));
+        await syncHealth(context);
+        context.clock.set("2027-03-10T09:00");
+        context.health.read = async range =>
+            (await everyDay()(range)).map(day =>
+                day.localDate === localDate
+                    ? { ...day, sleepMinutes: null }
+                    : day
+            );
+        await syncHealth(context);
+        expect(await storedDay(context)).toEqual([
+            { ...VALUES, localDate, sleepMinutes: null },
+        ]);
+    });
+
+    it("leaves no row for a day that was deleted whole, until a backup brings it back", async () => {
+        const context = await linked();
+        const backup = await storedDay(context);
+        context.health.read = allButThatDay;
+        await syncHealth(context);
+        expect(await storedDay(context)).toEqual([]);
+        expect(await storedDates(context)).toHaveLength(29);
+
+        await putHealthDays(context.db, backup);
+        await syncHealth(context);
+        expect(await storedDay(context)).toEqual([{ ...VALUES, localDate }]);
+    });
+
+    it("keeps what was restored before the link was made", async () => {
+        const context = await setUp({ read: allButThatDay });
+        await putHealthDays(context.db, [{ ...VALUES, localDate }]);
+        await linkHealth(context);
+        await syncHealth(context);
+        expect(await storedDay(context)).toEqual([{ ...VALUES, localDate }]);
+    });
+
+    it("keeps older days when only recent ones are still shared", async () => {
+        const context = await linked();
+        context.health.read = only(date => date > localDate);
+        await syncHealth(context);
+        expect(await storedDates(context)).toHaveLength(30);
+    });
 });
 
 test("a lapse stops reading, and renewing fills the gap", async () => {

@@ -14,11 +14,12 @@ import {
     toLocalDate,
 } from "../../domain/dates/localDate";
 import type { HealthDaily } from "../../domain/entities/healthDaily";
-import { changedHealthDays } from "../../domain/health/healthDays";
+import { changedHealthDays } from "../../domain/health/changedHealthDays";
 import {
-    coveredAfter,
     DAYS_PER_READ,
     planReads,
+    progressAfter,
+    type ReadProgress,
 } from "../../domain/health/readPlan";
 import type {
     HealthObstacle,
@@ -30,12 +31,18 @@ type HealthContext = AccessContext & { db: Queries; health: HealthSource };
 
 async function storeRead(
     tx: Queries,
+    progress: ReadProgress,
     range: DateRange,
     read: readonly HealthDaily[],
     today: LocalDate
 ) {
     const stored = await listHealthDays(tx, range);
-    await putHealthDays(tx, changedHealthDays(stored, read, today));
+    const { lastRead = [] } = progress;
+    await putHealthDays(
+        tx,
+        changedHealthDays({ stored, lastRead, read }, today)
+    );
+    await healthProgress.write(tx, progressAfter(progress, range, read, today));
 }
 
 /** Asks for access and reads the last month. Unless it says "linked", nothing changed. */
@@ -53,11 +60,8 @@ export async function linkHealth(
     if (answer === "undisclosed" && read.length === 0) return "denied";
 
     await db.transaction(async tx => {
-        await storeRead(tx, month, read, today);
-        await healthProgress.write(tx, {
-            covered: month,
-            sharedFrom: lastDays(health.historyDays, today).from,
-        });
+        const sharedFrom = lastDays(health.historyDays, today).from;
+        await storeRead(tx, { covered: month, sharedFrom }, month, read, today);
         await updateSettings(tx, { healthLinked: true });
     });
     return "linked";
@@ -76,11 +80,7 @@ export async function syncHealth(context: HealthContext): Promise<void> {
         const isStillLinked = await db.transaction(async tx => {
             const progress = await healthProgress.read(tx);
             if (!progress) return false;
-            await storeRead(tx, range, read, today);
-            await healthProgress.write(tx, {
-                ...progress,
-                covered: coveredAfter(progress.covered, range, today),
-            });
+            await storeRead(tx, progress, range, read, today);
             return true;
         });
         if (!isStillLinked) return;

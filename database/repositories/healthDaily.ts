@@ -1,6 +1,9 @@
 import { between, count } from "drizzle-orm";
 import type { DateRange } from "../../domain/dates/localDate";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
+import {
+    hasHealthValue,
+    type HealthDaily,
+} from "../../domain/entities/healthDaily";
 import type { Queries } from "../database";
 import { insertMany } from "../insertMany";
 import { isAmong } from "../isAmong";
@@ -34,7 +37,7 @@ export async function countHealthDays(db: Queries) {
     return row ?? { days: 0, steps: 0, sleepMinutes: 0, restingHr: 0 };
 }
 
-/** Replaces the rows for these days. Call it inside a transaction. */
+/** Replaces these days, and leaves no row for an empty one. Call it inside a transaction. */
 export async function putHealthDays(
     tx: Queries,
     days: readonly HealthDaily[]
@@ -42,7 +45,7 @@ export async function putHealthDays(
     if (days.length === 0) return;
     const dates = days.map(day => day.localDate);
     await tx.delete(healthDaily).where(isAmong(localDate, dates));
-    await insertMany(tx, healthDaily, days);
+    await insertMany(tx, healthDaily, days.filter(hasHealthValue));
 }
 
 export async function deleteHealthDays(db: Queries): Promise<void> {

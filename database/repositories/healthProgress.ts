@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { localDateField } from "../../domain/entities/fields";
+import { healthDailySchema } from "../../domain/entities/healthDaily";
 import { stateValue } from "./storedValue";
 
 /** How far the health link has read. There is none while the link is off. */
@@ -8,5 +9,6 @@ export const healthProgress = stateValue(
     z.object({
         covered: z.object({ from: localDateField, to: localDateField }),
         sharedFrom: localDateField,
+        lastRead: z.array(healthDailySchema).optional(),
     })
 );

@@ -13,3 +13,7 @@ export type HealthDaily = z.infer<typeof healthDailySchema>;
 
 export const HEALTH_VALUES = ["steps", "sleepMinutes", "restingHr"] as const;
 export type HealthValue = (typeof HEALTH_VALUES)[number];
+
+export function hasHealthValue(day: HealthDaily): boolean {
+    return HEALTH_VALUES.some(name => day[name] !== null);
+}

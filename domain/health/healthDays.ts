@@ -6,7 +6,7 @@ import {
     toInstant,
 } from "../dates/localDate";
 import {
-    HEALTH_VALUES,
+    hasHealthValue,
     type HealthDaily,
     type HealthValue,
 } from "../entities/healthDaily";
@@ -18,7 +18,7 @@ export function midnightsAround({ from, to }: DateRange): TimeSpan {
     return { start: toInstant(from), end: toInstant(addDays(to, 1)) };
 }
 
-function healthDay(
+export function healthDay(
     localDate: LocalDate,
     valueOf: (name: HealthValue) => number | null
 ): HealthDaily {
@@ -42,31 +42,7 @@ export function toHealthDays(
                 return value === undefined ? null : Math.round(value);
             })
         )
-        .filter(day => HEALTH_VALUES.some(name => day[name] !== null));
-}
-
-/**
- * The rows that a read adds or changes. A blank never erases a stored value,
- * since withdrawn access reads as blank too. Today's steps are left out: kept,
- * a half day would pass for a whole one if no later read corrected it.
- */
-export function changedHealthDays(
-    stored: readonly HealthDaily[],
-    read: readonly HealthDaily[],
-    today: LocalDate
-): HealthDaily[] {
-    const storedOn = new Map(stored.map(day => [day.localDate, day]));
-    return withoutUnfinishedSteps(read, today).flatMap(day => {
-        const before = (name: HealthValue) =>
-            storedOn.get(day.localDate)?.[name] ?? null;
-        const merged = healthDay(
-            day.localDate,
-            name => day[name] ?? before(name)
-        );
-        return HEALTH_VALUES.some(name => merged[name] !== before(name))
-            ? [merged]
-            : [];
-    });
+        .filter(hasHealthValue);
 }
 
 /** Today's steps are still being counted, so they would look like a slow day. */

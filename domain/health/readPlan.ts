@@ -1,9 +1,11 @@
 import {
     addDays,
     type DateRange,
+    isWithin,
     lastDays,
     type LocalDate,
 } from "../dates/localDate";
+import type { HealthDaily } from "../entities/healthDaily";
 
 export const DAYS_PER_READ = 30;
 /** Watches sync late, so this many of the last days read are read again. */
@@ -22,11 +24,16 @@ function inPieces({ from, to }: DateRange): DateRange[] {
     return pieces;
 }
 
-type Situation = {
+export type ReadProgress = {
     /** The days read so far. */
     covered: DateRange;
     /** The first day that the health store shares. */
     sharedFrom: LocalDate;
+    /** What the health store gave for the days that will be read again. */
+    lastRead?: HealthDaily[];
+};
+
+type Situation = ReadProgress & {
     firstCheckIn: LocalDate | null;
     today: LocalDate;
 };
@@ -53,14 +60,21 @@ export function planReads({
     ];
 }
 
-/** What is covered after one more read. A clock that was ahead leaves no trace. */
-export function coveredAfter(
-    covered: DateRange,
-    read: DateRange,
+/** Where the link stands after one more read. A clock that was ahead leaves no trace. */
+export function progressAfter(
+    { covered, sharedFrom, lastRead = [] }: ReadProgress,
+    range: DateRange,
+    read: readonly HealthDaily[],
     today: LocalDate
-): DateRange {
+): ReadProgress {
+    const to = earlier(later(covered.to, range.to), today);
+    const unsettled = lastDays(UNSETTLED_DAYS, to);
     return {
-        from: earlier(covered.from, read.from),
-        to: earlier(later(covered.to, read.to), today),
+        covered: { from: earlier(covered.from, range.from), to },
+        sharedFrom,
+        lastRead: lastRead
+            .filter(day => !isWithin(day.localDate, range))
+            .concat(read)
+            .filter(day => isWithin(day.localDate, unsettled)),
     };
 }
