@@ -10,6 +10,7 @@ jest.mock("expo-notifications", () => ({
     requestPermissionsAsync: jest.fn(),
     getNotificationChannelAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
 }));
 
 const { NONE, LOW, DEFAULT } = Notifications.AndroidImportance;
@@ -32,3 +33,13 @@ test.each([
         expect(await deviceReminders.askPermission()).toBe(isAllowed);
     }
 );
+
+test("a reminder that falls due while the app is open shows without a sound", async () => {
+    const [[handler]] = Notifications.setNotificationHandler.mock.calls;
+    expect(await handler.handleNotification()).toEqual({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+    });
+});

@@ -5,6 +5,17 @@ import type { Reminders } from "./reminders";
 
 const REMINDER_ID = "daily-check-in";
 
+// Without a handler, a reminder that falls due while the app is open is
+// dropped. It stays silent then, since someone may be breathing or writing.
+Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+    }),
+});
+
 /** Android 13 shows no permission prompt until a channel exists. */
 async function ensureChannel() {
     if (Platform.OS !== "android") return;
@@ -29,7 +40,9 @@ export const deviceReminders: Reminders = {
 
     async askPermission() {
         await ensureChannel();
-        return canShow(await Notifications.requestPermissionsAsync());
+        // Left to its default, iOS would also be asked for a badge.
+        const ios = { allowAlert: true, allowSound: true };
+        return canShow(await Notifications.requestPermissionsAsync({ ios }));
     },
 
     async schedule(time) {

@@ -24,6 +24,7 @@ jest.mock("expo-network", () => ({
 jest.mock("expo-notifications", () => ({
     getPermissionsAsync: async () => ({ granted: true }),
     getNotificationChannelAsync: async () => null,
+    setNotificationHandler() {},
     getLastNotificationResponse: () => null,
     addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
