@@ -76,9 +76,9 @@ export function writtenItems(all: Item[] = []): Item[] {
     return all.filter(item => item.text.trim() !== "");
 }
 
-/** Everything that the user typed for these questions, as one text. */
-export function typedText(questions: Question[], answers: Answers): string {
-    const pieces = questions.flatMap(question => {
+/** What the user typed for these questions, field by field. */
+export function typedPieces(questions: Question[], answers: Answers): string[] {
+    return questions.flatMap(question => {
         switch (question.kind) {
             case "text":
                 return answerTo(question, answers) ?? [];
@@ -90,5 +90,8 @@ export function typedText(questions: Question[], answers: Answers): string {
                 return [];
         }
     });
-    return pieces.join("\n");
+}
+
+export function typedText(questions: Question[], answers: Answers): string {
+    return typedPieces(questions, answers).join("\n");
 }

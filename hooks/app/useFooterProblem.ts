@@ -16,8 +16,11 @@ export function useFooterProblem(message: string | null | undefined): boolean {
     useEffect(() => {
         if (!message || !setProblems) return;
         setProblems(shown => [...shown, message]);
+        // Two fields can have the same problem, so only one copy goes.
         return () =>
-            setProblems(shown => shown.filter(other => other !== message));
+            setProblems(shown =>
+                shown.filter((_, at) => at !== shown.indexOf(message))
+            );
     }, [message, setProblems]);
     return Boolean(message && setProblems);
 }

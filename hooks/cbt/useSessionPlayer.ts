@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useId, useState } from "react";
 import { type OpenedSession, openSession } from "../../actions/cbt/openSession";
 import { type AttemptDraft, saveAttempt } from "../../actions/cbt/saveAttempt";
+import { hasOverlongAnswer } from "../../domain/cbt/answerLimit";
 import { typedText } from "../../domain/cbt/answers";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { Question } from "../../domain/cbt/content/question";
@@ -55,7 +56,8 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
     const guard = useLeaveGuard(isUnsaved && !isFinished);
     const goBack = useGoBack();
 
-    const typed = typedText(place.step?.questions ?? [], draft.answers);
+    const questions = place.step?.questions ?? [];
+    const typed = typedText(questions, draft.answers);
     const risk = useRiskOf(typed);
     const opensCrisisCard = useCrisisCheck();
 
@@ -82,6 +84,7 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
         back: () => goTo(place.previousIndex ?? 0),
         next() {
             if (opensCrisisCard(typed)) return;
+            if (hasOverlongAnswer(questions, draft.answers)) return;
             if (place.step) goTo(place.nextIndex);
             else finishing.run({ ...draft, isFinished: true });
         },

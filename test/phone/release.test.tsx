@@ -129,12 +129,16 @@ test("every tab and route opens for a subscriber", async () => {
     }
 });
 
-test("a first launch leads through onboarding to Home", async () => {
+async function launchFirstTime() {
     openFile.mockImplementationOnce(() => nodeDatabaseFile().open());
     await launch();
     await tap("I understand");
     await tap("Not now");
     await tap("Not now");
+}
+
+test("a first launch leads through onboarding to Home", async () => {
+    await launchFirstTime();
     expect(
         screen.getByRole(Platform.OS === "ios" ? "button" : "tab", {
             name: "Home",
@@ -155,4 +159,42 @@ test("the release entry checks in by screen reader", async () => {
     expect(control(/^Today, 20:04/)).toBeOnTheScreen();
     await tap("Save check-in");
     expect(control(/^13-day streak/)).toBeOnTheScreen();
+});
+
+test("a CBT answer past the limit is kept whole, and holds back only the next step", async () => {
+    await launchFirstTime();
+    const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
+    async function openSession() {
+        await act(async () =>
+            navigation.navigate("Session", {
+                programId: "anxiety",
+                sessionId: "worry-tree",
+            })
+        );
+        await settle();
+    }
+    const type = (field, length) =>
+        fireEventAsync.changeText(control(field), "a".repeat(length));
+    const refusal = () =>
+        screen.queryByText("An answer holds up to 2,000 characters.");
+    await openSession();
+    await tap("Skip");
+    await tap("Next");
+    await tap("Skip");
+    await tap(/^Yes, but not yet/);
+    await tap("Next");
+    await type("What you will do", 2001);
+    await type("When you will do it", 2001);
+    await tap("Close");
+
+    await openSession();
+    await type("What you will do", 2000);
+    await tap("Next");
+    expect(refusal()).toBeOnTheScreen();
+    expect(control("When you will do it")).toHaveDisplayValue("a".repeat(2001));
+
+    await type("When you will do it", 2000);
+    expect(refusal()).toBeNull();
+    await tap("Next");
+    expect(control("What you will turn to")).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
+import { lengthNotice } from "../../../domain/cbt/answerLimit";
 import type { Item } from "../../../domain/cbt/answers";
 import type { QuestionOf } from "../../../domain/cbt/content/question";
 import { IconButton } from "../../common/buttons/IconButton";
@@ -54,6 +55,7 @@ export function ItemEditor({
                     value={item.text}
                     onChangeText={text => onChange({ ...item, text })}
                     style={styles.field}
+                    {...lengthNotice(item.text)}
                 />
                 <IconButton
                     icon="close"

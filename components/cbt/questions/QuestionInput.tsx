@@ -1,3 +1,4 @@
+import { lengthNotice } from "../../../domain/cbt/answerLimit";
 import { type Answers, answerTo } from "../../../domain/cbt/answers";
 import type { Question } from "../../../domain/cbt/content/question";
 import { Card } from "../../common/card/Card";
@@ -36,6 +37,7 @@ export function QuestionInput({
                     lines={isAlone ? 4 : 3}
                     value={answerTo(question, answers) ?? ""}
                     onChangeText={shared.onChange}
+                    {...lengthNotice(answerTo(question, answers) ?? "")}
                 />
             );
         case "rating":
