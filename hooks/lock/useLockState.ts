@@ -28,8 +28,8 @@ export function useLockState() {
                 }),
         }));
     useOnAppState("active", comeBack);
-    // Android remounts the app for a new text size or language, and has
-    // reported the return before anything listens.
+    // Android remounts the app for a new text size, and has reported the return
+    // before anything listens.
     const onMount = useEffectEvent(() => {
         if (isForeground) comeBack();
     });

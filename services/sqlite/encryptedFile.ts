@@ -38,7 +38,7 @@ export function createEncryptedFile(secrets: Secrets): DatabaseFile {
     let previous: SqlConnection | undefined;
     return {
         async open() {
-            // Android mounts the app anew when the text size or language changes.
+            // Android mounts the app anew when the text size changes.
             // expo-sqlite would share the connection that was left open, and it
             // would outlive `close` and `erase`. One already closed rejects.
             await previous?.close().catch(() => {});
