@@ -20,11 +20,13 @@ export type Header = {
     linesAbove: string[];
 };
 
+/** The lines among which the header must be. */
+export const headOf = (text: string) =>
+    text.slice(0, CHARACTERS_SEARCHED).split("\n", LINES_SEARCHED);
+
 /** Every early line, split in every way. */
 function candidatesIn(text: string): Header[] {
-    const lines = text
-        .slice(0, CHARACTERS_SEARCHED)
-        .split("\n", LINES_SEARCHED);
+    const lines = headOf(text);
     return lines.flatMap((line, index) =>
         SEPARATORS.filter(separator => line.includes(separator)).map(
             separator => {
@@ -71,15 +73,24 @@ function withOneMood(header: Header): Header {
 }
 
 /** Looks past titles and notes for the line that names the most columns. */
+const writtenAmong = (candidates: Header[]) =>
+    candidates
+        .filter(({ columns }) => "date" in columns && "mood" in columns)
+        .sort((a, b) => columnsNamed(b) - columnsNamed(a))[0];
+
+/** Like `findHeader`, for a text that may not be the table at all. */
+export function likelyHeader(text: string): Header | undefined {
+    const candidates = candidatesIn(text);
+    return writtenAmong(candidates) ?? candidates.flatMap(impliedBy)[0];
+}
+
 export function findHeader(text: string): Header {
     const candidates = candidatesIn(text);
-    const dated = candidates.filter(({ columns }) => "date" in columns);
-    const withMood = candidates.filter(({ columns }) => "mood" in columns);
-    const [written] = dated
-        .filter(header => withMood.includes(header))
-        .sort((a, b) => columnsNamed(b) - columnsNamed(a));
+    const written = writtenAmong(candidates);
     if (written) return withOneMood(written);
 
+    const dated = candidates.filter(({ columns }) => "date" in columns);
+    const withMood = candidates.filter(({ columns }) => "mood" in columns);
     if (dated.length + withMood.length > 0) {
         const missing = dated.length > 0 ? "mood" : "date";
         throw new Refusal(

@@ -1,26 +1,6 @@
 // Tables that are not quite CSV, as people, spreadsheets and Daylio write them.
-import Papa from "papaparse";
 import { formatOf } from "./columns";
 import type { Header } from "./header";
-
-const LINE_IN_ONE_CELL = /^(?:.*\n)?"[^"\n]+,""(?:[^"\n]|"")*"(?:[;\n]|$)/;
-const PADDED_WITH_SEMICOLONS = /^[^,;\n]*,[^;\n]*;+\n\d[^,;\n]*,/;
-const CHARACTERS_SEARCHED = 10_000;
-
-/**
- * Where Excel expects semicolons it puts each line of a comma table in one
- * cell, and saves it that way. Those cells still hold the lines.
- */
-export function unwrapLines(text: string): string {
-    const start = text.slice(0, CHARACTERS_SEARCHED);
-    if (!LINE_IN_ONE_CELL.test(start) && !PADDED_WITH_SEMICOLONS.test(start))
-        return text;
-    return Papa.parse<string[]>(text, { delimiter: ";", newline: "\n" })
-        .data.map(cells =>
-            cells.slice(0, cells.findLastIndex(Boolean) + 1).join(";")
-        )
-        .join("\n");
-}
 
 /** With `a, "b, c"` the space would hide the quote from the parser. */
 export function closeUpQuotes(body: string, { separator, headings }: Header) {
@@ -62,12 +42,13 @@ export function rejoinOverflow(
 }
 
 /** Doubles the quotes in a last cell like `"It was "fine", I guess"`. */
-export function escapeLastCell(line: string, { separator, headings }: Header) {
+export function lastCellEscaper({ separator, headings }: Header) {
     const cell = `(?:"[^"]*"|[^"${separator}]*)[${separator}]`;
     const shape = new RegExp(`^((?:${cell}){${headings.length - 1}})"([^]*)"$`);
-    return line.replace(shape, (whole, before: string, text: string) =>
-        text.replaceAll('""', "").includes('"')
-            ? `${before}"${text.replaceAll('"', '""')}"`
-            : whole
-    );
+    return (line: string) =>
+        line.replace(shape, (whole, before: string, text: string) =>
+            text.replaceAll('""', "").includes('"')
+                ? `${before}"${text.replaceAll('"', '""')}"`
+                : whole
+        );
 }

@@ -2,12 +2,8 @@ import Papa from "papaparse";
 import { Refusal } from "../../errors/Refusal";
 import { formatCount } from "../../text/wording";
 import { findHeader, type Header } from "./header";
-import {
-    closeUpQuotes,
-    escapeLastCell,
-    rejoinOverflow,
-    unwrapLines,
-} from "./repairs";
+import { closeUpQuotes, lastCellEscaper, rejoinOverflow } from "./repairs";
+import { unwrapLines } from "./unwrapLines";
 
 /** Fifty a day for ten years. Many more would not fit in a phone's memory. */
 export const MAX_ROWS = 200_000;
@@ -27,6 +23,7 @@ function eachRow(
     const { date = 0, mood = 0 } = header.columns;
     const cell = `[^${header.separator}\\n]*[${header.separator}]`;
     const rowStart = new RegExp(`\\n(?=(?:${cell}){${Math.max(date, mood)}})`);
+    const escapeLastCell = lastCellEscaper(header);
     let start = 0;
     Papa.parse<string[]>(body, {
         ...config,
@@ -37,7 +34,7 @@ function eachRow(
             // A stray quote runs on into the rows below. Read each on its own.
             for (const line of source.split(rowStart))
                 for (const row of Papa.parse<string[]>(
-                    escapeLastCell(line.trimEnd(), header),
+                    escapeLastCell(line.trimEnd()),
                     config
                 ).data)
                     take(row, line);
