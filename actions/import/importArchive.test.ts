@@ -20,7 +20,7 @@ import {
     importInto,
     recordsIn,
 } from "../../test/builders/importing";
-import { anyRecords, storeRecords } from "../../test/builders/records";
+import { anyRecords, anyText, storeRecords } from "../../test/builders/records";
 import { aTag } from "../../test/builders/tag";
 import { nodeCipher } from "../../test/fakes/nodeCipher";
 import { openImport, unlockImport } from "./openImport";
@@ -70,6 +70,37 @@ test("undo takes back exactly what an import did", () =>
             expect(await recordsIn(phone)).toEqual(before);
         }),
         { seed: 4, numRuns: 20 }
+    ));
+
+test("an import replaces each edited record whole, and undo puts it back", () =>
+    fc.assert(
+        fc.asyncProperty(anyRecords, anyText, async (ours, text) => {
+            const edited = (records, values) =>
+                records.map(record => ({
+                    ...record,
+                    ...values,
+                    updatedAt: LATER,
+                }));
+            const there = await phoneWith({
+                ...ours,
+                ActivityTag: edited(ours.ActivityTag, { archived: true }),
+                MoodEntry: edited(ours.MoodEntry, {
+                    note: text,
+                    intensity: null,
+                }),
+                JournalEntry: edited(ours.JournalEntry, { body: text }),
+                Conversation: edited(ours.Conversation, { title: text }),
+                CbtProgress: edited(ours.CbtProgress, { answers: { text } }),
+            });
+            const here = await phoneWith(ours);
+            const before = await recordsIn(here);
+
+            const receipt = await importInto(here, await exportJson(there));
+            expect(await recordsIn(here)).toEqual(await recordsIn(there));
+            await undoImport(here, receipt);
+            expect(await recordsIn(here)).toEqual(before);
+        }),
+        { seed: 4, numRuns: 10 }
     ));
 
 test("the newer edit wins, whichever side has it", async () => {

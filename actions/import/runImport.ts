@@ -7,6 +7,7 @@ import { toLocalDate } from "../../domain/dates/localDate";
 import type { ImportedName } from "../../domain/import/importedEntities";
 import {
     type ImportPlan,
+    stagesOfChanges,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
 import type { Celebration } from "../../domain/streak/milestones";
@@ -30,14 +31,14 @@ export type ImportReceipt = Comparison & {
 async function write<Name extends ImportedName>(
     tx: Queries,
     name: Name,
-    { added, replaced }: ImportPlan[Name],
+    changes: ImportPlan[Name],
     progress: Progress
 ) {
-    const adding = added.length / (added.length + replaced.length);
-    await inSteps(added, stageOf(progress, 0, adding), records =>
+    const { ofAdded, ofReplaced } = stagesOfChanges(progress, changes);
+    await inSteps(changes.added, ofAdded, records =>
         insertRecords(tx, name, records)
     );
-    await inSteps(replaced, stageOf(progress, adding, 1), pairs =>
+    await inSteps(changes.replaced, ofReplaced, pairs =>
         replaceRecords(
             tx,
             name,

@@ -11,6 +11,7 @@ import {
 } from "../../domain/import/importedEntities";
 import {
     type ImportPlan,
+    stagesOfChanges,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
 import { inSteps } from "../../domain/work/inSteps";
@@ -25,15 +26,20 @@ const CHILDREN_FIRST = [...IMPORTED_NAMES].reverse();
 async function revert<Name extends ImportedName>(
     tx: Queries,
     name: Name,
-    { added, replaced }: ImportPlan[Name],
+    changes: ImportPlan[Name],
     progress: Progress
 ) {
-    await replaceRecords(
-        tx,
-        name,
-        replaced.map(pair => pair.before)
+    const { ofAdded, ofReplaced } = stagesOfChanges(progress, changes);
+    await inSteps(changes.added, ofAdded, records =>
+        deleteRecords(tx, name, records)
     );
-    await inSteps(added, progress, records => deleteRecords(tx, name, records));
+    await inSteps(changes.replaced, ofReplaced, pairs =>
+        replaceRecords(
+            tx,
+            name,
+            pairs.map(pair => pair.before)
+        )
+    );
 }
 
 /** For straight after the import, before anything has been built on it. */

@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Entities } from "../../domain/archive/entities";
 import {
@@ -25,17 +25,22 @@ export function insertRecords<Name extends ImportedName>(
     return insertMany(tx, tableOf(name).table, records);
 }
 
+/** One statement for all of them: they travel as one JSON parameter. */
 export async function replaceRecords<Name extends ImportedName>(
     tx: Queries,
     name: Name,
     records: readonly Entities[Name][]
 ): Promise<void> {
     const { table, key } = tableOf(name);
-    for (const record of records)
-        await tx
-            .update(table)
-            .set(record)
-            .where(eq(key, keyOf(name, record)));
+    const valueOf = (field: PropertyKey) => sql`value ->> ${field}`;
+    const fields = Object.keys(getTableColumns(table)).filter(
+        field => field !== KEY_FIELDS[name]
+    );
+    await tx
+        .update(table)
+        .set(Object.fromEntries(fields.map(field => [field, valueOf(field)])))
+        .from(sql`json_each(${JSON.stringify(records)})`)
+        .where(eq(key, valueOf(KEY_FIELDS[name])));
 }
 
 export async function deleteRecords<Name extends ImportedName>(
