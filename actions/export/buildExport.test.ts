@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { putCheckIn } from "../../database/repositories/moodEntries";
-import { splitList, unescapeFormula } from "../../domain/archive/csvCells";
+import { splitList, unescapeText } from "../../domain/archive/csvCells";
 import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../../domain/archive/entities";
 import { addDays } from "../../domain/dates/localDate";
 import { EVERYTHING, RECORD_TYPES } from "../../domain/export/scope";
@@ -137,9 +137,7 @@ test("both formats give back every stored value of any journal", async () => {
     const readCell = (cell, like) => {
         if (like === null) return cell === "" ? null : cell;
         if (Array.isArray(like)) return splitList(cell);
-        return typeof like === "string"
-            ? unescapeFormula(cell)
-            : JSON.parse(cell);
+        return typeof like === "string" ? unescapeText(cell) : JSON.parse(cell);
     };
     const keyOf = row => row.id ?? row.localDate;
 

@@ -1,15 +1,24 @@
+import { passesForValue } from "./passesForValue";
+
+const FORMULA_START = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+
 /**
- * Text that a spreadsheet could run as a formula. Such text is written after
- * an apostrophe. Apostrophes that the user put before it count too, so that
- * taking one off always gives back what was written.
+ * Apostrophes that the user put in front do not count, so that taking one off
+ * always gives back what was written.
  */
-export const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+function needsEscape(text: string): boolean {
+    const rest = text.replace(/^'+/, "");
+    return FORMULA_START.test(rest) || passesForValue(rest.trim());
+}
+
+/** Puts an apostrophe before text that a spreadsheet would run or change. */
+export function escapeText(text: string): string {
+    return needsEscape(text) ? `'${text}` : text;
+}
 
 /** The text that one of our own cells stands for. */
-export function unescapeFormula(cell: string): string {
-    return cell.startsWith("'") && FORMULA_START.test(cell)
-        ? cell.slice(1)
-        : cell;
+export function unescapeText(cell: string): string {
+    return cell.startsWith("'") && needsEscape(cell) ? cell.slice(1) : cell;
 }
 
 const LIST_SEPARATOR = " | ";

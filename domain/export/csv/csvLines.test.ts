@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 import { anyText } from "../../../test/builders/records";
-import { splitList, unescapeFormula } from "../../archive/csvCells";
+import { splitList, unescapeText } from "../../archive/csvCells";
 import { tidyTagName } from "../../entities/activityTag";
 import { csvLines } from "./csvLines";
 
@@ -23,7 +23,20 @@ test.each([
     expect(readBack([text])).toEqual([`'${text}`]);
 });
 
-test.each(["a = b", "'tis fine", "5 - 3", "🐸"])(
+// prettier-ignore
+test.each([
+    "7/10", "007", "1,000", "1.50", "1e5", "10%", "$5", "(5)", "3pm", "9:30", "May 5", "5. März",
+    "true", "1234567890123456789012345678901234567890", "'7/10",
+])("%j cannot become a number or a date", text => {
+    expect(readBack([text, [text]])).toEqual([`'${text}`, `'${text}`]);
+    expect(unescapeText(`'${text}`)).toBe(text);
+});
+
+// prettier-ignore
+test.each([
+    "a = b", "'tis fine", "'5", "7/10 today", "5k", "March", "🐸", "478", "2027-01-04", "21:04",
+    "2027-01-04T21:04:00.000Z", "00000000-0000-4000-8000-000000000001",
+])(
     "%j is left as written",
     text => {
         expect(readBack([text])).toEqual([text]);
@@ -43,7 +56,7 @@ test("a NUL is replaced, so that no reader stops at it", () => {
 test("any text comes back exactly", () => {
     fc.assert(
         fc.property(fc.array(anyText, { minLength: 1 }), texts => {
-            expect(readBack(texts).map(unescapeFormula)).toEqual(texts);
+            expect(readBack(texts).map(unescapeText)).toEqual(texts);
         }),
         { seed: 1, numRuns: 500 }
     );
@@ -55,7 +68,7 @@ test("any list of names comes back exactly", () => {
             fc.array(anyText.map(tidyTagName).filter(Boolean)),
             names => {
                 const [cell] = readBack([names]);
-                expect(splitList(unescapeFormula(cell))).toEqual(names);
+                expect(splitList(unescapeText(cell))).toEqual(names);
             }
         ),
         { seed: 2, numRuns: 500 }

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { FORMULA_START, joinList } from "../../archive/csvCells";
+import { escapeText, joinList } from "../../archive/csvCells";
 
 export const LINE_END = "\r\n";
 
@@ -7,10 +7,11 @@ export const LINE_END = "\r\n";
 export const BYTE_ORDER_MARK = "\uFEFF";
 
 function toCell(value: unknown): unknown {
+    if (Array.isArray(value)) return toCell(joinList(value));
     // pandas silently drops whatever follows a NUL.
-    if (typeof value === "string") return value.replace(/\0/g, "\uFFFD");
-    if (typeof value !== "object" || value === null) return value;
-    return Array.isArray(value) ? joinList(value) : JSON.stringify(value);
+    if (typeof value === "string")
+        return escapeText(value.replace(/\0/g, "\uFFFD"));
+    return typeof value === "object" && value ? JSON.stringify(value) : value;
 }
 
 /** Whole lines of RFC 4180 CSV, the same in every locale. */
@@ -20,7 +21,6 @@ export function csvLines(rows: unknown[][]): string {
         rows.map(row => row.map(toCell)),
         {
             newline: LINE_END,
-            escapeFormulae: FORMULA_START,
             // Spreadsheets may also split bare text at a semicolon or a tab.
             quotes: cell => typeof cell === "string",
         }

@@ -10,8 +10,8 @@ const READING_THE_TABLES = [
     "  are UTC.",
     "- Mood runs from 1 (awful) to 5 (great). Intensity runs from 1 to 5.",
     '- A list, such as the tags of a check-in, is joined with " | ".',
-    "- Text that begins with = + - or @ has an apostrophe put before it, so that",
-    "  no spreadsheet runs it as a formula.",
+    "- Text such as =1+1 or 7/10 has an apostrophe put before it, so that no",
+    "  spreadsheet takes it for a formula, a number or a date.",
     "- aiGenerated and insightAiGenerated mark the text that an AI wrote.",
 ];
 

@@ -1,4 +1,4 @@
-import { splitList, unescapeFormula } from "../../archive/csvCells";
+import { splitList, unescapeText } from "../../archive/csvCells";
 import { moodEntrySchema } from "../../entities/moodEntry";
 import type { Diary, DiaryRow } from "../diary";
 import { noteFrom } from "../notes";
@@ -17,14 +17,14 @@ const ownSchema = moodEntrySchema.pick({
 /** Our own text is exactly what was typed, so it holds no markup to remove. */
 function readOwnDetails(cell: Cells): Details {
     const own = ownSchema.safeParse({
-        id: unescapeFormula(cell("id")),
+        id: unescapeText(cell("id")),
         createdAt: cell("createdAt"),
         updatedAt: cell("updatedAt"),
     });
     return {
         intensity: readLevel(cell("intensity")),
-        tags: splitList(unescapeFormula(cell("tags"))),
-        note: unescapeFormula(cell("note")) || null,
+        tags: splitList(unescapeText(cell("tags"))),
+        note: unescapeText(cell("note")) || null,
         own: own.data ?? null,
     };
 }
