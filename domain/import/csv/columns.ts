@@ -74,11 +74,13 @@ const DAYLIO_ENDINGS = [
 
 /** The header that Daylio wrote above a row like this, if it is one of Daylio's. */
 export function daylioHeaderFor(row: readonly string[]): string[] | null {
-    const [first = "", , weekday = "", time = ""] = row.map(fold);
-    const ending = DAYLIO_ENDINGS[row.length - DAYLIO_MIDDLE.length - 2];
+    const [first = "", , weekday = "", time = "", mood] = row.map(fold);
+    // A spreadsheet drops the last columns when they are empty in every row.
+    const ending =
+        DAYLIO_ENDINGS[Math.max(row.length - DAYLIO_MIDDLE.length - 2, 0)];
     const isDaylio =
         /^\d/.test(first) && /^\D+$/.test(weekday) && /\d:\d\d/.test(time);
-    if (!ending || !isDaylio) return null;
+    if (!ending || !isDaylio || mood === undefined) return null;
     const date = /^\d{4}$/.test(first) ? "year" : "full_date";
     return [date, ...DAYLIO_MIDDLE, ...ending];
 }

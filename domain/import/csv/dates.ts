@@ -79,6 +79,26 @@ export function withYear(text: string, year: string): string {
         : `${dayAndMonth[0]} ${year}`;
 }
 
+const FIRST_OF_A_MONTH = /^0?1[/.-](\d\d?)[/.-](?:\d\d)?(\d\d)$/;
+
+/**
+ * Where the day comes first, a spreadsheet takes "March 14" for March 2014. All
+ * that it changed is then on the first of a month, and in more than one year.
+ */
+export function tookDaysForYears(dates: readonly string[]): boolean {
+    const years = new Set(
+        dates
+            .filter(date => /^[\d/.-]+$/.test(date))
+            .map(date => FIRST_OF_A_MONTH.exec(date)?.[2])
+    );
+    return years.size > 1 && !years.has(undefined);
+}
+
+/** Undoes that: "01/03/14" in 2018 is 14 March. */
+export function withDayFromYear(text: string, year: string): string {
+    return text.replace(FIRST_OF_A_MONTH, `${year}-$1-$2`);
+}
+
 /** Daylio writes each day again in words, which settles 03/04/2024. */
 export function settleByWords(readings: DateReadings, words: string) {
     if (new Set(Object.values(readings)).size === 1) return readings;

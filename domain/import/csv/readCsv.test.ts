@@ -110,6 +110,20 @@ describe("the shape of the table", () => {
         ).toEqual(["great", "low"]);
     });
 
+    test("a Daylio file without its header may have lost its empty columns too", async () => {
+        const { checkIns } = await read([
+            "2024-03-15,March 15,Friday,08:00:00,rad,tea",
+        ]);
+        expect(checkIns).toMatchObject([
+            {
+                localDate: "2024-03-15",
+                mood: "great",
+                tags: ["tea"],
+                note: null,
+            },
+        ]);
+    });
+
     test("a comma in a Daylio mood's name moves no cell", async () => {
         const { checkIns } = await read(
             [
@@ -298,6 +312,21 @@ describe("dates and times", () => {
             expect(await column("localDate", lines)).toEqual(["2018-03-14"]);
         }
     );
+
+    test.each([
+        [
+            "was taken for a year",
+            ["01/03/14", "01/12/1931", "May 2"],
+            ["2018-03-14", "2018-12-31", "2018-05-02"],
+        ],
+        ["is in January", ["1/14/27", "1/3/27"], ["2018-01-14", "2018-01-03"]],
+    ])("reads a Daylio day that %s", async (_, dates, days) => {
+        const lines = [
+            "year,date,weekday,time,mood",
+            ...dates.map(date => `2018,${date},,8:00,rad`),
+        ];
+        expect(await column("localDate", lines)).toEqual(days);
+    });
 
     test("reads year, month and day from three columns", async () => {
         const lines = ["Year,Month,Day,Mood", "2024,3,4,5", "2024,April,3,5"];

@@ -17,15 +17,22 @@ export async function readCsv(
     today: LocalDate,
     progress: Progress
 ): Promise<Diary> {
-    const { header, rows } = readTable(text);
-    const { columns, headings } = header;
+    const table = readTable(text);
+    const { columns, headings } = table.header;
     const format = formatOf(columns);
 
-    const readWhen = whenReader(columns, today);
-    const lines = await mapInSteps(rows, stageOf(progress, 0, 0.5), row => {
-        const cell = cellsOf(row.cells, columns);
-        return { row, cell, when: readWhen(cell) };
-    });
+    const rows = table.rows.map(row => ({
+        row,
+        cell: cellsOf(row.cells, columns),
+    }));
+    const cells = rows.map(({ cell }) => cell);
+
+    const readWhen = whenReader(columns, cells, today);
+    const lines = await mapInSteps(
+        rows,
+        stageOf(progress, 0, 0.5),
+        ({ row, cell }) => ({ row, cell, when: readWhen(cell) })
+    );
     const dated = lines.filter(({ when }) => hasDate(when.readings));
 
     const readMood = moodReader({
@@ -33,10 +40,7 @@ export async function readCsv(
         values: dated.map(({ cell }) => cell("mood")),
         isDaylio: format === "daylio-csv",
     });
-    const readDetails = detailsReader(
-        format,
-        lines.map(({ cell }) => cell)
-    );
+    const readDetails = detailsReader(format, cells);
     return {
         format,
         dateOrder: findDateOrder(dated.map(({ when }) => when)),

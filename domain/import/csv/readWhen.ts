@@ -2,7 +2,14 @@ import type { LocalDate } from "../../dates/localDate";
 import { hasDate } from "../diary";
 import { fold } from "../text";
 import { type Cells, type Columns, formatOf } from "./columns";
-import { readDate, settleByWords, splitDateAndTime, withYear } from "./dates";
+import {
+    readDate,
+    settleByWords,
+    splitDateAndTime,
+    tookDaysForYears,
+    withDayFromYear,
+    withYear,
+} from "./dates";
 import { readTime } from "./times";
 
 /** A spreadsheet may put a date before a time. A word there may be a "pm". */
@@ -12,12 +19,21 @@ function timeAfterDate(text: string) {
 }
 
 /** Reads a row's date and time from whichever columns the table has them in. */
-export function whenReader(columns: Columns, today: LocalDate) {
+export function whenReader(
+    columns: Columns,
+    rows: readonly Cells[],
+    today: LocalDate
+) {
     const isDaylio = formatOf(columns) === "daylio-csv";
+    const hasDaysAsYears =
+        isDaylio &&
+        "year" in columns &&
+        tookDaysForYears(rows.map(cell => cell("date")));
 
     function wholeDate(date: string, cell: Cells): string {
         const [year] = /^\d{4}/.exec(cell("year")) ?? [];
         if (!year) return date;
+        if (hasDaysAsYears) return withYear(withDayFromYear(date, year), year);
         if (!isDaylio && hasDate(readDate(date, today))) return date;
         return cell("month") && /^\d\d?$/.test(date)
             ? fold(`${year} ${cell("month")} ${date}`)

@@ -91,7 +91,7 @@ test.each([
     ["a comma in each date", '"March 14, 2024",5,A\n"15 March, 2024",2,"B, c"'],
     ["a note that looks like a row", '2024-03-14,5,"Was\n2023-03-14,2,Low"'],
     ["a semicolon at its very end", '2024-03-14,5,"A; b"\n2024-03-15,2,"C;"'],
-    ["short and long rows", "2024-03-14,5\n2024-03-15,2,A, b; c\n\nTotal,7"],
+    ["short and long rows", '2024-03-14,"5"\n2024-03-15,2,A, b; c\n\nTotal,7'],
 ])("reads such a table with %s", (_, rows) => {
     const clean = `"My moods, so far"\ndate,mood,note\n${rows}`;
     expect(cellsIn(resave(clean))).toEqual(cellsIn(clean));

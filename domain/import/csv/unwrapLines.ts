@@ -40,7 +40,7 @@ function wrappedIn(text: string, splitAt: string): Wrapped | null {
 /** How many rows from `start` hold one of the table's. 0 if it may have lost a quote. */
 function countIntact(rows: string[][], start: number, table: Wrapped): number {
     const { splitAt, separator, width, header } = table;
-    const mayOverflow =
+    const hasWholeDate =
         header.columns.date === 0 &&
         WHOLE_DATE_FIRST.test(rows[start]?.[0] ?? "");
     let place = ROW_START;
@@ -48,13 +48,14 @@ function countIntact(rows: string[][], start: number, table: Wrapped): number {
         const cells = rows[at] ?? [];
         if (cells.some(cell => wasQuoted(cell, table))) break;
         const line = cells.join(splitAt);
-        // A row that was typed without quotes may be short or long.
-        const mayBeTyped = at === start && !line.includes('"');
+        // Rows may be short or long, where no lost quote can have made them so.
+        const isBare = at === start && !line.includes('"');
+        const mayBeShort = isBare || (at === start && cells.length === 1);
+        const mayBeLong = isBare && hasWholeDate;
         const next = follow(place, `${line}\n`, {
             separator,
             allowsWidth: count =>
-                count === width ||
-                (mayBeTyped && (count < width || mayOverflow)),
+                count === width || (count < width ? mayBeShort : mayBeLong),
             allowsLineBreaks: true,
         });
         if (!next) break;
