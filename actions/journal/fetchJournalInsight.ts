@@ -6,6 +6,7 @@ import { Refusal } from "../../domain/errors/Refusal";
 import { entryText } from "../../domain/journal/entryText";
 import type { ModelText } from "../../domain/relay/contract";
 import { ENTRY_TEXT_LIMIT } from "../../domain/relay/limits";
+import { clip } from "../../domain/text/clip";
 import { requireAiConsent } from "../coach/aiConsent";
 import type { Context } from "../context";
 import { readAccess } from "../pro/readAccess";
@@ -28,7 +29,7 @@ export async function fetchJournalInsight(
     const sent = entryText(entry);
     // Only an imported entry can be longer than the relay takes.
     const answer = await relay.journalInsight({
-        text: sent.slice(0, ENTRY_TEXT_LIMIT),
+        text: clip(sent, ENTRY_TEXT_LIMIT),
     });
 
     await db.transaction(async tx => {

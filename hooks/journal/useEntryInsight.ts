@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { AccessibilityInfo } from "react-native";
+import { useState } from "react";
 import { fetchJournalInsight } from "../../actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "../../domain/entities/journalEntry";
 import { entryText } from "../../domain/journal/entryText";
 import { useAction } from "../app/useAction";
+import { useAnnounce } from "../app/useAnnounce";
 import { useAiConsent } from "../coach/useAiConsent";
 import { useCrisisCheck } from "../crisis/useCrisisCheck";
 
@@ -11,15 +12,14 @@ export function useEntryInsight() {
     const navigation = useNavigation();
     const consent = useAiConsent();
     const opensCrisisCard = useCrisisCheck();
+    const [isReady, setIsReady] = useState(false);
+    useAnnounce(isReady ? "Your insight is ready" : null);
     const fetching = useAction(fetchJournalInsight, {
         inline: true,
         failure: "That didn't work.",
         onDone({ needsHelp }) {
             if (needsHelp) navigation.navigate("Crisis");
-            else
-                AccessibilityInfo.announceForAccessibility(
-                    "Your insight is ready"
-                );
+            else setIsReady(true);
         },
     });
 
@@ -28,6 +28,7 @@ export function useEntryInsight() {
         isThinking: fetching.isRunning,
         problem: fetching.problem,
         ask(entry: JournalEntry) {
+            setIsReady(false);
             if (!opensCrisisCard(entryText(entry)))
                 consent.ask(() => fetching.run(entry.id));
         },
