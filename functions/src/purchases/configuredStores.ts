@@ -1,6 +1,6 @@
 import { HttpsError } from "firebase-functions/https";
 import { z } from "zod";
-import { type Env, readSettings, textSetting } from "../readSettings";
+import { type Env, readEnv, textSetting } from "../readEnv";
 import type { Store, Stores } from "./store";
 
 const list = textSetting.transform(value => value.split(/\s*,\s*/));
@@ -25,7 +25,7 @@ function notSetUp(): never {
 }
 
 async function openAppStore(env: Env): Promise<Store> {
-    const settings = readSettings("Store", appleSettings, env) ?? notSetUp();
+    const settings = readEnv("Store", appleSettings, env) ?? notSetUp();
     const { AppStoreServerAPIClient } =
         await import("@apple/app-store-server-library");
     const { appStore } = await import("./appStore");
@@ -49,7 +49,7 @@ async function openAppStore(env: Env): Promise<Store> {
 }
 
 async function openPlayStore(env: Env): Promise<Store> {
-    const settings = readSettings("Store", playSettings, env) ?? notSetUp();
+    const settings = readEnv("Store", playSettings, env) ?? notSetUp();
     const { androidpublisher, auth } =
         await import("@googleapis/androidpublisher");
     const { playStore } = await import("./playStore");

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type Env, readSettings, textSetting } from "../../readSettings";
+import { type Env, readEnv, textSetting } from "../../readEnv";
 import type { Model } from "./model";
 import { createOpenAiModel, TOKEN_FIELDS } from "./openAiModel";
 
@@ -12,7 +12,7 @@ const modelSettings = z.object({
 
 /** Null, which switches the AI features off, unless a server is named: no vendor is the default. */
 export function configuredModel(env: Env): Model | null {
-    const settings = readSettings("Model", modelSettings, env);
+    const settings = readEnv("Model", modelSettings, env);
     if (!settings) return null;
     return createOpenAiModel({
         baseUrl: settings.MODEL_BASE_URL,

@@ -1,11 +1,13 @@
+import { MEMORY_LIMIT } from "../../../../domain/entities/coachMemory";
 import type { RelayRequest } from "../../../../domain/relay/contract";
+import { clip } from "../../../../domain/text/clip";
 import type { ChatMessage } from "../model/model";
 
 /** The model's answer when there is nothing to keep. */
 const NO_NOTES = "NONE";
 
 /** Models add a full stop, quotes or bold to a one-word answer. */
-export const saysNoNotes = (answer: string) =>
+const saysNoNotes = (answer: string) =>
     answer.replace(/\p{P}/gu, "").toUpperCase() === NO_NOTES;
 
 export const MEMORY_INSTRUCTIONS = `You keep the notes that an AI wellbeing coach reads before it talks with one person. The person can read the notes too.
@@ -29,4 +31,15 @@ export function memoryPrompt(
         { role: "system", content: MEMORY_INSTRUCTIONS },
         { role: "user", content: JSON.stringify(request) },
     ];
+}
+
+/**
+ * Null when the answer has nothing to keep. Models overrun a stated length,
+ * and notes that do lose their last, partial sentence.
+ */
+export function memoryFrom(answer: string): string | null {
+    if (saysNoNotes(answer)) return null;
+    if (answer.length <= MEMORY_LIMIT) return answer;
+    const kept = clip(answer, MEMORY_LIMIT);
+    return /^[^]*[.!?\n]/.exec(kept)?.[0].trim() ?? kept;
 }

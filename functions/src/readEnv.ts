@@ -6,7 +6,7 @@ export type Env = Record<string, string | undefined>;
 export const textSetting = z.string().trim().min(1);
 
 /** Null if any is missing. Their names are logged, and never their values. */
-export function readSettings<Settings>(
+export function readEnv<Settings>(
     of: "Model" | "Store",
     schema: z.ZodType<Settings>,
     env: Env
