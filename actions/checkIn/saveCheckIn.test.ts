@@ -9,7 +9,7 @@ import {
 } from "../../domain/checkIn/checkInForm";
 import { aCheckIn } from "../../test/builders/checkIn";
 import { testContext } from "../../test/builders/context";
-import { celebrateIfKind } from "../streak/celebrateIfKind";
+import { celebrateAfterCheckIn } from "../streak/celebrateAfterCheckIn";
 import { checkInDraft, saveCheckIn } from "./saveCheckIn";
 
 const formFor = (localDate, fields = {}) => ({
@@ -74,7 +74,7 @@ describe("a milestone", () => {
     async function checkIn(context, date, mood = "good", soughtHelpAt = null) {
         context.clock.set(`${date}T09:00`);
         await saveCheckIn(context, formFor(date, { mood }));
-        return celebrateIfKind(context, { mood, soughtHelpAt });
+        return celebrateAfterCheckIn(context, { mood, soughtHelpAt });
     }
 
     async function afterTwoDays() {

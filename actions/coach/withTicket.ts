@@ -19,7 +19,7 @@ import { spendRestOfDay } from "./dailyLimit";
 export type TicketContext = SubscriptionContext & Context<"relay">;
 
 /** The server's record of Pro is short-lived, so a subscriber who is refused renews it once. */
-async function createConversation(
+async function requestTicket(
     context: TicketContext,
     request: RelayRequest<"createConversation">
 ) {
@@ -37,7 +37,7 @@ async function createConversation(
 async function fetchTicket(context: TicketContext, conversationId: string) {
     const { db, clock } = context;
     const localDate = toLocalDate(clock.now());
-    const { ticket } = await createConversation(context, {
+    const { ticket } = await requestTicket(context, {
         conversationId,
         localDate,
     }).catch(async (error: unknown) => {

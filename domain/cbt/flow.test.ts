@@ -4,10 +4,10 @@ import {
     questionsIn,
     sessionOf,
 } from "./content/catalogue";
-import { pagesOf, placeAt } from "./flow";
+import { pagesOnPath, placeAt } from "./flow";
 
 const path = (programId, sessionId, answers) =>
-    pagesOf(sessionOf({ programId, sessionId }), answers).map(
+    pagesOnPath(sessionOf({ programId, sessionId }), answers).map(
         page => page.step.id
     );
 
@@ -21,7 +21,7 @@ describe("a thought of suicide", () => {
         );
 
     it.each(records)("gets help and is never weighed in $id", session => {
-        const steps = pagesOf(session, {
+        const steps = pagesOnPath(session, {
             thought: "I want to kill myself",
         }).map(page => page.step);
         expect(steps.filter(step => step.id === "pause-for-help")).toHaveLength(

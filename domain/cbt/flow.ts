@@ -56,7 +56,7 @@ const showsRisk = (step: Step, answers: Answers) =>
  * The steps that these answers lead through. After an answer that shows risk,
  * one offer of help takes the place of every step that would challenge it.
  */
-export function pagesOf(session: Session, answers: Answers): Page[] {
+export function pagesOnPath(session: Session, answers: Answers): Page[] {
     const pages: Page[] = [];
     let isAtRisk = false;
     let hasOfferedHelp = false;
@@ -81,7 +81,7 @@ export function questionsOnPath(
     session: Session,
     answers: Answers
 ): Question[] {
-    return pagesOf(session, answers).flatMap(page => page.step.questions);
+    return pagesOnPath(session, answers).flatMap(page => page.step.questions);
 }
 
 export type Place = {
@@ -99,7 +99,7 @@ export function placeAt(
     answers: Answers,
     stepIndex: number
 ): Place {
-    const pages = pagesOf(session, answers);
+    const pages = pagesOnPath(session, answers);
     const position = pages.filter(page => page.index < stepIndex).length;
     return {
         step: pages[position]?.step ?? null,

@@ -1,6 +1,6 @@
 import type { Answers } from "./answers";
 import type { Step } from "./content/programme";
-import { pagesOf } from "./flow";
+import { pagesOnPath } from "./flow";
 import { type Answered, answeredAmong, type Worksheet } from "./worksheet";
 
 type Passage = { step: Step; isReadable: boolean; answered: Answered[] };
@@ -14,7 +14,7 @@ export function transcriptOf(
     given: Answers,
     isLocked: boolean
 ): Passage[] {
-    const offered = pagesOf(sheet.session, sheet.answers).map(
+    const offered = pagesOnPath(sheet.session, sheet.answers).map(
         page => page.step
     );
     return sheet.session.steps.flatMap(step => {

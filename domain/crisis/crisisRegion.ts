@@ -1,4 +1,4 @@
-export type CrisisLine = {
+type CrisisLine = {
     name: string;
     /** When it answers, or whom it is for. */
     note: string;

@@ -22,7 +22,7 @@ export type NoLink = Measurement & {
 export type Link = Measurement & { status: "link"; r: number };
 
 /** What else may explain a link. */
-export type Caveats = {
+type Caveats = {
     mayBeWeekend: boolean;
     /** Tags tend to be skipped on bad days. */
     mayBeTagging: boolean;

@@ -1,4 +1,4 @@
-import { celebrateIfKind } from "../../actions/streak/celebrateIfKind";
+import { celebrateAfterCheckIn } from "../../actions/streak/celebrateAfterCheckIn";
 import type { Mood } from "../../domain/entities/moodEntry";
 import { useMomentStore } from "../../stores/momentStore";
 import { useActionContext } from "../app/contexts";
@@ -12,7 +12,7 @@ export function useCelebration() {
         dismiss: () => useMomentStore.setState({ milestone: null }),
         /** Call it after a save. If it fails, the milestone stays due for the next one. */
         considerAfter: (mood: Mood) =>
-            void celebrateIfKind(context, { mood, soughtHelpAt }).then(
+            void celebrateAfterCheckIn(context, { mood, soughtHelpAt }).then(
                 days => useMomentStore.setState({ milestone: days }),
                 () => {}
             ),

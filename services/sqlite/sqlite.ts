@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** One open SQLite connection. */
 export interface SqlConnection {

@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import { claimCelebration } from "./claimCelebration";
 
 /** Claims the milestone that is due after a check-in. At a hard moment it waits for a later one. */
-export function celebrateIfKind(
+export function celebrateAfterCheckIn(
     { db, clock }: Context<"clock">,
     { mood, soughtHelpAt }: { mood: Mood; soughtHelpAt: Date | null }
 ): Promise<number | null> {
