@@ -1,33 +1,33 @@
 import { useState } from "react";
 import { SearchField } from "../../../components/common/field/SearchField";
 import { PageHeader } from "../../../components/common/header/PageHeader";
-import { RowGroup } from "../../../components/common/rows/RowGroup";
+import { RowList } from "../../../components/common/rows/RowList";
 import { Screen } from "../../../components/common/screen/Screen";
 import { EmptyState } from "../../../components/common/states/EmptyState";
 import { Loaded } from "../../../components/common/states/Loaded";
-import { Text } from "../../../components/common/text/Text";
+import { RenameTagDialog } from "../../../components/tabs/home/tags/RenameTagDialog";
 import { TagRow } from "../../../components/tabs/home/tags/TagRow";
 import { tagsMatching } from "../../../domain/checkIn/tagChoice";
+import type { ActivityTag } from "../../../domain/entities/activityTag";
 import { useTags } from "../../../hooks/records/useTags";
 
 export function TagsScreen() {
     const [search, setSearch] = useState("");
+    const [toRename, setToRename] = useState<ActivityTag | null>(null);
     return (
-        <Screen header={<PageHeader title="Your tags" />}>
-            <Text variant="small" soft>
-                Make new tags as you check in. An archived tag leaves the form,
-                and stays on the days that have it.
-            </Text>
+        <Screen fixed header={<PageHeader title="Your tags" />}>
             <SearchField
                 label="Search tags"
                 value={search}
                 onChangeText={setSearch}
             />
             <Loaded query={useTags()}>
-                {tags => {
-                    const found = tagsMatching(tags, search);
-                    if (found.length === 0)
-                        return (
+                {tags => (
+                    <RowList
+                        items={tagsMatching(tags, search)}
+                        keyOf={tag => tag.id}
+                        note="Make new tags as you check in. An archived tag leaves the form, and stays on the days that have it."
+                        empty={
                             <EmptyState
                                 title="No tag has that name"
                                 action={{
@@ -35,16 +35,23 @@ export function TagsScreen() {
                                     onPress: () => setSearch(""),
                                 }}
                             />
-                        );
-                    return (
-                        <RowGroup>
-                            {found.map(tag => (
-                                <TagRow key={tag.id} tag={tag} />
-                            ))}
-                        </RowGroup>
-                    );
-                }}
+                        }
+                    >
+                        {tag => (
+                            <TagRow
+                                tag={tag}
+                                onRename={() => setToRename(tag)}
+                            />
+                        )}
+                    </RowList>
+                )}
             </Loaded>
+            {toRename && (
+                <RenameTagDialog
+                    tag={toRename}
+                    onClose={() => setToRename(null)}
+                />
+            )}
         </Screen>
     );
 }

@@ -1,35 +1,22 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { renameTag, setTagArchived } from "../../../../actions/checkIn/tags";
+import { setTagArchived } from "../../../../actions/checkIn/tags";
 import { colors } from "../../../../constants/colors";
 import { spacing } from "../../../../constants/layout";
 import {
     type ActivityTag,
-    TAG_NAME_LIMIT,
     tagLabel,
 } from "../../../../domain/entities/activityTag";
 import { useAction } from "../../../../hooks/app/useAction";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { tagIcon } from "../../../common/icon/tagIcon";
-import { NameDialog } from "../../../common/overlay/NameDialog";
 import { RowContent } from "../../../common/rows/RowContent";
 
-type Props = { tag: ActivityTag };
+type Props = { tag: ActivityTag; onRename: () => void };
 
-export function TagRow({ tag }: Props) {
+export function TagRow({ tag, onRename }: Props) {
     const { id, archived, builtIn } = tag;
     const name = tagLabel(tag);
-    const [isRenaming, setIsRenaming] = useState(false);
     const archiving = useAction(setTagArchived);
-    const renaming = useAction(renameTag, {
-        inline: true,
-        onDone: () => setIsRenaming(false),
-    });
-
-    function startRenaming() {
-        renaming.reset();
-        setIsRenaming(true);
-    }
 
     return (
         <RowContent
@@ -45,7 +32,7 @@ export function TagRow({ tag }: Props) {
                         size={22}
                         color={colors.textSoft}
                         label={`Rename ${name}`}
-                        onPress={startRenaming}
+                        onPress={onRename}
                     />
                 )}
                 <IconButton
@@ -56,18 +43,6 @@ export function TagRow({ tag }: Props) {
                     onPress={() => archiving.run({ id, archived: !archived })}
                 />
             </View>
-            {isRenaming && (
-                <NameDialog
-                    label="Tag name"
-                    limit={TAG_NAME_LIMIT}
-                    title="Rename tag"
-                    confirmLabel="Rename"
-                    initial={name}
-                    problem={renaming.problem}
-                    onConfirm={typed => renaming.run({ id, typed })}
-                    onClose={() => setIsRenaming(false)}
-                />
-            )}
         </RowContent>
     );
 }
