@@ -89,7 +89,7 @@ test("a note that ends in a semicolon does not cost the rows below it", () => {
 test.each([
     ["no quote in its first rows", '2024-03-14,5,Plain\n2024-03-15,2,"A, b"'],
     ["a comma in each date", '"March 14, 2024",5,A\n"15 March, 2024",2,"B, c"'],
-    ["a note that looks like a row", '2024-03-14,5,"Was\n2023-03-14,2,Low"'],
+    ["a note of several lines", '2024-03-14,5,"To do\n\n1. Soup, then; tea"'],
     ["a semicolon at its very end", '2024-03-14,5,"A; b"\n2024-03-15,2,"C;"'],
     ["short and long rows", '2024-03-14,"5"\n2024-03-15,2,A, b; c\n\nTotal,7'],
 ])("reads such a table with %s", (_, rows) => {
@@ -107,6 +107,11 @@ test("names the row whose quotes can't be put back", () => {
     expect(() => cellsIn(resave(clean, "LibreOffice"))).toThrow(
         /one column.* row 3/
     );
+});
+
+test("refuses a note with a line that may be a row", () => {
+    const clean = 'date,mood,note\n2024-03-14,5,"Was\n2023-03-14,2,Low"';
+    expect(() => cellsIn(resave(clean))).toThrow(/one column.* row 2/);
 });
 
 test("plain notes come back exactly from Excel, whatever they end in", () => {

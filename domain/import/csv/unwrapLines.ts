@@ -10,9 +10,9 @@ import { follow, ROW_START } from "./strictCsv";
 type Wrapped = MissplitTable & { header: Header };
 
 /** "March 14, 2024" is not one: its comma is a sign of lost quotes. */
-const WHOLE_DATE_FIRST = /^\d[^,;]*[,;]\S/;
+const WHOLE_DATE_FIRST = /^"?\d[^,;"]{2,}\d"?[,;]\S/;
 
-/** The spreadsheet's rows, without the empty cells that pad them. */
+/** A spreadsheet pads each row with empty cells, to the width of the widest. */
 const unpadded = (row: string[]) =>
     row.slice(0, row.findLastIndex(Boolean) + 1);
 
@@ -48,6 +48,8 @@ function countIntact(rows: string[][], start: number, table: Wrapped): number {
         const cells = rows[at] ?? [];
         if (cells.some(cell => wasQuoted(cell, table))) break;
         const line = cells.join(splitAt);
+        // Inside a note, a line like a row may well be one.
+        if (at > start && WHOLE_DATE_FIRST.test(line)) break;
         // Rows may be short or long, where no lost quote can have made them so.
         const isBare = at === start && !line.includes('"');
         const mayBeShort = isBare || (at === start && cells.length === 1);
