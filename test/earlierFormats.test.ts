@@ -1,14 +1,40 @@
+import Sqlite from "better-sqlite3";
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { obtainRecoveryCode } from "../actions/backup/obtainRecoveryCode";
+import { z } from "zod";
+import { checkInDraft } from "../actions/checkIn/saveCheckIn";
 import { openImport, unlockImport } from "../actions/import/openImport";
 import { previewImport } from "../actions/import/previewImport";
 import { runImport } from "../actions/import/runImport";
+import { supportDraft } from "../actions/pro/writeToSupport";
+import { findNewReport } from "../actions/reports/newReport";
+import { aiConsent } from "../database/repositories/aiConsent";
+import {
+    backupOfferAnswered,
+    lastBackupDay,
+    recoveryCode,
+} from "../database/repositories/backupState";
+import { listCelebrations } from "../database/repositories/celebrations";
+import {
+    messageDraftOf,
+    ticketOf,
+} from "../database/repositories/conversations";
+import { healthProgress } from "../database/repositories/healthProgress";
+import { shownHeadlines } from "../database/repositories/insights";
+import { journalDraft } from "../database/repositories/journalDrafts";
+import { listBacklog } from "../database/repositories/memoryBacklog";
+import { readQuotaUsed } from "../database/repositories/quota";
 import { readSettings } from "../database/repositories/settings";
-import { ENTITY_NAMES } from "../domain/archive/entities";
+import {
+    groundingDraft,
+    lastBreathingChoice,
+} from "../database/repositories/toolSessions";
+import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../domain/archive/entities";
 import { FORMAT_VERSION } from "../domain/archive/format";
+import { DEFAULT_SETTINGS } from "../domain/entities/settings";
 import { NO_ANSWERS } from "../domain/import/diary";
+import { IMPORTED_NAMES } from "../domain/import/importedEntities";
 import { testContext } from "./builders/context";
 import { aPickedFile, importInto, recordsIn } from "./builders/importing";
 import { nodeCipher } from "./fakes/nodeCipher";
@@ -18,43 +44,141 @@ const VERSIONS = Array.from(
     (_, index) => index + 1
 );
 
+const STORED_VALUES = [
+    aiConsent,
+    backupOfferAnswered,
+    checkInDraft,
+    groundingDraft,
+    healthProgress,
+    journalDraft("entry"),
+    lastBackupDay,
+    lastBreathingChoice,
+    { key: "memoryBacklog", read: listBacklog },
+    messageDraftOf(null),
+    messageDraftOf("conversation"),
+    recoveryCode,
+    shownHeadlines,
+    supportDraft,
+    ticketOf("conversation"),
+];
+
 const scratch = mkdtempSync(path.join(tmpdir(), "moonpond-"));
 afterAll(() => rmSync(scratch, { recursive: true }));
 
-describe.each(VERSIONS)("what format %d wrote opens whole", version => {
+function filesOf(version) {
     const pathOf = name =>
         path.join(__dirname, `fixtures/format-${version}`, name);
     const read = name => readFileSync(pathOf(name));
+    return { pathOf, read, file: JSON.parse(read("journal.json")) };
+}
 
-    const code = read("recovery-code.txt").toString().trim();
-    const { Settings, ...file } = JSON.parse(read("journal.json"));
-    const records = Object.fromEntries(
-        Object.entries(file).filter(([key]) => ENTITY_NAMES.includes(key))
-    );
+/** Each table's rows, as they were before any later migration. */
+function tablesIn(databasePath) {
+    const sqlite = new Sqlite(databasePath, { readonly: true });
+    const tables = sqlite
+        .prepare("select name from sqlite_schema where type = 'table'")
+        .pluck()
+        .all()
+        .map(name => [name, sqlite.prepare(`select * from ${name}`).all()]);
+    sqlite.close();
+    return Object.fromEntries(tables);
+}
 
-    test("its files hold some of every entity", () => {
-        expect(Object.keys(records).length).toBeGreaterThanOrEqual(10);
-        expect(
-            Object.keys(records).filter(name => records[name].length === 0)
-        ).toEqual([]);
+describe("the files kept of today's format use", () => {
+    const { pathOf, file } = filesOf(FORMAT_VERSION);
+
+    test("every table", () => {
+        const tables = Object.entries(tablesIn(pathOf("journal.db")));
+        expect(tables.length).toBeGreaterThan(ENTITY_NAMES.length);
+        expect(tables.filter(([, rows]) => rows.length === 0)).toEqual([]);
     });
 
-    test("its database", async () => {
-        const copy = path.join(scratch, `${version}.db`);
-        copyFileSync(pathOf("journal.db"), copy);
-        const phone = await testContext(file.exportedAt, copy);
+    test("every setting", () => {
+        for (const [field, value] of Object.entries(DEFAULT_SETTINGS))
+            expect([value, undefined]).not.toContain(file.Settings[0][field]);
+    });
 
-        expect(await recordsIn(phone)).toMatchObject(records);
-        expect([await readSettings(phone.db)]).toMatchObject(Settings);
-        expect(await obtainRecoveryCode(phone)).toMatchObject({ code });
-        await phone.db.close();
+    test.each(IMPORTED_NAMES)(
+        "every field of %s, in each of its states",
+        name => {
+            const unused = Object.entries(ENTITY_SCHEMAS[name].shape).filter(
+                ([field, schema]) => {
+                    const values = file[name].map(record => record[field]);
+                    const states =
+                        schema instanceof z.ZodEnum
+                            ? schema.options
+                            : [null, true, false].filter(
+                                  state => schema.safeParse(state).success
+                              );
+                    return (
+                        !values.some(Boolean) ||
+                        !states.every(state => values.includes(state))
+                    );
+                }
+            );
+            expect(unused.map(([field]) => field)).toEqual([]);
+        }
+    );
+});
+
+describe.each(VERSIONS)("what format %d wrote opens whole", version => {
+    const { pathOf, read, file } = filesOf(version);
+    const code = read("recovery-code.txt").toString().trim();
+    const records = Object.fromEntries(
+        Object.entries(file).filter(([key]) => IMPORTED_NAMES.includes(key))
+    );
+    /** No reply reaches another phone, so there a message under way has failed. */
+    const onAnotherPhone = {
+        ...records,
+        Message: records.Message.map(message =>
+            message.status === "sending"
+                ? { ...message, status: "failed" }
+                : message
+        ),
+    };
+
+    describe("its database", () => {
+        const tables = tablesIn(pathOf("journal.db"));
+        let phone;
+        beforeAll(async () => {
+            const copy = path.join(scratch, `${version}.db`);
+            copyFileSync(pathOf("journal.db"), copy);
+            phone = await testContext(file.exportedAt, copy);
+        });
+        afterAll(() => phone.db.close());
+
+        test("has every record and setting", async () => {
+            expect(await recordsIn(phone)).toMatchObject(records);
+            expect([await readSettings(phone.db)]).toMatchObject(file.Settings);
+        });
+
+        test.each(STORED_VALUES)("has its $key", async stored => {
+            const { value } = [...tables.app_state, ...tables.drafts].find(
+                ({ key }) => key === stored.key
+            );
+            expect([await stored.read(phone.db)]).toMatchObject([
+                JSON.parse(value),
+            ]);
+        });
+
+        test("knows what was used, celebrated and seen", async () => {
+            for (const { kind, period, used } of tables.quota_used)
+                expect(await readQuotaUsed(phone.db, kind, period)).toBe(used);
+            expect(await listCelebrations(phone.db)).toEqual(
+                tables.celebrations.map(row => ({
+                    days: row.days,
+                    localDate: row.local_date,
+                }))
+            );
+            expect(await findNewReport(phone.db)).toBeNull();
+        });
     });
 
     test("its JSON", async () => {
         const phone = await testContext(file.exportedAt);
         await importInto(phone, read("journal.json"));
 
-        expect(await recordsIn(phone)).toMatchObject(records);
+        expect(await recordsIn(phone)).toMatchObject(onAnotherPhone);
     });
 
     test("its backup", async () => {
@@ -69,23 +193,22 @@ describe.each(VERSIONS)("what format %d wrote opens whole", version => {
         const source = await unlockImport(phone, locked, code);
         await runImport(phone, await previewImport(phone, source, NO_ANSWERS));
 
-        expect(await recordsIn(phone)).toMatchObject(records);
+        expect(await recordsIn(phone)).toMatchObject(onAnotherPhone);
     });
 
-    test("the check-ins of its zip", async () => {
+    test("the check-ins of its zip, with their tags", async () => {
+        const withTagNames = ({ MoodEntry, ActivityTag }) =>
+            MoodEntry.map(({ tagIds, ...checkIn }) => ({
+                ...checkIn,
+                tags: tagIds.map(
+                    id => ActivityTag.find(tag => tag.id === id).name
+                ),
+            }));
         const phone = await testContext(file.exportedAt);
         await importInto(phone, read("journal.zip"));
 
-        expect((await recordsIn(phone)).MoodEntry).toMatchObject(
-            records.MoodEntry.map(
-                ({ localDate, localTime, mood, intensity, note }) => ({
-                    localDate,
-                    localTime,
-                    mood,
-                    intensity,
-                    note,
-                })
-            )
+        expect(withTagNames(await recordsIn(phone))).toMatchObject(
+            withTagNames(records)
         );
     });
 });

@@ -5,26 +5,25 @@ import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
 import { shareBackup } from "../../actions/backup/shareBackup";
 import { buildExport } from "../../actions/export/buildExport";
 import { FORMAT_VERSION } from "../../domain/archive/format";
-import { toLocalDate } from "../../domain/dates/localDate";
 import { EVERYTHING } from "../../domain/export/scope";
 import { testContext } from "../../test/builders/context";
-import { storeRecords } from "../../test/builders/records";
-import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
 import { fakeFiles } from "../../test/fakes/fakeFiles";
 import { nodeCipher } from "../../test/fakes/nodeCipher";
-import { seedSample } from "../sample/seedSample";
+import { FULL_JOURNAL_DAY, writeFullJournal } from "./fullJournal";
 
 async function keepFormat(folder: string) {
     // Fails if the folder exists: a released format's files are never remade.
     mkdirSync(folder);
     const context = {
-        ...(await testContext("2027-02-18T21:04", `${folder}/journal.db`)),
+        ...(await testContext(
+            `${FULL_JOURNAL_DAY}T21:04`,
+            `${folder}/journal.db`
+        )),
         files: fakeFiles(),
         cipher: nodeCipher,
     };
-    const { db, clock, files } = context;
-    await seedSample(db, "month", toLocalDate(clock.now()));
-    await storeRecords(db, { ...SMALL_JOURNAL, CoachMemory: [] });
+    const { db, files } = context;
+    await writeFullJournal(context);
 
     const { code } = await obtainRecoveryCode(context);
     await adoptRecoveryCode(context, code);
