@@ -4,19 +4,19 @@ import { Cover } from "../components/common/screen/Cover";
 import { ToastHost } from "../components/common/toast/ToastHost";
 import { DatabaseContext, StartOverContext } from "../hooks/app/contexts";
 import { UnopenedScreen } from "../screens/gates/UnopenedScreen";
-import { useOpenJournal } from "./useOpenJournal";
+import { useOpenDatabase } from "./useOpenDatabase";
 
 type Props = { children: ReactNode };
 
 export function DatabaseGate({ children }: Props) {
-    const { journal, retry, startOver } = useOpenJournal();
+    const { state, retry, startOver } = useOpenDatabase();
 
-    if (journal.status === "opening") return <Cover />;
-    if (journal.status === "failed") {
+    if (state.status === "opening") return <Cover />;
+    if (state.status === "failed") {
         return (
             <>
                 <UnopenedScreen
-                    error={journal.error}
+                    error={state.error}
                     onRetry={retry}
                     onStartOver={startOver}
                 />
@@ -25,9 +25,9 @@ export function DatabaseGate({ children }: Props) {
         );
     }
     return (
-        <DatabaseContext value={journal.db}>
+        <DatabaseContext value={state.db}>
             <StartOverContext value={startOver}>
-                <QueryClientProvider client={journal.cache}>
+                <QueryClientProvider client={state.cache}>
                     {children}
                 </QueryClientProvider>
             </StartOverContext>

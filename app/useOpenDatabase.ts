@@ -10,7 +10,7 @@ import { settingsQuery } from "../hooks/records/useSettings";
 import type { Services } from "../services/services";
 import { resetUiStores } from "../stores/createUiStore";
 
-type Journal =
+type State =
     | { status: "opening" }
     | { status: "failed"; error: unknown }
     | { status: "open"; db: Database; cache: QueryClient };
@@ -19,7 +19,7 @@ async function open({
     databaseFile,
     clock,
     secrets,
-}: Services): Promise<Journal> {
+}: Services): Promise<State> {
     let db: Database | undefined;
     try {
         db = await openDatabase(databaseFile, clock);
@@ -35,27 +35,27 @@ async function open({
     }
 }
 
-export function useOpenJournal() {
+export function useOpenDatabase() {
     const services = useServices();
-    const [journal, setJournal] = useState<Journal>({ status: "opening" });
+    const [state, setState] = useState<State>({ status: "opening" });
 
     useEffect(() => {
-        void open(services).then(setJournal);
+        void open(services).then(setState);
         // No export outlives a launch. If this fails, the next launch tries again.
         services.files.clear().catch(() => {});
     }, [services]);
 
     async function retry() {
-        setJournal({ status: "opening" });
-        setJournal(await open(services));
+        setState({ status: "opening" });
+        setState(await open(services));
     }
 
     const startOver = useCallback(async () => {
-        setJournal({ status: "opening" });
+        setState({ status: "opening" });
         try {
-            if (journal.status === "open") {
-                await journal.db.close();
-                journal.cache.clear();
+            if (state.status === "open") {
+                await state.db.close();
+                state.cache.clear();
             }
             await services.reminders.cancel();
             await services.databaseFile.erase();
@@ -65,8 +65,8 @@ export function useOpenJournal() {
                 tone: "problem",
             });
         }
-        setJournal(await open(services));
-    }, [journal, services]);
+        setState(await open(services));
+    }, [state, services]);
 
-    return { journal, retry, startOver };
+    return { state, retry, startOver };
 }
