@@ -99,7 +99,16 @@ export function settleDiary(diary: Diary, answers: ImportAnswers) {
     const checkIns: DiaryCheckIn[] = [];
     const skipped: Skipped[] = [];
     const ownIds = new Set<string>();
-    for (const { source, date, mood: written, ...rest } of diary.rows) {
+    for (const row of diary.rows) {
+        const {
+            source,
+            date,
+            localTime,
+            mood: written,
+            intensity,
+            tags,
+            note,
+        } = row;
         const localDate = date[order];
         const mood =
             written && typeof written !== "string"
@@ -109,9 +118,17 @@ export function settleDiary(diary: Diary, answers: ImportAnswers) {
         else if (!mood) skipped.push({ ...source, reason: "no-mood" });
         else {
             // A row that was copied in a spreadsheet is a check-in of its own.
-            const own = rest.own && ownIds.has(rest.own.id) ? null : rest.own;
+            const own = row.own && ownIds.has(row.own.id) ? null : row.own;
             if (own) ownIds.add(own.id);
-            checkIns.push({ ...rest, localDate, mood, own });
+            checkIns.push({
+                localDate,
+                localTime,
+                mood,
+                intensity,
+                tags,
+                note,
+                own,
+            });
         }
     }
     return { checkIns, skipped };
