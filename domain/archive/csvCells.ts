@@ -21,16 +21,12 @@ export function unescapeText(cell: string): string {
     return cell.startsWith("'") && needsEscape(cell) ? cell.slice(1) : cell;
 }
 
-const LIST_SEPARATOR = " | ";
-
 /** Several values in one cell. A bar inside a value is written `\|`. */
 export function joinList(values: readonly string[]): string {
-    return values
-        .map(value => value.replace(/\|/g, "\\|"))
-        .join(LIST_SEPARATOR);
+    return values.map(value => value.replace(/\|/g, "\\|")).join(" | ");
 }
 
 export function splitList(cell: string): string[] {
     if (cell === "") return [];
-    return cell.split(LIST_SEPARATOR).map(value => value.replace(/\\\|/g, "|"));
+    return cell.split(/\s\|\s/).map(value => value.replace(/\\\|/g, "|"));
 }

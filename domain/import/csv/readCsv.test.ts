@@ -402,6 +402,14 @@ describe("tags", () => {
         expect(tags).toEqual(["work", "tea", "rain"]);
     });
 
+    test("any kind of space may stand beside the bars of our own list", async () => {
+        const [tags] = await column("tags", [
+            "localDate,mood,tagNames",
+            "2024-03-14,good,tea\u00a0|\u00a0this \\| that",
+        ]);
+        expect(tags).toEqual(["tea", "this | that"]);
+    });
+
     test("a comma in one of Daylio's tags stays", async () => {
         const [tags] = await column("tags", [
             DAYLIO,
