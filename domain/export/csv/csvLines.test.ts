@@ -49,6 +49,12 @@ test("numbers stay bare, also below zero, and a missing value is empty", () => {
     );
 });
 
+test("no decimal can pass for a number of thousands", () => {
+    expect(csvLines([[3.125, -0.375, 3.25, 3.6667]])).toBe(
+        "3.1250,-0.3750,3.25,3.6667\r\n"
+    );
+});
+
 test("a NUL is replaced, so that no reader stops at it", () => {
     expect(readBack(["a\0b"])).toEqual(["a\uFFFDb"]);
 });

@@ -6,7 +6,15 @@ export const LINE_END = "\r\n";
 /** Without it Excel reads UTF-8 as the computer's own code page. */
 export const BYTE_ORDER_MARK = "\uFEFF";
 
+/** Where a point groups thousands, 3.125 would be read as 3125. 3.1250 is not. */
+function toNumberCell(value: number) {
+    const isMistakable =
+        !Number.isInteger(value) && /\.\d{3}$/.test(`${value}`);
+    return isMistakable ? { toString: () => `${value}0` } : value;
+}
+
 function toCell(value: unknown): unknown {
+    if (typeof value === "number") return toNumberCell(value);
     if (Array.isArray(value)) return toCell(joinList(value));
     // pandas silently drops whatever follows a NUL.
     if (typeof value === "string")

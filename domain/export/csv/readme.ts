@@ -6,6 +6,7 @@ const READING_THE_TABLES = [
     "Reading the tables",
     "- They are UTF-8, with commas between cells and a point in decimals. If a",
     "  table opens as one column in Excel, open it with Data > From Text/CSV.",
+    "  If your decimals take a comma, choose English as the file's locale.",
     "- localDate and localTime are what the phone's clock showed. Other times",
     "  are UTC.",
     "- Mood runs from 1 (awful) to 5 (great). Intensity runs from 1 to 5.",
