@@ -3,6 +3,7 @@ import { useState } from "react";
 import { fetchJournalInsight } from "../../actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "../../domain/entities/journalEntry";
 import { entryText } from "../../domain/journal/entryText";
+import { assessRisk } from "../../domain/risk/assessRisk";
 import { useAction } from "../app/useAction";
 import { useAnnounce } from "../app/useAnnounce";
 import { useAiConsent } from "../coach/useAiConsent";
@@ -14,14 +15,20 @@ export function useEntryInsight() {
     const opensCrisisCard = useCrisisCheck();
     const [isReady, setIsReady] = useState(false);
     useAnnounce(isReady ? "Your insight is ready" : null);
-    const fetching = useAction(fetchJournalInsight, {
-        inline: true,
-        failure: "That didn't work.",
-        onDone({ needsHelp }) {
-            if (needsHelp) navigation.navigate("Crisis");
-            else setIsReady(true);
-        },
-    });
+    const fetching = useAction(
+        (context, entry: JournalEntry) =>
+            fetchJournalInsight(context, entry.id),
+        {
+            inline: true,
+            failure: "That didn't work.",
+            onDone({ needsHelp }, entry) {
+                const hasSeenCard =
+                    assessRisk(entryText(entry)).level === "crisis";
+                if (needsHelp && !hasSeenCard) navigation.navigate("Crisis");
+                else setIsReady(true);
+            },
+        }
+    );
 
     return {
         consentRequest: consent.request,
@@ -30,7 +37,7 @@ export function useEntryInsight() {
         ask(entry: JournalEntry) {
             setIsReady(false);
             if (!opensCrisisCard(entryText(entry)))
-                consent.ask(() => fetching.run(entry.id));
+                consent.ask(() => fetching.run(entry));
         },
     };
 }

@@ -179,6 +179,18 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await expect(card).toBeVisible();
 });
 
+test("a false alarm before an insight costs one tap", async ({ app }) => {
+    await app.open();
+    await startWriting(app, "That meeting was so dull I want to die.");
+    await app.tap("Get insight");
+    await app.tap("Close");
+    await app.tap("Get insight");
+    await app.tap(AGREE);
+    await expect(app.heading("Insight, made by AI")).toBeVisible();
+    await app.tap("Back");
+    await expect(app.button("Write")).toBeVisible();
+});
+
 test("over the limit, help comes before the Paywall and the draft waits for Monday", async ({
     app,
 }) => {
