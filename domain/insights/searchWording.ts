@@ -62,7 +62,7 @@ export function describeLocked({
     if (dayCount < RULES.minDays)
         return {
             title: progressOf(dayCount),
-            message: `Patterns need ${daysToGo(dayCount)}, with or without Pro. Until then, it shows ${charts}.`,
+            message: `Pro shows ${charts} now, and looks for patterns after ${daysToGo(dayCount)}.`,
         };
     if (headlines.length > 0)
         return {
