@@ -3,7 +3,6 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { z } from "zod";
-import { checkInDraft } from "../actions/checkIn/saveCheckIn";
 import { openImport, unlockImport } from "../actions/import/openImport";
 import { previewImport } from "../actions/import/previewImport";
 import { runImport } from "../actions/import/runImport";
@@ -15,6 +14,7 @@ import {
     lastBackupDay,
     recoveryCode,
 } from "../database/repositories/backupState";
+import { checkInDraft } from "../database/repositories/checkInDrafts";
 import { listCelebrations } from "../database/repositories/celebrations";
 import {
     messageDraftOf,
@@ -47,7 +47,7 @@ const VERSIONS = Array.from(
 const STORED_VALUES = [
     aiConsent,
     backupOfferAnswered,
-    checkInDraft,
+    checkInDraft("unsaved"),
     groundingDraft,
     healthProgress,
     journalDraft("entry"),

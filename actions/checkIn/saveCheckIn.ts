@@ -1,18 +1,13 @@
+import { checkInDraft } from "../../database/repositories/checkInDrafts";
 import {
     findCheckIn,
     putCheckIn,
 } from "../../database/repositories/moodEntries";
-import { draftValue } from "../../database/repositories/storedValue";
-import {
-    checkInDraftSchema,
-    type CheckInForm,
-} from "../../domain/checkIn/checkInForm";
+import type { CheckInForm } from "../../domain/checkIn/checkInForm";
 import { toLocalDate } from "../../domain/dates/localDate";
 import { Refusal } from "../../domain/errors/Refusal";
 import { scoreOf } from "../../domain/mood/moodScale";
 import type { Context } from "../context";
-
-export const checkInDraft = draftValue("checkIn", checkInDraftSchema);
 
 /** Adds the check-in or, if its id is known, changes it. */
 export function saveCheckIn(
@@ -38,6 +33,6 @@ export function saveCheckIn(
             createdAt: saved?.createdAt ?? now.toISOString(),
             updatedAt: now.toISOString(),
         });
-        if (!saved) await checkInDraft.clear(tx);
+        await checkInDraft(form.id).clear(tx);
     });
 }

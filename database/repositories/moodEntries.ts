@@ -17,6 +17,7 @@ import type { Queries } from "../database";
 import type { Page } from "../page";
 import { moodEntries } from "../schema/records";
 import { hasWords } from "../textSearch";
+import { checkInDraft } from "./checkInDrafts";
 
 const { id, localDate, localTime, createdAt, mood, moodScore, note, tagIds } =
     moodEntries;
@@ -167,9 +168,10 @@ export async function putCheckIn(
         .onConflictDoUpdate({ target: id, set: checkIn });
 }
 
-export async function deleteCheckIn(
-    db: Queries,
-    checkInId: string
-): Promise<void> {
-    await db.delete(moodEntries).where(eq(id, checkInId));
+/** Its unsaved changes go with it. */
+export function deleteCheckIn(db: Queries, checkInId: string): Promise<void> {
+    return db.transaction(async tx => {
+        await tx.delete(moodEntries).where(eq(id, checkInId));
+        await checkInDraft(checkInId).clear(tx);
+    });
 }

@@ -1,4 +1,3 @@
-import { checkInDraft } from "../../actions/checkIn/saveCheckIn";
 import { supportDraft } from "../../actions/pro/writeToSupport";
 import { markReportSeen } from "../../actions/reports/newReport";
 import { refreshWeeklyReports } from "../../actions/reports/refreshWeeklyReports";
@@ -9,6 +8,7 @@ import {
     backupOfferAnswered,
     lastBackupDay,
 } from "../../database/repositories/backupState";
+import { checkInDraft } from "../../database/repositories/checkInDrafts";
 import {
     messageDraftOf,
     ticketOf,
@@ -98,7 +98,9 @@ const RARE_RECORDS = {
 } satisfies Partial<Records>;
 
 async function writeDrafts(db: Database) {
-    await checkInDraft.write(db, {
+    await checkInDraft("unsaved").write(db, {
+        localDate: FULL_JOURNAL_DAY,
+        localTime: "20:30",
         mood: "low",
         intensity: 2,
         tagIds: ["choir"],

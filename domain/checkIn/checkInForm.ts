@@ -44,9 +44,9 @@ export function checkInFormSchema(noteLimit = Infinity) {
 
 export type CheckInForm = z.infer<ReturnType<typeof checkInFormSchema>>;
 
-/** What is kept of an unsaved check-in. Not its day, which a later one must not inherit. */
+/** What is kept of an unsaved form. */
 export const checkInDraftSchema = checkInFormSchema()
-    .pick({ mood: true, intensity: true, tagIds: true })
+    .omit({ id: true })
     .partial({ mood: true })
     .extend({ note: z.string() });
 
@@ -78,4 +78,20 @@ export function eveningBefore(
     return isSmallHours
         ? { localDate: addDays(today, -1), localTime: "23:59" }
         : null;
+}
+
+/** A form for now, or for this time of day on `date`. The small hours count as a day's end. */
+export function blankCheckIn(now: Date, date?: LocalDate): CheckInDraft {
+    const present = momentOf(now);
+    const today = present.localDate;
+    const localDate = date ?? today;
+    const { localTime } =
+        (localDate !== today && eveningBefore(present, today)) || present;
+    return {
+        localDate,
+        localTime,
+        intensity: STARTING_INTENSITY,
+        tagIds: [],
+        note: "",
+    };
 }

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useForm } from "react-hook-form";
 import { saveCheckIn } from "../../actions/checkIn/saveCheckIn";
+import { checkInDraft } from "../../database/repositories/checkInDrafts";
 import {
     type CheckInDraft,
     type CheckInForm,
@@ -10,6 +11,7 @@ import {
     momentOf,
     noteLimitFor,
 } from "../../domain/checkIn/checkInForm";
+import type { LocalDate } from "../../domain/dates/localDate";
 import type { MoodEntry } from "../../domain/entities/moodEntry";
 import { useServices } from "../app/contexts";
 import { useAction } from "../app/useAction";
@@ -17,6 +19,7 @@ import { useOnAppState } from "../app/useForeground";
 import { useLeaveGuard } from "../app/useLeaveGuard";
 import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
 import { useCelebration } from "../home/useCelebration";
+import { useKeepDraft } from "../records/useDraft";
 
 export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;
@@ -24,19 +27,25 @@ export type CheckInFormOptions = {
     saved?: MoodEntry;
     /** No day was asked for, so the form follows the clock until it is begun. */
     isForNow?: boolean;
-    keepDraft?: (draft: CheckInDraft | null) => unknown;
+    /** It starts from a draft. */
+    isRestored: boolean;
+    /** Another day, whose check-in was begun and never saved. */
+    unfinishedDay?: LocalDate;
 };
 
 export function useCheckInForm({
     initial,
     saved,
     isForNow,
-    keepDraft,
+    isRestored,
 }: CheckInFormOptions) {
     const navigation = useNavigation();
     const { clock } = useServices();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
+    const keepDraft = useKeepDraft(
+        useMemo(() => checkInDraft(initial.id), [initial.id])
+    );
     const noteLimit = noteLimitFor(saved ?? null);
     const { control, formState, handleSubmit, reset, subscribe } =
         useForm<CheckInForm>({
@@ -46,9 +55,8 @@ export function useCheckInForm({
 
     const { isDirty, dirtyFields } = formState;
     const guard = useLeaveGuard(
-        saved
-            ? isDirty
-            : Boolean(dirtyFields.note || dirtyFields.tagIds || initial.note)
+        isRestored ||
+            (saved ? isDirty : Boolean(dirtyFields.note || dirtyFields.tagIds))
     );
 
     useOnAppState("active", () => {
@@ -56,19 +64,21 @@ export function useCheckInForm({
             reset({ ...initial, ...momentOf(clock.now()) });
     });
 
+    const savedNote = saved?.note?.trim() ?? "";
     useEffect(
         () =>
             subscribe({
                 formState: { values: true },
                 callback: ({ values, name }) =>
-                    name && keepDraft?.(values.note.trim() ? values : null),
+                    name &&
+                    keepDraft(values.note.trim() === savedNote ? null : values),
             }),
-        [keepDraft, subscribe]
+        [keepDraft, savedNote, subscribe]
     );
 
     function afterSaving(form: CheckInForm) {
         // A keystroke's draft can reach a busy database after the save.
-        keepDraft?.(null);
+        keepDraft(null);
         guard.lift();
         const risk = leave(form.note === saved?.note ? "" : form.note);
         if (risk === "none") celebration.considerAfter(form.mood);
@@ -94,7 +104,7 @@ export function useCheckInForm({
         isAskingToLeave: guard.isAsking,
         stay: guard.stay,
         discard() {
-            keepDraft?.(null);
+            keepDraft(null);
             guard.leave();
         },
     };

@@ -1,5 +1,4 @@
 import {
-    findCheckIn,
     listCheckIns,
     listDayMoods,
 } from "../../database/repositories/moodEntries";
@@ -22,17 +21,5 @@ export function useDayMoods(range: DateRange) {
         key: ["dayMoods", range],
         from: [moodEntries],
         read: db => listDayMoods(db, range),
-    });
-}
-
-export function useCheckIn(id: string) {
-    return useRecords({
-        key: ["checkIn", id],
-        from: [moodEntries],
-        async read(db) {
-            const checkIn = await findCheckIn(db, id);
-            if (!checkIn) throw new Error("No such check-in");
-            return checkIn;
-        },
     });
 }

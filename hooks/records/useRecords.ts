@@ -6,6 +6,7 @@ import {
     useQueryClient,
 } from "@tanstack/react-query";
 import type { Table } from "drizzle-orm";
+import { useId } from "react";
 import type { Database } from "../../database/database";
 import type { Page } from "../../database/page";
 import { useDatabase } from "../app/contexts";
@@ -38,6 +39,19 @@ export function useRecords<Data>({
     return useQuery<Data>({
         ...toQueryOptions(options),
         queryFn: () => read(db),
+    });
+}
+
+/** What a form starts from: read afresh for this screen, and not again while it is open. */
+export function useReadOnce<Data>(
+    key: string,
+    read: (db: Database) => Promise<Data>
+) {
+    const db = useDatabase();
+    return useQuery({
+        queryKey: ["once", key, useId()],
+        queryFn: () => read(db),
+        gcTime: 0,
     });
 }
 

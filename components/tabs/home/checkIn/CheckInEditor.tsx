@@ -4,7 +4,6 @@ import {
     useCheckInForm,
 } from "../../../../hooks/checkIn/useCheckInForm";
 import { Button } from "../../../common/buttons/Button";
-import { Notice } from "../../../common/card/Notice";
 import { Field } from "../../../common/field/Field";
 import { PageHeader } from "../../../common/header/PageHeader";
 import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
@@ -13,6 +12,7 @@ import { Problem } from "../../../common/text/Problem";
 import { Text } from "../../../common/text/Text";
 import { TagPicker } from "../tags/TagPicker";
 import { CheckInHeading } from "./CheckInHeading";
+import { DraftNotice } from "./DraftNotice";
 import { IntensityCard } from "./IntensityCard";
 import { MoodPicker } from "./MoodPicker";
 
@@ -40,12 +40,7 @@ export function CheckInEditor(options: CheckInFormOptions) {
             }
         >
             <CheckInHeading control={control} isNew={isNew} />
-            {isNew && options.initial.note !== "" && (
-                <Notice
-                    icon="history"
-                    message="The note you hadn't saved is back below."
-                />
-            )}
+            <DraftNotice {...options} />
             <Controller
                 control={control}
                 name="mood"

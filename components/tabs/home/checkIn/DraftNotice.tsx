@@ -1,0 +1,36 @@
+import { colors } from "../../../../constants/colors";
+import { formatDate } from "../../../../domain/dates/format";
+import { useOpenInPlace } from "../../../../hooks/app/useOpenInPlace";
+import type { CheckInFormOptions } from "../../../../hooks/checkIn/useCheckInForm";
+import { Notice } from "../../../common/card/Notice";
+
+export function DraftNotice({
+    saved,
+    isRestored,
+    unfinishedDay,
+}: CheckInFormOptions) {
+    const openInPlace = useOpenInPlace();
+    if (isRestored)
+        return (
+            <Notice
+                icon="history"
+                message={
+                    saved
+                        ? "The changes you hadn't saved are back below."
+                        : "The note you hadn't saved is back below."
+                }
+            />
+        );
+    if (!unfinishedDay) return null;
+    return (
+        <Notice
+            icon="history"
+            color={colors.moon}
+            message={`You began a check-in for ${formatDate(unfinishedDay, "long")}.`}
+            action={{
+                label: "Finish that one",
+                onPress: () => openInPlace("CheckIn", { date: unfinishedDay }),
+            }}
+        />
+    );
+}

@@ -1,0 +1,18 @@
+import { checkInDraft } from "../../database/repositories/checkInDrafts";
+import { findCheckIn } from "../../database/repositories/moodEntries";
+import { useReadOnce } from "../records/useRecords";
+import type { CheckInFormOptions } from "./useCheckInForm";
+
+/** How the form starts: as it was saved, or with the changes that were not. */
+export function useCheckInToEdit(id: string) {
+    return useReadOnce<CheckInFormOptions>(`checkIn:${id}`, async db => {
+        const saved = await findCheckIn(db, id);
+        if (!saved) throw new Error("No such check-in");
+        const draft = await checkInDraft(id).read(db);
+        return {
+            initial: { ...saved, note: saved.note ?? "", ...draft },
+            isRestored: draft !== null,
+            saved,
+        };
+    });
+}

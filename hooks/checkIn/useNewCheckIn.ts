@@ -1,0 +1,23 @@
+import { listCheckInDrafts } from "../../database/repositories/checkInDrafts";
+import { blankCheckIn } from "../../domain/checkIn/checkInForm";
+import type { Routes } from "../../navigation/routes";
+import { useServices } from "../app/contexts";
+import { useReadOnce } from "../records/useRecords";
+import type { CheckInFormOptions } from "./useCheckInForm";
+
+/** How the form starts. A draft of the same day is resumed; another day's is only offered. */
+export function useNewCheckIn({ mood, date }: Routes["CheckIn"] = {}) {
+    const { clock, ids } = useServices();
+    return useReadOnce<CheckInFormOptions>("newCheckIn", async db => {
+        const blank = { ...blankCheckIn(clock.now(), date), id: ids.next() };
+        const drafts = (await listCheckInDrafts(db)).filter(each => each.isNew);
+        const draft = drafts.find(each => each.localDate === blank.localDate);
+        const feltNow = mood && { mood, localTime: blank.localTime };
+        return {
+            initial: { ...(draft ?? blank), ...feltNow },
+            isRestored: draft !== undefined,
+            isForNow: !draft && !date,
+            unfinishedDay: draft ? undefined : drafts[0]?.localDate,
+        };
+    });
+}
