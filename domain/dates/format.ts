@@ -35,6 +35,13 @@ export function formatDate(
     return dayjs(date).format(DATE_STYLES[style]);
 }
 
+const DAY_AND_MONTH = /\b\d\d? [A-Z][a-z]{2}( \d{4})?/g;
+
+/** Lets no line end inside "21 January" or "21 Jan 2027". Only for the app's own words. */
+export function keepDatesWhole(words: string): string {
+    return words.replace(DAY_AND_MONTH, date => date.replace(/ /g, "\u00A0"));
+}
+
 export function weekdayInitial(date: LocalDate): string {
     return formatDate(date, "weekday").charAt(0);
 }
@@ -58,9 +65,11 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
 /** "11–17 Jan" or "28 Dec – 3 Jan", with the year when it is not this one. */
 export function formatWeek({ from, to }: DateRange, today: LocalDate): string {
     const end = formatDate(to, inSameYear(to, today) ? "short" : "medium");
-    return from.startsWith(to.slice(0, 7))
-        ? `${formatDate(from, "day")}–${end}`
-        : `${formatDate(from, "short")} – ${end}`;
+    return keepDatesWhole(
+        from.startsWith(to.slice(0, 7))
+            ? `${formatDate(from, "day")}–${end}`
+            : `${formatDate(from, "short")} – ${end}`
+    );
 }
 
 export function formatTime(time: ClockTime, uses24Hours: boolean): string {
@@ -71,5 +80,7 @@ export function formatTime(time: ClockTime, uses24Hours: boolean): string {
 
 export function formatSpan({ from, to }: DateRange): string {
     const days = from === to ? [from] : [from, to];
-    return days.map(day => formatDate(day, "medium")).join(" to ");
+    return keepDatesWhole(
+        days.map(day => formatDate(day, "medium")).join(" to ")
+    );
 }

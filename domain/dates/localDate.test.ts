@@ -58,9 +58,11 @@ test.each([
 });
 
 test("weeks and times read as people write them", () => {
-    expect(formatWeek(weekOf("2027-01-12"), "2027-01-21")).toBe("11–17 Jan");
+    expect(formatWeek(weekOf("2027-01-12"), "2027-01-21")).toBe(
+        "11–17\u00A0Jan"
+    );
     expect(formatWeek(weekOf("2026-12-01"), "2027-01-21")).toBe(
-        "30 Nov – 6 Dec 2026"
+        "30\u00A0Nov – 6\u00A0Dec\u00A02026"
     );
     expect(formatTime("00:05", false)).toBe("12:05 am");
     expect(formatTime("12:30", false)).toBe("12:30 pm");

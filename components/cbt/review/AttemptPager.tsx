@@ -1,5 +1,5 @@
 import type { PastAttempt } from "../../../actions/cbt/readPastAttempt";
-import { formatDay } from "../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
 import { useToday } from "../../../hooks/app/contexts";
 import { Text } from "../../common/text/Text";
 import { Pager } from "../parts/Pager";
@@ -15,7 +15,7 @@ export function AttemptPager({
     if (count === 1)
         return (
             <Text variant="small" soft center>
-                {state} on {day}
+                {state} on {keepDatesWhole(day)}
             </Text>
         );
     return (

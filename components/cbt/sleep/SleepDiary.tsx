@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { RECENT_DAYS, usualTimes } from "../../../domain/cbt/sleep/diary";
-import { formatDate } from "../../../domain/dates/format";
+import { formatDate, keepDatesWhole } from "../../../domain/dates/format";
 import { addDays } from "../../../domain/dates/localDate";
 import { useToday } from "../../../hooks/app/contexts";
 import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
@@ -26,7 +26,7 @@ export function SleepDiary() {
                                 ? "Last night"
                                 : `${formatDate(addDays(morning, -1), "weekday")} night`
                         }
-                        detail={`To the morning of ${formatDate(morning, "short")}`}
+                        detail={`To the morning of ${keepDatesWhole(formatDate(morning, "short"))}`}
                         age={age}
                         count={RECENT_DAYS}
                         onChange={setAge}

@@ -5,7 +5,7 @@ import {
     type SleepWindow,
     type WindowAdvice,
 } from "../../../domain/cbt/sleep/sleepWindow";
-import { formatDay } from "../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
 import type { ClockTime } from "../../../domain/dates/localDate";
 import { formatMinutes } from "../../../domain/dates/minutes";
 import { countOf } from "../../../domain/text/wording";
@@ -49,7 +49,8 @@ export function WindowQuestion({ current, risingTime, onChange }: Props) {
                         window={advice.window}
                     >
                         <Text>
-                            Keep it until {formatDay(advice.reviewOn, today)}.
+                            Keep it until{" "}
+                            {keepDatesWhole(formatDay(advice.reviewOn, today))}.
                             Then a week of the diary can say whether to move it.
                         </Text>
                     </WindowCard>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatDate } from "../../../domain/dates/format";
+import { formatSpan } from "../../../domain/dates/format";
 import type { DateRange } from "../../../domain/dates/localDate";
 import { type ExportPeriod, RECENT_DAYS } from "../../../hooks/data/useExport";
 import { Button } from "../../common/buttons/Button";
@@ -45,7 +45,7 @@ export function PeriodChoice({
             />
             {range && period === "chosen" && (
                 <Button
-                    label={`${formatDate(range.from, "medium")} to ${formatDate(range.to, "medium")}`}
+                    label={formatSpan(range)}
                     icon="calendar-edit"
                     tone="secondary"
                     small

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { sizes, spacing } from "../../../constants/layout";
-import { formatDay } from "../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
 import type { DayAverage } from "../../../domain/insights/period";
 import { describeMood, moodShown } from "../../../domain/mood/formatMood";
 import { useToday } from "../../../hooks/app/contexts";
@@ -31,8 +31,8 @@ export function DayLink({ date, average, note }: Props) {
                 size={36}
             />
             <View style={styles.words}>
-                <Text variant="strong" maxScale={1.6}>
-                    {day}
+                <Text variant="strong" maxScale={1.4}>
+                    {keepDatesWhole(day)}
                 </Text>
                 <Text variant="small" soft>
                     {detail}

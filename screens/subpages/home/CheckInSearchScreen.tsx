@@ -10,7 +10,7 @@ import { Text } from "../../../components/common/text/Text";
 import { CheckInCard } from "../../../components/tabs/home/history/CheckInCard";
 import { SearchFilters } from "../../../components/tabs/home/history/SearchFilters";
 import { spacing } from "../../../constants/layout";
-import { formatDay } from "../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
 import { useToday } from "../../../hooks/app/contexts";
 import { useCheckInSearch } from "../../../hooks/history/useCheckInSearch";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -55,7 +55,9 @@ export function CheckInSearchScreen({
                                 role="heading"
                                 style={styles.day}
                             >
-                                {formatDay(item.localDate, today)}
+                                {keepDatesWhole(
+                                    formatDay(item.localDate, today)
+                                )}
                             </Text>
                         )}
                         <CheckInCard checkIn={item} />

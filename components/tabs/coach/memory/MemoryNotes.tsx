@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../../constants/colors";
 import { spacing } from "../../../../constants/layout";
-import { formatDay } from "../../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../../domain/dates/format";
 import { toLocalDate } from "../../../../domain/dates/localDate";
 import type { CoachMemory } from "../../../../domain/entities/coachMemory";
 import { useToday } from "../../../../hooks/app/contexts";
@@ -33,8 +33,9 @@ export function MemoryNotes({ memory }: Props) {
                 ))}
             </Card>
             <Text variant="small" soft center>
-                Written by AI on {day}, so it may have things wrong. These notes
-                are kept on this phone and sent with each message.
+                Written by AI on {keepDatesWhole(day)}, so it may have things
+                wrong. These notes are kept on this phone and sent with each
+                message.
             </Text>
         </>
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../../constants/layout";
-import { formatDay } from "../../../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../../../domain/dates/format";
 import type { LocalDate } from "../../../../domain/dates/localDate";
 import { useToday } from "../../../../hooks/app/contexts";
 import { useCheckInsOn } from "../../../../hooks/records/useCheckIns";
@@ -22,8 +22,13 @@ export function DayCheckIns({ date }: Props) {
     return (
         <>
             <View style={styles.header}>
-                <Text variant="strong" role="heading" style={styles.words}>
-                    {day}
+                <Text
+                    variant="strong"
+                    role="heading"
+                    maxScale={1.6}
+                    style={styles.words}
+                >
+                    {keepDatesWhole(day)}
                 </Text>
                 {date <= today && (
                     <TextButton

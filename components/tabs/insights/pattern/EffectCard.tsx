@@ -44,7 +44,7 @@ export function EffectCard({ pattern: { subject, sameDay, nextDay } }: Props) {
                             <Text variant="smallMedium" style={styles.label}>
                                 {lag ? "Next day" : "Same day"}
                                 <Text variant="small" soft>
-                                    {` · probably ${formatEffect(low, subject)} to ${formatEffect(high, subject)}`}
+                                    {` · probably ${formatEffect(low, subject)}\u00A0to\u00A0${formatEffect(high, subject)}`}
                                 </Text>
                             </Text>
                             <Text variant="button" color={color}>
