@@ -24,6 +24,8 @@ export const sizes = {
     touch: 44,
     header: 48,
     button: 56,
+    /** The narrowest phone. */
+    smallPhone: 320,
     /** On a wider window the app is a centred column. */
     column: 430,
 } as const;

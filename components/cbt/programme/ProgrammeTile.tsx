@@ -23,7 +23,12 @@ export function ProgrammeTile({ progress }: Props) {
         >
             <ProgrammeCover id={id} />
             <View aria-hidden style={styles.words}>
-                <Text variant="heading">{title}</Text>
+                <Text
+                    variant="heading"
+                    maxScale={isLargeText ? undefined : 1.1}
+                >
+                    {title}
+                </Text>
                 <ProgressLine progress={progress} />
             </View>
         </Card>

@@ -23,7 +23,7 @@ export function FigureCard({ figure, label }: Props) {
 const styles = StyleSheet.create({
     card: {
         flexGrow: 1,
-        paddingHorizontal: spacing.xs,
+        paddingHorizontal: spacing.sm,
         paddingVertical: spacing.gap,
     },
 });

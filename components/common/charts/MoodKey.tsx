@@ -2,13 +2,15 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../constants/layout";
 import { MOODS } from "../../../domain/entities/moodEntry";
 import { capitalise } from "../../../domain/text/wording";
+import { useIsLargeText } from "../../../hooks/app/contexts";
 import { MoodFace } from "../art/MoodFace";
 import { Text } from "../text/Text";
 
 /** Names the colours of a chart that shows no faces. */
 export function MoodKey() {
+    const isLargeText = useIsLargeText();
     return (
-        <View aria-hidden style={styles.key}>
+        <View aria-hidden style={[styles.key, isLargeText && styles.wrapped]}>
             {MOODS.map(mood => (
                 <View key={mood} style={styles.item}>
                     <MoodFace mood={mood} size={16} />
@@ -28,5 +30,6 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: spacing.xs,
     },
+    wrapped: { justifyContent: "flex-start", columnGap: spacing.gap },
     item: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -30,7 +30,7 @@ export function HeaderBar({ title, close, onBack, right }: HeaderBarProps) {
                     numberOfLines={2}
                     maxScale={1.3}
                     center
-                    style={styles.title}
+                    style={right ? styles.besideAction : styles.title}
                 >
                     {title}
                 </Text>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
         alignItems: "center",
     },
     right: { justifyContent: "flex-end" },
-    title: { maxWidth: "56%" },
+    title: { maxWidth: "68%" },
+    besideAction: { maxWidth: "56%" },
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
+import { useIsNarrow } from "../screen/useIsNarrow";
 import { Text } from "../text/Text";
 import { Overlay } from "./Overlay";
 
@@ -25,6 +26,7 @@ export function Dialog({
     children,
 }: DialogProps) {
     const { top, bottom } = useSafeAreaInsets();
+    const titleVariant = useIsNarrow() ? "heading" : "headline";
     return (
         <Overlay label={title} onClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={styles.centre}>
@@ -43,7 +45,7 @@ export function Dialog({
                         contentContainerStyle={styles.content}
                     >
                         {art && <View style={styles.art}>{art}</View>}
-                        <Text variant="headline" role="heading" center>
+                        <Text variant={titleVariant} role="heading" center>
                             {title}
                         </Text>
                         {message ? (

@@ -63,6 +63,7 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
                             <Text
                                 variant="heading"
                                 role="heading"
+                                maxScale={1.5}
                                 style={styles.title}
                             >
                                 {title}

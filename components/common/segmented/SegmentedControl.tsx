@@ -4,6 +4,7 @@ import type { IconName } from "../../../constants/icons";
 import { radius, sizes, spacing } from "../../../constants/layout";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../icon/Icon";
+import { useTextRoom } from "../screen/useTextRoom";
 import { Text } from "../text/Text";
 
 type Props<Value> = {
@@ -14,6 +15,9 @@ type Props<Value> = {
     style?: StyleProp<ViewStyle>;
 };
 
+/** With large text a row holds this many, and more go two by two. */
+const MOST_IN_TIGHT_ROW = 3;
+
 export function SegmentedControl<Value>({
     label,
     options,
@@ -21,11 +25,13 @@ export function SegmentedControl<Value>({
     onChange,
     style,
 }: Props<Value>) {
+    const isGrid =
+        useTextRoom() < sizes.smallPhone && options.length > MOST_IN_TIGHT_ROW;
     return (
         <View
             role="radiogroup"
             aria-label={label}
-            style={[styles.track, style]}
+            style={[styles.track, isGrid && styles.grid, style]}
         >
             {options.map(option => {
                 const isChosen = option.value === value;
@@ -36,7 +42,11 @@ export function SegmentedControl<Value>({
                         role="radio"
                         aria-checked={isChosen}
                         onPress={() => onChange(option.value)}
-                        style={styles.target}
+                        style={[
+                            styles.target,
+                            option.label.includes(" ") && styles.wraps,
+                            isGrid && styles.half,
+                        ]}
                     >
                         <View
                             style={[styles.segment, isChosen && styles.chosen]}
@@ -46,7 +56,9 @@ export function SegmentedControl<Value>({
                                     isChosen ? "smallStrong" : "smallMedium"
                                 }
                                 soft={!isChosen}
-                                maxScale={1.6}
+                                center
+                                maxScale={1.5}
+                                style={styles.wraps}
                             >
                                 {option.label}
                             </Text>
@@ -68,11 +80,13 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
     track: {
         flexDirection: "row",
-        flexWrap: "wrap",
         paddingHorizontal: spacing.xs,
         borderRadius: radius.control,
         backgroundColor: colors.card,
     },
+    grid: { flexWrap: "wrap" },
+    half: { flexBasis: "50%" },
+    wraps: { flexShrink: 1 },
     target: {
         flexGrow: 1,
         minHeight: sizes.touch,
@@ -85,7 +99,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
-        paddingHorizontal: spacing.sm,
+        paddingHorizontal: 6,
         borderRadius: 10,
     },
     chosen: { backgroundColor: colors.line },

@@ -14,6 +14,7 @@ export function Problem({ message, center }: Props) {
             color={colors.rose}
             role="alert"
             center={center}
+            maxScale={1.5}
         >
             {message}
         </Text>

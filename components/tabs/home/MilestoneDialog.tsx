@@ -7,11 +7,13 @@ import { useCelebration } from "../../../hooks/home/useCelebration";
 import { Lily } from "../../common/art/Lily";
 import { Button } from "../../common/buttons/Button";
 import { Dialog } from "../../common/overlay/Dialog";
+import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
 export function MilestoneDialog() {
     const { milestone, dismiss } = useCelebration();
     const isLargeText = useIsLargeText();
+    const lilySize = useIsNarrow() ? 32 : 40;
     if (milestone === null) return null;
 
     return (
@@ -31,7 +33,7 @@ export function MilestoneDialog() {
             <View style={styles.lilies} aria-hidden>
                 {MILESTONES.map(days => (
                     <View key={days} style={styles.lily}>
-                        <Lily size={40} closed={days > milestone} />
+                        <Lily size={lilySize} closed={days > milestone} />
                         <Text variant="caption" soft maxScale={1.4}>
                             {days}
                         </Text>

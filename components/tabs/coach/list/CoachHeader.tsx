@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions } from "react-native";
 import { FREE_CONVERSATIONS_PER_DAY } from "../../../../domain/relay/limits";
-import { useTextScale } from "../../../../hooks/app/contexts";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { TabHeader } from "../../../common/header/TabHeader";
+import { useTextRoom } from "../../../common/screen/useTextRoom";
 
 type Props = {
     conversationsLeft: number | undefined;
@@ -19,7 +18,7 @@ export function CoachHeader({
     onToggleSearch,
 }: Props) {
     const navigation = useNavigation();
-    const room = useWindowDimensions().width / useTextScale();
+    const room = useTextRoom();
     const words =
         room < WIDTH_FOR_ALL_WORDS ? "left today" : "conversations left today";
     return (

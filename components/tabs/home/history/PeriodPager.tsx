@@ -14,6 +14,7 @@ import { IconButton } from "../../../common/buttons/IconButton";
 import { Touchable } from "../../../common/buttons/Touchable";
 import { Card } from "../../../common/card/Card";
 import { Icon } from "../../../common/icon/Icon";
+import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { Text } from "../../../common/text/Text";
 
 type Props = {
@@ -37,6 +38,7 @@ export function PeriodPager({
     onJump,
     children,
 }: Props) {
+    const isTight = useIsNarrow() && period === "week";
     const shift = useSharedValue(0);
     const slide = useAnimatedStyle(() => ({
         transform: [{ translateX: shift.get() }],
@@ -64,7 +66,11 @@ export function PeriodPager({
                     onPress={onJump}
                     style={styles.jump}
                 >
-                    <Text variant="heading" maxScale={1.2} style={styles.title}>
+                    <Text
+                        variant={isTight ? "voice" : "heading"}
+                        maxScale={1.1}
+                        style={styles.title}
+                    >
                         {title}
                     </Text>
                     <Icon name="chevron-down" />

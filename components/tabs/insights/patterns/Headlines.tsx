@@ -13,6 +13,7 @@ import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { Row } from "../../../common/rows/Row";
 import { RowGroup } from "../../../common/rows/RowGroup";
+import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { SectionIntro } from "../SectionIntro";
 import { ComparisonCard } from "./ComparisonCard";
 import { OutlookCard } from "./OutlookCard";
@@ -23,6 +24,7 @@ type Props = { report: PatternReport };
 /** The headlines or, until there is one, the most telling comparisons. */
 export function Headlines({ report }: Props) {
     const navigation = useNavigation();
+    const isNarrow = useIsNarrow();
     const isLargeText = useIsLargeText();
     const { headlines, earlySigns, table } = report;
     const previews = previewsOf(report);
@@ -65,7 +67,7 @@ export function Headlines({ report }: Props) {
             {watched.length > 0 && (
                 <RowGroup>
                     <Row
-                        icon="timer-sand"
+                        icon={isNarrow ? undefined : "timer-sand"}
                         color={colors.textSoft}
                         title={`Still watching ${watched.length} more`}
                         detail={shortList(

@@ -7,6 +7,7 @@ import { labelOf } from "../../../../domain/insights/patternWording";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Card } from "../../../common/card/Card";
 import { RowContent } from "../../../common/rows/RowContent";
+import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { directionColorOf, iconOf } from "./patternLook";
 import { TierPill } from "./TierPill";
 
@@ -29,6 +30,7 @@ export function PatternCard({
 }: Props) {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrow();
     const pill = <TierPill finding={lead} />;
     return (
         <Card
@@ -42,7 +44,7 @@ export function PatternCard({
             <RowContent
                 title={title}
                 detail={detail}
-                icon={iconOf(subject)}
+                icon={isNarrow ? undefined : iconOf(subject)}
                 color={directionColorOf(lead)}
             >
                 {!isLargeText && pill}

@@ -9,14 +9,18 @@ import {
 } from "../../../../domain/tools/breathing";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { Card } from "../../../common/card/Card";
+import { useTextRoom } from "../../../common/screen/useTextRoom";
 import { Text } from "../../../common/text/Text";
 import { BreathingEmblem } from "./BreathingEmblem";
 
 type Props = { kind: BreathingKind };
 
+const WIDTH_FOR_LARGER_NAMES = 360;
+
 export function BreathingCard({ kind }: Props) {
     const navigation = useNavigation();
     const isTile = !useIsLargeText();
+    const isTight = useTextRoom() < WIDTH_FOR_LARGER_NAMES && isTile;
     const { name } = BREATHING_WORDS[kind];
     const counts = countsOf(RHYTHMS[kind]);
     return (
@@ -27,7 +31,11 @@ export function BreathingCard({ kind }: Props) {
         >
             <BreathingEmblem kind={kind} />
             <View style={styles.words}>
-                <Text variant="strong" center={isTile}>
+                <Text
+                    variant={isTight ? "smallStrong" : "strong"}
+                    center={isTile}
+                    style={isTile && styles.name}
+                >
                     {name}
                 </Text>
                 <Text variant="caption" soft center={isTile}>
@@ -41,5 +49,6 @@ export function BreathingCard({ kind }: Props) {
 const styles = StyleSheet.create({
     tile: { flexGrow: 1, alignItems: "center", paddingHorizontal: 0 },
     row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    name: { paddingHorizontal: 2 },
     words: { flexShrink: 1, gap: 2 },
 });
