@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
-import { formatDay } from "../../domain/dates/format";
+import { formatDay, keepDatesWhole } from "../../domain/dates/format";
 import { addDays, weekOf } from "../../domain/dates/localDate";
 import { useToday } from "../../hooks/app/contexts";
 import { useDayMoods } from "../../hooks/records/useCheckIns";
 import { Card } from "../common/card/Card";
+import { HeldPlace } from "../common/states/HeldPlace";
 import { Text } from "../common/text/Text";
 import { WeekFaces } from "./WeekFaces";
 
@@ -14,7 +15,7 @@ export function ThisWeekCard() {
     const today = useToday();
     const week = weekOf(today);
     const { data: days, isError } = useDayMoods(week);
-    const due = formatDay(addDays(week.to, 1), today);
+    const due = keepDatesWhole(formatDay(addDays(week.to, 1), today));
     if (isError) return null;
     return (
         <Card style={styles.card}>
@@ -26,7 +27,9 @@ export function ThisWeekCard() {
                         : `Its report arrives on ${due}.`}
                 </Text>
             </View>
-            <WeekFaces weekStart={week.from} days={days ?? []} />
+            <HeldPlace isLoading={!days}>
+                <WeekFaces weekStart={week.from} days={days ?? []} />
+            </HeldPlace>
         </Card>
     );
 }

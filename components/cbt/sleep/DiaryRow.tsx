@@ -9,8 +9,9 @@ import { RowGroup } from "../../common/rows/RowGroup";
 export function DiaryRow() {
     const navigation = useNavigation();
     const today = useToday();
-    const { data: diary = [] } = useSleepDiary();
-    const isUpToDate = measure(diary).at(-1)?.morning === today;
+    const { data: diary } = useSleepDiary();
+    const isUpToDate = measure(diary ?? []).at(-1)?.morning === today;
+    const standing = isUpToDate ? "Last night is filled in" : "Add last night";
 
     return (
         <RowGroup>
@@ -18,9 +19,7 @@ export function DiaryRow() {
                 icon="notebook-outline"
                 color={programmeColors.insomnia}
                 title="Sleep diary"
-                detail={
-                    isUpToDate ? "Last night is filled in" : "Add last night"
-                }
+                detail={diary ? standing : "A page for each night"}
                 onPress={() => navigation.navigate("SleepDiary")}
             />
         </RowGroup>

@@ -16,6 +16,8 @@ import { moodsByDate } from "../../../domain/mood/moodScale";
 import { useServices, useToday } from "../../../hooks/app/contexts";
 import { useDayMoods } from "../../../hooks/records/useCheckIns";
 import { Touchable } from "../buttons/Touchable";
+import { useIsNarrow } from "../screen/useIsNarrow";
+import { HeldPlace } from "../states/HeldPlace";
 import { Text } from "../text/Text";
 import { DayMark } from "./DayMark";
 
@@ -28,31 +30,39 @@ type Props = {
 };
 
 /** Days in rows of seven, each wearing its average mood. Days to come cannot be chosen. */
-export function Calendar({ range, selected, onSelect, faceSize = 36 }: Props) {
+export function Calendar({ range, selected, onSelect, faceSize }: Props) {
     const today = useToday();
     const weeks = calendarWeeks(range, useServices().locale.firstWeekday());
-    const moods = moodsByDate(useDayMoods(range).data ?? []);
+    const { data: days, isPending } = useDayMoods(range);
+    const moods = moodsByDate(days ?? []);
+    const fullSize = useIsNarrow() ? 31 : 36;
 
     function cell(date: LocalDate) {
         if (!isWithin(date, range))
             return <View key={date} style={styles.cell} />;
         const mood = moods.get(date);
+        const day = formatDay(date, today);
         const isSelected = date === selected;
+        const isToCome = date > today && !mood;
         return (
             <Touchable
                 key={date}
                 role="radio"
-                label={`${formatDay(date, today)}, ${mood ?? "no check-in"}`}
+                label={days ? `${day}, ${mood ?? "no check-in"}` : day}
                 aria-checked={isSelected}
-                disabled={date > today && !mood}
+                disabled={isToCome || isPending}
                 onPress={() => onSelect(date)}
                 style={[
                     styles.cell,
                     isSelected && styles.selected,
-                    date > today && !mood && styles.toCome,
+                    isToCome && styles.toCome,
                 ]}
             >
-                <DayMark mood={mood} isToday={date === today} size={faceSize} />
+                <DayMark
+                    mood={mood}
+                    isToday={date === today}
+                    size={faceSize ?? fullSize}
+                />
                 <Text
                     variant={isSelected ? "captionStrong" : "caption"}
                     soft={!isSelected}
@@ -80,11 +90,13 @@ export function Calendar({ range, selected, onSelect, faceSize = 36 }: Props) {
                     </Text>
                 ))}
             </View>
-            {weeks.map(week => (
-                <View key={week[0]} style={styles.week}>
-                    {week.map(cell)}
-                </View>
-            ))}
+            <HeldPlace isLoading={isPending}>
+                {weeks.map(week => (
+                    <View key={week[0]} style={styles.week}>
+                        {week.map(cell)}
+                    </View>
+                ))}
+            </HeldPlace>
         </View>
     );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
-import { colors } from "../../../constants/colors";
+import { StyleSheet } from "react-native";
 import { spacing } from "../../../constants/layout";
 import { useRetryFailedReads } from "../../../hooks/records/useRecords";
 import { FrogOnPad } from "../art/FrogOnPad";
 import { EmptyState } from "./EmptyState";
+import { Spinner } from "./Spinner";
 
 type Props<Data> = {
     query: { data: Data | undefined; isError: boolean };
@@ -27,14 +27,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
             />
         );
     }
-    if (query.data === undefined)
-        return (
-            <ActivityIndicator
-                aria-label="Loading"
-                color={colors.mint}
-                style={styles.spinner}
-            />
-        );
+    if (query.data === undefined) return <Spinner style={styles.spinner} />;
     return children(query.data);
 }
 

@@ -18,7 +18,7 @@ type Props = { job: FileJob; onBackUp: () => void; onShowCode: () => void };
 export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
     const navigation = useNavigation();
     const lastBackup = useLastBackup();
-    const hasCode = useStateValue(recoveryCode).data?.isStoredElsewhere;
+    const { data: code } = useStateValue(recoveryCode);
 
     return (
         <Screen
@@ -50,7 +50,7 @@ export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
                     title={lastBackup}
                     detail="Keep the file off this phone, such as in a cloud drive or on a computer."
                 />
-                {hasCode ? (
+                {code?.isStoredElsewhere ? (
                     <Row
                         icon="key-variant"
                         color={colors.sky}
@@ -63,7 +63,11 @@ export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
                         icon="key-variant"
                         color={colors.sky}
                         title="Only you can open it"
-                        detail="You'll get a recovery code to keep."
+                        detail={
+                            code === undefined
+                                ? "With your recovery code"
+                                : "You'll get a recovery code to keep."
+                        }
                     />
                 )}
             </RowGroup>

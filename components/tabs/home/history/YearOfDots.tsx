@@ -9,6 +9,7 @@ import {
 } from "../../../../domain/dates/localDate";
 import type { DayMood } from "../../../../domain/mood/moodScale";
 import { countOf } from "../../../../domain/text/wording";
+import { HeldPlace } from "../../../common/states/HeldPlace";
 import { Text } from "../../../common/text/Text";
 import { MonthOfDots } from "./MonthOfDots";
 
@@ -22,7 +23,7 @@ type Props = {
 
 export function YearOfDots({ year, days, latest, onOpen }: Props) {
     return (
-        <>
+        <HeldPlace isLoading={!days}>
             <View style={styles.months}>
                 {monthsOfYear(year.from)
                     .map(monthOf)
@@ -35,7 +36,7 @@ export function YearOfDots({ year, days, latest, onOpen }: Props) {
                                     isWithin(day.localDate, month)
                                 ) ?? []
                             }
-                            disabled={month.from > latest}
+                            disabled={!days || month.from > latest}
                             onOpen={onOpen}
                         />
                     ))}
@@ -47,7 +48,7 @@ export function YearOfDots({ year, days, latest, onOpen }: Props) {
                         : `You checked in on ${countOf(days.length, "day")}. The bigger the dot, the brighter the day.`}
                 </Text>
             )}
-        </>
+        </HeldPlace>
     );
 }
 
