@@ -3,8 +3,8 @@ import { colors } from "../../constants/colors";
 import type { ImportWork } from "../../hooks/import/useImportWork";
 import { Button } from "../common/buttons/Button";
 import { Notice } from "../common/card/Notice";
-import { Field } from "../common/field/Field";
 import { IconDisc } from "../common/icon/IconDisc";
+import { RecoveryCodeField } from "../data/backup/RecoveryCodeField";
 import { ImportPage } from "./ImportPage";
 import { StepHeading } from "./StepHeading";
 
@@ -28,21 +28,14 @@ export function RecoveryCodeStep({ work, onSubmit }: Props) {
                     <IconDisc name="shield-lock" color={colors.sky} size={56} />
                 }
             />
-            <Field
-                autoFocus
-                label="Recovery code"
-                placeholder="6 groups of 4"
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                enterKeyHint="go"
+            <RecoveryCodeField
                 value={code}
                 error={work.problem}
-                onChangeText={typed => {
+                onChange={typed => {
                     setCode(typed);
                     work.clearProblem();
                 }}
-                onSubmitEditing={submit}
+                onSubmit={submit}
             />
             <Notice message="Lost the code? The phone that made this backup still shows it, under Settings, Back up. Nobody can open the backup without it, not even us." />
         </ImportPage>

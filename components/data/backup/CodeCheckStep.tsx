@@ -3,10 +3,10 @@ import { parseRecoveryCode } from "../../../domain/archive/recoveryCode";
 import { useBackButton } from "../../../hooks/app/useBackButton";
 import { Button } from "../../common/buttons/Button";
 import { TextButton } from "../../common/buttons/TextButton";
-import { Field } from "../../common/field/Field";
 import { PageHeader } from "../../common/header/PageHeader";
 import { Screen } from "../../common/screen/Screen";
 import { BackupIntro } from "./BackupIntro";
+import { RecoveryCodeField } from "./RecoveryCodeField";
 
 type Props = { code: string; onPass: () => void; onBack: () => void };
 
@@ -30,18 +30,11 @@ export function CodeCheckStep({ code, onPass, onBack }: Props) {
                 title="Check your copy"
                 message="Enter the code from where you kept it."
             />
-            <Field
-                label="Recovery code"
-                placeholder="6 groups of 4"
+            <RecoveryCodeField
                 value={typed}
-                onChangeText={setTyped}
-                onSubmitEditing={check}
                 error={typed === refused ? MISMATCH : null}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                autoFocus
-                returnKeyType="done"
+                onChange={setTyped}
+                onSubmit={check}
             />
             <TextButton label="Show the code again" onPress={onBack} />
         </Screen>
