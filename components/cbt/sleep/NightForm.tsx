@@ -13,6 +13,7 @@ import {
     withClockChange,
 } from "../../../domain/cbt/sleep/night";
 import type { ClockTime } from "../../../domain/dates/localDate";
+import { formatMinutes } from "../../../domain/dates/minutes";
 import { toast } from "../../../hooks/app/toast";
 import { useAutosaved } from "../../../hooks/cbt/useAutosaved";
 import { Button } from "../../common/buttons/Button";
@@ -20,6 +21,7 @@ import { TextButton } from "../../common/buttons/TextButton";
 import { Card } from "../../common/card/Card";
 import { RowGroup } from "../../common/rows/RowGroup";
 import { Problem } from "../../common/text/Problem";
+import { Text } from "../../common/text/Text";
 import { TimeRow } from "../parts/TimeRow";
 import { UnsavedNotice } from "../parts/UnsavedNotice";
 import { MinutesRow } from "./MinutesRow";
@@ -37,6 +39,7 @@ export function NightForm({ initial, usual }: Props) {
     );
     const { morning, night } = value;
     const reading = readNight(night);
+    const gained = night.minutesClocksGained ?? 0;
     const isBlank = isBlankNight(night);
     const fill = (parts: Night) =>
         change(withClockChange({ morning, night: { ...night, ...parts } }));
@@ -98,6 +101,12 @@ export function NightForm({ initial, usual }: Props) {
             {reading.status === "complete" && (
                 <Card>
                     <SleepFigures sleep={reading} />
+                    {gained !== 0 && (
+                        <Text
+                            variant="caption"
+                            soft
+                        >{`The clocks went ${gained > 0 ? "forward" : "back"} ${formatMinutes(Math.abs(gained))} in the night. These figures allow for it.`}</Text>
+                    )}
                 </Card>
             )}
             <SleepinessQuestion
