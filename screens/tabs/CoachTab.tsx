@@ -3,6 +3,7 @@ import { Button } from "../../components/common/buttons/Button";
 import { SearchField } from "../../components/common/field/SearchField";
 import { Screen } from "../../components/common/screen/Screen";
 import { Loaded } from "../../components/common/states/Loaded";
+import { useRaisedToast } from "../../components/common/toast/useRaisedToast";
 import { CoachHeader } from "../../components/tabs/coach/list/CoachHeader";
 import { CoachWelcome } from "../../components/tabs/coach/list/CoachWelcome";
 import { ConversationList } from "../../components/tabs/coach/list/ConversationList";
@@ -17,6 +18,7 @@ export function CoachTab() {
     const startNew = useNewConversation();
     const isSearching = search !== null;
     const welcome = isSearching ? null : <CoachWelcome state={state} />;
+    useRaisedToast();
 
     return (
         <Screen

@@ -5,6 +5,7 @@ import { IconButton } from "../../components/common/buttons/IconButton";
 import { TabHeader } from "../../components/common/header/TabHeader";
 import { Screen } from "../../components/common/screen/Screen";
 import { EmptyState } from "../../components/common/states/EmptyState";
+import { useRaisedToast } from "../../components/common/toast/useRaisedToast";
 import { EntryList } from "../../components/tabs/journal/EntryList";
 import { colors } from "../../constants/colors";
 import { journalTypes } from "../../constants/journalTypes";
@@ -19,6 +20,7 @@ export function JournalTab() {
     const look = type && journalTypes[type];
     const hasDrafts = drafts.length > 0;
     const left = useIsLargeText() ? "left" : "free entries left";
+    useRaisedToast();
 
     return (
         <Screen

@@ -10,15 +10,18 @@ import { useAnnounce } from "../../../hooks/app/useAnnounce";
 import { TextButton } from "../buttons/TextButton";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
+import { useToastPlace } from "./useRaisedToast";
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
-/** Clears the tab bar and a screen's main button. */
+/** Clears the tab bar or a screen's main button. */
 const LIFT = sizes.button + 2 * spacing.card;
+const RAISED_LIFT = LIFT + sizes.button + spacing.gap;
 
 export function ToastHost() {
     const current = useCurrentToast();
     const { bottom } = useSafeAreaInsets();
+    const lift = useToastPlace().isRaised ? RAISED_LIFT : LIFT;
     const isProblem = current?.tone === "problem";
 
     useAnnounce(current?.message);
@@ -37,7 +40,7 @@ export function ToastHost() {
         <KeyboardStickyView
             style={[
                 styles.place,
-                { bottom: bottom + LIFT },
+                { bottom: bottom + lift },
                 !action && styles.untouchable,
             ]}
         >
@@ -89,7 +92,8 @@ const styles = StyleSheet.create({
         borderRadius: radius.button,
         borderWidth: 1,
         borderColor: colors.notChosen,
-        backgroundColor: colors.raised,
+        backgroundColor: colors.line,
+        boxShadow: `0 4px 16px ${colors.scrim}`,
     },
     snug: { alignSelf: "center", maxWidth: "100%" },
     message: {
