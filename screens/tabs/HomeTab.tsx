@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Notice } from "../../components/common/card/Notice";
 import { Screen } from "../../components/common/screen/Screen";
+import { Spinner } from "../../components/common/states/Spinner";
 import { CalmShortcuts } from "../../components/crisis/CalmShortcuts";
 import { Pond } from "../../components/pond/Pond";
 import { AskCard } from "../../components/tabs/home/AskCard";
@@ -22,7 +23,10 @@ import { useNewReport } from "../../hooks/reports/useNewReport";
 
 /** The cards that are always there, and the tab bar. */
 const CARDS_HEIGHT = 396;
+const REPORT_HEIGHT = 60;
 const HEADER_AND_WORDS = 156;
+/** The header and the frog's words stop growing at this text size. */
+const MOST_SCALE = 1.2;
 
 export function HomeTab() {
     const home = useHome();
@@ -41,8 +45,8 @@ export function HomeTab() {
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
                 words={streak && frogWords(streak, latest?.mood, hasNewReport)}
-                roomBelow={CARDS_HEIGHT}
-                headroom={HEADER_AND_WORDS * textScale}
+                roomBelow={CARDS_HEIGHT + (hasNewReport ? REPORT_HEIGHT : 0)}
+                headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
             >
                 <HomeHeader />
             </Pond>
@@ -59,6 +63,7 @@ export function HomeTab() {
                         }}
                     />
                 )}
+                {home.isPending && <Spinner style={styles.loading} />}
                 {data && (
                     <>
                         {latest ? (
@@ -87,5 +92,7 @@ export function HomeTab() {
 
 const styles = StyleSheet.create({
     content: { gap: 0 },
+    // As high as the two cards, so that help stays where it is.
+    loading: { height: 226 },
     cards: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
 });

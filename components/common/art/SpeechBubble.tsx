@@ -1,21 +1,23 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
+import { useTextScale } from "../../../hooks/app/contexts";
 import { Text } from "../text/Text";
 
 type Props = { words: string };
 
 /** What the frog says. It goes above the frog. */
 export function SpeechBubble({ words }: Props) {
+    const maxWidth = useTextScale() > 1 ? 280 : 240;
     return (
-        <View style={styles.speech}>
+        <View style={[styles.speech, { maxWidth }]}>
             <View style={styles.tail} />
             <View style={styles.bubble}>
                 <Text
                     variant="voice"
                     color={colors.onAccent}
                     center
-                    maxScale={1.3}
+                    maxScale={1.2}
                 >
                     {words}
                 </Text>
@@ -28,7 +30,6 @@ const styles = StyleSheet.create({
     speech: {
         alignSelf: "center",
         alignItems: "center",
-        maxWidth: 240,
         paddingBottom: spacing.sm,
     },
     bubble: {

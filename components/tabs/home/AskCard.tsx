@@ -5,6 +5,7 @@ import { capitalise } from "../../../domain/text/wording";
 import { MoodFace } from "../../common/art/MoodFace";
 import { Touchable } from "../../common/buttons/Touchable";
 import { Card } from "../../common/card/Card";
+import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
 type Props = { isNew: boolean };
@@ -12,9 +13,10 @@ type Props = { isNew: boolean };
 /** Today's question. A face opens the check-in with that mood chosen. */
 export function AskCard({ isNew }: Props) {
     const navigation = useNavigation();
+    const faceSize = useIsNarrow() ? 46 : 52;
     return (
         <Card>
-            <Text variant="heading" role="heading" maxScale={isNew ? 1.2 : 1.4}>
+            <Text variant="heading" role="heading" maxScale={1.2}>
                 {isNew
                     ? "No check-ins yet — how are you today?"
                     : "How are you today?"}
@@ -27,8 +29,8 @@ export function AskCard({ isNew }: Props) {
                         onPress={() => navigation.navigate("CheckIn", { mood })}
                         style={styles.face}
                     >
-                        <MoodFace mood={mood} size={52} />
-                        <Text variant="small" soft maxScale={1.3}>
+                        <MoodFace mood={mood} size={faceSize} />
+                        <Text variant="small" soft maxScale={1.2}>
                             {capitalise(mood)}
                         </Text>
                     </Touchable>

@@ -6,23 +6,27 @@ import { toLocalDate } from "../../../domain/dates/localDate";
 import { greetingAt } from "../../../domain/home/homeWords";
 import { useNow } from "../../../hooks/app/useNow";
 import { IconButton } from "../../common/buttons/IconButton";
+import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
-const NARROW = 360;
+/** Any narrower, and "Good afternoon" would take two lines as a title. */
+const WIDTH_FOR_TITLE = 384;
 
 export function HomeHeader() {
     const navigation = useNavigation();
-    const { width } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
+    const greetingVariant =
+        useWindowDimensions().width < WIDTH_FOR_TITLE ? "headline" : "title";
     const now = useNow();
 
     return (
         <View style={styles.header}>
             <View style={styles.words}>
-                <Text variant="small" soft maxScale={1.2}>
+                <Text variant="small" soft maxScale={isNarrow ? 1 : 1.2}>
                     {formatDate(toLocalDate(now), "long")}
                 </Text>
                 <Text
-                    variant={width < NARROW ? "heading" : "title"}
+                    variant={isNarrow ? "heading" : greetingVariant}
                     role="heading"
                     maxScale={1}
                 >

@@ -54,7 +54,7 @@ export function StreakCard({ streak, week, today }: Props) {
                         <DayMark
                             mood={moods.get(date)}
                             isToday={date === today}
-                            size={22}
+                            size={20}
                         />
                         <Text variant="caption" soft maxScale={1.4}>
                             {weekdayInitial(date)}
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         flexDirection: "row",
         justifyContent: "space-between",
+        gap: 2,
     },
     day: { alignItems: "center", gap: 2 },
 });
