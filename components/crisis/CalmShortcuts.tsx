@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
-import { radius, spacing } from "../../constants/layout";
-import { useIsLargeText } from "../../hooks/app/contexts";
+import { radius, sizes, spacing } from "../../constants/layout";
 import { Card } from "../common/card/Card";
 import { Icon } from "../common/icon/Icon";
+import { useTextRoom } from "../common/screen/useTextRoom";
 import { Text } from "../common/text/Text";
 
 const SHORTCUTS = [
@@ -22,12 +22,12 @@ const SHORTCUTS = [
     },
 ] as const;
 
-/** Breathing and the crisis card, one tap away. */
+/** Breathing and the crisis card, one tap away. Always one row, so that a footer can hold it. */
 export function CalmShortcuts() {
     const navigation = useNavigation();
-    const isLargeText = useIsLargeText();
+    const hasIcons = useTextRoom() >= sizes.smallPhone;
     return (
-        <View style={[styles.pair, !isLargeText && styles.sideBySide]}>
+        <View style={styles.pair}>
             {SHORTCUTS.map(({ route, label, icon, color }) => (
                 <Card
                     key={route}
@@ -35,8 +35,14 @@ export function CalmShortcuts() {
                     onPress={() => navigation.navigate(route)}
                     style={styles.shortcut}
                 >
-                    <Icon name={icon} color={color} />
-                    <Text variant="strong">{label}</Text>
+                    {hasIcons && <Icon name={icon} color={color} />}
+                    <Text
+                        variant="strong"
+                        color={hasIcons ? colors.text : color}
+                        maxScale={1.4}
+                    >
+                        {label}
+                    </Text>
                 </Card>
             ))}
         </View>
@@ -44,15 +50,14 @@ export function CalmShortcuts() {
 }
 
 const styles = StyleSheet.create({
-    pair: { alignSelf: "stretch", gap: spacing.gap },
-    sideBySide: { flexDirection: "row", flexWrap: "wrap" },
+    pair: { alignSelf: "stretch", flexDirection: "row", gap: spacing.gap },
     shortcut: {
         flexGrow: 1,
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "center",
-        padding: 14,
-        paddingHorizontal: spacing.gap,
+        minHeight: 52,
+        padding: spacing.sm,
         borderRadius: radius.button,
     },
 });

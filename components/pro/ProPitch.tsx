@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
@@ -8,12 +7,7 @@ import { Card } from "../common/card/Card";
 import { Icon } from "../common/icon/Icon";
 import { Text } from "../common/text/Text";
 
-type Props = {
-    reason?: PaywallReason;
-    withArt: boolean;
-    /** Goes between the first line and the list. */
-    children?: ReactNode;
-};
+type Props = { reason?: PaywallReason; withArt: boolean };
 
 const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
@@ -42,7 +36,7 @@ const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
     { text: "Export and priority support", reasons: ["export", "support"] },
 ];
 
-export function ProPitch({ reason, withArt, children }: Props) {
+export function ProPitch({ reason, withArt }: Props) {
     return (
         <>
             <View style={styles.hero}>
@@ -56,7 +50,6 @@ export function ProPitch({ reason, withArt, children }: Props) {
                         : "See what lifts you, and go deeper."}
                 </Text>
             </View>
-            {children}
             <Card>
                 {BENEFITS.map(({ text, reasons }) => (
                     <View key={text} style={styles.benefit}>

@@ -1,10 +1,6 @@
-import { StyleSheet } from "react-native";
 import { countOf } from "../../domain/text/wording";
 import { useReportCount } from "../../hooks/reports/useReportCount";
-import { PageHeader } from "../common/header/PageHeader";
-import { Screen } from "../common/screen/Screen";
-import { CalmShortcuts } from "../crisis/CalmShortcuts";
-import { ProPrompt } from "../pro/ProPrompt";
+import { LockedPage } from "../pro/LockedPage";
 
 const ABOUT =
     "Each Monday, a look back at your week: its moods, its best days and what you did for yourself.";
@@ -12,22 +8,15 @@ const ABOUT =
 export function LockedReports() {
     const { data: count } = useReportCount();
     return (
-        <Screen
-            header={<PageHeader title="Weekly reports" />}
-            contentStyle={styles.content}
-        >
-            <ProPrompt
-                reason="reports"
-                title="Reports come with Pro"
-                message={
-                    count
-                        ? `${ABOUT} You have ${countOf(count, "report")} so far.`
-                        : ABOUT
-                }
-            />
-            <CalmShortcuts />
-        </Screen>
+        <LockedPage
+            pageTitle="Weekly reports"
+            reason="reports"
+            title="Reports come with Pro"
+            message={
+                count
+                    ? `${ABOUT} You have ${countOf(count, "report")} so far.`
+                    : ABOUT
+            }
+        />
     );
 }
-
-const styles = StyleSheet.create({ content: { justifyContent: "center" } });

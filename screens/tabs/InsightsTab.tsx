@@ -5,6 +5,7 @@ import { TabHeader } from "../../components/common/header/TabHeader";
 import { Screen } from "../../components/common/screen/Screen";
 import { SegmentedControl } from "../../components/common/segmented/SegmentedControl";
 import { Loaded } from "../../components/common/states/Loaded";
+import { CalmShortcuts } from "../../components/crisis/CalmShortcuts";
 import { FullInsights } from "../../components/tabs/insights/FullInsights";
 import { LockedInsights } from "../../components/tabs/insights/LockedInsights";
 import { NoCheckIns } from "../../components/tabs/insights/NoCheckIns";
@@ -26,7 +27,11 @@ export function InsightsTab() {
     } = useInsights();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
-    const WeekButton = hasRoom ? Chip : IconButton;
+    const week = {
+        label: "Your week",
+        icon: "email-open-heart-outline",
+        onPress: openReports,
+    } as const;
     const lengths = period.data && (
         <SegmentedControl
             label="Period"
@@ -48,15 +53,14 @@ export function InsightsTab() {
             <TabHeader
                 title="Insights"
                 right={
-                    <WeekButton
-                        label="Your week"
-                        icon={
-                            areReportsLocked && hasRoom
-                                ? "lock-outline"
-                                : "email-open-heart-outline"
-                        }
-                        onPress={openReports}
-                    />
+                    hasRoom ? (
+                        <Chip
+                            {...week}
+                            icon={areReportsLocked ? "lock-outline" : week.icon}
+                        />
+                    ) : (
+                        <IconButton filled {...week} />
+                    )
                 }
             />
             {hasRoom && lengths}
@@ -65,7 +69,11 @@ export function InsightsTab() {
     const Rest = isUnlocked ? FullInsights : LockedInsights;
 
     return (
-        <Screen tab header={header}>
+        <Screen
+            tab
+            header={header}
+            footer={!isUnlocked && period.data && <CalmShortcuts />}
+        >
             {!hasRoom && lengths}
             <Loaded query={period}>
                 {recent =>

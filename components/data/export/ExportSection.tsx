@@ -1,8 +1,8 @@
 import { colors } from "../../../constants/colors";
+import { keepDatesWhole } from "../../../domain/dates/format";
 import { describeAccess } from "../../../domain/entitlement/describeAccess";
 import { useAccess } from "../../../hooks/pro/useAccess";
 import { Notice } from "../../common/card/Notice";
-import { CalmShortcuts } from "../../crisis/CalmShortcuts";
 import { ProPrompt } from "../../pro/ProPrompt";
 import { ExportForm } from "./ExportForm";
 
@@ -12,14 +12,11 @@ export function ExportSection() {
 
     if (!access.can("export")) {
         return (
-            <>
-                <ProPrompt
-                    reason="export"
-                    title="Export is part of Pro"
-                    message="Get your records as spreadsheets or JSON, all of them or just a part to show someone."
-                />
-                <CalmShortcuts />
-            </>
+            <ProPrompt
+                reason="export"
+                title="Export is part of Pro"
+                message="Get your records as spreadsheets or JSON, all of them or just a part to show someone."
+            />
         );
     }
     return (
@@ -28,7 +25,7 @@ export function ExportSection() {
                 <Notice
                     icon="calendar-clock"
                     color={colors.moon}
-                    message={`${title}. ${detail}`}
+                    message={`${title}. ${keepDatesWhole(detail)}`}
                 />
             )}
             <ExportForm />

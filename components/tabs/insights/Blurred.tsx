@@ -40,5 +40,11 @@ const styles = StyleSheet.create({
         overflow: "hidden",
         pointerEvents: "none",
     },
-    content: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.gutter },
+    content: {
+        flex: 1,
+        // Past the first title, so that a chart is what shows.
+        marginTop: -72,
+        gap: spacing.gap,
+        paddingHorizontal: spacing.gutter,
+    },
 });

@@ -4,7 +4,6 @@ import type { PatternReport } from "../../../domain/insights/patternReport";
 import type { PeriodSummary } from "../../../domain/insights/period";
 import { describeLocked } from "../../../domain/insights/searchWording";
 import { RULES } from "../../../domain/patterns/rules";
-import { CalmShortcuts } from "../../crisis/CalmShortcuts";
 import { ProPrompt } from "../../pro/ProPrompt";
 import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";
@@ -16,7 +15,7 @@ type Props = { period: PeriodSummary; report: PatternReport };
 export function LockedInsights({ period, report }: Props) {
     const hasCharts = period.loggedDays > 0;
     return (
-        <View style={styles.locked}>
+        <View>
             {hasCharts && (
                 <Blurred>
                     <MixAndRhythm period={period} />
@@ -29,16 +28,14 @@ export function LockedInsights({ period, report }: Props) {
                     )}
                 </ProPrompt>
             </View>
-            <CalmShortcuts />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    locked: { gap: spacing.gap },
     overCharts: {
         paddingHorizontal: spacing.gap,
-        paddingTop: 96,
-        paddingBottom: 56,
+        paddingTop: 40,
+        paddingBottom: 88,
     },
 });

@@ -8,7 +8,6 @@ import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
 import { LegalLinks } from "../../../components/pro/LegalLinks";
 import { Offerings } from "../../../components/pro/Offerings";
 import { ProPitch } from "../../../components/pro/ProPitch";
-import { useIsLargeText } from "../../../hooks/app/contexts";
 import { usePaywall } from "../../../hooks/pro/usePaywall";
 import { useRestore } from "../../../hooks/pro/useRestore";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -19,7 +18,6 @@ const HEIGHT_FOR_ART = 760;
 export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
     const { isAlreadyPro, mayHaveRenewed } = usePaywall();
     const restore = useRestore();
-    const isLargeText = useIsLargeText();
     const { top, bottom } = useSafeAreaInsets();
     const isTall =
         useWindowDimensions().height - top - bottom >= HEIGHT_FOR_ART;
@@ -38,15 +36,13 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
                     }
                 />
             }
-            footer={!isLargeText && <CalmShortcuts />}
-            contentStyle={!isLargeText && styles.aboveFooter}
+            footer={<CalmShortcuts />}
+            contentStyle={styles.aboveFooter}
         >
-            <ProPitch reason={route.params?.reason} withArt={isTall}>
-                {isLargeText && <CalmShortcuts />}
-                {mayHaveRenewed && (
-                    <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
-                )}
-            </ProPitch>
+            <ProPitch reason={route.params?.reason} withArt={isTall} />
+            {mayHaveRenewed && (
+                <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
+            )}
             <View style={styles.offer}>
                 {isAlreadyPro ? (
                     <Notice message="You already have Pro. If something is still locked, tap Restore or try again in a little while." />

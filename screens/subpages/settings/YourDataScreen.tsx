@@ -3,15 +3,21 @@ import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Row } from "../../../components/common/rows/Row";
 import { RowGroup } from "../../../components/common/rows/RowGroup";
 import { Screen } from "../../../components/common/screen/Screen";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
 import { BackupRow } from "../../../components/data/backup/BackupRow";
 import { DeleteAllRow } from "../../../components/data/DeleteAllRow";
 import { ExportSection } from "../../../components/data/export/ExportSection";
 import { colors } from "../../../constants/colors";
+import { useAccess } from "../../../hooks/pro/useAccess";
 
 export function YourDataScreen() {
     const navigation = useNavigation();
+    const canExport = useAccess().can("export");
     return (
-        <Screen header={<PageHeader title="Your data" />}>
+        <Screen
+            header={<PageHeader title="Your data" />}
+            footer={!canExport && <CalmShortcuts />}
+        >
             <ExportSection />
             <RowGroup title="Always free">
                 <Row

@@ -27,12 +27,16 @@ export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
         <LoadedPage title={programme.title} query={query}>
             {progressIn => {
                 const progress = progressIn(programme);
+                const isAtLimit = progress.upNext?.isLocked;
                 return (
                     <Screen
                         header={<PageHeader title={programme.title} />}
                         footer={
                             progress.upNext && (
-                                <StartButton progress={progress.upNext} />
+                                <>
+                                    <StartButton progress={progress.upNext} />
+                                    {isAtLimit && <CalmShortcuts />}
+                                </>
                             )
                         }
                     >
@@ -56,7 +60,7 @@ export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
                             ))}
                         </RowGroup>
                         <AboutProgramme programme={programme} />
-                        <CalmShortcuts />
+                        {!isAtLimit && <CalmShortcuts />}
                     </Screen>
                 );
             }}

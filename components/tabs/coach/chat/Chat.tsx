@@ -14,6 +14,7 @@ import { Composer } from "./Composer";
 import { FullNotice } from "./FullNotice";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
+import { PausedBanner } from "./PausedBanner";
 import { Starters } from "./Starters";
 
 type Props = { stored: StoredChat };
@@ -45,13 +46,10 @@ export function Chat({ stored }: Props) {
             footer={
                 <>
                     <HelpLink risk={chat.risk} />
-                    {!chat.isOnline && (
-                        <ChatBanner
-                            icon="wifi-off"
-                            message="Coach needs a connection"
-                            leadsTo="Breathing"
-                        />
-                    )}
+                    <PausedBanner
+                        isOnline={chat.isOnline}
+                        latest={chat.rows.at(-1)}
+                    />
                     {chat.isFull ? (
                         <FullNotice disabled={chat.isAwaiting} />
                     ) : (

@@ -3,11 +3,8 @@ import type { PatternReport } from "../../../../domain/insights/patternReport";
 import { describeLocked } from "../../../../domain/insights/searchWording";
 import { usePatterns } from "../../../../hooks/insights/usePatterns";
 import { useAccess } from "../../../../hooks/pro/useAccess";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { Screen } from "../../../common/screen/Screen";
 import { LoadedPage } from "../../../common/states/LoadedPage";
-import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
-import { ProPrompt } from "../../../pro/ProPrompt";
+import { LockedPage } from "../../../pro/LockedPage";
 
 type Props = { title?: string; children: (report: PatternReport) => ReactNode };
 
@@ -21,13 +18,11 @@ export function LoadedReport({ title, children }: Props) {
                 isUnlocked ? (
                     children(report)
                 ) : (
-                    <Screen header={<PageHeader title={title} />}>
-                        <ProPrompt
-                            reason="insights"
-                            {...describeLocked(report)}
-                        />
-                        <CalmShortcuts />
-                    </Screen>
+                    <LockedPage
+                        pageTitle={title}
+                        reason="insights"
+                        {...describeLocked(report)}
+                    />
                 )
             }
         </LoadedPage>

@@ -28,6 +28,7 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
     const insight = saved?.insight;
     const canAsk = useAccess().can("unlimitedJournal") || !insight;
     const isOutdated = isRewritten || Boolean(saved?.insightOutdated);
+    const isHeldBack = canAsk ? !isOnline || Boolean(problem) : isOutdated;
     const label = insight ? "Get a new insight" : "Get insight";
     const seePro = {
         label: "Ask again with Pro",
@@ -64,12 +65,9 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
                 </Text>
             )}
             {canAsk && !isOnline && (
-                <>
-                    <Text variant="caption" soft center>
-                        An insight needs a connection. Saving doesn't.
-                    </Text>
-                    <CalmShortcuts />
-                </>
+                <Text variant="caption" soft center>
+                    An insight needs a connection. Saving doesn't.
+                </Text>
             )}
             {!canAsk && isOutdated && (
                 <Notice
@@ -78,6 +76,7 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
                     action={isHardMoment ? undefined : seePro}
                 />
             )}
+            {isHeldBack && <CalmShortcuts />}
             {consentRequest && <AiConsentSheet {...consentRequest} />}
         </>
     );

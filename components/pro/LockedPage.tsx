@@ -1,0 +1,23 @@
+import type { ComponentProps } from "react";
+import { StyleSheet } from "react-native";
+import { PageHeader } from "../common/header/PageHeader";
+import { Screen } from "../common/screen/Screen";
+import { CalmShortcuts } from "../crisis/CalmShortcuts";
+import { ProPrompt } from "./ProPrompt";
+
+type Props = ComponentProps<typeof ProPrompt> & { pageTitle?: string };
+
+/** Takes the place of a whole screen that needs Pro. */
+export function LockedPage({ pageTitle, ...prompt }: Props) {
+    return (
+        <Screen
+            header={<PageHeader title={pageTitle} />}
+            footer={<CalmShortcuts />}
+            contentStyle={styles.content}
+        >
+            <ProPrompt {...prompt} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: "center" } });
