@@ -68,6 +68,17 @@ function reasonFor({ issues }: z.ZodError): SkipReason {
         : "damaged";
 }
 
+/** Leaves only the checked fields in the file's own object, so that no record is in memory twice. */
+function refill<Checked extends object>(
+    raw: unknown,
+    checked: Checked
+): Checked {
+    const fields = raw as Record<string, unknown>;
+    for (const field in fields)
+        if (!Object.hasOwn(checked, field)) fields[field] = undefined;
+    return Object.assign(fields, checked);
+}
+
 async function readList<Name extends ImportedName>(
     name: Name,
     list: readonly unknown[],
@@ -89,7 +100,7 @@ async function readList<Name extends ImportedName>(
         if ("mood" in data) data.moodScore = scoreOf(data.mood);
         // No reply will ever reach this phone, so it must offer a retry.
         if ("role" in data && data.status === "sending") data.status = "failed";
-        const record = data as Entities[Name];
+        const record = refill(raw, data as Entities[Name]);
         if (keys.has(keyOf(name, record))) return "repeated";
         keys.add(keyOf(name, record));
         records[name].push(record);

@@ -1,4 +1,5 @@
 import JSZip from "jszip";
+import { aCheckIn } from "../../test/builders/checkIn";
 import { noProgress } from "../work/progress";
 import { readFile } from "./readFile";
 
@@ -113,5 +114,22 @@ test("reads a Daylio backup that is not zipped, and makes nothing up", async () 
             tags: [],
         },
         { date: { "year-first": null }, localTime: null, mood: null },
+    ]);
+});
+
+test("a field that no record has is left behind", async () => {
+    const checkIn = aCheckIn("2027-01-20");
+    const { incoming } = await read(
+        JSON.stringify({
+            format: "moonpond",
+            formatVersion: 1,
+            scope: { notes: true },
+            MoodEntry: [
+                { ...checkIn, weather: { rain: true }, constructor: 1 },
+            ],
+        })
+    );
+    expect(JSON.parse(JSON.stringify(incoming.records.MoodEntry))).toEqual([
+        checkIn,
     ]);
 });
