@@ -14,7 +14,7 @@ const tapAt = pageY =>
 function renderButton(props = {}) {
     const onPress = jest.fn();
     render(
-        <ServicesContext value={{}}>
+        <ServicesContext value={{ haptics: { tick() {} } }}>
             <Touchable label="Next" onPress={onPress} {...props} />
         </ServicesContext>
     );
@@ -23,16 +23,19 @@ function renderButton(props = {}) {
 
 afterEach(pause);
 
-test("two taps that arrive before the next frame act once", () => {
-    const onPress = renderButton();
-    tapAt(700);
-    tapAt(704);
-    expect(onPress).toHaveBeenCalledTimes(1);
+test.each(["button", "switch"])(
+    "a %s acts once on two taps that arrive before the next frame",
+    role => {
+        const onPress = renderButton({ role });
+        tapAt(700);
+        tapAt(704);
+        expect(onPress).toHaveBeenCalledTimes(1);
 
-    pause();
-    tapAt(700);
-    expect(onPress).toHaveBeenCalledTimes(2);
-});
+        pause();
+        tapAt(700);
+        expect(onPress).toHaveBeenCalledTimes(2);
+    }
+);
 
 test("a quick tap somewhere else counts", () => {
     const onPress = renderButton();

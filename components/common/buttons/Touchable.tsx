@@ -40,7 +40,8 @@ export function Touchable({
         const y = event?.nativeEvent.pageY;
         if (y && isSecondHalf(y)) return;
         if (isChoice) haptics.tick();
-        else if (y && !repeats) noteTap(y);
+        // A switch may open a sheet. Other choices only change in place.
+        if (y && !repeats && (!isChoice || role === "switch")) noteTap(y);
         onPress();
     }
 
