@@ -10,6 +10,7 @@ import { HeaderBar } from "../common/header/HeaderBar";
 import { Icon } from "../common/icon/Icon";
 import { Dialog } from "../common/overlay/Dialog";
 import { Screen } from "../common/screen/Screen";
+import { useIsNarrow } from "../common/screen/useIsNarrow";
 import { Text } from "../common/text/Text";
 import { CountrySheet } from "./CountrySheet";
 import { RegionNumbers } from "./RegionNumbers";
@@ -36,6 +37,8 @@ export function CrisisPage({
     const [isChoosing, setIsChoosing] = useState(false);
     const [byHand, setByHand] = useState<string | null>(null);
     const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
+    // The world's numbers come after more words, and must stay in view.
+    const isCramped = useIsNarrow() && !region;
     // It can open while the user is typing.
     useEffect(() => Keyboard.dismiss(), []);
 
@@ -46,7 +49,9 @@ export function CrisisPage({
     return (
         <Screen header={<HeaderBar close onBack={onClose} />} footer={footer}>
             <View style={styles.opening}>
-                <Icon name="hand-heart" size={64} color={colors.rose} />
+                {!isCramped && (
+                    <Icon name="hand-heart" size={64} color={colors.rose} />
+                )}
                 <Text variant="title" role="heading" center maxScale={1}>
                     {isUrgent
                         ? "Please call for help now"

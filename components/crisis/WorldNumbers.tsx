@@ -14,8 +14,10 @@ export function WorldNumbers({ onReach }: Props) {
     return (
         <>
             <Card>
-                <Text variant="strong">Call your local emergency number</Text>
-                <Text variant="small" soft>
+                <Text variant="strong" maxScale={1.3}>
+                    Call your local emergency number
+                </Text>
+                <Text variant="small" soft maxScale={1.2}>
                     If you don't know it, one of these often works from a
                     mobile.
                 </Text>

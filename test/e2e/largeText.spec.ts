@@ -162,3 +162,14 @@ test("at 200% text every screen that needs Pro keeps help and breathing in view"
     await app.heading("Export is part of Pro").waitFor();
     await expectCalmInView(app);
 });
+
+test.describe("in a country with no listed numbers", () => {
+    test.use({ locale: "mn-MN" });
+
+    test("at 200% text the crisis call needs no scroll", async ({ app }) => {
+        await app.open({ standIns: { textScale: 2 } });
+        await app.tap("Get help now");
+        await app.text("Call your local emergency number").waitFor();
+        await expect(app.button("Call 112")).toBeInViewport({ ratio: 1 });
+    });
+});
