@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator, Platform } from "react-native";
 import { colors } from "../../constants/colors";
 import { awaitsStore } from "../../domain/entitlement/access";
+import { keepDatesWhole } from "../../domain/dates/format";
 import { describeAccess } from "../../domain/entitlement/describeAccess";
 import { useOpenLink } from "../../hooks/app/useOpenLink";
 import { useAccess } from "../../hooks/pro/useAccess";
@@ -25,8 +26,10 @@ export function ProSettings() {
     const restore = useRestore();
     const openLink = useOpenLink();
 
+    const { title, detail } = describeAccess(access);
     const status = {
-        ...describeAccess(access),
+        title,
+        detail: keepDatesWhole(detail),
         icon: "moon-waning-crescent",
         color: colors.moon,
     } as const;

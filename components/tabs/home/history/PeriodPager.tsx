@@ -14,7 +14,6 @@ import { IconButton } from "../../../common/buttons/IconButton";
 import { Touchable } from "../../../common/buttons/Touchable";
 import { Card } from "../../../common/card/Card";
 import { Icon } from "../../../common/icon/Icon";
-import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { Text } from "../../../common/text/Text";
 
 type Props = {
@@ -28,6 +27,8 @@ type Props = {
 
 /** How far a swipe goes before it turns the page. */
 const TURNING_POINT = 48;
+/** A longer title, such as "26 Sep – 2 Oct", is set smaller to keep to one line. */
+const SHORT_TITLE = 12;
 
 /** A calendar's card. It turns by a swipe or by its arrows. */
 export function PeriodPager({
@@ -38,7 +39,6 @@ export function PeriodPager({
     onJump,
     children,
 }: Props) {
-    const isTight = useIsNarrow() && period === "week";
     const shift = useSharedValue(0);
     const slide = useAnimatedStyle(() => ({
         transform: [{ translateX: shift.get() }],
@@ -67,7 +67,9 @@ export function PeriodPager({
                     style={styles.jump}
                 >
                     <Text
-                        variant={isTight ? "voice" : "heading"}
+                        variant={
+                            title.length > SHORT_TITLE ? "voice" : "heading"
+                        }
                         maxScale={1.1}
                         style={styles.title}
                     >
