@@ -9,7 +9,10 @@ it.each([
 ])(
     "with today's mood %s, the frog tells of a new report: %s",
     (mood, tells) => {
-        const words = frogWords({ length: 12, best: 21 }, mood, true);
+        const words = frogWords(
+            { length: 12, best: 21 },
+            { moodToday: mood, hasNewReport: true }
+        );
         expect(words.includes("report")).toBe(tells);
     }
 );

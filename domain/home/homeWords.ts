@@ -13,16 +13,22 @@ export function greetingAt(hour: number): string {
     return hour < 18 ? "Good afternoon" : "Good evening";
 }
 
+type Occasion = {
+    moodToday: Mood | undefined;
+    isHardMoment: boolean;
+    hasNewReport: boolean;
+};
+
 /** What the frog says: no guilt about a missed day, and no cheer at a bad one. */
 export function frogWords(
     { length, best }: Streak,
-    moodToday: Mood | undefined,
-    hasNewReport: boolean
+    { moodToday, isHardMoment, hasNewReport }: Occasion
 ): string {
     if (moodToday === "awful")
         return "That sounds really hard. I'll sit here with you.";
     if (moodToday === "low") return "A heavy one. Thank you for telling me.";
-    // Its card is below the fold on most phones.
+    if (isHardMoment) return "I'm here with you. Take your time.";
+    // Its card is below the fold on smaller phones.
     if (moodToday && hasNewReport)
         return "Your weekly report has come. It's just below.";
     if (best === 0) return "Hello! Each day you check in lights a firefly.";
@@ -30,7 +36,7 @@ export function frogWords(
     if (length > FULL_OF_FIREFLIES)
         return `${formatCount(length)} days together. The pond is glowing.`;
 
-    const fireflies = `${countOf(length, "firefly", "fireflies")} tonight.`;
+    const fireflies = `${countOf(length, "firefly", "fireflies")} so far.`;
     const nextLily = milestoneAfter(best);
     const nearly = nextLily && NEARLY[nextLily - length - 1];
     if (nearly) return `${fireflies} ${nearly} and a lily opens.`;

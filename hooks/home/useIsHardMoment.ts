@@ -14,6 +14,7 @@ export function useIsHardMoment(): boolean {
     const { data: latest } = useRecords({
         key: ["latestCheckIn", today],
         from: [moodEntries],
+        keepPrevious: true,
         read: db => findLatestCheckIn(db, today),
     });
     return latest === undefined || isHardMoment({ latest, soughtHelpAt }, now);

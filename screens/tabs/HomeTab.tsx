@@ -18,6 +18,7 @@ import { isHardMood } from "../../domain/mood/moodScale";
 import { milestonesWithin } from "../../domain/streak/milestones";
 import { useTextScale } from "../../hooks/app/contexts";
 import { useHome } from "../../hooks/home/useHome";
+import { useIsHardMoment } from "../../hooks/home/useIsHardMoment";
 import { useReminderTap } from "../../hooks/reminder/useReminderTap";
 import { useNewReport } from "../../hooks/reports/useNewReport";
 
@@ -29,22 +30,30 @@ const HEADER_AND_WORDS = 156;
 const MOST_SCALE = 1.2;
 
 export function HomeTab() {
+    // Asked first, so that it is known by the time today has been read.
+    const mayBeHardMoment = useIsHardMoment();
     const home = useHome();
     const data = home.isError ? undefined : home.data;
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
-    const isHelpFirst = isHardMood(latest?.mood);
+    const moodToday = latest?.mood;
+    const isHardMoment = data !== undefined && mayBeHardMoment;
+    const isHelpFirst = isHardMoment || isHardMood(moodToday);
+    const isQuiet = isHardMoment && !isHardMood(moodToday);
     const hasNewReport = useNewReport() !== null;
     useReminderTap();
 
     return (
         <Screen tab fullBleed contentStyle={styles.content}>
             <Pond
-                pose={latest?.mood ?? "good"}
+                pose={isQuiet ? "calm" : (moodToday ?? "good")}
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
-                words={streak && frogWords(streak, latest?.mood, hasNewReport)}
+                words={
+                    streak &&
+                    frogWords(streak, { moodToday, isHardMoment, hasNewReport })
+                }
                 roomBelow={CARDS_HEIGHT + (hasNewReport ? REPORT_HEIGHT : 0)}
                 headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
             >

@@ -83,6 +83,34 @@ test("Monday's reminder, tapped after midnight, offers Monday", async ({
     await expectStreak(app, 2);
 });
 
+test.describe("Home cheers nothing and puts help first", () => {
+    async function expectQuietHome(app) {
+        await expect(app.text("I'm here with you")).toBeVisible();
+        const help = await app.button("Get help now").boundingBox();
+        const streak = await app.button(/-day streak/).boundingBox();
+        expect(help.y).toBeLessThan(streak.y);
+    }
+
+    test("when an awful evening runs past midnight", async ({ app }) => {
+        await app.open({ time: "2027-01-21T23:50" });
+        await app.tap("Awful");
+        await app.tap("Save check-in");
+        await expectStreak(app, 1);
+        await app.returnAt("2027-01-22T00:10");
+        await expectQuietHome(app);
+
+        await app.returnAt("2027-01-22T08:00");
+        await expect(app.text("1 firefly so far")).toBeVisible();
+    });
+
+    test("after the crisis card, whatever the mood", async ({ app }) => {
+        await app.open({ rows: checkedInOn("2027-01-20", "2027-01-21") });
+        await app.tap("Get help now");
+        await app.tap("Close");
+        await expectQuietHome(app);
+    });
+});
+
 test("a milestone waits for a check-in that is not awful, and comes once", async ({
     app,
 }) => {
