@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/colors";
 import { spacing } from "../../constants/layout";
 import { countOf } from "../../domain/text/wording";
@@ -8,6 +8,7 @@ import { useHealthLink } from "../../hooks/health/useHealthLink";
 import { Row } from "../common/rows/Row";
 import { RowGroup } from "../common/rows/RowGroup";
 import { SwitchRow } from "../common/rows/SwitchRow";
+import { Revealed } from "../common/screen/Revealed";
 import { HealthHint } from "./HealthHint";
 import { RemoveHealthDialog } from "./RemoveHealthDialog";
 
@@ -41,9 +42,9 @@ export function HealthLinkRows({ title, children }: Props) {
                         onChange={link.toggle}
                     />
                     {link.obstacle && (
-                        <View style={styles.hint}>
+                        <Revealed style={styles.hint}>
                             <HealthHint reason={link.obstacle} />
-                        </View>
+                        </Revealed>
                     )}
                 </>
                 {children}

@@ -1,18 +1,21 @@
 import { colors } from "../../constants/colors";
 import { useServices } from "../../hooks/app/contexts";
 import { Notice } from "../common/card/Notice";
+import { Revealed } from "../common/screen/Revealed";
 
 export function NotificationsOffNotice() {
     const { links } = useServices();
     return (
-        <Notice
-            icon="bell-off"
-            color={colors.moon}
-            message="Notifications are off for Moonpond, so the reminder can't reach you."
-            action={{
-                label: "Open phone settings",
-                onPress: () => void links.openSettings(),
-            }}
-        />
+        <Revealed>
+            <Notice
+                icon="bell-off"
+                color={colors.moon}
+                message="Notifications are off for Moonpond, so the reminder can't reach you."
+                action={{
+                    label: "Open phone settings",
+                    onPress: () => void links.openSettings(),
+                }}
+            />
+        </Revealed>
     );
 }

@@ -13,6 +13,9 @@ test("acceptance 12: denying access turns the toggle off and shows the hint", as
     await openSettings(app, { healthAnswer: "denied" });
     await link(app).click();
     await expect(app.text("Access was denied")).toBeVisible();
+    await expect(app.button("Open phone settings")).toBeInViewport({
+        ratio: 1,
+    });
     await expect(link(app)).not.toBeChecked();
     await app.expectAccessible();
     await app.tap("Open phone settings");

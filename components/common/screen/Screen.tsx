@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, tint } from "../../../constants/colors";
 import { sizes, spacing } from "../../../constants/layout";
 import { FooterProblemsContext } from "../../../hooks/app/useFooterProblem";
+import { RevealContext, useReveal } from "../../../hooks/app/useReveal";
 import { Problem } from "../text/Problem";
 import { ScreenFooter } from "./ScreenFooter";
 
@@ -52,6 +53,7 @@ export function Screen({
     const insets = useSafeAreaInsets();
     const [footerHeight, setFooterHeight] = useState(0);
     const [problems, setProblems] = useState<string[]>([]);
+    const { reveal, scrollProps } = useReveal();
     const safeArea = {
         paddingTop: fullBleed ? 0 : insets.top + spacing.sm,
         paddingBottom: tab ? 0 : insets.bottom,
@@ -63,7 +65,7 @@ export function Screen({
     ];
     const page = (
         <FooterProblemsContext value={footer ? setProblems : null}>
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
         </FooterProblemsContext>
     );
     const foot = footer && (
@@ -91,6 +93,7 @@ export function Screen({
                 ) : (
                     <>
                         <KeyboardAwareScrollView
+                            {...scrollProps}
                             tabIndex={0}
                             bottomOffset={footerHeight + BELOW_CURSOR}
                             keyboardShouldPersistTaps="handled"
