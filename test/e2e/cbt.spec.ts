@@ -97,6 +97,49 @@ test("doing a session again keeps the earlier answers", async ({ app }) => {
     await expect(app.text("Session 4 under way")).toBeVisible();
 });
 
+test("the thought stands above the fields for its evidence and its balance", async ({
+    app,
+}) => {
+    const cbtProgress = [
+        leftAt("stress", "weigh-a-thought", "record-evidence", {
+            thought: "I'm behind",
+        }),
+    ];
+    await openProgramme(app, "Stress", {
+        rows: { cbtProgress },
+        standIns: PRO,
+    });
+    await app.tap(/^Session 4, /);
+    for (const fieldCount of [2, 1]) {
+        const fields = app.field(/./);
+        await expect(fields).toHaveCount(fieldCount);
+        const thought = await app.text("I'm behind").boundingBox();
+        expect(thought.y).toBeLessThan((await fields.first().boundingBox()).y);
+        for (const field of await fields.all()) await field.fill("Some of it");
+        await app.tap(/^(Next|Find the balance)$/);
+    }
+});
+
+test("an answer is counted once it nears its limit, and holds back the step past it", async ({
+    app,
+}) => {
+    const cbtProgress = [leftAt("stress", "weigh-a-thought", "record-balance")];
+    await openProgramme(app, "Stress", {
+        rows: { cbtProgress },
+        standIns: PRO,
+    });
+    await app.tap(/^Session 4, /);
+    const type = length => app.field(/./).fill("a".repeat(length));
+    await type(1799);
+    await expect(app.text("/ 2,000")).toBeHidden();
+    await type(1800);
+    await expect(app.text("1,800 / 2,000")).toBeVisible();
+    await type(2001);
+    await app.tap(/^Next/);
+    await expect(app.text("holds up to 2,000 characters")).toBeVisible();
+    await expect(app.field(/./)).toHaveValue("a".repeat(2001));
+});
+
 test("a quiz's verdict is in view on a small phone", async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     const cbtProgress = [leftAt("stress", "thinking-traps", "quiz-1")];

@@ -2,14 +2,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
-import { lengthNotice } from "../../../domain/cbt/answerLimit";
 import type { Item } from "../../../domain/cbt/answers";
 import type { QuestionOf } from "../../../domain/cbt/content/question";
 import { IconButton } from "../../common/buttons/IconButton";
 import { Chip } from "../../common/chip/Chip";
 import { ChipGroup } from "../../common/chip/ChipGroup";
-import { Field } from "../../common/field/Field";
 import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { AnswerField } from "./AnswerField";
 import { RatingSlider } from "./RatingSlider";
 
 type Props = {
@@ -44,7 +43,7 @@ export function ItemEditor({
     return (
         <View style={question.kind !== "list" && styles.framed}>
             <View style={styles.line}>
-                <Field
+                <AnswerField
                     hideLabel
                     label={name}
                     placeholder={question.hint}
@@ -55,7 +54,6 @@ export function ItemEditor({
                     value={item.text}
                     onChangeText={text => onChange({ ...item, text })}
                     style={styles.field}
-                    {...lengthNotice(item.text)}
                 />
                 <IconButton
                     icon="close"

@@ -1,11 +1,10 @@
-import { lengthNotice } from "../../../domain/cbt/answerLimit";
 import { type Answers, answerTo } from "../../../domain/cbt/answers";
 import type { Question } from "../../../domain/cbt/content/question";
 import { Card } from "../../common/card/Card";
-import { Field } from "../../common/field/Field";
 import { RowGroup } from "../../common/rows/RowGroup";
 import { TimeRow } from "../parts/TimeRow";
 import { WindowQuestion } from "../sleep/WindowQuestion";
+import { AnswerField } from "./AnswerField";
 import { ChoiceQuestion } from "./ChoiceQuestion";
 import { ItemsQuestion } from "./ItemsQuestion";
 import { QuizQuestion } from "./QuizQuestion";
@@ -30,14 +29,13 @@ export function QuestionInput({
     switch (question.kind) {
         case "text":
             return (
-                <Field
+                <AnswerField
                     grows
                     label={label}
                     placeholder={question.hint}
                     lines={isAlone ? 4 : 3}
                     value={answerTo(question, answers) ?? ""}
                     onChangeText={shared.onChange}
-                    {...lengthNotice(answerTo(question, answers) ?? "")}
                 />
             );
         case "rating":

@@ -26,6 +26,8 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     value: string;
     /** Shows a counter. Longer text is kept, so that pasting loses nothing: the form refuses it. */
     limit?: number;
+    /** The counter appears only when it is about to matter. */
+    countsLate?: boolean;
     /** Under a single line. More lines can push that out of sight, so theirs is in the screen's footer. */
     error?: string | null;
     icon?: IconName;
@@ -44,6 +46,7 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
 };
 
 const PADDING = 13;
+const NEARLY_FULL = 0.9;
 /** iOS thins this colour behind selected text. Android paints it as given. */
 const SELECTION =
     Platform.OS === "android" ? tint(colors.mint, 0.35) : colors.mint;
@@ -52,6 +55,7 @@ export function Field({
     label,
     hideLabel,
     limit,
+    countsLate,
     error,
     icon,
     fill,
@@ -68,6 +72,9 @@ export function Field({
     const [isFocused, setIsFocused] = useState(false);
     const { lineHeight, ...font } = useTextStyle(variant);
     const isTooLong = limit !== undefined && input.value.length > limit;
+    const isCounted =
+        limit !== undefined &&
+        (!countsLate || input.value.length >= limit * NEARLY_FULL);
     const multiline = grows || input.multiline;
     const height = lines * lineHeight + 2 * PADDING;
     const isErrorInFooter = useFooterProblem(multiline ? error : null);
@@ -142,7 +149,7 @@ export function Field({
                         {...input}
                     />
                 </View>
-                {limit !== undefined && (
+                {isCounted && (
                     <Text
                         variant="caption"
                         color={isTooLong ? colors.rose : colors.textSoft}

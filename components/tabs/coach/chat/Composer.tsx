@@ -16,7 +16,6 @@ type Props = {
     onSend: () => void;
 };
 
-const COUNT_FROM = MESSAGE_LIMIT * 0.9;
 const MAX_HEIGHT = 140;
 
 export function Composer({
@@ -46,9 +45,8 @@ export function Composer({
                     value={value}
                     readOnly={disabled}
                     maxHeight={MAX_HEIGHT}
-                    limit={
-                        value.length >= COUNT_FROM ? MESSAGE_LIMIT : undefined
-                    }
+                    limit={MESSAGE_LIMIT}
+                    countsLate
                     onChangeText={onChange}
                     style={styles.field}
                 />

@@ -7,9 +7,6 @@ import { Field } from "../../../common/field/Field";
 
 type Props = { control: Control<JournalForm>; onNext: () => void };
 
-/** The counter appears only when it is about to matter. */
-const COUNT_FROM = TITLE_LIMIT - 10;
-
 /** One line that wraps, so that a prompt can be read whole while it is answered. */
 export function TitleField({ control, onNext }: Props) {
     const {
@@ -26,7 +23,8 @@ export function TitleField({ control, onNext }: Props) {
             placeholder="Title (optional)"
             variant="heading"
             value={value}
-            limit={value.length > COUNT_FROM ? TITLE_LIMIT : undefined}
+            limit={TITLE_LIMIT}
+            countsLate
             error={error?.message}
             enterKeyHint="next"
             submitBehavior="submit"

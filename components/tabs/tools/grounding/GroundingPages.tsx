@@ -81,7 +81,8 @@ export function GroundingPages({ draft, keep }: Props) {
                 placeholder={SENSE_WORDS[sense].example}
                 grows
                 lines={2}
-                limit={grounding.error ? NOTICED_LIMIT : undefined}
+                limit={NOTICED_LIMIT}
+                countsLate
                 error={grounding.error}
                 value={grounding.text}
                 onChangeText={grounding.type}
