@@ -111,3 +111,18 @@ test("a failed read does not pass for an empty week", async ({ app }) => {
     await app.tap("Try again");
     await expect(app.text("This week so far")).toBeVisible();
 });
+
+test("three awful check-ins on Monday and a great Tuesday average 3, and the report says why", async ({
+    app,
+}) => {
+    const monday = ["a", "b", "c"].map(id =>
+        aCheckIn("2027-01-11", { id, mood: "awful" })
+    );
+    const tuesday = aCheckIn("2027-01-12", { mood: "great" });
+    await app.open({ ...asPro, rows: { moodEntries: [...monday, tuesday] } });
+    await app.tap(ANNOUNCEMENT);
+    await expect(app.text("Average 3.0")).toBeVisible();
+    await expect(
+        app.text("4 check-ins on 2 days. Each day counts once.")
+    ).toBeVisible();
+});
