@@ -3,8 +3,8 @@ import { DateOrderStep } from "../../../components/import/DateOrderStep";
 import { DoneStep } from "../../../components/import/DoneStep";
 import { MoodsStep } from "../../../components/import/MoodsStep";
 import { PreviewStep } from "../../../components/import/PreviewStep";
-import { RecoveryCodeStep } from "../../../components/import/RecoveryCodeStep";
 import { SkippedStep } from "../../../components/import/SkippedStep";
+import { UnlockBackupStep } from "../../../components/import/UnlockBackupStep";
 import { useImportFlow } from "../../../hooks/import/useImportFlow";
 
 export function ImportScreen() {
@@ -16,7 +16,7 @@ export function ImportScreen() {
             return <ChooseFileStep work={work} onPick={flow.pickFile} />;
         case "locked":
             return (
-                <RecoveryCodeStep
+                <UnlockBackupStep
                     work={work}
                     onSubmit={code => flow.unlock(step, code)}
                 />

@@ -12,7 +12,7 @@ type Props = { work: ImportWork; onSubmit: (typedCode: string) => void };
 
 const TITLE = "This backup is locked";
 
-export function RecoveryCodeStep({ work, onSubmit }: Props) {
+export function UnlockBackupStep({ work, onSubmit }: Props) {
     const [code, setCode] = useState("");
     const submit = () => onSubmit(code);
     return (
