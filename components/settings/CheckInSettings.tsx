@@ -40,7 +40,7 @@ export function CheckInSettings() {
                 <Row
                     icon="tag"
                     title="Your tags"
-                    detail="Rename or archive"
+                    detail="Archive any, rename your own"
                     onPress={() => navigation.navigate("Tags")}
                 />
             </RowGroup>

@@ -45,7 +45,7 @@ export function SessionReviewScreen({
                                 <Notice
                                     icon="lock-outline"
                                     color={colors.moon}
-                                    message="This session is part of Pro. What you wrote in it is always yours to read."
+                                    message="This session is part of Pro. Anything you wrote in it stays yours to read."
                                 />
                             )}
                             <Transcript

@@ -6,6 +6,7 @@ import {
     type ActivityTag,
     tagLabel,
 } from "../../../../domain/entities/activityTag";
+import { useIsLargeText } from "../../../../hooks/app/contexts";
 import { useAction } from "../../../../hooks/app/useAction";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { tagIcon } from "../../../common/icon/tagIcon";
@@ -16,6 +17,7 @@ type Props = { tag: ActivityTag; onRename: () => void };
 export function TagRow({ tag, onRename }: Props) {
     const { id, archived, builtIn } = tag;
     const name = tagLabel(tag);
+    const isLargeText = useIsLargeText();
     const archiving = useAction(setTagArchived);
 
     return (
@@ -25,7 +27,7 @@ export function TagRow({ tag, onRename }: Props) {
             icon={tagIcon(id)}
             color={archived ? colors.notChosen : colors.mint}
         >
-            <View style={styles.actions}>
+            <View style={[styles.actions, !isLargeText && styles.sideBySide]}>
                 {!builtIn && (
                     <IconButton
                         icon="pencil-outline"
@@ -48,5 +50,6 @@ export function TagRow({ tag, onRename }: Props) {
 }
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: "row", margin: -spacing.sm },
+    actions: { margin: -spacing.sm },
+    sideBySide: { flexDirection: "row" },
 });

@@ -1,15 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
 import { tagKey } from "../../../../domain/entities/activityTag";
 import type { Pattern } from "../../../../domain/insights/patternReport";
 import { R_NOTE } from "../../../../domain/insights/patternWording";
 import { FrogOnPad } from "../../../common/art/FrogOnPad";
 import { SearchField } from "../../../common/field/SearchField";
+import { RowList } from "../../../common/rows/RowList";
 import { EmptyState } from "../../../common/states/EmptyState";
-import { Text } from "../../../common/text/Text";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };
@@ -27,26 +23,11 @@ export function PatternSearch({ patterns }: Props) {
                 value={words}
                 onChangeText={setWords}
             />
-            <FlashList
-                data={found}
-                keyExtractor={({ subject }) => subject.id}
-                renderItem={({ item, index }) => (
-                    <View
-                        style={[
-                            styles.row,
-                            index === 0 && styles.first,
-                            index === found.length - 1 && styles.last,
-                        ]}
-                    >
-                        <CorrelationRow pattern={item} />
-                    </View>
-                )}
-                ListHeaderComponent={
-                    <Text variant="caption" soft style={styles.note}>
-                        {R_NOTE}
-                    </Text>
-                }
-                ListEmptyComponent={
+            <RowList
+                items={found}
+                keyOf={({ subject }) => subject.id}
+                note={R_NOTE}
+                empty={
                     <EmptyState
                         art={<FrogOnPad pose="okay" icon="magnify" />}
                         title="No tag matches"
@@ -56,30 +37,9 @@ export function PatternSearch({ patterns }: Props) {
                         }}
                     />
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                onScrollBeginDrag={Keyboard.dismiss}
-                showsVerticalScrollIndicator={false}
-            />
+            >
+                {pattern => <CorrelationRow pattern={pattern} />}
+            </RowList>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    note: { paddingBottom: spacing.gap },
-    row: {
-        borderTopWidth: 1,
-        borderTopColor: colors.raised,
-        backgroundColor: colors.card,
-    },
-    first: {
-        borderTopWidth: 0,
-        borderTopLeftRadius: radius.card,
-        borderTopRightRadius: radius.card,
-    },
-    last: {
-        marginBottom: spacing.gutter,
-        borderBottomLeftRadius: radius.card,
-        borderBottomRightRadius: radius.card,
-    },
-});
