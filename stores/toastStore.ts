@@ -6,6 +6,11 @@ export type Toast = {
     action?: { label: string; onPress: () => void };
 };
 
-export const useToastStore = createUiStore<{ toast: Toast | null }>({
+export const useToastStore = createUiStore<{
+    toast: Toast | null;
+    /** It must clear a button as well as the tab bar. */
+    isRaised: boolean;
+}>({
     toast: null,
+    isRaised: false,
 });

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/colors";
 import { radius, sizes, spacing } from "../../constants/layout";
+import { useTextRoom } from "../../hooks/app/useTextRoom";
 import { Card } from "../common/card/Card";
 import { Icon } from "../common/icon/Icon";
-import { useTextRoom } from "../common/screen/useTextRoom";
 import { Text } from "../common/text/Text";
 
 const SHORTCUTS = [

@@ -5,13 +5,13 @@ import { IconButton } from "../../components/common/buttons/IconButton";
 import { TabHeader } from "../../components/common/header/TabHeader";
 import { Screen } from "../../components/common/screen/Screen";
 import { EmptyState } from "../../components/common/states/EmptyState";
-import { useRaisedToast } from "../../components/common/toast/useRaisedToast";
 import { EntryList } from "../../components/tabs/journal/EntryList";
 import { colors } from "../../constants/colors";
 import { journalTypes } from "../../constants/journalTypes";
 import { radius, spacing } from "../../constants/layout";
 import { FREE_ENTRIES_PER_WEEK } from "../../domain/journal/journalQuota";
 import { useIsLargeText } from "../../hooks/app/contexts";
+import { useRaisedToast } from "../../hooks/app/useRaisedToast";
 import { useJournalTab } from "../../hooks/journal/useJournalTab";
 
 export function JournalTab() {

@@ -164,6 +164,20 @@ test("changes to a note outlast a killed app, until they are discarded", async (
     await expect(app.field("Note")).toHaveValue("First");
 });
 
+test("the day picker's arrows stay under the finger from a six-week month to a five-week one", async ({
+    app,
+}) => {
+    await app.open();
+    await app.tap("Good");
+    await app.tap(/Change the day/);
+    const arrow = app.button("Previous month");
+    await arrow.hover();
+    const place = await arrow.boundingBox();
+    await arrow.click();
+    await app.role("radio", /31.December/).hover();
+    expect(await arrow.boundingBox()).toEqual(place);
+});
+
 test("a tag is made in place, renamed and archived", async ({ app }) => {
     await app.open();
     await app.tap("Good");

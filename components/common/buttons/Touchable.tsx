@@ -28,7 +28,7 @@ export function Touchable({
     label,
     role = "button",
     onPress,
-    repeats,
+    repeats = role === "checkbox" || role === "tab",
     style,
     ...rest
 }: Props) {
@@ -40,8 +40,7 @@ export function Touchable({
         const y = event?.nativeEvent.pageY;
         if (y && isSecondHalf(y)) return;
         if (isChoice) haptics.tick();
-        // A switch may open a sheet. Other choices only change in place.
-        if (y && !repeats && (!isChoice || role === "switch")) noteTap(y);
+        if (y && !repeats) noteTap(y);
         onPress();
     }
 

@@ -8,15 +8,16 @@ import {
     weekdayInitial,
 } from "../../../domain/dates/format";
 import {
+    addDays,
     type DateRange,
     isWithin,
     type LocalDate,
 } from "../../../domain/dates/localDate";
 import { moodsByDate } from "../../../domain/mood/moodScale";
 import { useServices, useToday } from "../../../hooks/app/contexts";
+import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
 import { useDayMoods } from "../../../hooks/records/useCheckIns";
 import { Touchable } from "../buttons/Touchable";
-import { useIsNarrow } from "../screen/useIsNarrow";
 import { HeldPlace } from "../states/HeldPlace";
 import { Text } from "../text/Text";
 import { DayMark } from "./DayMark";
@@ -27,23 +28,60 @@ type Props = {
     selected: LocalDate | null;
     onSelect: (date: LocalDate) => void;
     faceSize?: number;
+    /** As high as the longest month, so that turning the page moves nothing around it. */
+    steady?: boolean;
 };
 
+const MOST_WEEKS = 6;
+
 /** Days in rows of seven, each wearing its average mood. Days to come cannot be chosen. */
-export function Calendar({ range, selected, onSelect, faceSize }: Props) {
+export function Calendar({
+    range,
+    selected,
+    onSelect,
+    faceSize,
+    steady,
+}: Props) {
     const today = useToday();
-    const weeks = calendarWeeks(range, useServices().locale.firstWeekday());
+    const shown = steady
+        ? { ...range, to: addDays(range.from, 7 * (MOST_WEEKS - 1)) }
+        : range;
+    const weeks = calendarWeeks(shown, useServices().locale.firstWeekday());
     const { data: days, isPending } = useDayMoods(range);
     const moods = moodsByDate(days ?? []);
     const fullSize = useIsNarrow() ? 31 : 36;
 
     function cell(date: LocalDate) {
-        if (!isWithin(date, range))
-            return <View key={date} style={styles.cell} />;
         const mood = moods.get(date);
         const day = formatDay(date, today);
         const isSelected = date === selected;
         const isToCome = date > today && !mood;
+        const face = (
+            <>
+                <DayMark
+                    mood={mood}
+                    isToday={date === today}
+                    size={faceSize ?? fullSize}
+                />
+                <Text
+                    variant={isSelected ? "captionStrong" : "caption"}
+                    soft={!isSelected}
+                    maxScale={1.6}
+                >
+                    {formatDate(date, "day")}
+                </Text>
+            </>
+        );
+        if (!isWithin(date, range))
+            return (
+                <View
+                    key={date}
+                    aria-hidden
+                    style={[styles.cell, styles.outside]}
+                >
+                    {steady && face}
+                </View>
+            );
         return (
             <Touchable
                 key={date}
@@ -58,18 +96,7 @@ export function Calendar({ range, selected, onSelect, faceSize }: Props) {
                     isToCome && styles.toCome,
                 ]}
             >
-                <DayMark
-                    mood={mood}
-                    isToday={date === today}
-                    size={faceSize ?? fullSize}
-                />
-                <Text
-                    variant={isSelected ? "captionStrong" : "caption"}
-                    soft={!isSelected}
-                    maxScale={1.6}
-                >
-                    {formatDate(date, "day")}
-                </Text>
+                {face}
             </Touchable>
         );
     }
@@ -111,5 +138,6 @@ const styles = StyleSheet.create({
         borderRadius: radius.small,
     },
     selected: { backgroundColor: colors.line },
+    outside: { opacity: 0 },
     toCome: { opacity: 0.55 },
 });

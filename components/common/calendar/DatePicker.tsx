@@ -48,6 +48,7 @@ export function DatePicker({ value, onChange }: Props) {
                 />
             </View>
             <Calendar
+                steady
                 range={month}
                 selected={value}
                 onSelect={onChange}

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
-import { useIsNarrow } from "../screen/useIsNarrow";
+import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
 import { Text } from "../text/Text";
 import { Overlay } from "./Overlay";
 

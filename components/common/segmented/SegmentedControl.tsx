@@ -2,9 +2,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { colors } from "../../../constants/colors";
 import type { IconName } from "../../../constants/icons";
 import { radius, sizes, spacing } from "../../../constants/layout";
+import { useTextRoom } from "../../../hooks/app/useTextRoom";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../icon/Icon";
-import { useTextRoom } from "../screen/useTextRoom";
 import { Text } from "../text/Text";
 
 type Props<Value> = {

@@ -7,10 +7,10 @@ import { colors } from "../../../constants/colors";
 import { radius, sizes, spacing } from "../../../constants/layout";
 import { dismissToast, useCurrentToast } from "../../../hooks/app/toast";
 import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { useIsToastRaised } from "../../../hooks/app/useRaisedToast";
 import { TextButton } from "../buttons/TextButton";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
-import { useToastPlace } from "./useRaisedToast";
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
@@ -21,7 +21,7 @@ const RAISED_LIFT = LIFT + sizes.button + spacing.gap;
 export function ToastHost() {
     const current = useCurrentToast();
     const { bottom } = useSafeAreaInsets();
-    const lift = useToastPlace().isRaised ? RAISED_LIFT : LIFT;
+    const lift = useIsToastRaised() ? RAISED_LIFT : LIFT;
     const isProblem = current?.tone === "problem";
 
     useAnnounce(current?.message);

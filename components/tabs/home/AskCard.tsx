@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { MOODS } from "../../../domain/entities/moodEntry";
 import { capitalise } from "../../../domain/text/wording";
+import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
 import { MoodFace } from "../../common/art/MoodFace";
 import { Touchable } from "../../common/buttons/Touchable";
 import { Card } from "../../common/card/Card";
-import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
 type Props = { isNew: boolean };

@@ -4,9 +4,9 @@ import { spacing } from "../../../constants/layout";
 import { formatDate } from "../../../domain/dates/format";
 import { toLocalDate } from "../../../domain/dates/localDate";
 import { greetingAt } from "../../../domain/home/homeWords";
+import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
 import { useNow } from "../../../hooks/app/useNow";
 import { IconButton } from "../../common/buttons/IconButton";
-import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
 /** Any narrower, and "Good afternoon" would take two lines as a title. */

@@ -3,11 +3,11 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 import { spacing } from "../../../constants/layout";
 import { MILESTONES } from "../../../domain/streak/milestones";
 import { useIsLargeText } from "../../../hooks/app/contexts";
+import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
 import { useCelebration } from "../../../hooks/home/useCelebration";
 import { Lily } from "../../common/art/Lily";
 import { Button } from "../../common/buttons/Button";
 import { Dialog } from "../../common/overlay/Dialog";
-import { useIsNarrow } from "../../common/screen/useIsNarrow";
 import { Text } from "../../common/text/Text";
 
 export function MilestoneDialog() {

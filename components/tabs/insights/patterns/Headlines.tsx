@@ -10,10 +10,10 @@ import {
 } from "../../../../domain/insights/patternWording";
 import { shortList } from "../../../../domain/text/wording";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
 import { TextButton } from "../../../common/buttons/TextButton";
 import { Row } from "../../../common/rows/Row";
 import { RowGroup } from "../../../common/rows/RowGroup";
-import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { SectionIntro } from "../SectionIntro";
 import { ComparisonCard } from "./ComparisonCard";
 import { OutlookCard } from "./OutlookCard";

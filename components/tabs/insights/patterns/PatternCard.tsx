@@ -5,9 +5,9 @@ import { spacing } from "../../../../constants/layout";
 import type { Pattern } from "../../../../domain/insights/patternReport";
 import { labelOf } from "../../../../domain/insights/patternWording";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
 import { Card } from "../../../common/card/Card";
 import { RowContent } from "../../../common/rows/RowContent";
-import { useIsNarrow } from "../../../common/screen/useIsNarrow";
 import { directionColorOf, iconOf } from "./patternLook";
 import { TierPill } from "./TierPill";
 

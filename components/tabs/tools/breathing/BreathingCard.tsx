@@ -8,8 +8,8 @@ import {
     RHYTHMS,
 } from "../../../../domain/tools/breathing";
 import { useIsLargeText } from "../../../../hooks/app/contexts";
+import { useTextRoom } from "../../../../hooks/app/useTextRoom";
 import { Card } from "../../../common/card/Card";
-import { useTextRoom } from "../../../common/screen/useTextRoom";
 import { Text } from "../../../common/text/Text";
 import { BreathingEmblem } from "./BreathingEmblem";
 
