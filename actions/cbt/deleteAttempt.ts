@@ -2,7 +2,7 @@ import {
     deleteProgress,
     listSessionTallies,
 } from "../../database/repositories/cbtProgress";
-import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
+import { standingIdOf } from "../../domain/cbt/standing";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
 import type { Context } from "../context";
 
@@ -14,9 +14,7 @@ export function deleteAttempt(
     return db.transaction(async tx => {
         await deleteProgress(tx, id);
         const hasOthers = (await listSessionTallies(tx)).some(
-            tally =>
-                tally.programId === programId &&
-                tally.sessionId !== STANDING_SESSION_ID
+            tally => tally.programId === programId
         );
         if (!hasOthers) await deleteProgress(tx, standingIdOf(programId));
     });

@@ -5,12 +5,14 @@ import {
     desc,
     eq,
     gte,
+    inArray,
     max,
     ne,
     type SQL,
     sql,
 } from "drizzle-orm";
 import type { Answers } from "../../domain/cbt/answers";
+import { listProgrammes } from "../../domain/cbt/content/catalogue";
 import type { SessionKey } from "../../domain/cbt/content/programme";
 import type { SessionTally } from "../../domain/cbt/progress";
 import {
@@ -103,7 +105,10 @@ export async function nextAttemptNumber(
     return (row?.latest ?? 0) + 1;
 }
 
+/** Asks for each session by name, so that the index skips years of sleep diary. */
 export function listSessionTallies(db: Queries): Promise<SessionTally[]> {
+    const programmes = listProgrammes();
+    const sessions = programmes.flatMap(programme => programme.sessions);
     return db
         .select({
             programId,
@@ -115,7 +120,18 @@ export function listSessionTallies(db: Queries): Promise<SessionTally[]> {
             isUnderWay: sql`max(${isUnfinished})`.mapWith(Boolean),
         })
         .from(cbtProgress)
-        .where(ne(sessionId, SLEEP_DIARY.sessionId))
+        .where(
+            and(
+                inArray(
+                    programId,
+                    programmes.map(each => each.id)
+                ),
+                inArray(
+                    sessionId,
+                    sessions.map(each => each.id)
+                )
+            )
+        )
         .groupBy(programId, sessionId)
         .all();
 }
