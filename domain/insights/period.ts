@@ -46,9 +46,9 @@ export type PeriodSummary = {
 
 export type RecentRecords = { checkIns: ScoredCheckIn[]; tags: ActivityTag[] };
 
-/** Enough for the longest period and the one before it. */
-export function recentRange(today: LocalDate): DateRange {
-    return lastDays(2 * Math.max(...PERIOD_LENGTHS), today);
+/** Enough for the period and the one before it. */
+export function recentRange(length: PeriodLength, today: LocalDate): DateRange {
+    return lastDays(2 * length, today);
 }
 
 /** A month, unless the journal is only days old or has been quiet for longer. */
