@@ -10,8 +10,10 @@ const seenWeeks = stateValue("reports.seen", localDateField.array());
 
 /** The Monday of the newest report, until it has been opened or put away. */
 export async function findNewReport(db: Queries): Promise<LocalDate | null> {
-    const [newest] = await listReports(db, { limit: 1, offset: 0 });
-    const seen = await seenWeeks.read(db);
+    const [[newest], seen] = await Promise.all([
+        listReports(db, { limit: 1, offset: 0 }),
+        seenWeeks.read(db),
+    ]);
     return newest && !seen?.includes(newest.weekStart)
         ? newest.weekStart
         : null;

@@ -8,9 +8,11 @@ import { lastDays } from "../../domain/dates/localDate";
 import { streakOn } from "../../domain/streak/streak";
 import { useToday } from "../app/contexts";
 import { useRecords } from "../records/useRecords";
+import { useNewReport } from "../reports/useNewReport";
+import { useIsHardMoment } from "./useIsHardMoment";
 
-/** All that Home shows, in one read so that its parts never disagree. */
-export function useHome() {
+/** One read, so that its parts never disagree. */
+function useTodayAndStreak() {
     const today = useToday();
     return useRecords({
         key: ["home", today],
@@ -31,4 +33,19 @@ export function useHome() {
             };
         },
     });
+}
+
+export function useHome() {
+    // Reads are answered in order, so these two are known before any card is placed.
+    const mayBeHardMoment = useIsHardMoment();
+    const hasNewReport = useNewReport() !== null;
+    const { data, isError, isPending, refetch } = useTodayAndStreak();
+    return {
+        data: isError ? undefined : data,
+        isError,
+        isPending,
+        refetch,
+        hasNewReport,
+        isHardMoment: !isPending && mayBeHardMoment,
+    };
 }

@@ -8,12 +8,15 @@ import { CrisisCard } from "../../components/crisis/CrisisCard";
 import { GetHelpButton } from "../../components/crisis/GetHelpButton";
 import { colors } from "../../constants/colors";
 import { useBackButton } from "../../hooks/app/useBackButton";
+import { useHome } from "../../hooks/home/useHome";
 import { useUnlock } from "../../hooks/lock/useUnlock";
 
 export function LockScreen() {
     const [needsHelp, setNeedsHelp] = useState(false);
     const { unlock, hasGivenUp } = useUnlock({ isPaused: needsHelp });
 
+    // Read while the prompt is up, so that unlocking waits for nothing.
+    useHome();
     useEffect(() => Keyboard.dismiss(), []);
     // Back must not reach the screens that are hidden behind the lock.
     useBackButton(() =>

@@ -18,9 +18,7 @@ import { isHardMood } from "../../domain/mood/moodScale";
 import { milestonesWithin } from "../../domain/streak/milestones";
 import { useTextScale } from "../../hooks/app/contexts";
 import { useHome } from "../../hooks/home/useHome";
-import { useIsHardMoment } from "../../hooks/home/useIsHardMoment";
 import { useReminderTap } from "../../hooks/reminder/useReminderTap";
-import { useNewReport } from "../../hooks/reports/useNewReport";
 
 /** The cards that are always there, and the tab bar. */
 const CARDS_HEIGHT = 396;
@@ -30,18 +28,13 @@ const HEADER_AND_WORDS = 156;
 const MOST_SCALE = 1.2;
 
 export function HomeTab() {
-    // Asked first, so that it is known by the time today has been read.
-    const mayBeHardMoment = useIsHardMoment();
-    const home = useHome();
-    const data = home.isError ? undefined : home.data;
+    const { data, isHardMoment, hasNewReport, ...home } = useHome();
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
     const moodToday = latest?.mood;
-    const isHardMoment = data !== undefined && mayBeHardMoment;
     const isHelpFirst = isHardMoment || isHardMood(moodToday);
     const isQuiet = isHardMoment && !isHardMood(moodToday);
-    const hasNewReport = useNewReport() !== null;
     useReminderTap();
 
     return (
