@@ -28,7 +28,9 @@ export async function streamReply(
         });
     } catch (error) {
         const problem = messageFor(error, "The reply couldn't be saved.");
-        setAttempt(message.id, { problem, needsHelp });
+        const isLasting =
+            failedWith(error, "ceiling") || failedWith(error, "switchedOff");
+        setAttempt(message.id, { problem, needsHelp, isLasting });
         if (failedWith(error, "limit")) throw error;
     }
 }

@@ -203,9 +203,17 @@ test("every way of failing ends in Retry, with no double and no Paywall", async 
     await app.tap("Retry");
     await expectFailure("couldn't answer that");
 
+    await answerOnce(page, REPLY_URL, 200, {
+        error: { status: "RESOURCE_EXHAUSTED", details: { reason: "ceiling" } },
+    });
+    await app.tap("Retry");
+    await expectFailure("fair-use limit");
+    await expect(app.text("Coach is paused")).toBeVisible();
+
     await answerOnce(page, REPLY_URL, 200, half);
     await app.tap("Retry");
     await expectFailure("didn't get through");
+    await expect(app.text("Coach is paused")).toBeHidden();
 
     await retryIntoSilence();
     await page.clock.fastForward(30_000);

@@ -1,16 +1,14 @@
 import type { ChatRow } from "../../../../domain/coach/chatRows";
-import { RelayError } from "../../../../domain/relay/RelayError";
+import { useReplyStore } from "../../../../stores/replyStore";
 import { ChatBanner } from "./ChatBanner";
 
 type Props = { isOnline: boolean; latest: ChatRow | undefined };
 
-/** The problems that a retry will not get past for a while. */
-const LASTING = (["ceiling", "switchedOff"] as const).map(
-    reason => new RelayError(reason).message
-);
-
 /** Offers breathing while the coach cannot answer. */
 export function PausedBanner({ isOnline, latest }: Props) {
+    const isPaused = useReplyStore(
+        ({ attempts }) => latest && attempts[latest.message.id]?.isLasting
+    );
     if (!isOnline)
         return (
             <ChatBanner
@@ -19,8 +17,7 @@ export function PausedBanner({ isOnline, latest }: Props) {
                 leadsTo="Breathing"
             />
         );
-    if (latest?.kind !== "failed" || !LASTING.includes(latest.problem))
-        return null;
+    if (!isPaused) return null;
     return (
         <ChatBanner
             icon="timer-sand"
