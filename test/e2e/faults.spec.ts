@@ -101,8 +101,8 @@ test("the second half of a double tap presses nothing", async ({
     page,
 }) => {
     /** With the timers stopped, so that a slow machine taps as fast as a finger. */
-    async function doubleTap(name) {
-        await app.button(name).hover();
+    async function doubleTap(name?) {
+        if (name) await app.button(name).hover();
         await page.clock.pauseAt(
             (await page.evaluate(() => Date.now())) + 30_000
         );
@@ -119,6 +119,11 @@ test("the second half of a double tap presses nothing", async ({
     await app.tap("Good");
     await app.tap(/Change the day/);
     await doubleTap("Done");
+    // The sheet's backdrop, over the form's Close.
+    await app.tap(/Change the day/);
+    await app.button("Done").hover();
+    await page.mouse.move(32, 32);
+    await doubleTap();
     await doubleTap("Save check-in");
     await app.tap("History");
     await expect(app.button(/^Edit /)).toHaveCount(1);

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { colors } from "../../../constants/colors";
 import { sizes } from "../../../constants/layout";
 import { useIsConcealed } from "../../../hooks/app/contexts";
+import { noteTap } from "../../../hooks/app/lastTap";
 import { TapShield } from "../buttons/TapShield";
 
 type Props = {
@@ -42,7 +43,10 @@ export function Overlay({ label, onClose, onPressOutside, children }: Props) {
                     <Pressable
                         aria-hidden
                         tabIndex={-1}
-                        onPress={onPressOutside}
+                        onPress={({ nativeEvent }) => {
+                            noteTap(nativeEvent.pageY);
+                            onPressOutside?.();
+                        }}
                         style={styles.scrim}
                     />
                 </Animated.View>
