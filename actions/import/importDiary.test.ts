@@ -141,6 +141,23 @@ test("undo puts back check-ins, tags and reports as they were", async () => {
     expect(await recordsIn(context)).toEqual(before);
 });
 
+test("undo keeps a tag that a check-in made since has taken", async () => {
+    const receipt = await importInto(
+        context,
+        "date,mood,tags\n2027-01-18,4,Kayak | Choir"
+    );
+    const ownTags = async () =>
+        (await recordsIn(context)).ActivityTag.filter(tag => !tag.builtIn);
+    const [kayak, choir] = await ownTags();
+    expect([kayak.name, choir.name]).toEqual(["Kayak", "Choir"]);
+    await storeRecords(context.db, {
+        MoodEntry: [aCheckIn("2027-01-21", { tagIds: [kayak.id] })],
+    });
+
+    await undoImport(context, receipt);
+    expect(await ownTags()).toEqual([kayak]);
+});
+
 test("an imported streak is not celebrated, and undo leaves its milestone to be earned", async () => {
     const days = ["2027-01-18", "2027-01-19", "2027-01-20"];
     const receipt = await importInto(

@@ -5,6 +5,7 @@ import {
     deleteRecords,
     replaceRecords,
 } from "../../database/repositories/importedRecords";
+import { listScoredCheckIns } from "../../database/repositories/insights";
 import {
     IMPORTED_NAMES,
     type ImportedName,
@@ -42,7 +43,20 @@ async function revert<Name extends ImportedName>(
     );
 }
 
-/** For straight after the import, before anything has been built on it. */
+/** A check-in made since the import may have taken one of its tags. */
+async function sparingUsedTags(
+    tx: Queries,
+    plan: ImportPlan
+): Promise<ImportPlan> {
+    if (plan.ActivityTag.added.length === 0) return plan;
+    const used = new Set(
+        (await listScoredCheckIns(tx)).flatMap(({ tagIds }) => tagIds)
+    );
+    const added = plan.ActivityTag.added.filter(({ id }) => !used.has(id));
+    return { ...plan, ActivityTag: { ...plan.ActivityTag, added } };
+}
+
+/** For straight after the import. */
 export function undoImport(
     { db, clock }: Context<"clock">,
     { plan, celebration, adoptedCode }: ImportReceipt,
@@ -53,8 +67,11 @@ export function undoImport(
             progress,
             plan,
             CHILDREN_FIRST
-        ))
-            await revert(tx, name, plan[name], stage);
+        )) {
+            const toUndo =
+                name === "ActivityTag" ? await sparingUsedTags(tx, plan) : plan;
+            await revert(tx, name, toUndo[name], stage);
+        }
         if (celebration) await deleteCelebration(tx, celebration);
         if (adoptedCode) await recoveryCode.clear(tx);
         await refreshWeeklyReports({ db: tx, clock });
