@@ -17,7 +17,7 @@ export function useHealthLink() {
     const [isAsking, setIsAsking] = useState(false);
 
     const linking = useAction(linkHealth, {
-        failure: "Your health data couldn't be read. Please try again.",
+        failure: "The link couldn't be turned on. Please try again.",
         onDone(outcome) {
             if (outcome === "needsPro")
                 navigation.navigate("Paywall", { reason: "health" });
