@@ -17,6 +17,7 @@ import { ChipGroup } from "../common/chip/ChipGroup";
 import { Field } from "../common/field/Field";
 import { PageHeader } from "../common/header/PageHeader";
 import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
+import { LeaveUnsavedDialog } from "../common/overlay/LeaveUnsavedDialog";
 import { Screen } from "../common/screen/Screen";
 import { Problem } from "../common/text/Problem";
 import { Text } from "../common/text/Text";
@@ -25,7 +26,7 @@ import { NoMailAppDialog } from "./NoMailAppDialog";
 
 type Props = {
     unsent: SupportRequest | null;
-    onChange: (draft: SupportRequest | null) => unknown;
+    onChange: (draft: SupportRequest | null) => Promise<boolean>;
 };
 
 export function SupportForm({ unsent, onChange }: Props) {
@@ -115,6 +116,7 @@ export function SupportForm({ unsent, onChange }: Props) {
                     onClose={form.keepWriting}
                 />
             )}
+            <LeaveUnsavedDialog guard={form.guard} />
         </Screen>
     );
 }

@@ -95,3 +95,13 @@ export function blankCheckIn(now: Date, date?: LocalDate): CheckInDraft {
         note: "",
     };
 }
+
+/** Worth a draft, and a question before it goes. A new form's face alone is not. */
+export function hasUnsavedWork(form: CheckInDraft, saved?: MoodEntry): boolean {
+    const choices = ["mood", "intensity", "localDate", "localTime"] as const;
+    return (
+        form.note.trim() !== (saved?.note ?? "").trim() ||
+        form.tagIds.join() !== (saved?.tagIds ?? []).join() ||
+        choices.some(field => saved && form[field] !== saved[field])
+    );
+}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import type { Context } from "../../actions/context";
 import { latestWins } from "../../domain/work/latestWins";
 import { useActionContext } from "../app/contexts";
@@ -15,10 +15,14 @@ export function useAutosaved<Value>(
         latestWins((next: Value) => save(context, next))
     );
 
-    function change(next: Value) {
+    const latest = useRef(initial);
+
+    function change(update: (value: Value) => Value) {
+        const next = update(latest.current);
+        latest.current = next;
         setValue(next);
         void write(next).then(isSaved => setIsUnsaved(!isSaved));
     }
 
-    return { value, change, isUnsaved, retry: () => change(value) };
+    return { value, change, isUnsaved, retry: () => change(same => same) };
 }

@@ -63,7 +63,7 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
 
     function goTo(index: number) {
         setPlace(placeAt(session, draft.answers, index));
-        change({ ...draft, stepIndex: index });
+        change(latest => ({ ...latest, stepIndex: index }));
     }
 
     return {
@@ -77,7 +77,7 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
         isFinished,
         answer(question: Question, value: unknown) {
             const answers = { ...draft.answers, [question.id]: value };
-            change({ ...draft, answers });
+            change(latest => ({ ...latest, answers }));
             if (question.kind === "choice")
                 setPlace(placeAt(session, answers, draft.stepIndex));
         },

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useForm } from "react-hook-form";
 import { saveCheckIn } from "../../actions/checkIn/saveCheckIn";
 import { checkInDraft } from "../../database/repositories/checkInDrafts";
@@ -8,15 +8,17 @@ import {
     type CheckInDraft,
     type CheckInForm,
     checkInFormSchema,
+    hasUnsavedWork,
     momentOf,
     noteLimitFor,
 } from "../../domain/checkIn/checkInForm";
-import type { LocalDate } from "../../domain/dates/localDate";
+import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
 import type { MoodEntry } from "../../domain/entities/moodEntry";
 import { useServices } from "../app/contexts";
 import { useAction } from "../app/useAction";
 import { useOnAppState } from "../app/useForeground";
 import { useLeaveGuard } from "../app/useLeaveGuard";
+import { useOpenInPlace } from "../app/useOpenInPlace";
 import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
 import { useCelebration } from "../home/useCelebration";
 import { useKeepDraft } from "../records/useDraft";
@@ -31,6 +33,8 @@ export type CheckInFormOptions = {
     isRestored: boolean;
     /** Another day, whose check-in was begun and never saved. */
     unfinishedDay?: LocalDate;
+    /** Changes with each tap on the reminder, which may find the form open. */
+    remindedAt?: number;
 };
 
 export function useCheckInForm({
@@ -38,8 +42,10 @@ export function useCheckInForm({
     saved,
     isForNow,
     isRestored,
+    remindedAt,
 }: CheckInFormOptions) {
     const navigation = useNavigation();
+    const openInPlace = useOpenInPlace();
     const { clock } = useServices();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
@@ -47,34 +53,42 @@ export function useCheckInForm({
         useMemo(() => checkInDraft(initial.id), [initial.id])
     );
     const noteLimit = noteLimitFor(saved ?? null);
-    const { control, formState, handleSubmit, reset, subscribe } =
+    const { control, formState, getValues, handleSubmit, reset, subscribe } =
         useForm<CheckInForm>({
             defaultValues: initial,
             resolver: zodResolver(checkInFormSchema(noteLimit)),
         });
 
-    const { isDirty, dirtyFields } = formState;
-    const guard = useLeaveGuard(
-        isRestored ||
-            (saved ? isDirty : Boolean(dirtyFields.note || dirtyFields.tagIds))
-    );
-
-    useOnAppState("active", () => {
-        if (isForNow && !isDirty)
-            reset({ ...initial, ...momentOf(clock.now()) });
-    });
-
-    const savedNote = saved?.note?.trim() ?? "";
+    const [hasWork, setHasWork] = useState(isRestored);
+    const guard = useLeaveGuard(hasWork);
     useEffect(
         () =>
             subscribe({
                 formState: { values: true },
-                callback: ({ values, name }) =>
-                    name &&
-                    keepDraft(values.note.trim() === savedNote ? null : values),
+                callback({ values, name }) {
+                    if (!name) return;
+                    const isWork = hasUnsavedWork(values, saved);
+                    setHasWork(isWork);
+                    void keepDraft(isWork ? values : null);
+                },
             }),
-        [keepDraft, savedNote, subscribe]
+        [keepDraft, saved, subscribe]
     );
+
+    const { dirtyFields } = formState;
+    useOnAppState("active", () => {
+        const isDated = dirtyFields.localDate || dirtyFields.localTime;
+        if (isForNow && !hasWork && !isDated)
+            reset({ ...getValues(), ...momentOf(clock.now()) });
+    });
+
+    const makeWayForToday = useEffectEvent(() => {
+        if (getValues("localDate") !== toLocalDate(clock.now()))
+            openInPlace("CheckIn", undefined);
+    });
+    useEffect(() => {
+        if (remindedAt) makeWayForToday();
+    }, [remindedAt]);
 
     function afterSaving(form: CheckInForm) {
         // A keystroke's draft can reach a busy database after the save.

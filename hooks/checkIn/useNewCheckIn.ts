@@ -5,16 +5,19 @@ import { useServices } from "../app/contexts";
 import { useReadOnce } from "../records/useRecords";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
-/** How the form starts. A draft of the same day is resumed; another day's is only offered. */
+/** How the form starts. A draft is resumed whole, or only offered if another day or face was chosen. */
 export function useNewCheckIn({ mood, date }: Routes["CheckIn"] = {}) {
     const { clock, ids } = useServices();
     return useReadOnce<CheckInFormOptions>("newCheckIn", async db => {
         const blank = { ...blankCheckIn(clock.now(), date), id: ids.next() };
         const drafts = (await listCheckInDrafts(db)).filter(each => each.isNew);
-        const draft = drafts.find(each => each.localDate === blank.localDate);
-        const feltNow = mood && { mood, localTime: blank.localTime };
+        const draft = drafts.find(
+            each =>
+                each.localDate === blank.localDate &&
+                (!mood || each.mood === mood)
+        );
         return {
-            initial: { ...(draft ?? blank), ...feltNow },
+            initial: draft ?? { ...blank, mood },
             isRestored: draft !== undefined,
             isForNow: !draft && !date,
             unfinishedDay: draft ? undefined : drafts[0]?.localDate,

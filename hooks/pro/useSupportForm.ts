@@ -10,14 +10,17 @@ import {
 } from "../../domain/support/supportRequest";
 import { useAction } from "../app/useAction";
 import { useGoBack } from "../app/useGoBack";
+import { useLeaveGuard } from "../app/useLeaveGuard";
 
 const VERSIONS = `Moonpond ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`;
 
 export function useSupportForm(
     unsent: SupportRequest | null,
-    keep: (draft: SupportRequest | null) => unknown
+    keep: (draft: SupportRequest | null) => Promise<boolean>
 ) {
     const goBack = useGoBack();
+    const [isDraftSafe, setIsDraftSafe] = useState(true);
+    const guard = useLeaveGuard(!isDraftSafe);
     const [handover, setHandover] = useState<"opened" | "noMailApp" | null>(
         null
     );
@@ -34,13 +37,14 @@ export function useSupportForm(
         () =>
             subscribe({
                 formState: { values: true },
-                callback: ({ values }) => keep(values),
+                callback: ({ values }) => keep(values).then(setIsDraftSafe),
             }),
         [keep, subscribe]
     );
 
     return {
         control,
+        guard,
         handover,
         problem: formState.errors.message?.message,
         isOpening: isRunning,
@@ -52,7 +56,8 @@ export function useSupportForm(
         keepWriting: () => setHandover(null),
         /** Phones do not say whether a mail was sent, so the text stays until the user does. */
         finish() {
-            keep(null);
+            void keep(null);
+            guard.lift();
             setHandover(null);
             goBack();
         },

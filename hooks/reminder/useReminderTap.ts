@@ -2,12 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useServices } from "../app/contexts";
 
-/** A tap on the reminder opens the check-in. */
+/** A tap on the reminder opens a check-in for today. */
 export function useReminderTap() {
-    const { reminders } = useServices();
+    const { clock, reminders } = useServices();
     const navigation = useNavigation();
     useEffect(
-        () => reminders.onOpened(() => navigation.navigate("CheckIn")),
-        [navigation, reminders]
+        () =>
+            reminders.onOpened(() =>
+                navigation.navigate("CheckIn", {
+                    remindedAt: clock.now().getTime(),
+                })
+            ),
+        [clock, navigation, reminders]
     );
 }

@@ -7,6 +7,7 @@ import {
     type Sense,
     SENSES,
 } from "../../domain/tools/grounding";
+import { useLeaveGuard } from "../app/useLeaveGuard";
 import { useRiskOf } from "../crisis/useRiskOf";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
@@ -16,6 +17,7 @@ export type KeepNoticed = (noticed: Noticed | null) => Promise<boolean>;
 export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     const [sense, setSense] = useState<Sense>(SENSES[0]);
     const [noticed, setNoticed] = useState(draft ?? {});
+    const [isDraftSafe, setIsDraftSafe] = useState(true);
     const secondsInView = useSecondsInView();
     const { finish, isSaving, problem } = useFinishTool();
 
@@ -23,11 +25,12 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     const [before, after] = [SENSES[page - 1], SENSES[page + 1]];
     const text = noticed[sense] ?? "";
     const note = groundingNote(noticed);
+    const guard = useLeaveGuard(!isDraftSafe && Boolean(note));
     const isTooLong = text.length > NOTICED_LIMIT;
 
-    function change(next: Noticed) {
+    async function change(next: Noticed) {
         setNoticed(next);
-        return keep(groundingNote(next) ? next : null);
+        setIsDraftSafe(await keep(groundingNote(next) ? next : null));
     }
 
     function turnTo(next: Sense) {
@@ -36,6 +39,7 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     }
 
     return {
+        guard,
         sense,
         page,
         text,

@@ -111,59 +111,6 @@ test("a typed note outlasts Close, a failed save and a killed app", async ({
     await expect(app.text(note)).toBeVisible();
 });
 
-test("a note left unsaved overnight stays with its own day", async ({
-    app,
-}) => {
-    await app.open({ time: "2027-01-21T22:30" });
-    await app.tap("Low");
-    await app.choose("Work");
-    await app.field("Note").fill("Thursday was rough");
-    await app.setTime("2027-01-22T08:00");
-    await app.reopen();
-
-    await app.tap("Great");
-    await expect(app.text("a check-in for Thursday 21 January")).toBeVisible();
-    await expect(app.field("Note")).toHaveValue("");
-    await app.field("Note").fill("Friday is better");
-    await app.tap("Save check-in");
-
-    await app.tap("Check in again");
-    await app.tap("Finish that one");
-    await expect(app.heading("Feeling low")).toBeVisible();
-    await expect(app.button(/^Yesterday, 10:3\d.pm/)).toBeVisible();
-    await expect(app.role("checkbox", "Work")).toBeChecked();
-    await expect(app.field("Note")).toHaveValue("Thursday was rough");
-    await app.tap("Save check-in");
-    await expect(app.button(/^2-day streak/)).toBeVisible();
-
-    await app.tap("Check in again");
-    await expect(app.field("Note")).toHaveValue("");
-    await expect(app.button("Finish that one")).toBeHidden();
-});
-
-test("changes to a note outlast a killed app, until they are discarded", async ({
-    app,
-}) => {
-    await app.open({
-        rows: { moodEntries: [aCheckIn("2027-01-21", { note: "First" })] },
-    });
-    await app.tap("History");
-    await app.tap(/^Edit /);
-    await app.field("Note").fill("First, and then more");
-    await app.reopen();
-
-    await app.tap("Check in again");
-    await expect(app.field("Note")).toHaveValue("");
-    await app.tap("Close");
-    await app.tap("History");
-    await app.tap(/^Edit /);
-    await expect(app.field("Note")).toHaveValue("First, and then more");
-    await app.tap("Close");
-    await app.tap("Discard");
-    await app.tap(/^Edit /);
-    await expect(app.field("Note")).toHaveValue("First");
-});
-
 test("the day picker's arrows stay under the finger from a six-week month to a five-week one", async ({
     app,
 }) => {

@@ -1,7 +1,7 @@
 import type { OpenedSession } from "../../../actions/cbt/openSession";
 import { programmeColors } from "../../../constants/programmeColors";
 import { useSessionPlayer } from "../../../hooks/cbt/useSessionPlayer";
-import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { LeaveUnsavedDialog } from "../../common/overlay/LeaveUnsavedDialog";
 import { Screen } from "../../common/screen/Screen";
 import { RecapPage } from "./RecapPage";
 import { SessionFinished } from "./SessionFinished";
@@ -42,17 +42,7 @@ export function SessionPlayer({ opened }: Props) {
             ) : (
                 <RecapPage sheet={sheet} color={color} />
             )}
-            {guard.isAsking && (
-                <ConfirmDialog
-                    danger
-                    title="Leave without saving?"
-                    message="Your last change couldn't be saved, and will be lost."
-                    confirmLabel="Leave"
-                    cancelLabel="Keep writing"
-                    onConfirm={guard.leave}
-                    onClose={guard.stay}
-                />
-            )}
+            <LeaveUnsavedDialog guard={guard} />
         </Screen>
     );
 }

@@ -1,5 +1,3 @@
-import { useEffect } from "react";
-import { saveNight } from "../../../actions/cbt/saveNight";
 import { colors } from "../../../constants/colors";
 import { programmeColors } from "../../../constants/programmeColors";
 import { NIGHT_PROBLEMS } from "../../../data/cbt/sleepWording";
@@ -15,7 +13,6 @@ import {
 import type { ClockTime } from "../../../domain/dates/localDate";
 import { formatMinutes } from "../../../domain/dates/minutes";
 import { toast } from "../../../hooks/app/toast";
-import { useAutosaved } from "../../../hooks/cbt/useAutosaved";
 import { Button } from "../../common/buttons/Button";
 import { TextButton } from "../../common/buttons/TextButton";
 import { Card } from "../../common/card/Card";
@@ -23,36 +20,30 @@ import { RowGroup } from "../../common/rows/RowGroup";
 import { Problem } from "../../common/text/Problem";
 import { Text } from "../../common/text/Text";
 import { TimeRow } from "../parts/TimeRow";
-import { UnsavedNotice } from "../parts/UnsavedNotice";
 import { MinutesRow } from "./MinutesRow";
 import { SleepFigures } from "./SleepFigures";
 import { SleepinessQuestion } from "./SleepinessQuestion";
 
-type Props = { initial: DiaryNight; usual: NightTimes | null };
+type Props = {
+    value: DiaryNight;
+    usual: NightTimes | null;
+    onChange: (night: DiaryNight) => void;
+};
 
 const color = programmeColors.insomnia;
 
-export function NightForm({ initial, usual }: Props) {
-    const { value, change, isUnsaved, retry } = useAutosaved(
-        initial,
-        saveNight
-    );
+export function NightForm({ value, usual, onChange }: Props) {
     const { morning, night } = value;
     const reading = readNight(night);
     const gained = night.minutesClocksGained ?? 0;
     const isBlank = isBlankNight(night);
     const fill = (parts: Night) =>
-        change(withClockChange({ morning, night: { ...night, ...parts } }));
-
-    // The notice is above the form, which may have scrolled it out of sight.
-    useEffect(() => {
-        if (isUnsaved) toast("This night wasn't saved", { tone: "problem" });
-    }, [isUnsaved]);
+        onChange(withClockChange({ morning, night: { ...night, ...parts } }));
 
     function clear() {
-        change({ morning, night: {} });
+        onChange({ morning, night: {} });
         toast("Night cleared", {
-            action: { label: "Undo", onPress: () => change(value) },
+            action: { label: "Undo", onPress: () => onChange(value) },
         });
     }
 
@@ -79,7 +70,6 @@ export function NightForm({ initial, usual }: Props) {
 
     return (
         <>
-            {isUnsaved && <UnsavedNotice onRetry={retry} />}
             {isBlank && usual && (
                 <Button
                     small

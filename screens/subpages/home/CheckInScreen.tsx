@@ -6,7 +6,12 @@ import type { ScreenProps } from "../../../navigation/routes";
 export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
     return (
         <LoadedCheckIn title="Check in" query={useNewCheckIn(route.params)}>
-            {start => <CheckInEditor {...start} />}
+            {start => (
+                <CheckInEditor
+                    {...start}
+                    remindedAt={route.params?.remindedAt}
+                />
+            )}
         </LoadedCheckIn>
     );
 }

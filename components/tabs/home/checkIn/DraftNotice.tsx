@@ -1,5 +1,6 @@
 import { colors } from "../../../../constants/colors";
-import { formatDate } from "../../../../domain/dates/format";
+import { formatDay } from "../../../../domain/dates/format";
+import { useToday } from "../../../../hooks/app/contexts";
 import { useOpenInPlace } from "../../../../hooks/app/useOpenInPlace";
 import type { CheckInFormOptions } from "../../../../hooks/checkIn/useCheckInForm";
 import { Notice } from "../../../common/card/Notice";
@@ -9,6 +10,7 @@ export function DraftNotice({
     isRestored,
     unfinishedDay,
 }: CheckInFormOptions) {
+    const today = useToday();
     const openInPlace = useOpenInPlace();
     if (isRestored)
         return (
@@ -26,7 +28,11 @@ export function DraftNotice({
         <Notice
             icon="history"
             color={colors.moon}
-            message={`You began a check-in for ${formatDate(unfinishedDay, "long")}.`}
+            message={
+                unfinishedDay === today
+                    ? "You began another check-in today."
+                    : `You began a check-in for ${formatDay(unfinishedDay, today)}.`
+            }
             action={{
                 label: "Finish that one",
                 onPress: () => openInPlace("CheckIn", { date: unfinishedDay }),

@@ -9,7 +9,7 @@ import { Button } from "../../../common/buttons/Button";
 import { IconButton } from "../../../common/buttons/IconButton";
 import { Notice } from "../../../common/card/Notice";
 import { PageHeader } from "../../../common/header/PageHeader";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { LeaveUnsavedDialog } from "../../../common/overlay/LeaveUnsavedDialog";
 import { Screen } from "../../../common/screen/Screen";
 import { Problem } from "../../../common/text/Problem";
 import { BodyField } from "./BodyField";
@@ -80,17 +80,7 @@ export function EntryEditor(props: EntryFormOptions) {
                     onClose={() => setIsDeleting(false)}
                 />
             )}
-            {form.guard.isAsking && (
-                <ConfirmDialog
-                    danger
-                    title="Leave without saving?"
-                    message="Your draft couldn't be kept on this phone, so your latest words would be lost."
-                    confirmLabel="Leave"
-                    cancelLabel="Keep writing"
-                    onConfirm={form.guard.leave}
-                    onClose={form.guard.stay}
-                />
-            )}
+            <LeaveUnsavedDialog guard={form.guard} />
         </Screen>
     );
 }

@@ -14,6 +14,7 @@ import { Button } from "../../../common/buttons/Button";
 import { Notice } from "../../../common/card/Notice";
 import { Field } from "../../../common/field/Field";
 import { PageHeader } from "../../../common/header/PageHeader";
+import { LeaveUnsavedDialog } from "../../../common/overlay/LeaveUnsavedDialog";
 import { ProgressBar } from "../../../common/progress/ProgressBar";
 import { Screen } from "../../../common/screen/Screen";
 import { Problem } from "../../../common/text/Problem";
@@ -87,6 +88,7 @@ export function GroundingPages({ draft, keep }: Props) {
                 value={grounding.text}
                 onChangeText={grounding.type}
             />
+            <LeaveUnsavedDialog guard={grounding.guard} />
         </Screen>
     );
 }

@@ -1,0 +1,158 @@
+import { aCheckIn } from "../builders/checkIn";
+import { expect, test } from "./support/test";
+
+test("a note left unsaved overnight stays with its own day", async ({
+    app,
+}) => {
+    await app.open({ time: "2027-01-21T22:30" });
+    await app.tap("Low");
+    await app.choose("Work");
+    await app.field("Note").fill("Thursday was rough");
+    await app.setTime("2027-01-22T08:00");
+    await app.reopen();
+
+    await app.tap("Great");
+    await expect(app.text("a check-in for Thursday 21 January")).toBeVisible();
+    await expect(app.field("Note")).toHaveValue("");
+    await app.field("Note").fill("Friday is better");
+    await app.tap("Save check-in");
+
+    await app.tap("Check in again");
+    await app.tap("Finish that one");
+    await expect(app.heading("Feeling low")).toBeVisible();
+    await expect(app.button(/^Yesterday, 10:3\d.pm/)).toBeVisible();
+    await expect(app.role("checkbox", "Work")).toBeChecked();
+    await expect(app.field("Note")).toHaveValue("Thursday was rough");
+    await app.tap("Save check-in");
+    await expect(app.button(/^2-day streak/)).toBeVisible();
+
+    await app.tap("Check in again");
+    await expect(app.field("Note")).toHaveValue("");
+    await expect(app.button("Finish that one")).toBeHidden();
+});
+
+test("changes to a note outlast a killed app, until they are discarded", async ({
+    app,
+}) => {
+    await app.open({
+        rows: { moodEntries: [aCheckIn("2027-01-21", { note: "First" })] },
+    });
+    await app.tap("History");
+    await app.tap(/^Edit /);
+    await app.field("Note").fill("First, and then more");
+    await app.reopen();
+
+    await app.tap("Check in again");
+    await expect(app.field("Note")).toHaveValue("");
+    await app.tap("Close");
+    await app.tap("History");
+    await app.tap(/^Edit /);
+    await expect(app.field("Note")).toHaveValue("First, and then more");
+    await app.tap("Close");
+    await app.tap("Discard");
+    await app.tap(/^Edit /);
+    await expect(app.field("Note")).toHaveValue("First");
+});
+
+test("a morning's draft keeps its face and time when the evening feels different", async ({
+    app,
+}) => {
+    await app.open({ time: "2027-01-21T08:00" });
+    await app.tap("Awful");
+    await app.choose("Work");
+    await app.setTime("2027-01-21T21:00");
+    await app.reopen();
+
+    await app.tap("Great");
+    await expect(app.role("checkbox", "Work")).not.toBeChecked();
+    await app.tap("Finish that one");
+    await expect(app.heading("Feeling awful")).toBeVisible();
+    await expect(app.button(/^Today, 8:0\d.am/)).toBeVisible();
+    await expect(app.role("checkbox", "Work")).toBeChecked();
+});
+
+test("the reminder brings today's form over another day's, and asks if that was begun", async ({
+    app,
+}) => {
+    await app.open();
+    await app.tap("History");
+    await app.choose(/^Tuesday 12 January/);
+    await app.tap(/^Add/);
+    await app.button(/^12 Jan/).waitFor();
+    await app.set("reminderTapped", true);
+    await app.button(/^Today, /).waitFor();
+    await app.field("Note").fill("About Thursday");
+
+    await app.returnAt("2027-01-22T20:00");
+    await app.set("reminderTapped", true);
+    await app.tap("Keep editing");
+    await expect(app.field("Note")).toHaveValue("About Thursday");
+    await expect(app.button(/^Yesterday, /)).toBeVisible();
+});
+
+async function openSleepDiary(app) {
+    await app.goTo("Tools");
+    await app.tap(/^Insomnia, /);
+    await app.tap(/^Sleep diary/);
+}
+
+async function turnAwayAndBack(app) {
+    await app.tap("Earlier night");
+    await app.tap("Later night");
+}
+
+test("a night outlasts a turned page, an undone Clear, a failed write and midnight", async ({
+    app,
+}) => {
+    await app.open({ time: "2027-01-21T23:50" });
+    await openSleepDiary(app);
+    await app.choose("Alert");
+    await app.tap("Clear this night");
+    await turnAwayAndBack(app);
+    await app.tap("Undo");
+    await expect(app.role("radio", "Alert")).toBeChecked();
+
+    await app.set("databaseFault", "write");
+    await app.choose("Very sleepy");
+    await turnAwayAndBack(app);
+    await app.returnAt("2027-01-22T00:01");
+    await expect(app.text("Wednesday night")).toBeVisible();
+    await expect(app.role("radio", "Very sleepy")).toBeChecked();
+    await app.set("databaseFault", "none");
+    await app.tap("Try again");
+    await expect(app.button("Try again")).toBeHidden();
+
+    await app.reopen();
+    await openSleepDiary(app);
+    await app.tap("Earlier night");
+    await expect(app.role("radio", "Very sleepy")).toBeChecked();
+});
+
+const FORMS = {
+    async grounding(app) {
+        await app.goTo("Tools");
+        await app.tap(/^Come back to the room/);
+        await app.field(/^Write it down/).fill("A blue mug");
+    },
+    async support(app) {
+        await app.tap("Settings");
+        await app.tap(/^Priority support/);
+        await app.field("Message").fill("A question");
+    },
+    async "the sleep diary"(app) {
+        await openSleepDiary(app);
+        await app.choose("Alert");
+    },
+};
+
+for (const [name, fillIn] of Object.entries(FORMS)) {
+    test(`after a failed write, ${name} asks before it is left`, async ({
+        app,
+    }) => {
+        await app.open({ standIns: { subscription: "pro" } });
+        await app.set("databaseFault", "write");
+        await fillIn(app);
+        await app.tap(/^(Back|Close)$/);
+        await expect(app.heading("Leave without saving?")).toBeVisible();
+    });
+}
