@@ -36,7 +36,6 @@ function useTodayAndStreak() {
 }
 
 export function useHome() {
-    // Reads are answered in order, so these two are known before any card is placed.
     const mayBeHardMoment = useIsHardMoment();
     const hasNewReport = useNewReport() !== null;
     const { data, isError, isPending, refetch } = useTodayAndStreak();

@@ -9,6 +9,7 @@ import type { Table } from "drizzle-orm";
 import { useId } from "react";
 import type { Database } from "../../database/database";
 import type { Page } from "../../database/page";
+import { together } from "../../domain/work/together";
 import { useDatabase } from "../app/contexts";
 
 type Options = {
@@ -38,7 +39,7 @@ export function useRecords<Data>({
     const db = useDatabase();
     return useQuery<Data>({
         ...toQueryOptions(options),
-        queryFn: () => read(db),
+        queryFn: () => together(read(db)),
     });
 }
 
@@ -72,7 +73,7 @@ export function usePagedRecords<Row>({
     >({
         ...toQueryOptions(options),
         queryFn: ({ pageParam }) =>
-            read(db, { limit: PAGE_SIZE, offset: pageParam }),
+            together(read(db, { limit: PAGE_SIZE, offset: pageParam })),
         initialPageParam: 0,
         getNextPageParam: (page, _pages, offset) =>
             page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,

@@ -34,7 +34,7 @@ export function HomeTab() {
     const latest = data?.checkIns[0];
     const moodToday = latest?.mood;
     const isHelpFirst = isHardMoment || isHardMood(moodToday);
-    const isQuiet = isHardMoment && !isHardMood(moodToday);
+    const isQuiet = home.isPending || (isHardMoment && !isHardMood(moodToday));
     useReminderTap();
 
     return (
@@ -84,7 +84,7 @@ export function HomeTab() {
                         />
                     </>
                 )}
-                {!isHelpFirst && <CalmShortcuts />}
+                {!isHelpFirst && !home.isPending && <CalmShortcuts />}
                 <ReportOffer />
                 <BackupOffer />
             </View>
@@ -94,7 +94,6 @@ export function HomeTab() {
 
 const styles = StyleSheet.create({
     content: { gap: 0 },
-    // As high as the two cards, so that help stays where it is.
-    loading: { height: 226 },
+    loading: { height: CARDS_HEIGHT / 2 },
     cards: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
 });

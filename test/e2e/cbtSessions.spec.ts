@@ -100,6 +100,7 @@ for (const programme of listProgrammes()) {
             await app.tap(row);
             const seen = await walk(app, session, route);
             if (otherRoute) {
+                await expect(app.button(row)).toContainText("Done");
                 await app.tap(row);
                 await app.tap("Do it again");
                 seen.push(...(await walk(app, session, otherRoute)));

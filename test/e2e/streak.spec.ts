@@ -242,3 +242,43 @@ test("on a short, wide window the frog's words stay clear of the greeting", asyn
     const words = await app.text("lights a firefly").boundingBox();
     expect(words.y).toBeGreaterThan(greeting.y + greeting.height);
 });
+
+for (const mood of ["low", "good"]) {
+    test(`at launch on a ${mood} day, help and the streak stay where they are first drawn`, async ({
+        app,
+        page,
+    }) => {
+        await app.open({
+            rows: {
+                moodEntries: [
+                    aCheckIn("2027-01-14"),
+                    aCheckIn("2027-01-21", { mood }),
+                ],
+            },
+            standIns: { subscription: "pro" },
+        });
+        const report = app.button(/^Your weekly report is ready/);
+        await report.waitFor();
+        await page.addInitScript(() => {
+            globalThis.places = new Set();
+            (function look() {
+                document
+                    .querySelectorAll(
+                        "[aria-label='Get help now'], [aria-label*='-day streak']"
+                    )
+                    .forEach(part =>
+                        globalThis.places.add(part.getBoundingClientRect().y)
+                    );
+                requestAnimationFrame(look);
+            })();
+        });
+        await app.reopen();
+        await report.waitFor();
+        await page.waitForFunction(
+            () =>
+                globalThis.places.size > 0 &&
+                globalThis.statementsUnderWay === 0
+        );
+        expect(await page.evaluate(() => globalThis.places.size)).toBe(2);
+    });
+}

@@ -1,5 +1,6 @@
 import { recapOf, type Worksheet } from "../../../domain/cbt/worksheet";
 import { useGoBack } from "../../../hooks/app/useGoBack";
+import { useProgress } from "../../../hooks/cbt/useProgress";
 import { useIsHardMoment } from "../../../hooks/home/useIsHardMoment";
 import { FrogOnPad } from "../../common/art/FrogOnPad";
 import { Button } from "../../common/buttons/Button";
@@ -12,6 +13,8 @@ type Props = { sheet: Worksheet; color: string };
 export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
+    // Read now, so that the programme behind has its tick on the way back.
+    useProgress();
     const { sessions } = sheet.programme;
     const following = sessions[sessions.indexOf(sheet.session) + 1];
     return (
