@@ -47,6 +47,7 @@ export function CoachTab() {
             )}
             {list.data?.length && !list.isError ? (
                 <ConversationList
+                    search={search ?? ""}
                     conversations={list.data}
                     header={welcome}
                     onEndReached={list.loadMore}

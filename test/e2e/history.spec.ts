@@ -77,3 +77,18 @@ for (const [locale, firstDay] of [
         });
     });
 }
+
+test("a new search starts at its first match", async ({ app, page }) => {
+    await app.open({ sample: "season" });
+    await app.tap("History");
+    await app.tap("Search check-ins");
+    const filters = app.button(/^Filter by tag/);
+    await app
+        .button(/^Edit /)
+        .first()
+        .hover();
+    await page.mouse.wheel(0, 900);
+    await expect(filters).not.toBeInViewport();
+    await page.getByLabel("Search notes").fill("e");
+    await expect(filters).toBeInViewport();
+});

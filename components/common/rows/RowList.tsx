@@ -1,29 +1,32 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { colors } from "../../../constants/colors";
 import { radius, spacing } from "../../../constants/layout";
 import { Text } from "../text/Text";
+import { SearchedList } from "./SearchedList";
 
 type Props<Item> = {
     items: Item[];
+    search: string;
     keyOf: (item: Item) => string;
-    /** Stands above the card, and scrolls away with it. */
+    /** Stands above the card until there is a search. */
     note: string;
-    empty: FlashListProps<Item>["ListEmptyComponent"];
+    empty: ReactElement;
     children: (item: Item) => ReactNode;
 };
 
 /** A `RowGroup` of any length, for a `fixed` screen. Rows are recycled, so they must hold no state. */
 export function RowList<Item>({
     items,
+    search,
     keyOf,
     note,
     empty,
     children,
 }: Props<Item>) {
     return (
-        <FlashList
+        <SearchedList
+            search={search}
             data={items}
             keyExtractor={keyOf}
             renderItem={({ item, index }) => (
@@ -38,15 +41,13 @@ export function RowList<Item>({
                 </View>
             )}
             ListHeaderComponent={
-                <Text variant="small" soft style={styles.note}>
-                    {note}
-                </Text>
+                search ? null : (
+                    <Text variant="small" soft style={styles.note}>
+                        {note}
+                    </Text>
+                )
             }
             ListEmptyComponent={empty}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
-            showsVerticalScrollIndicator={false}
         />
     );
 }

@@ -1,20 +1,16 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { sizes, spacing } from "../../../constants/layout";
 import type { JournalDraft } from "../../../database/repositories/journalDrafts";
 import type { JournalFilter } from "../../../database/repositories/journalEntries";
 import { formatRelativeDay } from "../../../domain/dates/format";
-import type {
-    JournalEntry,
-    JournalType,
-} from "../../../domain/entities/journalEntry";
+import type { JournalType } from "../../../domain/entities/journalEntry";
 import { useToday } from "../../../hooks/app/contexts";
 import {
     useJournalDrafts,
     useJournalEntries,
 } from "../../../hooks/journal/useJournal";
+import { SearchedList } from "../../common/rows/SearchedList";
 import { Loaded } from "../../common/states/Loaded";
 import { EntryCard } from "./EntryCard";
 import { TypeFilter } from "./TypeFilter";
@@ -36,17 +32,14 @@ export function EntryList({
     const today = useToday();
     const entries = useJournalEntries({ type, words });
     const drafts = useJournalDrafts().data;
-    // After a save the entries are read again a moment before the drafts are.
+    // The drafts are not read behind the editor, so for a moment they are older.
     const unsaved = newDrafts?.filter(
         draft => !entries.data?.some(entry => entry.id === draft.id)
     );
-    const list = useRef<FlashListRef<JournalEntry>>(null);
-    useScrollToTop(list);
-    useEffect(() => list.current?.scrollToTop(), [words]);
 
     return (
-        <FlashList
-            ref={list}
+        <SearchedList
+            search={words}
             data={entries.isError ? [] : entries.data}
             keyExtractor={entry => entry.id}
             renderItem={({ item }) => {
@@ -79,10 +72,6 @@ export function EntryList({
             }
             ListEmptyComponent={<Loaded query={entries}>{() => empty}</Loaded>}
             onEndReached={entries.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
-            showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.content}
         />
     );

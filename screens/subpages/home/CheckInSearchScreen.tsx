@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
 import { SearchField } from "../../../components/common/field/SearchField";
 import { PageHeader } from "../../../components/common/header/PageHeader";
+import { SearchedList } from "../../../components/common/rows/SearchedList";
 import { Screen } from "../../../components/common/screen/Screen";
 import { EmptyState } from "../../../components/common/states/EmptyState";
 import { Loaded } from "../../../components/common/states/Loaded";
@@ -44,7 +44,8 @@ export function CheckInSearchScreen({
                 value={filter.words}
                 onChangeText={words => change({ words })}
             />
-            <FlashList
+            <SearchedList
+                search={filter.words}
                 data={found}
                 keyExtractor={checkIn => checkIn.id}
                 renderItem={({ item, index }) => (
@@ -77,10 +78,6 @@ export function CheckInSearchScreen({
                     </Loaded>
                 }
                 onEndReached={results.loadMore}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                onScrollBeginDrag={Keyboard.dismiss}
-                showsVerticalScrollIndicator={false}
             />
         </Screen>
     );

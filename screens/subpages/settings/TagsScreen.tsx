@@ -24,6 +24,7 @@ export function TagsScreen() {
             <Loaded query={useTags()}>
                 {tags => (
                     <RowList
+                        search={search}
                         items={tagsMatching(tags, search)}
                         keyOf={tag => tag.id}
                         note="Make new tags as you check in. An archived tag leaves the form, and stays on the days that have it."

@@ -1,25 +1,27 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
 import type { ConversationPreview } from "../../../../database/repositories/conversations";
+import { SearchedList } from "../../../common/rows/SearchedList";
 import { ConversationMenu } from "../menu/ConversationMenu";
 import { ConversationCard } from "./ConversationCard";
 
 type Props = {
     conversations: ConversationPreview[];
+    search: string;
     header: ReactElement | null;
     onEndReached: () => void;
 };
 
 export function ConversationList({
     conversations,
+    search,
     header,
     onEndReached,
 }: Props) {
     const [chosen, setChosen] = useState<ConversationPreview | null>(null);
     return (
         <>
-            <FlashList
+            <SearchedList
+                search={search}
                 data={conversations}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => (
@@ -30,10 +32,6 @@ export function ConversationList({
                 )}
                 ListHeaderComponent={header}
                 onEndReached={onEndReached}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                onScrollBeginDrag={Keyboard.dismiss}
-                showsVerticalScrollIndicator={false}
             />
             {chosen && (
                 <ConversationMenu

@@ -24,6 +24,7 @@ export function PatternSearch({ patterns }: Props) {
                 onChangeText={setWords}
             />
             <RowList
+                search={words}
                 items={found}
                 keyOf={({ subject }) => subject.id}
                 note={R_NOTE}

@@ -1,0 +1,28 @@
+import { useScrollToTop } from "@react-navigation/native";
+import {
+    FlashList,
+    type FlashListProps,
+    type FlashListRef,
+} from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { Keyboard } from "react-native";
+
+type Props<Item> = FlashListProps<Item> & { search: string };
+
+/** A list under a search field. Each new search starts at its first match. */
+export function SearchedList<Item>({ search, ...props }: Props<Item>) {
+    const list = useRef<FlashListRef<Item>>(null);
+    useScrollToTop(list);
+    useEffect(() => list.current?.scrollToTop(), [search]);
+
+    return (
+        <FlashList
+            ref={list}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            showsVerticalScrollIndicator={false}
+            {...props}
+        />
+    );
+}
