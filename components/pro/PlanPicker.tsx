@@ -45,6 +45,11 @@ export function PlanPicker({ plans }: Props) {
                     />
                 ))}
             </View>
+            <Text variant="caption" soft center>
+                Renews at {chosen.price} a {PLAN_WORDS[chosen.id].period} until
+                you cancel in your store account. Fair use:{" "}
+                {formatCount(MODEL_CALLS_PER_DAY.pro)} AI answers a day.
+            </Text>
             <Problem center message={problem} />
             {news && (
                 <Notice
@@ -60,11 +65,6 @@ export function PlanPicker({ plans }: Props) {
                     onPress={() => buy(chosen.id)}
                 />
             )}
-            <Text variant="caption" soft center>
-                Renews at {chosen.price} a {PLAN_WORDS[chosen.id].period} until
-                you cancel in your store account. Fair use:{" "}
-                {formatCount(MODEL_CALLS_PER_DAY.pro)} AI answers a day.
-            </Text>
         </View>
     );
 }

@@ -7,7 +7,7 @@ import { Card } from "../common/card/Card";
 import { Icon } from "../common/icon/Icon";
 import { Text } from "../common/text/Text";
 
-type Props = { reason?: PaywallReason; withArt: boolean };
+type Props = { title?: string; reason?: PaywallReason; withArt: boolean };
 
 const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
@@ -36,14 +36,16 @@ const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
     { text: "Export and priority support", reasons: ["export", "support"] },
 ];
 
-export function ProPitch({ reason, withArt }: Props) {
+export function ProPitch({ title, reason, withArt }: Props) {
     return (
         <>
             <View style={styles.hero}>
                 {withArt && <Lily size={104} />}
-                <Text variant="title" role="heading" center>
-                    Moonpond Pro
-                </Text>
+                {title !== undefined && (
+                    <Text variant="title" role="heading" center>
+                        {title}
+                    </Text>
+                )}
                 <Text soft center>
                     {reason
                         ? FIRST_LINES[reason]

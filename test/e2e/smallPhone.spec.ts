@@ -117,3 +117,12 @@ test("the frog's words are clear of the longest greeting at every width", async 
         expect(y + height).toBeLessThan(bubble.y);
     }
 });
+
+test("the renewal terms come before the button that buys", async ({ app }) => {
+    await app.open();
+    await app.tap("Settings");
+    await app.tap(/Free plan/);
+    const button = await app.button("Continue").boundingBox();
+    const terms = await app.text(/^Renews at/).boundingBox();
+    expect(terms.y).toBeLessThan(button.y);
+});

@@ -8,25 +8,33 @@ import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
 import { LegalLinks } from "../../../components/pro/LegalLinks";
 import { Offerings } from "../../../components/pro/Offerings";
 import { ProPitch } from "../../../components/pro/ProPitch";
+import { sizes } from "../../../constants/layout";
+import { useTextRoom } from "../../../hooks/app/useTextRoom";
 import { usePaywall } from "../../../hooks/pro/usePaywall";
 import { useRestore } from "../../../hooks/pro/useRestore";
 import type { ScreenProps } from "../../../navigation/routes";
 
-/** With less room, drawings would push the renewal terms out of sight. */
-const HEIGHT_FOR_ART = 760;
+/** With less room, drawings would push the terms out of sight. */
+const HEIGHT_FOR_ART = 810;
+/** With less still, the title moves up into the header, if it fits beside Restore. */
+const HEIGHT_FOR_TITLE = 700;
+const TITLE = "Moonpond Pro";
 
 export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
     const { isAlreadyPro, mayHaveRenewed } = usePaywall();
     const restore = useRestore();
     const { top, bottom } = useSafeAreaInsets();
-    const isTall =
-        useWindowDimensions().height - top - bottom >= HEIGHT_FOR_ART;
+    const height = useWindowDimensions().height - top - bottom;
+    const isTall = height >= HEIGHT_FOR_ART;
+    const isTitleInHeader =
+        useTextRoom() > sizes.smallPhone && height < HEIGHT_FOR_TITLE;
 
     return (
         <Screen
             header={
                 <PageHeader
                     close
+                    title={isTitleInHeader ? TITLE : undefined}
                     right={
                         <TextButton
                             label={restore.isRunning ? "Restoring…" : "Restore"}
@@ -39,7 +47,11 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
             footer={<CalmShortcuts />}
             contentStyle={styles.aboveFooter}
         >
-            <ProPitch reason={route.params?.reason} withArt={isTall} />
+            <ProPitch
+                title={isTitleInHeader ? undefined : TITLE}
+                reason={route.params?.reason}
+                withArt={isTall}
+            />
             {mayHaveRenewed && (
                 <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
             )}
