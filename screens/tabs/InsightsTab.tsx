@@ -13,6 +13,7 @@ import { TrendCard } from "../../components/tabs/insights/period/TrendCard";
 import { spacing } from "../../constants/layout";
 import { BASIC_PERIOD, PERIOD_LENGTHS } from "../../domain/insights/period";
 import { useIsLargeText } from "../../hooks/app/contexts";
+import { useRaisedToast } from "../../hooks/app/useRaisedToast";
 import { useInsights } from "../../hooks/insights/useInsights";
 
 export function InsightsTab() {
@@ -25,6 +26,7 @@ export function InsightsTab() {
         areReportsLocked,
         openReports,
     } = useInsights();
+    useRaisedToast();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
     const week = {

@@ -4,14 +4,20 @@ import { Notice } from "../../../components/common/card/Notice";
 import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Screen } from "../../../components/common/screen/Screen";
 import { Text } from "../../../components/common/text/Text";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
 import { HealthLinkRows } from "../../../components/health/HealthLinkRows";
 import { HealthReadings } from "../../../components/health/HealthReadings";
 import { colors } from "../../../constants/colors";
 import { spacing } from "../../../constants/layout";
+import { useAccess } from "../../../hooks/pro/useAccess";
 
 export function HealthLinkScreen() {
+    const canRead = useAccess().can("health");
     return (
-        <Screen header={<PageHeader title="Health" />}>
+        <Screen
+            header={<PageHeader title="Health" />}
+            footer={!canRead && <CalmShortcuts />}
+        >
             <View style={styles.welcome}>
                 <FrogOnPad pose="good" icon="heart-pulse" color={colors.rose} />
                 <Text variant="heading" role="heading" center>

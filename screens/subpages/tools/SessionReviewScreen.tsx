@@ -6,6 +6,7 @@ import { Notice } from "../../../components/common/card/Notice";
 import { PageHeader } from "../../../components/common/header/PageHeader";
 import { Screen } from "../../../components/common/screen/Screen";
 import { Loaded } from "../../../components/common/states/Loaded";
+import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
 import { colors } from "../../../constants/colors";
 import { programmeColors } from "../../../constants/programmeColors";
 import { programmeOf, sessionOf } from "../../../domain/cbt/content/catalogue";
@@ -34,7 +35,12 @@ export function SessionReviewScreen({
                     right={shown && <DeleteAnswersButton attempt={shown} />}
                 />
             }
-            footer={progress && <StartButton progress={progress} />}
+            footer={
+                <>
+                    {progress && <StartButton progress={progress} />}
+                    {isLocked && <CalmShortcuts />}
+                </>
+            }
         >
             <Loaded query={query}>
                 {past =>
