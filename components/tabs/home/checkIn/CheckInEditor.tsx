@@ -76,7 +76,8 @@ export function CheckInEditor(options: CheckInFormOptions) {
                 name="note"
                 render={({ field }) => (
                     <Field
-                        multiline
+                        grows
+                        lines={3}
                         hideLabel
                         label="Note"
                         placeholder="Anything to remember? (optional)"

@@ -4,6 +4,7 @@ import {
     type Moment,
 } from "../../../../domain/checkIn/checkInForm";
 import { toClockTime } from "../../../../domain/dates/localDate";
+import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
 import { useNow } from "../../../../hooks/app/useNow";
 import { Button } from "../../../common/buttons/Button";
 import { TextButton } from "../../../common/buttons/TextButton";
@@ -25,6 +26,10 @@ export function MomentSheet({ initial, onChoose, onClose }: Props) {
     const hasMoved =
         localDate !== initial.localDate || localTime !== initial.localTime;
     const isTooLate = hasMoved && isStillToCome({ localDate, localTime }, now);
+
+    // On the smallest phones the calendar alone would fill the sheet.
+    const isTimeFirst = useIsNarrow();
+    const days = <DatePicker value={localDate} onChange={setDate} />;
 
     function finish() {
         onChoose({ localDate, localTime });
@@ -51,7 +56,7 @@ export function MomentSheet({ initial, onChoose, onClose }: Props) {
             }
             onClose={onClose}
         >
-            <DatePicker value={localDate} onChange={setDate} />
+            {!isTimeFirst && days}
             {localTime === null ? (
                 <TextButton
                     icon="clock-outline"
@@ -61,6 +66,7 @@ export function MomentSheet({ initial, onChoose, onClose }: Props) {
             ) : (
                 <TimeWheels value={localTime} onChange={setTime} reach={1} />
             )}
+            {isTimeFirst && days}
         </Sheet>
     );
 }

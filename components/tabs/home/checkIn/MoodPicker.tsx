@@ -35,6 +35,7 @@ export function MoodPicker({
                 const color = moodColors[mood];
                 return (
                     <Touchable
+                        repeats
                         key={mood}
                         label={capitalise(mood)}
                         role={multiple ? "checkbox" : "radio"}
