@@ -20,7 +20,7 @@ export const titleSchema = z
     .string()
     .trim()
     .min(1, "Give it a name.")
-    .max(TITLE_LIMIT, `Keep it to ${TITLE_LIMIT} characters.`);
+    .max(TITLE_LIMIT, `A title holds up to ${TITLE_LIMIT} characters.`);
 
 /** The opening of the first message: whole sentences once they say enough. */
 export function titleFrom(firstMessage: string): string {

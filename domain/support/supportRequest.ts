@@ -22,7 +22,7 @@ export const supportRequestSchema = supportDraftSchema.extend({
         .min(1, "Write a few words first.")
         .max(
             SUPPORT_MESSAGE_LIMIT,
-            `Keep it to ${formatCount(SUPPORT_MESSAGE_LIMIT)} characters.`
+            `A message holds up to ${formatCount(SUPPORT_MESSAGE_LIMIT)} characters.`
         ),
 });
 

@@ -45,7 +45,9 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
         text,
         isLast: !after,
         isResumed: noticed === draft && !before,
-        error: isTooLong ? `Keep it to ${NOTICED_LIMIT} characters.` : null,
+        error: isTooLong
+            ? `A page holds up to ${NOTICED_LIMIT} characters.`
+            : null,
         risk: useRiskOf(note ?? ""),
         isSaving,
         problem,

@@ -8,7 +8,7 @@ export function DeleteCheckInDialog({ id, name, onClose }: Props) {
     return (
         <DeleteDialog
             title="Delete this check-in?"
-            message={`Your ${name} will be gone for good.`}
+            message={`Your ${name} can't be brought back.`}
             action={({ db }) => deleteCheckIn(db, id)}
             onDeleted={() => toast("Check-in deleted")}
             onClose={onClose}
