@@ -1,7 +1,5 @@
-import {
-    deleteProgress,
-    listSessionTallies,
-} from "../../database/repositories/cbtProgress";
+import { deleteProgress } from "../../database/repositories/cbtProgress";
+import { listSessionTallies } from "../../database/repositories/sessionTallies";
 import { standingIdOf } from "../../domain/cbt/standing";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
 import type { Context } from "../context";

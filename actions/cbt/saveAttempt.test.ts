@@ -1,8 +1,11 @@
 import {
     findProgress,
     listNights,
-    listSessionTallies,
 } from "../../database/repositories/cbtProgress";
+import {
+    countFinishes,
+    listSessionTallies,
+} from "../../database/repositories/sessionTallies";
 import { programmeOf } from "../../domain/cbt/content/catalogue";
 import { areSleepChangesSafe } from "../../domain/cbt/flow";
 import { progressOf } from "../../domain/cbt/progress";
@@ -82,8 +85,27 @@ it("finishes once on a double tap, and a late save does not reopen it", async ()
         [done, done, draft].map(each => saveAttempt(context, each))
     );
     expect((await progress("stress")).sessions[0]).toMatchObject({
-        timesFinished: 1,
+        lastFinishedOn: "2027-01-21",
         isUnderWay: false,
+    });
+    expect(await countFinishes(context.db, "stress")).toEqual({
+        [LOOP.sessionId]: 1,
+    });
+});
+
+it("tallies a session that was finished twice and begun again", async () => {
+    for (const goal of ["Lunch", "A walk"]) {
+        const draft = await work(LOOP, { goal });
+        await saveAttempt(context, { ...draft, isFinished: true });
+        context.clock.advance(24 * 3_600_000);
+    }
+    await work(LOOP, { goal: "Tea" });
+
+    expect(await listSessionTallies(context.db)).toEqual([
+        { ...LOOP, lastFinishedOn: "2027-01-22", isUnderWay: true },
+    ]);
+    expect(await countFinishes(context.db, "stress")).toEqual({
+        [LOOP.sessionId]: 2,
     });
 });
 

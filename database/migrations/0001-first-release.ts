@@ -81,6 +81,7 @@ CREATE TABLE cbt_progress (
 ) STRICT;
 CREATE INDEX cbt_progress_by_session
     ON cbt_progress (program_id, session_id, completed_at, attempt, status, local_date);
+CREATE INDEX cbt_progress_by_status ON cbt_progress (program_id, session_id, status, local_date);
 CREATE INDEX cbt_progress_by_finish ON cbt_progress (program_id, completed_at);
 
 CREATE TABLE tool_sessions (

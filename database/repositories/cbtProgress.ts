@@ -5,16 +5,13 @@ import {
     desc,
     eq,
     gte,
-    inArray,
     max,
     ne,
     type SQL,
     sql,
 } from "drizzle-orm";
 import type { Answers } from "../../domain/cbt/answers";
-import { listProgrammes } from "../../domain/cbt/content/catalogue";
 import type { SessionKey } from "../../domain/cbt/content/programme";
-import type { SessionTally } from "../../domain/cbt/progress";
 import {
     type DiaryNight,
     nightSchema,
@@ -103,37 +100,6 @@ export async function nextAttemptNumber(
         .from(cbtProgress)
         .where(ofSession(key));
     return (row?.latest ?? 0) + 1;
-}
-
-/** Asks for each session by name, so that the index skips years of sleep diary. */
-export function listSessionTallies(db: Queries): Promise<SessionTally[]> {
-    const programmes = listProgrammes();
-    const sessions = programmes.flatMap(programme => programme.sessions);
-    return db
-        .select({
-            programId,
-            sessionId,
-            timesFinished: sql<number>`sum(${isFinished})`,
-            lastFinishedOn: sql<
-                string | null
-            >`max(${localDate}) filter (where ${isFinished})`,
-            isUnderWay: sql`max(${isUnfinished})`.mapWith(Boolean),
-        })
-        .from(cbtProgress)
-        .where(
-            and(
-                inArray(
-                    programId,
-                    programmes.map(each => each.id)
-                ),
-                inArray(
-                    sessionId,
-                    sessions.map(each => each.id)
-                )
-            )
-        )
-        .groupBy(programId, sessionId)
-        .all();
 }
 
 export async function readStandingAnswers(

@@ -5,7 +5,6 @@ import type { Programme, Session, SessionKey } from "./content/programme";
 
 /** All the attempts at one session, summed up. */
 export type SessionTally = SessionKey & {
-    timesFinished: number;
     lastFinishedOn: LocalDate | null;
     isUnderWay: boolean;
 };
@@ -43,7 +42,6 @@ export function progressOf(
         const key = { programId: programme.id, sessionId: session.id };
         return {
             ...key,
-            timesFinished: 0,
             lastFinishedOn: null,
             isUnderWay: false,
             ...own.find(tally => tally.sessionId === session.id),
@@ -55,10 +53,10 @@ export function progressOf(
     return {
         programme,
         sessions,
-        finishedCount: sessions.filter(each => each.timesFinished > 0).length,
+        finishedCount: sessions.filter(each => each.lastFinishedOn).length,
         upNext:
             sessions.find(each => each.isUnderWay && !each.isLocked) ??
-            sessions.find(each => each.timesFinished === 0) ??
+            sessions.find(each => !each.lastFinishedOn) ??
             null,
     };
 }

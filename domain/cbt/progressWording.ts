@@ -17,8 +17,9 @@ export function describeProgress({
 
 /** Null for a session that has not been started. */
 export function describeSessionStatus(
-    { isUnderWay, timesFinished, lastFinishedOn }: SessionProgress,
-    today: LocalDate
+    { isUnderWay, lastFinishedOn }: SessionProgress,
+    today: LocalDate,
+    timesFinished = 1
 ): string | null {
     if (isUnderWay) return "Under way";
     if (!lastFinishedOn) return null;

@@ -1,6 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { readPractice } from "../../actions/cbt/readThisWeek";
-import { listSessionTallies } from "../../database/repositories/cbtProgress";
+import {
+    countFinishes,
+    listSessionTallies,
+} from "../../database/repositories/sessionTallies";
 import { cbtProgress } from "../../database/schema/records";
 import type { Programme } from "../../domain/cbt/content/programme";
 import { progressOf } from "../../domain/cbt/progress";
@@ -31,6 +34,15 @@ export function usePractice(programId: string) {
         key: ["practice", programId],
         from: [cbtProgress],
         read: db => readPractice(db, programId),
+        enabled: useIsFocused(),
+    }).data;
+}
+
+export function useFinishCounts(programId: string) {
+    return useRecords({
+        key: ["finishCounts", programId],
+        from: [cbtProgress],
+        read: db => countFinishes(db, programId),
         enabled: useIsFocused(),
     }).data;
 }

@@ -5,6 +5,7 @@ import { radius, spacing } from "../../../constants/layout";
 import type { SessionProgress } from "../../../domain/cbt/progress";
 import { describeSessionStatus } from "../../../domain/cbt/progressWording";
 import { useIsLargeText, useToday } from "../../../hooks/app/contexts";
+import { useFinishCounts } from "../../../hooks/cbt/useProgress";
 import { Touchable } from "../../common/buttons/Touchable";
 import { Icon } from "../../common/icon/Icon";
 import { Text } from "../../common/text/Text";
@@ -16,8 +17,9 @@ export function SessionRow({ progress, color }: Props) {
     const isLargeText = useIsLargeText();
     const { programId, sessionId, session, number, isLocked, isUnderWay } =
         progress;
-    const isDone = progress.timesFinished > 0;
-    const status = describeSessionStatus(progress, useToday());
+    const isDone = progress.lastFinishedOn !== null;
+    const timesFinished = useFinishCounts(programId)?.[sessionId];
+    const status = describeSessionStatus(progress, useToday(), timesFinished);
     const spoken = [
         `Session ${number}`,
         session.title,

@@ -9,7 +9,7 @@ type Props = { progress: SessionProgress };
 export function StartButton({ progress }: Props) {
     const navigation = useNavigation();
     const isHardMoment = useIsHardMoment();
-    const { programId, sessionId, number, isUnderWay, timesFinished } =
+    const { programId, sessionId, number, isUnderWay, lastFinishedOn } =
         progress;
 
     if (progress.isLocked) {
@@ -24,7 +24,7 @@ export function StartButton({ progress }: Props) {
             />
         );
     }
-    const start = timesFinished > 0 ? "Do it again" : `Start session ${number}`;
+    const start = lastFinishedOn ? "Do it again" : `Start session ${number}`;
     return (
         <Button
             label={isUnderWay ? `Continue session ${number}` : start}
