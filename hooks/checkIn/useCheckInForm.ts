@@ -31,7 +31,7 @@ export type CheckInFormOptions = {
     isForNow?: boolean;
     /** It starts from a draft. */
     isRestored: boolean;
-    /** Another day, whose check-in was begun and never saved. */
+    /** The day of another check-in, which was begun and never saved. */
     unfinishedDay?: LocalDate;
     /** Changes with each tap on the reminder, which may find the form open. */
     remindedAt?: number;
