@@ -1,47 +1,20 @@
 import type { Queries } from "../../database/database";
 import { recoveryCode } from "../../database/repositories/backupState";
 import { deleteCelebration } from "../../database/repositories/celebrations";
-import {
-    deleteRecords,
-    replaceRecords,
-} from "../../database/repositories/importedRecords";
 import { listScoredCheckIns } from "../../database/repositories/insights";
-import {
-    IMPORTED_NAMES,
-    type ImportedName,
-} from "../../domain/import/importedEntities";
+import { IMPORTED_NAMES } from "../../domain/import/importedEntities";
 import {
     type ImportPlan,
-    stagesOfChanges,
     stagesOfPlan,
 } from "../../domain/import/merge/changes";
-import { inSteps } from "../../domain/work/inSteps";
-import { noProgress, type Progress } from "../../domain/work/progress";
+import { noProgress } from "../../domain/work/progress";
 import type { Context } from "../context";
 import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
 import type { ImportReceipt } from "./runImport";
+import { writeChanges } from "./writeChanges";
 
 /** Messages must go before the conversations that they refer to. */
 const CHILDREN_FIRST = [...IMPORTED_NAMES].reverse();
-
-async function revert<Name extends ImportedName>(
-    tx: Queries,
-    name: Name,
-    changes: ImportPlan[Name],
-    progress: Progress
-) {
-    const { ofAdded, ofReplaced } = stagesOfChanges(progress, changes);
-    await inSteps(changes.added, ofAdded, records =>
-        deleteRecords(tx, name, records)
-    );
-    await inSteps(changes.replaced, ofReplaced, pairs =>
-        replaceRecords(
-            tx,
-            name,
-            pairs.map(pair => pair.before)
-        )
-    );
-}
 
 /** A check-in made since the import may have taken one of its tags. */
 async function sparingUsedTags(
@@ -70,7 +43,7 @@ export function undoImport(
         )) {
             const toUndo =
                 name === "ActivityTag" ? await sparingUsedTags(tx, plan) : plan;
-            await revert(tx, name, toUndo[name], stage);
+            await writeChanges(tx, name, toUndo[name], "before", stage);
         }
         if (celebration) await deleteCelebration(tx, celebration);
         if (adoptedCode) await recoveryCode.clear(tx);

@@ -1,5 +1,5 @@
 import type { Entities } from "../../archive/entities";
-import { type Progress, stageOf } from "../../work/progress";
+import type { Progress } from "../../work/progress";
 import { type ImportedName, keyOf, stagesBySize } from "../importedEntities";
 
 /** What an import does to one kind of record. */
@@ -63,16 +63,4 @@ export function stagesOfPlan(
     const sizeOf = (name: ImportedName) =>
         plan[name].added.length + plan[name].replaced.length;
     return stagesBySize(progress, sizeOf, order);
-}
-
-/** Shares one entity's stage between its added and its replaced records. */
-export function stagesOfChanges<Item>(
-    progress: Progress,
-    { added, replaced }: Changes<Item>
-) {
-    const share = added.length / (added.length + replaced.length);
-    return {
-        ofAdded: stageOf(progress, 0, share),
-        ofReplaced: stageOf(progress, share, 1),
-    };
 }
