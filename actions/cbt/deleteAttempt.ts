@@ -1,5 +1,7 @@
-import { deleteProgress } from "../../database/repositories/cbtProgress";
-import { listSessionTallies } from "../../database/repositories/sessionTallies";
+import {
+    deleteProgress,
+    hasAttempts,
+} from "../../database/repositories/cbtProgress";
 import { standingIdOf } from "../../domain/cbt/standing";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
 import type { Context } from "../context";
@@ -11,9 +13,7 @@ export function deleteAttempt(
 ): Promise<void> {
     return db.transaction(async tx => {
         await deleteProgress(tx, id);
-        const hasOthers = (await listSessionTallies(tx)).some(
-            tally => tally.programId === programId
-        );
+        const hasOthers = await hasAttempts(tx, programId);
         if (!hasOthers) await deleteProgress(tx, standingIdOf(programId));
     });
 }

@@ -7,6 +7,7 @@ import {
     gte,
     max,
     ne,
+    notInArray,
     type SQL,
     sql,
 } from "drizzle-orm";
@@ -18,7 +19,7 @@ import {
     SLEEP_DIARY,
     type Sleepiness,
 } from "../../domain/cbt/sleep/night";
-import { standingIdOf } from "../../domain/cbt/standing";
+import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
 import type { DateRange, LocalDate } from "../../domain/dates/localDate";
 import type { CbtProgress } from "../../domain/entities/cbtProgress";
 import type { Queries } from "../database";
@@ -89,6 +90,16 @@ export async function countAttempts(
     key: SessionKey
 ): Promise<number> {
     return db.$count(cbtProgress, ofSession(key));
+}
+
+/** At any session, even one that only an import knows. */
+export async function hasAttempts(
+    db: Queries,
+    programme: string
+): Promise<boolean> {
+    const ongoing = [STANDING_SESSION_ID, SLEEP_DIARY.sessionId];
+    const where = and(eq(programId, programme), notInArray(sessionId, ongoing));
+    return (await findFirst(db, where)) !== null;
 }
 
 export async function nextAttemptNumber(
