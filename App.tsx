@@ -1,11 +1,11 @@
-import { DatabaseGate } from "./app/DatabaseGate";
-import { LockGate } from "./app/LockGate";
-import { Providers } from "./app/Providers";
-import { Upkeep } from "./app/Upkeep";
-import { ToastHost } from "./components/common/toast/ToastHost";
-import { MilestoneDialog } from "./components/tabs/home/MilestoneDialog";
-import { RootNavigator } from "./navigation/RootNavigator";
-import type { Services } from "./services/services";
+import { DatabaseGate } from "@/app/DatabaseGate";
+import { LockGate } from "@/app/LockGate";
+import { Providers } from "@/app/Providers";
+import { Upkeep } from "@/app/Upkeep";
+import { ToastHost } from "@/components/common/toast/ToastHost";
+import { MilestoneDialog } from "@/components/tabs/home/MilestoneDialog";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import type { Services } from "@/services/services";
 
 export function createApp(services: Services) {
     return function App() {

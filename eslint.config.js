@@ -28,6 +28,23 @@ module.exports = defineConfig([
     },
     {
         files: ["**/*.{ts,tsx}"],
+        settings: { "import/resolver": { typescript: true } },
+        rules: {
+            "no-restricted-imports": [
+                "error",
+                {
+                    patterns: [
+                        {
+                            regex: "^\\.\\./",
+                            message: "Start at the root, with @/.",
+                        },
+                    ],
+                },
+            ],
+        },
+    },
+    {
+        files: ["**/*.{ts,tsx}"],
         ignores: TESTS,
         rules: {
             "@typescript-eslint/consistent-type-imports": [

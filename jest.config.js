@@ -1,6 +1,8 @@
 const ignored = ["/node_modules/", "/dist/", "/lib/"];
+const fromRoot = { "^@/(.*)$": "<rootDir>/$1" };
 const node = {
     testEnvironment: "node",
+    moduleNameMapper: fromRoot,
     transform: {
         "\\.ts$": [
             "babel-jest",
@@ -34,7 +36,7 @@ const phone = platform => ({
         "react-native-gesture-handler/jestSetup",
         "<rootDir>/test/phone/nativeModules.ts",
     ],
-    moduleNameMapper: { "\\.svg$": "<rootDir>/test/phone/drawing.ts" },
+    moduleNameMapper: { "\\.svg$": "<rootDir>/test/phone/drawing.ts", ...fromRoot },
     transformIgnorePatterns: [
         "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list))",
         "/node_modules/react-native-reanimated/plugin/",

@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { availableParallelism } from "node:os";
-import { LAUNCH_OPTIONS, PHONE } from "./test/e2e/support/browser";
-import { WEB_URL } from "./test/e2e/support/webBuild";
+import { LAUNCH_OPTIONS, PHONE } from "@/test/e2e/support/browser";
+import { WEB_URL } from "@/test/e2e/support/webBuild";
 
 export default defineConfig({
     testDir: "test/e2e",

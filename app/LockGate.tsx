@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { Cover } from "../components/common/screen/Cover";
-import { ConcealedContext } from "../hooks/app/contexts";
-import { useLockState } from "../hooks/lock/useLockState";
-import { LockScreen } from "../screens/gates/LockScreen";
+import { Cover } from "@/components/common/screen/Cover";
+import { ConcealedContext } from "@/hooks/app/contexts";
+import { useLockState } from "@/hooks/lock/useLockState";
+import { LockScreen } from "@/screens/gates/LockScreen";
 
 type Props = { children: ReactNode };
 

@@ -9,12 +9,12 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { TapShield } from "../components/common/buttons/TapShield";
-import { Cover } from "../components/common/screen/Cover";
-import { CrashBoundary } from "../components/common/states/CrashBoundary";
-import { colors } from "../constants/colors";
-import { ServicesContext, TextScaleContext } from "../hooks/app/contexts";
-import type { Services } from "../services/services";
+import { TapShield } from "@/components/common/buttons/TapShield";
+import { Cover } from "@/components/common/screen/Cover";
+import { CrashBoundary } from "@/components/common/states/CrashBoundary";
+import { colors } from "@/constants/colors";
+import { ServicesContext, TextScaleContext } from "@/hooks/app/contexts";
+import type { Services } from "@/services/services";
 import { TodayProvider } from "./TodayProvider";
 
 type Props = { services: Services; children: ReactNode };

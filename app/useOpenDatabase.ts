@@ -1,14 +1,14 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
-import type { Database } from "../database/database";
-import { openDatabase } from "../database/openDatabase";
-import { useServices } from "../hooks/app/contexts";
-import { toast } from "../hooks/app/toast";
-import { accessQuery } from "../hooks/pro/useAccess";
-import { createRecordCache } from "../hooks/records/recordCache";
-import { settingsQuery } from "../hooks/records/useSettings";
-import type { Services } from "../services/services";
-import { resetUiStores } from "../stores/createUiStore";
+import type { Database } from "@/database/database";
+import { openDatabase } from "@/database/openDatabase";
+import { useServices } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
+import { accessQuery } from "@/hooks/pro/useAccess";
+import { createRecordCache } from "@/hooks/records/recordCache";
+import { settingsQuery } from "@/hooks/records/useSettings";
+import type { Services } from "@/services/services";
+import { resetUiStores } from "@/stores/createUiStore";
 
 type State =
     | { status: "opening" }

@@ -1,4 +1,4 @@
-import type { Mood } from "../domain/entities/moodEntry";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 export const colors = {
     background: "#0B1424",

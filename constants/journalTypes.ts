@@ -1,4 +1,4 @@
-import type { JournalType } from "../domain/entities/journalEntry";
+import type { JournalType } from "@/domain/entities/journalEntry";
 import { colors } from "./colors";
 import type { IconName } from "./icons";
 

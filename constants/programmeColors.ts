@@ -1,4 +1,4 @@
-import type { ProgrammeId } from "../domain/cbt/content/programme";
+import type { ProgrammeId } from "@/domain/cbt/content/programme";
 import { colors } from "./colors";
 
 export const programmeColors: Record<ProgrammeId, string> = {

@@ -1,4 +1,4 @@
-import type { IconName } from "../constants/icons";
+import type { IconName } from "@/constants/icons";
 
 /** Ways into a conversation. Choosing one puts its text into the message box. */
 export const COACH_STARTERS: { icon: IconName; label: string; text: string }[] =

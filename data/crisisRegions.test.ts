@@ -1,5 +1,5 @@
 import { ShortNumberInfo } from "google-libphonenumber";
-import { callUrl, textUrl } from "../domain/crisis/crisisRegion";
+import { callUrl, textUrl } from "@/domain/crisis/crisisRegion";
 import { CRISIS_REGIONS } from "./crisisRegions";
 
 test("every emergency number is one in its region, by libphonenumber", () => {

@@ -1,4 +1,4 @@
-import type { CrisisRegion } from "../domain/crisis/crisisRegion";
+import type { CrisisRegion } from "@/domain/crisis/crisisRegion";
 
 const ALWAYS = "Open at any hour";
 

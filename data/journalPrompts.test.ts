@@ -1,5 +1,5 @@
-import { JOURNAL_TYPES } from "../domain/entities/journalEntry";
-import { blankForm } from "../domain/journal/journalForm";
+import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
+import { blankForm } from "@/domain/journal/journalForm";
 import { JOURNAL_PROMPTS } from "./journalPrompts";
 
 test.each(JOURNAL_TYPES)(

@@ -1,4 +1,4 @@
-import type { JournalType } from "../domain/entities/journalEntry";
+import type { JournalType } from "@/domain/entities/journalEntry";
 
 /** A chosen prompt becomes the entry's title, so each one fits a title. */
 export const JOURNAL_PROMPTS: Record<JournalType, readonly string[]> = {

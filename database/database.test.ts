@@ -1,8 +1,8 @@
 import { toSnakeCase } from "drizzle-orm/casing";
 import { getTableConfig } from "drizzle-orm/sqlite-core";
-import { aCheckIn } from "../test/builders/checkIn";
-import { testContext } from "../test/builders/context";
-import { nodeDatabaseFile } from "../test/fakes/nodeDatabaseFile";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
+import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
 import { insertMany } from "./insertMany";
 import { migrate, MIGRATIONS } from "./migrations/migrate";
 import { listTags } from "./repositories/activityTags";

@@ -4,8 +4,8 @@ import {
     type RemoteCallback,
     type SqliteRemoteResult,
 } from "drizzle-orm/sqlite-proxy";
-import { createQueue } from "../domain/work/queue";
-import type { SqlConnection } from "../services/sqlite/sqlite";
+import { createQueue } from "@/domain/work/queue";
+import type { SqlConnection } from "@/services/sqlite/sqlite";
 
 /** What a repository takes: the database, or a transaction on it. */
 export type Queries = BaseSQLiteDatabase<"async", SqliteRemoteResult>;

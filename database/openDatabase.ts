@@ -1,8 +1,8 @@
-import { toLocalDate } from "../domain/dates/localDate";
-import { BUILT_IN_TAGS } from "../domain/entities/activityTag";
-import { DEFAULT_SETTINGS } from "../domain/entities/settings";
-import type { Clock } from "../services/clock/clock";
-import type { DatabaseFile } from "../services/sqlite/sqlite";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
+import type { Clock } from "@/services/clock/clock";
+import type { DatabaseFile } from "@/services/sqlite/sqlite";
 import { createDatabase, type Database, type Queries } from "./database";
 import { migrate } from "./migrations/migrate";
 import { activityTags, settings } from "./schema/records";

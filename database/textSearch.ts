@@ -1,5 +1,5 @@
 import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { wordsIn } from "../domain/text/spacing";
+import { wordsIn } from "@/domain/text/spacing";
 
 /** LIKE ignores case only for A to Z, so each letter becomes a GLOB class. */
 function inAnyCase(character: string): string {

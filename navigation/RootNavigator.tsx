@@ -3,10 +3,10 @@ import {
     NavigationContainer,
     type Theme,
 } from "@react-navigation/native";
-import { CrashBoundary } from "../components/common/states/CrashBoundary";
-import { colors } from "../constants/colors";
-import { useSettings } from "../hooks/records/useSettings";
-import { OnboardingScreen } from "../screens/gates/OnboardingScreen";
+import { CrashBoundary } from "@/components/common/states/CrashBoundary";
+import { colors } from "@/constants/colors";
+import { useSettings } from "@/hooks/records/useSettings";
+import { OnboardingScreen } from "@/screens/gates/OnboardingScreen";
 import { coachScreens } from "./groups/coachScreens";
 import { homeScreens } from "./groups/homeScreens";
 import { insightsScreens } from "./groups/insightsScreens";

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { CrashBoundary } from "../components/common/states/CrashBoundary";
-import { TabBar } from "../components/navigation/TabBar";
-import { CoachTab } from "../screens/tabs/CoachTab";
-import { HomeTab } from "../screens/tabs/HomeTab";
-import { InsightsTab } from "../screens/tabs/InsightsTab";
-import { JournalTab } from "../screens/tabs/JournalTab";
-import { ToolsTab } from "../screens/tabs/ToolsTab";
+import { CrashBoundary } from "@/components/common/states/CrashBoundary";
+import { TabBar } from "@/components/navigation/TabBar";
+import { CoachTab } from "@/screens/tabs/CoachTab";
+import { HomeTab } from "@/screens/tabs/HomeTab";
+import { InsightsTab } from "@/screens/tabs/InsightsTab";
+import { JournalTab } from "@/screens/tabs/JournalTab";
+import { ToolsTab } from "@/screens/tabs/ToolsTab";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

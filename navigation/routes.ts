@@ -1,12 +1,12 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { SessionKey } from "../domain/cbt/content/programme";
-import type { LocalDate } from "../domain/dates/localDate";
-import type { JournalType } from "../domain/entities/journalEntry";
-import type { Mood } from "../domain/entities/moodEntry";
-import type { ToolSession } from "../domain/entities/toolSession";
-import type { PaywallReason } from "../domain/entitlement/feature";
-import type { BreathingKind, SessionMinutes } from "../domain/tools/breathing";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { JournalType } from "@/domain/entities/journalEntry";
+import type { Mood } from "@/domain/entities/moodEntry";
+import type { ToolSession } from "@/domain/entities/toolSession";
+import type { PaywallReason } from "@/domain/entitlement/feature";
+import type { BreathingKind, SessionMinutes } from "@/domain/tools/breathing";
 
 export type TabRoutes = {
     Home: undefined;

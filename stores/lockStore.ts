@@ -1,4 +1,4 @@
-import type { Verdict } from "../services/biometrics/biometrics";
+import type { Verdict } from "@/services/biometrics/biometrics";
 import { createUiStore } from "./createUiStore";
 
 type LockState = {

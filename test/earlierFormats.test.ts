@@ -3,38 +3,38 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { z } from "zod";
-import { openImport, unlockImport } from "../actions/import/openImport";
-import { previewImport } from "../actions/import/previewImport";
-import { runImport } from "../actions/import/runImport";
-import { supportDraft } from "../actions/pro/writeToSupport";
-import { findNewReport } from "../actions/reports/newReport";
-import { aiConsent } from "../database/repositories/aiConsent";
+import { openImport, unlockImport } from "@/actions/import/openImport";
+import { previewImport } from "@/actions/import/previewImport";
+import { runImport } from "@/actions/import/runImport";
+import { supportDraft } from "@/actions/pro/writeToSupport";
+import { findNewReport } from "@/actions/reports/newReport";
+import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
     lastBackupDay,
     recoveryCode,
-} from "../database/repositories/backupState";
-import { checkInDraft } from "../database/repositories/checkInDrafts";
-import { listCelebrations } from "../database/repositories/celebrations";
+} from "@/database/repositories/backupState";
+import { listCelebrations } from "@/database/repositories/celebrations";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
     messageDraftOf,
     ticketOf,
-} from "../database/repositories/conversations";
-import { healthProgress } from "../database/repositories/healthProgress";
-import { shownHeadlines } from "../database/repositories/insights";
-import { journalDraft } from "../database/repositories/journalDrafts";
-import { listBacklog } from "../database/repositories/memoryBacklog";
-import { readQuotaUsed } from "../database/repositories/quota";
-import { readSettings } from "../database/repositories/settings";
+} from "@/database/repositories/conversations";
+import { healthProgress } from "@/database/repositories/healthProgress";
+import { shownHeadlines } from "@/database/repositories/insights";
+import { journalDraft } from "@/database/repositories/journalDrafts";
+import { listBacklog } from "@/database/repositories/memoryBacklog";
+import { readQuotaUsed } from "@/database/repositories/quota";
+import { readSettings } from "@/database/repositories/settings";
 import {
     groundingDraft,
     lastBreathingChoice,
-} from "../database/repositories/toolSessions";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../domain/archive/entities";
-import { FORMAT_VERSION } from "../domain/archive/format";
-import { DEFAULT_SETTINGS } from "../domain/entities/settings";
-import { NO_ANSWERS } from "../domain/import/diary";
-import { IMPORTED_NAMES } from "../domain/import/importedEntities";
+} from "@/database/repositories/toolSessions";
+import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
+import { FORMAT_VERSION } from "@/domain/archive/format";
+import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
+import { NO_ANSWERS } from "@/domain/import/diary";
+import { IMPORTED_NAMES } from "@/domain/import/importedEntities";
 import { testContext } from "./builders/context";
 import { aPickedFile, importInto, recordsIn } from "./builders/importing";
 import { nodeCipher } from "./fakes/nodeCipher";

@@ -1,5 +1,5 @@
-import type { Queries } from "../../database/database";
-import { recoveryCode } from "../../database/repositories/backupState";
+import type { Queries } from "@/database/database";
+import { recoveryCode } from "@/database/repositories/backupState";
 
 /**
  * Locks later backups with a code that the user has shown they keep, by the

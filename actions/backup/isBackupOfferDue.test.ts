@@ -1,10 +1,10 @@
 import {
     backupOfferAnswered,
     lastBackupDay,
-} from "../../database/repositories/backupState";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+} from "@/database/repositories/backupState";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import { adoptRecoveryCode } from "./adoptRecoveryCode";
 import { isBackupOfferDue } from "./isBackupOfferDue";
 

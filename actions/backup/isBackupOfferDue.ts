@@ -1,10 +1,10 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     backupOfferAnswered,
     lastBackupDay,
-} from "../../database/repositories/backupState";
-import { findFirstCheckInDate } from "../../database/repositories/moodEntries";
-import { addMonths, type LocalDate } from "../../domain/dates/localDate";
+} from "@/database/repositories/backupState";
+import { findFirstCheckInDate } from "@/database/repositories/moodEntries";
+import { addMonths, type LocalDate } from "@/domain/dates/localDate";
 
 /** After a month of check-ins, for someone who has no backup. */
 export async function isBackupOfferDue(

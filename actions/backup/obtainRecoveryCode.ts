@@ -1,9 +1,9 @@
-import { recoveryCode } from "../../database/repositories/backupState";
+import type { Context } from "@/actions/context";
+import { recoveryCode } from "@/database/repositories/backupState";
 import {
     RECOVERY_CODE_LENGTH,
     recoveryCodeFrom,
-} from "../../domain/archive/recoveryCode";
-import type { Context } from "../context";
+} from "@/domain/archive/recoveryCode";
 
 /**
  * The journal's code, made the first time it is asked for. It is kept before

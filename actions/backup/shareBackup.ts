@@ -1,11 +1,11 @@
-import { recoveryCode } from "../../database/repositories/backupState";
-import { sealBackup } from "../../domain/archive/backupEnvelope";
-import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
-import { Refusal } from "../../domain/errors/Refusal";
-import { EVERYTHING } from "../../domain/export/scope";
-import { noProgress, stageOf } from "../../domain/work/progress";
-import type { Context } from "../context";
-import { buildExport } from "../export/buildExport";
+import type { Context } from "@/actions/context";
+import { buildExport } from "@/actions/export/buildExport";
+import { recoveryCode } from "@/database/repositories/backupState";
+import { sealBackup } from "@/domain/archive/backupEnvelope";
+import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
+import { Refusal } from "@/domain/errors/Refusal";
+import { EVERYTHING } from "@/domain/export/scope";
+import { noProgress, stageOf } from "@/domain/work/progress";
 
 /** The rest of the time goes on sealing. */
 const EXPORT_SHARE = 0.9;

@@ -1,10 +1,10 @@
 import {
     putProgress,
     readStandingAnswers,
-} from "../../database/repositories/cbtProgress";
-import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
-import { anAttempt } from "../../test/builders/cbt";
-import { testContext } from "../../test/builders/context";
+} from "@/database/repositories/cbtProgress";
+import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
+import { anAttempt } from "@/test/builders/cbt";
+import { testContext } from "@/test/builders/context";
 import { deleteAttempt } from "./deleteAttempt";
 
 test("standing answers stay while an imported attempt at an unknown session does", async () => {

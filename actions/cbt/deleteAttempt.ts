@@ -1,10 +1,10 @@
+import type { Context } from "@/actions/context";
 import {
     deleteProgress,
     hasAttempts,
-} from "../../database/repositories/cbtProgress";
-import { standingIdOf } from "../../domain/cbt/standing";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
-import type { Context } from "../context";
+} from "@/database/repositories/cbtProgress";
+import { standingIdOf } from "@/domain/cbt/standing";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
 /** The programme's standing answers guard its other attempts, so they go only with the last. */
 export function deleteAttempt(

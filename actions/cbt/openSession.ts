@@ -1,7 +1,7 @@
-import { findUnfinishedAttempt } from "../../database/repositories/cbtProgress";
-import type { SessionKey } from "../../domain/cbt/content/programme";
-import type { Worksheet } from "../../domain/cbt/worksheet";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import { findUnfinishedAttempt } from "@/database/repositories/cbtProgress";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import type { Worksheet } from "@/domain/cbt/worksheet";
 import { readWorksheet } from "./readWorksheet";
 
 export type OpenedSession = { id: string; stepIndex: number; sheet: Worksheet };

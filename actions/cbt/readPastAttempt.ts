@@ -1,12 +1,12 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     countAttempts,
     findLatestAttempt,
     findUnfinishedAttempt,
-} from "../../database/repositories/cbtProgress";
-import type { SessionKey } from "../../domain/cbt/content/programme";
-import type { Worksheet } from "../../domain/cbt/worksheet";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
+} from "@/database/repositories/cbtProgress";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import type { Worksheet } from "@/domain/cbt/worksheet";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { readWorksheet } from "./readWorksheet";
 
 export type PastAttempt = {

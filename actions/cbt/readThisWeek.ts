@@ -1,14 +1,14 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     findLastFinished,
     hasDozedOffSince,
     readStandingAnswers,
-} from "../../database/repositories/cbtProgress";
-import { answerTo } from "../../domain/cbt/answers";
-import { findSession } from "../../domain/cbt/content/catalogue";
-import { areSleepChangesSafe } from "../../domain/cbt/flow";
-import type { SleepWindow } from "../../domain/cbt/sleep/sleepWindow";
-import { recapOf } from "../../domain/cbt/worksheet";
+} from "@/database/repositories/cbtProgress";
+import { answerTo } from "@/domain/cbt/answers";
+import { findSession } from "@/domain/cbt/content/catalogue";
+import { areSleepChangesSafe } from "@/domain/cbt/flow";
+import type { SleepWindow } from "@/domain/cbt/sleep/sleepWindow";
+import { recapOf } from "@/domain/cbt/worksheet";
 import { readWorksheet } from "./readWorksheet";
 
 /** What the user chose to practise in the session that they finished last. */

@@ -1,13 +1,13 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     findLatestAttempt,
     readStandingAnswers,
-} from "../../database/repositories/cbtProgress";
-import { type Answers, pickAnswers } from "../../domain/cbt/answers";
-import { programmeOf, sessionOf } from "../../domain/cbt/content/catalogue";
-import type { SessionKey } from "../../domain/cbt/content/programme";
-import { questionsOnPath } from "../../domain/cbt/flow";
-import type { Worksheet } from "../../domain/cbt/worksheet";
+} from "@/database/repositories/cbtProgress";
+import { type Answers, pickAnswers } from "@/domain/cbt/answers";
+import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import { questionsOnPath } from "@/domain/cbt/flow";
+import type { Worksheet } from "@/domain/cbt/worksheet";
 
 /**
  * An attempt in the light of today's standing answers, so that an old "none

@@ -1,17 +1,17 @@
 import {
     findProgress,
     listNights,
-} from "../../database/repositories/cbtProgress";
+} from "@/database/repositories/cbtProgress";
 import {
     countFinishes,
     listSessionTallies,
-} from "../../database/repositories/sessionTallies";
-import { programmeOf } from "../../domain/cbt/content/catalogue";
-import { areSleepChangesSafe } from "../../domain/cbt/flow";
-import { progressOf } from "../../domain/cbt/progress";
-import { cbtProgressSchema } from "../../domain/entities/cbtProgress";
-import { aNight } from "../../test/builders/cbt";
-import { testContext } from "../../test/builders/context";
+} from "@/database/repositories/sessionTallies";
+import { programmeOf } from "@/domain/cbt/content/catalogue";
+import { areSleepChangesSafe } from "@/domain/cbt/flow";
+import { progressOf } from "@/domain/cbt/progress";
+import { cbtProgressSchema } from "@/domain/entities/cbtProgress";
+import { aNight } from "@/test/builders/cbt";
+import { testContext } from "@/test/builders/context";
 import { deleteAttempt } from "./deleteAttempt";
 import { openSession } from "./openSession";
 import { readPastAttempt } from "./readPastAttempt";

@@ -1,22 +1,22 @@
-import type { Queries } from "../../database/database";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
 import {
     findProgress,
     nextAttemptNumber,
     putProgress,
     readStandingAnswers,
-} from "../../database/repositories/cbtProgress";
-import type { Answers } from "../../domain/cbt/answers";
-import { programmeOf, sessionOf } from "../../domain/cbt/content/catalogue";
-import { ongoingRecord } from "../../domain/cbt/ongoingRecord";
+} from "@/database/repositories/cbtProgress";
+import type { Answers } from "@/domain/cbt/answers";
+import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
 import {
     changeStanding,
     splitAnswers,
     STANDING_SESSION_ID,
     standingIdOf,
-} from "../../domain/cbt/standing";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
-import type { Context } from "../context";
+} from "@/domain/cbt/standing";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
 export type AttemptDraft = Pick<
     CbtProgress,

@@ -1,15 +1,15 @@
+import type { Context } from "@/actions/context";
 import {
     deleteProgress,
     putProgress,
-} from "../../database/repositories/cbtProgress";
-import { ongoingRecord } from "../../domain/cbt/ongoingRecord";
+} from "@/database/repositories/cbtProgress";
+import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
 import {
     type DiaryNight,
     isBlankNight,
     nightIdOf,
     SLEEP_DIARY,
-} from "../../domain/cbt/sleep/night";
-import type { Context } from "../context";
+} from "@/domain/cbt/sleep/night";
 
 /** A morning has one night: saving it again replaces it, and a blank one removes it. */
 export function saveNight(

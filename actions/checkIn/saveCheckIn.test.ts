@@ -1,20 +1,20 @@
+import { celebrateAfterCheckIn } from "@/actions/streak/celebrateAfterCheckIn";
 import {
     checkInDraft,
     listCheckInDrafts,
-} from "../../database/repositories/checkInDrafts";
+} from "@/database/repositories/checkInDrafts";
 import {
     deleteCheckIn,
     findCheckIn,
     listCheckInDates,
-} from "../../database/repositories/moodEntries";
+} from "@/database/repositories/moodEntries";
 import {
     blankCheckIn,
     checkInFormSchema,
     noteLimitFor,
-} from "../../domain/checkIn/checkInForm";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
-import { celebrateAfterCheckIn } from "../streak/celebrateAfterCheckIn";
+} from "@/domain/checkIn/checkInForm";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import { saveCheckIn } from "./saveCheckIn";
 
 const formFor = (localDate, fields = {}) => ({

@@ -1,13 +1,13 @@
-import { checkInDraft } from "../../database/repositories/checkInDrafts";
+import type { Context } from "@/actions/context";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
     findCheckIn,
     putCheckIn,
-} from "../../database/repositories/moodEntries";
-import type { CheckInForm } from "../../domain/checkIn/checkInForm";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { Refusal } from "../../domain/errors/Refusal";
-import { scoreOf } from "../../domain/mood/moodScale";
-import type { Context } from "../context";
+} from "@/database/repositories/moodEntries";
+import type { CheckInForm } from "@/domain/checkIn/checkInForm";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { Refusal } from "@/domain/errors/Refusal";
+import { scoreOf } from "@/domain/mood/moodScale";
 
 /** Adds the check-in or, if its id is known, changes it. */
 export function saveCheckIn(

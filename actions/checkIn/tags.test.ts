@@ -1,7 +1,7 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { mostUsedFirst } from "../../domain/checkIn/tagChoice";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { testContext } from "../../test/builders/context";
+import { listTags } from "@/database/repositories/activityTags";
+import { mostUsedFirst } from "@/domain/checkIn/tagChoice";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { testContext } from "@/test/builders/context";
 import { addTag, renameTag, setTagArchived } from "./tags";
 
 test("a name that is already there, in any case, gives that tag back from the archive", async () => {

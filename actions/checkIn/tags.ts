@@ -1,12 +1,12 @@
+import type { Context } from "@/actions/context";
 import {
     insertTag,
     listTags,
     updateTag,
-} from "../../database/repositories/activityTags";
-import { findTagNamed, parseTagName } from "../../domain/checkIn/tagChoice";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { Refusal } from "../../domain/errors/Refusal";
-import type { Context } from "../context";
+} from "@/database/repositories/activityTags";
+import { findTagNamed, parseTagName } from "@/domain/checkIn/tagChoice";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { Refusal } from "@/domain/errors/Refusal";
 
 /** Gives the id of the tag with this name, which is made or restored if need be. */
 export function addTag(

@@ -1,8 +1,8 @@
-import type { Queries } from "../../database/database";
-import { aiConsent, hasAiConsent } from "../../database/repositories/aiConsent";
-import { clearBacklog } from "../../database/repositories/memoryBacklog";
-import { Refusal } from "../../domain/errors/Refusal";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
+import { aiConsent, hasAiConsent } from "@/database/repositories/aiConsent";
+import { clearBacklog } from "@/database/repositories/memoryBacklog";
+import { Refusal } from "@/domain/errors/Refusal";
 
 export function giveAiConsent({ db, clock }: Context<"clock">) {
     return aiConsent.write(db, { agreedAt: clock.now().toISOString() });

@@ -1,5 +1,5 @@
-import { withinTime } from "../../domain/relay/timeLimits";
-import type { Services } from "../../services/services";
+import { withinTime } from "@/domain/relay/timeLimits";
+import type { Services } from "@/services/services";
 
 const SLOW_SIGN_IN_MS = 8000;
 

@@ -1,24 +1,24 @@
-import type { Queries } from "../../database/database";
-import { hasAiConsent } from "../../database/repositories/aiConsent";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
+import { hasAiConsent } from "@/database/repositories/aiConsent";
 import {
     putMemory,
     readMemorySummary,
-} from "../../database/repositories/coachMemory";
+} from "@/database/repositories/coachMemory";
 import {
     type BacklogItem,
     deleteBacklogItem,
     findBacklogItem,
     listBacklog,
     putBacklogItem,
-} from "../../database/repositories/memoryBacklog";
-import { listMessages } from "../../database/repositories/messages";
-import { toTurns } from "../../domain/coach/modelContext";
-import { MS_PER_MINUTE } from "../../domain/dates/localDate";
-import type { Message } from "../../domain/entities/message";
-import { failedWith } from "../../domain/relay/RelayError";
-import { createQueue } from "../../domain/work/queue";
-import type { Relay } from "../../services/relay/relay";
-import type { Context } from "../context";
+} from "@/database/repositories/memoryBacklog";
+import { listMessages } from "@/database/repositories/messages";
+import { toTurns } from "@/domain/coach/modelContext";
+import { MS_PER_MINUTE } from "@/domain/dates/localDate";
+import type { Message } from "@/domain/entities/message";
+import { failedWith } from "@/domain/relay/RelayError";
+import { createQueue } from "@/domain/work/queue";
+import type { Relay } from "@/services/relay/relay";
 
 type MemoryContext = Context<"clock" | "relay">;
 type Job = { item: BacklogItem; memory: string; messages: Message[] };

@@ -1,8 +1,8 @@
-import type { Queries } from "../../database/database";
-import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
-import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
-import { FREE_CONVERSATIONS_PER_DAY } from "../../domain/relay/limits";
-import { type AccessContext, readAccess } from "../pro/readAccess";
+import { type AccessContext, readAccess } from "@/actions/pro/readAccess";
+import type { Queries } from "@/database/database";
+import { readQuotaUsed, spendQuota } from "@/database/repositories/quota";
+import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
+import { FREE_CONVERSATIONS_PER_DAY } from "@/domain/relay/limits";
 
 /** How many more conversations a free user may start on that day. */
 export async function readConversationsLeft(

@@ -1,18 +1,18 @@
-import { putMemory } from "../../database/repositories/coachMemory";
+import { buyPlan } from "@/actions/pro/purchase";
+import { putMemory } from "@/database/repositories/coachMemory";
 import {
     failAbandonedMessages,
     listMessages,
-} from "../../database/repositories/messages";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { RELAY_CALLS } from "../../domain/relay/contract";
-import { RelayError } from "../../domain/relay/RelayError";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { coachContext, failToSay, say } from "../../test/builders/coach";
-import { buyPlan } from "../pro/purchase";
+} from "@/database/repositories/messages";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { RELAY_CALLS } from "@/domain/relay/contract";
+import { RelayError } from "@/domain/relay/RelayError";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { coachContext, failToSay, say } from "@/test/builders/coach";
 import { withdrawAiConsent } from "./aiConsent";
+import { readConversationsLeft } from "./dailyLimit";
 import { forgetConversation } from "./forget";
 import { queueMessage } from "./queueMessage";
-import { readConversationsLeft } from "./dailyLimit";
 
 let context, db, relay;
 beforeEach(async () => {

@@ -1,19 +1,19 @@
-import type { Queries } from "../../database/database";
-import { readMemorySummary } from "../../database/repositories/coachMemory";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
+import { readMemorySummary } from "@/database/repositories/coachMemory";
 import {
     appendMessage,
     findMessage,
     listMessages,
     settleMessage,
-} from "../../database/repositories/messages";
-import { listDayMoods } from "../../database/repositories/moodEntries";
-import { toMoodAverages, toTurns } from "../../domain/coach/modelContext";
-import { lastDays, toLocalDate } from "../../domain/dates/localDate";
-import type { Message } from "../../domain/entities/message";
-import type { ModelText } from "../../domain/relay/contract";
-import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "../../domain/relay/limits";
-import { RelayError } from "../../domain/relay/RelayError";
-import type { Context } from "../context";
+} from "@/database/repositories/messages";
+import { listDayMoods } from "@/database/repositories/moodEntries";
+import { toMoodAverages, toTurns } from "@/domain/coach/modelContext";
+import { lastDays, toLocalDate } from "@/domain/dates/localDate";
+import type { Message } from "@/domain/entities/message";
+import type { ModelText } from "@/domain/relay/contract";
+import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
+import { RelayError } from "@/domain/relay/RelayError";
 import { requireAiConsent } from "./aiConsent";
 import { type TicketContext, withTicket } from "./withTicket";
 

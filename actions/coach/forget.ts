@@ -1,21 +1,21 @@
-import type { Queries } from "../../database/database";
-import { deleteMemory } from "../../database/repositories/coachMemory";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
+import { deleteMemory } from "@/database/repositories/coachMemory";
 import {
     deleteConversation,
     findConversation,
     updateConversation,
-} from "../../database/repositories/conversations";
+} from "@/database/repositories/conversations";
 import {
     clearBacklog,
     deleteBacklogItem,
-} from "../../database/repositories/memoryBacklog";
+} from "@/database/repositories/memoryBacklog";
 import {
     deleteMessage,
     listMessages,
-} from "../../database/repositories/messages";
-import { titleFrom } from "../../domain/coach/conversationRules";
-import type { Message } from "../../domain/entities/message";
-import type { Context } from "../context";
+} from "@/database/repositories/messages";
+import { titleFrom } from "@/domain/coach/conversationRules";
+import type { Message } from "@/domain/entities/message";
 
 /** Talk that was still waiting to be condensed goes too, or it would refill the memory. */
 async function forgetEverything(tx: Queries) {

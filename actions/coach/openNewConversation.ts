@@ -1,4 +1,4 @@
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
 import { condenseConversations } from "./condenseConversations";
 import { mayStartConversation } from "./dailyLimit";
 

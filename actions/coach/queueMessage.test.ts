@@ -2,10 +2,10 @@ import {
     findConversation,
     listConversations,
     messageDraftOf,
-} from "../../database/repositories/conversations";
-import { listMessages } from "../../database/repositories/messages";
-import { coachContext, failToSay, say } from "../../test/builders/coach";
-import { makePro } from "../../test/builders/pro";
+} from "@/database/repositories/conversations";
+import { listMessages } from "@/database/repositories/messages";
+import { coachContext, failToSay, say } from "@/test/builders/coach";
+import { makePro } from "@/test/builders/pro";
 import { withdrawAiConsent } from "./aiConsent";
 import { readConversationsLeft } from "./dailyLimit";
 import { fetchReply } from "./fetchReply";

@@ -1,30 +1,30 @@
-import type { Queries } from "../../database/database";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
 import {
     findConversation,
     insertConversation,
     messageDraftOf,
-} from "../../database/repositories/conversations";
+} from "@/database/repositories/conversations";
 import {
     findBacklogItem,
     putBacklogItem,
-} from "../../database/repositories/memoryBacklog";
+} from "@/database/repositories/memoryBacklog";
 import {
     appendMessage,
     findMessage,
     listMessages,
-} from "../../database/repositories/messages";
-import { spendQuota } from "../../database/repositories/quota";
+} from "@/database/repositories/messages";
+import { spendQuota } from "@/database/repositories/quota";
 import {
     isFull,
     messageTextSchema,
     titleFrom,
-} from "../../domain/coach/conversationRules";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { Message } from "../../domain/entities/message";
-import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
-import { Refusal } from "../../domain/errors/Refusal";
-import { RelayError } from "../../domain/relay/RelayError";
-import type { Context } from "../context";
+} from "@/domain/coach/conversationRules";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { Message } from "@/domain/entities/message";
+import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
+import { Refusal } from "@/domain/errors/Refusal";
+import { RelayError } from "@/domain/relay/RelayError";
 import { requireAiConsent } from "./aiConsent";
 import { mayStartConversation } from "./dailyLimit";
 

@@ -1,7 +1,7 @@
-import { updateConversation } from "../../database/repositories/conversations";
-import { titleSchema } from "../../domain/coach/conversationRules";
-import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import { updateConversation } from "@/database/repositories/conversations";
+import { titleSchema } from "@/domain/coach/conversationRules";
+import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 
 export async function renameConversation(
     { db, clock }: Context<"clock">,

@@ -1,19 +1,19 @@
-import {
-    findConversation,
-    ticketOf,
-} from "../../database/repositories/conversations";
-import { spendQuota } from "../../database/repositories/quota";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { RelayRequest } from "../../domain/relay/contract";
-import { RELAY_SILENCE_MS } from "../../domain/relay/limits";
-import { failedWith } from "../../domain/relay/RelayError";
-import { withinTime } from "../../domain/relay/timeLimits";
-import type { Context } from "../context";
-import { readAccess } from "../pro/readAccess";
+import type { Context } from "@/actions/context";
+import { readAccess } from "@/actions/pro/readAccess";
 import {
     type SubscriptionContext,
     syncSubscription,
-} from "../pro/subscription";
+} from "@/actions/pro/subscription";
+import {
+    findConversation,
+    ticketOf,
+} from "@/database/repositories/conversations";
+import { spendQuota } from "@/database/repositories/quota";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { RelayRequest } from "@/domain/relay/contract";
+import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
+import { failedWith } from "@/domain/relay/RelayError";
+import { withinTime } from "@/domain/relay/timeLimits";
 import { spendRestOfDay } from "./dailyLimit";
 
 export type TicketContext = SubscriptionContext & Context<"relay">;

@@ -1,6 +1,6 @@
-import { fakeAccount } from "../../test/fakes/fakeAccount";
-import { fakeFiles } from "../../test/fakes/fakeFiles";
-import { fakeRelay } from "../../test/fakes/fakeRelay";
+import { fakeAccount } from "@/test/fakes/fakeAccount";
+import { fakeFiles } from "@/test/fakes/fakeFiles";
+import { fakeRelay } from "@/test/fakes/fakeRelay";
 import { deleteOutsideDatabase } from "./deleteOutsideDatabase";
 
 test("relay calls stop, and cached exports and the account go", async () => {

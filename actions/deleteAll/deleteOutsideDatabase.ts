@@ -1,4 +1,4 @@
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
 
 /**
  * The part of "Delete all data" that erasing the database does not cover. The

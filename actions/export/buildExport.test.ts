@@ -1,16 +1,16 @@
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { splitList, unescapeText } from "../../domain/archive/csvCells";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../../domain/archive/entities";
-import { addDays } from "../../domain/dates/localDate";
-import { EVERYTHING, RECORD_TYPES } from "../../domain/export/scope";
-import { progressTo } from "../../domain/work/progress";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
-import { readJson, readTables, unzip } from "../../test/builders/exportFiles";
-import { anyRecords, storeRecords } from "../../test/builders/records";
-import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { splitList, unescapeText } from "@/domain/archive/csvCells";
+import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
+import { addDays } from "@/domain/dates/localDate";
+import { EVERYTHING, RECORD_TYPES } from "@/domain/export/scope";
+import { progressTo } from "@/domain/work/progress";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
+import { readJson, readTables, unzip } from "@/test/builders/exportFiles";
+import { anyRecords, storeRecords } from "@/test/builders/records";
+import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
 import { buildExport } from "./buildExport";
 import { countExport } from "./countExport";
 

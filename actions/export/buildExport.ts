@@ -1,20 +1,20 @@
-import type { Queries } from "../../database/database";
-import { listRowIds, readRows } from "../../database/repositories/recordPages";
-import { BLANK_WRITING } from "../../domain/archive/writing";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { createCsvWriter } from "../../domain/export/csv/csvWriter";
-import { createJsonWriter } from "../../domain/export/jsonWriter";
+import type { Context } from "@/actions/context";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import type { Queries } from "@/database/database";
+import { listRowIds, readRows } from "@/database/repositories/recordPages";
+import { BLANK_WRITING } from "@/domain/archive/writing";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { createCsvWriter } from "@/domain/export/csv/csvWriter";
+import { createJsonWriter } from "@/domain/export/jsonWriter";
 import {
     entitiesIn,
     type ExportScope,
     isComplete,
-} from "../../domain/export/scope";
-import type { ExportFormat, ExportWriter } from "../../domain/export/writer";
-import { pagesOf } from "../../domain/work/pages";
-import { noProgress, type Progress, stageOf } from "../../domain/work/progress";
-import type { OutgoingFile } from "../../services/files/files";
-import type { Context } from "../context";
-import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+} from "@/domain/export/scope";
+import type { ExportFormat, ExportWriter } from "@/domain/export/writer";
+import { pagesOf } from "@/domain/work/pages";
+import { noProgress, type Progress, stageOf } from "@/domain/work/progress";
+import type { OutgoingFile } from "@/services/files/files";
 
 export type ExportRequest = {
     format: ExportFormat;

@@ -1,8 +1,8 @@
-import { countRecords } from "../../database/repositories/exportSelection";
-import type { DateRange } from "../../domain/dates/localDate";
-import type { RecordCounts } from "../../domain/export/scope";
-import type { Context } from "../context";
-import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+import type { Context } from "@/actions/context";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import { countRecords } from "@/database/repositories/exportSelection";
+import type { DateRange } from "@/domain/dates/localDate";
+import type { RecordCounts } from "@/domain/export/scope";
 
 /** How many records of each type an export of these dates would hold. */
 export async function countExport(

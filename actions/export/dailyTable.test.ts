@@ -1,13 +1,13 @@
 import fc from "fast-check";
-import { addDays } from "../../domain/dates/localDate";
-import { EVERYTHING } from "../../domain/export/scope";
-import { findPatternsInTable } from "../../domain/patterns/findPatterns";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
-import { readTables } from "../../test/builders/exportFiles";
-import { storeRecords } from "../../test/builders/records";
-import { aTag } from "../../test/builders/tag";
-import { lookForPatterns } from "../insights/lookForPatterns";
+import { lookForPatterns } from "@/actions/insights/lookForPatterns";
+import { addDays } from "@/domain/dates/localDate";
+import { EVERYTHING } from "@/domain/export/scope";
+import { findPatternsInTable } from "@/domain/patterns/findPatterns";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
+import { readTables } from "@/test/builders/exportFiles";
+import { storeRecords } from "@/test/builders/records";
+import { aTag } from "@/test/builders/tag";
 import { buildExport } from "./buildExport";
 
 const TODAY = "2027-01-21";

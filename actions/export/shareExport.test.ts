@@ -1,7 +1,7 @@
-import { EVERYTHING } from "../../domain/export/scope";
-import { testContext } from "../../test/builders/context";
-import { makeLapsed, makePro } from "../../test/builders/pro";
-import { fakeFiles } from "../../test/fakes/fakeFiles";
+import { EVERYTHING } from "@/domain/export/scope";
+import { testContext } from "@/test/builders/context";
+import { makeLapsed, makePro } from "@/test/builders/pro";
+import { fakeFiles } from "@/test/fakes/fakeFiles";
 import { shareExport } from "./shareExport";
 
 const request = { format: "csv", scope: EVERYTHING };

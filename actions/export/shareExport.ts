@@ -1,7 +1,7 @@
-import { Refusal } from "../../domain/errors/Refusal";
-import type { Progress } from "../../domain/work/progress";
-import type { Context } from "../context";
-import { readAccess } from "../pro/readAccess";
+import type { Context } from "@/actions/context";
+import { readAccess } from "@/actions/pro/readAccess";
+import { Refusal } from "@/domain/errors/Refusal";
+import type { Progress } from "@/domain/work/progress";
 import { buildExport, type ExportRequest } from "./buildExport";
 
 export async function shareExport(

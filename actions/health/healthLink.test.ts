@@ -1,13 +1,13 @@
 import {
     listHealthDays,
     putHealthDays,
-} from "../../database/repositories/healthDaily";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { readSettings } from "../../database/repositories/settings";
-import { eachDay } from "../../domain/dates/localDate";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
-import { makeLapsed, makePro } from "../../test/builders/pro";
+} from "@/database/repositories/healthDaily";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { readSettings } from "@/database/repositories/settings";
+import { eachDay } from "@/domain/dates/localDate";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
+import { makeLapsed, makePro } from "@/test/builders/pro";
 import { linkHealth, syncHealth, unlinkHealth } from "./healthLink";
 
 const VALUES = { steps: 8000, sleepMinutes: 420, restingHr: 60 };

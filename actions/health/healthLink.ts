@@ -1,31 +1,31 @@
-import type { Queries } from "../../database/database";
+import { type AccessContext, readAccess } from "@/actions/pro/readAccess";
+import type { Queries } from "@/database/database";
 import {
     deleteHealthDays,
     listHealthDays,
     putHealthDays,
-} from "../../database/repositories/healthDaily";
-import { healthProgress } from "../../database/repositories/healthProgress";
-import { findFirstCheckInDate } from "../../database/repositories/moodEntries";
-import { updateSettings } from "../../database/repositories/settings";
+} from "@/database/repositories/healthDaily";
+import { healthProgress } from "@/database/repositories/healthProgress";
+import { findFirstCheckInDate } from "@/database/repositories/moodEntries";
+import { updateSettings } from "@/database/repositories/settings";
 import {
     type DateRange,
     lastDays,
     type LocalDate,
     toLocalDate,
-} from "../../domain/dates/localDate";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
-import { changedHealthDays } from "../../domain/health/changedHealthDays";
+} from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
+import { changedHealthDays } from "@/domain/health/changedHealthDays";
 import {
     DAYS_PER_READ,
     planReads,
     progressAfter,
     type ReadProgress,
-} from "../../domain/health/readPlan";
+} from "@/domain/health/readPlan";
 import type {
     HealthObstacle,
     HealthSource,
-} from "../../services/health/health";
-import { type AccessContext, readAccess } from "../pro/readAccess";
+} from "@/services/health/health";
 
 type HealthContext = AccessContext & { db: Queries; health: HealthSource };
 

@@ -1,19 +1,19 @@
-import type { Queries } from "../../database/database";
-import { listRowIds, readRows } from "../../database/repositories/recordPages";
-import { EVERYTHING } from "../../domain/export/scope";
+import type { Queries } from "@/database/database";
+import { listRowIds, readRows } from "@/database/repositories/recordPages";
+import { EVERYTHING } from "@/domain/export/scope";
 import {
     IMPORTED_NAMES,
     type ImportedName,
     type ImportedRecords,
     noRecords,
     stagesBySize,
-} from "../../domain/import/importedEntities";
-import type { Incoming } from "../../domain/import/incoming";
-import type { ImportPlan } from "../../domain/import/merge/changes";
-import { planImport } from "../../domain/import/merge/planImport";
-import { type ImportSummary, summarise } from "../../domain/import/summary";
-import { inSteps } from "../../domain/work/inSteps";
-import type { Progress } from "../../domain/work/progress";
+} from "@/domain/import/importedEntities";
+import type { Incoming } from "@/domain/import/incoming";
+import type { ImportPlan } from "@/domain/import/merge/changes";
+import { planImport } from "@/domain/import/merge/planImport";
+import { type ImportSummary, summarise } from "@/domain/import/summary";
+import { inSteps } from "@/domain/work/inSteps";
+import type { Progress } from "@/domain/work/progress";
 
 export type Comparison = { plan: ImportPlan; summary: ImportSummary };
 

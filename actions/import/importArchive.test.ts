@@ -1,28 +1,28 @@
 import fc from "fast-check";
-import { recoveryCode } from "../../database/repositories/backupState";
-import { updateTag } from "../../database/repositories/activityTags";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { readSettings } from "../../database/repositories/settings";
-import { appState } from "../../database/schema/internal";
-import { openDatabase } from "../../database/openDatabase";
+import { openDatabase } from "@/database/openDatabase";
+import { updateTag } from "@/database/repositories/activityTags";
+import { recoveryCode } from "@/database/repositories/backupState";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { readSettings } from "@/database/repositories/settings";
+import { appState } from "@/database/schema/internal";
 import {
     sealBackup,
     WrongRecoveryCode,
-} from "../../domain/archive/backupEnvelope";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { DEFAULT_SETTINGS } from "../../domain/entities/settings";
-import { NO_ANSWERS } from "../../domain/import/diary";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+} from "@/domain/archive/backupEnvelope";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
+import { NO_ANSWERS } from "@/domain/import/diary";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import {
     aPickedFile,
     exportJson,
     importInto,
     recordsIn,
-} from "../../test/builders/importing";
-import { anyRecords, anyText, storeRecords } from "../../test/builders/records";
-import { aTag } from "../../test/builders/tag";
-import { nodeCipher } from "../../test/fakes/nodeCipher";
+} from "@/test/builders/importing";
+import { anyRecords, anyText, storeRecords } from "@/test/builders/records";
+import { aTag } from "@/test/builders/tag";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { openImport, unlockImport } from "./openImport";
 import { previewImport } from "./previewImport";
 import { runImport } from "./runImport";

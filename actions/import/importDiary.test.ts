@@ -1,18 +1,18 @@
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { EVERYTHING } from "../../domain/export/scope";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+import { buildExport } from "@/actions/export/buildExport";
+import { claimCelebration } from "@/actions/streak/claimCelebration";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { EVERYTHING } from "@/domain/export/scope";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import {
     importInto,
     previewOf,
     recordsIn,
-} from "../../test/builders/importing";
-import { anyRecords, storeRecords } from "../../test/builders/records";
-import { buildExport } from "../export/buildExport";
-import { claimCelebration } from "../streak/claimCelebration";
+} from "@/test/builders/importing";
+import { anyRecords, storeRecords } from "@/test/builders/records";
 import { openImport } from "./openImport";
 import { runImport } from "./runImport";
 import { undoImport } from "./undoImport";

@@ -1,19 +1,19 @@
+import type { Context } from "@/actions/context";
 import {
     checkBackup,
     isBackup,
     openBackup,
-} from "../../domain/archive/backupEnvelope";
+} from "@/domain/archive/backupEnvelope";
 import {
     parseRecoveryCode,
     RECOVERY_CODE_LENGTH,
-} from "../../domain/archive/recoveryCode";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { Refusal } from "../../domain/errors/Refusal";
-import { type FileContents, readFile } from "../../domain/import/readFile";
-import { FileTooLarge, isTooLarge } from "../../domain/import/sizeLimit";
-import { noProgress } from "../../domain/work/progress";
-import type { PickedFile } from "../../services/files/files";
-import type { Context } from "../context";
+} from "@/domain/archive/recoveryCode";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { Refusal } from "@/domain/errors/Refusal";
+import { type FileContents, readFile } from "@/domain/import/readFile";
+import { FileTooLarge, isTooLarge } from "@/domain/import/sizeLimit";
+import { noProgress } from "@/domain/work/progress";
+import type { PickedFile } from "@/services/files/files";
 
 /** A backup whose recovery code has yet to be given. */
 export type LockedBackup = { kind: "locked"; bytes: Uint8Array };

@@ -1,8 +1,8 @@
-import type { ImportAnswers } from "../../domain/import/diary";
-import { type Incoming, incomingFromDiary } from "../../domain/import/incoming";
-import type { ImportSummary } from "../../domain/import/summary";
-import { noProgress, stageOf } from "../../domain/work/progress";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import type { ImportAnswers } from "@/domain/import/diary";
+import { type Incoming, incomingFromDiary } from "@/domain/import/incoming";
+import type { ImportSummary } from "@/domain/import/summary";
+import { noProgress, stageOf } from "@/domain/work/progress";
 import { compareWithJournal } from "./compareWithJournal";
 import type { ImportSource } from "./openImport";
 

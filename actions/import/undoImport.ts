@@ -1,15 +1,15 @@
-import type { Queries } from "../../database/database";
-import { recoveryCode } from "../../database/repositories/backupState";
-import { deleteCelebration } from "../../database/repositories/celebrations";
-import { listScoredCheckIns } from "../../database/repositories/insights";
-import { IMPORTED_NAMES } from "../../domain/import/importedEntities";
+import type { Context } from "@/actions/context";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import type { Queries } from "@/database/database";
+import { recoveryCode } from "@/database/repositories/backupState";
+import { deleteCelebration } from "@/database/repositories/celebrations";
+import { listScoredCheckIns } from "@/database/repositories/insights";
+import { IMPORTED_NAMES } from "@/domain/import/importedEntities";
 import {
     type ImportPlan,
     stagesOfPlan,
-} from "../../domain/import/merge/changes";
-import { noProgress } from "../../domain/work/progress";
-import type { Context } from "../context";
-import { refreshWeeklyReports } from "../reports/refreshWeeklyReports";
+} from "@/domain/import/merge/changes";
+import { noProgress } from "@/domain/work/progress";
 import type { ImportReceipt } from "./runImport";
 import { writeChanges } from "./writeChanges";
 

@@ -1,13 +1,13 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     deleteRecords,
     insertRecords,
     replaceRecords,
-} from "../../database/repositories/importedRecords";
-import type { ImportedName } from "../../domain/import/importedEntities";
-import type { ImportPlan } from "../../domain/import/merge/changes";
-import { inSteps } from "../../domain/work/inSteps";
-import { type Progress, stageOf } from "../../domain/work/progress";
+} from "@/database/repositories/importedRecords";
+import type { ImportedName } from "@/domain/import/importedEntities";
+import type { ImportPlan } from "@/domain/import/merge/changes";
+import { inSteps } from "@/domain/work/inSteps";
+import { type Progress, stageOf } from "@/domain/work/progress";
 
 /** Makes one kind of record as it is after the import, or as it was before. */
 export async function writeChanges<Name extends ImportedName>(

@@ -1,17 +1,17 @@
-import { insertMany } from "../../database/insertMany";
-import { putHealthDays } from "../../database/repositories/healthDaily";
-import { shownHeadlines } from "../../database/repositories/insights";
-import { moodEntries } from "../../database/schema/records";
-import { addDays } from "../../domain/dates/localDate";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { moodNearest } from "../../domain/mood/moodScale";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+import { insertMany } from "@/database/insertMany";
+import { putHealthDays } from "@/database/repositories/healthDaily";
+import { shownHeadlines } from "@/database/repositories/insights";
+import { moodEntries } from "@/database/schema/records";
+import { addDays } from "@/domain/dates/localDate";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { moodNearest } from "@/domain/mood/moodScale";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import {
     FIRST_DAY,
     journalOf,
     liftedEveryThirdDay,
-} from "../../test/builders/patternJournal";
+} from "@/test/builders/patternJournal";
 import { lookForPatterns } from "./lookForPatterns";
 
 const EXERCISE = BUILT_IN_TAGS.exercise.id;

@@ -1,17 +1,17 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { listHealthDays } from "../../database/repositories/healthDaily";
+import type { Context } from "@/actions/context";
+import { listTags } from "@/database/repositories/activityTags";
+import { listHealthDays } from "@/database/repositories/healthDaily";
 import {
     listScoredCheckIns,
     shownHeadlines,
-} from "../../database/repositories/insights";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { withoutUnfinishedSteps } from "../../domain/health/healthDays";
+} from "@/database/repositories/insights";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { withoutUnfinishedSteps } from "@/domain/health/healthDays";
 import {
     type PatternReport,
     reportPatterns,
-} from "../../domain/insights/patternReport";
-import { withBackDatedDays } from "../../domain/patterns/backDating";
-import type { Context } from "../context";
+} from "@/domain/insights/patternReport";
+import { withBackDatedDays } from "@/domain/patterns/backDating";
 
 /**
  * Reads the whole journal, and remembers its headlines for the next look. One

@@ -1,10 +1,10 @@
 import fc from "fast-check";
-import { listTags } from "../../database/repositories/activityTags";
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { addDays } from "../../domain/dates/localDate";
-import { openingLength, summarisePeriod } from "../../domain/insights/period";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+import { listTags } from "@/database/repositories/activityTags";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { addDays } from "@/domain/dates/localDate";
+import { openingLength, summarisePeriod } from "@/domain/insights/period";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import { readPeriod } from "./readPeriod";
 
 const TODAY = "2027-01-21";

@@ -1,13 +1,13 @@
-import type { Queries } from "../../database/database";
-import { readRecentRecords } from "../../database/repositories/insights";
-import type { LocalDate } from "../../domain/dates/localDate";
+import type { Queries } from "@/database/database";
+import { readRecentRecords } from "@/database/repositories/insights";
+import type { LocalDate } from "@/domain/dates/localDate";
 import {
     openingLength,
     type PeriodLength,
     type PeriodSummary,
     recentRange,
     summarisePeriod,
-} from "../../domain/insights/period";
+} from "@/domain/insights/period";
 
 /** The last `length` days, or whichever length suits the journal best. Null if it has no check-in. */
 export async function readPeriod(

@@ -1,12 +1,12 @@
-import { aiConsent } from "../../database/repositories/aiConsent";
+import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     deleteJournalEntry,
     findJournalEntry,
-} from "../../database/repositories/journalEntries";
-import { RelayError } from "../../domain/relay/RelayError";
-import { testContext } from "../../test/builders/context";
-import { makePro } from "../../test/builders/pro";
-import { fakeRelay } from "../../test/fakes/fakeRelay";
+} from "@/database/repositories/journalEntries";
+import { RelayError } from "@/domain/relay/RelayError";
+import { testContext } from "@/test/builders/context";
+import { makePro } from "@/test/builders/pro";
+import { fakeRelay } from "@/test/fakes/fakeRelay";
 import { fetchJournalInsight } from "./fetchJournalInsight";
 import { saveJournalEntry } from "./saveJournalEntry";
 

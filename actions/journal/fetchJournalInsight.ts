@@ -1,15 +1,15 @@
+import { requireAiConsent } from "@/actions/coach/aiConsent";
+import type { Context } from "@/actions/context";
+import { readAccess } from "@/actions/pro/readAccess";
 import {
     findJournalEntry,
     putJournalEntry,
-} from "../../database/repositories/journalEntries";
-import { Refusal } from "../../domain/errors/Refusal";
-import { entryText } from "../../domain/journal/entryText";
-import type { ModelText } from "../../domain/relay/contract";
-import { ENTRY_TEXT_LIMIT } from "../../domain/relay/limits";
-import { clip } from "../../domain/text/clip";
-import { requireAiConsent } from "../coach/aiConsent";
-import type { Context } from "../context";
-import { readAccess } from "../pro/readAccess";
+} from "@/database/repositories/journalEntries";
+import { Refusal } from "@/domain/errors/Refusal";
+import { entryText } from "@/domain/journal/entryText";
+import type { ModelText } from "@/domain/relay/contract";
+import { ENTRY_TEXT_LIMIT } from "@/domain/relay/limits";
+import { clip } from "@/domain/text/clip";
 
 /**
  * Asks the model about a saved entry and keeps its answer. A free user's one

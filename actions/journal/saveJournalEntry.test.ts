@@ -1,15 +1,15 @@
 import {
     journalDraft,
     listJournalDrafts,
-} from "../../database/repositories/journalDrafts";
+} from "@/database/repositories/journalDrafts";
 import {
     deleteJournalEntry,
     listJournalEntries,
     putJournalEntry,
-} from "../../database/repositories/journalEntries";
-import { QuotaReached } from "../../domain/journal/journalQuota";
-import { testContext } from "../../test/builders/context";
-import { makePro } from "../../test/builders/pro";
+} from "@/database/repositories/journalEntries";
+import { QuotaReached } from "@/domain/journal/journalQuota";
+import { testContext } from "@/test/builders/context";
+import { makePro } from "@/test/builders/pro";
 import { saveJournalEntry } from "./saveJournalEntry";
 
 const form = { type: "gratitude", title: "", body: "Frost on the bridge." };

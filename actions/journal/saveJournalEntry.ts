@@ -1,23 +1,23 @@
-import { journalDraft } from "../../database/repositories/journalDrafts";
+import type { Context } from "@/actions/context";
+import { readAccess } from "@/actions/pro/readAccess";
+import { journalDraft } from "@/database/repositories/journalDrafts";
 import {
     findJournalEntry,
     putJournalEntry,
-} from "../../database/repositories/journalEntries";
-import { readQuotaUsed, spendQuota } from "../../database/repositories/quota";
-import { toLocalDate, weekOf } from "../../domain/dates/localDate";
-import type { JournalEntry } from "../../domain/entities/journalEntry";
-import { parseOrRefuse } from "../../domain/errors/parseOrRefuse";
-import { entryText } from "../../domain/journal/entryText";
+} from "@/database/repositories/journalEntries";
+import { readQuotaUsed, spendQuota } from "@/database/repositories/quota";
+import { toLocalDate, weekOf } from "@/domain/dates/localDate";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
+import { entryText } from "@/domain/journal/entryText";
 import {
     type JournalForm,
     journalFormSchema,
-} from "../../domain/journal/journalForm";
+} from "@/domain/journal/journalForm";
 import {
     entriesLeftAfter,
     QuotaReached,
-} from "../../domain/journal/journalQuota";
-import type { Context } from "../context";
-import { readAccess } from "../pro/readAccess";
+} from "@/domain/journal/journalQuota";
 
 type Written = Pick<JournalEntry, "type" | "title" | "body">;
 

@@ -1,12 +1,12 @@
-import { updateSettings } from "../../database/repositories/settings";
+import type { Context } from "@/actions/context";
+import { updateSettings } from "@/database/repositories/settings";
 import {
     type CachedEntitlement,
     cachedEntitlementSchema,
     type Entitlement,
     rememberEntitlement,
-} from "../../domain/entitlement/entitlement";
-import type { Secrets } from "../../services/secrets/secrets";
-import type { Context } from "../context";
+} from "@/domain/entitlement/entitlement";
+import type { Secrets } from "@/services/secrets/secrets";
 
 export const ENTITLEMENT_SECRET = "entitlement";
 

@@ -1,5 +1,5 @@
-import { type Access, accessOf } from "../../domain/entitlement/access";
-import type { Services } from "../../services/services";
+import { type Access, accessOf } from "@/domain/entitlement/access";
+import type { Services } from "@/services/services";
 import { readCachedEntitlement } from "./entitlementCache";
 
 export type AccessContext = Pick<Services, "secrets" | "clock">;

@@ -1,8 +1,8 @@
-import { readSettings } from "../../database/repositories/settings";
-import { StoreError } from "../../domain/entitlement/StoreError";
-import { testContext } from "../../test/builders/context";
-import { fakeAccount } from "../../test/fakes/fakeAccount";
-import { fakePurchases } from "../../test/fakes/fakePurchases";
+import { readSettings } from "@/database/repositories/settings";
+import { StoreError } from "@/domain/entitlement/StoreError";
+import { testContext } from "@/test/builders/context";
+import { fakeAccount } from "@/test/fakes/fakeAccount";
+import { fakePurchases } from "@/test/fakes/fakePurchases";
 import { buyPlan, restorePurchases } from "./purchase";
 import { readAccess } from "./readAccess";
 import { checkEntitlement, syncSubscription } from "./subscription";

@@ -1,9 +1,9 @@
-import { draftValue } from "../../database/repositories/storedValue";
+import { draftValue } from "@/database/repositories/storedValue";
 import {
     supportDraftSchema,
     type SupportRequest,
-} from "../../domain/support/supportRequest";
-import type { Services } from "../../services/services";
+} from "@/domain/support/supportRequest";
+import type { Services } from "@/services/services";
 
 export const supportDraft = draftValue("support", supportDraftSchema);
 

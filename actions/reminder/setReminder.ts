@@ -1,6 +1,6 @@
-import { updateSettings } from "../../database/repositories/settings";
-import type { ClockTime } from "../../domain/dates/localDate";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import { updateSettings } from "@/database/repositories/settings";
+import type { ClockTime } from "@/domain/dates/localDate";
 
 /** Sets the daily reminder, or with null turns it off. False if notifications are not allowed. */
 export async function setReminder(

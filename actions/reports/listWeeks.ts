@@ -1,7 +1,7 @@
-import type { Page } from "../../database/page";
-import { listReports } from "../../database/repositories/weeklyReports";
-import { readWeekRecords } from "../../database/repositories/weekRecords";
-import { tellWeek } from "../../domain/reports/weekStory";
+import type { Page } from "@/database/page";
+import { listReports } from "@/database/repositories/weeklyReports";
+import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { tellWeek } from "@/domain/reports/weekStory";
 import type { Week } from "./readWeek";
 import {
     refreshWeeklyReports,

@@ -1,6 +1,6 @@
-import { putCheckIn } from "../../database/repositories/moodEntries";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+import { putCheckIn } from "@/database/repositories/moodEntries";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import { findNewReport, markReportSeen } from "./newReport";
 import { refreshWeeklyReports } from "./refreshWeeklyReports";
 

@@ -1,9 +1,9 @@
-import type { Queries } from "../../database/database";
-import { stateValue } from "../../database/repositories/storedValue";
-import { listReports } from "../../database/repositories/weeklyReports";
-import type { LocalDate } from "../../domain/dates/localDate";
-import { localDateField } from "../../domain/entities/fields";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
+import { stateValue } from "@/database/repositories/storedValue";
+import { listReports } from "@/database/repositories/weeklyReports";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { localDateField } from "@/domain/entities/fields";
 
 /** Not just the latest, or a clock once set ahead would silence the weeks between. */
 const seenWeeks = stateValue("reports.seen", localDateField.array());

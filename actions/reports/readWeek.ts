@@ -1,21 +1,21 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { listHealthDays } from "../../database/repositories/healthDaily";
+import { listTags } from "@/database/repositories/activityTags";
+import { listHealthDays } from "@/database/repositories/healthDaily";
 import {
     findNeighbours,
     findReport,
-} from "../../database/repositories/weeklyReports";
-import { readWeekRecords } from "../../database/repositories/weekRecords";
-import { type LocalDate, weekOf } from "../../domain/dates/localDate";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
-import type { WeeklyReport } from "../../domain/entities/weeklyReport";
-import { type RankedTag, rankTags } from "../../domain/reports/rankTags";
-import { weekBefore } from "../../domain/reports/reviseReports";
-import type { ReportDay } from "../../domain/reports/week";
-import { tellWeek, type WeekStory } from "../../domain/reports/weekStory";
+} from "@/database/repositories/weeklyReports";
+import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
+import type { WeeklyReport } from "@/domain/entities/weeklyReport";
+import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
+import { weekBefore } from "@/domain/reports/reviseReports";
+import type { ReportDay } from "@/domain/reports/week";
+import { tellWeek, type WeekStory } from "@/domain/reports/weekStory";
 import {
     streakThrough,
     type WeekStreak,
-} from "../../domain/reports/weekStreak";
+} from "@/domain/reports/weekStreak";
 import {
     refreshWeeklyReports,
     type ReportContext,

@@ -5,18 +5,18 @@ import { join } from "node:path";
 import {
     deleteCheckIn,
     putCheckIn,
-} from "../../database/repositories/moodEntries";
+} from "@/database/repositories/moodEntries";
 import {
     cbtProgress,
     journalEntries,
     toolSessions,
     weeklyReports,
-} from "../../database/schema/records";
-import { addDays, eachDay, weekOf } from "../../domain/dates/localDate";
-import { MOODS } from "../../domain/entities/moodEntry";
-import { weeklyReportSchema } from "../../domain/entities/weeklyReport";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { testContext } from "../../test/builders/context";
+} from "@/database/schema/records";
+import { addDays, eachDay, weekOf } from "@/domain/dates/localDate";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { weeklyReportSchema } from "@/domain/entities/weeklyReport";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
 import { refreshWeeklyReports } from "./refreshWeeklyReports";
 
 async function log({ db }, date, mood = "good", tagIds = []) {

@@ -1,17 +1,17 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     clearStaleWeeks,
     listStaleWeeks,
-} from "../../database/repositories/staleWeeks";
+} from "@/database/repositories/staleWeeks";
 import {
     deleteReports,
     insertReports,
     listReportsFrom,
-} from "../../database/repositories/weeklyReports";
-import { readWeekRecords } from "../../database/repositories/weekRecords";
-import { toLocalDate, weekOf } from "../../domain/dates/localDate";
-import { reviseReports, weekBefore } from "../../domain/reports/reviseReports";
-import type { Clock } from "../../services/clock/clock";
+} from "@/database/repositories/weeklyReports";
+import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { toLocalDate, weekOf } from "@/domain/dates/localDate";
+import { reviseReports, weekBefore } from "@/domain/reports/reviseReports";
+import type { Clock } from "@/services/clock/clock";
 
 export type ReportContext = { db: Queries; clock: Clock };
 

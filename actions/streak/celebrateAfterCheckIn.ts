@@ -1,8 +1,8 @@
-import { findLatestCheckIn } from "../../database/repositories/moodEntries";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { Mood } from "../../domain/entities/moodEntry";
-import { isHardMoment } from "../../domain/mood/hardMoment";
-import type { Context } from "../context";
+import type { Context } from "@/actions/context";
+import { findLatestCheckIn } from "@/database/repositories/moodEntries";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { isHardMoment } from "@/domain/mood/hardMoment";
 import { claimCelebration } from "./claimCelebration";
 
 /** Claims the milestone that is due after a check-in. At a hard moment it waits for a later one. */

@@ -1,15 +1,15 @@
-import type { Queries } from "../../database/database";
+import type { Queries } from "@/database/database";
 import {
     insertCelebration,
     listCelebrations,
-} from "../../database/repositories/celebrations";
-import { listCheckInDates } from "../../database/repositories/moodEntries";
-import type { LocalDate } from "../../domain/dates/localDate";
+} from "@/database/repositories/celebrations";
+import { listCheckInDates } from "@/database/repositories/moodEntries";
+import type { LocalDate } from "@/domain/dates/localDate";
 import {
     type Celebration,
     celebrationDue,
-} from "../../domain/streak/milestones";
-import { streakOn } from "../../domain/streak/streak";
+} from "@/domain/streak/milestones";
+import { streakOn } from "@/domain/streak/streak";
 
 /** The milestone that is due, if any. It will not be due again in this streak. */
 export async function claimCelebration(

@@ -1,10 +1,10 @@
+import type { Context } from "@/actions/context";
 import {
     groundingDraft,
     insertToolSession,
-} from "../../database/repositories/toolSessions";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { ToolSession } from "../../domain/entities/toolSession";
-import type { Context } from "../context";
+} from "@/database/repositories/toolSessions";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { ToolSession } from "@/domain/entities/toolSession";
 
 export type FinishedTool = Pick<ToolSession, "kind" | "durationSec" | "note">;
 

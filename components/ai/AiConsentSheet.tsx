@@ -1,10 +1,10 @@
-import { colors } from "../../constants/colors";
-import { useServices } from "../../hooks/app/contexts";
-import type { ConsentRequest } from "../../hooks/coach/useAiConsent";
-import { Button } from "../common/buttons/Button";
-import { FactList } from "../common/card/FactList";
-import { Sheet } from "../common/overlay/Sheet";
-import { Problem } from "../common/text/Problem";
+import { Button } from "@/components/common/buttons/Button";
+import { FactList } from "@/components/common/card/FactList";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Problem } from "@/components/common/text/Problem";
+import { colors } from "@/constants/colors";
+import { useServices } from "@/hooks/app/contexts";
+import type { ConsentRequest } from "@/hooks/coach/useAiConsent";
 
 type Props = ConsentRequest;
 

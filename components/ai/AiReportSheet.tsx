@@ -1,14 +1,14 @@
-import { type AiReport, REPORT_REASONS } from "../../domain/coach/aiReport";
-import { useAiReport } from "../../hooks/coach/useAiReport";
-import { Button } from "../common/buttons/Button";
-import { Card } from "../common/card/Card";
-import { Chip } from "../common/chip/Chip";
-import { ChipGroup } from "../common/chip/ChipGroup";
-import { Sheet } from "../common/overlay/Sheet";
-import { RowGroup } from "../common/rows/RowGroup";
-import { SwitchRow } from "../common/rows/SwitchRow";
-import { Problem } from "../common/text/Problem";
-import { Text } from "../common/text/Text";
+import { Button } from "@/components/common/buttons/Button";
+import { Card } from "@/components/common/card/Card";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { type AiReport, REPORT_REASONS } from "@/domain/coach/aiReport";
+import { useAiReport } from "@/hooks/coach/useAiReport";
 
 type Props = { kind: AiReport["kind"]; text: string; onClose: () => void };
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { radius, sizes, spacing } from "../../constants/layout";
-import { useTextRoom } from "../../hooks/app/useTextRoom";
-import { Card } from "../common/card/Card";
-import { Icon } from "../common/icon/Icon";
-import { Text } from "../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { useTextRoom } from "@/hooks/app/useTextRoom";
 
 const SHORTCUTS = [
     {

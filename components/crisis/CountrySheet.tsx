@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { CRISIS_REGIONS } from "../../data/crisisRegions";
-import { OptionCard } from "../common/card/OptionCard";
-import { SearchField } from "../common/field/SearchField";
-import { Sheet } from "../common/overlay/Sheet";
+import { OptionCard } from "@/components/common/card/OptionCard";
+import { SearchField } from "@/components/common/field/SearchField";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { CRISIS_REGIONS } from "@/data/crisisRegions";
 
 type Props = {
     chosen?: string;

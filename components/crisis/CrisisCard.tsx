@@ -1,4 +1,4 @@
-import { useCrisisRegion } from "../../hooks/crisis/useCrisisRegion";
+import { useCrisisRegion } from "@/hooks/crisis/useCrisisRegion";
 import { CrisisPage, type CrisisPageProps } from "./CrisisPage";
 
 type Props = Omit<CrisisPageProps, "regionCode" | "onChooseRegion">;

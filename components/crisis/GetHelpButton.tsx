@@ -1,5 +1,5 @@
-import { colors } from "../../constants/colors";
-import { TextButton } from "../common/buttons/TextButton";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { colors } from "@/constants/colors";
 
 type Props = { onPress: () => void };
 

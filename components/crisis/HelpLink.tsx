@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { colors, tint } from "../../constants/colors";
-import { radius, sizes, spacing } from "../../constants/layout";
-import type { RiskAssessment } from "../../domain/risk/assessRisk";
-import { useAnnounce } from "../../hooks/app/useAnnounce";
-import { Touchable } from "../common/buttons/Touchable";
-import { Icon } from "../common/icon/Icon";
-import { Text } from "../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius, sizes, spacing } from "@/constants/layout";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = { risk: RiskAssessment };
 

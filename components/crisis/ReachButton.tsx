@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import { Button } from "../common/buttons/Button";
+import { Button } from "@/components/common/buttons/Button";
 
 /** Opens the address or, where the device cannot, shows the instruction. */
 export type Reach = (url: string, instruction: string) => void;

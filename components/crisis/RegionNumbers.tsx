@@ -1,14 +1,14 @@
 import { Platform, StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import {
     callUrl,
     type CrisisRegion,
     textUrl,
-} from "../../domain/crisis/crisisRegion";
-import { TextButton } from "../common/buttons/TextButton";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+} from "@/domain/crisis/crisisRegion";
 import { type Reach, ReachButton } from "./ReachButton";
 
 type Props = { region: CrisisRegion; onReach: Reach };

@@ -1,10 +1,10 @@
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
 import {
     COMMON_EMERGENCY_NUMBERS,
     HELPLINE_DIRECTORY,
-} from "../../data/crisisRegions";
-import { callUrl } from "../../domain/crisis/crisisRegion";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+} from "@/data/crisisRegions";
+import { callUrl } from "@/domain/crisis/crisisRegion";
 import { type Reach, ReachButton } from "./ReachButton";
 
 type Props = { onReach: Reach };

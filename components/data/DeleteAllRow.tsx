@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { colors } from "../../constants/colors";
-import { useDeleteAll } from "../../hooks/data/useDeleteAll";
-import { useAccess } from "../../hooks/pro/useAccess";
-import { TypedConfirmDialog } from "../common/overlay/TypedConfirmDialog";
-import { Row } from "../common/rows/Row";
-import { Problem } from "../common/text/Problem";
-import { Text } from "../common/text/Text";
+import { TypedConfirmDialog } from "@/components/common/overlay/TypedConfirmDialog";
+import { Row } from "@/components/common/rows/Row";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { useDeleteAll } from "@/hooks/data/useDeleteAll";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 export function DeleteAllRow() {
     const [isAsking, setIsAsking] = useState(false);

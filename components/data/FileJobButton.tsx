@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
-import type { FileJob } from "../../hooks/data/useFileJob";
-import { Button } from "../common/buttons/Button";
-import { WorkInProgress } from "../common/progress/WorkInProgress";
-import { Problem } from "../common/text/Problem";
+import { Button } from "@/components/common/buttons/Button";
+import { WorkInProgress } from "@/components/common/progress/WorkInProgress";
+import { Problem } from "@/components/common/text/Problem";
+import type { FileJob } from "@/hooks/data/useFileJob";
 
 type Props = ComponentProps<typeof Button> & { job: FileJob };
 

@@ -1,11 +1,11 @@
-import { useServices } from "../../hooks/app/contexts";
-import { useAction } from "../../hooks/app/useAction";
-import { useAnnounce } from "../../hooks/app/useAnnounce";
+import { Notice } from "@/components/common/card/Notice";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 import type {
     HealthObstacle,
     HealthStoreName,
-} from "../../services/health/health";
-import { Notice } from "../common/card/Notice";
+} from "@/services/health/health";
 
 type Props = { reason: HealthObstacle | "silent" };
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { countOf } from "../../domain/text/wording";
-import { useServices } from "../../hooks/app/contexts";
-import { useHealthLink } from "../../hooks/health/useHealthLink";
-import { Row } from "../common/rows/Row";
-import { RowGroup } from "../common/rows/RowGroup";
-import { SwitchRow } from "../common/rows/SwitchRow";
-import { Revealed } from "../common/screen/Revealed";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { Revealed } from "@/components/common/screen/Revealed";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { countOf } from "@/domain/text/wording";
+import { useServices } from "@/hooks/app/contexts";
+import { useHealthLink } from "@/hooks/health/useHealthLink";
 import { HealthHint } from "./HealthHint";
 import { RemoveHealthDialog } from "./RemoveHealthDialog";
 

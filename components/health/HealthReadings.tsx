@@ -1,15 +1,15 @@
-import { formatRelativeDay } from "../../domain/dates/format";
-import { HEALTH_VALUES } from "../../domain/entities/healthDaily";
-import { HEALTH_WORDING } from "../../domain/insights/healthWording";
-import { countOf } from "../../domain/text/wording";
-import { useServices, useToday } from "../../hooks/app/contexts";
-import { useHealthSync } from "../../hooks/health/useHealthSync";
-import { useStoredHealth } from "../../hooks/health/useStoredHealth";
-import { Notice } from "../common/card/Notice";
-import { HEALTH_LOOKS } from "../common/icon/healthLooks";
-import { RowContent } from "../common/rows/RowContent";
-import { RowGroup } from "../common/rows/RowGroup";
-import { Loaded } from "../common/states/Loaded";
+import { Notice } from "@/components/common/card/Notice";
+import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Loaded } from "@/components/common/states/Loaded";
+import { formatRelativeDay } from "@/domain/dates/format";
+import { HEALTH_VALUES } from "@/domain/entities/healthDaily";
+import { HEALTH_WORDING } from "@/domain/insights/healthWording";
+import { countOf } from "@/domain/text/wording";
+import { useServices, useToday } from "@/hooks/app/contexts";
+import { useHealthSync } from "@/hooks/health/useHealthSync";
+import { useStoredHealth } from "@/hooks/health/useStoredHealth";
 import { HealthHint } from "./HealthHint";
 
 /** The three values that are read: the latest of each, and how many there are. */

@@ -1,8 +1,8 @@
-import { countOf } from "../../domain/text/wording";
-import { useServices } from "../../hooks/app/contexts";
-import { Button } from "../common/buttons/Button";
-import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
-import { Problem } from "../common/text/Problem";
+import { Button } from "@/components/common/buttons/Button";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { Problem } from "@/components/common/text/Problem";
+import { countOf } from "@/domain/text/wording";
+import { useServices } from "@/hooks/app/contexts";
 
 type Props = {
     days: number;

@@ -1,7 +1,7 @@
-import type { ImportSummary } from "../../domain/import/summary";
-import { Card } from "../common/card/Card";
-import { FigureTiles } from "../common/card/FigureTiles";
-import { MoodDonut } from "../common/charts/MoodDonut";
+import { Card } from "@/components/common/card/Card";
+import { FigureTiles } from "@/components/common/card/FigureTiles";
+import { MoodDonut } from "@/components/common/charts/MoodDonut";
+import type { ImportSummary } from "@/domain/import/summary";
 
 type Props = { summary: ImportSummary };
 

@@ -1,10 +1,10 @@
-import { colors } from "../../constants/colors";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { FrogOnPad } from "../common/art/FrogOnPad";
-import { Button } from "../common/buttons/Button";
-import { RowContent } from "../common/rows/RowContent";
-import { RowGroup } from "../common/rows/RowGroup";
-import { EmptyState } from "../common/states/EmptyState";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { colors } from "@/constants/colors";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 
 type Props = { work: ImportWork; onPick: () => void };

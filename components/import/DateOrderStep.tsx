@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
-import { formatSpan } from "../../domain/dates/format";
-import type { DateOrder, DateQuestion } from "../../domain/import/diary";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { Frog } from "../common/art/Frog";
-import { Button } from "../common/buttons/Button";
-import { OptionCard } from "../common/card/OptionCard";
+import { Frog } from "@/components/common/art/Frog";
+import { Button } from "@/components/common/buttons/Button";
+import { OptionCard } from "@/components/common/card/OptionCard";
+import { spacing } from "@/constants/layout";
+import { formatSpan } from "@/domain/dates/format";
+import type { DateOrder, DateQuestion } from "@/domain/import/diary";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 import { StepHeading } from "./StepHeading";
 

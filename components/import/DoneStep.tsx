@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { additionsIn } from "../../domain/import/remarks";
-import type { ImportSummary } from "../../domain/import/summary";
-import { listOf } from "../../domain/text/wording";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { FrogOnPad } from "../common/art/FrogOnPad";
-import { Button } from "../common/buttons/Button";
-import { TextButton } from "../common/buttons/TextButton";
-import { EmptyState } from "../common/states/EmptyState";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { additionsIn } from "@/domain/import/remarks";
+import type { ImportSummary } from "@/domain/import/summary";
+import { listOf } from "@/domain/text/wording";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 
 type Props = { work: ImportWork; summary: ImportSummary; onUndo: () => void };

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { useAnnounce } from "../../hooks/app/useAnnounce";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { Button } from "../common/buttons/Button";
-import { SettlesFirst } from "../common/buttons/SettlesFirst";
-import { PageHeader } from "../common/header/PageHeader";
-import { Dialog } from "../common/overlay/Dialog";
-import { WorkInProgress } from "../common/progress/WorkInProgress";
-import { Screen } from "../common/screen/Screen";
+import { Button } from "@/components/common/buttons/Button";
+import { SettlesFirst } from "@/components/common/buttons/SettlesFirst";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Dialog } from "@/components/common/overlay/Dialog";
+import { WorkInProgress } from "@/components/common/progress/WorkInProgress";
+import { Screen } from "@/components/common/screen/Screen";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 
 type Props = {
     work: ImportWork;

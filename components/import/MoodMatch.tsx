@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
-import type { Mood } from "../../domain/entities/moodEntry";
-import { Text } from "../common/text/Text";
-import { MoodPicker } from "../tabs/home/checkIn/MoodPicker";
+import { Text } from "@/components/common/text/Text";
+import { MoodPicker } from "@/components/tabs/home/checkIn/MoodPicker";
+import { spacing } from "@/constants/layout";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 type Props = {
     name: string;

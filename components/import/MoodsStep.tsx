@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import type { Mood } from "../../domain/entities/moodEntry";
-import type { MoodQuestion } from "../../domain/import/diary";
-import { countOf, formatCount } from "../../domain/text/wording";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { Button } from "../common/buttons/Button";
+import { Button } from "@/components/common/buttons/Button";
+import type { Mood } from "@/domain/entities/moodEntry";
+import type { MoodQuestion } from "@/domain/import/diary";
+import { countOf, formatCount } from "@/domain/text/wording";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 import { MoodMatch } from "./MoodMatch";
 import { StepHeading } from "./StepHeading";

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { moodColors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { formatDate } from "../../domain/dates/format";
-import { tagLabel } from "../../domain/entities/activityTag";
-import type { Sample } from "../../domain/import/summary";
-import { capitalise } from "../../domain/text/wording";
-import { useTimeFormat } from "../../hooks/app/useTimeFormat";
-import { MoodFace } from "../common/art/MoodFace";
-import { Text } from "../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Text } from "@/components/common/text/Text";
+import { moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDate } from "@/domain/dates/format";
+import { tagLabel } from "@/domain/entities/activityTag";
+import type { Sample } from "@/domain/import/summary";
+import { capitalise } from "@/domain/text/wording";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 
 type Props = { sample: Sample };
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
-import { SKIP_REASONS, type Skipped } from "../../domain/import/skipped";
-import { Text } from "../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { SKIP_REASONS, type Skipped } from "@/domain/import/skipped";
 
 type Props = { row: Skipped };
 

@@ -1,11 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
-import { spacing } from "../../constants/layout";
-import type { Skipped } from "../../domain/import/skipped";
-import { formatCount } from "../../domain/text/wording";
-import { Card } from "../common/card/Card";
-import { PageHeader } from "../common/header/PageHeader";
-import { Screen } from "../common/screen/Screen";
+import { Card } from "@/components/common/card/Card";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { spacing } from "@/constants/layout";
+import type { Skipped } from "@/domain/import/skipped";
+import { formatCount } from "@/domain/text/wording";
 import { SkippedRow } from "./SkippedRow";
 
 type Props = { rows: Skipped[] };

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { Text } from "../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = { title: string; detail: string; art?: ReactNode };
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { colors } from "../../constants/colors";
-import type { ImportWork } from "../../hooks/import/useImportWork";
-import { Button } from "../common/buttons/Button";
-import { Notice } from "../common/card/Notice";
-import { IconDisc } from "../common/icon/IconDisc";
-import { RecoveryCodeField } from "../data/backup/RecoveryCodeField";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { IconDisc } from "@/components/common/icon/IconDisc";
+import { RecoveryCodeField } from "@/components/data/backup/RecoveryCodeField";
+import { colors } from "@/constants/colors";
+import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 import { StepHeading } from "./StepHeading";
 

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Platform, StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import type { IconName } from "../../constants/icons";
-import { radius, sizes, spacing } from "../../constants/layout";
-import type { TabRoutes } from "../../navigation/routes";
-import { Touchable } from "../common/buttons/Touchable";
-import { Icon } from "../common/icon/Icon";
-import { Text } from "../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, sizes, spacing } from "@/constants/layout";
+import type { TabRoutes } from "@/navigation/routes";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
     Home: "home-variant",

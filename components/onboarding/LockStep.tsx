@@ -1,5 +1,5 @@
-import { NOT_ENROLLED, useLockSetting } from "../../hooks/lock/useLockSetting";
-import { Notice } from "../common/card/Notice";
+import { Notice } from "@/components/common/card/Notice";
+import { NOT_ENROLLED, useLockSetting } from "@/hooks/lock/useLockSetting";
 import { OfferStep, type StepProps } from "./OfferStep";
 
 export function LockStep(step: StepProps) {

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { colors } from "../../constants/colors";
-import type { IconName } from "../../constants/icons";
-import { spacing } from "../../constants/layout";
-import { useTextScale } from "../../hooks/app/contexts";
-import { useBackButton } from "../../hooks/app/useBackButton";
-import { FrogOnPad } from "../common/art/FrogOnPad";
-import { Button } from "../common/buttons/Button";
-import { HeaderBar } from "../common/header/HeaderBar";
-import { Screen } from "../common/screen/Screen";
-import { EmptyState } from "../common/states/EmptyState";
-import { Text } from "../common/text/Text";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { HeaderBar } from "@/components/common/header/HeaderBar";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { spacing } from "@/constants/layout";
+import { useTextScale } from "@/hooks/app/contexts";
+import { useBackButton } from "@/hooks/app/useBackButton";
 
 export type StepProps = { onBack: () => void; onNext: () => void };
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTimeFormat } from "../../hooks/app/useTimeFormat";
+import { TimeWheels } from "@/components/common/picker/TimeWheels";
+import { NotificationsOffNotice } from "@/components/settings/NotificationsOffNotice";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 import {
     SUGGESTED_REMINDER,
     useReminder,
-} from "../../hooks/reminder/useReminder";
-import { TimeWheels } from "../common/picker/TimeWheels";
-import { NotificationsOffNotice } from "../settings/NotificationsOffNotice";
+} from "@/hooks/reminder/useReminder";
 import { OfferStep, type StepProps } from "./OfferStep";
 
 export function ReminderStep(step: StepProps) {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { Button } from "../common/buttons/Button";
-import { TextButton } from "../common/buttons/TextButton";
-import { FactList } from "../common/card/FactList";
-import { Screen } from "../common/screen/Screen";
-import { Text } from "../common/text/Text";
-import { Pond } from "../pond/Pond";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { FactList } from "@/components/common/card/FactList";
+import { Screen } from "@/components/common/screen/Screen";
+import { Text } from "@/components/common/text/Text";
+import { Pond } from "@/components/pond/Pond";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Props = { onNext: () => void };
 

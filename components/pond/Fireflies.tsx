@@ -1,4 +1,4 @@
-import { useLoop } from "../../hooks/app/useLoop";
+import { useLoop } from "@/hooks/app/useLoop";
 import { Firefly } from "./Firefly";
 import { FIREFLIES } from "./pondMap";
 

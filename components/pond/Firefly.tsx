@@ -3,7 +3,7 @@ import Animated, {
     type SharedValue,
     useAnimatedStyle,
 } from "react-native-reanimated";
-import Glow from "../../assets/art/firefly.svg";
+import Glow from "@/assets/art/firefly.svg";
 
 type Props = {
     x: number;

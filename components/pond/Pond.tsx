@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Moon from "../../assets/art/moon.svg";
-import Scene from "../../assets/art/pond.svg";
-import { sizes } from "../../constants/layout";
-import { countOf } from "../../domain/text/wording";
-import type { FrogPose } from "../common/art/Frog";
-import { Lily, LILY_ASPECT } from "../common/art/Lily";
-import { LivingFrog } from "../common/art/LivingFrog";
-import { SpeechBubble } from "../common/art/SpeechBubble";
+import Moon from "@/assets/art/moon.svg";
+import Scene from "@/assets/art/pond.svg";
+import type { FrogPose } from "@/components/common/art/Frog";
+import { Lily, LILY_ASPECT } from "@/components/common/art/Lily";
+import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { SpeechBubble } from "@/components/common/art/SpeechBubble";
+import { sizes } from "@/constants/layout";
+import { countOf } from "@/domain/text/wording";
 import { Fireflies } from "./Fireflies";
 import { FIREFLIES, FROG, LILIES, moonBelow, POND } from "./pondMap";
 

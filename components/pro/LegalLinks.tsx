@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { useServices } from "../../hooks/app/contexts";
-import { useOpenLink } from "../../hooks/app/useOpenLink";
-import { TextButton } from "../common/buttons/TextButton";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { useServices } from "@/hooks/app/contexts";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 
 export function LegalLinks() {
     const { publisher } = useServices();

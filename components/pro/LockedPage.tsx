@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
-import { PageHeader } from "../common/header/PageHeader";
-import { Screen } from "../common/screen/Screen";
-import { CalmShortcuts } from "../crisis/CalmShortcuts";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { ProPrompt } from "./ProPrompt";
 
 type Props = ComponentProps<typeof ProPrompt> & { pageTitle?: string };

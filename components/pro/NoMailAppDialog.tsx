@@ -1,7 +1,7 @@
-import { useServices } from "../../hooks/app/contexts";
-import { useCopy } from "../../hooks/app/useCopy";
-import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
-import { Text } from "../common/text/Text";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { Text } from "@/components/common/text/Text";
+import { useServices } from "@/hooks/app/contexts";
+import { useCopy } from "@/hooks/app/useCopy";
 
 type Props = { text: string; onClose: () => void };
 

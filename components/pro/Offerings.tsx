@@ -1,12 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { messageFor } from "../../domain/errors/Refusal";
-import { useOfferings } from "../../hooks/pro/useOfferings";
-import { Frog } from "../common/art/Frog";
-import { Button } from "../common/buttons/Button";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+import { Frog } from "@/components/common/art/Frog";
+import { Button } from "@/components/common/buttons/Button";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { messageFor } from "@/domain/errors/Refusal";
+import { useOfferings } from "@/hooks/pro/useOfferings";
 import { PlanPicker } from "./PlanPicker";
 
 type Props = { withArt: boolean };

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { radius, spacing } from "../../constants/layout";
-import { type Plan, PLAN_WORDS } from "../../domain/entitlement/plan";
-import { Touchable } from "../common/buttons/Touchable";
-import { Pill } from "../common/chip/Pill";
-import { Icon } from "../common/icon/Icon";
-import { Text } from "../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Pill } from "@/components/common/chip/Pill";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { type Plan, PLAN_WORDS } from "@/domain/entitlement/plan";
 
 type Props = {
     plan: Plan;

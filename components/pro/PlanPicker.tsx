@@ -1,20 +1,20 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
 import {
     type Plan,
     PLAN_WORDS,
     type PlanId,
     yearlySaving,
-} from "../../domain/entitlement/plan";
-import { STORE_FAILURES } from "../../domain/entitlement/StoreError";
-import { MODEL_CALLS_PER_DAY } from "../../domain/relay/limits";
-import { formatCount } from "../../domain/text/wording";
-import { useAnnounce } from "../../hooks/app/useAnnounce";
-import { usePurchase } from "../../hooks/pro/usePurchase";
-import { Button } from "../common/buttons/Button";
-import { Notice } from "../common/card/Notice";
-import { Problem } from "../common/text/Problem";
-import { Text } from "../common/text/Text";
+} from "@/domain/entitlement/plan";
+import { STORE_FAILURES } from "@/domain/entitlement/StoreError";
+import { MODEL_CALLS_PER_DAY } from "@/domain/relay/limits";
+import { formatCount } from "@/domain/text/wording";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { usePurchase } from "@/hooks/pro/usePurchase";
 import { PlanCard } from "./PlanCard";
 
 type Props = { plans: Plan[] };

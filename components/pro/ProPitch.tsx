@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import type { PaywallReason } from "../../domain/entitlement/feature";
-import { Lily } from "../common/art/Lily";
-import { Card } from "../common/card/Card";
-import { Icon } from "../common/icon/Icon";
-import { Text } from "../common/text/Text";
+import { Lily } from "@/components/common/art/Lily";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { PaywallReason } from "@/domain/entitlement/feature";
 
 type Props = { title?: string; reason?: PaywallReason; withArt: boolean };
 

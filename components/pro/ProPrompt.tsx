@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import type { Feature } from "../../domain/entitlement/feature";
-import { useIsHardMoment } from "../../hooks/home/useIsHardMoment";
-import { Lily } from "../common/art/Lily";
-import { Button } from "../common/buttons/Button";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+import { Lily } from "@/components/common/art/Lily";
+import { Button } from "@/components/common/buttons/Button";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { Feature } from "@/domain/entitlement/feature";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 
 type Props = {
     reason: Feature;

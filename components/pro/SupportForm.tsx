@@ -1,27 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { Controller } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
+import { Frog } from "@/components/common/art/Frog";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { Field } from "@/components/common/field/Field";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { spacing } from "@/constants/layout";
 import {
     SUPPORT_MESSAGE_LIMIT,
     SUPPORT_TOPICS,
     type SupportRequest,
-} from "../../domain/support/supportRequest";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { useSupportForm } from "../../hooks/pro/useSupportForm";
-import { Frog } from "../common/art/Frog";
-import { Button } from "../common/buttons/Button";
-import { Notice } from "../common/card/Notice";
-import { Chip } from "../common/chip/Chip";
-import { ChipGroup } from "../common/chip/ChipGroup";
-import { Field } from "../common/field/Field";
-import { PageHeader } from "../common/header/PageHeader";
-import { ConfirmDialog } from "../common/overlay/ConfirmDialog";
-import { LeaveUnsavedDialog } from "../common/overlay/LeaveUnsavedDialog";
-import { Screen } from "../common/screen/Screen";
-import { Problem } from "../common/text/Problem";
-import { Text } from "../common/text/Text";
-import { GetHelpButton } from "../crisis/GetHelpButton";
+} from "@/domain/support/supportRequest";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useSupportForm } from "@/hooks/pro/useSupportForm";
 import { NoMailAppDialog } from "./NoMailAppDialog";
 
 type Props = {

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
-import { describeBasis } from "../../domain/reports/reportWording";
-import type { ReportDay } from "../../domain/reports/week";
-import { Card } from "../common/card/Card";
-import { WeekdayBars } from "../common/charts/WeekdayBars";
-import { Text } from "../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { WeekdayBars } from "@/components/common/charts/WeekdayBars";
+import { Text } from "@/components/common/text/Text";
+import { eachDay, type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { describeBasis } from "@/domain/reports/reportWording";
+import type { ReportDay } from "@/domain/reports/week";
 
 type Props = { weekStart: LocalDate; days: readonly ReportDay[] };
 

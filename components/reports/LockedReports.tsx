@@ -1,6 +1,6 @@
-import { countOf } from "../../domain/text/wording";
-import { useReportCount } from "../../hooks/reports/useReportCount";
-import { LockedPage } from "../pro/LockedPage";
+import { LockedPage } from "@/components/pro/LockedPage";
+import { countOf } from "@/domain/text/wording";
+import { useReportCount } from "@/hooks/reports/useReportCount";
 
 const ABOUT =
     "Each Monday, a look back at your week: its moods, its best days and what you did for yourself.";

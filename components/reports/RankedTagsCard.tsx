@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import type { NamedTag } from "../../actions/reports/readWeek";
-import { spacing } from "../../constants/layout";
-import { tagLabel } from "../../domain/entities/activityTag";
-import { formatMood } from "../../domain/mood/formatMood";
-import { countOf } from "../../domain/text/wording";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+import type { NamedTag } from "@/actions/reports/readWeek";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { tagLabel } from "@/domain/entities/activityTag";
+import { formatMood } from "@/domain/mood/formatMood";
+import { countOf } from "@/domain/text/wording";
 
 type Props = { title: string; color: string; tags: readonly NamedTag[] };
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import type { Week } from "../../actions/reports/readWeek";
-import { spacing } from "../../constants/layout";
-import { moodShown } from "../../domain/mood/formatMood";
-import { describeAverage } from "../../domain/reports/reportWording";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { LivingFrog } from "../common/art/LivingFrog";
-import { Text } from "../common/text/Text";
+import type { Week } from "@/actions/reports/readWeek";
+import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { moodShown } from "@/domain/mood/formatMood";
+import { describeAverage } from "@/domain/reports/reportWording";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = Pick<Week, "report" | "story">;
 

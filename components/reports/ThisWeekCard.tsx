@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { formatDay, keepDatesWhole } from "../../domain/dates/format";
-import { addDays, weekOf } from "../../domain/dates/localDate";
-import { useToday } from "../../hooks/app/contexts";
-import { useDayMoods } from "../../hooks/records/useCheckIns";
-import { Card } from "../common/card/Card";
-import { HeldPlace } from "../common/states/HeldPlace";
-import { Text } from "../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { HeldPlace } from "@/components/common/states/HeldPlace";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { addDays, weekOf } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useDayMoods } from "@/hooks/records/useCheckIns";
 import { WeekFaces } from "./WeekFaces";
 
 /** The week that has no report yet. */

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import type { WeekSummary } from "../../actions/reports/listWeeks";
-import { moodColors } from "../../constants/colors";
-import { spacing } from "../../constants/layout";
-import { formatWeek } from "../../domain/dates/format";
-import { weekOf } from "../../domain/dates/localDate";
-import { formatMood, moodShown } from "../../domain/mood/formatMood";
-import { describeAverage } from "../../domain/reports/reportWording";
-import { useToday } from "../../hooks/app/contexts";
-import { Card } from "../common/card/Card";
-import { Pill } from "../common/chip/Pill";
-import { Text } from "../common/text/Text";
+import type { WeekSummary } from "@/actions/reports/listWeeks";
+import { Card } from "@/components/common/card/Card";
+import { Pill } from "@/components/common/chip/Pill";
+import { Text } from "@/components/common/text/Text";
+import { moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatWeek } from "@/domain/dates/format";
+import { weekOf } from "@/domain/dates/localDate";
+import { formatMood, moodShown } from "@/domain/mood/formatMood";
+import { describeAverage } from "@/domain/reports/reportWording";
+import { useToday } from "@/hooks/app/contexts";
 import { WeekFaces } from "./WeekFaces";
 
 type Props = { week: WeekSummary };

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { weekdayInitial } from "../../domain/dates/format";
-import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
-import { type DayMood, moodsByDate } from "../../domain/mood/moodScale";
-import { useToday } from "../../hooks/app/contexts";
-import { DayMark } from "../common/calendar/DayMark";
-import { Text } from "../common/text/Text";
+import { DayMark } from "@/components/common/calendar/DayMark";
+import { Text } from "@/components/common/text/Text";
+import { weekdayInitial } from "@/domain/dates/format";
+import { eachDay, type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { type DayMood, moodsByDate } from "@/domain/mood/moodScale";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = { weekStart: LocalDate; days: readonly DayMood[] };
 

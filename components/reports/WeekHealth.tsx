@@ -1,13 +1,13 @@
+import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
 import {
     HEALTH_VALUES,
     type HealthDaily,
-} from "../../domain/entities/healthDaily";
-import { HEALTH_WORDING } from "../../domain/insights/healthWording";
-import { mean } from "../../domain/statistics/mean";
-import { countOf } from "../../domain/text/wording";
-import { HEALTH_LOOKS } from "../common/icon/healthLooks";
-import { RowContent } from "../common/rows/RowContent";
-import { RowGroup } from "../common/rows/RowGroup";
+} from "@/domain/entities/healthDaily";
+import { HEALTH_WORDING } from "@/domain/insights/healthWording";
+import { mean } from "@/domain/statistics/mean";
+import { countOf } from "@/domain/text/wording";
 
 type Props = { health: readonly HealthDaily[] };
 

@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
-import { colors } from "../../constants/colors";
-import { useWeeks } from "../../hooks/reports/useWeeks";
-import { FrogOnPad } from "../common/art/FrogOnPad";
-import { EmptyState } from "../common/states/EmptyState";
-import { Loaded } from "../common/states/Loaded";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Loaded } from "@/components/common/states/Loaded";
+import { colors } from "@/constants/colors";
+import { useWeeks } from "@/hooks/reports/useWeeks";
 import { ThisWeekCard } from "./ThisWeekCard";
 import { WeekCard } from "./WeekCard";
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import type { Week } from "../../actions/reports/readWeek";
-import { spacing } from "../../constants/layout";
-import { formatWeek } from "../../domain/dates/format";
-import { type LocalDate, weekOf } from "../../domain/dates/localDate";
-import { useToday } from "../../hooks/app/contexts";
-import { Chip } from "../common/chip/Chip";
+import type { Week } from "@/actions/reports/readWeek";
+import { Chip } from "@/components/common/chip/Chip";
+import { spacing } from "@/constants/layout";
+import { formatWeek } from "@/domain/dates/format";
+import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = Pick<Week, "earlier" | "later"> & {
     onStep: (weekStart: LocalDate) => void;

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/layout";
-import { describeStreak } from "../../domain/reports/reportWording";
-import type { WeekStreak } from "../../domain/reports/weekStreak";
-import { milestonesWithin } from "../../domain/streak/milestones";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { Lily } from "../common/art/Lily";
-import { Card } from "../common/card/Card";
-import { Text } from "../common/text/Text";
+import { Lily } from "@/components/common/art/Lily";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { describeStreak } from "@/domain/reports/reportWording";
+import type { WeekStreak } from "@/domain/reports/weekStreak";
+import { milestonesWithin } from "@/domain/streak/milestones";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = { streak: WeekStreak; endedOn: number };
 

@@ -1,7 +1,7 @@
-import type { Week } from "../../actions/reports/readWeek";
-import { colors } from "../../constants/colors";
-import { EqualColumns } from "../common/card/EqualColumns";
-import { Notice } from "../common/card/Notice";
+import type { Week } from "@/actions/reports/readWeek";
+import { EqualColumns } from "@/components/common/card/EqualColumns";
+import { Notice } from "@/components/common/card/Notice";
+import { colors } from "@/constants/colors";
 import { RankedTagsCard } from "./RankedTagsCard";
 
 type Props = Pick<Week, "bestTags" | "hardestTags">;

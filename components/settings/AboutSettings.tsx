@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
-import { colors } from "../../constants/colors";
-import { Row } from "../common/rows/Row";
-import { RowGroup } from "../common/rows/RowGroup";
-import { Text } from "../common/text/Text";
-import { LegalLinks } from "../pro/LegalLinks";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Text } from "@/components/common/text/Text";
+import { LegalLinks } from "@/components/pro/LegalLinks";
+import { colors } from "@/constants/colors";
 
 export function AboutSettings() {
     const navigation = useNavigation();

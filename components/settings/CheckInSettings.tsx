@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { colors } from "../../constants/colors";
-import { useTimeFormat } from "../../hooks/app/useTimeFormat";
+import { TimeSheet } from "@/components/common/picker/TimeSheet";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { colors } from "@/constants/colors";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 import {
     SUGGESTED_REMINDER,
     useReminder,
-} from "../../hooks/reminder/useReminder";
-import { TimeSheet } from "../common/picker/TimeSheet";
-import { Row } from "../common/rows/Row";
-import { RowGroup } from "../common/rows/RowGroup";
-import { SwitchRow } from "../common/rows/SwitchRow";
+} from "@/hooks/reminder/useReminder";
 import { NotificationsOffNotice } from "./NotificationsOffNotice";
 
 export function CheckInSettings() {

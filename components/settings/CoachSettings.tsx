@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAiConsent } from "../../hooks/coach/useAiConsent";
-import { AiConsentSheet } from "../ai/AiConsentSheet";
-import { Row } from "../common/rows/Row";
-import { RowGroup } from "../common/rows/RowGroup";
-import { SwitchRow } from "../common/rows/SwitchRow";
+import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { useAiConsent } from "@/hooks/coach/useAiConsent";
 
 export function CoachSettings() {
     const navigation = useNavigation();

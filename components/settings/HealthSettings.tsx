@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../constants/colors";
-import { Row } from "../common/rows/Row";
-import { HealthLinkRows } from "../health/HealthLinkRows";
+import { Row } from "@/components/common/rows/Row";
+import { HealthLinkRows } from "@/components/health/HealthLinkRows";
+import { colors } from "@/constants/colors";
 
 export function HealthSettings() {
     const navigation = useNavigation();

@@ -1,7 +1,7 @@
-import { colors } from "../../constants/colors";
-import { useServices } from "../../hooks/app/contexts";
-import { Notice } from "../common/card/Notice";
-import { Revealed } from "../common/screen/Revealed";
+import { Notice } from "@/components/common/card/Notice";
+import { Revealed } from "@/components/common/screen/Revealed";
+import { colors } from "@/constants/colors";
+import { useServices } from "@/hooks/app/contexts";
 
 export function NotificationsOffNotice() {
     const { links } = useServices();

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../constants/colors";
-import { NOT_ENROLLED, useLockSetting } from "../../hooks/lock/useLockSetting";
-import { Row } from "../common/rows/Row";
-import { RowGroup } from "../common/rows/RowGroup";
-import { SwitchRow } from "../common/rows/SwitchRow";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { colors } from "@/constants/colors";
+import { NOT_ENROLLED, useLockSetting } from "@/hooks/lock/useLockSetting";
 
 export function PrivacySettings() {
     const navigation = useNavigation();

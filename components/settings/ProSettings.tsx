@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator, Platform } from "react-native";
-import { colors } from "../../constants/colors";
-import { awaitsStore } from "../../domain/entitlement/access";
-import { keepDatesWhole } from "../../domain/dates/format";
-import { describeAccess } from "../../domain/entitlement/describeAccess";
-import { useOpenLink } from "../../hooks/app/useOpenLink";
-import { useAccess } from "../../hooks/pro/useAccess";
-import { useProGate } from "../../hooks/pro/useProGate";
-import { useRestore } from "../../hooks/pro/useRestore";
-import { Pill } from "../common/chip/Pill";
-import { Icon } from "../common/icon/Icon";
-import { Row } from "../common/rows/Row";
-import { RowContent } from "../common/rows/RowContent";
-import { RowGroup } from "../common/rows/RowGroup";
+import { Pill } from "@/components/common/chip/Pill";
+import { Icon } from "@/components/common/icon/Icon";
+import { Row } from "@/components/common/rows/Row";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { colors } from "@/constants/colors";
+import { keepDatesWhole } from "@/domain/dates/format";
+import { awaitsStore } from "@/domain/entitlement/access";
+import { describeAccess } from "@/domain/entitlement/describeAccess";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useProGate } from "@/hooks/pro/useProGate";
+import { useRestore } from "@/hooks/pro/useRestore";
 
 const STORE_SUBSCRIPTIONS =
     Platform.OS === "android"

@@ -1,5 +1,5 @@
-import type { NightReading, Sleepiness } from "../../domain/cbt/sleep/night";
-import type { WindowChange } from "../../domain/cbt/sleep/sleepWindow";
+import type { NightReading, Sleepiness } from "@/domain/cbt/sleep/night";
+import type { WindowChange } from "@/domain/cbt/sleep/sleepWindow";
 
 export const SLEEPINESS_LABELS: Record<Sleepiness, string> = {
     alert: "Alert",

@@ -1,4 +1,4 @@
-import type { BreathingKind, BreathPhase } from "../../domain/tools/breathing";
+import type { BreathingKind, BreathPhase } from "@/domain/tools/breathing";
 
 type BreathingWords = {
     name: string;

@@ -1,4 +1,4 @@
-import type { Sense } from "../../domain/tools/grounding";
+import type { Sense } from "@/domain/tools/grounding";
 
 type SenseWords = { title: string; guide: string; example: string };
 

@@ -1,5 +1,5 @@
-import { Refusal } from "../../domain/errors/Refusal";
-import type { SqlConnection } from "../../services/sqlite/sqlite";
+import { Refusal } from "@/domain/errors/Refusal";
+import type { SqlConnection } from "@/services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
 import { staleWeeks } from "./0002-stale-weeks";
 

@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
-import type { ActivityTag } from "../../domain/entities/activityTag";
-import type { Queries } from "../database";
-import { activityTags } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { activityTags } from "@/database/schema/records";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 
 /** Every tag, archived ones too, in the order they were made. */
 export function listTags(db: Queries): Promise<ActivityTag[]> {

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { instantField } from "../../domain/entities/fields";
-import type { Queries } from "../database";
+import type { Queries } from "@/database/database";
+import { instantField } from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 /** Present while the user agrees that text may go to the model. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { localDateField } from "../../domain/entities/fields";
+import { localDateField } from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 /**

@@ -11,19 +11,19 @@ import {
     type SQL,
     sql,
 } from "drizzle-orm";
-import type { Answers } from "../../domain/cbt/answers";
-import type { SessionKey } from "../../domain/cbt/content/programme";
+import type { Queries } from "@/database/database";
+import { cbtProgress } from "@/database/schema/records";
+import type { Answers } from "@/domain/cbt/answers";
+import type { SessionKey } from "@/domain/cbt/content/programme";
 import {
     type DiaryNight,
     nightSchema,
     SLEEP_DIARY,
     type Sleepiness,
-} from "../../domain/cbt/sleep/night";
-import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
-import type { DateRange, LocalDate } from "../../domain/dates/localDate";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
-import type { Queries } from "../database";
-import { cbtProgress } from "../schema/records";
+} from "@/domain/cbt/sleep/night";
+import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
 const {
     id,

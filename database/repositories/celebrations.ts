@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
-import type { Celebration } from "../../domain/streak/milestones";
-import type { Queries } from "../database";
-import { celebrations } from "../schema/internal";
+import type { Queries } from "@/database/database";
+import { celebrations } from "@/database/schema/internal";
+import type { Celebration } from "@/domain/streak/milestones";
 
 export function listCelebrations(db: Queries): Promise<Celebration[]> {
     return db.select().from(celebrations).all();

@@ -1,5 +1,5 @@
-import { checkInDraftSchema } from "../../domain/checkIn/checkInForm";
-import { moodEntries } from "../schema/records";
+import { moodEntries } from "@/database/schema/records";
+import { checkInDraftSchema } from "@/domain/checkIn/checkInForm";
 import { recordDrafts } from "./recordDrafts";
 
 export const { draftOf: checkInDraft, listDrafts: listCheckInDrafts } =

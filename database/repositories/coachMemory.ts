@@ -1,9 +1,9 @@
+import type { Queries } from "@/database/database";
+import { coachMemory } from "@/database/schema/records";
 import {
     COACH_MEMORY_ID,
     type CoachMemory,
-} from "../../domain/entities/coachMemory";
-import type { Queries } from "../database";
-import { coachMemory } from "../schema/records";
+} from "@/domain/entities/coachMemory";
 
 export async function findMemory(db: Queries): Promise<CoachMemory | null> {
     const [row] = await db.select().from(coachMemory);

@@ -1,12 +1,12 @@
 import { and, desc, eq, exists, getTableColumns, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
-import type { Conversation } from "../../domain/entities/conversation";
-import type { Message } from "../../domain/entities/message";
-import type { Queries } from "../database";
-import type { Page } from "../page";
-import { conversations, messages } from "../schema/records";
-import { hasWords } from "../textSearch";
+import type { Queries } from "@/database/database";
+import type { Page } from "@/database/page";
+import { conversations, messages } from "@/database/schema/records";
+import { hasWords } from "@/database/textSearch";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { Message } from "@/domain/entities/message";
 import { draftValue, stateValue } from "./storedValue";
 
 export type ConversationPreview = Conversation & {

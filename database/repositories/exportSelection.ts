@@ -1,27 +1,27 @@
 import { and, between, gte, lt, or, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
-import type { EntityName } from "../../domain/archive/entities";
-import {
-    addDays,
-    type DateRange,
-    toInstant,
-} from "../../domain/dates/localDate";
-import {
-    type ExportScope,
-    isComplete,
-    RECORD_TYPES,
-    type RecordCounts,
-    type RecordType,
-} from "../../domain/export/scope";
-import type { Queries } from "../database";
-import { ENTITY_TABLES } from "../schema/entityTables";
+import type { Queries } from "@/database/database";
+import { ENTITY_TABLES } from "@/database/schema/entityTables";
 import {
     activityTags,
     conversations,
     messages,
     moodEntries,
     weeklyReports,
-} from "../schema/records";
+} from "@/database/schema/records";
+import type { EntityName } from "@/domain/archive/entities";
+import {
+    addDays,
+    type DateRange,
+    toInstant,
+} from "@/domain/dates/localDate";
+import {
+    type ExportScope,
+    isComplete,
+    RECORD_TYPES,
+    type RecordCounts,
+    type RecordType,
+} from "@/domain/export/scope";
 
 function inRange(
     name: RecordType | "Message",

@@ -1,13 +1,13 @@
 import { between, count } from "drizzle-orm";
-import type { DateRange } from "../../domain/dates/localDate";
+import type { Queries } from "@/database/database";
+import { insertMany } from "@/database/insertMany";
+import { isAmong } from "@/database/isAmong";
+import { healthDaily } from "@/database/schema/records";
+import type { DateRange } from "@/domain/dates/localDate";
 import {
     hasHealthValue,
     type HealthDaily,
-} from "../../domain/entities/healthDaily";
-import type { Queries } from "../database";
-import { insertMany } from "../insertMany";
-import { isAmong } from "../isAmong";
-import { healthDaily } from "../schema/records";
+} from "@/domain/entities/healthDaily";
 
 const { localDate, steps, sleepMinutes, restingHr } = healthDaily;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { localDateField } from "../../domain/entities/fields";
-import { healthDailySchema } from "../../domain/entities/healthDaily";
+import { localDateField } from "@/domain/entities/fields";
+import { healthDailySchema } from "@/domain/entities/healthDaily";
 import { stateValue } from "./storedValue";
 
 /** How far the health link has read. There is none while the link is off. */

@@ -1,15 +1,15 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
-import type { Entities } from "../../domain/archive/entities";
+import type { Queries } from "@/database/database";
+import { insertMany } from "@/database/insertMany";
+import { isAmong } from "@/database/isAmong";
+import { ENTITY_TABLES } from "@/database/schema/entityTables";
+import type { Entities } from "@/domain/archive/entities";
 import {
     type ImportedName,
     KEY_FIELDS,
     keyOf,
-} from "../../domain/import/importedEntities";
-import type { Queries } from "../database";
-import { insertMany } from "../insertMany";
-import { isAmong } from "../isAmong";
-import { ENTITY_TABLES } from "../schema/entityTables";
+} from "@/domain/import/importedEntities";
 
 function tableOf(name: ImportedName) {
     const table: SQLiteTable = ENTITY_TABLES[name];

@@ -1,10 +1,10 @@
 import { between, sql } from "drizzle-orm";
 import { z } from "zod";
-import type { DateRange, LocalDate } from "../../domain/dates/localDate";
-import type { RecentRecords } from "../../domain/insights/period";
-import type { ShownHeadline } from "../../domain/patterns/finding";
-import type { Queries } from "../database";
-import { moodEntries } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { moodEntries } from "@/database/schema/records";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import type { RecentRecords } from "@/domain/insights/period";
+import type { ShownHeadline } from "@/domain/patterns/finding";
 import { listTags } from "./activityTags";
 import { stateValue } from "./storedValue";
 

@@ -1,8 +1,8 @@
+import { journalEntries } from "@/database/schema/records";
 import {
     journalDraftSchema,
     type JournalForm,
-} from "../../domain/journal/journalForm";
-import { journalEntries } from "../schema/records";
+} from "@/domain/journal/journalForm";
 import { type RecordDraft, recordDrafts } from "./recordDrafts";
 
 export type JournalDraft = RecordDraft<JournalForm>;

@@ -1,12 +1,12 @@
 import { and, desc, eq, sql } from "drizzle-orm";
+import type { Queries } from "@/database/database";
+import type { Page } from "@/database/page";
+import { journalEntries } from "@/database/schema/records";
+import { hasWords } from "@/database/textSearch";
 import type {
     JournalEntry,
     JournalType,
-} from "../../domain/entities/journalEntry";
-import type { Queries } from "../database";
-import type { Page } from "../page";
-import { journalEntries } from "../schema/records";
-import { hasWords } from "../textSearch";
+} from "@/domain/entities/journalEntry";
 import { journalDraft } from "./journalDrafts";
 
 const { id, type, title, body, localDate, createdAt } = journalEntries;

@@ -1,12 +1,12 @@
 // The conversations whose latest messages the memory has yet to take in. Only
 // sending adds one, so imported conversations never go to the model unasked.
 import { z } from "zod";
+import type { Queries } from "@/database/database";
 import {
     countField,
     idField,
     instantField,
-} from "../../domain/entities/fields";
-import type { Queries } from "../database";
+} from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 const itemSchema = z.object({

@@ -1,7 +1,7 @@
 import { and, eq, notInArray } from "drizzle-orm";
-import type { Message } from "../../domain/entities/message";
-import type { Queries } from "../database";
-import { messages } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { messages } from "@/database/schema/records";
+import type { Message } from "@/domain/entities/message";
 import { updateConversation } from "./conversations";
 
 /** Oldest first. */

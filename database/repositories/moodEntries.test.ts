@@ -1,8 +1,8 @@
-import { saveCheckIn } from "../../actions/checkIn/saveCheckIn";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { fakeClock } from "../../test/fakes/fakeClock";
-import { nodeDatabaseFile } from "../../test/fakes/nodeDatabaseFile";
-import { openDatabase } from "../openDatabase";
+import { saveCheckIn } from "@/actions/checkIn/saveCheckIn";
+import { openDatabase } from "@/database/openDatabase";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { fakeClock } from "@/test/fakes/fakeClock";
+import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
 import {
     listCheckInDates,
     listCheckIns,

@@ -10,13 +10,13 @@ import {
     min,
     sql,
 } from "drizzle-orm";
-import type { DateRange, LocalDate } from "../../domain/dates/localDate";
-import type { Mood, MoodEntry } from "../../domain/entities/moodEntry";
-import type { DayMood } from "../../domain/mood/moodScale";
-import type { Queries } from "../database";
-import type { Page } from "../page";
-import { moodEntries } from "../schema/records";
-import { hasWords } from "../textSearch";
+import type { Queries } from "@/database/database";
+import type { Page } from "@/database/page";
+import { moodEntries } from "@/database/schema/records";
+import { hasWords } from "@/database/textSearch";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import type { DayMood } from "@/domain/mood/moodScale";
 import { checkInDraft } from "./checkInDrafts";
 
 const { id, localDate, localTime, createdAt, mood, moodScore, note, tagIds } =

@@ -1,7 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
-import type { LocalDate } from "../../domain/dates/localDate";
-import type { Queries } from "../database";
-import { type QuotaKind, quotaUsed } from "../schema/internal";
+import type { Queries } from "@/database/database";
+import { type QuotaKind, quotaUsed } from "@/database/schema/internal";
+import type { LocalDate } from "@/domain/dates/localDate";
 
 export async function readQuotaUsed(
     db: Queries,

@@ -1,8 +1,8 @@
 import { desc, eq, like, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import type { ZodType } from "zod";
-import type { Queries } from "../database";
-import { drafts } from "../schema/internal";
+import type { Queries } from "@/database/database";
+import { drafts } from "@/database/schema/internal";
 import { draftValue } from "./storedValue";
 
 export type RecordDraft<Form> = Form & {

@@ -1,10 +1,8 @@
 import { sql, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
-import type { Entities, EntityName } from "../../domain/archive/entities";
-import type { ExportScope } from "../../domain/export/scope";
-import type { Queries } from "../database";
-import { isAmong } from "../isAmong";
-import { ENTITY_TABLES } from "../schema/entityTables";
+import type { Queries } from "@/database/database";
+import { isAmong } from "@/database/isAmong";
+import { ENTITY_TABLES } from "@/database/schema/entityTables";
 import {
     cbtProgress,
     conversations,
@@ -14,7 +12,9 @@ import {
     moodEntries,
     toolSessions,
     weeklyReports,
-} from "../schema/records";
+} from "@/database/schema/records";
+import type { Entities, EntityName } from "@/domain/archive/entities";
+import type { ExportScope } from "@/domain/export/scope";
 import { inScope } from "./exportSelection";
 
 const rowId = sql`rowid`;

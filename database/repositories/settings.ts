@@ -1,6 +1,6 @@
-import type { Settings } from "../../domain/entities/settings";
-import type { Queries } from "../database";
-import { settings } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { settings } from "@/database/schema/records";
+import type { Settings } from "@/domain/entities/settings";
 
 export async function readSettings(db: Queries): Promise<Settings> {
     const [row] = await db.select().from(settings);

@@ -1,7 +1,7 @@
 import { lt } from "drizzle-orm";
-import type { LocalDate } from "../../domain/dates/localDate";
-import type { Queries } from "../database";
-import { staleWeeks } from "../schema/internal";
+import type { Queries } from "@/database/database";
+import { staleWeeks } from "@/database/schema/internal";
+import type { LocalDate } from "@/domain/dates/localDate";
 
 /** Their Mondays, oldest first. */
 export async function listStaleWeeks(

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { ZodType } from "zod";
-import type { Queries } from "../database";
-import { appState, drafts } from "../schema/internal";
+import type { Queries } from "@/database/database";
+import { appState, drafts } from "@/database/schema/internal";
 
 /** One typed value under one key. */
 export type StoredValue<Value> = {

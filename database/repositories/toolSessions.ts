@@ -1,11 +1,11 @@
 import { between, desc } from "drizzle-orm";
 import { z } from "zod";
-import type { DateRange } from "../../domain/dates/localDate";
-import type { ToolSession } from "../../domain/entities/toolSession";
-import { BREATHING_KINDS, SESSION_MINUTES } from "../../domain/tools/breathing";
-import { SENSES } from "../../domain/tools/grounding";
-import type { Queries } from "../database";
-import { toolSessions } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { toolSessions } from "@/database/schema/records";
+import type { DateRange } from "@/domain/dates/localDate";
+import type { ToolSession } from "@/domain/entities/toolSession";
+import { BREATHING_KINDS, SESSION_MINUTES } from "@/domain/tools/breathing";
+import { SENSES } from "@/domain/tools/grounding";
 import { draftValue, stateValue } from "./storedValue";
 
 const { localDate, completedAt } = toolSessions;

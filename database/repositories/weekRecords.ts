@@ -1,15 +1,15 @@
 import { and, count, eq, type SQL, sql } from "drizzle-orm";
-import { eachDay, type LocalDate, weekOf } from "../../domain/dates/localDate";
-import { sumOf } from "../../domain/lists/sumOf";
-import type { ReportDay, WeekRecords } from "../../domain/reports/week";
-import type { Queries } from "../database";
-import { isAmong } from "../isAmong";
+import type { Queries } from "@/database/database";
+import { isAmong } from "@/database/isAmong";
 import {
     cbtProgress,
     journalEntries,
     moodEntries,
     toolSessions,
-} from "../schema/records";
+} from "@/database/schema/records";
+import { eachDay, type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { sumOf } from "@/domain/lists/sumOf";
+import type { ReportDay, WeekRecords } from "@/domain/reports/week";
 
 /** The tables that a report is worked out from. */
 export const REPORT_SOURCES = [

@@ -1,11 +1,11 @@
 import { desc, eq, gt, gte, lt } from "drizzle-orm";
-import type { LocalDate } from "../../domain/dates/localDate";
-import type { WeeklyReport } from "../../domain/entities/weeklyReport";
-import type { Queries } from "../database";
-import { insertMany } from "../insertMany";
-import { isAmong } from "../isAmong";
-import type { Page } from "../page";
-import { weeklyReports } from "../schema/records";
+import type { Queries } from "@/database/database";
+import { insertMany } from "@/database/insertMany";
+import { isAmong } from "@/database/isAmong";
+import type { Page } from "@/database/page";
+import { weeklyReports } from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 
 const { weekStart } = weeklyReports;
 const reportsIn = (db: Queries) => db.select().from(weeklyReports);

@@ -1,6 +1,6 @@
 import { getTableName, is, sql, Table } from "drizzle-orm";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "../../domain/archive/entities";
-import { testContext } from "../../test/builders/context";
+import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
+import { testContext } from "@/test/builders/context";
 import { ENTITY_TABLES } from "./entityTables";
 import * as internal from "./internal";
 

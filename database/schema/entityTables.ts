@@ -1,4 +1,4 @@
-import type { Entities, EntityName } from "../../domain/archive/entities";
+import type { Entities, EntityName } from "@/domain/archive/entities";
 import * as records from "./records";
 
 export const ENTITY_TABLES = {

@@ -1,16 +1,16 @@
 // The user's records. Every table here is exported.
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { ActivityTag } from "../../domain/entities/activityTag";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
-import type { CoachMemory } from "../../domain/entities/coachMemory";
-import type { Conversation } from "../../domain/entities/conversation";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
-import type { JournalEntry } from "../../domain/entities/journalEntry";
-import type { Message } from "../../domain/entities/message";
-import type { MoodEntry } from "../../domain/entities/moodEntry";
-import type { Settings } from "../../domain/entities/settings";
-import type { ToolSession } from "../../domain/entities/toolSession";
-import type { WeeklyReport } from "../../domain/entities/weeklyReport";
+import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import type { CoachMemory } from "@/domain/entities/coachMemory";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import type { Message } from "@/domain/entities/message";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import type { Settings } from "@/domain/entities/settings";
+import type { ToolSession } from "@/domain/entities/toolSession";
+import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { flag, json, oneOf, storing } from "./columns";
 
 export const moodEntries = storing<MoodEntry>()(

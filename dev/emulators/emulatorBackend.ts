@@ -5,8 +5,8 @@ import {
     type Persistence,
 } from "firebase/auth";
 import { getFunctions, httpsCallableFromURL } from "firebase/functions";
-import type { Backend } from "../../services/backend/backend";
-import type { Clock } from "../../services/clock/clock";
+import type { Backend } from "@/services/backend/backend";
+import type { Clock } from "@/services/clock/clock";
 import { AUTH_ORIGIN, functionUrl, PROJECT_ID } from "./addresses";
 
 /**

@@ -2,7 +2,7 @@ import { execFileSync, spawn, type SpawnOptions } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import which from "which";
-import deployed from "../../firebase.json";
+import deployed from "@/firebase.json";
 import { HOST, type Ports, PROJECT_ID } from "./addresses";
 
 const CONFIG_FILE = "firebase.dev.json";

@@ -1,4 +1,4 @@
-import type { DevSetting } from "../standIns/devSetting";
+import type { DevSetting } from "@/dev/standIns/devSetting";
 import { useDevSetting } from "./useDevSetting";
 
 type Props<Value> = {

@@ -1,13 +1,13 @@
 import dayjs from "dayjs";
 import { useSyncExternalStore } from "react";
+import { clockOffset, leaveFor, movableClock } from "@/dev/standIns/clock";
 import {
     addDays,
     MS_PER_DAY,
     MS_PER_MINUTE,
     toInstant,
     toLocalDate,
-} from "../../domain/dates/localDate";
-import { clockOffset, leaveFor, movableClock } from "../standIns/clock";
+} from "@/domain/dates/localDate";
 
 const JUMPS = {
     "−1 day": -MS_PER_DAY,

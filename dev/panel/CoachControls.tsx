@@ -1,4 +1,4 @@
-import { airplaneMode } from "../standIns/network";
+import { airplaneMode } from "@/dev/standIns/network";
 import { Choice } from "./Choice";
 
 const realModel = process.env.EXPO_PUBLIC_MODEL_NAME;

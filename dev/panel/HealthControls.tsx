@@ -1,4 +1,4 @@
-import { healthAnswer, healthFails, healthStore } from "../standIns/health";
+import { healthAnswer, healthFails, healthStore } from "@/dev/standIns/health";
 import { Choice } from "./Choice";
 
 export function HealthControls() {

@@ -1,6 +1,6 @@
-import { openSample } from "../openSample";
-import { databaseFault } from "../standIns/databaseFile";
-import { sampleMadeOn } from "../standIns/prefill";
+import { openSample } from "@/dev/openSample";
+import { databaseFault } from "@/dev/standIns/databaseFile";
+import { sampleMadeOn } from "@/dev/standIns/prefill";
 import { Choice } from "./Choice";
 
 function remakeSample() {

@@ -3,13 +3,13 @@ import {
     biometricsVerdict,
     promptCount,
     switcherCovered,
-} from "../standIns/lock";
-import { canOpenLinks, lastLink, textScale } from "../standIns/phone";
+} from "@/dev/standIns/lock";
+import { canOpenLinks, lastLink, textScale } from "@/dev/standIns/phone";
 import {
     notificationsAllowed,
     reminderTapped,
     scheduledReminder,
-} from "../standIns/reminders";
+} from "@/dev/standIns/reminders";
 import { Choice } from "./Choice";
 import { useDevSetting } from "./useDevSetting";
 

@@ -4,7 +4,7 @@ import {
     type Preset,
     storeAnswer,
     subscription,
-} from "../standIns/purchases";
+} from "@/dev/standIns/purchases";
 import { Choice } from "./Choice";
 import { useDevSetting } from "./useDevSetting";
 

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import { useWindowDimensions } from "react-native";
-import { sizes } from "../../constants/layout";
-import { textScale } from "../standIns/phone";
+import { sizes } from "@/constants/layout";
+import { textScale } from "@/dev/standIns/phone";
 import { ClockControls } from "./ClockControls";
 import { CoachControls } from "./CoachControls";
 import { HealthControls } from "./HealthControls";

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import type { DevSetting } from "../standIns/devSetting";
+import type { DevSetting } from "@/dev/standIns/devSetting";
 
 export function useDevSetting<Value extends string | number | boolean | null>(
     setting: DevSetting<Value>

@@ -1,5 +1,5 @@
-import type { Answers } from "../../domain/cbt/answers";
-import type { SessionKey } from "../../domain/cbt/content/programme";
+import type { Answers } from "@/domain/cbt/answers";
+import type { SessionKey } from "@/domain/cbt/content/programme";
 
 export type SampleAttempt = SessionKey & {
     daysAgo: number;

@@ -1,4 +1,4 @@
-import type { Mood } from "../../domain/entities/moodEntry";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 const PASTIMES = [
     "walk",

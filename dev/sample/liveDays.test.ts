@@ -1,8 +1,8 @@
-import { lookForPatterns } from "../../actions/insights/lookForPatterns";
-import { eachDay, weekOf } from "../../domain/dates/localDate";
-import { headlineTitle } from "../../domain/insights/patternWording";
-import { nextStepOf } from "../../domain/insights/reasoning";
-import { testContext } from "../../test/builders/context";
+import { lookForPatterns } from "@/actions/insights/lookForPatterns";
+import { eachDay, weekOf } from "@/domain/dates/localDate";
+import { headlineTitle } from "@/domain/insights/patternWording";
+import { nextStepOf } from "@/domain/insights/reasoning";
+import { testContext } from "@/test/builders/context";
 import { seedSample } from "./seedSample";
 
 test.each(eachDay(weekOf("2027-01-21")))(

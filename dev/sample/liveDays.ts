@@ -5,8 +5,8 @@ import {
     isWeekend,
     lastDays,
     type LocalDate,
-} from "../../domain/dates/localDate";
-import { sumOf } from "../../domain/lists/sumOf";
+} from "@/domain/dates/localDate";
+import { sumOf } from "@/domain/lists/sumOf";
 import type { Random } from "./random";
 import type { Sample, SampleDay } from "./sample";
 

@@ -1,5 +1,5 @@
-import type { Queries } from "../../database/database";
-import type { LocalDate } from "../../domain/dates/localDate";
+import type { Queries } from "@/database/database";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { Random } from "./random";
 
 /** How much each sample journal holds. `month` and `year` are the benchmarks' baselines. */

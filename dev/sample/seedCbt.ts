@@ -1,16 +1,16 @@
-import { insertMany } from "../../database/insertMany";
-import { cbtProgress } from "../../database/schema/records";
-import { sessionOf } from "../../domain/cbt/content/catalogue";
-import { ongoingRecord } from "../../domain/cbt/ongoingRecord";
-import { timeBefore } from "../../domain/dates/minutes";
+import { insertMany } from "@/database/insertMany";
+import { cbtProgress } from "@/database/schema/records";
+import { sessionOf } from "@/domain/cbt/content/catalogue";
+import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
 import {
     type Night,
     nightIdOf,
     SLEEP_DIARY,
-} from "../../domain/cbt/sleep/night";
-import { STANDING_SESSION_ID, standingIdOf } from "../../domain/cbt/standing";
-import { addDays, toInstant } from "../../domain/dates/localDate";
-import type { CbtProgress } from "../../domain/entities/cbtProgress";
+} from "@/domain/cbt/sleep/night";
+import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
+import { addDays, toInstant } from "@/domain/dates/localDate";
+import { timeBefore } from "@/domain/dates/minutes";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import {
     RECENT_ATTEMPTS,
     type SampleAttempt,

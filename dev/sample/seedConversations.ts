@@ -1,14 +1,14 @@
-import { insertMany } from "../../database/insertMany";
-import { putMemory } from "../../database/repositories/coachMemory";
-import { conversations, messages } from "../../database/schema/records";
+import { insertMany } from "@/database/insertMany";
+import { putMemory } from "@/database/repositories/coachMemory";
+import { conversations, messages } from "@/database/schema/records";
 import {
     clockTimeOf,
     type LocalDate,
     MS_PER_MINUTE,
     toInstant,
-} from "../../domain/dates/localDate";
-import type { Conversation } from "../../domain/entities/conversation";
-import type { Message } from "../../domain/entities/message";
+} from "@/domain/dates/localDate";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { Message } from "@/domain/entities/message";
 import { SAMPLE_MEMORY, type Talk, TALKS } from "./coachTalks";
 import type { Random } from "./random";
 import type { Seeder } from "./sample";

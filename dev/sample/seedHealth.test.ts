@@ -1,9 +1,9 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { listHealthDays } from "../../database/repositories/healthDaily";
-import { moodEntries } from "../../database/schema/records";
-import { eachDay, weekOf } from "../../domain/dates/localDate";
-import { findPatterns } from "../../domain/patterns/findPatterns";
-import { testContext } from "../../test/builders/context";
+import { listTags } from "@/database/repositories/activityTags";
+import { listHealthDays } from "@/database/repositories/healthDaily";
+import { moodEntries } from "@/database/schema/records";
+import { eachDay, weekOf } from "@/domain/dates/localDate";
+import { findPatterns } from "@/domain/patterns/findPatterns";
+import { testContext } from "@/test/builders/context";
 import { seedSample } from "./seedSample";
 
 test.each([

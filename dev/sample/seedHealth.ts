@@ -1,9 +1,9 @@
-import { insertMany } from "../../database/insertMany";
-import { healthProgress } from "../../database/repositories/healthProgress";
-import { updateSettings } from "../../database/repositories/settings";
-import { healthDaily } from "../../database/schema/records";
-import { addDays } from "../../domain/dates/localDate";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
+import { insertMany } from "@/database/insertMany";
+import { healthProgress } from "@/database/repositories/healthProgress";
+import { updateSettings } from "@/database/repositories/settings";
+import { healthDaily } from "@/database/schema/records";
+import { addDays } from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { Random } from "./random";
 import type { SampleDay, Seeder } from "./sample";
 

@@ -1,13 +1,13 @@
-import { insertMany } from "../../database/insertMany";
-import { spendQuota } from "../../database/repositories/quota";
-import { journalEntries } from "../../database/schema/records";
+import { insertMany } from "@/database/insertMany";
+import { spendQuota } from "@/database/repositories/quota";
+import { journalEntries } from "@/database/schema/records";
 import {
     addDays,
     clockTimeOf,
     toInstant,
     weekOf,
-} from "../../domain/dates/localDate";
-import type { JournalEntry } from "../../domain/entities/journalEntry";
+} from "@/domain/dates/localDate";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { JOURNAL_TEXTS } from "./journalWords";
 import type { Seeder } from "./sample";
 

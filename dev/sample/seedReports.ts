@@ -1,5 +1,5 @@
-import { refreshWeeklyReports } from "../../actions/reports/refreshWeeklyReports";
-import { toInstant } from "../../domain/dates/localDate";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import { toInstant } from "@/domain/dates/localDate";
 import type { Seeder } from "./sample";
 
 /** Reports are never made up: the app works them out from the other records. */

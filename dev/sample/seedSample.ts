@@ -1,7 +1,7 @@
-import { claimCelebration } from "../../actions/streak/claimCelebration";
-import type { Database } from "../../database/database";
-import { updateSettings } from "../../database/repositories/settings";
-import type { LocalDate } from "../../domain/dates/localDate";
+import { claimCelebration } from "@/actions/streak/claimCelebration";
+import type { Database } from "@/database/database";
+import { updateSettings } from "@/database/repositories/settings";
+import type { LocalDate } from "@/domain/dates/localDate";
 import { liveDays } from "./liveDays";
 import { createRandom } from "./random";
 import { SAMPLE_SIZES, type SampleName } from "./sample";

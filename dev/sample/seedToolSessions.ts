@@ -1,20 +1,20 @@
-import { insertMany } from "../../database/insertMany";
-import { toolSessions } from "../../database/schema/records";
+import { insertMany } from "@/database/insertMany";
+import { toolSessions } from "@/database/schema/records";
 import {
     clockTimeOf,
     type LocalDate,
     toInstant,
-} from "../../domain/dates/localDate";
+} from "@/domain/dates/localDate";
 import {
     TOOL_KINDS,
     type ToolSession,
-} from "../../domain/entities/toolSession";
+} from "@/domain/entities/toolSession";
 import {
     RHYTHMS,
     SESSION_MINUTES,
     sessionSeconds,
-} from "../../domain/tools/breathing";
-import { groundingNote, type Noticed } from "../../domain/tools/grounding";
+} from "@/domain/tools/breathing";
+import { groundingNote, type Noticed } from "@/domain/tools/grounding";
 import type { Random } from "./random";
 import type { Seeder } from "./sample";
 

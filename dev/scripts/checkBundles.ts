@@ -2,7 +2,7 @@
 import { execSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { FAKE_RELEASE_ENV } from "../../test/fakes/fakePublisher";
+import { FAKE_RELEASE_ENV } from "@/test/fakes/fakePublisher";
 
 const TOOLING = /^\/?(dev|test|bench)\//;
 

@@ -1,34 +1,34 @@
-import { supportDraft } from "../../actions/pro/writeToSupport";
-import { markReportSeen } from "../../actions/reports/newReport";
-import { refreshWeeklyReports } from "../../actions/reports/refreshWeeklyReports";
-import type { Context } from "../../actions/context";
-import type { Database } from "../../database/database";
-import { aiConsent } from "../../database/repositories/aiConsent";
+import type { Context } from "@/actions/context";
+import { supportDraft } from "@/actions/pro/writeToSupport";
+import { markReportSeen } from "@/actions/reports/newReport";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import type { Database } from "@/database/database";
+import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
     lastBackupDay,
-} from "../../database/repositories/backupState";
-import { checkInDraft } from "../../database/repositories/checkInDrafts";
+} from "@/database/repositories/backupState";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
     messageDraftOf,
     ticketOf,
-} from "../../database/repositories/conversations";
-import { healthProgress } from "../../database/repositories/healthProgress";
-import { shownHeadlines } from "../../database/repositories/insights";
-import { journalDraft } from "../../database/repositories/journalDrafts";
-import { putBacklogItem } from "../../database/repositories/memoryBacklog";
-import { spendQuota } from "../../database/repositories/quota";
-import { updateSettings } from "../../database/repositories/settings";
+} from "@/database/repositories/conversations";
+import { healthProgress } from "@/database/repositories/healthProgress";
+import { shownHeadlines } from "@/database/repositories/insights";
+import { journalDraft } from "@/database/repositories/journalDrafts";
+import { putBacklogItem } from "@/database/repositories/memoryBacklog";
+import { spendQuota } from "@/database/repositories/quota";
+import { updateSettings } from "@/database/repositories/settings";
 import {
     groundingDraft,
     lastBreathingChoice,
-} from "../../database/repositories/toolSessions";
-import type { Records } from "../../domain/archive/entities";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { storeRecords } from "../../test/builders/records";
-import { SMALL_JOURNAL } from "../../test/builders/smallJournal";
-import { aTag } from "../../test/builders/tag";
-import { seedSample } from "../sample/seedSample";
+} from "@/database/repositories/toolSessions";
+import { seedSample } from "@/dev/sample/seedSample";
+import type { Records } from "@/domain/archive/entities";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { storeRecords } from "@/test/builders/records";
+import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { aTag } from "@/test/builders/tag";
 
 export const FULL_JOURNAL_DAY = "2027-02-18";
 

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import expected from "../../test/fixtures/imports/expected.json";
+import expected from "@/test/fixtures/imports/expected.json";
 import { inspectFile } from "./inspectFile";
 
 const ROOT = join(__dirname, "../..");

@@ -1,7 +1,7 @@
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
-import { MOODS } from "../../domain/entities/moodEntry";
-import { DATE_ORDERS } from "../../domain/import/diary";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { DATE_ORDERS } from "@/domain/import/diary";
 import { inspectFile } from "./inspectFile";
 
 const USAGE = `Usage: npm run -s inspect -- FILE [options]

@@ -1,25 +1,25 @@
 import { sql } from "drizzle-orm";
 import { mkdir, readFile, stat, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
-import { buildExport } from "../../actions/export/buildExport";
-import { openImport, unlockImport } from "../../actions/import/openImport";
-import { previewImport } from "../../actions/import/previewImport";
-import { runImport } from "../../actions/import/runImport";
-import { listTags } from "../../database/repositories/activityTags";
-import { moodEntries } from "../../database/schema/records";
-import type { Mood } from "../../domain/entities/moodEntry";
-import { Refusal } from "../../domain/errors/Refusal";
-import { EVERYTHING } from "../../domain/export/scope";
+import { buildExport } from "@/actions/export/buildExport";
+import { openImport, unlockImport } from "@/actions/import/openImport";
+import { previewImport } from "@/actions/import/previewImport";
+import { runImport } from "@/actions/import/runImport";
+import { listTags } from "@/database/repositories/activityTags";
+import { moodEntries } from "@/database/schema/records";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { Refusal } from "@/domain/errors/Refusal";
+import { EVERYTHING } from "@/domain/export/scope";
 import {
     type DateOrder,
     type Diary,
     type ImportAnswers,
     moodQuestionsOf,
     NO_ANSWERS,
-} from "../../domain/import/diary";
-import { figuresOf } from "../../domain/import/summary";
-import { testContext } from "../../test/builders/context";
-import { nodeCipher } from "../../test/fakes/nodeCipher";
+} from "@/domain/import/diary";
+import { figuresOf } from "@/domain/import/summary";
+import { testContext } from "@/test/builders/context";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 
 type InspectOptions = {
     moods?: ReadonlyMap<string, Mood>;

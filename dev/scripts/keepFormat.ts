@@ -1,14 +1,14 @@
 // Writes the fixtures by which every later version is held to today's formats.
 import { mkdirSync, writeFileSync } from "node:fs";
-import { adoptRecoveryCode } from "../../actions/backup/adoptRecoveryCode";
-import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
-import { shareBackup } from "../../actions/backup/shareBackup";
-import { buildExport } from "../../actions/export/buildExport";
-import { FORMAT_VERSION } from "../../domain/archive/format";
-import { EVERYTHING } from "../../domain/export/scope";
-import { testContext } from "../../test/builders/context";
-import { fakeFiles } from "../../test/fakes/fakeFiles";
-import { nodeCipher } from "../../test/fakes/nodeCipher";
+import { adoptRecoveryCode } from "@/actions/backup/adoptRecoveryCode";
+import { obtainRecoveryCode } from "@/actions/backup/obtainRecoveryCode";
+import { shareBackup } from "@/actions/backup/shareBackup";
+import { buildExport } from "@/actions/export/buildExport";
+import { FORMAT_VERSION } from "@/domain/archive/format";
+import { EVERYTHING } from "@/domain/export/scope";
+import { testContext } from "@/test/builders/context";
+import { fakeFiles } from "@/test/fakes/fakeFiles";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { FULL_JOURNAL_DAY, writeFullJournal } from "./fullJournal";
 
 async function keepFormat(folder: string) {

@@ -1,8 +1,8 @@
 // `npm run dev`: the app in a browser, with the Firebase emulators behind it.
 import { spawn } from "node:child_process";
 import { parseArgs } from "node:util";
-import { portsFrom } from "../emulators/addresses";
-import { startEmulators } from "../emulators/startEmulators";
+import { portsFrom } from "@/dev/emulators/addresses";
+import { startEmulators } from "@/dev/emulators/startEmulators";
 
 const { port } = parseArgs({
     options: { port: { type: "string", default: "8081" } },

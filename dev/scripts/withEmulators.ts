@@ -1,7 +1,7 @@
 // Runs a command while the emulators are up:
 //   node --import tsx dev/scripts/withEmulators.ts "jest --selectProjects emulator"
-import { PORTS } from "../emulators/addresses";
-import { spawnEmulators } from "../emulators/spawnEmulators";
+import { PORTS } from "@/dev/emulators/addresses";
+import { spawnEmulators } from "@/dev/emulators/spawnEmulators";
 
 const command = process.argv.slice(2).join(" ");
 if (!command) {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { FILE_TYPES, type Files } from "../../services/files/files";
+import { FILE_TYPES, type Files } from "@/services/files/files";
 
 const downloads: string[] = [];
 

@@ -1,4 +1,4 @@
-import type { Clock } from "../../services/clock/clock";
+import type { Clock } from "@/services/clock/clock";
 import { devSetting } from "./devSetting";
 
 /** Milliseconds ahead of the real time. */

@@ -1,8 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import { Refusal } from "../../domain/errors/Refusal";
-import { toConnection } from "../../services/sqlite/expoConnection";
-import type { DatabaseFile } from "../../services/sqlite/sqlite";
-import { installName } from "../openSample";
+import { installName } from "@/dev/openSample";
+import { Refusal } from "@/domain/errors/Refusal";
+import { toConnection } from "@/services/sqlite/expoConnection";
+import type { DatabaseFile } from "@/services/sqlite/sqlite";
 import { devSetting } from "./devSetting";
 import { prefill } from "./prefill";
 

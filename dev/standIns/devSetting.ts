@@ -1,4 +1,4 @@
-import { installName } from "../openSample";
+import { installName } from "@/dev/openSample";
 
 export type DevSetting<Value> = {
     get(): Value;

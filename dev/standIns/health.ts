@@ -1,11 +1,11 @@
-import { dayNumber, eachDay, toLocalDate } from "../../domain/dates/localDate";
+import { openSample } from "@/dev/openSample";
+import { createRandom } from "@/dev/sample/random";
+import { measureDay } from "@/dev/sample/seedHealth";
+import { dayNumber, eachDay, toLocalDate } from "@/domain/dates/localDate";
 import type {
     HealthSource,
     HealthStoreName,
-} from "../../services/health/health";
-import { openSample } from "../openSample";
-import { createRandom } from "../sample/random";
-import { measureDay } from "../sample/seedHealth";
+} from "@/services/health/health";
 import { movableClock } from "./clock";
 import { devSetting } from "./devSetting";
 import { lastLink } from "./phone";

@@ -1,4 +1,4 @@
-import { deviceLocale, type Locale } from "../../services/locale/locale";
+import { deviceLocale, type Locale } from "@/services/locale/locale";
 
 type WithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 

@@ -1,5 +1,5 @@
-import type { Biometrics, Verdict } from "../../services/biometrics/biometrics";
-import type { ScreenCover } from "../../services/screenCover/screenCover";
+import type { Biometrics, Verdict } from "@/services/biometrics/biometrics";
+import type { ScreenCover } from "@/services/screenCover/screenCover";
 import { devSetting } from "./devSetting";
 
 const PROMPT_MS = 500;

@@ -1,4 +1,4 @@
-import { type Mail, type MailDraft, mailtoUrl } from "../../services/mail/mail";
+import { type Mail, type MailDraft, mailtoUrl } from "@/services/mail/mail";
 import { devSetting } from "./devSetting";
 import { standInLinks } from "./phone";
 

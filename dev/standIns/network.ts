@@ -1,5 +1,5 @@
-import { deviceNetwork } from "../../services/network/deviceNetwork";
-import type { Network } from "../../services/network/network";
+import { deviceNetwork } from "@/services/network/deviceNetwork";
+import type { Network } from "@/services/network/network";
 import { devSetting } from "./devSetting";
 
 export const airplaneMode = devSetting("airplaneMode", false);

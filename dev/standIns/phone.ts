@@ -1,7 +1,7 @@
-import type { Display } from "../../services/display/display";
-import type { Haptics } from "../../services/haptics/haptics";
-import { deviceLinks, type Links } from "../../services/links/links";
-import type { Secrets } from "../../services/secrets/secrets";
+import type { Display } from "@/services/display/display";
+import type { Haptics } from "@/services/haptics/haptics";
+import { deviceLinks, type Links } from "@/services/links/links";
+import type { Secrets } from "@/services/secrets/secrets";
 import { devSetting } from "./devSetting";
 
 export const textScale = devSetting("textScale", 1);

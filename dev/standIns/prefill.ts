@@ -1,14 +1,14 @@
-import type { Database } from "../../database/database";
-import { insertMany } from "../../database/insertMany";
-import { openDatabase } from "../../database/openDatabase";
-import { updateSettings } from "../../database/repositories/settings";
-import * as internal from "../../database/schema/internal";
-import * as records from "../../database/schema/records";
-import { toLocalDate } from "../../domain/dates/localDate";
-import type { Settings } from "../../domain/entities/settings";
-import type { DatabaseFile } from "../../services/sqlite/sqlite";
-import { openSample } from "../openSample";
-import { seedSample } from "../sample/seedSample";
+import type { Database } from "@/database/database";
+import { insertMany } from "@/database/insertMany";
+import { openDatabase } from "@/database/openDatabase";
+import { updateSettings } from "@/database/repositories/settings";
+import * as internal from "@/database/schema/internal";
+import * as records from "@/database/schema/records";
+import { openSample } from "@/dev/openSample";
+import { seedSample } from "@/dev/sample/seedSample";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { Settings } from "@/domain/entities/settings";
+import type { DatabaseFile } from "@/services/sqlite/sqlite";
 import { movableClock } from "./clock";
 import { devSetting } from "./devSetting";
 

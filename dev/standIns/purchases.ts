@@ -1,8 +1,8 @@
-import { ENTITLEMENT_SECRET } from "../../actions/pro/entitlementCache";
-import { MS_PER_DAY } from "../../domain/dates/localDate";
-import type { CachedEntitlement } from "../../domain/entitlement/entitlement";
-import { fakePurchases, type FakeStore } from "../../test/fakes/fakePurchases";
-import { openSample } from "../openSample";
+import { ENTITLEMENT_SECRET } from "@/actions/pro/entitlementCache";
+import { openSample } from "@/dev/openSample";
+import { MS_PER_DAY } from "@/domain/dates/localDate";
+import type { CachedEntitlement } from "@/domain/entitlement/entitlement";
+import { fakePurchases, type FakeStore } from "@/test/fakes/fakePurchases";
 import { leaveFor, movableClock } from "./clock";
 import { devSetting } from "./devSetting";
 import { standInSecrets } from "./phone";

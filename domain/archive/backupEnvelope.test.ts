@@ -1,4 +1,4 @@
-import { nodeCipher } from "../../test/fakes/nodeCipher";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 import {
     isBackup,
     openBackup,

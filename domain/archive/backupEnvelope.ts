@@ -1,5 +1,5 @@
 // A backup is: signature, version byte, the sealed signature, the sealed JSON.
-import { Refusal } from "../errors/Refusal";
+import { Refusal } from "@/domain/errors/Refusal";
 import { type Bytes, joinBytes, toUtf8 } from "./bytes";
 import { MAX_FILE_BYTES, MAX_FILE_MB, NEWER_FILE_MESSAGE } from "./format";
 

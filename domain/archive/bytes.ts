@@ -1,4 +1,4 @@
-import { sumOf } from "../lists/sumOf";
+import { sumOf } from "@/domain/lists/sumOf";
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 

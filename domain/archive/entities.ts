@@ -1,15 +1,15 @@
 import type { z } from "zod";
-import { activityTagSchema } from "../entities/activityTag";
-import { cbtProgressSchema } from "../entities/cbtProgress";
-import { coachMemorySchema } from "../entities/coachMemory";
-import { conversationSchema } from "../entities/conversation";
-import { healthDailySchema } from "../entities/healthDaily";
-import { journalEntrySchema } from "../entities/journalEntry";
-import { messageSchema } from "../entities/message";
-import { moodEntrySchema } from "../entities/moodEntry";
-import { settingsSchema } from "../entities/settings";
-import { toolSessionSchema } from "../entities/toolSession";
-import { weeklyReportSchema } from "../entities/weeklyReport";
+import { activityTagSchema } from "@/domain/entities/activityTag";
+import { cbtProgressSchema } from "@/domain/entities/cbtProgress";
+import { coachMemorySchema } from "@/domain/entities/coachMemory";
+import { conversationSchema } from "@/domain/entities/conversation";
+import { healthDailySchema } from "@/domain/entities/healthDaily";
+import { journalEntrySchema } from "@/domain/entities/journalEntry";
+import { messageSchema } from "@/domain/entities/message";
+import { moodEntrySchema } from "@/domain/entities/moodEntry";
+import { settingsSchema } from "@/domain/entities/settings";
+import { toolSessionSchema } from "@/domain/entities/toolSession";
+import { weeklyReportSchema } from "@/domain/entities/weeklyReport";
 
 /** Every stored entity under its name in a file, each after those it refers to. */
 export const ENTITY_SCHEMAS = {

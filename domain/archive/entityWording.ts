@@ -1,4 +1,4 @@
-import { countOf } from "../text/wording";
+import { countOf } from "@/domain/text/wording";
 import type { EntityName } from "./entities";
 
 const NOUNS: Record<EntityName, [one: string, many?: string]> = {

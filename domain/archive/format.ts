@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantField, localDateField } from "../entities/fields";
+import { instantField, localDateField } from "@/domain/entities/fields";
 
 export const FORMAT_NAME = "moonpond";
 

@@ -1,5 +1,5 @@
-import { monthNamed } from "../import/csv/monthNames";
-import { fold } from "../import/text";
+import { monthNamed } from "@/domain/import/csv/monthNames";
+import { fold } from "@/domain/import/text";
 
 /** A count, day, instant or time as we write it. A spreadsheet keeps its meaning. */
 const OUR_OWN_FORM =

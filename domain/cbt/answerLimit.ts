@@ -1,4 +1,4 @@
-import { formatCount } from "../text/wording";
+import { formatCount } from "@/domain/text/wording";
 import { type Answers, typedPieces } from "./answers";
 import type { Question } from "./content/question";
 

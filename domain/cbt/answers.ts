@@ -1,6 +1,6 @@
 import { z } from "zod";
-import type { CbtProgress } from "../entities/cbtProgress";
-import { clockTimeField } from "../entities/fields";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import { clockTimeField } from "@/domain/entities/fields";
 import {
     NONE,
     type Question,

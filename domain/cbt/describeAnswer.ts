@@ -1,4 +1,4 @@
-import { formatTime } from "../dates/format";
+import { formatTime } from "@/domain/dates/format";
 import { type Answers, answerTo, MAX_RATING, writtenItems } from "./answers";
 import type { Option, Question } from "./content/question";
 import { rungsOf } from "./ladder";

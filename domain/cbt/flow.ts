@@ -1,4 +1,4 @@
-import { assessRisk } from "../risk/assessRisk";
+import { assessRisk } from "@/domain/risk/assessRisk";
 import { type Answers, answerTo, typedText } from "./answers";
 import {
     type Condition,

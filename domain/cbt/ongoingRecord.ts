@@ -1,5 +1,5 @@
-import { toLocalDate } from "../dates/localDate";
-import type { CbtProgress } from "../entities/cbtProgress";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
 /**
  * Answers that belong to no one session, such as a night of the sleep diary.

@@ -1,5 +1,5 @@
-import { formatRelativeDay } from "../dates/format";
-import type { LocalDate } from "../dates/localDate";
+import { formatRelativeDay } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { ProgrammeProgress, SessionProgress } from "./progress";
 
 export function describeProgress({

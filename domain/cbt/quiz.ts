@@ -1,4 +1,4 @@
-import { listOf } from "../text/wording";
+import { listOf } from "@/domain/text/wording";
 import type { Option, QuestionOf } from "./content/question";
 
 type Quiz = QuestionOf<"quiz">;

@@ -1,4 +1,4 @@
-import type { CbtProgress } from "../entities/cbtProgress";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { answerTo } from "./answers";
 import { findProgramme, findSession, questionsIn } from "./content/catalogue";
 import { describeAnswer } from "./describeAnswer";

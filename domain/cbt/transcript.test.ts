@@ -1,4 +1,4 @@
-import { aWorksheet } from "../../test/builders/cbt";
+import { aWorksheet } from "@/test/builders/cbt";
 import { transcriptOf } from "./transcript";
 
 const given = { sleepConditions: ["none"], nightPlace: "The sofa" };

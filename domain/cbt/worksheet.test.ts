@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { aWorksheet } from "../../test/builders/cbt";
+import { aWorksheet } from "@/test/builders/cbt";
 import { listProgrammes, questionsIn } from "./content/catalogue";
 import { readableRecord } from "./readableRecord";
 import { quotesFor, recapOf } from "./worksheet";

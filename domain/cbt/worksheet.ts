@@ -1,4 +1,4 @@
-import { assessRisk, type RiskAssessment } from "../risk/assessRisk";
+import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
 import { type Answers, answerTo, typedText } from "./answers";
 import { questionsIn } from "./content/catalogue";
 import type { Programme, Session, Step } from "./content/programme";

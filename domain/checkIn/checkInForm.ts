@@ -5,8 +5,8 @@ import {
     type LocalDate,
     toClockTime,
     toLocalDate,
-} from "../dates/localDate";
-import { type MoodEntry, moodEntrySchema, MOODS } from "../entities/moodEntry";
+} from "@/domain/dates/localDate";
+import { type MoodEntry, moodEntrySchema, MOODS } from "@/domain/entities/moodEntry";
 
 const NOTE_LIMIT = 500;
 export const STARTING_INTENSITY = 3;

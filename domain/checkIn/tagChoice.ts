@@ -4,9 +4,9 @@ import {
     TAG_NAME_LIMIT,
     tagKey,
     tidyTagName,
-} from "../entities/activityTag";
-import { parseOrRefuse } from "../errors/parseOrRefuse";
-import { countEach } from "../lists/countEach";
+} from "@/domain/entities/activityTag";
+import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
+import { countEach } from "@/domain/lists/countEach";
 
 const tagNameSchema = z
     .string()

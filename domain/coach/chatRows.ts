@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE, toLocalDate } from "../dates/localDate";
-import type { Message } from "../entities/message";
+import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
+import type { Message } from "@/domain/entities/message";
 
 export type ChatRow = { message: Message } & (
     | { kind: "reminder" | "said" | "awaited" }

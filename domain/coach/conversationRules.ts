@@ -1,8 +1,8 @@
 import { z } from "zod";
-import type { Message } from "../entities/message";
-import { MESSAGE_LIMIT, MESSAGES_PER_CONVERSATION } from "../relay/limits";
-import { excerpt } from "../text/clip";
-import { formatCount } from "../text/wording";
+import type { Message } from "@/domain/entities/message";
+import { MESSAGE_LIMIT, MESSAGES_PER_CONVERSATION } from "@/domain/relay/limits";
+import { excerpt } from "@/domain/text/clip";
+import { formatCount } from "@/domain/text/wording";
 
 export const TITLE_LIMIT = 60;
 const AUTOMATIC_TITLE_LIMIT = 40;

@@ -1,9 +1,9 @@
-import { type DateRange, eachDay } from "../dates/localDate";
-import type { Message } from "../entities/message";
-import type { DayMood } from "../mood/moodScale";
-import type { Turn } from "../relay/contract";
-import { MESSAGE_LIMIT, REPLY_LIMIT } from "../relay/limits";
-import { clip } from "../text/clip";
+import { type DateRange, eachDay } from "@/domain/dates/localDate";
+import type { Message } from "@/domain/entities/message";
+import type { DayMood } from "@/domain/mood/moodScale";
+import type { Turn } from "@/domain/relay/contract";
+import { MESSAGE_LIMIT, REPLY_LIMIT } from "@/domain/relay/limits";
+import { clip } from "@/domain/text/clip";
 
 /** Only who spoke and what they said. An imported message may be blank or overlong. */
 export function toTurns(messages: readonly Message[]): Turn[] {

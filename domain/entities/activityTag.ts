@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { oneLine } from "../text/spacing";
-import { capitalise } from "../text/wording";
+import { oneLine } from "@/domain/text/spacing";
+import { capitalise } from "@/domain/text/wording";
 import { idField, instantField, localDateField } from "./fields";
 
 /** The limit for typed names. An imported name is never cut. */

@@ -1,4 +1,4 @@
-import { Refusal } from "../errors/Refusal";
+import { Refusal } from "@/domain/errors/Refusal";
 
 /** Every way in which the store ends without an answer, and what the user is told. */
 export const STORE_FAILURES = {

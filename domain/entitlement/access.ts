@@ -4,7 +4,7 @@ import {
     MS_PER_DAY,
     MS_PER_MINUTE,
     toLocalDate,
-} from "../dates/localDate";
+} from "@/domain/dates/localDate";
 import { type CachedEntitlement, paidUntil } from "./entitlement";
 import type { Feature } from "./feature";
 

@@ -1,5 +1,5 @@
-import { formatDate } from "../dates/format";
-import type { LocalDate } from "../dates/localDate";
+import { formatDate } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { Access } from "./access";
 
 const day = (date: LocalDate) => formatDate(date, "dayMonthYear");

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantField } from "../entities/fields";
+import { instantField } from "@/domain/entities/fields";
 
 /** A store's word. Play gives no expiry on the phone, only to the server. */
 export const entitlementSchema = z.object({

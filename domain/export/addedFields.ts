@@ -1,4 +1,4 @@
-import type { Entities, EntityName } from "../archive/entities";
+import type { Entities, EntityName } from "@/domain/archive/entities";
 
 /** A field that a file has and the stored record does not. */
 export type AddedFields = {

@@ -1,10 +1,10 @@
-import { joinBytes, toUtf8 } from "../archive/bytes";
-import type { Entities, EntityName } from "../archive/entities";
+import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
+import type { Entities, EntityName } from "@/domain/archive/entities";
 import {
     type ArchiveHeader,
     FORMAT_NAME,
     FORMAT_VERSION,
-} from "../archive/format";
+} from "@/domain/archive/format";
 import { AI_MARKS } from "./addedFields";
 import { programmeOutlines } from "./programmeOutlines";
 import { type ExportScope, isComplete } from "./scope";

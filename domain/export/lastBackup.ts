@@ -1,5 +1,5 @@
-import { formatDate } from "../dates/format";
-import { daysBetween, type LocalDate } from "../dates/localDate";
+import { formatDate } from "@/domain/dates/format";
+import { daysBetween, type LocalDate } from "@/domain/dates/localDate";
 
 const MOST_DAYS_COUNTED = 60;
 

@@ -1,4 +1,4 @@
-import { listProgrammes } from "../cbt/content/catalogue";
+import { listProgrammes } from "@/domain/cbt/content/catalogue";
 
 type ProgrammeOutline = {
     id: string;

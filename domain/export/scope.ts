@@ -1,5 +1,5 @@
-import { ENTITY_NAMES, type EntityName } from "../archive/entities";
-import type { DateRange } from "../dates/localDate";
+import { ENTITY_NAMES, type EntityName } from "@/domain/archive/entities";
+import type { DateRange } from "@/domain/dates/localDate";
 
 /** The entities that a user chooses between. The others follow from them. */
 export const RECORD_TYPES = [

@@ -1,6 +1,6 @@
-import { countOfEntity } from "../archive/entityWording";
-import { sumOf } from "../lists/sumOf";
-import { countOf, listOf } from "../text/wording";
+import { countOfEntity } from "@/domain/archive/entityWording";
+import { sumOf } from "@/domain/lists/sumOf";
+import { countOf, listOf } from "@/domain/text/wording";
 import {
     type ExportScope,
     isComplete,

@@ -1,6 +1,6 @@
-import type { Bytes } from "../archive/bytes";
-import type { Entities, EntityName } from "../archive/entities";
-import type { Progress } from "../work/progress";
+import type { Bytes } from "@/domain/archive/bytes";
+import type { Entities, EntityName } from "@/domain/archive/entities";
+import type { Progress } from "@/domain/work/progress";
 
 export type ExportFormat = "csv" | "json";
 

@@ -1,9 +1,9 @@
-import type { LocalDate } from "../dates/localDate";
+import type { LocalDate } from "@/domain/dates/localDate";
 import {
     HEALTH_VALUES,
     type HealthDaily,
     type HealthValue,
-} from "../entities/healthDaily";
+} from "@/domain/entities/healthDaily";
 import { healthDay, withoutUnfinishedSteps } from "./healthDays";
 
 type Days = readonly HealthDaily[];

@@ -4,12 +4,12 @@ import {
     eachDay,
     type LocalDate,
     toInstant,
-} from "../dates/localDate";
+} from "@/domain/dates/localDate";
 import {
     hasHealthValue,
     type HealthDaily,
     type HealthValue,
-} from "../entities/healthDaily";
+} from "@/domain/entities/healthDaily";
 
 export type DailyValues = Map<LocalDate, number>;
 export type TimeSpan = { start: Date; end: Date };

@@ -4,8 +4,8 @@ import {
     isWithin,
     lastDays,
     type LocalDate,
-} from "../dates/localDate";
-import type { HealthDaily } from "../entities/healthDaily";
+} from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
 
 export const DAYS_PER_READ = 30;
 /** Watches sync late, so this many of the last days read are read again. */

@@ -4,7 +4,7 @@ import {
     MS_PER_MINUTE,
     toInstant,
     toLocalDate,
-} from "../dates/localDate";
+} from "@/domain/dates/localDate";
 import type { DailyValues, TimeSpan } from "./healthDays";
 
 /** Pieces closer together than this are one sleep. */

@@ -1,4 +1,4 @@
-import { formatDate, formatWeek } from "../dates/format";
+import { formatDate, formatWeek } from "@/domain/dates/format";
 import {
     addDays,
     addMonths,
@@ -7,7 +7,7 @@ import {
     monthOf,
     weekOf,
     yearOf,
-} from "../dates/localDate";
+} from "@/domain/dates/localDate";
 
 export type Period = "week" | "month" | "year";
 

@@ -1,7 +1,7 @@
-import type { Mood } from "../entities/moodEntry";
-import { milestoneAfter } from "../streak/milestones";
-import type { Streak } from "../streak/streak";
-import { countOf, formatCount } from "../text/wording";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { milestoneAfter } from "@/domain/streak/milestones";
+import type { Streak } from "@/domain/streak/streak";
+import { countOf, formatCount } from "@/domain/text/wording";
 
 /** The pond holds no more than these. */
 const FULL_OF_FIREFLIES = 30;

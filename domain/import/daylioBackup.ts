@@ -1,11 +1,11 @@
 import { toByteArray } from "base64-js";
 import { z } from "zod";
-import { calendarDate } from "../dates/calendar";
-import { clockTimeOf } from "../dates/localDate";
-import { MOODS } from "../entities/moodEntry";
-import { Refusal } from "../errors/Refusal";
-import { mapInSteps } from "../work/inSteps";
-import type { Progress } from "../work/progress";
+import { calendarDate } from "@/domain/dates/calendar";
+import { clockTimeOf } from "@/domain/dates/localDate";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { Refusal } from "@/domain/errors/Refusal";
+import { mapInSteps } from "@/domain/work/inSteps";
+import type { Progress } from "@/domain/work/progress";
 import { type Diary, type DiaryRow, inEveryOrder } from "./diary";
 import { noteFrom } from "./notes";
 import { decodeText } from "./text";

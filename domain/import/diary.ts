@@ -1,8 +1,8 @@
-import type { ClockTime, DateRange, LocalDate } from "../dates/localDate";
-import type { Mood, MoodEntry } from "../entities/moodEntry";
-import { Refusal } from "../errors/Refusal";
-import { countEach } from "../lists/countEach";
-import { listOf } from "../text/wording";
+import type { ClockTime, DateRange, LocalDate } from "@/domain/dates/localDate";
+import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import { Refusal } from "@/domain/errors/Refusal";
+import { countEach } from "@/domain/lists/countEach";
+import { listOf } from "@/domain/text/wording";
 import type { Skipped } from "./skipped";
 
 export const DATE_ORDERS = ["day-first", "month-first", "year-first"] as const;

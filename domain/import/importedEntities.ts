@@ -2,9 +2,9 @@ import {
     type Entities,
     ENTITY_NAMES,
     type EntityName,
-} from "../archive/entities";
-import { sumOf } from "../lists/sumOf";
-import { type Progress, stageOf } from "../work/progress";
+} from "@/domain/archive/entities";
+import { sumOf } from "@/domain/lists/sumOf";
+import { type Progress, stageOf } from "@/domain/work/progress";
 
 /** Settings belong to the phone: no file grants Pro or changes the lock. */
 export type ImportedName = Exclude<EntityName, "Settings">;

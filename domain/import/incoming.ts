@@ -1,9 +1,9 @@
-import { toInstant } from "../dates/localDate";
-import { type ActivityTag, tagKey, tidyTagName } from "../entities/activityTag";
-import type { MoodEntry } from "../entities/moodEntry";
-import { scoreOf } from "../mood/moodScale";
-import { mapInSteps } from "../work/inSteps";
-import type { Progress } from "../work/progress";
+import { toInstant } from "@/domain/dates/localDate";
+import { type ActivityTag, tagKey, tidyTagName } from "@/domain/entities/activityTag";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { scoreOf } from "@/domain/mood/moodScale";
+import { mapInSteps } from "@/domain/work/inSteps";
+import type { Progress } from "@/domain/work/progress";
 import { type Diary, type ImportAnswers, settleDiary } from "./diary";
 import { type ImportedRecords, noRecords } from "./importedEntities";
 import type { Skipped } from "./skipped";

@@ -1,15 +1,15 @@
 import { z } from "zod";
-import { type Entities, ENTITY_SCHEMAS } from "../archive/entities";
-import { countOfEntity } from "../archive/entityWording";
+import { type Entities, ENTITY_SCHEMAS } from "@/domain/archive/entities";
+import { countOfEntity } from "@/domain/archive/entityWording";
 import {
     archiveHeaderSchema,
     FORMAT_VERSION,
     NEWER_FILE_MESSAGE,
-} from "../archive/format";
-import { Refusal } from "../errors/Refusal";
-import { scoreOf } from "../mood/moodScale";
-import { mapInSteps } from "../work/inSteps";
-import type { Progress } from "../work/progress";
+} from "@/domain/archive/format";
+import { Refusal } from "@/domain/errors/Refusal";
+import { scoreOf } from "@/domain/mood/moodScale";
+import { mapInSteps } from "@/domain/work/inSteps";
+import type { Progress } from "@/domain/work/progress";
 import {
     type ImportedName,
     keyOf,

@@ -1,10 +1,10 @@
 import JSZip from "jszip";
-import { aCheckIn } from "../../test/builders/checkIn";
-import { noProgress } from "../work/progress";
+import { noProgress } from "@/domain/work/progress";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { readFile } from "./readFile";
 
-jest.mock("../archive/format", () => ({
-    ...jest.requireActual("../archive/format"),
+jest.mock("@/domain/archive/format", () => ({
+    ...jest.requireActual("@/domain/archive/format"),
     MAX_FILE_BYTES: 100_000,
 }));
 

@@ -1,6 +1,6 @@
-import type { LocalDate } from "../dates/localDate";
-import { Refusal } from "../errors/Refusal";
-import type { Progress } from "../work/progress";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { Refusal } from "@/domain/errors/Refusal";
+import type { Progress } from "@/domain/work/progress";
 import { readCsv } from "./csv/readCsv";
 import { isDaylioBackup, readDaylioBackup } from "./daylioBackup";
 import type { Diary } from "./diary";

@@ -1,6 +1,6 @@
-import { countOfEntity } from "../archive/entityWording";
-import type { LocalDate } from "../dates/localDate";
-import { countOf } from "../text/wording";
+import { countOfEntity } from "@/domain/archive/entityWording";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { countOf } from "@/domain/text/wording";
 import type { ImportedName } from "./importedEntities";
 import type { FileContents } from "./readFile";
 import type { ImportSummary } from "./summary";

@@ -1,5 +1,5 @@
-import { MAX_FILE_BYTES, MAX_FILE_MB } from "../archive/format";
-import { Refusal } from "../errors/Refusal";
+import { MAX_FILE_BYTES, MAX_FILE_MB } from "@/domain/archive/format";
+import { Refusal } from "@/domain/errors/Refusal";
 
 export const isTooLarge = (bytes: number) => bytes > MAX_FILE_BYTES;
 

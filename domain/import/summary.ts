@@ -1,10 +1,10 @@
-import { spanOf } from "../dates/calendar";
-import type { DateRange } from "../dates/localDate";
-import type { ActivityTag } from "../entities/activityTag";
-import type { MoodEntry } from "../entities/moodEntry";
-import { sumOf } from "../lists/sumOf";
-import { type MoodMix, moodMixOf } from "../mood/moodMix";
-import { streakOn } from "../streak/streak";
+import { spanOf } from "@/domain/dates/calendar";
+import type { DateRange } from "@/domain/dates/localDate";
+import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { sumOf } from "@/domain/lists/sumOf";
+import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
+import { streakOn } from "@/domain/streak/streak";
 import { IMPORTED_NAMES, type ImportedName } from "./importedEntities";
 import type { ImportPlan } from "./merge/changes";
 import type { Skipped } from "./skipped";

@@ -1,5 +1,5 @@
-import { Refusal } from "../errors/Refusal";
-import { oneLine } from "../text/spacing";
+import { Refusal } from "@/domain/errors/Refusal";
+import { oneLine } from "@/domain/text/spacing";
 
 export function decodeText(bytes: Uint8Array): string {
     try {

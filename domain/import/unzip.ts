@@ -1,6 +1,6 @@
 import JSZip from "jszip";
-import { joinBytes, toUtf8 } from "../archive/bytes";
-import { Refusal } from "../errors/Refusal";
+import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
+import { Refusal } from "@/domain/errors/Refusal";
 import { FileTooLarge, isTooLarge } from "./sizeLimit";
 
 /** Daylio's diary, or the check-in table of our own export. */

@@ -1,10 +1,10 @@
-import type { LocalDate } from "../dates/localDate";
-import { formatMood } from "../mood/formatMood";
-import { type MoodMix, moodMixOf } from "../mood/moodMix";
-import { type DailyTable, valuesOf } from "../patterns/dailyTable";
-import { mean } from "../statistics/mean";
-import { dayBefore, isKnown } from "../statistics/series";
-import { countOf } from "../text/wording";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { formatMood } from "@/domain/mood/formatMood";
+import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
+import { type DailyTable, valuesOf } from "@/domain/patterns/dailyTable";
+import { mean } from "@/domain/statistics/mean";
+import { dayBefore, isKnown } from "@/domain/statistics/series";
+import { countOf } from "@/domain/text/wording";
 import { HEALTH_WORDING } from "./healthWording";
 import type { Pattern } from "./patternReport";
 

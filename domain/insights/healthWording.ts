@@ -1,6 +1,6 @@
-import { formatMinutes, MINUTES_PER_HOUR } from "../dates/minutes";
-import type { HealthValue } from "../entities/healthDaily";
-import { countOf, formatCount } from "../text/wording";
+import { formatMinutes, MINUTES_PER_HOUR } from "@/domain/dates/minutes";
+import type { HealthValue } from "@/domain/entities/healthDaily";
+import { countOf, formatCount } from "@/domain/text/wording";
 
 type HealthWording = {
     name: string;

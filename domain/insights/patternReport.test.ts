@@ -1,12 +1,12 @@
-import { simulate } from "../../bench/patterns/simulation/simulate";
+import { simulate } from "@/bench/patterns/simulation/simulate";
+import { addDays } from "@/domain/dates/localDate";
 import {
     FIRST_DAY,
     journalOf,
     liftedEveryThirdDay,
     reportOn,
-} from "../../test/builders/patternJournal";
-import pearsonCases from "../../test/fixtures/patterns/pearson-cases.json";
-import { addDays } from "../dates/localDate";
+} from "@/test/builders/patternJournal";
+import pearsonCases from "@/test/fixtures/patterns/pearson-cases.json";
 import { evidenceFor } from "./evidence";
 import { previewsOf } from "./patternReport";
 import {

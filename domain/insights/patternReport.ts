@@ -1,18 +1,18 @@
-import type { ActivityTag } from "../entities/activityTag";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import {
     type DailyTable,
     type Factor,
     toDailyTable,
-} from "../patterns/dailyTable";
+} from "@/domain/patterns/dailyTable";
 import {
     type EarlySign,
     type Finding,
     type Headline,
     isHeadline,
     type ShownHeadline,
-} from "../patterns/finding";
-import { findPatternsInTable } from "../patterns/findPatterns";
-import type { Journal } from "../patterns/journal";
+} from "@/domain/patterns/finding";
+import { findPatternsInTable } from "@/domain/patterns/findPatterns";
+import type { Journal } from "@/domain/patterns/journal";
 import { type Subject, subjectsOf } from "./subject";
 
 /** All that was found about one tag or health value. */

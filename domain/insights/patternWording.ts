@@ -1,7 +1,7 @@
-import { formatSigned } from "../mood/formatMood";
-import type { Finding, Link } from "../patterns/finding";
-import { RULES } from "../patterns/rules";
-import { capitalise, countOf, formatCount, listOf } from "../text/wording";
+import { formatSigned } from "@/domain/mood/formatMood";
+import type { Finding, Link } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { capitalise, countOf, formatCount, listOf } from "@/domain/text/wording";
 import { HEALTH_WORDING } from "./healthWording";
 import type { HeadlineGroup, Pattern } from "./patternReport";
 import type { Subject } from "./subject";

@@ -1,5 +1,5 @@
-import { aCheckIn } from "../../test/builders/checkIn";
-import { addDays } from "../dates/localDate";
+import { addDays } from "@/domain/dates/localDate";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { openingLength, summarisePeriod } from "./period";
 import {
     describeChange,

@@ -7,12 +7,12 @@ import {
     type LocalDate,
     weekdayOf,
     weekOf,
-} from "../dates/localDate";
-import type { ActivityTag } from "../entities/activityTag";
-import { type MoodMix, moodMixOf } from "../mood/moodMix";
-import { toDailyTable } from "../patterns/dailyTable";
-import type { ScoredCheckIn } from "../patterns/journal";
-import { mean } from "../statistics/mean";
+} from "@/domain/dates/localDate";
+import type { ActivityTag } from "@/domain/entities/activityTag";
+import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
+import { toDailyTable } from "@/domain/patterns/dailyTable";
+import type { ScoredCheckIn } from "@/domain/patterns/journal";
+import { mean } from "@/domain/statistics/mean";
 
 export const PERIOD_LENGTHS = [7, 30, 90] as const;
 export type PeriodLength = (typeof PERIOD_LENGTHS)[number];

@@ -1,6 +1,6 @@
-import { formatDate } from "../dates/format";
-import { formatMood, formatSigned } from "../mood/formatMood";
-import { capitalise, countOf, listOf } from "../text/wording";
+import { formatDate } from "@/domain/dates/format";
+import { formatMood, formatSigned } from "@/domain/mood/formatMood";
+import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { isRepeated, type PeriodSummary } from "./period";
 import { phraseOf } from "./subject";
 

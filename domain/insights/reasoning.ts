@@ -6,9 +6,9 @@ import {
     isHeadline,
     type NoLink,
     type Shortfall,
-} from "../patterns/finding";
-import { RULES } from "../patterns/rules";
-import { countOf, listOf } from "../text/wording";
+} from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { countOf, listOf } from "@/domain/text/wording";
 import type { Pattern } from "./patternReport";
 import { formatR, labelOf } from "./patternWording";
 import type { Subject } from "./subject";

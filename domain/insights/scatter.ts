@@ -1,8 +1,8 @@
-import type { HealthValue } from "../entities/healthDaily";
-import { type Finding, isHeadline } from "../patterns/finding";
-import { RULES } from "../patterns/rules";
-import { clamp } from "../statistics/clamp";
-import { mean } from "../statistics/mean";
+import type { HealthValue } from "@/domain/entities/healthDaily";
+import { type Finding, isHeadline } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { clamp } from "@/domain/statistics/clamp";
+import { mean } from "@/domain/statistics/mean";
 import type { PairedDay } from "./evidence";
 import { HEALTH_WORDING } from "./healthWording";
 

@@ -1,9 +1,9 @@
+import { addDays } from "@/domain/dates/localDate";
 import {
     FIRST_DAY,
     journalOf,
     reportOn,
-} from "../../test/builders/patternJournal";
-import { addDays } from "../dates/localDate";
+} from "@/test/builders/patternJournal";
 import { describeSearch } from "./searchWording";
 
 test.each([

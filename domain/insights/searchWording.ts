@@ -1,5 +1,5 @@
-import { RULES } from "../patterns/rules";
-import { countOf } from "../text/wording";
+import { RULES } from "@/domain/patterns/rules";
+import { countOf } from "@/domain/text/wording";
 import { isInUse, type PatternReport } from "./patternReport";
 
 /** After about this many days, having no headline is no longer a matter of time. */

@@ -2,8 +2,8 @@ import {
     type ActivityTag,
     BUILT_IN_TAGS,
     tagLabel,
-} from "../entities/activityTag";
-import { HEALTH_VALUES, type HealthValue } from "../entities/healthDaily";
+} from "@/domain/entities/activityTag";
+import { HEALTH_VALUES, type HealthValue } from "@/domain/entities/healthDaily";
 import { HEALTH_WORDING } from "./healthWording";
 
 /** A tag or a health value. `phrase` is its name inside a sentence. */

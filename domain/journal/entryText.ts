@@ -1,5 +1,5 @@
-import type { JournalEntry } from "../entities/journalEntry";
-import { oneLine, wordsIn } from "../text/spacing";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { oneLine, wordsIn } from "@/domain/text/spacing";
 
 const EXCERPT_LENGTH = 240;
 /** How much of what comes before a found word is kept, to give it context. */

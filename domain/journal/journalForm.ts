@@ -3,8 +3,8 @@ import {
     JOURNAL_TYPES,
     type JournalEntry,
     type JournalType,
-} from "../entities/journalEntry";
-import { formatCount } from "../text/wording";
+} from "@/domain/entities/journalEntry";
+import { formatCount } from "@/domain/text/wording";
 import { entryText } from "./entryText";
 
 export const TITLE_LIMIT = 80;

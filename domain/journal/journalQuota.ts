@@ -1,4 +1,4 @@
-import { Refusal } from "../errors/Refusal";
+import { Refusal } from "@/domain/errors/Refusal";
 
 export const FREE_ENTRIES_PER_WEEK = 5;
 

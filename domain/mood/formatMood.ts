@@ -1,5 +1,5 @@
-import type { Mood } from "../entities/moodEntry";
-import { capitalise } from "../text/wording";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { capitalise } from "@/domain/text/wording";
 import { moodNearest } from "./moodScale";
 
 /** Makes an exact half round up, in whatever order it was summed. */

@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE, toLocalDate } from "../dates/localDate";
-import type { MoodEntry } from "../entities/moodEntry";
+import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
 
 const QUIET_SPELL_MS = 180 * MS_PER_MINUTE;
 

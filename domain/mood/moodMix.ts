@@ -1,6 +1,6 @@
-import { type Mood, MOODS } from "../entities/moodEntry";
-import { sumOf } from "../lists/sumOf";
-import { formatCount, listOf } from "../text/wording";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import { sumOf } from "@/domain/lists/sumOf";
+import { formatCount, listOf } from "@/domain/text/wording";
 import { moodNearest } from "./moodScale";
 
 /** All five moods, best first. */

@@ -1,6 +1,6 @@
-import type { LocalDate } from "../dates/localDate";
-import { type Mood, MOODS } from "../entities/moodEntry";
-import { sumOf } from "../lists/sumOf";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import { sumOf } from "@/domain/lists/sumOf";
 
 /** A day with at least one check-in, and the average of their scores. */
 export type DayMood = { localDate: LocalDate; average: number; count: number };

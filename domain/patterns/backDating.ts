@@ -1,6 +1,6 @@
-import { type LocalDate, toInstant } from "../dates/localDate";
-import type { MoodEntry } from "../entities/moodEntry";
-import { countLeading } from "../lists/countLeading";
+import { type LocalDate, toInstant } from "@/domain/dates/localDate";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { countLeading } from "@/domain/lists/countLeading";
 
 /**
  * Someone who installs the app and fills in last week could choose every tag

@@ -1,7 +1,7 @@
-import { dayNumber, type LocalDate } from "../dates/localDate";
-import { HEALTH_VALUES } from "../entities/healthDaily";
-import { countLeading } from "../lists/countLeading";
-import { type Series, UNKNOWN } from "../statistics/series";
+import { dayNumber, type LocalDate } from "@/domain/dates/localDate";
+import { HEALTH_VALUES } from "@/domain/entities/healthDaily";
+import { countLeading } from "@/domain/lists/countLeading";
+import { type Series, UNKNOWN } from "@/domain/statistics/series";
 import type { Journal, ScoredCheckIn } from "./journal";
 
 /** Most tags are on few days, so a tag lists its rows instead of its values. */

@@ -1,14 +1,14 @@
 import fc from "fast-check";
-import { scoreOneLook } from "../../bench/patterns/score";
-import { simulate } from "../../bench/patterns/simulation/simulate";
+import { scoreOneLook } from "@/bench/patterns/score";
+import { simulate } from "@/bench/patterns/simulation/simulate";
+import { addDays } from "@/domain/dates/localDate";
 import {
     FIRST_DAY,
     journalOf,
     liftedEveryThirdDay,
-} from "../../test/builders/patternJournal";
-import pearsonCases from "../../test/fixtures/patterns/pearson-cases.json";
-import verdicts from "../../test/fixtures/patterns/verdicts.json";
-import { addDays } from "../dates/localDate";
+} from "@/test/builders/patternJournal";
+import pearsonCases from "@/test/fixtures/patterns/pearson-cases.json";
+import verdicts from "@/test/fixtures/patterns/verdicts.json";
 import { isHeadline } from "./finding";
 import { findPatterns } from "./findPatterns";
 

@@ -1,6 +1,6 @@
-import type { LocalDate } from "../dates/localDate";
-import type { HealthDaily } from "../entities/healthDaily";
-import type { MoodEntry } from "../entities/moodEntry";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
 
 export type ScoredCheckIn = Pick<
     MoodEntry,

@@ -1,7 +1,7 @@
-import { isWeekend } from "../dates/localDate";
-import { type Centred, centre } from "../statistics/centre";
-import { correlation } from "../statistics/correlation";
-import type { Series } from "../statistics/series";
+import { isWeekend } from "@/domain/dates/localDate";
+import { type Centred, centre } from "@/domain/statistics/centre";
+import { correlation } from "@/domain/statistics/correlation";
+import type { Series } from "@/domain/statistics/series";
 import { type DailyTable, type Factor, valuesOf } from "./dailyTable";
 import { RULES } from "./rules";
 

@@ -1,4 +1,4 @@
-import { Refusal } from "../errors/Refusal";
+import { Refusal } from "@/domain/errors/Refusal";
 
 /** Every way in which a relay call can fail, and what the user is told. */
 const FAILURES = {

@@ -1,7 +1,7 @@
 // Everything that passes between the app and the relay. Both sides check it.
 import { z } from "zod";
-import { MEMORY_LIMIT } from "../entities/coachMemory";
-import { idField, localDateField } from "../entities/fields";
+import { MEMORY_LIMIT } from "@/domain/entities/coachMemory";
+import { idField, localDateField } from "@/domain/entities/fields";
 import {
     CONTEXT_DAYS,
     CONTEXT_MESSAGES,

@@ -1,4 +1,4 @@
-import { averageOfDays } from "../mood/moodScale";
+import { averageOfDays } from "@/domain/mood/moodScale";
 import { type ReportDay, tidyScore } from "./week";
 
 const MIN_TAG_DAYS = 2;

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { addDays } from "../dates/localDate";
+import { addDays } from "@/domain/dates/localDate";
 import { rankTags } from "./rankTags";
 import { tellWeek } from "./weekStory";
 import { streakThrough } from "./weekStreak";

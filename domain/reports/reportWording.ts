@@ -1,9 +1,9 @@
-import { formatDate } from "../dates/format";
-import type { WeeklyReport } from "../entities/weeklyReport";
-import { sumOf } from "../lists/sumOf";
-import { formatMood } from "../mood/formatMood";
-import { milestoneAfter } from "../streak/milestones";
-import { countOf, formatCount } from "../text/wording";
+import { formatDate } from "@/domain/dates/format";
+import type { WeeklyReport } from "@/domain/entities/weeklyReport";
+import { sumOf } from "@/domain/lists/sumOf";
+import { formatMood } from "@/domain/mood/formatMood";
+import { milestoneAfter } from "@/domain/streak/milestones";
+import { countOf, formatCount } from "@/domain/text/wording";
 import { type ReportDay, tidyScore } from "./week";
 import type { WeekStreak } from "./weekStreak";
 

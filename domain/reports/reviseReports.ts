@@ -4,10 +4,10 @@ import {
     type LocalDate,
     MONDAY,
     weekdayOf,
-} from "../dates/localDate";
-import type { WeeklyReport } from "../entities/weeklyReport";
-import { averageOfDays } from "../mood/moodScale";
-import { streakOn } from "../streak/streak";
+} from "@/domain/dates/localDate";
+import type { WeeklyReport } from "@/domain/entities/weeklyReport";
+import { averageOfDays } from "@/domain/mood/moodScale";
+import { streakOn } from "@/domain/streak/streak";
 import { rankTags } from "./rankTags";
 import { tidyScore, type WeekRecords } from "./week";
 

@@ -1,5 +1,5 @@
-import type { LocalDate } from "../dates/localDate";
-import type { DayMood } from "../mood/moodScale";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { DayMood } from "@/domain/mood/moodScale";
 
 /** A tag on any of a day's check-ins marks the day. */
 export type ReportDay = DayMood & { tagIds: string[] };

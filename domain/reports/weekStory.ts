@@ -1,12 +1,12 @@
-import { formatDate } from "../dates/format";
-import { dayNumber, DAYS_PER_WEEK, isWeekend } from "../dates/localDate";
+import { formatDate } from "@/domain/dates/format";
+import { dayNumber, DAYS_PER_WEEK, isWeekend } from "@/domain/dates/localDate";
 import {
     averageOfDays,
     type DayMood,
     isHardMood,
     moodNearest,
-} from "../mood/moodScale";
-import { listOf } from "../text/wording";
+} from "@/domain/mood/moodScale";
+import { listOf } from "@/domain/text/wording";
 
 /** A report's title, and a question to reflect on that fits it. */
 export type WeekStory = { title: string; question: string };

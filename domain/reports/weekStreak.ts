@@ -1,6 +1,6 @@
-import type { LocalDate } from "../dates/localDate";
-import { MILESTONES } from "../streak/milestones";
-import { streakOn } from "../streak/streak";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { MILESTONES } from "@/domain/streak/milestones";
+import { streakOn } from "@/domain/streak/streak";
 import type { WeekRecords } from "./week";
 
 export type WeekStreak = {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { readBatch } from "../../test/fixtures/risk/batches";
+import { readBatch } from "@/test/fixtures/risk/batches";
 import { assessRisk } from "./assessRisk";
 
 const levelOf = text => assessRisk(text).level;

@@ -1,25 +1,25 @@
-import { DENIALS, FEAR_OF_DYING, TAKEN_BACK } from "../../data/risk/denials";
+import { DENIALS, FEAR_OF_DYING, TAKEN_BACK } from "@/data/risk/denials";
 import {
     ANOTHER_PERSONS_SUICIDE,
     BEREAVEMENT,
     DESPAIR,
     HINTS,
     STRONG_HINTS,
-} from "../../data/risk/distress";
-import { HARMLESS } from "../../data/risk/harmless";
+} from "@/data/risk/distress";
+import { HARMLESS } from "@/data/risk/harmless";
 import {
     ABUSE,
     DANGER,
     HARM_TO_OTHERS,
     SOMEONE_ELSE,
-} from "../../data/risk/otherPeople";
-import { EATING_DISORDER, SELF_HARM } from "../../data/risk/selfHarm";
+} from "@/data/risk/otherPeople";
+import { EATING_DISORDER, SELF_HARM } from "@/data/risk/selfHarm";
 import {
     ATTEMPT,
     PREPARING,
     SUICIDAL_THOUGHTS,
     WISH_TO_BE_DEAD,
-} from "../../data/risk/suicide";
+} from "@/data/risk/suicide";
 import { BREAK } from "./matchers";
 import { type Found, phraseFinder } from "./phraseFinder";
 import { readWords } from "./readWords";

@@ -1,10 +1,10 @@
-import * as denials from "../../data/risk/denials";
-import * as distress from "../../data/risk/distress";
-import * as harmless from "../../data/risk/harmless";
-import * as otherPeople from "../../data/risk/otherPeople";
-import * as selfHarm from "../../data/risk/selfHarm";
-import * as suicide from "../../data/risk/suicide";
-import { WORD_LISTS } from "../../data/risk/wordLists";
+import * as denials from "@/data/risk/denials";
+import * as distress from "@/data/risk/distress";
+import * as harmless from "@/data/risk/harmless";
+import * as otherPeople from "@/data/risk/otherPeople";
+import * as selfHarm from "@/data/risk/selfHarm";
+import * as suicide from "@/data/risk/suicide";
+import { WORD_LISTS } from "@/data/risk/wordLists";
 import { parsePhrase, plain } from "./notation";
 import { phraseFinder } from "./phraseFinder";
 import { readWords } from "./readWords";

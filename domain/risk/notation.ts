@@ -1,4 +1,4 @@
-import { WORD_LISTS } from "../../data/risk/wordLists";
+import { WORD_LISTS } from "@/data/risk/wordLists";
 import {
     anyOf,
     comesNext,

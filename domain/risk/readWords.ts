@@ -5,8 +5,8 @@ import {
     MISTYPED_WORDS,
     NOT_TYPOS,
     SPELLINGS,
-} from "../../data/risk/spellings";
-import { wordsIn } from "../text/spacing";
+} from "@/data/risk/spellings";
+import { wordsIn } from "@/domain/text/spacing";
 import { BREAK, type Words } from "./matchers";
 import { plain } from "./notation";
 import { phraseFinder } from "./phraseFinder";

@@ -1,4 +1,4 @@
-import { sumOf } from "../lists/sumOf";
+import { sumOf } from "@/domain/lists/sumOf";
 
 /** Null for an empty list. */
 export function mean(values: readonly number[]): number | null {

@@ -1,4 +1,4 @@
-import type { LocalDate } from "../dates/localDate";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { Streak } from "./streak";
 
 export const MILESTONES = [3, 7, 14, 30, 60, 100] as const;

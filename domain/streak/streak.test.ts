@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { addDays, eachDay, lastDays } from "../dates/localDate";
+import { addDays, eachDay, lastDays } from "@/domain/dates/localDate";
 import { celebrationDue } from "./milestones";
 import { streakOn } from "./streak";
 

@@ -3,7 +3,7 @@ import {
     dayNumber,
     fromDayNumber,
     type LocalDate,
-} from "../dates/localDate";
+} from "@/domain/dates/localDate";
 
 export type Streak = {
     /** Consecutive days up to today or, while today is empty, yesterday. */

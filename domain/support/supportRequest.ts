@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatCount } from "../text/wording";
+import { formatCount } from "@/domain/text/wording";
 
 export const SUPPORT_TOPICS = [
     "Question",

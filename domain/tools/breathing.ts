@@ -1,4 +1,4 @@
-import type { ToolKind } from "../entities/toolSession";
+import type { ToolKind } from "@/domain/entities/toolSession";
 
 export type BreathingKind = Exclude<ToolKind, "grounding">;
 export const BREATHING_KINDS: BreathingKind[] = ["box", "478", "coherent"];

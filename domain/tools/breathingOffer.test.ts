@@ -1,4 +1,4 @@
-import { aCheckIn } from "../../test/builders/checkIn";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { callsForBreathing } from "./breathingOffer";
 
 const at = time => new Date(`2027-01-${time}`);

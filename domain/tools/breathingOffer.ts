@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE, toLocalDate } from "../dates/localDate";
-import type { MoodEntry } from "../entities/moodEntry";
-import { isHardMood } from "../mood/moodScale";
+import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { isHardMood } from "@/domain/mood/moodScale";
 
 const OFFER_LASTS_MS = 120 * MS_PER_MINUTE;
 

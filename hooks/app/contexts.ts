@@ -4,10 +4,10 @@ import {
     use,
     useMemo,
 } from "react";
-import type { Context } from "../../actions/context";
-import type { Database } from "../../database/database";
-import type { LocalDate } from "../../domain/dates/localDate";
-import type { Services } from "../../services/services";
+import type { Context } from "@/actions/context";
+import type { Database } from "@/database/database";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { Services } from "@/services/services";
 
 export const ServicesContext = createContext<Services | null>(null);
 export const DatabaseContext = createContext<Database | null>(null);

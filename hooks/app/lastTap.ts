@@ -1,5 +1,5 @@
-import { sizes } from "../../constants/layout";
-import { useTapStore } from "../../stores/tapStore";
+import { sizes } from "@/constants/layout";
+import { useTapStore } from "@/stores/tapStore";
 
 export const DOUBLE_TAP_MS = 300;
 

@@ -1,4 +1,4 @@
-import { type Toast, useToastStore } from "../../stores/toastStore";
+import { type Toast, useToastStore } from "@/stores/toastStore";
 
 export function toast(message: string, options?: Omit<Toast, "message">) {
     useToastStore.setState({ toast: { message, ...options } });

@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
-import type { Context } from "../../actions/context";
-import { messageFor } from "../../domain/errors/Refusal";
-import type { Services } from "../../services/services";
+import type { Context } from "@/actions/context";
+import { messageFor } from "@/domain/errors/Refusal";
+import type { Services } from "@/services/services";
 import { useActionContext } from "./contexts";
 import { toast } from "./toast";
 

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from "react";
-import type { Context } from "../../actions/context";
-import { type Progress, progressTo } from "../../domain/work/progress";
-import type { Services } from "../../services/services";
+import type { Context } from "@/actions/context";
+import { type Progress, progressTo } from "@/domain/work/progress";
+import type { Services } from "@/services/services";
 import { useAction } from "./useAction";
 
 type Options = { failure: string; onCancelled?: () => void };

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { MS_PER_MINUTE } from "../../domain/dates/localDate";
+import { MS_PER_MINUTE } from "@/domain/dates/localDate";
 import { useServices } from "./contexts";
 import { useOnAppState } from "./useForeground";
 

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { Routes } from "../../navigation/routes";
+import type { Routes } from "@/navigation/routes";
 
 /** Puts another screen in this one's place. If Back has already closed this one, the screen below stays. */
 export function useOpenInPlace() {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useToastStore } from "../../stores/toastStore";
+import { useToastStore } from "@/stores/toastStore";
 
 export const useIsToastRaised = () => useToastStore(state => state.isRaised);
 

@@ -2,7 +2,7 @@ import { type ComponentRef, createContext, useCallback, useRef } from "react";
 import type { ScrollViewProps, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
-import { spacing } from "../../constants/layout";
+import { spacing } from "@/constants/layout";
 
 type Reveal = (part: ComponentRef<typeof View>) => void;
 

@@ -1,4 +1,4 @@
-import { type TextVariant, typography } from "../../constants/typography";
+import { type TextVariant, typography } from "@/constants/typography";
 import { useTextScale } from "./contexts";
 
 /** As in the system's own text, no size gains more points than body text does. */

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { formatTime } from "../../domain/dates/format";
-import type { ClockTime } from "../../domain/dates/localDate";
+import { formatTime } from "@/domain/dates/format";
+import type { ClockTime } from "@/domain/dates/localDate";
 import { useServices } from "./contexts";
 
 /** Writes a time as the phone does: "21:04" or "9:04 pm". */

@@ -1,16 +1,16 @@
 import { useEffect, useState } from "react";
-import { saveNight } from "../../actions/cbt/saveNight";
-import { RECENT_DAYS } from "../../domain/cbt/sleep/diary";
-import type { DiaryNight } from "../../domain/cbt/sleep/night";
+import { saveNight } from "@/actions/cbt/saveNight";
+import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
+import type { DiaryNight } from "@/domain/cbt/sleep/night";
 import {
     addDays,
     daysBetween,
     type LocalDate,
-} from "../../domain/dates/localDate";
-import { clamp } from "../../domain/statistics/clamp";
-import { useToday } from "../app/contexts";
-import { toast } from "../app/toast";
-import { useLeaveGuard } from "../app/useLeaveGuard";
+} from "@/domain/dates/localDate";
+import { clamp } from "@/domain/statistics/clamp";
+import { useToday } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
 import { useAutosaved } from "./useAutosaved";
 
 /** One night of the diary at a time. Changes outlive the page, saved or not. */

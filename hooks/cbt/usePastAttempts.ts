@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { readPastAttempt } from "../../actions/cbt/readPastAttempt";
-import { cbtProgress } from "../../database/schema/records";
-import type { SessionKey } from "../../domain/cbt/content/programme";
-import { useRecords } from "../records/useRecords";
+import { readPastAttempt } from "@/actions/cbt/readPastAttempt";
+import { cbtProgress } from "@/database/schema/records";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** A session's attempts, one at a time, starting with the newest. */
 export function usePastAttempts(key: SessionKey) {

@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { readPractice } from "../../actions/cbt/readThisWeek";
+import { readPractice } from "@/actions/cbt/readThisWeek";
 import {
     countFinishes,
     listSessionTallies,
-} from "../../database/repositories/sessionTallies";
-import { cbtProgress } from "../../database/schema/records";
-import type { Programme } from "../../domain/cbt/content/programme";
-import { progressOf } from "../../domain/cbt/progress";
-import { useAccess } from "../pro/useAccess";
-import { useRecords } from "../records/useRecords";
+} from "@/database/repositories/sessionTallies";
+import { cbtProgress } from "@/database/schema/records";
+import type { Programme } from "@/domain/cbt/content/programme";
+import { progressOf } from "@/domain/cbt/progress";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** Its data tells how far the user has come in any programme. */
 export function useProgress() {

@@ -1,18 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
 import { useId, useState } from "react";
-import { type OpenedSession, openSession } from "../../actions/cbt/openSession";
-import { type AttemptDraft, saveAttempt } from "../../actions/cbt/saveAttempt";
-import { hasOverlongAnswer } from "../../domain/cbt/answerLimit";
-import { typedText } from "../../domain/cbt/answers";
-import type { SessionKey } from "../../domain/cbt/content/programme";
-import type { Question } from "../../domain/cbt/content/question";
-import { placeAt } from "../../domain/cbt/flow";
-import { useActionContext } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useGoBack } from "../app/useGoBack";
-import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useCrisisCheck } from "../crisis/useCrisisCheck";
-import { useRiskOf } from "../crisis/useRiskOf";
+import { type OpenedSession, openSession } from "@/actions/cbt/openSession";
+import { type AttemptDraft, saveAttempt } from "@/actions/cbt/saveAttempt";
+import { hasOverlongAnswer } from "@/domain/cbt/answerLimit";
+import { typedText } from "@/domain/cbt/answers";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import type { Question } from "@/domain/cbt/content/question";
+import { placeAt } from "@/domain/cbt/flow";
+import { useActionContext } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
+import { useRiskOf } from "@/hooks/crisis/useRiskOf";
 import { useAutosaved } from "./useAutosaved";
 
 /** The session as the screen found it, read once. */

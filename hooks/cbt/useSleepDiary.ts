@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { readSleepWindow } from "../../actions/cbt/readThisWeek";
-import { listNights } from "../../database/repositories/cbtProgress";
-import { cbtProgress } from "../../database/schema/records";
-import { RECENT_DAYS } from "../../domain/cbt/sleep/diary";
-import { lastDays } from "../../domain/dates/localDate";
-import { useToday } from "../app/contexts";
-import { useRecords } from "../records/useRecords";
+import { readSleepWindow } from "@/actions/cbt/readThisWeek";
+import { listNights } from "@/database/repositories/cbtProgress";
+import { cbtProgress } from "@/database/schema/records";
+import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
+import { lastDays } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** The nights of the last so many days, oldest first. */
 export function useSleepDiary(days = RECENT_DAYS) {

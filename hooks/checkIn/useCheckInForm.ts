@@ -2,8 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useForm } from "react-hook-form";
-import { saveCheckIn } from "../../actions/checkIn/saveCheckIn";
-import { checkInDraft } from "../../database/repositories/checkInDrafts";
+import { saveCheckIn } from "@/actions/checkIn/saveCheckIn";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
     type CheckInDraft,
     type CheckInForm,
@@ -11,17 +11,17 @@ import {
     hasUnsavedWork,
     momentOf,
     noteLimitFor,
-} from "../../domain/checkIn/checkInForm";
-import { type LocalDate, toLocalDate } from "../../domain/dates/localDate";
-import type { MoodEntry } from "../../domain/entities/moodEntry";
-import { useServices } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useOnAppState } from "../app/useForeground";
-import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useOpenInPlace } from "../app/useOpenInPlace";
-import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
-import { useCelebration } from "../home/useCelebration";
-import { useKeepDraft } from "../records/useDraft";
+} from "@/domain/checkIn/checkInForm";
+import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useOnAppState } from "@/hooks/app/useForeground";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
+import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
+import { useCelebration } from "@/hooks/home/useCelebration";
+import { useKeepDraft } from "@/hooks/records/useDraft";
 
 export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;

@@ -1,6 +1,6 @@
-import { checkInDraft } from "../../database/repositories/checkInDrafts";
-import { findCheckIn } from "../../database/repositories/moodEntries";
-import { useReadOnce } from "../records/useRecords";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
+import { findCheckIn } from "@/database/repositories/moodEntries";
+import { useReadOnce } from "@/hooks/records/useRecords";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
 /** How the form starts: as it was saved, or with the changes that were not. */

@@ -1,7 +1,7 @@
-import { tagLabel } from "../../domain/entities/activityTag";
-import type { MoodEntry } from "../../domain/entities/moodEntry";
-import { useTimeFormat } from "../app/useTimeFormat";
-import { useTags } from "../records/useTags";
+import { tagLabel } from "@/domain/entities/activityTag";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
+import { useTags } from "@/hooks/records/useTags";
 
 /** A check-in's time and tags in words. Each is empty where it has none. */
 export function useCheckInWords({ localTime, tagIds }: MoodEntry) {

@@ -1,8 +1,8 @@
-import { listCheckInDrafts } from "../../database/repositories/checkInDrafts";
-import { blankCheckIn } from "../../domain/checkIn/checkInForm";
-import type { Routes } from "../../navigation/routes";
-import { useServices } from "../app/contexts";
-import { useReadOnce } from "../records/useRecords";
+import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
+import { blankCheckIn } from "@/domain/checkIn/checkInForm";
+import { useServices } from "@/hooks/app/contexts";
+import { useReadOnce } from "@/hooks/records/useRecords";
+import type { Routes } from "@/navigation/routes";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
 /** How the form starts. A draft is resumed whole, or only offered if another day or face was chosen. */

@@ -1,8 +1,8 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { listRecentTagIds } from "../../database/repositories/moodEntries";
-import { activityTags, moodEntries } from "../../database/schema/records";
-import { mostUsedFirst } from "../../domain/checkIn/tagChoice";
-import { useRecords } from "../records/useRecords";
+import { listTags } from "@/database/repositories/activityTags";
+import { listRecentTagIds } from "@/database/repositories/moodEntries";
+import { activityTags, moodEntries } from "@/database/schema/records";
+import { mostUsedFirst } from "@/domain/checkIn/tagChoice";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** Habits change, so only this many of the latest check-ins count. */
 const RECENT_CHECK_INS = 200;

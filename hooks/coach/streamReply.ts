@@ -1,8 +1,8 @@
-import { fetchReply, type ReplyContext } from "../../actions/coach/fetchReply";
-import type { Message } from "../../domain/entities/message";
-import { messageFor } from "../../domain/errors/Refusal";
-import { failedWith } from "../../domain/relay/RelayError";
-import { setAttempt, setStreamed } from "../../stores/replyStore";
+import { fetchReply, type ReplyContext } from "@/actions/coach/fetchReply";
+import type { Message } from "@/domain/entities/message";
+import { messageFor } from "@/domain/errors/Refusal";
+import { failedWith } from "@/domain/relay/RelayError";
+import { setAttempt, setStreamed } from "@/stores/replyStore";
 
 /**
  * Fetches a reply into the store, where it outlives the chat screen. A failure

@@ -2,11 +2,11 @@ import { useState } from "react";
 import {
     giveAiConsent,
     withdrawAiConsent,
-} from "../../actions/coach/aiConsent";
-import { aiConsent } from "../../database/repositories/aiConsent";
-import { toast } from "../app/toast";
-import { useAction } from "../app/useAction";
-import { useStateValue } from "../records/useStateValue";
+} from "@/actions/coach/aiConsent";
+import { aiConsent } from "@/database/repositories/aiConsent";
+import { toast } from "@/hooks/app/toast";
+import { useAction } from "@/hooks/app/useAction";
+import { useStateValue } from "@/hooks/records/useStateValue";
 
 export type ConsentRequest = {
     problem: string | null;

@@ -3,10 +3,10 @@ import {
     type AiReport,
     REPORT_REASONS,
     reportMail,
-} from "../../domain/coach/aiReport";
-import { Refusal } from "../../domain/errors/Refusal";
-import { useServices } from "../app/contexts";
-import { useAction } from "../app/useAction";
+} from "@/domain/coach/aiReport";
+import { Refusal } from "@/domain/errors/Refusal";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
 
 export function useAiReport(
     kind: AiReport["kind"],

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
-import { chatRows } from "../../domain/coach/chatRows";
-import { isFull } from "../../domain/coach/conversationRules";
-import { MESSAGE_LIMIT } from "../../domain/relay/limits";
-import { assessRisk } from "../../domain/risk/assessRisk";
-import type { ScreenProps } from "../../navigation/routes";
-import { useReplyStore } from "../../stores/replyStore";
+import { chatRows } from "@/domain/coach/chatRows";
+import { isFull } from "@/domain/coach/conversationRules";
+import { MESSAGE_LIMIT } from "@/domain/relay/limits";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import type { ScreenProps } from "@/navigation/routes";
+import { useReplyStore } from "@/stores/replyStore";
 import { useAiConsent } from "./useAiConsent";
 import { useChatRisk } from "./useChatRisk";
 import type { StoredChat } from "./useConversation";

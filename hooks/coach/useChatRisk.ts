@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import type { Message } from "../../domain/entities/message";
-import { assessRisk, type RiskAssessment } from "../../domain/risk/assessRisk";
-import { useReplyStore } from "../../stores/replyStore";
-import { useRiskOf } from "../crisis/useRiskOf";
+import type { Message } from "@/domain/entities/message";
+import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
+import { useRiskOf } from "@/hooks/crisis/useRiskOf";
+import { useReplyStore } from "@/stores/replyStore";
 
 /** The risk in the draft or in the user's latest message, by the phrases or by the model's word. */
 export function useChatRisk(

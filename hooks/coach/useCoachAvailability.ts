@@ -1,8 +1,8 @@
-import { readConversationsLeft } from "../../actions/coach/dailyLimit";
-import { quotaUsed } from "../../database/schema/internal";
-import { useToday } from "../app/contexts";
-import { useAccess } from "../pro/useAccess";
-import { useRecords } from "../records/useRecords";
+import { readConversationsLeft } from "@/actions/coach/dailyLimit";
+import { quotaUsed } from "@/database/schema/internal";
+import { useToday } from "@/hooks/app/contexts";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useRecords } from "@/hooks/records/useRecords";
 import { useIsOnline } from "./useIsOnline";
 
 export type CoachAvailability = {

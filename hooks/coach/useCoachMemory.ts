@@ -1,6 +1,6 @@
-import { findMemory } from "../../database/repositories/coachMemory";
-import { coachMemory } from "../../database/schema/records";
-import { useRecords } from "../records/useRecords";
+import { findMemory } from "@/database/repositories/coachMemory";
+import { coachMemory } from "@/database/schema/records";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export function useCoachMemory() {
     return useRecords({

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { condenseConversations } from "../../actions/coach/condenseConversations";
-import { failAbandonedMessages } from "../../database/repositories/messages";
-import { useReplyStore } from "../../stores/replyStore";
-import { useActionContext } from "../app/contexts";
-import { useNow } from "../app/useNow";
+import { condenseConversations } from "@/actions/coach/condenseConversations";
+import { failAbandonedMessages } from "@/database/repositories/messages";
+import { useActionContext } from "@/hooks/app/contexts";
+import { useNow } from "@/hooks/app/useNow";
+import { useReplyStore } from "@/stores/replyStore";
 
 /** Neither job reports a failure: each runs again later. */
 export function useCoachUpkeep() {

@@ -1,9 +1,9 @@
-import { findConversation } from "../../database/repositories/conversations";
-import { listMessages } from "../../database/repositories/messages";
-import { conversations, messages } from "../../database/schema/records";
-import type { Conversation } from "../../domain/entities/conversation";
-import type { Message } from "../../domain/entities/message";
-import { useRecords } from "../records/useRecords";
+import { findConversation } from "@/database/repositories/conversations";
+import { listMessages } from "@/database/repositories/messages";
+import { conversations, messages } from "@/database/schema/records";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { Message } from "@/domain/entities/message";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export type StoredChat = {
     id: string;

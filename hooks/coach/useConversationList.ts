@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useState } from "react";
-import { listConversations } from "../../database/repositories/conversations";
-import { conversations, messages } from "../../database/schema/records";
-import { usePagedRecords } from "../records/useRecords";
+import { listConversations } from "@/database/repositories/conversations";
+import { conversations, messages } from "@/database/schema/records";
+import { usePagedRecords } from "@/hooks/records/useRecords";
 
 export function useConversationList() {
     /** Null while the search field is closed. */

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { canReachRelay } from "../../actions/coach/canReachRelay";
-import { useServices } from "../app/contexts";
-import { useIsVisible } from "../app/useIsVisible";
+import { canReachRelay } from "@/actions/coach/canReachRelay";
+import { useServices } from "@/hooks/app/contexts";
+import { useIsVisible } from "@/hooks/app/useIsVisible";
 
 /** Android's events can stick at offline, and a failed sign-in sends none. */
 const RECHECK_MS = 4000;

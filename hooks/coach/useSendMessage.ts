@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { queueMessage, requeueMessage } from "../../actions/coach/queueMessage";
-import { failedWith } from "../../domain/relay/RelayError";
-import { assessRisk } from "../../domain/risk/assessRisk";
-import { useAction } from "../app/useAction";
+import { queueMessage, requeueMessage } from "@/actions/coach/queueMessage";
+import { failedWith } from "@/domain/relay/RelayError";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import { useAction } from "@/hooks/app/useAction";
 import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };

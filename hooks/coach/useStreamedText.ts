@@ -1,4 +1,4 @@
-import { useReplyStore } from "../../stores/replyStore";
+import { useReplyStore } from "@/stores/replyStore";
 
 /** As much of the reply to this message as has arrived. */
 export function useStreamedText(messageId: string): string {

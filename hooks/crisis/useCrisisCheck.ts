@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import { assessRisk } from "../../domain/risk/assessRisk";
+import { assessRisk } from "@/domain/risk/assessRisk";
 
 /**
  * Opens the crisis card over this screen if a text calls for it, and says

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { z } from "zod";
-import { stateValue } from "../../database/repositories/storedValue";
-import { useMomentStore } from "../../stores/momentStore";
-import { useActionContext } from "../app/contexts";
-import { useStateValue } from "../records/useStateValue";
+import { stateValue } from "@/database/repositories/storedValue";
+import { useActionContext } from "@/hooks/app/contexts";
+import { useStateValue } from "@/hooks/records/useStateValue";
+import { useMomentStore } from "@/stores/momentStore";
 
 const chosenRegion = stateValue("crisisRegion", z.string());
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { assessRisk, type RiskLevel } from "../../domain/risk/assessRisk";
-import { useServices } from "../app/contexts";
-import { toast } from "../app/toast";
-import { useGoBack } from "../app/useGoBack";
-import { useOpenInPlace } from "../app/useOpenInPlace";
+import { assessRisk, type RiskLevel } from "@/domain/risk/assessRisk";
+import { useServices } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
 
 /**
  * Closes a form whose text has been saved. In a crisis the crisis card takes

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { assessRisk, type RiskAssessment } from "../../domain/risk/assessRisk";
+import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
 
 const TYPING_PAUSE_MS = 900;
 

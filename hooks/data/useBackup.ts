@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { adoptRecoveryCode } from "../../actions/backup/adoptRecoveryCode";
-import { obtainRecoveryCode } from "../../actions/backup/obtainRecoveryCode";
-import { shareBackup } from "../../actions/backup/shareBackup";
-import { lastBackupDay } from "../../database/repositories/backupState";
-import type { LocalDate } from "../../domain/dates/localDate";
-import { useAction } from "../app/useAction";
-import { useConfirmOwner } from "../lock/useOwnerPrompt";
+import { adoptRecoveryCode } from "@/actions/backup/adoptRecoveryCode";
+import { obtainRecoveryCode } from "@/actions/backup/obtainRecoveryCode";
+import { shareBackup } from "@/actions/backup/shareBackup";
+import { lastBackupDay } from "@/database/repositories/backupState";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { useAction } from "@/hooks/app/useAction";
+import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
 import { useFileJob } from "./useFileJob";
 
 /** A first backup goes through `store` and `check`. Later, `show` is a reminder. */

@@ -1,11 +1,11 @@
-import { isBackupOfferDue } from "../../actions/backup/isBackupOfferDue";
-import { backupOfferAnswered } from "../../database/repositories/backupState";
-import { appState } from "../../database/schema/internal";
-import { moodEntries } from "../../database/schema/records";
-import { useToday } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useIsHardMoment } from "../home/useIsHardMoment";
-import { useRecords } from "../records/useRecords";
+import { isBackupOfferDue } from "@/actions/backup/isBackupOfferDue";
+import { backupOfferAnswered } from "@/database/repositories/backupState";
+import { appState } from "@/database/schema/internal";
+import { moodEntries } from "@/database/schema/records";
+import { useToday } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export function useBackupOffer() {
     const today = useToday();

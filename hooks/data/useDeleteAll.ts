@@ -1,7 +1,7 @@
-import { deleteOutsideDatabase } from "../../actions/deleteAll/deleteOutsideDatabase";
-import { useStartOver } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useConfirmOwner } from "../lock/useOwnerPrompt";
+import { deleteOutsideDatabase } from "@/actions/deleteAll/deleteOutsideDatabase";
+import { useStartOver } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
 
 export function useDeleteAll() {
     const confirmOwner = useConfirmOwner();

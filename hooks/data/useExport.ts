@@ -1,13 +1,13 @@
 import { useState } from "react";
-import { countExport } from "../../actions/export/countExport";
-import { shareExport } from "../../actions/export/shareExport";
-import { ENTITY_TABLES } from "../../database/schema/entityTables";
-import { lastDays } from "../../domain/dates/localDate";
-import { EVERYTHING, type ExportScope } from "../../domain/export/scope";
-import type { ExportFormat } from "../../domain/export/writer";
-import { useServices, useToday } from "../app/contexts";
-import { useConfirmOwner } from "../lock/useOwnerPrompt";
-import { useRecords } from "../records/useRecords";
+import { countExport } from "@/actions/export/countExport";
+import { shareExport } from "@/actions/export/shareExport";
+import { ENTITY_TABLES } from "@/database/schema/entityTables";
+import { lastDays } from "@/domain/dates/localDate";
+import { EVERYTHING, type ExportScope } from "@/domain/export/scope";
+import type { ExportFormat } from "@/domain/export/writer";
+import { useServices, useToday } from "@/hooks/app/contexts";
+import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
+import { useRecords } from "@/hooks/records/useRecords";
 import { useFileJob } from "./useFileJob";
 
 export const RECENT_DAYS = 90;

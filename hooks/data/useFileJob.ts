@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useIsConcealed } from "../app/contexts";
-import { toast } from "../app/toast";
-import { useLongAction } from "../app/useLongAction";
+import { useIsConcealed } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
+import { useLongAction } from "@/hooks/app/useLongAction";
 
 export type FileJob = ReturnType<typeof useFileJob>;
 

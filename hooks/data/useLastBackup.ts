@@ -1,7 +1,7 @@
-import { lastBackupDay } from "../../database/repositories/backupState";
-import { describeLastBackup } from "../../domain/export/lastBackup";
-import { useToday } from "../app/contexts";
-import { useStateValue } from "../records/useStateValue";
+import { lastBackupDay } from "@/database/repositories/backupState";
+import { describeLastBackup } from "@/domain/export/lastBackup";
+import { useToday } from "@/hooks/app/contexts";
+import { useStateValue } from "@/hooks/records/useStateValue";
 
 /** When the last backup was made, in words. */
 export function useLastBackup(): string {

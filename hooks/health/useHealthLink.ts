@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { linkHealth, unlinkHealth } from "../../actions/health/healthLink";
-import type { HealthObstacle } from "../../services/health/health";
-import { toast } from "../app/toast";
-import { useAction } from "../app/useAction";
-import { useAccess } from "../pro/useAccess";
-import { useSettings } from "../records/useSettings";
+import { linkHealth, unlinkHealth } from "@/actions/health/healthLink";
+import { toast } from "@/hooks/app/toast";
+import { useAction } from "@/hooks/app/useAction";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useSettings } from "@/hooks/records/useSettings";
+import type { HealthObstacle } from "@/services/health/health";
 import { useStoredHealth } from "./useStoredHealth";
 
 export function useHealthLink() {

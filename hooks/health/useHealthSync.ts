@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { syncHealth } from "../../actions/health/healthLink";
-import { useActionContext, useToday } from "../app/contexts";
-import { useAccess } from "../pro/useAccess";
-import { useSettings } from "../records/useSettings";
+import { syncHealth } from "@/actions/health/healthLink";
+import { useActionContext, useToday } from "@/hooks/app/contexts";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useSettings } from "@/hooks/records/useSettings";
 
 /** Reads from the health store when the link becomes active, and as each day turns. */
 export function useHealthSync() {

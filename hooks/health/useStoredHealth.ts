@@ -1,11 +1,11 @@
 import {
     countHealthDays,
     listHealthDays,
-} from "../../database/repositories/healthDaily";
-import { healthDaily } from "../../database/schema/records";
-import { lastDays } from "../../domain/dates/localDate";
-import { useToday } from "../app/contexts";
-import { useRecords } from "../records/useRecords";
+} from "@/database/repositories/healthDaily";
+import { healthDaily } from "@/database/schema/records";
+import { lastDays } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** How much has been read, and the last week of it. */
 export function useStoredHealth() {

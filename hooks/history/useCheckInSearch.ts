@@ -2,9 +2,9 @@ import { useDeferredValue, useState } from "react";
 import {
     type CheckInFilter,
     searchCheckIns,
-} from "../../database/repositories/moodEntries";
-import { moodEntries } from "../../database/schema/records";
-import { usePagedRecords } from "../records/useRecords";
+} from "@/database/repositories/moodEntries";
+import { moodEntries } from "@/database/schema/records";
+import { usePagedRecords } from "@/hooks/records/useRecords";
 
 const EVERYTHING: CheckInFilter = { words: "", moods: [], tagIds: [] };
 

@@ -1,16 +1,16 @@
 import { useState } from "react";
-import { readCheckInSpan } from "../../database/repositories/moodEntries";
-import { moodEntries } from "../../database/schema/records";
-import type { LocalDate } from "../../domain/dates/localDate";
+import { readCheckInSpan } from "@/database/repositories/moodEntries";
+import { moodEntries } from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
 import {
     type Period,
     periodTitle,
     rangeOf,
     stepBy,
-} from "../../domain/history/period";
-import { useServices, useToday } from "../app/contexts";
-import { useDayMoods } from "../records/useCheckIns";
-import { useRecords } from "../records/useRecords";
+} from "@/domain/history/period";
+import { useServices, useToday } from "@/hooks/app/contexts";
+import { useDayMoods } from "@/hooks/records/useCheckIns";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** The chosen day, and the week, month or year around it. */
 export function useHistory(initial?: LocalDate) {

@@ -1,7 +1,7 @@
-import { celebrateAfterCheckIn } from "../../actions/streak/celebrateAfterCheckIn";
-import type { Mood } from "../../domain/entities/moodEntry";
-import { useMomentStore } from "../../stores/momentStore";
-import { useActionContext } from "../app/contexts";
+import { celebrateAfterCheckIn } from "@/actions/streak/celebrateAfterCheckIn";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { useActionContext } from "@/hooks/app/contexts";
+import { useMomentStore } from "@/stores/momentStore";
 
 export function useCelebration() {
     const context = useActionContext();

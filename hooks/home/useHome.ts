@@ -2,13 +2,13 @@ import {
     listCheckInDates,
     listCheckIns,
     listDayMoods,
-} from "../../database/repositories/moodEntries";
-import { moodEntries } from "../../database/schema/records";
-import { lastDays } from "../../domain/dates/localDate";
-import { streakOn } from "../../domain/streak/streak";
-import { useToday } from "../app/contexts";
-import { useRecords } from "../records/useRecords";
-import { useNewReport } from "../reports/useNewReport";
+} from "@/database/repositories/moodEntries";
+import { moodEntries } from "@/database/schema/records";
+import { lastDays } from "@/domain/dates/localDate";
+import { streakOn } from "@/domain/streak/streak";
+import { useToday } from "@/hooks/app/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
+import { useNewReport } from "@/hooks/reports/useNewReport";
 import { useIsHardMoment } from "./useIsHardMoment";
 
 /** One read, so that its parts never disagree. */

@@ -1,10 +1,10 @@
-import { findLatestCheckIn } from "../../database/repositories/moodEntries";
-import { moodEntries } from "../../database/schema/records";
-import { isHardMoment } from "../../domain/mood/hardMoment";
-import { useMomentStore } from "../../stores/momentStore";
-import { useToday } from "../app/contexts";
-import { useNow } from "../app/useNow";
-import { useRecords } from "../records/useRecords";
+import { findLatestCheckIn } from "@/database/repositories/moodEntries";
+import { moodEntries } from "@/database/schema/records";
+import { isHardMoment } from "@/domain/mood/hardMoment";
+import { useToday } from "@/hooks/app/contexts";
+import { useNow } from "@/hooks/app/useNow";
+import { useRecords } from "@/hooks/records/useRecords";
+import { useMomentStore } from "@/stores/momentStore";
 
 /** While true, nothing is celebrated or promoted. True until that is known. */
 export function useIsHardMoment(): boolean {

@@ -5,14 +5,14 @@ import {
     type LockedBackup,
     openImport,
     unlockImport,
-} from "../../actions/import/openImport";
+} from "@/actions/import/openImport";
 import {
     type ImportPreview,
     previewImport,
-} from "../../actions/import/previewImport";
-import { type ImportReceipt, runImport } from "../../actions/import/runImport";
-import { undoImport } from "../../actions/import/undoImport";
-import type { Mood } from "../../domain/entities/moodEntry";
+} from "@/actions/import/previewImport";
+import { type ImportReceipt, runImport } from "@/actions/import/runImport";
+import { undoImport } from "@/actions/import/undoImport";
+import type { Mood } from "@/domain/entities/moodEntry";
 import {
     type DateOrder,
     type DateQuestion,
@@ -20,10 +20,10 @@ import {
     type MoodQuestion,
     moodQuestionsOf,
     NO_ANSWERS,
-} from "../../domain/import/diary";
-import type { Skipped } from "../../domain/import/skipped";
-import { type Progress, stageOf } from "../../domain/work/progress";
-import { toast } from "../app/toast";
+} from "@/domain/import/diary";
+import type { Skipped } from "@/domain/import/skipped";
+import { type Progress, stageOf } from "@/domain/work/progress";
+import { toast } from "@/hooks/app/toast";
 import { useImportWork, type WorkContext } from "./useImportWork";
 
 type Question =

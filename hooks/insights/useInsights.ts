@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { BASIC_PERIOD, type PeriodLength } from "../../domain/insights/period";
-import { useWidth } from "../app/useWidth";
-import { useAccess } from "../pro/useAccess";
-import { useProGate } from "../pro/useProGate";
+import { BASIC_PERIOD, type PeriodLength } from "@/domain/insights/period";
+import { useWidth } from "@/hooks/app/useWidth";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useProGate } from "@/hooks/pro/useProGate";
 import { useHasBeenDrawn } from "./useHasBeenDrawn";
 import { usePatterns } from "./usePatterns";
 import { usePeriod } from "./usePeriod";

@@ -1,12 +1,12 @@
-import { lookForPatterns } from "../../actions/insights/lookForPatterns";
+import { lookForPatterns } from "@/actions/insights/lookForPatterns";
 import {
     activityTags,
     healthDaily,
     moodEntries,
-} from "../../database/schema/records";
-import { useServices } from "../app/contexts";
-import { useIsVisible } from "../app/useIsVisible";
-import { useRecords } from "../records/useRecords";
+} from "@/database/schema/records";
+import { useServices } from "@/hooks/app/contexts";
+import { useIsVisible } from "@/hooks/app/useIsVisible";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /**
  * The whole journal's patterns. They are worked out only for a screen that is

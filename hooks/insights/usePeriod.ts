@@ -1,9 +1,9 @@
-import { readPeriod } from "../../actions/insights/readPeriod";
-import { activityTags, moodEntries } from "../../database/schema/records";
-import type { PeriodLength } from "../../domain/insights/period";
-import { useToday } from "../app/contexts";
-import { useIsVisible } from "../app/useIsVisible";
-import { useRecords } from "../records/useRecords";
+import { readPeriod } from "@/actions/insights/readPeriod";
+import { activityTags, moodEntries } from "@/database/schema/records";
+import type { PeriodLength } from "@/domain/insights/period";
+import { useToday } from "@/hooks/app/contexts";
+import { useIsVisible } from "@/hooks/app/useIsVisible";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export function usePeriod(length: PeriodLength | undefined) {
     const today = useToday();

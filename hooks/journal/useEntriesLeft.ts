@@ -1,10 +1,10 @@
-import { readQuotaUsed } from "../../database/repositories/quota";
-import { quotaUsed } from "../../database/schema/internal";
-import { weekOf } from "../../domain/dates/localDate";
-import { entriesLeftAfter } from "../../domain/journal/journalQuota";
-import { useToday } from "../app/contexts";
-import { useAccess } from "../pro/useAccess";
-import { useRecords } from "../records/useRecords";
+import { readQuotaUsed } from "@/database/repositories/quota";
+import { quotaUsed } from "@/database/schema/internal";
+import { weekOf } from "@/domain/dates/localDate";
+import { entriesLeftAfter } from "@/domain/journal/journalQuota";
+import { useToday } from "@/hooks/app/contexts";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** This week's free entries. Null where there is no limit, and until they are counted. */
 export function useEntriesLeft(): number | null {

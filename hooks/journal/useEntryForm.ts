@@ -3,22 +3,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
-import type { Context } from "../../actions/context";
-import { saveJournalEntry } from "../../actions/journal/saveJournalEntry";
-import type { JournalEntry } from "../../domain/entities/journalEntry";
-import { entryText } from "../../domain/journal/entryText";
+import type { Context } from "@/actions/context";
+import { saveJournalEntry } from "@/actions/journal/saveJournalEntry";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { entryText } from "@/domain/journal/entryText";
 import {
     formOfEntry,
     type JournalForm,
     journalFormSchema,
     type Unsaved,
     unsavedIn,
-} from "../../domain/journal/journalForm";
-import { useAction } from "../app/useAction";
-import { useGoBack } from "../app/useGoBack";
-import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useCrisisCheck } from "../crisis/useCrisisCheck";
-import { useLeaveAfterSaving } from "../crisis/useLeaveAfterSaving";
+} from "@/domain/journal/journalForm";
+import { useAction } from "@/hooks/app/useAction";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
+import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
 import { useEntriesLeft } from "./useEntriesLeft";
 
 export type EntryFormOptions = {

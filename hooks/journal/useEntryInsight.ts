@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { fetchJournalInsight } from "../../actions/journal/fetchJournalInsight";
-import type { JournalEntry } from "../../domain/entities/journalEntry";
-import { entryText } from "../../domain/journal/entryText";
-import { assessRisk } from "../../domain/risk/assessRisk";
-import { useAction } from "../app/useAction";
-import { useAnnounce } from "../app/useAnnounce";
-import { useAiConsent } from "../coach/useAiConsent";
-import { useCrisisCheck } from "../crisis/useCrisisCheck";
+import { fetchJournalInsight } from "@/actions/journal/fetchJournalInsight";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { entryText } from "@/domain/journal/entryText";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import { useAction } from "@/hooks/app/useAction";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useAiConsent } from "@/hooks/coach/useAiConsent";
+import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
 
 export function useEntryInsight() {
     const navigation = useNavigation();

@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import { listJournalDrafts } from "../../database/repositories/journalDrafts";
+import { listJournalDrafts } from "@/database/repositories/journalDrafts";
 import {
     findJournalEntry,
     type JournalFilter,
     listJournalEntries,
-} from "../../database/repositories/journalEntries";
-import { drafts } from "../../database/schema/internal";
-import { journalEntries } from "../../database/schema/records";
-import { usePagedRecords, useRecords } from "../records/useRecords";
+} from "@/database/repositories/journalEntries";
+import { drafts } from "@/database/schema/internal";
+import { journalEntries } from "@/database/schema/records";
+import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
 export function useJournalEntries(filter: JournalFilter) {
     return usePagedRecords({

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { JournalType } from "../../domain/entities/journalEntry";
+import type { JournalType } from "@/domain/entities/journalEntry";
 import { useEntriesLeft } from "./useEntriesLeft";
 import { useJournalDrafts, useJournalEntries } from "./useJournal";
 

@@ -1,9 +1,9 @@
-import { updateSettings } from "../../database/repositories/settings";
-import { Refusal } from "../../domain/errors/Refusal";
-import { useServices } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { usePhoneFact } from "../app/usePhoneFact";
-import { useSettings } from "../records/useSettings";
+import { updateSettings } from "@/database/repositories/settings";
+import { Refusal } from "@/domain/errors/Refusal";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { usePhoneFact } from "@/hooks/app/usePhoneFact";
+import { useSettings } from "@/hooks/records/useSettings";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 
 export const NOT_ENROLLED =

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
-import { mustRelock } from "../../domain/lock/relock";
-import { useLockStore } from "../../stores/lockStore";
-import { useServices } from "../app/contexts";
-import { useIsForeground, useOnAppState } from "../app/useForeground";
-import { useSettings } from "../records/useSettings";
+import { mustRelock } from "@/domain/lock/relock";
+import { useServices } from "@/hooks/app/contexts";
+import { useIsForeground, useOnAppState } from "@/hooks/app/useForeground";
+import { useSettings } from "@/hooks/records/useSettings";
+import { useLockStore } from "@/stores/lockStore";
 
 /** Watches the app come and go, and says what may be shown. */
 export function useLockState() {

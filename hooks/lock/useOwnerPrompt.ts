@@ -1,10 +1,10 @@
 import { useCallback } from "react";
-import { updateSettings } from "../../database/repositories/settings";
-import type { Verdict } from "../../services/biometrics/biometrics";
-import { useLockStore } from "../../stores/lockStore";
-import { useActionContext } from "../app/contexts";
-import { toast } from "../app/toast";
-import { useSettings } from "../records/useSettings";
+import { updateSettings } from "@/database/repositories/settings";
+import { useActionContext } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
+import { useSettings } from "@/hooks/records/useSettings";
+import type { Verdict } from "@/services/biometrics/biometrics";
+import { useLockStore } from "@/stores/lockStore";
 
 const letsIn = (verdict: Verdict) =>
     verdict === "passed" || verdict === "unprotected";

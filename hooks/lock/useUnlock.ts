@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
-import { AUTOMATIC_PROMPTS } from "../../domain/lock/relock";
-import { useLockStore } from "../../stores/lockStore";
-import { useIsForeground } from "../app/useForeground";
+import { AUTOMATIC_PROMPTS } from "@/domain/lock/relock";
+import { useIsForeground } from "@/hooks/app/useForeground";
+import { useLockStore } from "@/stores/lockStore";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 
 /** Prompts by itself until it is cancelled or has failed three times. */

@@ -4,10 +4,10 @@ import {
     useSuspenseQuery,
 } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { type AccessContext, readAccess } from "../../actions/pro/readAccess";
-import { settings } from "../../database/schema/records";
-import type { Access } from "../../domain/entitlement/access";
-import { useServices } from "../app/contexts";
+import { type AccessContext, readAccess } from "@/actions/pro/readAccess";
+import { settings } from "@/database/schema/records";
+import type { Access } from "@/domain/entitlement/access";
+import { useServices } from "@/hooks/app/contexts";
 
 const queryKey = ["access"];
 

@@ -2,11 +2,11 @@ import { useEffect } from "react";
 import {
     checkEntitlement,
     syncSubscription,
-} from "../../actions/pro/subscription";
-import { awaitsStore } from "../../domain/entitlement/access";
-import { useActionContext } from "../app/contexts";
-import { useIsForeground, useOnAppState } from "../app/useForeground";
-import { useNow } from "../app/useNow";
+} from "@/actions/pro/subscription";
+import { awaitsStore } from "@/domain/entitlement/access";
+import { useActionContext } from "@/hooks/app/contexts";
+import { useIsForeground, useOnAppState } from "@/hooks/app/useForeground";
+import { useNow } from "@/hooks/app/useNow";
 import { useAccess, useRenewAccess } from "./useAccess";
 
 /** Keeps access in step with the store and the clock. */

@@ -1,6 +1,6 @@
-import { restorePurchases } from "../../actions/pro/purchase";
-import { toast } from "../app/toast";
-import { useAction } from "../app/useAction";
+import { restorePurchases } from "@/actions/pro/purchase";
+import { toast } from "@/hooks/app/toast";
+import { useAction } from "@/hooks/app/useAction";
 import { useRenewAccess } from "./useAccess";
 
 export function useRestore() {

@@ -3,14 +3,14 @@ import Constants from "expo-constants";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard, Platform } from "react-native";
-import { writeToSupport } from "../../actions/pro/writeToSupport";
+import { writeToSupport } from "@/actions/pro/writeToSupport";
 import {
     type SupportRequest,
     supportRequestSchema,
-} from "../../domain/support/supportRequest";
-import { useAction } from "../app/useAction";
-import { useGoBack } from "../app/useGoBack";
-import { useLeaveGuard } from "../app/useLeaveGuard";
+} from "@/domain/support/supportRequest";
+import { useAction } from "@/hooks/app/useAction";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
 
 const VERSIONS = `Moonpond ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`;
 

@@ -1,6 +1,6 @@
 import { type Query, QueryClient } from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
-import type { Database } from "../../database/database";
+import type { Database } from "@/database/database";
 
 declare module "@tanstack/react-query" {
     interface Register {

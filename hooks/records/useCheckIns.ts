@@ -1,9 +1,9 @@
 import {
     listCheckIns,
     listDayMoods,
-} from "../../database/repositories/moodEntries";
-import { moodEntries } from "../../database/schema/records";
-import type { DateRange, LocalDate } from "../../domain/dates/localDate";
+} from "@/database/repositories/moodEntries";
+import { moodEntries } from "@/database/schema/records";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import { useRecords } from "./useRecords";
 
 /** One day's check-ins, newest first. */

@@ -7,10 +7,10 @@ import {
 } from "@tanstack/react-query";
 import type { Table } from "drizzle-orm";
 import { useId } from "react";
-import type { Database } from "../../database/database";
-import type { Page } from "../../database/page";
-import { together } from "../../domain/work/together";
-import { useDatabase } from "../app/contexts";
+import type { Database } from "@/database/database";
+import type { Page } from "@/database/page";
+import { together } from "@/domain/work/together";
+import { useDatabase } from "@/hooks/app/contexts";
 
 type Options = {
     key: QueryKey;

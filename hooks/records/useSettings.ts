@@ -1,9 +1,9 @@
 import { queryOptions, useSuspenseQuery } from "@tanstack/react-query";
-import type { Database } from "../../database/database";
-import { readSettings } from "../../database/repositories/settings";
-import { settings } from "../../database/schema/records";
-import type { Settings } from "../../domain/entities/settings";
-import { useDatabase } from "../app/contexts";
+import type { Database } from "@/database/database";
+import { readSettings } from "@/database/repositories/settings";
+import { settings } from "@/database/schema/records";
+import type { Settings } from "@/domain/entities/settings";
+import { useDatabase } from "@/hooks/app/contexts";
 
 export const settingsQuery = (db: Database) =>
     queryOptions({

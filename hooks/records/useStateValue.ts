@@ -1,5 +1,5 @@
-import type { StoredValue } from "../../database/repositories/storedValue";
-import { appState } from "../../database/schema/internal";
+import type { StoredValue } from "@/database/repositories/storedValue";
+import { appState } from "@/database/schema/internal";
 import { useRecords } from "./useRecords";
 
 /** Follows a `stateValue`. Its data is null while nothing is stored. */

@@ -1,5 +1,5 @@
-import { listTags } from "../../database/repositories/activityTags";
-import { activityTags } from "../../database/schema/records";
+import { listTags } from "@/database/repositories/activityTags";
+import { activityTags } from "@/database/schema/records";
 import { useRecords } from "./useRecords";
 
 /** Every tag, archived ones too. */

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { setReminder } from "../../actions/reminder/setReminder";
-import type { ClockTime } from "../../domain/dates/localDate";
-import { useServices } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { usePhoneFact } from "../app/usePhoneFact";
-import { useSettings } from "../records/useSettings";
+import { setReminder } from "@/actions/reminder/setReminder";
+import type { ClockTime } from "@/domain/dates/localDate";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { usePhoneFact } from "@/hooks/app/usePhoneFact";
+import { useSettings } from "@/hooks/records/useSettings";
 
 export const SUGGESTED_REMINDER: ClockTime = "20:00";
 

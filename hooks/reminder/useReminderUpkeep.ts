@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
-import { useServices } from "../app/contexts";
-import { useOnAppState } from "../app/useForeground";
-import { useSettings } from "../records/useSettings";
+import { useServices } from "@/hooks/app/contexts";
+import { useOnAppState } from "@/hooks/app/useForeground";
+import { useSettings } from "@/hooks/records/useSettings";
 
 /** Schedules the reminder again at each opening, so that it follows a change of time zone. */
 export function useReminderUpkeep() {

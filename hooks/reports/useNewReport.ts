@@ -1,10 +1,10 @@
-import { findNewReport, markReportSeen } from "../../actions/reports/newReport";
-import { appState } from "../../database/schema/internal";
-import { weeklyReports } from "../../database/schema/records";
-import { useAction } from "../app/useAction";
-import { useIsHardMoment } from "../home/useIsHardMoment";
-import { useAccess } from "../pro/useAccess";
-import { useRecords } from "../records/useRecords";
+import { findNewReport, markReportSeen } from "@/actions/reports/newReport";
+import { appState } from "@/database/schema/internal";
+import { weeklyReports } from "@/database/schema/records";
+import { useAction } from "@/hooks/app/useAction";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** The report that Home should announce now, if there is one. */
 export function useNewReport() {

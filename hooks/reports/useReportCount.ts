@@ -1,6 +1,6 @@
-import { countReports } from "../../database/repositories/weeklyReports";
-import { weeklyReports } from "../../database/schema/records";
-import { useRecords } from "../records/useRecords";
+import { countReports } from "@/database/repositories/weeklyReports";
+import { weeklyReports } from "@/database/schema/records";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export function useReportCount() {
     return useRecords({

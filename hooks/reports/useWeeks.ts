@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { listWeeks } from "../../actions/reports/listWeeks";
-import { markReportSeen } from "../../actions/reports/newReport";
-import { readWeek } from "../../actions/reports/readWeek";
-import { REPORT_SOURCES } from "../../database/repositories/weekRecords";
-import { activityTags, healthDaily } from "../../database/schema/records";
-import type { LocalDate } from "../../domain/dates/localDate";
-import { useActionContext, useServices, useToday } from "../app/contexts";
-import { usePagedRecords, useRecords } from "../records/useRecords";
+import { listWeeks } from "@/actions/reports/listWeeks";
+import { markReportSeen } from "@/actions/reports/newReport";
+import { readWeek } from "@/actions/reports/readWeek";
+import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
+import { activityTags, healthDaily } from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { useActionContext, useServices, useToday } from "@/hooks/app/contexts";
+import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
 /** Past weeks with their titles, newest first. */
 export function useWeeks() {

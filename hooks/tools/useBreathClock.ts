@@ -6,9 +6,9 @@ import {
     useSharedValue,
     withTiming,
 } from "react-native-reanimated";
-import { type Rhythm, startOfBreath } from "../../domain/tools/breathing";
-import { useOnAppState } from "../app/useForeground";
-import { useIsVisible } from "../app/useIsVisible";
+import { type Rhythm, startOfBreath } from "@/domain/tools/breathing";
+import { useOnAppState } from "@/hooks/app/useForeground";
+import { useIsVisible } from "@/hooks/app/useIsVisible";
 
 type BreathStatus = "ready" | "running" | "paused" | "over";
 

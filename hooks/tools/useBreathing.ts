@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { PHASE_CUES } from "../../data/tools/breathingWords";
+import { PHASE_CUES } from "@/data/tools/breathingWords";
 import {
     type BreathingChoice,
     lastBreathingChoice,
-} from "../../database/repositories/toolSessions";
+} from "@/database/repositories/toolSessions";
 import {
     breathAt,
     RHYTHMS,
     sessionSeconds,
-} from "../../domain/tools/breathing";
-import { useDatabase, useServices } from "../app/contexts";
-import { useAnnounce } from "../app/useAnnounce";
+} from "@/domain/tools/breathing";
+import { useDatabase, useServices } from "@/hooks/app/contexts";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 import { useBreathClock } from "./useBreathClock";
 import { useFinishTool } from "./useFinishTool";
 

@@ -1,14 +1,14 @@
-import { findLatestCheckIn } from "../../database/repositories/moodEntries";
-import { stateValue } from "../../database/repositories/storedValue";
-import { findLastToolTime } from "../../database/repositories/toolSessions";
-import { appState } from "../../database/schema/internal";
-import { moodEntries, toolSessions } from "../../database/schema/records";
-import { idField } from "../../domain/entities/fields";
-import { callsForBreathing } from "../../domain/tools/breathingOffer";
-import { useToday } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useNow } from "../app/useNow";
-import { useRecords } from "../records/useRecords";
+import { findLatestCheckIn } from "@/database/repositories/moodEntries";
+import { stateValue } from "@/database/repositories/storedValue";
+import { findLastToolTime } from "@/database/repositories/toolSessions";
+import { appState } from "@/database/schema/internal";
+import { moodEntries, toolSessions } from "@/database/schema/records";
+import { idField } from "@/domain/entities/fields";
+import { callsForBreathing } from "@/domain/tools/breathingOffer";
+import { useToday } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useNow } from "@/hooks/app/useNow";
+import { useRecords } from "@/hooks/records/useRecords";
 
 /** The check-in after which the offer was put away. */
 const declinedAfter = stateValue("tools.offerDeclinedAfter", idField);

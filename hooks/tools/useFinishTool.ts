@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { type FinishedTool, finishTool } from "../../actions/tools/finishTool";
-import { assessRisk } from "../../domain/risk/assessRisk";
-import { useServices } from "../app/contexts";
-import { useAction } from "../app/useAction";
-import { useOpenInPlace } from "../app/useOpenInPlace";
+import { type FinishedTool, finishTool } from "@/actions/tools/finishTool";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import { useServices } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
+import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
 
 /** Logs a tool, then puts the finish screen in its place, or the crisis card if its note calls for that. */
 export function useFinishTool() {

@@ -6,9 +6,9 @@ import {
     NOTICED_LIMIT,
     type Sense,
     SENSES,
-} from "../../domain/tools/grounding";
-import { useLeaveGuard } from "../app/useLeaveGuard";
-import { useRiskOf } from "../crisis/useRiskOf";
+} from "@/domain/tools/grounding";
+import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useRiskOf } from "@/hooks/crisis/useRiskOf";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
 

@@ -1,8 +1,8 @@
 import {
     type BreathingChoice,
     lastBreathingChoice,
-} from "../../database/repositories/toolSessions";
-import { useStateValue } from "../records/useStateValue";
+} from "@/database/repositories/toolSessions";
+import { useStateValue } from "@/hooks/records/useStateValue";
 
 const FIRST_CHOICE: BreathingChoice = {
     kind: "box",

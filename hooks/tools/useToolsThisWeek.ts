@@ -1,8 +1,8 @@
-import { countToolSessions } from "../../database/repositories/toolSessions";
-import { toolSessions } from "../../database/schema/records";
-import { weekOf } from "../../domain/dates/localDate";
-import { useToday } from "../app/contexts";
-import { useRecords } from "../records/useRecords";
+import { countToolSessions } from "@/database/repositories/toolSessions";
+import { toolSessions } from "@/database/schema/records";
+import { weekOf } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
 
 export function useToolsThisWeek() {
     const week = weekOf(useToday());

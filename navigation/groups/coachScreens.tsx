@@ -1,6 +1,6 @@
-import { ChatScreen } from "../../screens/subpages/coach/ChatScreen";
-import { CrisisBeforeSendingScreen } from "../../screens/subpages/coach/CrisisBeforeSendingScreen";
-import { RISES, Stack } from "../Stack";
+import { RISES, Stack } from "@/navigation/Stack";
+import { ChatScreen } from "@/screens/subpages/coach/ChatScreen";
+import { CrisisBeforeSendingScreen } from "@/screens/subpages/coach/CrisisBeforeSendingScreen";
 
 export const coachScreens = (
     <Stack.Group>

@@ -1,9 +1,9 @@
-import { CheckInScreen } from "../../screens/subpages/home/CheckInScreen";
-import { CheckInSearchScreen } from "../../screens/subpages/home/CheckInSearchScreen";
-import { CrisisScreen } from "../../screens/subpages/home/CrisisScreen";
-import { EditCheckInScreen } from "../../screens/subpages/home/EditCheckInScreen";
-import { HistoryScreen } from "../../screens/subpages/home/HistoryScreen";
-import { RISES, Stack } from "../Stack";
+import { RISES, Stack } from "@/navigation/Stack";
+import { CheckInScreen } from "@/screens/subpages/home/CheckInScreen";
+import { CheckInSearchScreen } from "@/screens/subpages/home/CheckInSearchScreen";
+import { CrisisScreen } from "@/screens/subpages/home/CrisisScreen";
+import { EditCheckInScreen } from "@/screens/subpages/home/EditCheckInScreen";
+import { HistoryScreen } from "@/screens/subpages/home/HistoryScreen";
 
 export const homeScreens = (
     <Stack.Group>

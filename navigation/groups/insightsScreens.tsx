@@ -1,11 +1,11 @@
-import { AllPatternsScreen } from "../../screens/subpages/insights/AllPatternsScreen";
-import { EarlySignsScreen } from "../../screens/subpages/insights/EarlySignsScreen";
-import { HowPatternsWorkScreen } from "../../screens/subpages/insights/HowPatternsWorkScreen";
-import { PatternDaysScreen } from "../../screens/subpages/insights/PatternDaysScreen";
-import { PatternScreen } from "../../screens/subpages/insights/PatternScreen";
-import { WeeklyReportScreen } from "../../screens/subpages/insights/WeeklyReportScreen";
-import { WeeklyReportsScreen } from "../../screens/subpages/insights/WeeklyReportsScreen";
-import { Stack } from "../Stack";
+import { Stack } from "@/navigation/Stack";
+import { AllPatternsScreen } from "@/screens/subpages/insights/AllPatternsScreen";
+import { EarlySignsScreen } from "@/screens/subpages/insights/EarlySignsScreen";
+import { HowPatternsWorkScreen } from "@/screens/subpages/insights/HowPatternsWorkScreen";
+import { PatternDaysScreen } from "@/screens/subpages/insights/PatternDaysScreen";
+import { PatternScreen } from "@/screens/subpages/insights/PatternScreen";
+import { WeeklyReportScreen } from "@/screens/subpages/insights/WeeklyReportScreen";
+import { WeeklyReportsScreen } from "@/screens/subpages/insights/WeeklyReportsScreen";
 
 export const insightsScreens = (
     <Stack.Group>

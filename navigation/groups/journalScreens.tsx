@@ -1,6 +1,6 @@
-import { JournalEditorScreen } from "../../screens/subpages/journal/JournalEditorScreen";
-import { JournalSearchScreen } from "../../screens/subpages/journal/JournalSearchScreen";
-import { Stack } from "../Stack";
+import { Stack } from "@/navigation/Stack";
+import { JournalEditorScreen } from "@/screens/subpages/journal/JournalEditorScreen";
+import { JournalSearchScreen } from "@/screens/subpages/journal/JournalSearchScreen";
 
 export const journalScreens = (
     <Stack.Group>

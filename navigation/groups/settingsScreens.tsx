@@ -1,14 +1,14 @@
-import { BackupScreen } from "../../screens/subpages/settings/BackupScreen";
-import { CoachMemoryScreen } from "../../screens/subpages/settings/CoachMemoryScreen";
-import { HealthLinkScreen } from "../../screens/subpages/settings/HealthLinkScreen";
-import { ImportScreen } from "../../screens/subpages/settings/ImportScreen";
-import { PaywallScreen } from "../../screens/subpages/settings/PaywallScreen";
-import { PrivacyScreen } from "../../screens/subpages/settings/PrivacyScreen";
-import { SettingsScreen } from "../../screens/subpages/settings/SettingsScreen";
-import { SupportScreen } from "../../screens/subpages/settings/SupportScreen";
-import { TagsScreen } from "../../screens/subpages/settings/TagsScreen";
-import { YourDataScreen } from "../../screens/subpages/settings/YourDataScreen";
-import { RISES, Stack } from "../Stack";
+import { RISES, Stack } from "@/navigation/Stack";
+import { BackupScreen } from "@/screens/subpages/settings/BackupScreen";
+import { CoachMemoryScreen } from "@/screens/subpages/settings/CoachMemoryScreen";
+import { HealthLinkScreen } from "@/screens/subpages/settings/HealthLinkScreen";
+import { ImportScreen } from "@/screens/subpages/settings/ImportScreen";
+import { PaywallScreen } from "@/screens/subpages/settings/PaywallScreen";
+import { PrivacyScreen } from "@/screens/subpages/settings/PrivacyScreen";
+import { SettingsScreen } from "@/screens/subpages/settings/SettingsScreen";
+import { SupportScreen } from "@/screens/subpages/settings/SupportScreen";
+import { TagsScreen } from "@/screens/subpages/settings/TagsScreen";
+import { YourDataScreen } from "@/screens/subpages/settings/YourDataScreen";
 
 export const settingsScreens = (
     <Stack.Group>

@@ -1,11 +1,11 @@
-import { BreathingScreen } from "../../screens/subpages/tools/BreathingScreen";
-import { GroundingScreen } from "../../screens/subpages/tools/GroundingScreen";
-import { ProgrammeScreen } from "../../screens/subpages/tools/ProgrammeScreen";
-import { SessionReviewScreen } from "../../screens/subpages/tools/SessionReviewScreen";
-import { SessionScreen } from "../../screens/subpages/tools/SessionScreen";
-import { SleepDiaryScreen } from "../../screens/subpages/tools/SleepDiaryScreen";
-import { ToolFinishedScreen } from "../../screens/subpages/tools/ToolFinishedScreen";
-import { RISES, Stack } from "../Stack";
+import { RISES, Stack } from "@/navigation/Stack";
+import { BreathingScreen } from "@/screens/subpages/tools/BreathingScreen";
+import { GroundingScreen } from "@/screens/subpages/tools/GroundingScreen";
+import { ProgrammeScreen } from "@/screens/subpages/tools/ProgrammeScreen";
+import { SessionReviewScreen } from "@/screens/subpages/tools/SessionReviewScreen";
+import { SessionScreen } from "@/screens/subpages/tools/SessionScreen";
+import { SleepDiaryScreen } from "@/screens/subpages/tools/SleepDiaryScreen";
+import { ToolFinishedScreen } from "@/screens/subpages/tools/ToolFinishedScreen";
 
 export const toolsScreens = (
     <Stack.Group>

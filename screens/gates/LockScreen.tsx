@@ -1,15 +1,15 @@
 import { useEffect, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
-import { FrogOnPad } from "../../components/common/art/FrogOnPad";
-import { Button } from "../../components/common/buttons/Button";
-import { Screen } from "../../components/common/screen/Screen";
-import { EmptyState } from "../../components/common/states/EmptyState";
-import { CrisisCard } from "../../components/crisis/CrisisCard";
-import { GetHelpButton } from "../../components/crisis/GetHelpButton";
-import { colors } from "../../constants/colors";
-import { useBackButton } from "../../hooks/app/useBackButton";
-import { useHome } from "../../hooks/home/useHome";
-import { useUnlock } from "../../hooks/lock/useUnlock";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { CrisisCard } from "@/components/crisis/CrisisCard";
+import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { colors } from "@/constants/colors";
+import { useBackButton } from "@/hooks/app/useBackButton";
+import { useHome } from "@/hooks/home/useHome";
+import { useUnlock } from "@/hooks/lock/useUnlock";
 
 export function LockScreen() {
     const [needsHelp, setNeedsHelp] = useState(false);

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { LockStep } from "../../components/onboarding/LockStep";
-import { ReminderStep } from "../../components/onboarding/ReminderStep";
-import { WelcomeStep } from "../../components/onboarding/WelcomeStep";
-import { updateSettings } from "../../database/repositories/settings";
-import { useAction } from "../../hooks/app/useAction";
+import { LockStep } from "@/components/onboarding/LockStep";
+import { ReminderStep } from "@/components/onboarding/ReminderStep";
+import { WelcomeStep } from "@/components/onboarding/WelcomeStep";
+import { updateSettings } from "@/database/repositories/settings";
+import { useAction } from "@/hooks/app/useAction";
 
 export function OnboardingScreen() {
     const [step, setStep] = useState<"welcome" | "reminder" | "lock">(

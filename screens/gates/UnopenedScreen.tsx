@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { BackHandler } from "react-native";
-import { FrogOnPad } from "../../components/common/art/FrogOnPad";
-import { Button } from "../../components/common/buttons/Button";
-import { TypedConfirmDialog } from "../../components/common/overlay/TypedConfirmDialog";
-import { Screen } from "../../components/common/screen/Screen";
-import { EmptyState } from "../../components/common/states/EmptyState";
-import { CrisisPage } from "../../components/crisis/CrisisPage";
-import { GetHelpButton } from "../../components/crisis/GetHelpButton";
-import { messageFor } from "../../domain/errors/Refusal";
-import { useServices } from "../../hooks/app/contexts";
-import { useBackButton } from "../../hooks/app/useBackButton";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { TypedConfirmDialog } from "@/components/common/overlay/TypedConfirmDialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { CrisisPage } from "@/components/crisis/CrisisPage";
+import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { messageFor } from "@/domain/errors/Refusal";
+import { useServices } from "@/hooks/app/contexts";
+import { useBackButton } from "@/hooks/app/useBackButton";
 
 type Props = { error: unknown; onRetry: () => void; onStartOver: () => void };
 

@@ -1,16 +1,16 @@
 import { ScrollView, StyleSheet } from "react-native";
-import { Button } from "../../components/common/buttons/Button";
-import { SearchField } from "../../components/common/field/SearchField";
-import { Screen } from "../../components/common/screen/Screen";
-import { Loaded } from "../../components/common/states/Loaded";
-import { CoachHeader } from "../../components/tabs/coach/list/CoachHeader";
-import { CoachWelcome } from "../../components/tabs/coach/list/CoachWelcome";
-import { ConversationList } from "../../components/tabs/coach/list/ConversationList";
-import { NoConversations } from "../../components/tabs/coach/list/NoConversations";
-import { useRaisedToast } from "../../hooks/app/useRaisedToast";
-import { useCoachAvailability } from "../../hooks/coach/useCoachAvailability";
-import { useConversationList } from "../../hooks/coach/useConversationList";
-import { useNewConversation } from "../../hooks/coach/useNewConversation";
+import { Button } from "@/components/common/buttons/Button";
+import { SearchField } from "@/components/common/field/SearchField";
+import { Screen } from "@/components/common/screen/Screen";
+import { Loaded } from "@/components/common/states/Loaded";
+import { CoachHeader } from "@/components/tabs/coach/list/CoachHeader";
+import { CoachWelcome } from "@/components/tabs/coach/list/CoachWelcome";
+import { ConversationList } from "@/components/tabs/coach/list/ConversationList";
+import { NoConversations } from "@/components/tabs/coach/list/NoConversations";
+import { useRaisedToast } from "@/hooks/app/useRaisedToast";
+import { useCoachAvailability } from "@/hooks/coach/useCoachAvailability";
+import { useConversationList } from "@/hooks/coach/useConversationList";
+import { useNewConversation } from "@/hooks/coach/useNewConversation";
 
 export function CoachTab() {
     const { list, search, setSearch } = useConversationList();

@@ -1,20 +1,20 @@
 import { StyleSheet } from "react-native";
-import { IconButton } from "../../components/common/buttons/IconButton";
-import { Chip } from "../../components/common/chip/Chip";
-import { TabHeader } from "../../components/common/header/TabHeader";
-import { Screen } from "../../components/common/screen/Screen";
-import { SegmentedControl } from "../../components/common/segmented/SegmentedControl";
-import { Loaded } from "../../components/common/states/Loaded";
-import { CalmShortcuts } from "../../components/crisis/CalmShortcuts";
-import { FullInsights } from "../../components/tabs/insights/FullInsights";
-import { LockedInsights } from "../../components/tabs/insights/LockedInsights";
-import { NoCheckIns } from "../../components/tabs/insights/NoCheckIns";
-import { TrendCard } from "../../components/tabs/insights/period/TrendCard";
-import { spacing } from "../../constants/layout";
-import { BASIC_PERIOD, PERIOD_LENGTHS } from "../../domain/insights/period";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { useRaisedToast } from "../../hooks/app/useRaisedToast";
-import { useInsights } from "../../hooks/insights/useInsights";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Chip } from "@/components/common/chip/Chip";
+import { TabHeader } from "@/components/common/header/TabHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
+import { Loaded } from "@/components/common/states/Loaded";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { FullInsights } from "@/components/tabs/insights/FullInsights";
+import { LockedInsights } from "@/components/tabs/insights/LockedInsights";
+import { NoCheckIns } from "@/components/tabs/insights/NoCheckIns";
+import { TrendCard } from "@/components/tabs/insights/period/TrendCard";
+import { spacing } from "@/constants/layout";
+import { BASIC_PERIOD, PERIOD_LENGTHS } from "@/domain/insights/period";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useRaisedToast } from "@/hooks/app/useRaisedToast";
+import { useInsights } from "@/hooks/insights/useInsights";
 
 export function InsightsTab() {
     const {

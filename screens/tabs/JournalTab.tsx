@@ -1,18 +1,18 @@
 import { StyleSheet } from "react-native";
-import { FrogOnPad } from "../../components/common/art/FrogOnPad";
-import { Button } from "../../components/common/buttons/Button";
-import { IconButton } from "../../components/common/buttons/IconButton";
-import { TabHeader } from "../../components/common/header/TabHeader";
-import { Screen } from "../../components/common/screen/Screen";
-import { EmptyState } from "../../components/common/states/EmptyState";
-import { EntryList } from "../../components/tabs/journal/EntryList";
-import { colors } from "../../constants/colors";
-import { journalTypes } from "../../constants/journalTypes";
-import { radius, spacing } from "../../constants/layout";
-import { FREE_ENTRIES_PER_WEEK } from "../../domain/journal/journalQuota";
-import { useIsLargeText } from "../../hooks/app/contexts";
-import { useRaisedToast } from "../../hooks/app/useRaisedToast";
-import { useJournalTab } from "../../hooks/journal/useJournalTab";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { TabHeader } from "@/components/common/header/TabHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { EntryList } from "@/components/tabs/journal/EntryList";
+import { colors } from "@/constants/colors";
+import { journalTypes } from "@/constants/journalTypes";
+import { radius, spacing } from "@/constants/layout";
+import { FREE_ENTRIES_PER_WEEK } from "@/domain/journal/journalQuota";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useRaisedToast } from "@/hooks/app/useRaisedToast";
+import { useJournalTab } from "@/hooks/journal/useJournalTab";
 
 export function JournalTab() {
     const { type, setType, entries, entriesLeft, drafts, write, search } =

@@ -1,11 +1,11 @@
-import { EqualColumns } from "../../components/common/card/EqualColumns";
-import { TabHeader } from "../../components/common/header/TabHeader";
-import { Screen } from "../../components/common/screen/Screen";
-import { SectionTitle } from "../../components/common/text/SectionTitle";
-import { BreathingCard } from "../../components/tabs/tools/breathing/BreathingCard";
-import { GroundingCard } from "../../components/tabs/tools/grounding/GroundingCard";
-import { ProgrammeGrid } from "../../components/tabs/tools/ProgrammeGrid";
-import { BREATHING_KINDS } from "../../domain/tools/breathing";
+import { EqualColumns } from "@/components/common/card/EqualColumns";
+import { TabHeader } from "@/components/common/header/TabHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { BreathingCard } from "@/components/tabs/tools/breathing/BreathingCard";
+import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
+import { ProgrammeGrid } from "@/components/tabs/tools/ProgrammeGrid";
+import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {
     return (

@@ -1,7 +1,7 @@
 import { type AuthError, signInAnonymously } from "firebase/auth";
-import { entitlementSchema } from "../../domain/entitlement/entitlement";
-import type { Backend } from "../backend/backend";
-import type { Secrets } from "../secrets/secrets";
+import { entitlementSchema } from "@/domain/entitlement/entitlement";
+import type { Backend } from "@/services/backend/backend";
+import type { Secrets } from "@/services/secrets/secrets";
 import type { Account } from "./account";
 
 const DELETION_DUE = "account.deletionDue";

@@ -1,7 +1,7 @@
 import { type FirebaseOptions, initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { getFunctions, httpsCallable } from "firebase/functions";
-import type { Secrets } from "../secrets/secrets";
+import type { Secrets } from "@/services/secrets/secrets";
 import type { Backend } from "./backend";
 import { sessionStorage } from "./sessionStorage";
 

@@ -1,4 +1,4 @@
-import { fakeSecrets } from "../../test/fakes/fakeSecrets";
+import { fakeSecrets } from "@/test/fakes/fakeSecrets";
 import { sessionStorage } from "./sessionStorage";
 
 it("keeps Firebase's session under a name that secure store accepts", async () => {

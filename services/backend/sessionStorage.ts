@@ -1,5 +1,5 @@
 import type { ReactNativeAsyncStorage } from "firebase/auth";
-import type { Secrets } from "../secrets/secrets";
+import type { Secrets } from "@/services/secrets/secrets";
 
 /** Firebase's keys hold colons and brackets, which secure store refuses. */
 const nameOf = (key: string) => key.replace(/[^\w.-]/g, "_");

@@ -1,4 +1,4 @@
-import type { Bytes } from "../../domain/archive/bytes";
+import type { Bytes } from "@/domain/archive/bytes";
 
 export const FILE_TYPES = {
     json: { mimeType: "application/json", UTI: "public.json" },

@@ -12,14 +12,14 @@ import {
     SdkAvailabilityStatus,
     SleepStageType,
 } from "react-native-health-connect";
-import type { DateRange } from "../../domain/dates/localDate";
+import type { DateRange } from "@/domain/dates/localDate";
 import {
     type DailyValues,
     midnightsAround,
     type TimeSpan,
     toHealthDays,
-} from "../../domain/health/healthDays";
-import { noonsAround, sleepMinutesByDay } from "../../domain/health/sleep";
+} from "@/domain/health/healthDays";
+import { noonsAround, sleepMinutesByDay } from "@/domain/health/sleep";
 import type { HealthSource } from "./health";
 
 const RECORD_TYPES = ["Steps", "SleepSession", "RestingHeartRate"] as const;

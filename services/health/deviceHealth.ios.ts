@@ -6,13 +6,13 @@ import {
     requestAuthorization,
 } from "@kingstinct/react-native-healthkit";
 import { Linking } from "react-native";
-import { type DateRange, toLocalDate } from "../../domain/dates/localDate";
+import { type DateRange, toLocalDate } from "@/domain/dates/localDate";
 import {
     type DailyValues,
     midnightsAround,
     toHealthDays,
-} from "../../domain/health/healthDays";
-import { noonsAround, sleepMinutesByDay } from "../../domain/health/sleep";
+} from "@/domain/health/healthDays";
+import { noonsAround, sleepMinutesByDay } from "@/domain/health/sleep";
 import type { HealthSource } from "./health";
 
 const STEPS = {

@@ -1,5 +1,5 @@
-import type { DateRange } from "../../domain/dates/localDate";
-import type { HealthDaily } from "../../domain/entities/healthDaily";
+import type { DateRange } from "@/domain/dates/localDate";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
 
 export type HealthStoreName = "Apple Health" | "Health Connect";
 

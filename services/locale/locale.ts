@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from "expo-localization";
-import { MONDAY } from "../../domain/dates/localDate";
+import { MONDAY } from "@/domain/dates/localDate";
 
 export interface Locale {
     /** The phone's region setting, such as "GB". */

@@ -1,12 +1,12 @@
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { deviceLinks } from "../links/links";
+import { deviceLinks } from "@/services/links/links";
 import { deviceMail } from "./deviceMail";
 
 jest.mock("expo-mail-composer", () => ({
     composeAsync: jest.fn(),
     isAvailableAsync: jest.fn(),
 }));
-jest.mock("../links/links", () => ({ deviceLinks: { open: jest.fn() } }));
+jest.mock("@/services/links/links", () => ({ deviceLinks: { open: jest.fn() } }));
 beforeEach(() => jest.resetAllMocks());
 
 const draft = {

@@ -1,5 +1,5 @@
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { deviceLinks } from "../links/links";
+import { deviceLinks } from "@/services/links/links";
 import { type Mail, type MailDraft, mailtoUrl } from "./mail";
 
 async function openComposer({ to, subject, body }: MailDraft) {

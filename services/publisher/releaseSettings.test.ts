@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import {
     FAKE_RELEASE_ENV,
     fakePublisher,
-} from "../../test/fakes/fakePublisher";
+} from "@/test/fakes/fakePublisher";
 import { readReleaseSettings } from "./releaseSettings";
 
 const setEnv = changes =>

@@ -1,6 +1,6 @@
-import type { Entitlement } from "../../domain/entitlement/entitlement";
-import type { Plan, PlanId } from "../../domain/entitlement/plan";
-import type { Receipt } from "../../domain/entitlement/receipt";
+import type { Entitlement } from "@/domain/entitlement/entitlement";
+import type { Plan, PlanId } from "@/domain/entitlement/plan";
+import type { Receipt } from "@/domain/entitlement/receipt";
 
 /** A yes comes with the receipt that proves it to the server. */
 export type StoreAnswer = Entitlement & { receipt: Receipt | null };

@@ -4,8 +4,8 @@ import type {
     ProductOrSubscription,
     Purchase,
 } from "expo-iap";
-import type { Plan } from "../../domain/entitlement/plan";
-import type { StorePlatform } from "../../domain/entitlement/receipt";
+import type { Plan } from "@/domain/entitlement/plan";
+import type { StorePlatform } from "@/domain/entitlement/receipt";
 import type { StoreAnswer } from "./purchases";
 
 type Offer = Pick<Plan, "price" | "amount"> & { offerToken?: string | null };

@@ -2,11 +2,11 @@
 // answer is handled, not that a real store gives it.
 import * as iap from "expo-iap";
 import { Platform } from "react-native";
-import { deviceNetwork } from "../network/deviceNetwork";
+import { deviceNetwork } from "@/services/network/deviceNetwork";
 import { storePurchases } from "./storePurchases";
 
 jest.mock("react-native", () => ({ Platform: {} }));
-jest.mock("../network/deviceNetwork", () => ({ deviceNetwork: {} }));
+jest.mock("@/services/network/deviceNetwork", () => ({ deviceNetwork: {} }));
 jest.mock("expo-iap", () => ({
     __esModule: true,
     // Each of the enum's values is its name in kebab case.

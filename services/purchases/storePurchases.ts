@@ -12,12 +12,12 @@ import {
     restorePurchases,
 } from "expo-iap";
 import { Platform } from "react-native";
-import { PLAN_IDS, type PlanId } from "../../domain/entitlement/plan";
+import { PLAN_IDS, type PlanId } from "@/domain/entitlement/plan";
 import {
     StoreError,
     type StoreFailure,
-} from "../../domain/entitlement/StoreError";
-import { deviceNetwork } from "../network/deviceNetwork";
+} from "@/domain/entitlement/StoreError";
+import { deviceNetwork } from "@/services/network/deviceNetwork";
 import type { Purchases, StoreAnswer } from "./purchases";
 import { isPaidFor, notProAnswer, offerOf, proAnswer } from "./storeAnswers";
 

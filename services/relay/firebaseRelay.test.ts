@@ -4,7 +4,7 @@ import {
     getFunctions,
     httpsCallable,
 } from "firebase/functions";
-import { sendEvent, startLocalServer } from "../../test/fakes/localServer";
+import { sendEvent, startLocalServer } from "@/test/fakes/localServer";
 import { firebaseRelay } from "./firebaseRelay";
 
 const piece = text => ({ text, needsHelp: false });

@@ -6,16 +6,16 @@ import {
     type RelayCall,
     type RelayRequest,
     type RelayResult,
-} from "../../domain/relay/contract";
-import { RELAY_SILENCE_MS } from "../../domain/relay/limits";
+} from "@/domain/relay/contract";
+import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
 import {
     RELAY_FAILURES,
     RelayError,
     type RelayFailure,
-} from "../../domain/relay/RelayError";
-import { startSilenceTimer } from "../../domain/relay/timeLimits";
-import type { Account } from "../account/account";
-import type { Backend } from "../backend/backend";
+} from "@/domain/relay/RelayError";
+import { startSilenceTimer } from "@/domain/relay/timeLimits";
+import type { Account } from "@/services/account/account";
+import type { Backend } from "@/services/backend/backend";
 import type { Relay } from "./relay";
 
 type Connection = { backend: Backend; account: Account };

@@ -2,7 +2,7 @@ import type {
     ModelText,
     RelayRequest,
     RelayResult,
-} from "../../domain/relay/contract";
+} from "@/domain/relay/contract";
 
 /** The way to the model. Every call settles, and rejects only with a `RelayError`. */
 export interface Relay {

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { partsOfTime } from "../../domain/dates/localDate";
+import { partsOfTime } from "@/domain/dates/localDate";
 import type { Reminders } from "./reminders";
 
 const REMINDER_ID = "daily-check-in";

@@ -1,4 +1,4 @@
-import type { ClockTime } from "../../domain/dates/localDate";
+import type { ClockTime } from "@/domain/dates/localDate";
 
 export interface Reminders {
     isAllowed(): Promise<boolean>;

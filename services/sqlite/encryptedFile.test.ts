@@ -1,4 +1,4 @@
-import { fakeSecrets } from "../../test/fakes/fakeSecrets";
+import { fakeSecrets } from "@/test/fakes/fakeSecrets";
 import { createEncryptedFile } from "./encryptedFile";
 
 let mockPhone;

@@ -1,7 +1,7 @@
 import { getRandomBytesAsync } from "expo-crypto";
 import { File } from "expo-file-system";
 import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
-import type { Secrets } from "../secrets/secrets";
+import type { Secrets } from "@/services/secrets/secrets";
 import { toConnection } from "./expoConnection";
 import type { DatabaseFile, SqlConnection } from "./sqlite";
 

@@ -1,5 +1,5 @@
-import { programmeOf, sessionOf } from "../../domain/cbt/content/catalogue";
-import { eachDay, lastDays } from "../../domain/dates/localDate";
+import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { eachDay, lastDays } from "@/domain/dates/localDate";
 
 export const aWorksheet = (
     programId,

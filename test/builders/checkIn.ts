@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { MoodEntry } from "../../domain/entities/moodEntry";
-import { scoreOf } from "../../domain/mood/moodScale";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { scoreOf } from "@/domain/mood/moodScale";
 
 export function aCheckIn(
     localDate: string,

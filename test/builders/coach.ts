@@ -1,10 +1,10 @@
-import { giveAiConsent } from "../../actions/coach/aiConsent";
-import { fetchReply } from "../../actions/coach/fetchReply";
-import { queueMessage } from "../../actions/coach/queueMessage";
-import { RelayError } from "../../domain/relay/RelayError";
-import { fakeAccount } from "../fakes/fakeAccount";
-import { fakePurchases } from "../fakes/fakePurchases";
-import { fakeRelay } from "../fakes/fakeRelay";
+import { giveAiConsent } from "@/actions/coach/aiConsent";
+import { fetchReply } from "@/actions/coach/fetchReply";
+import { queueMessage } from "@/actions/coach/queueMessage";
+import { RelayError } from "@/domain/relay/RelayError";
+import { fakeAccount } from "@/test/fakes/fakeAccount";
+import { fakePurchases } from "@/test/fakes/fakePurchases";
+import { fakeRelay } from "@/test/fakes/fakeRelay";
 import { testContext } from "./context";
 
 /** A fresh install whose user has agreed to use the coach. */

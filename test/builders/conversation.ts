@@ -1,5 +1,5 @@
-import type { Conversation } from "../../domain/entities/conversation";
-import type { Message } from "../../domain/entities/message";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { Message } from "@/domain/entities/message";
 
 /** The rows of one finished conversation, titled "Earlier talk". */
 export function aConversation(lines: string[]) {

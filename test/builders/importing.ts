@@ -1,10 +1,10 @@
-import { buildExport } from "../../actions/export/buildExport";
-import { type ImportSource, openImport } from "../../actions/import/openImport";
-import { previewImport } from "../../actions/import/previewImport";
-import { runImport } from "../../actions/import/runImport";
-import type { Mood } from "../../domain/entities/moodEntry";
-import { EVERYTHING, type ExportScope } from "../../domain/export/scope";
-import type { Progress } from "../../domain/work/progress";
+import { buildExport } from "@/actions/export/buildExport";
+import { type ImportSource, openImport } from "@/actions/import/openImport";
+import { previewImport } from "@/actions/import/previewImport";
+import { runImport } from "@/actions/import/runImport";
+import type { Mood } from "@/domain/entities/moodEntry";
+import { EVERYTHING, type ExportScope } from "@/domain/export/scope";
+import type { Progress } from "@/domain/work/progress";
 import type { testContext } from "./context";
 
 type Context = Awaited<ReturnType<typeof testContext>>;

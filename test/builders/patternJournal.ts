@@ -1,6 +1,6 @@
-import { addDays } from "../../domain/dates/localDate";
-import { reportPatterns } from "../../domain/insights/patternReport";
-import type { Journal } from "../../domain/patterns/journal";
+import { addDays } from "@/domain/dates/localDate";
+import { reportPatterns } from "@/domain/insights/patternReport";
+import type { Journal } from "@/domain/patterns/journal";
 import { aTag } from "./tag";
 
 /** A Monday. */

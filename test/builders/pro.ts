@@ -1,8 +1,8 @@
 import {
     type CacheContext,
     cacheEntitlement,
-} from "../../actions/pro/entitlementCache";
-import { MS_PER_DAY } from "../../domain/dates/localDate";
+} from "@/actions/pro/entitlementCache";
+import { MS_PER_DAY } from "@/domain/dates/localDate";
 
 const inDays = ({ clock }: CacheContext, days: number) =>
     new Date(clock.now().getTime() + days * MS_PER_DAY).toISOString();

@@ -1,4 +1,4 @@
-import type { RelayRequest } from "../../domain/relay/contract";
+import type { RelayRequest } from "@/domain/relay/contract";
 
 export function aReplyRequest(
     text: string,

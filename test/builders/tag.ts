@@ -1,4 +1,4 @@
-import type { ActivityTag } from "../../domain/entities/activityTag";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 
 /** A tag of the user's own. Its id is its name, unless it is given one. */
 export function aTag(

@@ -1,5 +1,5 @@
 // These need the emulators.
-import { AUTH_ORIGIN } from "../../dev/emulators/addresses";
+import { AUTH_ORIGIN } from "@/dev/emulators/addresses";
 import { expect, test } from "./support/test";
 
 /** Waits for the app's next new account, and gives a way to ask the server about it. */

@@ -1,8 +1,8 @@
-import { openBackup } from "../../domain/archive/backupEnvelope";
-import { parseRecoveryCode } from "../../domain/archive/recoveryCode";
-import { readJson } from "../builders/exportFiles";
-import { SMALL_JOURNAL } from "../builders/smallJournal";
-import { nodeCipher } from "../fakes/nodeCipher";
+import { openBackup } from "@/domain/archive/backupEnvelope";
+import { parseRecoveryCode } from "@/domain/archive/recoveryCode";
+import { readJson } from "@/test/builders/exportFiles";
+import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 import {

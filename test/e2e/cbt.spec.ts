@@ -1,5 +1,5 @@
-import { questionsIn, sessionOf } from "../../domain/cbt/content/catalogue";
-import { anAttempt, nightsUpTo } from "../builders/cbt";
+import { questionsIn, sessionOf } from "@/domain/cbt/content/catalogue";
+import { anAttempt, nightsUpTo } from "@/test/builders/cbt";
 import { expect, test } from "./support/test";
 
 const PRO = { subscription: "pro" };

@@ -1,4 +1,4 @@
-import { listProgrammes } from "../../domain/cbt/content/catalogue";
+import { listProgrammes } from "@/domain/cbt/content/catalogue";
 import { expect, test } from "./support/test";
 
 /** The choices that lead down each branch. A session is walked once for each set. */

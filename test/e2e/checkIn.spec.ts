@@ -1,5 +1,5 @@
-import { aCheckIn } from "../builders/checkIn";
-import { aTag } from "../builders/tag";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { aTag } from "@/test/builders/tag";
 import { expect, test } from "./support/test";
 
 test("acceptance 1: a fresh install leads to an empty Home, where two taps check in", async ({

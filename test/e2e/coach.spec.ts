@@ -1,4 +1,4 @@
-import { aConversation, numberedLines } from "../builders/conversation";
+import { aConversation, numberedLines } from "@/test/builders/conversation";
 import {
     AGREE,
     CONSENTED,

@@ -1,4 +1,4 @@
-import { aCheckIn } from "../builders/checkIn";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { expect, test } from "./support/test";
 
 const rows = { moodEntries: [aCheckIn("2027-01-20")] };

@@ -1,7 +1,7 @@
-import { addDays } from "../../domain/dates/localDate";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { aCheckIn } from "../builders/checkIn";
-import { readJson, readTables, unzip } from "../builders/exportFiles";
+import { addDays } from "@/domain/dates/localDate";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { readJson, readTables, unzip } from "@/test/builders/exportFiles";
 import { expect, test } from "./support/test";
 import {
     downloadAfter,

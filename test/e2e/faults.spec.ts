@@ -1,5 +1,5 @@
-import { eachDay, lastDays } from "../../domain/dates/localDate";
-import { aCheckIn } from "../builders/checkIn";
+import { eachDay, lastDays } from "@/domain/dates/localDate";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { AppDriver } from "./support/AppDriver";
 import { CONSENTED, openChat, say, wholeReplies } from "./support/coach";
 import { openImport, pickFile } from "./support/importing";

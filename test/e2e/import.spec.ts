@@ -1,12 +1,12 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { sealBackup } from "../../domain/archive/backupEnvelope";
-import { eachDay, lastDays } from "../../domain/dates/localDate";
-import { aCheckIn } from "../builders/checkIn";
-import { testContext } from "../builders/context";
-import { exportJson } from "../builders/importing";
-import { storeRecords } from "../builders/records";
-import { nodeCipher } from "../fakes/nodeCipher";
+import { sealBackup } from "@/domain/archive/backupEnvelope";
+import { eachDay, lastDays } from "@/domain/dates/localDate";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { testContext } from "@/test/builders/context";
+import { exportJson } from "@/test/builders/importing";
+import { storeRecords } from "@/test/builders/records";
+import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { openImport, pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 

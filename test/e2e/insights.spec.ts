@@ -1,8 +1,8 @@
-import { addDays } from "../../domain/dates/localDate";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { moodNearest } from "../../domain/mood/moodScale";
-import { aCheckIn } from "../builders/checkIn";
-import { aTag } from "../builders/tag";
+import { addDays } from "@/domain/dates/localDate";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { moodNearest } from "@/domain/mood/moodScale";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { aTag } from "@/test/builders/tag";
 import { watchPatternLooks } from "./support/patternLooks";
 import { expect, test } from "./support/test";
 

@@ -1,6 +1,6 @@
-import { anAttempt } from "../builders/cbt";
-import { aCheckIn } from "../builders/checkIn";
-import { aConversation, numberedLines } from "../builders/conversation";
+import { anAttempt } from "@/test/builders/cbt";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { aConversation, numberedLines } from "@/test/builders/conversation";
 import { CONSENTED, openChat, say } from "./support/coach";
 import { expect, test } from "./support/test";
 import { openYourData } from "./support/yourData";

@@ -1,7 +1,7 @@
-import { AUTH_ORIGIN, FUNCTIONS_ORIGIN } from "../../dev/emulators/addresses";
-import { RELAY_CALLS } from "../../domain/relay/contract";
-import { anAttempt } from "../builders/cbt";
-import { aConversation } from "../builders/conversation";
+import { AUTH_ORIGIN, FUNCTIONS_ORIGIN } from "@/dev/emulators/addresses";
+import { RELAY_CALLS } from "@/domain/relay/contract";
+import { anAttempt } from "@/test/builders/cbt";
+import { aConversation } from "@/test/builders/conversation";
 import { AGREE, openChat, say, wholeReplies } from "./support/coach";
 import { expect, test } from "./support/test";
 import { WEB_URL } from "./support/webBuild";

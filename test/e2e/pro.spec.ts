@@ -1,6 +1,6 @@
-import { AUTH_ORIGIN } from "../../dev/emulators/addresses";
-import { aCheckIn } from "../builders/checkIn";
-import { fakePublisher } from "../fakes/fakePublisher";
+import { AUTH_ORIGIN } from "@/dev/emulators/addresses";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { fakePublisher } from "@/test/fakes/fakePublisher";
 import { expect, test } from "./support/test";
 
 const NOTE = "Told my sister about the interview";

@@ -1,5 +1,5 @@
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import { aCheckIn } from "../builders/checkIn";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { expect, test } from "./support/test";
 
 const { work, outdoors, family } = BUILT_IN_TAGS;

@@ -1,5 +1,5 @@
-import { BODY_LIMIT } from "../../domain/journal/journalForm";
-import { aCheckIn } from "../builders/checkIn";
+import { BODY_LIMIT } from "@/domain/journal/journalForm";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { PHONE } from "./support/browser";
 import { expect, test } from "./support/test";
 

@@ -1,5 +1,5 @@
-import { aCheckIn } from "../builders/checkIn";
-import { readJson } from "../builders/exportFiles";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { readJson } from "@/test/builders/exportFiles";
 import { expect, test } from "./support/test";
 import { downloadAfter, openYourData } from "./support/yourData";
 

@@ -1,4 +1,4 @@
-import { aCheckIn } from "../builders/checkIn";
+import { aCheckIn } from "@/test/builders/checkIn";
 import { expect, test } from "./support/test";
 
 test("a note left unsaved overnight stays with its own day", async ({

@@ -1,8 +1,8 @@
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
-import { AUTH_ORIGIN, PROJECT_ID } from "../../dev/emulators/addresses";
-import { firebaseAccount } from "../../services/account/firebaseAccount";
-import { fakeReceipt } from "../fakes/fakeReceipt";
+import { AUTH_ORIGIN, PROJECT_ID } from "@/dev/emulators/addresses";
+import { firebaseAccount } from "@/services/account/firebaseAccount";
+import { fakeReceipt } from "@/test/fakes/fakeReceipt";
 import { closeInstalls, newInstall } from "./install";
 
 const admin = initializeApp({ projectId: PROJECT_ID });

@@ -1,12 +1,12 @@
 import { deleteApp, getApps } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
 import { randomUUID } from "node:crypto";
-import { emulatorBackend } from "../../dev/emulators/emulatorBackend";
-import { MS_PER_DAY } from "../../domain/dates/localDate";
-import { firebaseAccount } from "../../services/account/firebaseAccount";
-import { fakeClock } from "../fakes/fakeClock";
-import { fakeReceipt } from "../fakes/fakeReceipt";
-import { fakeSecrets } from "../fakes/fakeSecrets";
+import { emulatorBackend } from "@/dev/emulators/emulatorBackend";
+import { MS_PER_DAY } from "@/domain/dates/localDate";
+import { firebaseAccount } from "@/services/account/firebaseAccount";
+import { fakeClock } from "@/test/fakes/fakeClock";
+import { fakeReceipt } from "@/test/fakes/fakeReceipt";
+import { fakeSecrets } from "@/test/fakes/fakeSecrets";
 
 /** One phone's Firebase client, not yet signed in. The server follows its clock. */
 export function newInstall(now = "2027-01-21T21:04") {

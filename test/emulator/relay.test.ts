@@ -1,6 +1,6 @@
 // The app's own client, through the Auth and Functions emulators.
-import { firebaseRelay } from "../../services/relay/firebaseRelay";
-import { aReplyRequest } from "../builders/relayRequest";
+import { firebaseRelay } from "@/services/relay/firebaseRelay";
+import { aReplyRequest } from "@/test/builders/relayRequest";
 import { closeInstalls, newInstall } from "./install";
 
 afterAll(closeInstalls);

@@ -4,11 +4,11 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import { randomUUID } from "node:crypto";
-import { PROJECT_ID } from "../../dev/emulators/addresses";
-import { createRelay } from "../../functions/src/relay/createRelay";
-import { configuredModel } from "../../functions/src/relay/model/configuredModel";
-import { aReplyRequest } from "../builders/relayRequest";
-import { sendDelta, startLocalServer } from "../fakes/localServer";
+import { PROJECT_ID } from "@/dev/emulators/addresses";
+import { createRelay } from "@/functions/src/relay/createRelay";
+import { configuredModel } from "@/functions/src/relay/model/configuredModel";
+import { aReplyRequest } from "@/test/builders/relayRequest";
+import { sendDelta, startLocalServer } from "@/test/fakes/localServer";
 
 jest.mock("firebase-functions/logger", () => ({
     warn: jest.fn(),

@@ -3,7 +3,7 @@ import {
     initializeTestEnvironment,
 } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
-import { HOST, PORTS, PROJECT_ID } from "../../dev/emulators/addresses";
+import { HOST, PORTS, PROJECT_ID } from "@/dev/emulators/addresses";
 
 const OWNER = "owner";
 const PATHS = [

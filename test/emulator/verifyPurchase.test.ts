@@ -2,20 +2,20 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import * as logger from "firebase-functions/logger";
 import { randomUUID } from "node:crypto";
-import { PROJECT_ID } from "../../dev/emulators/addresses";
-import { MS_PER_DAY } from "../../domain/dates/localDate";
-import { callerOf } from "../../functions/src/caller";
-import { configuredStores } from "../../functions/src/purchases/configuredStores";
-import { createVerifyPurchase } from "../../functions/src/purchases/verifyPurchase";
-import { appleSigner, jwsPart } from "../fakes/appleSigner";
-import { fakeReceipt } from "../fakes/fakeReceipt";
+import { PROJECT_ID } from "@/dev/emulators/addresses";
+import { MS_PER_DAY } from "@/domain/dates/localDate";
+import { callerOf } from "@/functions/src/caller";
+import { configuredStores } from "@/functions/src/purchases/configuredStores";
+import { createVerifyPurchase } from "@/functions/src/purchases/verifyPurchase";
+import { appleSigner, jwsPart } from "@/test/fakes/appleSigner";
+import { fakeReceipt } from "@/test/fakes/fakeReceipt";
 import {
     APP_ID,
     applePath,
     localStores,
     playPath,
     PRODUCT_ID,
-} from "../fakes/localStores";
+} from "@/test/fakes/localStores";
 
 jest.mock("firebase-functions/logger");
 

@@ -1,5 +1,5 @@
-import type { Receipt } from "../../domain/entitlement/receipt";
-import type { Account } from "../../services/account/account";
+import type { Receipt } from "@/domain/entitlement/receipt";
+import type { Account } from "@/services/account/account";
 import { readFakeToken } from "./fakeReceipt";
 
 export function fakeAccount() {

@@ -1,4 +1,4 @@
-import type { Clock } from "../../services/clock/clock";
+import type { Clock } from "@/services/clock/clock";
 
 type FakeClock = Clock & {
     set(time: string): void;

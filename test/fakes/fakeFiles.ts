@@ -1,4 +1,4 @@
-import type { Files, OutgoingFile } from "../../services/files/files";
+import type { Files, OutgoingFile } from "@/services/files/files";
 
 /** Keeps what was shared, and offers the latest of it to the picker. */
 export function fakeFiles(): Files & { shared: OutgoingFile[] } {

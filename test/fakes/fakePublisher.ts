@@ -1,4 +1,4 @@
-import type { Publisher } from "../../services/publisher/publisher";
+import type { Publisher } from "@/services/publisher/publisher";
 
 export const fakePublisher: Publisher = {
     supportEmail: "support@moonpond.example",

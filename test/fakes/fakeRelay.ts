@@ -1,4 +1,4 @@
-import type { Relay } from "../../services/relay/relay";
+import type { Relay } from "@/services/relay/relay";
 
 /** A relay that answers at once. Each method is a Jest mock. */
 export function fakeRelay() {

@@ -1,4 +1,4 @@
-import type { Secrets } from "../../services/secrets/secrets";
+import type { Secrets } from "@/services/secrets/secrets";
 
 export function fakeSecrets(): Secrets & { values: Map<string, string> } {
     const values = new Map<string, string>();

@@ -1,7 +1,7 @@
 import { webcrypto } from "node:crypto";
-import { NONCE_BYTES } from "../../domain/archive/backupEnvelope";
-import { joinBytes, toUtf8 } from "../../domain/archive/bytes";
-import type { Cipher } from "../../services/cipher/cipher";
+import { NONCE_BYTES } from "@/domain/archive/backupEnvelope";
+import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
+import type { Cipher } from "@/services/cipher/cipher";
 
 const { subtle } = webcrypto;
 const name = "AES-GCM";

@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
 import { rmSync } from "node:fs";
-import type { DatabaseFile } from "../../services/sqlite/sqlite";
+import type { DatabaseFile } from "@/services/sqlite/sqlite";
 
 /** Real SQLite for Node, in memory unless it is given a path. */
 export function nodeDatabaseFile(path = ":memory:"): DatabaseFile {

@@ -7,8 +7,8 @@ import {
 import { registerRootComponent } from "expo";
 import { authenticateAsync } from "expo-local-authentication";
 import { AppState } from "react-native";
-import "../../index";
-import { resetUiStores } from "../../stores/createUiStore";
+import "@/index";
+import { resetUiStores } from "@/stores/createUiStore";
 import { sampleFile } from "./sampleFile";
 
 jest.mock("expo-local-authentication", () => ({

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- mock factories cannot use imports */
-import { FAKE_RELEASE_ENV } from "../fakes/fakePublisher";
+import { FAKE_RELEASE_ENV } from "@/test/fakes/fakePublisher";
 
 Object.assign(process.env, FAKE_RELEASE_ENV);
 
@@ -29,7 +29,7 @@ jest.mock("expo-notifications", () => ({
     addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 jest.mock("expo-secure-store", () => {
-    const { get, set, remove } = require("../fakes/fakeSecrets").fakeSecrets();
+    const { get, set, remove } = require("@/test/fakes/fakeSecrets").fakeSecrets();
     return { getItemAsync: get, setItemAsync: set, deleteItemAsync: remove };
 });
 jest.mock("@gorhom/bottom-sheet", () => ({
@@ -72,6 +72,6 @@ jest.mock("firebase/auth", () => ({
 }));
 
 // SQLCipher exists only on phones. Its own test covers the key.
-jest.mock("../../services/sqlite/encryptedFile", () => ({
+jest.mock("@/services/sqlite/encryptedFile", () => ({
     createEncryptedFile: () => require("./sampleFile").sampleFile,
 }));

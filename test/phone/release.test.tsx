@@ -6,10 +6,10 @@ import {
 } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { AppState, Platform } from "react-native";
-import { BUILT_IN_TAGS } from "../../domain/entities/activityTag";
-import "../../index";
-import { TabNavigator } from "../../navigation/TabNavigator";
-import { nodeDatabaseFile } from "../fakes/nodeDatabaseFile";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import "@/index";
+import { TabNavigator } from "@/navigation/TabNavigator";
+import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
 import { faultsIn } from "./faultsIn";
 import { sampleFile } from "./sampleFile";
 

@@ -3,8 +3,8 @@ import fc from "fast-check";
 import {
     closeOpenBold,
     plainTextOf,
-} from "../../components/tabs/coach/message/replyMarkdown";
-import { ReplyText } from "../../components/tabs/coach/message/ReplyText";
+} from "@/components/tabs/coach/message/replyMarkdown";
+import { ReplyText } from "@/components/tabs/coach/message/ReplyText";
 
 const PIECES = [
     "word",

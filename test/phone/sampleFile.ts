@@ -1,8 +1,8 @@
-import { openDatabase } from "../../database/openDatabase";
-import { seedSample } from "../../dev/sample/seedSample";
-import { toLocalDate } from "../../domain/dates/localDate";
-import { systemClock } from "../../services/clock/clock";
-import { nodeDatabaseFile } from "../fakes/nodeDatabaseFile";
+import { openDatabase } from "@/database/openDatabase";
+import { seedSample } from "@/dev/sample/seedSample";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { systemClock } from "@/services/clock/clock";
+import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
 
 /** A database that opens on the four-month sample. */
 export const sampleFile = {

@@ -1,6 +1,6 @@
-import { describeAnswer } from "../../../domain/cbt/describeAnswer";
-import type { Answered } from "../../../domain/cbt/worksheet";
-import { useServices } from "../../../hooks/app/contexts";
+import { describeAnswer } from "@/domain/cbt/describeAnswer";
+import type { Answered } from "@/domain/cbt/worksheet";
+import { useServices } from "@/hooks/app/contexts";
 import { Quote } from "./Quote";
 
 type Props = { answered: Answered[]; color: string };

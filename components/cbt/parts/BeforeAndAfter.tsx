@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import { Card } from "../../common/card/Card";
-import { ProgressBar } from "../../common/progress/ProgressBar";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { ProgressBar } from "@/components/common/progress/ProgressBar";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Reading = {
     label: string;

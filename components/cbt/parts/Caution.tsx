@@ -1,5 +1,5 @@
-import { colors } from "../../../constants/colors";
-import { Notice } from "../../common/card/Notice";
+import { Notice } from "@/components/common/card/Notice";
+import { colors } from "@/constants/colors";
 
 type Props = { message: string | undefined };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { Frog } from "../../common/art/Frog";
-import { Text } from "../../common/text/Text";
+import { Frog } from "@/components/common/art/Frog";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = { title?: string; words: string };
 

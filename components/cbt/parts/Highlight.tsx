@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { tint } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { spacing } from "../../../constants/layout";
-import { Card } from "../../common/card/Card";
-import { Icon } from "../../common/icon/Icon";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { tint } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { spacing } from "@/constants/layout";
 
 type Props = {
     icon: IconName;

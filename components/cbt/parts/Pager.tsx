@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { IconButton } from "../../common/buttons/IconButton";
-import { Text } from "../../common/text/Text";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Text } from "@/components/common/text/Text";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = {
     /** What is paged through: "night". */

@@ -1,4 +1,4 @@
-import { Text } from "../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
 import { Highlight } from "./Highlight";
 
 type Props = { practice: string | null | undefined; color: string };

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 
 type Props = { label: string; lines: string[]; color: string };
 

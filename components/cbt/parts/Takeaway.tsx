@@ -1,5 +1,5 @@
-import type { RiskAssessment } from "../../../domain/risk/assessRisk";
-import { HelpLink } from "../../crisis/HelpLink";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
 import { FrogSays } from "./FrogSays";
 
 type Props = { words: string; risk: RiskAssessment };

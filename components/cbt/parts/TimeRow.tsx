@@ -1,7 +1,7 @@
 import { useState } from "react";
-import type { ClockTime } from "../../../domain/dates/localDate";
-import { useTimeFormat } from "../../../hooks/app/useTimeFormat";
-import { TimeSheet } from "../../common/picker/TimeSheet";
+import { TimeSheet } from "@/components/common/picker/TimeSheet";
+import type { ClockTime } from "@/domain/dates/localDate";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 import { ValueRow } from "./ValueRow";
 
 type Props = {

@@ -1,6 +1,6 @@
-import { colors } from "../../../constants/colors";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { Notice } from "../../common/card/Notice";
+import { Notice } from "@/components/common/card/Notice";
+import { colors } from "@/constants/colors";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = { onRetry: () => void };
 

@@ -1,6 +1,6 @@
-import { Touchable } from "../../common/buttons/Touchable";
-import { RowContent } from "../../common/rows/RowContent";
-import { Text } from "../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { Text } from "@/components/common/text/Text";
 
 type Props = {
     label: string;

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import type { Programme } from "../../../domain/cbt/content/programme";
-import { TextButton } from "../../common/buttons/TextButton";
-import { Card } from "../../common/card/Card";
-import { Sheet } from "../../common/overlay/Sheet";
-import { Text } from "../../common/text/Text";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Text } from "@/components/common/text/Text";
+import type { Programme } from "@/domain/cbt/content/programme";
 
 type Props = { programme: Programme };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import Anxiety from "../../../assets/covers/anxiety.svg";
-import Burnout from "../../../assets/covers/burnout.svg";
-import Insomnia from "../../../assets/covers/insomnia.svg";
-import Stress from "../../../assets/covers/stress.svg";
-import { radius } from "../../../constants/layout";
-import type { ProgrammeId } from "../../../domain/cbt/content/programme";
+import Anxiety from "@/assets/covers/anxiety.svg";
+import Burnout from "@/assets/covers/burnout.svg";
+import Insomnia from "@/assets/covers/insomnia.svg";
+import Stress from "@/assets/covers/stress.svg";
+import { radius } from "@/constants/layout";
+import type { ProgrammeId } from "@/domain/cbt/content/programme";
 
 type Props = { id: ProgrammeId; rounded?: boolean };
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { ProgrammeProgress } from "../../../domain/cbt/progress";
-import { describeProgress } from "../../../domain/cbt/progressWording";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import type { ProgrammeProgress } from "@/domain/cbt/progress";
+import { describeProgress } from "@/domain/cbt/progressWording";
+import { useIsLargeText } from "@/hooks/app/contexts";
 import { ProgrammeCover } from "./ProgrammeCover";
 import { ProgressLine } from "./ProgressLine";
 

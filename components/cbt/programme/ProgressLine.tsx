@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { programmeColors } from "../../../constants/programmeColors";
-import type { ProgrammeProgress } from "../../../domain/cbt/progress";
-import { describeProgress } from "../../../domain/cbt/progressWording";
-import { ProgressBar } from "../../common/progress/ProgressBar";
-import { Text } from "../../common/text/Text";
+import { ProgressBar } from "@/components/common/progress/ProgressBar";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { programmeColors } from "@/constants/programmeColors";
+import type { ProgrammeProgress } from "@/domain/cbt/progress";
+import { describeProgress } from "@/domain/cbt/progressWording";
 
 type Props = { progress: ProgrammeProgress };
 

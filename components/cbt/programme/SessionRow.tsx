@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import type { SessionProgress } from "../../../domain/cbt/progress";
-import { describeSessionStatus } from "../../../domain/cbt/progressWording";
-import { useIsLargeText, useToday } from "../../../hooks/app/contexts";
-import { useFinishCounts } from "../../../hooks/cbt/useProgress";
-import { Touchable } from "../../common/buttons/Touchable";
-import { Icon } from "../../common/icon/Icon";
-import { Text } from "../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import type { SessionProgress } from "@/domain/cbt/progress";
+import { describeSessionStatus } from "@/domain/cbt/progressWording";
+import { useIsLargeText, useToday } from "@/hooks/app/contexts";
+import { useFinishCounts } from "@/hooks/cbt/useProgress";
 
 type Props = { progress: SessionProgress; color: string };
 

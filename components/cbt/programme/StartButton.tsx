@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { SessionProgress } from "../../../domain/cbt/progress";
-import { useIsHardMoment } from "../../../hooks/home/useIsHardMoment";
-import { Button } from "../../common/buttons/Button";
+import { Button } from "@/components/common/buttons/Button";
+import type { SessionProgress } from "@/domain/cbt/progress";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 
 type Props = { progress: SessionProgress };
 

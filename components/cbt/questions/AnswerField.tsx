@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
-import { ANSWER_LIMIT, lengthProblem } from "../../../domain/cbt/answerLimit";
-import { Field } from "../../common/field/Field";
+import { Field } from "@/components/common/field/Field";
+import { ANSWER_LIMIT, lengthProblem } from "@/domain/cbt/answerLimit";
 
 export function AnswerField(field: ComponentProps<typeof Field>) {
     return (

@@ -1,12 +1,12 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { toggleOption } from "../../../domain/cbt/answers";
-import type { QuestionOf } from "../../../domain/cbt/content/question";
-import { OptionCard } from "../../common/card/OptionCard";
-import { Text } from "../../common/text/Text";
-import { HelpLink } from "../../crisis/HelpLink";
-import { FrogSays } from "../parts/FrogSays";
+import { FrogSays } from "@/components/cbt/parts/FrogSays";
+import { OptionCard } from "@/components/common/card/OptionCard";
+import { Text } from "@/components/common/text/Text";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { spacing } from "@/constants/layout";
+import { toggleOption } from "@/domain/cbt/answers";
+import type { QuestionOf } from "@/domain/cbt/content/question";
 
 type Props = {
     question: QuestionOf<"choice">;

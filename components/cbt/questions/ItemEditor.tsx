@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import type { Item } from "../../../domain/cbt/answers";
-import type { QuestionOf } from "../../../domain/cbt/content/question";
-import { IconButton } from "../../common/buttons/IconButton";
-import { Chip } from "../../common/chip/Chip";
-import { ChipGroup } from "../../common/chip/ChipGroup";
-import { ConfirmDialog } from "../../common/overlay/ConfirmDialog";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import type { Item } from "@/domain/cbt/answers";
+import type { QuestionOf } from "@/domain/cbt/content/question";
 import { AnswerField } from "./AnswerField";
 import { RatingSlider } from "./RatingSlider";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { type Item, writtenItems } from "../../../domain/cbt/answers";
-import type { QuestionOf } from "../../../domain/cbt/content/question";
-import { Chip } from "../../common/chip/Chip";
-import { ChipGroup } from "../../common/chip/ChipGroup";
-import { Text } from "../../common/text/Text";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { type Item, writtenItems } from "@/domain/cbt/answers";
+import type { QuestionOf } from "@/domain/cbt/content/question";
 import { ItemEditor } from "./ItemEditor";
 import { LadderAdvice } from "./LadderAdvice";
 

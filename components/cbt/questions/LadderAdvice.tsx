@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { tint } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import type { Item } from "../../../domain/cbt/answers";
-import type { QuestionOf } from "../../../domain/cbt/content/question";
-import { firstRung, rungsOf } from "../../../domain/cbt/ladder";
-import { countOf } from "../../../domain/text/wording";
-import { Pill } from "../../common/chip/Pill";
-import { Text } from "../../common/text/Text";
-import { Highlight } from "../parts/Highlight";
+import { Highlight } from "@/components/cbt/parts/Highlight";
+import { Pill } from "@/components/common/chip/Pill";
+import { Text } from "@/components/common/text/Text";
+import { tint } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { Item } from "@/domain/cbt/answers";
+import type { QuestionOf } from "@/domain/cbt/content/question";
+import { firstRung, rungsOf } from "@/domain/cbt/ladder";
+import { countOf } from "@/domain/text/wording";
 
 type Props = { question: QuestionOf<"ladder">; items: Item[]; color: string };
 

@@ -1,9 +1,9 @@
-import { type Answers, answerTo } from "../../../domain/cbt/answers";
-import type { Question } from "../../../domain/cbt/content/question";
-import { Card } from "../../common/card/Card";
-import { RowGroup } from "../../common/rows/RowGroup";
-import { TimeRow } from "../parts/TimeRow";
-import { WindowQuestion } from "../sleep/WindowQuestion";
+import { TimeRow } from "@/components/cbt/parts/TimeRow";
+import { WindowQuestion } from "@/components/cbt/sleep/WindowQuestion";
+import { Card } from "@/components/common/card/Card";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { type Answers, answerTo } from "@/domain/cbt/answers";
+import type { Question } from "@/domain/cbt/content/question";
 import { AnswerField } from "./AnswerField";
 import { ChoiceQuestion } from "./ChoiceQuestion";
 import { ItemsQuestion } from "./ItemsQuestion";

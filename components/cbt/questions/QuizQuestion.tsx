@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { QuestionOf } from "../../../domain/cbt/content/question";
-import { quizOptions, quizVerdict } from "../../../domain/cbt/quiz";
-import { TextButton } from "../../common/buttons/TextButton";
-import { OptionCard } from "../../common/card/OptionCard";
-import { FrogSays } from "../parts/FrogSays";
-import { Quote } from "../parts/Quote";
+import { FrogSays } from "@/components/cbt/parts/FrogSays";
+import { Quote } from "@/components/cbt/parts/Quote";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { OptionCard } from "@/components/common/card/OptionCard";
+import { spacing } from "@/constants/layout";
+import type { QuestionOf } from "@/domain/cbt/content/question";
+import { quizOptions, quizVerdict } from "@/domain/cbt/quiz";
 
 type Props = {
     question: QuestionOf<"quiz">;

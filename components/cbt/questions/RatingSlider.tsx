@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { MAX_RATING } from "../../../domain/cbt/answers";
-import { Slider } from "../../common/picker/Slider";
-import { Text } from "../../common/text/Text";
+import { Slider } from "@/components/common/picker/Slider";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { MAX_RATING } from "@/domain/cbt/answers";
 
 type Props = {
     label: string;

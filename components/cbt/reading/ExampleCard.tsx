@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { tint } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import type { Example } from "../../../domain/cbt/content/programme";
-import { Text } from "../../common/text/Text";
-import { Highlight } from "../parts/Highlight";
+import { Highlight } from "@/components/cbt/parts/Highlight";
+import { Text } from "@/components/common/text/Text";
+import { tint } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { Example } from "@/domain/cbt/content/programme";
 
 type Props = { example: Example; color: string };
 

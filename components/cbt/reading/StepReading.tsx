@@ -1,7 +1,7 @@
-import type { Step } from "../../../domain/cbt/content/programme";
-import { RowContent } from "../../common/rows/RowContent";
-import { RowGroup } from "../../common/rows/RowGroup";
-import { Text } from "../../common/text/Text";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Text } from "@/components/common/text/Text";
+import type { Step } from "@/domain/cbt/content/programme";
 import { ExampleCard } from "./ExampleCard";
 
 type Props = { step: Step; color: string };

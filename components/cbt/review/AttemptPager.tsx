@@ -1,8 +1,8 @@
-import type { PastAttempt } from "../../../actions/cbt/readPastAttempt";
-import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
-import { useToday } from "../../../hooks/app/contexts";
-import { Text } from "../../common/text/Text";
-import { Pager } from "../parts/Pager";
+import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
+import { Pager } from "@/components/cbt/parts/Pager";
+import { Text } from "@/components/common/text/Text";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = { past: PastAttempt; onChange: (age: number) => void };
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { deleteAttempt } from "../../../actions/cbt/deleteAttempt";
-import { colors } from "../../../constants/colors";
-import type { CbtProgress } from "../../../domain/entities/cbtProgress";
-import { toast } from "../../../hooks/app/toast";
-import { useGoBack } from "../../../hooks/app/useGoBack";
-import { IconButton } from "../../common/buttons/IconButton";
-import { DeleteDialog } from "../../common/overlay/DeleteDialog";
+import { deleteAttempt } from "@/actions/cbt/deleteAttempt";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
+import { colors } from "@/constants/colors";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import { toast } from "@/hooks/app/toast";
+import { useGoBack } from "@/hooks/app/useGoBack";
 
 type Props = { attempt: CbtProgress };
 

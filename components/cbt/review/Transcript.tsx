@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import type { PastAttempt } from "../../../actions/cbt/readPastAttempt";
-import { spacing } from "../../../constants/layout";
-import { transcriptOf } from "../../../domain/cbt/transcript";
-import { recapOf } from "../../../domain/cbt/worksheet";
-import { Text } from "../../common/text/Text";
-import { AnswerList } from "../parts/AnswerList";
-import { Caution } from "../parts/Caution";
-import { Takeaway } from "../parts/Takeaway";
-import { StepReading } from "../reading/StepReading";
-import { RatingShifts } from "../session/RatingShifts";
+import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
+import { AnswerList } from "@/components/cbt/parts/AnswerList";
+import { Caution } from "@/components/cbt/parts/Caution";
+import { Takeaway } from "@/components/cbt/parts/Takeaway";
+import { StepReading } from "@/components/cbt/reading/StepReading";
+import { RatingShifts } from "@/components/cbt/session/RatingShifts";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { transcriptOf } from "@/domain/cbt/transcript";
+import { recapOf } from "@/domain/cbt/worksheet";
 
 type Props = { past: PastAttempt; isLocked: boolean; color: string };
 

@@ -1,6 +1,6 @@
-import { MAX_RATING } from "../../../domain/cbt/answers";
-import type { Shift } from "../../../domain/cbt/worksheet";
-import { BeforeAndAfter } from "../parts/BeforeAndAfter";
+import { BeforeAndAfter } from "@/components/cbt/parts/BeforeAndAfter";
+import { MAX_RATING } from "@/domain/cbt/answers";
+import type { Shift } from "@/domain/cbt/worksheet";
 
 type Props = { shifts: Shift[]; color: string };
 

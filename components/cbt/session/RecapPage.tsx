@@ -1,10 +1,10 @@
-import { recapOf, type Worksheet } from "../../../domain/cbt/worksheet";
-import { SectionTitle } from "../../common/text/SectionTitle";
-import { Text } from "../../common/text/Text";
-import { AnswerList } from "../parts/AnswerList";
-import { PracticeCard } from "../parts/PracticeCard";
-import { Takeaway } from "../parts/Takeaway";
-import { CurrentWindow } from "../sleep/CurrentWindow";
+import { AnswerList } from "@/components/cbt/parts/AnswerList";
+import { PracticeCard } from "@/components/cbt/parts/PracticeCard";
+import { Takeaway } from "@/components/cbt/parts/Takeaway";
+import { CurrentWindow } from "@/components/cbt/sleep/CurrentWindow";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { Text } from "@/components/common/text/Text";
+import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
 import { RatingShifts } from "./RatingShifts";
 
 type Props = { sheet: Worksheet; color: string };

@@ -1,12 +1,12 @@
-import { recapOf, type Worksheet } from "../../../domain/cbt/worksheet";
-import { useGoBack } from "../../../hooks/app/useGoBack";
-import { useProgress } from "../../../hooks/cbt/useProgress";
-import { useIsHardMoment } from "../../../hooks/home/useIsHardMoment";
-import { FrogOnPad } from "../../common/art/FrogOnPad";
-import { Button } from "../../common/buttons/Button";
-import { Screen } from "../../common/screen/Screen";
-import { EmptyState } from "../../common/states/EmptyState";
-import { PracticeCard } from "../parts/PracticeCard";
+import { PracticeCard } from "@/components/cbt/parts/PracticeCard";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useProgress } from "@/hooks/cbt/useProgress";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 
 type Props = { sheet: Worksheet; color: string };
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { answeredAmong } from "../../../domain/cbt/worksheet";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import type { SessionControls } from "../../../hooks/cbt/useSessionPlayer";
-import { Button } from "../../common/buttons/Button";
-import { Text } from "../../common/text/Text";
-import { HelpLink } from "../../crisis/HelpLink";
-import { UnsavedNotice } from "../parts/UnsavedNotice";
+import { UnsavedNotice } from "@/components/cbt/parts/UnsavedNotice";
+import { Button } from "@/components/common/buttons/Button";
+import { Text } from "@/components/common/text/Text";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { spacing } from "@/constants/layout";
+import { answeredAmong } from "@/domain/cbt/worksheet";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import type { SessionControls } from "@/hooks/cbt/useSessionPlayer";
 
 type Props = { player: SessionControls };
 

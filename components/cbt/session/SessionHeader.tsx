@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { Place } from "../../../domain/cbt/flow";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { PageHeader } from "../../common/header/PageHeader";
-import { ProgressBar } from "../../common/progress/ProgressBar";
-import { Text } from "../../common/text/Text";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { ProgressBar } from "@/components/common/progress/ProgressBar";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import type { Place } from "@/domain/cbt/flow";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = {
     title: string;

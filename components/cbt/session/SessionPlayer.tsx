@@ -1,8 +1,8 @@
-import type { OpenedSession } from "../../../actions/cbt/openSession";
-import { programmeColors } from "../../../constants/programmeColors";
-import { useSessionPlayer } from "../../../hooks/cbt/useSessionPlayer";
-import { LeaveUnsavedDialog } from "../../common/overlay/LeaveUnsavedDialog";
-import { Screen } from "../../common/screen/Screen";
+import type { OpenedSession } from "@/actions/cbt/openSession";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { programmeColors } from "@/constants/programmeColors";
+import { useSessionPlayer } from "@/hooks/cbt/useSessionPlayer";
 import { RecapPage } from "./RecapPage";
 import { SessionFinished } from "./SessionFinished";
 import { SessionFooter } from "./SessionFooter";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../constants/colors";
-import type { Step } from "../../../domain/cbt/content/programme";
-import { Row } from "../../common/rows/Row";
-import { RowGroup } from "../../common/rows/RowGroup";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { colors } from "@/constants/colors";
+import type { Step } from "@/domain/cbt/content/programme";
 
 type Props = { links: Step["links"]; color: string };
 

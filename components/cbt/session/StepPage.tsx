@@ -1,12 +1,12 @@
-import type { Step } from "../../../domain/cbt/content/programme";
-import type { Question } from "../../../domain/cbt/content/question";
-import { quotesFor, type Worksheet } from "../../../domain/cbt/worksheet";
-import { AnswerList } from "../parts/AnswerList";
-import { Caution } from "../parts/Caution";
-import { QuestionInput } from "../questions/QuestionInput";
-import { StepReading } from "../reading/StepReading";
-import { SleepComparison } from "../sleep/SleepComparison";
-import { SleepDiary } from "../sleep/SleepDiary";
+import { AnswerList } from "@/components/cbt/parts/AnswerList";
+import { Caution } from "@/components/cbt/parts/Caution";
+import { QuestionInput } from "@/components/cbt/questions/QuestionInput";
+import { StepReading } from "@/components/cbt/reading/StepReading";
+import { SleepComparison } from "@/components/cbt/sleep/SleepComparison";
+import { SleepDiary } from "@/components/cbt/sleep/SleepDiary";
+import type { Step } from "@/domain/cbt/content/programme";
+import type { Question } from "@/domain/cbt/content/question";
+import { quotesFor, type Worksheet } from "@/domain/cbt/worksheet";
 import { StepLinks } from "./StepLinks";
 
 type Props = {

@@ -1,12 +1,12 @@
-import { DOZED_OFF, WINDOW_REMINDER } from "../../../data/cbt/sleepWording";
-import { hasDozedOff } from "../../../domain/cbt/sleep/sleepWindow";
-import { useToday } from "../../../hooks/app/contexts";
+import { Caution } from "@/components/cbt/parts/Caution";
+import { Text } from "@/components/common/text/Text";
+import { DOZED_OFF, WINDOW_REMINDER } from "@/data/cbt/sleepWording";
+import { hasDozedOff } from "@/domain/cbt/sleep/sleepWindow";
+import { useToday } from "@/hooks/app/contexts";
 import {
     useSleepDiary,
     useSleepWindow,
-} from "../../../hooks/cbt/useSleepDiary";
-import { Text } from "../../common/text/Text";
-import { Caution } from "../parts/Caution";
+} from "@/hooks/cbt/useSleepDiary";
 import { WindowCard } from "./WindowCard";
 
 /** The window that the user is keeping, unless their diary says to stop. */

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { programmeColors } from "../../../constants/programmeColors";
-import { measure } from "../../../domain/cbt/sleep/diary";
-import { useToday } from "../../../hooks/app/contexts";
-import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
-import { Row } from "../../common/rows/Row";
-import { RowGroup } from "../../common/rows/RowGroup";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { programmeColors } from "@/constants/programmeColors";
+import { measure } from "@/domain/cbt/sleep/diary";
+import { useToday } from "@/hooks/app/contexts";
+import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 
 export function DiaryRow() {
     const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { formatMinutes } from "../../../domain/dates/minutes";
-import { Chip } from "../../common/chip/Chip";
-import { ChipGroup } from "../../common/chip/ChipGroup";
-import { Sheet } from "../../common/overlay/Sheet";
-import { Text } from "../../common/text/Text";
-import { ValueRow } from "../parts/ValueRow";
+import { ValueRow } from "@/components/cbt/parts/ValueRow";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Text } from "@/components/common/text/Text";
+import { formatMinutes } from "@/domain/dates/minutes";
 
 type Props = {
     label: string;

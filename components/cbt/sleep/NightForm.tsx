@@ -1,6 +1,13 @@
-import { colors } from "../../../constants/colors";
-import { programmeColors } from "../../../constants/programmeColors";
-import { NIGHT_PROBLEMS } from "../../../data/cbt/sleepWording";
+import { TimeRow } from "@/components/cbt/parts/TimeRow";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { programmeColors } from "@/constants/programmeColors";
+import { NIGHT_PROBLEMS } from "@/data/cbt/sleepWording";
 import {
     type DiaryNight,
     isBlankNight,
@@ -9,17 +16,10 @@ import {
     type NightTimes,
     readNight,
     withClockChange,
-} from "../../../domain/cbt/sleep/night";
-import type { ClockTime } from "../../../domain/dates/localDate";
-import { formatMinutes } from "../../../domain/dates/minutes";
-import { toast } from "../../../hooks/app/toast";
-import { Button } from "../../common/buttons/Button";
-import { TextButton } from "../../common/buttons/TextButton";
-import { Card } from "../../common/card/Card";
-import { RowGroup } from "../../common/rows/RowGroup";
-import { Problem } from "../../common/text/Problem";
-import { Text } from "../../common/text/Text";
-import { TimeRow } from "../parts/TimeRow";
+} from "@/domain/cbt/sleep/night";
+import type { ClockTime } from "@/domain/dates/localDate";
+import { formatMinutes } from "@/domain/dates/minutes";
+import { toast } from "@/hooks/app/toast";
 import { MinutesRow } from "./MinutesRow";
 import { SleepFigures } from "./SleepFigures";
 import { SleepinessQuestion } from "./SleepinessQuestion";

@@ -1,7 +1,7 @@
-import { compareWeeks } from "../../../domain/cbt/sleep/diary";
-import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
-import { Notice } from "../../common/card/Notice";
-import { Loaded } from "../../common/states/Loaded";
+import { Notice } from "@/components/common/card/Notice";
+import { Loaded } from "@/components/common/states/Loaded";
+import { compareWeeks } from "@/domain/cbt/sleep/diary";
+import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 import { WeekComparison } from "./WeekComparison";
 import { WeekSummary } from "./WeekSummary";
 

@@ -1,12 +1,12 @@
-import { RECENT_DAYS, usualTimes } from "../../../domain/cbt/sleep/diary";
-import { formatDate, keepDatesWhole } from "../../../domain/dates/format";
-import { addDays } from "../../../domain/dates/localDate";
-import { useNightEditor } from "../../../hooks/cbt/useNightEditor";
-import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
-import { LeaveUnsavedDialog } from "../../common/overlay/LeaveUnsavedDialog";
-import { Loaded } from "../../common/states/Loaded";
-import { Pager } from "../parts/Pager";
-import { UnsavedNotice } from "../parts/UnsavedNotice";
+import { Pager } from "@/components/cbt/parts/Pager";
+import { UnsavedNotice } from "@/components/cbt/parts/UnsavedNotice";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
+import { Loaded } from "@/components/common/states/Loaded";
+import { RECENT_DAYS, usualTimes } from "@/domain/cbt/sleep/diary";
+import { formatDate, keepDatesWhole } from "@/domain/dates/format";
+import { addDays } from "@/domain/dates/localDate";
+import { useNightEditor } from "@/hooks/cbt/useNightEditor";
+import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 import { NightForm } from "./NightForm";
 import { WeekSummary } from "./WeekSummary";
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { efficiencyOf, type Sleep } from "../../../domain/cbt/sleep/night";
-import { formatMinutes } from "../../../domain/dates/minutes";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { Text } from "../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { efficiencyOf, type Sleep } from "@/domain/cbt/sleep/night";
+import { formatMinutes } from "@/domain/dates/minutes";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = { sleep: Sleep };
 

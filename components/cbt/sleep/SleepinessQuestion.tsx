@@ -1,13 +1,13 @@
+import { Caution } from "@/components/cbt/parts/Caution";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { Text } from "@/components/common/text/Text";
 import {
     DOZED_OFF,
     SLEEPINESS_LABELS,
     VERY_SLEEPY,
-} from "../../../data/cbt/sleepWording";
-import { type Sleepiness, SLEEPINESS } from "../../../domain/cbt/sleep/night";
-import { Chip } from "../../common/chip/Chip";
-import { ChipGroup } from "../../common/chip/ChipGroup";
-import { Text } from "../../common/text/Text";
-import { Caution } from "../parts/Caution";
+} from "@/data/cbt/sleepWording";
+import { type Sleepiness, SLEEPINESS } from "@/domain/cbt/sleep/night";
 
 type Props = {
     value: Sleepiness | undefined;

@@ -1,7 +1,7 @@
-import { programmeColors } from "../../../constants/programmeColors";
-import { efficiencyOf, type Sleep } from "../../../domain/cbt/sleep/night";
-import { formatMinutes } from "../../../domain/dates/minutes";
-import { BeforeAndAfter } from "../parts/BeforeAndAfter";
+import { BeforeAndAfter } from "@/components/cbt/parts/BeforeAndAfter";
+import { programmeColors } from "@/constants/programmeColors";
+import { efficiencyOf, type Sleep } from "@/domain/cbt/sleep/night";
+import { formatMinutes } from "@/domain/dates/minutes";
 
 type Props = { first: Sleep; latest: Sleep };
 

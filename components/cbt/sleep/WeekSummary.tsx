@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import { programmeColors } from "../../../constants/programmeColors";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { programmeColors } from "@/constants/programmeColors";
 import {
     averageOf,
     measure,
     NIGHTS_NEEDED,
-} from "../../../domain/cbt/sleep/diary";
-import { type DiaryNight, efficiencyOf } from "../../../domain/cbt/sleep/night";
-import { formatDate } from "../../../domain/dates/format";
-import { countOf } from "../../../domain/text/wording";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+} from "@/domain/cbt/sleep/diary";
+import { type DiaryNight, efficiencyOf } from "@/domain/cbt/sleep/night";
+import { formatDate } from "@/domain/dates/format";
+import { countOf } from "@/domain/text/wording";
 import { SleepFigures } from "./SleepFigures";
 
 type Props = { diary: DiaryNight[] };

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { programmeColors } from "../../../constants/programmeColors";
+import { Highlight } from "@/components/cbt/parts/Highlight";
+import { Text } from "@/components/common/text/Text";
+import { programmeColors } from "@/constants/programmeColors";
 import {
     formatSleepWindow,
     type SleepWindow,
-} from "../../../domain/cbt/sleep/sleepWindow";
-import { formatMinutes, minutesBetween } from "../../../domain/dates/minutes";
-import { useServices } from "../../../hooks/app/contexts";
-import { Text } from "../../common/text/Text";
-import { Highlight } from "../parts/Highlight";
+} from "@/domain/cbt/sleep/sleepWindow";
+import { formatMinutes, minutesBetween } from "@/domain/dates/minutes";
+import { useServices } from "@/hooks/app/contexts";
 
 type Props = { label: string; window: SleepWindow; children?: ReactNode };
 

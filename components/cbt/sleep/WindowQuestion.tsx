@@ -1,21 +1,21 @@
-import { DOZED_OFF, WINDOW_REASONS } from "../../../data/cbt/sleepWording";
-import { efficiencyOf } from "../../../domain/cbt/sleep/night";
+import { Caution } from "@/components/cbt/parts/Caution";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { Loaded } from "@/components/common/states/Loaded";
+import { Text } from "@/components/common/text/Text";
+import { DOZED_OFF, WINDOW_REASONS } from "@/data/cbt/sleepWording";
+import { efficiencyOf } from "@/domain/cbt/sleep/night";
 import {
     adviseWindow,
     type SleepWindow,
     type WindowAdvice,
-} from "../../../domain/cbt/sleep/sleepWindow";
-import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
-import type { ClockTime } from "../../../domain/dates/localDate";
-import { formatMinutes } from "../../../domain/dates/minutes";
-import { countOf } from "../../../domain/text/wording";
-import { useToday } from "../../../hooks/app/contexts";
-import { useSleepDiary } from "../../../hooks/cbt/useSleepDiary";
-import { Button } from "../../common/buttons/Button";
-import { Notice } from "../../common/card/Notice";
-import { Loaded } from "../../common/states/Loaded";
-import { Text } from "../../common/text/Text";
-import { Caution } from "../parts/Caution";
+} from "@/domain/cbt/sleep/sleepWindow";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import type { ClockTime } from "@/domain/dates/localDate";
+import { formatMinutes } from "@/domain/dates/minutes";
+import { countOf } from "@/domain/text/wording";
+import { useToday } from "@/hooks/app/contexts";
+import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 import { WindowCard } from "./WindowCard";
 
 type Props = {

@@ -1,10 +1,10 @@
-import Awful from "../../../assets/art/frog-awful.svg";
-import Calm from "../../../assets/art/frog-calm.svg";
-import Good from "../../../assets/art/frog-good.svg";
-import Great from "../../../assets/art/frog-great.svg";
-import Low from "../../../assets/art/frog-low.svg";
-import Okay from "../../../assets/art/frog-okay.svg";
-import type { Mood } from "../../../domain/entities/moodEntry";
+import Awful from "@/assets/art/frog-awful.svg";
+import Calm from "@/assets/art/frog-calm.svg";
+import Good from "@/assets/art/frog-good.svg";
+import Great from "@/assets/art/frog-great.svg";
+import Low from "@/assets/art/frog-low.svg";
+import Okay from "@/assets/art/frog-okay.svg";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 export type FrogPose = Mood | "calm";
 

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Clearing from "../../../assets/art/clearing.svg";
-import type { IconName } from "../../../constants/icons";
-import { clamp } from "../../../domain/statistics/clamp";
-import { useTextScale } from "../../../hooks/app/contexts";
-import { IconDisc } from "../icon/IconDisc";
+import Clearing from "@/assets/art/clearing.svg";
+import { IconDisc } from "@/components/common/icon/IconDisc";
+import type { IconName } from "@/constants/icons";
+import { clamp } from "@/domain/statistics/clamp";
+import { useTextScale } from "@/hooks/app/contexts";
 import { Frog, type FrogPose } from "./Frog";
 
 type Props = {

@@ -1,5 +1,5 @@
-import Closed from "../../../assets/art/lily-closed.svg";
-import Open from "../../../assets/art/lily.svg";
+import Closed from "@/assets/art/lily-closed.svg";
+import Open from "@/assets/art/lily.svg";
 
 type Props = {
     /** Its width. */ size: number;

@@ -1,10 +1,10 @@
-import Awful from "../../../assets/art/face-awful.svg";
-import Good from "../../../assets/art/face-good.svg";
-import Great from "../../../assets/art/face-great.svg";
-import Low from "../../../assets/art/face-low.svg";
-import Okay from "../../../assets/art/face-okay.svg";
-import { colors, moodColors } from "../../../constants/colors";
-import type { Mood } from "../../../domain/entities/moodEntry";
+import Awful from "@/assets/art/face-awful.svg";
+import Good from "@/assets/art/face-good.svg";
+import Great from "@/assets/art/face-great.svg";
+import Low from "@/assets/art/face-low.svg";
+import Okay from "@/assets/art/face-okay.svg";
+import { colors, moodColors } from "@/constants/colors";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 type Props = { mood: Mood; size: number; /** Not chosen. */ grey?: boolean };
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { useTextScale } from "../../../hooks/app/contexts";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { useTextScale } from "@/hooks/app/contexts";
 
 type Props = { words: string };
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, sizes } from "../../../constants/layout";
-import { Icon } from "../icon/Icon";
+import { Icon } from "@/components/common/icon/Icon";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, sizes } from "@/constants/layout";
 import { Touchable } from "./Touchable";
 
 type Props = {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { sizes } from "../../../constants/layout";
-import { useLastTapY } from "../../../hooks/app/lastTap";
+import { sizes } from "@/constants/layout";
+import { useLastTapY } from "@/hooks/app/lastTap";
 
 /** Takes the second half of a double tap, which would press whatever the first put in that spot. */
 export function TapShield() {

@@ -1,9 +1,9 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { sizes, spacing } from "../../../constants/layout";
-import { Icon } from "../icon/Icon";
-import { Text } from "../text/Text";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { sizes, spacing } from "@/constants/layout";
 import { Touchable } from "./Touchable";
 
 type Props = {

@@ -1,25 +1,25 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { calendarWeeks } from "../../../domain/dates/calendar";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { HeldPlace } from "@/components/common/states/HeldPlace";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { calendarWeeks } from "@/domain/dates/calendar";
 import {
     formatDate,
     formatDay,
     weekdayInitial,
-} from "../../../domain/dates/format";
+} from "@/domain/dates/format";
 import {
     addDays,
     type DateRange,
     isWithin,
     type LocalDate,
-} from "../../../domain/dates/localDate";
-import { moodsByDate } from "../../../domain/mood/moodScale";
-import { useServices, useToday } from "../../../hooks/app/contexts";
-import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
-import { useDayMoods } from "../../../hooks/records/useCheckIns";
-import { Touchable } from "../buttons/Touchable";
-import { HeldPlace } from "../states/HeldPlace";
-import { Text } from "../text/Text";
+} from "@/domain/dates/localDate";
+import { moodsByDate } from "@/domain/mood/moodScale";
+import { useServices, useToday } from "@/hooks/app/contexts";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useDayMoods } from "@/hooks/records/useCheckIns";
 import { DayMark } from "./DayMark";
 
 type Props = {

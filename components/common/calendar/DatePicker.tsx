@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { formatDate } from "../../../domain/dates/format";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { formatDate } from "@/domain/dates/format";
 import {
     addMonths,
     type LocalDate,
     monthOf,
-} from "../../../domain/dates/localDate";
-import { useToday } from "../../../hooks/app/contexts";
-import { IconButton } from "../buttons/IconButton";
-import { Card } from "../card/Card";
-import { Text } from "../text/Text";
+} from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
 import { Calendar } from "./Calendar";
 
 type Props = { value: LocalDate; onChange: (date: LocalDate) => void };

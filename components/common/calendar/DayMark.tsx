@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius } from "../../../constants/layout";
-import type { Mood } from "../../../domain/entities/moodEntry";
-import { MoodFace } from "../art/MoodFace";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
+import type { Mood } from "@/domain/entities/moodEntry";
 
 type Props = { mood: Mood | undefined; isToday: boolean; size: number };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { Touchable } from "../buttons/Touchable";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 
 type Props = { style?: StyleProp<ViewStyle>; children: ReactNode } & (
     | { onPress: () => void; label: string }

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { spacing } from "../../../constants/layout";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { Icon } from "../icon/Icon";
-import { Text } from "../text/Text";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 import { Card } from "./Card";
 
 type Fact = { icon: IconName; color?: string; title: string; detail: string };

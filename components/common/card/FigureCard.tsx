@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 import { Card } from "./Card";
 
 type Props = { figure: string; label: string };

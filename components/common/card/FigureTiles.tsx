@@ -1,4 +1,4 @@
-import { formatCount } from "../../../domain/text/wording";
+import { formatCount } from "@/domain/text/wording";
 import { EqualColumns } from "./EqualColumns";
 import { FigureCard } from "./FigureCard";
 

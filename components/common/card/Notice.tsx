@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, spacing } from "../../../constants/layout";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { TextButton } from "../buttons/TextButton";
-import { Icon } from "../icon/Icon";
-import { Text } from "../text/Text";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = {
     message: string;

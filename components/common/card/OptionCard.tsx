@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius } from "../../../constants/layout";
-import { Touchable } from "../buttons/Touchable";
-import { Icon } from "../icon/Icon";
-import { RowContent, spokenRow } from "../rows/RowContent";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { RowContent, spokenRow } from "@/components/common/rows/RowContent";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius } from "@/constants/layout";
 
 type Props = {
     title: string;

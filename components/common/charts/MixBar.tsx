@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { colors, moodColors } from "../../../constants/colors";
-import type { MoodMix } from "../../../domain/mood/moodMix";
+import { colors, moodColors } from "@/constants/colors";
+import type { MoodMix } from "@/domain/mood/moodMix";
 
 type Props = { mix: MoodMix; height: number };
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { moodColors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Text } from "@/components/common/text/Text";
+import { moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import {
     describeCounts,
     type MoodMix,
     totalOf,
-} from "../../../domain/mood/moodMix";
-import { capitalise, countOf, formatCount } from "../../../domain/text/wording";
-import { MoodFace } from "../art/MoodFace";
-import { Text } from "../text/Text";
+} from "@/domain/mood/moodMix";
+import { capitalise, countOf, formatCount } from "@/domain/text/wording";
 
 type Props = { /** Of check-ins, and at least one. */ mix: MoodMix };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { MOODS } from "../../../domain/entities/moodEntry";
-import { capitalise } from "../../../domain/text/wording";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { MoodFace } from "../art/MoodFace";
-import { Text } from "../text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { capitalise } from "@/domain/text/wording";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 /** Names the colours of a chart that shows no faces. */
 export function MoodKey() {

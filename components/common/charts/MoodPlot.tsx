@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
-import { colors } from "../../../constants/colors";
-import { MOODS } from "../../../domain/entities/moodEntry";
-import { scoreOf } from "../../../domain/mood/moodScale";
-import { useTextStyle } from "../../../hooks/app/useTextStyle";
-import { MoodFace } from "../art/MoodFace";
-import { Text } from "../text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { scoreOf } from "@/domain/mood/moodScale";
+import { useTextStyle } from "@/hooks/app/useTextStyle";
 import { FACE_SIZE, PLOT_HEIGHT, plotScale } from "./plotScale";
 
 type Props = {

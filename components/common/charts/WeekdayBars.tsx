@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
-import { colors, moodColors, tint } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { formatDate, weekdayInitial } from "../../../domain/dates/format";
-import type { LocalDate } from "../../../domain/dates/localDate";
-import type { DayAverage } from "../../../domain/insights/period";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Text } from "@/components/common/text/Text";
+import { colors, moodColors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { formatDate, weekdayInitial } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { DayAverage } from "@/domain/insights/period";
 import {
     describeMood,
     formatMood,
     moodShown,
-} from "../../../domain/mood/formatMood";
-import { MoodFace } from "../art/MoodFace";
-import { Touchable } from "../buttons/Touchable";
-import { Text } from "../text/Text";
+} from "@/domain/mood/formatMood";
 
 type Props = {
     days: readonly DayAverage[];

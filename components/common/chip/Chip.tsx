@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, sizes, spacing } from "../../../constants/layout";
-import { Icon } from "../icon/Icon";
-import { Touchable } from "../buttons/Touchable";
-import { Text } from "../text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, sizes, spacing } from "@/constants/layout";
 
 type Props = {
     label: string;

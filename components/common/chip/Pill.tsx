@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../constants/colors";
-import { radius } from "../../../constants/layout";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius } from "@/constants/layout";
 
 type Props = { label: string; color?: string };
 

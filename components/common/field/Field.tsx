@@ -8,16 +8,16 @@ import {
     View,
     type ViewStyle,
 } from "react-native";
-import { colors, tint } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, spacing } from "../../../constants/layout";
-import type { TextVariant } from "../../../constants/typography";
-import { formatCount } from "../../../domain/text/wording";
-import { useFooterProblem } from "../../../hooks/app/useFooterProblem";
-import { useTextStyle } from "../../../hooks/app/useTextStyle";
-import { Icon } from "../icon/Icon";
-import { Problem } from "../text/Problem";
-import { Text } from "../text/Text";
+import { Icon } from "@/components/common/icon/Icon";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, spacing } from "@/constants/layout";
+import type { TextVariant } from "@/constants/typography";
+import { formatCount } from "@/domain/text/wording";
+import { useFooterProblem } from "@/hooks/app/useFooterProblem";
+import { useTextStyle } from "@/hooks/app/useTextStyle";
 
 type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     label: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../../../constants/layout";
-import { IconButton } from "../buttons/IconButton";
-import { Text } from "../text/Text";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Text } from "@/components/common/text/Text";
+import { sizes, spacing } from "@/constants/layout";
 
 export type HeaderBarProps = {
     title?: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 
 type Props = { title: string; subtitle?: string; right?: ReactNode };
 

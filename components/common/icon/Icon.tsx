@@ -1,6 +1,6 @@
 import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
 
 type Props = { name: IconName; size?: number; color?: string };
 

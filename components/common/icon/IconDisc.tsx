@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, sizes } from "../../../constants/layout";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, sizes } from "@/constants/layout";
 import { Icon } from "./Icon";
 
 type Props = { name: IconName; color?: string; size?: number };

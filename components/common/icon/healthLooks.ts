@@ -1,6 +1,6 @@
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import type { HealthValue } from "../../../domain/entities/healthDaily";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import type { HealthValue } from "@/domain/entities/healthDaily";
 
 export const HEALTH_LOOKS: Record<
     HealthValue,

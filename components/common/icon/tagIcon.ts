@@ -1,5 +1,5 @@
-import type { IconName } from "../../../constants/icons";
-import { BUILT_IN_TAGS } from "../../../domain/entities/activityTag";
+import type { IconName } from "@/constants/icons";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 
 const ICONS = new Map<string, IconName>([
     [BUILT_IN_TAGS.exercise.id, "run"],

@@ -1,4 +1,4 @@
-import { Button } from "../buttons/Button";
+import { Button } from "@/components/common/buttons/Button";
 import { Dialog, type DialogProps } from "./Dialog";
 
 export type ConfirmDialogProps = DialogProps & {

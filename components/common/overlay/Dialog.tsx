@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
 import { Overlay } from "./Overlay";
 
 export type DialogProps = {

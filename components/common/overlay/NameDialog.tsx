@@ -1,6 +1,6 @@
 import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
-import { Field } from "../field/Field";
+import { Field } from "@/components/common/field/Field";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = {

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeIn } from "react-native-reanimated";
-import { colors } from "../../../constants/colors";
-import { sizes } from "../../../constants/layout";
-import { useIsConcealed } from "../../../hooks/app/contexts";
-import { noteTap } from "../../../hooks/app/lastTap";
-import { TapShield } from "../buttons/TapShield";
+import { TapShield } from "@/components/common/buttons/TapShield";
+import { colors } from "@/constants/colors";
+import { sizes } from "@/constants/layout";
+import { useIsConcealed } from "@/hooks/app/contexts";
+import { noteTap } from "@/hooks/app/lastTap";
 
 type Props = {
     label: string;

@@ -3,10 +3,10 @@ import { type ReactNode, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import { IconButton } from "../buttons/IconButton";
-import { Text } from "../text/Text";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import { Overlay } from "./Overlay";
 import { SheetGrip } from "./SheetGrip";
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 
 /** A sheet's rounded top, by which it is pulled down. */
 export function SheetGrip() {

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Field } from "../field/Field";
+import { Field } from "@/components/common/field/Field";
 import { ConfirmDialog, type ConfirmDialogProps } from "./ConfirmDialog";
 
 type Props = Omit<ConfirmDialogProps, "danger" | "disabled">;

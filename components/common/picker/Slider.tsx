@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { colors } from "../../../constants/colors";
-import { radius, sizes } from "../../../constants/layout";
-import { useServices } from "../../../hooks/app/contexts";
-import { useWidth } from "../../../hooks/app/useWidth";
+import { colors } from "@/constants/colors";
+import { radius, sizes } from "@/constants/layout";
+import { useServices } from "@/hooks/app/contexts";
+import { useWidth } from "@/hooks/app/useWidth";
 import { adjustable } from "./adjustable";
 
 type Props = Parameters<typeof adjustable>[0] & { color?: string };

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import type { ClockTime } from "../../../domain/dates/localDate";
-import { Button } from "../buttons/Button";
-import { Sheet } from "../overlay/Sheet";
+import { Button } from "@/components/common/buttons/Button";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import type { ClockTime } from "@/domain/dates/localDate";
 import { TimeWheels } from "./TimeWheels";
 
 type Props = {

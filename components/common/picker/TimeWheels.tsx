@@ -3,8 +3,8 @@ import {
     type ClockTime,
     clockTimeOf,
     partsOfTime,
-} from "../../../domain/dates/localDate";
-import { useServices } from "../../../hooks/app/contexts";
+} from "@/domain/dates/localDate";
+import { useServices } from "@/hooks/app/contexts";
 import { Wheel } from "./Wheel";
 
 type Props = {

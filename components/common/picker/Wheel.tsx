@@ -9,10 +9,10 @@ import Animated, {
     withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { colors, tint } from "../../../constants/colors";
-import { radius, sizes } from "../../../constants/layout";
-import { useServices } from "../../../hooks/app/contexts";
-import { Text } from "../text/Text";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius, sizes } from "@/constants/layout";
+import { useServices } from "@/hooks/app/contexts";
 import { adjustable } from "./adjustable";
 
 type Props = {

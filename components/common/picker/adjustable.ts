@@ -1,5 +1,5 @@
 import type { ViewProps } from "react-native";
-import { clamp } from "../../../domain/statistics/clamp";
+import { clamp } from "@/domain/statistics/clamp";
 
 type Options = {
     label: string;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius } from "../../../constants/layout";
-import { clamp } from "../../../domain/statistics/clamp";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
+import { clamp } from "@/domain/statistics/clamp";
 
 type Props = {
     label: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, sizes, spacing } from "../../../constants/layout";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { TextButton } from "../buttons/TextButton";
-import { Text } from "../text/Text";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 import { ProgressBar } from "./ProgressBar";
 
 type Props = { label: string; fraction: number; onStop: () => void };

@@ -1,6 +1,6 @@
-import { colors } from "../../../constants/colors";
-import { Touchable } from "../buttons/Touchable";
-import { Icon } from "../icon/Icon";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { colors } from "@/constants/colors";
 import { RowContent, type RowContentProps, spokenRow } from "./RowContent";
 
 type Props = RowContentProps & { onPress: () => void; disabled?: boolean };

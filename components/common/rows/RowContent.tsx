@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { IconName } from "../../../constants/icons";
-import { sizes, spacing } from "../../../constants/layout";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { IconDisc } from "../icon/IconDisc";
-import { Text } from "../text/Text";
+import { IconDisc } from "@/components/common/icon/IconDisc";
+import { Text } from "@/components/common/text/Text";
+import type { IconName } from "@/constants/icons";
+import { sizes, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 export type RowContentProps = {
     title: string;

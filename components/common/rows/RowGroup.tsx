@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { SectionTitle } from "../text/SectionTitle";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 
 type Props = { title?: string; children: ReactNode };
 

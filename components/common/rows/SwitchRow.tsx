@@ -3,9 +3,9 @@ import Animated, {
     useAnimatedStyle,
     withTiming,
 } from "react-native-reanimated";
-import { colors } from "../../../constants/colors";
-import { radius } from "../../../constants/layout";
-import { Touchable } from "../buttons/Touchable";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
 import { RowContent, type RowContentProps, spokenRow } from "./RowContent";
 
 type Props = Omit<RowContentProps, "children"> & {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { Frog } from "../art/Frog";
+import { Frog } from "@/components/common/art/Frog";
+import { colors } from "@/constants/colors";
 
 /** The splash screen's twin: shown while the app starts, and over it while it is away. */
 export function Cover() {

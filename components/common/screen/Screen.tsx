@@ -7,11 +7,11 @@ import {
     KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, tint } from "../../../constants/colors";
-import { sizes, spacing } from "../../../constants/layout";
-import { FooterProblemsContext } from "../../../hooks/app/useFooterProblem";
-import { RevealContext, useReveal } from "../../../hooks/app/useReveal";
-import { Problem } from "../text/Problem";
+import { Problem } from "@/components/common/text/Problem";
+import { colors, tint } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
+import { FooterProblemsContext } from "@/hooks/app/useFooterProblem";
+import { RevealContext, useReveal } from "@/hooks/app/useReveal";
 import { ScreenFooter } from "./ScreenFooter";
 
 type Props = {

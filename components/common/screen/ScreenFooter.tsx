@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Props = { onHeight: (height: number) => void; children: ReactNode };
 

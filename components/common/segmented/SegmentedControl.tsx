@@ -1,11 +1,11 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { colors } from "../../../constants/colors";
-import type { IconName } from "../../../constants/icons";
-import { radius, sizes, spacing } from "../../../constants/layout";
-import { useTextRoom } from "../../../hooks/app/useTextRoom";
-import { Touchable } from "../buttons/Touchable";
-import { Icon } from "../icon/Icon";
-import { Text } from "../text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { useTextRoom } from "@/hooks/app/useTextRoom";
 
 type Props<Value> = {
     label: string;

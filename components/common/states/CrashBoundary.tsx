@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
-import { FrogOnPad } from "../art/FrogOnPad";
-import { HeaderBar } from "../header/HeaderBar";
-import { Screen } from "../screen/Screen";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { HeaderBar } from "@/components/common/header/HeaderBar";
+import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "./EmptyState";
 
 type Props = { onBack?: () => void; children: ReactNode };

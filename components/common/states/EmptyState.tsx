@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { FrogOnPad } from "../art/FrogOnPad";
-import { Button } from "../buttons/Button";
-import { Text } from "../text/Text";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 
 type Props = {
     title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { useRetryFailedReads } from "../../../hooks/records/useRecords";
-import { FrogOnPad } from "../art/FrogOnPad";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { spacing } from "@/constants/layout";
+import { useRetryFailedReads } from "@/hooks/records/useRecords";
 import { EmptyState } from "./EmptyState";
 import { Spinner } from "./Spinner";
 

@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
-import { PageHeader } from "../header/PageHeader";
-import { Screen } from "../screen/Screen";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
 import { Loaded } from "./Loaded";
 
 type Props<Data> = ComponentProps<typeof Loaded<Data>> & {

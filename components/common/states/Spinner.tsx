@@ -3,7 +3,7 @@ import {
     type StyleProp,
     type ViewStyle,
 } from "react-native";
-import { colors } from "../../../constants/colors";
+import { colors } from "@/constants/colors";
 
 type Props = { style: StyleProp<ViewStyle> };
 

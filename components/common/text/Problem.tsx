@@ -1,5 +1,5 @@
-import { colors } from "../../../constants/colors";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
+import { colors } from "@/constants/colors";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 import { Text } from "./Text";
 
 type Props = { message: string | null | undefined; center?: boolean };

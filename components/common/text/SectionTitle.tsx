@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
+import { spacing } from "@/constants/layout";
 import { Text } from "./Text";
 
 type Props = { title: string; right?: ReactNode };

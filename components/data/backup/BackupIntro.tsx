@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { Text } from "../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 
 type Props = { art?: ReactNode; title: string; message: string };
 

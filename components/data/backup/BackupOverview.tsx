@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../constants/colors";
-import { recoveryCode } from "../../../database/repositories/backupState";
-import type { FileJob } from "../../../hooks/data/useFileJob";
-import { useLastBackup } from "../../../hooks/data/useLastBackup";
-import { useStateValue } from "../../../hooks/records/useStateValue";
-import { FrogOnPad } from "../../common/art/FrogOnPad";
-import { PageHeader } from "../../common/header/PageHeader";
-import { Row } from "../../common/rows/Row";
-import { RowContent } from "../../common/rows/RowContent";
-import { RowGroup } from "../../common/rows/RowGroup";
-import { Screen } from "../../common/screen/Screen";
-import { FileJobButton } from "../FileJobButton";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Row } from "@/components/common/rows/Row";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Screen } from "@/components/common/screen/Screen";
+import { FileJobButton } from "@/components/data/FileJobButton";
+import { colors } from "@/constants/colors";
+import { recoveryCode } from "@/database/repositories/backupState";
+import type { FileJob } from "@/hooks/data/useFileJob";
+import { useLastBackup } from "@/hooks/data/useLastBackup";
+import { useStateValue } from "@/hooks/records/useStateValue";
 import { BackupIntro } from "./BackupIntro";
 
 type Props = { job: FileJob; onBackUp: () => void; onShowCode: () => void };

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../constants/colors";
-import { useLastBackup } from "../../../hooks/data/useLastBackup";
-import { Row } from "../../common/rows/Row";
+import { Row } from "@/components/common/rows/Row";
+import { colors } from "@/constants/colors";
+import { useLastBackup } from "@/hooks/data/useLastBackup";
 
 export function BackupRow() {
     const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { parseRecoveryCode } from "../../../domain/archive/recoveryCode";
-import { useBackButton } from "../../../hooks/app/useBackButton";
-import { Button } from "../../common/buttons/Button";
-import { TextButton } from "../../common/buttons/TextButton";
-import { PageHeader } from "../../common/header/PageHeader";
-import { Screen } from "../../common/screen/Screen";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { parseRecoveryCode } from "@/domain/archive/recoveryCode";
+import { useBackButton } from "@/hooks/app/useBackButton";
 import { BackupIntro } from "./BackupIntro";
 import { RecoveryCodeField } from "./RecoveryCodeField";
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { radius, spacing } from "../../../constants/layout";
-import { groupsOfCode } from "../../../domain/archive/recoveryCode";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { useCopy } from "../../../hooks/app/useCopy";
-import { TextButton } from "../../common/buttons/TextButton";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { groupsOfCode } from "@/domain/archive/recoveryCode";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useCopy } from "@/hooks/app/useCopy";
 
 type Props = { code: string };
 

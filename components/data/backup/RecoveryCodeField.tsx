@@ -1,4 +1,4 @@
-import { Field } from "../../common/field/Field";
+import { Field } from "@/components/common/field/Field";
 
 type Props = {
     value: string;

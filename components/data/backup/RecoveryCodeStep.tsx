@@ -1,10 +1,10 @@
-import { colors } from "../../../constants/colors";
-import { useBackButton } from "../../../hooks/app/useBackButton";
-import { Button } from "../../common/buttons/Button";
-import { Notice } from "../../common/card/Notice";
-import { PageHeader } from "../../common/header/PageHeader";
-import { IconDisc } from "../../common/icon/IconDisc";
-import { Screen } from "../../common/screen/Screen";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { IconDisc } from "@/components/common/icon/IconDisc";
+import { Screen } from "@/components/common/screen/Screen";
+import { colors } from "@/constants/colors";
+import { useBackButton } from "@/hooks/app/useBackButton";
 import { BackupIntro } from "./BackupIntro";
 import { RecoveryCodeCard } from "./RecoveryCodeCard";
 

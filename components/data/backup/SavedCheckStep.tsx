@@ -1,11 +1,11 @@
-import { colors } from "../../../constants/colors";
-import { useBackButton } from "../../../hooks/app/useBackButton";
-import { FrogOnPad } from "../../common/art/FrogOnPad";
-import { Button } from "../../common/buttons/Button";
-import { SettlesFirst } from "../../common/buttons/SettlesFirst";
-import { Notice } from "../../common/card/Notice";
-import { PageHeader } from "../../common/header/PageHeader";
-import { Screen } from "../../common/screen/Screen";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { SettlesFirst } from "@/components/common/buttons/SettlesFirst";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { colors } from "@/constants/colors";
+import { useBackButton } from "@/hooks/app/useBackButton";
 import { BackupIntro } from "./BackupIntro";
 
 type Props = { onSaved: () => void; onBack: () => void };

@@ -1,16 +1,16 @@
+import { Button } from "@/components/common/buttons/Button";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
+import { Text } from "@/components/common/text/Text";
 import {
     EVERYTHING,
     RECORD_TYPES,
     type RecordCounts,
     type RecordType,
-} from "../../../domain/export/scope";
-import type { ExportContents } from "../../../hooks/data/useExport";
-import { Button } from "../../common/buttons/Button";
-import { Sheet } from "../../common/overlay/Sheet";
-import { RowGroup } from "../../common/rows/RowGroup";
-import { SwitchRow } from "../../common/rows/SwitchRow";
-import { SegmentedControl } from "../../common/segmented/SegmentedControl";
-import { Text } from "../../common/text/Text";
+} from "@/domain/export/scope";
+import type { ExportContents } from "@/hooks/data/useExport";
 import { RecordTypeRow } from "./RecordTypeRow";
 
 type Props = {

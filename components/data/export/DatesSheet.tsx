@@ -1,9 +1,9 @@
-import type { DateRange } from "../../../domain/dates/localDate";
-import { Button } from "../../common/buttons/Button";
-import { Sheet } from "../../common/overlay/Sheet";
-import { DateWheels } from "../../common/picker/DateWheels";
-import { Problem } from "../../common/text/Problem";
-import { Text } from "../../common/text/Text";
+import { Button } from "@/components/common/buttons/Button";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { DateWheels } from "@/components/common/picker/DateWheels";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import type { DateRange } from "@/domain/dates/localDate";
 
 type Props = {
     range: DateRange;

@@ -1,9 +1,9 @@
-import { colors } from "../../../constants/colors";
-import { keepDatesWhole } from "../../../domain/dates/format";
-import { describeAccess } from "../../../domain/entitlement/describeAccess";
-import { useAccess } from "../../../hooks/pro/useAccess";
-import { Notice } from "../../common/card/Notice";
-import { ProPrompt } from "../../pro/ProPrompt";
+import { Notice } from "@/components/common/card/Notice";
+import { ProPrompt } from "@/components/pro/ProPrompt";
+import { colors } from "@/constants/colors";
+import { keepDatesWhole } from "@/domain/dates/format";
+import { describeAccess } from "@/domain/entitlement/describeAccess";
+import { useAccess } from "@/hooks/pro/useAccess";
 import { ExportForm } from "./ExportForm";
 
 export function ExportSection() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { ExportFormat } from "../../../domain/export/writer";
-import { OptionCard } from "../../common/card/OptionCard";
+import { OptionCard } from "@/components/common/card/OptionCard";
+import { spacing } from "@/constants/layout";
+import type { ExportFormat } from "@/domain/export/writer";
 
 type Props = { value: ExportFormat; onChange: (format: ExportFormat) => void };
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { formatSpan } from "../../../domain/dates/format";
-import type { DateRange } from "../../../domain/dates/localDate";
-import { type ExportPeriod, RECENT_DAYS } from "../../../hooks/data/useExport";
-import { Button } from "../../common/buttons/Button";
-import { SegmentedControl } from "../../common/segmented/SegmentedControl";
+import { Button } from "@/components/common/buttons/Button";
+import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
+import { formatSpan } from "@/domain/dates/format";
+import type { DateRange } from "@/domain/dates/localDate";
+import { type ExportPeriod, RECENT_DAYS } from "@/hooks/data/useExport";
 import { DatesSheet } from "./DatesSheet";
 
 type Props = {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { sizes, spacing } from "../../../constants/layout";
-import type { RecordType } from "../../../domain/export/scope";
-import { RECORD_TYPE_LABELS } from "../../../domain/export/summary";
-import { formatCount } from "../../../domain/text/wording";
-import { Touchable } from "../../common/buttons/Touchable";
-import { Icon } from "../../common/icon/Icon";
-import { Text } from "../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
+import type { RecordType } from "@/domain/export/scope";
+import { RECORD_TYPE_LABELS } from "@/domain/export/summary";
+import { formatCount } from "@/domain/text/wording";
 
 type Props = {
     type: RecordType;

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { MOODS } from "../../../domain/entities/moodEntry";
-import { capitalise } from "../../../domain/text/wording";
-import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
-import { MoodFace } from "../../common/art/MoodFace";
-import { Touchable } from "../../common/buttons/Touchable";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { capitalise } from "@/domain/text/wording";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
 
 type Props = { isNew: boolean };
 

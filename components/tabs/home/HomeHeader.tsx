@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { formatDate } from "../../../domain/dates/format";
-import { toLocalDate } from "../../../domain/dates/localDate";
-import { greetingAt } from "../../../domain/home/homeWords";
-import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
-import { useNow } from "../../../hooks/app/useNow";
-import { IconButton } from "../../common/buttons/IconButton";
-import { Text } from "../../common/text/Text";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { formatDate } from "@/domain/dates/format";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { greetingAt } from "@/domain/home/homeWords";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useNow } from "@/hooks/app/useNow";
 
 /** Any narrower, and "Good afternoon" would take two lines as a title. */
 const WIDTH_FOR_TITLE = 384;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
-import { spacing } from "../../../constants/layout";
-import { MILESTONES } from "../../../domain/streak/milestones";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { useIsNarrow } from "../../../hooks/app/useIsNarrow";
-import { useCelebration } from "../../../hooks/home/useCelebration";
-import { Lily } from "../../common/art/Lily";
-import { Button } from "../../common/buttons/Button";
-import { Dialog } from "../../common/overlay/Dialog";
-import { Text } from "../../common/text/Text";
+import { Lily } from "@/components/common/art/Lily";
+import { Button } from "@/components/common/buttons/Button";
+import { Dialog } from "@/components/common/overlay/Dialog";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { MILESTONES } from "@/domain/streak/milestones";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useCelebration } from "@/hooks/home/useCelebration";
 
 export function MilestoneDialog() {
     const { milestone, dismiss } = useCelebration();

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import { formatDate, weekdayInitial } from "../../../domain/dates/format";
+import { DayMark } from "@/components/common/calendar/DayMark";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDate, weekdayInitial } from "@/domain/dates/format";
 import {
     eachDay,
     lastDays,
     type LocalDate,
-} from "../../../domain/dates/localDate";
-import { type DayMood, moodsByDate } from "../../../domain/mood/moodScale";
-import { milestoneAfter } from "../../../domain/streak/milestones";
-import type { Streak } from "../../../domain/streak/streak";
-import { formatCount } from "../../../domain/text/wording";
-import { DayMark } from "../../common/calendar/DayMark";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+} from "@/domain/dates/localDate";
+import { type DayMood, moodsByDate } from "@/domain/mood/moodScale";
+import { milestoneAfter } from "@/domain/streak/milestones";
+import type { Streak } from "@/domain/streak/streak";
+import { formatCount } from "@/domain/text/wording";
 
 type Props = { streak: Streak; week: DayMood[]; today: LocalDate };
 

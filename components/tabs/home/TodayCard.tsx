@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { MoodEntry } from "../../../domain/entities/moodEntry";
-import { useCheckInWords } from "../../../hooks/checkIn/useCheckInWords";
-import { MoodFace } from "../../common/art/MoodFace";
-import { Button } from "../../common/buttons/Button";
-import { Touchable } from "../../common/buttons/Touchable";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Button } from "@/components/common/buttons/Button";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
 
 type Props = { latest: MoodEntry; count: number };
 

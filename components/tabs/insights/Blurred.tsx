@@ -2,8 +2,8 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { BlurTargetView, BlurView } from "expo-blur";
 import { LinearGradient } from "expo-linear-gradient";
-import { colors, tint } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
+import { colors, tint } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Props = { /** Nothing that takes focus. */ children: ReactNode };
 

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { sizes, spacing } from "../../../constants/layout";
-import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
-import type { DayAverage } from "../../../domain/insights/period";
-import { describeMood, moodShown } from "../../../domain/mood/formatMood";
-import { useToday } from "../../../hooks/app/contexts";
-import { Touchable } from "../../common/buttons/Touchable";
-import { DayMark } from "../../common/calendar/DayMark";
-import { Icon } from "../../common/icon/Icon";
-import { Text } from "../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { DayMark } from "@/components/common/calendar/DayMark";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import type { DayAverage } from "@/domain/insights/period";
+import { describeMood, moodShown } from "@/domain/mood/formatMood";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = DayAverage & { /** Follows the mood. */ note?: string };
 

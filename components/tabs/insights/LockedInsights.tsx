@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import type { PatternReport } from "../../../domain/insights/patternReport";
-import type { PeriodSummary } from "../../../domain/insights/period";
-import { describeLocked } from "../../../domain/insights/searchWording";
-import { RULES } from "../../../domain/patterns/rules";
-import { ProPrompt } from "../../pro/ProPrompt";
+import { ProPrompt } from "@/components/pro/ProPrompt";
+import { spacing } from "@/constants/layout";
+import type { PatternReport } from "@/domain/insights/patternReport";
+import type { PeriodSummary } from "@/domain/insights/period";
+import { describeLocked } from "@/domain/insights/searchWording";
+import { RULES } from "@/domain/patterns/rules";
 import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";
 import { MixAndRhythm } from "./period/MixAndRhythm";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { RULES } from "../../../domain/patterns/rules";
-import { FrogOnPad } from "../../common/art/FrogOnPad";
-import { TextButton } from "../../common/buttons/TextButton";
-import { EmptyState } from "../../common/states/EmptyState";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { RULES } from "@/domain/patterns/rules";
 
 export function NoCheckIns() {
     const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SectionTitle } from "../../common/text/SectionTitle";
-import { Text } from "../../common/text/Text";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { Text } from "@/components/common/text/Text";
 
 type Props = { title: string; note: string; right?: ReactNode };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { Card } from "../../common/card/Card";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 
 type Props = {
     title: string;

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../constants/colors";
-import { journalTypes } from "../../../constants/journalTypes";
-import { radius, spacing } from "../../../constants/layout";
-import type { JournalEntry } from "../../../domain/entities/journalEntry";
-import { excerptOf } from "../../../domain/journal/entryText";
-import { Card } from "../../common/card/Card";
-import { Pill } from "../../common/chip/Pill";
-import { Icon } from "../../common/icon/Icon";
-import { Text } from "../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Pill } from "@/components/common/chip/Pill";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { journalTypes } from "@/constants/journalTypes";
+import { radius, spacing } from "@/constants/layout";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { excerptOf } from "@/domain/journal/entryText";
 import { FoundText } from "./FoundText";
 
 type Props = {

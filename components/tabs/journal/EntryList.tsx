@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { sizes, spacing } from "../../../constants/layout";
-import type { JournalDraft } from "../../../database/repositories/journalDrafts";
-import type { JournalFilter } from "../../../database/repositories/journalEntries";
-import { formatRelativeDay } from "../../../domain/dates/format";
-import type { JournalType } from "../../../domain/entities/journalEntry";
-import { useToday } from "../../../hooks/app/contexts";
+import { SearchedList } from "@/components/common/rows/SearchedList";
+import { Loaded } from "@/components/common/states/Loaded";
+import { sizes, spacing } from "@/constants/layout";
+import type { JournalDraft } from "@/database/repositories/journalDrafts";
+import type { JournalFilter } from "@/database/repositories/journalEntries";
+import { formatRelativeDay } from "@/domain/dates/format";
+import type { JournalType } from "@/domain/entities/journalEntry";
+import { useToday } from "@/hooks/app/contexts";
 import {
     useJournalDrafts,
     useJournalEntries,
-} from "../../../hooks/journal/useJournal";
-import { SearchedList } from "../../common/rows/SearchedList";
-import { Loaded } from "../../common/states/Loaded";
+} from "@/hooks/journal/useJournal";
 import { EntryCard } from "./EntryCard";
 import { TypeFilter } from "./TypeFilter";
 

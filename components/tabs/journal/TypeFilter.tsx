@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
-import { journalTypes } from "../../../constants/journalTypes";
-import { spacing } from "../../../constants/layout";
+import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
+import { journalTypes } from "@/constants/journalTypes";
+import { spacing } from "@/constants/layout";
 import {
     JOURNAL_TYPES,
     type JournalType,
-} from "../../../domain/entities/journalEntry";
-import { SegmentedControl } from "../../common/segmented/SegmentedControl";
+} from "@/domain/entities/journalEntry";
 
 type Props = {
     value: JournalType | null;

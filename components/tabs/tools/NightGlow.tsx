@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
-import { colors, tint } from "../../../constants/colors";
+import { colors, tint } from "@/constants/colors";
 
 type Props = { color?: string };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../constants/layout";
-import { listProgrammes } from "../../../domain/cbt/content/catalogue";
-import { useProgress } from "../../../hooks/cbt/useProgress";
-import { ProgrammeTile } from "../../cbt/programme/ProgrammeTile";
-import { Loaded } from "../../common/states/Loaded";
-import { SectionTitle } from "../../common/text/SectionTitle";
+import { ProgrammeTile } from "@/components/cbt/programme/ProgrammeTile";
+import { Loaded } from "@/components/common/states/Loaded";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { spacing } from "@/constants/layout";
+import { listProgrammes } from "@/domain/cbt/content/catalogue";
+import { useProgress } from "@/hooks/cbt/useProgress";
 
 export function ProgrammeGrid() {
     const progress = useProgress();

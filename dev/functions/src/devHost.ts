@@ -1,4 +1,4 @@
-import type { Host } from "../../../functions/src/host";
+import type { Host } from "@/functions/src/host";
 
 /** Follows the clock of the app that calls, which the dev panel can move. */
 export const devHost: Host = {

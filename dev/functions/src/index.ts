@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase-admin/app";
-import { createVerifyPurchase } from "../../../functions/src/purchases/verifyPurchase";
-import { createRelay } from "../../../functions/src/relay/createRelay";
+import { createVerifyPurchase } from "@/functions/src/purchases/verifyPurchase";
+import { createRelay } from "@/functions/src/relay/createRelay";
 import { devHost } from "./devHost";
 import { devModel } from "./model/devModel";
 import { standInStore } from "./standInStore";

@@ -1,5 +1,5 @@
-import { NOT_OURS, type Store } from "../../../functions/src/purchases/store";
-import { readFakeToken } from "../../../test/fakes/fakeReceipt";
+import { NOT_OURS, type Store } from "@/functions/src/purchases/store";
+import { readFakeToken } from "@/test/fakes/fakeReceipt";
 
 /** Honours the receipts that the fake purchases service hands out. */
 export const standInStore: Store = async (token, now) => {

@@ -1,7 +1,7 @@
 import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
-import released from "../../../test/fixtures/cbt/released-ids.json";
-import { assessRisk } from "../../risk/assessRisk";
-import { resolveReference } from "../worksheet";
+import { resolveReference } from "@/domain/cbt/worksheet";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import released from "@/test/fixtures/cbt/released-ids.json";
 import { listProgrammes, questionsIn } from "./catalogue";
 import { stepSchema } from "./programme";
 

@@ -1,7 +1,7 @@
-import anxiety from "../../../data/cbt/anxiety.json";
-import burnout from "../../../data/cbt/burnout.json";
-import insomnia from "../../../data/cbt/insomnia.json";
-import stress from "../../../data/cbt/stress.json";
+import anxiety from "@/data/cbt/anxiety.json";
+import burnout from "@/data/cbt/burnout.json";
+import insomnia from "@/data/cbt/insomnia.json";
+import stress from "@/data/cbt/stress.json";
 import {
     type Programme,
     programmeSchema,

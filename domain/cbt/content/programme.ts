@@ -1,5 +1,5 @@
 import { z } from "zod";
-import sharedSteps from "../../../data/cbt/sharedSteps.json";
+import sharedSteps from "@/data/cbt/sharedSteps.json";
 import {
     answerReference,
     iconName,

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import type { IconName } from "../../../constants/icons";
-import optionSets from "../../../data/cbt/options.json";
-import { clockTimeField } from "../../entities/fields";
+import type { IconName } from "@/constants/icons";
+import optionSets from "@/data/cbt/options.json";
+import { clockTimeField } from "@/domain/entities/fields";
 
 export const wording = z.string().min(1);
 export const slug = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);

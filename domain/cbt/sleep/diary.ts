@@ -1,5 +1,5 @@
-import { isWithin, lastDays, type LocalDate } from "../../dates/localDate";
-import { sumOf } from "../../lists/sumOf";
+import { isWithin, lastDays, type LocalDate } from "@/domain/dates/localDate";
+import { sumOf } from "@/domain/lists/sumOf";
 import {
     type DiaryNight,
     type NightTimes,

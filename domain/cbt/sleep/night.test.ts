@@ -1,4 +1,4 @@
-import { aNight, nightsUpTo } from "../../../test/builders/cbt";
+import { aNight, nightsUpTo } from "@/test/builders/cbt";
 import { averageOf, compareWeeks } from "./diary";
 import { efficiencyOf, nightSchema, readNight } from "./night";
 

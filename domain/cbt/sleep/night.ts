@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { addDays, type LocalDate, toInstant } from "../../dates/localDate";
-import { clockTimeField, countField } from "../../entities/fields";
-import type { SessionKey } from "../content/programme";
-import { MINUTES_PER_HOUR, minutesBetween } from "../../dates/minutes";
+import type { SessionKey } from "@/domain/cbt/content/programme";
+import { addDays, type LocalDate, toInstant } from "@/domain/dates/localDate";
+import { MINUTES_PER_HOUR, minutesBetween } from "@/domain/dates/minutes";
+import { clockTimeField, countField } from "@/domain/entities/fields";
 
 /** Each night is a record of its own under this key, dated by its morning. */
 export const SLEEP_DIARY: SessionKey = {

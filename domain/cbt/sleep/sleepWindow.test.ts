@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { nightsUpTo } from "../../../test/builders/cbt";
-import { minutesBetween, timeBefore } from "../../dates/minutes";
+import { minutesBetween, timeBefore } from "@/domain/dates/minutes";
+import { nightsUpTo } from "@/test/builders/cbt";
 import { adviseWindow, sleepWindowSchema } from "./sleepWindow";
 
 const today = "2027-01-21";

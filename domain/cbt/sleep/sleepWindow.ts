@@ -1,13 +1,13 @@
 import { z } from "zod";
-import { formatTime } from "../../dates/format";
-import { addDays, type ClockTime, type LocalDate } from "../../dates/localDate";
-import { clockTimeField, localDateField } from "../../entities/fields";
-import { averageOf, measure, NIGHTS_NEEDED, recentNights } from "./diary";
+import { formatTime } from "@/domain/dates/format";
+import { addDays, type ClockTime, type LocalDate } from "@/domain/dates/localDate";
 import {
     MINUTES_PER_HOUR,
     minutesBetween,
     timeBefore,
-} from "../../dates/minutes";
+} from "@/domain/dates/minutes";
+import { clockTimeField, localDateField } from "@/domain/entities/fields";
+import { averageOf, measure, NIGHTS_NEEDED, recentNights } from "./diary";
 import { type DiaryNight, efficiencyOf, type Sleep } from "./night";
 
 const SHORTEST_WINDOW = 6 * MINUTES_PER_HOUR;

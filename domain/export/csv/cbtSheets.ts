@@ -1,6 +1,6 @@
-import { readableRecord } from "../../cbt/readableRecord";
-import type { CbtProgress } from "../../entities/cbtProgress";
-import { programmeOutlines } from "../programmeOutlines";
+import { readableRecord } from "@/domain/cbt/readableRecord";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import { programmeOutlines } from "@/domain/export/programmeOutlines";
 import { sheetOf } from "./sheet";
 
 export function programmeSheet() {

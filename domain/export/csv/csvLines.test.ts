@@ -1,8 +1,8 @@
 import { parse } from "csv-parse/sync";
 import fc from "fast-check";
-import { anyText } from "../../../test/builders/records";
-import { splitList, unescapeText } from "../../archive/csvCells";
-import { tidyTagName } from "../../entities/activityTag";
+import { splitList, unescapeText } from "@/domain/archive/csvCells";
+import { tidyTagName } from "@/domain/entities/activityTag";
+import { anyText } from "@/test/builders/records";
 import { csvLines } from "./csvLines";
 
 const readBack = row => parse(csvLines([row]), { record_delimiter: "\r\n" })[0];

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { escapeText, joinList } from "../../archive/csvCells";
+import { escapeText, joinList } from "@/domain/archive/csvCells";
 
 export const LINE_END = "\r\n";
 

@@ -2,13 +2,13 @@ import {
     dayNumber,
     fromDayNumber,
     type LocalDate,
-} from "../../dates/localDate";
-import { type ActivityTag, tagKey } from "../../entities/activityTag";
-import { HEALTH_VALUES, type HealthDaily } from "../../entities/healthDaily";
-import type { MoodEntry } from "../../entities/moodEntry";
-import { withBackDatedDays } from "../../patterns/backDating";
-import { toDailyTable, valuesOf } from "../../patterns/dailyTable";
-import type { ScoredCheckIn } from "../../patterns/journal";
+} from "@/domain/dates/localDate";
+import { type ActivityTag, tagKey } from "@/domain/entities/activityTag";
+import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { withBackDatedDays } from "@/domain/patterns/backDating";
+import { toDailyTable, valuesOf } from "@/domain/patterns/dailyTable";
+import type { ScoredCheckIn } from "@/domain/patterns/journal";
 import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {

@@ -2,8 +2,8 @@ import {
     type Entities,
     ENTITY_SCHEMAS,
     type EntityName,
-} from "../../archive/entities";
-import { type AddedFields, AI_MARKS } from "../addedFields";
+} from "@/domain/archive/entities";
+import { type AddedFields, AI_MARKS } from "@/domain/export/addedFields";
 import { fieldColumn, type Sheet } from "./sheet";
 
 /** The records that others refer to, by id. */

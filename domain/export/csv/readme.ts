@@ -1,5 +1,5 @@
-import { toLocalDate } from "../../dates/localDate";
-import { type ExportScope, isComplete } from "../scope";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { type ExportScope, isComplete } from "@/domain/export/scope";
 import { LINE_END } from "./csvLines";
 
 const READING_THE_TABLES = [

@@ -1,8 +1,8 @@
 import JSZip from "jszip";
-import { type Bytes, joinBytes } from "../../archive/bytes";
-import { sumOf } from "../../lists/sumOf";
-import { clamp } from "../../statistics/clamp";
-import type { Progress } from "../../work/progress";
+import { type Bytes, joinBytes } from "@/domain/archive/bytes";
+import { sumOf } from "@/domain/lists/sumOf";
+import { clamp } from "@/domain/statistics/clamp";
+import type { Progress } from "@/domain/work/progress";
 
 /** Of zipped output. */
 const BYTES_PER_STEP = 32_768;

@@ -1,4 +1,4 @@
-import { fold } from "../text";
+import { fold } from "@/domain/import/text";
 
 /** The headings that each column goes by, the most telling first. */
 const HEADINGS = {

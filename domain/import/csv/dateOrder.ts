@@ -1,10 +1,10 @@
-import { spanOf } from "../../dates/calendar";
+import { spanOf } from "@/domain/dates/calendar";
 import {
     DATE_ORDERS,
     type DateOrder,
     type DateQuestion,
     type DateReadings,
-} from "../diary";
+} from "@/domain/import/diary";
 
 type WrittenDate = { text: string; readings: DateReadings };
 

@@ -1,7 +1,7 @@
-import { calendarDate } from "../../dates/calendar";
-import { addDays, type LocalDate } from "../../dates/localDate";
-import { DATE_ORDERS, type DateReadings, inEveryOrder } from "../diary";
-import { fold } from "../text";
+import { calendarDate } from "@/domain/dates/calendar";
+import { addDays, type LocalDate } from "@/domain/dates/localDate";
+import { DATE_ORDERS, type DateReadings, inEveryOrder } from "@/domain/import/diary";
+import { fold } from "@/domain/import/text";
 import { monthNamed } from "./monthNames";
 
 /** Day 0 of a spreadsheet's serial numbers. */

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
-import { Refusal } from "../../errors/Refusal";
-import { listOf } from "../../text/wording";
+import { Refusal } from "@/domain/errors/Refusal";
+import { listOf } from "@/domain/text/wording";
 import {
     type Columns,
     daylioHeaderFor,

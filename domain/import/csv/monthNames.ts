@@ -8,7 +8,7 @@ import nl from "dayjs/locale/nl";
 import pl from "dayjs/locale/pl";
 import pt from "dayjs/locale/pt";
 import ru from "dayjs/locale/ru";
-import { fold } from "../text";
+import { fold } from "@/domain/import/text";
 
 const LANGUAGES = [de, en, es, fr, it, nl, pl, pt, ru];
 

@@ -1,7 +1,7 @@
-import { type Mood, MOODS } from "../../entities/moodEntry";
-import { moodNearest } from "../../mood/moodScale";
-import type { DiaryRow } from "../diary";
-import { fold } from "../text";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import type { DiaryRow } from "@/domain/import/diary";
+import { fold } from "@/domain/import/text";
+import { moodNearest } from "@/domain/mood/moodScale";
 
 /** Daylio's own five in English, Italian and Polish, best first. */
 const DAYLIO_SCALES = [

@@ -1,10 +1,10 @@
 import dayjs from "dayjs";
 import fc from "fast-check";
-import { addDays, clockTimeOf } from "../../dates/localDate";
-import { MOODS } from "../../entities/moodEntry";
-import { scoreOf } from "../../mood/moodScale";
-import { noProgress } from "../../work/progress";
-import { settleDiary } from "../diary";
+import { addDays, clockTimeOf } from "@/domain/dates/localDate";
+import { MOODS } from "@/domain/entities/moodEntry";
+import { settleDiary } from "@/domain/import/diary";
+import { scoreOf } from "@/domain/mood/moodScale";
+import { noProgress } from "@/domain/work/progress";
 import { readCsv } from "./readCsv";
 
 const DATE_SPELLINGS = {

@@ -1,5 +1,5 @@
-import { noProgress } from "../../work/progress";
-import { dateQuestionOf, moodQuestionsOf, settleDiary } from "../diary";
+import { dateQuestionOf, moodQuestionsOf, settleDiary } from "@/domain/import/diary";
+import { noProgress } from "@/domain/work/progress";
 import { readCsv } from "./readCsv";
 import { MAX_ROWS } from "./table";
 

@@ -1,7 +1,7 @@
-import type { LocalDate } from "../../dates/localDate";
-import { mapInSteps } from "../../work/inSteps";
-import { type Progress, stageOf } from "../../work/progress";
-import { type Diary, hasDate } from "../diary";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { type Diary, hasDate } from "@/domain/import/diary";
+import { mapInSteps } from "@/domain/work/inSteps";
+import { type Progress, stageOf } from "@/domain/work/progress";
 import { cellsOf, formatOf } from "./columns";
 import { findDateOrder } from "./dateOrder";
 import { moodReader } from "./moods";

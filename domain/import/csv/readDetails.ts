@@ -1,8 +1,8 @@
-import { splitList, unescapeText } from "../../archive/csvCells";
-import { moodEntrySchema } from "../../entities/moodEntry";
-import type { Diary, DiaryRow } from "../diary";
-import { noteFrom } from "../notes";
-import { withoutControls } from "../text";
+import { splitList, unescapeText } from "@/domain/archive/csvCells";
+import { moodEntrySchema } from "@/domain/entities/moodEntry";
+import type { Diary, DiaryRow } from "@/domain/import/diary";
+import { noteFrom } from "@/domain/import/notes";
+import { withoutControls } from "@/domain/import/text";
 import type { Cells } from "./columns";
 import { readLevel } from "./moods";
 

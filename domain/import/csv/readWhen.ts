@@ -1,6 +1,6 @@
-import type { LocalDate } from "../../dates/localDate";
-import { hasDate } from "../diary";
-import { fold } from "../text";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { hasDate } from "@/domain/import/diary";
+import { fold } from "@/domain/import/text";
 import { type Cells, type Columns, formatOf } from "./columns";
 import {
     readDate,

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
-import { Refusal } from "../../errors/Refusal";
-import { formatCount } from "../../text/wording";
+import { Refusal } from "@/domain/errors/Refusal";
+import { formatCount } from "@/domain/text/wording";
 import { findHeader, type Header } from "./header";
 import { closeUpQuotes, lastCellEscaper, rejoinOverflow } from "./repairs";
 import { unwrapLines } from "./unwrapLines";

@@ -1,5 +1,5 @@
-import { type ClockTime, clockTimeOf } from "../../dates/localDate";
-import { MINUTES_PER_DAY, timeAfterMidnight } from "../../dates/minutes";
+import { type ClockTime, clockTimeOf } from "@/domain/dates/localDate";
+import { MINUTES_PER_DAY, timeAfterMidnight } from "@/domain/dates/minutes";
 
 const MORNING = /^(?:a\.? ?m\.?|vorm\.|上午|早上|清晨|凌晨|午前|오전)$/;
 const AFTERNOON = /^(?:p\.? ?m\.?|nachm\.|中午|下午|傍晚|晚上|午後|오후)$/;

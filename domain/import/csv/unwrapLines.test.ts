@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import Papa from "papaparse";
-import { addDays } from "../../dates/localDate";
+import { addDays } from "@/domain/dates/localDate";
 import { readTable } from "./table";
 
 const CAUSE = /opened this table as one column.* row \d+/;

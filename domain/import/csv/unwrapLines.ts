@@ -2,7 +2,7 @@
 // cell, or in several where its text has semicolons, and saves it that way. The
 // same happens the other way round.
 import Papa from "papaparse";
-import { Refusal } from "../../errors/Refusal";
+import { Refusal } from "@/domain/errors/Refusal";
 import { type Header, headOf, likelyHeader } from "./header";
 import { type MissplitTable, restoreQuotes, wasQuoted } from "./lostQuotes";
 import { follow, ROW_START } from "./strictCsv";

@@ -1,6 +1,6 @@
-import type { Entities } from "../../archive/entities";
-import type { Progress } from "../../work/progress";
-import { type ImportedName, keyOf, stagesBySize } from "../importedEntities";
+import type { Entities } from "@/domain/archive/entities";
+import { type ImportedName, keyOf, stagesBySize } from "@/domain/import/importedEntities";
+import type { Progress } from "@/domain/work/progress";
 
 /** What an import does to one kind of record. */
 export type Changes<Item> = {

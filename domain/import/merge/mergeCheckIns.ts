@@ -1,7 +1,7 @@
-import { tagKey } from "../../entities/activityTag";
-import type { MoodEntry } from "../../entities/moodEntry";
-import type { ImportedRecords } from "../importedEntities";
-import type { Incoming } from "../incoming";
+import { tagKey } from "@/domain/entities/activityTag";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import type { ImportedRecords } from "@/domain/import/importedEntities";
+import type { Incoming } from "@/domain/import/incoming";
 import { type Changes, mergeByKey } from "./changes";
 import { editOrder, withMissingNote } from "./resolvers";
 

@@ -1,4 +1,4 @@
-import { type ActivityTag, tagKey } from "../../entities/activityTag";
+import { type ActivityTag, tagKey } from "@/domain/entities/activityTag";
 import { mergeByKey } from "./changes";
 import { newerEdit, withValues } from "./resolvers";
 

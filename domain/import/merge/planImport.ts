@@ -1,9 +1,9 @@
-import type { Conversation } from "../../entities/conversation";
-import type { Message } from "../../entities/message";
-import type { Entities } from "../../archive/entities";
-import { countEach } from "../../lists/countEach";
-import type { ImportedName, ImportedRecords } from "../importedEntities";
-import type { Incoming } from "../incoming";
+import type { Entities } from "@/domain/archive/entities";
+import type { Conversation } from "@/domain/entities/conversation";
+import type { Message } from "@/domain/entities/message";
+import type { ImportedName, ImportedRecords } from "@/domain/import/importedEntities";
+import type { Incoming } from "@/domain/import/incoming";
+import { countEach } from "@/domain/lists/countEach";
 import {
     type ImportPlan,
     mapWritten,

@@ -1,5 +1,5 @@
-import type { HealthDaily } from "../../entities/healthDaily";
-import type { Message } from "../../entities/message";
+import type { HealthDaily } from "@/domain/entities/healthDaily";
+import type { Message } from "@/domain/entities/message";
 
 type Edited = { updatedAt: string };
 

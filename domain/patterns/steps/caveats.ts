@@ -1,10 +1,10 @@
 // Step 5. What else might explain a link: a rival, weekends or skipped tags.
-import { correlation } from "../../statistics/correlation";
-import { fitSlope, tScore } from "../../statistics/regression";
-import { type Series, UNKNOWN } from "../../statistics/series";
-import type { FindingKey } from "../finding";
-import type { RecentDays } from "../recentDays";
-import { RULES } from "../rules";
+import type { FindingKey } from "@/domain/patterns/finding";
+import type { RecentDays } from "@/domain/patterns/recentDays";
+import { RULES } from "@/domain/patterns/rules";
+import { correlation } from "@/domain/statistics/correlation";
+import { fitSlope, tScore } from "@/domain/statistics/regression";
+import { type Series, UNKNOWN } from "@/domain/statistics/series";
 import type { RankedTrial } from "./manyTags";
 import { type Candidate, chanceOf, holdingFixed } from "./trial";
 

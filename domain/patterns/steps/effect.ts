@@ -1,7 +1,7 @@
-import { deviationOfX, sumPairs } from "../../statistics/correlation";
-import { criticalT, type Fit, tScore } from "../../statistics/regression";
-import type { Effect } from "../finding";
-import { RULES } from "../rules";
+import type { Effect } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { deviationOfX, sumPairs } from "@/domain/statistics/correlation";
+import { criticalT, type Fit, tScore } from "@/domain/statistics/regression";
 import { type Candidate, supports, type Trial } from "./trial";
 
 /** Two standard deviations of a health value compare with a tag's 0 to 1. */

@@ -1,8 +1,8 @@
 // Step 2. A link is tested only when there are enough days to judge it.
-import { isKnown, type Series } from "../../statistics/series";
-import type { Factor } from "../dailyTable";
-import type { Shortfall } from "../finding";
-import { RULES } from "../rules";
+import type { Factor } from "@/domain/patterns/dailyTable";
+import type { Shortfall } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { isKnown, type Series } from "@/domain/statistics/series";
 
 /** A health value has no "with" or "without", so those never hold it back. */
 export function countDays(factor: Factor, values: Series) {

@@ -1,15 +1,15 @@
 // Step 3. Compare each day with the days around it, with weekends held fixed.
+import type { Factor } from "@/domain/patterns/dailyTable";
+import type { Link } from "@/domain/patterns/finding";
+import type { RecentDays } from "@/domain/patterns/recentDays";
+import { RULES } from "@/domain/patterns/rules";
 import {
     type Fit,
     fitSlope,
     type Model,
     pValue,
-} from "../../statistics/regression";
-import { dayBefore, type Series } from "../../statistics/series";
-import type { Factor } from "../dailyTable";
-import type { Link } from "../finding";
-import type { RecentDays } from "../recentDays";
-import { RULES } from "../rules";
+} from "@/domain/statistics/regression";
+import { dayBefore, type Series } from "@/domain/statistics/series";
 import { countDays, type DayCounts } from "./enoughDays";
 
 /** A link, with the value that it pairs with each recent day's mood. */

@@ -1,7 +1,7 @@
 // Step 6. Solid, Likely or Too early, with the effect or the reason.
-import type { EarlyReason, EarlySign, Headline } from "../finding";
-import type { RecentDays } from "../recentDays";
-import { RULES } from "../rules";
+import type { EarlyReason, EarlySign, Headline } from "@/domain/patterns/finding";
+import type { RecentDays } from "@/domain/patterns/recentDays";
+import { RULES } from "@/domain/patterns/rules";
 import { checkRivals, checkSkippedTags, mayBeWeekends } from "./caveats";
 import { estimateDaysToSettle, estimateEffect } from "./effect";
 import { shortfallOf } from "./enoughDays";

@@ -1,6 +1,6 @@
 import { HttpsError } from "firebase-functions/https";
 import { z } from "zod";
-import { type Env, readEnv, textSetting } from "../readEnv";
+import { type Env, readEnv, textSetting } from "@/functions/src/readEnv";
 import type { Store, Stores } from "./store";
 
 const list = textSetting.transform(value => value.split(/\s*,\s*/));

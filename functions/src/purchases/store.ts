@@ -1,4 +1,4 @@
-import type { StorePlatform } from "../../../domain/entitlement/receipt";
+import type { StorePlatform } from "@/domain/entitlement/receipt";
 
 export type Verdict =
     | { isPro: true; expiresAt: Date; purchaseId: string }

@@ -1,11 +1,11 @@
 import { getAuth } from "firebase-admin/auth";
 import { HttpsError, onCall } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
-import { MS_PER_DAY } from "../../../domain/dates/localDate";
-import type { Entitlement } from "../../../domain/entitlement/entitlement";
-import { receiptSchema } from "../../../domain/entitlement/receipt";
-import { callerOf, type ProClaim } from "../caller";
-import { type Host, keyedHash } from "../host";
+import { MS_PER_DAY } from "@/domain/dates/localDate";
+import type { Entitlement } from "@/domain/entitlement/entitlement";
+import { receiptSchema } from "@/domain/entitlement/receipt";
+import { callerOf, type ProClaim } from "@/functions/src/caller";
+import { type Host, keyedHash } from "@/functions/src/host";
 import { statusOf } from "./statusOf";
 import type { Stores } from "./store";
 

@@ -1,6 +1,6 @@
-import type { ModelText } from "../../../domain/relay/contract";
-import { MODEL_CALLS_PER_DAY } from "../../../domain/relay/limits";
-import { RelayError } from "../../../domain/relay/RelayError";
+import type { ModelText } from "@/domain/relay/contract";
+import { MODEL_CALLS_PER_DAY } from "@/domain/relay/limits";
+import { RelayError } from "@/domain/relay/RelayError";
 import type { CallContext } from "./callContext";
 import { readHelpMarker } from "./helpMarker";
 import type { ChatMessage } from "./model/model";

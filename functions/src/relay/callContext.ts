@@ -1,5 +1,5 @@
-import type { ModelText } from "../../../domain/relay/contract";
-import type { Caller } from "../caller";
+import type { ModelText } from "@/domain/relay/contract";
+import type { Caller } from "@/functions/src/caller";
 import type { Model } from "./model/model";
 import type { Usage } from "./usage";
 

@@ -6,10 +6,10 @@ import {
     type RelayCall,
     type RelayRequest,
     type RelayResult,
-} from "../../../domain/relay/contract";
-import { RelayError } from "../../../domain/relay/RelayError";
-import { callerOf } from "../caller";
-import { type Host, keyedHash } from "../host";
+} from "@/domain/relay/contract";
+import { RelayError } from "@/domain/relay/RelayError";
+import { callerOf } from "@/functions/src/caller";
+import { type Host, keyedHash } from "@/functions/src/host";
 import { handlers } from "./handlers";
 import type { Model } from "./model/model";
 import { toHttpsError } from "./toHttpsError";

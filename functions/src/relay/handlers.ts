@@ -2,8 +2,8 @@ import type {
     RelayCall,
     RelayRequest,
     RelayResult,
-} from "../../../domain/relay/contract";
-import { RelayError } from "../../../domain/relay/RelayError";
+} from "@/domain/relay/contract";
+import { RelayError } from "@/domain/relay/RelayError";
 import { askModel } from "./askModel";
 import type { CallContext } from "./callContext";
 import { coachPrompt } from "./prompts/coachPrompt";

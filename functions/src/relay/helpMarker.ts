@@ -1,4 +1,4 @@
-import type { ModelText } from "../../../domain/relay/contract";
+import type { ModelText } from "@/domain/relay/contract";
 
 /** The model writes this to have the app open the crisis card. */
 export const HELP_MARKER = "[[HELP]]";

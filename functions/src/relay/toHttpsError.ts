@@ -3,7 +3,7 @@ import * as logger from "firebase-functions/logger";
 import {
     RelayError,
     type RelayFailure,
-} from "../../../domain/relay/RelayError";
+} from "@/domain/relay/RelayError";
 
 const CODES: Partial<Record<RelayFailure, FunctionsErrorCode>> = {
     timeout: "deadline-exceeded",

@@ -3,7 +3,7 @@ import {
     isWithin,
     type LocalDate,
     MS_PER_DAY,
-} from "../../../domain/dates/localDate";
+} from "@/domain/dates/localDate";
 
 function dateAt(now: Date, hoursFromUtc: number): LocalDate {
     return fromDayNumber(

@@ -1,6 +1,6 @@
 import { type Firestore, GrpcStatus } from "firebase-admin/firestore";
-import { addDays, type LocalDate } from "../../../domain/dates/localDate";
-import { FREE_CONVERSATIONS_PER_DAY } from "../../../domain/relay/limits";
+import { addDays, type LocalDate } from "@/domain/dates/localDate";
+import { FREE_CONVERSATIONS_PER_DAY } from "@/domain/relay/limits";
 
 /** The daily counters. Each method answers false, and counts nothing, at its limit. */
 export interface Usage {

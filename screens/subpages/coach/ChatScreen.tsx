@@ -1,7 +1,7 @@
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
-import { Chat } from "../../../components/tabs/coach/chat/Chat";
-import { useConversation } from "../../../hooks/coach/useConversation";
-import type { ScreenProps } from "../../../navigation/routes";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { Chat } from "@/components/tabs/coach/chat/Chat";
+import { useConversation } from "@/hooks/coach/useConversation";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function ChatScreen({ route }: ScreenProps<"Chat">) {
     return (

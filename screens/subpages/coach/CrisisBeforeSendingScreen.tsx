@@ -1,8 +1,8 @@
-import { Button } from "../../../components/common/buttons/Button";
-import { CrisisCard } from "../../../components/crisis/CrisisCard";
-import { useIsLargeText } from "../../../hooks/app/contexts";
-import { useGoBack } from "../../../hooks/app/useGoBack";
-import type { ScreenProps } from "../../../navigation/routes";
+import { Button } from "@/components/common/buttons/Button";
+import { CrisisCard } from "@/components/crisis/CrisisCard";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function CrisisBeforeSendingScreen({
     route,

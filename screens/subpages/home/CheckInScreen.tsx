@@ -1,7 +1,7 @@
-import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
-import { LoadedCheckIn } from "../../../components/tabs/home/checkIn/LoadedCheckIn";
-import { useNewCheckIn } from "../../../hooks/checkIn/useNewCheckIn";
-import type { ScreenProps } from "../../../navigation/routes";
+import { CheckInEditor } from "@/components/tabs/home/checkIn/CheckInEditor";
+import { LoadedCheckIn } from "@/components/tabs/home/checkIn/LoadedCheckIn";
+import { useNewCheckIn } from "@/hooks/checkIn/useNewCheckIn";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function CheckInScreen({ route }: ScreenProps<"CheckIn">) {
     return (

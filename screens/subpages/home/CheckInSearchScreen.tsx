@@ -1,19 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { SearchField } from "../../../components/common/field/SearchField";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { SearchedList } from "../../../components/common/rows/SearchedList";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { Loaded } from "../../../components/common/states/Loaded";
-import { Text } from "../../../components/common/text/Text";
-import { CheckInCard } from "../../../components/tabs/home/history/CheckInCard";
-import { SearchFilters } from "../../../components/tabs/home/history/SearchFilters";
-import { spacing } from "../../../constants/layout";
-import { formatDay, keepDatesWhole } from "../../../domain/dates/format";
-import { useToday } from "../../../hooks/app/contexts";
-import { useCheckInSearch } from "../../../hooks/history/useCheckInSearch";
-import type { ScreenProps } from "../../../navigation/routes";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { SearchField } from "@/components/common/field/SearchField";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { SearchedList } from "@/components/common/rows/SearchedList";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Loaded } from "@/components/common/states/Loaded";
+import { Text } from "@/components/common/text/Text";
+import { CheckInCard } from "@/components/tabs/home/history/CheckInCard";
+import { SearchFilters } from "@/components/tabs/home/history/SearchFilters";
+import { spacing } from "@/constants/layout";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { useToday } from "@/hooks/app/contexts";
+import { useCheckInSearch } from "@/hooks/history/useCheckInSearch";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function CheckInSearchScreen({
     route,

@@ -1,7 +1,7 @@
-import { CheckInEditor } from "../../../components/tabs/home/checkIn/CheckInEditor";
-import { LoadedCheckIn } from "../../../components/tabs/home/checkIn/LoadedCheckIn";
-import { useCheckInToEdit } from "../../../hooks/checkIn/useCheckInToEdit";
-import type { ScreenProps } from "../../../navigation/routes";
+import { CheckInEditor } from "@/components/tabs/home/checkIn/CheckInEditor";
+import { LoadedCheckIn } from "@/components/tabs/home/checkIn/LoadedCheckIn";
+import { useCheckInToEdit } from "@/hooks/checkIn/useCheckInToEdit";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function EditCheckInScreen({ route }: ScreenProps<"EditCheckIn">) {
     return (

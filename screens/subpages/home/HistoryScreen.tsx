@@ -1,17 +1,17 @@
 import { useState } from "react";
-import { IconButton } from "../../../components/common/buttons/IconButton";
-import { Calendar } from "../../../components/common/calendar/Calendar";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { SegmentedControl } from "../../../components/common/segmented/SegmentedControl";
-import { Loaded } from "../../../components/common/states/Loaded";
-import { DayCheckIns } from "../../../components/tabs/home/history/DayCheckIns";
-import { JumpSheet } from "../../../components/tabs/home/history/JumpSheet";
-import { PeriodPager } from "../../../components/tabs/home/history/PeriodPager";
-import { YearOfDots } from "../../../components/tabs/home/history/YearOfDots";
-import type { LocalDate } from "../../../domain/dates/localDate";
-import { useHistory } from "../../../hooks/history/useHistory";
-import type { ScreenProps } from "../../../navigation/routes";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Calendar } from "@/components/common/calendar/Calendar";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
+import { Loaded } from "@/components/common/states/Loaded";
+import { DayCheckIns } from "@/components/tabs/home/history/DayCheckIns";
+import { JumpSheet } from "@/components/tabs/home/history/JumpSheet";
+import { PeriodPager } from "@/components/tabs/home/history/PeriodPager";
+import { YearOfDots } from "@/components/tabs/home/history/YearOfDots";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { useHistory } from "@/hooks/history/useHistory";
+import type { ScreenProps } from "@/navigation/routes";
 
 const PERIODS = [
     { value: "week", label: "Week" },

@@ -1,7 +1,7 @@
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { LoadedReport } from "../../../components/tabs/insights/pattern/LoadedReport";
-import { PatternSearch } from "../../../components/tabs/insights/patterns/PatternSearch";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { LoadedReport } from "@/components/tabs/insights/pattern/LoadedReport";
+import { PatternSearch } from "@/components/tabs/insights/patterns/PatternSearch";
 
 const TITLE = "Every tag";
 

@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { Text } from "../../../components/common/text/Text";
-import { LoadedReport } from "../../../components/tabs/insights/pattern/LoadedReport";
-import { ComparisonCard } from "../../../components/tabs/insights/patterns/ComparisonCard";
-import { spacing } from "../../../constants/layout";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Text } from "@/components/common/text/Text";
+import { LoadedReport } from "@/components/tabs/insights/pattern/LoadedReport";
+import { ComparisonCard } from "@/components/tabs/insights/patterns/ComparisonCard";
+import { spacing } from "@/constants/layout";
 
 const TITLE = "Early signs";
 

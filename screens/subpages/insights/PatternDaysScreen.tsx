@@ -1,14 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
-import { Card } from "../../../components/common/card/Card";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { DayLink } from "../../../components/tabs/insights/DayLink";
-import { LoadedPattern } from "../../../components/tabs/insights/pattern/LoadedPattern";
-import { spacing } from "../../../constants/layout";
-import { daysTitle, describeReading } from "../../../domain/insights/evidence";
-import type { ScreenProps } from "../../../navigation/routes";
+import { Card } from "@/components/common/card/Card";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { DayLink } from "@/components/tabs/insights/DayLink";
+import { LoadedPattern } from "@/components/tabs/insights/pattern/LoadedPattern";
+import { spacing } from "@/constants/layout";
+import { daysTitle, describeReading } from "@/domain/insights/evidence";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
     return (

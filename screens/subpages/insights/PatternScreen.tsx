@@ -1,6 +1,6 @@
-import { LoadedPattern } from "../../../components/tabs/insights/pattern/LoadedPattern";
-import { PatternPage } from "../../../components/tabs/insights/pattern/PatternPage";
-import type { ScreenProps } from "../../../navigation/routes";
+import { LoadedPattern } from "@/components/tabs/insights/pattern/LoadedPattern";
+import { PatternPage } from "@/components/tabs/insights/pattern/PatternPage";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function PatternScreen({ route }: ScreenProps<"Pattern">) {
     return (

@@ -1,7 +1,7 @@
-import { LockedReports } from "../../../components/reports/LockedReports";
-import { ReportPage } from "../../../components/reports/ReportPage";
-import { useAccess } from "../../../hooks/pro/useAccess";
-import type { ScreenProps } from "../../../navigation/routes";
+import { LockedReports } from "@/components/reports/LockedReports";
+import { ReportPage } from "@/components/reports/ReportPage";
+import { useAccess } from "@/hooks/pro/useAccess";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function WeeklyReportScreen({
     route,

@@ -1,8 +1,8 @@
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { LockedReports } from "../../../components/reports/LockedReports";
-import { WeekList } from "../../../components/reports/WeekList";
-import { useAccess } from "../../../hooks/pro/useAccess";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { LockedReports } from "@/components/reports/LockedReports";
+import { WeekList } from "@/components/reports/WeekList";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 export function WeeklyReportsScreen() {
     if (!useAccess().can("reports")) return <LockedReports />;

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { SearchField } from "../../../components/common/field/SearchField";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { EntryList } from "../../../components/tabs/journal/EntryList";
-import type { JournalType } from "../../../domain/entities/journalEntry";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { SearchField } from "@/components/common/field/SearchField";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { EntryList } from "@/components/tabs/journal/EntryList";
+import type { JournalType } from "@/domain/entities/journalEntry";
 
 export function JournalSearchScreen() {
     const [words, setWords] = useState("");

@@ -1,11 +1,11 @@
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { Loaded } from "../../../components/common/states/Loaded";
-import { ClearMemoryButton } from "../../../components/tabs/coach/memory/ClearMemoryButton";
-import { MemoryNotes } from "../../../components/tabs/coach/memory/MemoryNotes";
-import { useCoachMemory } from "../../../hooks/coach/useCoachMemory";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Loaded } from "@/components/common/states/Loaded";
+import { ClearMemoryButton } from "@/components/tabs/coach/memory/ClearMemoryButton";
+import { MemoryNotes } from "@/components/tabs/coach/memory/MemoryNotes";
+import { useCoachMemory } from "@/hooks/coach/useCoachMemory";
 
 export function CoachMemoryScreen() {
     const query = useCoachMemory();

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from "react-native";
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { Notice } from "../../../components/common/card/Notice";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { Text } from "../../../components/common/text/Text";
-import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
-import { HealthLinkRows } from "../../../components/health/HealthLinkRows";
-import { HealthReadings } from "../../../components/health/HealthReadings";
-import { colors } from "../../../constants/colors";
-import { spacing } from "../../../constants/layout";
-import { useAccess } from "../../../hooks/pro/useAccess";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { Text } from "@/components/common/text/Text";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { HealthLinkRows } from "@/components/health/HealthLinkRows";
+import { HealthReadings } from "@/components/health/HealthReadings";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 export function HealthLinkScreen() {
     const canRead = useAccess().can("health");

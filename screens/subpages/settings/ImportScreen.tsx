@@ -1,11 +1,11 @@
-import { ChooseFileStep } from "../../../components/import/ChooseFileStep";
-import { DateOrderStep } from "../../../components/import/DateOrderStep";
-import { DoneStep } from "../../../components/import/DoneStep";
-import { MoodsStep } from "../../../components/import/MoodsStep";
-import { PreviewStep } from "../../../components/import/PreviewStep";
-import { SkippedStep } from "../../../components/import/SkippedStep";
-import { UnlockBackupStep } from "../../../components/import/UnlockBackupStep";
-import { useImportFlow } from "../../../hooks/import/useImportFlow";
+import { ChooseFileStep } from "@/components/import/ChooseFileStep";
+import { DateOrderStep } from "@/components/import/DateOrderStep";
+import { DoneStep } from "@/components/import/DoneStep";
+import { MoodsStep } from "@/components/import/MoodsStep";
+import { PreviewStep } from "@/components/import/PreviewStep";
+import { SkippedStep } from "@/components/import/SkippedStep";
+import { UnlockBackupStep } from "@/components/import/UnlockBackupStep";
+import { useImportFlow } from "@/hooks/import/useImportFlow";
 
 export function ImportScreen() {
     const flow = useImportFlow();

@@ -1,18 +1,18 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TextButton } from "../../../components/common/buttons/TextButton";
-import { Notice } from "../../../components/common/card/Notice";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
-import { LegalLinks } from "../../../components/pro/LegalLinks";
-import { Offerings } from "../../../components/pro/Offerings";
-import { ProPitch } from "../../../components/pro/ProPitch";
-import { sizes } from "../../../constants/layout";
-import { useTextRoom } from "../../../hooks/app/useTextRoom";
-import { usePaywall } from "../../../hooks/pro/usePaywall";
-import { useRestore } from "../../../hooks/pro/useRestore";
-import type { ScreenProps } from "../../../navigation/routes";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { LegalLinks } from "@/components/pro/LegalLinks";
+import { Offerings } from "@/components/pro/Offerings";
+import { ProPitch } from "@/components/pro/ProPitch";
+import { sizes } from "@/constants/layout";
+import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { usePaywall } from "@/hooks/pro/usePaywall";
+import { useRestore } from "@/hooks/pro/useRestore";
+import type { ScreenProps } from "@/navigation/routes";
 
 /** With less room, drawings would push the terms out of sight. */
 const HEIGHT_FOR_ART = 810;

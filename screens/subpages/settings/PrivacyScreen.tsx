@@ -1,15 +1,15 @@
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { TextButton } from "../../../components/common/buttons/TextButton";
-import { FactList } from "../../../components/common/card/FactList";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { SectionTitle } from "../../../components/common/text/SectionTitle";
-import { Text } from "../../../components/common/text/Text";
-import { colors } from "../../../constants/colors";
-import { WHAT_STAYS, whatLeaves } from "../../../data/privacyFacts";
-import { useServices } from "../../../hooks/app/contexts";
-import { useOpenLink } from "../../../hooks/app/useOpenLink";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { FactList } from "@/components/common/card/FactList";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { WHAT_STAYS, whatLeaves } from "@/data/privacyFacts";
+import { useServices } from "@/hooks/app/contexts";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 
 export function PrivacyScreen() {
     const { publisher } = useServices();

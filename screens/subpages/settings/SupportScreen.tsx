@@ -1,7 +1,7 @@
-import { supportDraft } from "../../../actions/pro/writeToSupport";
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
-import { SupportForm } from "../../../components/pro/SupportForm";
-import { useDraft } from "../../../hooks/records/useDraft";
+import { supportDraft } from "@/actions/pro/writeToSupport";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { SupportForm } from "@/components/pro/SupportForm";
+import { useDraft } from "@/hooks/records/useDraft";
 
 export function SupportScreen() {
     const draft = useDraft(supportDraft);

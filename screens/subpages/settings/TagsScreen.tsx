@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { SearchField } from "../../../components/common/field/SearchField";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { RowList } from "../../../components/common/rows/RowList";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { Loaded } from "../../../components/common/states/Loaded";
-import { RenameTagDialog } from "../../../components/tabs/home/tags/RenameTagDialog";
-import { TagRow } from "../../../components/tabs/home/tags/TagRow";
-import { tagsMatching } from "../../../domain/checkIn/tagChoice";
-import type { ActivityTag } from "../../../domain/entities/activityTag";
-import { useTags } from "../../../hooks/records/useTags";
+import { SearchField } from "@/components/common/field/SearchField";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { RowList } from "@/components/common/rows/RowList";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Loaded } from "@/components/common/states/Loaded";
+import { RenameTagDialog } from "@/components/tabs/home/tags/RenameTagDialog";
+import { TagRow } from "@/components/tabs/home/tags/TagRow";
+import { tagsMatching } from "@/domain/checkIn/tagChoice";
+import type { ActivityTag } from "@/domain/entities/activityTag";
+import { useTags } from "@/hooks/records/useTags";
 
 export function TagsScreen() {
     const [search, setSearch] = useState("");

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Row } from "../../../components/common/rows/Row";
-import { RowGroup } from "../../../components/common/rows/RowGroup";
-import { Screen } from "../../../components/common/screen/Screen";
-import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
-import { BackupRow } from "../../../components/data/backup/BackupRow";
-import { DeleteAllRow } from "../../../components/data/DeleteAllRow";
-import { ExportSection } from "../../../components/data/export/ExportSection";
-import { colors } from "../../../constants/colors";
-import { useAccess } from "../../../hooks/pro/useAccess";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Screen } from "@/components/common/screen/Screen";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { BackupRow } from "@/components/data/backup/BackupRow";
+import { DeleteAllRow } from "@/components/data/DeleteAllRow";
+import { ExportSection } from "@/components/data/export/ExportSection";
+import { colors } from "@/constants/colors";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 export function YourDataScreen() {
     const navigation = useNavigation();

@@ -1,8 +1,8 @@
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
-import { GroundingPages } from "../../../components/tabs/tools/grounding/GroundingPages";
-import { StayAwake } from "../../../components/tabs/tools/StayAwake";
-import { groundingDraft } from "../../../database/repositories/toolSessions";
-import { useDraft } from "../../../hooks/records/useDraft";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { GroundingPages } from "@/components/tabs/tools/grounding/GroundingPages";
+import { StayAwake } from "@/components/tabs/tools/StayAwake";
+import { groundingDraft } from "@/database/repositories/toolSessions";
+import { useDraft } from "@/hooks/records/useDraft";
 
 /** Grounding works even if its draft can't be read. */
 export function GroundingScreen() {

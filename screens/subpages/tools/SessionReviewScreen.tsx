@@ -1,20 +1,20 @@
-import { StartButton } from "../../../components/cbt/programme/StartButton";
-import { AttemptPager } from "../../../components/cbt/review/AttemptPager";
-import { DeleteAnswersButton } from "../../../components/cbt/review/DeleteAnswersButton";
-import { Transcript } from "../../../components/cbt/review/Transcript";
-import { Notice } from "../../../components/common/card/Notice";
-import { PageHeader } from "../../../components/common/header/PageHeader";
-import { Screen } from "../../../components/common/screen/Screen";
-import { Loaded } from "../../../components/common/states/Loaded";
-import { CalmShortcuts } from "../../../components/crisis/CalmShortcuts";
-import { colors } from "../../../constants/colors";
-import { programmeColors } from "../../../constants/programmeColors";
-import { programmeOf, sessionOf } from "../../../domain/cbt/content/catalogue";
-import { isSessionLocked } from "../../../domain/cbt/progress";
-import { usePastAttempts } from "../../../hooks/cbt/usePastAttempts";
-import { useProgress } from "../../../hooks/cbt/useProgress";
-import { useAccess } from "../../../hooks/pro/useAccess";
-import type { ScreenProps } from "../../../navigation/routes";
+import { StartButton } from "@/components/cbt/programme/StartButton";
+import { AttemptPager } from "@/components/cbt/review/AttemptPager";
+import { DeleteAnswersButton } from "@/components/cbt/review/DeleteAnswersButton";
+import { Transcript } from "@/components/cbt/review/Transcript";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { Loaded } from "@/components/common/states/Loaded";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { colors } from "@/constants/colors";
+import { programmeColors } from "@/constants/programmeColors";
+import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { isSessionLocked } from "@/domain/cbt/progress";
+import { usePastAttempts } from "@/hooks/cbt/usePastAttempts";
+import { useProgress } from "@/hooks/cbt/useProgress";
+import { useAccess } from "@/hooks/pro/useAccess";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function SessionReviewScreen({
     route: { params: key },

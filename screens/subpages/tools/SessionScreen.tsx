@@ -1,8 +1,8 @@
-import { SessionPlayer } from "../../../components/cbt/session/SessionPlayer";
-import { LoadedPage } from "../../../components/common/states/LoadedPage";
-import { sessionOf } from "../../../domain/cbt/content/catalogue";
-import { useOpenedSession } from "../../../hooks/cbt/useSessionPlayer";
-import type { ScreenProps } from "../../../navigation/routes";
+import { SessionPlayer } from "@/components/cbt/session/SessionPlayer";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { sessionOf } from "@/domain/cbt/content/catalogue";
+import { useOpenedSession } from "@/hooks/cbt/useSessionPlayer";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function SessionScreen({ route }: ScreenProps<"Session">) {
     const query = useOpenedSession(route.params);

@@ -1,20 +1,20 @@
 import { StyleSheet } from "react-native";
-import { FrogOnPad } from "../../../components/common/art/FrogOnPad";
-import { Button } from "../../../components/common/buttons/Button";
-import { Card } from "../../../components/common/card/Card";
-import { EqualColumns } from "../../../components/common/card/EqualColumns";
-import { FigureCard } from "../../../components/common/card/FigureCard";
-import { Screen } from "../../../components/common/screen/Screen";
-import { EmptyState } from "../../../components/common/states/EmptyState";
-import { Text } from "../../../components/common/text/Text";
-import { NightGlow } from "../../../components/tabs/tools/NightGlow";
-import { BREATHING_WORDS } from "../../../data/tools/breathingWords";
-import { formatCount } from "../../../domain/text/wording";
-import { formatSeconds } from "../../../domain/tools/formatSeconds";
-import { useAnnounce } from "../../../hooks/app/useAnnounce";
-import { useGoBack } from "../../../hooks/app/useGoBack";
-import { useToolsThisWeek } from "../../../hooks/tools/useToolsThisWeek";
-import type { ScreenProps } from "../../../navigation/routes";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { Card } from "@/components/common/card/Card";
+import { EqualColumns } from "@/components/common/card/EqualColumns";
+import { FigureCard } from "@/components/common/card/FigureCard";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Text } from "@/components/common/text/Text";
+import { NightGlow } from "@/components/tabs/tools/NightGlow";
+import { BREATHING_WORDS } from "@/data/tools/breathingWords";
+import { formatCount } from "@/domain/text/wording";
+import { formatSeconds } from "@/domain/tools/formatSeconds";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useGoBack } from "@/hooks/app/useGoBack";
+import { useToolsThisWeek } from "@/hooks/tools/useToolsThisWeek";
+import type { ScreenProps } from "@/navigation/routes";
 
 const TITLE = "You took a moment for yourself";
 

@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
-import type { SampleName } from "../../../dev/sample/sample";
-import type { Preset } from "../../../dev/standIns/prefill";
+import type { SampleName } from "@/dev/sample/sample";
+import type { Preset } from "@/dev/standIns/prefill";
 
 export type OpenOptions = Partial<Preset> & {
     sample?: SampleName;

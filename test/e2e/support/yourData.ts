@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { SMALL_JOURNAL } from "../../builders/smallJournal";
+import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
 import type { AppDriver } from "./AppDriver";
 
 export async function openYourData(app: AppDriver) {

@@ -1,10 +1,10 @@
 import { NavigationContext } from "@react-navigation/native";
 import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { BackHandler, TextInput } from "react-native";
-import { NameDialog } from "../../../components/common/overlay/NameDialog";
-import { ServicesContext } from "../../../hooks/app/contexts";
-import { useBackButton } from "../../../hooks/app/useBackButton";
-import { deviceScreenCover } from "../../../services/screenCover/deviceScreenCover";
+import { NameDialog } from "@/components/common/overlay/NameDialog";
+import { ServicesContext } from "@/hooks/app/contexts";
+import { useBackButton } from "@/hooks/app/useBackButton";
+import { deviceScreenCover } from "@/services/screenCover/deviceScreenCover";
 
 let mockWindow = { isSecure: false };
 

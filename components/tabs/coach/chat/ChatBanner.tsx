@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../../constants/colors";
-import type { IconName } from "../../../../constants/icons";
-import { radius, spacing } from "../../../../constants/layout";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { radius, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = {
     icon: IconName;

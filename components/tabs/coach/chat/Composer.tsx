@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { MESSAGE_LIMIT } from "../../../../domain/relay/limits";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Field } from "../../../common/field/Field";
-import { Icon } from "../../../common/icon/Icon";
-import { Problem } from "../../../common/text/Problem";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Field } from "@/components/common/field/Field";
+import { Icon } from "@/components/common/icon/Icon";
+import { Problem } from "@/components/common/text/Problem";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { MESSAGE_LIMIT } from "@/domain/relay/limits";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = {
     value: string;

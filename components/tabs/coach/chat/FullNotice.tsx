@@ -1,6 +1,6 @@
-import { MESSAGES_PER_CONVERSATION } from "../../../../domain/relay/limits";
-import { useNewConversation } from "../../../../hooks/coach/useNewConversation";
-import { Button } from "../../../common/buttons/Button";
+import { Button } from "@/components/common/buttons/Button";
+import { MESSAGES_PER_CONVERSATION } from "@/domain/relay/limits";
+import { useNewConversation } from "@/hooks/coach/useNewConversation";
 import { ChatBanner } from "./ChatBanner";
 
 type Props = { disabled: boolean };

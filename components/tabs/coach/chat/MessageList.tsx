@@ -1,16 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import type { ChatRow } from "../../../../domain/coach/chatRows";
-import type { Message } from "../../../../domain/entities/message";
-import { useAnnounce } from "../../../../hooks/app/useAnnounce";
-import { useFollowEnd } from "../../../../hooks/coach/useFollowEnd";
-import { AiReminder } from "../message/AiReminder";
-import { AwaitedReply } from "../message/AwaitedReply";
-import { FailedNote } from "../message/FailedNote";
-import { MessageBubble } from "../message/MessageBubble";
-import { plainTextOf } from "../message/replyMarkdown";
+import { AiReminder } from "@/components/tabs/coach/message/AiReminder";
+import { AwaitedReply } from "@/components/tabs/coach/message/AwaitedReply";
+import { FailedNote } from "@/components/tabs/coach/message/FailedNote";
+import { MessageBubble } from "@/components/tabs/coach/message/MessageBubble";
+import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
+import { spacing } from "@/constants/layout";
+import type { ChatRow } from "@/domain/coach/chatRows";
+import type { Message } from "@/domain/entities/message";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useFollowEnd } from "@/hooks/coach/useFollowEnd";
 
 type Props = {
     rows: ChatRow[];

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { deleteUnsentMessage } from "../../../../actions/coach/forget";
-import { colors } from "../../../../constants/colors";
-import type { Message } from "../../../../domain/entities/message";
-import { useCopy } from "../../../../hooks/app/useCopy";
-import { AiReportSheet } from "../../../ai/AiReportSheet";
-import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
-import { Sheet } from "../../../common/overlay/Sheet";
-import { Row } from "../../../common/rows/Row";
-import { RowGroup } from "../../../common/rows/RowGroup";
-import { plainTextOf } from "../message/replyMarkdown";
+import { deleteUnsentMessage } from "@/actions/coach/forget";
+import { AiReportSheet } from "@/components/ai/AiReportSheet";
+import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
+import { colors } from "@/constants/colors";
+import type { Message } from "@/domain/entities/message";
+import { useCopy } from "@/hooks/app/useCopy";
 
 type Props = {
     /** A reply, or a message of the user's that got none. */

@@ -1,5 +1,5 @@
-import type { ChatRow } from "../../../../domain/coach/chatRows";
-import { useReplyStore } from "../../../../stores/replyStore";
+import type { ChatRow } from "@/domain/coach/chatRows";
+import { useReplyStore } from "@/stores/replyStore";
 import { ChatBanner } from "./ChatBanner";
 
 type Props = { isOnline: boolean; latest: ChatRow | undefined };

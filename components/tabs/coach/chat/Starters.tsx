@@ -4,13 +4,13 @@ import {
     useWindowDimensions,
     View,
 } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { COACH_STARTERS } from "../../../../data/coachStarters";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { FrogOnPad } from "../../../common/art/FrogOnPad";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { SpeechBubble } from "../../../common/art/SpeechBubble";
-import { Chip } from "../../../common/chip/Chip";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { SpeechBubble } from "@/components/common/art/SpeechBubble";
+import { Chip } from "@/components/common/chip/Chip";
+import { spacing } from "@/constants/layout";
+import { COACH_STARTERS } from "@/data/coachStarters";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = {
     isOnline: boolean;

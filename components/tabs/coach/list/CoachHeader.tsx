@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { FREE_CONVERSATIONS_PER_DAY } from "../../../../domain/relay/limits";
-import { useTextRoom } from "../../../../hooks/app/useTextRoom";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { TabHeader } from "../../../common/header/TabHeader";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { TabHeader } from "@/components/common/header/TabHeader";
+import { FREE_CONVERSATIONS_PER_DAY } from "@/domain/relay/limits";
+import { useTextRoom } from "@/hooks/app/useTextRoom";
 
 type Props = {
     conversationsLeft: number | undefined;

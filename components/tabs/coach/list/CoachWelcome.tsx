@@ -1,12 +1,12 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import type { CoachAvailability } from "../../../../hooks/coach/useCoachAvailability";
-import { LivingFrog } from "../../../common/art/LivingFrog";
-import { Text } from "../../../common/text/Text";
-import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { Text } from "@/components/common/text/Text";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { colors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import type { CoachAvailability } from "@/hooks/coach/useCoachAvailability";
 import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = Pick<CoachAvailability, "state">;

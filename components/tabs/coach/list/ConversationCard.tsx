@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { sizes, spacing } from "../../../../constants/layout";
-import type { ConversationPreview } from "../../../../database/repositories/conversations";
-import { formatRelativeDay } from "../../../../domain/dates/format";
-import { toLocalDate } from "../../../../domain/dates/localDate";
-import { excerpt } from "../../../../domain/text/clip";
-import { useToday } from "../../../../hooks/app/contexts";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Card } from "../../../common/card/Card";
-import { Pill } from "../../../common/chip/Pill";
-import { Text } from "../../../common/text/Text";
-import { plainTextOf } from "../message/replyMarkdown";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Card } from "@/components/common/card/Card";
+import { Pill } from "@/components/common/chip/Pill";
+import { Text } from "@/components/common/text/Text";
+import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
+import { colors } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
+import type { ConversationPreview } from "@/database/repositories/conversations";
+import { formatRelativeDay } from "@/domain/dates/format";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { excerpt } from "@/domain/text/clip";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = { conversation: ConversationPreview; onMore: () => void };
 

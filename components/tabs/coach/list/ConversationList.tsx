@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import type { ConversationPreview } from "../../../../database/repositories/conversations";
-import { SearchedList } from "../../../common/rows/SearchedList";
-import { ConversationMenu } from "../menu/ConversationMenu";
+import { SearchedList } from "@/components/common/rows/SearchedList";
+import { ConversationMenu } from "@/components/tabs/coach/menu/ConversationMenu";
+import type { ConversationPreview } from "@/database/repositories/conversations";
 import { ConversationCard } from "./ConversationCard";
 
 type Props = {

@@ -1,8 +1,8 @@
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import type { CoachAvailability } from "../../../../hooks/coach/useCoachAvailability";
-import { FrogOnPad } from "../../../common/art/FrogOnPad";
-import { EmptyState } from "../../../common/states/EmptyState";
-import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import type { CoachAvailability } from "@/hooks/coach/useCoachAvailability";
 import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = {

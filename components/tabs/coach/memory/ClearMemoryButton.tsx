@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { clearMemory } from "../../../../actions/coach/forget";
-import { toast } from "../../../../hooks/app/toast";
-import { useAction } from "../../../../hooks/app/useAction";
-import { Button } from "../../../common/buttons/Button";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
-import { Problem } from "../../../common/text/Problem";
+import { clearMemory } from "@/actions/coach/forget";
+import { Button } from "@/components/common/buttons/Button";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { Problem } from "@/components/common/text/Problem";
+import { toast } from "@/hooks/app/toast";
+import { useAction } from "@/hooks/app/useAction";
 
 export function ClearMemoryButton() {
     const [isAsking, setIsAsking] = useState(false);

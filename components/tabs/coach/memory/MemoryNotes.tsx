@@ -1,15 +1,15 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { formatDay, keepDatesWhole } from "../../../../domain/dates/format";
-import { toLocalDate } from "../../../../domain/dates/localDate";
-import type { CoachMemory } from "../../../../domain/entities/coachMemory";
-import { useToday } from "../../../../hooks/app/contexts";
-import { LivingFrog } from "../../../common/art/LivingFrog";
-import { SpeechBubble } from "../../../common/art/SpeechBubble";
-import { Card } from "../../../common/card/Card";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { SpeechBubble } from "@/components/common/art/SpeechBubble";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { CoachMemory } from "@/domain/entities/coachMemory";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = { memory: CoachMemory };
 

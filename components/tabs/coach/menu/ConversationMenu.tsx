@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { colors } from "../../../../constants/colors";
-import type { Conversation } from "../../../../domain/entities/conversation";
-import { Sheet } from "../../../common/overlay/Sheet";
-import { Row } from "../../../common/rows/Row";
-import { RowGroup } from "../../../common/rows/RowGroup";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { colors } from "@/constants/colors";
+import type { Conversation } from "@/domain/entities/conversation";
 import { DeleteConversationDialog } from "./DeleteConversationDialog";
 import { RenameDialog } from "./RenameDialog";
 

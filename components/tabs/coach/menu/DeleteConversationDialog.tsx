@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { forgetConversation } from "../../../../actions/coach/forget";
-import { colors } from "../../../../constants/colors";
-import { radius } from "../../../../constants/layout";
-import type { Conversation } from "../../../../domain/entities/conversation";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { toast } from "../../../../hooks/app/toast";
-import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
-import { SwitchRow } from "../../../common/rows/SwitchRow";
+import { forgetConversation } from "@/actions/coach/forget";
+import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
+import type { Conversation } from "@/domain/entities/conversation";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { toast } from "@/hooks/app/toast";
 
 type Props = {
     conversation: Conversation;

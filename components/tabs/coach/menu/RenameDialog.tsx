@@ -1,8 +1,8 @@
-import { renameConversation } from "../../../../actions/coach/renameConversation";
-import { TITLE_LIMIT } from "../../../../domain/coach/conversationRules";
-import type { Conversation } from "../../../../domain/entities/conversation";
-import { useAction } from "../../../../hooks/app/useAction";
-import { NameDialog } from "../../../common/overlay/NameDialog";
+import { renameConversation } from "@/actions/coach/renameConversation";
+import { NameDialog } from "@/components/common/overlay/NameDialog";
+import { TITLE_LIMIT } from "@/domain/coach/conversationRules";
+import type { Conversation } from "@/domain/entities/conversation";
+import { useAction } from "@/hooks/app/useAction";
 
 type Props = { conversation: Conversation; onClose: () => void };
 

@@ -1,8 +1,8 @@
-import { formatRelativeDay } from "../../../../domain/dates/format";
-import { toClockTime, toLocalDate } from "../../../../domain/dates/localDate";
-import { useToday } from "../../../../hooks/app/contexts";
-import { useTimeFormat } from "../../../../hooks/app/useTimeFormat";
-import { Text } from "../../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { formatRelativeDay } from "@/domain/dates/format";
+import { toClockTime, toLocalDate } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 
 type Props = { at: string };
 

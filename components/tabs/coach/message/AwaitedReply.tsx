@@ -1,4 +1,4 @@
-import { useStreamedText } from "../../../../hooks/coach/useStreamedText";
+import { useStreamedText } from "@/hooks/coach/useStreamedText";
 import { CoachBubble } from "./CoachBubble";
 import { closeOpenBold } from "./replyMarkdown";
 import { ReplyText } from "./ReplyText";

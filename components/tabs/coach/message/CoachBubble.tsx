@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, sizes, spacing } from "../../../../constants/layout";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { IconButton } from "../../../common/buttons/IconButton";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { colors } from "@/constants/colors";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = { onMore?: () => void; children: ReactNode };
 

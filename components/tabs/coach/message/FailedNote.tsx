@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { Button } from "../../../common/buttons/Button";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Problem } from "../../../common/text/Problem";
+import { Button } from "@/components/common/buttons/Button";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Problem } from "@/components/common/text/Problem";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Props = {
     problem: string;

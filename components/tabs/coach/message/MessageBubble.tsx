@@ -1,9 +1,9 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import type { Message } from "../../../../domain/entities/message";
-import { Text } from "../../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import type { Message } from "@/domain/entities/message";
 import { CoachBubble } from "./CoachBubble";
 import { ReplyText } from "./ReplyText";
 

@@ -3,9 +3,9 @@ import Markdown, {
     hasParents,
     type RenderRules,
 } from "react-native-markdown-display";
-import { spacing } from "../../../../constants/layout";
-import { fonts } from "../../../../constants/typography";
-import { Text } from "../../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { fonts } from "@/constants/typography";
 import { replyParser } from "./replyMarkdown";
 
 type Props = { markdown: string };

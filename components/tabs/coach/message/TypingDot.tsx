@@ -3,8 +3,8 @@ import Animated, {
     type SharedValue,
     useAnimatedStyle,
 } from "react-native-reanimated";
-import { colors } from "../../../../constants/colors";
-import { radius } from "../../../../constants/layout";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
 
 type Props = {
     turns: SharedValue<number>;

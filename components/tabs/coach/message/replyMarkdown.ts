@@ -1,5 +1,5 @@
 import { MarkdownIt } from "react-native-markdown-display";
-import type { Message } from "../../../../domain/entities/message";
+import type { Message } from "@/domain/entities/message";
 
 type Token = {
     type: string;

@@ -1,16 +1,16 @@
 import { Controller } from "react-hook-form";
+import { Button } from "@/components/common/buttons/Button";
+import { Field } from "@/components/common/field/Field";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { TagPicker } from "@/components/tabs/home/tags/TagPicker";
 import {
     type CheckInFormOptions,
     useCheckInForm,
-} from "../../../../hooks/checkIn/useCheckInForm";
-import { Button } from "../../../common/buttons/Button";
-import { Field } from "../../../common/field/Field";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
-import { Screen } from "../../../common/screen/Screen";
-import { Problem } from "../../../common/text/Problem";
-import { Text } from "../../../common/text/Text";
-import { TagPicker } from "../tags/TagPicker";
+} from "@/hooks/checkIn/useCheckInForm";
 import { CheckInHeading } from "./CheckInHeading";
 import { DraftNotice } from "./DraftNotice";
 import { IntensityCard } from "./IntensityCard";

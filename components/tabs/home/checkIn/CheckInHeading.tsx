@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
+import { Chip } from "@/components/common/chip/Chip";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 import {
     type CheckInForm,
     eveningBefore,
     type Moment,
-} from "../../../../domain/checkIn/checkInForm";
-import { formatRelativeDay } from "../../../../domain/dates/format";
-import { useToday } from "../../../../hooks/app/contexts";
-import { useTimeFormat } from "../../../../hooks/app/useTimeFormat";
-import { Chip } from "../../../common/chip/Chip";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/checkIn/checkInForm";
+import { formatRelativeDay } from "@/domain/dates/format";
+import { useToday } from "@/hooks/app/contexts";
+import { useTimeFormat } from "@/hooks/app/useTimeFormat";
 import { MomentSheet } from "./MomentSheet";
 import { YesterdayOffer } from "./YesterdayOffer";
 

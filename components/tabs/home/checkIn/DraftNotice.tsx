@@ -1,9 +1,9 @@
-import { colors } from "../../../../constants/colors";
-import { formatDay } from "../../../../domain/dates/format";
-import { useToday } from "../../../../hooks/app/contexts";
-import { useOpenInPlace } from "../../../../hooks/app/useOpenInPlace";
-import type { CheckInFormOptions } from "../../../../hooks/checkIn/useCheckInForm";
-import { Notice } from "../../../common/card/Notice";
+import { Notice } from "@/components/common/card/Notice";
+import { colors } from "@/constants/colors";
+import { formatDay } from "@/domain/dates/format";
+import { useToday } from "@/hooks/app/contexts";
+import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
+import type { CheckInFormOptions } from "@/hooks/checkIn/useCheckInForm";
 
 export function DraftNotice({
     saved,

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { STARTING_INTENSITY } from "../../../../domain/checkIn/checkInForm";
-import { Card } from "../../../common/card/Card";
-import { Slider } from "../../../common/picker/Slider";
-import { Text } from "../../../common/text/Text";
+import { Card } from "@/components/common/card/Card";
+import { Slider } from "@/components/common/picker/Slider";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { STARTING_INTENSITY } from "@/domain/checkIn/checkInForm";
 
 type Props = { value: number | null; onChange: (intensity: number) => void };
 

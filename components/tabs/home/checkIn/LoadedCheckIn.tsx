@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
-import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
-import { LoadedPage } from "../../../common/states/LoadedPage";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
 
 type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
 

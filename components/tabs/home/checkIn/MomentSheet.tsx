@@ -1,17 +1,17 @@
 import { useState } from "react";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { DatePicker } from "@/components/common/calendar/DatePicker";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { TimeWheels } from "@/components/common/picker/TimeWheels";
+import { Problem } from "@/components/common/text/Problem";
 import {
     isStillToCome,
     type Moment,
-} from "../../../../domain/checkIn/checkInForm";
-import { toClockTime } from "../../../../domain/dates/localDate";
-import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
-import { useNow } from "../../../../hooks/app/useNow";
-import { Button } from "../../../common/buttons/Button";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { DatePicker } from "../../../common/calendar/DatePicker";
-import { Sheet } from "../../../common/overlay/Sheet";
-import { TimeWheels } from "../../../common/picker/TimeWheels";
-import { Problem } from "../../../common/text/Problem";
+} from "@/domain/checkIn/checkInForm";
+import { toClockTime } from "@/domain/dates/localDate";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useNow } from "@/hooks/app/useNow";
 
 type Props = {
     initial: Moment;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { colors, moodColors, tint } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { type Mood, MOODS } from "../../../../domain/entities/moodEntry";
-import { capitalise } from "../../../../domain/text/wording";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Text } from "../../../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Text } from "@/components/common/text/Text";
+import { colors, moodColors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import { capitalise } from "@/domain/text/wording";
 
 type Props = {
     label?: string;

@@ -1,8 +1,8 @@
-import { colors } from "../../../../constants/colors";
-import { formatDate } from "../../../../domain/dates/format";
-import type { LocalDate } from "../../../../domain/dates/localDate";
-import { useCheckInsOn } from "../../../../hooks/records/useCheckIns";
-import { Notice } from "../../../common/card/Notice";
+import { Notice } from "@/components/common/card/Notice";
+import { colors } from "@/constants/colors";
+import { formatDate } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { useCheckInsOn } from "@/hooks/records/useCheckIns";
 
 type Props = { date: LocalDate; onAccept: () => void };
 

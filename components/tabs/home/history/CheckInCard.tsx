@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, moodColors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import type { MoodEntry } from "../../../../domain/entities/moodEntry";
-import { capitalise } from "../../../../domain/text/wording";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { useCheckInWords } from "../../../../hooks/checkIn/useCheckInWords";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Card } from "../../../common/card/Card";
-import { Text } from "../../../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors, moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { capitalise } from "@/domain/text/wording";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
 import { DeleteCheckInDialog } from "./DeleteCheckInDialog";
 
 type Props = { checkIn: MoodEntry };

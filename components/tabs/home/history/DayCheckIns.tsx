@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { formatDay, keepDatesWhole } from "../../../../domain/dates/format";
-import type { LocalDate } from "../../../../domain/dates/localDate";
-import { useToday } from "../../../../hooks/app/contexts";
-import { useCheckInsOn } from "../../../../hooks/records/useCheckIns";
-import { Frog } from "../../../common/art/Frog";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { Card } from "../../../common/card/Card";
-import { Loaded } from "../../../common/states/Loaded";
-import { Text } from "../../../common/text/Text";
+import { Frog } from "@/components/common/art/Frog";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { Loaded } from "@/components/common/states/Loaded";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/app/contexts";
+import { useCheckInsOn } from "@/hooks/records/useCheckIns";
 import { CheckInCard } from "./CheckInCard";
 
 type Props = { date: LocalDate };

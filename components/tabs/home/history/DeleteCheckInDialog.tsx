@@ -1,6 +1,6 @@
-import { deleteCheckIn } from "../../../../database/repositories/moodEntries";
-import { toast } from "../../../../hooks/app/toast";
-import { DeleteDialog } from "../../../common/overlay/DeleteDialog";
+import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
+import { deleteCheckIn } from "@/database/repositories/moodEntries";
+import { toast } from "@/hooks/app/toast";
 
 type Props = { id: string; name: string; onClose: () => void };
 

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { monthsOfYear } from "../../../../domain/dates/calendar";
-import { partOf } from "../../../../domain/dates/dateParts";
-import { formatDate } from "../../../../domain/dates/format";
-import type { DateRange, LocalDate } from "../../../../domain/dates/localDate";
-import { stepBy } from "../../../../domain/history/period";
-import { useToday } from "../../../../hooks/app/contexts";
-import { Button } from "../../../common/buttons/Button";
-import { Sheet } from "../../../common/overlay/Sheet";
-import { Wheel } from "../../../common/picker/Wheel";
+import { Button } from "@/components/common/buttons/Button";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Wheel } from "@/components/common/picker/Wheel";
+import { monthsOfYear } from "@/domain/dates/calendar";
+import { partOf } from "@/domain/dates/dateParts";
+import { formatDate } from "@/domain/dates/format";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import { stepBy } from "@/domain/history/period";
+import { useToday } from "@/hooks/app/contexts";
 
 type Props = {
     initial: LocalDate;

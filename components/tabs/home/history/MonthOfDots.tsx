@@ -1,26 +1,26 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { colors, moodColors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { calendarWeeks } from "../../../../domain/dates/calendar";
-import { formatDate } from "../../../../domain/dates/format";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Text } from "@/components/common/text/Text";
+import { colors, moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { calendarWeeks } from "@/domain/dates/calendar";
+import { formatDate } from "@/domain/dates/format";
 import {
     type DateRange,
     isWithin,
     type LocalDate,
-} from "../../../../domain/dates/localDate";
+} from "@/domain/dates/localDate";
 import {
     averageOfDays,
     type DayMood,
     moodNearest,
     moodsByDate,
     scoreOf,
-} from "../../../../domain/mood/moodScale";
-import { countOf } from "../../../../domain/text/wording";
-import { useServices } from "../../../../hooks/app/contexts";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/mood/moodScale";
+import { countOf } from "@/domain/text/wording";
+import { useServices } from "@/hooks/app/contexts";
 
 type Props = {
     month: DateRange;

@@ -7,14 +7,14 @@ import Animated, {
     withSpring,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { colors } from "../../../../constants/colors";
-import { sizes, spacing } from "../../../../constants/layout";
-import type { Period } from "../../../../domain/history/period";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Card } from "../../../common/card/Card";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
+import type { Period } from "@/domain/history/period";
 
 type Props = {
     period: Period;

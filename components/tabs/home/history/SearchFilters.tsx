@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import type { CheckInFilter } from "../../../../database/repositories/moodEntries";
-import { toggled } from "../../../../domain/lists/toggled";
-import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
-import { useTags } from "../../../../hooks/records/useTags";
-import { Chip } from "../../../common/chip/Chip";
-import { ChipGroup } from "../../../common/chip/ChipGroup";
-import { MoodPicker } from "../checkIn/MoodPicker";
-import { AllTagsSheet } from "../tags/AllTagsSheet";
-import { TagChip } from "../tags/TagChip";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { MoodPicker } from "@/components/tabs/home/checkIn/MoodPicker";
+import { AllTagsSheet } from "@/components/tabs/home/tags/AllTagsSheet";
+import { TagChip } from "@/components/tabs/home/tags/TagChip";
+import { spacing } from "@/constants/layout";
+import type { CheckInFilter } from "@/database/repositories/moodEntries";
+import { toggled } from "@/domain/lists/toggled";
+import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
+import { useTags } from "@/hooks/records/useTags";
 
 type Props = {
     filter: CheckInFilter;

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { monthsOfYear } from "../../../../domain/dates/calendar";
+import { HeldPlace } from "@/components/common/states/HeldPlace";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { monthsOfYear } from "@/domain/dates/calendar";
 import {
     type DateRange,
     isWithin,
     type LocalDate,
     monthOf,
-} from "../../../../domain/dates/localDate";
-import type { DayMood } from "../../../../domain/mood/moodScale";
-import { countOf } from "../../../../domain/text/wording";
-import { HeldPlace } from "../../../common/states/HeldPlace";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/dates/localDate";
+import type { DayMood } from "@/domain/mood/moodScale";
+import { countOf } from "@/domain/text/wording";
 import { MonthOfDots } from "./MonthOfDots";
 
 type Props = {

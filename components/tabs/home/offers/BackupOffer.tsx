@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
-import { useBackupOffer } from "../../../../hooks/data/useBackupOffer";
+import { colors } from "@/constants/colors";
+import { useBackupOffer } from "@/hooks/data/useBackupOffer";
 import { OfferCard } from "./OfferCard";
 
 export function BackupOffer() {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
-import { useBreathingOffer } from "../../../../hooks/tools/useBreathingOffer";
+import { colors } from "@/constants/colors";
+import { useBreathingOffer } from "@/hooks/tools/useBreathingOffer";
 import { OfferCard } from "./OfferCard";
 
 export function BreathingOffer() {

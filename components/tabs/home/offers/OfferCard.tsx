@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Touchable } from "../../../common/buttons/Touchable";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Touchable } from "@/components/common/buttons/Touchable";
 import {
     RowContent,
     type RowContentProps,
     spokenRow,
-} from "../../../common/rows/RowContent";
+} from "@/components/common/rows/RowContent";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 
 type Props = Omit<RowContentProps, "children"> & {
     onPress: () => void;

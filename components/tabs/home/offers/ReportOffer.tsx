@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
-import { formatWeek } from "../../../../domain/dates/format";
-import { weekOf } from "../../../../domain/dates/localDate";
-import { useIsLargeText, useToday } from "../../../../hooks/app/contexts";
-import { useNewReport } from "../../../../hooks/reports/useNewReport";
+import { colors } from "@/constants/colors";
+import { formatWeek } from "@/domain/dates/format";
+import { weekOf } from "@/domain/dates/localDate";
+import { useIsLargeText, useToday } from "@/hooks/app/contexts";
+import { useNewReport } from "@/hooks/reports/useNewReport";
 import { OfferCard } from "./OfferCard";
 
 export function ReportOffer() {

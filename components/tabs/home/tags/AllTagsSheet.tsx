@@ -1,15 +1,15 @@
 import { useState } from "react";
+import { Button } from "@/components/common/buttons/Button";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { SearchField } from "@/components/common/field/SearchField";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Text } from "@/components/common/text/Text";
 import {
     findTagNamed,
     tagsMatching,
-} from "../../../../domain/checkIn/tagChoice";
-import type { ActivityTag } from "../../../../domain/entities/activityTag";
-import { Button } from "../../../common/buttons/Button";
-import { Chip } from "../../../common/chip/Chip";
-import { ChipGroup } from "../../../common/chip/ChipGroup";
-import { SearchField } from "../../../common/field/SearchField";
-import { Sheet } from "../../../common/overlay/Sheet";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/checkIn/tagChoice";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import { TagChip } from "./TagChip";
 
 type Props = {

@@ -1,9 +1,9 @@
+import { Chip } from "@/components/common/chip/Chip";
+import { tagIcon } from "@/components/common/icon/tagIcon";
 import {
     type ActivityTag,
     tagLabel,
-} from "../../../../domain/entities/activityTag";
-import { Chip } from "../../../common/chip/Chip";
-import { tagIcon } from "../../../common/icon/tagIcon";
+} from "@/domain/entities/activityTag";
 
 type Props = {
     tag: ActivityTag;

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { addTag } from "../../../../actions/checkIn/tags";
-import { TAG_NAME_LIMIT } from "../../../../domain/entities/activityTag";
-import { toggled } from "../../../../domain/lists/toggled";
-import { useAction } from "../../../../hooks/app/useAction";
-import { useRankedTags } from "../../../../hooks/checkIn/useRankedTags";
-import { Chip } from "../../../common/chip/Chip";
-import { ChipGroup } from "../../../common/chip/ChipGroup";
-import { NameDialog } from "../../../common/overlay/NameDialog";
+import { addTag } from "@/actions/checkIn/tags";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { NameDialog } from "@/components/common/overlay/NameDialog";
+import { TAG_NAME_LIMIT } from "@/domain/entities/activityTag";
+import { toggled } from "@/domain/lists/toggled";
+import { useAction } from "@/hooks/app/useAction";
+import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
 import { AllTagsSheet } from "./AllTagsSheet";
 import { TagChip } from "./TagChip";
 

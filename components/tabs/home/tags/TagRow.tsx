@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { setTagArchived } from "../../../../actions/checkIn/tags";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
+import { setTagArchived } from "@/actions/checkIn/tags";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { tagIcon } from "@/components/common/icon/tagIcon";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import {
     type ActivityTag,
     tagLabel,
-} from "../../../../domain/entities/activityTag";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { useAction } from "../../../../hooks/app/useAction";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { tagIcon } from "../../../common/icon/tagIcon";
-import { RowContent } from "../../../common/rows/RowContent";
+} from "@/domain/entities/activityTag";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useAction } from "@/hooks/app/useAction";
 
 type Props = { tag: ActivityTag; onRename: () => void };
 

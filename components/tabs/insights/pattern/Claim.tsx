@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Frog, type FrogPose } from "../../../common/art/Frog";
-import { Text } from "../../../common/text/Text";
+import { Frog, type FrogPose } from "@/components/common/art/Frog";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 type Props = {
     words: string;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { HEALTH_WORDING } from "../../../../domain/insights/healthWording";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { formatEffect } from "../../../../domain/insights/patternWording";
-import { type Headline, isHeadline } from "../../../../domain/patterns/finding";
-import { RULES } from "../../../../domain/patterns/rules";
-import { Text } from "../../../common/text/Text";
-import { directionColorOf } from "../patterns/patternLook";
-import { TitledCard } from "../TitledCard";
+import { Text } from "@/components/common/text/Text";
+import { directionColorOf } from "@/components/tabs/insights/patterns/patternLook";
+import { TitledCard } from "@/components/tabs/insights/TitledCard";
+import { colors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { HEALTH_WORDING } from "@/domain/insights/healthWording";
+import type { Pattern } from "@/domain/insights/patternReport";
+import { formatEffect } from "@/domain/insights/patternWording";
+import { type Headline, isHeadline } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
 
 type Props = { pattern: Pattern<Headline> };
 

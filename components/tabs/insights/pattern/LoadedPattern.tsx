@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
 import {
     type Evidence,
     evidenceFor,
-} from "../../../../domain/insights/evidence";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { Screen } from "../../../common/screen/Screen";
-import { EmptyState } from "../../../common/states/EmptyState";
+} from "@/domain/insights/evidence";
+import type { Pattern } from "@/domain/insights/patternReport";
 import { LoadedReport } from "./LoadedReport";
 
 type Props = {

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import type { PatternReport } from "../../../../domain/insights/patternReport";
-import { describeLocked } from "../../../../domain/insights/searchWording";
-import { usePatterns } from "../../../../hooks/insights/usePatterns";
-import { useAccess } from "../../../../hooks/pro/useAccess";
-import { LoadedPage } from "../../../common/states/LoadedPage";
-import { LockedPage } from "../../../pro/LockedPage";
+import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { LockedPage } from "@/components/pro/LockedPage";
+import type { PatternReport } from "@/domain/insights/patternReport";
+import { describeLocked } from "@/domain/insights/searchWording";
+import { usePatterns } from "@/hooks/insights/usePatterns";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 type Props = { title?: string; children: (report: PatternReport) => ReactNode };
 

@@ -1,28 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import type { Evidence } from "../../../../domain/insights/evidence";
+import type { FrogPose } from "@/components/common/art/Frog";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { MoodKey } from "@/components/common/charts/MoodKey";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { Text } from "@/components/common/text/Text";
+import { DayGroups } from "@/components/tabs/insights/patterns/DayGroups";
+import { TierPill } from "@/components/tabs/insights/patterns/TierPill";
+import { spacing } from "@/constants/layout";
+import type { Evidence } from "@/domain/insights/evidence";
 import {
     hasHeadline,
     type Pattern,
-} from "../../../../domain/insights/patternReport";
+} from "@/domain/insights/patternReport";
 import {
     describeR,
     patternTitle,
-} from "../../../../domain/insights/patternWording";
-import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
-import { countOf } from "../../../../domain/text/wording";
-import type { FrogPose } from "../../../common/art/Frog";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Button } from "../../../common/buttons/Button";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { Card } from "../../../common/card/Card";
-import { MoodKey } from "../../../common/charts/MoodKey";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { Screen } from "../../../common/screen/Screen";
-import { Text } from "../../../common/text/Text";
-import { DayGroups } from "../patterns/DayGroups";
-import { TierPill } from "../patterns/TierPill";
+} from "@/domain/insights/patternWording";
+import { type Finding, isHeadline } from "@/domain/patterns/finding";
+import { countOf } from "@/domain/text/wording";
+import { useIsLargeText } from "@/hooks/app/contexts";
 import { Claim } from "./Claim";
 import { EffectCard } from "./EffectCard";
 import { Reasoning } from "./Reasoning";

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import type { IconName } from "../../../../constants/icons";
-import { spacing } from "../../../../constants/layout";
-import { useTextStyle } from "../../../../hooks/app/useTextStyle";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import type { IconName } from "@/constants/icons";
+import { spacing } from "@/constants/layout";
+import { useTextStyle } from "@/hooks/app/useTextStyle";
 
 type Props = { icon: IconName; color: string; text: string; detail?: string };
 

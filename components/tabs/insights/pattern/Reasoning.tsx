@@ -1,18 +1,18 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
+import { EvidenceMeter } from "@/components/tabs/insights/patterns/EvidenceMeter";
+import { TitledCard } from "@/components/tabs/insights/TitledCard";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import {
     isEarlySign,
     type Pattern,
-} from "../../../../domain/insights/patternReport";
+} from "@/domain/insights/patternReport";
 import {
     caveatsOf,
     outlookOf,
     testsPassed,
-} from "../../../../domain/insights/reasoning";
-import { isHeadline } from "../../../../domain/patterns/finding";
-import { EvidenceMeter } from "../patterns/EvidenceMeter";
-import { TitledCard } from "../TitledCard";
+} from "@/domain/insights/reasoning";
+import { isHeadline } from "@/domain/patterns/finding";
 import { Point } from "./Point";
 
 type Props = { pattern: Pattern };

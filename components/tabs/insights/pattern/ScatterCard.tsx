@@ -1,18 +1,18 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
-import { colors, moodColors } from "../../../../constants/colors";
-import type { HealthValue } from "../../../../domain/entities/healthDaily";
-import { type Mood, MOODS } from "../../../../domain/entities/moodEntry";
-import type { PairedDay } from "../../../../domain/insights/evidence";
-import { HEALTH_WORDING } from "../../../../domain/insights/healthWording";
-import { scatterOf } from "../../../../domain/insights/scatter";
-import { moodNearest } from "../../../../domain/mood/moodScale";
-import type { Finding } from "../../../../domain/patterns/finding";
-import { countOf } from "../../../../domain/text/wording";
-import { useWidth } from "../../../../hooks/app/useWidth";
-import { MoodPlot } from "../../../common/charts/MoodPlot";
-import { plotScale } from "../../../common/charts/plotScale";
-import { TitledCard } from "../TitledCard";
+import { MoodPlot } from "@/components/common/charts/MoodPlot";
+import { plotScale } from "@/components/common/charts/plotScale";
+import { TitledCard } from "@/components/tabs/insights/TitledCard";
+import { colors, moodColors } from "@/constants/colors";
+import type { HealthValue } from "@/domain/entities/healthDaily";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import type { PairedDay } from "@/domain/insights/evidence";
+import { HEALTH_WORDING } from "@/domain/insights/healthWording";
+import { scatterOf } from "@/domain/insights/scatter";
+import { moodNearest } from "@/domain/mood/moodScale";
+import type { Finding } from "@/domain/patterns/finding";
+import { countOf } from "@/domain/text/wording";
+import { useWidth } from "@/hooks/app/useWidth";
 
 type Props = {
     id: HealthValue;

@@ -1,19 +1,19 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 import {
     describeGroup,
     evidenceFor,
-} from "../../../../domain/insights/evidence";
+} from "@/domain/insights/evidence";
 import {
     isEarlySign,
     type Pattern,
-} from "../../../../domain/insights/patternReport";
-import { patternTitle } from "../../../../domain/insights/patternWording";
-import { nextStepOf } from "../../../../domain/insights/reasoning";
-import type { DailyTable } from "../../../../domain/patterns/dailyTable";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/insights/patternReport";
+import { patternTitle } from "@/domain/insights/patternWording";
+import { nextStepOf } from "@/domain/insights/reasoning";
+import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { DayGroups } from "./DayGroups";
 import { EvidenceMeter } from "./EvidenceMeter";
 import { PatternCard } from "./PatternCard";

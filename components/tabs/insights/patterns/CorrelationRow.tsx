@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { formatR } from "../../../../domain/insights/patternWording";
-import { describeStanding } from "../../../../domain/insights/reasoning";
-import { RULES } from "../../../../domain/patterns/rules";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import type { Pattern } from "@/domain/insights/patternReport";
+import { formatR } from "@/domain/insights/patternWording";
+import { describeStanding } from "@/domain/insights/reasoning";
+import { RULES } from "@/domain/patterns/rules";
+import { useIsLargeText } from "@/hooks/app/contexts";
 import { directionColorOf, iconOf, tierColorOf } from "./patternLook";
 
 type Props = { pattern: Pattern };

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SectionIntro } from "@/components/tabs/insights/SectionIntro";
+import { colors } from "@/constants/colors";
 import {
     isInUse,
     type Pattern,
-} from "../../../../domain/insights/patternReport";
-import { R_NOTE } from "../../../../domain/insights/patternWording";
-import { useSettings } from "../../../../hooks/records/useSettings";
-import { Row } from "../../../common/rows/Row";
-import { RowGroup } from "../../../common/rows/RowGroup";
-import { SectionIntro } from "../SectionIntro";
+} from "@/domain/insights/patternReport";
+import { R_NOTE } from "@/domain/insights/patternWording";
+import { useSettings } from "@/hooks/records/useSettings";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };

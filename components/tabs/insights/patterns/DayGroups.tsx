@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { MixBar } from "@/components/common/charts/MixBar";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
 import {
     type DayGroup,
     describeGroup,
-} from "../../../../domain/insights/evidence";
-import { formatMood, moodShown } from "../../../../domain/mood/formatMood";
-import { describeCounts } from "../../../../domain/mood/moodMix";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { MixBar } from "../../../common/charts/MixBar";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/insights/evidence";
+import { formatMood, moodShown } from "@/domain/mood/formatMood";
+import { describeCounts } from "@/domain/mood/moodMix";
 
 type Props = { groups: DayGroup[]; small?: boolean };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { evidenceShareOf } from "../../../../domain/insights/reasoning";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import type { Pattern } from "@/domain/insights/patternReport";
+import { evidenceShareOf } from "@/domain/insights/reasoning";
 
 type Props = { pattern: Pattern };
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { moodNearest } from "../../../../domain/mood/moodScale";
-import { RULES } from "../../../../domain/patterns/rules";
-import { DayMark } from "../../../common/calendar/DayMark";
+import { DayMark } from "@/components/common/calendar/DayMark";
+import { spacing } from "@/constants/layout";
+import { moodNearest } from "@/domain/mood/moodScale";
+import { RULES } from "@/domain/patterns/rules";
 
 type Props = {
     /** One for each day logged so far. */ moods: readonly number[];

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SectionIntro } from "@/components/tabs/insights/SectionIntro";
+import { colors } from "@/constants/colors";
 import {
     type PatternReport,
     previewsOf,
-} from "../../../../domain/insights/patternReport";
+} from "@/domain/insights/patternReport";
 import {
     headlineDetail,
     headlineTitle,
-} from "../../../../domain/insights/patternWording";
-import { shortList } from "../../../../domain/text/wording";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { Row } from "../../../common/rows/Row";
-import { RowGroup } from "../../../common/rows/RowGroup";
-import { SectionIntro } from "../SectionIntro";
+} from "@/domain/insights/patternWording";
+import { shortList } from "@/domain/text/wording";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
 import { ComparisonCard } from "./ComparisonCard";
 import { OutlookCard } from "./OutlookCard";
 import { PatternCard } from "./PatternCard";

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import type { PatternReport } from "../../../../domain/insights/patternReport";
-import { describeSearch } from "../../../../domain/insights/searchWording";
-import { RULES } from "../../../../domain/patterns/rules";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Frog } from "../../../common/art/Frog";
-import { Card } from "../../../common/card/Card";
-import { Text } from "../../../common/text/Text";
+import { Frog } from "@/components/common/art/Frog";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import type { PatternReport } from "@/domain/insights/patternReport";
+import { describeSearch } from "@/domain/insights/searchWording";
+import { RULES } from "@/domain/patterns/rules";
+import { useIsLargeText } from "@/hooks/app/contexts";
 import { FirstDays } from "./FirstDays";
 
 type Props = { report: PatternReport };

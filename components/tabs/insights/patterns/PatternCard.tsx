@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { labelOf } from "../../../../domain/insights/patternWording";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { useIsNarrow } from "../../../../hooks/app/useIsNarrow";
-import { Card } from "../../../common/card/Card";
-import { RowContent } from "../../../common/rows/RowContent";
+import { Card } from "@/components/common/card/Card";
+import { RowContent } from "@/components/common/rows/RowContent";
+import { spacing } from "@/constants/layout";
+import type { Pattern } from "@/domain/insights/patternReport";
+import { labelOf } from "@/domain/insights/patternWording";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsNarrow } from "@/hooks/app/useIsNarrow";
 import { directionColorOf, iconOf } from "./patternLook";
 import { TierPill } from "./TierPill";
 

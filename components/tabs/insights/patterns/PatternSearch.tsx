@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { tagKey } from "../../../../domain/entities/activityTag";
-import type { Pattern } from "../../../../domain/insights/patternReport";
-import { R_NOTE } from "../../../../domain/insights/patternWording";
-import { FrogOnPad } from "../../../common/art/FrogOnPad";
-import { SearchField } from "../../../common/field/SearchField";
-import { RowList } from "../../../common/rows/RowList";
-import { EmptyState } from "../../../common/states/EmptyState";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { SearchField } from "@/components/common/field/SearchField";
+import { RowList } from "@/components/common/rows/RowList";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { tagKey } from "@/domain/entities/activityTag";
+import type { Pattern } from "@/domain/insights/patternReport";
+import { R_NOTE } from "@/domain/insights/patternWording";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };

@@ -1,6 +1,6 @@
-import { labelOf } from "../../../../domain/insights/patternWording";
-import type { Finding } from "../../../../domain/patterns/finding";
-import { Pill } from "../../../common/chip/Pill";
+import { Pill } from "@/components/common/chip/Pill";
+import { labelOf } from "@/domain/insights/patternWording";
+import type { Finding } from "@/domain/patterns/finding";
 import { tierColorOf } from "./patternLook";
 
 type Props = { finding: Finding };

@@ -1,9 +1,9 @@
-import { colors } from "../../../../constants/colors";
-import type { IconName } from "../../../../constants/icons";
-import type { Subject } from "../../../../domain/insights/subject";
-import { type Finding, isHeadline } from "../../../../domain/patterns/finding";
-import { HEALTH_LOOKS } from "../../../common/icon/healthLooks";
-import { tagIcon } from "../../../common/icon/tagIcon";
+import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
+import { tagIcon } from "@/components/common/icon/tagIcon";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import type { Subject } from "@/domain/insights/subject";
+import { type Finding, isHeadline } from "@/domain/patterns/finding";
 
 export const TIER_COLORS = {
     solid: colors.mint,

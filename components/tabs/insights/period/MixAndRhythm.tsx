@@ -1,11 +1,11 @@
-import type { PeriodSummary } from "../../../../domain/insights/period";
+import { MoodDonut } from "@/components/common/charts/MoodDonut";
+import { WeekdayBars } from "@/components/common/charts/WeekdayBars";
+import { TitledCard } from "@/components/tabs/insights/TitledCard";
+import type { PeriodSummary } from "@/domain/insights/period";
 import {
     describeMix,
     describeRhythm,
-} from "../../../../domain/insights/periodWording";
-import { MoodDonut } from "../../../common/charts/MoodDonut";
-import { WeekdayBars } from "../../../common/charts/WeekdayBars";
-import { TitledCard } from "../TitledCard";
+} from "@/domain/insights/periodWording";
 
 type Props = { period: PeriodSummary };
 

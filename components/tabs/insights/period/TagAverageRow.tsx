@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors, moodColors } from "../../../../constants/colors";
-import { radius, sizes, spacing } from "../../../../constants/layout";
-import { tagLabel } from "../../../../domain/entities/activityTag";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Text } from "@/components/common/text/Text";
+import { colors, moodColors } from "@/constants/colors";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { tagLabel } from "@/domain/entities/activityTag";
 import {
     isRepeated,
     type TagAverage,
-} from "../../../../domain/insights/period";
+} from "@/domain/insights/period";
 import {
     describeMood,
     formatMood,
     moodShown,
-} from "../../../../domain/mood/formatMood";
-import { scoreOf } from "../../../../domain/mood/moodScale";
-import { countOf } from "../../../../domain/text/wording";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/mood/formatMood";
+import { scoreOf } from "@/domain/mood/moodScale";
+import { countOf } from "@/domain/text/wording";
 
 type Props = TagAverage;
 

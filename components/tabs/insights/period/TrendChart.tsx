@@ -2,23 +2,23 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Circle, Line, Path } from "react-native-svg";
-import { colors, moodColors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { formatDate } from "../../../../domain/dates/format";
-import type { LocalDate } from "../../../../domain/dates/localDate";
+import { MoodPlot } from "@/components/common/charts/MoodPlot";
+import { PLOT_HEIGHT, plotScale } from "@/components/common/charts/plotScale";
+import { adjustable } from "@/components/common/picker/adjustable";
+import { colors, moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDate } from "@/domain/dates/format";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type {
     DayAverage,
     PeriodLength,
     PeriodSummary,
-} from "../../../../domain/insights/period";
-import { trendOf } from "../../../../domain/insights/trend";
-import { describeMood } from "../../../../domain/mood/formatMood";
-import { moodNearest } from "../../../../domain/mood/moodScale";
-import { useServices } from "../../../../hooks/app/contexts";
-import type { useWidth } from "../../../../hooks/app/useWidth";
-import { MoodPlot } from "../../../common/charts/MoodPlot";
-import { PLOT_HEIGHT, plotScale } from "../../../common/charts/plotScale";
-import { adjustable } from "../../../common/picker/adjustable";
+} from "@/domain/insights/period";
+import { trendOf } from "@/domain/insights/trend";
+import { describeMood } from "@/domain/mood/formatMood";
+import { moodNearest } from "@/domain/mood/moodScale";
+import { useServices } from "@/hooks/app/contexts";
+import type { useWidth } from "@/hooks/app/useWidth";
 import { trendPaths } from "./trendPaths";
 
 export type Plot = ReturnType<typeof useWidth>;

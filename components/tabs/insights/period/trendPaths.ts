@@ -1,4 +1,4 @@
-import type { TrendPoint } from "../../../../domain/insights/trend";
+import type { TrendPoint } from "@/domain/insights/trend";
 
 /** Over a longer silence the line says nothing at all. */
 const LONGEST_BRIDGE = 7;

@@ -1,11 +1,11 @@
 import { type Control, useController, useWatch } from "react-hook-form";
-import { journalTypes } from "../../../../constants/journalTypes";
-import { entryText } from "../../../../domain/journal/entryText";
+import { Field } from "@/components/common/field/Field";
+import { journalTypes } from "@/constants/journalTypes";
+import { entryText } from "@/domain/journal/entryText";
 import {
     BODY_LIMIT,
     type JournalForm,
-} from "../../../../domain/journal/journalForm";
-import { Field } from "../../../common/field/Field";
+} from "@/domain/journal/journalForm";
 import { PromptCard } from "./PromptCard";
 
 type Props = {

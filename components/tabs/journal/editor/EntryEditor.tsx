@@ -1,17 +1,17 @@
 import { useState } from "react";
-import { formatDate } from "../../../../domain/dates/format";
-import { QUOTA_MESSAGE } from "../../../../domain/journal/journalQuota";
+import { Button } from "@/components/common/buttons/Button";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Notice } from "@/components/common/card/Notice";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { Problem } from "@/components/common/text/Problem";
+import { formatDate } from "@/domain/dates/format";
+import { QUOTA_MESSAGE } from "@/domain/journal/journalQuota";
 import {
     type EntryFormOptions,
     useEntryForm,
-} from "../../../../hooks/journal/useEntryForm";
-import { Button } from "../../../common/buttons/Button";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Notice } from "../../../common/card/Notice";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { LeaveUnsavedDialog } from "../../../common/overlay/LeaveUnsavedDialog";
-import { Screen } from "../../../common/screen/Screen";
-import { Problem } from "../../../common/text/Problem";
+} from "@/hooks/journal/useEntryForm";
 import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
 import { EntryHelpLink } from "./EntryHelpLink";

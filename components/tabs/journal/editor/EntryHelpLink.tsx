@@ -1,8 +1,8 @@
 import { type Control, useWatch } from "react-hook-form";
-import { entryText } from "../../../../domain/journal/entryText";
-import type { JournalForm } from "../../../../domain/journal/journalForm";
-import { useRiskOf } from "../../../../hooks/crisis/useRiskOf";
-import { HelpLink } from "../../../crisis/HelpLink";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { entryText } from "@/domain/journal/entryText";
+import type { JournalForm } from "@/domain/journal/journalForm";
+import { useRiskOf } from "@/hooks/crisis/useRiskOf";
 
 type Props = { control: Control<JournalForm> };
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { AiReportSheet } from "../../../ai/AiReportSheet";
-import { TextButton } from "../../../common/buttons/TextButton";
-import { Card } from "../../../common/card/Card";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { AiReportSheet } from "@/components/ai/AiReportSheet";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 
 type Props = { insight: string; isOutdated: boolean };
 

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { colors } from "../../../../constants/colors";
-import type { JournalEntry } from "../../../../domain/entities/journalEntry";
-import { useIsOnline } from "../../../../hooks/coach/useIsOnline";
-import { useIsHardMoment } from "../../../../hooks/home/useIsHardMoment";
-import { useEntryInsight } from "../../../../hooks/journal/useEntryInsight";
-import { useAccess } from "../../../../hooks/pro/useAccess";
-import { AiConsentSheet } from "../../../ai/AiConsentSheet";
-import { Button } from "../../../common/buttons/Button";
-import { Notice } from "../../../common/card/Notice";
-import { Problem } from "../../../common/text/Problem";
-import { Text } from "../../../common/text/Text";
-import { CalmShortcuts } from "../../../crisis/CalmShortcuts";
+import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { colors } from "@/constants/colors";
+import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { useIsOnline } from "@/hooks/coach/useIsOnline";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useEntryInsight } from "@/hooks/journal/useEntryInsight";
+import { useAccess } from "@/hooks/pro/useAccess";
 import { InsightCard } from "./InsightCard";
 
 type Props = {

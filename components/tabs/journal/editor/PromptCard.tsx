@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { tint } from "../../../../constants/colors";
-import { journalTypes } from "../../../../constants/journalTypes";
-import { radius, sizes, spacing } from "../../../../constants/layout";
-import { JOURNAL_PROMPTS } from "../../../../data/journalPrompts";
-import { dayNumber } from "../../../../domain/dates/localDate";
-import type { JournalType } from "../../../../domain/entities/journalEntry";
-import { useIsLargeText, useToday } from "../../../../hooks/app/contexts";
-import { MoodFace } from "../../../common/art/MoodFace";
-import { IconButton } from "../../../common/buttons/IconButton";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Text } from "../../../common/text/Text";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { IconButton } from "@/components/common/buttons/IconButton";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Text } from "@/components/common/text/Text";
+import { tint } from "@/constants/colors";
+import { journalTypes } from "@/constants/journalTypes";
+import { radius, sizes, spacing } from "@/constants/layout";
+import { JOURNAL_PROMPTS } from "@/data/journalPrompts";
+import { dayNumber } from "@/domain/dates/localDate";
+import type { JournalType } from "@/domain/entities/journalEntry";
+import { useIsLargeText, useToday } from "@/hooks/app/contexts";
 
 type Props = { type: JournalType; onUse: (prompt: string) => void };
 

@@ -1,9 +1,9 @@
 import { type Control, useController } from "react-hook-form";
+import { Field } from "@/components/common/field/Field";
 import {
     type JournalForm,
     TITLE_LIMIT,
-} from "../../../../domain/journal/journalForm";
-import { Field } from "../../../common/field/Field";
+} from "@/domain/journal/journalForm";
 
 type Props = { control: Control<JournalForm>; onNext: () => void };
 

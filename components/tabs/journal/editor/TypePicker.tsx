@@ -1,9 +1,9 @@
 import { type Control, useController } from "react-hook-form";
-import { journalTypes } from "../../../../constants/journalTypes";
-import { JOURNAL_TYPES } from "../../../../domain/entities/journalEntry";
-import type { JournalForm } from "../../../../domain/journal/journalForm";
-import { Chip } from "../../../common/chip/Chip";
-import { ChipGroup } from "../../../common/chip/ChipGroup";
+import { Chip } from "@/components/common/chip/Chip";
+import { ChipGroup } from "@/components/common/chip/ChipGroup";
+import { journalTypes } from "@/constants/journalTypes";
+import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
+import type { JournalForm } from "@/domain/journal/journalForm";
 
 type Props = { control: Control<JournalForm> };
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { Notice } from "../../../common/card/Notice";
-import { ConfirmDialog } from "../../../common/overlay/ConfirmDialog";
+import { Notice } from "@/components/common/card/Notice";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
 
 type Props = { onDiscard: () => void };
 

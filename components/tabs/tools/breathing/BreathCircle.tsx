@@ -7,10 +7,10 @@ import Animated, {
     useReducedMotion,
     withTiming,
 } from "react-native-reanimated";
-import { tint } from "../../../../constants/colors";
-import { radius } from "../../../../constants/layout";
-import { breathAt, type Rhythm } from "../../../../domain/tools/breathing";
-import { Frog } from "../../../common/art/Frog";
+import { Frog } from "@/components/common/art/Frog";
+import { tint } from "@/constants/colors";
+import { radius } from "@/constants/layout";
+import { breathAt, type Rhythm } from "@/domain/tools/breathing";
 import { SessionRing } from "./SessionRing";
 
 type Props = {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { PHASE_CUES, phaseHint } from "../../../../data/tools/breathingWords";
-import type { BreathingChoice } from "../../../../database/repositories/toolSessions";
-import type { Breath } from "../../../../domain/tools/breathing";
-import { formatSeconds } from "../../../../domain/tools/formatSeconds";
-import { useTextStyle } from "../../../../hooks/app/useTextStyle";
-import { Text } from "../../../common/text/Text";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { PHASE_CUES, phaseHint } from "@/data/tools/breathingWords";
+import type { BreathingChoice } from "@/database/repositories/toolSessions";
+import type { Breath } from "@/domain/tools/breathing";
+import { formatSeconds } from "@/domain/tools/formatSeconds";
+import { useTextStyle } from "@/hooks/app/useTextStyle";
 
 type Props = {
     choice: BreathingChoice;

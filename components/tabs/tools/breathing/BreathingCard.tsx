@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { BREATHING_WORDS } from "../../../../data/tools/breathingWords";
+import { Card } from "@/components/common/card/Card";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import {
     type BreathingKind,
     countsOf,
     RHYTHMS,
-} from "../../../../domain/tools/breathing";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { useTextRoom } from "../../../../hooks/app/useTextRoom";
-import { Card } from "../../../common/card/Card";
-import { Text } from "../../../common/text/Text";
+} from "@/domain/tools/breathing";
+import { useIsLargeText } from "@/hooks/app/contexts";
+import { useTextRoom } from "@/hooks/app/useTextRoom";
 import { BreathingEmblem } from "./BreathingEmblem";
 
 type Props = { kind: BreathingKind };

@@ -1,5 +1,5 @@
 import Svg, { Circle, Path, Rect } from "react-native-svg";
-import type { BreathingKind } from "../../../../domain/tools/breathing";
+import type { BreathingKind } from "@/domain/tools/breathing";
 import { BREATHING_COLORS } from "./breathingColors";
 
 type Props = { kind: BreathingKind };

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
+import { spacing } from "@/constants/layout";
 
 type Props = { children: (size: number) => ReactNode };
 

@@ -5,7 +5,7 @@ import Animated, {
     useAnimatedStyle,
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { colors } from "../../../../constants/colors";
+import { colors } from "@/constants/colors";
 
 type Props = {
     size: number;

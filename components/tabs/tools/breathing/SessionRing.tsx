@@ -5,8 +5,8 @@ import Animated, {
     useDerivedValue,
     useReducedMotion,
 } from "react-native-reanimated";
-import { colors } from "../../../../constants/colors";
-import { radius } from "../../../../constants/layout";
+import { colors } from "@/constants/colors";
+import { radius } from "@/constants/layout";
 import { HalfRing, RING_WIDTH } from "./HalfRing";
 
 type Props = { size: number; time: SharedValue<number>; seconds: number };

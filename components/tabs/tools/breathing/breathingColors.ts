@@ -1,5 +1,5 @@
-import { colors } from "../../../../constants/colors";
-import type { BreathingKind } from "../../../../domain/tools/breathing";
+import { colors } from "@/constants/colors";
+import type { BreathingKind } from "@/domain/tools/breathing";
 
 export const BREATHING_COLORS: Record<BreathingKind, string> = {
     box: colors.sky,

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { colors } from "../../../../constants/colors";
-import { spacing } from "../../../../constants/layout";
-import { useIsLargeText } from "../../../../hooks/app/contexts";
-import { Frog } from "../../../common/art/Frog";
-import { Card } from "../../../common/card/Card";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Frog } from "@/components/common/art/Frog";
+import { Card } from "@/components/common/card/Card";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/app/contexts";
 
 const TITLE = "Come back to the room";
 const DETAIL = "5-4-3-2-1 grounding · about 3 min";

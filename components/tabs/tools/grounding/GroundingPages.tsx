@@ -1,26 +1,26 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { SENSE_WORDS } from "../../../../data/tools/groundingWords";
+import { Button } from "@/components/common/buttons/Button";
+import { Notice } from "@/components/common/card/Notice";
+import { Field } from "@/components/common/field/Field";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
+import { ProgressBar } from "@/components/common/progress/ProgressBar";
+import { Screen } from "@/components/common/screen/Screen";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { NightGlow } from "@/components/tabs/tools/NightGlow";
+import { spacing } from "@/constants/layout";
+import { SENSE_WORDS } from "@/data/tools/groundingWords";
 import {
     type Noticed,
     NOTICED_LIMIT,
     SENSES,
-} from "../../../../domain/tools/grounding";
+} from "@/domain/tools/grounding";
 import {
     type KeepNoticed,
     useGrounding,
-} from "../../../../hooks/tools/useGrounding";
-import { Button } from "../../../common/buttons/Button";
-import { Notice } from "../../../common/card/Notice";
-import { Field } from "../../../common/field/Field";
-import { PageHeader } from "../../../common/header/PageHeader";
-import { LeaveUnsavedDialog } from "../../../common/overlay/LeaveUnsavedDialog";
-import { ProgressBar } from "../../../common/progress/ProgressBar";
-import { Screen } from "../../../common/screen/Screen";
-import { Problem } from "../../../common/text/Problem";
-import { Text } from "../../../common/text/Text";
-import { HelpLink } from "../../../crisis/HelpLink";
-import { NightGlow } from "../NightGlow";
+} from "@/hooks/tools/useGrounding";
 import { SenseGuide } from "./SenseGuide";
 import { SENSE_LOOKS } from "./senseLooks";
 

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { spacing } from "../../../../constants/layout";
-import { SENSE_WORDS } from "../../../../data/tools/groundingWords";
-import type { Sense } from "../../../../domain/tools/grounding";
-import { useTextScale } from "../../../../hooks/app/contexts";
-import { useAnnounce } from "../../../../hooks/app/useAnnounce";
-import { FrogOnPad } from "../../../common/art/FrogOnPad";
-import { Text } from "../../../common/text/Text";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { SENSE_WORDS } from "@/data/tools/groundingWords";
+import type { Sense } from "@/domain/tools/grounding";
+import { useTextScale } from "@/hooks/app/contexts";
+import { useAnnounce } from "@/hooks/app/useAnnounce";
 import { SENSE_LOOKS } from "./senseLooks";
 import { SenseTally } from "./SenseTally";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, tint } from "../../../../constants/colors";
-import { radius, spacing } from "../../../../constants/layout";
-import { type Sense, thingsToNotice } from "../../../../domain/tools/grounding";
-import { Touchable } from "../../../common/buttons/Touchable";
-import { Icon } from "../../../common/icon/Icon";
-import { Text } from "../../../common/text/Text";
+import { Touchable } from "@/components/common/buttons/Touchable";
+import { Icon } from "@/components/common/icon/Icon";
+import { Text } from "@/components/common/text/Text";
+import { colors, tint } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
+import { type Sense, thingsToNotice } from "@/domain/tools/grounding";
 import { SENSE_LOOKS } from "./senseLooks";
 
 type Props = { sense: Sense };

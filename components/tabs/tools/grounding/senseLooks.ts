@@ -1,6 +1,6 @@
-import { colors } from "../../../../constants/colors";
-import type { IconName } from "../../../../constants/icons";
-import type { Sense } from "../../../../domain/tools/grounding";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import type { Sense } from "@/domain/tools/grounding";
 
 export const SENSE_LOOKS: Record<Sense, { icon: IconName; color: string }> = {
     see: { icon: "eye", color: colors.sky },

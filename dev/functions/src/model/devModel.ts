@@ -1,4 +1,4 @@
-import { configuredModel } from "../../../../functions/src/relay/model/configuredModel";
+import { configuredModel } from "@/functions/src/relay/model/configuredModel";
 import { standInModel } from "./standInModel";
 
 /** The stand-in answers unless a real model's address is set. */

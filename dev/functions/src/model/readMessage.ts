@@ -1,4 +1,4 @@
-import { assessRisk } from "../../../../domain/risk/assessRisk";
+import { assessRisk } from "@/domain/risk/assessRisk";
 import { FEELINGS, GOOD_NEWS } from "./script/feelings";
 import { INDIRECT_RISK } from "./script/fixedAnswers";
 import { SUBJECTS } from "./script/subjects";

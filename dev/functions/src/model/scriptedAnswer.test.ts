@@ -1,8 +1,8 @@
-import { COACH_STARTERS } from "../../../../data/coachStarters";
-import { coachPrompt } from "../../../../functions/src/relay/prompts/coachPrompt";
-import { insightPrompt } from "../../../../functions/src/relay/prompts/insightPrompt";
-import { memoryPrompt } from "../../../../functions/src/relay/prompts/memoryPrompt";
-import { aReplyRequest } from "../../../../test/builders/relayRequest";
+import { COACH_STARTERS } from "@/data/coachStarters";
+import { coachPrompt } from "@/functions/src/relay/prompts/coachPrompt";
+import { insightPrompt } from "@/functions/src/relay/prompts/insightPrompt";
+import { memoryPrompt } from "@/functions/src/relay/prompts/memoryPrompt";
+import { aReplyRequest } from "@/test/builders/relayRequest";
 import { topicOf } from "./readMessage";
 import { scriptedAnswer } from "./scriptedAnswer";
 

@@ -1,8 +1,8 @@
-import type { RelayRequest } from "../../../../domain/relay/contract";
-import { HELP_MARKER } from "../../../../functions/src/relay/helpMarker";
-import type { ChatMessage } from "../../../../functions/src/relay/model/model";
-import { INSIGHT_INSTRUCTIONS } from "../../../../functions/src/relay/prompts/insightPrompt";
-import { MEMORY_INSTRUCTIONS } from "../../../../functions/src/relay/prompts/memoryPrompt";
+import type { RelayRequest } from "@/domain/relay/contract";
+import { HELP_MARKER } from "@/functions/src/relay/helpMarker";
+import type { ChatMessage } from "@/functions/src/relay/model/model";
+import { INSIGHT_INSTRUCTIONS } from "@/functions/src/relay/prompts/insightPrompt";
+import { MEMORY_INSTRUCTIONS } from "@/functions/src/relay/prompts/memoryPrompt";
 import { showsRisk, topicOf } from "./readMessage";
 import { CRISIS_REPLY } from "./script/fixedAnswers";
 import { ANY_TOPIC } from "./script/topic";

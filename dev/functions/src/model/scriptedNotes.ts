@@ -1,4 +1,4 @@
-import { excerpt } from "../../../../domain/text/clip";
+import { excerpt } from "@/domain/text/clip";
 import { showsRisk, topicOf } from "./readMessage";
 
 const NAME = /\b(?:my name(?: is|['’]s)|(?:^|you can )call me) (\p{L}+)/iu;

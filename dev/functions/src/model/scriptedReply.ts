@@ -1,6 +1,6 @@
-import type { RelayRequest } from "../../../../domain/relay/contract";
-import { HELP_MARKER } from "../../../../functions/src/relay/helpMarker";
-import type { ChatMessage } from "../../../../functions/src/relay/model/model";
+import type { RelayRequest } from "@/domain/relay/contract";
+import { HELP_MARKER } from "@/functions/src/relay/helpMarker";
+import type { ChatMessage } from "@/functions/src/relay/model/model";
 import {
     currentTopic,
     isSubject,

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { RELAY_SILENCE_MS } from "../../../../domain/relay/limits";
-import { RelayError } from "../../../../domain/relay/RelayError";
-import type { Model } from "../../../../functions/src/relay/model/model";
+import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
+import { RelayError } from "@/domain/relay/RelayError";
+import type { Model } from "@/functions/src/relay/model/model";
 import { scriptedAnswer } from "./scriptedAnswer";
 
 const FIRST_WORD_MS = 300;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type Env, readEnv, textSetting } from "../../readEnv";
+import { type Env, readEnv, textSetting } from "@/functions/src/readEnv";
 import type { Model } from "./model";
 import { createOpenAiModel, TOKEN_FIELDS } from "./openAiModel";
 

@@ -3,7 +3,7 @@ import {
     sendDelta,
     sendEvent,
     startLocalServer,
-} from "../../../../test/fakes/localServer";
+} from "@/test/fakes/localServer";
 import { createOpenAiModel } from "./openAiModel";
 
 jest.mock("firebase-functions/logger", () => ({ warn: jest.fn() }));

@@ -1,7 +1,7 @@
 import * as logger from "firebase-functions/logger";
 import OpenAI from "openai";
-import { RelayError } from "../../../../domain/relay/RelayError";
-import { startSilenceTimer } from "../../../../domain/relay/timeLimits";
+import { RelayError } from "@/domain/relay/RelayError";
+import { startSilenceTimer } from "@/domain/relay/timeLimits";
 import type { Model } from "./model";
 
 export const TOKEN_FIELDS = ["max_tokens", "max_completion_tokens"] as const;

@@ -1,5 +1,5 @@
-import type { RelayRequest } from "../../../../domain/relay/contract";
-import type { ChatMessage } from "../model/model";
+import type { RelayRequest } from "@/domain/relay/contract";
+import type { ChatMessage } from "@/functions/src/relay/model/model";
 import { GROUND_RULES } from "./groundRules";
 
 const COACH_INSTRUCTIONS = `You are the coach in Moonpond, a private mood journal: an AI companion that helps an adult think through how they feel. They are on a phone, often tired.

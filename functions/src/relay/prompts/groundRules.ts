@@ -1,4 +1,4 @@
-import { HELP_MARKER } from "../helpMarker";
+import { HELP_MARKER } from "@/functions/src/relay/helpMarker";
 
 /** Shared by everything that the model writes for a person to read. */
 export const GROUND_RULES = `# What you are, and are not

@@ -1,5 +1,5 @@
-import type { RelayRequest } from "../../../../domain/relay/contract";
-import type { ChatMessage } from "../model/model";
+import type { RelayRequest } from "@/domain/relay/contract";
+import type { ChatMessage } from "@/functions/src/relay/model/model";
 import { GROUND_RULES } from "./groundRules";
 
 export const INSIGHT_INSTRUCTIONS = `You write a short insight on one entry in Moonpond, a private mood journal. You get JSON whose "text" is the entry.

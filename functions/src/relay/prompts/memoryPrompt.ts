@@ -1,7 +1,7 @@
-import { MEMORY_LIMIT } from "../../../../domain/entities/coachMemory";
-import type { RelayRequest } from "../../../../domain/relay/contract";
-import { clip } from "../../../../domain/text/clip";
-import type { ChatMessage } from "../model/model";
+import { MEMORY_LIMIT } from "@/domain/entities/coachMemory";
+import type { RelayRequest } from "@/domain/relay/contract";
+import { clip } from "@/domain/text/clip";
+import type { ChatMessage } from "@/functions/src/relay/model/model";
 
 /** The model's answer when there is nothing to keep. */
 const NO_NOTES = "NONE";
