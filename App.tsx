@@ -3,7 +3,7 @@ import { LockGate } from "@/app/LockGate";
 import { Providers } from "@/app/Providers";
 import { Upkeep } from "@/app/Upkeep";
 import { ToastHost } from "@/components/common/toast/ToastHost";
-import { MilestoneDialog } from "@/components/tabs/home/MilestoneDialog";
+import { MilestoneDialog } from "@/components/tabs/home/streak/MilestoneDialog";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import type { Services } from "@/services/services";
 

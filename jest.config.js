@@ -36,7 +36,10 @@ const phone = platform => ({
         "react-native-gesture-handler/jestSetup",
         "<rootDir>/test/phone/nativeModules.ts",
     ],
-    moduleNameMapper: { "\\.svg$": "<rootDir>/test/phone/drawing.ts", ...fromRoot },
+    moduleNameMapper: {
+        "\\.svg$": "<rootDir>/test/phone/drawing.ts",
+        ...fromRoot,
+    },
     transformIgnorePatterns: [
         "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list))",
         "/node_modules/react-native-reanimated/plugin/",

@@ -2,7 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Cover } from "@/components/common/screen/Cover";
 import { ToastHost } from "@/components/common/toast/ToastHost";
-import { DatabaseContext, StartOverContext } from "@/hooks/app/contexts";
+import { DatabaseContext, StartOverContext } from "@/hooks/contexts";
 import { UnopenedScreen } from "@/screens/gates/UnopenedScreen";
 import { useOpenDatabase } from "./useOpenDatabase";
 

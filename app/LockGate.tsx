@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Cover } from "@/components/common/screen/Cover";
-import { ConcealedContext } from "@/hooks/app/contexts";
+import { ConcealedContext } from "@/hooks/contexts";
 import { useLockState } from "@/hooks/lock/useLockState";
 import { LockScreen } from "@/screens/gates/LockScreen";
 

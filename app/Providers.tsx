@@ -13,7 +13,7 @@ import { TapShield } from "@/components/common/buttons/TapShield";
 import { Cover } from "@/components/common/screen/Cover";
 import { CrashBoundary } from "@/components/common/states/CrashBoundary";
 import { colors } from "@/constants/colors";
-import { ServicesContext, TextScaleContext } from "@/hooks/app/contexts";
+import { ServicesContext, TextScaleContext } from "@/hooks/contexts";
 import type { Services } from "@/services/services";
 import { TodayProvider } from "./TodayProvider";
 

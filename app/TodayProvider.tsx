@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { TodayContext } from "@/hooks/app/contexts";
-import { useNow } from "@/hooks/app/useNow";
+import { TodayContext } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
 
 type Props = { children: ReactNode };
 

@@ -2,11 +2,11 @@ import type { QueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import type { Database } from "@/database/database";
 import { openDatabase } from "@/database/openDatabase";
-import { useServices } from "@/hooks/app/contexts";
-import { toast } from "@/hooks/app/toast";
+import { useServices } from "@/hooks/contexts";
 import { accessQuery } from "@/hooks/pro/useAccess";
 import { createRecordCache } from "@/hooks/records/recordCache";
 import { settingsQuery } from "@/hooks/records/useSettings";
+import { toast } from "@/hooks/toast/toast";
 import type { Services } from "@/services/services";
 import { resetUiStores } from "@/stores/createUiStore";
 

@@ -5,7 +5,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
 import type { ToolSession } from "@/domain/entities/toolSession";
-import type { PaywallReason } from "@/domain/entitlement/feature";
+import type { PaywallReason } from "@/domain/pro/feature";
 import type { BreathingKind, SessionMinutes } from "@/domain/tools/breathing";
 
 export type TabRoutes = {

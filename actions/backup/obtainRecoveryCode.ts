@@ -3,7 +3,7 @@ import { recoveryCode } from "@/database/repositories/backupState";
 import {
     RECOVERY_CODE_LENGTH,
     recoveryCodeFrom,
-} from "@/domain/archive/recoveryCode";
+} from "@/domain/backup/recoveryCode";
 
 /**
  * The journal's code, made the first time it is asked for. It is kept before

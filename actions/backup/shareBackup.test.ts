@@ -1,13 +1,13 @@
 import { sql } from "drizzle-orm";
 import { buildExport } from "@/actions/export/buildExport";
-import { openBackup } from "@/domain/archive/backupEnvelope";
-import { parseRecoveryCode } from "@/domain/archive/recoveryCode";
+import { openBackup } from "@/domain/backup/backupEnvelope";
+import { parseRecoveryCode } from "@/domain/backup/recoveryCode";
 import { EVERYTHING } from "@/domain/export/scope";
 import { testContext } from "@/test/builders/context";
 import { readJson } from "@/test/builders/exportFiles";
 import { importInto, recordsIn } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
-import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { fakeFiles } from "@/test/fakes/fakeFiles";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { adoptRecoveryCode } from "./adoptRecoveryCode";
@@ -22,7 +22,7 @@ async function freeUser() {
         files: fakeFiles(),
         cipher: nodeCipher,
     };
-    await storeRecords(context.db, SMALL_JOURNAL);
+    await storeRecords(context.db, SMALL_DIARY);
     return context;
 }
 

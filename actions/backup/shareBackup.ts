@@ -1,7 +1,7 @@
 import type { Context } from "@/actions/context";
 import { buildExport } from "@/actions/export/buildExport";
 import { recoveryCode } from "@/database/repositories/backupState";
-import { sealBackup } from "@/domain/archive/backupEnvelope";
+import { sealBackup } from "@/domain/backup/backupEnvelope";
 import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
 import { EVERYTHING } from "@/domain/export/scope";

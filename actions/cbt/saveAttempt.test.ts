@@ -1,7 +1,4 @@
-import {
-    findProgress,
-    listNights,
-} from "@/database/repositories/cbtProgress";
+import { findProgress, listNights } from "@/database/repositories/cbtProgress";
 import {
     countFinishes,
     listSessionTallies,

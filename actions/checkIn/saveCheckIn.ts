@@ -1,9 +1,6 @@
 import type { Context } from "@/actions/context";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
-import {
-    findCheckIn,
-    putCheckIn,
-} from "@/database/repositories/moodEntries";
+import { findCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";

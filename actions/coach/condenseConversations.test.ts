@@ -1,9 +1,9 @@
+import { giveAiConsent, withdrawAiConsent } from "@/actions/ai/aiConsent";
 import { readMemorySummary } from "@/database/repositories/coachMemory";
 import { findConversation } from "@/database/repositories/conversations";
 import { MS_PER_MINUTE } from "@/domain/dates/localDate";
 import { RelayError } from "@/domain/relay/RelayError";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
-import { giveAiConsent, withdrawAiConsent } from "./aiConsent";
 import { condenseConversations } from "./condenseConversations";
 import { clearMemory, deleteUnsentMessage, forgetConversation } from "./forget";
 

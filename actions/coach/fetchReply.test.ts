@@ -1,3 +1,4 @@
+import { withdrawAiConsent } from "@/actions/ai/aiConsent";
 import { buyPlan } from "@/actions/pro/purchase";
 import { putMemory } from "@/database/repositories/coachMemory";
 import {
@@ -9,7 +10,6 @@ import { RELAY_CALLS } from "@/domain/relay/contract";
 import { RelayError } from "@/domain/relay/RelayError";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
-import { withdrawAiConsent } from "./aiConsent";
 import { readConversationsLeft } from "./dailyLimit";
 import { forgetConversation } from "./forget";
 import { queueMessage } from "./queueMessage";

@@ -1,3 +1,4 @@
+import { requireAiConsent } from "@/actions/ai/aiConsent";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { readMemorySummary } from "@/database/repositories/coachMemory";
@@ -14,7 +15,6 @@ import type { Message } from "@/domain/entities/message";
 import type { ModelText } from "@/domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
 import { RelayError } from "@/domain/relay/RelayError";
-import { requireAiConsent } from "./aiConsent";
 import { type TicketContext, withTicket } from "./withTicket";
 
 export type ReplyContext = TicketContext & Context<"ids">;

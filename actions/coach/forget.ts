@@ -10,10 +10,7 @@ import {
     clearBacklog,
     deleteBacklogItem,
 } from "@/database/repositories/memoryBacklog";
-import {
-    deleteMessage,
-    listMessages,
-} from "@/database/repositories/messages";
+import { deleteMessage, listMessages } from "@/database/repositories/messages";
 import { titleFrom } from "@/domain/coach/conversationRules";
 import type { Message } from "@/domain/entities/message";
 

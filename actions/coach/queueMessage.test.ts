@@ -1,3 +1,4 @@
+import { withdrawAiConsent } from "@/actions/ai/aiConsent";
 import {
     findConversation,
     listConversations,
@@ -6,7 +7,6 @@ import {
 import { listMessages } from "@/database/repositories/messages";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
 import { makePro } from "@/test/builders/pro";
-import { withdrawAiConsent } from "./aiConsent";
 import { readConversationsLeft } from "./dailyLimit";
 import { fetchReply } from "./fetchReply";
 import { deleteUnsentMessage, forgetConversation } from "./forget";

@@ -1,3 +1,4 @@
+import { requireAiConsent } from "@/actions/ai/aiConsent";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import {
@@ -25,7 +26,6 @@ import type { Message } from "@/domain/entities/message";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { Refusal } from "@/domain/errors/Refusal";
 import { RelayError } from "@/domain/relay/RelayError";
-import { requireAiConsent } from "./aiConsent";
 import { mayStartConversation } from "./dailyLimit";
 
 type QueueContext = Context<"clock" | "ids" | "secrets">;

@@ -10,14 +10,14 @@ import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import { readJson, readTables, unzip } from "@/test/builders/exportFiles";
 import { anyRecords, storeRecords } from "@/test/builders/records";
-import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { buildExport } from "./buildExport";
 import { countExport } from "./countExport";
 
 const FIRST_WEEK = { from: "2027-01-04", to: "2027-01-10" };
 const SECOND_WEEK = { from: "2027-01-11", to: "2027-01-17" };
 
-async function journalOf(records = SMALL_JOURNAL) {
+async function phoneWith(records = SMALL_DIARY) {
     const context = await testContext();
     await storeRecords(context.db, records);
     const bytes = async (format, choices, progress) => {
@@ -42,15 +42,15 @@ const manyCheckIns = length => ({
 
 describe("JSON", () => {
     test("holds the format version and every field of every entity", async () => {
-        const journal = await journalOf();
-        const file = await journal.json();
+        const phone = await phoneWith();
+        const file = await phone.json();
 
         expect(file).toMatchObject({
-            ...SMALL_JOURNAL,
-            ActivityTag: expect.arrayContaining(SMALL_JOURNAL.ActivityTag),
+            ...SMALL_DIARY,
+            ActivityTag: expect.arrayContaining(SMALL_DIARY.ActivityTag),
             format: "moonpond",
             formatVersion: 1,
-            exportedAt: journal.clock.now().toISOString(),
+            exportedAt: phone.clock.now().toISOString(),
             scope: { complete: true, from: null, to: null, notes: true },
         });
         for (const name of ENTITY_NAMES)
@@ -60,7 +60,7 @@ describe("JSON", () => {
     });
 
     test("marks what an AI wrote, and nothing else", async () => {
-        const file = await (await journalOf()).json();
+        const file = await (await phoneWith()).json();
 
         expect(file.Message.map(row => row.aiGenerated)).toEqual([
             false,
@@ -73,14 +73,14 @@ describe("JSON", () => {
     });
 
     test("of a fresh install has an empty array for each kind of record", async () => {
-        const file = await (await journalOf({})).json();
+        const file = await (await phoneWith({})).json();
         for (const type of RECORD_TYPES) expect(file[type]).toEqual([]);
     });
 });
 
 describe("CSV", () => {
     test("every table has its header and a byte-order mark, also when empty", async () => {
-        const files = await unzip(await (await journalOf({})).bytes("csv"));
+        const files = await unzip(await (await phoneWith({})).bytes("csv"));
 
         for (const name of ENTITY_NAMES)
             expect(files[`${name}.csv`]).toMatch(/^\uFEFF"\w+",/);
@@ -90,7 +90,7 @@ describe("CSV", () => {
     });
 
     test("the check-in table can be read alone, archived tags too", async () => {
-        const { MoodEntry } = await (await journalOf()).tables();
+        const { MoodEntry } = await (await phoneWith()).tables();
 
         expect(MoodEntry).toHaveLength(6);
         expect(MoodEntry[4]).toMatchObject({
@@ -103,7 +103,7 @@ describe("CSV", () => {
     });
 
     test("CBT answers stand beside their questions", async () => {
-        const { CbtAnswer, CbtProgram } = await (await journalOf()).tables();
+        const { CbtAnswer, CbtProgram } = await (await phoneWith()).tables();
 
         expect(CbtAnswer[0]).toMatchObject({
             programTitle: "Stress",
@@ -120,7 +120,7 @@ describe("CSV", () => {
     });
 
     test("reports and messages show names beside ids", async () => {
-        const { WeeklyReport, Message } = await (await journalOf()).tables();
+        const { WeeklyReport, Message } = await (await phoneWith()).tables();
 
         expect(WeeklyReport).toMatchObject([
             { topTags: "choir", topTagNames: "Chór 🎶", deltaVsPrev: "" },
@@ -143,11 +143,8 @@ test("both formats give back every stored value of any journal", async () => {
 
     await fc.assert(
         fc.asyncProperty(anyRecords, async records => {
-            const journal = await journalOf(records);
-            const [json, tables] = [
-                await journal.json(),
-                await journal.tables(),
-            ];
+            const phone = await phoneWith(records);
+            const [json, tables] = [await phone.json(), await phone.tables()];
             for (const [name, stored] of Object.entries(records))
                 for (const record of stored) {
                     const isSame = row => keyOf(row) === keyOf(record);
@@ -163,10 +160,10 @@ test("both formats give back every stored value of any journal", async () => {
 
 describe("a selection", () => {
     test("of moods holds no conversation, memory or setting", async () => {
-        const journal = await journalOf();
+        const phone = await phoneWith();
         const moods = { types: ["MoodEntry"] };
-        const file = await journal.json(moods);
-        const tables = await journal.tables(moods);
+        const file = await phone.json(moods);
+        const tables = await phone.tables(moods);
 
         expect(ENTITY_NAMES.filter(name => name in file)).toEqual([
             "ActivityTag",
@@ -185,15 +182,15 @@ describe("a selection", () => {
         { range: { from: "2000-01-01", to: "2100-01-01" } },
         { notes: false },
     ])("leaves out the coach's memory: %j", async choices => {
-        expect(await (await journalOf()).json(choices)).not.toHaveProperty(
+        expect(await (await phoneWith()).json(choices)).not.toHaveProperty(
             "CoachMemory"
         );
     });
 
     test("without notes keeps every record and not a word of writing", async () => {
-        const journal = await journalOf();
-        const file = await journal.json({ notes: false });
-        const zip = await unzip(await journal.bytes("csv", { notes: false }));
+        const phone = await phoneWith();
+        const file = await phone.json({ notes: false });
+        const zip = await unzip(await phone.bytes("csv", { notes: false }));
 
         expect(JSON.stringify([file, zip])).not.toContain("private");
         expect(file.MoodEntry).toHaveLength(6);
@@ -203,7 +200,7 @@ describe("a selection", () => {
     });
 
     test("of dates names only the tags of those days", async () => {
-        const file = await (await journalOf()).json({ range: FIRST_WEEK });
+        const file = await (await phoneWith()).json({ range: FIRST_WEEK });
 
         expect(file.MoodEntry).toHaveLength(4);
         expect(file.ActivityTag.map(tag => tag.name)).toEqual([
@@ -219,7 +216,7 @@ describe("a selection", () => {
     ])(
         "of %j takes only those days from a longer conversation",
         async (range, positions) => {
-            const file = await (await journalOf()).json({ range });
+            const file = await (await phoneWith()).json({ range });
 
             expect(file.Conversation).toHaveLength(1);
             expect(file.Message.map(message => message.position)).toEqual(
@@ -230,7 +227,7 @@ describe("a selection", () => {
 
     test("of dates takes only the reports of whole weeks", async () => {
         const range = { from: FIRST_WEEK.from, to: "2027-01-16" };
-        const file = await (await journalOf()).json({ range });
+        const file = await (await phoneWith()).json({ range });
 
         expect(file.WeeklyReport).toMatchObject([
             { weekStart: FIRST_WEEK.from },
@@ -240,9 +237,9 @@ describe("a selection", () => {
     test.each([null, FIRST_WEEK, SECOND_WEEK])(
         "of %j holds what was counted",
         async range => {
-            const journal = await journalOf();
-            const counts = await countExport(journal, range);
-            const file = await journal.json({ range });
+            const phone = await phoneWith();
+            const counts = await countExport(phone, range);
+            const file = await phone.json({ range });
 
             for (const type of RECORD_TYPES)
                 expect(file[type]).toHaveLength(counts[type]);
@@ -255,7 +252,7 @@ describe.each(["json", "tables"])("a long export to %s", format => {
         const records = manyCheckIns(2500);
         const steps = [];
         const file = await (
-            await journalOf(records)
+            await phoneWith(records)
         )[format]({}, async step => void steps.push(step));
 
         expect(file.MoodEntry.map(row => row.id)).toEqual(
@@ -267,16 +264,16 @@ describe.each(["json", "tables"])("a long export to %s", format => {
     });
 
     test("is one snapshot, and a save made meanwhile is kept", async () => {
-        const journal = await journalOf(manyCheckIns(600));
+        const phone = await phoneWith(manyCheckIns(600));
         const saves = [];
         const saveOne = step =>
             step > 0 &&
-            saves.push(putCheckIn(journal.db, aCheckIn("2020-01-01")));
-        const file = await journal[format]({}, progressTo(saveOne));
+            saves.push(putCheckIn(phone.db, aCheckIn("2020-01-01")));
+        const file = await phone[format]({}, progressTo(saveOne));
         await Promise.all(saves);
 
         expect(file.MoodEntry).toHaveLength(600);
-        expect((await countExport(journal, null)).MoodEntry).toBe(
+        expect((await countExport(phone, null)).MoodEntry).toBe(
             600 + saves.length
         );
     });
@@ -284,7 +281,7 @@ describe.each(["json", "tables"])("a long export to %s", format => {
     test.each([0.2, 0.7])(
         "stops when cancelled at %d, and the journal stays usable",
         async when => {
-            const journal = await journalOf(manyCheckIns(2500));
+            const phone = await phoneWith(manyCheckIns(2500));
             const controller = new AbortController();
             const steps = [];
             const progress = progressTo(step => {
@@ -294,11 +291,11 @@ describe.each(["json", "tables"])("a long export to %s", format => {
                 }
             }, controller.signal);
 
-            await expect(journal[format]({}, progress)).rejects.toThrow(
+            await expect(phone[format]({}, progress)).rejects.toThrow(
                 "Cancelled"
             );
             expect(steps).toHaveLength(1);
-            expect((await countExport(journal, null)).MoodEntry).toBe(2500);
+            expect((await countExport(phone, null)).MoodEntry).toBe(2500);
         }
     );
 });
@@ -307,7 +304,7 @@ test("the manual describes every table and column", async () => {
     const sections = readFileSync("docs/data-formats.md", "utf8").split(
         "\n### "
     );
-    const tables = await (await journalOf()).tables();
+    const tables = await (await phoneWith()).tables();
 
     for (const [name, [row]] of Object.entries(tables)) {
         const section = sections.find(text => text.split(/\W/)[0] === name);

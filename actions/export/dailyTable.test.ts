@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { lookForPatterns } from "@/actions/insights/lookForPatterns";
+import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
 import { addDays } from "@/domain/dates/localDate";
 import { EVERYTHING } from "@/domain/export/scope";
 import { findPatternsInTable } from "@/domain/patterns/findPatterns";

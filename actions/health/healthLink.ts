@@ -22,10 +22,7 @@ import {
     progressAfter,
     type ReadProgress,
 } from "@/domain/health/readPlan";
-import type {
-    HealthObstacle,
-    HealthSource,
-} from "@/services/health/health";
+import type { HealthObstacle, HealthSource } from "@/services/health/health";
 
 type HealthContext = AccessContext & { db: Queries; health: HealthSource };
 

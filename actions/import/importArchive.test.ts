@@ -5,10 +5,7 @@ import { recoveryCode } from "@/database/repositories/backupState";
 import { putCheckIn } from "@/database/repositories/moodEntries";
 import { readSettings } from "@/database/repositories/settings";
 import { appState } from "@/database/schema/internal";
-import {
-    sealBackup,
-    WrongRecoveryCode,
-} from "@/domain/archive/backupEnvelope";
+import { sealBackup, WrongRecoveryCode } from "@/domain/backup/backupEnvelope";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { NO_ANSWERS } from "@/domain/import/diary";

@@ -7,11 +7,7 @@ import { putCheckIn } from "@/database/repositories/moodEntries";
 import { EVERYTHING } from "@/domain/export/scope";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
-import {
-    importInto,
-    previewOf,
-    recordsIn,
-} from "@/test/builders/importing";
+import { importInto, previewOf, recordsIn } from "@/test/builders/importing";
 import { anyRecords, storeRecords } from "@/test/builders/records";
 import { openImport } from "./openImport";
 import { runImport } from "./runImport";

@@ -3,11 +3,11 @@ import {
     checkBackup,
     isBackup,
     openBackup,
-} from "@/domain/archive/backupEnvelope";
+} from "@/domain/backup/backupEnvelope";
 import {
     parseRecoveryCode,
     RECOVERY_CODE_LENGTH,
-} from "@/domain/archive/recoveryCode";
+} from "@/domain/backup/recoveryCode";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
 import { type FileContents, readFile } from "@/domain/import/readFile";

@@ -3,7 +3,7 @@ import type { ImportAnswers } from "@/domain/import/diary";
 import { type Incoming, incomingFromDiary } from "@/domain/import/incoming";
 import type { ImportSummary } from "@/domain/import/summary";
 import { noProgress, stageOf } from "@/domain/work/progress";
-import { compareWithJournal } from "./compareWithJournal";
+import { compareWithStored } from "./compareWithStored";
 import type { ImportSource } from "./openImport";
 
 export type ImportPreview = {
@@ -30,7 +30,7 @@ export async function previewImport(
               )
             : source.incoming;
     const { summary } = await db.transaction(tx =>
-        compareWithJournal(tx, incoming, stageOf(progress, converting, 1))
+        compareWithStored(tx, incoming, stageOf(progress, converting, 1))
     );
     return { incoming, summary, recoveryCode: source.recoveryCode };
 }

@@ -6,7 +6,7 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import { stagesOfPlan } from "@/domain/import/merge/changes";
 import type { Celebration } from "@/domain/streak/milestones";
 import { noProgress, stageOf } from "@/domain/work/progress";
-import { compareWithJournal, type Comparison } from "./compareWithJournal";
+import { compareWithStored, type Comparison } from "./compareWithStored";
 import type { ImportPreview } from "./previewImport";
 import { writeChanges } from "./writeChanges";
 
@@ -28,7 +28,7 @@ export function runImport(
     progress = noProgress
 ): Promise<ImportReceipt> {
     return db.transaction(async tx => {
-        const { plan, summary } = await compareWithJournal(
+        const { plan, summary } = await compareWithStored(
             tx,
             incoming,
             stageOf(progress, 0, 0.1)

@@ -5,10 +5,7 @@ import { recoveryCode } from "@/database/repositories/backupState";
 import { deleteCelebration } from "@/database/repositories/celebrations";
 import { listScoredCheckIns } from "@/database/repositories/insights";
 import { IMPORTED_NAMES } from "@/domain/import/importedEntities";
-import {
-    type ImportPlan,
-    stagesOfPlan,
-} from "@/domain/import/merge/changes";
+import { type ImportPlan, stagesOfPlan } from "@/domain/import/merge/changes";
 import { noProgress } from "@/domain/work/progress";
 import type { ImportReceipt } from "./runImport";
 import { writeChanges } from "./writeChanges";

@@ -1,4 +1,4 @@
-import { requireAiConsent } from "@/actions/coach/aiConsent";
+import { requireAiConsent } from "@/actions/ai/aiConsent";
 import type { Context } from "@/actions/context";
 import { readAccess } from "@/actions/pro/readAccess";
 import {

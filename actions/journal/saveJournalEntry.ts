@@ -14,10 +14,7 @@ import {
     type JournalForm,
     journalFormSchema,
 } from "@/domain/journal/journalForm";
-import {
-    entriesLeftAfter,
-    QuotaReached,
-} from "@/domain/journal/journalQuota";
+import { entriesLeftAfter, QuotaReached } from "@/domain/journal/journalQuota";
 
 type Written = Pick<JournalEntry, "type" | "title" | "body">;
 

@@ -5,7 +5,7 @@ import {
     cachedEntitlementSchema,
     type Entitlement,
     rememberEntitlement,
-} from "@/domain/entitlement/entitlement";
+} from "@/domain/pro/entitlement";
 import type { Secrets } from "@/services/secrets/secrets";
 
 export const ENTITLEMENT_SECRET = "entitlement";

@@ -1,6 +1,6 @@
 // Play forgets a purchase when it ends, and Screen Time can shut the app out of
 // Apple's store. With the last receipt, the server can still ask about both.
-import { type Receipt, receiptSchema } from "@/domain/entitlement/receipt";
+import { type Receipt, receiptSchema } from "@/domain/pro/receipt";
 import type { Secrets } from "@/services/secrets/secrets";
 
 const RECEIPT_SECRET = "entitlement.receipt";

@@ -1,5 +1,5 @@
-import type { PlanId } from "@/domain/entitlement/plan";
-import { StoreError } from "@/domain/entitlement/StoreError";
+import type { PlanId } from "@/domain/pro/plan";
+import { StoreError } from "@/domain/pro/StoreError";
 import { askStore, type SubscriptionContext, tellServer } from "./subscription";
 
 export type PurchaseOutcome = "paid" | "cancelled" | "pending";

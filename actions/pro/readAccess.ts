@@ -1,4 +1,4 @@
-import { type Access, accessOf } from "@/domain/entitlement/access";
+import { type Access, accessOf } from "@/domain/pro/access";
 import type { Services } from "@/services/services";
 import { readCachedEntitlement } from "./entitlementCache";
 

@@ -1,5 +1,5 @@
 import { readSettings } from "@/database/repositories/settings";
-import { StoreError } from "@/domain/entitlement/StoreError";
+import { StoreError } from "@/domain/pro/StoreError";
 import { testContext } from "@/test/builders/context";
 import { fakeAccount } from "@/test/fakes/fakeAccount";
 import { fakePurchases } from "@/test/fakes/fakePurchases";

@@ -1,9 +1,9 @@
 import type { Context } from "@/actions/context";
 import { updateSettings } from "@/database/repositories/settings";
-import type { Receipt } from "@/domain/entitlement/receipt";
-import { StoreError } from "@/domain/entitlement/StoreError";
+import type { Receipt } from "@/domain/pro/receipt";
+import { StoreError } from "@/domain/pro/StoreError";
 import { createQueue } from "@/domain/work/queue";
-import type { StoreAnswer } from "@/services/purchases/purchases";
+import type { StoreAnswer } from "@/services/pro/purchases";
 import { cacheEntitlement, readCachedEntitlement } from "./entitlementCache";
 import { forgetReceipt, keepReceipt, readLastReceipt } from "./lastReceipt";
 

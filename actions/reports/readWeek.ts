@@ -12,10 +12,7 @@ import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
 import { weekBefore } from "@/domain/reports/reviseReports";
 import type { ReportDay } from "@/domain/reports/week";
 import { tellWeek, type WeekStory } from "@/domain/reports/weekStory";
-import {
-    streakThrough,
-    type WeekStreak,
-} from "@/domain/reports/weekStreak";
+import { streakThrough, type WeekStreak } from "@/domain/reports/weekStreak";
 import {
     refreshWeeklyReports,
     type ReportContext,

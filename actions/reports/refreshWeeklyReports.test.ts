@@ -2,10 +2,7 @@ import fc from "fast-check";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import {
-    deleteCheckIn,
-    putCheckIn,
-} from "@/database/repositories/moodEntries";
+import { deleteCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import {
     cbtProgress,
     journalEntries,

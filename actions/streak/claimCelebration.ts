@@ -5,10 +5,7 @@ import {
 } from "@/database/repositories/celebrations";
 import { listCheckInDates } from "@/database/repositories/moodEntries";
 import type { LocalDate } from "@/domain/dates/localDate";
-import {
-    type Celebration,
-    celebrationDue,
-} from "@/domain/streak/milestones";
+import { type Celebration, celebrationDue } from "@/domain/streak/milestones";
 import { streakOn } from "@/domain/streak/streak";
 
 /** The milestone that is due, if any. It will not be due again in this streak. */

@@ -3,8 +3,8 @@ import { FactList } from "@/components/common/card/FactList";
 import { Sheet } from "@/components/common/overlay/Sheet";
 import { Problem } from "@/components/common/text/Problem";
 import { colors } from "@/constants/colors";
-import { useServices } from "@/hooks/app/contexts";
-import type { ConsentRequest } from "@/hooks/coach/useAiConsent";
+import type { ConsentRequest } from "@/hooks/ai/useAiConsent";
+import { useServices } from "@/hooks/contexts";
 
 type Props = ConsentRequest;
 

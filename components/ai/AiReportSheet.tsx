@@ -7,8 +7,8 @@ import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
-import { type AiReport, REPORT_REASONS } from "@/domain/coach/aiReport";
-import { useAiReport } from "@/hooks/coach/useAiReport";
+import { type AiReport, REPORT_REASONS } from "@/domain/ai/aiReport";
+import { useAiReport } from "@/hooks/ai/useAiReport";
 
 type Props = { kind: AiReport["kind"]; text: string; onClose: () => void };
 

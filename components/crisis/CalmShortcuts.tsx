@@ -5,7 +5,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 
 const SHORTCUTS = [
     {

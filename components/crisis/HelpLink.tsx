@@ -6,7 +6,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import type { RiskAssessment } from "@/domain/risk/assessRisk";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 type Props = { risk: RiskAssessment };
 

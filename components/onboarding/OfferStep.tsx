@@ -9,8 +9,8 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { spacing } from "@/constants/layout";
-import { useTextScale } from "@/hooks/app/contexts";
-import { useBackButton } from "@/hooks/app/useBackButton";
+import { useTextScale } from "@/hooks/contexts";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 
 export type StepProps = { onBack: () => void; onNext: () => void };
 

@@ -1,11 +1,8 @@
 import { useState } from "react";
 import { TimeWheels } from "@/components/common/picker/TimeWheels";
 import { NotificationsOffNotice } from "@/components/settings/NotificationsOffNotice";
-import { useTimeFormat } from "@/hooks/app/useTimeFormat";
-import {
-    SUGGESTED_REMINDER,
-    useReminder,
-} from "@/hooks/reminder/useReminder";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
+import { SUGGESTED_REMINDER, useReminder } from "@/hooks/reminder/useReminder";
 import { OfferStep, type StepProps } from "./OfferStep";
 
 export function ReminderStep(step: StepProps) {

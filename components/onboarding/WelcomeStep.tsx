@@ -5,7 +5,7 @@ import { TextButton } from "@/components/common/buttons/TextButton";
 import { FactList } from "@/components/common/card/FactList";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
-import { Pond } from "@/components/pond/Pond";
+import { Pond } from "@/components/tabs/home/pond/Pond";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import { useServices } from "@/hooks/app/contexts";
-import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useServices } from "@/hooks/contexts";
+import { useOpenLink } from "@/hooks/phone/useOpenLink";
 
 export function LegalLinks() {
     const { publisher } = useServices();

@@ -1,7 +1,7 @@
 import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
 import { Text } from "@/components/common/text/Text";
-import { useServices } from "@/hooks/app/contexts";
-import { useCopy } from "@/hooks/app/useCopy";
+import { useServices } from "@/hooks/contexts";
+import { useCopy } from "@/hooks/phone/useCopy";
 
 type Props = { text: string; onClose: () => void };
 

@@ -5,7 +5,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { type Plan, PLAN_WORDS } from "@/domain/entitlement/plan";
+import { type Plan, PLAN_WORDS } from "@/domain/pro/plan";
 
 type Props = {
     plan: Plan;

@@ -9,11 +9,11 @@ import {
     PLAN_WORDS,
     type PlanId,
     yearlySaving,
-} from "@/domain/entitlement/plan";
-import { STORE_FAILURES } from "@/domain/entitlement/StoreError";
+} from "@/domain/pro/plan";
+import { STORE_FAILURES } from "@/domain/pro/StoreError";
 import { MODEL_CALLS_PER_DAY } from "@/domain/relay/limits";
 import { formatCount } from "@/domain/text/wording";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { usePurchase } from "@/hooks/pro/usePurchase";
 import { PlanCard } from "./PlanCard";
 

@@ -5,7 +5,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import type { PaywallReason } from "@/domain/entitlement/feature";
+import type { PaywallReason } from "@/domain/pro/feature";
 
 type Props = { title?: string; reason?: PaywallReason; withArt: boolean };
 

@@ -7,7 +7,7 @@ import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import type { Feature } from "@/domain/entitlement/feature";
+import type { Feature } from "@/domain/pro/feature";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 
 type Props = {

@@ -20,7 +20,7 @@ import {
     SUPPORT_TOPICS,
     type SupportRequest,
 } from "@/domain/support/supportRequest";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 import { useSupportForm } from "@/hooks/pro/useSupportForm";
 import { NoMailAppDialog } from "./NoMailAppDialog";
 

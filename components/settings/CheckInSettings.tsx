@@ -5,11 +5,8 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { colors } from "@/constants/colors";
-import { useTimeFormat } from "@/hooks/app/useTimeFormat";
-import {
-    SUGGESTED_REMINDER,
-    useReminder,
-} from "@/hooks/reminder/useReminder";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
+import { SUGGESTED_REMINDER, useReminder } from "@/hooks/reminder/useReminder";
 import { NotificationsOffNotice } from "./NotificationsOffNotice";
 
 export function CheckInSettings() {

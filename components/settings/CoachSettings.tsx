@@ -3,7 +3,7 @@ import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
-import { useAiConsent } from "@/hooks/coach/useAiConsent";
+import { useAiConsent } from "@/hooks/ai/useAiConsent";
 
 export function CoachSettings() {
     const navigation = useNavigation();

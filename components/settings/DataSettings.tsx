@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
-import { BackupRow } from "@/components/data/backup/BackupRow";
-import { DeleteAllRow } from "@/components/data/DeleteAllRow";
+import { BackupRow } from "./backup/BackupRow";
+import { DeleteAllRow } from "./deleteAll/DeleteAllRow";
 
 export function DataSettings() {
     const navigation = useNavigation();

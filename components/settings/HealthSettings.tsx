@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
-import { HealthLinkRows } from "@/components/health/HealthLinkRows";
 import { colors } from "@/constants/colors";
+import { HealthLinkRows } from "./health/HealthLinkRows";
 
 export function HealthSettings() {
     const navigation = useNavigation();

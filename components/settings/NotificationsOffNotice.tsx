@@ -1,7 +1,7 @@
 import { Notice } from "@/components/common/card/Notice";
 import { Revealed } from "@/components/common/screen/Revealed";
 import { colors } from "@/constants/colors";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 
 export function NotificationsOffNotice() {
     const { links } = useServices();

@@ -10,11 +10,7 @@ import {
     weeklyReports,
 } from "@/database/schema/records";
 import type { EntityName } from "@/domain/archive/entities";
-import {
-    addDays,
-    type DateRange,
-    toInstant,
-} from "@/domain/dates/localDate";
+import { addDays, type DateRange, toInstant } from "@/domain/dates/localDate";
 import {
     type ExportScope,
     isComplete,

@@ -3,10 +3,7 @@ import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { journalEntries } from "@/database/schema/records";
 import { hasWords } from "@/database/textSearch";
-import type {
-    JournalEntry,
-    JournalType,
-} from "@/domain/entities/journalEntry";
+import type { JournalEntry, JournalType } from "@/domain/entities/journalEntry";
 import { journalDraft } from "./journalDrafts";
 
 const { id, type, title, body, localDate, createdAt } = journalEntries;

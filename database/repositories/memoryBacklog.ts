@@ -2,11 +2,7 @@
 // sending adds one, so imported conversations never go to the model unasked.
 import { z } from "zod";
 import type { Queries } from "@/database/database";
-import {
-    countField,
-    idField,
-    instantField,
-} from "@/domain/entities/fields";
+import { countField, idField, instantField } from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 const itemSchema = z.object({

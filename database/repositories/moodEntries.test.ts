@@ -13,7 +13,7 @@ import {
 const JANUARY = { from: "2027-01-01", to: "2027-01-31" };
 const clock = fakeClock("2027-01-21T21:04");
 
-async function openJournal() {
+async function openInstall() {
     const connection = await nodeDatabaseFile().open();
     const db = await openDatabase({ open: async () => connection }, clock);
     return { db, connection };
@@ -21,7 +21,7 @@ async function openJournal() {
 
 /** How SQLite reaches the check-ins for this read. */
 async function planOf(read) {
-    const { db, connection } = await openJournal();
+    const { db, connection } = await openInstall();
     const query = jest.spyOn(connection, "query");
     await read(db, JANUARY);
     const [[sql, params]] = query.mock.calls;
@@ -48,7 +48,7 @@ describe("with years of check-ins", () => {
     });
 
     it("saving rewrites no older one", async () => {
-        const { db, connection } = await openJournal();
+        const { db, connection } = await openInstall();
         await putCheckIn(db, aCheckIn("2017-01-21"));
         // Triggers note the week of every check-in that is written.
         await connection.exec("DELETE FROM stale_weeks");

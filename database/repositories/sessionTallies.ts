@@ -1,10 +1,7 @@
 import { and, count, eq, exists, inArray, max, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { cbtProgress } from "@/database/schema/records";
-import {
-    listProgrammes,
-    programmeOf,
-} from "@/domain/cbt/content/catalogue";
+import { listProgrammes, programmeOf } from "@/domain/cbt/content/catalogue";
 import type { SessionTally } from "@/domain/cbt/progress";
 import type { LocalDate } from "@/domain/dates/localDate";
 

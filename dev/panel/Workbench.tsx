@@ -5,8 +5,8 @@ import { textScale } from "@/dev/standIns/phone";
 import { ClockControls } from "./ClockControls";
 import { CoachControls } from "./CoachControls";
 import { HealthControls } from "./HealthControls";
-import { JournalControls } from "./JournalControls";
 import { PhoneControls } from "./PhoneControls";
+import { SampleControls } from "./SampleControls";
 import { StoreControls } from "./StoreControls";
 import { useDevSetting } from "./useDevSetting";
 import "./workbench.css";
@@ -30,7 +30,7 @@ export function Workbench({ App }: Props) {
                     aria-label="Dev panel"
                     style={{ left: `calc(50% + ${sizes.column / 2}px)` }}
                 >
-                    <JournalControls />
+                    <SampleControls />
                     <ClockControls />
                     <StoreControls />
                     <CoachControls />

@@ -1,7 +1,7 @@
-import { lookForPatterns } from "@/actions/insights/lookForPatterns";
+import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
 import { eachDay, weekOf } from "@/domain/dates/localDate";
-import { headlineTitle } from "@/domain/insights/patternWording";
-import { nextStepOf } from "@/domain/insights/reasoning";
+import { headlineTitle } from "@/domain/patterns/report/patternWording";
+import { nextStepOf } from "@/domain/patterns/report/reasoning";
 import { testContext } from "@/test/builders/context";
 import { seedSample } from "./seedSample";
 

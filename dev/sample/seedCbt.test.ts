@@ -1,10 +1,6 @@
 import { readPastAttempt } from "@/actions/cbt/readPastAttempt";
 import { testContext } from "@/test/builders/context";
-import {
-    exportJson,
-    importInto,
-    recordsIn,
-} from "@/test/builders/importing";
+import { exportJson, importInto, recordsIn } from "@/test/builders/importing";
 import { seedSample } from "./seedSample";
 
 test("the sample's sessions, sleep diary, entries and tools move to another phone", async () => {

@@ -2,11 +2,7 @@ import { insertMany } from "@/database/insertMany";
 import { cbtProgress } from "@/database/schema/records";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
 import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
-import {
-    type Night,
-    nightIdOf,
-    SLEEP_DIARY,
-} from "@/domain/cbt/sleep/night";
+import { type Night, nightIdOf, SLEEP_DIARY } from "@/domain/cbt/sleep/night";
 import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
 import { addDays, toInstant } from "@/domain/dates/localDate";
 import { timeBefore } from "@/domain/dates/minutes";

@@ -5,10 +5,7 @@ import {
     type LocalDate,
     toInstant,
 } from "@/domain/dates/localDate";
-import {
-    TOOL_KINDS,
-    type ToolSession,
-} from "@/domain/entities/toolSession";
+import { TOOL_KINDS, type ToolSession } from "@/domain/entities/toolSession";
 import {
     RHYTHMS,
     SESSION_MINUTES,

@@ -9,21 +9,21 @@ import { EVERYTHING } from "@/domain/export/scope";
 import { testContext } from "@/test/builders/context";
 import { fakeFiles } from "@/test/fakes/fakeFiles";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
-import { FULL_JOURNAL_DAY, writeFullJournal } from "./fullJournal";
+import { FULL_DATABASE_DAY, writeFullDatabase } from "./fullDatabase";
 
 async function keepFormat(folder: string) {
     // Fails if the folder exists: a released format's files are never remade.
     mkdirSync(folder);
     const context = {
         ...(await testContext(
-            `${FULL_JOURNAL_DAY}T21:04`,
+            `${FULL_DATABASE_DAY}T21:04`,
             `${folder}/journal.db`
         )),
         files: fakeFiles(),
         cipher: nodeCipher,
     };
     const { db, files } = context;
-    await writeFullJournal(context);
+    await writeFullDatabase(context);
 
     const { code } = await obtainRecoveryCode(context);
     await adoptRecoveryCode(context, code);

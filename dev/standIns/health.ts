@@ -2,10 +2,7 @@ import { openSample } from "@/dev/openSample";
 import { createRandom } from "@/dev/sample/random";
 import { measureDay } from "@/dev/sample/seedHealth";
 import { dayNumber, eachDay, toLocalDate } from "@/domain/dates/localDate";
-import type {
-    HealthSource,
-    HealthStoreName,
-} from "@/services/health/health";
+import type { HealthSource, HealthStoreName } from "@/services/health/health";
 import { movableClock } from "./clock";
 import { devSetting } from "./devSetting";
 import { lastLink } from "./phone";

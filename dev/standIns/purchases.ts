@@ -1,7 +1,7 @@
 import { ENTITLEMENT_SECRET } from "@/actions/pro/entitlementCache";
 import { openSample } from "@/dev/openSample";
 import { MS_PER_DAY } from "@/domain/dates/localDate";
-import type { CachedEntitlement } from "@/domain/entitlement/entitlement";
+import type { CachedEntitlement } from "@/domain/pro/entitlement";
 import { fakePurchases, type FakeStore } from "@/test/fakes/fakePurchases";
 import { leaveFor, movableClock } from "./clock";
 import { devSetting } from "./devSetting";

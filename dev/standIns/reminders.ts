@@ -1,4 +1,4 @@
-import type { Reminders } from "@/services/reminders/reminders";
+import type { Reminders } from "@/services/reminder/reminders";
 import { devSetting } from "./devSetting";
 
 export const notificationsAllowed = devSetting("notificationsAllowed", true);

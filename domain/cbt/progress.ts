@@ -1,5 +1,5 @@
 import type { LocalDate } from "@/domain/dates/localDate";
-import type { Access } from "@/domain/entitlement/access";
+import type { Access } from "@/domain/pro/access";
 import { programmeOf } from "./content/catalogue";
 import type { Programme, Session, SessionKey } from "./content/programme";
 

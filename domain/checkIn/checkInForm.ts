@@ -6,7 +6,11 @@ import {
     toClockTime,
     toLocalDate,
 } from "@/domain/dates/localDate";
-import { type MoodEntry, moodEntrySchema, MOODS } from "@/domain/entities/moodEntry";
+import {
+    type MoodEntry,
+    moodEntrySchema,
+    MOODS,
+} from "@/domain/entities/moodEntry";
 
 const NOTE_LIMIT = 500;
 export const STARTING_INTENSITY = 3;

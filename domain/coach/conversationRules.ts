@@ -1,6 +1,9 @@
 import { z } from "zod";
 import type { Message } from "@/domain/entities/message";
-import { MESSAGE_LIMIT, MESSAGES_PER_CONVERSATION } from "@/domain/relay/limits";
+import {
+    MESSAGE_LIMIT,
+    MESSAGES_PER_CONVERSATION,
+} from "@/domain/relay/limits";
 import { excerpt } from "@/domain/text/clip";
 import { formatCount } from "@/domain/text/wording";
 

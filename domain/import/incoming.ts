@@ -1,5 +1,9 @@
 import { toInstant } from "@/domain/dates/localDate";
-import { type ActivityTag, tagKey, tidyTagName } from "@/domain/entities/activityTag";
+import {
+    type ActivityTag,
+    tagKey,
+    tidyTagName,
+} from "@/domain/entities/activityTag";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { scoreOf } from "@/domain/mood/moodScale";
 import { mapInSteps } from "@/domain/work/inSteps";

@@ -11,7 +11,7 @@ import {
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
 import { toDailyTable } from "@/domain/patterns/dailyTable";
-import type { ScoredCheckIn } from "@/domain/patterns/journal";
+import type { ScoredCheckIn } from "@/domain/patterns/patternInput";
 import { mean } from "@/domain/statistics/mean";
 
 export const PERIOD_LENGTHS = [7, 30, 90] as const;

@@ -1,8 +1,8 @@
 import { formatDate } from "@/domain/dates/format";
 import { formatMood, formatSigned } from "@/domain/mood/formatMood";
+import { phraseOf } from "@/domain/patterns/report/subject";
 import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { isRepeated, type PeriodSummary } from "./period";
-import { phraseOf } from "./subject";
 
 /** A day or two must not pass for the whole period before. */
 export function describeChange({

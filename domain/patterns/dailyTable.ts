@@ -2,7 +2,7 @@ import { dayNumber, type LocalDate } from "@/domain/dates/localDate";
 import { HEALTH_VALUES } from "@/domain/entities/healthDaily";
 import { countLeading } from "@/domain/lists/countLeading";
 import { type Series, UNKNOWN } from "@/domain/statistics/series";
-import type { Journal, ScoredCheckIn } from "./journal";
+import type { PatternInput, ScoredCheckIn } from "./patternInput";
 
 /** Most tags are on few days, so a tag lists its rows instead of its values. */
 export type TagFactor = {
@@ -35,14 +35,12 @@ export type DailyTable = {
     factors: Factor[];
 };
 
-export function toDailyTable(journal: Journal): DailyTable {
-    const rowsByTag = new Map(
-        journal.tags.map(tag => [tag.id, [] as number[]])
-    );
+export function toDailyTable(input: PatternInput): DailyTable {
+    const rowsByTag = new Map(input.tags.map(tag => [tag.id, [] as number[]]));
     const rows: DayTotals[] = [];
     let day: DayTotals | undefined;
 
-    for (const entry of oldestFirst(journal.entries)) {
+    for (const entry of oldestFirst(input.entries)) {
         if (day?.date !== entry.localDate) {
             day = { date: entry.localDate, score: 0, count: 0, tagged: false };
             rows.push(day);
@@ -65,10 +63,10 @@ export function toDailyTable(journal: Journal): DailyTable {
         mood: rows.map(({ score, count }) => score / count),
         hasAnyTag: rows.map(({ tagged }) => tagged),
         factors: [
-            ...journal.tags.map(tag =>
+            ...input.tags.map(tag =>
                 tagFactor(tag, rowsByTag.get(tag.id) ?? [], dates)
             ),
-            ...healthFactors(journal.health ?? [], dates),
+            ...healthFactors(input.health ?? [], dates),
         ],
     };
 }
@@ -103,7 +101,7 @@ function oldestFirst(entries: readonly ScoredCheckIn[]) {
 }
 
 function tagFactor(
-    { id, archived = false, since = "" }: Journal["tags"][number],
+    { id, archived = false, since = "" }: PatternInput["tags"][number],
     rows: number[],
     dates: LocalDate[]
 ): TagFactor {
@@ -113,7 +111,7 @@ function tagFactor(
 }
 
 function healthFactors(
-    health: NonNullable<Journal["health"]>,
+    health: NonNullable<PatternInput["health"]>,
     dates: LocalDate[]
 ): HealthFactor[] {
     if (health.length === 0) return [];

@@ -4,9 +4,9 @@ import { simulate } from "@/bench/patterns/simulation/simulate";
 import { addDays } from "@/domain/dates/localDate";
 import {
     FIRST_DAY,
-    journalOf,
+    patternInputOf,
     liftedEveryThirdDay,
-} from "@/test/builders/patternJournal";
+} from "@/test/builders/patternInput";
 import pearsonCases from "@/test/fixtures/patterns/pearson-cases.json";
 import verdicts from "@/test/fixtures/patterns/verdicts.json";
 import { isHeadline } from "./finding";
@@ -60,7 +60,7 @@ test("nothing is Solid before 28 days", () => {
 });
 
 test("a link from one short stretch says what it lacks", () => {
-    const holiday = journalOf(20, index => ({
+    const holiday = patternInputOf(20, index => ({
         mood: index < 3 ? 5 : 3,
         tags: { beach: index < 3 },
     }));
@@ -72,7 +72,7 @@ test("a link from one short stretch says what it lacks", () => {
 });
 
 test("a tag on exactly the weekdays may just be weekends", () => {
-    const office = journalOf(140, index => ({
+    const office = patternInputOf(140, index => ({
         mood: index % 7 < 5 ? 2 + (index % 2) : 5,
         tags: { work: index % 7 < 5 },
     }));
@@ -112,7 +112,7 @@ test("an archived tag keeps its r, and is neither headline nor caveat", () => {
 });
 
 test("a habit added after five years is judged only on the days since", () => {
-    const { entries } = journalOf(1900, index => {
+    const { entries } = patternInputOf(1900, index => {
         const swim = index >= 1826 && index % 3 === 0;
         return {
             mood: 2 + (index % 2) + Number(swim),
@@ -128,7 +128,7 @@ test("a habit added after five years is judged only on the days since", () => {
 });
 
 test("a tag used before its first day is judged from that use", () => {
-    const { entries } = journalOf(30, index => ({
+    const { entries } = patternInputOf(30, index => ({
         mood: 3,
         tags: { run: index === 10 },
     }));

@@ -1,6 +1,6 @@
 import { type DailyTable, toDailyTable } from "./dailyTable";
 import type { Finding, Link, ShownHeadline } from "./finding";
-import type { Journal } from "./journal";
+import type { PatternInput } from "./patternInput";
 import { recentDaysOf } from "./recentDays";
 import { countTried, rankTrials } from "./steps/manyTags";
 import { measureFactors } from "./steps/measure";
@@ -13,10 +13,10 @@ import { judge, setAside } from "./steps/verdict";
  * docs/patterns.md describes the method.
  */
 export function findPatterns(
-    journal: Journal,
+    input: PatternInput,
     previous: readonly ShownHeadline[] = []
 ): Finding[] {
-    return findPatternsInTable(toDailyTable(journal), previous);
+    return findPatternsInTable(toDailyTable(input), previous);
 }
 
 export function findPatternsInTable(

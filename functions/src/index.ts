@@ -1,8 +1,8 @@
 import { initializeApp } from "firebase-admin/app";
 import { defineSecret } from "firebase-functions/params";
 import { deployedHost } from "./deployedHost";
-import { configuredStores } from "./purchases/configuredStores";
-import { createVerifyPurchase } from "./purchases/verifyPurchase";
+import { configuredStores } from "./pro/configuredStores";
+import { createVerifyPurchase } from "./pro/verifyPurchase";
 import { createRelay } from "./relay/createRelay";
 import { configuredModel } from "./relay/model/configuredModel";
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import type { Context } from "@/actions/context";
 import { latestWins } from "@/domain/work/latestWins";
-import { useActionContext } from "@/hooks/app/contexts";
+import { useActionContext } from "@/hooks/contexts";
 
 /** State that is written to the database on every change. */
 export function useAutosaved<Value>(

@@ -2,15 +2,11 @@ import { useEffect, useState } from "react";
 import { saveNight } from "@/actions/cbt/saveNight";
 import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
 import type { DiaryNight } from "@/domain/cbt/sleep/night";
-import {
-    addDays,
-    daysBetween,
-    type LocalDate,
-} from "@/domain/dates/localDate";
+import { addDays, daysBetween, type LocalDate } from "@/domain/dates/localDate";
 import { clamp } from "@/domain/statistics/clamp";
-import { useToday } from "@/hooks/app/contexts";
-import { toast } from "@/hooks/app/toast";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useToday } from "@/hooks/contexts";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
+import { toast } from "@/hooks/toast/toast";
 import { useAutosaved } from "./useAutosaved";
 
 /** One night of the diary at a time. Changes outlive the page, saved or not. */

@@ -7,12 +7,12 @@ import { typedText } from "@/domain/cbt/answers";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Question } from "@/domain/cbt/content/question";
 import { placeAt } from "@/domain/cbt/flow";
-import { useActionContext } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { useGoBack } from "@/hooks/app/useGoBack";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useAction } from "@/hooks/actions/useAction";
+import { useActionContext } from "@/hooks/contexts";
 import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
 import { useRiskOf } from "@/hooks/crisis/useRiskOf";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useAutosaved } from "./useAutosaved";
 
 /** The session as the screen found it, read once. */

@@ -4,7 +4,7 @@ import { listNights } from "@/database/repositories/cbtProgress";
 import { cbtProgress } from "@/database/schema/records";
 import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
 import { lastDays } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /** The nights of the last so many days, oldest first. */

@@ -14,14 +14,14 @@ import {
 } from "@/domain/checkIn/checkInForm";
 import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { useServices } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { useOnAppState } from "@/hooks/app/useForeground";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
-import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
+import { useAction } from "@/hooks/actions/useAction";
+import { useServices } from "@/hooks/contexts";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
-import { useCelebration } from "@/hooks/home/useCelebration";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
+import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
+import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useKeepDraft } from "@/hooks/records/useDraft";
+import { useCelebration } from "@/hooks/streak/useCelebration";
 
 export type CheckInFormOptions = {
     initial: CheckInDraft & Omit<CheckInForm, "mood">;

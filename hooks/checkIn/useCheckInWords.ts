@@ -1,7 +1,7 @@
 import { tagLabel } from "@/domain/entities/activityTag";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { useTimeFormat } from "@/hooks/app/useTimeFormat";
-import { useTags } from "@/hooks/records/useTags";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
+import { useTags } from "@/hooks/tags/useTags";
 
 /** A check-in's time and tags in words. Each is empty where it has none. */
 export function useCheckInWords({ localTime, tagIds }: MoodEntry) {

@@ -1,6 +1,6 @@
 import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
 import { blankCheckIn } from "@/domain/checkIn/checkInForm";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { Routes } from "@/navigation/routes";
 import type { CheckInFormOptions } from "./useCheckInForm";

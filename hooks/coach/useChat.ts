@@ -4,12 +4,12 @@ import { chatRows } from "@/domain/coach/chatRows";
 import { isFull } from "@/domain/coach/conversationRules";
 import { MESSAGE_LIMIT } from "@/domain/relay/limits";
 import { assessRisk } from "@/domain/risk/assessRisk";
+import { useAiConsent } from "@/hooks/ai/useAiConsent";
+import { useIsOnline } from "@/hooks/phone/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 import { useReplyStore } from "@/stores/replyStore";
-import { useAiConsent } from "./useAiConsent";
 import { useChatRisk } from "./useChatRisk";
 import type { StoredChat } from "./useConversation";
-import { useIsOnline } from "./useIsOnline";
 import { useMessageDraft } from "./useMessageDraft";
 import { useSendMessage } from "./useSendMessage";
 

@@ -1,9 +1,9 @@
 import { readConversationsLeft } from "@/actions/coach/dailyLimit";
 import { quotaUsed } from "@/database/schema/internal";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
+import { useIsOnline } from "@/hooks/phone/useIsOnline";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
-import { useIsOnline } from "./useIsOnline";
 
 export type CoachAvailability = {
     state: "ready" | "offline" | "limit";

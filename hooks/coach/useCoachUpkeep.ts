@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { condenseConversations } from "@/actions/coach/condenseConversations";
 import { failAbandonedMessages } from "@/database/repositories/messages";
-import { useActionContext } from "@/hooks/app/contexts";
-import { useNow } from "@/hooks/app/useNow";
+import { useActionContext } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
 import { useReplyStore } from "@/stores/replyStore";
 
 /** Neither job reports a failure: each runs again later. */

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { messageDraftOf } from "@/database/repositories/conversations";
-import { toast } from "@/hooks/app/toast";
 import { useDraft } from "@/hooks/records/useDraft";
+import { toast } from "@/hooks/toast/toast";
 
 /** The text in the message box. Pass null until the conversation has been started. */
 export function useMessageDraft(conversationId: string | null) {

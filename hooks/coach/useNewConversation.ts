@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { openNewConversation } from "@/actions/coach/openNewConversation";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 
 /** Opens an empty chat, or the Paywall at the daily limit. */
 export function useNewConversation(how: "push" | "replace" = "push") {

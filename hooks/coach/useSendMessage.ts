@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { queueMessage, requeueMessage } from "@/actions/coach/queueMessage";
 import { failedWith } from "@/domain/relay/RelayError";
 import { assessRisk } from "@/domain/risk/assessRisk";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { z } from "zod";
 import { stateValue } from "@/database/repositories/storedValue";
-import { useActionContext } from "@/hooks/app/contexts";
+import { useActionContext } from "@/hooks/contexts";
 import { useStateValue } from "@/hooks/records/useStateValue";
 import { useMomentStore } from "@/stores/momentStore";
 

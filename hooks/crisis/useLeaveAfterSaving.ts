@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { assessRisk, type RiskLevel } from "@/domain/risk/assessRisk";
-import { useServices } from "@/hooks/app/contexts";
-import { toast } from "@/hooks/app/toast";
-import { useGoBack } from "@/hooks/app/useGoBack";
-import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
+import { useServices } from "@/hooks/contexts";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
+import { toast } from "@/hooks/toast/toast";
 
 /**
  * Closes a form whose text has been saved. In a crisis the crisis card takes

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { linkHealth, unlinkHealth } from "@/actions/health/healthLink";
-import { toast } from "@/hooks/app/toast";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useSettings } from "@/hooks/records/useSettings";
+import { toast } from "@/hooks/toast/toast";
 import type { HealthObstacle } from "@/services/health/health";
 import { useStoredHealth } from "./useStoredHealth";
 

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { syncHealth } from "@/actions/health/healthLink";
-import { useActionContext, useToday } from "@/hooks/app/contexts";
+import { useActionContext, useToday } from "@/hooks/contexts";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useSettings } from "@/hooks/records/useSettings";
 

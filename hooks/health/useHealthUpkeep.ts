@@ -1,4 +1,4 @@
-import { useOnAppState } from "@/hooks/app/useForeground";
+import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useHealthSync } from "./useHealthSync";
 
 export function useHealthUpkeep() {

@@ -4,7 +4,7 @@ import {
 } from "@/database/repositories/healthDaily";
 import { healthDaily } from "@/database/schema/records";
 import { lastDays } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /** How much has been read, and the last week of it. */

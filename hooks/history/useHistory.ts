@@ -8,8 +8,8 @@ import {
     rangeOf,
     stepBy,
 } from "@/domain/history/period";
-import { useServices, useToday } from "@/hooks/app/contexts";
-import { useDayMoods } from "@/hooks/records/useCheckIns";
+import { useDayMoods } from "@/hooks/checkIn/useCheckIns";
+import { useServices, useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /** The chosen day, and the week, month or year around it. */

@@ -1,8 +1,8 @@
 import { findLatestCheckIn } from "@/database/repositories/moodEntries";
 import { moodEntries } from "@/database/schema/records";
 import { isHardMoment } from "@/domain/mood/hardMoment";
-import { useToday } from "@/hooks/app/contexts";
-import { useNow } from "@/hooks/app/useNow";
+import { useToday } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
 import { useRecords } from "@/hooks/records/useRecords";
 import { useMomentStore } from "@/stores/momentStore";
 

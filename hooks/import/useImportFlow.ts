@@ -23,7 +23,7 @@ import {
 } from "@/domain/import/diary";
 import type { Skipped } from "@/domain/import/skipped";
 import { type Progress, stageOf } from "@/domain/work/progress";
-import { toast } from "@/hooks/app/toast";
+import { toast } from "@/hooks/toast/toast";
 import { useImportWork, type WorkContext } from "./useImportWork";
 
 type Question =

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { Context } from "@/actions/context";
 import type { Progress } from "@/domain/work/progress";
-import { useLongAction } from "@/hooks/app/useLongAction";
+import { useLongAction } from "@/hooks/actions/useLongAction";
 
 export type WorkContext = Context<"files" | "cipher" | "clock" | "ids">;
 

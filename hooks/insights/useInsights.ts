@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { BASIC_PERIOD, type PeriodLength } from "@/domain/insights/period";
-import { useWidth } from "@/hooks/app/useWidth";
+import { useWidth } from "@/hooks/layout/useWidth";
+import { usePatterns } from "@/hooks/patterns/usePatterns";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useProGate } from "@/hooks/pro/useProGate";
 import { useHasBeenDrawn } from "./useHasBeenDrawn";
-import { usePatterns } from "./usePatterns";
 import { usePeriod } from "./usePeriod";
 
 export function useInsights() {

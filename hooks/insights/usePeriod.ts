@@ -1,8 +1,8 @@
 import { readPeriod } from "@/actions/insights/readPeriod";
 import { activityTags, moodEntries } from "@/database/schema/records";
 import type { PeriodLength } from "@/domain/insights/period";
-import { useToday } from "@/hooks/app/contexts";
-import { useIsVisible } from "@/hooks/app/useIsVisible";
+import { useToday } from "@/hooks/contexts";
+import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { useRecords } from "@/hooks/records/useRecords";
 
 export function usePeriod(length: PeriodLength | undefined) {

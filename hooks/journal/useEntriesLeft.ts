@@ -2,7 +2,7 @@ import { readQuotaUsed } from "@/database/repositories/quota";
 import { quotaUsed } from "@/database/schema/internal";
 import { weekOf } from "@/domain/dates/localDate";
 import { entriesLeftAfter } from "@/domain/journal/journalQuota";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
 

@@ -14,11 +14,11 @@ import {
     type Unsaved,
     unsavedIn,
 } from "@/domain/journal/journalForm";
-import { useAction } from "@/hooks/app/useAction";
-import { useGoBack } from "@/hooks/app/useGoBack";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useAction } from "@/hooks/actions/useAction";
 import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useEntriesLeft } from "./useEntriesLeft";
 
 export type EntryFormOptions = {

@@ -4,10 +4,10 @@ import { fetchJournalInsight } from "@/actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { entryText } from "@/domain/journal/entryText";
 import { assessRisk } from "@/domain/risk/assessRisk";
-import { useAction } from "@/hooks/app/useAction";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
-import { useAiConsent } from "@/hooks/coach/useAiConsent";
+import { useAction } from "@/hooks/actions/useAction";
+import { useAiConsent } from "@/hooks/ai/useAiConsent";
 import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 export function useEntryInsight() {
     const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { updateSettings } from "@/database/repositories/settings";
 import { Refusal } from "@/domain/errors/Refusal";
-import { useServices } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { usePhoneFact } from "@/hooks/app/usePhoneFact";
+import { useAction } from "@/hooks/actions/useAction";
+import { useServices } from "@/hooks/contexts";
+import { useSystemSetting } from "@/hooks/phone/useSystemSetting";
 import { useSettings } from "@/hooks/records/useSettings";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 
@@ -14,7 +14,9 @@ export function useLockSetting({ onChanged }: { onChanged?: () => void } = {}) {
     const { biometrics } = useServices();
     const { lockEnabled } = useSettings();
     const prompt = useOwnerPrompt();
-    const enrolled = usePhoneFact("biometrics", () => biometrics.isEnrolled());
+    const enrolled = useSystemSetting("biometrics", () =>
+        biometrics.isEnrolled()
+    );
 
     const { run } = useAction(
         async ({ db }, isOn: boolean) => {

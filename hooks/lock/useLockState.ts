@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { mustRelock } from "@/domain/lock/relock";
-import { useServices } from "@/hooks/app/contexts";
-import { useIsForeground, useOnAppState } from "@/hooks/app/useForeground";
+import { useServices } from "@/hooks/contexts";
+import { useIsForeground, useOnAppState } from "@/hooks/phone/useForeground";
 import { useSettings } from "@/hooks/records/useSettings";
 import { useLockStore } from "@/stores/lockStore";
 

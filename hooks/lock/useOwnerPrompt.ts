@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { updateSettings } from "@/database/repositories/settings";
-import { useActionContext } from "@/hooks/app/contexts";
-import { toast } from "@/hooks/app/toast";
+import { useActionContext } from "@/hooks/contexts";
 import { useSettings } from "@/hooks/records/useSettings";
+import { toast } from "@/hooks/toast/toast";
 import type { Verdict } from "@/services/biometrics/biometrics";
 import { useLockStore } from "@/stores/lockStore";
 

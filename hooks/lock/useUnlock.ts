@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { AUTOMATIC_PROMPTS } from "@/domain/lock/relock";
-import { useIsForeground } from "@/hooks/app/useForeground";
+import { useIsForeground } from "@/hooks/phone/useForeground";
 import { useLockStore } from "@/stores/lockStore";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 

@@ -6,8 +6,8 @@ import {
 import { useCallback } from "react";
 import { type AccessContext, readAccess } from "@/actions/pro/readAccess";
 import { settings } from "@/database/schema/records";
-import type { Access } from "@/domain/entitlement/access";
-import { useServices } from "@/hooks/app/contexts";
+import type { Access } from "@/domain/pro/access";
+import { useServices } from "@/hooks/contexts";
 
 const queryKey = ["access"];
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 
 /** The plans and their prices, asked for afresh each time the paywall opens. */
 export function useOfferings() {

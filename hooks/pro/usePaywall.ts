@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { awaitsStore } from "@/domain/entitlement/access";
-import { toast } from "@/hooks/app/toast";
+import { awaitsStore } from "@/domain/pro/access";
+import { toast } from "@/hooks/toast/toast";
 import { useAccess } from "./useAccess";
 
 /** Closes the paywall when Pro arrives, whether bought, restored or approved later. */

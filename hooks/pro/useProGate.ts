@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Feature } from "@/domain/entitlement/feature";
+import type { Feature } from "@/domain/pro/feature";
 import { useAccess } from "./useAccess";
 
 /** For a tap that needs Pro: it goes ahead, or else opens the paywall. */

@@ -1,12 +1,9 @@
 import { useEffect } from "react";
-import {
-    checkEntitlement,
-    syncSubscription,
-} from "@/actions/pro/subscription";
-import { awaitsStore } from "@/domain/entitlement/access";
-import { useActionContext } from "@/hooks/app/contexts";
-import { useIsForeground, useOnAppState } from "@/hooks/app/useForeground";
-import { useNow } from "@/hooks/app/useNow";
+import { checkEntitlement, syncSubscription } from "@/actions/pro/subscription";
+import { awaitsStore } from "@/domain/pro/access";
+import { useActionContext } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
+import { useIsForeground, useOnAppState } from "@/hooks/phone/useForeground";
 import { useAccess, useRenewAccess } from "./useAccess";
 
 /** Keeps access in step with the store and the clock. */

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { buyPlan, type PurchaseOutcome } from "@/actions/pro/purchase";
 import { checkEntitlement } from "@/actions/pro/subscription";
-import type { PlanId } from "@/domain/entitlement/plan";
-import { useActionContext } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
+import type { PlanId } from "@/domain/pro/plan";
+import { useAction } from "@/hooks/actions/useAction";
+import { useActionContext } from "@/hooks/contexts";
 import { useRenewAccess } from "./useAccess";
 
 const PENDING_CHECK_MS = 3000;

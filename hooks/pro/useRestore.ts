@@ -1,6 +1,6 @@
 import { restorePurchases } from "@/actions/pro/purchase";
-import { toast } from "@/hooks/app/toast";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
+import { toast } from "@/hooks/toast/toast";
 import { useRenewAccess } from "./useAccess";
 
 export function useRestore() {

@@ -8,9 +8,9 @@ import {
     type SupportRequest,
     supportRequestSchema,
 } from "@/domain/support/supportRequest";
-import { useAction } from "@/hooks/app/useAction";
-import { useGoBack } from "@/hooks/app/useGoBack";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import { useAction } from "@/hooks/actions/useAction";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 
 const VERSIONS = `Moonpond ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}`;
 

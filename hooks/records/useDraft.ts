@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import type { StoredValue } from "@/database/repositories/storedValue";
 import { latestWins } from "@/domain/work/latestWins";
-import { useDatabase } from "@/hooks/app/contexts";
+import { useDatabase } from "@/hooks/contexts";
 import { useReadOnce } from "./useRecords";
 
 /**

@@ -10,7 +10,7 @@ import { useId } from "react";
 import type { Database } from "@/database/database";
 import type { Page } from "@/database/page";
 import { together } from "@/domain/work/together";
-import { useDatabase } from "@/hooks/app/contexts";
+import { useDatabase } from "@/hooks/contexts";
 
 type Options = {
     key: QueryKey;

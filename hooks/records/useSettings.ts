@@ -3,7 +3,7 @@ import type { Database } from "@/database/database";
 import { readSettings } from "@/database/repositories/settings";
 import { settings } from "@/database/schema/records";
 import type { Settings } from "@/domain/entities/settings";
-import { useDatabase } from "@/hooks/app/contexts";
+import { useDatabase } from "@/hooks/contexts";
 
 export const settingsQuery = (db: Database) =>
     queryOptions({

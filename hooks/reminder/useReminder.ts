@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { setReminder } from "@/actions/reminder/setReminder";
 import type { ClockTime } from "@/domain/dates/localDate";
-import { useServices } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { usePhoneFact } from "@/hooks/app/usePhoneFact";
+import { useAction } from "@/hooks/actions/useAction";
+import { useServices } from "@/hooks/contexts";
+import { useSystemSetting } from "@/hooks/phone/useSystemSetting";
 import { useSettings } from "@/hooks/records/useSettings";
 
 export const SUGGESTED_REMINDER: ClockTime = "20:00";
@@ -11,7 +11,9 @@ export const SUGGESTED_REMINDER: ClockTime = "20:00";
 export function useReminder({ onSet }: { onSet?: () => void } = {}) {
     const { reminders } = useServices();
     const { reminderTime } = useSettings();
-    const allowed = usePhoneFact("notifications", () => reminders.isAllowed());
+    const allowed = useSystemSetting("notifications", () =>
+        reminders.isAllowed()
+    );
     const [wasRefused, setWasRefused] = useState(false);
 
     const { run } = useAction(setReminder, {

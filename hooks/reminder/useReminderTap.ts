@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 
 /** A tap on the reminder opens a check-in for today. */
 export function useReminderTap() {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
-import { useServices } from "@/hooks/app/contexts";
-import { useOnAppState } from "@/hooks/app/useForeground";
+import { useServices } from "@/hooks/contexts";
+import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useSettings } from "@/hooks/records/useSettings";
 
 /** Schedules the reminder again at each opening, so that it follows a change of time zone. */

@@ -1,7 +1,7 @@
 import { findNewReport, markReportSeen } from "@/actions/reports/newReport";
 import { appState } from "@/database/schema/internal";
 import { weeklyReports } from "@/database/schema/records";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";

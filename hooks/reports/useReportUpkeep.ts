@@ -2,7 +2,7 @@ import { getTableName } from "drizzle-orm";
 import { useEffect } from "react";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
-import { useActionContext, useToday } from "@/hooks/app/contexts";
+import { useActionContext, useToday } from "@/hooks/contexts";
 
 /** Lets the screen's own reads go first, and gathers a burst of writes into one refresh. */
 const SETTLE_MS = 400;

@@ -6,7 +6,7 @@ import { readWeek } from "@/actions/reports/readWeek";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
 import { activityTags, healthDaily } from "@/database/schema/records";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { useActionContext, useServices, useToday } from "@/hooks/app/contexts";
+import { useActionContext, useServices, useToday } from "@/hooks/contexts";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
 /** Past weeks with their titles, newest first. */

@@ -7,8 +7,8 @@ import {
     withTiming,
 } from "react-native-reanimated";
 import { type Rhythm, startOfBreath } from "@/domain/tools/breathing";
-import { useOnAppState } from "@/hooks/app/useForeground";
-import { useIsVisible } from "@/hooks/app/useIsVisible";
+import { useIsVisible } from "@/hooks/navigation/useIsVisible";
+import { useOnAppState } from "@/hooks/phone/useForeground";
 
 type BreathStatus = "ready" | "running" | "paused" | "over";
 

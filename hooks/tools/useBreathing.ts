@@ -4,13 +4,9 @@ import {
     type BreathingChoice,
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
-import {
-    breathAt,
-    RHYTHMS,
-    sessionSeconds,
-} from "@/domain/tools/breathing";
-import { useDatabase, useServices } from "@/hooks/app/contexts";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { breathAt, RHYTHMS, sessionSeconds } from "@/domain/tools/breathing";
+import { useDatabase, useServices } from "@/hooks/contexts";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { useBreathClock } from "./useBreathClock";
 import { useFinishTool } from "./useFinishTool";
 

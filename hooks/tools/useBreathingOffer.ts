@@ -5,9 +5,9 @@ import { appState } from "@/database/schema/internal";
 import { moodEntries, toolSessions } from "@/database/schema/records";
 import { idField } from "@/domain/entities/fields";
 import { callsForBreathing } from "@/domain/tools/breathingOffer";
-import { useToday } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { useNow } from "@/hooks/app/useNow";
+import { useAction } from "@/hooks/actions/useAction";
+import { useToday } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /** The check-in after which the offer was put away. */

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { type FinishedTool, finishTool } from "@/actions/tools/finishTool";
 import { assessRisk } from "@/domain/risk/assessRisk";
-import { useServices } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
-import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
+import { useAction } from "@/hooks/actions/useAction";
+import { useServices } from "@/hooks/contexts";
+import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
 /** Logs a tool, then puts the finish screen in its place, or the crisis card if its note calls for that. */
 export function useFinishTool() {

@@ -7,8 +7,8 @@ import {
     type Sense,
     SENSES,
 } from "@/domain/tools/grounding";
-import { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
 import { useRiskOf } from "@/hooks/crisis/useRiskOf";
+import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { useIsVisible } from "@/hooks/app/useIsVisible";
+import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 
 /** Gives a function that says how long this screen has been in sight. */
 export function useSecondsInView(): () => number {

@@ -1,7 +1,7 @@
 import { countToolSessions } from "@/database/repositories/toolSessions";
 import { toolSessions } from "@/database/schema/records";
 import { weekOf } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
 export function useToolsThisWeek() {

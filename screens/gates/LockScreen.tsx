@@ -7,9 +7,9 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
 import { GetHelpButton } from "@/components/crisis/GetHelpButton";
 import { colors } from "@/constants/colors";
-import { useBackButton } from "@/hooks/app/useBackButton";
 import { useHome } from "@/hooks/home/useHome";
 import { useUnlock } from "@/hooks/lock/useUnlock";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 
 export function LockScreen() {
     const [needsHelp, setNeedsHelp] = useState(false);

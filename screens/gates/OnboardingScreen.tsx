@@ -3,7 +3,7 @@ import { LockStep } from "@/components/onboarding/LockStep";
 import { ReminderStep } from "@/components/onboarding/ReminderStep";
 import { WelcomeStep } from "@/components/onboarding/WelcomeStep";
 import { updateSettings } from "@/database/repositories/settings";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 
 export function OnboardingScreen() {
     const [step, setStep] = useState<"welcome" | "reminder" | "lock">(

@@ -8,8 +8,8 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { CrisisPage } from "@/components/crisis/CrisisPage";
 import { GetHelpButton } from "@/components/crisis/GetHelpButton";
 import { messageFor } from "@/domain/errors/Refusal";
-import { useServices } from "@/hooks/app/contexts";
-import { useBackButton } from "@/hooks/app/useBackButton";
+import { useServices } from "@/hooks/contexts";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 
 type Props = { error: unknown; onRetry: () => void; onStartOver: () => void };
 

@@ -7,10 +7,10 @@ import { CoachHeader } from "@/components/tabs/coach/list/CoachHeader";
 import { CoachWelcome } from "@/components/tabs/coach/list/CoachWelcome";
 import { ConversationList } from "@/components/tabs/coach/list/ConversationList";
 import { NoConversations } from "@/components/tabs/coach/list/NoConversations";
-import { useRaisedToast } from "@/hooks/app/useRaisedToast";
 import { useCoachAvailability } from "@/hooks/coach/useCoachAvailability";
 import { useConversationList } from "@/hooks/coach/useConversationList";
 import { useNewConversation } from "@/hooks/coach/useNewConversation";
+import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function CoachTab() {
     const { list, search, setSearch } = useConversationList();

@@ -12,9 +12,9 @@ import { NoCheckIns } from "@/components/tabs/insights/NoCheckIns";
 import { TrendCard } from "@/components/tabs/insights/period/TrendCard";
 import { spacing } from "@/constants/layout";
 import { BASIC_PERIOD, PERIOD_LENGTHS } from "@/domain/insights/period";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useRaisedToast } from "@/hooks/app/useRaisedToast";
+import { useIsLargeText } from "@/hooks/contexts";
 import { useInsights } from "@/hooks/insights/useInsights";
+import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function InsightsTab() {
     const {

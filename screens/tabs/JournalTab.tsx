@@ -10,9 +10,9 @@ import { colors } from "@/constants/colors";
 import { journalTypes } from "@/constants/journalTypes";
 import { radius, spacing } from "@/constants/layout";
 import { FREE_ENTRIES_PER_WEEK } from "@/domain/journal/journalQuota";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useRaisedToast } from "@/hooks/app/useRaisedToast";
+import { useIsLargeText } from "@/hooks/contexts";
 import { useJournalTab } from "@/hooks/journal/useJournalTab";
+import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function JournalTab() {
     const { type, setType, entries, entriesLeft, drafts, write, search } =

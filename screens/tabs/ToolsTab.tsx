@@ -3,8 +3,8 @@ import { TabHeader } from "@/components/common/header/TabHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { BreathingCard } from "@/components/tabs/tools/breathing/BreathingCard";
+import { ProgrammeGrid } from "@/components/tabs/tools/cbt/programme/ProgrammeGrid";
 import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
-import { ProgrammeGrid } from "@/components/tabs/tools/ProgrammeGrid";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {

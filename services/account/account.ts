@@ -1,5 +1,5 @@
-import type { Entitlement } from "@/domain/entitlement/entitlement";
-import type { Receipt } from "@/domain/entitlement/receipt";
+import type { Entitlement } from "@/domain/pro/entitlement";
+import type { Receipt } from "@/domain/pro/receipt";
 
 /** The anonymous account, by which the server counts use and knows who is Pro. */
 export interface Account {

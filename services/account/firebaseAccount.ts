@@ -1,5 +1,5 @@
 import { type AuthError, signInAnonymously } from "firebase/auth";
-import { entitlementSchema } from "@/domain/entitlement/entitlement";
+import { entitlementSchema } from "@/domain/pro/entitlement";
 import type { Backend } from "@/services/backend/backend";
 import type { Secrets } from "@/services/secrets/secrets";
 import type { Account } from "./account";

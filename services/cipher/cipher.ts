@@ -1,4 +1,4 @@
-import type { Sealer } from "@/domain/archive/backupEnvelope";
+import type { Sealer } from "@/domain/backup/backupEnvelope";
 
 export interface Cipher extends Sealer {
     /** Fit for making keys. */

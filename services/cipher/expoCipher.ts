@@ -7,7 +7,7 @@ import {
     digestStringAsync,
     getRandomBytesAsync,
 } from "expo-crypto";
-import { NONCE_BYTES, TAG_BYTES } from "@/domain/archive/backupEnvelope";
+import { NONCE_BYTES, TAG_BYTES } from "@/domain/backup/backupEnvelope";
 import type { Cipher } from "./cipher";
 
 /** A code is random and long, so a slow password hash would add nothing. */

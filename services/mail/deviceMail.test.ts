@@ -6,7 +6,9 @@ jest.mock("expo-mail-composer", () => ({
     composeAsync: jest.fn(),
     isAvailableAsync: jest.fn(),
 }));
-jest.mock("@/services/links/links", () => ({ deviceLinks: { open: jest.fn() } }));
+jest.mock("@/services/links/links", () => ({
+    deviceLinks: { open: jest.fn() },
+}));
 beforeEach(() => jest.resetAllMocks());
 
 const draft = {

@@ -1,8 +1,5 @@
 import { readFileSync } from "node:fs";
-import {
-    FAKE_RELEASE_ENV,
-    fakePublisher,
-} from "@/test/fakes/fakePublisher";
+import { FAKE_RELEASE_ENV, fakePublisher } from "@/test/fakes/fakePublisher";
 import { readReleaseSettings } from "./releaseSettings";
 
 const setEnv = changes =>

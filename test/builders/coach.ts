@@ -1,4 +1,4 @@
-import { giveAiConsent } from "@/actions/coach/aiConsent";
+import { giveAiConsent } from "@/actions/ai/aiConsent";
 import { fetchReply } from "@/actions/coach/fetchReply";
 import { queueMessage } from "@/actions/coach/queueMessage";
 import { RelayError } from "@/domain/relay/RelayError";

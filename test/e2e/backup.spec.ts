@@ -1,14 +1,14 @@
-import { openBackup } from "@/domain/archive/backupEnvelope";
-import { parseRecoveryCode } from "@/domain/archive/recoveryCode";
+import { openBackup } from "@/domain/backup/backupEnvelope";
+import { parseRecoveryCode } from "@/domain/backup/recoveryCode";
 import { readJson } from "@/test/builders/exportFiles";
-import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 import {
     downloadAfter,
     openYourData,
-    SMALL_JOURNAL_ROWS,
+    SMALL_DIARY_ROWS,
     watchDownloads,
 } from "./support/yourData";
 
@@ -38,7 +38,7 @@ async function isStored(text) {
 test("a free user backs up, deletes everything, and restores from the welcome screen", async ({
     app,
 }) => {
-    await app.open({ rows: SMALL_JOURNAL_ROWS });
+    await app.open({ rows: SMALL_DIARY_ROWS });
     await app.tap("Settings");
     await app.tap("Back up, No backup yet");
     await app.expectAccessible();
@@ -62,7 +62,7 @@ test("a free user backs up, deletes everything, and restores from the welcome sc
 
     expect(bytes.includes("private")).toBe(false);
     const inside = readJson(await openBackup(bytes, code, nodeCipher));
-    expect(inside.MoodEntry).toEqual(SMALL_JOURNAL.MoodEntry);
+    expect(inside.MoodEntry).toEqual(SMALL_DIARY.MoodEntry);
 
     await app.tap("Back");
     await app.returnAt("2027-02-02T09:00");
@@ -85,7 +85,7 @@ test("Delete all data leaves no note or reminder, and onboarding starts again", 
     app,
 }) => {
     await app.open({
-        rows: SMALL_JOURNAL_ROWS,
+        rows: SMALL_DIARY_ROWS,
         settings: { reminderTime: "20:00" },
     });
     await expect.poll(() => app.get("scheduledReminder")).toBe("20:00");
@@ -115,7 +115,7 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
     const value = { code: "01ABCDEFGHJKMNPQRSTVWXYZ", isStoredElsewhere: true };
     await app.open({
         rows: {
-            ...SMALL_JOURNAL_ROWS,
+            ...SMALL_DIARY_ROWS,
             appState: [{ key: "recoveryCode", value }],
         },
         settings: { lockEnabled: true },
@@ -149,7 +149,7 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
 
 test("Home offers a backup once, after the first month", async ({ app }) => {
     const offer = app.button(/^Keep a backup/);
-    await app.open({ rows: SMALL_JOURNAL_ROWS, time: "2027-02-03T09:00" });
+    await app.open({ rows: SMALL_DIARY_ROWS, time: "2027-02-03T09:00" });
     await expect(app.button("Good")).toBeVisible();
     await expect(offer).toBeHidden();
 

@@ -6,7 +6,7 @@ import { expect, test } from "./support/test";
 import {
     downloadAfter,
     openYourData,
-    SMALL_JOURNAL_ROWS,
+    SMALL_DIARY_ROWS,
     watchDownloads,
 } from "./support/yourData";
 
@@ -47,7 +47,7 @@ test("a therapist gets the moods of chosen dates, and nothing that was written",
     app,
 }) => {
     await app.open({
-        rows: SMALL_JOURNAL_ROWS,
+        rows: SMALL_DIARY_ROWS,
         standIns: PRO,
         time: "2027-01-14T10:00",
     });
@@ -101,7 +101,7 @@ test("after a lapse, export works to the end of the last day shown", async ({
     app,
 }) => {
     await app.open({
-        rows: SMALL_JOURNAL_ROWS,
+        rows: SMALL_DIARY_ROWS,
         standIns: { subscription: "lapsed" },
     });
     await openYourData(app);
@@ -118,7 +118,7 @@ test("after a lapse, export works to the end of the last day shown", async ({
 });
 
 test("a failed export says so, and can be tried again", async ({ app }) => {
-    await app.open({ rows: SMALL_JOURNAL_ROWS, standIns: PRO });
+    await app.open({ rows: SMALL_DIARY_ROWS, standIns: PRO });
     await openYourData(app);
     await expect(app.button(/and 6 other records/)).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { sealBackup } from "@/domain/archive/backupEnvelope";
+import { sealBackup } from "@/domain/backup/backupEnvelope";
 import { eachDay, lastDays } from "@/domain/dates/localDate";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";

@@ -5,8 +5,8 @@ import { randomUUID } from "node:crypto";
 import { PROJECT_ID } from "@/dev/emulators/addresses";
 import { MS_PER_DAY } from "@/domain/dates/localDate";
 import { callerOf } from "@/functions/src/caller";
-import { configuredStores } from "@/functions/src/purchases/configuredStores";
-import { createVerifyPurchase } from "@/functions/src/purchases/verifyPurchase";
+import { configuredStores } from "@/functions/src/pro/configuredStores";
+import { createVerifyPurchase } from "@/functions/src/pro/verifyPurchase";
 import { appleSigner, jwsPart } from "@/test/fakes/appleSigner";
 import { fakeReceipt } from "@/test/fakes/fakeReceipt";
 import {

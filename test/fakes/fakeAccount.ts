@@ -1,4 +1,4 @@
-import type { Receipt } from "@/domain/entitlement/receipt";
+import type { Receipt } from "@/domain/pro/receipt";
 import type { Account } from "@/services/account/account";
 import { readFakeToken } from "./fakeReceipt";
 

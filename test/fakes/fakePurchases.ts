@@ -1,14 +1,8 @@
 import { MS_PER_DAY } from "@/domain/dates/localDate";
-import type { Plan } from "@/domain/entitlement/plan";
-import {
-    StoreError,
-    type StoreFailure,
-} from "@/domain/entitlement/StoreError";
+import type { Plan } from "@/domain/pro/plan";
+import { StoreError, type StoreFailure } from "@/domain/pro/StoreError";
 import type { Clock } from "@/services/clock/clock";
-import type {
-    Purchases,
-    StoreAnswer,
-} from "@/services/purchases/purchases";
+import type { Purchases, StoreAnswer } from "@/services/pro/purchases";
 import { fakeReceipt } from "./fakeReceipt";
 
 /** What the fake store knows, and how it behaves. It never renews by itself. */

@@ -1,4 +1,4 @@
-import type { Receipt } from "@/domain/entitlement/receipt";
+import type { Receipt } from "@/domain/pro/receipt";
 
 /** A receipt that only the emulators' stand-in store honours. */
 export function fakeReceipt(purchaseId: string, expiresAt: string): Receipt {

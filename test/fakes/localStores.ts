@@ -1,7 +1,7 @@
 import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
 import { androidpublisher, auth } from "@googleapis/androidpublisher";
-import { appStore } from "@/functions/src/purchases/appStore";
-import { playStore } from "@/functions/src/purchases/playStore";
+import { appStore } from "@/functions/src/pro/appStore";
+import { playStore } from "@/functions/src/pro/playStore";
 import { appleSigner } from "./appleSigner";
 import { startLocalServer } from "./localServer";
 

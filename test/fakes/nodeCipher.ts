@@ -1,6 +1,6 @@
 import { webcrypto } from "node:crypto";
-import { NONCE_BYTES } from "@/domain/archive/backupEnvelope";
 import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
+import { NONCE_BYTES } from "@/domain/backup/backupEnvelope";
 import type { Cipher } from "@/services/cipher/cipher";
 
 const { subtle } = webcrypto;

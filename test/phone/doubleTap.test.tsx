@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
-import { ServicesContext } from "@/hooks/app/contexts";
-import { DOUBLE_TAP_MS } from "@/hooks/app/lastTap";
+import { ServicesContext } from "@/hooks/contexts";
+import { DOUBLE_TAP_MS } from "@/hooks/navigation/lastTap";
 
 jest.useFakeTimers();
 

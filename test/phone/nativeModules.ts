@@ -29,7 +29,8 @@ jest.mock("expo-notifications", () => ({
     addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 jest.mock("expo-secure-store", () => {
-    const { get, set, remove } = require("@/test/fakes/fakeSecrets").fakeSecrets();
+    const { get, set, remove } =
+        require("@/test/fakes/fakeSecrets").fakeSecrets();
     return { getItemAsync: get, setItemAsync: set, deleteItemAsync: remove };
 });
 jest.mock("@gorhom/bottom-sheet", () => ({

@@ -3,7 +3,7 @@ import Clearing from "@/assets/art/clearing.svg";
 import { IconDisc } from "@/components/common/icon/IconDisc";
 import type { IconName } from "@/constants/icons";
 import { clamp } from "@/domain/statistics/clamp";
-import { useTextScale } from "@/hooks/app/contexts";
+import { useTextScale } from "@/hooks/contexts";
 import { Frog, type FrogPose } from "./Frog";
 
 type Props = {

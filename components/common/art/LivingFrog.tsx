@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Eyelids from "@/assets/art/frog-eyelids.svg";
-import { useLoop } from "@/hooks/app/useLoop";
+import { useLoop } from "@/hooks/layout/useLoop";
 import { Frog, FROG_ASPECT, type FrogPose } from "./Frog";
 
 type Props = { pose: FrogPose; size: number };

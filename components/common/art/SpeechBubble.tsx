@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { useTextScale } from "@/hooks/app/contexts";
+import { useTextScale } from "@/hooks/contexts";
 
 type Props = { words: string };
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { DOUBLE_TAP_MS } from "@/hooks/app/lastTap";
+import { DOUBLE_TAP_MS } from "@/hooks/navigation/lastTap";
 
 type Props = { children: ReactNode };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { sizes } from "@/constants/layout";
-import { useLastTapY } from "@/hooks/app/lastTap";
+import { useLastTapY } from "@/hooks/navigation/lastTap";
 
 /** Takes the second half of a double tap, which would press whatever the first put in that spot. */
 export function TapShield() {

@@ -8,8 +8,8 @@ import {
     StyleSheet,
     type ViewStyle,
 } from "react-native";
-import { useServices } from "@/hooks/app/contexts";
-import { isSecondHalf, noteTap } from "@/hooks/app/lastTap";
+import { useServices } from "@/hooks/contexts";
+import { isSecondHalf, noteTap } from "@/hooks/navigation/lastTap";
 
 type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
     /** What a screen reader calls it. */

@@ -1,15 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
-import { HeldPlace } from "@/components/common/states/HeldPlace";
+import { HiddenUntilLoaded } from "@/components/common/states/HiddenUntilLoaded";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
 import { calendarWeeks } from "@/domain/dates/calendar";
-import {
-    formatDate,
-    formatDay,
-    weekdayInitial,
-} from "@/domain/dates/format";
+import { formatDate, formatDay, weekdayInitial } from "@/domain/dates/format";
 import {
     addDays,
     type DateRange,
@@ -17,9 +13,9 @@ import {
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { moodsByDate } from "@/domain/mood/moodScale";
-import { useServices, useToday } from "@/hooks/app/contexts";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
-import { useDayMoods } from "@/hooks/records/useCheckIns";
+import { useDayMoods } from "@/hooks/checkIn/useCheckIns";
+import { useServices, useToday } from "@/hooks/contexts";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { DayMark } from "./DayMark";
 
 type Props = {
@@ -117,13 +113,13 @@ export function Calendar({
                     </Text>
                 ))}
             </View>
-            <HeldPlace isLoading={isPending}>
+            <HiddenUntilLoaded isLoading={isPending}>
                 {weeks.map(week => (
                     <View key={week[0]} style={styles.week}>
                         {week.map(cell)}
                     </View>
                 ))}
-            </HeldPlace>
+            </HiddenUntilLoaded>
         </View>
     );
 }

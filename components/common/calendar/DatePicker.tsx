@@ -5,12 +5,8 @@ import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
-import {
-    addMonths,
-    type LocalDate,
-    monthOf,
-} from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
+import { addMonths, type LocalDate, monthOf } from "@/domain/dates/localDate";
+import { useToday } from "@/hooks/contexts";
 import { Calendar } from "./Calendar";
 
 type Props = { value: LocalDate; onChange: (date: LocalDate) => void };

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = { children: ReactNode };
 

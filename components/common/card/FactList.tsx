@@ -4,7 +4,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 import { Card } from "./Card";
 
 type Fact = { icon: IconName; color?: string; title: string; detail: string };

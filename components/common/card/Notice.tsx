@@ -5,7 +5,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
     message: string;

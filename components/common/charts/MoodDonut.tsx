@@ -4,11 +4,7 @@ import { MoodFace } from "@/components/common/art/MoodFace";
 import { Text } from "@/components/common/text/Text";
 import { moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import {
-    describeCounts,
-    type MoodMix,
-    totalOf,
-} from "@/domain/mood/moodMix";
+import { describeCounts, type MoodMix, totalOf } from "@/domain/mood/moodMix";
 import { capitalise, countOf, formatCount } from "@/domain/text/wording";
 
 type Props = { /** Of check-ins, and at least one. */ mix: MoodMix };

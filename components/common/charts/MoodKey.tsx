@@ -4,7 +4,7 @@ import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { MOODS } from "@/domain/entities/moodEntry";
 import { capitalise } from "@/domain/text/wording";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 /** Names the colours of a chart that shows no faces. */
 export function MoodKey() {

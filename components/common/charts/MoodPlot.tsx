@@ -6,7 +6,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { MOODS } from "@/domain/entities/moodEntry";
 import { scoreOf } from "@/domain/mood/moodScale";
-import { useTextStyle } from "@/hooks/app/useTextStyle";
+import { useTextStyle } from "@/hooks/layout/useTextStyle";
 import { FACE_SIZE, PLOT_HEIGHT, plotScale } from "./plotScale";
 
 type Props = {

@@ -7,11 +7,7 @@ import { radius, spacing } from "@/constants/layout";
 import { formatDate, weekdayInitial } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { DayAverage } from "@/domain/insights/period";
-import {
-    describeMood,
-    formatMood,
-    moodShown,
-} from "@/domain/mood/formatMood";
+import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
 
 type Props = {
     days: readonly DayAverage[];

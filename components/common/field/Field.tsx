@@ -16,8 +16,8 @@ import type { IconName } from "@/constants/icons";
 import { radius, spacing } from "@/constants/layout";
 import type { TextVariant } from "@/constants/typography";
 import { formatCount } from "@/domain/text/wording";
-import { useFooterProblem } from "@/hooks/app/useFooterProblem";
-import { useTextStyle } from "@/hooks/app/useTextStyle";
+import { useFooterProblem } from "@/hooks/layout/useFooterProblem";
+import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
 type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     label: string;

@@ -1,4 +1,4 @@
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 import { Field } from "./Field";
 
 type Props = {

@@ -1,4 +1,4 @@
-import { useGoBack } from "@/hooks/app/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { HeaderBar, type HeaderBarProps } from "./HeaderBar";
 
 type Props = Partial<HeaderBarProps>;

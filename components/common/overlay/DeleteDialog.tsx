@@ -1,6 +1,6 @@
 import type { Context } from "@/actions/context";
 import { Problem } from "@/components/common/text/Problem";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 import { ConfirmDialog } from "./ConfirmDialog";
 import type { DialogProps } from "./Dialog";
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { Overlay } from "./Overlay";
 
 export type DialogProps = {

@@ -1,4 +1,4 @@
-import type { useLeaveGuard } from "@/hooks/app/useLeaveGuard";
+import type { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = { guard: ReturnType<typeof useLeaveGuard> };

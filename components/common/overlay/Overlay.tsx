@@ -5,8 +5,8 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { TapShield } from "@/components/common/buttons/TapShield";
 import { colors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
-import { useIsConcealed } from "@/hooks/app/contexts";
-import { noteTap } from "@/hooks/app/lastTap";
+import { useIsConcealed } from "@/hooks/contexts";
+import { noteTap } from "@/hooks/navigation/lastTap";
 
 type Props = {
     label: string;

@@ -1,13 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { monthsOfYear } from "@/domain/dates/calendar";
-import {
-    type DatePart,
-    partOf,
-    withPart,
-} from "@/domain/dates/dateParts";
+import { type DatePart, partOf, withPart } from "@/domain/dates/dateParts";
 import { formatDate } from "@/domain/dates/format";
 import { type LocalDate, monthOf } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { Wheel } from "./Wheel";
 
 type Props = {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { colors } from "@/constants/colors";
 import { radius, sizes } from "@/constants/layout";
-import { useServices } from "@/hooks/app/contexts";
-import { useWidth } from "@/hooks/app/useWidth";
+import { useServices } from "@/hooks/contexts";
+import { useWidth } from "@/hooks/layout/useWidth";
 import { adjustable } from "./adjustable";
 
 type Props = Parameters<typeof adjustable>[0] & { color?: string };

@@ -4,7 +4,7 @@ import {
     clockTimeOf,
     partsOfTime,
 } from "@/domain/dates/localDate";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 import { Wheel } from "./Wheel";
 
 type Props = {

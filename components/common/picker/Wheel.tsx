@@ -12,7 +12,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import { radius, sizes } from "@/constants/layout";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 import { adjustable } from "./adjustable";
 
 type Props = {

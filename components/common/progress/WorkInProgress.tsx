@@ -3,7 +3,7 @@ import { TextButton } from "@/components/common/buttons/TextButton";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { ProgressBar } from "./ProgressBar";
 
 type Props = { label: string; fraction: number; onStop: () => void };

@@ -4,7 +4,7 @@ import { IconDisc } from "@/components/common/icon/IconDisc";
 import { Text } from "@/components/common/text/Text";
 import type { IconName } from "@/constants/icons";
 import { sizes, spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 export type RowContentProps = {
     title: string;

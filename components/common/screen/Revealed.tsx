@@ -1,6 +1,6 @@
 import { type ComponentRef, use, useRef } from "react";
 import { View, type ViewProps } from "react-native";
-import { RevealContext } from "@/hooks/app/useReveal";
+import { RevealContext } from "@/hooks/layout/useReveal";
 
 /** Scrolls into sight when it appears: for the answer to a tap near the foot of the screen. */
 export function Revealed(props: ViewProps) {

@@ -10,8 +10,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Problem } from "@/components/common/text/Problem";
 import { colors, tint } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
-import { FooterProblemsContext } from "@/hooks/app/useFooterProblem";
-import { RevealContext, useReveal } from "@/hooks/app/useReveal";
+import { FooterProblemsContext } from "@/hooks/layout/useFooterProblem";
+import { RevealContext, useReveal } from "@/hooks/layout/useReveal";
 import { ScreenFooter } from "./ScreenFooter";
 
 type Props = {

@@ -5,7 +5,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 
 type Props<Value> = {
     label: string;

@@ -1,5 +1,5 @@
 import { colors } from "@/constants/colors";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { Text } from "./Text";
 
 type Props = { message: string | null | undefined; center?: boolean };

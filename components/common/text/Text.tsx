@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from "react-native";
 import { colors } from "@/constants/colors";
 import type { TextVariant } from "@/constants/typography";
-import { useTextStyle } from "@/hooks/app/useTextStyle";
+import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
 type Props = TextProps & {
     variant?: TextVariant;

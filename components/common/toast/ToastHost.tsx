@@ -8,9 +8,9 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { dismissToast, useCurrentToast } from "@/hooks/app/toast";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
-import { useIsToastRaised } from "@/hooks/app/useRaisedToast";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
+import { dismissToast, useCurrentToast } from "@/hooks/toast/toast";
+import { useIsToastRaised } from "@/hooks/toast/useRaisedToast";
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;

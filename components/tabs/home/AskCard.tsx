@@ -6,7 +6,7 @@ import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
 import { MOODS } from "@/domain/entities/moodEntry";
 import { capitalise } from "@/domain/text/wording";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
 type Props = { isNew: boolean };
 

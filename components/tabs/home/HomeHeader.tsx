@@ -6,8 +6,8 @@ import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { greetingAt } from "@/domain/home/homeWords";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
-import { useNow } from "@/hooks/app/useNow";
+import { useNow } from "@/hooks/dates/useNow";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
 /** Any narrower, and "Good afternoon" would take two lines as a title. */
 const WIDTH_FOR_TITLE = 384;

@@ -9,7 +9,7 @@ import { sizes, spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import type { DayAverage } from "@/domain/insights/period";
 import { describeMood, moodShown } from "@/domain/mood/formatMood";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 
 type Props = DayAverage & { /** Follows the mood. */ note?: string };
 

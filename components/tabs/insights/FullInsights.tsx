@@ -1,6 +1,6 @@
 import { SectionTitle } from "@/components/common/text/SectionTitle";
-import type { PatternReport } from "@/domain/insights/patternReport";
 import type { PeriodSummary } from "@/domain/insights/period";
+import type { PatternReport } from "@/domain/patterns/report/patternReport";
 import { Correlations } from "./patterns/Correlations";
 import { Headlines } from "./patterns/Headlines";
 import { MixAndRhythm } from "./period/MixAndRhythm";

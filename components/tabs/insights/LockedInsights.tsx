@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { ProPrompt } from "@/components/pro/ProPrompt";
 import { spacing } from "@/constants/layout";
-import type { PatternReport } from "@/domain/insights/patternReport";
 import type { PeriodSummary } from "@/domain/insights/period";
-import { describeLocked } from "@/domain/insights/searchWording";
+import type { PatternReport } from "@/domain/patterns/report/patternReport";
+import { describeLocked } from "@/domain/patterns/report/searchWording";
 import { RULES } from "@/domain/patterns/rules";
 import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";

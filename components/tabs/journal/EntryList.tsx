@@ -7,7 +7,7 @@ import type { JournalDraft } from "@/database/repositories/journalDrafts";
 import type { JournalFilter } from "@/database/repositories/journalEntries";
 import { formatRelativeDay } from "@/domain/dates/format";
 import type { JournalType } from "@/domain/entities/journalEntry";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import {
     useJournalDrafts,
     useJournalEntries,

@@ -1,5 +1,5 @@
 import { initializeApp } from "firebase-admin/app";
-import { createVerifyPurchase } from "@/functions/src/purchases/verifyPurchase";
+import { createVerifyPurchase } from "@/functions/src/pro/verifyPurchase";
 import { createRelay } from "@/functions/src/relay/createRelay";
 import { devHost } from "./devHost";
 import { devModel } from "./model/devModel";

@@ -1,4 +1,4 @@
-import { NOT_OURS, type Store } from "@/functions/src/purchases/store";
+import { NOT_OURS, type Store } from "@/functions/src/pro/store";
 import { readFakeToken } from "@/test/fakes/fakeReceipt";
 
 /** Honours the receipts that the fake purchases service hands out. */

@@ -1,6 +1,10 @@
 import { z } from "zod";
 import { formatTime } from "@/domain/dates/format";
-import { addDays, type ClockTime, type LocalDate } from "@/domain/dates/localDate";
+import {
+    addDays,
+    type ClockTime,
+    type LocalDate,
+} from "@/domain/dates/localDate";
 import {
     MINUTES_PER_HOUR,
     minutesBetween,

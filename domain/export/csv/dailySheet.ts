@@ -8,7 +8,7 @@ import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { withBackDatedDays } from "@/domain/patterns/backDating";
 import { toDailyTable, valuesOf } from "@/domain/patterns/dailyTable";
-import type { ScoredCheckIn } from "@/domain/patterns/journal";
+import type { ScoredCheckIn } from "@/domain/patterns/patternInput";
 import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {

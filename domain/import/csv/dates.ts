@@ -1,6 +1,10 @@
 import { calendarDate } from "@/domain/dates/calendar";
 import { addDays, type LocalDate } from "@/domain/dates/localDate";
-import { DATE_ORDERS, type DateReadings, inEveryOrder } from "@/domain/import/diary";
+import {
+    DATE_ORDERS,
+    type DateReadings,
+    inEveryOrder,
+} from "@/domain/import/diary";
 import { fold } from "@/domain/import/text";
 import { monthNamed } from "./monthNames";
 

@@ -1,4 +1,8 @@
-import { dateQuestionOf, moodQuestionsOf, settleDiary } from "@/domain/import/diary";
+import {
+    dateQuestionOf,
+    moodQuestionsOf,
+    settleDiary,
+} from "@/domain/import/diary";
 import { noProgress } from "@/domain/work/progress";
 import { readCsv } from "./readCsv";
 import { MAX_ROWS } from "./table";

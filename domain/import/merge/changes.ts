@@ -1,5 +1,9 @@
 import type { Entities } from "@/domain/archive/entities";
-import { type ImportedName, keyOf, stagesBySize } from "@/domain/import/importedEntities";
+import {
+    type ImportedName,
+    keyOf,
+    stagesBySize,
+} from "@/domain/import/importedEntities";
 import type { Progress } from "@/domain/work/progress";
 
 /** What an import does to one kind of record. */

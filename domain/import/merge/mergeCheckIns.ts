@@ -26,7 +26,7 @@ function pairOff(ours: Set<MoodEntry>, theirs: Set<MoodEntry>, by: Likeness) {
 }
 
 /** Those of `unknown` that are not one of `unclaimed` under another id. */
-function withoutTwins(
+function withoutThoseAlreadyStored(
     unclaimed: readonly MoodEntry[],
     unknown: readonly MoodEntry[],
     tagKeys: ReadonlyMap<string, string>,
@@ -58,12 +58,12 @@ function withoutTwins(
 }
 
 export function mergeCheckIns(
-    journal: ImportedRecords,
+    stored: ImportedRecords,
     { records, madeIds, hasNotes }: Incoming
 ): Changes<MoodEntry> {
     const byId = mergeByKey(
         "MoodEntry",
-        journal.MoodEntry,
+        stored.MoodEntry,
         records.MoodEntry,
         (ours, theirs) => {
             const order = editOrder(ours, theirs);
@@ -73,9 +73,9 @@ export function mergeCheckIns(
         }
     );
     const theirIds = new Set(records.MoodEntry.map(({ id }) => id));
-    const tags = [...records.ActivityTag, ...journal.ActivityTag];
-    const added = withoutTwins(
-        journal.MoodEntry.filter(({ id }) => !theirIds.has(id)),
+    const tags = [...records.ActivityTag, ...stored.ActivityTag];
+    const added = withoutThoseAlreadyStored(
+        stored.MoodEntry.filter(({ id }) => !theirIds.has(id)),
         byId.added,
         new Map(tags.map(({ id, name }) => [id, tagKey(name)])),
         madeIds

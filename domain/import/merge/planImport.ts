@@ -1,7 +1,10 @@
 import type { Entities } from "@/domain/archive/entities";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Message } from "@/domain/entities/message";
-import type { ImportedName, ImportedRecords } from "@/domain/import/importedEntities";
+import type {
+    ImportedName,
+    ImportedRecords,
+} from "@/domain/import/importedEntities";
 import type { Incoming } from "@/domain/import/incoming";
 import { countEach } from "@/domain/lists/countEach";
 import {
@@ -32,25 +35,25 @@ function recounter(messages: readonly Message[]) {
 
 /** What to add and replace. Nothing is ever removed. */
 export function planImport(
-    journal: ImportedRecords,
+    stored: ImportedRecords,
     incoming: Incoming
 ): ImportPlan {
     const { records, madeIds } = incoming;
     const merge = <Name extends ImportedName>(
         name: Name,
         resolve: Resolve<Entities[Name]>
-    ) => mergeByKey(name, journal[name], records[name], resolve);
+    ) => mergeByKey(name, stored[name], records[name], resolve);
 
-    const checkIns = mergeCheckIns(journal, incoming);
+    const checkIns = mergeCheckIns(stored, incoming);
     const inUse = new Set(writtenBy(checkIns).flatMap(({ tagIds }) => tagIds));
     const tags = mergeTags(
-        journal.ActivityTag,
+        stored.ActivityTag,
         records.ActivityTag.filter(
             ({ id }) => inUse.has(id) || !madeIds.has(id)
         )
     );
     const messages = merge("Message", deliveredMessage);
-    const recount = recounter([...journal.Message, ...messages.added]);
+    const recount = recounter([...stored.Message, ...messages.added]);
 
     return {
         ActivityTag: tags.changes,

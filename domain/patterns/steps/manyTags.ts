@@ -1,5 +1,9 @@
 // Step 4. The more things were tried, the more evidence each one needs.
-import { isSameKey, type Link, type ShownHeadline } from "@/domain/patterns/finding";
+import {
+    isSameKey,
+    type Link,
+    type ShownHeadline,
+} from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import type { Measured } from "./measure";
 import type { Trial } from "./trial";

@@ -1,8 +1,16 @@
 // Step 1. Pearson's r over the whole journal decides what counts as a link.
-import type { DailyTable, Factor, TagFactor } from "@/domain/patterns/dailyTable";
+import type {
+    DailyTable,
+    Factor,
+    TagFactor,
+} from "@/domain/patterns/dailyTable";
 import type { Lag, Link, Measurement, NoLink } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
-import { type PairSums, pearson, sumPairs } from "@/domain/statistics/correlation";
+import {
+    type PairSums,
+    pearson,
+    sumPairs,
+} from "@/domain/statistics/correlation";
 import { dayAfter, isKnown, type Series } from "@/domain/statistics/series";
 
 export type Measured = { factor: Factor; result: Link | NoLink };

@@ -1,5 +1,9 @@
 // Step 6. Solid, Likely or Too early, with the effect or the reason.
-import type { EarlyReason, EarlySign, Headline } from "@/domain/patterns/finding";
+import type {
+    EarlyReason,
+    EarlySign,
+    Headline,
+} from "@/domain/patterns/finding";
 import type { RecentDays } from "@/domain/patterns/recentDays";
 import { RULES } from "@/domain/patterns/rules";
 import { checkRivals, checkSkippedTags, mayBeWeekends } from "./caveats";

@@ -1,9 +1,6 @@
 import { type FunctionsErrorCode, HttpsError } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
-import {
-    RelayError,
-    type RelayFailure,
-} from "@/domain/relay/RelayError";
+import { RelayError, type RelayFailure } from "@/domain/relay/RelayError";
 
 const CODES: Partial<Record<RelayFailure, FunctionsErrorCode>> = {
     timeout: "deadline-exceeded",

@@ -1,7 +1,7 @@
 import { Button } from "@/components/common/buttons/Button";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useGoBack } from "@/hooks/app/useGoBack";
+import { useIsLargeText } from "@/hooks/contexts";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function CrisisBeforeSendingScreen({

@@ -11,7 +11,7 @@ import { CheckInCard } from "@/components/tabs/home/history/CheckInCard";
 import { SearchFilters } from "@/components/tabs/home/history/SearchFilters";
 import { spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 import { useCheckInSearch } from "@/hooks/history/useCheckInSearch";
 import type { ScreenProps } from "@/navigation/routes";
 

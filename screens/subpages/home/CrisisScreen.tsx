@@ -1,5 +1,5 @@
 import { CrisisCard } from "@/components/crisis/CrisisCard";
-import { useGoBack } from "@/hooks/app/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function CrisisScreen({ route }: ScreenProps<"Crisis">) {

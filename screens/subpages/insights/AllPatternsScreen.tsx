@@ -1,6 +1,6 @@
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
-import { LoadedReport } from "@/components/tabs/insights/pattern/LoadedReport";
+import { LoadedReport } from "@/components/tabs/insights/patterns/page/LoadedReport";
 import { PatternSearch } from "@/components/tabs/insights/patterns/PatternSearch";
 
 const TITLE = "Every tag";

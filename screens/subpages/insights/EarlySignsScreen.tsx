@@ -4,8 +4,8 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Text } from "@/components/common/text/Text";
-import { LoadedReport } from "@/components/tabs/insights/pattern/LoadedReport";
 import { ComparisonCard } from "@/components/tabs/insights/patterns/ComparisonCard";
+import { LoadedReport } from "@/components/tabs/insights/patterns/page/LoadedReport";
 import { spacing } from "@/constants/layout";
 
 const TITLE = "Early signs";

@@ -3,13 +3,13 @@ import { Pill } from "@/components/common/chip/Pill";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
-import { Claim } from "@/components/tabs/insights/pattern/Claim";
-import { Point } from "@/components/tabs/insights/pattern/Point";
+import { Claim } from "@/components/tabs/insights/patterns/page/Claim";
+import { Point } from "@/components/tabs/insights/patterns/page/Point";
 import { TIER_COLORS } from "@/components/tabs/insights/patterns/patternLook";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import { LABELS } from "@/domain/insights/patternWording";
+import { LABELS } from "@/domain/patterns/report/patternWording";
 import { RULES } from "@/domain/patterns/rules";
 
 const STEPS = [

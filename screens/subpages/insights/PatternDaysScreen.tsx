@@ -5,9 +5,9 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { DayLink } from "@/components/tabs/insights/DayLink";
-import { LoadedPattern } from "@/components/tabs/insights/pattern/LoadedPattern";
+import { LoadedPattern } from "@/components/tabs/insights/patterns/page/LoadedPattern";
 import { spacing } from "@/constants/layout";
-import { daysTitle, describeReading } from "@/domain/insights/evidence";
+import { daysTitle, describeReading } from "@/domain/patterns/report/evidence";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {

@@ -1,5 +1,5 @@
-import { LoadedPattern } from "@/components/tabs/insights/pattern/LoadedPattern";
-import { PatternPage } from "@/components/tabs/insights/pattern/PatternPage";
+import { LoadedPattern } from "@/components/tabs/insights/patterns/page/LoadedPattern";
+import { PatternPage } from "@/components/tabs/insights/patterns/page/PatternPage";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function PatternScreen({ route }: ScreenProps<"Pattern">) {

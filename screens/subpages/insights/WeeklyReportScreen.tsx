@@ -1,5 +1,5 @@
-import { LockedReports } from "@/components/reports/LockedReports";
-import { ReportPage } from "@/components/reports/ReportPage";
+import { LockedReports } from "@/components/tabs/insights/reports/LockedReports";
+import { ReportPage } from "@/components/tabs/insights/reports/ReportPage";
 import { useAccess } from "@/hooks/pro/useAccess";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -1,7 +1,7 @@
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
-import { LockedReports } from "@/components/reports/LockedReports";
-import { WeekList } from "@/components/reports/WeekList";
+import { LockedReports } from "@/components/tabs/insights/reports/LockedReports";
+import { WeekList } from "@/components/tabs/insights/reports/WeekList";
 import { useAccess } from "@/hooks/pro/useAccess";
 
 export function WeeklyReportsScreen() {

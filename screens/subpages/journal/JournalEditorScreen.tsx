@@ -3,7 +3,7 @@ import { LoadedPage } from "@/components/common/states/LoadedPage";
 import { EntryEditor } from "@/components/tabs/journal/editor/EntryEditor";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { blankForm } from "@/domain/journal/journalForm";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 import { useJournalEntry } from "@/hooks/journal/useJournal";
 import { useDraft } from "@/hooks/records/useDraft";
 import type { ScreenProps } from "@/navigation/routes";

@@ -1,8 +1,8 @@
-import { BackupOverview } from "@/components/data/backup/BackupOverview";
-import { CodeCheckStep } from "@/components/data/backup/CodeCheckStep";
-import { RecoveryCodeStep } from "@/components/data/backup/RecoveryCodeStep";
-import { SavedCheckStep } from "@/components/data/backup/SavedCheckStep";
-import { useBackup } from "@/hooks/data/useBackup";
+import { BackupOverview } from "@/components/settings/backup/BackupOverview";
+import { CodeCheckStep } from "@/components/settings/backup/CodeCheckStep";
+import { RecoveryCodeStep } from "@/components/settings/backup/RecoveryCodeStep";
+import { SavedCheckStep } from "@/components/settings/backup/SavedCheckStep";
+import { useBackup } from "@/hooks/backup/useBackup";
 
 export function BackupScreen() {
     const {

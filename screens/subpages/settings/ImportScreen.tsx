@@ -1,10 +1,10 @@
-import { ChooseFileStep } from "@/components/import/ChooseFileStep";
-import { DateOrderStep } from "@/components/import/DateOrderStep";
-import { DoneStep } from "@/components/import/DoneStep";
-import { MoodsStep } from "@/components/import/MoodsStep";
-import { PreviewStep } from "@/components/import/PreviewStep";
-import { SkippedStep } from "@/components/import/SkippedStep";
-import { UnlockBackupStep } from "@/components/import/UnlockBackupStep";
+import { ChooseFileStep } from "@/components/settings/import/ChooseFileStep";
+import { DateOrderStep } from "@/components/settings/import/DateOrderStep";
+import { DoneStep } from "@/components/settings/import/DoneStep";
+import { MoodsStep } from "@/components/settings/import/MoodsStep";
+import { PreviewStep } from "@/components/settings/import/PreviewStep";
+import { SkippedStep } from "@/components/settings/import/SkippedStep";
+import { UnlockBackupStep } from "@/components/settings/import/UnlockBackupStep";
 import { useImportFlow } from "@/hooks/import/useImportFlow";
 
 export function ImportScreen() {

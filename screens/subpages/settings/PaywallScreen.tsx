@@ -9,7 +9,7 @@ import { LegalLinks } from "@/components/pro/LegalLinks";
 import { Offerings } from "@/components/pro/Offerings";
 import { ProPitch } from "@/components/pro/ProPitch";
 import { sizes } from "@/constants/layout";
-import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 import { usePaywall } from "@/hooks/pro/usePaywall";
 import { useRestore } from "@/hooks/pro/useRestore";
 import type { ScreenProps } from "@/navigation/routes";

@@ -8,8 +8,8 @@ import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { WHAT_STAYS, whatLeaves } from "@/data/privacyFacts";
-import { useServices } from "@/hooks/app/contexts";
-import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useServices } from "@/hooks/contexts";
+import { useOpenLink } from "@/hooks/phone/useOpenLink";
 
 export function PrivacyScreen() {
     const { publisher } = useServices();

@@ -7,9 +7,9 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
 import { RenameTagDialog } from "@/components/tabs/home/tags/RenameTagDialog";
 import { TagRow } from "@/components/tabs/home/tags/TagRow";
-import { tagsMatching } from "@/domain/checkIn/tagChoice";
 import type { ActivityTag } from "@/domain/entities/activityTag";
-import { useTags } from "@/hooks/records/useTags";
+import { tagsMatching } from "@/domain/tags/tagChoice";
+import { useTags } from "@/hooks/tags/useTags";
 
 export function TagsScreen() {
     const [search, setSearch] = useState("");

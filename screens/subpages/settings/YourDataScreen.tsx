@@ -4,9 +4,9 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
-import { BackupRow } from "@/components/data/backup/BackupRow";
-import { DeleteAllRow } from "@/components/data/DeleteAllRow";
-import { ExportSection } from "@/components/data/export/ExportSection";
+import { BackupRow } from "@/components/settings/backup/BackupRow";
+import { DeleteAllRow } from "@/components/settings/deleteAll/DeleteAllRow";
+import { ExportSection } from "@/components/settings/export/ExportSection";
 import { colors } from "@/constants/colors";
 import { useAccess } from "@/hooks/pro/useAccess";
 

@@ -1,12 +1,12 @@
-import { StartButton } from "@/components/cbt/programme/StartButton";
-import { AttemptPager } from "@/components/cbt/review/AttemptPager";
-import { DeleteAnswersButton } from "@/components/cbt/review/DeleteAnswersButton";
-import { Transcript } from "@/components/cbt/review/Transcript";
 import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Loaded } from "@/components/common/states/Loaded";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { StartButton } from "@/components/tabs/tools/cbt/programme/StartButton";
+import { AttemptPager } from "@/components/tabs/tools/cbt/review/AttemptPager";
+import { DeleteAnswersButton } from "@/components/tabs/tools/cbt/review/DeleteAnswersButton";
+import { Transcript } from "@/components/tabs/tools/cbt/review/Transcript";
 import { colors } from "@/constants/colors";
 import { programmeColors } from "@/constants/programmeColors";
 import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";

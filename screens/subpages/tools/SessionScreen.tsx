@@ -1,5 +1,5 @@
-import { SessionPlayer } from "@/components/cbt/session/SessionPlayer";
 import { LoadedPage } from "@/components/common/states/LoadedPage";
+import { SessionPlayer } from "@/components/tabs/tools/cbt/session/SessionPlayer";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
 import { useOpenedSession } from "@/hooks/cbt/useSessionPlayer";
 import type { ScreenProps } from "@/navigation/routes";

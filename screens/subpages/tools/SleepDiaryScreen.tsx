@@ -1,6 +1,6 @@
-import { SleepDiary } from "@/components/cbt/sleep/SleepDiary";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
+import { SleepDiary } from "@/components/tabs/tools/cbt/sleep/SleepDiary";
 
 export function SleepDiaryScreen() {
     return (

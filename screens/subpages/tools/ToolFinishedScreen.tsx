@@ -11,8 +11,8 @@ import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import { formatCount } from "@/domain/text/wording";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
-import { useGoBack } from "@/hooks/app/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { useToolsThisWeek } from "@/hooks/tools/useToolsThisWeek";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { SMALL_JOURNAL } from "@/test/builders/smallJournal";
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import type { AppDriver } from "./AppDriver";
 
 export async function openYourData(app: AppDriver) {
@@ -26,14 +26,14 @@ export function watchDownloads(app: AppDriver): string[] {
     return names;
 }
 
-export const SMALL_JOURNAL_ROWS = {
-    activityTags: SMALL_JOURNAL.ActivityTag,
-    moodEntries: SMALL_JOURNAL.MoodEntry,
-    journalEntries: SMALL_JOURNAL.JournalEntry,
-    conversations: SMALL_JOURNAL.Conversation,
-    messages: SMALL_JOURNAL.Message,
-    coachMemory: SMALL_JOURNAL.CoachMemory,
-    cbtProgress: SMALL_JOURNAL.CbtProgress,
-    toolSessions: SMALL_JOURNAL.ToolSession,
-    healthDaily: SMALL_JOURNAL.HealthDaily,
+export const SMALL_DIARY_ROWS = {
+    activityTags: SMALL_DIARY.ActivityTag,
+    moodEntries: SMALL_DIARY.MoodEntry,
+    journalEntries: SMALL_DIARY.JournalEntry,
+    conversations: SMALL_DIARY.Conversation,
+    messages: SMALL_DIARY.Message,
+    coachMemory: SMALL_DIARY.CoachMemory,
+    cbtProgress: SMALL_DIARY.CbtProgress,
+    toolSessions: SMALL_DIARY.ToolSession,
+    healthDaily: SMALL_DIARY.HealthDaily,
 };

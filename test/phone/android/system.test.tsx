@@ -2,8 +2,8 @@ import { NavigationContext } from "@react-navigation/native";
 import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { BackHandler, TextInput } from "react-native";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
-import { ServicesContext } from "@/hooks/app/contexts";
-import { useBackButton } from "@/hooks/app/useBackButton";
+import { ServicesContext } from "@/hooks/contexts";
+import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { deviceScreenCover } from "@/services/screenCover/deviceScreenCover";
 
 let mockWindow = { isSecure: false };

@@ -6,7 +6,7 @@ import { Problem } from "@/components/common/text/Problem";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
 import { MESSAGE_LIMIT } from "@/domain/relay/limits";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
     value: string;

@@ -9,8 +9,8 @@ import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
 import { spacing } from "@/constants/layout";
 import type { ChatRow } from "@/domain/coach/chatRows";
 import type { Message } from "@/domain/entities/message";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
 import { useFollowEnd } from "@/hooks/coach/useFollowEnd";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 type Props = {
     rows: ChatRow[];

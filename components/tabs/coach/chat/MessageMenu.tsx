@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/common/rows/RowGroup";
 import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
 import { colors } from "@/constants/colors";
 import type { Message } from "@/domain/entities/message";
-import { useCopy } from "@/hooks/app/useCopy";
+import { useCopy } from "@/hooks/phone/useCopy";
 
 type Props = {
     /** A reply, or a message of the user's that got none. */

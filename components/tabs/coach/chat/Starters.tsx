@@ -10,7 +10,7 @@ import { SpeechBubble } from "@/components/common/art/SpeechBubble";
 import { Chip } from "@/components/common/chip/Chip";
 import { spacing } from "@/constants/layout";
 import { COACH_STARTERS } from "@/data/coachStarters";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
     isOnline: boolean;

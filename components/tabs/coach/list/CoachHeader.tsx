@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { TabHeader } from "@/components/common/header/TabHeader";
 import { FREE_CONVERSATIONS_PER_DAY } from "@/domain/relay/limits";
-import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 
 type Props = {
     conversationsLeft: number | undefined;

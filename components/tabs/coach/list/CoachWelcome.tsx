@@ -5,8 +5,8 @@ import { Text } from "@/components/common/text/Text";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { colors, tint } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
 import type { CoachAvailability } from "@/hooks/coach/useCoachAvailability";
+import { useIsLargeText } from "@/hooks/contexts";
 import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = Pick<CoachAvailability, "state">;

@@ -11,7 +11,7 @@ import type { ConversationPreview } from "@/database/repositories/conversations"
 import { formatRelativeDay } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { excerpt } from "@/domain/text/clip";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 
 type Props = { conversation: ConversationPreview; onMore: () => void };
 

@@ -1,8 +1,8 @@
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
-import { useIsLargeText } from "@/hooks/app/contexts";
 import type { CoachAvailability } from "@/hooks/coach/useCoachAvailability";
+import { useIsLargeText } from "@/hooks/contexts";
 import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = {

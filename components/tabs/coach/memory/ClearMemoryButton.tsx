@@ -3,8 +3,8 @@ import { clearMemory } from "@/actions/coach/forget";
 import { Button } from "@/components/common/buttons/Button";
 import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
 import { Problem } from "@/components/common/text/Problem";
-import { toast } from "@/hooks/app/toast";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
+import { toast } from "@/hooks/toast/toast";
 
 export function ClearMemoryButton() {
     const [isAsking, setIsAsking] = useState(false);

@@ -9,7 +9,7 @@ import { spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 
 type Props = { memory: CoachMemory };
 

@@ -6,8 +6,8 @@ import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { colors } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import type { Conversation } from "@/domain/entities/conversation";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { toast } from "@/hooks/app/toast";
+import { useIsLargeText } from "@/hooks/contexts";
+import { toast } from "@/hooks/toast/toast";
 
 type Props = {
     conversation: Conversation;

@@ -2,7 +2,7 @@ import { renameConversation } from "@/actions/coach/renameConversation";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
 import { TITLE_LIMIT } from "@/domain/coach/conversationRules";
 import type { Conversation } from "@/domain/entities/conversation";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 
 type Props = { conversation: Conversation; onClose: () => void };
 

@@ -1,8 +1,8 @@
 import { Text } from "@/components/common/text/Text";
 import { formatRelativeDay } from "@/domain/dates/format";
 import { toClockTime, toLocalDate } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
-import { useTimeFormat } from "@/hooks/app/useTimeFormat";
+import { useToday } from "@/hooks/contexts";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 
 type Props = { at: string };
 

@@ -4,7 +4,7 @@ import { MoodFace } from "@/components/common/art/MoodFace";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = { onMore?: () => void; children: ReactNode };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/layout";
-import { useLoop } from "@/hooks/app/useLoop";
+import { useLoop } from "@/hooks/layout/useLoop";
 import { TypingDot } from "./TypingDot";
 
 const WAVE_MS = 1200;

@@ -10,8 +10,8 @@ import {
     type Moment,
 } from "@/domain/checkIn/checkInForm";
 import { formatRelativeDay } from "@/domain/dates/format";
-import { useToday } from "@/hooks/app/contexts";
-import { useTimeFormat } from "@/hooks/app/useTimeFormat";
+import { useToday } from "@/hooks/contexts";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 import { MomentSheet } from "./MomentSheet";
 import { YesterdayOffer } from "./YesterdayOffer";
 

@@ -1,9 +1,9 @@
 import { Notice } from "@/components/common/card/Notice";
 import { colors } from "@/constants/colors";
 import { formatDay } from "@/domain/dates/format";
-import { useToday } from "@/hooks/app/contexts";
-import { useOpenInPlace } from "@/hooks/app/useOpenInPlace";
 import type { CheckInFormOptions } from "@/hooks/checkIn/useCheckInForm";
+import { useToday } from "@/hooks/contexts";
+import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
 export function DraftNotice({
     saved,

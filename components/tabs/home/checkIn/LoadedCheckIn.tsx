@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 import { LoadedPage } from "@/components/common/states/LoadedPage";
-import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
+import { useRankedTags } from "@/hooks/tags/useRankedTags";
 
 type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
 

@@ -5,13 +5,10 @@ import { DatePicker } from "@/components/common/calendar/DatePicker";
 import { Sheet } from "@/components/common/overlay/Sheet";
 import { TimeWheels } from "@/components/common/picker/TimeWheels";
 import { Problem } from "@/components/common/text/Problem";
-import {
-    isStillToCome,
-    type Moment,
-} from "@/domain/checkIn/checkInForm";
+import { isStillToCome, type Moment } from "@/domain/checkIn/checkInForm";
 import { toClockTime } from "@/domain/dates/localDate";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
-import { useNow } from "@/hooks/app/useNow";
+import { useNow } from "@/hooks/dates/useNow";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
 type Props = {
     initial: Moment;

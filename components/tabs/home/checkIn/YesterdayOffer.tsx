@@ -2,7 +2,7 @@ import { Notice } from "@/components/common/card/Notice";
 import { colors } from "@/constants/colors";
 import { formatDate } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { useCheckInsOn } from "@/hooks/records/useCheckIns";
+import { useCheckInsOn } from "@/hooks/checkIn/useCheckIns";
 
 type Props = { date: LocalDate; onAccept: () => void };
 

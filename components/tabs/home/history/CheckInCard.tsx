@@ -9,8 +9,8 @@ import { colors, moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { capitalise } from "@/domain/text/wording";
-import { useIsLargeText } from "@/hooks/app/contexts";
 import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
+import { useIsLargeText } from "@/hooks/contexts";
 import { DeleteCheckInDialog } from "./DeleteCheckInDialog";
 
 type Props = { checkIn: MoodEntry };

@@ -8,8 +8,8 @@ import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/app/contexts";
-import { useCheckInsOn } from "@/hooks/records/useCheckIns";
+import { useCheckInsOn } from "@/hooks/checkIn/useCheckIns";
+import { useToday } from "@/hooks/contexts";
 import { CheckInCard } from "./CheckInCard";
 
 type Props = { date: LocalDate };

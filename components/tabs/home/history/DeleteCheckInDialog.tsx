@@ -1,6 +1,6 @@
 import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
 import { deleteCheckIn } from "@/database/repositories/moodEntries";
-import { toast } from "@/hooks/app/toast";
+import { toast } from "@/hooks/toast/toast";
 
 type Props = { id: string; name: string; onClose: () => void };
 

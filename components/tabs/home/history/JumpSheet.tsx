@@ -8,7 +8,7 @@ import { partOf } from "@/domain/dates/dateParts";
 import { formatDate } from "@/domain/dates/format";
 import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import { stepBy } from "@/domain/history/period";
-import { useToday } from "@/hooks/app/contexts";
+import { useToday } from "@/hooks/contexts";
 
 type Props = {
     initial: LocalDate;

@@ -20,7 +20,7 @@ import {
     scoreOf,
 } from "@/domain/mood/moodScale";
 import { countOf } from "@/domain/text/wording";
-import { useServices } from "@/hooks/app/contexts";
+import { useServices } from "@/hooks/contexts";
 
 type Props = {
     month: DateRange;

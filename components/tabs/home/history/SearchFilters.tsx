@@ -8,8 +8,8 @@ import { TagChip } from "@/components/tabs/home/tags/TagChip";
 import { spacing } from "@/constants/layout";
 import type { CheckInFilter } from "@/database/repositories/moodEntries";
 import { toggled } from "@/domain/lists/toggled";
-import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
-import { useTags } from "@/hooks/records/useTags";
+import { useRankedTags } from "@/hooks/tags/useRankedTags";
+import { useTags } from "@/hooks/tags/useTags";
 
 type Props = {
     filter: CheckInFilter;

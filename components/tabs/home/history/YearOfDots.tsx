@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { HeldPlace } from "@/components/common/states/HeldPlace";
+import { HiddenUntilLoaded } from "@/components/common/states/HiddenUntilLoaded";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { monthsOfYear } from "@/domain/dates/calendar";
@@ -23,7 +23,7 @@ type Props = {
 
 export function YearOfDots({ year, days, latest, onOpen }: Props) {
     return (
-        <HeldPlace isLoading={!days}>
+        <HiddenUntilLoaded isLoading={!days}>
             <View style={styles.months}>
                 {monthsOfYear(year.from)
                     .map(monthOf)
@@ -48,7 +48,7 @@ export function YearOfDots({ year, days, latest, onOpen }: Props) {
                         : `You checked in on ${countOf(days.length, "day")}. The bigger the dot, the brighter the day.`}
                 </Text>
             )}
-        </HeldPlace>
+        </HiddenUntilLoaded>
     );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@/constants/colors";
-import { useBackupOffer } from "@/hooks/data/useBackupOffer";
+import { useBackupOffer } from "@/hooks/backup/useBackupOffer";
 import { OfferCard } from "./OfferCard";
 
 export function BackupOffer() {

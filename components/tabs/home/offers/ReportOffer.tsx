@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { colors } from "@/constants/colors";
 import { formatWeek } from "@/domain/dates/format";
 import { weekOf } from "@/domain/dates/localDate";
-import { useIsLargeText, useToday } from "@/hooks/app/contexts";
+import { useIsLargeText, useToday } from "@/hooks/contexts";
 import { useNewReport } from "@/hooks/reports/useNewReport";
 import { OfferCard } from "./OfferCard";
 

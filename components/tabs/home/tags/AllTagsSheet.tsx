@@ -5,11 +5,8 @@ import { ChipGroup } from "@/components/common/chip/ChipGroup";
 import { SearchField } from "@/components/common/field/SearchField";
 import { Sheet } from "@/components/common/overlay/Sheet";
 import { Text } from "@/components/common/text/Text";
-import {
-    findTagNamed,
-    tagsMatching,
-} from "@/domain/checkIn/tagChoice";
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import { findTagNamed, tagsMatching } from "@/domain/tags/tagChoice";
 import { TagChip } from "./TagChip";
 
 type Props = {

@@ -1,11 +1,11 @@
-import { renameTag } from "@/actions/checkIn/tags";
+import { renameTag } from "@/actions/tags/tags";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
 import {
     type ActivityTag,
     TAG_NAME_LIMIT,
     tagLabel,
 } from "@/domain/entities/activityTag";
-import { useAction } from "@/hooks/app/useAction";
+import { useAction } from "@/hooks/actions/useAction";
 
 type Props = { tag: ActivityTag; onClose: () => void };
 

@@ -1,9 +1,6 @@
 import { Chip } from "@/components/common/chip/Chip";
 import { tagIcon } from "@/components/common/icon/tagIcon";
-import {
-    type ActivityTag,
-    tagLabel,
-} from "@/domain/entities/activityTag";
+import { type ActivityTag, tagLabel } from "@/domain/entities/activityTag";
 
 type Props = {
     tag: ActivityTag;

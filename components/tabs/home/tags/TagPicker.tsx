@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { addTag } from "@/actions/checkIn/tags";
+import { addTag } from "@/actions/tags/tags";
 import { Chip } from "@/components/common/chip/Chip";
 import { ChipGroup } from "@/components/common/chip/ChipGroup";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
 import { TAG_NAME_LIMIT } from "@/domain/entities/activityTag";
 import { toggled } from "@/domain/lists/toggled";
-import { useAction } from "@/hooks/app/useAction";
-import { useRankedTags } from "@/hooks/checkIn/useRankedTags";
+import { useAction } from "@/hooks/actions/useAction";
+import { useRankedTags } from "@/hooks/tags/useRankedTags";
 import { AllTagsSheet } from "./AllTagsSheet";
 import { TagChip } from "./TagChip";
 

@@ -1,16 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { setTagArchived } from "@/actions/checkIn/tags";
+import { setTagArchived } from "@/actions/tags/tags";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { tagIcon } from "@/components/common/icon/tagIcon";
 import { RowContent } from "@/components/common/rows/RowContent";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import {
-    type ActivityTag,
-    tagLabel,
-} from "@/domain/entities/activityTag";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useAction } from "@/hooks/app/useAction";
+import { type ActivityTag, tagLabel } from "@/domain/entities/activityTag";
+import { useAction } from "@/hooks/actions/useAction";
+import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = { tag: ActivityTag; onRename: () => void };
 

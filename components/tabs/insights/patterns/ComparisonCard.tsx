@@ -3,17 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import {
-    describeGroup,
-    evidenceFor,
-} from "@/domain/insights/evidence";
+import type { DailyTable } from "@/domain/patterns/dailyTable";
+import { describeGroup, evidenceFor } from "@/domain/patterns/report/evidence";
 import {
     isEarlySign,
     type Pattern,
-} from "@/domain/insights/patternReport";
-import { patternTitle } from "@/domain/insights/patternWording";
-import { nextStepOf } from "@/domain/insights/reasoning";
-import type { DailyTable } from "@/domain/patterns/dailyTable";
+} from "@/domain/patterns/report/patternReport";
+import { patternTitle } from "@/domain/patterns/report/patternWording";
+import { nextStepOf } from "@/domain/patterns/report/reasoning";
 import { DayGroups } from "./DayGroups";
 import { EvidenceMeter } from "./EvidenceMeter";
 import { PatternCard } from "./PatternCard";

@@ -5,11 +5,11 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import type { Pattern } from "@/domain/insights/patternReport";
-import { formatR } from "@/domain/insights/patternWording";
-import { describeStanding } from "@/domain/insights/reasoning";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { formatR } from "@/domain/patterns/report/patternWording";
+import { describeStanding } from "@/domain/patterns/report/reasoning";
 import { RULES } from "@/domain/patterns/rules";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 import { directionColorOf, iconOf, tierColorOf } from "./patternLook";
 
 type Props = { pattern: Pattern };

@@ -3,11 +3,8 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SectionIntro } from "@/components/tabs/insights/SectionIntro";
 import { colors } from "@/constants/colors";
-import {
-    isInUse,
-    type Pattern,
-} from "@/domain/insights/patternReport";
-import { R_NOTE } from "@/domain/insights/patternWording";
+import { isInUse, type Pattern } from "@/domain/patterns/report/patternReport";
+import { R_NOTE } from "@/domain/patterns/report/patternWording";
 import { useSettings } from "@/hooks/records/useSettings";
 import { CorrelationRow } from "./CorrelationRow";
 

@@ -3,12 +3,12 @@ import { MoodFace } from "@/components/common/art/MoodFace";
 import { MixBar } from "@/components/common/charts/MixBar";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
+import { formatMood, moodShown } from "@/domain/mood/formatMood";
+import { describeCounts } from "@/domain/mood/moodMix";
 import {
     type DayGroup,
     describeGroup,
-} from "@/domain/insights/evidence";
-import { formatMood, moodShown } from "@/domain/mood/formatMood";
-import { describeCounts } from "@/domain/mood/moodMix";
+} from "@/domain/patterns/report/evidence";
 
 type Props = { groups: DayGroup[]; small?: boolean };
 

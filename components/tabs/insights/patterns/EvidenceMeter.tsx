@@ -3,8 +3,8 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import type { Pattern } from "@/domain/insights/patternReport";
-import { evidenceShareOf } from "@/domain/insights/reasoning";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { evidenceShareOf } from "@/domain/patterns/report/reasoning";
 
 type Props = { pattern: Pattern };
 

@@ -7,14 +7,14 @@ import { colors } from "@/constants/colors";
 import {
     type PatternReport,
     previewsOf,
-} from "@/domain/insights/patternReport";
+} from "@/domain/patterns/report/patternReport";
 import {
     headlineDetail,
     headlineTitle,
-} from "@/domain/insights/patternWording";
+} from "@/domain/patterns/report/patternWording";
 import { shortList } from "@/domain/text/wording";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import { useIsLargeText } from "@/hooks/contexts";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { ComparisonCard } from "./ComparisonCard";
 import { OutlookCard } from "./OutlookCard";
 import { PatternCard } from "./PatternCard";

@@ -4,10 +4,10 @@ import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import type { PatternReport } from "@/domain/insights/patternReport";
-import { describeSearch } from "@/domain/insights/searchWording";
+import type { PatternReport } from "@/domain/patterns/report/patternReport";
+import { describeSearch } from "@/domain/patterns/report/searchWording";
 import { RULES } from "@/domain/patterns/rules";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 import { FirstDays } from "./FirstDays";
 
 type Props = { report: PatternReport };

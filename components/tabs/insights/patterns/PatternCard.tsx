@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/common/card/Card";
 import { RowContent } from "@/components/common/rows/RowContent";
 import { spacing } from "@/constants/layout";
-import type { Pattern } from "@/domain/insights/patternReport";
-import { labelOf } from "@/domain/insights/patternWording";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useIsNarrow } from "@/hooks/app/useIsNarrow";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { labelOf } from "@/domain/patterns/report/patternWording";
+import { useIsLargeText } from "@/hooks/contexts";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { directionColorOf, iconOf } from "./patternLook";
 import { TierPill } from "./TierPill";
 

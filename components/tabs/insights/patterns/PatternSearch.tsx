@@ -4,8 +4,8 @@ import { SearchField } from "@/components/common/field/SearchField";
 import { RowList } from "@/components/common/rows/RowList";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { tagKey } from "@/domain/entities/activityTag";
-import type { Pattern } from "@/domain/insights/patternReport";
-import { R_NOTE } from "@/domain/insights/patternWording";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { R_NOTE } from "@/domain/patterns/report/patternWording";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };

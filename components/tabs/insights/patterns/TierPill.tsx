@@ -1,6 +1,6 @@
 import { Pill } from "@/components/common/chip/Pill";
-import { labelOf } from "@/domain/insights/patternWording";
 import type { Finding } from "@/domain/patterns/finding";
+import { labelOf } from "@/domain/patterns/report/patternWording";
 import { tierColorOf } from "./patternLook";
 
 type Props = { finding: Finding };

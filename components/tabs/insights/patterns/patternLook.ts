@@ -2,8 +2,8 @@ import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
 import { tagIcon } from "@/components/common/icon/tagIcon";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
-import type { Subject } from "@/domain/insights/subject";
 import { type Finding, isHeadline } from "@/domain/patterns/finding";
+import type { Subject } from "@/domain/patterns/report/subject";
 
 export const TIER_COLORS = {
     solid: colors.mint,

@@ -2,10 +2,7 @@ import { MoodDonut } from "@/components/common/charts/MoodDonut";
 import { WeekdayBars } from "@/components/common/charts/WeekdayBars";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import type { PeriodSummary } from "@/domain/insights/period";
-import {
-    describeMix,
-    describeRhythm,
-} from "@/domain/insights/periodWording";
+import { describeMix, describeRhythm } from "@/domain/insights/periodWording";
 
 type Props = { period: PeriodSummary };
 

@@ -6,15 +6,8 @@ import { Text } from "@/components/common/text/Text";
 import { colors, moodColors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import { tagLabel } from "@/domain/entities/activityTag";
-import {
-    isRepeated,
-    type TagAverage,
-} from "@/domain/insights/period";
-import {
-    describeMood,
-    formatMood,
-    moodShown,
-} from "@/domain/mood/formatMood";
+import { isRepeated, type TagAverage } from "@/domain/insights/period";
+import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
 import { scoreOf } from "@/domain/mood/moodScale";
 import { countOf } from "@/domain/text/wording";
 

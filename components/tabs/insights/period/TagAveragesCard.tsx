@@ -2,10 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
-import {
-    notableTags,
-    type PeriodSummary,
-} from "@/domain/insights/period";
+import { notableTags, type PeriodSummary } from "@/domain/insights/period";
 import { describeTagAverages } from "@/domain/insights/periodWording";
 import { TagAverageRow } from "./TagAverageRow";
 

@@ -17,8 +17,8 @@ import type {
 import { trendOf } from "@/domain/insights/trend";
 import { describeMood } from "@/domain/mood/formatMood";
 import { moodNearest } from "@/domain/mood/moodScale";
-import { useServices } from "@/hooks/app/contexts";
-import type { useWidth } from "@/hooks/app/useWidth";
+import { useServices } from "@/hooks/contexts";
+import type { useWidth } from "@/hooks/layout/useWidth";
 import { trendPaths } from "./trendPaths";
 
 export type Plot = ReturnType<typeof useWidth>;

@@ -2,10 +2,7 @@ import { type Control, useController, useWatch } from "react-hook-form";
 import { Field } from "@/components/common/field/Field";
 import { journalTypes } from "@/constants/journalTypes";
 import { entryText } from "@/domain/journal/entryText";
-import {
-    BODY_LIMIT,
-    type JournalForm,
-} from "@/domain/journal/journalForm";
+import { BODY_LIMIT, type JournalForm } from "@/domain/journal/journalForm";
 import { PromptCard } from "./PromptCard";
 
 type Props = {

@@ -1,7 +1,7 @@
 import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
 import { deleteJournalEntry } from "@/database/repositories/journalEntries";
 import { capitalise } from "@/domain/text/wording";
-import { toast } from "@/hooks/app/toast";
+import { toast } from "@/hooks/toast/toast";
 
 type Props = {
     id: string;

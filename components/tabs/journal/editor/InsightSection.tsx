@@ -7,9 +7,9 @@ import { Text } from "@/components/common/text/Text";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { colors } from "@/constants/colors";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
-import { useIsOnline } from "@/hooks/coach/useIsOnline";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useEntryInsight } from "@/hooks/journal/useEntryInsight";
+import { useIsOnline } from "@/hooks/phone/useIsOnline";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { InsightCard } from "./InsightCard";
 

@@ -10,7 +10,7 @@ import { radius, sizes, spacing } from "@/constants/layout";
 import { JOURNAL_PROMPTS } from "@/data/journalPrompts";
 import { dayNumber } from "@/domain/dates/localDate";
 import type { JournalType } from "@/domain/entities/journalEntry";
-import { useIsLargeText, useToday } from "@/hooks/app/contexts";
+import { useIsLargeText, useToday } from "@/hooks/contexts";
 
 type Props = { type: JournalType; onUse: (prompt: string) => void };
 

@@ -1,9 +1,6 @@
 import { type Control, useController } from "react-hook-form";
 import { Field } from "@/components/common/field/Field";
-import {
-    type JournalForm,
-    TITLE_LIMIT,
-} from "@/domain/journal/journalForm";
+import { type JournalForm, TITLE_LIMIT } from "@/domain/journal/journalForm";
 
 type Props = { control: Control<JournalForm>; onNext: () => void };
 

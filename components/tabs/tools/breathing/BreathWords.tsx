@@ -5,7 +5,7 @@ import { PHASE_CUES, phaseHint } from "@/data/tools/breathingWords";
 import type { BreathingChoice } from "@/database/repositories/toolSessions";
 import type { Breath } from "@/domain/tools/breathing";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
-import { useTextStyle } from "@/hooks/app/useTextStyle";
+import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
 type Props = {
     choice: BreathingChoice;

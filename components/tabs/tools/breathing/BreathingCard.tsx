@@ -9,8 +9,8 @@ import {
     countsOf,
     RHYTHMS,
 } from "@/domain/tools/breathing";
-import { useIsLargeText } from "@/hooks/app/contexts";
-import { useTextRoom } from "@/hooks/app/useTextRoom";
+import { useIsLargeText } from "@/hooks/contexts";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 import { BreathingEmblem } from "./BreathingEmblem";
 
 type Props = { kind: BreathingKind };

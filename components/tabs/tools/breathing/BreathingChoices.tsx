@@ -2,10 +2,7 @@ import { SegmentedControl } from "@/components/common/segmented/SegmentedControl
 import { Text } from "@/components/common/text/Text";
 import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import type { BreathingChoice } from "@/database/repositories/toolSessions";
-import {
-    BREATHING_KINDS,
-    SESSION_MINUTES,
-} from "@/domain/tools/breathing";
+import { BREATHING_KINDS, SESSION_MINUTES } from "@/domain/tools/breathing";
 
 type Props = {
     choice: BreathingChoice;

@@ -6,7 +6,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import { useIsLargeText } from "@/hooks/app/contexts";
+import { useIsLargeText } from "@/hooks/contexts";
 
 const TITLE = "Come back to the room";
 const DETAIL = "5-4-3-2-1 grounding · about 3 min";

@@ -12,15 +12,8 @@ import { HelpLink } from "@/components/crisis/HelpLink";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { spacing } from "@/constants/layout";
 import { SENSE_WORDS } from "@/data/tools/groundingWords";
-import {
-    type Noticed,
-    NOTICED_LIMIT,
-    SENSES,
-} from "@/domain/tools/grounding";
-import {
-    type KeepNoticed,
-    useGrounding,
-} from "@/hooks/tools/useGrounding";
+import { type Noticed, NOTICED_LIMIT, SENSES } from "@/domain/tools/grounding";
+import { type KeepNoticed, useGrounding } from "@/hooks/tools/useGrounding";
 import { SenseGuide } from "./SenseGuide";
 import { SENSE_LOOKS } from "./senseLooks";
 

@@ -4,8 +4,8 @@ import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { SENSE_WORDS } from "@/data/tools/groundingWords";
 import type { Sense } from "@/domain/tools/grounding";
-import { useTextScale } from "@/hooks/app/contexts";
-import { useAnnounce } from "@/hooks/app/useAnnounce";
+import { useTextScale } from "@/hooks/contexts";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { SENSE_LOOKS } from "./senseLooks";
 import { SenseTally } from "./SenseTally";
 

@@ -1,0 +1,37 @@
+import type { Context } from "@/actions/context";
+import { listTags } from "@/database/repositories/activityTags";
+import { listHealthDays } from "@/database/repositories/healthDaily";
+import {
+    listScoredCheckIns,
+    shownHeadlines,
+} from "@/database/repositories/insights";
+import { toLocalDate } from "@/domain/dates/localDate";
+import { withoutUnfinishedSteps } from "@/domain/health/healthDays";
+import { withBackDatedDays } from "@/domain/patterns/backDating";
+import {
+    type PatternReport,
+    reportPatterns,
+} from "@/domain/patterns/report/patternReport";
+
+/**
+ * Reads the whole journal, and remembers its headlines for the next look. One
+ * transaction, so that headlines are never stored for records that have gone.
+ */
+export function lookForPatterns({
+    db,
+    clock,
+}: Context<"clock">): Promise<PatternReport> {
+    const today = toLocalDate(clock.now());
+    return db.transaction(async tx => {
+        const entries = await listScoredCheckIns(tx);
+        const tags = withBackDatedDays(await listTags(tx), entries);
+        const health = withoutUnfinishedSteps(await listHealthDays(tx), today);
+        const previous = (await shownHeadlines.read(tx)) ?? [];
+
+        const report = reportPatterns({ entries, tags, health }, previous);
+        // Remembering only steadies the next look, so a full disk hides nothing.
+        if (JSON.stringify(report.toRemember) !== JSON.stringify(previous))
+            await shownHeadlines.write(tx, report.toRemember).catch(() => {});
+        return report;
+    });
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/common/buttons/Button";
+import { SettlesFirst } from "@/components/common/buttons/SettlesFirst";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Dialog } from "@/components/common/overlay/Dialog";
+import { WorkInProgress } from "@/components/common/progress/WorkInProgress";
+import { Screen } from "@/components/common/screen/Screen";
+import type { ImportWork } from "@/hooks/import/useImportWork";
+import { useAnnounce } from "@/hooks/phone/useAnnounce";
+
+type Props = {
+    work: ImportWork;
+    /** Spoken on arrival, since one screen holds all the steps. */
+    announcement?: string;
+    /** It gives way to the progress bar while work is under way. */
+    action: ReactNode;
+    fixed?: boolean;
+    children: ReactNode;
+};
+
+export function ImportPage({
+    work,
+    announcement,
+    action,
+    fixed,
+    children,
+}: Props) {
+    const { status, problem, cancel, clearProblem } = work;
+    useAnnounce(announcement);
+    return (
+        <Screen
+            fixed={fixed}
+            header={<PageHeader title="Import" />}
+            footer={
+                <SettlesFirst key={status?.label}>
+                    {status ? (
+                        <WorkInProgress {...status} onStop={cancel} />
+                    ) : (
+                        action
+                    )}
+                </SettlesFirst>
+            }
+        >
+            {children}
+            {problem ? (
+                <Dialog
+                    title="That didn't work"
+                    message={problem}
+                    onClose={clearProblem}
+                >
+                    <Button label="OK" onPress={clearProblem} />
+                </Dialog>
+            ) : null}
+        </Screen>
+    );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import { MoodFace } from "@/components/common/art/MoodFace";
+import { Text } from "@/components/common/text/Text";
+import { moodColors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { formatDate } from "@/domain/dates/format";
+import { tagLabel } from "@/domain/entities/activityTag";
+import type { Sample } from "@/domain/import/summary";
+import { capitalise } from "@/domain/text/wording";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
+
+type Props = { sample: Sample };
+
+/** One check-in as it was read, so that a misread shows before it is saved. */
+export function SampleCheckIn({ sample }: Props) {
+    const { localDate, localTime, mood, tags, note } = sample;
+    const formatTime = useTimeFormat();
+    const when = [
+        formatDate(localDate, "medium"),
+        localTime && formatTime(localTime),
+    ];
+    return (
+        <View accessible style={styles.sample}>
+            <MoodFace mood={mood} size={40} />
+            <View style={styles.words}>
+                <View style={styles.heading}>
+                    <Text variant="strong" color={moodColors[mood]}>
+                        {capitalise(mood)}
+                    </Text>
+                    <Text variant="small" soft style={styles.when}>
+                        {when.filter(Boolean).join(" · ")}
+                    </Text>
+                </View>
+                {tags.length > 0 && (
+                    <Text variant="smallMedium" soft numberOfLines={1}>
+                        {tags.map(tagLabel).join(" · ")}
+                    </Text>
+                )}
+                {note ? (
+                    <Text variant="small" numberOfLines={2}>
+                        {note.replace(/\s+/g, " ")}
+                    </Text>
+                ) : null}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sample: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.gap,
+        paddingHorizontal: spacing.card,
+        paddingVertical: spacing.gap,
+    },
+    words: { flex: 1 },
+    heading: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "baseline",
+        justifyContent: "space-between",
+        columnGap: spacing.sm,
+    },
+    when: { flexShrink: 1 },
+});

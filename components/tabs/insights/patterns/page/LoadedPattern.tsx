@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { type Evidence, evidenceFor } from "@/domain/patterns/report/evidence";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { LoadedReport } from "./LoadedReport";
+
+type Props = {
+    id: string;
+    children: (pattern: Pattern, evidence: Evidence) => ReactNode;
+};
+
+/** Draws a pattern's screen once it is found. Its records may have gone since. */
+export function LoadedPattern({ id, children }: Props) {
+    return (
+        <LoadedReport>
+            {({ patterns, table }) => {
+                const pattern = patterns.find(
+                    ({ subject }) => subject.id === id
+                );
+                return pattern ? (
+                    children(pattern, evidenceFor(pattern, table))
+                ) : (
+                    <Screen header={<PageHeader />}>
+                        <EmptyState
+                            title="Nothing to compare"
+                            message="The records behind this pattern have been removed."
+                        />
+                    </Screen>
+                );
+            }}
+        </LoadedReport>
+    );
+}

@@ -1,0 +1,44 @@
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Button } from "@/components/common/buttons/Button";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
+import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
+import { useProgress } from "@/hooks/cbt/useProgress";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+
+type Props = { sheet: Worksheet; color: string };
+
+export function SessionFinished({ sheet, color }: Props) {
+    const goBack = useGoBack();
+    const isHardMoment = useIsHardMoment();
+    // Read now, so that the programme behind has its tick on the way back.
+    useProgress();
+    const { sessions } = sheet.programme;
+    const following = sessions[sessions.indexOf(sheet.session) + 1];
+    return (
+        <Screen footer={<Button label="Done" onPress={goBack} />}>
+            <EmptyState
+                art={
+                    <FrogOnPad
+                        pose={isHardMoment ? "calm" : "good"}
+                        icon="check-bold"
+                        color={color}
+                    />
+                }
+                title="Session finished"
+                message={
+                    following
+                        ? `Next is “${following.title}”, in about a week or whenever you are ready.`
+                        : "That was the last one. You can reread any session, or do it again."
+                }
+            >
+                <PracticeCard
+                    practice={recapOf(sheet).practice}
+                    color={color}
+                />
+            </EmptyState>
+        </Screen>
+    );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/buttons/Button";
+import { Text } from "@/components/common/text/Text";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { UnsavedNotice } from "@/components/tabs/tools/cbt/parts/UnsavedNotice";
+import { spacing } from "@/constants/layout";
+import { answeredAmong } from "@/domain/cbt/worksheet";
+import type { SessionControls } from "@/hooks/cbt/useSessionPlayer";
+import { useIsLargeText } from "@/hooks/contexts";
+
+type Props = { player: SessionControls };
+
+export function SessionFooter({ player }: Props) {
+    const isLargeText = useIsLargeText();
+    const { step, previousIndex } = player.place;
+    // A sleep window is often not on offer yet, and then there is nothing to skip.
+    const questions =
+        step?.questions.filter(({ kind }) => kind !== "sleepWindow") ?? [];
+    const isSkipping =
+        questions.length > 0 &&
+        answeredAmong(questions, player.sheet.answers).length === 0;
+    const onward = step ? (!isLargeText && step.next) || "Next" : "Finish";
+
+    return (
+        <>
+            <HelpLink risk={player.risk} />
+            {player.isUnsaved ? (
+                <UnsavedNotice onRetry={player.retry} />
+            ) : (
+                <Text variant="caption" soft center maxScale={1.2}>
+                    Saved as you go
+                </Text>
+            )}
+            <View style={styles.buttons}>
+                {previousIndex !== null && (
+                    <Button
+                        label="Back"
+                        tone="secondary"
+                        onPress={player.back}
+                        style={styles.back}
+                    />
+                )}
+                <Button
+                    label={isSkipping ? "Skip" : onward}
+                    tone={isSkipping ? "secondary" : "primary"}
+                    busy={player.isFinishing}
+                    onPress={player.next}
+                    style={styles.next}
+                />
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    buttons: { flexDirection: "row", gap: spacing.sm },
+    back: { minWidth: "30%" },
+    next: { flex: 1 },
+});

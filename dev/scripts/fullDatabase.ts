@@ -1,0 +1,161 @@
+import type { Context } from "@/actions/context";
+import { supportDraft } from "@/actions/pro/writeToSupport";
+import { markReportSeen } from "@/actions/reports/newReport";
+import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import type { Database } from "@/database/database";
+import { aiConsent } from "@/database/repositories/aiConsent";
+import {
+    backupOfferAnswered,
+    lastBackupDay,
+} from "@/database/repositories/backupState";
+import { checkInDraft } from "@/database/repositories/checkInDrafts";
+import {
+    messageDraftOf,
+    ticketOf,
+} from "@/database/repositories/conversations";
+import { healthProgress } from "@/database/repositories/healthProgress";
+import { shownHeadlines } from "@/database/repositories/insights";
+import { journalDraft } from "@/database/repositories/journalDrafts";
+import { putBacklogItem } from "@/database/repositories/memoryBacklog";
+import { spendQuota } from "@/database/repositories/quota";
+import { updateSettings } from "@/database/repositories/settings";
+import {
+    groundingDraft,
+    lastBreathingChoice,
+} from "@/database/repositories/toolSessions";
+import { seedSample } from "@/dev/sample/seedSample";
+import type { Records } from "@/domain/archive/entities";
+import { aCheckIn } from "@/test/builders/checkIn";
+import { storeRecords } from "@/test/builders/records";
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
+import { aTag } from "@/test/builders/tag";
+
+export const FULL_DATABASE_DAY = "2027-02-18";
+
+const DAY = "2027-01-14";
+const NOON = `${DAY}T12:00:00.000Z`;
+const SLEEP_ONLY = {
+    localDate: DAY,
+    steps: null,
+    sleepMinutes: 300,
+    restingHr: null,
+};
+
+/** The states and the awkward text that neither sample has. */
+const RARE_RECORDS = {
+    ActivityTag: [
+        aTag("tea | coffee", { id: "drinks", since: DAY }),
+        aTag("5:2", { id: "fast", since: DAY }),
+    ],
+    MoodEntry: [
+        aCheckIn(DAY, {
+            mood: "awful",
+            intensity: 1,
+            tagIds: ["fast"],
+            note: "1/10",
+        }),
+        aCheckIn(DAY, {
+            localTime: "23:59",
+            tagIds: ["drinks", "choir"],
+            note: "'=<b>هادئ</b> 👩‍👩‍👧;",
+        }),
+    ],
+    JournalEntry: SMALL_DIARY.JournalEntry.map(entry => ({
+        ...entry,
+        id: "edited-entry",
+        insightOutdated: true,
+        updatedAt: NOON,
+    })),
+    Conversation: [
+        {
+            id: "unanswered",
+            title: "Hello?",
+            createdAt: NOON,
+            localDate: DAY,
+            lastMessageAt: NOON,
+            messageCount: 2,
+            updatedAt: NOON,
+        },
+    ],
+    Message: (["failed", "sending"] as const).map((status, position) => ({
+        id: status,
+        conversationId: "unanswered",
+        position,
+        role: "user",
+        text: "Hello?",
+        createdAt: NOON,
+        status,
+    })),
+    CbtProgress: SMALL_DIARY.CbtProgress.map(progress => ({
+        ...progress,
+        id: "next-attempt",
+        attempt: 2,
+        stepIndex: 0,
+        answers: {},
+        status: "not_started",
+    })),
+    HealthDaily: [SLEEP_ONLY],
+} satisfies Partial<Records>;
+
+async function writeDrafts(db: Database) {
+    await checkInDraft("unsaved").write(db, {
+        localDate: FULL_DATABASE_DAY,
+        localTime: "20:30",
+        mood: "low",
+        intensity: 2,
+        tagIds: ["choir"],
+        note: "Half a",
+    });
+    await journalDraft("entry").write(db, {
+        type: "goal",
+        title: "Half",
+        body: "a thought",
+    });
+    await messageDraftOf(null).write(db, "I was");
+    await messageDraftOf("conversation").write(db, "And then");
+    await groundingDraft.write(db, { see: "A lamp" });
+    await supportDraft.write(db, { topic: "Idea", message: "What if" });
+}
+
+async function writeState(db: Database) {
+    await aiConsent.write(db, { agreedAt: NOON });
+    await ticketOf("conversation").write(db, "ticket");
+    await putBacklogItem(db, {
+        conversationId: "conversation",
+        fromPosition: 2,
+        waitingSince: NOON,
+    });
+    await backupOfferAnswered.write(db, true);
+    await lastBackupDay.write(db, DAY);
+    await healthProgress.write(db, {
+        covered: { from: DAY, to: FULL_DATABASE_DAY },
+        sharedFrom: DAY,
+        lastRead: [SLEEP_ONLY],
+    });
+    await shownHeadlines.write(db, [{ id: "choir", lag: 1, r: 0.4 }]);
+    await lastBreathingChoice.write(db, {
+        kind: "478",
+        minutes: 3,
+        vibrates: true,
+    });
+    await markReportSeen({ db }, "2027-02-08");
+    await spendQuota(db, "conversations", FULL_DATABASE_DAY);
+}
+
+/** Fills a fresh database so that every table, field and state is in use. */
+export async function writeFullDatabase(context: Context<"clock">) {
+    const { db } = context;
+    await seedSample(db, "month", FULL_DATABASE_DAY);
+    await storeRecords(db, { ...SMALL_DIARY, CoachMemory: [] });
+    await storeRecords(db, RARE_RECORDS);
+    await refreshWeeklyReports(context);
+    await updateSettings(db, {
+        lockEnabled: true,
+        reminderTime: "21:30",
+        isPro: true,
+        proExpiresAt: "2028-01-14T12:00:00.000Z",
+        userId: "anonymous-user",
+    });
+    await writeDrafts(db);
+    await writeState(db);
+}

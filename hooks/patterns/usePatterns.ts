@@ -1,0 +1,24 @@
+import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
+import {
+    activityTags,
+    healthDaily,
+    moodEntries,
+} from "@/database/schema/records";
+import { useServices } from "@/hooks/contexts";
+import { useIsVisible } from "@/hooks/navigation/useIsVisible";
+import { useRecords } from "@/hooks/records/useRecords";
+
+/**
+ * The whole journal's patterns. They are worked out only for a screen that is
+ * in sight, and then not again until a record changes.
+ */
+export function usePatterns({ enabled = true } = {}) {
+    const { clock } = useServices();
+    const isVisible = useIsVisible();
+    return useRecords({
+        key: ["patterns"],
+        from: [moodEntries, activityTags, healthDaily],
+        read: db => lookForPatterns({ db, clock }),
+        enabled: enabled && isVisible,
+    });
+}
