@@ -1,5 +1,6 @@
 import { toLocalDate } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import type { Clock } from "@/services/clock/clock";
 import type { DatabaseFile } from "@/services/sqlite/sqlite";
@@ -15,9 +16,6 @@ const PRAGMAS = `
     PRAGMA cache_size = -32000;
 `;
 
-/** Older than any edit, so a renamed built-in tag wins when it is imported. */
-const NEVER_EDITED = new Date(0).toISOString();
-
 async function addFirstRows(tx: Queries, clock: Clock) {
     if ((await tx.$count(settings)) > 0) return;
     await tx.insert(settings).values(DEFAULT_SETTINGS);
@@ -32,7 +30,7 @@ async function addFirstRows(tx: Queries, clock: Clock) {
     );
 }
 
-/** Opens and migrates the journal. If it fails, the file is left as it was. */
+/** Opens and migrates the database. If it fails, the file is left as it was. */
 export async function openDatabase(
     file: Pick<DatabaseFile, "open">,
     clock: Clock

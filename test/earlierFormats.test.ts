@@ -30,8 +30,8 @@ import {
     groundingDraft,
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
 import { FORMAT_VERSION } from "@/domain/archive/format";
+import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { NO_ANSWERS } from "@/domain/import/diary";
 import { IMPORTED_NAMES } from "@/domain/import/importedEntities";
@@ -101,7 +101,7 @@ describe("the files kept of today's format use", () => {
     test.each(IMPORTED_NAMES)(
         "every field of %s, in each of its states",
         name => {
-            const unused = Object.entries(ENTITY_SCHEMAS[name].shape).filter(
+            const unused = Object.entries(ENTITIES[name].schema.shape).filter(
                 ([field, schema]) => {
                     const values = file[name].map(record => record[field]);
                     const states =

@@ -4,7 +4,7 @@ import { findCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
-import { scoreOf } from "@/domain/mood/moodScale";
+import { scoreOf } from "@/domain/entities/moodEntry";
 
 /** Adds the check-in or, if its id is known, changes it. */
 export function saveCheckIn(

@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { putCheckIn } from "@/database/repositories/moodEntries";
 import { splitList, unescapeText } from "@/domain/archive/csvCells";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
 import { addDays } from "@/domain/dates/localDate";
+import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
 import { EVERYTHING, RECORD_TYPES } from "@/domain/export/scope";
 import { progressTo } from "@/domain/work/progress";
 import { aCheckIn } from "@/test/builders/checkIn";
@@ -54,7 +54,7 @@ describe("JSON", () => {
             scope: { complete: true, from: null, to: null, notes: true },
         });
         for (const name of ENTITY_NAMES)
-            expect(ENTITY_SCHEMAS[name].safeParse(file[name][0]).success).toBe(
+            expect(ENTITIES[name].schema.safeParse(file[name][0]).success).toBe(
                 true
             );
     });

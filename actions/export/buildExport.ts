@@ -2,8 +2,8 @@ import type { Context } from "@/actions/context";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
 import type { Queries } from "@/database/database";
 import { listRowIds, readRows } from "@/database/repositories/recordPages";
-import { BLANK_WRITING } from "@/domain/archive/writing";
 import { toLocalDate } from "@/domain/dates/localDate";
+import { ENTITIES } from "@/domain/entities/entities";
 import { createCsvWriter } from "@/domain/export/csv/csvWriter";
 import { createJsonWriter } from "@/domain/export/jsonWriter";
 import {
@@ -44,7 +44,9 @@ async function copyRecords(
     for (const [index, { name, ids }] of pages.entries()) {
         const page = await readRows(tx, name, ids);
         if (!scope.notes)
-            page.forEach(record => Object.assign(record, BLANK_WRITING[name]));
+            page.forEach(record =>
+                Object.assign(record, ENTITIES[name].blankWriting)
+            );
         writer.add(name, page);
         await progress((index + 1) / pages.length);
     }

@@ -1,10 +1,10 @@
 import type { Queries } from "@/database/database";
 import { listRowIds, readRows } from "@/database/repositories/recordPages";
+import { ENTITIES, type Records } from "@/domain/entities/entities";
 import { EVERYTHING } from "@/domain/export/scope";
 import {
     IMPORTED_NAMES,
     type ImportedName,
-    type ImportedRecords,
     noRecords,
     stagesBySize,
 } from "@/domain/import/importedEntities";
@@ -17,17 +17,16 @@ import type { Progress } from "@/domain/work/progress";
 
 export type Comparison = { plan: ImportPlan; summary: ImportSummary };
 
-/** The journal's own records, of the kinds that the file could touch. */
+/** The stored records, of the kinds that the file could touch. */
 async function readStoredFor(
     tx: Queries,
     { records }: Incoming,
     progress: Progress
-): Promise<ImportedRecords> {
+): Promise<Records> {
     const rowIds = new Map<ImportedName, number[]>();
     for (const name of IMPORTED_NAMES) {
-        const isNeeded =
-            name === "ActivityTag" ||
-            records[name === "Message" ? "Conversation" : name].length > 0;
+        const { sameWhen, parent } = ENTITIES[name];
+        const isNeeded = sameWhen || records[parent?.to ?? name].length > 0;
         if (isNeeded) rowIds.set(name, await listRowIds(tx, name, EVERYTHING));
     }
     const idsOf = (name: ImportedName) => rowIds.get(name) ?? [];

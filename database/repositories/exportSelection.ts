@@ -1,70 +1,82 @@
 import { and, between, gte, lt, or, type SQL, sql } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/database";
-import { ENTITY_TABLES } from "@/database/schema/entityTables";
-import {
-    activityTags,
-    conversations,
-    messages,
-    moodEntries,
-    weeklyReports,
-} from "@/database/schema/records";
-import type { EntityName } from "@/domain/archive/entities";
+import { columnOf, tableOf } from "@/database/schema/entityTables";
 import { addDays, type DateRange, toInstant } from "@/domain/dates/localDate";
 import {
+    ENTITIES,
+    ENTITY_NAMES,
+    type EntityName,
+    referencesOf,
+} from "@/domain/entities/entities";
+import {
+    entitiesIn,
     type ExportScope,
     isComplete,
     RECORD_TYPES,
     type RecordCounts,
-    type RecordType,
 } from "@/domain/export/scope";
 
-function inRange(
-    name: RecordType | "Message",
-    range: DateRange | null
+/** The records of kind `to` that the chosen rows of `from` refer to in this field. */
+function referredToBy(
+    from: EntityName,
+    { field, to }: { field: string; to: EntityName },
+    chosen: SQL = sql`true`
+): SQL {
+    const column = columnOf(from, field);
+    const ids =
+        column.dataType === "json"
+            ? sql`select value from ${tableOf(from)}, json_each(${column})`
+            : sql`select ${column} from ${tableOf(from)}`;
+    return sql`${columnOf(to, ENTITIES[to].key)} in (${ids} where ${chosen})`;
+}
+
+function datedWithin(
+    name: EntityName,
+    { from, to }: DateRange
 ): SQL | undefined {
-    if (!range) return undefined;
-    const { from, to } = range;
-    switch (name) {
-        // A conversation can go on for weeks, so each message goes by its own time.
-        case "Message":
-            return and(
-                gte(messages.createdAt, toInstant(from).toISOString()),
-                lt(messages.createdAt, toInstant(addDays(to, 1)).toISOString())
-            );
-        case "Conversation":
-            return or(
-                between(conversations.localDate, from, to),
-                sql`${conversations.id} in (select ${messages.conversationId} from ${messages} where ${inRange("Message", range)})`
-            );
+    const { date } = ENTITIES[name];
+    if (!date) return undefined;
+    const column = columnOf(name, date.field);
+    switch (date.is) {
+        case "day":
+            return between(column, from, to);
         // A week that reaches outside the range would tell of other days.
-        case "WeeklyReport":
-            return between(weeklyReports.weekStart, from, addDays(to, -6));
-        default:
-            return between(ENTITY_TABLES[name].localDate, from, to);
+        case "week":
+            return between(column, from, addDays(to, -6));
+        case "instant":
+            return and(
+                gte(column, toInstant(from).toISOString()),
+                lt(column, toInstant(addDays(to, 1)).toISOString())
+            );
     }
 }
 
-/** A tag's name can be private, so a selection has only the tags that it uses. */
-function usedTags({ types, range }: ExportScope): SQL | undefined {
-    const listedIn = (type: RecordType, list: SQLiteColumn) =>
-        types.includes(type)
-            ? sql`${activityTags.id} in (select value from ${list.table}, json_each(${list}) where ${inRange(type, range) ?? sql`true`})`
-            : undefined;
-    return or(
-        listedIn("MoodEntry", moodEntries.tagIds),
-        listedIn("WeeklyReport", weeklyReports.topTags),
-        listedIn("WeeklyReport", weeklyReports.lowTags)
-    );
+/** A record is in the range if it, or any part of it, is dated there. */
+function inRange(name: EntityName, range: DateRange | null): SQL | undefined {
+    if (!range) return undefined;
+    const byParts = ENTITY_NAMES.flatMap(part => {
+        const { parent } = ENTITIES[part];
+        return parent?.to === name
+            ? referredToBy(part, parent, datedWithin(part, range))
+            : [];
+    });
+    return or(datedWithin(name, range), ...byParts);
 }
 
-/** Which rows of an exported entity belong in the file. Undefined for all. */
+/** Which rows of an exported kind belong in the file. Undefined for all. */
 export function inScope(name: EntityName, scope: ExportScope): SQL | undefined {
-    if (isComplete(scope) || name === "CoachMemory" || name === "Settings")
-        return undefined;
-    return name === "ActivityTag"
-        ? usedTags(scope)
-        : inRange(name, scope.range);
+    if (isComplete(scope)) return undefined;
+    if (ENTITIES[name].selected.by !== "reference")
+        return inRange(name, scope.range);
+    return or(
+        ...entitiesIn(scope).flatMap(from =>
+            referencesOf(from)
+                .filter(({ to }) => to === name)
+                .map(reference =>
+                    referredToBy(from, reference, inScope(from, scope))
+                )
+        )
+    );
 }
 
 export async function countRecords(
@@ -73,7 +85,7 @@ export async function countRecords(
 ): Promise<RecordCounts> {
     const counts = RECORD_TYPES.map(async type => [
         type,
-        await db.$count(ENTITY_TABLES[type], inRange(type, range)),
+        await db.$count(tableOf(type), inRange(type, range)),
     ]);
     return Object.fromEntries(await Promise.all(counts));
 }

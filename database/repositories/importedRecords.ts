@@ -1,28 +1,17 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
-import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
-import { ENTITY_TABLES } from "@/database/schema/entityTables";
-import type { Entities } from "@/domain/archive/entities";
-import {
-    type ImportedName,
-    KEY_FIELDS,
-    keyOf,
-} from "@/domain/import/importedEntities";
-
-function tableOf(name: ImportedName) {
-    const table: SQLiteTable = ENTITY_TABLES[name];
-    const key = getTableColumns(table)[KEY_FIELDS[name]] as SQLiteColumn;
-    return { table, key };
-}
+import { columnOf, tableOf } from "@/database/schema/entityTables";
+import { ENTITIES, type Entities, keyOf } from "@/domain/entities/entities";
+import type { ImportedName } from "@/domain/import/importedEntities";
 
 export function insertRecords<Name extends ImportedName>(
     tx: Queries,
     name: Name,
     records: readonly Entities[Name][]
 ): Promise<void> {
-    return insertMany(tx, tableOf(name).table, records);
+    return insertMany(tx, tableOf(name), records);
 }
 
 /** One statement for all of them: they travel as one JSON parameter. */
@@ -31,16 +20,17 @@ export async function replaceRecords<Name extends ImportedName>(
     name: Name,
     records: readonly Entities[Name][]
 ): Promise<void> {
-    const { table, key } = tableOf(name);
+    const table = tableOf(name);
+    const { key } = ENTITIES[name];
     const valueOf = (field: PropertyKey) => sql`value ->> ${field}`;
     const fields = Object.keys(getTableColumns(table)).filter(
-        field => field !== KEY_FIELDS[name]
+        field => field !== key
     );
     await tx
         .update(table)
         .set(Object.fromEntries(fields.map(field => [field, valueOf(field)])))
         .from(sql`json_each(${JSON.stringify(records)})`)
-        .where(eq(key, valueOf(KEY_FIELDS[name])));
+        .where(eq(columnOf(name, key), valueOf(key)));
 }
 
 export async function deleteRecords<Name extends ImportedName>(
@@ -48,7 +38,7 @@ export async function deleteRecords<Name extends ImportedName>(
     name: Name,
     records: readonly Entities[Name][]
 ): Promise<void> {
-    const { table, key } = tableOf(name);
+    const key = columnOf(name, ENTITIES[name].key);
     const keys = records.map(record => keyOf(name, record));
-    await tx.delete(table).where(isAmong(key, keys));
+    await tx.delete(tableOf(name)).where(isAmong(key, keys));
 }

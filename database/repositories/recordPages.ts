@@ -1,50 +1,33 @@
-import { sql, type SQLWrapper } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isAmong } from "@/database/isAmong";
-import { ENTITY_TABLES } from "@/database/schema/entityTables";
+import { columnOf, tableOf } from "@/database/schema/entityTables";
 import {
-    cbtProgress,
-    conversations,
-    healthDaily,
-    journalEntries,
-    messages,
-    moodEntries,
-    toolSessions,
-    weeklyReports,
-} from "@/database/schema/records";
-import type { Entities, EntityName } from "@/domain/archive/entities";
+    ENTITIES,
+    type Entities,
+    type EntityName,
+} from "@/domain/entities/entities";
 import type { ExportScope } from "@/domain/export/scope";
 import { inScope } from "./exportSelection";
 
 const rowId = sql`rowid`;
 
-const OLDEST_FIRST: Record<EntityName, SQLWrapper[]> = {
-    ActivityTag: [rowId],
-    MoodEntry: [
-        moodEntries.localDate,
-        moodEntries.localTime,
-        moodEntries.createdAt,
-        rowId,
-    ],
-    JournalEntry: [journalEntries.localDate, journalEntries.createdAt, rowId],
-    Conversation: [conversations.createdAt, conversations.id],
-    Message: [
-        sql`(select ${conversations.createdAt} from ${conversations} where ${conversations.id} = ${messages.conversationId})`,
-        messages.conversationId,
-        messages.position,
-        rowId,
-    ],
-    CoachMemory: [rowId],
-    CbtProgress: [cbtProgress.localDate, cbtProgress.updatedAt, rowId],
-    ToolSession: [toolSessions.localDate, toolSessions.completedAt, rowId],
-    HealthDaily: [healthDaily.localDate],
-    WeeklyReport: [weeklyReports.weekStart],
-    Settings: [rowId],
-};
+/** Parts, such as messages, come in the order of their parents. */
+function parentsOrder(name: EntityName) {
+    const { parent } = ENTITIES[name];
+    if (!parent) return [];
+    const { key, order = [] } = ENTITIES[parent.to];
+    const isParent = sql`${columnOf(parent.to, key)} = ${columnOf(name, parent.field)}`;
+    return order.map(
+        field =>
+            sql`(select ${columnOf(parent.to, field)} from ${tableOf(parent.to)} where ${isParent})`
+    );
+}
 
-const orderOf = (name: EntityName) => sql.join(OLDEST_FIRST[name], sql`, `);
-const tableOf = (name: EntityName): SQLiteTable => ENTITY_TABLES[name];
+function orderOf(name: EntityName) {
+    const own = ENTITIES[name].order?.map(field => columnOf(name, field)) ?? [];
+    return sql.join([...parentsOrder(name), ...own, rowId], sql`, `);
+}
 
 /**
  * The rows in scope, in file order. Pages are then read by row id, because an

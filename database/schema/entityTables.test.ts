@@ -1,5 +1,5 @@
 import { getTableName, is, sql, Table } from "drizzle-orm";
-import { ENTITY_NAMES, ENTITY_SCHEMAS } from "@/domain/archive/entities";
+import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
 import { testContext } from "@/test/builders/context";
 import { ENTITY_TABLES } from "./entityTables";
 import * as internal from "./internal";
@@ -26,7 +26,7 @@ test.each(ENTITY_NAMES)(
         const stored = await db.values(
             sql`select name from pragma_table_info(${getTableName(ENTITY_TABLES[name])})`
         );
-        const exported = Object.keys(ENTITY_SCHEMAS[name].shape).map(field =>
+        const exported = Object.keys(ENTITIES[name].schema.shape).map(field =>
             field.replace(/[A-Z]/g, "_$&").toLowerCase()
         );
 

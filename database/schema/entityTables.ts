@@ -1,4 +1,6 @@
-import type { Entities, EntityName } from "@/domain/archive/entities";
+import { getTableColumns } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Entities, EntityName } from "@/domain/entities/entities";
 import * as records from "./records";
 
 export const ENTITY_TABLES = {
@@ -14,3 +16,9 @@ export const ENTITY_TABLES = {
     WeeklyReport: records.weeklyReports,
     Settings: records.settings,
 } satisfies { [Name in EntityName]: { $inferSelect: Entities[Name] } };
+
+export const tableOf = (name: EntityName): SQLiteTable => ENTITY_TABLES[name];
+
+/** The column that stores a field which a descriptor names. */
+export const columnOf = (name: EntityName, field: string) =>
+    getTableColumns(tableOf(name))[field] as SQLiteColumn;

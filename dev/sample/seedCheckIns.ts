@@ -2,8 +2,12 @@ import { insertMany } from "@/database/insertMany";
 import { listTags } from "@/database/repositories/activityTags";
 import { activityTags, moodEntries } from "@/database/schema/records";
 import { addDays, clockTimeOf, toInstant } from "@/domain/dates/localDate";
-import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
-import { moodNearest, scoreOf } from "@/domain/mood/moodScale";
+import {
+    type Mood,
+    type MoodEntry,
+    scoreOf,
+} from "@/domain/entities/moodEntry";
+import { moodNearest } from "@/domain/mood/moodScale";
 import { CUSTOM_TAG_NAMES, NOTES } from "./checkInWords";
 import type { SampleDay, Seeder } from "./sample";
 

@@ -24,7 +24,7 @@ import {
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
 import { seedSample } from "@/dev/sample/seedSample";
-import type { Records } from "@/domain/archive/entities";
+import type { Records } from "@/domain/entities/entities";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { oneLine } from "@/domain/text/spacing";
 import { capitalise } from "@/domain/text/wording";
+import type { Descriptor } from "./descriptor";
 import { idField, instantField, localDateField } from "./fields";
+import { newerEdit, withValues } from "./mergeRules";
 
 /** The limit for typed names. An imported name is never cut. */
 export const TAG_NAME_LIMIT = 24;
@@ -17,6 +19,21 @@ export const activityTagSchema = z.object({
 });
 
 export type ActivityTag = z.infer<typeof activityTagSchema>;
+
+export const activityTagDescriptor = {
+    schema: activityTagSchema,
+    noun: ["tag"],
+    key: "id",
+    nameField: "name",
+    blankWriting: {},
+    selected: { by: "reference" },
+    merge: (ours, theirs) =>
+        withValues(newerEdit(ours, theirs), {
+            since: ours.since < theirs.since ? ours.since : theirs.since,
+        }),
+    sameWhen: tag => tagKey(tag.name),
+    isUncounted: true,
+} as const satisfies Descriptor<ActivityTag>;
 
 const builtIn = (serial: number, name: string) => ({
     id: `00000000-0000-4000-8000-00000000000${serial}`,

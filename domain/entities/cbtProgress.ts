@@ -1,5 +1,7 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
+import { newerEdit } from "./mergeRules";
 
 /** One attempt at one session, or one night of the sleep diary: see docs/cbt.md. */
 export const cbtProgressSchema = z.object({
@@ -18,3 +20,15 @@ export const cbtProgressSchema = z.object({
 });
 
 export type CbtProgress = z.infer<typeof cbtProgressSchema>;
+
+export const cbtProgressDescriptor = {
+    schema: cbtProgressSchema,
+    noun: ["CBT record"],
+    key: "id",
+    date: { field: "localDate", is: "day" },
+    order: ["localDate", "updatedAt"],
+    blankWriting: { answers: {} },
+    isMostlyWriting: true,
+    selected: { by: "choice", label: "CBT records" },
+    merge: newerEdit,
+} as const satisfies Descriptor<CbtProgress>;

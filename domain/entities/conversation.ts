@@ -1,5 +1,7 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
+import { newerEdit } from "./mergeRules";
 
 export const conversationSchema = z.object({
     id: idField,
@@ -12,3 +14,16 @@ export const conversationSchema = z.object({
 });
 
 export type Conversation = z.infer<typeof conversationSchema>;
+
+export const conversationDescriptor = {
+    schema: conversationSchema,
+    noun: ["conversation"],
+    key: "id",
+    nameField: "title",
+    date: { field: "localDate", is: "day" },
+    order: ["createdAt", "id"],
+    blankWriting: { title: "" },
+    isMostlyWriting: true,
+    selected: { by: "choice", label: "Coach conversations" },
+    merge: newerEdit,
+} as const satisfies Descriptor<Conversation>;

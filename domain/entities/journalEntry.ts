@@ -1,5 +1,7 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { idField, instantField, localDateField } from "./fields";
+import { newerEdit } from "./mergeRules";
 
 export const JOURNAL_TYPES = ["gratitude", "reflection", "goal"] as const;
 export type JournalType = (typeof JOURNAL_TYPES)[number];
@@ -20,3 +22,26 @@ export const journalEntrySchema = z.object({
 });
 
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
+
+export const journalEntryDescriptor = {
+    schema: journalEntrySchema,
+    noun: ["entry", "entries"],
+    key: "id",
+    date: { field: "localDate", is: "day" },
+    order: ["localDate", "createdAt"],
+    blankWriting: {
+        title: null,
+        body: "",
+        insight: null,
+        insightAt: null,
+        insightOutdated: false,
+    },
+    isMostlyWriting: true,
+    aiMark: {
+        name: "insightAiGenerated",
+        after: "insight",
+        of: entry => entry.insight !== null,
+    },
+    selected: { by: "choice", label: "Journal entries" },
+    merge: newerEdit,
+} as const satisfies Descriptor<JournalEntry>;

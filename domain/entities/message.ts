@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField } from "./fields";
 
 export const messageSchema = z.object({
@@ -13,3 +14,31 @@ export const messageSchema = z.object({
 });
 
 export type Message = z.infer<typeof messageSchema>;
+
+export const messageDescriptor = {
+    schema: messageSchema,
+    noun: ["message"],
+    key: "id",
+    // A conversation can go on for weeks, so each message goes by its own time.
+    date: { field: "createdAt", is: "instant" },
+    order: ["position"],
+    blankWriting: { text: "" },
+    isMostlyWriting: true,
+    aiMark: {
+        name: "aiGenerated",
+        after: "role",
+        of: ({ role }) => role === "assistant",
+    },
+    selected: { by: "choiceOf", other: "Conversation" },
+    parent: {
+        field: "conversationId",
+        to: "Conversation",
+        namesColumn: "conversationTitle",
+    },
+    merge: (ours, theirs) =>
+        ours.status !== "sent" && theirs.status === "sent" ? theirs : ours,
+    // No reply will ever reach this phone, so it must offer a retry.
+    onArrival: ({ status }) => ({
+        status: status === "sending" ? "failed" : status,
+    }),
+} as const satisfies Descriptor<Message>;

@@ -1,14 +1,21 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import {
     clockTimeField,
     idField,
     instantField,
     localDateField,
 } from "./fields";
+import { editOrder, withMissingNote } from "./mergeRules";
 
 /** Best first, the order in which the faces are shown. */
 export const MOODS = ["great", "good", "okay", "low", "awful"] as const;
 export type Mood = (typeof MOODS)[number];
+
+/** 5 for great down to 1 for awful. */
+export function scoreOf(mood: Mood): number {
+    return MOODS.length - MOODS.indexOf(mood);
+}
 
 /** One check-in. Only an imported one may lack a time or an intensity. */
 export const moodEntrySchema = z.object({
@@ -25,3 +32,23 @@ export const moodEntrySchema = z.object({
 });
 
 export type MoodEntry = z.infer<typeof moodEntrySchema>;
+
+export const moodEntryDescriptor = {
+    schema: moodEntrySchema,
+    noun: ["check-in"],
+    key: "id",
+    date: { field: "localDate", is: "day" },
+    order: ["localDate", "localTime", "createdAt"],
+    blankWriting: { note: null },
+    selected: { by: "choice", label: "Check-ins" },
+    references: [
+        { field: "tagIds", to: "ActivityTag", namesColumn: "tagNames" },
+    ],
+    merge(ours, theirs, { hasNotes }) {
+        const order = editOrder(ours, theirs);
+        if (order === 0) return withMissingNote(ours, theirs);
+        if (order < 0) return ours;
+        return hasNotes ? theirs : withMissingNote(theirs, ours);
+    },
+    onArrival: ({ mood }) => ({ moodScore: scoreOf(mood) }),
+} as const satisfies Descriptor<MoodEntry>;

@@ -1,5 +1,7 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
+import { withMissingNote } from "./mergeRules";
 
 export const TOOL_KINDS = ["box", "478", "coherent", "grounding"] as const;
 export type ToolKind = (typeof TOOL_KINDS)[number];
@@ -15,3 +17,14 @@ export const toolSessionSchema = z.object({
 });
 
 export type ToolSession = z.infer<typeof toolSessionSchema>;
+
+export const toolSessionDescriptor = {
+    schema: toolSessionSchema,
+    noun: ["calming tool"],
+    key: "id",
+    date: { field: "localDate", is: "day" },
+    order: ["localDate", "completedAt"],
+    blankWriting: { note: null },
+    selected: { by: "choice", label: "Calming tools" },
+    merge: withMissingNote,
+} as const satisfies Descriptor<ToolSession>;

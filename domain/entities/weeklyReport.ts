@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
 
 export const weeklyReportSchema = z.object({
@@ -16,3 +17,19 @@ export const weeklyReportSchema = z.object({
 });
 
 export type WeeklyReport = z.infer<typeof weeklyReportSchema>;
+
+export const weeklyReportDescriptor = {
+    schema: weeklyReportSchema,
+    noun: ["weekly report"],
+    key: "weekStart",
+    date: { field: "weekStart", is: "week" },
+    order: ["weekStart"],
+    blankWriting: {},
+    selected: { by: "choice", label: "Weekly reports" },
+    references: [
+        { field: "topTags", to: "ActivityTag", namesColumn: "topTagNames" },
+        { field: "lowTags", to: "ActivityTag", namesColumn: "lowTagNames" },
+    ],
+    merge: ours => ours,
+    isUncounted: true,
+} as const satisfies Descriptor<WeeklyReport>;

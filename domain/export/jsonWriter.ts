@@ -1,11 +1,14 @@
 import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
-import type { Entities, EntityName } from "@/domain/archive/entities";
 import {
     type ArchiveHeader,
     FORMAT_NAME,
     FORMAT_VERSION,
 } from "@/domain/archive/format";
-import { AI_MARKS } from "./addedFields";
+import {
+    ENTITIES,
+    type Entities,
+    type EntityName,
+} from "@/domain/entities/entities";
 import { programmeOutlines } from "./programmeOutlines";
 import { type ExportScope, isComplete } from "./scope";
 import type { ExportWriter } from "./writer";
@@ -28,12 +31,9 @@ function withAiMarks<Name extends EntityName>(
     name: Name,
     page: Entities[Name][]
 ): object[] {
-    const marks = AI_MARKS[name];
-    if (!marks) return page;
-    return page.map(record => ({
-        ...record,
-        ...Object.fromEntries(marks.map(mark => [mark.name, mark.of(record)])),
-    }));
+    const mark = ENTITIES[name].aiMark;
+    if (!mark) return page;
+    return page.map(record => ({ ...record, [mark.name]: mark.of(record) }));
 }
 
 /** Writes one record a line: small, yet fit to read, search and compare. */

@@ -1,18 +1,24 @@
-import { ENTITY_NAMES, type EntityName } from "@/domain/archive/entities";
 import type { DateRange } from "@/domain/dates/localDate";
+import {
+    ENTITIES,
+    ENTITY_NAMES,
+    type EntityName,
+    type NameWhere,
+    referencesOf,
+} from "@/domain/entities/entities";
 
-/** The entities that a user chooses between. The others follow from them. */
-export const RECORD_TYPES = [
-    "MoodEntry",
-    "JournalEntry",
-    "Conversation",
-    "CbtProgress",
-    "ToolSession",
-    "HealthDaily",
-    "WeeklyReport",
-] as const satisfies EntityName[];
+/** A kind of record that the user ticks for an export. The others follow from these. */
+export type RecordType = NameWhere<{ selected: { by: "choice" } }>;
 
-export type RecordType = (typeof RECORD_TYPES)[number];
+export const RECORD_TYPE_LABELS = Object.fromEntries(
+    ENTITY_NAMES.flatMap(name => {
+        const { selected } = ENTITIES[name];
+        return selected.by === "choice" ? [[name, selected.label]] : [];
+    })
+) as Record<RecordType, string>;
+
+export const RECORD_TYPES = Object.keys(RECORD_TYPE_LABELS) as RecordType[];
+
 export type RecordCounts = Record<RecordType, number>;
 
 export type ExportScope = {
@@ -33,20 +39,26 @@ export function isComplete({ types, range, notes }: ExportScope): boolean {
     return notes && !range && RECORD_TYPES.every(type => types.includes(type));
 }
 
+function isSelected(name: EntityName, types: readonly EntityName[]): boolean {
+    const { selected } = ENTITIES[name];
+    switch (selected.by) {
+        case "choice":
+            return types.includes(name);
+        case "choiceOf":
+            return types.includes(selected.other);
+        case "reference":
+            return ENTITY_NAMES.some(
+                other =>
+                    referencesOf(other).some(({ to }) => to === name) &&
+                    isSelected(other, types)
+            );
+        case "nothing":
+            return false;
+    }
+}
+
 export function entitiesIn(scope: ExportScope): EntityName[] {
-    const has = (type: RecordType) => scope.types.includes(type);
-    return ENTITY_NAMES.filter(name => {
-        switch (name) {
-            case "ActivityTag":
-                return has("MoodEntry") || has("WeeklyReport");
-            case "Message":
-                return has("Conversation");
-            // The memory sums up every conversation, whatever its date.
-            case "CoachMemory":
-            case "Settings":
-                return isComplete(scope);
-            default:
-                return has(name);
-        }
-    });
+    return isComplete(scope)
+        ? ENTITY_NAMES
+        : ENTITY_NAMES.filter(name => isSelected(name, scope.types));
 }

@@ -1,23 +1,13 @@
-import { countOfEntity } from "@/domain/archive/entityWording";
+import { countOfEntity } from "@/domain/entities/entities";
 import { sumOf } from "@/domain/lists/sumOf";
 import { countOf, listOf } from "@/domain/text/wording";
 import {
     type ExportScope,
     isComplete,
+    RECORD_TYPE_LABELS,
     RECORD_TYPES,
     type RecordCounts,
-    type RecordType,
 } from "./scope";
-
-export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
-    MoodEntry: "Check-ins",
-    JournalEntry: "Journal entries",
-    Conversation: "Coach conversations",
-    CbtProgress: "CBT records",
-    ToolSession: "Calming tools",
-    HealthDaily: "Health data",
-    WeeklyReport: "Weekly reports",
-};
 
 type ScopeSummary = { title: string; counts: string; isEmpty: boolean };
 

@@ -1,5 +1,5 @@
 import type { Bytes } from "@/domain/archive/bytes";
-import type { Entities, EntityName } from "@/domain/archive/entities";
+import type { Entities, EntityName } from "@/domain/entities/entities";
 import type { Progress } from "@/domain/work/progress";
 
 export type ExportFormat = "csv" | "json";

@@ -1,8 +1,9 @@
 import {
-    type Entities,
+    ENTITIES,
     ENTITY_NAMES,
     type EntityName,
-} from "@/domain/archive/entities";
+    type Records,
+} from "@/domain/entities/entities";
 import { sumOf } from "@/domain/lists/sumOf";
 import { type Progress, stageOf } from "@/domain/work/progress";
 
@@ -11,31 +12,13 @@ export type ImportedName = Exclude<EntityName, "Settings">;
 
 export const IMPORTED_NAMES = ENTITY_NAMES.filter(name => name !== "Settings");
 
-export type ImportedRecords = { [Name in ImportedName]: Entities[Name][] };
+/** The kinds that an import tells the user about. */
+export const COUNTED_NAMES = IMPORTED_NAMES.filter(
+    name => !ENTITIES[name].isUncounted
+);
 
-/** The field by which two records are the same one. */
-export const KEY_FIELDS: { [Name in ImportedName]: keyof Entities[Name] } = {
-    ActivityTag: "id",
-    MoodEntry: "id",
-    JournalEntry: "id",
-    Conversation: "id",
-    Message: "id",
-    CoachMemory: "id",
-    CbtProgress: "id",
-    ToolSession: "id",
-    HealthDaily: "localDate",
-    WeeklyReport: "weekStart",
-};
-
-export function keyOf<Name extends ImportedName>(
-    name: Name,
-    record: Entities[Name]
-): string {
-    return String(record[KEY_FIELDS[name]]);
-}
-
-export function noRecords(): ImportedRecords {
-    const lists = IMPORTED_NAMES.map(name => [name, []]);
+export function noRecords(): Records {
+    const lists = ENTITY_NAMES.map(name => [name, []]);
     return Object.fromEntries(lists);
 }
 

@@ -4,17 +4,17 @@ import {
     tagKey,
     tidyTagName,
 } from "@/domain/entities/activityTag";
-import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { scoreOf } from "@/domain/mood/moodScale";
+import type { Records } from "@/domain/entities/entities";
+import { type MoodEntry, scoreOf } from "@/domain/entities/moodEntry";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
 import { type Diary, type ImportAnswers, settleDiary } from "./diary";
-import { type ImportedRecords, noRecords } from "./importedEntities";
+import { noRecords } from "./importedEntities";
 import type { Skipped } from "./skipped";
 
-/** Whatever the file was, it comes down to this before it meets the journal. */
+/** Whatever the file was, it comes down to this before it is compared with what is stored. */
 export type Incoming = {
-    records: ImportedRecords;
+    records: Records;
     /** Ids that the file did not have, and that therefore match nothing. */
     madeIds: ReadonlySet<string>;
     /** False when notes were left out, so that a blank one is not an edit. */

@@ -1,31 +1,16 @@
 import { z } from "zod";
-import { type Entities, ENTITY_SCHEMAS } from "@/domain/archive/entities";
-import { countOfEntity } from "@/domain/archive/entityWording";
 import {
     archiveHeaderSchema,
     FORMAT_VERSION,
     NEWER_FILE_MESSAGE,
 } from "@/domain/archive/format";
+import { countOfEntity, ENTITIES, keyOf } from "@/domain/entities/entities";
 import { Refusal } from "@/domain/errors/Refusal";
-import { scoreOf } from "@/domain/mood/moodScale";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
-import {
-    type ImportedName,
-    keyOf,
-    noRecords,
-    stagesBySize,
-} from "./importedEntities";
+import { type ImportedName, noRecords, stagesBySize } from "./importedEntities";
 import type { Incoming } from "./incoming";
 import type { SkipReason } from "./skipped";
-
-/** Without their writing these are empty shells. */
-const MOSTLY_WRITING: readonly ImportedName[] = [
-    "JournalEntry",
-    "Conversation",
-    "Message",
-    "CbtProgress",
-];
 
 const DAMAGED =
     "This file is damaged or incomplete. Try another copy, or export it again.";
@@ -56,7 +41,7 @@ export function parseArchive(text: string) {
     function listOf(name: ImportedName): unknown[] {
         const list = file?.[name] ?? [];
         if (!Array.isArray(list)) throw new Refusal(DAMAGED);
-        return hasNotes || !MOSTLY_WRITING.includes(name) ? list : [];
+        return hasNotes || !ENTITIES[name].isMostlyWriting ? list : [];
     }
     return { hasNotes, listOf };
 }
@@ -86,21 +71,18 @@ async function readList<Name extends ImportedName>(
     progress: Progress
 ) {
     const keys = new Set<string>();
-    const conversationIds = new Set(records.Conversation.map(({ id }) => id));
+    const { schema, parent, onArrival } = ENTITIES[name];
+    const parentKeys = new Set<unknown>(
+        parent && records[parent.to].map(each => keyOf(parent.to, each))
+    );
 
     function take(raw: unknown): SkipReason | null {
-        const parsed = ENTITY_SCHEMAS[name].safeParse(raw);
+        const parsed = schema.safeParse(raw);
         if (!parsed.success) return reasonFor(parsed.error);
         const { data } = parsed;
-        if (
-            "conversationId" in data &&
-            !conversationIds.has(data.conversationId)
-        )
+        if (parent && !parentKeys.has(data[parent.field]))
             return "no-conversation";
-        if ("mood" in data) data.moodScore = scoreOf(data.mood);
-        // No reply will ever reach this phone, so it must offer a retry.
-        if ("role" in data && data.status === "sending") data.status = "failed";
-        const record = refill(raw, data as Entities[Name]);
+        const record = refill(raw, Object.assign(data, onArrival?.(data)));
         if (keys.has(keyOf(name, record))) return "repeated";
         keys.add(keyOf(name, record));
         records[name].push(record);

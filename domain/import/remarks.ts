@@ -1,26 +1,15 @@
-import { countOfEntity } from "@/domain/archive/entityWording";
 import type { LocalDate } from "@/domain/dates/localDate";
+import { countOfEntity, ENTITIES } from "@/domain/entities/entities";
 import { countOf } from "@/domain/text/wording";
-import type { ImportedName } from "./importedEntities";
+import { COUNTED_NAMES } from "./importedEntities";
 import type { FileContents } from "./readFile";
 import type { ImportSummary } from "./summary";
 
-const LISTED: readonly ImportedName[] = [
-    "MoodEntry",
-    "JournalEntry",
-    "Conversation",
-    "Message",
-    "CbtProgress",
-    "ToolSession",
-    "HealthDaily",
-];
-
 /** "412 check-ins", "63 entries" and so on, for each kind that is added. */
 export function additionsIn({ added }: ImportSummary): string[] {
-    const counted = LISTED.filter(name => added[name] > 0).map(name =>
-        countOfEntity(name, added[name])
+    return COUNTED_NAMES.filter(name => added[name] > 0).map(
+        name => ENTITIES[name].addedAs ?? countOfEntity(name, added[name])
     );
-    return added.CoachMemory ? [...counted, "the coach's memory"] : counted;
 }
 
 /** What a user should know before importing, beyond the counts. */

@@ -5,12 +5,13 @@ import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
 import { streakOn } from "@/domain/streak/streak";
-import { IMPORTED_NAMES, type ImportedName } from "./importedEntities";
+import {
+    COUNTED_NAMES,
+    IMPORTED_NAMES,
+    type ImportedName,
+} from "./importedEntities";
 import type { ImportPlan } from "./merge/changes";
 import type { Skipped } from "./skipped";
-
-/** Made by the app from the rest, so a user would not count them. */
-const BOOKKEEPING: readonly ImportedName[] = ["ActivityTag", "WeeklyReport"];
 
 const SAMPLES = 3;
 
@@ -67,9 +68,7 @@ export function summarise(
     ourTags: readonly ActivityTag[],
     skipped: Skipped[]
 ): ImportSummary {
-    const counted = IMPORTED_NAMES.filter(
-        name => !BOOKKEEPING.includes(name)
-    ).map(name => plan[name]);
+    const counted = COUNTED_NAMES.map(name => plan[name]);
     const added = IMPORTED_NAMES.map(name => [name, plan[name].added.length]);
     return {
         added: Object.fromEntries(added),

@@ -1,14 +1,9 @@
 import type { LocalDate } from "@/domain/dates/localDate";
-import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import { type Mood, MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 
 /** A day with at least one check-in, and the average of their scores. */
 export type DayMood = { localDate: LocalDate; average: number; count: number };
-
-/** 5 for great down to 1 for awful. */
-export function scoreOf(mood: Mood): number {
-    return MOODS.length - MOODS.indexOf(mood);
-}
 
 export function isHardMood(mood: Mood | undefined): boolean {
     return mood === "low" || mood === "awful";

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { scoreOf } from "@/domain/mood/moodScale";
+import { type MoodEntry, scoreOf } from "@/domain/entities/moodEntry";
 
 export function aCheckIn(
     localDate: string,

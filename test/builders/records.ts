@@ -2,7 +2,6 @@ import fc from "fast-check";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { ENTITY_TABLES } from "@/database/schema/entityTables";
-import { ENTITY_NAMES, type Records } from "@/domain/archive/entities";
 import { addDays, weekOf } from "@/domain/dates/localDate";
 import {
     BUILT_IN_TAGS,
@@ -10,10 +9,10 @@ import {
     tidyTagName,
 } from "@/domain/entities/activityTag";
 import { COACH_MEMORY_ID } from "@/domain/entities/coachMemory";
+import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
-import { MOODS } from "@/domain/entities/moodEntry";
+import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { TOOL_KINDS } from "@/domain/entities/toolSession";
-import { scoreOf } from "@/domain/mood/moodScale";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
     return db.transaction(async tx => {

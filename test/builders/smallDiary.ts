@@ -1,5 +1,5 @@
-import type { Records } from "@/domain/archive/entities";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import type { Records } from "@/domain/entities/entities";
 import { aCheckIn } from "./checkIn";
 import { aTag } from "./tag";
 

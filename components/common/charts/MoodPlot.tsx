@@ -4,8 +4,7 @@ import { Path, Svg } from "react-native-svg";
 import { MoodFace } from "@/components/common/art/MoodFace";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
-import { MOODS } from "@/domain/entities/moodEntry";
-import { scoreOf } from "@/domain/mood/moodScale";
+import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
 import { FACE_SIZE, PLOT_HEIGHT, plotScale } from "./plotScale";
 

@@ -4,8 +4,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
-import type { RecordType } from "@/domain/export/scope";
-import { RECORD_TYPE_LABELS } from "@/domain/export/summary";
+import { RECORD_TYPE_LABELS, type RecordType } from "@/domain/export/scope";
 import { formatCount } from "@/domain/text/wording";
 
 type Props = {

@@ -1,8 +1,7 @@
 import { toUtf8 } from "@/domain/archive/bytes";
-import type { Entities, EntityName } from "@/domain/archive/entities";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
-import type { Conversation } from "@/domain/entities/conversation";
+import type { Entities, EntityName } from "@/domain/entities/entities";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { ExportScope } from "@/domain/export/scope";
 import type { ExportWriter } from "@/domain/export/writer";
@@ -12,7 +11,7 @@ import { type Progress, stageOf } from "@/domain/work/progress";
 import { answerSheet, programmeSheet } from "./cbtSheets";
 import { BYTE_ORDER_MARK, csvLines } from "./csvLines";
 import { dailySheet, type DailySource } from "./dailySheet";
-import { entitySheet } from "./entitySheet";
+import { entitySheetMaker } from "./entitySheet";
 import { readmeOf } from "./readme";
 import type { Sheet } from "./sheet";
 import { zipFiles } from "./zipFiles";
@@ -36,16 +35,14 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
         );
     }
 
-    const tags = new Map<string, ActivityTag>();
-    const conversations = new Map<string, Conversation>();
+    const entitySheet = entitySheetMaker();
+    const tags: ActivityTag[] = [];
     const entries: DailySource["entries"] = [];
     const health: HealthDaily[] = [];
 
     /** Besides its own table, a page feeds those that are made from it. */
     const feed: { [Name in EntityName]?: (page: Entities[Name][]) => void } = {
-        ActivityTag: page => page.forEach(tag => tags.set(tag.id, tag)),
-        Conversation: page =>
-            page.forEach(each => conversations.set(each.id, each)),
+        ActivityTag: page => tags.push(...page),
         MoodEntry: page =>
             page.forEach(({ localDate, createdAt, moodScore, tagIds }) =>
                 entries.push({ localDate, createdAt, moodScore, tagIds })
@@ -58,7 +55,7 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
     async function appendDaily(progress: Progress) {
         const { columns, rows } = dailySheet({
             entries,
-            tags: [...tags.values()],
+            tags,
             health: scope.types.includes("HealthDaily") ? health : null,
         });
         const pages = pagesOf(rows);
@@ -70,7 +67,7 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
 
     return {
         add(name, page) {
-            append(name, entitySheet(name, page, { tags, conversations }));
+            append(name, entitySheet(name, page));
             feed[name]?.(page);
         },
         async finish(progress) {

@@ -1,9 +1,8 @@
 import dayjs from "dayjs";
 import fc from "fast-check";
 import { addDays, clockTimeOf } from "@/domain/dates/localDate";
-import { MOODS } from "@/domain/entities/moodEntry";
+import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { settleDiary } from "@/domain/import/diary";
-import { scoreOf } from "@/domain/mood/moodScale";
 import { noProgress } from "@/domain/work/progress";
 import { readCsv } from "./readCsv";
 

@@ -1,7 +1,6 @@
-import type { Entities } from "@/domain/archive/entities";
+import { type Entities, keyOf } from "@/domain/entities/entities";
 import {
     type ImportedName,
-    keyOf,
     stagesBySize,
 } from "@/domain/import/importedEntities";
 import type { Progress } from "@/domain/work/progress";
@@ -10,7 +9,7 @@ import type { Progress } from "@/domain/work/progress";
 export type Changes<Item> = {
     added: Item[];
     replaced: { before: Item; after: Item }[];
-    /** How many the journal has already, and keeps as they are. */
+    /** How many are stored already, and stay as they are. */
     present: number;
 };
 

@@ -1,9 +1,8 @@
 import { tagKey } from "@/domain/entities/activityTag";
+import { ENTITIES, type Records } from "@/domain/entities/entities";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import type { ImportedRecords } from "@/domain/import/importedEntities";
 import type { Incoming } from "@/domain/import/incoming";
 import { type Changes, mergeByKey } from "./changes";
-import { editOrder, withMissingNote } from "./resolvers";
 
 type Likeness = (checkIn: MoodEntry) => string;
 
@@ -25,7 +24,10 @@ function pairOff(ours: Set<MoodEntry>, theirs: Set<MoodEntry>, by: Likeness) {
     }
 }
 
-/** Those of `unknown` that are not one of `unclaimed` under another id. */
+/**
+ * Drops the file's check-ins that are stored already under another id. `unclaimed`
+ * are the stored ones, and `unknown` the file's, that no id has matched.
+ */
 function withoutThoseAlreadyStored(
     unclaimed: readonly MoodEntry[],
     unknown: readonly MoodEntry[],
@@ -58,19 +60,14 @@ function withoutThoseAlreadyStored(
 }
 
 export function mergeCheckIns(
-    stored: ImportedRecords,
+    stored: Records,
     { records, madeIds, hasNotes }: Incoming
 ): Changes<MoodEntry> {
     const byId = mergeByKey(
         "MoodEntry",
         stored.MoodEntry,
         records.MoodEntry,
-        (ours, theirs) => {
-            const order = editOrder(ours, theirs);
-            if (order === 0) return withMissingNote(ours, theirs);
-            if (order < 0) return ours;
-            return hasNotes ? theirs : withMissingNote(theirs, ours);
-        }
+        (ours, theirs) => ENTITIES.MoodEntry.merge(ours, theirs, { hasNotes })
     );
     const theirIds = new Set(records.MoodEntry.map(({ id }) => id));
     const tags = [...records.ActivityTag, ...stored.ActivityTag];
@@ -80,6 +77,6 @@ export function mergeCheckIns(
         new Map(tags.map(({ id, name }) => [id, tagKey(name)])),
         madeIds
     );
-    const twins = byId.added.length - added.length;
-    return { ...byId, added, present: byId.present + twins };
+    const alreadyStored = byId.added.length - added.length;
+    return { ...byId, added, present: byId.present + alreadyStored };
 }

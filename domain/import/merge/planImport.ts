@@ -1,85 +1,119 @@
-import type { Entities } from "@/domain/archive/entities";
 import type { Conversation } from "@/domain/entities/conversation";
-import type { Message } from "@/domain/entities/message";
-import type {
-    ImportedName,
-    ImportedRecords,
+import {
+    ENTITIES,
+    type Entities,
+    type EntityName,
+    keyOf,
+    type Records,
+} from "@/domain/entities/entities";
+import { withValues } from "@/domain/entities/mergeRules";
+import {
+    IMPORTED_NAMES,
+    type ImportedName,
 } from "@/domain/import/importedEntities";
 import type { Incoming } from "@/domain/import/incoming";
 import { countEach } from "@/domain/lists/countEach";
 import {
+    type Changes,
     type ImportPlan,
     mapWritten,
     mergeByKey,
     type Resolve,
     writtenBy,
 } from "./changes";
+import { mergeByName } from "./mergeByName";
 import { mergeCheckIns } from "./mergeCheckIns";
-import { mergeTags } from "./mergeTags";
-import {
-    deliveredMessage,
-    newerEdit,
-    withMissingHealth,
-    withMissingNote,
-    withValues,
-} from "./resolvers";
 
-/** An export of some dates can hold only part of a conversation. */
-function recounter(messages: readonly Message[]) {
-    const counts = countEach(messages.map(each => each.conversationId));
-    return (conversation: Conversation) =>
-        withValues(conversation, {
-            messageCount: counts.get(conversation.id) ?? 0,
-        });
+/** For each kind that matches by name, the id under which each of the file's records is stored. */
+type StoredIds = Map<EntityName, ReadonlyMap<string, string>>;
+
+/** An export of some dates can hold only part of a conversation, so its messages are counted again. */
+function mergeConversations(
+    stored: Records,
+    incoming: Incoming
+): Changes<Conversation> {
+    const messages = [...incoming.records.Message, ...stored.Message];
+    const counts = countEach([
+        ...new Map(
+            messages.map(each => [each.id, each.conversationId])
+        ).values(),
+    ]);
+    const recount = (each: Conversation) =>
+        withValues(each, { messageCount: counts.get(each.id) ?? 0 });
+    return mapWritten(
+        mergeByKey(
+            "Conversation",
+            stored.Conversation,
+            incoming.records.Conversation,
+            (ours, theirs) =>
+                recount(ENTITIES.Conversation.merge(ours, theirs, incoming))
+        ),
+        recount
+    );
+}
+
+/** Points a record's references at stored records, and drops those that lead nowhere. */
+function withStoredIds<Name extends EntityName>(
+    name: Name,
+    record: Entities[Name],
+    storedIds: StoredIds
+): Entities[Name] {
+    let result = record;
+    for (const { field, to } of ENTITIES[name].references ?? []) {
+        const ids = storedIds.get(to);
+        if (!ids) continue;
+        const value = record[field];
+        result = {
+            ...result,
+            [field]: Array.isArray(value)
+                ? [...new Set(value.flatMap(id => ids.get(id) ?? []))]
+                : (ids.get(String(value)) ?? null),
+        };
+    }
+    return result;
 }
 
 /** What to add and replace. Nothing is ever removed. */
-export function planImport(
-    stored: ImportedRecords,
-    incoming: Incoming
-): ImportPlan {
+export function planImport(stored: Records, incoming: Incoming): ImportPlan {
     const { records, madeIds } = incoming;
-    const merge = <Name extends ImportedName>(
-        name: Name,
-        resolve: Resolve<Entities[Name]>
-    ) => mergeByKey(name, stored[name], records[name], resolve);
-
     const checkIns = mergeCheckIns(stored, incoming);
-    const inUse = new Set(writtenBy(checkIns).flatMap(({ tagIds }) => tagIds));
-    const tags = mergeTags(
-        stored.ActivityTag,
-        records.ActivityTag.filter(
-            ({ id }) => inUse.has(id) || !madeIds.has(id)
-        )
-    );
-    const messages = merge("Message", deliveredMessage);
-    const recount = recounter([...stored.Message, ...messages.added]);
-
-    return {
-        ActivityTag: tags.changes,
-        MoodEntry: mapWritten(checkIns, checkIn => ({
-            ...checkIn,
-            tagIds: tags.ourIds(checkIn.tagIds),
-        })),
-        JournalEntry: merge("JournalEntry", newerEdit),
-        Conversation: mapWritten(
-            merge("Conversation", (ours, theirs) =>
-                recount(newerEdit(ours, theirs))
-            ),
-            recount
-        ),
-        Message: messages,
-        CoachMemory: merge("CoachMemory", newerEdit),
-        CbtProgress: merge("CbtProgress", newerEdit),
-        ToolSession: merge("ToolSession", withMissingNote),
-        HealthDaily: merge("HealthDaily", withMissingHealth),
-        WeeklyReport: mapWritten(
-            merge("WeeklyReport", ours => ours),
-            report => ({
-                ...report,
-                topTags: tags.ourIds(report.topTags),
-                lowTags: tags.ourIds(report.lowTags),
-            })
-        ),
+    const mergedAlready: Partial<ImportPlan> = {
+        MoodEntry: checkIns,
+        Conversation: mergeConversations(stored, incoming),
     };
+
+    // A tag that was made for a table's rows comes only if one of those rows does.
+    const inUse = new Set(writtenBy(checkIns).flatMap(({ tagIds }) => tagIds));
+    const isWanted = (id: string) => inUse.has(id) || !madeIds.has(id);
+    const storedIds: StoredIds = new Map();
+
+    function merge<Name extends ImportedName>(
+        name: Name
+    ): Changes<Entities[Name]> {
+        const { merge, sameWhen } = ENTITIES[name];
+        const resolve: Resolve<Entities[Name]> = (ours, theirs) =>
+            merge(ours, theirs, incoming);
+        if (!sameWhen)
+            return mergeByKey(name, stored[name], records[name], resolve);
+        const wanted = records[name].filter(each =>
+            isWanted(keyOf(name, each))
+        );
+        const merged = mergeByName(
+            name,
+            stored[name],
+            wanted,
+            resolve,
+            sameWhen
+        );
+        storedIds.set(name, merged.storedIds);
+        return merged.changes;
+    }
+
+    const changesTo = <Name extends ImportedName>(name: Name) =>
+        mapWritten<Entities[Name]>(mergedAlready[name] ?? merge(name), record =>
+            withStoredIds(name, record, storedIds)
+        );
+    return Object.fromEntries(
+        IMPORTED_NAMES.map(name => [name, changesTo(name)])
+    ) as ImportPlan;
 }

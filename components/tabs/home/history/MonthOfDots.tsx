@@ -12,12 +12,12 @@ import {
     isWithin,
     type LocalDate,
 } from "@/domain/dates/localDate";
+import { scoreOf } from "@/domain/entities/moodEntry";
 import {
     averageOfDays,
     type DayMood,
     moodNearest,
     moodsByDate,
-    scoreOf,
 } from "@/domain/mood/moodScale";
 import { countOf } from "@/domain/text/wording";
 import { useServices } from "@/hooks/contexts";

@@ -8,7 +8,7 @@ import { radius, sizes, spacing } from "@/constants/layout";
 import { tagLabel } from "@/domain/entities/activityTag";
 import { isRepeated, type TagAverage } from "@/domain/insights/period";
 import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
-import { scoreOf } from "@/domain/mood/moodScale";
+import { scoreOf } from "@/domain/entities/moodEntry";
 import { countOf } from "@/domain/text/wording";
 
 type Props = TagAverage;

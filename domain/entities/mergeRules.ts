@@ -1,7 +1,7 @@
-import type { HealthDaily } from "@/domain/entities/healthDaily";
-import type { Message } from "@/domain/entities/message";
-
 type Edited = { updatedAt: string };
+
+/** Older than any edit, so the other copy wins a merge. */
+export const NEVER_EDITED = new Date(0).toISOString();
 
 /** Positive when theirs was edited later. */
 export function editOrder(ours: Edited, theirs: Edited): number {
@@ -28,16 +28,4 @@ export function withMissingNote<Item extends { note: string | null }>(
     return ours.note === null && theirs.note !== null
         ? { ...ours, note: theirs.note }
         : ours;
-}
-
-export function deliveredMessage(ours: Message, theirs: Message): Message {
-    return ours.status !== "sent" && theirs.status === "sent" ? theirs : ours;
-}
-
-export function withMissingHealth(ours: HealthDaily, theirs: HealthDaily) {
-    return withValues(ours, {
-        steps: ours.steps ?? theirs.steps,
-        sleepMinutes: ours.sleepMinutes ?? theirs.sleepMinutes,
-        restingHr: ours.restingHr ?? theirs.restingHr,
-    });
 }

@@ -1,0 +1,60 @@
+import type { z } from "zod";
+
+export type Field<Item> = keyof Item & string;
+
+/** A field that holds the id, or a list of ids, of another kind of record. */
+export type Reference<Item, Name extends string = string> = {
+    field: Field<Item>;
+    to: Name;
+    /** A table is read on its own, so this CSV column names what the ids stand for. */
+    namesColumn: string;
+};
+
+/** All that export, import, backup and counts need to know about one kind of record. */
+export type Descriptor<Item, Name extends string = string> = {
+    schema: z.ZodType<Item> & { shape: object };
+    /** What the app calls one of them, and several if that is more than an added "s". */
+    noun: readonly [one: string, many?: string];
+    /** The field by which two copies are the same record. */
+    key: Field<Item>;
+    /** The field that names it, where other records refer to it. */
+    nameField?: Field<Item>;
+    /** The field by which an export of chosen dates picks it. */
+    date?: { field: Field<Item>; is: "day" | "week" | "instant" };
+    /** Files list the records by these fields, and then as they were stored. */
+    order?: readonly Field<Item>[];
+
+    /** Its free text, blanked as an export without notes holds it. */
+    blankWriting: Partial<Item>;
+    /** Without its writing it is an empty shell, which is not imported. */
+    isMostlyWriting?: true;
+    /** A field that files add to say whether a model wrote the text beside it. */
+    aiMark?: { name: string; after: Field<Item>; of(record: Item): boolean };
+
+    /** A complete export holds every kind. This says when a selection holds this one. */
+    selected:
+        /** The user ticks a row with this label. */
+        | { by: "choice"; label: string }
+        | { by: "choiceOf"; other: Name }
+        /** Only those that a selected record refers to, since a name can be private. */
+        | { by: "reference" }
+        | { by: "nothing" };
+    references?: readonly Reference<Item, Name>[];
+    /** The record that it is a part of, and cannot be stored without. */
+    parent?: Reference<Item, Name>;
+
+    /**
+     * What to keep when a file has a record that is stored already. It returns
+     * `ours` itself to change nothing. Unless the file `hasNotes`, a blank note
+     * in it is not an edit.
+     */
+    merge(ours: Item, theirs: Item, file: { hasNotes: boolean }): Item;
+    /** Where two with different ids are still one record, this gives both the same text. */
+    sameWhen?(record: Item): string;
+    /** Fields to correct in a record that comes from a file. */
+    onArrival?(record: Item): Partial<Item>;
+    /** It comes along with other records, so an import's counts leave it out. */
+    isUncounted?: true;
+    /** What an import says that it adds, where a count would read oddly. */
+    addedAs?: string;
+};
