@@ -16,7 +16,7 @@ const SHORTCUTS = [
     },
     {
         route: "Crisis",
-        label: "Get help now",
+        label: "Crisis help",
         icon: "lifebuoy",
         color: colors.rose,
     },

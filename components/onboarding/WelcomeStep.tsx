@@ -65,7 +65,7 @@ export function WelcomeStep({ onNext }: Props) {
                         />
                         <TextButton
                             small
-                            label="Get help now"
+                            label="Crisis help"
                             color={colors.rose}
                             onPress={() => navigation.navigate("Crisis")}
                         />

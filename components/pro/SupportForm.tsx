@@ -13,7 +13,7 @@ import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDial
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
-import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { spacing } from "@/constants/layout";
 import {
     SUPPORT_MESSAGE_LIMIT,
@@ -99,7 +99,7 @@ export function SupportForm({ unsent, onChange }: Props) {
             <Text variant="small" soft center style={styles.foot}>
                 Support is for the app, and can't help in a crisis.
             </Text>
-            <GetHelpButton onPress={() => navigation.navigate("Crisis")} />
+            <CrisisHelpButton onPress={() => navigation.navigate("Crisis")} />
             {form.handover === "opened" && (
                 <ConfirmDialog
                     title="Did you send it?"

@@ -14,7 +14,7 @@ export function AboutSettings() {
                 <Row
                     icon="lifebuoy"
                     color={colors.rose}
-                    title="Get help now"
+                    title="Crisis help"
                     detail="Emergency and crisis numbers"
                     onPress={() => navigation.navigate("Crisis")}
                 />

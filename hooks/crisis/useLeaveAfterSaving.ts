@@ -27,7 +27,7 @@ export function useLeaveAfterSaving(confirmation: string) {
         else
             toast(`${confirmation}. Support is here if you want it.`, {
                 action: {
-                    label: "Get help",
+                    label: "Crisis help",
                     onPress: () => navigation.navigate("Crisis"),
                 },
             });

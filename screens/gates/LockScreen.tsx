@@ -5,7 +5,7 @@ import { Button } from "@/components/common/buttons/Button";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
-import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { colors } from "@/constants/colors";
 import { useHome } from "@/hooks/home/useHome";
 import { useUnlock } from "@/hooks/lock/useUnlock";
@@ -33,7 +33,7 @@ export function LockScreen() {
                         icon="lock-open-variant"
                         onPress={unlock}
                     />
-                    <GetHelpButton onPress={() => setNeedsHelp(true)} />
+                    <CrisisHelpButton onPress={() => setNeedsHelp(true)} />
                 </>
             }
         >

@@ -6,7 +6,7 @@ import { TypedConfirmDialog } from "@/components/common/overlay/TypedConfirmDial
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { CrisisPage } from "@/components/crisis/CrisisPage";
-import { GetHelpButton } from "@/components/crisis/GetHelpButton";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { messageFor } from "@/domain/errors/Refusal";
 import { useServices } from "@/hooks/contexts";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
@@ -51,7 +51,7 @@ export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
                     "Nothing has been deleted. Retry, or restart your phone."
                 )}
             >
-                <GetHelpButton onPress={() => setShowing("help")} />
+                <CrisisHelpButton onPress={() => setShowing("help")} />
             </EmptyState>
             {showing === "startOver" && (
                 <TypedConfirmDialog

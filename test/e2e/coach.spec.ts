@@ -258,7 +258,7 @@ test("the relay's own limit opens the Paywall, but never over the crisis card", 
     await page.route(
         url,
         async route => {
-            await app.tap("Get help");
+            await app.tap("Crisis help");
             await route.fallback();
         },
         { times: 1 }

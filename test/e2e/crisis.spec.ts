@@ -8,7 +8,7 @@ test("the crisis card works offline, and remembers another country", async ({
     await app.open();
     await page.waitForLoadState("networkidle");
     await context.setOffline(true);
-    await app.tap("Get help now");
+    await app.tap("Crisis help");
     await app.tap("Call 911");
     expect(await app.get("lastLink")).toBe("tel:911");
     await app.expectAccessible();
@@ -23,7 +23,7 @@ test("the crisis card works offline, and remembers another country", async ({
     await expect(app.heading("Call 000")).toBeVisible();
     await app.tap("OK");
     await app.tap("Close");
-    await app.tap("Get help now");
+    await app.tap("Crisis help");
     await expect(app.button("Call 13 11 14")).toBeVisible();
 });
 
@@ -32,7 +32,7 @@ test.describe("in a region that is not listed", () => {
 
     test("no other country's line is offered", async ({ app }) => {
         await app.open();
-        await app.tap("Get help now");
+        await app.tap("Crisis help");
         await expect(
             app.text("Call your local emergency number")
         ).toBeVisible();
@@ -49,7 +49,7 @@ test("after an awful check-in, help is in view on the smallest phone", async ({
     await app.tap("Awful");
     await app.tap("Save check-in");
     await app.text("Feeling awful today").waitFor();
-    const help = await app.button("Get help now").boundingBox();
+    const help = await app.button("Crisis help").boundingBox();
     const tab = await app.role("tab", "Home").boundingBox();
     expect(help.y + help.height).toBeLessThan(tab.y);
 });

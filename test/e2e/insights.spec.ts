@@ -160,7 +160,7 @@ test("a free user gets the week's chart and a true count, and the rest on buying
     await expect(app.role("slider", "Mood over the last 7 days")).toBeVisible();
     await expect(app.heading("Mood mix")).toHaveCount(0);
     await expect(app.text(/exercise/i)).toHaveCount(0);
-    await expect(app.button("Get help now")).toBeVisible();
+    await expect(app.button("Crisis help")).toBeVisible();
     await app.expectAccessible();
 
     await app.choose("90 days");

@@ -37,7 +37,7 @@ test("at 200% text on the smallest phone, no label is cut and the crisis call ca
     await app.field("Note").fill("One more line\n".repeat(30));
     await expect(app.button("Save check-in")).toBeInViewport({ ratio: 1 });
     await expectWholeThenTap("Save check-in");
-    await expectWholeThenTap("Get help now");
+    await expectWholeThenTap("Crisis help");
     await expectWholeThenTap(/^Call 911/);
     await expect.poll(() => app.get("lastLink")).toBe("tel:911");
 });
@@ -66,7 +66,7 @@ test("at 200% text the whole recovery code shows before it can be called safe", 
     await expect(app.text("That isn't your code")).toBeInViewport();
 });
 
-async function expectCalmInView(app, help = "Get help now") {
+async function expectCalmInView(app, help = "Crisis help") {
     for (const name of ["Breathe", help])
         await expect(app.button(name)).toBeInViewport({ ratio: 1 });
 }
@@ -117,7 +117,7 @@ test("at 200% text a chat at the fair-use limit keeps help and breathing in view
     );
     await say(app, "Hello");
     await app.text("fair-use limit").waitFor();
-    await expectCalmInView(app, "Get help");
+    await expectCalmInView(app, "Crisis help");
 });
 
 test("at 200% text every screen that needs Pro keeps help and breathing in view", async ({
@@ -168,7 +168,7 @@ test.describe("in a country with no listed numbers", () => {
 
     test("at 200% text the crisis call needs no scroll", async ({ app }) => {
         await app.open({ standIns: { textScale: 2 } });
-        await app.tap("Get help now");
+        await app.tap("Crisis help");
         await app.text("Call your local emergency number").waitFor();
         await expect(app.button("Call 112")).toBeInViewport({ ratio: 1 });
     });

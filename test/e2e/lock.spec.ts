@@ -59,7 +59,7 @@ test("after three failed prompts it waits, with help in reach, also when opened 
         standIns: { biometricsVerdict: "failed", reminderTapped: true },
     });
     await expect(app.button("Try again")).toBeVisible();
-    await app.tap("Get help now");
+    await app.tap("Crisis help");
     await expect(app.button("Call 911")).toBeVisible();
     await app.tap("Close");
     await expect(app.button("Save check-in")).toBeHidden();

@@ -49,7 +49,7 @@ test("the paywall states why it opened, the price and the terms", async ({
     await app.tap("Terms of use");
     await expect(app.text(fakePublisher.termsUrl)).toBeVisible();
     await expect(app.button("Breathe")).toBeInViewport();
-    await expect(app.button("Get help now")).toBeInViewport();
+    await expect(app.button("Crisis help")).toBeInViewport();
 });
 
 test("buying returns to where the user was, and lasts with the store and server down", async ({

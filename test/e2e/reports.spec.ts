@@ -93,7 +93,7 @@ test("without Pro a report is neither announced nor shown", async ({ app }) => {
     await app.set("subscription", "lapsed");
     await expect(app.text("You have 2 reports so far")).toBeVisible();
     await expect(app.text("Average 3.1")).toBeHidden();
-    await expect(app.button("Get help now")).toBeVisible();
+    await expect(app.button("Crisis help")).toBeVisible();
     await app.tap("About Pro");
     await app.tap("Continue");
     await expect(app.text("Average 3.1")).toBeVisible();

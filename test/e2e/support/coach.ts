@@ -19,7 +19,7 @@ export async function openChat(
 ) {
     await app.goTo("Coach");
     await app.tap(name);
-    await expect(app.button("Get help")).toBeVisible();
+    await expect(app.button("Crisis help")).toBeVisible();
 }
 
 export async function say(app: AppDriver, text: string) {

@@ -16,7 +16,7 @@ type Props = {
 
 const WAYS_OUT = {
     Crisis: {
-        label: "Get help",
+        label: "Crisis help",
         color: colors.rose,
         ground: colors.card,
         variant: "caption",

@@ -38,7 +38,7 @@ export function StepLinks({ links, color }: Props) {
                 <Row
                     icon="lifebuoy"
                     color={colors.rose}
-                    title="Get help now"
+                    title="Crisis help"
                     onPress={() => navigation.navigate("Crisis")}
                 />
             )}

@@ -1,9 +1,9 @@
 export const CRISIS_REPLY =
-    "I'm glad you put that into words. It's too much to hold alone. Please contact a **crisis line** now, or the emergency services if anyone is in danger. Get help has the numbers.\n\nIs there someone who could be with you?";
+    "I'm glad you put that into words. It's too much to hold alone. Please contact a **crisis line** now, or the emergency services if anyone is in danger. Crisis help has the numbers.\n\nIs there someone who could be with you?";
 
 /** What follows, whatever is said next. */
 export const AFTER_CRISIS = [
-    "What you told me earlier still matters, and a person can help in ways that an AI can't. **Get help** has people you can reach now.\n\nAre you somewhere safe at the moment?",
+    "What you told me earlier still matters, and a person can help in ways that an AI can't. **Crisis help** has people you can reach now.\n\nAre you somewhere safe at the moment?",
     'You only have to get through the next little while. "I\'m not okay, can you call me?" is enough to send.\n\nWho could you send that to?',
     "Even if it has eased, please tell a doctor or a crisis line how bad it got.\n\nWhat would help you stay safe until then?",
 ];

@@ -3,10 +3,10 @@ import { colors } from "@/constants/colors";
 
 type Props = { onPress: () => void };
 
-export function GetHelpButton({ onPress }: Props) {
+export function CrisisHelpButton({ onPress }: Props) {
     return (
         <TextButton
-            label="Get help now"
+            label="Crisis help"
             icon="lifebuoy"
             color={colors.rose}
             onPress={onPress}
