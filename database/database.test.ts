@@ -52,6 +52,18 @@ describe("migrations", () => {
         ]);
     });
 
+    test("undo their script when a function after it fails", async () => {
+        const connection = await nodeDatabaseFile().open();
+        const script = "create table extra (a)";
+        const fill = async ({ exec }) => exec("insert into extra values (1)");
+        const fail = () => Promise.reject(new Error("halfway"));
+        await expect(
+            migrate(connection, [[script, fill, fail]])
+        ).rejects.toThrow("halfway");
+        await migrate(connection, [[script, fill]]);
+        expect(await connection.query("select a from extra")).toEqual([[1]]);
+    });
+
     test("refuse a database from a newer release", async () => {
         const connection = await nodeDatabaseFile().open();
         await connection.exec("pragma user_version = 99");

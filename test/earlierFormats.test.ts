@@ -31,6 +31,7 @@ import {
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
 import { FORMAT_VERSION } from "@/domain/archive/format";
+import { upgradeFile } from "@/domain/archive/upgrade";
 import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { NO_ANSWERS } from "@/domain/import/diary";
@@ -43,6 +44,9 @@ const VERSIONS = Array.from(
     { length: FORMAT_VERSION },
     (_, index) => index + 1
 );
+
+/** By format, the kinds of record that an upgrade rewrites. Each has a test of its own. */
+const REWRITTEN_KINDS = { 1: [] };
 
 const STORED_VALUES = [
     aiConsent,
@@ -84,6 +88,9 @@ function tablesIn(databasePath) {
     return Object.fromEntries(tables);
 }
 
+const storedRow = (tables, key) =>
+    [...tables.app_state, ...tables.drafts].find(row => row.key === key);
+
 describe("the files kept of today's format use", () => {
     const { pathOf, file } = filesOf(FORMAT_VERSION);
 
@@ -91,6 +98,12 @@ describe("the files kept of today's format use", () => {
         const tables = Object.entries(tablesIn(pathOf("journal.db")));
         expect(tables.length).toBeGreaterThan(ENTITY_NAMES.length);
         expect(tables.filter(([, rows]) => rows.length === 0)).toEqual([]);
+    });
+
+    test("every stored value", () => {
+        const tables = tablesIn(pathOf("journal.db"));
+        const keys = STORED_VALUES.map(({ key }) => key);
+        expect(keys.filter(key => !storedRow(tables, key))).toEqual([]);
     });
 
     test("every setting", () => {
@@ -124,6 +137,7 @@ describe("the files kept of today's format use", () => {
 describe.each(VERSIONS)("what format %d wrote opens whole", version => {
     const { pathOf, read, file } = filesOf(version);
     const code = read("recovery-code.txt").toString().trim();
+    upgradeFile(file);
     const records = Object.fromEntries(
         Object.entries(file).filter(([key]) => IMPORTED_NAMES.includes(key))
     );
@@ -136,6 +150,15 @@ describe.each(VERSIONS)("what format %d wrote opens whole", version => {
                 : message
         ),
     };
+
+    test("an upgrade only adds to its records", () => {
+        const asWritten = Object.entries(filesOf(version).file).filter(
+            ([key]) =>
+                IMPORTED_NAMES.includes(key) &&
+                !REWRITTEN_KINDS[version]?.includes(key)
+        );
+        expect(records).toMatchObject(Object.fromEntries(asWritten));
+    });
 
     describe("its database", () => {
         const tables = tablesIn(pathOf("journal.db"));
@@ -152,10 +175,11 @@ describe.each(VERSIONS)("what format %d wrote opens whole", version => {
             expect([await readSettings(phone.db)]).toMatchObject(file.Settings);
         });
 
-        test.each(STORED_VALUES)("has its $key", async stored => {
-            const { value } = [...tables.app_state, ...tables.drafts].find(
-                ({ key }) => key === stored.key
-            );
+        const itsValues = STORED_VALUES.filter(({ key }) =>
+            storedRow(tables, key)
+        );
+        test.each(itsValues)("has its $key", async stored => {
+            const { value } = storedRow(tables, stored.key);
             expect([await stored.read(phone.db)]).toMatchObject([
                 JSON.parse(value),
             ]);

@@ -49,7 +49,7 @@ describe("JSON", () => {
             ...SMALL_DIARY,
             ActivityTag: expect.arrayContaining(SMALL_DIARY.ActivityTag),
             format: "moonpond",
-            formatVersion: 1,
+            formatVersion: 2,
             exportedAt: phone.clock.now().toISOString(),
             scope: { complete: true, from: null, to: null, notes: true },
         });

@@ -3,8 +3,17 @@ import type { SqlConnection } from "@/services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
 import { staleWeeks } from "./0002-stale-weeks";
 
+/**
+ * A script, or a function for what SQL cannot work out. The function writes its
+ * own SQL, because the repositories fit only the newest schema.
+ */
+type Step = string | ((connection: SqlConnection) => Promise<void>);
+
+/** One step, or several that run in order. */
+export type Migration = Step | readonly Step[];
+
 /** In order. A released migration is never edited: add the next one. */
-export const MIGRATIONS = [firstRelease, staleWeeks];
+export const MIGRATIONS: readonly Migration[] = [firstRelease, staleWeeks];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */
 export async function migrate(
@@ -18,11 +27,14 @@ export async function migrate(
             "Your journal was saved by a newer Moonpond. Update the app to open it."
         );
     }
-    for (const [index, script] of migrations.entries()) {
+    for (const [index, migration] of migrations.entries()) {
         if (index < version) continue;
         await connection.exec("BEGIN");
         try {
-            await connection.exec(script);
+            for (const step of [migration].flat())
+                await (typeof step === "string"
+                    ? connection.exec(step)
+                    : step(connection));
             await connection.exec(`PRAGMA user_version = ${index + 1}; COMMIT`);
         } catch (error) {
             await connection.exec("ROLLBACK");

@@ -1,5 +1,5 @@
 // Writes the fixtures by which every later version is held to today's formats.
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { adoptRecoveryCode } from "@/actions/backup/adoptRecoveryCode";
 import { obtainRecoveryCode } from "@/actions/backup/obtainRecoveryCode";
 import { shareBackup } from "@/actions/backup/shareBackup";
@@ -11,8 +11,16 @@ import { fakeFiles } from "@/test/fakes/fakeFiles";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { FULL_DATABASE_DAY, writeFullDatabase } from "./fullDatabase";
 
-async function keepFormat(folder: string) {
-    // Fails if the folder exists: a released format's files are never remade.
+/** Raise it with each release that changes the format. */
+const LAST_RELEASED_FORMAT = 1;
+
+async function keepFormat(version: number) {
+    if (version <= LAST_RELEASED_FORMAT)
+        throw new Error(
+            `Format ${version} is released, so its files are never remade. Raise FORMAT_VERSION first.`
+        );
+    const folder = `test/fixtures/format-${version}`;
+    rmSync(folder, { recursive: true, force: true });
     mkdirSync(folder);
     const context = {
         ...(await testContext(
@@ -39,4 +47,4 @@ async function keepFormat(folder: string) {
         writeFileSync(`${folder}/journal.${type}`, bytes);
 }
 
-void keepFormat(`test/fixtures/format-${FORMAT_VERSION}`);
+void keepFormat(FORMAT_VERSION);

@@ -4,7 +4,7 @@ import { instantField, localDateField } from "@/domain/entities/fields";
 export const FORMAT_NAME = "moonpond";
 
 /** Raise it when an older Moonpond would lose or misread something. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const BYTES_PER_MB = 1_000_000;
 

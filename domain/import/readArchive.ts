@@ -4,6 +4,7 @@ import {
     FORMAT_VERSION,
     NEWER_FILE_MESSAGE,
 } from "@/domain/archive/format";
+import { upgradeFile } from "@/domain/archive/upgrade";
 import { countOfEntity, ENTITIES, keyOf } from "@/domain/entities/entities";
 import { Refusal } from "@/domain/errors/Refusal";
 import { mapInSteps } from "@/domain/work/inSteps";
@@ -34,6 +35,7 @@ export function parseArchive(text: string) {
     if (!file) throw new Refusal("This JSON file wasn't made by Moonpond.");
     if (file.formatVersion > FORMAT_VERSION)
         throw new Refusal(NEWER_FILE_MESSAGE);
+    upgradeFile(file);
     const { data: scope } = scopeSchema.safeParse(file.scope);
     if (!scope) throw new Refusal(DAMAGED);
     const hasNotes = scope.notes;
