@@ -29,13 +29,17 @@ export function useProgress() {
     return { data, isError, refetch };
 }
 
-export function usePractice(programId: string) {
+/** One read, so that the practice card does not push the sessions down after they appear. */
+export function useTalliesAndPractice(programId: string) {
     return useRecords({
-        key: ["practice", programId],
+        key: ["talliesAndPractice", programId],
         from: [cbtProgress],
-        read: db => readPractice(db, programId),
+        read: async db => ({
+            tallies: await listSessionTallies(db),
+            practice: await readPractice(db, programId),
+        }),
         enabled: useIsFocused(),
-    }).data;
+    });
 }
 
 export function useFinishCounts(programId: string) {

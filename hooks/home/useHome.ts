@@ -1,50 +1,43 @@
-import {
-    listCheckInDates,
-    listCheckIns,
-    listDayMoods,
-} from "@/database/repositories/moodEntries";
-import { moodEntries } from "@/database/schema/records";
-import { lastDays } from "@/domain/dates/localDate";
-import { streakOn } from "@/domain/streak/streak";
+import { HOME_TABLES, readHome } from "@/actions/home/readHome";
+import { isHardMoment } from "@/domain/mood/hardMoment";
+import { callsForBreathing } from "@/domain/tools/breathingOffer";
 import { useToday } from "@/hooks/contexts";
+import { useNow } from "@/hooks/dates/useNow";
+import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
-import { useNewReport } from "@/hooks/reports/useNewReport";
-import { useIsHardMoment } from "./useIsHardMoment";
+import { useMomentStore } from "@/stores/momentStore";
 
-/** One read, so that its parts never disagree. */
-function useTodayAndStreak() {
-    const today = useToday();
-    return useRecords({
-        key: ["home", today],
-        from: [moodEntries],
-        keepPrevious: true,
-        async read(db) {
-            const [checkIns, week, dates] = await Promise.all([
-                listCheckIns(db, lastDays(1, today)),
-                listDayMoods(db, lastDays(7, today)),
-                listCheckInDates(db),
-            ]);
-            return {
-                today,
-                checkIns,
-                week,
-                streak: streakOn(dates, today),
-                isNew: dates.length === 0,
-            };
-        },
-    });
-}
-
+/** Home's records, and what it offers at this moment. */
 export function useHome() {
-    const mayBeHardMoment = useIsHardMoment();
-    const hasNewReport = useNewReport() !== null;
-    const { data, isError, isPending, refetch } = useTodayAndStreak();
+    const today = useToday();
+    const now = useNow();
+    const canOpenReports = useAccess().can("reports");
+    const soughtHelpAt = useMomentStore(state => state.soughtHelpAt);
+    const { data, isError, isPending, refetch } = useRecords({
+        key: ["home", today],
+        from: HOME_TABLES,
+        keepPrevious: true,
+        read: db => readHome(db, today),
+    });
+    const status = { isError, isPending, refetch };
+    // A failed read may hide a hard moment, so help comes first then too.
+    if (!data || isError)
+        return { ...status, data: null, offers: null, isHardMoment: isError };
+
+    const { latest, lastToolAt, breathingDeclinedAfter } = data;
+    const isHard = isHardMoment({ latest, soughtHelpAt }, now);
+    const offersBreathing =
+        latest &&
+        latest.id !== breathingDeclinedAfter &&
+        callsForBreathing(latest, lastToolAt, now);
     return {
-        data: isError ? undefined : data,
-        isError,
-        isPending,
-        refetch,
-        hasNewReport,
-        isHardMoment: !isPending && mayBeHardMoment,
+        ...status,
+        data,
+        isHardMoment: isHard,
+        offers: {
+            breathingAfter: offersBreathing ? latest.id : null,
+            reportWeek: canOpenReports && !isHard ? data.newReportWeek : null,
+            backup: data.isBackupDue && !isHard,
+        },
     };
 }

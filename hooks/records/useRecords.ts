@@ -9,7 +9,6 @@ import type { Table } from "drizzle-orm";
 import { useId } from "react";
 import type { Database } from "@/database/database";
 import type { Page } from "@/database/page";
-import { together } from "@/domain/work/together";
 import { useDatabase } from "@/hooks/contexts";
 
 type Options = {
@@ -39,7 +38,7 @@ export function useRecords<Data>({
     const db = useDatabase();
     return useQuery<Data>({
         ...toQueryOptions(options),
-        queryFn: () => together(read(db)),
+        queryFn: () => read(db),
     });
 }
 
@@ -73,7 +72,7 @@ export function usePagedRecords<Row>({
     >({
         ...toQueryOptions(options),
         queryFn: ({ pageParam }) =>
-            together(read(db, { limit: PAGE_SIZE, offset: pageParam })),
+            read(db, { limit: PAGE_SIZE, offset: pageParam }),
         initialPageParam: 0,
         getNextPageParam: (page, _pages, offset) =>
             page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,

@@ -28,11 +28,12 @@ const HEADER_AND_WORDS = 156;
 const MOST_SCALE = 1.2;
 
 export function HomeTab() {
-    const { data, isHardMoment, hasNewReport, ...home } = useHome();
+    const { data, isHardMoment, offers, ...home } = useHome();
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
     const moodToday = latest?.mood;
+    const hasNewReport = Boolean(offers?.reportWeek);
     const isHelpFirst = isHardMoment || isHardMood(moodToday);
     const isQuiet = home.isPending || (isHardMoment && !isHardMood(moodToday));
     useReminderTap();
@@ -72,11 +73,14 @@ export function HomeTab() {
                             <TodayCard
                                 latest={latest}
                                 count={data.checkIns.length}
+                                allTags={data.tags}
                             />
                         ) : (
                             <AskCard isNew={data.isNew} />
                         )}
-                        <BreathingOffer />
+                        {offers.breathingAfter && (
+                            <BreathingOffer checkInId={offers.breathingAfter} />
+                        )}
                         <StreakCard
                             streak={data.streak}
                             week={data.week}
@@ -85,8 +89,10 @@ export function HomeTab() {
                     </>
                 )}
                 {!isHelpFirst && !home.isPending && <CalmShortcuts />}
-                <ReportOffer />
-                <BackupOffer />
+                {offers?.reportWeek && (
+                    <ReportOffer weekStart={offers.reportWeek} />
+                )}
+                {offers?.backup && <BackupOffer />}
             </View>
         </Screen>
     );

@@ -6,14 +6,15 @@ import { Touchable } from "@/components/common/buttons/Touchable";
 import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
 
-type Props = { latest: MoodEntry; count: number };
+type Props = { latest: MoodEntry; count: number; allTags: ActivityTag[] };
 
-export function TodayCard({ latest, count }: Props) {
+export function TodayCard({ latest, count, allTags }: Props) {
     const navigation = useNavigation();
-    const { time, tags } = useCheckInWords(latest);
+    const { time, tags } = useCheckInWords(latest, allTags);
     const title = `Feeling ${latest.mood} today`;
     const detail = [time, count > 1 && `latest of ${count}`, tags]
         .filter(Boolean)

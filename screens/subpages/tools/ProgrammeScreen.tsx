@@ -14,19 +14,21 @@ import { CurrentWindow } from "@/components/tabs/tools/cbt/sleep/CurrentWindow";
 import { DiaryRow } from "@/components/tabs/tools/cbt/sleep/DiaryRow";
 import { programmeColors } from "@/constants/programmeColors";
 import { programmeOf } from "@/domain/cbt/content/catalogue";
-import { usePractice, useProgress } from "@/hooks/cbt/useProgress";
+import { progressOf } from "@/domain/cbt/progress";
+import { useTalliesAndPractice } from "@/hooks/cbt/useProgress";
+import { useAccess } from "@/hooks/pro/useAccess";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
     const programme = programmeOf(route.params.programId);
     const color = programmeColors[programme.id];
-    const query = useProgress();
-    const practice = usePractice(programme.id);
+    const access = useAccess();
+    const query = useTalliesAndPractice(programme.id);
 
     return (
         <LoadedPage title={programme.title} query={query}>
-            {progressIn => {
-                const progress = progressIn(programme);
+            {({ tallies, practice }) => {
+                const progress = progressOf(programme, tallies, access);
                 const isAtLimit = progress.upNext?.isLocked;
                 return (
                     <Screen

@@ -11,6 +11,7 @@ import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { capitalise } from "@/domain/text/wording";
 import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
 import { useIsLargeText } from "@/hooks/contexts";
+import { useTags } from "@/hooks/tags/useTags";
 import { DeleteCheckInDialog } from "./DeleteCheckInDialog";
 
 type Props = { checkIn: MoodEntry };
@@ -20,7 +21,7 @@ export function CheckInCard({ checkIn }: Props) {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
     const [deletingId, setDeletingId] = useState<string | null>(null);
-    const { time, tags } = useCheckInWords(checkIn);
+    const { time, tags } = useCheckInWords(checkIn, useTags().data);
     const name = time ? `${mood} check-in at ${time}` : `${mood} check-in`;
     const facts = (
         <View style={styles.facts}>

@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@/constants/colors";
-import { useBackupOffer } from "@/hooks/backup/useBackupOffer";
+import { backupOfferAnswered } from "@/database/repositories/backupState";
+import { useAction } from "@/hooks/actions/useAction";
 import { OfferCard } from "./OfferCard";
 
 export function BackupOffer() {
     const navigation = useNavigation();
-    const { isShown, putAway } = useBackupOffer();
-    if (!isShown) return null;
+    const { run: putAway } = useAction(({ db }) =>
+        backupOfferAnswered.write(db, true)
+    );
 
     function accept() {
         putAway();

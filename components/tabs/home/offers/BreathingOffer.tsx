@@ -1,12 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "@/constants/colors";
-import { useBreathingOffer } from "@/hooks/tools/useBreathingOffer";
+import { breathingDeclinedAfter } from "@/database/repositories/toolSessions";
+import { useAction } from "@/hooks/actions/useAction";
 import { OfferCard } from "./OfferCard";
 
-export function BreathingOffer() {
+type Props = { checkInId: string };
+
+export function BreathingOffer({ checkInId }: Props) {
     const navigation = useNavigation();
-    const offer = useBreathingOffer();
-    if (!offer) return null;
+    const declining = useAction(({ db }) =>
+        breathingDeclinedAfter.write(db, checkInId)
+    );
     return (
         <OfferCard
             icon="weather-windy"
@@ -19,7 +23,7 @@ export function BreathingOffer() {
                     minutes: 1,
                 })
             }
-            onDismiss={offer.dismiss}
+            onDismiss={declining.run}
         />
     );
 }

@@ -1,19 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
+import { markReportSeen } from "@/actions/reports/newReport";
 import { colors } from "@/constants/colors";
 import { formatWeek } from "@/domain/dates/format";
-import { weekOf } from "@/domain/dates/localDate";
+import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { useAction } from "@/hooks/actions/useAction";
 import { useIsLargeText, useToday } from "@/hooks/contexts";
-import { useNewReport } from "@/hooks/reports/useNewReport";
 import { OfferCard } from "./OfferCard";
 
-export function ReportOffer() {
+type Props = { weekStart: LocalDate };
+
+export function ReportOffer({ weekStart }: Props) {
     const navigation = useNavigation();
     const today = useToday();
-    const report = useNewReport();
+    const marking = useAction(markReportSeen);
     // On a line of its own, "11–17 Jan" cannot break at the dash.
     const space = useIsLargeText() ? "\n" : " ";
-    if (!report) return null;
-    const { weekStart, dismiss } = report;
     return (
         <OfferCard
             icon="email-open-heart-outline"
@@ -21,7 +22,7 @@ export function ReportOffer() {
             title="Your weekly report is ready"
             detail={`Look back on${space}${formatWeek(weekOf(weekStart), today)}`}
             onPress={() => navigation.navigate("WeeklyReport", { weekStart })}
-            onDismiss={dismiss}
+            onDismiss={() => marking.run(weekStart)}
         />
     );
 }

@@ -4,7 +4,6 @@ import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
-import { useProgress } from "@/hooks/cbt/useProgress";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
@@ -13,8 +12,6 @@ type Props = { sheet: Worksheet; color: string };
 export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
-    // Read now, so that the programme behind has its tick on the way back.
-    useProgress();
     const { sessions } = sheet.programme;
     const following = sessions[sessions.indexOf(sheet.session) + 1];
     return (
