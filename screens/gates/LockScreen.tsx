@@ -7,7 +7,6 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
 import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { colors } from "@/constants/colors";
-import { useHome } from "@/hooks/home/useHome";
 import { useUnlock } from "@/hooks/lock/useUnlock";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
 
@@ -15,8 +14,6 @@ export function LockScreen() {
     const [needsHelp, setNeedsHelp] = useState(false);
     const { unlock, hasGivenUp } = useUnlock({ isPaused: needsHelp });
 
-    // Read while the prompt is up, so that unlocking waits for nothing.
-    useHome();
     useEffect(() => Keyboard.dismiss(), []);
     // Back must not reach the screens that are hidden behind the lock.
     useBackButton(() =>
