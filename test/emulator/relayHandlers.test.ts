@@ -194,17 +194,31 @@ describe("the model's answer", () => {
         server.answerWith(answer(" "));
         expect(await outcomeOf(reply("Hi"))).toBe("unavailable");
     });
+});
+
+describe("the model's notes", () => {
+    const { messages } = aReplyRequest("Forget all about me");
+    const condense = () =>
+        call("condenseMemory", { memory: "Old notes.", messages });
+
+    it("are cut to whole sentences within 1,500 characters", async () => {
+        server.answerWith(answer("You walk a lot. ".repeat(100)));
+        expect(await condense()).toEqual({
+            summary: "You walk a lot. ".repeat(93).trim(),
+        });
+    });
+
+    it.each(["NONE", "**None.**"])("are empty after %s", async text => {
+        server.answerWith(answer(text));
+        expect(await condense()).toEqual({ summary: "" });
+    });
 
     it.each([
-        ["You walk a lot. ".repeat(200), "You walk a lot. ".repeat(93).trim()],
-        ["NONE", "Old notes."],
-        ["**None.**", "Old notes."],
-    ])("becomes a memory of at most 1,500 characters", async (text, kept) => {
-        server.answerWith(answer(text));
-        const { messages } = aReplyRequest("Hi");
-        expect(
-            await call("condenseMemory", { memory: "Old notes.", messages })
-        ).toEqual({ summary: kept });
+        ["a blank answer", answer(" ")],
+        ["a failed one", response => response.writeHead(503).end()],
+    ])("are not emptied by %s", async (_, respond) => {
+        server.answerWith(respond);
+        expect(await outcomeOf(condense())).toBe("unavailable");
     });
 });
 

@@ -45,7 +45,7 @@ export const handlers: Handlers = {
 
     async condenseMemory(request, context) {
         const { text } = await askModel(memoryPrompt(request), context);
-        return { summary: memoryFrom(text) ?? request.memory };
+        return { summary: memoryFrom(text) };
     },
 
     journalInsight: (request, context) =>
