@@ -1,3 +1,4 @@
+import { lengthOf } from "@/domain/text/length";
 import { formatCount } from "@/domain/text/wording";
 import { type Answers, typedPieces } from "./answers";
 import type { Question } from "./content/question";
@@ -5,7 +6,7 @@ import type { Question } from "./content/question";
 /** For one typed answer, or one row of a list. */
 export const ANSWER_LIMIT = 2000;
 
-const isTooLong = (text: string) => text.length > ANSWER_LIMIT;
+const isTooLong = (text: string) => lengthOf(text) > ANSWER_LIMIT;
 
 export function lengthProblem(text: string): string | null {
     return isTooLong(text)

@@ -11,6 +11,7 @@ import {
     moodEntrySchema,
     MOODS,
 } from "@/domain/entities/moodEntry";
+import { lengthOf } from "@/domain/text/length";
 
 const NOTE_LIMIT = 500;
 export const STARTING_INTENSITY = 3;
@@ -22,7 +23,7 @@ export type Moment = Pick<MoodEntry, "localDate" | "localTime">;
 
 /** An imported note may be longer. It is never cut, so it has no limit. */
 export function noteLimitFor(saved: MoodEntry | null): number | undefined {
-    return (saved?.note?.length ?? 0) > NOTE_LIMIT ? undefined : NOTE_LIMIT;
+    return lengthOf(saved?.note ?? "") > NOTE_LIMIT ? undefined : NOTE_LIMIT;
 }
 
 export function checkInFormSchema(noteLimit = Infinity) {
@@ -39,10 +40,7 @@ export function checkInFormSchema(noteLimit = Infinity) {
             note: z
                 .string()
                 .trim()
-                .refine(
-                    note => note.length <= noteLimit,
-                    `A note holds up to ${NOTE_LIMIT} characters.`
-                ),
+                .max(noteLimit, `A note holds up to ${NOTE_LIMIT} characters.`),
         });
 }
 

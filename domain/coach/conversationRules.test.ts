@@ -11,7 +11,7 @@ test.each([
         "I keep replaying tomorrow's meeting in my head.",
         "I keep replaying tomorrow's meeting in…",
     ],
-    ["🐸".repeat(50), `${"🐸".repeat(19)}…`],
+    ["🐸".repeat(50), `${"🐸".repeat(39)}…`],
 ])("%j is titled %j", (message, title) => {
     expect(titleFrom(message)).toBe(title);
 });

@@ -5,6 +5,7 @@ import {
     MESSAGES_PER_CONVERSATION,
 } from "@/domain/relay/limits";
 import { excerpt } from "@/domain/text/clip";
+import { isInvisible } from "@/domain/text/spacing";
 import { formatCount } from "@/domain/text/wording";
 
 export const TITLE_LIMIT = 60;
@@ -22,7 +23,7 @@ export const messageTextSchema = z
 export const titleSchema = z
     .string()
     .trim()
-    .min(1, "Give it a name.")
+    .refine(title => !isInvisible(title), "Give it a name.")
     .max(TITLE_LIMIT, `A title holds up to ${TITLE_LIMIT} characters.`);
 
 /** The opening of the first message: whole sentences once they say enough. */

@@ -1,4 +1,5 @@
 import type { JournalEntry } from "@/domain/entities/journalEntry";
+import { clip } from "@/domain/text/clip";
 import { oneLine, wordsIn } from "@/domain/text/spacing";
 
 const EXCERPT_LENGTH = 240;
@@ -30,6 +31,6 @@ export function excerptOf(body: string, search = ""): string {
     const skipped = found
         ? before.slice(0, -LEAD_IN).replace(/\S{0,20}$/, "")
         : "";
-    const excerpt = text.slice(skipped.length, skipped.length + EXCERPT_LENGTH);
+    const excerpt = clip(text.slice(skipped.length), EXCERPT_LENGTH);
     return skipped ? `…${excerpt}` : excerpt;
 }

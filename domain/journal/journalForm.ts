@@ -4,6 +4,7 @@ import {
     type JournalEntry,
     type JournalType,
 } from "@/domain/entities/journalEntry";
+import { lengthOf } from "@/domain/text/length";
 import { formatCount } from "@/domain/text/wording";
 import { entryText } from "./entryText";
 
@@ -45,7 +46,7 @@ export function blankForm({
     type = "reflection",
     prompt = "",
 }: Start = {}): JournalForm {
-    return prompt.length > TITLE_LIMIT
+    return lengthOf(prompt) > TITLE_LIMIT
         ? { type, title: "", body: `${prompt}\n\n` }
         : { type, title: prompt, body: "" };
 }

@@ -7,12 +7,13 @@ import {
 } from "@/domain/entities/activityTag";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { countEach } from "@/domain/lists/countEach";
+import { isInvisible } from "@/domain/text/spacing";
 
 const tagNameSchema = z
     .string()
-    .min(1, "Give the tag a name.")
-    .refine(
-        name => name.length <= TAG_NAME_LIMIT,
+    .refine(name => !isInvisible(name), "Give the tag a name.")
+    .max(
+        TAG_NAME_LIMIT,
         `A tag's name holds up to ${TAG_NAME_LIMIT} characters.`
     );
 

@@ -1,15 +1,20 @@
+import { lengthOf } from "./length";
 import { oneLine } from "./spacing";
 
-/** At most `limit` characters, without cutting an emoji's code point in half. */
+/** The first `limit` characters, as `lengthOf` counts them. */
 export function clip(text: string, limit: number): string {
-    return text.slice(0, limit).replace(/[\uD800-\uDBFF]$/, "");
+    return [...text.slice(0, 2 * limit)].slice(0, limit).join("");
 }
 
 /** One line of at most `limit` characters, cut at a word with "…" if it is longer. */
 export function excerpt(text: string, limit: number): string {
     const line = oneLine(text);
-    if (line.length <= limit) return line;
-    const lastSpace = line.lastIndexOf(" ", limit - 1);
-    const kept = clip(line, lastSpace > limit / 2 ? lastSpace : limit - 1);
+    if (lengthOf(line) <= limit) return line;
+    const start = clip(line, limit);
+    const lastSpace = start.lastIndexOf(" ");
+    const kept =
+        lastSpace > start.length / 2
+            ? start.slice(0, lastSpace)
+            : clip(start, limit - 1);
     return `${kept.replace(/[.,;:]+$/, "")}…`;
 }

@@ -6,3 +6,11 @@ export function oneLine(text: string): string {
 export function wordsIn(text: string): string[] {
     return text.split(/\s+/).filter(Boolean);
 }
+
+/** Spaces, control and zero-width characters, lone accents, and the Korean and Braille blanks. */
+const INVISIBLE = /^[\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u3164\uFFA0\u2800]*$/u;
+
+/** True when there would be nothing to read, even though the text may not be empty. */
+export function isInvisible(text: string): boolean {
+    return INVISIBLE.test(text);
+}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { lengthOf } from "@/domain/text/length";
 import {
     groundingNote,
     type Noticed,
@@ -26,7 +27,7 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     const text = noticed[sense] ?? "";
     const note = groundingNote(noticed);
     const guard = useLeaveGuard(!isDraftSafe && Boolean(note));
-    const isTooLong = text.length > NOTICED_LIMIT;
+    const isTooLong = lengthOf(text) > NOTICED_LIMIT;
 
     async function change(next: Noticed) {
         setNoticed(next);

@@ -15,6 +15,7 @@ import { colors, tint } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, spacing } from "@/constants/layout";
 import type { TextVariant } from "@/constants/typography";
+import { lengthOf } from "@/domain/text/length";
 import { formatCount } from "@/domain/text/wording";
 import { useFooterProblem } from "@/hooks/layout/useFooterProblem";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
@@ -71,10 +72,10 @@ export function Field({
 }: Props) {
     const [isFocused, setIsFocused] = useState(false);
     const { lineHeight, ...font } = useTextStyle(variant);
-    const isTooLong = limit !== undefined && input.value.length > limit;
+    const length = lengthOf(input.value);
+    const isTooLong = limit !== undefined && length > limit;
     const isCounted =
-        limit !== undefined &&
-        (!countsLate || input.value.length >= limit * NEARLY_FULL);
+        limit !== undefined && (!countsLate || length >= limit * NEARLY_FULL);
     const multiline = grows || input.multiline;
     const height = lines * lineHeight + 2 * PADDING;
     const isErrorInFooter = useFooterProblem(multiline ? error : null);
@@ -155,7 +156,7 @@ export function Field({
                         color={isTooLong ? colors.rose : colors.textSoft}
                         style={styles.counter}
                     >
-                        {formatCount(input.value.length)} / {formatCount(limit)}
+                        {formatCount(length)} / {formatCount(limit)}
                     </Text>
                 )}
             </View>
