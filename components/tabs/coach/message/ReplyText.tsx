@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Markdown, {
+    type ASTNode,
     hasParents,
     type RenderRules,
 } from "react-native-markdown-display";
@@ -12,6 +13,9 @@ type Props = { markdown: string };
 
 const isBold = (parents: { type: string }[]) =>
     parents.some(({ type }) => type === "strong" || type.startsWith("heading"));
+
+/** The number as it was written, since a list can count down. The library's types leave this field out. */
+const numberOf = (item: ASTNode & { sourceInfo?: string }) => item.sourceInfo;
 
 /** Draws with the app's own text, so that replies follow its fonts and text size. */
 const RULES: RenderRules = {
@@ -45,9 +49,7 @@ const RULES: RenderRules = {
     list_item: (node, children, [list]) => (
         <View key={node.key} style={styles.item}>
             <Text soft>
-                {list?.type === "ordered_list"
-                    ? `${(list.attributes.start ?? 1) + node.index}.`
-                    : "•"}
+                {list?.type === "ordered_list" ? `${numberOf(node)}.` : "•"}
             </Text>
             <View style={styles.words}>{children}</View>
         </View>
