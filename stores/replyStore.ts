@@ -1,12 +1,5 @@
+import type { Attempt } from "@/domain/coach/chatRows";
 import { createUiStore } from "./createUiStore";
-
-/** The latest try, since launch, at getting a reply to one message. */
-type Attempt = {
-    problem: string | null;
-    needsHelp: boolean;
-    /** A retry will not get past the problem for a while. */
-    isLasting?: boolean;
-};
 
 type ReplyState = {
     /** Both are keyed by the id of the user's message. */

@@ -58,7 +58,7 @@ const STORED_VALUES = [
     lastBackupDay,
     lastBreathingChoice,
     { key: "memoryBacklog", read: listBacklog },
-    messageDraftOf(null),
+    messageDraftOf("new"),
     messageDraftOf("conversation"),
     recoveryCode,
     shownHeadlines,

@@ -2,17 +2,19 @@ import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { aiConsent, hasAiConsent } from "@/database/repositories/aiConsent";
 import { clearBacklog } from "@/database/repositories/memoryBacklog";
+import { abandonAllUnanswered } from "@/database/repositories/unansweredMessages";
 import { Refusal } from "@/domain/errors/Refusal";
 
 export function giveAiConsent({ db, clock }: Context<"clock">) {
     return aiConsent.write(db, { agreedAt: clock.now().toISOString() });
 }
 
-/** Nothing more leaves the phone: neither calls under way nor talk that was yet to be condensed. */
+/** Nothing more leaves the phone: no call under way, no unanswered message, and no talk that was yet to be condensed. */
 export async function withdrawAiConsent(context: Context<"relay">) {
     await context.db.transaction(async tx => {
         await aiConsent.clear(tx);
         await clearBacklog(tx);
+        await abandonAllUnanswered(tx);
     });
     context.relay.cancelAll();
 }

@@ -1,6 +1,7 @@
-import { withdrawAiConsent } from "@/actions/ai/aiConsent";
+import { giveAiConsent, withdrawAiConsent } from "@/actions/ai/aiConsent";
 import { buyPlan } from "@/actions/pro/purchase";
 import { putMemory } from "@/database/repositories/coachMemory";
+import { helpMarkOf } from "@/database/repositories/conversations";
 import {
     failAbandonedMessages,
     listMessages,
@@ -11,7 +12,7 @@ import { RelayError } from "@/domain/relay/RelayError";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
 import { readConversationsLeft } from "./dailyLimit";
-import { forgetConversation } from "./forget";
+import { deleteUnsentMessage, forgetConversation } from "./forget";
 import { queueMessage } from "./queueMessage";
 
 let context, db, relay;
@@ -33,7 +34,7 @@ test("a request holds the memory, the last 20 sent messages and 7 averages", asy
     ])
         await putCheckIn(db, aCheckIn(date, { mood, note: "Private" }));
     for (let n = 1; n <= 12; n++) await say(context, "a", `Message ${n}`);
-    await failToSay(context, "a", "Never mind");
+    await failToSay(context, "a", "Never mind", "refused");
 
     await say(context, "a", "Last");
 
@@ -96,6 +97,17 @@ test("a subscriber whom the relay takes for free has the purchase checked again"
     expect(await statuses("a")).toEqual(["sent", "sent"]);
 });
 
+test("a subscriber whose purchase cannot be checked is not told of a free limit", async () => {
+    await buyPlan(context, "monthly");
+    context.account.isReachable = false;
+    relay.createConversation.mockRejectedValue(new RelayError("limit"));
+
+    await expect(say(context, "a", "Hello")).rejects.toMatchObject({
+        reason: "unconfirmed",
+    });
+    expect(await readConversationsLeft(db, "2027-01-21")).toBe(10);
+});
+
 test("the relay's limit stands for a free user, whose message is kept", async () => {
     relay.createConversation.mockRejectedValueOnce(new RelayError("limit"));
     await expect(say(context, "a", "Hello")).rejects.toMatchObject({
@@ -123,4 +135,72 @@ test("no text leaves if consent is withdrawn while the ticket is fetched", async
     });
     await expect(say(context, "a", "Hello")).rejects.toThrow("until you agree");
     expect(relay.coachReply).not.toHaveBeenCalled();
+});
+
+test("the model's call for help outlasts a cut reply, and goes with the conversation", async () => {
+    relay.coachReply.mockImplementationOnce(async (_, onPiece) => {
+        onPiece({ text: "", needsHelp: true });
+        throw new RelayError("refused");
+    });
+    await say(context, "a", "I came close last night").catch(() => {});
+    await say(context, "a", "Never mind");
+    expect(await helpMarkOf("a").read(db)).toBe(true);
+
+    await forgetConversation(context, { id: "a", withMemory: false });
+    expect(await helpMarkOf("a").read(db)).toBeNull();
+});
+
+describe("an unanswered message", () => {
+    const FIRST = "I took an overdose";
+    const lastSent = () =>
+        relay.coachReply.mock.lastCall[0].messages.map(m => m.text);
+
+    test.each([
+        ["the model failed", () => failToSay(context, "a", FIRST)],
+        [
+            "the app was closed",
+            async () => {
+                await queueMessage(context, "a", FIRST);
+                await failAbandonedMessages(db, []);
+            },
+        ],
+    ])("goes with the next ones after %s", async (_, fail) => {
+        await fail();
+        await failToSay(context, "b", "Elsewhere");
+        await failToSay(context, "a", "hello?");
+        expect(await statuses("a")).toEqual(["failed", "failed"]);
+
+        await say(context, "a", "anyone?");
+
+        expect(lastSent()).toEqual([FIRST, "hello?", "anyone?"]);
+        expect(await statuses("a")).toEqual(Array(4).fill("sent"));
+        expect(await statuses("b")).toEqual(["failed"]);
+    });
+
+    test.each([
+        ["it was refused", "refused", async () => {}],
+        ["it was deleted", "timeout", m => deleteUnsentMessage(context, m)],
+        [
+            "consent was withdrawn, even if it is given again",
+            "timeout",
+            () => withdrawAiConsent(context).then(() => giveAiConsent(context)),
+        ],
+    ])("stays behind if %s", async (_, reason, act) => {
+        await act(await failToSay(context, "a", FIRST, reason));
+        await failToSay(context, "a", "hello?");
+        await say(context, "a", "anyone?");
+
+        expect(lastSent()).toEqual(["hello?", "anyone?"]);
+    });
+
+    test("is not called sent if the request had no room for it", async () => {
+        for (let n = 1; n <= 20; n++) await failToSay(context, "a", `${n}`);
+        await say(context, "a", "Last");
+
+        expect(lastSent()[0]).toBe("2");
+        expect(await statuses("a")).toEqual([
+            "failed",
+            ...Array(21).fill("sent"),
+        ]);
+    });
 });

@@ -2,19 +2,21 @@ import { requireAiConsent } from "@/actions/ai/aiConsent";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { readMemorySummary } from "@/database/repositories/coachMemory";
+import { helpMarkOf } from "@/database/repositories/conversations";
 import {
     appendMessage,
     findMessage,
     listMessages,
-    settleMessage,
+    settleMessages,
 } from "@/database/repositories/messages";
 import { listDayMoods } from "@/database/repositories/moodEntries";
+import { abandonUnanswered } from "@/database/repositories/unansweredMessages";
 import { toMoodAverages, toTurns } from "@/domain/coach/modelContext";
 import { lastDays, toLocalDate } from "@/domain/dates/localDate";
 import type { Message } from "@/domain/entities/message";
 import type { ModelText } from "@/domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
-import { RelayError } from "@/domain/relay/RelayError";
+import { failedWith, RelayError } from "@/domain/relay/RelayError";
 import { type TicketContext, withTicket } from "./withTicket";
 
 export type ReplyContext = TicketContext & Context<"ids">;
@@ -32,10 +34,10 @@ function readModelContext({ db, clock }: ReplyContext, message: Message) {
         await requireAiConsent(tx);
         await requireWaiting(tx, message);
         const all = await listMessages(tx, message.conversationId);
-        const sent = all.filter(({ status }) => status === "sent");
+        const going = all.filter(({ status }) => status !== "failed");
         return {
             memory: await readMemorySummary(tx),
-            messages: toTurns([...sent, message]).slice(-CONTEXT_MESSAGES),
+            messages: toTurns(going).slice(-CONTEXT_MESSAGES),
             moods: toMoodAverages(await listDayMoods(tx, week), week),
         };
     });
@@ -48,7 +50,8 @@ function saveReply(
 ) {
     return db.transaction(async tx => {
         await requireWaiting(tx, to);
-        await settleMessage(tx, to.id, "sent");
+        await settleMessages(tx, to.conversationId, "sent");
+        await abandonUnanswered(tx, to.conversationId);
         await appendMessage(tx, {
             id: ids.next(),
             conversationId: to.conversationId,
@@ -60,9 +63,18 @@ function saveReply(
     });
 }
 
+/** Stored at once, so that the help link stays even if the reply then breaks off. */
+function markNeedsHelp({ db }: ReplyContext, message: Message) {
+    return db.transaction(async tx => {
+        await requireWaiting(tx, message);
+        await helpMarkOf(message.conversationId).write(tx, true);
+    });
+}
+
 /**
- * Gets the coach's answer to a queued message. The message becomes `sent` only
- * together with a whole reply; otherwise it is `failed` and no reply is kept.
+ * Gets the coach's answer to a queued message and those that go with it. They
+ * become `sent` only together with a whole reply; otherwise they are `failed`
+ * and no reply is kept.
  */
 export async function fetchReply(
     context: ReplyContext,
@@ -70,6 +82,7 @@ export async function fetchReply(
     onPiece: (piece: ModelText) => void
 ): Promise<ModelText> {
     const { conversationId } = message;
+    let marking: Promise<void> | undefined;
     try {
         const reply = await withTicket(context, conversationId, async ticket =>
             context.relay.coachReply(
@@ -78,13 +91,24 @@ export async function fetchReply(
                     ticket,
                     ...(await readModelContext(context, message)),
                 },
-                onPiece
+                piece => {
+                    onPiece(piece);
+                    if (piece.needsHelp)
+                        marking ??= markNeedsHelp(context, message).catch(
+                            () => {}
+                        );
+                }
             )
         );
         await saveReply(context, message, reply.text);
         return reply;
     } catch (error) {
-        await settleMessage(context.db, message.id, "failed");
+        await context.db.transaction(async tx => {
+            await settleMessages(tx, conversationId, "failed");
+            // Sent again, refused words would get every later message refused.
+            if (failedWith(error, "refused"))
+                await abandonUnanswered(tx, conversationId);
+        });
         throw error;
     }
 }

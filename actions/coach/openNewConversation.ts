@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import { adoptUnsentDraft } from "@/database/repositories/conversations";
 import { condenseConversations } from "./condenseConversations";
 import { mayStartConversation } from "./dailyLimit";
 
@@ -9,5 +10,7 @@ export async function openNewConversation(
     if (!(await mayStartConversation(context.db, context))) return null;
     // The user has moved on, and the coach should know what was said before.
     condenseConversations(context, 0).catch(() => {});
-    return context.ids.next();
+    const id = context.ids.next();
+    await adoptUnsentDraft(context.db, id);
+    return id;
 }

@@ -5,28 +5,28 @@ import {
     messageDraftOf,
 } from "@/database/repositories/conversations";
 import { listMessages } from "@/database/repositories/messages";
+import { RelayError } from "@/domain/relay/RelayError";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
 import { makePro } from "@/test/builders/pro";
 import { readConversationsLeft } from "./dailyLimit";
 import { fetchReply } from "./fetchReply";
 import { deleteUnsentMessage, forgetConversation } from "./forget";
-import { queueMessage, requeueMessage } from "./queueMessage";
+import { openNewConversation } from "./openNewConversation";
+import { requeueMessage } from "./queueMessage";
 import { renameConversation } from "./renameConversation";
 
 const ALL = { limit: 100, offset: 0 };
 let context;
 beforeEach(async () => void (context = await coachContext()));
 
-const startMany = count =>
-    Promise.allSettled(
-        Array.from({ length: count }, (_, n) =>
-            queueMessage(context, `c${n}`, "Hello")
-        )
-    );
+async function startMany(count) {
+    for (let n = 0; n < count; n++)
+        await say(context, `c${n}`, "Hello").catch(() => {});
+}
 
 test("the first message starts and names the conversation, and clears its draft", async () => {
     const { db } = context;
-    await messageDraftOf(null).write(db, "Sunday dr");
+    await messageDraftOf("a").write(db, "Sunday dr");
 
     await say(context, "a", "  Sunday dread again. It starts at four. ");
     await say(context, "a", "Every week.");
@@ -40,7 +40,7 @@ test("the first message starts and names the conversation, and clears its draft"
         },
     ]);
     expect(await readConversationsLeft(db, "2027-01-21")).toBe(9);
-    expect(await messageDraftOf(null).read(db)).toBeNull();
+    expect(await messageDraftOf("a").read(db)).toBeNull();
 });
 
 test("a free user starts ten a day, deleting restores none, and midnight does", async () => {
@@ -48,15 +48,43 @@ test("a free user starts ten a day, deleting restores none, and midnight does", 
     expect(await listConversations(context.db, ALL)).toHaveLength(10);
 
     await forgetConversation(context, { id: "c0", withMemory: false });
-    await messageDraftOf(null).write(context.db, "One more");
+    await messageDraftOf("x").write(context.db, "One more");
     await expect(say(context, "x", "One more")).rejects.toMatchObject({
         reason: "limit",
     });
-    expect(await messageDraftOf(null).read(context.db)).toBe("One more");
+    expect(await messageDraftOf("x").read(context.db)).toBe("One more");
 
     context.clock.set("2027-01-22T00:01");
     await say(context, "x", "One more");
     expect(await readConversationsLeft(context.db, "2027-01-22")).toBe(9);
+});
+
+test("conversations that never reached the relay cost nothing until they do", async () => {
+    const { db, relay } = context;
+    relay.createConversation.mockRejectedValue(new RelayError("unavailable"));
+    await startMany(10);
+    expect(await readConversationsLeft(db, "2027-01-21")).toBe(10);
+
+    relay.createConversation.mockResolvedValue({ ticket: "t" });
+    await say(context, "c0", "Hello?");
+    await say(context, "x", "One more");
+    expect(await readConversationsLeft(db, "2027-01-21")).toBe(8);
+});
+
+test("a new conversation opens with the draft of one that was never started", async () => {
+    const { db } = context;
+    await say(context, "a", "Hello");
+    await messageDraftOf("a").write(db, "And then");
+    await messageDraftOf("new").write(db, "I was");
+
+    await openNewConversation(context);
+    const id = await openNewConversation(context);
+    expect(await messageDraftOf(id).read(db)).toBe("I was");
+
+    await say(context, id, "I was late");
+    const next = await openNewConversation(context);
+    expect(await messageDraftOf(next).read(db)).toBeNull();
+    expect(await messageDraftOf("a").read(db)).toBe("And then");
 });
 
 test("Pro has no daily limit", async () => {
@@ -66,7 +94,7 @@ test("Pro has no daily limit", async () => {
 });
 
 test("a conversation stops at 60 messages, with room kept for a retry", async () => {
-    const failed = await failToSay(context, "a", "Lost");
+    const failed = await failToSay(context, "a", "Lost", "refused");
     for (let n = 0; n < 29; n++) await say(context, "a", `Message ${n}`);
     await expect(say(context, "a", "More")).rejects.toThrow("is full");
 
@@ -77,7 +105,7 @@ test("a conversation stops at 60 messages, with room kept for a retry", async ()
 });
 
 test("a retried message moves to the end and is not doubled", async () => {
-    const failed = await failToSay(context, "a", "First");
+    const failed = await failToSay(context, "a", "First", "refused");
     await say(context, "a", "Second");
 
     const retried = await requeueMessage(context, failed.id);
@@ -108,7 +136,12 @@ test.each([
 ])(
     "a deleted first message does not live on as the title",
     async (title, expected) => {
-        const failed = await failToSay(context, "a", "A secret about Sam");
+        const failed = await failToSay(
+            context,
+            "a",
+            "A secret about Sam",
+            "refused"
+        );
         await say(context, "a", "Something else");
         if (title) await renameConversation(context, { id: "a", title });
 

@@ -14,8 +14,9 @@ import {
     appendMessage,
     findMessage,
     listMessages,
+    resendFrom,
 } from "@/database/repositories/messages";
-import { spendQuota } from "@/database/repositories/quota";
+import { markUnanswered } from "@/database/repositories/unansweredMessages";
 import {
     isFull,
     messageTextSchema,
@@ -25,6 +26,7 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import type { Message } from "@/domain/entities/message";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { Refusal } from "@/domain/errors/Refusal";
+import { CONTEXT_MESSAGES } from "@/domain/relay/limits";
 import { RelayError } from "@/domain/relay/RelayError";
 import { mayStartConversation } from "./dailyLimit";
 
@@ -36,24 +38,23 @@ async function startConversation(
     context: QueueContext,
     { conversationId, text }: Outgoing
 ) {
-    const now = context.clock.now();
-    const localDate = toLocalDate(now);
     if (!(await mayStartConversation(tx, context)))
         throw new RelayError("limit");
 
+    const now = context.clock.now();
     const createdAt = now.toISOString();
-    await spendQuota(tx, "conversations", localDate);
     await insertConversation(tx, {
         id: conversationId,
         title: titleFrom(text),
         createdAt,
-        localDate,
+        localDate: toLocalDate(now),
         lastMessageAt: createdAt,
         messageCount: 0,
         updatedAt: createdAt,
     });
 }
 
+/** Earlier messages that got no answer go along with it, as far as a request has room. */
 async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
     const { conversationId } = outgoing;
     const message = await appendMessage(tx, {
@@ -62,11 +63,18 @@ async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
         status: "sending",
         createdAt: now.toISOString(),
     });
+    const from = await markUnanswered(tx, message);
+    const first =
+        (await listMessages(tx, conversationId))
+            .slice(-CONTEXT_MESSAGES)
+            .find(({ position }) => position >= from) ?? message;
+    await resendFrom(tx, first);
+
     const waiting = await findBacklogItem(tx, conversationId);
     await putBacklogItem(tx, {
         conversationId,
         fromPosition: Math.min(
-            message.position,
+            first.position,
             waiting?.fromPosition ?? Infinity
         ),
         waitingSince: message.createdAt,
@@ -74,10 +82,7 @@ async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
     return message;
 }
 
-/**
- * Turns the draft into a message that is `sending`. The first one starts the
- * conversation, and spends one of the day's.
- */
+/** Turns the draft into a message that is `sending`. The first one starts the conversation. */
 export function queueMessage(
     context: QueueContext,
     conversationId: string,
@@ -92,7 +97,7 @@ export function queueMessage(
         const outgoing = { id: context.ids.next(), conversationId, text };
         const conversation = await findConversation(tx, conversationId);
         if (!conversation) await startConversation(tx, context, outgoing);
-        await messageDraftOf(conversation?.id ?? null).clear(tx);
+        await messageDraftOf(conversationId).clear(tx);
         return putLast(tx, outgoing, context.clock.now());
     });
 }

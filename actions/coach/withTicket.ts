@@ -12,7 +12,7 @@ import { spendQuota } from "@/database/repositories/quota";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { RelayRequest } from "@/domain/relay/contract";
 import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
-import { failedWith } from "@/domain/relay/RelayError";
+import { failedWith, RelayError } from "@/domain/relay/RelayError";
 import { withinTime } from "@/domain/relay/timeLimits";
 import { spendRestOfDay } from "./dailyLimit";
 
@@ -23,17 +23,26 @@ async function requestTicket(
     context: TicketContext,
     request: RelayRequest<"createConversation">
 ) {
-    try {
-        return await context.relay.createConversation(request);
-    } catch (error) {
-        const access = await readAccess(context);
-        if (!failedWith(error, "limit") || !access.can("unlimitedCoach"))
-            throw error;
-        await withinTime(RELAY_SILENCE_MS, syncSubscription(context));
-        return context.relay.createConversation(request);
-    }
+    /** Null when the relay holds a subscriber to the free limit. */
+    const ask = () =>
+        context.relay
+            .createConversation(request)
+            .catch(async (error: unknown) => {
+                const access = await readAccess(context);
+                if (failedWith(error, "limit") && access.can("unlimitedCoach"))
+                    return null;
+                throw error;
+            });
+
+    const first = await ask();
+    if (first) return first;
+    await withinTime(RELAY_SILENCE_MS, syncSubscription(context));
+    const second = await ask();
+    if (!second) throw new RelayError("unconfirmed");
+    return second;
 }
 
+/** The phone counts a conversation when the relay does, so one that never got there costs nothing. */
 async function fetchTicket(context: TicketContext, conversationId: string) {
     const { db, clock } = context;
     const localDate = toLocalDate(clock.now());
@@ -46,12 +55,9 @@ async function fetchTicket(context: TicketContext, conversationId: string) {
         throw error;
     });
     await db.transaction(async tx => {
-        const conversation = await findConversation(tx, conversationId);
-        if (!conversation) return;
-        await ticketOf(conversationId).write(tx, ticket);
-        // The relay has just counted an older conversation as one of today's.
-        if (conversation.localDate !== localDate)
-            await spendQuota(tx, "conversations", localDate);
+        await spendQuota(tx, "conversations", localDate);
+        if (await findConversation(tx, conversationId))
+            await ticketOf(conversationId).write(tx, ticket);
     });
     return ticket;
 }

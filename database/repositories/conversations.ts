@@ -1,13 +1,25 @@
-import { and, desc, eq, exists, getTableColumns, or, sql } from "drizzle-orm";
+import {
+    and,
+    desc,
+    eq,
+    exists,
+    getTableColumns,
+    like,
+    notExists,
+    or,
+    sql,
+} from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
+import { drafts } from "@/database/schema/internal";
 import { conversations, messages } from "@/database/schema/records";
 import { hasWords } from "@/database/textSearch";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Message } from "@/domain/entities/message";
 import { draftValue, stateValue } from "./storedValue";
+import { abandonUnanswered } from "./unansweredMessages";
 
 export type ConversationPreview = Conversation & {
     lastMessage: Pick<Message, "role" | "text" | "status"> | null;
@@ -17,9 +29,32 @@ export type ConversationPreview = Conversation & {
 export const ticketOf = (conversationId: string) =>
     stateValue(`coachTicket:${conversationId}`, z.string());
 
-/** Pass null for the conversation that has not been started yet. */
+/** Present once the model has asked for the crisis card in this conversation. */
+export const helpMarkOf = (conversationId: string) =>
+    stateValue(`coachHelp:${conversationId}`, z.literal(true));
+
+const DRAFT_PREFIX = "coach:";
+
 export const messageDraftOf = (conversationId: string | null) =>
-    draftValue(`coach:${conversationId ?? "new"}`, z.string());
+    draftValue(DRAFT_PREFIX + (conversationId ?? "new"), z.string());
+
+/** Gives a new conversation the draft of one that was opened and never started. */
+export async function adoptUnsentDraft(db: Queries, conversationId: string) {
+    const idInKey = sql`substr(${drafts.key}, ${DRAFT_PREFIX.length + 1})`;
+    const owner = db
+        .select({ id: conversations.id })
+        .from(conversations)
+        .where(eq(conversations.id, idInKey));
+    const [unsent] = await db
+        .select({ key: drafts.key })
+        .from(drafts)
+        .where(and(like(drafts.key, `${DRAFT_PREFIX}%`), notExists(owner)));
+    if (!unsent) return;
+    await db
+        .update(drafts)
+        .set({ key: messageDraftOf(conversationId).key })
+        .where(eq(drafts.key, unsent.key));
+}
 
 export async function findConversation(
     db: Queries,
@@ -93,7 +128,7 @@ export async function updateConversation(
     await db.update(conversations).set(changes).where(eq(conversations.id, id));
 }
 
-/** With its messages, ticket and draft. Call it inside a transaction. */
+/** With its messages and all else that is kept about it. Call it inside a transaction. */
 export async function deleteConversation(
     tx: Queries,
     id: string
@@ -101,5 +136,7 @@ export async function deleteConversation(
     await tx.delete(messages).where(eq(messages.conversationId, id));
     await tx.delete(conversations).where(eq(conversations.id, id));
     await ticketOf(id).clear(tx);
+    await helpMarkOf(id).clear(tx);
     await messageDraftOf(id).clear(tx);
+    await abandonUnanswered(tx, id);
 }

@@ -1,4 +1,4 @@
-import { and, eq, notInArray } from "drizzle-orm";
+import { and, eq, gte, ne, notInArray } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { messages } from "@/database/schema/records";
 import type { Message } from "@/domain/entities/message";
@@ -60,16 +60,38 @@ export async function deleteMessage(
     await recount(tx, message.conversationId, now);
 }
 
-/** Ends the wait of a message that is `sending`, and leaves any other alone. */
-export async function settleMessage(
+/** Makes every unanswered message from this one onwards `sending` again. */
+export async function resendFrom(
     db: Queries,
-    id: string,
+    { conversationId, position }: Message
+): Promise<void> {
+    await db
+        .update(messages)
+        .set({ status: "sending" })
+        .where(
+            and(
+                eq(messages.conversationId, conversationId),
+                gte(messages.position, position),
+                ne(messages.status, "sent")
+            )
+        );
+}
+
+/** Ends the wait of the conversation's messages that are `sending`. */
+export async function settleMessages(
+    db: Queries,
+    conversationId: string,
     status: "sent" | "failed"
 ): Promise<void> {
     await db
         .update(messages)
         .set({ status })
-        .where(and(eq(messages.id, id), eq(messages.status, "sending")));
+        .where(
+            and(
+                eq(messages.conversationId, conversationId),
+                eq(messages.status, "sending")
+            )
+        );
 }
 
 /** A message still `sending` that no call is waiting on was cut off when the app closed. */

@@ -28,3 +28,20 @@ test.each([
     const message = said("21T09:00", { id: "m", status: "sending" });
     expect(chatRows([message], attempts).at(-1)).toMatchObject(row);
 });
+
+test("a message that goes along with a later one shows no failure meanwhile", () => {
+    const messages = ["21T09:00", "21T09:01"].map(time =>
+        said(time, { status: "sending" })
+    );
+    const rows = chatRows(messages, {
+        "21T09:00": { problem: "Too slow." },
+        "21T09:01": { problem: null },
+    });
+
+    expect(rows.map(row => row.kind)).toEqual([
+        "reminder",
+        "said",
+        "said",
+        "awaited",
+    ]);
+});

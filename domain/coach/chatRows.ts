@@ -1,9 +1,14 @@
 import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
 import type { Message } from "@/domain/entities/message";
+import type { RelayFailure } from "@/domain/relay/RelayError";
+
+type Failure = { problem: string; reason?: RelayFailure };
+
+/** The latest try, since launch, at getting a reply to one message. */
+export type Attempt = Failure | { problem: null };
 
 export type ChatRow = { message: Message } & (
-    | { kind: "reminder" | "said" | "awaited" }
-    | { kind: "failed"; problem: string }
+    { kind: "reminder" | "said" | "awaited" } | ({ kind: "failed" } & Failure)
 );
 
 const REMINDER_EVERY_MS = 60 * MS_PER_MINUTE;
@@ -19,9 +24,12 @@ const isReminderDue = (last: Date, now: Date) =>
  */
 export function chatRows(
     messages: readonly Message[],
-    attempts: Record<string, { problem: string | null }>
+    attempts: Record<string, Attempt>
 ): ChatRow[] {
     const rows: ChatRow[] = [];
+    const awaited = messages.find(
+        ({ id, status }) => status !== "sent" && attempts[id]?.problem === null
+    );
     let remindedAt = new Date(0);
     for (const message of messages) {
         const at = new Date(message.createdAt);
@@ -32,14 +40,11 @@ export function chatRows(
         rows.push({ kind: "said", message });
         if (message.status === "sent") continue;
 
-        const { problem } = attempts[message.id] ?? {
-            problem: "No reply came.",
-        };
-        rows.push(
-            problem === null
-                ? { kind: "awaited", message }
-                : { kind: "failed", message, problem }
-        );
+        const attempt = attempts[message.id] ?? { problem: "No reply came." };
+        const goesWithAwaited = awaited && message.status === "sending";
+        if (attempt.problem === null) rows.push({ kind: "awaited", message });
+        else if (!goesWithAwaited)
+            rows.push({ kind: "failed", message, ...attempt });
     }
     return rows;
 }

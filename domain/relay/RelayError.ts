@@ -5,9 +5,13 @@ const FAILURES = {
     offline: "There's no connection right now.",
     timeout: "That took too long.",
     unavailable: "That didn't get through.",
-    refused: "The AI couldn't answer that. Other words may work.",
+    refused:
+        "The AI couldn't answer that. If you need someone now, open Crisis help.",
     /** The only failure that opens the Paywall. */
     limit: "You've used today's free conversations.",
+    /** The relay gave a subscriber the free limit. The app sets this reason itself. */
+    unconfirmed:
+        "Your subscription couldn't be checked just now. Try again in a moment.",
     ceiling: "You've reached today's fair-use limit. Try again tomorrow.",
     ticket: "This conversation couldn't be opened.",
     wrongDate: "Your phone's date looks wrong. Check it and try again.",

@@ -1,7 +1,7 @@
 import { fetchReply, type ReplyContext } from "@/actions/coach/fetchReply";
 import type { Message } from "@/domain/entities/message";
 import { messageFor } from "@/domain/errors/Refusal";
-import { failedWith } from "@/domain/relay/RelayError";
+import { RelayError } from "@/domain/relay/RelayError";
 import { setAttempt, setStreamed } from "@/stores/replyStore";
 
 /**
@@ -16,21 +16,19 @@ export async function streamReply(
     let text = "";
     let needsHelp = false;
     setStreamed(message.id, text);
-    setAttempt(message.id, { problem: null, needsHelp });
+    setAttempt(message.id, { problem: null });
     try {
         await fetchReply(context, message, piece => {
             text += piece.text;
             setStreamed(message.id, text);
             if (needsHelp || !piece.needsHelp) return;
             needsHelp = true;
-            setAttempt(message.id, { problem: null, needsHelp });
             onNeedsHelp();
         });
     } catch (error) {
         const problem = messageFor(error, "The reply couldn't be saved.");
-        const isLasting =
-            failedWith(error, "ceiling") || failedWith(error, "switchedOff");
-        setAttempt(message.id, { problem, needsHelp, isLasting });
-        if (failedWith(error, "limit")) throw error;
+        const reason = error instanceof RelayError ? error.reason : undefined;
+        setAttempt(message.id, { problem, reason });
+        if (reason === "limit") throw error;
     }
 }

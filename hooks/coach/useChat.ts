@@ -10,16 +10,22 @@ import type { ScreenProps } from "@/navigation/routes";
 import { useReplyStore } from "@/stores/replyStore";
 import { useChatRisk } from "./useChatRisk";
 import type { StoredChat } from "./useConversation";
+import { useDailyLimit } from "./useDailyLimit";
 import { useMessageDraft } from "./useMessageDraft";
 import { useSendMessage } from "./useSendMessage";
 
-export function useChat({ id, conversation, messages }: StoredChat) {
+export function useChat(stored: StoredChat) {
+    const { id, messages } = stored;
     const navigation = useNavigation<ScreenProps<"Chat">["navigation"]>();
     const { sendAnyway } = useRoute<ScreenProps<"Chat">["route"]>().params;
     const isOnline = useIsOnline();
     const consent = useAiConsent();
-    const [draft, setDraft] = useMessageDraft(conversation?.id ?? null);
-    const send = useSendMessage(id, () => setDraft(""));
+    const { draft, setDraft, removeSent } = useMessageDraft(id);
+    const risk = useChatRisk(draft, stored);
+    const send = useSendMessage(id, {
+        onDraftSent: removeSent,
+        onDailyLimit: useDailyLimit({ isAtRisk: risk.level !== "none" }),
+    });
     const attempts = useReplyStore(state => state.attempts);
     const rows = useMemo(
         () => chatRows(messages, attempts),
@@ -48,7 +54,7 @@ export function useChat({ id, conversation, messages }: StoredChat) {
         isOnline,
         isAwaiting,
         isFull: isFull(messages),
-        risk: useChatRisk(draft, messages),
+        risk,
         consentRequest: consent.request,
         /** Nothing that holds a message back may hold back the crisis card. */
         canSubmit: isReady

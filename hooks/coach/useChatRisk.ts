@@ -1,24 +1,12 @@
 import { useMemo } from "react";
-import type { Message } from "@/domain/entities/message";
-import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
+import { conversationRisk } from "@/domain/coach/conversationRisk";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
 import { useRiskOf } from "@/hooks/crisis/useRiskOf";
-import { useReplyStore } from "@/stores/replyStore";
+import type { StoredChat } from "./useConversation";
 
-/** The risk in the draft or in the user's latest message, by the phrases or by the model's word. */
-export function useChatRisk(
-    draft: string,
-    messages: readonly Message[]
-): RiskAssessment {
-    const { id = "", text = "" } =
-        messages.filter(({ role }) => role === "user").at(-1) ?? {};
+/** The risk in the draft or in the conversation so far. */
+export function useChatRisk(draft: string, stored: StoredChat): RiskAssessment {
     const typed = useRiskOf(draft);
-    const said = useMemo(() => assessRisk(text), [text]);
-    const isFlagged = useReplyStore(state => state.attempts[id]?.needsHelp);
-
-    return (
-        [typed, said].find(({ level }) => level !== "none") ?? {
-            level: isFlagged ? "concern" : "none",
-            isUrgent: false,
-        }
-    );
+    const said = useMemo(() => conversationRisk(stored), [stored]);
+    return typed.isUrgent || said.level === "none" ? typed : said;
 }

@@ -1,5 +1,9 @@
-import { findConversation } from "@/database/repositories/conversations";
+import {
+    findConversation,
+    helpMarkOf,
+} from "@/database/repositories/conversations";
 import { listMessages } from "@/database/repositories/messages";
+import { appState } from "@/database/schema/internal";
 import { conversations, messages } from "@/database/schema/records";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Message } from "@/domain/entities/message";
@@ -10,16 +14,19 @@ export type StoredChat = {
     /** Null until the first message is sent. */
     conversation: Conversation | null;
     messages: Message[];
+    /** The model has asked for the crisis card in this conversation. */
+    needsHelp: boolean;
 };
 
 export function useConversation(id: string) {
     return useRecords({
         key: ["conversation", id],
-        from: [conversations, messages],
+        from: [conversations, messages, appState],
         read: async (db): Promise<StoredChat> => ({
             id,
             conversation: await findConversation(db, id),
             messages: await listMessages(db, id),
+            needsHelp: (await helpMarkOf(id).read(db)) !== null,
         }),
     });
 }

@@ -6,10 +6,11 @@ import { useAction } from "@/hooks/actions/useAction";
 import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };
+type Events = { onDraftSent(draft: string): void; onDailyLimit(): void };
 
 export function useSendMessage(
     conversationId: string,
-    onDraftSent: () => void
+    { onDraftSent, onDailyLimit }: Events
 ) {
     const navigation = useNavigation();
 
@@ -19,7 +20,7 @@ export function useSendMessage(
                 const message = await ("draft" in outgoing
                     ? queueMessage(context, conversationId, outgoing.draft)
                     : requeueMessage(context, outgoing.retryOf));
-                if ("draft" in outgoing) onDraftSent();
+                if ("draft" in outgoing) onDraftSent(outgoing.draft);
                 await streamReply(context, message, () => {
                     const hasSeenCard =
                         assessRisk(message.text).level === "crisis";
@@ -27,11 +28,7 @@ export function useSendMessage(
                 });
             } catch (error) {
                 if (!failedWith(error, "limit")) throw error;
-                // The user may have gone to the crisis card while waiting.
-                if (navigation.isFocused())
-                    navigation.navigate("Paywall", {
-                        reason: "unlimitedCoach",
-                    });
+                onDailyLimit();
             }
         },
         { failure: "That couldn't be sent. Your message is still here." }

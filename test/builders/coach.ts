@@ -25,8 +25,13 @@ export async function say(context, conversationId, text) {
     return fetchReply(context, message, () => {});
 }
 
-export async function failToSay(context, conversationId, text) {
-    context.relay.coachReply.mockRejectedValueOnce(new RelayError("timeout"));
+export async function failToSay(
+    context,
+    conversationId,
+    text,
+    reason = "timeout"
+) {
+    context.relay.coachReply.mockRejectedValueOnce(new RelayError(reason));
     const message = await queueMessage(context, conversationId, text);
     await fetchReply(context, message, () => {}).catch(() => {});
     return message;

@@ -43,6 +43,7 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
                 return (
                     <FailedNote
                         problem={row.problem}
+                        reason={row.reason}
                         canRetry={canRetry}
                         onRetry={() => onRetry(message.id)}
                         onMore={() => onChoose(message)}

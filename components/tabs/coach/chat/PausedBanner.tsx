@@ -1,14 +1,18 @@
 import type { ChatRow } from "@/domain/coach/chatRows";
-import { useReplyStore } from "@/stores/replyStore";
+import type { RelayFailure } from "@/domain/relay/RelayError";
 import { ChatBanner } from "./ChatBanner";
 
 type Props = { isOnline: boolean; latest: ChatRow | undefined };
 
+/** A retry will not get past these for a while. */
+const LASTING = new Set<RelayFailure | undefined>([
+    "limit",
+    "ceiling",
+    "switchedOff",
+]);
+
 /** Offers breathing while the coach cannot answer. */
 export function PausedBanner({ isOnline, latest }: Props) {
-    const isPaused = useReplyStore(
-        ({ attempts }) => latest && attempts[latest.message.id]?.isLasting
-    );
     if (!isOnline)
         return (
             <ChatBanner
@@ -17,7 +21,7 @@ export function PausedBanner({ isOnline, latest }: Props) {
                 leadsTo="Breathing"
             />
         );
-    if (!isPaused) return null;
+    if (latest?.kind !== "failed" || !LASTING.has(latest.reason)) return null;
     return (
         <ChatBanner
             icon="timer-sand"

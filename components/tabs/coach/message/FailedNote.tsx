@@ -1,18 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Problem } from "@/components/common/text/Problem";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
+import type { RelayFailure } from "@/domain/relay/RelayError";
 
 type Props = {
     problem: string;
+    reason: RelayFailure | undefined;
     canRetry: boolean;
     onRetry: () => void;
     onMore: () => void;
 };
 
-export function FailedNote({ problem, canRetry, onRetry, onMore }: Props) {
+/** The coach turns the user away for these, so a person is offered instead. */
+const TURNED_AWAY = new Set<Props["reason"]>(["refused", "unconfirmed"]);
+
+export function FailedNote({
+    problem,
+    reason,
+    canRetry,
+    onRetry,
+    onMore,
+}: Props) {
+    const navigation = useNavigation();
     return (
         <View style={styles.note}>
             <Problem message={problem} />
@@ -32,6 +46,11 @@ export function FailedNote({ problem, canRetry, onRetry, onMore }: Props) {
                     onPress={onRetry}
                 />
             </View>
+            {TURNED_AWAY.has(reason) && (
+                <CrisisHelpButton
+                    onPress={() => navigation.navigate("Crisis")}
+                />
+            )}
         </View>
     );
 }

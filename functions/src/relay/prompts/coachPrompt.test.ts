@@ -1,0 +1,14 @@
+import { aReplyRequest } from "@/test/builders/relayRequest";
+import { coachPrompt } from "./coachPrompt";
+
+test("an unanswered message and the next one reach the model as one turn", () => {
+    const messages = ["I took an overdose", "hello?"].map(text => ({
+        role: "user",
+        text,
+    }));
+
+    expect(coachPrompt(aReplyRequest("", { messages })).slice(2)).toEqual([
+        { role: "assistant", content: "I'm listening." },
+        { role: "user", content: "I took an overdose\n\nhello?" },
+    ]);
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { awaitsStore } from "@/domain/pro/access";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useAccess } from "@/hooks/pro/useAccess";
+import { toast } from "@/hooks/toast/toast";
+
+/**
+ * Gives what to call when the day's free conversations are used up. It opens
+ * the Paywall, except for someone who is at risk, is having a hard moment or
+ * may have paid already. They are told of the limit and shown the way to help.
+ */
+export function useDailyLimit({ isAtRisk = false } = {}): () => void {
+    const navigation = useNavigation();
+    const isHardMoment = useIsHardMoment();
+    const mayHavePaid = awaitsStore(useAccess());
+
+    // The relay's refusal can arrive after a visit to the crisis card.
+    const maySell = useRef(false);
+    useEffect(() => {
+        maySell.current = !isAtRisk && !isHardMoment && !mayHavePaid;
+    });
+
+    return () => {
+        if (!navigation.isFocused()) return;
+        if (maySell.current)
+            return navigation.navigate("Paywall", { reason: "unlimitedCoach" });
+        toast("No new conversations until midnight. Earlier ones still work.", {
+            tone: "problem",
+            action: {
+                label: "Crisis help",
+                onPress: () => navigation.navigate("Crisis"),
+            },
+        });
+    };
+}
