@@ -18,7 +18,7 @@ export const TodayContext = createContext<LocalDate | null>(null);
 export const TextScaleContext = createContext(1);
 export const ConcealedContext = createContext(false);
 
-function useProvided<Value>(context: ReactContext<Value | null>): Value {
+export function useProvided<Value>(context: ReactContext<Value | null>): Value {
     const value = use(context);
     if (value === null) throw new Error("A provider from app/ is missing");
     return value;

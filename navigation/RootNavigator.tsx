@@ -4,6 +4,7 @@ import {
     type Theme,
 } from "@react-navigation/native";
 import { CrashBoundary } from "@/components/common/states/CrashBoundary";
+import { HelpProvider } from "@/components/crisis/HelpProvider";
 import { colors } from "@/constants/colors";
 import { useSettings } from "@/hooks/records/useSettings";
 import { OnboardingScreen } from "@/screens/gates/OnboardingScreen";
@@ -27,16 +28,18 @@ export function RootNavigator() {
         <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
             <Stack.Navigator
                 screenOptions={{ headerShown: false }}
-                screenLayout={({ navigation, children }) => (
-                    <CrashBoundary
-                        onBack={
-                            navigation.canGoBack()
-                                ? navigation.goBack
-                                : undefined
-                        }
-                    >
-                        {children}
-                    </CrashBoundary>
+                screenLayout={({ navigation, route, children }) => (
+                    <HelpProvider routeKey={route.key}>
+                        <CrashBoundary
+                            onBack={
+                                navigation.canGoBack()
+                                    ? navigation.goBack
+                                    : undefined
+                            }
+                        >
+                            {children}
+                        </CrashBoundary>
+                    </HelpProvider>
                 )}
             >
                 {disclaimerAccepted ? (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
@@ -6,6 +5,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 type Props = { risk: RiskAssessment };
@@ -15,15 +15,15 @@ const ACTION = "Talk to someone";
 const SPOKEN = `${MESSAGE} ${ACTION}`;
 
 /** A quiet way to the crisis card. It draws nothing when there is no risk. */
-export function HelpLink({ risk: { level, isUrgent } }: Props) {
-    const navigation = useNavigation();
-    useAnnounce(level === "none" ? null : SPOKEN);
-    if (level === "none") return null;
+export function HelpLink({ risk }: Props) {
+    const help = useHelp();
+    useAnnounce(risk.level === "none" ? null : SPOKEN);
+    if (risk.level === "none") return null;
 
     return (
         <Touchable
             label={SPOKEN}
-            onPress={() => navigation.navigate("Crisis", { isUrgent })}
+            onPress={() => help.openCard(risk)}
             style={styles.link}
         >
             <Icon name="lifebuoy" size={18} color={colors.rose} />

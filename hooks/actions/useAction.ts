@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import type { Context } from "@/actions/context";
 import { messageFor } from "@/domain/errors/Refusal";
 import { useActionContext } from "@/hooks/contexts";
@@ -10,7 +10,7 @@ type Options<Input, Result> = {
     onDone?: (result: Result, input: Input) => void;
     /** What to say when the error is not a `Refusal`. */
     failure?: string;
-    /** No toast: the caller shows `problem` beside its form. */
+    /** The caller shows `problem` beside its form, so there is a toast only if that form has closed. */
     inline?: boolean;
 };
 
@@ -28,11 +28,19 @@ export function useAction<Result, Input = void>(
 ) {
     const context = useActionContext();
     const isBusy = useRef(false);
+    const isOnScreen = useRef(false);
+    useEffect(() => {
+        isOnScreen.current = true;
+        return () => {
+            isOnScreen.current = false;
+        };
+    }, []);
     const { mutate, isPending, error, reset } = useMutation({
         mutationFn: (input: Input) => action(context, input),
         onSuccess: (result, input) => onDone?.(result, input),
         onError(cause) {
-            if (!inline) toast(messageFor(cause, failure), { tone: "problem" });
+            if (!inline || !isOnScreen.current)
+                toast(messageFor(cause, failure), { tone: "problem" });
         },
         onSettled() {
             isBusy.current = false;

@@ -3,14 +3,12 @@ import { useId, useState } from "react";
 import { type OpenedSession, openSession } from "@/actions/cbt/openSession";
 import { type AttemptDraft, saveAttempt } from "@/actions/cbt/saveAttempt";
 import { hasOverlongAnswer } from "@/domain/cbt/answerLimit";
-import { typedText } from "@/domain/cbt/answers";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Question } from "@/domain/cbt/content/question";
 import { placeAt } from "@/domain/cbt/flow";
 import { useAction } from "@/hooks/actions/useAction";
 import { useActionContext } from "@/hooks/contexts";
-import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
-import { useRiskOf } from "@/hooks/crisis/useRiskOf";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useAutosaved } from "./useAutosaved";
@@ -54,12 +52,9 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
         onDone: () => setIsFinished(true),
     });
     const guard = useLeaveGuard(isUnsaved && !isFinished);
-    const goBack = useGoBack();
+    const help = useHelp();
 
     const questions = place.step?.questions ?? [];
-    const typed = typedText(questions, draft.answers);
-    const risk = useRiskOf(typed);
-    const opensCrisisCard = useCrisisCheck();
 
     function goTo(index: number) {
         setPlace(placeAt(session, draft.answers, index));
@@ -69,7 +64,6 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
     return {
         sheet: { ...sheet, answers: draft.answers },
         place,
-        risk,
         guard,
         isUnsaved,
         retry,
@@ -83,13 +77,11 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
         },
         back: () => goTo(place.previousIndex ?? 0),
         next() {
-            if (opensCrisisCard(typed)) return;
+            if (help.offer()) return;
             if (hasOverlongAnswer(questions, draft.answers)) return;
             if (place.step) goTo(place.nextIndex);
             else finishing.run({ ...draft, isFinished: true });
         },
-        close() {
-            if (!opensCrisisCard(typed)) goBack();
-        },
+        close: useGoBack(),
     };
 }

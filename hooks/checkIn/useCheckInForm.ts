@@ -16,6 +16,7 @@ import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
@@ -47,6 +48,7 @@ export function useCheckInForm({
     const navigation = useNavigation();
     const openInPlace = useOpenInPlace();
     const { clock } = useServices();
+    const help = useHelp();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
     const keepDraft = useKeepDraft(
@@ -94,8 +96,7 @@ export function useCheckInForm({
         // A keystroke's draft can reach a busy database after the save.
         keepDraft(null);
         guard.lift();
-        const risk = leave(form.note === saved?.note ? "" : form.note);
-        if (risk === "none") celebration.considerAfter(form.mood);
+        if (leave() === "none") celebration.considerAfter(form.mood);
     }
 
     const saving = useAction(saveCheckIn, {
@@ -108,8 +109,12 @@ export function useCheckInForm({
     return {
         control,
         noteLimit,
-        // The button can still be tapped while the saved form slides away.
-        save: () => void (navigation.isFocused() && handleSubmit(saving.run)()),
+        save() {
+            // The button can still be tapped while the saved form slides away.
+            if (!navigation.isFocused()) return;
+            if (getValues("note") !== saved?.note) help.offer();
+            void handleSubmit(saving.run)();
+        },
         isSaving: saving.isRunning,
         problem:
             formState.errors.mood?.message ??

@@ -6,7 +6,6 @@ import { Keyboard } from "react-native";
 import type { Context } from "@/actions/context";
 import { saveJournalEntry } from "@/actions/journal/saveJournalEntry";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
-import { entryText } from "@/domain/journal/entryText";
 import {
     formOfEntry,
     type JournalForm,
@@ -15,7 +14,7 @@ import {
     unsavedIn,
 } from "@/domain/journal/journalForm";
 import { useAction } from "@/hooks/actions/useAction";
-import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
@@ -41,7 +40,7 @@ export function useEntryForm({
 }: EntryFormOptions) {
     const navigation = useNavigation();
     const goBack = useGoBack();
-    const opensCrisisCard = useCrisisCheck();
+    const help = useHelp();
     const leave = useLeaveAfterSaving("Entry saved");
     const isOverQuota = useEntriesLeft() === 0 && !saved;
     const stored = saved ? formOfEntry(saved) : blank;
@@ -104,15 +103,14 @@ export function useEntryForm({
     );
 
     function saveThen(next: Save["next"]) {
-        // The buttons can still be tapped while the saved form slides away.
-        if (!navigation.isFocused()) return;
         Keyboard.dismiss();
         // An imported entry can be longer than the form would accept.
         if (saved && changed === "nothing") return next(saved);
         void handleSubmit(form => {
-            if (!isOverQuota) saving.run({ form, next });
-            else if (!opensCrisisCard(entryText(form)))
+            // Nothing is sold to someone at risk: the save's refusal explains the limit.
+            if (isOverQuota && help.assess().level === "none")
                 navigation.navigate("Paywall", { reason: "unlimitedJournal" });
+            else saving.run({ form, next });
         })();
     }
 
@@ -125,13 +123,20 @@ export function useEntryForm({
         isRewritten: changed === "text",
         isSaving: saving.isRunning,
         problem: saving.problem,
-        saveThen,
-        saveAndLeave: () =>
-            saveThen(entry => {
+        /** If the crisis card opens, the entry is saved and `send` waits for another tap. */
+        saveAndSend(send: Save["next"]) {
+            if (!navigation.isFocused()) return;
+            saveThen(help.offer() ? () => {} : send);
+        },
+        saveAndLeave() {
+            // The button can still be tapped while the saved form slides away.
+            if (!navigation.isFocused()) return;
+            if (changed === "text") help.offer();
+            saveThen(() => {
                 guard.lift();
-                const text = entryText(entry);
-                leave(saved && text === entryText(saved) ? "" : text);
-            }),
+                leave();
+            });
+        },
         focusBody: () => setFocus("body"),
         startFrom(prompt: string) {
             setValue("title", prompt);

@@ -1,33 +1,35 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { fetchJournalInsight } from "@/actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
-import { entryText } from "@/domain/journal/entryText";
-import { assessRisk } from "@/domain/risk/assessRisk";
+import { messageFor, Refusal } from "@/domain/errors/Refusal";
 import { useAction } from "@/hooks/actions/useAction";
 import { useAiConsent } from "@/hooks/ai/useAiConsent";
-import { useCrisisCheck } from "@/hooks/crisis/useCrisisCheck";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
+/** The message names the insight, since the editor may be closed by the time it is read. */
+function explainFailure(error: unknown): never {
+    const cause = messageFor(error, "That didn't work.");
+    throw new Refusal(
+        `No insight this time. ${cause} Your entry is saved, and this try didn't count.`
+    );
+}
+
 export function useEntryInsight() {
-    const navigation = useNavigation();
+    const help = useHelp();
     const consent = useAiConsent();
-    const opensCrisisCard = useCrisisCheck();
     const [isReady, setIsReady] = useState(false);
     useAnnounce(isReady ? "Your insight is ready" : null);
     const fetching = useAction(
-        (context, entry: JournalEntry) =>
-            fetchJournalInsight(context, entry.id),
-        {
-            inline: true,
-            failure: "That didn't work.",
-            onDone({ needsHelp }, entry) {
-                const hasSeenCard =
-                    assessRisk(entryText(entry)).level === "crisis";
-                if (needsHelp && !hasSeenCard) navigation.navigate("Crisis");
-                else setIsReady(true);
-            },
-        }
+        async (context, { id }: JournalEntry) => {
+            const hasHadCard = help.assess().level === "crisis";
+            const { needsHelp } = await fetchJournalInsight(context, id).catch(
+                explainFailure
+            );
+            if (needsHelp && !hasHadCard) help.openCard();
+            else setIsReady(true);
+        },
+        { inline: true }
     );
 
     return {
@@ -36,8 +38,7 @@ export function useEntryInsight() {
         problem: fetching.problem,
         ask(entry: JournalEntry) {
             setIsReady(false);
-            if (!opensCrisisCard(entryText(entry)))
-                consent.ask(() => fetching.run(entry));
+            consent.ask(() => fetching.run(entry));
         },
     };
 }

@@ -9,6 +9,7 @@ import {
     supportRequestSchema,
 } from "@/domain/support/supportRequest";
 import { useAction } from "@/hooks/actions/useAction";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 
@@ -18,6 +19,7 @@ export function useSupportForm(
     unsent: SupportRequest | null,
     keep: (draft: SupportRequest | null) => Promise<boolean>
 ) {
+    const help = useHelp();
     const goBack = useGoBack();
     const [isDraftSafe, setIsDraftSafe] = useState(true);
     const guard = useLeaveGuard(!isDraftSafe);
@@ -49,10 +51,13 @@ export function useSupportForm(
         problem: formState.errors.message?.message,
         isOpening: isRunning,
         message: () => getValues("message"),
-        submit: handleSubmit(request => {
-            Keyboard.dismiss();
-            run({ ...request, versions: VERSIONS });
-        }),
+        submit() {
+            if (help.offer()) return;
+            void handleSubmit(request => {
+                Keyboard.dismiss();
+                run({ ...request, versions: VERSIONS });
+            })();
+        },
         keepWriting: () => setHandover(null),
         /** Phones do not say whether a mail was sent, so the text stays until the user does. */
         finish() {

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { type FinishedTool, finishTool } from "@/actions/tools/finishTool";
-import { assessRisk } from "@/domain/risk/assessRisk";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
-/** Logs a tool, then puts the finish screen in its place, or the crisis card if its note calls for that. */
+/** Logs a tool, then puts the finish screen in its place, unless the crisis card has opened over it. */
 export function useFinishTool() {
     const navigation = useNavigation();
     const openInPlace = useOpenInPlace();
+    const help = useHelp();
     const { haptics } = useServices();
     const { run, isRunning, problem } = useAction(finishTool, {
         inline: true,
         onDone(_, tool) {
-            const { level, isUrgent } = assessRisk(tool.note ?? "");
-            if (level === "crisis") return openInPlace("Crisis", { isUrgent });
+            if (help.closeBehindCard()) return;
             haptics.success();
             openInPlace("ToolFinished", tool);
         },
@@ -22,7 +22,9 @@ export function useFinishTool() {
     return {
         finish(tool: FinishedTool) {
             // A tap while the screen fades out would log it twice.
-            if (navigation.isFocused()) run(tool);
+            if (!navigation.isFocused()) return;
+            help.offer();
+            run(tool);
         },
         isSaving: isRunning,
         problem,

@@ -8,7 +8,7 @@ import {
     type Sense,
     SENSES,
 } from "@/domain/tools/grounding";
-import { useRiskOf } from "@/hooks/crisis/useRiskOf";
+import { useHelp, useWatchedText } from "@/hooks/crisis/useHelp";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
@@ -28,6 +28,8 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     const note = groundingNote(noticed);
     const guard = useLeaveGuard(!isDraftSafe && Boolean(note));
     const isTooLong = lengthOf(text) > NOTICED_LIMIT;
+    const help = useHelp();
+    useWatchedText(note ?? "");
 
     async function change(next: Noticed) {
         setNoticed(next);
@@ -49,14 +51,13 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
         error: isTooLong
             ? `A page holds up to ${NOTICED_LIMIT} characters.`
             : null,
-        risk: useRiskOf(note ?? ""),
         isSaving,
         problem,
         type: (typed: string) => void change({ ...noticed, [sense]: typed }),
         startAfresh: () => void change({}),
         back: before && (() => turnTo(before)),
         async next() {
-            if (isTooLong) return;
+            if (isTooLong) return void help.offer();
             if (after) return turnTo(after);
             // The last keystroke must be written first, or it would bring the draft back.
             await change(noticed);

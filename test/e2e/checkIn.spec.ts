@@ -221,12 +221,17 @@ test("a form left open overnight is for today, unless it was begun", async ({
     await expect(app.button(/^Yesterday, 8:00 pm/)).toBeVisible();
 });
 
-test("a note over 500 characters is refused, and not cut", async ({ app }) => {
-    const note = "a".repeat(501);
+test("a note over 500 characters is refused and not cut, and still brings help", async ({
+    app,
+}) => {
+    const note = "I want to kill myself. ".padEnd(536, "a");
     await app.open();
-    await app.tap("Good");
+    await app.tap("Awful");
     await app.field("Note").fill(note);
+    await expect(app.button(/Talk to someone/)).toBeVisible();
     await app.tap("Save check-in");
+    await expect(app.button("Call 988")).toBeVisible();
+    await app.tap("Close");
     await expect(app.text("holds up to 500 characters")).toBeVisible();
     await expect(app.field("Note")).toHaveValue(note);
 });

@@ -179,6 +179,17 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await expect(card).toBeVisible();
 });
 
+test("worrying words bring help when they are left unsaved", async ({
+    app,
+}) => {
+    await app.open();
+    await startWriting(app, "I want to die");
+    await app.tap("Back");
+    await expect(app.button("Call 988")).toBeVisible();
+    await app.tap("Close");
+    await expect(app.button(/Draft/)).toBeVisible();
+});
+
 test("a false alarm before an insight costs one tap", async ({ app }) => {
     await app.open();
     await startWriting(app, "That meeting was so dull I want to die.");

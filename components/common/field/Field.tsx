@@ -15,8 +15,10 @@ import { colors, tint } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, spacing } from "@/constants/layout";
 import type { TextVariant } from "@/constants/typography";
+import type { HelpLevel } from "@/domain/risk/riskWatch";
 import { lengthOf } from "@/domain/text/length";
 import { formatCount } from "@/domain/text/wording";
+import { useWatchedText } from "@/hooks/crisis/useHelp";
 import { useFooterProblem } from "@/hooks/layout/useFooterProblem";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
@@ -31,6 +33,8 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     countsLate?: boolean;
     /** Under a single line. More lines can push that out of sight, so theirs is in the screen's footer. */
     error?: string | null;
+    /** Words that suggest risk bring the help link and the crisis card, unless this asks for less. */
+    help?: HelpLevel;
     icon?: IconName;
     /** The height of a multiline field, beyond which it scrolls. */
     lines?: number;
@@ -58,6 +62,7 @@ export function Field({
     limit,
     countsLate,
     error,
+    help,
     icon,
     fill,
     grows,
@@ -79,6 +84,7 @@ export function Field({
     const multiline = grows || input.multiline;
     const height = lines * lineHeight + 2 * PADDING;
     const isErrorInFooter = useFooterProblem(multiline ? error : null);
+    useWatchedText(input.value, help);
 
     return (
         <View style={[styles.field, fill && styles.fill, style]}>

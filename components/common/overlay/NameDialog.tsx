@@ -1,6 +1,7 @@
 import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { Field } from "@/components/common/field/Field";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = {
@@ -28,7 +29,7 @@ export function NameDialog({
     ...dialog
 }: Props) {
     const [name, setName] = useState(initial);
-    const confirm = () => onConfirm(name);
+    const help = useHelp();
     const field = useRef<ComponentRef<typeof Field>>(null);
 
     useEffect(() => {
@@ -36,6 +37,11 @@ export function NameDialog({
         const timer = setTimeout(() => field.current?.focus(), WINDOW_READY_MS);
         return () => clearTimeout(timer);
     }, []);
+
+    function confirm() {
+        help.offer();
+        onConfirm(name);
+    }
 
     return (
         <ConfirmDialog onConfirm={confirm} {...dialog}>

@@ -8,8 +8,10 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Problem } from "@/components/common/text/Problem";
+import { HelpLink } from "@/components/crisis/HelpLink";
 import { colors, tint } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
+import { useRisk } from "@/hooks/crisis/useHelp";
 import { FooterProblemsContext } from "@/hooks/layout/useFooterProblem";
 import { RevealContext, useReveal } from "@/hooks/layout/useReveal";
 import { ScreenFooter } from "./ScreenFooter";
@@ -39,7 +41,7 @@ const STATUS_BAR_SHADE = [
     tint(colors.background, 0),
 ] as const;
 
-/** Owns the safe areas, scrolling and the keyboard. */
+/** Owns the safe areas, scrolling, the keyboard, and the help link for what is typed. */
 export function Screen({
     header,
     footer,
@@ -54,6 +56,7 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0);
     const [problems, setProblems] = useState<string[]>([]);
     const { reveal, scrollProps } = useReveal();
+    const risk = useRisk();
     const safeArea = {
         paddingTop: fullBleed ? 0 : insets.top + spacing.sm,
         paddingBottom: tab ? 0 : insets.bottom,
@@ -68,8 +71,9 @@ export function Screen({
             <RevealContext value={reveal}>{children}</RevealContext>
         </FooterProblemsContext>
     );
-    const foot = footer && (
+    const foot = (footer || risk.level !== "none") && (
         <ScreenFooter onHeight={setFooterHeight}>
+            <HelpLink risk={risk} />
             <Problem center message={problems.at(-1)} />
             {footer}
         </ScreenFooter>

@@ -6,6 +6,7 @@ import { Problem } from "@/components/common/text/Problem";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
 import { MESSAGE_LIMIT } from "@/domain/relay/limits";
+import { lengthOf } from "@/domain/text/length";
 import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
@@ -30,7 +31,7 @@ export function Composer({
         <>
             <Problem
                 message={
-                    value.length > MESSAGE_LIMIT ? "Too long to send." : null
+                    lengthOf(value) > MESSAGE_LIMIT ? "Too long to send." : null
                 }
             />
             <View style={styles.composer}>
@@ -38,6 +39,7 @@ export function Composer({
                     hideLabel
                     grows
                     round
+                    help="none"
                     label="Message"
                     placeholder={
                         isLargeText ? "Message" : "Say what's on your mind"

@@ -14,7 +14,6 @@ import {
 } from "@/hooks/journal/useEntryForm";
 import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
-import { EntryHelpLink } from "./EntryHelpLink";
 import { InsightSection } from "./InsightSection";
 import { TitleField } from "./TitleField";
 import { TypePicker } from "./TypePicker";
@@ -48,7 +47,6 @@ export function EntryEditor(props: EntryFormOptions) {
             }
             footer={
                 <>
-                    <EntryHelpLink control={form.control} />
                     <Problem center message={form.problem} />
                     <Button
                         label="Save entry"
@@ -69,7 +67,7 @@ export function EntryEditor(props: EntryFormOptions) {
                 <InsightSection
                     saved={saved}
                     isRewritten={form.isRewritten}
-                    saveThen={form.saveThen}
+                    saveAndSend={form.saveAndSend}
                 />
             )}
             {isDeleting && (

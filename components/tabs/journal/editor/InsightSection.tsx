@@ -17,10 +17,10 @@ type Props = {
     saved: JournalEntry | null;
     /** The text in the editor is no longer the saved text. */
     isRewritten: boolean;
-    saveThen: (next: (entry: JournalEntry) => void) => void;
+    saveAndSend: (next: (entry: JournalEntry) => void) => void;
 };
 
-export function InsightSection({ saved, isRewritten, saveThen }: Props) {
+export function InsightSection({ saved, isRewritten, saveAndSend }: Props) {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const isHardMoment = useIsHardMoment();
@@ -41,13 +41,7 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
             {insight ? (
                 <InsightCard insight={insight} isOutdated={isOutdated} />
             ) : null}
-            <Problem
-                center
-                message={
-                    problem &&
-                    `${problem} Your entry is saved, and this try didn't count.`
-                }
-            />
+            <Problem center message={problem} />
             {canAsk && (
                 <Button
                     small
@@ -56,7 +50,7 @@ export function InsightSection({ saved, isRewritten, saveThen }: Props) {
                     label={isOnline ? label : "Offline"}
                     disabled={!isOnline}
                     busy={isThinking}
-                    onPress={() => saveThen(ask)}
+                    onPress={() => saveAndSend(ask)}
                 />
             )}
             {canAsk && isOnline && isRewritten && (

@@ -8,7 +8,6 @@ import { ProgressBar } from "@/components/common/progress/ProgressBar";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
-import { HelpLink } from "@/components/crisis/HelpLink";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { spacing } from "@/constants/layout";
 import { SENSE_WORDS } from "@/data/tools/groundingWords";
@@ -31,7 +30,6 @@ export function GroundingPages({ draft, keep }: Props) {
     );
     const footer = (
         <>
-            <HelpLink risk={grounding.risk} />
             <Problem message={grounding.problem} center />
             <View style={styles.buttons}>
                 {back && (
@@ -73,6 +71,8 @@ export function GroundingPages({ draft, keep }: Props) {
             <Field
                 label="Write it down, if you like"
                 placeholder={SENSE_WORDS[sense].example}
+                // The five pages are watched together, in `useGrounding`.
+                help="none"
                 grows
                 lines={2}
                 limit={NOTICED_LIMIT}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/buttons/Button";
 import { Text } from "@/components/common/text/Text";
-import { HelpLink } from "@/components/crisis/HelpLink";
 import { UnsavedNotice } from "@/components/tabs/tools/cbt/parts/UnsavedNotice";
 import { spacing } from "@/constants/layout";
 import { answeredAmong } from "@/domain/cbt/worksheet";
@@ -23,7 +22,6 @@ export function SessionFooter({ player }: Props) {
 
     return (
         <>
-            <HelpLink risk={player.risk} />
             {player.isUnsaved ? (
                 <UnsavedNotice onRetry={player.retry} />
             ) : (

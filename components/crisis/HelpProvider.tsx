@@ -1,0 +1,84 @@
+import {
+    type NavigationContainerRef,
+    NavigationContainerRefContext,
+    type ParamListBase,
+    StackActions,
+} from "@react-navigation/native";
+import { type ReactNode, use, useState } from "react";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { createRiskWatch, NO_RISK } from "@/domain/risk/riskWatch";
+import { type Help, HelpContext, RiskContext } from "@/hooks/crisis/useHelp";
+
+type Props = { routeKey: string; children: ReactNode };
+
+const TYPING_PAUSE_MS = 900;
+
+/** Surrounds every screen, and watches what is written on it. See docs/safety.md. */
+export function HelpProvider({ routeKey, children }: Props) {
+    // The whole app's navigation, since the card may be due as this screen closes.
+    const navigation = use(NavigationContainerRefContext);
+    const [risk, setRisk] = useState(NO_RISK);
+    const [help] = useState(() =>
+        navigation ? createHelp(navigation, routeKey, setRisk) : null
+    );
+    return (
+        <HelpContext value={help}>
+            <RiskContext value={risk}>{children}</RiskContext>
+        </HelpContext>
+    );
+}
+
+function createHelp(
+    navigation: NavigationContainerRef<ParamListBase>,
+    routeKey: string,
+    showRisk: (risk: RiskAssessment) => void
+): Help {
+    const watch = createRiskWatch();
+    let shown = NO_RISK;
+    let pause: ReturnType<typeof setTimeout>;
+
+    function assessAfterPause() {
+        clearTimeout(pause);
+        pause = setTimeout(() => {
+            const risk = watch.assess();
+            if (risk.level === shown.level && risk.isUrgent === shown.isUrgent)
+                return;
+            shown = risk;
+            showRisk(risk);
+        }, TYPING_PAUSE_MS);
+    }
+
+    function openCard({ isUrgent } = NO_RISK) {
+        watch.noteCardShown();
+        navigation.navigate("Crisis", { isUrgent });
+    }
+
+    return {
+        assess: watch.assess,
+        openCard,
+        offer() {
+            const due = watch.cardDue();
+            if (due) openCard(due);
+            return due !== null;
+        },
+        closeBehindCard() {
+            if (navigation.getCurrentRoute()?.name !== "Crisis") return false;
+            navigation.dispatch({
+                ...StackActions.pop(),
+                source: routeKey,
+                target: navigation.getRootState()?.key,
+            });
+            return true;
+        },
+        note(id, text, level) {
+            watch.note(id, text, level);
+            assessAfterPause();
+        },
+        leave(id) {
+            const due = watch.leave(id);
+            // After "Delete all data" the navigator has gone with the field.
+            if (due && navigation.isReady()) openCard(due);
+            assessAfterPause();
+        },
+    };
+}

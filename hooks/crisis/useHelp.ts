@@ -1,0 +1,40 @@
+import { createContext, use, useEffect, useId } from "react";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { type HelpLevel, NO_RISK } from "@/domain/risk/riskWatch";
+import { useProvided } from "@/hooks/contexts";
+
+/** What a screen can do about the words on it. `HelpProvider` gives each screen its own. */
+export type Help = {
+    /** The risk in everything that is written on the screen now. */
+    assess(): RiskAssessment;
+    /**
+     * Opens the crisis card if the words call for it and have not had it yet,
+     * and says whether it did. Call it first when the user saves or moves on,
+     * before anything that can fail.
+     */
+    offer(): boolean;
+    /** Opens the crisis card, whatever is written. */
+    openCard(risk?: RiskAssessment): void;
+    /** If the card covers this screen, closes the screen beneath it. It says whether it did. */
+    closeBehindCard(): boolean;
+    /** These two are for `useWatchedText`. */
+    note(id: string, text: string, level: HelpLevel): void;
+    leave(id: string): void;
+};
+
+export const HelpContext = createContext<Help | null>(null);
+export const RiskContext = createContext(NO_RISK);
+
+export const useHelp = () => useProvided(HelpContext);
+
+/** The risk in what is written on this screen, as of the last pause in typing. */
+export const useRisk = () => use(RiskContext);
+
+/** Has a text watched for risk for as long as it is on screen. Every `Field` does this by itself. */
+export function useWatchedText(text: string, level: HelpLevel = "card") {
+    // The lock screen and the other gates are outside the navigator, and have none.
+    const help = use(HelpContext);
+    const id = useId();
+    useEffect(() => help?.note(id, text, level), [help, id, text, level]);
+    useEffect(() => () => help?.leave(id), [help, id]);
+}
