@@ -20,7 +20,8 @@ import { readReleaseSettings } from "@/services/publisher/releaseSettings";
 import { firebaseRelay } from "@/services/relay/firebaseRelay";
 import { deviceReminders } from "@/services/reminder/deviceReminders";
 import { deviceScreenCover } from "@/services/screenCover/deviceScreenCover";
-import { secureStore } from "@/services/secrets/secureStore";
+import { deviceKeychain, secureStore } from "@/services/secrets/secureStore";
+import { deviceFolder } from "@/services/sqlite/deviceFolder";
 import { createEncryptedFile } from "@/services/sqlite/encryptedFile";
 
 const settings = readReleaseSettings();
@@ -34,7 +35,11 @@ registerRootComponent(
         cipher: expoCipher,
         clipboard: deviceClipboard,
         clock: systemClock,
-        databaseFile: createEncryptedFile(secureStore),
+        databaseFile: createEncryptedFile({
+            folder: deviceFolder,
+            keychain: deviceKeychain,
+            cipher: expoCipher,
+        }),
         display: deviceDisplay,
         files: deviceFiles,
         haptics: deviceHaptics,

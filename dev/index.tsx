@@ -15,16 +15,12 @@ import { browserFiles } from "./standIns/browserFiles";
 import { movableClock } from "./standIns/clock";
 import { devDatabaseFile } from "./standIns/databaseFile";
 import { standInHealth } from "./standIns/health";
+import { standInSecrets } from "./standIns/keychain";
 import { browserLocale } from "./standIns/locale";
 import { standInBiometrics, standInScreenCover } from "./standIns/lock";
 import { standInMail } from "./standIns/mail";
 import { standInNetwork } from "./standIns/network";
-import {
-    standInDisplay,
-    standInHaptics,
-    standInLinks,
-    standInSecrets,
-} from "./standIns/phone";
+import { standInDisplay, standInHaptics, standInLinks } from "./standIns/phone";
 import { standInPurchases } from "./standIns/purchases";
 import { standInReminders } from "./standIns/reminders";
 

@@ -18,7 +18,7 @@ import type { Relay } from "./relay/relay";
 import type { Reminders } from "./reminder/reminders";
 import type { ScreenCover } from "./screenCover/screenCover";
 import type { Secrets } from "./secrets/secrets";
-import type { DatabaseFile } from "./sqlite/sqlite";
+import type { EncryptedFile } from "./sqlite/sqlite";
 
 /** Everything outside the app. Each entry point hands in its own set. */
 export type Services = {
@@ -27,7 +27,7 @@ export type Services = {
     cipher: Cipher;
     clipboard: Clipboard;
     clock: Clock;
-    databaseFile: DatabaseFile;
+    databaseFile: EncryptedFile;
     display: Display;
     files: Files;
     haptics: Haptics;

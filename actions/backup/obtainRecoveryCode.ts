@@ -1,24 +1,40 @@
 import type { Context } from "@/actions/context";
-import { recoveryCode } from "@/database/repositories/backupState";
+import {
+    nextRecoveryCode,
+    recoveryCode,
+} from "@/database/repositories/backupState";
 import {
     RECOVERY_CODE_LENGTH,
     recoveryCodeFrom,
 } from "@/domain/backup/recoveryCode";
+import type { Cipher } from "@/services/cipher/cipher";
+
+const makeCode = async (cipher: Cipher) =>
+    recoveryCodeFrom(await cipher.randomBytes(RECOVERY_CODE_LENGTH));
 
 /**
- * The journal's code, made the first time it is asked for. It is kept before
- * it is shown, so a code that was written down is never replaced.
+ * The user's code, made the first time it is asked for. It is stored before it
+ * is shown, so someone who leaves the app to write it down finds the same code.
  */
 export function obtainRecoveryCode({ db, cipher }: Context<"cipher">) {
     return db.transaction(async tx => {
         const existing = await recoveryCode.read(tx);
         if (existing) return existing;
-        const random = await cipher.randomBytes(RECOVERY_CODE_LENGTH);
         const fresh = {
-            code: recoveryCodeFrom(random),
+            code: await makeCode(cipher),
             isStoredElsewhere: false,
         };
         await recoveryCode.write(tx, fresh);
         return fresh;
+    });
+}
+
+/** The same for a code to change to. The present one stays in use until this one is confirmed. */
+export function obtainNextRecoveryCode({ db, cipher }: Context<"cipher">) {
+    return db.transaction(async tx => {
+        const code =
+            (await nextRecoveryCode.read(tx)) ?? (await makeCode(cipher));
+        await nextRecoveryCode.write(tx, code);
+        return code;
     });
 }

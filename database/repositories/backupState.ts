@@ -4,12 +4,15 @@ import { stateValue } from "./storedValue";
 
 /**
  * The code opens nothing that this database does not hold, so it is kept
- * here, where it lasts exactly as long as the journal does.
+ * here, where it lasts exactly as long as the records do.
  */
 export const recoveryCode = stateValue(
     "recoveryCode",
     z.object({ code: z.string(), isStoredElsewhere: z.boolean() })
 );
+
+/** A code that was shown as the replacement, and has not been confirmed yet. */
+export const nextRecoveryCode = stateValue("nextRecoveryCode", z.string());
 
 export const lastBackupDay = stateValue("lastBackupDay", localDateField);
 

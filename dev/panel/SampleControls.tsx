@@ -1,10 +1,16 @@
 import { openSample } from "@/dev/openSample";
 import { databaseFault } from "@/dev/standIns/databaseFile";
+import { keychainAnswers, whichPhone } from "@/dev/standIns/keychain";
 import { sampleMadeOn } from "@/dev/standIns/prefill";
 import { Choice } from "./Choice";
 
 function remakeSample() {
     sampleMadeOn.set(null);
+    location.reload();
+}
+
+function changePhone(step: number) {
+    whichPhone.set(whichPhone.get() + step);
     location.reload();
 }
 
@@ -37,6 +43,22 @@ export function SampleControls() {
                     "Writes fail": "write",
                 }}
             />
+            <Choice
+                label="Keychain"
+                setting={keychainAnswers}
+                options={{ Answers: true, Fails: false }}
+            />
+            <p>
+                A new phone gets the files without the keychain.{" "}
+                <button onClick={() => changePhone(1)}>
+                    Move to a new phone
+                </button>
+                {whichPhone.get() > 1 && (
+                    <button onClick={() => changePhone(-1)}>
+                        Back to the old phone
+                    </button>
+                )}
+            </p>
         </section>
     );
 }

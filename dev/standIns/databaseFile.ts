@@ -1,9 +1,12 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { installName } from "@/dev/openSample";
 import { Refusal } from "@/domain/errors/Refusal";
+import { expoCipher } from "@/services/cipher/expoCipher";
+import { createEncryptedFile } from "@/services/sqlite/encryptedFile";
 import { toConnection } from "@/services/sqlite/expoConnection";
-import type { DatabaseFile } from "@/services/sqlite/sqlite";
+import type { DatabaseFile, DatabaseFolder } from "@/services/sqlite/sqlite";
 import { devSetting } from "./devSetting";
+import { standInKeychain } from "./keychain";
 import { prefill } from "./prefill";
 
 export const databaseFault = devSetting<"none" | "open" | "read" | "write">(
@@ -37,21 +40,29 @@ const browserFile: DatabaseFile = {
     },
 };
 
+/** The browser has no SQLCipher, so the stand-in remembers which key the file would need. */
+const keyThatFits = devSetting<string | null>("keyThatFits", null);
+const spareKey = devSetting<number[] | null>("spareKey", null);
+
 /** Real SQLite in the browser, unencrypted, which fails when the panel says so. */
-export const devDatabaseFile: DatabaseFile = {
-    ...browserFile,
-    async open() {
+const browserFolder: DatabaseFolder = {
+    async connect(key) {
         isOnlyTab ||= await claimFiles();
         if (!isOnlyTab)
             throw new Refusal(
                 "Moonpond is open in another tab. Close that one, then retry."
             );
         if (databaseFault.get() === "open") throw new Error("Failing as asked");
+        if ((keyThatFits.get() ?? key) !== key) return null;
         await prefill(browserFile);
 
         const connection = await browserFile.open();
         return {
             ...connection,
+            exec(script) {
+                keyThatFits.set(key);
+                return connection.exec(script);
+            },
             async query(sql, params) {
                 const fault = databaseFault.get();
                 const isHit =
@@ -65,4 +76,20 @@ export const devDatabaseFile: DatabaseFile = {
             },
         };
     },
+    async readSpareKey() {
+        const bytes = spareKey.get();
+        return bytes && Uint8Array.from(bytes);
+    },
+    writeSpareKey: async bytes => spareKey.set([...bytes]),
+    removeSpareKey: async () => spareKey.set(null),
+    async removeDatabase() {
+        await browserFile.erase();
+        keyThatFits.set(null);
+    },
 };
+
+export const devDatabaseFile = createEncryptedFile({
+    folder: browserFolder,
+    keychain: standInKeychain,
+    cipher: expoCipher,
+});

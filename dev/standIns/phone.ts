@@ -1,7 +1,6 @@
 import type { Display } from "@/services/display/display";
 import type { Haptics } from "@/services/haptics/haptics";
 import { deviceLinks, type Links } from "@/services/links/links";
-import type { Secrets } from "@/services/secrets/secrets";
 import { devSetting } from "./devSetting";
 
 export const textScale = devSetting("textScale", 1);
@@ -18,15 +17,6 @@ export const standInLinks: Links = {
         return url.startsWith("https:") ? deviceLinks.open(url) : true;
     },
     openSettings: async () => lastLink.set("system settings"),
-};
-
-const secret = (name: string) =>
-    devSetting<string | null>(`secret:${name}`, null);
-
-export const standInSecrets: Secrets = {
-    get: async name => secret(name).get(),
-    set: async (name, value) => secret(name).set(value),
-    remove: async name => secret(name).set(null),
 };
 
 const pulseCount = devSetting("pulseCount", 0);

@@ -5,7 +5,7 @@ import type { CachedEntitlement } from "@/domain/pro/entitlement";
 import { fakePurchases, type FakeStore } from "@/test/fakes/fakePurchases";
 import { leaveFor, movableClock } from "./clock";
 import { devSetting } from "./devSetting";
-import { standInSecrets } from "./phone";
+import { standInSecrets } from "./keychain";
 
 /** Days of paid time left. */
 const PRESETS = {

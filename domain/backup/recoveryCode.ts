@@ -1,3 +1,5 @@
+import { Refusal } from "@/domain/errors/Refusal";
+
 /** Crockford's base 32, which has no I, L, O or U to misread. */
 const ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 
@@ -28,4 +30,13 @@ export function parseRecoveryCode(typed: string): string | null {
         .replace(/O/g, "0")
         .replace(/[IL]/g, "1");
     return WHOLE_CODE.test(code) ? code : null;
+}
+
+/** The same, but what is no code is refused in words. */
+export function requireRecoveryCode(typed: string): string {
+    const code = parseRecoveryCode(typed);
+    if (code) return code;
+    throw new Refusal(
+        `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits. Check it and try again.`
+    );
 }

@@ -4,3 +4,9 @@ export interface Secrets {
     set(name: string, value: string): Promise<void>;
     remove(name: string): Promise<void>;
 }
+
+/**
+ * The secrets under one keychain service, or under the app's default one. On
+ * Android each service has its own Keystore key, and its values are lost together.
+ */
+export type Keychain = (service?: string) => Secrets;

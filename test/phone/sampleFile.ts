@@ -15,4 +15,5 @@ export const sampleFile = {
         await seedSample(db, "season", toLocalDate(systemClock.now()));
         return connection;
     },
+    async keepSpareKey() {},
 };
