@@ -1,5 +1,5 @@
 import { toLocalDate } from "@/domain/dates/localDate";
-import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { BUILT_IN_TAGS, UNARRANGED } from "@/domain/entities/activityTag";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import type { Clock } from "@/services/clock/clock";
@@ -22,6 +22,7 @@ async function addFirstRows(tx: Queries, clock: Clock) {
     await tx.insert(activityTags).values(
         Object.values(BUILT_IN_TAGS).map(tag => ({
             ...tag,
+            ...UNARRANGED,
             builtIn: true,
             archived: false,
             since: toLocalDate(clock.now()),

@@ -24,6 +24,8 @@ export function saveCheckIn(
             );
         }
         await putCheckIn(tx, {
+            feelings: saved?.feelings ?? [],
+            amounts: saved?.amounts ?? {},
             ...form,
             moodScore: scoreOf(form.mood),
             note: form.note || null,

@@ -102,6 +102,20 @@ describe("CSV", () => {
         expect(MoodEntry[5].note).toBe("'=private+1");
     });
 
+    test("feelings and amounts are named, and a blank amount is not 0", async () => {
+        const { MoodEntry, Daily } = await (await phoneWith()).tables();
+
+        expect(MoodEntry[4].namedAmounts).toBe("Tea: 0 | Weight: 71.5");
+        expect(Daily.filter(day => day.avgMood).slice(-2)).toMatchObject([
+            {
+                Tea: "0",
+                "Weight (kg)": "71.5",
+                feelings: "Anxious | Weltschmerz",
+            },
+            { Tea: "", "Weight (kg)": "", feelings: "" },
+        ]);
+    });
+
     test("CBT answers stand beside their questions", async () => {
         const { CbtAnswer, CbtProgram } = await (await phoneWith()).tables();
 
@@ -136,7 +150,7 @@ describe("CSV", () => {
 test("both formats give back every stored value of any journal", async () => {
     const readCell = (cell, like) => {
         if (like === null) return cell === "" ? null : cell;
-        if (Array.isArray(like)) return splitList(cell);
+        if (Array.isArray(like)) return splitList(unescapeText(cell));
         return typeof like === "string" ? unescapeText(cell) : JSON.parse(cell);
     };
     const keyOf = row => row.id ?? row.localDate;
@@ -159,6 +173,19 @@ test("both formats give back every stored value of any journal", async () => {
 });
 
 describe("a selection", () => {
+    test("names only the amounts and groups that its check-ins use", async () => {
+        const phone = await phoneWith();
+        const namesIn = async range => {
+            const { TagGroup, Amount } = await phone.json({ range });
+            return [...TagGroup, ...Amount].map(({ name }) => name);
+        };
+
+        expect(await namesIn({ from: "2027-01-04", to: "2027-01-10" })).toEqual(
+            ["Evenings"]
+        );
+        expect(await namesIn(SECOND_WEEK)).toEqual(["Tea", "Weight"]);
+    });
+
     test("of moods holds no conversation, memory or setting", async () => {
         const phone = await phoneWith();
         const moods = { types: ["MoodEntry"] };
@@ -166,11 +193,15 @@ describe("a selection", () => {
         const tables = await phone.tables(moods);
 
         expect(ENTITY_NAMES.filter(name => name in file)).toEqual([
+            "TagGroup",
             "ActivityTag",
+            "Amount",
             "MoodEntry",
         ]);
         expect(Object.keys(tables)).toEqual([
+            "TagGroup",
             "ActivityTag",
+            "Amount",
             "MoodEntry",
             "Daily",
         ]);

@@ -5,6 +5,7 @@ import {
     updateTag,
 } from "@/database/repositories/activityTags";
 import { toLocalDate } from "@/domain/dates/localDate";
+import { UNARRANGED } from "@/domain/entities/activityTag";
 import { Refusal } from "@/domain/errors/Refusal";
 import { findTagNamed, parseTagName } from "@/domain/tags/tagChoice";
 
@@ -27,6 +28,7 @@ export function addTag(
             name,
             builtIn: false,
             since: toLocalDate(now),
+            ...UNARRANGED,
             ...inUse,
         });
         return id;

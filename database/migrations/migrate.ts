@@ -2,6 +2,7 @@ import { Refusal } from "@/domain/errors/Refusal";
 import type { SqlConnection } from "@/services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
 import { staleWeeks } from "./0002-stale-weeks";
+import { feelingsAmountsAndTagGroups } from "./0003-feelings-amounts-and-tag-groups";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -13,7 +14,11 @@ type Step = string | ((connection: SqlConnection) => Promise<void>);
 export type Migration = Step | readonly Step[];
 
 /** In order. A released migration is never edited: add the next one. */
-export const MIGRATIONS: readonly Migration[] = [firstRelease, staleWeeks];
+export const MIGRATIONS: readonly Migration[] = [
+    firstRelease,
+    staleWeeks,
+    feelingsAmountsAndTagGroups,
+];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */
 export async function migrate(

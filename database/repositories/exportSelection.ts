@@ -1,12 +1,12 @@
-import { and, between, gte, lt, or, type SQL, sql } from "drizzle-orm";
+import { and, between, gte, lt, or, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/database";
+import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
 import { addDays, type DateRange, toInstant } from "@/domain/dates/localDate";
 import {
     ENTITIES,
     ENTITY_NAMES,
     type EntityName,
-    referencesOf,
 } from "@/domain/entities/entities";
 import {
     entitiesIn,
@@ -15,20 +15,6 @@ import {
     RECORD_TYPES,
     type RecordCounts,
 } from "@/domain/export/scope";
-
-/** The records of kind `to` that the chosen rows of `from` refer to in this field. */
-function referredToBy(
-    from: EntityName,
-    { field, to }: { field: string; to: EntityName },
-    chosen: SQL = sql`true`
-): SQL {
-    const column = columnOf(from, field);
-    const ids =
-        column.dataType === "json"
-            ? sql`select value from ${tableOf(from)}, json_each(${column})`
-            : sql`select ${column} from ${tableOf(from)}`;
-    return sql`${columnOf(to, ENTITIES[to].key)} in (${ids} where ${chosen})`;
-}
 
 function datedWithin(
     name: EntityName,
@@ -54,13 +40,13 @@ function datedWithin(
 /** A record is in the range if it, or any part of it, is dated there. */
 function inRange(name: EntityName, range: DateRange | null): SQL | undefined {
     if (!range) return undefined;
-    const byParts = ENTITY_NAMES.flatMap(part => {
-        const { parent } = ENTITIES[part];
-        return parent?.to === name
-            ? referredToBy(part, parent, datedWithin(part, range))
-            : [];
-    });
-    return or(datedWithin(name, range), ...byParts);
+    const parts = ENTITY_NAMES.filter(
+        part => ENTITIES[part].parent?.to === name
+    );
+    return or(
+        datedWithin(name, range),
+        isReferredTo(name, parts, part => datedWithin(part, range))
+    );
 }
 
 /** Which rows of an exported kind belong in the file. Undefined for all. */
@@ -68,14 +54,8 @@ export function inScope(name: EntityName, scope: ExportScope): SQL | undefined {
     if (isComplete(scope)) return undefined;
     if (ENTITIES[name].selected.by !== "reference")
         return inRange(name, scope.range);
-    return or(
-        ...entitiesIn(scope).flatMap(from =>
-            referencesOf(from)
-                .filter(({ to }) => to === name)
-                .map(reference =>
-                    referredToBy(from, reference, inScope(from, scope))
-                )
-        )
+    return isReferredTo(name, entitiesIn(scope), other =>
+        inScope(other, scope)
     );
 }
 

@@ -1,9 +1,15 @@
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
+import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
-import { ENTITIES, type Entities, keyOf } from "@/domain/entities/entities";
+import {
+    ENTITIES,
+    ENTITY_NAMES,
+    type Entities,
+    keyOf,
+} from "@/domain/entities/entities";
 import type { ImportedName } from "@/domain/import/importedEntities";
 
 export function insertRecords<Name extends ImportedName>(
@@ -33,6 +39,7 @@ export async function replaceRecords<Name extends ImportedName>(
         .where(eq(columnOf(name, key), valueOf(key)));
 }
 
+/** Spares a record that another still refers to, such as a tag that a later check-in has taken. */
 export async function deleteRecords<Name extends ImportedName>(
     tx: Queries,
     name: Name,
@@ -40,5 +47,10 @@ export async function deleteRecords<Name extends ImportedName>(
 ): Promise<void> {
     const key = columnOf(name, ENTITIES[name].key);
     const keys = records.map(record => keyOf(name, record));
-    await tx.delete(tableOf(name)).where(isAmong(key, keys));
+    const isInUse = isReferredTo(name, ENTITY_NAMES);
+    await tx
+        .delete(tableOf(name))
+        .where(
+            and(isAmong(key, keys), isInUse && sql`(${isInUse}) is not true`)
+        );
 }

@@ -4,7 +4,9 @@ import type { Entities, EntityName } from "@/domain/entities/entities";
 import * as records from "./records";
 
 export const ENTITY_TABLES = {
+    TagGroup: records.tagGroups,
     ActivityTag: records.activityTags,
+    Amount: records.amounts,
     MoodEntry: records.moodEntries,
     JournalEntry: records.journalEntries,
     Conversation: records.conversations,

@@ -1,6 +1,7 @@
 // The user's records. Every table here is exported.
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import type { Conversation } from "@/domain/entities/conversation";
@@ -9,6 +10,7 @@ import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { Message } from "@/domain/entities/message";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { Settings } from "@/domain/entities/settings";
+import type { TagGroup } from "@/domain/entities/tagGroup";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { flag, json, oneOf, storing } from "./columns";
@@ -25,6 +27,8 @@ export const moodEntries = storing<MoodEntry>()(
         tagIds: json<string[]>(),
         note: text(),
         updatedAt: text().notNull(),
+        feelings: json<string[]>(),
+        amounts: json<MoodEntry["amounts"]>(),
     })
 );
 
@@ -35,6 +39,33 @@ export const activityTags = storing<ActivityTag>()(
         builtIn: flag(),
         archived: flag(),
         since: text().notNull(),
+        updatedAt: text().notNull(),
+        groupId: text(),
+        pinned: flag(),
+        icon: text(),
+        position: integer(),
+    })
+);
+
+export const tagGroups = storing<TagGroup>()(
+    sqliteTable("tag_groups", {
+        id: text().primaryKey(),
+        name: text().notNull(),
+        position: integer(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const amounts = storing<Amount>()(
+    sqliteTable("amounts", {
+        id: text().primaryKey(),
+        name: text().notNull(),
+        kind: oneOf<Amount["kind"]>(),
+        unit: text(),
+        perDay: oneOf<Amount["perDay"]>(),
+        icon: text(),
+        archived: flag(),
+        position: integer(),
         updatedAt: text().notNull(),
     })
 );

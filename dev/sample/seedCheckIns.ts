@@ -2,6 +2,7 @@ import { insertMany } from "@/database/insertMany";
 import { listTags } from "@/database/repositories/activityTags";
 import { activityTags, moodEntries } from "@/database/schema/records";
 import { addDays, clockTimeOf, toInstant } from "@/domain/dates/localDate";
+import { UNARRANGED } from "@/domain/entities/activityTag";
 import {
     type Mood,
     type MoodEntry,
@@ -25,6 +26,7 @@ export const seedCheckIns: Seeder = async (
         name => ({
             id: random.id(),
             name,
+            ...UNARRANGED,
             builtIn: false,
             archived: false,
             since,
@@ -69,6 +71,8 @@ export const seedCheckIns: Seeder = async (
                     .map(tag => tag.id),
                 note: random.chance(0.45) ? freshNote(mood) : null,
                 updatedAt: createdAt,
+                feelings: [],
+                amounts: {},
             };
         });
     }

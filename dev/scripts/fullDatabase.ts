@@ -25,6 +25,7 @@ import {
 } from "@/database/repositories/toolSessions";
 import { seedSample } from "@/dev/sample/seedSample";
 import type { Records } from "@/domain/entities/entities";
+import { anAmount } from "@/test/builders/amount";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
@@ -43,6 +44,13 @@ const SLEEP_ONLY = {
 
 /** The states and the awkward text that neither sample has. */
 const RARE_RECORDS = {
+    TagGroup: [
+        { id: "empty-group", name: "=Food", position: null, updatedAt: NOON },
+    ],
+    Amount: [
+        anAmount("Pain", { id: "aches", kind: "scale", perDay: "average" }),
+        anAmount("Naps", { id: "naps", kind: "hours" }),
+    ],
     ActivityTag: [
         aTag("tea | coffee", { id: "drinks", since: DAY }),
         aTag("5:2", { id: "fast", since: DAY }),

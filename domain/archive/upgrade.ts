@@ -1,3 +1,4 @@
+import { UNARRANGED } from "@/domain/entities/activityTag";
 import { FORMAT_VERSION } from "./format";
 
 /** An export or backup as it was parsed. Nothing in its lists has been checked yet. */
@@ -27,7 +28,10 @@ export function addFields(
 
 /** For each format, the steps that turn a file of the format before into it, in order. */
 const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
-    2: [],
+    2: [
+        addFields("ActivityTag", () => UNARRANGED),
+        addFields("MoodEntry", () => ({ feelings: [], amounts: {} })),
+    ],
 };
 
 /** Turns a file of any earlier format into one of today's, in place. */

@@ -2,7 +2,13 @@ import { z } from "zod";
 import { oneLine } from "@/domain/text/spacing";
 import { capitalise } from "@/domain/text/wording";
 import type { Descriptor } from "./descriptor";
-import { idField, instantField, localDateField } from "./fields";
+import {
+    iconField,
+    idField,
+    instantField,
+    localDateField,
+    positionField,
+} from "./fields";
 import { newerEdit, withValues } from "./mergeRules";
 
 /** The limit for typed names. An imported name is never cut. */
@@ -16,9 +22,21 @@ export const activityTagSchema = z.object({
     /** The first day on which it could be chosen. Patterns skip earlier days. */
     since: localDateField,
     updatedAt: instantField,
+    groupId: idField.nullable(),
+    pinned: z.boolean(),
+    icon: iconField,
+    position: positionField,
 });
 
 export type ActivityTag = z.infer<typeof activityTagSchema>;
+
+/** How a tag starts, until the user arranges it. */
+export const UNARRANGED = {
+    groupId: null,
+    pinned: false,
+    icon: null,
+    position: null,
+} satisfies Partial<ActivityTag>;
 
 export const activityTagDescriptor = {
     schema: activityTagSchema,
@@ -27,6 +45,9 @@ export const activityTagDescriptor = {
     nameField: "name",
     blankWriting: {},
     selected: { by: "reference" },
+    references: [
+        { field: "groupId", to: "TagGroup", namesColumn: "groupName" },
+    ],
     merge: (ours, theirs) =>
         withValues(newerEdit(ours, theirs), {
             since: ours.since < theirs.since ? ours.since : theirs.since,

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 export type Field<Item> = keyof Item & string;
 
-/** A field that holds the id, or a list of ids, of another kind of record. */
+/** A field that refers to another kind of record. It holds an id, a list of ids, or values by id. */
 export type Reference<Item, Name extends string = string> = {
     field: Field<Item>;
     to: Name;

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { countOf } from "@/domain/text/wording";
 import { activityTagDescriptor } from "./activityTag";
+import { amountDescriptor } from "./amount";
 import { cbtProgressDescriptor } from "./cbtProgress";
 import { coachMemoryDescriptor } from "./coachMemory";
 import { conversationDescriptor } from "./conversation";
@@ -10,12 +11,15 @@ import { journalEntryDescriptor } from "./journalEntry";
 import { messageDescriptor } from "./message";
 import { moodEntryDescriptor } from "./moodEntry";
 import { settingsDescriptor } from "./settings";
+import { tagGroupDescriptor } from "./tagGroup";
 import { toolSessionDescriptor } from "./toolSession";
 import { weeklyReportDescriptor } from "./weeklyReport";
 
 /** Every kind of record under its name in a file, each after those it refers to. */
 const DESCRIPTORS = {
+    TagGroup: tagGroupDescriptor,
     ActivityTag: activityTagDescriptor,
+    Amount: amountDescriptor,
     MoodEntry: moodEntryDescriptor,
     JournalEntry: journalEntryDescriptor,
     Conversation: conversationDescriptor,

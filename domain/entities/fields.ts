@@ -5,3 +5,7 @@ export const instantField = z.iso.datetime();
 export const localDateField = z.iso.date();
 export const clockTimeField = z.iso.time({ precision: -1 });
 export const countField = z.int().nonnegative();
+/** A place in the user's own order. Null until they have arranged the list. */
+export const positionField = countField.nullable();
+/** The name of a Material Design icon, or an emoji. Null for the usual one. */
+export const iconField = z.string().min(1).max(64).nullable();

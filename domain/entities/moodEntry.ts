@@ -29,6 +29,10 @@ export const moodEntrySchema = z.object({
     tagIds: z.array(idField),
     note: z.string().nullable(),
     updatedAt: instantField,
+    /** Words such as "Anxious". */
+    feelings: z.array(z.string().min(1)),
+    /** By the amount's id. One that was left blank has no key. */
+    amounts: z.record(idField, z.number()),
 });
 
 export type MoodEntry = z.infer<typeof moodEntrySchema>;
@@ -43,6 +47,7 @@ export const moodEntryDescriptor = {
     selected: { by: "choice", label: "Check-ins" },
     references: [
         { field: "tagIds", to: "ActivityTag", namesColumn: "tagNames" },
+        { field: "amounts", to: "Amount", namesColumn: "namedAmounts" },
     ],
     merge(ours, theirs, { hasNotes }) {
         const order = editOrder(ours, theirs);

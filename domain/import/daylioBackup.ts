@@ -85,6 +85,8 @@ export async function readDaylioBackup(
                 intensity: null,
                 tags: entry.tags.flatMap(id => tagNames.get(id) ?? []),
                 note: noteFrom(entry.note_title, entry.note),
+                feelings: [],
+                amounts: [],
                 own: null,
             };
         }

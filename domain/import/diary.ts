@@ -11,13 +11,16 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The day that a written date means under each order, if any. */
 export type DateReadings = Record<DateOrder, LocalDate | null>;
 
-/** A check-in as a table or another app has it: tags by name. */
+/** A check-in as a table or another app has it: tags and amounts by name. */
 type DiaryCheckIn = {
     localDate: LocalDate;
     localTime: ClockTime | null;
     mood: Mood;
     intensity: number | null;
     tags: string[];
+    feelings: string[];
+    /** Only our own table knows an amount's id. */
+    amounts: { id?: string; name: string; value: number }[];
     note: string | null;
     /** Only a row of our own check-in table has these. */
     own: Pick<MoodEntry, "id" | "createdAt" | "updatedAt"> | null;
@@ -107,6 +110,8 @@ export function settleDiary(diary: Diary, answers: ImportAnswers) {
             mood: written,
             intensity,
             tags,
+            feelings,
+            amounts,
             note,
         } = row;
         const localDate = date[order];
@@ -126,6 +131,8 @@ export function settleDiary(diary: Diary, answers: ImportAnswers) {
                 mood,
                 intensity,
                 tags,
+                feelings,
+                amounts,
                 note,
                 own,
             });

@@ -3,8 +3,11 @@ import {
     type ActivityTag,
     tagKey,
     tidyTagName,
+    UNARRANGED,
 } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import type { Records } from "@/domain/entities/entities";
+import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { type MoodEntry, scoreOf } from "@/domain/entities/moodEntry";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
@@ -33,6 +36,7 @@ export async function incomingFromDiary(
     const { checkIns: rows, skipped } = settleDiary(diary, answers);
     const madeIds = new Set<string>();
     const tags = new Map<string, ActivityTag>();
+    const amounts = new Map<string, Amount>();
 
     function makeId() {
         const id = nextId();
@@ -50,10 +54,29 @@ export async function incomingFromDiary(
             archived: false,
             since: localDate,
             updatedAt,
+            ...UNARRANGED,
         };
         if (localDate < tag.since) tag.since = localDate;
         tags.set(key, tag);
         return tag.id;
+    }
+
+    function amountIdFor(name: string, id?: string) {
+        const key = id ?? tagKey(name);
+        const amount = amounts.get(key) ?? {
+            id: id ?? makeId(),
+            name: tidyTagName(name),
+            kind: "number",
+            unit: null,
+            perDay: "average",
+            icon: null,
+            // No amount is on the check-in form until the user has chosen it.
+            archived: true,
+            position: null,
+            updatedAt: NEVER_EDITED,
+        };
+        amounts.set(key, amount);
+        return amount.id;
     }
 
     const checkIns = await mapInSteps(rows, progress, row => {
@@ -72,6 +95,13 @@ export async function incomingFromDiary(
             tagIds: [],
             note,
             updatedAt: own?.updatedAt ?? createdAt,
+            feelings: row.feelings,
+            amounts: Object.fromEntries(
+                row.amounts.map(({ id, name, value }) => [
+                    amountIdFor(name, id),
+                    value,
+                ])
+            ),
         };
         const tagIds = row.tags.flatMap(name => tagIdFor(name, checkIn));
         return { ...checkIn, tagIds: [...new Set(tagIds)] };
@@ -81,6 +111,7 @@ export async function incomingFromDiary(
         records: {
             ...noRecords(),
             ActivityTag: [...tags.values()],
+            Amount: [...amounts.values()],
             MoodEntry: checkIns,
         },
         madeIds,

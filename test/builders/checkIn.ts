@@ -18,6 +18,8 @@ export function aCheckIn(
         tagIds: [],
         note: null,
         updatedAt: createdAt,
+        feelings: [],
+        amounts: {},
         ...fields,
     };
 }

@@ -13,6 +13,7 @@ import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { TOOL_KINDS } from "@/domain/entities/toolSession";
+import { anAmount } from "./amount";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
     return db.transaction(async tx => {
@@ -56,11 +57,20 @@ const tags = fc.uniqueArray(
             archived: fc.boolean(),
             since: date,
             updatedAt: instant,
+            groupId: fc.constant(null),
+            pinned: fc.boolean(),
+            icon: fc.constantFrom(null, "run", "🐸"),
+            position: fc.option(count),
         },
         { noNullPrototype: true }
     ),
     { maxLength: 4, selector: tag => tagKey(tag.name) }
 );
+
+const AMOUNTS = [
+    anAmount("+tea | coffee: 2", { id: "drinks" }),
+    anAmount("体重", { id: "weight", kind: "number", unit: "kg" }),
+];
 
 const checkIns = (tagIds: string[]) =>
     some({
@@ -73,6 +83,12 @@ const checkIns = (tagIds: string[]) =>
         tagIds: fc.shuffledSubarray(tagIds),
         note: fc.option(anyText),
         updatedAt: instant,
+        feelings: fc.shuffledSubarray(["Calm", "=sad", "up | down"]),
+        amounts: fc.dictionary(
+            fc.constantFrom(...AMOUNTS.map(each => each.id)),
+            fc.integer({ min: -80, max: 80 }).map(eighths => eighths / 8),
+            { maxKeys: 2, noNullPrototype: true }
+        ),
     }).map(rows => rows.map(row => ({ ...row, moodScore: scoreOf(row.mood) })));
 
 const entries = some({
@@ -173,7 +189,9 @@ export const anyRecords: fc.Arbitrary<
     return fc
         .tuple(checkIns(allTags.map(tag => tag.id)), conversations, others)
         .map(([MoodEntry, coach, rest]) => ({
+            TagGroup: [],
             ActivityTag,
+            Amount: AMOUNTS,
             MoodEntry,
             ...coach,
             ...rest,

@@ -1,5 +1,6 @@
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import type { Records } from "@/domain/entities/entities";
+import { anAmount } from "./amount";
 import { aCheckIn } from "./checkIn";
 import { aTag } from "./tag";
 
@@ -26,8 +27,33 @@ const message = (position: number, date: string, text: string) =>
  * text holds the word "private", so a test can tell if any has got out.
  */
 export const SMALL_DIARY = {
+    TagGroup: [
+        {
+            id: "evenings",
+            name: "Evenings",
+            position: 1,
+            updatedAt: MADE.updatedAt,
+        },
+    ],
+    Amount: [
+        anAmount("Tea", { id: "tea", icon: "🍵", position: 1 }),
+        anAmount("Weight", {
+            id: "weight",
+            kind: "number",
+            unit: "kg",
+            perDay: "average",
+            archived: true,
+        }),
+    ],
     ActivityTag: [
-        aTag("Chór 🎶", { id: "choir", ...MADE }),
+        aTag("Chór 🎶", {
+            id: "choir",
+            groupId: "evenings",
+            pinned: true,
+            icon: "music",
+            position: 1,
+            ...MADE,
+        }),
         aTag("Night shift", { id: "night-shift", archived: true, ...MADE }),
     ],
     MoodEntry: [
@@ -45,6 +71,8 @@ export const SMALL_DIARY = {
         aCheckIn("2027-01-12", {
             mood: "low",
             tagIds: [work.id, "night-shift"],
+            feelings: ["Anxious", "Weltschmerz"],
+            amounts: { tea: 0, weight: 71.5 },
             note: 'A private note, with "quotes"\nand a second line',
         }),
         aCheckIn("2027-01-13", { mood: "okay", note: "=private+1" }),

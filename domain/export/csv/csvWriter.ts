@@ -1,6 +1,7 @@
 import { toUtf8 } from "@/domain/archive/bytes";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import type { Entities, EntityName } from "@/domain/entities/entities";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { ExportScope } from "@/domain/export/scope";
@@ -18,6 +19,9 @@ import { zipFiles } from "./zipFiles";
 
 /** How much of the finishing is the daily table. The rest is zipping. */
 const DAILY_SHARE = 0.1;
+
+/** The daily table needs no note, and ten years of them would stay in memory. */
+const withoutNote = ({ note, ...checkIn }: Entities["MoodEntry"]) => checkIn;
 
 export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
     const files = new Map([["README.txt", [toUtf8(readmeOf(scope, now))]]]);
@@ -37,16 +41,15 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
 
     const entitySheet = entitySheetMaker();
     const tags: ActivityTag[] = [];
+    const amounts: Amount[] = [];
     const entries: DailySource["entries"] = [];
     const health: HealthDaily[] = [];
 
     /** Besides its own table, a page feeds those that are made from it. */
     const feed: { [Name in EntityName]?: (page: Entities[Name][]) => void } = {
         ActivityTag: page => tags.push(...page),
-        MoodEntry: page =>
-            page.forEach(({ localDate, createdAt, moodScore, tagIds }) =>
-                entries.push({ localDate, createdAt, moodScore, tagIds })
-            ),
+        Amount: page => amounts.push(...page),
+        MoodEntry: page => entries.push(...page.map(withoutNote)),
         HealthDaily: page =>
             health.push(...withoutUnfinishedSteps(page, toLocalDate(now))),
         CbtProgress: page => append("CbtAnswer", answerSheet(page)),
@@ -56,6 +59,7 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
         const { columns, rows } = dailySheet({
             entries,
             tags,
+            amounts,
             health: scope.types.includes("HealthDaily") ? health : null,
         });
         const pages = pagesOf(rows);

@@ -1,20 +1,22 @@
+import { dailyValuesOf } from "@/domain/amounts/dailyAmounts";
 import {
     dayNumber,
     fromDayNumber,
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { type ActivityTag, tagKey } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { withBackDatedDays } from "@/domain/patterns/backDating";
 import { toDailyTable, valuesOf } from "@/domain/patterns/dailyTable";
-import type { ScoredCheckIn } from "@/domain/patterns/patternInput";
 import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {
     /** Oldest first. */
-    entries: (ScoredCheckIn & Pick<MoodEntry, "createdAt">)[];
+    entries: Omit<MoodEntry, "note">[];
     tags: ActivityTag[];
+    amounts: Amount[];
     /** Null when health data was left out. */
     health: HealthDaily[] | null;
 };
@@ -51,8 +53,28 @@ function withDistinctNames<Row>(columns: Column<Row>[]): Column<Row>[] {
     });
 }
 
+function feelingsByDate(entries: DailySource["entries"]) {
+    const byDate = new Map<LocalDate, string[]>();
+    for (const { localDate, feelings } of entries)
+        if (feelings.length > 0)
+            byDate.set(localDate, [
+                ...new Set([...(byDate.get(localDate) ?? []), ...feelings]),
+            ]);
+    return byDate;
+}
+
+const byDay = (
+    name: string,
+    values: ReadonlyMap<LocalDate, unknown>
+): Column<Day> => ({ name, of: ({ date }) => values.get(date) });
+
 /** One row a day, from the very table that patterns are found in. */
-export function dailySheet({ entries, tags, health }: DailySource): Sheet<Day> {
+export function dailySheet({
+    entries,
+    tags,
+    amounts,
+    health,
+}: DailySource): Sheet<Day> {
     const table = toDailyTable({
         entries,
         tags: withBackDatedDays(tags, entries),
@@ -86,6 +108,15 @@ export function dailySheet({ entries, tags, health }: DailySource): Sheet<Day> {
                     valuesOf(tag, 0, table.dates.length)
                 )
             ),
+            ...amounts.map(amount =>
+                byDay(
+                    amount.unit
+                        ? `${amount.name} (${amount.unit})`
+                        : amount.name,
+                    dailyValuesOf(amount, entries)
+                )
+            ),
+            byDay("feelings", feelingsByDate(entries)),
         ]),
     };
 }

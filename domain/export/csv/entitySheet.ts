@@ -17,6 +17,10 @@ export function entitySheetMaker() {
 
     function namesOf(kind: EntityName, ids: unknown): unknown {
         if (Array.isArray(ids)) return ids.map(id => namesOf(kind, id));
+        if (typeof ids === "object" && ids)
+            return Object.entries(ids).map(
+                ([id, value]) => `${namesOf(kind, id)}: ${value}`
+            );
         return names.get(`${kind} ${ids}`) ?? ids;
     }
 

@@ -19,9 +19,9 @@ const READING_THE_TABLES = [
 const CHECKING_A_PATTERN = [
     "Checking a pattern",
     "MoodEntry.csv has one row for each check-in, and Daily.csv one for each day.",
-    "There a tag is 1 on a day with it and 0 on a day without. An empty cell is",
-    "unknown, not zero. Over all dates, =CORREL(B:B, F:F) gives the r that",
-    "Moonpond shows for column F.",
+    "There a tag is 1 on a day with it and 0 on a day without, and an amount is",
+    "the day's sum or average. An empty cell is unknown, not zero. Over all dates,",
+    "=CORREL(B:B, F:F) gives the r that Moonpond shows for column F.",
 ];
 
 /** For whoever is handed the zip and has never seen the app. */

@@ -6,13 +6,33 @@ import { withoutControls } from "@/domain/import/text";
 import type { Cells } from "./columns";
 import { readLevel } from "./moods";
 
-type Details = Pick<DiaryRow, "intensity" | "tags" | "note" | "own">;
+type Details = Pick<
+    DiaryRow,
+    "intensity" | "tags" | "feelings" | "amounts" | "note" | "own"
+>;
 
 const ownSchema = moodEntrySchema.pick({
     id: true,
     createdAt: true,
     updatedAt: true,
 });
+
+/** `namedAmounts` lists "Coffee: 2" in the order of the ids in `amounts`. */
+function readOwnAmounts(cell: Cells): Details["amounts"] {
+    const ids = Array.from(
+        cell("amounts").matchAll(/"([^"]+)":/g),
+        ([, id]) => id
+    );
+    return splitList(unescapeText(cell("namedAmounts"))).flatMap(
+        (text, index) => {
+            const [, name, digits] = /^(.+): (\S+)$/.exec(text) ?? [];
+            const value = Number(digits);
+            return name && Number.isFinite(value)
+                ? { id: ids[index], name, value }
+                : [];
+        }
+    );
+}
 
 /** Our own text is exactly what was typed, so it holds no markup to remove. */
 function readOwnDetails(cell: Cells): Details {
@@ -24,6 +44,8 @@ function readOwnDetails(cell: Cells): Details {
     return {
         intensity: readLevel(cell("intensity")),
         tags: splitList(unescapeText(cell("tags"))),
+        feelings: splitList(unescapeText(cell("feelings"))).filter(Boolean),
+        amounts: readOwnAmounts(cell),
         note: unescapeText(cell("note")) || null,
         own: own.data ?? null,
     };
@@ -44,6 +66,8 @@ export function detailsReader(
         intensity: isOurScale ? readLevel(cell("intensity")) : null,
         tags: withoutControls(cell("tags")).split(isTyped ? /[,;]/ : "|"),
         note: noteFrom(cell("title"), cell("note")),
+        feelings: [],
+        amounts: [],
         own: null,
     });
 }

@@ -52,6 +52,15 @@ function mergeConversations(
     );
 }
 
+function replaceIds(value: unknown, ids: ReadonlyMap<string, string>): unknown {
+    if (Array.isArray(value))
+        return [...new Set(value.flatMap(id => ids.get(id) ?? []))];
+    if (typeof value !== "object" || !value)
+        return ids.get(String(value)) ?? null;
+    const known = Object.entries(value).filter(([id]) => ids.has(id));
+    return Object.fromEntries(known.map(([id, each]) => [ids.get(id), each]));
+}
+
 /** Points a record's references at stored records, and drops those that lead nowhere. */
 function withStoredIds<Name extends EntityName>(
     name: Name,
@@ -61,14 +70,8 @@ function withStoredIds<Name extends EntityName>(
     let result = record;
     for (const { field, to } of ENTITIES[name].references ?? []) {
         const ids = storedIds.get(to);
-        if (!ids) continue;
-        const value = record[field];
-        result = {
-            ...result,
-            [field]: Array.isArray(value)
-                ? [...new Set(value.flatMap(id => ids.get(id) ?? []))]
-                : (ids.get(String(value)) ?? null),
-        };
+        if (ids)
+            result = { ...result, [field]: replaceIds(record[field], ids) };
     }
     return result;
 }
@@ -82,8 +85,13 @@ export function planImport(stored: Records, incoming: Incoming): ImportPlan {
         Conversation: mergeConversations(stored, incoming),
     };
 
-    // A tag that was made for a table's rows comes only if one of those rows does.
-    const inUse = new Set(writtenBy(checkIns).flatMap(({ tagIds }) => tagIds));
+    // A tag or amount that was made for a table's rows comes only if one of those rows does.
+    const inUse = new Set(
+        writtenBy(checkIns).flatMap(({ tagIds, amounts }) => [
+            ...tagIds,
+            ...Object.keys(amounts),
+        ])
+    );
     const isWanted = (id: string) => inUse.has(id) || !madeIds.has(id);
     const storedIds: StoredIds = new Map();
 
