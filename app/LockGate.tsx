@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Cover } from "@/components/common/screen/Cover";
 import { ConcealedContext } from "@/hooks/contexts";
@@ -9,7 +9,11 @@ type Props = { children: ReactNode };
 
 /** Once mounted, the app is only hidden by the lock, so a half-written form survives. */
 export function LockGate({ children }: Props) {
-    const { mayMount, isLocked, isAway } = useLockState();
+    const lock = useLockState();
+    // An unlock that passes behind the lock screen's crisis card must not take
+    // the card away, so the gate stays as it was until the card is closed.
+    const [heldForHelp, holdForHelp] = useState<typeof lock | null>(null);
+    const { mayMount, isLocked, isAway } = heldForHelp ?? lock;
     const isConcealed = isLocked || isAway;
 
     return (
@@ -25,7 +29,15 @@ export function LockGate({ children }: Props) {
                     </ConcealedContext>
                 </View>
             )}
-            {isLocked ? <LockScreen /> : isAway && <Cover />}
+            {isLocked ? (
+                <LockScreen
+                    needsHelp={heldForHelp !== null}
+                    onOpenHelp={() => holdForHelp(lock)}
+                    onCloseHelp={() => holdForHelp(null)}
+                />
+            ) : (
+                isAway && <Cover />
+            )}
         </>
     );
 }

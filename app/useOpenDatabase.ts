@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
+import { recallCrisisState } from "@/actions/crisis/recallCrisisState";
 import type { Database } from "@/database/database";
 import { openDatabase } from "@/database/openDatabase";
 import { useServices } from "@/hooks/contexts";
@@ -9,6 +10,7 @@ import { settingsQuery } from "@/hooks/records/useSettings";
 import { toast } from "@/hooks/toast/toast";
 import type { Services } from "@/services/services";
 import { resetUiStores } from "@/stores/createUiStore";
+import { useMomentStore } from "@/stores/momentStore";
 
 type State =
     | { status: "opening" }
@@ -27,6 +29,9 @@ async function open({
         await Promise.all([
             cache.fetchQuery(settingsQuery(db)),
             cache.fetchQuery(accessQuery({ secrets, clock })),
+            recallCrisisState({ db, clock }).then(state =>
+                useMomentStore.setState(state)
+            ),
         ]);
         return { status: "open", db, cache };
     } catch (error) {

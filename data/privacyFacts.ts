@@ -12,7 +12,7 @@ export const WHAT_STAYS = [
     {
         icon: "lifebuoy",
         title: "Asking for help",
-        detail: "The check for words that suggest a crisis runs on this phone. Nobody is told when it finds any, or when you open the help numbers.",
+        detail: "The check for words that suggest a crisis runs on this phone. Nobody is told when it finds any, or when you open Crisis help. Only the time you opened it is noted here, so that the app stays quiet for a few hours. It is never exported.",
     },
 ] as const;
 

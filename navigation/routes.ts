@@ -68,7 +68,8 @@ export type Routes = {
 
     Import: undefined;
 
-    Paywall: { reason: PaywallReason } | undefined;
+    /** `isAskedFor` when the user tapped "About Pro", and did not merely reach a limit. */
+    Paywall: { reason: PaywallReason; isAskedFor?: boolean } | undefined;
     Support: undefined;
 };
 

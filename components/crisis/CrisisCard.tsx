@@ -1,9 +1,116 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { HeaderBar } from "@/components/common/header/HeaderBar";
+import { Icon } from "@/components/common/icon/Icon";
+import { Dialog } from "@/components/common/overlay/Dialog";
+import { Screen } from "@/components/common/screen/Screen";
+import { Text } from "@/components/common/text/Text";
+import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
+import { CRISIS_REGIONS } from "@/data/crisisRegions";
+import { useServices } from "@/hooks/contexts";
 import { useCrisisRegion } from "@/hooks/crisis/useCrisisRegion";
-import { CrisisPage, type CrisisPageProps } from "./CrisisPage";
+import { useStartQuietHours } from "@/hooks/crisis/useQuietHours";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
+import { CountrySheet } from "./CountrySheet";
+import { RegionNumbers } from "./RegionNumbers";
+import { WorldNumbers } from "./WorldNumbers";
 
-type Props = Omit<CrisisPageProps, "regionCode" | "onChooseRegion">;
+type Props = {
+    /** Someone may be hurt or in danger right now. */
+    isUrgent?: boolean;
+    onClose: () => void;
+    footer?: ReactNode;
+};
 
-/** The full-screen crisis card, which remembers the chosen country. */
-export function CrisisCard(props: Props) {
-    return <CrisisPage {...useCrisisRegion()} {...props} />;
+/** The full-screen crisis card. It needs no database, navigator or connection. */
+export function CrisisCard({ isUrgent, onClose, footer }: Props) {
+    const { links } = useServices();
+    const { regionCode, chooseRegion } = useCrisisRegion();
+    const [isChoosing, setIsChoosing] = useState(false);
+    const [byHand, setByHand] = useState<string | null>(null);
+    const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
+    // The world's numbers come after more words, and must stay in view.
+    const isCramped = useIsNarrow() && !region;
+    // It can open while the user is typing.
+    useEffect(() => Keyboard.dismiss(), []);
+    useStartQuietHours();
+
+    async function reach(url: string, instruction: string) {
+        if (!(await links.open(url))) setByHand(instruction);
+    }
+
+    return (
+        <Screen header={<HeaderBar close onBack={onClose} />} footer={footer}>
+            <View style={styles.opening}>
+                {!isCramped && (
+                    <Icon name="hand-heart" size={64} color={colors.rose} />
+                )}
+                <Text variant="title" role="heading" center maxScale={1}>
+                    {isUrgent
+                        ? "Please call for help now"
+                        : "You don't have to carry this alone"}
+                </Text>
+                <Text soft center maxScale={1.3}>
+                    If you or someone else is in danger, call emergency services
+                    now. A licensed professional can help too.
+                </Text>
+            </View>
+            {region ? (
+                <RegionNumbers region={region} onReach={reach} />
+            ) : (
+                <WorldNumbers onReach={reach} />
+            )}
+            <View style={styles.country}>
+                {region && (
+                    <Text variant="small" soft center>
+                        Numbers for {region.name}
+                    </Text>
+                )}
+                <TextButton
+                    small
+                    label={region ? "Change" : "Choose your country"}
+                    spokenLabel={region && "Change country"}
+                    onPress={() => setIsChoosing(true)}
+                />
+            </View>
+            {isChoosing && (
+                <CountrySheet
+                    chosen={region?.code}
+                    onChoose={chooseRegion}
+                    onClose={() => setIsChoosing(false)}
+                />
+            )}
+            {byHand !== null && (
+                <Dialog
+                    title={byHand}
+                    message="That didn't go through. You can try again, or use another phone."
+                    onClose={() => setByHand(null)}
+                >
+                    <Button
+                        label="OK"
+                        tone="secondary"
+                        onPress={() => setByHand(null)}
+                    />
+                </Dialog>
+            )}
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    opening: {
+        alignItems: "center",
+        gap: spacing.gap,
+        marginBottom: spacing.sm,
+    },
+    country: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: spacing.sm,
+    },
+});

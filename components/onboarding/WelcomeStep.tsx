@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { FactList } from "@/components/common/card/FactList";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { Pond } from "@/components/tabs/home/pond/Pond";
 import { colors } from "@/constants/colors";
-import { spacing } from "@/constants/layout";
+import { radius, sizes, spacing } from "@/constants/layout";
 
 type Props = { onNext: () => void };
 
@@ -26,17 +28,30 @@ const PROMISES = [
     },
 ] as const;
 
-/** The button scrolls with the page, so it is never reached before the disclaimer. */
+/**
+ * "I understand" scrolls with the page, so it is never reached before the
+ * disclaimer. Crisis help floats above the page, so it is always in view.
+ */
 export function WelcomeStep({ onNext }: Props) {
     const navigation = useNavigation();
+    const { top } = useSafeAreaInsets();
     return (
-        <Screen fullBleed>
+        <Screen
+            fullBleed
+            header={
+                <View style={[styles.help, { top: top + spacing.sm }]}>
+                    <CrisisHelpButton
+                        onPress={() => navigation.navigate("Crisis")}
+                    />
+                </View>
+            }
+        >
             <Pond
                 pose="good"
                 fireflies={12}
                 lilies={2}
                 roomBelow={410}
-                headroom={spacing.section}
+                headroom={sizes.touch + spacing.sm}
             />
             <View style={styles.page}>
                 <View>
@@ -63,12 +78,6 @@ export function WelcomeStep({ onNext }: Props) {
                             color={colors.textSoft}
                             onPress={() => navigation.navigate("Privacy")}
                         />
-                        <TextButton
-                            small
-                            label="Crisis help"
-                            color={colors.rose}
-                            onPress={() => navigation.navigate("Crisis")}
-                        />
                     </View>
                 </View>
             </View>
@@ -77,6 +86,14 @@ export function WelcomeStep({ onNext }: Props) {
 }
 
 const styles = StyleSheet.create({
+    help: {
+        position: "absolute",
+        zIndex: 1,
+        left: spacing.gap,
+        paddingHorizontal: spacing.card,
+        borderRadius: radius.round,
+        backgroundColor: colors.raised,
+    },
     page: { flexGrow: 1, gap: spacing.card, paddingHorizontal: spacing.gutter },
     actions: { marginTop: "auto", marginBottom: -spacing.gap },
     links: {

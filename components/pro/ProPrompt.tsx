@@ -37,7 +37,9 @@ export function ProPrompt({ reason, title, message, children }: Props) {
                 label="About Pro"
                 tone={isQuiet ? "quiet" : "pro"}
                 style={styles.button}
-                onPress={() => navigation.navigate("Paywall", { reason })}
+                onPress={() =>
+                    navigation.navigate("Paywall", { reason, isAskedFor: true })
+                }
             />
         </Card>
     );

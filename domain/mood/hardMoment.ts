@@ -1,7 +1,15 @@
 import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 
-const QUIET_SPELL_MS = 180 * MS_PER_MINUTE;
+const QUIET_HOURS_MS = 180 * MS_PER_MINUTE;
+
+/** It counts both ways, so a start stamped by a clock that ran ahead cannot last for days. */
+export function isWithinQuietHours(start: Date | null, now: Date): boolean {
+    return (
+        start !== null &&
+        Math.abs(now.getTime() - start.getTime()) < QUIET_HOURS_MS
+    );
+}
 
 type Signs = { latest: MoodEntry | null; soughtHelpAt: Date | null };
 
@@ -10,12 +18,10 @@ export function isHardMoment(
     { latest, soughtHelpAt }: Signs,
     now: Date
 ): boolean {
-    const isRecent = (instant: Date) =>
-        now.getTime() - instant.getTime() < QUIET_SPELL_MS;
-    if (soughtHelpAt && isRecent(soughtHelpAt)) return true;
+    if (isWithinQuietHours(soughtHelpAt, now)) return true;
     return (
         latest?.mood === "awful" &&
         (latest.localDate === toLocalDate(now) ||
-            isRecent(new Date(latest.createdAt)))
+            isWithinQuietHours(new Date(latest.createdAt), now))
     );
 }

@@ -1,32 +1,23 @@
-import { useEffect, useState } from "react";
-import { z } from "zod";
-import { stateValue } from "@/database/repositories/storedValue";
-import { useActionContext } from "@/hooks/contexts";
-import { useStateValue } from "@/hooks/records/useStateValue";
+import { use } from "react";
+import { chosenRegion } from "@/database/repositories/crisisState";
+import { DatabaseContext, useServices } from "@/hooks/contexts";
 import { useMomentStore } from "@/stores/momentStore";
 
-const chosenRegion = stateValue("crisisRegion", z.string());
-
-/** Whose numbers the crisis card shows. It waits for nothing, and works when the database does not. */
+/**
+ * The country whose numbers the crisis card shows. The user's choice was read
+ * at launch, so the card's first frame is right and waits for nothing.
+ */
 export function useCrisisRegion() {
-    const { db, clock, locale } = useActionContext();
-    const stored = useStateValue(chosenRegion).data;
-    const [justChosen, setJustChosen] = useState<string | null>(null);
-
-    useEffect(
-        () =>
-            useMomentStore.setState({
-                soughtHelpAt: clock.now(),
-                milestone: null,
-            }),
-        [clock]
-    );
+    const { locale } = useServices();
+    // The card also opens when the database does not.
+    const db = use(DatabaseContext);
+    const chosen = useMomentStore(state => state.crisisRegion);
 
     return {
-        regionCode: justChosen ?? stored ?? locale.region(),
-        onChooseRegion(code: string) {
-            setJustChosen(code);
-            chosenRegion.write(db, code).catch(() => {});
+        regionCode: chosen ?? locale.region(),
+        chooseRegion(code: string) {
+            useMomentStore.setState({ crisisRegion: code });
+            if (db) chosenRegion.write(db, code).catch(() => {});
         },
     };
 }

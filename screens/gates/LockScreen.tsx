@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { BackHandler, Keyboard } from "react-native";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
@@ -10,17 +10,20 @@ import { colors } from "@/constants/colors";
 import { useUnlock } from "@/hooks/lock/useUnlock";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
 
-export function LockScreen() {
-    const [needsHelp, setNeedsHelp] = useState(false);
+type Props = {
+    needsHelp: boolean;
+    onOpenHelp: () => void;
+    onCloseHelp: () => void;
+};
+
+export function LockScreen({ needsHelp, onOpenHelp, onCloseHelp }: Props) {
     const { unlock, hasGivenUp } = useUnlock({ isPaused: needsHelp });
 
     useEffect(() => Keyboard.dismiss(), []);
     // Back must not reach the screens that are hidden behind the lock.
-    useBackButton(() =>
-        needsHelp ? setNeedsHelp(false) : BackHandler.exitApp()
-    );
+    useBackButton(() => (needsHelp ? onCloseHelp() : BackHandler.exitApp()));
 
-    if (needsHelp) return <CrisisCard onClose={() => setNeedsHelp(false)} />;
+    if (needsHelp) return <CrisisCard onClose={onCloseHelp} />;
     return (
         <Screen
             footer={
@@ -30,7 +33,7 @@ export function LockScreen() {
                         icon="lock-open-variant"
                         onPress={unlock}
                     />
-                    <CrisisHelpButton onPress={() => setNeedsHelp(true)} />
+                    <CrisisHelpButton onPress={onOpenHelp} />
                 </>
             }
         >

@@ -5,30 +5,20 @@ import { Button } from "@/components/common/buttons/Button";
 import { TypedConfirmDialog } from "@/components/common/overlay/TypedConfirmDialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
-import { CrisisPage } from "@/components/crisis/CrisisPage";
+import { CrisisCard } from "@/components/crisis/CrisisCard";
 import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { messageFor } from "@/domain/errors/Refusal";
-import { useServices } from "@/hooks/contexts";
 import { useBackButton } from "@/hooks/navigation/useBackButton";
 
 type Props = { error: unknown; onRetry: () => void; onStartOver: () => void };
 
 /** Shown when the database will not open. Nothing is erased unless the user asks. */
 export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
-    const { locale } = useServices();
     const [showing, setShowing] = useState<"help" | "startOver" | null>(null);
-    const [regionCode, setRegionCode] = useState(() => locale.region());
     const close = () => setShowing(null);
     useBackButton(() => (showing ? close() : BackHandler.exitApp()));
 
-    if (showing === "help")
-        return (
-            <CrisisPage
-                regionCode={regionCode}
-                onChooseRegion={setRegionCode}
-                onClose={close}
-            />
-        );
+    if (showing === "help") return <CrisisCard onClose={close} />;
     return (
         <Screen
             footer={

@@ -155,6 +155,6 @@ test("a screen that crashes leaves a way back, and the rest works", async ({
     await app.expectAccessible();
 
     await app.tap("Back");
-    await app.tap("Crisis help");
+    await app.openCrisisHelp();
     await expect(app.button(/^Call 911/)).toBeVisible();
 });

@@ -26,10 +26,11 @@ test("at 200% text on the smallest phone, no label is cut and the crisis call ca
     app,
     page,
 }) => {
-    async function expectWholeThenTap(button) {
-        await app.button(button).waitFor();
+    async function expectWholeThenTap(name) {
+        const button = app.button(name).last();
+        await button.waitFor();
         await expect.poll(() => page.evaluate(findCutLabels)).toEqual([]);
-        await app.tap(button);
+        await button.click();
     }
     await app.open({ standIns: { textScale: 2 } });
     await expectWholeThenTap("Awful");
@@ -168,7 +169,7 @@ test.describe("in a country with no listed numbers", () => {
 
     test("at 200% text the crisis call needs no scroll", async ({ app }) => {
         await app.open({ standIns: { textScale: 2 } });
-        await app.tap("Crisis help");
+        await app.openCrisisHelp();
         await app.text("Call your local emergency number").waitFor();
         await expect(app.button("Call 112")).toBeInViewport({ ratio: 1 });
     });

@@ -86,7 +86,7 @@ test("Monday's reminder, tapped after midnight, offers Monday", async ({
 test.describe("Home cheers nothing and puts help first", () => {
     async function expectQuietHome(app) {
         await expect(app.text("I'm here with you")).toBeVisible();
-        const help = await app.button("Crisis help").boundingBox();
+        const help = await app.button("Crisis help").last().boundingBox();
         const streak = await app.button(/-day streak/).boundingBox();
         expect(help.y).toBeLessThan(streak.y);
     }
@@ -105,7 +105,7 @@ test.describe("Home cheers nothing and puts help first", () => {
 
     test("after the crisis card, whatever the mood", async ({ app }) => {
         await app.open({ rows: checkedInOn("2027-01-20", "2027-01-21") });
-        await app.tap("Crisis help");
+        await app.openCrisisHelp();
         await app.tap("Close");
         await expectQuietHome(app);
     });
@@ -264,7 +264,7 @@ for (const mood of ["low", "good"]) {
             (function look() {
                 document
                     .querySelectorAll(
-                        "[aria-label='Crisis help'], [aria-label*='-day streak']"
+                        "[aria-label='Breathe'], [aria-label*='-day streak']"
                     )
                     .forEach(part =>
                         globalThis.places.add(part.getBoundingClientRect().y)

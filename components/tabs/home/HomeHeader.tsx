@@ -2,37 +2,61 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Text } from "@/components/common/text/Text";
-import { spacing } from "@/constants/layout";
+import { colors } from "@/constants/colors";
+import { sizes, spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { greetingAt } from "@/domain/home/homeWords";
+import { useTextScale } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
-/** Any narrower, and "Good afternoon" would take two lines as a title. */
-const WIDTH_FOR_TITLE = 384;
+const BUTTONS = 3;
+/** The width of "Good afternoon", in multiples of its font size. */
+const LONGEST_GREETING = 8.4;
+/** The width of "Wednesday 29 September" at the normal text size. */
+const LONGEST_DATE = 168;
+const MOST_DATE_SCALE = 1.2;
 
+/** The date and the greeting each keep to one line beside the buttons. */
 export function HomeHeader() {
     const navigation = useNavigation();
-    const isNarrow = useIsNarrow();
-    const greetingVariant =
-        useWindowDimensions().width < WIDTH_FOR_TITLE ? "headline" : "title";
     const now = useNow();
+    const today = toLocalDate(now);
+    const width = Math.min(useWindowDimensions().width, sizes.column);
+    const gap = useIsNarrow() ? 2 : spacing.sm;
+    const room = width - 2 * spacing.gutter - BUTTONS * (sizes.touch + gap);
+    const fitsWholeDate =
+        room >= LONGEST_DATE * Math.min(useTextScale(), MOST_DATE_SCALE);
 
     return (
-        <View style={styles.header}>
+        <View style={[styles.header, { gap }]}>
             <View style={styles.words}>
-                <Text variant="small" soft maxScale={isNarrow ? 1 : 1.2}>
-                    {formatDate(toLocalDate(now), "long")}
+                <Text
+                    variant="small"
+                    soft
+                    maxScale={room < LONGEST_DATE ? 1 : MOST_DATE_SCALE}
+                >
+                    {fitsWholeDate
+                        ? formatDate(today, "long")
+                        : `${formatDate(today, "weekday")} ${formatDate(today, "short")}`}
                 </Text>
                 <Text
-                    variant={isNarrow ? "heading" : greetingVariant}
+                    variant={room < LONGEST_DATE ? "heading" : "title"}
                     role="heading"
                     maxScale={1}
+                    style={{ fontSize: room / LONGEST_GREETING }}
                 >
                     {greetingAt(now.getHours())}
                 </Text>
             </View>
+            <IconButton
+                filled
+                icon="lifebuoy"
+                color={colors.rose}
+                label="Crisis help"
+                onPress={() => navigation.navigate("Crisis")}
+            />
             <IconButton
                 filled
                 icon="calendar-month"
@@ -53,7 +77,6 @@ const styles = StyleSheet.create({
     header: {
         flexDirection: "row",
         alignItems: "center",
-        gap: spacing.sm,
         paddingHorizontal: spacing.gutter,
         paddingTop: spacing.gutter,
     },

@@ -5,15 +5,24 @@ import type { PeriodSummary } from "@/domain/insights/period";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
 import { describeLocked } from "@/domain/patterns/report/searchWording";
 import { RULES } from "@/domain/patterns/rules";
+import { useIsInQuietHours } from "@/hooks/crisis/useQuietHours";
 import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";
 import { MixAndRhythm } from "./period/MixAndRhythm";
 
 type Props = { period: PeriodSummary; report: PatternReport };
 
+const WITHOUT_TEASING = {
+    title: "Patterns are part of Pro",
+    message: "All your check-ins are in History, which is always free.",
+};
+
 /** The user's own charts, blurred, behind a true account of what Pro would show. */
 export function LockedInsights({ period, report }: Props) {
     const hasCharts = period.loggedDays > 0;
+    const words = useIsInQuietHours()
+        ? WITHOUT_TEASING
+        : describeLocked(report);
     return (
         <View>
             {hasCharts && (
@@ -22,7 +31,7 @@ export function LockedInsights({ period, report }: Props) {
                 </Blurred>
             )}
             <View style={hasCharts && styles.overCharts}>
-                <ProPrompt reason="insights" {...describeLocked(report)}>
+                <ProPrompt reason="insights" {...words}>
                     {report.dayCount < RULES.minDays && (
                         <FirstDays moods={report.table.mood} />
                     )}

@@ -8,7 +8,9 @@ import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { LegalLinks } from "@/components/pro/LegalLinks";
 import { Offerings } from "@/components/pro/Offerings";
 import { ProPitch } from "@/components/pro/ProPitch";
+import { QuietLimit } from "@/components/pro/QuietLimit";
 import { sizes } from "@/constants/layout";
+import { useIsInQuietHours } from "@/hooks/crisis/useQuietHours";
 import { useTextRoom } from "@/hooks/layout/useTextRoom";
 import { usePaywall } from "@/hooks/pro/usePaywall";
 import { useRestore } from "@/hooks/pro/useRestore";
@@ -20,7 +22,7 @@ const HEIGHT_FOR_ART = 810;
 const HEIGHT_FOR_TITLE = 700;
 const TITLE = "Moonpond Pro";
 
-export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
+export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
     const { isAlreadyPro, mayHaveRenewed } = usePaywall();
     const restore = useRestore();
     const { top, bottom } = useSafeAreaInsets();
@@ -28,7 +30,15 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">) {
     const isTall = height >= HEIGHT_FOR_ART;
     const isTitleInHeader =
         useTextRoom() > sizes.smallPhone && height < HEIGHT_FOR_TITLE;
+    const isInQuietHours = useIsInQuietHours();
 
+    if (isInQuietHours && route.params && !route.params.isAskedFor)
+        return (
+            <QuietLimit
+                reason={route.params.reason}
+                onAskAboutPro={() => navigation.setParams({ isAskedFor: true })}
+            />
+        );
     return (
         <Screen
             header={

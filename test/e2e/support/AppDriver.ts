@@ -98,6 +98,11 @@ export class AppDriver {
             .click();
     }
 
+    /** Home has two such buttons. This taps the one in its header. */
+    openCrisisHelp() {
+        return this.button("Crisis help").first().click();
+    }
+
     goTo(tab: string) {
         return this.role("tab", tab).click();
     }
