@@ -146,20 +146,6 @@ describe("gives Pro for", () => {
 describe("gives no Pro, and ends an earlier claim, for", () => {
     it.each([
         [
-            "Apple: forged with another chain",
-            () => apple({ sign: appleSigner().sign }),
-        ],
-        ["Apple: edited after signing", () => apple({ sign: edited })],
-        ["Apple: unsigned", () => apple({ sign: unsigned })],
-        [
-            "Apple: unsigned, from Xcode",
-            () => apple({ sign: unsigned, bought: { environment: "Xcode" } }),
-        ],
-        [
-            "Apple: the emulators' fake receipt",
-            () => fakeReceipt("id", isoInDays(20)),
-        ],
-        [
             "Apple: expired",
             () => apple({ status: 2, bought: { expiresDate: inDays(-1) } }),
         ],
@@ -209,40 +195,56 @@ describe("gives no Pro, and ends an earlier claim, for", () => {
     });
 });
 
-describe("a store that cannot answer", () => {
+describe("neither grants nor clears Pro, and logs only a status, for", () => {
+    async function expectCannotTell(receipt, status, stores?) {
+        const [payer, stranger] = [await newUser(), await newUser()];
+        await verify(payer, apple());
+        logger.warn.mockClear();
+
+        for (const uid of [payer, stranger])
+            await expect(verify(uid, receipt, stores)).rejects.toMatchObject({
+                code: "unavailable",
+            });
+
+        expect(await isPro(payer)).toBe(true);
+        expect(await isPro(stranger)).toBe(false);
+        expect(logger.warn).toHaveBeenLastCalledWith(
+            "A purchase could not be checked",
+            { platform: receipt.platform, status }
+        );
+    }
+
     it.each([
-        ["Apple, 401", () => apple({ http: 401 })],
-        ["Apple, 500", () => apple({ http: 500 })],
-        ["Play, 403", () => play({ http: 403 })],
-        ["Play, 503", () => play({ http: 503 })],
-    ])(
-        "gives nothing, takes nothing and logs no token: %s",
-        async (_, makeReceipt) => {
-            const [payer, stranger, receipt] = [
-                await newUser(),
-                await newUser(),
-                makeReceipt(),
-            ];
-            await verify(payer, apple());
-            logger.warn.mockClear();
+        ["Apple: a refused key", 401, () => apple({ http: 401 })],
+        ["Apple: an outage", 500, () => apple({ http: 500 })],
+        [
+            "Apple: a root certificate that the server lacks",
+            1,
+            () => apple({ sign: appleSigner().sign }),
+        ],
+        ["Apple: edited after signing", 1, () => apple({ sign: edited })],
+        ["Apple: unsigned", 1, () => apple({ sign: unsigned })],
+        [
+            "Apple: unsigned, from Xcode",
+            1,
+            () => apple({ sign: unsigned, bought: { environment: "Xcode" } }),
+        ],
+        [
+            "Apple: the emulators' fake receipt",
+            1,
+            () => fakeReceipt("id", isoInDays(20)),
+        ],
+        ["Play: no access", 403, () => play({ http: 403 })],
+        ["Play: an outage", 503, () => play({ http: 503 })],
+    ])("%s (%i)", (_, status, receipt) => expectCannotTell(receipt(), status));
 
-            for (const uid of [payer, stranger])
-                await expect(verify(uid, receipt)).rejects.toMatchObject({
-                    code: "unavailable",
-                });
-
-            expect([await isPro(payer), await isPro(stranger)]).toEqual([
-                true,
-                false,
-            ]);
-            expect(logger.warn).toHaveBeenLastCalledWith(
-                "A store gave no answer",
-                {
-                    status: expect.any(Number),
-                }
-            );
-        }
-    );
+    it("Apple: an expired root certificate (6)", async () => {
+        const signer = appleSigner({ rootExpiry: "260101000000Z" });
+        const { stores, close } = await localStores(signer);
+        await expectCannotTell(apple({ sign: signer.sign }), 6, stores).finally(
+            close
+        );
+    });
 });
 
 it.each([

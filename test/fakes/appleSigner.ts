@@ -17,14 +17,14 @@ const party = name => ({
     }),
 });
 
-function certify(subject, issuer, ext) {
+function certify(subject, issuer, ext, notafter = "21000101000000Z") {
     const certificate = new KJUR.asn1.x509.Certificate({
         version: 3,
         serial: { int: 1 },
         issuer: issuer.name,
         subject: subject.name,
         notbefore: "200101000000Z",
-        notafter: "21000101000000Z",
+        notafter,
         sbjpubkey: subject.publicKey,
         ext,
         sigalg: "SHA256withECDSA",
@@ -37,14 +37,14 @@ export const jwsPart = value =>
     Buffer.from(JSON.stringify(value)).toString("base64url");
 
 /** A fresh certificate chain in the shape of Apple's, and the means to sign with it. */
-export function appleSigner() {
+export function appleSigner({ rootExpiry } = {}) {
     const [root, intermediate, leaf] = ["root", "intermediate", "leaf"].map(
         party
     );
     const chain = [
         certify(leaf, intermediate, [mark(LEAF_MARK)]),
         certify(intermediate, root, [AUTHORITY, mark(INTERMEDIATE_MARK)]),
-        certify(root, root, [AUTHORITY]),
+        certify(root, root, [AUTHORITY], rootExpiry),
     ];
     const x5c = chain.map(certificate => certificate.toString("base64"));
 

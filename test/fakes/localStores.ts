@@ -14,7 +14,7 @@ export const playPath = (packageName, token) =>
     `/androidpublisher/v3/applications/${packageName}/purchases/subscriptionsv2/tokens/${token}`;
 
 /** The real store code on Apple's and Google's libraries, talking to a local server. */
-export async function localStores() {
+export async function localStores(signer = appleSigner()) {
     const answers = new Map();
     const { url: origin, close } = await startLocalServer(response => {
         const { url } = response.req;
@@ -29,7 +29,6 @@ export async function localStores() {
         response.end(JSON.stringify(body));
     });
 
-    const signer = appleSigner();
     function apiFor(environment) {
         class LocalClient extends AppStoreServerAPIClient {
             makeFetchRequest(path, query, method, body, headers) {

@@ -32,11 +32,20 @@ const UNKNOWN_TRANSACTION: unknown[] = [
     APIError.ACCOUNT_NOT_FOUND,
 ];
 
+/**
+ * The library gives these only for a receipt that Apple really signed. Its
+ * other statuses do not tell a forgery from a wrong or expired certificate.
+ */
+const SIGNED_FOR_ELSEWHERE = [
+    VerificationStatus.INVALID_APP_IDENTIFIER,
+    VerificationStatus.INVALID_ENVIRONMENT,
+];
+
 /** Turns a definite no into null, and lets "cannot tell" through. */
 function nullIfRefused(error: unknown): null {
     const isRefusal =
         error instanceof VerificationException
-            ? error.status !== VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
+            ? SIGNED_FOR_ELSEWHERE.includes(error.status)
             : error instanceof APIException &&
               UNKNOWN_TRANSACTION.includes(error.apiError);
     if (isRefusal) return null;

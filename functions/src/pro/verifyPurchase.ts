@@ -3,7 +3,7 @@ import { HttpsError, onCall } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 import { MS_PER_DAY } from "@/domain/dates/localDate";
 import type { Entitlement } from "@/domain/pro/entitlement";
-import { receiptSchema } from "@/domain/pro/receipt";
+import { receiptSchema, type StorePlatform } from "@/domain/pro/receipt";
 import { callerOf, type ProClaim } from "@/functions/src/caller";
 import { type Host, keyedHash } from "@/functions/src/host";
 import { statusOf } from "./statusOf";
@@ -12,10 +12,14 @@ import type { Stores } from "./store";
 /** So short that a refund ends Pro with no webhook and no stored receipt. */
 const CLAIM_LIFETIME_MS = 3 * MS_PER_DAY;
 
-function cannotTell(error: unknown): never {
+/** Leaves the claim as it is: Pro is neither granted nor cleared. */
+function cannotTell(platform: StorePlatform, error: unknown): never {
     if (error instanceof HttpsError) throw error;
-    logger.warn("A store gave no answer", { status: statusOf(error) });
-    throw new HttpsError("unavailable", "The store gave no answer.");
+    logger.warn("A purchase could not be checked", {
+        platform,
+        status: statusOf(error),
+    });
+    throw new HttpsError("unavailable", "The purchase could not be checked.");
 }
 
 /** Asks the store about a receipt, and writes its answer as the caller's claim. */
@@ -38,7 +42,9 @@ export function createVerifyPurchase(
             throw new HttpsError("invalid-argument", "That is not a receipt.");
 
         const { platform, token } = receipt.data;
-        const verdict = await stores[platform](token, now).catch(cannotTell);
+        const verdict = await stores[platform](token, now).catch(
+            (error: unknown) => cannotTell(platform, error)
+        );
         const claim: ProClaim | null = verdict.isPro
             ? {
                   proUntil: now.getTime() + CLAIM_LIFETIME_MS,
