@@ -12,7 +12,11 @@ const FAILURES = {
     /** The relay gave a subscriber the free limit. The app sets this reason itself. */
     unconfirmed:
         "Your subscription couldn't be checked just now. Try again in a moment.",
+    /** This account has used its model calls or its tokens for the day. */
     ceiling: "You've reached today's fair-use limit. Try again tomorrow.",
+    /** All free accounts together have used the day's tokens. */
+    sharedCeiling:
+        "The AI has reached its daily limit, which many people share.",
     ticket: "This conversation couldn't be opened.",
     wrongDate: "Your phone's date looks wrong. Check it and try again.",
     invalid: "That couldn't be sent. Updating the app may help.",

@@ -1,6 +1,7 @@
 import { HttpsError } from "firebase-functions/https";
 import { defineSecret } from "firebase-functions/params";
 import type { Host } from "./host";
+import { freeTokensPerDay } from "./relay/freeTokensPerDay";
 
 const signingKey = defineSecret("SIGNING_KEY");
 
@@ -12,4 +13,5 @@ export const deployedHost: Host = {
         throw new HttpsError("failed-precondition", "SIGNING_KEY is not set.");
     },
     secrets: [signingKey],
+    freeTokensPerDay: freeTokensPerDay(process.env),
 };

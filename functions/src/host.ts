@@ -10,6 +10,8 @@ export type Host = {
     /** Readable only inside a handler that lists `secrets` in its options. */
     signingKey(): string;
     secrets: NonNullable<CallableOptions["secrets"]>;
+    /** The daily ceiling on the tokens of all free accounts together. */
+    freeTokensPerDay: number;
 };
 
 /** A hash that only this server can make. */

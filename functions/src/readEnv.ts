@@ -5,15 +5,15 @@ export type Env = Record<string, string | undefined>;
 
 export const textSetting = z.string().trim().min(1);
 
-/** Null if any is missing. Their names are logged, and never their values. */
+/** Null if any is missing or wrong. Their names are logged, and never their values. */
 export function readEnv<Settings>(
-    of: "Model" | "Store",
+    of: "Model" | "Store" | "Ceiling",
     schema: z.ZodType<Settings>,
     env: Env
 ): Settings | null {
     const result = schema.safeParse(env);
     if (result.success) return result.data;
     const missing = result.error.issues.map(issue => issue.path[0]);
-    logger.error(`${of} settings are missing`, { missing });
+    logger.error(`${of} settings are missing or wrong`, { missing });
     return null;
 }

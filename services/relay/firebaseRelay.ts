@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
     type ModelText,
     modelTextSchema,
@@ -7,12 +6,9 @@ import {
     type RelayRequest,
     type RelayResult,
 } from "@/domain/relay/contract";
+import { reasonInDetails } from "@/domain/relay/errorDetails";
 import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
-import {
-    RELAY_FAILURES,
-    RelayError,
-    type RelayFailure,
-} from "@/domain/relay/RelayError";
+import { RelayError, type RelayFailure } from "@/domain/relay/RelayError";
 import { startSilenceTimer } from "@/domain/relay/timeLimits";
 import type { Account } from "@/services/account/account";
 import type { Backend } from "@/services/backend/backend";
@@ -20,15 +16,9 @@ import type { Relay } from "./relay";
 
 type Connection = { backend: Backend; account: Account };
 
-// Any proxy's 429 has the same error code as our limit, so only a reason that
-// the relay itself gave is believed.
-const relayRefusal = z.object({
-    details: z.object({ reason: z.enum(RELAY_FAILURES) }),
-});
-
 function reasonFor(error: unknown): RelayFailure {
     if (error instanceof RelayError) return error.reason;
-    return relayRefusal.safeParse(error).data?.details.reason ?? "unavailable";
+    return reasonInDetails(error) ?? "unavailable";
 }
 
 /** Every call streams, because only a streamed call can be aborted. */

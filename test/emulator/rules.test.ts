@@ -9,6 +9,8 @@ const OWNER = "owner";
 const PATHS = [
     `usage/${OWNER}_2027-01-21`,
     `usage/${OWNER}`,
+    "freeUsage/2020-01-21",
+    "freeUsage/2020-01-21/shards/0",
     `users/${OWNER}`,
     `users/${OWNER}/usage/2027-01-21`,
     `roles/${OWNER}`,

@@ -7,19 +7,20 @@ type SeenRequest = {
     authorization?: string;
     body: unknown;
 };
-type Respond = (response: ServerResponse) => unknown;
+type Respond = (response: ServerResponse, body: unknown) => unknown;
 
 /** An HTTP server on loopback that records JSON requests and answers as told. */
 export async function startLocalServer(first: Respond = res => res.end()) {
     let respond = first;
     const requests: SeenRequest[] = [];
     const server = createServer(async (request, response) => {
+        const body = await json(request).catch(() => null);
         requests.push({
             url: request.url,
             authorization: request.headers.authorization,
-            body: await json(request).catch(() => null),
+            body,
         });
-        await respond(response);
+        await respond(response, body);
     });
     await new Promise<void>(ready => server.listen(0, "127.0.0.1", ready));
     const { port } = server.address() as AddressInfo;
@@ -47,3 +48,18 @@ export const sendDelta = (
     delta: { content?: string; refusal?: string },
     ending: string | null = null
 ) => sendEvent(response, { choices: [{ delta, finish_reason: ending }] });
+
+/** The last piece of an answer, then the count of its tokens if there is one. */
+export async function sendAnswer(
+    response: ServerResponse,
+    content: string,
+    tokens?: number
+) {
+    await sendDelta(response, { content }, "stop");
+    if (tokens !== undefined)
+        await sendEvent(response, {
+            choices: [],
+            usage: { total_tokens: tokens },
+        });
+    response.end("data: [DONE]\n\n");
+}

@@ -8,6 +8,7 @@ export type CallContext = Caller & {
     now: Date;
     model: Model;
     usage: Usage;
+    freeTokensPerDay: number;
     signal?: AbortSignal;
     hash(...parts: string[]): string;
     sendPiece(piece: ModelText): void;

@@ -51,6 +51,7 @@ export function createRelay(
                         now,
                         model,
                         usage: createUsage(getFirestore()),
+                        freeTokensPerDay: host.freeTokensPerDay,
                         hash: (...parts) => keyedHash(host, ...parts),
                         signal: response?.signal,
                         // A failed write means that the app has hung up, which the signal reports.

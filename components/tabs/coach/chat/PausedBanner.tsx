@@ -8,6 +8,7 @@ type Props = { isOnline: boolean; latest: ChatRow | undefined };
 const LASTING = new Set<RelayFailure | undefined>([
     "limit",
     "ceiling",
+    "sharedCeiling",
     "switchedOff",
 ]);
 

@@ -2,6 +2,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
 import { RelayError } from "@/domain/relay/RelayError";
 import type { Model } from "@/functions/src/relay/model/model";
+import { likelyTokensFor } from "@/functions/src/relay/model/tokens";
 import { scriptedAnswer } from "./scriptedAnswer";
 
 const FIRST_WORD_MS = 300;
@@ -9,7 +10,7 @@ const WORD_MS = 30;
 
 /** Types out a scripted answer. Text with #refuse, #cut or #silent in it makes it fail that way. */
 export const standInModel: Model = {
-    async *answer(prompt) {
+    async *answer(prompt, { onCost }) {
         const asks = (failure: string) =>
             prompt.at(-1)?.content.includes(`#${failure}`);
 
@@ -21,5 +22,6 @@ export const standInModel: Model = {
             yield word;
             await pause(WORD_MS);
         }
+        onCost(likelyTokensFor(prompt, words.join("")));
     },
 };

@@ -1,5 +1,6 @@
 import * as logger from "firebase-functions/logger";
 import {
+    sendAnswer,
     sendDelta,
     sendEvent,
     startLocalServer,
@@ -10,15 +11,22 @@ jest.mock("firebase-functions/logger", () => ({ warn: jest.fn() }));
 
 const SECRET = "I never told anyone about the marmalade";
 const prompt = [{ role: "user", content: SECRET }];
+const onCost = jest.fn();
 let server;
 
 beforeEach(async () => {
     server = await startLocalServer();
-    logger.warn.mockClear();
+    jest.clearAllMocks();
 });
 afterEach(() => server.close());
 
-async function ask({ silenceMs, signal, onPiece, ...settings } = {}) {
+async function ask({
+    silenceMs = 25_000,
+    totalMs = 60_000,
+    signal,
+    onPiece,
+    ...settings
+} = {}) {
     const model = createOpenAiModel(
         {
             baseUrl: `${server.url}/v1`,
@@ -27,10 +35,10 @@ async function ask({ silenceMs, signal, onPiece, ...settings } = {}) {
             tokenField: "max_tokens",
             ...settings,
         },
-        silenceMs
+        { silenceMs, totalMs }
     );
     const pieces = [];
-    for await (const piece of model.answer(prompt, signal)) {
+    for await (const piece of model.answer(prompt, { signal, onCost })) {
         pieces.push(piece);
         onPiece?.();
     }
@@ -53,7 +61,6 @@ test("yields each piece as it comes, and sends only what the settings name", asy
     server.answerWith(
         afterOneWord(async response => {
             await firstPieceSeen;
-            await sendEvent(response, { choices: [] });
             await sendDelta(response, { content: "sounds hard." }, "stop");
             response.end("data: [DONE]\n\n");
         })
@@ -70,6 +77,7 @@ test("yields each piece as it comes, and sends only what the settings name", asy
                 model: "small-model",
                 messages: prompt,
                 stream: true,
+                stream_options: { include_usage: true },
                 max_completion_tokens: 1000,
             },
         },
@@ -93,9 +101,19 @@ test.each([
         afterOneWord(r => r.end(`data: ${SECRET}\n\n`)),
     ],
     [
+        "a named event that is not JSON",
+        "unavailable",
+        afterOneWord(r => r.end(`event: thread.message\ndata: ${SECRET}\n\n`)),
+    ],
+    [
+        "a chunk of the wrong shape",
+        "unavailable",
+        afterOneWord(r => sendEvent(r, { choices: SECRET })),
+    ],
+    [
         "an answer cut off at the token limit",
         "unavailable",
-        afterOneWord(r => sendDelta(r, {}, "length")),
+        afterOneWord(r => sendDelta(r, {}, "length").then(() => r.end())),
     ],
     ["a refusal", "refused", r => sendDelta(r, { refusal: SECRET })],
     [
@@ -141,4 +159,90 @@ test("stops when the caller hangs up", async () => {
     await expect(
         ask({ signal: caller.signal, onPiece: () => caller.abort() })
     ).rejects.toMatchObject({ reason: "cancelled" });
+});
+
+test.each([
+    {},
+    { choices: null },
+    { choices: [] },
+    { choices: [{}], usage: null },
+])("passes over the chunk %j", async chunk => {
+    server.answerWith(
+        afterOneWord(async response => {
+            await sendEvent(response, chunk);
+            await sendAnswer(response, "helps.");
+        })
+    );
+    expect(await ask()).toEqual(["That ", "helps."]);
+});
+
+describe("an answer that never ends", () => {
+    /** Resolves when the relay has hung up on the model's server. */
+    const repeatForever = (content, everyMs) =>
+        new Promise(hungUp =>
+            server.answerWith(response => {
+                const timer = setInterval(
+                    () => sendDelta(response, { content }),
+                    everyMs
+                );
+                response.on("close", () => hungUp(clearInterval(timer)));
+            })
+        );
+
+    it("is stopped at 4,000 characters", async () => {
+        const hungUp = repeatForever("x".repeat(500), 1);
+        const onPiece = jest.fn();
+        await expect(ask({ onPiece })).rejects.toMatchObject({
+            reason: "unavailable",
+        });
+        expect(onPiece).toHaveBeenCalledTimes(8);
+        await hungUp;
+    });
+
+    it("is stopped at the total time, though it is never silent", async () => {
+        const hungUp = repeatForever("x", 20);
+        await expect(ask({ totalMs: 1000 })).rejects.toMatchObject({
+            reason: "timeout",
+        });
+        await hungUp;
+    });
+});
+
+describe("the cost of a call", () => {
+    const usage = { total_tokens: 7 };
+
+    it.each([
+        ["the server's own count", r => sendAnswer(r, "Yes.", 321), 321],
+        ["an estimate if it gives none", r => sendAnswer(r, "Yes."), 30],
+        ["an estimate if it says 0", r => sendAnswer(r, "Yes.", 0), 30],
+        [
+            "not a count from before the ending",
+            r => sendEvent(r, { usage }).then(() => sendAnswer(r, "Yes.")),
+            30,
+        ],
+        ["nothing in an outage", failWith(503), 0],
+    ])("is %s", async (_, respond, tokens) => {
+        server.answerWith(respond);
+        await ask().catch(() => {});
+        expect(onCost.mock.calls).toEqual([[tokens]]);
+    });
+
+    it.each([
+        ["a filter's 400", failWith(400)],
+        ["a stream that just ends", afterOneWord(r => r.end())],
+        ["a refusal", r => sendDelta(r, { refusal: "No." })],
+    ])("is unknown after %s", async (_, respond) => {
+        server.answerWith(respond);
+        await expect(ask()).rejects.toThrow();
+        expect(onCost).not.toHaveBeenCalled();
+    });
+
+    it("is unknown if the caller hangs up just before the count", async () => {
+        const caller = new AbortController();
+        server.answerWith(r => sendDelta(r, { content: "Yes." }, "stop"));
+        expect(
+            await ask({ signal: caller.signal, onPiece: () => caller.abort() })
+        ).toEqual(["Yes."]);
+        expect(onCost).not.toHaveBeenCalled();
+    });
 });

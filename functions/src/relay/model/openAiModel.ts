@@ -1,8 +1,11 @@
 import * as logger from "firebase-functions/logger";
 import OpenAI from "openai";
+import { REPLY_LIMIT } from "@/domain/relay/limits";
 import { RelayError } from "@/domain/relay/RelayError";
 import { startSilenceTimer } from "@/domain/relay/timeLimits";
-import type { Model } from "./model";
+import type { AnswerOptions, ChatMessage, Model } from "./model";
+import { readChunks } from "./readChunks";
+import { ANSWER_TOKENS, likelyTokensFor } from "./tokens";
 
 export const TOKEN_FIELDS = ["max_tokens", "max_completion_tokens"] as const;
 
@@ -14,15 +17,47 @@ type ModelSettings = {
     tokenField: (typeof TOKEN_FIELDS)[number];
 };
 
-const ANSWER_TOKENS = 1000;
+const TIME_LIMITS = {
+    /** Shorter than the app's wait, so that the app is told why a call failed. */
+    silenceMs: 25_000,
+    /** Shorter than the function's own timeout, for the same reason. */
+    totalMs: 60_000,
+};
 
-/** Shorter than the app's wait, so that the app is told why a call failed. */
-const MODEL_SILENCE_MS = 25_000;
+async function* readAnswer(
+    response: Response,
+    prompt: ChatMessage[],
+    onCost: AnswerOptions["onCost"]
+): AsyncIterable<string> {
+    let answer = "";
+    let ending: string | null | undefined;
+    let tokens: number | undefined;
+    try {
+        for await (const chunk of readChunks(response)) {
+            if (chunk.isRefusal) throw new RelayError("refused");
+            answer += chunk.text;
+            // A server that does not know the token field ignores the limit.
+            if (answer.length > REPLY_LIMIT)
+                throw new Error("The answer is too long");
+            if (chunk.text) yield chunk.text;
+            ending ||= chunk.ending;
+            // A count from before the ending covers only part of the answer.
+            if (ending) tokens = chunk.tokens ?? tokens;
+        }
+        if (ending) tokens ??= likelyTokensFor(prompt, answer);
+    } catch (error) {
+        // After the ending only the count is missing, and the answer stands.
+        if (!ending) throw error;
+    }
+    if (tokens) onCost(tokens);
+    if (!ending || ending === "length")
+        throw new Error("The answer is incomplete");
+}
 
 /** A client for any server that speaks the OpenAI chat protocol. */
 export function createOpenAiModel(
     settings: ModelSettings,
-    silenceMs = MODEL_SILENCE_MS
+    { silenceMs, totalMs } = TIME_LIMITS
 ): Model {
     const client = new OpenAI({
         baseURL: settings.baseUrl,
@@ -32,52 +67,55 @@ export function createOpenAiModel(
         logLevel: "off",
     });
 
+    const send = (prompt: ChatMessage[], signal: AbortSignal) =>
+        client.chat.completions
+            .create(
+                {
+                    model: settings.name,
+                    messages: prompt,
+                    stream: true,
+                    stream_options: { include_usage: true },
+                    [settings.tokenField]: ANSWER_TOKENS,
+                },
+                { signal }
+            )
+            .asResponse();
+
     return {
-        async *answer(prompt, signal) {
-            const silence = new AbortController();
-            const timer = startSilenceTimer(silenceMs, () => silence.abort());
+        async *answer(prompt, { signal, onCost }) {
+            const late = new AbortController();
+            const silence = startSilenceTimer(silenceMs, () => late.abort());
+            const deadline = setTimeout(() => late.abort(), totalMs);
             try {
-                const chunks = await client.chat.completions.create(
-                    {
-                        model: settings.name,
-                        messages: prompt,
-                        stream: true,
-                        [settings.tokenField]: ANSWER_TOKENS,
-                    },
-                    {
-                        signal: AbortSignal.any(
-                            signal ? [silence.signal, signal] : [silence.signal]
-                        ),
-                    }
+                const response = await send(
+                    prompt,
+                    signal
+                        ? AbortSignal.any([late.signal, signal])
+                        : late.signal
                 );
-                for await (const { choices } of chunks) {
-                    const { delta, finish_reason: ending } = choices[0] ?? {};
-                    if (delta?.refusal || ending === "content_filter")
-                        throw new RelayError("refused");
-                    if (delta?.content) {
-                        timer.restart();
-                        yield delta.content;
-                    }
-                    if (ending === "length") break;
-                    if (ending) return;
+                for await (const piece of readAnswer(
+                    response,
+                    prompt,
+                    onCost
+                )) {
+                    silence.restart();
+                    yield piece;
                 }
-                // The library ends an aborted or cut stream without an error.
-                throw new Error("The answer is incomplete");
             } catch (error) {
                 if (error instanceof RelayError) throw error;
                 if (signal?.aborted) throw new RelayError("cancelled");
-                const reason = silence.signal.aborted
-                    ? "timeout"
-                    : "unavailable";
+                const reason = late.signal.aborted ? "timeout" : "unavailable";
+                const status: number | undefined =
+                    error instanceof OpenAI.APIError ? error.status : undefined;
+                // An outage is not billed, so it must not use up the day's
+                // tokens. A 400 can be a filter that has read the prompt.
+                if (status && status !== 400) onCost(0);
                 // A vendor's error can quote the prompt, so only its status is kept.
-                logger.warn("The model did not answer", {
-                    reason,
-                    status:
-                        error instanceof OpenAI.APIError ? error.status : null,
-                });
+                logger.warn("The model did not answer", { reason, status });
                 throw new RelayError(reason);
             } finally {
-                timer.stop();
+                silence.stop();
+                clearTimeout(deadline);
             }
         },
     };

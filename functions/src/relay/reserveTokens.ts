@@ -1,0 +1,53 @@
+import * as logger from "firebase-functions/logger";
+import {
+    MODEL_CALLS_PER_DAY,
+    MODEL_TOKENS_PER_DAY,
+} from "@/domain/relay/limits";
+import { RelayError } from "@/domain/relay/RelayError";
+import type { CallContext } from "./callContext";
+import { todayInUtc } from "./today";
+
+/** Replaces the reserved tokens with those that the call used. It never rejects. */
+type Settle = (used: number) => Promise<void>;
+
+/**
+ * Counts a model call and the most that it can cost, or refuses it. Counting
+ * comes before spending, so calls made at once cannot pass a limit together.
+ */
+export async function reserveTokens(
+    { usage, uid, pro, now, freeTokensPerDay }: CallContext,
+    reserved: number
+): Promise<Settle> {
+    const date = todayInUtc(now);
+    // One purchase can be restored under many uids, so Pro is counted by purchase.
+    const owner = pro?.purchaseHash ?? uid;
+    const plan = pro ? "pro" : "free";
+    const limits = {
+        calls: MODEL_CALLS_PER_DAY[plan],
+        tokens: MODEL_TOKENS_PER_DAY[plan],
+    };
+
+    const passesSharedCeiling = async (more: number) =>
+        !pro && (await usage.readFreeTotal(date)) + more > freeTokensPerDay;
+
+    async function settle(used: number) {
+        const change = used - reserved;
+        if (change === 0) return;
+        await Promise.all([
+            usage.addTokens(owner, date, change),
+            pro ? null : usage.addToFreeTotal(date, change),
+        ]).catch(() => logger.warn("Reserved tokens were not given back"));
+    }
+
+    if (await passesSharedCeiling(reserved))
+        throw new RelayError("sharedCeiling");
+    if (!(await usage.countModelCall(owner, date, reserved, limits)))
+        throw new RelayError("ceiling");
+    if (!pro) await usage.addToFreeTotal(date, reserved);
+    // Calls from other accounts may have passed the first check at the same time.
+    if (await passesSharedCeiling(0)) {
+        await settle(0);
+        throw new RelayError("sharedCeiling");
+    }
+    return settle;
+}
