@@ -6,11 +6,6 @@ export type Toast = {
     action?: { label: string; onPress: () => void };
 };
 
-export const useToastStore = createUiStore<{
-    toast: Toast | null;
-    /** It must clear a button as well as the tab bar. */
-    isRaised: boolean;
-}>({
+export const useToastStore = createUiStore<{ toast: Toast | null }>({
     toast: null,
-    isRaised: false,
 });

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card } from "@/components/common/card/Card";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import { useTextRoom } from "@/hooks/layout/useTextRoom";
@@ -27,7 +28,7 @@ export function CalmShortcuts() {
     const navigation = useNavigation();
     const hasIcons = useTextRoom() >= sizes.smallPhone;
     return (
-        <View style={styles.pair}>
+        <ClearOfToasts style={styles.pair}>
             {SHORTCUTS.map(({ route, label, icon, color }) => (
                 <Card
                     key={route}
@@ -45,7 +46,7 @@ export function CalmShortcuts() {
                     </Text>
                 </Card>
             ))}
-        </View>
+        </ClearOfToasts>
     );
 }
 

@@ -7,6 +7,7 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Dialog } from "@/components/common/overlay/Dialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { CRISIS_REGIONS } from "@/data/crisisRegions";
@@ -58,11 +59,13 @@ export function CrisisCard({ isUrgent, onClose, footer }: Props) {
                     now. A licensed professional can help too.
                 </Text>
             </View>
-            {region ? (
-                <RegionNumbers region={region} onReach={reach} />
-            ) : (
-                <WorldNumbers onReach={reach} />
-            )}
+            <ClearOfToasts style={styles.numbers}>
+                {region ? (
+                    <RegionNumbers region={region} onReach={reach} />
+                ) : (
+                    <WorldNumbers onReach={reach} />
+                )}
+            </ClearOfToasts>
             <View style={styles.country}>
                 {region && (
                     <Text variant="small" soft center>
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
         gap: spacing.gap,
         marginBottom: spacing.sm,
     },
+    numbers: { gap: spacing.gap },
     country: {
         flexDirection: "row",
         flexWrap: "wrap",

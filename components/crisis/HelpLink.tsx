@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors, tint } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import type { RiskAssessment } from "@/domain/risk/assessRisk";
@@ -21,19 +22,25 @@ export function HelpLink({ risk }: Props) {
     if (risk.level === "none") return null;
 
     return (
-        <Touchable
-            label={SPOKEN}
-            onPress={() => help.openCard(risk)}
-            style={styles.link}
-        >
-            <Icon name="lifebuoy" size={18} color={colors.rose} />
-            <Text variant="small" maxScale={1.4} style={styles.words}>
-                {MESSAGE}{" "}
-                <Text variant="smallStrong" maxScale={1.4} color={colors.rose}>
-                    {ACTION}
+        <ClearOfToasts>
+            <Touchable
+                label={SPOKEN}
+                onPress={() => help.openCard(risk)}
+                style={styles.link}
+            >
+                <Icon name="lifebuoy" size={18} color={colors.rose} />
+                <Text variant="small" maxScale={1.4} style={styles.words}>
+                    {MESSAGE}{" "}
+                    <Text
+                        variant="smallStrong"
+                        maxScale={1.4}
+                        color={colors.rose}
+                    >
+                        {ACTION}
+                    </Text>
                 </Text>
-            </Text>
-        </Touchable>
+            </Touchable>
+        </ClearOfToasts>
     );
 }
 

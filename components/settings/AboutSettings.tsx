@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { LegalLinks } from "@/components/pro/LegalLinks";
 import { colors } from "@/constants/colors";
 
@@ -11,13 +12,15 @@ export function AboutSettings() {
     return (
         <>
             <RowGroup title="Help">
-                <Row
-                    icon="lifebuoy"
-                    color={colors.rose}
-                    title="Crisis help"
-                    detail="Emergency and crisis numbers"
-                    onPress={() => navigation.navigate("Crisis")}
-                />
+                <ClearOfToasts>
+                    <Row
+                        icon="lifebuoy"
+                        color={colors.rose}
+                        title="Crisis help"
+                        detail="Emergency and crisis numbers"
+                        onPress={() => navigation.navigate("Crisis")}
+                    />
+                </ClearOfToasts>
             </RowGroup>
             <LegalLinks />
             <Text variant="caption" soft center>

@@ -10,7 +10,6 @@ import { NoConversations } from "@/components/tabs/coach/list/NoConversations";
 import { useCoachAvailability } from "@/hooks/coach/useCoachAvailability";
 import { useConversationList } from "@/hooks/coach/useConversationList";
 import { useNewConversation } from "@/hooks/coach/useNewConversation";
-import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function CoachTab() {
     const { list, search, setSearch } = useConversationList();
@@ -18,7 +17,6 @@ export function CoachTab() {
     const startNew = useNewConversation();
     const isSearching = search !== null;
     const welcome = isSearching ? null : <CoachWelcome state={state} />;
-    useRaisedToast();
 
     return (
         <Screen

@@ -14,7 +14,6 @@ import { spacing } from "@/constants/layout";
 import { BASIC_PERIOD, PERIOD_LENGTHS } from "@/domain/insights/period";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useInsights } from "@/hooks/insights/useInsights";
-import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function InsightsTab() {
     const {
@@ -26,7 +25,6 @@ export function InsightsTab() {
         areReportsLocked,
         openReports,
     } = useInsights();
-    useRaisedToast();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
     const week = {

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/common/buttons/IconButton";
 import { TabHeader } from "@/components/common/header/TabHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { EntryList } from "@/components/tabs/journal/EntryList";
 import { colors } from "@/constants/colors";
 import { journalTypes } from "@/constants/journalTypes";
@@ -12,7 +13,6 @@ import { radius, spacing } from "@/constants/layout";
 import { FREE_ENTRIES_PER_WEEK } from "@/domain/journal/journalQuota";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useJournalTab } from "@/hooks/journal/useJournalTab";
-import { useRaisedToast } from "@/hooks/toast/useRaisedToast";
 
 export function JournalTab() {
     const { type, setType, entries, entriesLeft, drafts, write, search } =
@@ -20,7 +20,6 @@ export function JournalTab() {
     const look = type && journalTypes[type];
     const hasDrafts = drafts.length > 0;
     const left = useIsLargeText() ? "left" : "free entries left";
-    useRaisedToast();
 
     return (
         <Screen
@@ -72,22 +71,26 @@ export function JournalTab() {
                 }
             />
             {(hasDrafts || Boolean(entries.data?.length)) && (
-                <Button
-                    label="Write"
-                    icon="pencil"
-                    onPress={write}
-                    style={styles.write}
-                />
+                <ClearOfToasts style={styles.corner}>
+                    <Button
+                        label="Write"
+                        icon="pencil"
+                        style={styles.write}
+                        onPress={write}
+                    />
+                </ClearOfToasts>
             )}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    write: {
+    corner: {
         position: "absolute",
         right: spacing.gutter,
         bottom: spacing.card,
+    },
+    write: {
         borderRadius: radius.round,
         boxShadow: `0 4px 16px ${colors.scrim}`,
     },

@@ -1,3 +1,4 @@
+import { aCheckIn } from "@/test/builders/checkIn";
 import { expect, test } from "./support/test";
 
 test("the crisis card works offline, and remembers another country", async ({
@@ -121,4 +122,21 @@ test("the lock screen's card stays when an unlock passes behind it", async ({
     await app.tap("Close");
     await expect(app.button("Good")).toBeVisible();
     expect(await app.get("promptCount")).toBe(2);
+});
+
+test("a toast rises clear of help", async ({ app, page }) => {
+    await app.open({ rows: { moodEntries: [aCheckIn("2027-01-20")] } });
+    await app.tap("Good");
+    // A note of concern makes the toast stay for longer.
+    await app.field("Note").fill("I can't do this any more");
+    await app.tap("Save check-in");
+    const toast = page
+        .getByRole("status")
+        .filter({ hasText: "Check-in saved" });
+    await expect
+        .poll(async () => {
+            const { y, height } = await toast.boundingBox();
+            return (await app.button("Breathe").boundingBox()).y - y - height;
+        })
+        .toBeGreaterThan(0);
 });

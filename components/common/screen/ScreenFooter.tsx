@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 
@@ -10,12 +11,12 @@ type Props = { onHeight: (height: number) => void; children: ReactNode };
 export function ScreenFooter({ onHeight, children }: Props) {
     const isLifted = useKeyboardState(keyboard => keyboard.isVisible);
     return (
-        <View
+        <ClearOfToasts
             style={[styles.footer, isLifted && styles.opaque]}
             onLayout={event => onHeight(event.nativeEvent.layout.height)}
         >
             {children}
-        </View>
+        </ClearOfToasts>
     );
 }
 

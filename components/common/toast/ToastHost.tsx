@@ -1,76 +1,118 @@
-import { useEffect } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
+import { type Band, riseToClear } from "@/domain/toast/riseToClear";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { dismissToast, useCurrentToast } from "@/hooks/toast/toast";
-import { useIsToastRaised } from "@/hooks/toast/useRaisedToast";
+import type { Toast } from "@/stores/toastStore";
+import { viewsToKeepClear } from "./ClearOfToasts";
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
-/** Clears the tab bar or a screen's main button. */
+/** Its resting place clears the tab bar. */
 const LIFT = sizes.button + 2 * spacing.card;
-const RAISED_LIFT = LIFT + sizes.button + spacing.gap;
+/** What lies under a toast can scroll, load or give way to another screen. */
+const LOOK_AGAIN_MS = 100;
+
+const measure = (view: View) =>
+    new Promise<Band>(resolve =>
+        view.measureInWindow((_x, top, _width, height) =>
+            resolve({ top, bottom: top + height })
+        )
+    );
+
+/** How far above the bottom of `floor` the toast must stand to cover no `ClearOfToasts`. */
+function useRise() {
+    const floor = useRef<View>(null);
+    const toast = useRef<View>(null);
+    const [rise, setRise] = useState(0);
+
+    useEffect(() => {
+        async function look() {
+            if (!floor.current || !toast.current) return;
+            const [{ bottom }, own, ...obstacles] = await Promise.all([
+                measure(floor.current),
+                measure(toast.current),
+                ...viewsToKeepClear().map(measure),
+            ]);
+            const top = bottom - (own.bottom - own.top);
+            setRise(riseToClear({ top, bottom }, obstacles));
+        }
+        void look();
+        const timer = setInterval(() => void look(), LOOK_AGAIN_MS);
+        return () => clearInterval(timer);
+    }, []);
+
+    return { floor, toast, rise };
+}
 
 export function ToastHost() {
     const current = useCurrentToast();
-    const { bottom } = useSafeAreaInsets();
-    const lift = useIsToastRaised() ? RAISED_LIFT : LIFT;
-    const isProblem = current?.tone === "problem";
 
     useAnnounce(current?.message);
     useEffect(() => {
         if (!current) return;
         const timer = setTimeout(
             dismissToast,
-            isProblem || current.action ? LONG_MS : BRIEF_MS
+            current.tone === "problem" || current.action ? LONG_MS : BRIEF_MS
         );
         return () => clearTimeout(timer);
-    }, [current, isProblem]);
+    }, [current]);
 
-    if (!current) return null;
-    const { message, action } = current;
+    return current && <ShownToast key={current.message} {...current} />;
+}
+
+function ShownToast({ message, tone, action }: Toast) {
+    const { bottom } = useSafeAreaInsets();
+    const { floor, toast, rise } = useRise();
+    const isProblem = tone === "problem";
+    const touches = action ? styles.passesTouches : styles.untouchable;
+
     return (
         <KeyboardStickyView
-            style={[
-                styles.place,
-                { bottom: bottom + lift },
-                !action && styles.untouchable,
-            ]}
+            style={[styles.place, touches, { bottom: bottom + LIFT }]}
         >
-            <Animated.View key={message} entering={FadeInDown.duration(180)}>
-                <View
-                    role="status"
-                    style={[styles.toast, !action && styles.snug]}
-                >
-                    <Icon
-                        name={isProblem ? "alert-circle" : "check-circle"}
-                        color={isProblem ? colors.rose : colors.mint}
-                    />
-                    <Text
-                        variant="smallMedium"
-                        maxScale={1.6}
-                        style={styles.message}
+            <View
+                ref={floor}
+                collapsable={false}
+                style={[touches, { paddingBottom: rise }]}
+            >
+                <Animated.View entering={FadeIn.duration(180)}>
+                    <View
+                        ref={toast}
+                        role="status"
+                        style={[styles.toast, !action && styles.snug]}
                     >
-                        {message}
-                    </Text>
-                    {action && (
-                        <TextButton
-                            label={action.label}
-                            onPress={() => {
-                                dismissToast();
-                                action.onPress();
-                            }}
+                        <Icon
+                            name={isProblem ? "alert-circle" : "check-circle"}
+                            color={isProblem ? colors.rose : colors.mint}
                         />
-                    )}
-                </View>
-            </Animated.View>
+                        <Text
+                            variant="smallMedium"
+                            maxScale={1.6}
+                            style={styles.message}
+                        >
+                            {message}
+                        </Text>
+                        {action && (
+                            <TextButton
+                                label={action.label}
+                                onPress={() => {
+                                    dismissToast();
+                                    action.onPress();
+                                }}
+                            />
+                        )}
+                    </View>
+                </Animated.View>
+            </View>
         </KeyboardStickyView>
     );
 }
@@ -84,6 +126,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.gutter,
     },
     untouchable: { pointerEvents: "none" },
+    passesTouches: { pointerEvents: "box-none" },
     toast: {
         flexDirection: "row",
         alignItems: "center",

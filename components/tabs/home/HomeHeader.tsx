@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
@@ -30,7 +31,7 @@ export function HomeHeader() {
         room >= LONGEST_DATE * Math.min(useTextScale(), MOST_DATE_SCALE);
 
     return (
-        <View style={[styles.header, { gap }]}>
+        <ClearOfToasts style={[styles.header, { gap }]}>
             <View style={styles.words}>
                 <Text
                     variant="small"
@@ -69,7 +70,7 @@ export function HomeHeader() {
                 label="Settings"
                 onPress={() => navigation.navigate("Settings")}
             />
-        </View>
+        </ClearOfToasts>
     );
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors, tint } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, spacing } from "@/constants/layout";
@@ -35,7 +36,7 @@ export function ChatBanner({ icon, message, leadsTo }: Props) {
     const isLargeText = useIsLargeText();
     const { label, color, ground, variant } = WAYS_OUT[leadsTo];
     return (
-        <View style={[styles.banner, { backgroundColor: ground }]}>
+        <ClearOfToasts style={[styles.banner, { backgroundColor: ground }]}>
             {!isLargeText && (
                 <Icon name={icon} size={18} color={colors.textSoft} />
             )}
@@ -48,7 +49,7 @@ export function ChatBanner({ icon, message, leadsTo }: Props) {
                 color={color}
                 onPress={() => navigation.navigate(leadsTo)}
             />
-        </View>
+        </ClearOfToasts>
     );
 }
 

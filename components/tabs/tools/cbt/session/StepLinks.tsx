@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import type { Step } from "@/domain/cbt/content/programme";
 
@@ -35,12 +36,14 @@ export function StepLinks({ links, color }: Props) {
                 />
             )}
             {links.includes("help") && (
-                <Row
-                    icon="lifebuoy"
-                    color={colors.rose}
-                    title="Crisis help"
-                    onPress={() => navigation.navigate("Crisis")}
-                />
+                <ClearOfToasts>
+                    <Row
+                        icon="lifebuoy"
+                        color={colors.rose}
+                        title="Crisis help"
+                        onPress={() => navigation.navigate("Crisis")}
+                    />
+                </ClearOfToasts>
             )}
         </RowGroup>
     );
