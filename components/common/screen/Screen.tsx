@@ -73,7 +73,7 @@ export function Screen({
     );
     const foot = (footer || risk.level !== "none") && (
         <ScreenFooter onHeight={setFooterHeight}>
-            <HelpLink risk={risk} />
+            {risk.level !== "none" && <HelpLink risk={risk} />}
             <Problem center message={problems.at(-1)} />
             {footer}
         </ScreenFooter>
