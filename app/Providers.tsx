@@ -9,7 +9,6 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { TapShield } from "@/components/common/buttons/TapShield";
 import { Cover } from "@/components/common/screen/Cover";
 import { CrashBoundary } from "@/components/common/states/CrashBoundary";
 import { colors } from "@/constants/colors";
@@ -55,7 +54,6 @@ export function Providers({ services, children }: Props) {
                     </ServicesContext>
                 </KeyboardProvider>
             </SafeAreaProvider>
-            <TapShield />
         </GestureHandlerRootView>
     );
 }

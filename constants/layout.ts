@@ -29,3 +29,6 @@ export const sizes = {
     /** On a wider window the app is a centred column. */
     column: 430,
 } as const;
+
+/** Two taps this close in time and place are one double tap. */
+export const doubleTap = { milliseconds: 300, radius: 30 } as const;

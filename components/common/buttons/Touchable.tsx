@@ -9,7 +9,7 @@ import {
     type ViewStyle,
 } from "react-native";
 import { useServices } from "@/hooks/contexts";
-import { isSecondHalf, noteTap } from "@/hooks/navigation/lastTap";
+import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 
 type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
     /** What a screen reader calls it. */
@@ -33,14 +33,12 @@ export function Touchable({
     ...rest
 }: Props) {
     const { haptics } = useServices();
+    const tapCounts = useTapGuard({ repeats });
     const isChoice = CHOICE_ROLES.includes(role);
 
     function press(event?: GestureResponderEvent) {
-        // A key press has no position.
-        const y = event?.nativeEvent.pageY;
-        if (y && isSecondHalf(y)) return;
+        if (!tapCounts(event?.nativeEvent)) return;
         if (isChoice) haptics.tick();
-        if (y && !repeats) noteTap(y);
         onPress();
     }
 

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeIn } from "react-native-reanimated";
-import { TapShield } from "@/components/common/buttons/TapShield";
 import { colors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
 import { useIsConcealed } from "@/hooks/contexts";
-import { noteTap } from "@/hooks/navigation/lastTap";
+import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 
 type Props = {
     label: string;
@@ -22,6 +21,7 @@ type Props = {
  * component that renders the sheet or dialog, not in one inside it.
  */
 export function Overlay({ label, onClose, onPressOutside, children }: Props) {
+    const tapCounts = useTapGuard();
     if (useIsConcealed()) return null;
     return (
         <Modal
@@ -34,7 +34,6 @@ export function Overlay({ label, onClose, onPressOutside, children }: Props) {
             <GestureHandlerRootView style={styles.root}>
                 <View style={styles.column} onAccessibilityEscape={onClose}>
                     {children}
-                    <TapShield />
                 </View>
                 <Animated.View
                     entering={FadeIn.duration(150)}
@@ -44,8 +43,7 @@ export function Overlay({ label, onClose, onPressOutside, children }: Props) {
                         aria-hidden
                         tabIndex={-1}
                         onPress={({ nativeEvent }) => {
-                            noteTap(nativeEvent.pageY);
-                            onPressOutside?.();
+                            if (tapCounts(nativeEvent)) onPressOutside?.();
                         }}
                         style={styles.scrim}
                     />

@@ -4,6 +4,7 @@ import { colors } from "@/constants/colors";
 import { radius, sizes } from "@/constants/layout";
 import { useServices } from "@/hooks/contexts";
 import { useWidth } from "@/hooks/layout/useWidth";
+import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 import { adjustable } from "./adjustable";
 
 type Props = Parameters<typeof adjustable>[0] & { color?: string };
@@ -13,6 +14,7 @@ const THUMB = 28;
 export function Slider({ color = colors.mint, ...range }: Props) {
     const { value, min, max, step = 1, onChange } = range;
     const { haptics } = useServices();
+    const tapCounts = useTapGuard({ repeats: true });
     const { width, onLayout } = useWidth();
     const reach = `${((value - min) / (max - min)) * 100}%` as const;
 
@@ -38,7 +40,10 @@ export function Slider({ color = colors.mint, ...range }: Props) {
         });
     const tap = Gesture.Tap()
         .runOnJS(true)
-        .onEnd(({ x }) => choose(valueAt(x)));
+        .onEnd(({ x, absoluteX, absoluteY }) => {
+            if (tapCounts({ pageX: absoluteX, pageY: absoluteY }))
+                choose(valueAt(x));
+        });
 
     return (
         <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">

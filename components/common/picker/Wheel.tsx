@@ -13,6 +13,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
 import { radius, sizes } from "@/constants/layout";
 import { useServices } from "@/hooks/contexts";
+import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 import { adjustable } from "./adjustable";
 
 type Props = {
@@ -33,6 +34,7 @@ const FADED = tint(colors.background, 0.85);
 /** A wheel for a sheet. Drag it, or tap a neighbouring row. */
 export function Wheel({ label, options, index, onChange, reach = 2 }: Props) {
     const { haptics } = useServices();
+    const tapCounts = useTapGuard({ repeats: true });
     const position = useSharedValue(index);
     const last = options.length - 1;
 
@@ -58,9 +60,12 @@ export function Wheel({ label, options, index, onChange, reach = 2 }: Props) {
         .onEnd(({ velocityY }) =>
             settleNear(position.get() - (velocityY * COAST) / ROW)
         );
-    const tap = Gesture.Tap().onEnd(({ y }) =>
-        settleNear(index + Math.floor(y / ROW) - reach)
-    );
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .onEnd(({ y, absoluteX, absoluteY }) => {
+            if (tapCounts({ pageX: absoluteX, pageY: absoluteY }))
+                settleNear(index + Math.floor(y / ROW) - reach);
+        });
     const turn = useAnimatedStyle(() => ({
         transform: [{ translateY: (reach - position.get()) * ROW }],
     }));

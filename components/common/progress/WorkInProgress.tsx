@@ -6,7 +6,7 @@ import { radius, sizes, spacing } from "@/constants/layout";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { ProgressBar } from "./ProgressBar";
 
-type Props = { label: string; fraction: number; onStop: () => void };
+type Props = { label: string; fraction: number; onStop?: () => void };
 
 /** Stands where a button was, while the work that it started goes on. */
 export function WorkInProgress({ label, fraction, onStop }: Props) {
@@ -19,7 +19,7 @@ export function WorkInProgress({ label, fraction, onStop }: Props) {
                 </Text>
                 <ProgressBar label={label} fraction={fraction} />
             </View>
-            <TextButton label="Stop" onPress={onStop} />
+            {onStop && <TextButton label="Stop" onPress={onStop} />}
         </View>
     );
 }

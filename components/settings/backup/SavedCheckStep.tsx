@@ -1,6 +1,5 @@
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
-import { SettlesFirst } from "@/components/common/buttons/SettlesFirst";
 import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -17,10 +16,10 @@ export function SavedCheckStep({ onSaved, onBack }: Props) {
         <Screen
             header={<PageHeader onBack={onBack} />}
             footer={
-                <SettlesFirst>
+                <>
                     <Button label="Yes, it's saved" onPress={onSaved} />
                     <Button label="Not yet" tone="quiet" onPress={onBack} />
-                </SettlesFirst>
+                </>
             }
         >
             <BackupIntro

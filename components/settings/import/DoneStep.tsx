@@ -19,11 +19,7 @@ export function DoneStep({ work, summary, onUndo }: Props) {
     const outcome = additions
         ? `Added ${additions}.`
         : "Your journal is up to date.";
-
-    function leave() {
-        if (navigation.isFocused())
-            navigation.dispatch(StackActions.popToTop());
-    }
+    const leave = () => navigation.dispatch(StackActions.popToTop());
 
     return (
         <ImportPage

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/common/buttons/Button";
-import { SettlesFirst } from "@/components/common/buttons/SettlesFirst";
+import { TextButton } from "@/components/common/buttons/TextButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Dialog } from "@/components/common/overlay/Dialog";
 import { WorkInProgress } from "@/components/common/progress/WorkInProgress";
@@ -27,19 +27,14 @@ export function ImportPage({
 }: Props) {
     const { status, problem, cancel, clearProblem } = work;
     useAnnounce(announcement);
+    // Not in the footer, where a finger on its way to Stop would press the
+    // button that appears when the work ends.
+    const stop = status && <TextButton label="Stop" onPress={cancel} />;
     return (
         <Screen
             fixed={fixed}
-            header={<PageHeader title="Import" />}
-            footer={
-                <SettlesFirst key={status?.label}>
-                    {status ? (
-                        <WorkInProgress {...status} onStop={cancel} />
-                    ) : (
-                        action
-                    )}
-                </SettlesFirst>
-            }
+            header={<PageHeader title="Import" right={stop} />}
+            footer={status ? <WorkInProgress {...status} /> : action}
         >
             {children}
             {problem ? (

@@ -12,11 +12,7 @@ export function CrisisBeforeSendingScreen({
     const goBack = useGoBack();
     // Large buttons would cover the emergency call.
     const isLargeText = useIsLargeText();
-
-    function sendAnyway() {
-        if (navigation.isFocused())
-            navigation.popTo("Chat", { id, sendAnyway: true });
-    }
+    const sendAnyway = () => navigation.popTo("Chat", { id, sendAnyway: true });
 
     return (
         <CrisisCard
