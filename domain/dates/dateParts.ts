@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { type LocalDate, toLocalDate } from "./localDate";
+import { DATE_FORMAT, type LocalDate } from "./localDate";
 
 /** `month` counts from 0, and `date`, the day of the month, from 1. */
 export type DatePart = "year" | "month" | "date";
@@ -14,5 +14,5 @@ export function withPart(
     part: DatePart,
     value: number
 ): LocalDate {
-    return toLocalDate(dayjs(day).set(part, value).toDate());
+    return dayjs(day).set(part, value).format(DATE_FORMAT);
 }

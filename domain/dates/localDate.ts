@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { minutesAheadOfUtc } from "./timeZone";
 
 /**
  * A calendar day, `yyyy-mm-dd`. It is read off the clock once, when a record
@@ -17,14 +18,23 @@ export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 export const MONDAY = 1;
 
-const DATE_FORMAT = "YYYY-MM-DD";
+export const DATE_FORMAT = "YYYY-MM-DD";
+
+const offsetAt = (time: number) =>
+    minutesAheadOfUtc(new Date(time)) * MS_PER_MINUTE;
+
+/** What the phone's clock shows at this instant, laid out like an ISO date. */
+function readClockAt(instant: Date): string {
+    const time = instant.getTime();
+    return new Date(time + offsetAt(time)).toISOString();
+}
 
 export function toLocalDate(instant: Date): LocalDate {
-    return dayjs(instant).format(DATE_FORMAT);
+    return readClockAt(instant).slice(0, 10);
 }
 
 export function toClockTime(instant: Date): ClockTime {
-    return dayjs(instant).format("HH:mm");
+    return readClockAt(instant).slice(11, 16);
 }
 
 export function clockTimeOf(hour: number, minute: number): ClockTime {
@@ -37,7 +47,15 @@ export function partsOfTime(time: ClockTime) {
 
 /** The moment at which the phone's clock shows this date and time. */
 export function toInstant(date: LocalDate, time: ClockTime = "00:00"): Date {
-    return dayjs(`${date}T${time}`).toDate();
+    const asIfUtc = Date.parse(`${date}T${time}Z`);
+    // Around a clock change two offsets are possible. The earlier one holds
+    // for a time that is repeated, where both fit, or skipped, where neither does.
+    const earlier = offsetAt(asIfUtc - MS_PER_DAY);
+    const later = offsetAt(asIfUtc + MS_PER_DAY);
+    const fitting = [earlier, later].find(
+        offset => offsetAt(asIfUtc - offset) === offset
+    );
+    return new Date(asIfUtc - (fitting ?? earlier));
 }
 
 /** Days since 1 January 1970. */

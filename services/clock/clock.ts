@@ -1,6 +1,14 @@
+import { getCalendars } from "expo-localization";
+import { followTimeZone } from "@/domain/dates/timeZone";
+
 /** The only source of now. */
 export interface Clock {
     now(): Date;
 }
 
-export const systemClock: Clock = { now: () => new Date() };
+export const systemClock: Clock = {
+    now() {
+        followTimeZone(getCalendars()[0].timeZone);
+        return new Date();
+    },
+};

@@ -48,9 +48,9 @@ const between = ({ start, end }: TimeSpan) => ({
 });
 
 /**
- * Hermes keeps the old time zone until the app restarts, while the library
- * cuts days in the new one, so a bucket can straddle two dates. Where clocks
- * go forward at midnight, a day starts at 01:00.
+ * If the time zone changes during a read, the library cuts days in the new one,
+ * so a bucket can straddle two dates. Where clocks go forward at midnight, a
+ * day starts at 01:00.
  */
 const isWholeDay = ({ startTime }: { startTime: string }) =>
     /T0[01]:00/.test(startTime);

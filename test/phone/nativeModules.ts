@@ -15,7 +15,9 @@ jest.mock("expo-local-authentication", () => ({
 }));
 jest.mock("expo-localization", () => ({
     getLocales: () => [{ regionCode: "GB" }],
-    getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+    getCalendars: () => [
+        { firstWeekday: 2, uses24hourClock: true, timeZone: "Europe/London" },
+    ],
 }));
 jest.mock("expo-network", () => ({
     getNetworkStateAsync: async () => ({ isConnected: true }),
