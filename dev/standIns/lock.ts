@@ -14,6 +14,7 @@ export const switcherCovered = devSetting("switcherCovered", false);
 
 export const standInBiometrics: Biometrics = {
     isEnrolled: async () => biometricsEnrolled.get(),
+    cancel: async () => false,
     async prompt() {
         await new Promise(resolve => setTimeout(resolve, PROMPT_MS));
         promptCount.set(promptCount.get() + 1);

@@ -9,12 +9,12 @@ import { useLockStore } from "@/stores/lockStore";
 const letsIn = (verdict: Verdict) =>
     verdict === "passed" || verdict === "unprotected";
 
-/** Shows the system prompt, or joins the one on screen. Passing it unlocks the app. */
+/** Shows the system prompt. Passing it unlocks the app. */
 export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
     const { db, biometrics, clock } = useActionContext();
 
     return useCallback(
-        reason => {
+        async reason => {
             async function ask() {
                 const verdict = await biometrics.prompt(reason);
                 if (verdict === "unprotected") {
@@ -39,6 +39,15 @@ export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
                     }),
                 }));
                 return verdict;
+            }
+
+            // Android neither shows nor answers a prompt that was asked for
+            // just as the user left, and refuses others until it is cancelled.
+            const { prompt: pending } = useLockStore.getState();
+            if (pending) {
+                const couldCancel = await biometrics.cancel();
+                const verdict = await pending;
+                if (!couldCancel || verdict !== "cancelled") return verdict;
             }
             const prompt = useLockStore.getState().prompt ?? ask();
             useLockStore.setState({ prompt });

@@ -6,4 +6,6 @@ export interface Biometrics {
     isEnrolled(): Promise<boolean>;
     /** Asks for it, falling back to the passcode. Never rejects. */
     prompt(reason: string): Promise<Verdict>;
+    /** Ends an unanswered prompt as `cancelled`. False on iOS, which cannot. */
+    cancel(): Promise<boolean>;
 }

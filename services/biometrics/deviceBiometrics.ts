@@ -1,5 +1,6 @@
 import {
     authenticateAsync,
+    cancelAuthenticate,
     getEnrolledLevelAsync,
     isEnrolledAsync,
     SecurityLevel,
@@ -17,4 +18,9 @@ async function ask(promptMessage: string): Promise<Verdict> {
 export const deviceBiometrics: Biometrics = {
     isEnrolled: () => isEnrolledAsync(),
     prompt: reason => ask(reason).catch(() => "failed"),
+    cancel: () =>
+        cancelAuthenticate().then(
+            () => true,
+            () => false
+        ),
 };
