@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
@@ -29,7 +30,9 @@ export function ImportPage({
     useAnnounce(announcement);
     // Not in the footer, where a finger on its way to Stop would press the
     // button that appears when the work ends.
-    const stop = status && <TextButton label="Stop" onPress={cancel} />;
+    const stop = status && (
+        <TextButton label="Stop" onPress={cancel} style={styles.stop} />
+    );
     return (
         <Screen
             fixed={fixed}
@@ -49,3 +52,7 @@ export function ImportPage({
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    stop: { paddingHorizontal: 10 },
+});
