@@ -1,6 +1,8 @@
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_400Regular_Italic } from "@expo-google-fonts/figtree/400Regular_Italic";
 import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import { Figtree_700Bold_Italic } from "@expo-google-fonts/figtree/700Bold_Italic";
 import { ShantellSans_600SemiBold } from "@expo-google-fonts/shantell-sans/600SemiBold";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
@@ -20,8 +22,10 @@ type Props = { services: Services; children: ReactNode };
 
 const FONTS = {
     Figtree_400Regular,
+    Figtree_400Regular_Italic,
     Figtree_500Medium,
     Figtree_700Bold,
+    Figtree_700Bold_Italic,
     ShantellSans_600SemiBold,
 };
 const LARGEST_TEXT_SCALE = 2;

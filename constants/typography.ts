@@ -5,6 +5,8 @@ export const fonts = {
     regular: "Figtree_400Regular",
     medium: "Figtree_500Medium",
     bold: "Figtree_700Bold",
+    italic: "Figtree_400Regular_Italic",
+    boldItalic: "Figtree_700Bold_Italic",
 } as const;
 
 function preset(fontFamily: string, fontSize: number, leading = 1.3) {

@@ -58,6 +58,15 @@ test("any markdown gives only views and untappable text, and no text outside a T
     );
 });
 
+test.each([
+    ["*rest*", "Figtree_400Regular_Italic"],
+    ["***rest***", "Figtree_700Bold_Italic"],
+    ["# Try *rest* now", "Figtree_700Bold_Italic"],
+])("%j is drawn in %s", (markdown, fontFamily) => {
+    const view = render(<ReplyText markdown={markdown} />);
+    expect(view.getByText("rest")).toHaveStyle({ fontFamily });
+});
+
 test("a copied reply keeps its list's numbers and loses its markup", () => {
     const text = "## Try **this**\n1. Breathe\n2. *Rest*";
     expect(plainTextOf({ role: "assistant", text })).toBe(

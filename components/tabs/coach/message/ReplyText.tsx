@@ -33,15 +33,18 @@ const RULES: RenderRules = {
             {children}
         </Text>
     ),
-    strong: (node, children) => (
-        <Text key={node.key} style={styles.bold}>
+    strong: (node, children, parents) => (
+        <Text
+            key={node.key}
+            style={hasParents(parents, "em") ? styles.boldItalic : styles.bold}
+        >
             {children}
         </Text>
     ),
     em: (node, children, parents) => (
         <Text
             key={node.key}
-            style={[styles.italic, isBold(parents) && styles.bold]}
+            style={isBold(parents) ? styles.boldItalic : styles.italic}
         >
             {children}
         </Text>
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     item: { flexDirection: "row", gap: spacing.sm, paddingVertical: 2 },
     words: { flexShrink: 1 },
     bold: { fontFamily: fonts.bold },
-    italic: { fontFamily: fonts.medium, fontStyle: "italic" },
+    italic: { fontFamily: fonts.italic },
+    boldItalic: { fontFamily: fonts.boldItalic },
 });
