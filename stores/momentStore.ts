@@ -1,8 +1,9 @@
+import type { ReachedMilestone } from "@/domain/streak/milestones";
 import { createUiStore } from "./createUiStore";
 
 type MomentState = {
     /** The milestone that Home is celebrating. */
-    milestone: number | null;
+    milestone: ReachedMilestone | null;
     /** When the crisis card was last opened, which starts the quiet hours. */
     soughtHelpAt: Date | null;
     /** The country chosen on the crisis card. Both of these are read back at launch. */

@@ -1,21 +1,33 @@
 import type { Context } from "@/actions/context";
-import { findLatestCheckIn } from "@/database/repositories/moodEntries";
-import { toLocalDate } from "@/domain/dates/localDate";
+import {
+    findLatestCheckIn,
+    listCheckInDates,
+} from "@/database/repositories/moodEntries";
+import { addDays, toLocalDate } from "@/domain/dates/localDate";
 import type { Mood } from "@/domain/entities/moodEntry";
 import { isHardMoment } from "@/domain/mood/hardMoment";
+import type { ReachedMilestone } from "@/domain/streak/milestones";
+import { streakOn } from "@/domain/streak/streak";
 import { claimCelebration } from "./claimCelebration";
 
 /** Claims the milestone that is due after a check-in. At a hard moment it waits for a later one. */
 export function celebrateAfterCheckIn(
     { db, clock }: Context<"clock">,
     { mood, soughtHelpAt }: { mood: Mood; soughtHelpAt: Date | null }
-): Promise<number | null> {
+): Promise<ReachedMilestone | null> {
     const now = clock.now();
     const today = toLocalDate(now);
     return db.transaction(async tx => {
         const latest = await findLatestCheckIn(tx, today);
         if (mood === "awful" || isHardMoment({ latest, soughtHelpAt }, now))
             return null;
-        return (await claimCelebration(tx, today))?.days ?? null;
+        const claimed = await claimCelebration(tx, today);
+        if (!claimed) return null;
+
+        const dates = await listCheckInDates(tx);
+        const streakLength = streakOn(dates, today).length;
+        const dayBeforeStreak = addDays(claimed.localDate, -streakLength);
+        const earlierBest = streakOn(dates, dayBeforeStreak).best;
+        return { days: claimed.days, streakLength, earlierBest };
     });
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from "@/domain/dates/localDate";
+import { formatCount } from "@/domain/text/wording";
 import type { Streak } from "./streak";
 
 export const MILESTONES = [3, 7, 14, 30, 60, 100] as const;
@@ -29,4 +30,30 @@ export function celebrationDue(
         earlier => earlier.days >= days && earlier.localDate >= range.from
     );
     return isDone ? null : { days, localDate: range.to };
+}
+
+/** A milestone that is being celebrated, and the streak that has reached it. */
+export type ReachedMilestone = {
+    days: number;
+    /** More than `days` if the celebration had to wait, or a gap was filled. */
+    streakLength: number;
+    /** The longest streak before this one. Its lilies are open already. */
+    earlierBest: number;
+};
+
+export function milestoneWords({
+    days,
+    streakLength,
+    earlierBest,
+}: ReachedMilestone) {
+    const hasNewLily = earlierBest < days;
+    const lilyNews =
+        streakLength === days
+            ? "This streak has opened a lily."
+            : `Your ${days}-day lily opened along the way.`;
+    return {
+        hasNewLily,
+        title: `${formatCount(streakLength)} days in a row`,
+        message: `${hasNewLily ? lilyNews : "You've found your way back."} You kept showing up, whatever kind of day it was.`,
+    };
 }

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
+import { Frog } from "@/components/common/art/Frog";
 import { Lily } from "@/components/common/art/Lily";
 import { Button } from "@/components/common/buttons/Button";
 import { Dialog } from "@/components/common/overlay/Dialog";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
-import { MILESTONES } from "@/domain/streak/milestones";
+import { MILESTONES, milestoneWords } from "@/domain/streak/milestones";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { useCelebration } from "@/hooks/streak/useCelebration";
@@ -16,16 +17,22 @@ export function MilestoneDialog() {
     const lilySize = useIsNarrow() ? 32 : 40;
     if (milestone === null) return null;
 
+    const { title, message, hasNewLily } = milestoneWords(milestone);
+    const best = Math.max(milestone.days, milestone.earlierBest);
     return (
         <Dialog
-            title={`${milestone} days in a row`}
-            message="A lily is in bloom. You kept showing up, whatever kind of day it was."
+            title={title}
+            message={message}
             art={
                 <Animated.View
                     entering={ZoomIn.duration(600)}
                     style={styles.bloom}
                 >
-                    <Lily size={isLargeText ? 64 : 160} />
+                    {hasNewLily ? (
+                        <Lily size={isLargeText ? 64 : 160} />
+                    ) : (
+                        <Frog pose="good" size={isLargeText ? 48 : 112} />
+                    )}
                 </Animated.View>
             }
             onClose={dismiss}
@@ -33,7 +40,7 @@ export function MilestoneDialog() {
             <View style={styles.lilies} aria-hidden>
                 {MILESTONES.map(days => (
                     <View key={days} style={styles.lily}>
-                        <Lily size={lilySize} closed={days > milestone} />
+                        <Lily size={lilySize} closed={days > best} />
                         <Text variant="caption" soft maxScale={1.4}>
                             {days}
                         </Text>
