@@ -10,6 +10,7 @@ import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { Pond } from "@/components/tabs/home/pond/Pond";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
+import { useTextScale } from "@/hooks/contexts";
 
 type Props = { onNext: () => void };
 
@@ -35,6 +36,7 @@ const PROMISES = [
 export function WelcomeStep({ onNext }: Props) {
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
+    const textScale = useTextScale();
     return (
         <Screen
             fullBleed
@@ -50,7 +52,7 @@ export function WelcomeStep({ onNext }: Props) {
                 pose="good"
                 fireflies={12}
                 lilies={2}
-                roomBelow={410}
+                roomBelow={410 * textScale}
                 headroom={sizes.touch + spacing.sm}
             />
             <View style={styles.page}>
