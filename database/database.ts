@@ -1,3 +1,4 @@
+import { getTableName, type Table } from "drizzle-orm";
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
 import {
     drizzle,
@@ -18,6 +19,14 @@ type ChangeListener = (tableNames: ReadonlySet<string>) => void;
  * on `db` would wait for the transaction that is waiting for it.
  */
 export type Database = Queries & {
+    /**
+     * A transaction that needs no room on the disk and keeps nothing. `tables`
+     * are copied into memory, and `work` reads and writes those copies.
+     */
+    inMemory<Result>(
+        tables: readonly Table[],
+        work: (tx: Queries) => Promise<Result>
+    ): Promise<Result>;
     /** Names the tables that a finished statement or transaction wrote to. */
     onChange(listener: ChangeListener): () => void;
     /** Finishes what is queued. Later calls reject. */
@@ -25,9 +34,14 @@ export type Database = Queries & {
 };
 
 const WRITTEN_TABLE = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
+const READ = /^\s*select\b/i;
 
 const queriesOver = (execute: RemoteCallback) =>
     drizzle(execute, undefined, { casing: "snake_case" });
+
+/** Ends the transaction, unless SQLite has. It never hides the error that led here. */
+export const rollBack = (connection: SqlConnection) =>
+    connection.exec("ROLLBACK").catch(() => {});
 
 export function createDatabase(connection: SqlConnection): Database {
     const queue = createQueue();
@@ -52,13 +66,49 @@ export function createDatabase(connection: SqlConnection): Database {
             return result;
         });
 
-    const direct = queriesOver(execute);
+    /**
+     * On a full disk SQLite ends the transaction by itself, and later
+     * statements would each be stored alone. So once a write has failed, the
+     * rest of the transaction fails with its error.
+     */
+    function queriesForOneTransaction() {
+        let lastWrite: Promise<unknown> = Promise.resolve();
+        return queriesOver(async (sql, params, method) => {
+            if (sql === "rollback") {
+                await lastWrite.catch(() => {});
+                await rollBack(connection);
+                return { rows: [] };
+            }
+            const result = lastWrite.then(() => execute(sql, params, method));
+            if (!READ.test(sql)) lastWrite = result;
+            return result;
+        });
+    }
+
     const queued = queriesOver((sql, params, method) =>
         inTurn(() => execute(sql, params, method))
     );
-    const own: Pick<Database, "transaction" | "onChange" | "close"> = {
+    const own: Pick<
+        Database,
+        "transaction" | "inMemory" | "onChange" | "close"
+    > = {
         transaction: (work, config) =>
-            inTurn(() => direct.transaction(work, config)),
+            inTurn(() => queriesForOneTransaction().transaction(work, config)),
+        inMemory: (tables, work) =>
+            queue(async () => {
+                const tx = queriesForOneTransaction();
+                await tx.run("begin");
+                try {
+                    // A temporary table hides the stored one of the same name.
+                    for (const name of tables.map(getTableName))
+                        await tx.run(
+                            `create temp table "${name}" as select * from "${name}"`
+                        );
+                    return await work(tx);
+                } finally {
+                    await tx.run("rollback");
+                }
+            }),
         onChange(listener) {
             listeners.add(listener);
             return () => void listeners.delete(listener);

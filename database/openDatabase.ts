@@ -2,6 +2,7 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS, UNARRANGED } from "@/domain/entities/activityTag";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
+import { Refusal } from "@/domain/errors/Refusal";
 import type { Clock } from "@/services/clock/clock";
 import type { DatabaseFile } from "@/services/sqlite/sqlite";
 import { createDatabase, type Database, type Queries } from "./database";
@@ -14,6 +15,8 @@ const PRAGMAS = `
     PRAGMA secure_delete = ON;
     -- Up to 32 MB: random ids scatter a long import over the whole index.
     PRAGMA cache_size = -32000;
+    -- Sorting and temporary tables must work on a full disk.
+    PRAGMA temp_store = MEMORY;
 `;
 
 async function addFirstRows(tx: Queries, clock: Clock) {
@@ -31,6 +34,11 @@ async function addFirstRows(tx: Queries, clock: Clock) {
     );
 }
 
+/** expo-sqlite passes on SQLite's message, but not its error code. */
+const isDiskFull = (error: unknown): boolean =>
+    String(error).includes("database or disk is full") ||
+    (error instanceof Error && isDiskFull(error.cause));
+
 /** Opens and migrates the database. If it fails, the file is left as it was. */
 export async function openDatabase(
     file: Pick<DatabaseFile, "open">,
@@ -45,6 +53,9 @@ export async function openDatabase(
         return db;
     } catch (error) {
         await connection.close();
-        throw error;
+        if (!isDiskFull(error)) throw error;
+        throw new Refusal(
+            "This phone's storage is full, and Moonpond needs a little room to get ready. Nothing has been deleted. Free some space, then tap Retry."
+        );
     }
 }

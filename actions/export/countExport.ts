@@ -1,14 +1,13 @@
 import type { Context } from "@/actions/context";
-import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import { readWithFreshReports } from "@/actions/reports/refreshWeeklyReports";
 import { countRecords } from "@/database/repositories/exportSelection";
 import type { DateRange } from "@/domain/dates/localDate";
 import type { RecordCounts } from "@/domain/export/scope";
 
 /** How many records of each type an export of these dates would hold. */
-export async function countExport(
+export function countExport(
     context: Context<"clock">,
     range: DateRange | null
 ): Promise<RecordCounts> {
-    await refreshWeeklyReports(context);
-    return countRecords(context.db, range);
+    return readWithFreshReports(context, tx => countRecords(tx, range));
 }

@@ -14,7 +14,7 @@ import {
 } from "@/domain/patterns/report/patternReport";
 
 /**
- * Reads the whole journal, and remembers its headlines for the next look. One
+ * Reads every check-in, and remembers the headlines for the next look. One
  * transaction, so that headlines are never stored for records that have gone.
  */
 export function lookForPatterns({
@@ -22,16 +22,19 @@ export function lookForPatterns({
     clock,
 }: Context<"clock">): Promise<PatternReport> {
     const today = toLocalDate(clock.now());
-    return db.transaction(async tx => {
+    let report: PatternReport | undefined;
+    const looking = db.transaction(async tx => {
         const entries = await listScoredCheckIns(tx);
         const tags = withBackDatedDays(await listTags(tx), entries);
         const health = withoutUnfinishedSteps(await listHealthDays(tx), today);
         const previous = (await shownHeadlines.read(tx)) ?? [];
 
-        const report = reportPatterns({ entries, tags, health }, previous);
-        // Remembering only steadies the next look, so a full disk hides nothing.
+        report = reportPatterns({ entries, tags, health }, previous);
         if (JSON.stringify(report.toRemember) !== JSON.stringify(previous))
-            await shownHeadlines.write(tx, report.toRemember).catch(() => {});
+            await shownHeadlines.write(tx, report.toRemember);
         return report;
     });
+    // Remembering only steadies the next look, so the report stands even if a
+    // full disk refuses the write or its commit.
+    return looking.catch(error => report ?? Promise.reject(error));
 }

@@ -1,3 +1,4 @@
+import type { Context } from "@/actions/context";
 import { listTags } from "@/database/repositories/activityTags";
 import { listHealthDays } from "@/database/repositories/healthDaily";
 import {
@@ -13,10 +14,7 @@ import { weekBefore } from "@/domain/reports/reviseReports";
 import type { ReportDay } from "@/domain/reports/week";
 import { tellWeek, type WeekStory } from "@/domain/reports/weekStory";
 import { streakThrough, type WeekStreak } from "@/domain/reports/weekStreak";
-import {
-    refreshWeeklyReports,
-    type ReportContext,
-} from "./refreshWeeklyReports";
+import { readWithFreshReports } from "./refreshWeeklyReports";
 
 export type NamedTag = RankedTag & { name: string };
 
@@ -35,11 +33,10 @@ export type Week = {
 
 /** Null for a week that has no check-in, or has not ended. */
 export function readWeek(
-    { db, clock }: ReportContext,
+    context: Context<"clock">,
     weekStart: LocalDate
 ): Promise<Week | null> {
-    return db.transaction(async tx => {
-        await refreshWeeklyReports({ db: tx, clock });
+    return readWithFreshReports(context, async tx => {
         const report = await findReport(tx, weekStart);
         const [records] = await readWeekRecords(tx, [weekStart]);
         if (!report || !records) return null;

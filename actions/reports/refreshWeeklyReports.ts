@@ -1,3 +1,4 @@
+import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import {
     clearStaleWeeks,
@@ -9,11 +10,28 @@ import {
     listReportsFrom,
 } from "@/database/repositories/weeklyReports";
 import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { staleWeeks } from "@/database/schema/internal";
+import { weeklyReports } from "@/database/schema/records";
 import { toLocalDate, weekOf } from "@/domain/dates/localDate";
 import { reviseReports, weekBefore } from "@/domain/reports/reviseReports";
 import type { Clock } from "@/services/clock/clock";
 
-export type ReportContext = { db: Queries; clock: Clock };
+async function remakeStaleReports(tx: Queries, now: Date) {
+    const thisMonday = weekOf(toLocalDate(now)).from;
+    // Flying west, or setting the clock back, can reopen a finished week.
+    await deleteReports(tx, await listReportsFrom(tx, thisMonday));
+
+    const stale = await listStaleWeeks(tx, thisMonday);
+    if (stale[0] === undefined) return;
+    const { outdated, fresh } = reviseReports(
+        await listReportsFrom(tx, weekBefore(stale[0])),
+        await readWeekRecords(tx, stale),
+        now
+    );
+    await deleteReports(tx, outdated);
+    await insertReports(tx, fresh);
+    await clearStaleWeeks(tx, thisMonday);
+}
 
 /**
  * Makes the stored reports agree with the records: one for every finished week
@@ -22,22 +40,27 @@ export type ReportContext = { db: Queries; clock: Clock };
 export function refreshWeeklyReports({
     db,
     clock,
-}: ReportContext): Promise<void> {
-    return db.transaction(async tx => {
-        const now = clock.now();
-        const thisMonday = weekOf(toLocalDate(now)).from;
-        // Flying west, or setting the clock back, can reopen a finished week.
-        await deleteReports(tx, await listReportsFrom(tx, thisMonday));
+}: {
+    db: Queries;
+    clock: Clock;
+}): Promise<void> {
+    return db.transaction(tx => remakeStaleReports(tx, clock.now()));
+}
 
-        const stale = await listStaleWeeks(tx, thisMonday);
-        if (stale[0] === undefined) return;
-        const { outdated, fresh } = reviseReports(
-            await listReportsFrom(tx, weekBefore(stale[0])),
-            await readWeekRecords(tx, stale),
-            now
-        );
-        await deleteReports(tx, outdated);
-        await insertReports(tx, fresh);
-        await clearStaleWeeks(tx, thisMonday);
-    });
+/**
+ * Runs `read` in one transaction in which the reports agree with the records.
+ * If they cannot be stored, as on a full disk, they are remade in memory.
+ */
+export function readWithFreshReports<Result>(
+    { db, clock }: Context<"clock">,
+    read: (tx: Queries) => Promise<Result>
+): Promise<Result> {
+    async function remakeThenRead(tx: Queries) {
+        await remakeStaleReports(tx, clock.now());
+        return read(tx);
+    }
+    return refreshWeeklyReports({ db, clock }).then(
+        () => db.transaction(remakeThenRead),
+        () => db.inMemory([weeklyReports, staleWeeks], remakeThenRead)
+    );
 }
