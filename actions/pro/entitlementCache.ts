@@ -7,6 +7,7 @@ import {
     rememberEntitlement,
 } from "@/domain/pro/entitlement";
 import type { Secrets } from "@/services/secrets/secrets";
+import { paymentPendingSince } from "./pendingPayment";
 
 export const ENTITLEMENT_SECRET = "entitlement";
 
@@ -39,4 +40,5 @@ export async function cacheEntitlement(
         isPro: cached.isPro,
         proExpiresAt: cached.expiresAt,
     }).catch(() => {});
+    if (cached.isPro) await paymentPendingSince.clear(db).catch(() => {});
 }

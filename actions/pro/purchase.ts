@@ -1,6 +1,12 @@
 import type { PlanId } from "@/domain/pro/plan";
 import { StoreError } from "@/domain/pro/StoreError";
-import { askStore, type SubscriptionContext, tellServer } from "./subscription";
+import { paymentPendingSince } from "./pendingPayment";
+import {
+    askStore,
+    type SubscriptionContext,
+    syncSubscription,
+    tellServer,
+} from "./subscription";
 
 export type PurchaseOutcome = "paid" | "cancelled" | "pending";
 
@@ -16,9 +22,21 @@ export async function buyPlan(
         return "paid";
     } catch (error) {
         const reason = error instanceof StoreError && error.reason;
+        if (reason === "pending")
+            await paymentPendingSince
+                .write(context.db, context.clock.now().toISOString())
+                .catch(() => {});
         if (reason === "cancelled" || reason === "pending") return reason;
         throw error;
     }
+}
+
+/** Starts Pro if a pending payment has gone through. Until then it writes nothing, and it never rejects. */
+export async function checkPendingPayment(
+    context: SubscriptionContext
+): Promise<void> {
+    const answer = await context.purchases.getEntitlement().catch(() => null);
+    if (answer?.isPro) await syncSubscription(context);
 }
 
 /** Whether there was a subscription to restore. */

@@ -3,7 +3,8 @@ import { StoreError } from "@/domain/pro/StoreError";
 import { testContext } from "@/test/builders/context";
 import { fakeAccount } from "@/test/fakes/fakeAccount";
 import { fakePurchases } from "@/test/fakes/fakePurchases";
-import { buyPlan, restorePurchases } from "./purchase";
+import { isPaymentPending } from "./pendingPayment";
+import { buyPlan, checkPendingPayment, restorePurchases } from "./purchase";
 import { readAccess } from "./readAccess";
 import { checkEntitlement, syncSubscription } from "./subscription";
 
@@ -281,5 +282,33 @@ describe("while Screen Time blocks purchases", () => {
             });
         await checkEntitlement(context);
         expect(await statusOf(context)).toBe("pro");
+    });
+});
+
+describe("a pending payment", () => {
+    let context;
+    beforeEach(async () => {
+        context = await setUp();
+        context.purchases.store.answer = "pending";
+        await buyPlan(context, "yearly");
+    });
+
+    it("is remembered until it is approved, and then the server is told", async () => {
+        await syncSubscription(context);
+        await checkPendingPayment(context);
+        expect(await isPaymentPending(context)).toBe(true);
+
+        context.purchases.store.paidUntil = iso("2028-01-01T12:00");
+        await checkPendingPayment(context);
+        expect(await statusOf(context)).toBe("pro");
+        expect(await isPaymentPending(context)).toBe(false);
+        expect(context.account.verified).toHaveLength(1);
+    });
+
+    it("is no longer waited for after three days", async () => {
+        context.clock.set("2027-01-04T11:59");
+        expect(await isPaymentPending(context)).toBe(true);
+        context.clock.set("2027-01-04T12:00");
+        expect(await isPaymentPending(context)).toBe(false);
     });
 });

@@ -14,6 +14,7 @@ import { STORE_FAILURES } from "@/domain/pro/StoreError";
 import { MODEL_CALLS_PER_DAY } from "@/domain/relay/limits";
 import { formatCount } from "@/domain/text/wording";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
+import { useIsPaymentPending } from "@/hooks/pro/useIsPaymentPending";
 import { usePurchase } from "@/hooks/pro/usePurchase";
 import { PlanCard } from "./PlanCard";
 
@@ -23,7 +24,7 @@ export function PlanPicker({ plans }: Props) {
     const [chosenId, setChosenId] = useState<PlanId>();
     const { buy, isBuying, outcome, problem } = usePurchase();
     const news = outcome && outcome !== "paid" ? STORE_FAILURES[outcome] : null;
-    const isPending = outcome === "pending";
+    const isPending = useIsPaymentPending() || outcome === "pending";
     useAnnounce(news);
 
     const chosen = plans.find(plan => plan.id === chosenId) ?? plans[0];
@@ -40,7 +41,7 @@ export function PlanPicker({ plans }: Props) {
                             plan.id === "yearly" ? yearlySaving(plans) : null
                         }
                         selected={plan === chosen}
-                        disabled={isBuying || isPending}
+                        disabled={isBuying || outcome === "pending"}
                         onPress={() => setChosenId(plan.id)}
                     />
                 ))}
@@ -51,16 +52,18 @@ export function PlanPicker({ plans }: Props) {
                 {formatCount(MODEL_CALLS_PER_DAY.pro)} AI answers a day.
             </Text>
             <Problem center message={problem} />
-            {news && (
-                <Notice
-                    message={news}
-                    icon={isPending ? "timer-sand" : undefined}
-                />
+            {outcome === "cancelled" && (
+                <Notice message={STORE_FAILURES.cancelled} />
             )}
-            {!isPending && (
+            {isPending && (
+                <Notice message={STORE_FAILURES.pending} icon="timer-sand" />
+            )}
+            {/* An earlier payment may have been declined, and the app is never told. */}
+            {outcome !== "pending" && (
                 <Button
-                    tone="pro"
-                    label="Continue"
+                    tone={isPending ? "secondary" : "pro"}
+                    small={isPending}
+                    label={isPending ? "Declined? Try again" : "Continue"}
                     busy={isBuying}
                     onPress={() => buy(chosen.id)}
                 />

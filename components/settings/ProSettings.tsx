@@ -11,6 +11,7 @@ import { awaitsStore } from "@/domain/pro/access";
 import { describeAccess } from "@/domain/pro/describeAccess";
 import { useOpenLink } from "@/hooks/phone/useOpenLink";
 import { useAccess } from "@/hooks/pro/useAccess";
+import { useIsPaymentPending } from "@/hooks/pro/useIsPaymentPending";
 import { useProGate } from "@/hooks/pro/useProGate";
 import { useRestore } from "@/hooks/pro/useRestore";
 
@@ -22,11 +23,12 @@ const STORE_SUBSCRIPTIONS =
 export function ProSettings() {
     const navigation = useNavigation();
     const access = useAccess();
+    const isPaymentPending = useIsPaymentPending();
     const support = useProGate("support");
     const restore = useRestore();
     const openLink = useOpenLink();
 
-    const { title, detail } = describeAccess(access);
+    const { title, detail } = describeAccess(access, { isPaymentPending });
     const status = {
         title,
         detail: keepDatesWhole(detail),

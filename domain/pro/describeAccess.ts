@@ -5,10 +5,22 @@ import type { Access } from "./access";
 const day = (date: LocalDate) => formatDate(date, "dayMonthYear");
 
 /** The subscription's status, in the user's words. */
-export function describeAccess(access: Access): {
+export function describeAccess(
+    access: Access,
+    { isPaymentPending = false } = {}
+): {
     title: string;
     detail: string;
 } {
+    const exportNote = access.exportLastDay
+        ? ` Your last day to export is ${day(access.exportLastDay)}.`
+        : "";
+    if (isPaymentPending && access.status !== "pro")
+        return {
+            title: "Payment waiting for approval",
+            detail: `Pro starts as soon as it goes through.${exportNote}`,
+        };
+
     switch (access.status) {
         case "free":
             return { title: "Free plan", detail: "See what Pro adds" };
@@ -31,9 +43,6 @@ export function describeAccess(access: Access): {
                       "Pro is paused",
                       "It comes back when the store confirms your renewal.",
                   ];
-            const exportNote = access.exportLastDay
-                ? ` Your last day to export is ${day(access.exportLastDay)}.`
-                : "";
             return {
                 title,
                 detail: `${cause} All your records are kept.${exportNote}`,

@@ -1,16 +1,21 @@
 import { useEffect } from "react";
+import { checkPendingPayment } from "@/actions/pro/purchase";
 import { checkEntitlement, syncSubscription } from "@/actions/pro/subscription";
 import { awaitsStore } from "@/domain/pro/access";
 import { useActionContext } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
 import { useIsForeground, useOnAppState } from "@/hooks/phone/useForeground";
 import { useAccess, useRenewAccess } from "./useAccess";
+import { useIsPaymentPending } from "./useIsPaymentPending";
+
+const PENDING_CHECK_MS = 3000;
 
 /** Keeps access in step with the store and the clock. */
 export function useProUpkeep() {
     const context = useActionContext();
     const renewAccess = useRenewAccess();
     const isOverdue = awaitsStore(useAccess());
+    const isPaymentPending = useIsPaymentPending();
     const isForeground = useIsForeground();
     const minute = useNow();
 
@@ -23,4 +28,13 @@ export function useProUpkeep() {
         renewAccess();
         if (isOverdue) void checkEntitlement(context);
     }, [context, isForeground, isOverdue, minute, renewAccess]);
+
+    useEffect(() => {
+        if (!isPaymentPending || !isForeground) return;
+        const timer = setInterval(
+            () => void checkPendingPayment(context),
+            PENDING_CHECK_MS
+        );
+        return () => clearInterval(timer);
+    }, [context, isForeground, isPaymentPending]);
 }

@@ -122,6 +122,13 @@ test("an unreachable store, a cancelled, a failed and a pending payment each say
     }
     await expect(app.button("Continue")).toBeHidden();
 
+    await app.reopen();
+    await app.tap("Settings");
+    await app.tap(/^Payment waiting for approval/);
+    await expect(app.text("Your payment is waiting")).toBeVisible();
+    await expect(app.button("Continue")).toBeHidden();
+    await app.tap("Close");
+
     await app.set("paidUntil", "2028-01-21T17:00:00.000Z");
     await expect(app.text("Paid until 21 January 2028")).toBeVisible();
 });

@@ -1,0 +1,15 @@
+import { isPaymentPending } from "@/actions/pro/pendingPayment";
+import { appState } from "@/database/schema/internal";
+import { useServices, useToday } from "@/hooks/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
+
+export function useIsPaymentPending(): boolean {
+    const { clock } = useServices();
+    const { data } = useRecords({
+        key: ["isPaymentPending", useToday()],
+        from: [appState],
+        keepPrevious: true,
+        read: db => isPaymentPending({ db, clock }),
+    });
+    return data === true;
+}
