@@ -1,11 +1,18 @@
 import { giveAiConsent, withdrawAiConsent } from "@/actions/ai/aiConsent";
-import { readMemorySummary } from "@/database/repositories/coachMemory";
+import {
+    findMemory,
+    readMemorySummary,
+} from "@/database/repositories/coachMemory";
 import { findConversation } from "@/database/repositories/conversations";
 import { MS_PER_MINUTE } from "@/domain/dates/localDate";
 import { RelayError } from "@/domain/relay/RelayError";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
-import { condenseConversations } from "./condenseConversations";
+import {
+    condenseConversations,
+    hasTalkToCondense,
+} from "./condenseConversations";
 import { clearMemory, deleteUnsentMessage, forgetConversation } from "./forget";
+import { openNewConversation } from "./openNewConversation";
 
 let context, relay;
 beforeEach(async () => {
@@ -113,4 +120,63 @@ test("a failed call is tried again five minutes later, and a refused one is not"
     await condenseAfter(4);
     await condenseAfter(60);
     expect(condensed()).toHaveLength(2);
+});
+
+test("a talk can be cleared before any notes are made of it", async () => {
+    expect(await hasTalkToCondense(context.db)).toBe(true);
+
+    await clearMemory(context);
+    await failToSay(context, "b", "Unsent");
+    expect(await hasTalkToCondense(context.db)).toBe(false);
+
+    await condenseAfter(5);
+    expect(condensed()).toEqual([]);
+});
+
+test("the old notes go when the model answers that none remain", async () => {
+    await condenseAfter(5);
+    await say(context, "a", "Please forget all that.");
+    relay.condenseMemory.mockResolvedValueOnce({ summary: "" });
+    await condenseAfter(5);
+
+    expect(await findMemory(context.db)).toBeNull();
+});
+
+test("a message that was answered along with a later one is remembered too", async () => {
+    await failToSay(context, "a", "My sister is ill.");
+    await condenseAfter(5);
+    await say(context, "a", "hello?");
+    await condenseAfter(5);
+
+    expect(condensed().at(-1)).toEqual(["My sister is ill.", "hello?"]);
+});
+
+describe("a quick first message in another conversation", () => {
+    const memorySent = () => relay.coachReply.mock.lastCall[0].memory;
+    afterEach(() => void jest.useRealTimers());
+
+    test("waits for the notes on the one just ended", async () => {
+        whileCondensing(() => new Promise(resolve => setTimeout(resolve, 30)));
+        await say(context, await openNewConversation(context), "Hi");
+        expect(memorySent()).toBe("Late notes.");
+
+        await say(context, "a", "Back again.");
+        expect(memorySent()).toBe("Likes long walks.");
+        expect(condensed()).toEqual([["I like long walks."], ["Hi"]]);
+    });
+
+    test("goes without them after ten seconds", async () => {
+        let finish;
+        jest.useFakeTimers();
+        whileCondensing(() => {
+            jest.advanceTimersByTime(10_000);
+            return new Promise(resolve => (finish = resolve));
+        });
+        await say(context, "b", "Hi");
+        expect(memorySent()).toBe("");
+
+        finish();
+        await condenseConversations(context, { idleMs: 0, except: "b" });
+        expect(await memory()).toBe("Late notes.");
+    });
 });

@@ -2,6 +2,7 @@ import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { hasAiConsent } from "@/database/repositories/aiConsent";
 import {
+    deleteMemory,
     putMemory,
     readMemorySummary,
 } from "@/database/repositories/coachMemory";
@@ -17,6 +18,7 @@ import { toTurns } from "@/domain/coach/modelContext";
 import { MS_PER_MINUTE } from "@/domain/dates/localDate";
 import type { Message } from "@/domain/entities/message";
 import { failedWith } from "@/domain/relay/RelayError";
+import { withinTime } from "@/domain/relay/timeLimits";
 import { createQueue } from "@/domain/work/queue";
 import type { Relay } from "@/services/relay/relay";
 
@@ -24,6 +26,8 @@ type MemoryContext = Context<"clock" | "relay">;
 type Job = { item: BacklogItem; memory: string; messages: Message[] };
 
 const IDLE_MS = 5 * MS_PER_MINUTE;
+/** A reply is held back for the memory no longer than this. */
+const MEMORY_WAIT_MS = 10_000;
 
 /** Each summary builds on the one before, so runs must not overlap. */
 const inTurn = createQueue();
@@ -72,7 +76,8 @@ async function condense(
         if (summary === null)
             return putBacklogItem(tx, { ...current.item, waitingSince: now });
 
-        if (summary !== job.memory)
+        if (summary === "") await deleteMemory(tx);
+        else if (summary !== job.memory)
             await putMemory(tx, { summary, updatedAt: now });
         const saidSince = current.messages[job.messages.length];
         await (saidSince
@@ -87,12 +92,40 @@ async function condense(
 /** Folds each conversation that has been quiet for `idleMs` into the coach's memory. */
 export async function condenseConversations(
     context: MemoryContext,
-    idleMs = IDLE_MS
+    { idleMs = IDLE_MS, except }: { idleMs?: number; except?: string } = {}
 ): Promise<void> {
     const now = context.clock.now().getTime();
     for (const item of await listBacklog(context.db)) {
+        if (item.conversationId === except) continue;
         // A clock that was set back must not make a conversation wait for it.
         if (Math.abs(now - Date.parse(item.waitingSince)) >= idleMs)
             await inTurn(() => condense(context, item.conversationId));
     }
+}
+
+/** Whether anything has been said that the memory has yet to take in. */
+export async function hasTalkToCondense(db: Queries): Promise<boolean> {
+    for (const { conversationId } of await listBacklog(db))
+        if ((await readJob(db, conversationId))?.messages.length) return true;
+    return false;
+}
+
+/**
+ * When the user starts a conversation or comes back to one, brings the memory
+ * up to date with the others. It never rejects: a reply matters more.
+ */
+export async function catchUpMemory(
+    context: MemoryContext,
+    conversationId: string
+): Promise<void> {
+    async function catchUp() {
+        const job = await readJob(context.db, conversationId);
+        const isMidTalk = job?.messages.some(({ status }) => status === "sent");
+        if (!isMidTalk)
+            await condenseConversations(context, {
+                idleMs: 0,
+                except: conversationId,
+            });
+    }
+    await withinTime(MEMORY_WAIT_MS, catchUp()).catch(() => {});
 }

@@ -17,6 +17,7 @@ import type { Message } from "@/domain/entities/message";
 import type { ModelText } from "@/domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
 import { failedWith, RelayError } from "@/domain/relay/RelayError";
+import { catchUpMemory } from "./condenseConversations";
 import { type TicketContext, withTicket } from "./withTicket";
 
 export type ReplyContext = TicketContext & Context<"ids">;
@@ -82,24 +83,25 @@ export async function fetchReply(
     onPiece: (piece: ModelText) => void
 ): Promise<ModelText> {
     const { conversationId } = message;
-    let marking: Promise<void> | undefined;
-    try {
-        const reply = await withTicket(context, conversationId, async ticket =>
-            context.relay.coachReply(
-                {
-                    conversationId,
-                    ticket,
-                    ...(await readModelContext(context, message)),
-                },
-                piece => {
-                    onPiece(piece);
-                    if (piece.needsHelp)
-                        marking ??= markNeedsHelp(context, message).catch(
-                            () => {}
-                        );
-                }
-            )
+    const caughtUp = catchUpMemory(context, conversationId);
+    let isMarked = false;
+
+    async function ask(ticket: string) {
+        await caughtUp;
+        const said = await readModelContext(context, message);
+        return context.relay.coachReply(
+            { conversationId, ticket, ...said },
+            piece => {
+                onPiece(piece);
+                if (isMarked || !piece.needsHelp) return;
+                isMarked = true;
+                markNeedsHelp(context, message).catch(() => {});
+            }
         );
+    }
+
+    try {
+        const reply = await withTicket(context, conversationId, ask);
         await saveReply(context, message, reply.text);
         return reply;
     } catch (error) {

@@ -8,8 +8,8 @@ export async function openNewConversation(
     context: Context<"clock" | "ids" | "relay" | "secrets">
 ): Promise<string | null> {
     if (!(await mayStartConversation(context.db, context))) return null;
-    // The user has moved on, and the coach should know what was said before.
-    condenseConversations(context, 0).catch(() => {});
+    // The first reply waits for the memory, so it is updated while the user types.
+    condenseConversations(context, { idleMs: 0 }).catch(() => {});
     const id = context.ids.next();
     await adoptUnsentDraft(context.db, id);
     return id;

@@ -7,17 +7,33 @@ import { ClearMemoryButton } from "@/components/tabs/coach/memory/ClearMemoryBut
 import { MemoryNotes } from "@/components/tabs/coach/memory/MemoryNotes";
 import { useCoachMemory } from "@/hooks/coach/useCoachMemory";
 
+const NOTHING = {
+    title: "Nothing remembered",
+    message:
+        "Soon after you talk, the coach makes short notes for next time. Read or clear them here.",
+};
+
+const NOTES_TO_COME = {
+    title: "Notes are on the way",
+    message:
+        "The coach will soon make short notes on your latest conversation. Clear the memory now and it won't.",
+};
+
 export function CoachMemoryScreen() {
     const query = useCoachMemory();
+    const canClear = query.data?.memory?.summary || query.data?.hasNotesToCome;
     return (
         <Screen
             header={<PageHeader title="Coach's memory" />}
-            footer={query.data?.summary ? <ClearMemoryButton /> : null}
+            footer={canClear ? <ClearMemoryButton /> : null}
         >
             <Loaded query={query}>
-                {memory =>
+                {({ memory, hasNotesToCome }) =>
                     memory?.summary ? (
-                        <MemoryNotes memory={memory} />
+                        <MemoryNotes
+                            memory={memory}
+                            hasNotesToCome={hasNotesToCome}
+                        />
                     ) : (
                         <EmptyState
                             art={
@@ -26,8 +42,7 @@ export function CoachMemoryScreen() {
                                     icon="thought-bubble-outline"
                                 />
                             }
-                            title="Nothing remembered"
-                            message="Soon after you talk, the coach makes short notes for next time. Read or clear them here."
+                            {...(hasNotesToCome ? NOTES_TO_COME : NOTHING)}
                         />
                     )
                 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { LivingFrog } from "@/components/common/art/LivingFrog";
 import { SpeechBubble } from "@/components/common/art/SpeechBubble";
 import { Card } from "@/components/common/card/Card";
+import { Notice } from "@/components/common/card/Notice";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
@@ -11,9 +12,9 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import { useToday } from "@/hooks/contexts";
 
-type Props = { memory: CoachMemory };
+type Props = { memory: CoachMemory; hasNotesToCome: boolean };
 
-export function MemoryNotes({ memory }: Props) {
+export function MemoryNotes({ memory, hasNotesToCome }: Props) {
     const day = formatDay(toLocalDate(new Date(memory.updatedAt)), useToday());
     const notes = memory.summary.split("\n").filter(line => line.trim() !== "");
     return (
@@ -32,6 +33,12 @@ export function MemoryNotes({ memory }: Props) {
                     </View>
                 ))}
             </Card>
+            {hasNotesToCome && (
+                <Notice
+                    icon="timer-sand"
+                    message="Notes on your latest conversation are on the way. Clearing the memory stops those too."
+                />
+            )}
             <Text variant="small" soft center>
                 Written by AI on {keepDatesWhole(day)}, so it may have things
                 wrong. These notes are kept on this phone and sent with each
