@@ -2,9 +2,10 @@ import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 import which from "which";
 import { WEB_URL } from "./webBuild";
 
+// The headless shell comes first: it has no toolbar to build for each test's window.
 const executablePath =
     process.env.CHROMIUM_PATH ??
-    ["chromium", "chromium-browser", "google-chrome"]
+    ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
         .map(name => which.sync(name, { nothrow: true }))
         .find(Boolean);
 if (!executablePath)
