@@ -6,7 +6,11 @@ import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
-import { toLocalDate } from "@/domain/dates/localDate";
+import {
+    partsOfTime,
+    toClockTime,
+    toLocalDate,
+} from "@/domain/dates/localDate";
 import { greetingAt } from "@/domain/home/homeWords";
 import { useTextScale } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
@@ -48,7 +52,7 @@ export function HomeHeader() {
                     maxScale={1}
                     style={{ fontSize: room / LONGEST_GREETING }}
                 >
-                    {greetingAt(now.getHours())}
+                    {greetingAt(partsOfTime(toClockTime(now)).hour)}
                 </Text>
             </View>
             <IconButton
