@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 import type { SampleName } from "@/dev/sample/sample";
 import type { Preset } from "@/dev/standIns/prefill";
+import { separateTaps } from "./separateTaps";
 
 export type OpenOptions = Partial<Preset> & {
     sample?: SampleName;
@@ -50,6 +51,7 @@ export class AppDriver {
             },
             { prefix: this.prefix, time, values: { preset, ...standIns } }
         );
+        await separateTaps(this.page);
         await this.page.goto(sample ? `/?sample=${sample}` : "/");
         await this.page
             .getByRole("heading")

@@ -1,16 +1,11 @@
 import { test as base, expect } from "@playwright/test";
 import { AppDriver } from "./AppDriver";
-import { separateTaps } from "./separateTaps";
 
 /** The browser's own report of a request that a test made fail. */
 const NETWORK_NOISE = /^Failed to load resource/;
 
 /** Playwright's `test` with the app's driver. A test fails unless the console stays silent. */
 export const test = base.extend<{ app: AppDriver }>({
-    async page({ page }, provide) {
-        await separateTaps(page);
-        await provide(page);
-    },
     async app({ page }, provide) {
         const complaints = [];
         page.on("pageerror", error => complaints.push(error.message));
