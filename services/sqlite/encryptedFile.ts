@@ -117,7 +117,7 @@ export function createEncryptedFile({
         const key = await openSpareKey(spare, code, cipher);
         if (key === null) {
             throw new Refusal(
-                "That code doesn't open this journal. If you ever changed your code, try the other one."
+                "That code doesn't open this journal. Check it, or try an earlier code."
             );
         }
         if (!(await connect(key))) {
