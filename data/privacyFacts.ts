@@ -2,7 +2,12 @@ export const WHAT_STAYS = [
     {
         icon: "cellphone-lock",
         title: "Everything you record",
-        detail: "Check-ins, entries, conversations and CBT answers are kept only on this phone, encrypted. They may not follow you to a new phone, so make a backup first.",
+        detail: "Check-ins, entries, conversations and CBT answers are kept on this phone, encrypted. To be sure they reach a new phone, make a backup and keep your recovery code.",
+    },
+    {
+        icon: "cellphone-key",
+        title: "Your phone's own backups",
+        detail: "An iPhone's backups include your journal, still encrypted. An encrypted backup on a computer holds its key too, so anyone with that backup's password can read it. Android copies it only in a transfer to a new phone.",
     },
     {
         icon: "heart-pulse",
