@@ -49,11 +49,11 @@ export function milestoneWords({
     const hasNewLily = earlierBest < days;
     const lilyNews =
         streakLength === days
-            ? "This streak has opened a lily."
-            : `Your ${days}-day lily opened along the way.`;
+            ? "and this streak has opened a lily"
+            : `and your ${days}-day lily opened along the way`;
     return {
         hasNewLily,
         title: `${formatCount(streakLength)} days in a row`,
-        message: `${hasNewLily ? lilyNews : "You've found your way back."} You kept showing up, whatever kind of day it was.`,
+        message: `You kept showing up, ${hasNewLily ? lilyNews : "whatever kind of day it was"}.`,
     };
 }
