@@ -1,55 +1,25 @@
-import type { Context } from "@/actions/context";
-import { readAccess } from "@/actions/pro/readAccess";
 import {
-    type SubscriptionContext,
-    syncSubscription,
-} from "@/actions/pro/subscription";
+    type RelayContext,
+    withinDailyLimits,
+} from "@/actions/ai/withinDailyLimits";
 import {
     findConversation,
     ticketOf,
 } from "@/database/repositories/conversations";
 import { spendQuota } from "@/database/repositories/quota";
 import { toLocalDate } from "@/domain/dates/localDate";
-import type { RelayRequest } from "@/domain/relay/contract";
-import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
-import { failedWith, RelayError } from "@/domain/relay/RelayError";
-import { withinTime } from "@/domain/relay/timeLimits";
+import { failedWith } from "@/domain/relay/RelayError";
 import { spendRestOfDay } from "./dailyLimit";
 
-export type TicketContext = SubscriptionContext & Context<"relay">;
-
-/** The server's record of Pro is short-lived, so a subscriber who is refused renews it once. */
-async function requestTicket(
-    context: TicketContext,
-    request: RelayRequest<"createConversation">
-) {
-    /** Null when the relay holds a subscriber to the free limit. */
-    const ask = () =>
-        context.relay
-            .createConversation(request)
-            .catch(async (error: unknown) => {
-                const access = await readAccess(context);
-                if (failedWith(error, "limit") && access.can("unlimitedCoach"))
-                    return null;
-                throw error;
-            });
-
-    const first = await ask();
-    if (first) return first;
-    await withinTime(RELAY_SILENCE_MS, syncSubscription(context));
-    const second = await ask();
-    if (!second) throw new RelayError("unconfirmed");
-    return second;
-}
+export type TicketContext = RelayContext;
 
 /** The phone counts a conversation when the relay does, so one that never got there costs nothing. */
 async function fetchTicket(context: TicketContext, conversationId: string) {
-    const { db, clock } = context;
+    const { db, clock, relay } = context;
     const localDate = toLocalDate(clock.now());
-    const { ticket } = await requestTicket(context, {
-        conversationId,
-        localDate,
-    }).catch(async (error: unknown) => {
+    const { ticket } = await withinDailyLimits(context, () =>
+        relay.createConversation({ conversationId, localDate })
+    ).catch(async (error: unknown) => {
         if (failedWith(error, "limit"))
             await db.transaction(tx => spendRestOfDay(tx, localDate));
         throw error;
@@ -68,11 +38,13 @@ export async function withTicket<Result>(
     conversationId: string,
     call: (ticket: string) => Promise<Result>
 ): Promise<Result> {
+    const callWith = (ticket: string) =>
+        withinDailyLimits(context, () => call(ticket));
     const saved = await ticketOf(conversationId).read(context.db);
     try {
-        if (saved) return await call(saved);
+        if (saved) return await callWith(saved);
     } catch (error) {
         if (!failedWith(error, "ticket")) throw error;
     }
-    return call(await fetchTicket(context, conversationId));
+    return callWith(await fetchTicket(context, conversationId));
 }

@@ -1,5 +1,8 @@
 import { requireAiConsent } from "@/actions/ai/aiConsent";
-import type { Context } from "@/actions/context";
+import {
+    type RelayContext,
+    withinDailyLimits,
+} from "@/actions/ai/withinDailyLimits";
 import { readAccess } from "@/actions/pro/readAccess";
 import {
     findJournalEntry,
@@ -16,7 +19,7 @@ import { clip } from "@/domain/text/clip";
  * insight is spent by being stored, so a failed try costs nothing.
  */
 export async function fetchJournalInsight(
-    context: Context<"clock" | "secrets" | "relay">,
+    context: RelayContext,
     entryId: string
 ): Promise<ModelText> {
     const { db, clock, relay } = context;
@@ -24,12 +27,12 @@ export async function fetchJournalInsight(
     if (!entry) throw new Refusal("This entry has been deleted.");
     if (entry.insight && !(await readAccess(context)).can("unlimitedJournal"))
         throw new Refusal("This entry has had its free insight.");
-    await requireAiConsent(db);
 
     const sent = entryText(entry);
-    // Only an imported entry can be longer than the relay takes.
-    const answer = await relay.journalInsight({
-        text: clip(sent, ENTRY_TEXT_LIMIT),
+    const answer = await withinDailyLimits(context, async () => {
+        await requireAiConsent(db);
+        // Only an imported entry can be longer than the relay takes.
+        return relay.journalInsight({ text: clip(sent, ENTRY_TEXT_LIMIT) });
     });
 
     await db.transaction(async tx => {

@@ -13,10 +13,10 @@ const FAILURES = {
     unconfirmed:
         "Your subscription couldn't be checked just now. Try again in a moment.",
     /** This account has used its model calls or its tokens for the day. */
-    ceiling: "You've reached today's fair-use limit. Try again tomorrow.",
+    ceiling: "You've reached the daily fair-use limit.",
     /** All free accounts together have used the day's tokens. */
     sharedCeiling:
-        "The AI has reached its daily limit, which many people share.",
+        "The AI has reached the daily limit that all free users share.",
     ticket: "This conversation couldn't be opened.",
     wrongDate: "Your phone's date looks wrong. Check it and try again.",
     invalid: "That couldn't be sent. Updating the app may help.",
@@ -32,12 +32,15 @@ export class RelayError extends Refusal {
     override name = "RelayError";
     readonly reason: RelayFailure;
 
-    constructor(reason: RelayFailure) {
-        super(FAILURES[reason]);
+    constructor(reason: RelayFailure, advice?: string) {
+        super(advice ? `${FAILURES[reason]} ${advice}` : FAILURES[reason]);
         this.reason = reason;
     }
 }
 
-export function failedWith(error: unknown, reason: RelayFailure): boolean {
-    return error instanceof RelayError && error.reason === reason;
+export function failedWith(
+    error: unknown,
+    ...reasons: RelayFailure[]
+): error is RelayError {
+    return error instanceof RelayError && reasons.includes(error.reason);
 }

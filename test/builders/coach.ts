@@ -13,6 +13,7 @@ export async function coachContext() {
     const context = {
         ...base,
         relay: fakeRelay(),
+        locale: { uses24Hours: () => false },
         account: fakeAccount(),
         purchases: fakePurchases(base.clock),
     };

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
 import { Button } from "@/components/common/buttons/Button";
 import { Notice } from "@/components/common/card/Notice";
+import { Revealed } from "@/components/common/screen/Revealed";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
@@ -28,7 +29,7 @@ export function InsightSection({ saved, isRewritten, saveAndSend }: Props) {
     const insight = saved?.insight;
     const canAsk = useAccess().can("unlimitedJournal") || !insight;
     const isOutdated = isRewritten || Boolean(saved?.insightOutdated);
-    const isHeldBack = canAsk ? !isOnline || Boolean(problem) : isOutdated;
+    const isHeldBack = canAsk ? !isOnline : isOutdated;
     const label = insight ? "Get a new insight" : "Get insight";
     const seePro = {
         label: "Ask again with Pro",
@@ -70,7 +71,13 @@ export function InsightSection({ saved, isRewritten, saveAndSend }: Props) {
                     action={isHardMoment ? undefined : seePro}
                 />
             )}
-            {isHeldBack && <CalmShortcuts />}
+            {problem ? (
+                <Revealed>
+                    <CalmShortcuts />
+                </Revealed>
+            ) : (
+                isHeldBack && <CalmShortcuts />
+            )}
             {consentRequest && <AiConsentSheet {...consentRequest} />}
         </>
     );
