@@ -20,7 +20,14 @@ export type Routes = {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-    CheckIn: { mood?: Mood; date?: LocalDate; remindedAt?: number } | undefined;
+    CheckIn:
+        | {
+              mood?: Mood;
+              date?: LocalDate;
+              draftId?: string;
+              remindedAt?: number;
+          }
+        | undefined;
     EditCheckIn: { id: string };
     History: { date?: LocalDate } | undefined;
     CheckInSearch: { tagId?: string } | undefined;

@@ -5,7 +5,7 @@ import {
     StackActions,
 } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
-import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
 import { createRiskWatch, NO_RISK } from "@/domain/risk/riskWatch";
 import { type Help, HelpContext, RiskContext } from "@/hooks/crisis/useHelp";
 
@@ -48,10 +48,15 @@ function createHelp(
         }, TYPING_PAUSE_MS);
     }
 
-    function openCard({ isUrgent } = NO_RISK) {
+    const openCard: Help["openCard"] = ({ isUrgent }, heldBack) => {
         watch.noteCardShown();
-        navigation.navigate("Crisis", { isUrgent });
-    }
+        if (heldBack)
+            navigation.navigate("CrisisBeforeSending", {
+                ...heldBack,
+                isUrgent,
+            });
+        else navigation.navigate("Crisis", { isUrgent });
+    };
 
     return {
         assess: watch.assess,
@@ -60,6 +65,11 @@ function createHelp(
             const due = watch.cardDue();
             if (due) openCard(due);
             return due !== null;
+        },
+        heedModel(sent) {
+            const risk = assessRisk(sent);
+            if (risk.level !== "crisis") openCard(risk);
+            return risk.level !== "crisis";
         },
         closeBehindCard() {
             if (navigation.getCurrentRoute()?.name !== "Crisis") return false;

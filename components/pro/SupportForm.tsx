@@ -24,15 +24,12 @@ import { useIsLargeText } from "@/hooks/contexts";
 import { useSupportForm } from "@/hooks/pro/useSupportForm";
 import { NoMailAppDialog } from "./NoMailAppDialog";
 
-type Props = {
-    unsent: SupportRequest | null;
-    onChange: (draft: SupportRequest | null) => Promise<boolean>;
-};
+type Props = { unsent: SupportRequest | null };
 
-export function SupportForm({ unsent, onChange }: Props) {
+export function SupportForm({ unsent }: Props) {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
-    const form = useSupportForm(unsent, onChange);
+    const form = useSupportForm(unsent);
     return (
         <Screen
             header={<PageHeader title="Priority support" />}

@@ -3,7 +3,9 @@ import {
     addDays,
     type ClockTime,
     type LocalDate,
+    MS_PER_MINUTE,
     toClockTime,
+    toInstant,
     toLocalDate,
 } from "@/domain/dates/localDate";
 import {
@@ -18,6 +20,8 @@ export const STARTING_INTENSITY = 3;
 
 /** Until this time, a check-in may well be meant for the evening before. */
 const SMALL_HOURS_END: ClockTime = "04:00";
+
+const SITTING_MS = 60 * MS_PER_MINUTE;
 
 export type Moment = Pick<MoodEntry, "localDate" | "localTime">;
 
@@ -68,6 +72,16 @@ export function isStillToCome(
         : localDate > present.localDate;
 }
 
+/** On the same day and within an hour, so that either time would be true of a check-in. */
+export function isSameSitting(one: Moment, other: Moment): boolean {
+    const timeOf = ({ localDate, localTime }: Moment) =>
+        toInstant(localDate, localTime ?? undefined).getTime();
+    return (
+        one.localDate === other.localDate &&
+        Math.abs(timeOf(one) - timeOf(other)) <= SITTING_MS
+    );
+}
+
 /** The end of yesterday, for a check-in made just after midnight. */
 export function eveningBefore(
     { localDate, localTime }: Moment,
@@ -98,12 +112,15 @@ export function blankCheckIn(now: Date, date?: LocalDate): CheckInDraft {
     };
 }
 
-/** Worth a draft, and a question before it goes. A new form's face alone is not. */
-export function hasUnsavedWork(form: CheckInDraft, saved?: MoodEntry): boolean {
-    const choices = ["mood", "intensity", "localDate", "localTime"] as const;
-    return (
-        form.note.trim() !== (saved?.note ?? "").trim() ||
-        form.tagIds.join() !== (saved?.tagIds ?? []).join() ||
-        choices.some(field => saved && form[field] !== saved[field])
-    );
+/** Whether saving `form` would store anything other than `start`. */
+export function differsFrom(form: CheckInDraft, start: CheckInDraft): boolean {
+    const asSaved = (draft: CheckInDraft) =>
+        JSON.stringify(
+            checkInDraftSchema
+                .keyof()
+                .options.map(field =>
+                    field === "note" ? draft.note.trim() : draft[field]
+                )
+        );
+    return asSaved(form) !== asSaved(start);
 }

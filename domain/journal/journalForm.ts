@@ -51,13 +51,14 @@ export function blankForm({
         : { type, title: prompt, body: "" };
 }
 
-export type Unsaved = "nothing" | "type" | "text";
-
-/** What leaving now would lose. A type alone is nothing until there is an entry. */
-export function unsavedIn(
+/** Whether saving would change anything. Until there is an entry, a type alone is nothing to save. */
+export function differsFromEntry(
     form: JournalForm,
     saved: JournalEntry | null
-): Unsaved {
-    if (entryText(form) !== (saved ? entryText(saved) : "")) return "text";
-    return saved && form.type !== saved.type ? "type" : "nothing";
+): boolean {
+    if (!saved) return entryText(form) !== "";
+    const stored = formOfEntry(saved);
+    return journalDraftSchema
+        .keyof()
+        .options.some(field => form[field].trim() !== stored[field].trim());
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { saveCheckIn } from "@/actions/checkIn/saveCheckIn";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
@@ -8,20 +7,19 @@ import {
     type CheckInDraft,
     type CheckInForm,
     checkInFormSchema,
-    hasUnsavedWork,
+    differsFrom,
+    type Moment,
     momentOf,
     noteLimitFor,
 } from "@/domain/checkIn/checkInForm";
-import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
-import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 import { useOnAppState } from "@/hooks/phone/useForeground";
-import { useKeepDraft } from "@/hooks/records/useDraft";
+import { useDraft } from "@/hooks/records/useDraft";
 import { useCelebration } from "@/hooks/streak/useCelebration";
 
 export type CheckInFormOptions = {
@@ -31,9 +29,9 @@ export type CheckInFormOptions = {
     /** No day was asked for, so the form follows the clock until it is begun. */
     isForNow?: boolean;
     /** It starts from a draft. */
-    isRestored: boolean;
-    /** The day of another check-in, which was begun and never saved. */
-    unfinishedDay?: LocalDate;
+    isResumed: boolean;
+    /** Another check-in, which was begun and never saved. */
+    unfinished?: Moment & { id: string };
     /** Changes with each tap on the reminder, which may find the form open. */
     remindedAt?: number;
 };
@@ -42,76 +40,73 @@ export function useCheckInForm({
     initial,
     saved,
     isForNow,
-    isRestored,
+    isResumed,
     remindedAt,
 }: CheckInFormOptions) {
-    const navigation = useNavigation();
     const openInPlace = useOpenInPlace();
     const { clock } = useServices();
     const help = useHelp();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
-    const keepDraft = useKeepDraft(
-        useMemo(() => checkInDraft(initial.id), [initial.id])
-    );
     const noteLimit = noteLimitFor(saved ?? null);
-    const { control, formState, getValues, handleSubmit, reset, subscribe } =
-        useForm<CheckInForm>({
-            defaultValues: initial,
-            resolver: zodResolver(checkInFormSchema(noteLimit)),
-        });
-
-    const [hasWork, setHasWork] = useState(isRestored);
-    const guard = useLeaveGuard(hasWork);
-    useEffect(
-        () =>
-            subscribe({
-                formState: { values: true },
-                callback({ values, name }) {
-                    if (!name) return;
-                    const isWork = hasUnsavedWork(values, saved);
-                    setHasWork(isWork);
-                    void keepDraft(isWork ? values : null);
-                },
-            }),
-        [keepDraft, saved, subscribe]
-    );
-
-    const { dirtyFields } = formState;
-    useOnAppState("active", () => {
-        const isDated = dirtyFields.localDate || dirtyFields.localTime;
-        if (isForNow && !hasWork && !isDated)
-            reset({ ...getValues(), ...momentOf(clock.now()) });
+    const form = useForm<CheckInForm>({
+        defaultValues: initial,
+        resolver: zodResolver(checkInFormSchema(noteLimit)),
     });
+    const { control, formState, getValues, handleSubmit, reset } = form;
+    const [start, setStart] = useState(initial);
 
-    const makeWayForToday = useEffectEvent(() => {
-        if (getValues("localDate") !== toLocalDate(clock.now()))
-            openInPlace("CheckIn", undefined);
-    });
-    useEffect(() => {
-        if (remindedAt) makeWayForToday();
-    }, [remindedAt]);
-
-    function afterSaving(form: CheckInForm) {
-        // A keystroke's draft can reach a busy database after the save.
-        keepDraft(null);
-        guard.lift();
-        if (leave() === "none") celebration.considerAfter(form.mood);
+    function isChanged(values: CheckInDraft) {
+        if (saved)
+            return differsFrom(values, { ...saved, note: saved.note ?? "" });
+        // A face is how a new form is opened, so by itself it is nothing to lose.
+        return (
+            isResumed || differsFrom(values, { ...start, mood: values.mood })
+        );
     }
+
+    const draft = useDraft<CheckInDraft>({
+        keepIn: checkInDraft(initial.id),
+        initial,
+        isResumed,
+        isChanged,
+        form,
+        alwaysAsks: true,
+    });
+
+    useOnAppState("active", () => {
+        if (!isForNow || draft.hasChanges) return;
+        const forNow = { ...getValues(), ...momentOf(clock.now()) };
+        setStart(forNow);
+        reset(forNow);
+    });
+
+    // The new form resumes this one's draft, or offers it if its time has passed.
+    const makeWayForNewForm = useEffectEvent(() => {
+        if (!draft.hasFailed) draft.guard.lift();
+        openInPlace("CheckIn", undefined);
+    });
+    const [openedBy] = useState(remindedAt);
+    useEffect(() => {
+        if (remindedAt !== openedBy) makeWayForNewForm();
+    }, [remindedAt, openedBy]);
 
     const saving = useAction(saveCheckIn, {
         inline: true,
         failure:
             "Your check-in couldn't be saved. It's all still here, so please try again.",
-        onDone: (_, form) => afterSaving(form),
+        onDone(_, { mood }) {
+            draft.finish();
+            if (leave() === "none") celebration.considerAfter(mood);
+        },
     });
 
     return {
         control,
         noteLimit,
+        /** The moment that the clock gave the form, once it no longer follows the clock. */
+        begunAt: isForNow && draft.hasChanges ? start : null,
         save() {
-            // The button can still be tapped while the saved form slides away.
-            if (!navigation.isFocused()) return;
             if (getValues("note") !== saved?.note) help.offer();
             void handleSubmit(saving.run)();
         },
@@ -120,11 +115,11 @@ export function useCheckInForm({
             formState.errors.mood?.message ??
             formState.errors.note?.message ??
             saving.problem,
-        isAskingToLeave: guard.isAsking,
-        stay: guard.stay,
+        isAskingToLeave: draft.guard.isAsking,
+        stay: draft.guard.stay,
         discard() {
-            keepDraft(null);
-            guard.leave();
+            draft.finish();
+            draft.guard.leave();
         },
     };
 }

@@ -11,7 +11,7 @@ export function useCheckInToEdit(id: string) {
         const draft = await checkInDraft(id).read(db);
         return {
             initial: { ...saved, note: saved.note ?? "", ...draft },
-            isRestored: draft !== null,
+            isResumed: draft !== null,
             saved,
         };
     });

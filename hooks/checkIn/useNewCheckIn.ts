@@ -1,26 +1,32 @@
 import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
-import { blankCheckIn } from "@/domain/checkIn/checkInForm";
+import { blankCheckIn, isSameSitting } from "@/domain/checkIn/checkInForm";
 import { useServices } from "@/hooks/contexts";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { Routes } from "@/navigation/routes";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
-/** How the form starts. A draft is resumed whole, or only offered if another day or face was chosen. */
-export function useNewCheckIn({ mood, date }: Routes["CheckIn"] = {}) {
+/**
+ * How the form starts. A draft keeps its own time and face, so it is resumed
+ * only if it is asked for or fits this form. Any other draft is only offered.
+ */
+export function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
     const { clock, ids } = useServices();
     return useReadOnce<CheckInFormOptions>("newCheckIn", async db => {
         const blank = { ...blankCheckIn(clock.now(), date), id: ids.next() };
         const drafts = (await listCheckInDrafts(db)).filter(each => each.isNew);
-        const draft = drafts.find(
-            each =>
-                each.localDate === blank.localDate &&
-                (!mood || each.mood === mood)
+        const resumed = drafts.find(draft =>
+            draftId
+                ? draft.id === draftId
+                : isSameSitting(draft, blank) && (!mood || draft.mood === mood)
         );
+        const offered =
+            drafts.find(draft => draft.localDate === blank.localDate) ??
+            drafts[0];
         return {
-            initial: draft ?? { ...blank, mood },
-            isRestored: draft !== undefined,
-            isForNow: !draft && !date,
-            unfinishedDay: draft ? undefined : drafts[0]?.localDate,
+            initial: resumed ?? { ...blank, mood },
+            isResumed: resumed !== undefined,
+            isForNow: !date && !draftId,
+            unfinished: resumed ? undefined : offered,
         };
     });
 }

@@ -1,30 +1,34 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { chatRows } from "@/domain/coach/chatRows";
+import { conversationRisk } from "@/domain/coach/conversationRisk";
 import { isFull } from "@/domain/coach/conversationRules";
 import { MESSAGE_LIMIT } from "@/domain/relay/limits";
-import { assessRisk } from "@/domain/risk/assessRisk";
+import { lengthOf } from "@/domain/text/length";
 import { useAiConsent } from "@/hooks/ai/useAiConsent";
+import { useHelp, useRisk } from "@/hooks/crisis/useHelp";
 import { useIsOnline } from "@/hooks/phone/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 import { useReplyStore } from "@/stores/replyStore";
-import { useChatRisk } from "./useChatRisk";
 import type { StoredChat } from "./useConversation";
 import { useDailyLimit } from "./useDailyLimit";
 import { useMessageDraft } from "./useMessageDraft";
 import { useSendMessage } from "./useSendMessage";
 
-export function useChat(stored: StoredChat) {
+export function useChat(stored: StoredChat, unsent: string | null) {
     const { id, messages } = stored;
     const navigation = useNavigation<ScreenProps<"Chat">["navigation"]>();
     const { sendAnyway } = useRoute<ScreenProps<"Chat">["route"]>().params;
     const isOnline = useIsOnline();
     const consent = useAiConsent();
-    const { draft, setDraft, removeSent } = useMessageDraft(id);
-    const risk = useChatRisk(draft, stored);
+    const { draft, setDraft, removeSent, guard } = useMessageDraft(id, unsent);
+    const help = useHelp();
+    const draftRisk = useRisk();
+    const risk = useMemo(() => conversationRisk(stored), [stored]);
+    const isAtRisk = risk.level !== "none" || draftRisk.level !== "none";
     const send = useSendMessage(id, {
         onDraftSent: removeSent,
-        onDailyLimit: useDailyLimit({ isAtRisk: risk.level !== "none" }),
+        onDailyLimit: useDailyLimit({ isAtRisk }),
     });
     const attempts = useReplyStore(state => state.attempts);
     const rows = useMemo(
@@ -33,7 +37,7 @@ export function useChat(stored: StoredChat) {
     );
 
     const isAwaiting = rows.some(row => row.kind === "awaited");
-    const isReady = isOnline && !isAwaiting && draft.length <= MESSAGE_LIMIT;
+    const isReady = isOnline && !isAwaiting && lengthOf(draft) <= MESSAGE_LIMIT;
 
     function sendDraft() {
         if (isReady) consent.ask(() => send({ draft }));
@@ -51,23 +55,18 @@ export function useChat(stored: StoredChat) {
         rows,
         draft,
         setDraft,
+        guard,
         isOnline,
         isAwaiting,
         isFull: isFull(messages),
         risk,
         consentRequest: consent.request,
         /** Nothing that holds a message back may hold back the crisis card. */
-        canSubmit: isReady
-            ? draft.trim() !== ""
-            : assessRisk(draft).level === "crisis",
+        canSubmit: isReady ? draft.trim() !== "" : draftRisk.level === "crisis",
         submit() {
-            const { level, isUrgent } = assessRisk(draft);
-            if (level !== "crisis") return sendDraft();
-            navigation.navigate("CrisisBeforeSending", {
-                conversationId: id,
-                isUrgent,
-                canSend: isReady,
-            });
+            const typed = help.assess();
+            if (typed.level !== "crisis") return sendDraft();
+            help.openCard(typed, { conversationId: id, canSend: isReady });
         },
         retry: (retryOf: string) => consent.ask(() => send({ retryOf })),
     };

@@ -1,30 +1,24 @@
-import { useMemo, useRef, useState } from "react";
 import { messageDraftOf } from "@/database/repositories/conversations";
 import { useDraft } from "@/hooks/records/useDraft";
-import { toast } from "@/hooks/toast/toast";
 
-/** The text in the message box. */
-export function useMessageDraft(conversationId: string) {
-    const { found, keep } = useDraft(
-        useMemo(() => messageDraftOf(conversationId), [conversationId])
-    );
-    const [typed, setTyped] = useState<string | null>(null);
-    const latest = useRef(typed);
+/** The text in the message box, which starts with any that was left `unsent`. */
+export function useMessageDraft(conversationId: string, unsent: string | null) {
+    const { value, change, guard } = useDraft({
+        keepIn: messageDraftOf(conversationId),
+        initial: unsent ?? "",
+        isChanged: text => text !== "",
+    });
 
-    async function setDraft(text: string) {
-        latest.current = text;
-        setTyped(text);
-        if (!(await keep(text === "" ? null : text)))
-            toast("Your draft couldn't be saved.", { tone: "problem" });
-    }
-
-    /** Storing a message takes a moment, and whatever was typed meanwhile stays. */
-    function removeSent(sent: string) {
-        const text = latest.current ?? sent;
-        void setDraft(
-            text.startsWith(sent) ? text.slice(sent.length).trimStart() : text
-        );
-    }
-
-    return { draft: typed ?? found.data ?? "", setDraft, removeSent };
+    return {
+        guard,
+        draft: value,
+        setDraft: (text: string) => change(() => text),
+        /** Storing a message takes a moment, and whatever was typed meanwhile stays. */
+        removeSent: (sent: string) =>
+            change(text =>
+                text.startsWith(sent)
+                    ? text.slice(sent.length).trimStart()
+                    : text
+            ),
+    };
 }

@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { queueMessage, requeueMessage } from "@/actions/coach/queueMessage";
 import { failedWith } from "@/domain/relay/RelayError";
-import { assessRisk } from "@/domain/risk/assessRisk";
 import { useAction } from "@/hooks/actions/useAction";
+import { useHelp } from "@/hooks/crisis/useHelp";
 import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };
@@ -12,7 +11,7 @@ export function useSendMessage(
     conversationId: string,
     { onDraftSent, onDailyLimit }: Events
 ) {
-    const navigation = useNavigation();
+    const help = useHelp();
 
     return useAction(
         async (context, outgoing: Outgoing) => {
@@ -21,11 +20,9 @@ export function useSendMessage(
                     ? queueMessage(context, conversationId, outgoing.draft)
                     : requeueMessage(context, outgoing.retryOf));
                 if ("draft" in outgoing) onDraftSent(outgoing.draft);
-                await streamReply(context, message, () => {
-                    const hasSeenCard =
-                        assessRisk(message.text).level === "crisis";
-                    if (!hasSeenCard) navigation.navigate("Crisis");
-                });
+                await streamReply(context, message, () =>
+                    help.heedModel(message.text)
+                );
             } catch (error) {
                 if (!failedWith(error, "limit")) throw error;
                 onDailyLimit();

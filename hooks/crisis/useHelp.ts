@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useId } from "react";
 import type { RiskAssessment } from "@/domain/risk/assessRisk";
 import { type HelpLevel, NO_RISK } from "@/domain/risk/riskWatch";
 import { useProvided } from "@/hooks/contexts";
+import type { Routes } from "@/navigation/routes";
 
 /** What a screen can do about the words on it. `HelpProvider` gives each screen its own. */
 export type Help = {
@@ -13,8 +14,13 @@ export type Help = {
      * before anything that can fail.
      */
     offer(): boolean;
-    /** Opens the crisis card, whatever is written. */
-    openCard(risk?: RiskAssessment): void;
+    /** Opens the crisis card, whatever is written. For a message that is `heldBack`, the card can still send it. */
+    openCard(
+        risk: RiskAssessment,
+        heldBack?: Omit<Routes["CrisisBeforeSending"], "isUrgent">
+    ): void;
+    /** The model has seen risk in `sent`. Opens the card unless the phrases did so before it was sent, and says whether it did. */
+    heedModel(sent: string): boolean;
     /** If the card covers this screen, closes the screen beneath it. It says whether it did. */
     closeBehindCard(): boolean;
     /** These two are for `useWatchedText`. */

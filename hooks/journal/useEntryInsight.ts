@@ -2,6 +2,7 @@ import { useState } from "react";
 import { fetchJournalInsight } from "@/actions/journal/fetchJournalInsight";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { messageFor, Refusal } from "@/domain/errors/Refusal";
+import { entryText } from "@/domain/journal/entryText";
 import { useAction } from "@/hooks/actions/useAction";
 import { useAiConsent } from "@/hooks/ai/useAiConsent";
 import { useHelp } from "@/hooks/crisis/useHelp";
@@ -21,15 +22,16 @@ export function useEntryInsight() {
     const [isReady, setIsReady] = useState(false);
     useAnnounce(isReady ? "Your insight is ready" : null);
     const fetching = useAction(
-        async (context, { id }: JournalEntry) => {
-            const hasHadCard = help.assess().level === "crisis";
-            const { needsHelp } = await fetchJournalInsight(context, id).catch(
-                explainFailure
-            );
-            if (needsHelp && !hasHadCard) help.openCard();
-            else setIsReady(true);
-        },
-        { inline: true }
+        (context, entry: JournalEntry) =>
+            fetchJournalInsight(context, entry.id).catch(explainFailure),
+        {
+            inline: true,
+            onDone({ needsHelp }, entry) {
+                const isCardOpen =
+                    needsHelp && help.heedModel(entryText(entry));
+                setIsReady(!isCardOpen);
+            },
+        }
     );
 
     return {

@@ -6,7 +6,7 @@ import { useHelp } from "@/hooks/crisis/useHelp";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
 /** Logs a tool, then puts the finish screen in its place, unless the crisis card has opened over it. */
-export function useFinishTool() {
+export function useFinishTool(onLogged?: () => void) {
     const navigation = useNavigation();
     const openInPlace = useOpenInPlace();
     const help = useHelp();
@@ -14,6 +14,7 @@ export function useFinishTool() {
     const { run, isRunning, problem } = useAction(finishTool, {
         inline: true,
         onDone(_, tool) {
+            onLogged?.();
             if (help.closeBehindCard()) return;
             haptics.success();
             openInPlace("ToolFinished", tool);

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { groundingDraft } from "@/database/repositories/toolSessions";
 import { lengthOf } from "@/domain/text/length";
 import {
     groundingNote,
@@ -9,32 +10,28 @@ import {
     SENSES,
 } from "@/domain/tools/grounding";
 import { useHelp, useWatchedText } from "@/hooks/crisis/useHelp";
-import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
+import { useDraft } from "@/hooks/records/useDraft";
 import { useFinishTool } from "./useFinishTool";
 import { useSecondsInView } from "./useSecondsInView";
 
-export type KeepNoticed = (noticed: Noticed | null) => Promise<boolean>;
-
-export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
+export function useGrounding(unfinished: Noticed | null) {
     const [sense, setSense] = useState<Sense>(SENSES[0]);
-    const [noticed, setNoticed] = useState(draft ?? {});
-    const [isDraftSafe, setIsDraftSafe] = useState(true);
+    const draft = useDraft<Noticed>({
+        keepIn: groundingDraft,
+        initial: unfinished ?? {},
+        isChanged: typed => groundingNote(typed) !== null,
+    });
+    const noticed = draft.value;
     const secondsInView = useSecondsInView();
-    const { finish, isSaving, problem } = useFinishTool();
+    const { finish, isSaving, problem } = useFinishTool(draft.finish);
 
     const page = SENSES.indexOf(sense);
     const [before, after] = [SENSES[page - 1], SENSES[page + 1]];
     const text = noticed[sense] ?? "";
     const note = groundingNote(noticed);
-    const guard = useLeaveGuard(!isDraftSafe && Boolean(note));
     const isTooLong = lengthOf(text) > NOTICED_LIMIT;
     const help = useHelp();
     useWatchedText(note ?? "");
-
-    async function change(next: Noticed) {
-        setNoticed(next);
-        setIsDraftSafe(await keep(groundingNote(next) ? next : null));
-    }
 
     function turnTo(next: Sense) {
         Keyboard.dismiss();
@@ -42,25 +39,24 @@ export function useGrounding(draft: Noticed | null, keep: KeepNoticed) {
     }
 
     return {
-        guard,
+        guard: draft.guard,
         sense,
         page,
         text,
         isLast: !after,
-        isResumed: noticed === draft && !before,
+        isResumed: noticed === unfinished && !before,
         error: isTooLong
             ? `A page holds up to ${NOTICED_LIMIT} characters.`
             : null,
         isSaving,
         problem,
-        type: (typed: string) => void change({ ...noticed, [sense]: typed }),
-        startAfresh: () => void change({}),
+        type: (typed: string) =>
+            draft.change(others => ({ ...others, [sense]: typed })),
+        startAfresh: () => draft.change(() => ({})),
         back: before && (() => turnTo(before)),
-        async next() {
+        next() {
             if (isTooLong) return void help.offer();
             if (after) return turnTo(after);
-            // The last keystroke must be written first, or it would bring the draft back.
-            await change(noticed);
             finish({ kind: "grounding", durationSec: secondsInView(), note });
         },
     };

@@ -219,6 +219,8 @@ test("a form left open overnight is for today, unless it was begun", async ({
     await app.field("Note").fill("About Friday");
     await app.returnAt("2027-01-23T07:00");
     await expect(app.button(/^Yesterday, 8:00 pm/)).toBeVisible();
+    await app.tap("Use the time now");
+    await expect(app.button(/^Today, 7:00.am/)).toBeVisible();
 });
 
 test("a note over 500 characters is refused and not cut, and still brings help", async ({

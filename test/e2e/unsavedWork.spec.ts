@@ -71,23 +71,57 @@ test("a morning's draft keeps its face and time when the evening feels different
     await expect(app.role("checkbox", "Work")).toBeChecked();
 });
 
-test("the reminder brings today's form over another day's, and asks if that was begun", async ({
+test("the evening reminder opens a form for the evening, clear of the morning's draft and question", async ({
+    app,
+}) => {
+    await app.open({ time: "2027-01-21T08:00" });
+    await app.tap("Low");
+    await app.field("Note").fill("A slow start");
+    await app.tap("Close");
+    await app.heading("Discard this check-in?").waitFor();
+
+    await app.returnAt("2027-01-21T20:00");
+    await app.set("reminderTapped", true);
+    await expect(app.text(/You began a check-in at 8:0\d.am/)).toBeVisible();
+    await expect(app.button("Discard")).toBeHidden();
+    await app.choose("Great");
+    await app.field("Note").fill("A fine evening");
+    await app.tap("Save check-in");
+    await expect(app.text(/8:0\d.pm/)).toBeVisible();
+
+    await app.tap("Check in again");
+    await app.tap("Finish that one");
+    await expect(app.field("Note")).toHaveValue("A slow start");
+});
+
+test("the reminder withdraws another screen's Delete question", async ({
+    app,
+}) => {
+    await app.open({ rows: { moodEntries: [aCheckIn("2027-01-21")] } });
+    await app.tap("History");
+    await app.tap(/^Delete /);
+    await app.button("Keep it").waitFor();
+    await app.set("reminderTapped", true);
+    await app.tap("Close");
+    await expect(app.button(/^Edit /)).toBeVisible();
+    await expect(app.button("Keep it")).toBeHidden();
+});
+
+test("moving a paragraph into an entry's title is a change, and is saved", async ({
     app,
 }) => {
     await app.open();
-    await app.tap("History");
-    await app.choose(/^Tuesday 12 January/);
-    await app.tap(/^Add/);
-    await app.button(/^12 Jan/).waitFor();
-    await app.set("reminderTapped", true);
-    await app.button(/^Today, /).waitFor();
-    await app.field("Note").fill("About Thursday");
-
-    await app.returnAt("2027-01-22T20:00");
-    await app.set("reminderTapped", true);
-    await app.tap("Keep editing");
-    await expect(app.field("Note")).toHaveValue("About Thursday");
-    await expect(app.button(/^Yesterday, /)).toBeVisible();
+    await app.goTo("Journal");
+    await app.tap("Write");
+    await app.field("Entry").fill("The lake\n\nWe swam.");
+    await app.tap("Save entry");
+    await app.tap(/We swam/);
+    await app.field("Title").fill("The lake");
+    await app.field("Entry").fill("We swam.");
+    await app.tap("Save entry");
+    await app.tap(/The lake/);
+    await expect(app.field("Title")).toHaveValue("The lake");
+    await expect(app.button("Discard changes")).toBeHidden();
 });
 
 async function openSleepDiary(app) {

@@ -11,6 +11,8 @@ import { Problem } from "@/components/common/text/Problem";
 import { HelpLink } from "@/components/crisis/HelpLink";
 import { colors, tint } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
+import type { RiskAssessment } from "@/domain/risk/assessRisk";
+import { NO_RISK } from "@/domain/risk/riskWatch";
 import { useRisk } from "@/hooks/crisis/useHelp";
 import { FooterProblemsContext } from "@/hooks/layout/useFooterProblem";
 import { RevealContext, useReveal } from "@/hooks/layout/useReveal";
@@ -28,6 +30,8 @@ type Props = {
     tab?: boolean;
     /** The content starts under the status bar and has no gutters. */
     fullBleed?: boolean;
+    /** Keeps the help link in view, whatever is being typed. */
+    lastingRisk?: RiskAssessment;
     contentStyle?: StyleProp<ViewStyle>;
     children: ReactNode;
 };
@@ -49,6 +53,7 @@ export function Screen({
     fixed,
     tab,
     fullBleed,
+    lastingRisk = NO_RISK,
     contentStyle,
     children,
 }: Props) {
@@ -56,7 +61,11 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0);
     const [problems, setProblems] = useState<string[]>([]);
     const { reveal, scrollProps } = useReveal();
-    const risk = useRisk();
+    const typedRisk = useRisk();
+    const risk =
+        typedRisk.isUrgent || lastingRisk.level === "none"
+            ? typedRisk
+            : lastingRisk;
     const safeArea = {
         paddingTop: fullBleed ? 0 : insets.top + spacing.sm,
         paddingBottom: tab ? 0 : insets.bottom,

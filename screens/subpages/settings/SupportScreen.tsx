@@ -1,13 +1,13 @@
 import { supportDraft } from "@/actions/pro/writeToSupport";
 import { LoadedPage } from "@/components/common/states/LoadedPage";
 import { SupportForm } from "@/components/pro/SupportForm";
-import { useDraft } from "@/hooks/records/useDraft";
+import { useReadOnce } from "@/hooks/records/useRecords";
 
 export function SupportScreen() {
-    const draft = useDraft(supportDraft);
+    const draft = useReadOnce("supportDraft", supportDraft.read);
     return (
-        <LoadedPage title="Priority support" query={draft.found}>
-            {unsent => <SupportForm unsent={unsent} onChange={draft.keep} />}
+        <LoadedPage title="Priority support" query={draft}>
+            {unsent => <SupportForm unsent={unsent} />}
         </LoadedPage>
     );
 }

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
+import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
 import { Screen } from "@/components/common/screen/Screen";
-import { HelpLink } from "@/components/crisis/HelpLink";
 import { ConversationMenu } from "@/components/tabs/coach/menu/ConversationMenu";
 import type { Message } from "@/domain/entities/message";
 import { useChat } from "@/hooks/coach/useChat";
@@ -17,11 +17,11 @@ import { MessageMenu } from "./MessageMenu";
 import { PausedBanner } from "./PausedBanner";
 import { Starters } from "./Starters";
 
-type Props = { stored: StoredChat };
+type Props = { stored: StoredChat; unsent: string | null };
 
-export function Chat({ stored }: Props) {
+export function Chat({ stored, unsent }: Props) {
     const { conversation, messages } = stored;
-    const chat = useChat(stored);
+    const chat = useChat(stored, unsent);
     const goBack = useGoBack();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const [chosen, setChosen] = useState<Message | null>(null);
@@ -29,6 +29,7 @@ export function Chat({ stored }: Props) {
     return (
         <Screen
             fixed
+            lastingRisk={chat.risk}
             header={
                 <PageHeader
                     title={conversation?.title ?? "New conversation"}
@@ -45,7 +46,6 @@ export function Chat({ stored }: Props) {
             }
             footer={
                 <>
-                    <HelpLink risk={chat.risk} />
                     <PausedBanner
                         isOnline={chat.isOnline}
                         latest={chat.rows.at(-1)}
@@ -101,6 +101,7 @@ export function Chat({ stored }: Props) {
                     onClose={() => setIsMenuOpen(false)}
                 />
             )}
+            <LeaveUnsavedDialog guard={chat.guard} />
         </Screen>
     );
 }

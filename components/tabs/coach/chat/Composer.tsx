@@ -39,7 +39,6 @@ export function Composer({
                     hideLabel
                     grows
                     round
-                    help="none"
                     label="Message"
                     placeholder={
                         isLargeText ? "Message" : "Say what's on your mind"

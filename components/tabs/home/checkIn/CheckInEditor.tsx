@@ -39,7 +39,11 @@ export function CheckInEditor(options: CheckInFormOptions) {
                 </>
             }
         >
-            <CheckInHeading control={control} isNew={isNew} />
+            <CheckInHeading
+                control={control}
+                isNew={isNew}
+                begunAt={form.begunAt}
+            />
             <DraftNotice {...options} />
             <Controller
                 control={control}

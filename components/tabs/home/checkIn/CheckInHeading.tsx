@@ -13,12 +13,17 @@ import { formatRelativeDay } from "@/domain/dates/format";
 import { useToday } from "@/hooks/contexts";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 import { MomentSheet } from "./MomentSheet";
+import { TimeNowOffer } from "./TimeNowOffer";
 import { YesterdayOffer } from "./YesterdayOffer";
 
-type Props = { control: Control<CheckInForm>; isNew: boolean };
+type Props = {
+    control: Control<CheckInForm>;
+    isNew: boolean;
+    begunAt: Moment | null;
+};
 
 /** Names the mood, and the day and time that the check-in is for. */
-export function CheckInHeading({ control, isNew }: Props) {
+export function CheckInHeading({ control, isNew, begunAt }: Props) {
     const today = useToday();
     const formatTime = useTimeFormat();
     const [isChoosing, setIsChoosing] = useState(false);
@@ -34,6 +39,9 @@ export function CheckInHeading({ control, isNew }: Props) {
         .filter(Boolean)
         .join(", ");
     const evening = isNew ? eveningBefore(moment, today) : null;
+    const isAsBegun =
+        begunAt?.localDate === moment.localDate &&
+        begunAt.localTime === moment.localTime;
 
     function moveTo({ localDate, localTime }: Moment) {
         date.onChange(localDate);
@@ -59,6 +67,7 @@ export function CheckInHeading({ control, isNew }: Props) {
                     onAccept={() => moveTo(evening)}
                 />
             )}
+            {isAsBegun && <TimeNowOffer begunAt={moment} onAccept={moveTo} />}
             {isChoosing && (
                 <MomentSheet
                     initial={moment}

@@ -3,39 +3,42 @@ import { colors } from "@/constants/colors";
 import { formatDay } from "@/domain/dates/format";
 import type { CheckInFormOptions } from "@/hooks/checkIn/useCheckInForm";
 import { useToday } from "@/hooks/contexts";
+import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
 export function DraftNotice({
     saved,
-    isRestored,
-    unfinishedDay,
+    isResumed,
+    unfinished,
 }: CheckInFormOptions) {
     const today = useToday();
+    const formatTime = useTimeFormat();
     const openInPlace = useOpenInPlace();
-    if (isRestored)
+    if (isResumed)
         return (
             <Notice
                 icon="history"
                 message={
                     saved
                         ? "The changes you hadn't saved are back below."
-                        : "The note you hadn't saved is back below."
+                        : "The check-in you hadn't saved is back below."
                 }
             />
         );
-    if (!unfinishedDay) return null;
+    if (!unfinished) return null;
+    const { id, localDate, localTime } = unfinished;
     return (
         <Notice
             icon="history"
             color={colors.moon}
             message={
-                unfinishedDay === today
-                    ? "You began another check-in today."
-                    : `You began a check-in for ${formatDay(unfinishedDay, today)}.`
+                localDate === today && localTime
+                    ? `You began a check-in at ${formatTime(localTime)}.`
+                    : `You began a check-in for ${formatDay(localDate, today)}.`
             }
             action={{
                 label: "Finish that one",
-                onPress: () => openInPlace("CheckIn", { date: unfinishedDay }),
+                onPress: () => openInPlace("CheckIn", { draftId: id }),
             }}
         />
     );

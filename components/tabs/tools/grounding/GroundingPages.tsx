@@ -12,14 +12,14 @@ import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { spacing } from "@/constants/layout";
 import { SENSE_WORDS } from "@/data/tools/groundingWords";
 import { type Noticed, NOTICED_LIMIT, SENSES } from "@/domain/tools/grounding";
-import { type KeepNoticed, useGrounding } from "@/hooks/tools/useGrounding";
+import { useGrounding } from "@/hooks/tools/useGrounding";
 import { SenseGuide } from "./SenseGuide";
 import { SENSE_LOOKS } from "./senseLooks";
 
-type Props = { draft: Noticed | null; keep: KeepNoticed };
+type Props = { unfinished: Noticed | null };
 
-export function GroundingPages({ draft, keep }: Props) {
-    const grounding = useGrounding(draft, keep);
+export function GroundingPages({ unfinished }: Props) {
+    const grounding = useGrounding(unfinished);
     const { sense, page, back } = grounding;
     const { color } = SENSE_LOOKS[sense];
 

@@ -1,0 +1,30 @@
+import { blankCheckIn, differsFrom, isSameSitting } from "./checkInForm";
+
+const start = { ...blankCheckIn(new Date("2027-01-21T08:00")), mood: "low" };
+
+test.each([
+    { mood: "good" },
+    { intensity: 5 },
+    { localDate: "2027-01-20" },
+    { localTime: "07:00" },
+    { tagIds: ["work"] },
+    { note: "Tired" },
+])("%j is a change", change => {
+    expect(differsFrom({ ...start, ...change }, start)).toBe(true);
+});
+
+test("spaces that saving would trim are no change", () => {
+    expect(differsFrom({ ...start, note: " \n" }, start)).toBe(false);
+});
+
+test.each([
+    ["2027-01-21", "09:00", true],
+    ["2027-01-21", "09:01", false],
+    ["2027-01-21", "06:59", false],
+    ["2027-01-22", "08:00", false],
+])(
+    "8 am on the 21st and %s %s are one sitting: %s",
+    (localDate, localTime, is) => {
+        expect(isSameSitting(start, { localDate, localTime })).toBe(is);
+    }
+);
