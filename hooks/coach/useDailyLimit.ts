@@ -8,7 +8,7 @@ import { toast } from "@/hooks/toast/toast";
 /**
  * Gives what to call when the day's free conversations are used up. It opens
  * the Paywall, except for someone who is at risk, is having a hard moment or
- * may have paid already. They are told of the limit and shown the way to help.
+ * may have paid already. They are told of the limit and pointed to help.
  */
 export function useDailyLimit({ isAtRisk = false } = {}): () => void {
     const navigation = useNavigation();
@@ -25,12 +25,9 @@ export function useDailyLimit({ isAtRisk = false } = {}): () => void {
         if (!navigation.isFocused()) return;
         if (maySell.current)
             return navigation.navigate("Paywall", { reason: "unlimitedCoach" });
-        toast("No new conversations until midnight. Earlier ones still work.", {
-            tone: "problem",
-            action: {
-                label: "Crisis help",
-                onPress: () => navigation.navigate("Crisis"),
-            },
-        });
+        toast(
+            "No new conversations until midnight. Crisis help is still here.",
+            { tone: "problem" }
+        );
     };
 }
