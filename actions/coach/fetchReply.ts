@@ -1,4 +1,5 @@
 import { requireAiConsent } from "@/actions/ai/aiConsent";
+import type { RelayContext } from "@/actions/ai/withinDailyLimits";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { readMemorySummary } from "@/database/repositories/coachMemory";
@@ -18,9 +19,9 @@ import type { ModelText } from "@/domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
 import { failedWith, RelayError } from "@/domain/relay/RelayError";
 import { catchUpMemory } from "./condenseConversations";
-import { type TicketContext, withTicket } from "./withTicket";
+import { withTicket } from "./withTicket";
 
-export type ReplyContext = TicketContext & Context<"ids">;
+export type ReplyContext = RelayContext & Context<"ids">;
 
 /** Its conversation may have been deleted while the relay was answering. */
 async function requireWaiting(tx: Queries, message: Message) {

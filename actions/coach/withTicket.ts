@@ -11,10 +11,8 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import { failedWith } from "@/domain/relay/RelayError";
 import { spendRestOfDay } from "./dailyLimit";
 
-export type TicketContext = RelayContext;
-
 /** The phone counts a conversation when the relay does, so one that never got there costs nothing. */
-async function fetchTicket(context: TicketContext, conversationId: string) {
+async function fetchTicket(context: RelayContext, conversationId: string) {
     const { db, clock, relay } = context;
     const localDate = toLocalDate(clock.now());
     const { ticket } = await withinDailyLimits(context, () =>
@@ -34,7 +32,7 @@ async function fetchTicket(context: TicketContext, conversationId: string) {
 
 /** Makes a call with the conversation's ticket, fetching one if it has none or the account has changed. */
 export async function withTicket<Result>(
-    context: TicketContext,
+    context: RelayContext,
     conversationId: string,
     call: (ticket: string) => Promise<Result>
 ): Promise<Result> {

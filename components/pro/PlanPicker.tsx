@@ -48,7 +48,7 @@ export function PlanPicker({ plans }: Props) {
             </View>
             <Text variant="caption" soft center>
                 Renews at {chosen.price} a {PLAN_WORDS[chosen.id].period} until
-                you cancel in your store account. Fair use:{" "}
+                you cancel in your store account. Fair use: up to{" "}
                 {formatCount(MODEL_CALLS_PER_DAY.pro)} AI answers a day.
             </Text>
             <Problem center message={problem} />
