@@ -1,6 +1,12 @@
 import type { Queries } from "@/database/database";
+import { readByKeys } from "@/database/repositories/importedRecords";
 import { listRowIds, readRows } from "@/database/repositories/recordPages";
-import { ENTITIES, type Records } from "@/domain/entities/entities";
+import {
+    ENTITIES,
+    type Entities,
+    keyOf,
+    type Records,
+} from "@/domain/entities/entities";
 import { EVERYTHING } from "@/domain/export/scope";
 import {
     IMPORTED_NAMES,
@@ -11,32 +17,65 @@ import {
 import type { Incoming } from "@/domain/import/incoming";
 import type { ImportPlan } from "@/domain/import/merge/changes";
 import { planImport } from "@/domain/import/merge/planImport";
+import { countMessages } from "@/domain/import/messagePage";
 import { type ImportSummary, summarise } from "@/domain/import/summary";
+import { sumOf } from "@/domain/lists/sumOf";
 import { inSteps } from "@/domain/work/inSteps";
-import type { Progress } from "@/domain/work/progress";
+import { type Progress, stageOf } from "@/domain/work/progress";
+import { compareMessages } from "./compareMessages";
 
 export type Comparison = { plan: ImportPlan; summary: ImportSummary };
 
-/** The stored records, of the kinds that the file could touch. */
+function hasSameValues<Item extends object>(ours: Item, theirs: Item) {
+    return (Object.keys(ours) as (keyof Item)[]).every(
+        field =>
+            ours[field] === theirs[field] ||
+            JSON.stringify(ours[field]) === JSON.stringify(theirs[field])
+    );
+}
+
+/** The stored records that the file could match, messages aside. */
 async function readStoredFor(
     tx: Queries,
     { records }: Incoming,
     progress: Progress
 ): Promise<Records> {
-    const rowIds = new Map<ImportedName, number[]>();
-    for (const name of IMPORTED_NAMES) {
-        const { sameWhen, parent } = ENTITIES[name];
-        const isNeeded = sameWhen || records[parent?.to ?? name].length > 0;
-        if (isNeeded) rowIds.set(name, await listRowIds(tx, name, EVERYTHING));
-    }
-    const idsOf = (name: ImportedName) => rowIds.get(name) ?? [];
-
     const stored = noRecords();
-    const read = <Name extends ImportedName>(name: Name, stage: Progress) =>
-        inSteps(idsOf(name), stage, async ids =>
-            stored[name].push(...(await readRows(tx, name, ids)))
-        );
-    for (const [name, stage] of stagesBySize(progress, of => idsOf(of).length))
+
+    async function read<Name extends ImportedName>(
+        name: Name,
+        stage: Progress
+    ) {
+        const inFile = new Map<string, Entities[Name]>();
+        for (const each of records[name]) inFile.set(keyOf(name, each), each);
+
+        // Where the file has the very same record, its object stands for both,
+        // so that restoring onto the same phone takes no more memory.
+        function keep(page: Entities[Name][]) {
+            for (const ours of page) {
+                const theirs = inFile.get(keyOf(name, ours));
+                stored[name].push(
+                    theirs && hasSameValues(ours, theirs) ? theirs : ours
+                );
+            }
+        }
+
+        const matchesUnderAnyId =
+            ENTITIES[name].sameWhen || name === "MoodEntry";
+        if (matchesUnderAnyId)
+            await inSteps(await listRowIds(tx, name, EVERYTHING), stage, ids =>
+                readRows(tx, name, ids).then(keep)
+            );
+        else
+            await inSteps([...inFile.keys()], stage, keys =>
+                readByKeys(tx, name, keys).then(keep)
+            );
+    }
+
+    // A kind that matches by name is always read, since other records refer to it.
+    const sizeOf = (name: ImportedName) =>
+        records[name].length + (ENTITIES[name].sameWhen ? 1 : 0);
+    for (const [name, stage] of stagesBySize(progress, sizeOf))
         await read(name, stage);
     return stored;
 }
@@ -46,8 +85,19 @@ export async function compareWithStored(
     incoming: Incoming,
     progress: Progress
 ): Promise<Comparison> {
-    const stored = await readStoredFor(tx, incoming, progress);
-    const plan = planImport(stored, incoming);
+    const others = sumOf(IMPORTED_NAMES, name => incoming.records[name].length);
+    const share = others / (others + countMessages(incoming.messagePages) || 1);
+    const stored = await readStoredFor(
+        tx,
+        incoming,
+        stageOf(progress, 0, share)
+    );
+    const messages = await compareMessages(
+        tx,
+        incoming,
+        stageOf(progress, share, 1)
+    );
+    const plan = planImport(stored, incoming, messages);
     return {
         plan,
         summary: summarise(plan, stored.ActivityTag, incoming.skipped),

@@ -1,16 +1,41 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, count, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
 import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
+import { messages } from "@/database/schema/records";
 import {
     ENTITIES,
     ENTITY_NAMES,
     type Entities,
-    keyOf,
 } from "@/domain/entities/entities";
 import type { ImportedName } from "@/domain/import/importedEntities";
+
+const hasKeyAmong = (name: ImportedName, keys: readonly string[]) =>
+    isAmong(columnOf(name, ENTITIES[name].key), keys);
+
+export async function readByKeys<Name extends ImportedName>(
+    tx: Queries,
+    name: Name,
+    keys: readonly string[]
+): Promise<Entities[Name][]> {
+    const rows = await tx
+        .select()
+        .from(tableOf(name))
+        .where(hasKeyAmong(name, keys));
+    return rows as Entities[Name][];
+}
+
+export async function countMessagesByConversation(
+    tx: Queries
+): Promise<Map<string, number>> {
+    const rows = await tx
+        .select({ id: messages.conversationId, count: count() })
+        .from(messages)
+        .groupBy(messages.conversationId);
+    return new Map(rows.map(row => [row.id, row.count]));
+}
 
 export function insertRecords<Name extends ImportedName>(
     tx: Queries,
@@ -40,17 +65,12 @@ export async function replaceRecords<Name extends ImportedName>(
 }
 
 /** Spares a record that another still refers to, such as a tag that a later check-in has taken. */
-export async function deleteRecords<Name extends ImportedName>(
+export async function deleteByKeys(
     tx: Queries,
-    name: Name,
-    records: readonly Entities[Name][]
+    name: ImportedName,
+    keys: readonly string[]
 ): Promise<void> {
-    const key = columnOf(name, ENTITIES[name].key);
-    const keys = records.map(record => keyOf(name, record));
     const isInUse = isReferredTo(name, ENTITY_NAMES);
-    await tx
-        .delete(tableOf(name))
-        .where(
-            and(isAmong(key, keys), isInUse && sql`(${isInUse}) is not true`)
-        );
+    const isUnused = isInUse && sql`(${isInUse}) is not true`;
+    await tx.delete(tableOf(name)).where(and(hasKeyAmong(name, keys), isUnused));
 }

@@ -9,6 +9,9 @@ type UncheckedRecord = Record<string, unknown>;
 /**
  * Changes the file in place, so that no record is in memory twice. It leaves
  * alone whatever it cannot read: the check that follows reports that.
+ *
+ * It is called once for the file without its messages, and then for each page
+ * of messages as if that were a file with no other list.
  */
 export type UpgradeStep = (file: UncheckedFile) => void;
 

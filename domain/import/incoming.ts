@@ -1,3 +1,4 @@
+import type { LeftOut } from "@/domain/archive/format";
 import { toInstant } from "@/domain/dates/localDate";
 import {
     type ActivityTag,
@@ -13,15 +14,19 @@ import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
 import { type Diary, type ImportAnswers, settleDiary } from "./diary";
 import { noRecords } from "./importedEntities";
+import type { MessagePage } from "./messagePage";
 import type { Skipped } from "./skipped";
 
 /** Whatever the file was, it comes down to this before it is compared with what is stored. */
 export type Incoming = {
+    /** Every kind but messages, whose list here is empty. */
     records: Records;
+    messagePages: MessagePage[];
     /** Ids that the file did not have, and that therefore match nothing. */
     madeIds: ReadonlySet<string>;
     /** False when notes were left out, so that a blank one is not an edit. */
     hasNotes: boolean;
+    leftOut?: LeftOut;
     skipped: Skipped[];
 };
 
@@ -114,6 +119,7 @@ export async function incomingFromDiary(
             Amount: [...amounts.values()],
             MoodEntry: checkIns,
         },
+        messagePages: [],
         madeIds,
         hasNotes: checkIns.some(checkIn => checkIn.note !== null),
         skipped,

@@ -1,51 +1,90 @@
 import { z } from "zod";
+import type { ByteSource } from "@/domain/archive/bytes";
 import {
     archiveHeaderSchema,
     FORMAT_VERSION,
     NEWER_FILE_MESSAGE,
 } from "@/domain/archive/format";
-import { upgradeFile } from "@/domain/archive/upgrade";
-import { countOfEntity, ENTITIES, keyOf } from "@/domain/entities/entities";
+import {
+    DAMAGED_FILE_MESSAGE,
+    outlineJson,
+    type PageSpan,
+} from "@/domain/archive/jsonPages";
+import { type UncheckedFile, upgradeFile } from "@/domain/archive/upgrade";
+import {
+    countOfEntity,
+    ENTITIES,
+    type Entities,
+    keyOf,
+} from "@/domain/entities/entities";
 import { Refusal } from "@/domain/errors/Refusal";
-import { mapInSteps } from "@/domain/work/inSteps";
-import type { Progress } from "@/domain/work/progress";
+import { sumOf } from "@/domain/lists/sumOf";
+import { inSteps, stepThrough } from "@/domain/work/inSteps";
+import { type Progress, stageOf } from "@/domain/work/progress";
 import { type ImportedName, noRecords, stagesBySize } from "./importedEntities";
 import type { Incoming } from "./incoming";
+import { toMessagePage } from "./messagePage";
 import type { SkipReason } from "./skipped";
+import { decodeText } from "./text";
 
-const DAMAGED =
-    "This file is damaged or incomplete. Try another copy, or export it again.";
+/** The share of the time that goes on finding the file's pages. */
+const OUTLINING = 0.25;
 
 const identitySchema = archiveHeaderSchema
     .pick({ format: true, formatVersion: true })
     .loose();
-const scopeSchema = archiveHeaderSchema.shape.scope.pick({ notes: true });
+const scopeSchema = archiveHeaderSchema.shape.scope.pick({
+    notes: true,
+    leftOut: true,
+});
 const datedSchema = z.object({ localDate: z.string() });
 
 function parseJson(text: string): unknown {
     try {
         return JSON.parse(text);
     } catch {
-        throw new Refusal(DAMAGED);
+        throw new Refusal(DAMAGED_FILE_MESSAGE);
     }
 }
 
-export function parseArchive(text: string) {
-    const { data: file } = identitySchema.safeParse(parseJson(text));
-    if (!file) throw new Refusal("This JSON file wasn't made by Moonpond.");
-    if (file.formatVersion > FORMAT_VERSION)
-        throw new Refusal(NEWER_FILE_MESSAGE);
-    upgradeFile(file);
-    const { data: scope } = scopeSchema.safeParse(file.scope);
-    if (!scope) throw new Refusal(DAMAGED);
-    const hasNotes = scope.notes;
+function listIn(file: UncheckedFile, name: ImportedName): unknown[] {
+    const list = file[name] ?? [];
+    if (!Array.isArray(list)) throw new Refusal(DAMAGED_FILE_MESSAGE);
+    return list;
+}
 
-    function listOf(name: ImportedName): unknown[] {
-        const list = file?.[name] ?? [];
-        if (!Array.isArray(list)) throw new Refusal(DAMAGED);
-        return hasNotes || !ENTITIES[name].isMostlyWriting ? list : [];
-    }
-    return { hasNotes, listOf };
+async function readOutline(source: ByteSource, progress: Progress) {
+    const text = decodeText(await outlineJson(source, progress));
+    const { data: outline } = identitySchema.safeParse(parseJson(text));
+    if (!outline) throw new Refusal("This JSON file wasn't made by Moonpond.");
+    if (outline.formatVersion > FORMAT_VERSION)
+        throw new Refusal(NEWER_FILE_MESSAGE);
+    return outline;
+}
+
+async function readPage(source: ByteSource, span: PageSpan) {
+    const items = decodeText(await source.read(...span));
+    return parseJson(`[${items}]`) as unknown[];
+}
+
+/** The file in today's format, with every list but that of its messages. */
+async function readWithoutMessages(
+    source: ByteSource,
+    outline: UncheckedFile,
+    progress: Progress
+): Promise<UncheckedFile> {
+    const file: UncheckedFile = { ...outline, Message: [] };
+    const pages = Object.entries(file).flatMap(([key, spans]) => {
+        if (!Array.isArray(spans)) return [];
+        const list: unknown[] = [];
+        file[key] = list;
+        return spans.map((span: PageSpan) => ({ list, span }));
+    });
+    await stepThrough(pages, progress, async ({ list, span }) => {
+        for (const item of await readPage(source, span)) list.push(item);
+    });
+    upgradeFile(file);
+    return file;
 }
 
 /** Dates and times are the only fields that have a format. */
@@ -66,55 +105,134 @@ function refill<Checked extends object>(
     return Object.assign(fields, checked);
 }
 
-async function readList<Name extends ImportedName>(
+type Check<Name extends ImportedName> = (
+    raw: unknown
+) => Entities[Name] | SkipReason;
+
+/** Gives a function that turns one item of a list into a record, or says why it cannot. */
+function createCheck<Name extends ImportedName>(
     name: Name,
-    list: readonly unknown[],
-    { records, skipped }: Incoming,
-    progress: Progress
-) {
-    const keys = new Set<string>();
+    { records }: Incoming
+): Check<Name> {
     const { schema, parent, onArrival } = ENTITIES[name];
     const parentKeys = new Set<unknown>(
         parent && records[parent.to].map(each => keyOf(parent.to, each))
     );
-
-    function take(raw: unknown): SkipReason | null {
+    return raw => {
         const parsed = schema.safeParse(raw);
         if (!parsed.success) return reasonFor(parsed.error);
         const { data } = parsed;
         if (parent && !parentKeys.has(data[parent.field]))
             return "no-conversation";
-        const record = refill(raw, Object.assign(data, onArrival?.(data)));
-        if (keys.has(keyOf(name, record))) return "repeated";
-        keys.add(keyOf(name, record));
-        records[name].push(record);
-        return null;
-    }
+        return refill(raw, Object.assign(data, onArrival?.(data)));
+    };
+}
 
-    await mapInSteps(list, progress, (raw, index) => {
-        const reason = take(raw);
-        if (!reason) return;
+/** Gives a function that takes a list's pages in order, returns their good records and notes the rest as skipped. */
+function createSieve<Name extends ImportedName>(
+    name: Name,
+    check: Check<Name>,
+    { skipped }: Incoming
+) {
+    const keys = new Set<string>();
+    let itemsSeen = 0;
+
+    function skip(raw: unknown, reason: SkipReason) {
         skipped.push({
-            record: index + 1,
+            record: itemsSeen,
             reason,
             place: countOfEntity(name, 1),
             excerpt: datedSchema.safeParse(raw).data?.localDate ?? "",
         });
+        return [];
+    }
+
+    return (page: readonly unknown[]): Entities[Name][] =>
+        page.flatMap(raw => {
+            itemsSeen += 1;
+            const result = check(raw);
+            if (typeof result === "string") return skip(raw, result);
+            if (keys.has(keyOf(name, result))) return skip(raw, "repeated");
+            keys.add(keyOf(name, result));
+            return [result];
+        });
+}
+
+/** Checks every message, and keeps only what it takes to read them again. */
+async function listMessagePages(
+    source: ByteSource,
+    outline: UncheckedFile,
+    incoming: Incoming,
+    progress: Progress
+) {
+    const spans = listIn(outline, "Message") as PageSpan[];
+    const check = createCheck("Message", incoming);
+    const sieve = createSieve("Message", check, incoming);
+
+    async function itemsAt(span: PageSpan) {
+        const { formatVersion } = outline;
+        const page = { formatVersion, Message: await readPage(source, span) };
+        upgradeFile(page);
+        return page.Message;
+    }
+
+    await stepThrough(spans, progress, async span => {
+        incoming.messagePages.push(
+            toMessagePage(sieve(await itemsAt(span)), async () =>
+                (await itemsAt(span))
+                    .map(check)
+                    .filter(result => typeof result !== "string")
+            )
+        );
     });
 }
 
 /** Moonpond's own JSON. One bad record is skipped and does not cost the rest. */
 export async function readArchive(
-    { hasNotes, listOf }: ReturnType<typeof parseArchive>,
+    source: ByteSource,
     progress: Progress
 ): Promise<Incoming> {
+    const outline = await readOutline(source, stageOf(progress, 0, OUTLINING));
+    const messageBytes = sumOf(
+        listIn(outline, "Message") as PageSpan[],
+        ([start, end]) => end - start
+    );
+    const reading = stageOf(progress, OUTLINING, 1);
+    const othersShare = 1 - messageBytes / source.length;
+
+    const file = await readWithoutMessages(
+        source,
+        outline,
+        stageOf(reading, 0, othersShare / 2)
+    );
+    const { data: scope } = scopeSchema.safeParse(file.scope);
+    if (!scope) throw new Refusal(DAMAGED_FILE_MESSAGE);
     const incoming: Incoming = {
         records: noRecords(),
+        messagePages: [],
         madeIds: new Set(),
-        hasNotes,
+        hasNotes: scope.notes,
+        leftOut: scope.leftOut,
         skipped: [],
     };
-    for (const [name, stage] of stagesBySize(progress, of => listOf(of).length))
-        await readList(name, listOf(name), incoming, stage);
+
+    const listOf = (name: ImportedName) =>
+        scope.notes || !ENTITIES[name].isMostlyWriting
+            ? listIn(file, name)
+            : [];
+    function checkList<Name extends ImportedName>(name: Name, stage: Progress) {
+        const sieve = createSieve(name, createCheck(name, incoming), incoming);
+        return inSteps(listOf(name), stage, page =>
+            incoming.records[name].push(...sieve(page))
+        );
+    }
+    const checking = stageOf(reading, othersShare / 2, othersShare);
+    for (const [name, stage] of stagesBySize(checking, of => listOf(of).length))
+        await checkList(name, stage);
+
+    if (scope.notes) {
+        const stage = stageOf(reading, othersShare, 1);
+        await listMessagePages(source, outline, incoming, stage);
+    }
     return incoming;
 }

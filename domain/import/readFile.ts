@@ -1,3 +1,5 @@
+import { sourceOf } from "@/domain/archive/bytes";
+import { startsLikeJsonObject } from "@/domain/archive/jsonPages";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
 import type { Progress } from "@/domain/work/progress";
@@ -5,7 +7,7 @@ import { readCsv } from "./csv/readCsv";
 import { isDaylioBackup, readDaylioBackup } from "./daylioBackup";
 import type { Diary } from "./diary";
 import type { Incoming } from "./incoming";
-import { parseArchive, readArchive } from "./readArchive";
+import { readArchive } from "./readArchive";
 import { decodeText } from "./text";
 import { isZip, unzipCheckIns } from "./unzip";
 
@@ -18,17 +20,14 @@ export async function readFile(
     today: LocalDate,
     progress: Progress
 ): Promise<FileContents> {
-    const text = decodeText(isZip(bytes) ? await unzipCheckIns(bytes) : bytes);
-    const [firstCharacter] = /\S/.exec(text) ?? [];
-    if (!firstCharacter) throw new Refusal("This file is empty.");
-    await progress(0);
-    // Not awaited, so that the text can be freed as soon as it is parsed.
-    if (firstCharacter === "{") {
-        return readArchive(parseArchive(text), progress).then(incoming => ({
-            kind: "archive",
-            incoming,
-        }));
+    const contents = isZip(bytes) ? await unzipCheckIns(bytes) : bytes;
+    if (startsLikeJsonObject(contents)) {
+        const incoming = await readArchive(sourceOf(contents), progress);
+        return { kind: "archive", incoming };
     }
+    const text = decodeText(contents);
+    if (!/\S/.test(text)) throw new Refusal("This file is empty.");
+    await progress(0);
     const diary = isDaylioBackup(text)
         ? await readDaylioBackup(text, progress)
         : await readCsv(text, today, progress);

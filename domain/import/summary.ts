@@ -10,7 +10,7 @@ import {
     IMPORTED_NAMES,
     type ImportedName,
 } from "./importedEntities";
-import type { ImportPlan } from "./merge/changes";
+import { countAdded, type ImportPlan } from "./merge/changes";
 import type { Skipped } from "./skipped";
 
 const SAMPLES = 3;
@@ -69,7 +69,7 @@ export function summarise(
     skipped: Skipped[]
 ): ImportSummary {
     const counted = COUNTED_NAMES.map(name => plan[name]);
-    const added = IMPORTED_NAMES.map(name => [name, plan[name].added.length]);
+    const added = IMPORTED_NAMES.map(name => [name, countAdded(plan[name])]);
     return {
         added: Object.fromEntries(added),
         figures: figuresOf(plan.MoodEntry.added),
@@ -80,7 +80,7 @@ export function summarise(
         updated: sumOf(counted, each => each.replaced.length),
         alreadyPresent: sumOf(counted, each => each.present),
         changesAnything: Object.values(plan).some(
-            each => each.added.length + each.replaced.length > 0
+            each => countAdded(each) + each.replaced.length > 0
         ),
         skipped,
     };

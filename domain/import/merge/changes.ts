@@ -3,17 +3,32 @@ import {
     type ImportedName,
     stagesBySize,
 } from "@/domain/import/importedEntities";
+import { countMessages, type MessagePage } from "@/domain/import/messagePage";
 import type { Progress } from "@/domain/work/progress";
 
 /** What an import does to one kind of record. */
 export type Changes<Item> = {
     added: Item[];
+    /** New messages are here and never in `added`, since they stay in the file until they are written. */
+    addedPages?: MessagePage[];
     replaced: { before: Item; after: Item }[];
     /** How many are stored already, and stay as they are. */
     present: number;
 };
 
 export type ImportPlan = { [Name in ImportedName]: Changes<Entities[Name]> };
+
+export type MessagePlan = Required<ImportPlan["Message"]> & {
+    /** How many messages each conversation has once the import is done. */
+    countByConversation: Map<string, number>;
+};
+
+export function countAdded({
+    added,
+    addedPages = [],
+}: Changes<unknown>): number {
+    return added.length + countMessages(addedPages);
+}
 
 /** Returns `ours` itself to leave it alone. */
 export type Resolve<Item> = (ours: Item, theirs: Item) => Item;
@@ -45,7 +60,7 @@ export function writtenBy<Item>({ added, replaced }: Changes<Item>): Item[] {
 }
 
 export function mapWritten<Item>(
-    { added, replaced, present }: Changes<Item>,
+    { added, replaced, ...rest }: Changes<Item>,
     adjust: (item: Item) => Item
 ): Changes<Item> {
     return {
@@ -54,7 +69,7 @@ export function mapWritten<Item>(
             ...pair,
             after: adjust(pair.after),
         })),
-        present,
+        ...rest,
     };
 }
 
@@ -64,6 +79,6 @@ export function stagesOfPlan(
     order?: readonly ImportedName[]
 ) {
     const sizeOf = (name: ImportedName) =>
-        plan[name].added.length + plan[name].replaced.length;
+        countAdded(plan[name]) + plan[name].replaced.length;
     return stagesBySize(progress, sizeOf, order);
 }

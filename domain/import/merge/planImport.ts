@@ -12,12 +12,12 @@ import {
     type ImportedName,
 } from "@/domain/import/importedEntities";
 import type { Incoming } from "@/domain/import/incoming";
-import { countEach } from "@/domain/lists/countEach";
 import {
     type Changes,
     type ImportPlan,
     mapWritten,
     mergeByKey,
+    type MessagePlan,
     type Resolve,
     writtenBy,
 } from "./changes";
@@ -30,14 +30,9 @@ type StoredIds = Map<EntityName, ReadonlyMap<string, string>>;
 /** An export of some dates can hold only part of a conversation, so its messages are counted again. */
 function mergeConversations(
     stored: Records,
-    incoming: Incoming
+    incoming: Incoming,
+    counts: ReadonlyMap<string, number>
 ): Changes<Conversation> {
-    const messages = [...incoming.records.Message, ...stored.Message];
-    const counts = countEach([
-        ...new Map(
-            messages.map(each => [each.id, each.conversationId])
-        ).values(),
-    ]);
     const recount = (each: Conversation) =>
         withValues(each, { messageCount: counts.get(each.id) ?? 0 });
     return mapWritten(
@@ -77,12 +72,21 @@ function withStoredIds<Name extends EntityName>(
 }
 
 /** What to add and replace. Nothing is ever removed. */
-export function planImport(stored: Records, incoming: Incoming): ImportPlan {
+export function planImport(
+    stored: Records,
+    incoming: Incoming,
+    messages: MessagePlan
+): ImportPlan {
     const { records, madeIds } = incoming;
     const checkIns = mergeCheckIns(stored, incoming);
     const mergedAlready: Partial<ImportPlan> = {
         MoodEntry: checkIns,
-        Conversation: mergeConversations(stored, incoming),
+        Conversation: mergeConversations(
+            stored,
+            incoming,
+            messages.countByConversation
+        ),
+        Message: messages,
     };
 
     // A tag or amount that was made for a table's rows comes only if one of those rows does.
