@@ -1,6 +1,7 @@
 import { DatabaseGate } from "@/app/DatabaseGate";
 import { LockGate } from "@/app/LockGate";
 import { Providers } from "@/app/Providers";
+import { ShareSheetCloser } from "@/app/ShareSheetCloser";
 import { Upkeep } from "@/app/Upkeep";
 import { ToastHost } from "@/components/common/toast/ToastHost";
 import { MilestoneDialog } from "@/components/tabs/home/streak/MilestoneDialog";
@@ -16,6 +17,7 @@ export function createApp(services: Services) {
                         <RootNavigator />
                         <MilestoneDialog />
                         <ToastHost />
+                        <ShareSheetCloser />
                         <Upkeep />
                     </LockGate>
                 </DatabaseGate>

@@ -1,8 +1,8 @@
 import { sql } from "drizzle-orm";
 import { buildExport } from "@/actions/export/buildExport";
-import { openBackup } from "@/domain/backup/backupEnvelope";
 import { parseRecoveryCode } from "@/domain/backup/recoveryCode";
 import { EVERYTHING } from "@/domain/export/scope";
+import { jsonInBackup } from "@/test/builders/backup";
 import { testContext } from "@/test/builders/context";
 import { readJson } from "@/test/builders/exportFiles";
 import { importInto, recordsIn } from "@/test/builders/importing";
@@ -44,7 +44,7 @@ test("a free user's backup is the whole JSON, which never holds the code", async
     expect(await shareBackup(context)).toBe("2027-01-21");
 
     const [file] = context.files.shared;
-    const inside = readJson(await openBackup(file.bytes, code, nodeCipher));
+    const inside = readJson(await jsonInBackup(file.bytes, code));
     expect(file.name).toBe("moonpond-backup-2027-01-21.moonpond");
     expect(inside).toEqual(readJson(json.bytes));
     expect(JSON.stringify(inside)).not.toContain(code);
@@ -59,7 +59,7 @@ test("a journal that can no longer be written to is backed up whole", async () =
 
     const newPhone = await testContext();
     const [{ bytes }] = context.files.shared;
-    await importInto(newPhone, await openBackup(bytes, code, nodeCipher));
+    await importInto(newPhone, await jsonInBackup(bytes, code));
     expect(await recordsIn(newPhone)).toEqual(await recordsIn(context));
 });
 

@@ -2,6 +2,7 @@ import type { Context } from "@/actions/context";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
 import type { Queries } from "@/database/database";
 import { listRowIds, readRows } from "@/database/repositories/recordPages";
+import type { ByteSink } from "@/domain/archive/bytes";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { ENTITIES } from "@/domain/entities/entities";
 import { createCsvWriter } from "@/domain/export/csv/csvWriter";
@@ -21,6 +22,8 @@ export type ExportRequest = {
     scope: ExportScope;
     /** Takes the weekly reports as they are, where updating them would write. */
     readOnly?: boolean;
+    /** Makes the file out of the JSON as it is written. */
+    jsonSink?: ByteSink;
 };
 
 /** `reading` is the share of the time that goes on reading the records. */
@@ -47,7 +50,7 @@ async function copyRecords(
             page.forEach(record =>
                 Object.assign(record, ENTITIES[name].blankWriting)
             );
-        writer.add(name, page);
+        await writer.add(name, page);
         await progress((index + 1) / pages.length);
     }
 }
@@ -55,13 +58,13 @@ async function copyRecords(
 /** Makes the file from one transaction, so no save can fall between two tables. */
 export async function buildExport(
     { db, clock }: Context<"clock">,
-    { format, scope, readOnly }: ExportRequest,
+    { format, scope, readOnly, jsonSink }: ExportRequest,
     progress = noProgress
 ): Promise<OutgoingFile> {
     await progress(0);
     const now = clock.now();
     const { type, createWriter, reading } = FORMATS[format];
-    const writer = createWriter(scope, now);
+    const writer = createWriter(scope, now, jsonSink);
     await db.transaction(async tx => {
         if (!readOnly) await refreshWeeklyReports({ db: tx, clock });
         await copyRecords(tx, scope, writer, stageOf(progress, 0, reading));

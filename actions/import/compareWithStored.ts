@@ -100,6 +100,6 @@ export async function compareWithStored(
     const plan = planImport(stored, incoming, messages);
     return {
         plan,
-        summary: summarise(plan, stored.ActivityTag, incoming.skipped),
+        summary: summarise(plan, stored.ActivityTag, incoming),
     };
 }

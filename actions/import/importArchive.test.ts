@@ -5,10 +5,11 @@ import { recoveryCode } from "@/database/repositories/backupState";
 import { putCheckIn } from "@/database/repositories/moodEntries";
 import { readSettings } from "@/database/repositories/settings";
 import { appState } from "@/database/schema/internal";
-import { sealBackup, WrongRecoveryCode } from "@/domain/backup/backupEnvelope";
+import { WrongRecoveryCode } from "@/domain/backup/backupEnvelope";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { NO_ANSWERS } from "@/domain/import/diary";
+import { sealBackup } from "@/test/builders/backup";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import {
@@ -241,11 +242,7 @@ test("a bad record is skipped with its reason, and the rest arrive", async () =>
 test("a backup opens only with its code, which later backups use unless it is undone", async () => {
     const CODE = "0123456789ABCDEFGHJKMNPQ";
     const old = await phoneWith({ MoodEntry: [aCheckIn("2027-01-04")] });
-    const backup = await sealBackup(
-        Buffer.from(await exportJson(old)),
-        CODE,
-        nodeCipher
-    );
+    const backup = await sealBackup(Buffer.from(await exportJson(old)), CODE);
     const phone = { ...(await phoneWith()), cipher: nodeCipher };
 
     const locked = await openImport(phone, aPickedFile(backup));

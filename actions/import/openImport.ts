@@ -1,15 +1,19 @@
 import type { Context } from "@/actions/context";
 import {
+    BackupTooLarge,
     checkBackup,
     isBackup,
     openBackup,
+    SIGNATURE_BYTES,
 } from "@/domain/backup/backupEnvelope";
+import { MAX_BACKUP_BYTES } from "@/domain/backup/backupSize";
 import {
     parseRecoveryCode,
     RECOVERY_CODE_LENGTH,
 } from "@/domain/backup/recoveryCode";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
+import { readArchive } from "@/domain/import/readArchive";
 import { type FileContents, readFile } from "@/domain/import/readFile";
 import { FileTooLarge, isTooLarge } from "@/domain/import/sizeLimit";
 import { noProgress } from "@/domain/work/progress";
@@ -26,7 +30,10 @@ export async function openImport(
     file: PickedFile,
     progress = noProgress
 ): Promise<ImportSource | LockedBackup> {
-    if (isTooLarge(file.size)) throw new FileTooLarge();
+    await progress(0);
+    if (isTooLarge(file.size) && !isBackup(await file.read(SIGNATURE_BYTES)))
+        throw new FileTooLarge();
+    if (file.size > MAX_BACKUP_BYTES) throw new BackupTooLarge();
     const bytes = await file.read();
     if (!isBackup(bytes))
         return readFile(bytes, toLocalDate(clock.now()), progress);
@@ -35,7 +42,7 @@ export async function openImport(
 }
 
 export async function unlockImport(
-    { cipher, clock }: Context<"cipher" | "clock">,
+    { cipher }: Context<"cipher">,
     { bytes }: LockedBackup,
     typedCode: string,
     progress = noProgress
@@ -47,6 +54,6 @@ export async function unlockImport(
         );
     }
     const json = await openBackup(bytes, recoveryCode, cipher);
-    const contents = await readFile(json, toLocalDate(clock.now()), progress);
-    return { ...contents, recoveryCode };
+    const incoming = await readArchive(json, progress);
+    return { kind: "archive", incoming, recoveryCode };
 }

@@ -1,7 +1,9 @@
-import { and, between, gte, lt, or, type SQL } from "drizzle-orm";
+import { and, between, gte, lt, or, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
+import { conversations } from "@/database/schema/records";
+import type { LeftOut } from "@/domain/archive/format";
 import { addDays, type DateRange, toInstant } from "@/domain/dates/localDate";
 import {
     ENTITIES,
@@ -49,9 +51,22 @@ function inRange(name: EntityName, range: DateRange | null): SQL | undefined {
     );
 }
 
+/** The conversations that a backup has room for, and their parts. */
+function notLeftOut(name: EntityName, leftOut: LeftOut): SQL | undefined {
+    const isKept = gte(
+        conversations.lastMessageAt,
+        toInstant(leftOut.before).toISOString()
+    );
+    if (name === "Conversation") return isKept;
+    const { parent } = ENTITIES[name];
+    if (parent?.to !== "Conversation") return undefined;
+    return sql`${columnOf(name, parent.field)} in (select ${conversations.id} from ${conversations} where ${isKept})`;
+}
+
 /** Which rows of an exported kind belong in the file. Undefined for all. */
 export function inScope(name: EntityName, scope: ExportScope): SQL | undefined {
-    if (isComplete(scope)) return undefined;
+    if (isComplete(scope))
+        return scope.leftOut && notLeftOut(name, scope.leftOut);
     if (ENTITIES[name].selected.by !== "reference")
         return inRange(name, scope.range);
     return isReferredTo(name, entitiesIn(scope), other =>

@@ -72,5 +72,7 @@ export async function deleteByKeys(
 ): Promise<void> {
     const isInUse = isReferredTo(name, ENTITY_NAMES);
     const isUnused = isInUse && sql`(${isInUse}) is not true`;
-    await tx.delete(tableOf(name)).where(and(hasKeyAmong(name, keys), isUnused));
+    await tx
+        .delete(tableOf(name))
+        .where(and(hasKeyAmong(name, keys), isUnused));
 }

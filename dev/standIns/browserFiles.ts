@@ -3,7 +3,7 @@ import { FILE_TYPES, type Files } from "@/services/files/files";
 
 const downloads: string[] = [];
 
-/** Downloads a file where a phone would open its share sheet. */
+/** Downloads a file where a phone would open its share sheet or folder picker. */
 export const browserFiles: Files = {
     async share({ name, type, bytes }) {
         const link = document.createElement("a");
@@ -14,6 +14,7 @@ export const browserFiles: Files = {
         downloads.push(link.href);
         link.click();
     },
+    pickFolder: async () => ({ save: browserFiles.share }),
     async pick() {
         const { assets } = await getDocumentAsync({ base64: false });
         const file = assets?.[0]?.file;
@@ -21,7 +22,9 @@ export const browserFiles: Files = {
         return {
             name: file.name,
             size: file.size,
-            read: async () => new Uint8Array(await file.arrayBuffer()),
+            read: async length =>
+                new Uint8Array(await file.slice(0, length).arrayBuffer()),
+            discard() {},
         };
     },
     async clear() {

@@ -1,3 +1,4 @@
+import type { LeftOut } from "@/domain/archive/format";
 import type { DateRange } from "@/domain/dates/localDate";
 import {
     ENTITIES,
@@ -27,6 +28,8 @@ export type ExportScope = {
     range: DateRange | null;
     /** Whether to keep notes and all other free text. */
     notes: boolean;
+    /** Only for a backup, which is otherwise complete. */
+    leftOut?: LeftOut;
 };
 
 export const EVERYTHING: ExportScope = {

@@ -1,3 +1,5 @@
+import type { LeftOut } from "@/domain/archive/format";
+import { describeLeftOut } from "@/domain/backup/backupSize";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { countOfEntity, ENTITIES } from "@/domain/entities/entities";
 import { countOf } from "@/domain/text/wording";
@@ -12,16 +14,21 @@ export function additionsIn({ added }: ImportSummary): string[] {
     );
 }
 
+export function remarkOnLeftOut(leftOut: LeftOut): string {
+    return `This backup had no room for ${describeLeftOut(leftOut)}. If you have an older backup, restore that too. Nothing will be doubled.`;
+}
+
 /** What a user should know before importing, beyond the counts. */
 export function remarksOn(
     contents: FileContents,
-    { alreadyPresent, updated, figures }: ImportSummary,
+    { alreadyPresent, updated, figures, leftOut }: ImportSummary,
     today: LocalDate
 ): string[] {
     const diary = contents.kind === "diary" ? contents.diary : null;
     const count = (records: number) =>
         countOf(records, diary ? "check-in" : "record");
     const remarks = [
+        leftOut && remarkOnLeftOut(leftOut),
         alreadyPresent > 0 &&
             `You already have ${count(alreadyPresent)} from this file. Nothing will be doubled.`,
         updated > 0 &&

@@ -1,3 +1,4 @@
+import type { LeftOut } from "@/domain/archive/format";
 import { spanOf } from "@/domain/dates/calendar";
 import type { DateRange } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
@@ -10,6 +11,7 @@ import {
     IMPORTED_NAMES,
     type ImportedName,
 } from "./importedEntities";
+import type { Incoming } from "./incoming";
 import { countAdded, type ImportPlan } from "./merge/changes";
 import type { Skipped } from "./skipped";
 
@@ -36,6 +38,7 @@ export type ImportSummary = {
     alreadyPresent: number;
     changesAnything: boolean;
     skipped: Skipped[];
+    leftOut?: LeftOut;
 };
 
 export function figuresOf(checkIns: readonly MoodEntry[]): CheckInFigures {
@@ -66,7 +69,7 @@ function samplesOf(
 export function summarise(
     plan: ImportPlan,
     ourTags: readonly ActivityTag[],
-    skipped: Skipped[]
+    { skipped, leftOut }: Incoming
 ): ImportSummary {
     const counted = COUNTED_NAMES.map(name => plan[name]);
     const added = IMPORTED_NAMES.map(name => [name, countAdded(plan[name])]);
@@ -83,5 +86,6 @@ export function summarise(
             each => countAdded(each) + each.replaced.length > 0
         ),
         skipped,
+        leftOut,
     };
 }

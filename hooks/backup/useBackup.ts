@@ -1,43 +1,30 @@
 import { useState } from "react";
 import { adoptRecoveryCode } from "@/actions/backup/adoptRecoveryCode";
+import { findLeftOut } from "@/actions/backup/findLeftOut";
 import { obtainRecoveryCode } from "@/actions/backup/obtainRecoveryCode";
 import { shareBackup } from "@/actions/backup/shareBackup";
 import { lastBackupDay } from "@/database/repositories/backupState";
+import type { LeftOut } from "@/domain/archive/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { useAction } from "@/hooks/actions/useAction";
-import { useFileJob } from "@/hooks/export/useFileJob";
+import { type Destination, useFileJob } from "@/hooks/export/useFileJob";
 import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
+import { toast } from "@/hooks/toast/toast";
 
 /** A first backup goes through `store` and `check`. Later, `show` is a reminder. */
 type Step =
     | { name: "overview" }
     | { name: "store" | "check" | "show"; code: string }
+    | { name: "tooLarge"; to: Destination; leftOut: LeftOut }
     | { name: "confirm"; day: LocalDate };
+
+/** `leftOut` is what the user has agreed to leave out. */
+type JobRequest = { to: Destination; leftOut?: LeftOut };
 
 export function useBackup() {
     const confirmOwner = useConfirmOwner();
     const [step, goTo] = useState<Step>({ name: "overview" });
-    const job = useFileJob(async (context, progress) =>
-        goTo({ name: "confirm", day: await shareBackup(context, progress) })
-    );
-
-    const backUp = useAction(
-        async context => {
-            if (!(await confirmOwner("Back up your journal"))) return;
-            const { code, isStoredElsewhere } =
-                await obtainRecoveryCode(context);
-            if (isStoredElsewhere) job.run();
-            else goTo({ name: "store", code });
-        },
-        { failure: "The backup couldn't be started. Please try again." }
-    );
-
-    const finishFirstBackup = useAction(adoptRecoveryCode, {
-        onDone() {
-            goTo({ name: "overview" });
-            job.run();
-        },
-    });
+    const [destination, setDestination] = useState<Destination>("shareSheet");
 
     const confirmSaved = useAction(
         ({ db }, day: LocalDate) => lastBackupDay.write(db, day),
@@ -47,6 +34,38 @@ export function useBackup() {
                 "Your file is fine, but its date couldn't be noted. Please try again.",
         }
     );
+
+    const job = useFileJob(async (context, request: JobRequest, tools) => {
+        const { to } = request;
+        await tools.progress(0);
+        const leftOut = request.leftOut ?? (await findLeftOut(context));
+        if (leftOut && !request.leftOut)
+            return goTo({ name: "tooLarge", to, leftOut });
+
+        const day = await shareBackup(context, { leftOut, ...tools });
+        if (to === "shareSheet") return goTo({ name: "confirm", day });
+        toast("Saved. Keep a copy off this phone too.");
+        confirmSaved.run(day);
+    });
+
+    const backUp = useAction(
+        async (context, to: Destination) => {
+            if (!(await confirmOwner("Back up your journal"))) return;
+            const { code, isStoredElsewhere } =
+                await obtainRecoveryCode(context);
+            setDestination(to);
+            if (isStoredElsewhere) job.run({ to });
+            else goTo({ name: "store", code });
+        },
+        { failure: "The backup couldn't be started. Please try again." }
+    );
+
+    const finishFirstBackup = useAction(adoptRecoveryCode, {
+        onDone() {
+            goTo({ name: "overview" });
+            job.run({ to: destination });
+        },
+    });
 
     const showCode = useAction(
         async context => {

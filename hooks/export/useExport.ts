@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { countExport } from "@/actions/export/countExport";
+import { sizeIfTooLargeToImport } from "@/actions/export/measureJson";
 import { shareExport } from "@/actions/export/shareExport";
 import { ENTITY_TABLES } from "@/database/schema/entityTables";
 import { lastDays } from "@/domain/dates/localDate";
@@ -8,12 +9,16 @@ import type { ExportFormat } from "@/domain/export/writer";
 import { useServices, useToday } from "@/hooks/contexts";
 import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
 import { useRecords } from "@/hooks/records/useRecords";
-import { useFileJob } from "./useFileJob";
+import { toast } from "@/hooks/toast/toast";
+import { type Destination, useFileJob } from "./useFileJob";
 
 export const RECENT_DAYS = 90;
 
 export type ExportPeriod = "all" | "recent" | "chosen";
 export type ExportContents = Omit<ExportScope, "range">;
+
+type JobRequest = { to: Destination; acceptsSize?: boolean };
+type SizeWarning = { to: Destination; sizeMb: number };
 
 export function useExport() {
     const { clock } = useServices();
@@ -23,6 +28,7 @@ export function useExport() {
     const [contents, setContents] = useState<ExportContents>(EVERYTHING);
     const [period, setPeriod] = useState<ExportPeriod>("all");
     const [chosen, setChosenDates] = useState(recent);
+    const [sizeWarning, setSizeWarning] = useState<SizeWarning | null>(null);
 
     const range = { all: null, recent, chosen }[period];
     const scope = { ...contents, range };
@@ -32,12 +38,25 @@ export function useExport() {
         read: db => countExport({ db, clock }, range),
         keepPrevious: true,
     });
-    const job = useFileJob((context, progress) =>
-        shareExport(context, { format, scope }, progress)
+    const job = useFileJob(
+        async (context, { to, acceptsSize }: JobRequest, tools) => {
+            await tools.progress(0);
+            if (format === "json" && !acceptsSize) {
+                const sizeMb = await sizeIfTooLargeToImport(context, scope);
+                if (sizeMb) return setSizeWarning({ to, sizeMb });
+            }
+            await shareExport(context, { format, scope }, tools);
+            if (to === "folder") toast("Saved to your folder");
+        }
     );
 
-    async function start() {
-        if (await confirmOwner("Export your journal")) job.run();
+    async function start(to: Destination) {
+        if (await confirmOwner("Export your journal")) job.run({ to });
+    }
+
+    function exportAnyway() {
+        if (sizeWarning) job.run({ to: sizeWarning.to, acceptsSize: true });
+        setSizeWarning(null);
     }
 
     return {
@@ -51,5 +70,8 @@ export function useExport() {
         counts,
         job,
         start,
+        sizeWarning,
+        exportAnyway,
+        closeSizeWarning: () => setSizeWarning(null),
     };
 }

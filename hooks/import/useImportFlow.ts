@@ -89,12 +89,11 @@ export function useImportFlow() {
             work.start("Reading the file", async (context, progress) => {
                 const file = await context.files.pick();
                 if (!file) return;
-                await progress(0);
                 const source = await openImport(
                     context,
                     file,
                     stageOf(progress, 0, READING)
-                );
+                ).finally(file.discard);
                 const first =
                     source.kind === "locked"
                         ? source

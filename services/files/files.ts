@@ -16,15 +16,22 @@ export type PickedFile = {
     name: string;
     /** In bytes. It is known before the file is read. */
     size: number;
-    read(): Promise<Uint8Array>;
+    /** The whole file, or only this many of its first bytes. */
+    read(length?: number): Promise<Uint8Array>;
 };
+
+export type SendFile = (file: OutgoingFile) => Promise<void>;
+
+export type Folder = { save: SendFile };
 
 /** The only way in which a file enters or leaves the app. */
 export interface Files {
     /** Opens the share sheet, which never says whether the file was kept. */
-    share(file: OutgoingFile): Promise<void>;
-    /** Null when the user cancels. */
-    pick(): Promise<PickedFile | null>;
-    /** Removes the app's own copies of shared and picked files. */
+    share: SendFile;
+    /** Only where the share sheet may have no way to save. Null when the user cancels. */
+    pickFolder?(): Promise<Folder | null>;
+    /** Null when the user cancels. `discard` removes the app's own copy of the file. */
+    pick(): Promise<(PickedFile & { discard(): void }) | null>;
+    /** Removes every copy of a shared or picked file that the app still has. */
     clear(): Promise<void>;
 }

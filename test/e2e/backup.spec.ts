@@ -1,8 +1,7 @@
-import { openBackup } from "@/domain/backup/backupEnvelope";
 import { parseRecoveryCode } from "@/domain/backup/recoveryCode";
+import { jsonInBackup } from "@/test/builders/backup";
 import { readJson } from "@/test/builders/exportFiles";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
-import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 import {
@@ -56,12 +55,11 @@ test("a free user backs up, deletes everything, and restores from the welcome sc
     await expect(app.button("Back up now")).toBeVisible();
     await expect(app.text("Last made")).toHaveCount(0);
 
-    const { bytes } = await downloadAfter(app, "Back up now");
-    await app.tap("Yes, it's saved");
+    const { bytes } = await downloadAfter(app, "Save to a folder");
     await expect(app.text("Last made today")).toBeVisible();
 
     expect(bytes.includes("private")).toBe(false);
-    const inside = readJson(await openBackup(bytes, code, nodeCipher));
+    const inside = readJson(await jsonInBackup(bytes, code));
     expect(inside.MoodEntry).toEqual(SMALL_DIARY.MoodEntry);
 
     await app.tap("Back");
@@ -138,11 +136,13 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
     await app.tap("Cancel");
     await app.tap(/^Back up/);
     await expectRefused(() => app.tap("Back up now"));
+    await expectRefused(() => app.tap("Save to a folder"));
     await expectRefused(() => app.tap(/^Show recovery code/));
 
     const backup = await downloadAfter(app, "Back up now");
     expect(downloads).toEqual([backup.name]);
     await app.tap("Yes, it's saved");
+    await expect(app.text("Last made today")).toBeVisible();
     await app.tap(/^Show recovery code/);
     await expect(shownCode(app)).toHaveText(value.code);
 });

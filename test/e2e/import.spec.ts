@@ -1,12 +1,11 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { sealBackup } from "@/domain/backup/backupEnvelope";
+import { sealBackup } from "@/test/builders/backup";
 import { eachDay, lastDays } from "@/domain/dates/localDate";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import { exportJson } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
-import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { openImport, pickFile } from "./support/importing";
 import { expect, test } from "./support/test";
 
@@ -127,10 +126,7 @@ test("restores a backup with its code from the welcome screen", async ({
 
     await app.open({ fresh: true });
     await app.tap("Import or restore");
-    await pickFile(
-        app,
-        await sealBackup(json, "0123456789ABCDEFGHJKMNPQ", nodeCipher)
-    );
+    await pickFile(app, await sealBackup(json, "0123456789ABCDEFGHJKMNPQ"));
     await app.field("Recovery code").fill("Z".repeat(24));
     await app.tap("Open the backup");
     await expect(app.text(/doesn't open this backup/)).toBeVisible();

@@ -10,7 +10,12 @@ export function fakeFiles(): Files & { shared: OutgoingFile[] } {
             const file = shared.at(-1);
             if (!file) return null;
             const { name, bytes } = file;
-            return { name, size: bytes.length, read: async () => bytes };
+            return {
+                name,
+                size: bytes.length,
+                read: async () => bytes,
+                discard() {},
+            };
         },
         clear: async () => void shared.splice(0),
     };

@@ -9,11 +9,15 @@ import { FileJobButton } from "@/components/settings/export/FileJobButton";
 import { colors } from "@/constants/colors";
 import { recoveryCode } from "@/database/repositories/backupState";
 import { useLastBackup } from "@/hooks/backup/useLastBackup";
-import type { FileJob } from "@/hooks/export/useFileJob";
+import type { Destination, FileJob } from "@/hooks/export/useFileJob";
 import { useStateValue } from "@/hooks/records/useStateValue";
 import { BackupIntro } from "./BackupIntro";
 
-type Props = { job: FileJob; onBackUp: () => void; onShowCode: () => void };
+type Props = {
+    job: FileJob;
+    onBackUp: (to: Destination) => void;
+    onShowCode: () => void;
+};
 
 export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
     const navigation = useNavigation();
@@ -26,7 +30,6 @@ export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
             footer={
                 <FileJobButton
                     label="Back up now"
-                    icon="export-variant"
                     job={job}
                     onPress={onBackUp}
                 />

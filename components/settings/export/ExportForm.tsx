@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Loaded } from "@/components/common/states/Loaded";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
+import { MAX_FILE_MB } from "@/domain/archive/format";
 import { summariseScope } from "@/domain/export/summary";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useExport } from "@/hooks/export/useExport";
@@ -49,7 +51,6 @@ export function ExportForm() {
                         />
                         <FileJobButton
                             label="Export"
-                            icon="export-variant"
                             disabled={summary.isEmpty}
                             job={form.job}
                             onPress={form.start}
@@ -58,6 +59,15 @@ export function ExportForm() {
                             The file isn't locked: anyone you share it with can
                             read it.
                         </Text>
+                        {form.sizeWarning && (
+                            <ConfirmDialog
+                                title="Too large to import again"
+                                message={`This file will be about ${form.sizeWarning.sizeMb}\u00A0MB. Other programs can read it, but Moonpond imports only up to ${MAX_FILE_MB}\u00A0MB. To move to a new phone, make a backup.`}
+                                confirmLabel="Export anyway"
+                                onConfirm={form.exportAnyway}
+                                onClose={form.closeSizeWarning}
+                            />
+                        )}
                         {isChoosing && (
                             <ContentsSheet
                                 contents={form.scope}

@@ -1,7 +1,9 @@
+import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
 import { BackupOverview } from "@/components/settings/backup/BackupOverview";
 import { CodeCheckStep } from "@/components/settings/backup/CodeCheckStep";
 import { RecoveryCodeStep } from "@/components/settings/backup/RecoveryCodeStep";
 import { SavedCheckStep } from "@/components/settings/backup/SavedCheckStep";
+import { describeLeftOut } from "@/domain/backup/backupSize";
 import { useBackup } from "@/hooks/backup/useBackup";
 
 export function BackupScreen() {
@@ -18,12 +20,27 @@ export function BackupScreen() {
 
     switch (step.name) {
         case "overview":
+        case "tooLarge":
             return (
-                <BackupOverview
-                    job={job}
-                    onBackUp={backUp.run}
-                    onShowCode={showCode.run}
-                />
+                <>
+                    <BackupOverview
+                        job={job}
+                        onBackUp={backUp.run}
+                        onShowCode={showCode.run}
+                    />
+                    {step.name === "tooLarge" && (
+                        <ConfirmDialog
+                            title="Leave out the oldest conversations?"
+                            message={`One backup has room for everything except ${describeLeftOut(step.leftOut)}. Nothing is deleted from this phone. Keep your older backups too.`}
+                            confirmLabel="Back up the rest"
+                            onConfirm={() => {
+                                toOverview();
+                                job.run(step);
+                            }}
+                            onClose={toOverview}
+                        />
+                    )}
+                </>
             );
         case "store":
             return (
