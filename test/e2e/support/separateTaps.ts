@@ -12,7 +12,10 @@ export function separateTaps(page: Page) {
         let last: { x: number; y: number; timeStamp: number } | undefined;
         addEventListener(
             "click",
-            ({ x, y, timeStamp }) => (last = { x, y, timeStamp }),
+            ({ x, y, timeStamp, isTrusted }) => {
+                // A download and the file picker each click from script.
+                if (isTrusted) last = { x, y, timeStamp };
+            },
             true
         );
         addEventListener(
