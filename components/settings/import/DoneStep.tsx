@@ -2,8 +2,9 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
+import { Notice } from "@/components/common/card/Notice";
 import { EmptyState } from "@/components/common/states/EmptyState";
-import { additionsIn } from "@/domain/import/remarks";
+import { additionsIn, remarkOnLeftOut } from "@/domain/import/remarks";
 import type { ImportSummary } from "@/domain/import/summary";
 import { listOf } from "@/domain/text/wording";
 import type { ImportWork } from "@/hooks/import/useImportWork";
@@ -38,6 +39,9 @@ export function DoneStep({ work, summary, onUndo }: Props) {
                     onPress={onUndo}
                 />
             </EmptyState>
+            {summary.leftOut && (
+                <Notice message={remarkOnLeftOut(summary.leftOut)} />
+            )}
         </ImportPage>
     );
 }
