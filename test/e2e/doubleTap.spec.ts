@@ -89,10 +89,14 @@ test("a double tap on a bin does not answer the question that it opens", async (
         width,
         height: Math.round(height + 2 * (bin.y - answer.y)),
     });
-    await app.button(/^Delete /).hover({ position: { x: 8, y: 22 } });
-    await doubleTap(app);
-    await app.tap("Keep it");
-    await expect(app.button(/^Edit /)).toHaveCount(1);
+    await page.mouse.move(bin.x + 8, bin.y + 22);
+    await doubleTap(app, null, async () => {
+        await expect(
+            app.button("Delete").and(page.locator(":hover"))
+        ).toBeVisible();
+    });
+    await app.reopen();
+    await expect(app.text(/^Feeling .* today/)).toBeVisible();
 });
 
 test("a quick tap on a neighbouring button counts", async ({ app, page }) => {
