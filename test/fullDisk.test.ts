@@ -1,6 +1,10 @@
 import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { adoptRecoveryCode } from "@/actions/backup/adoptRecoveryCode";
+import { findLeftOut } from "@/actions/backup/findLeftOut";
+import { shareBackup } from "@/actions/backup/shareBackup";
+import { buildExport } from "@/actions/export/buildExport";
 import { countExport } from "@/actions/export/countExport";
 import { readHome } from "@/actions/home/readHome";
 import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
@@ -16,13 +20,19 @@ import { appState } from "@/database/schema/internal";
 import { moodEntries } from "@/database/schema/records";
 import { addDays } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { EVERYTHING } from "@/domain/export/scope";
+import { jsonInBackup } from "./builders/backup";
 import { aCheckIn } from "./builders/checkIn";
 import { testContext } from "./builders/context";
+import { readJson, unzip } from "./builders/exportFiles";
 import { fillDisk, freeDisk } from "./builders/fullDisk";
 import { fakeClock } from "./fakes/fakeClock";
+import { fakeFiles } from "./fakes/fakeFiles";
+import { nodeCipher } from "./fakes/nodeCipher";
 import { nodeDatabaseFile } from "./fakes/nodeDatabaseFile";
 
 const TODAY = "2027-01-21";
+const CODE = "01ABCDEFGHJKMNPQRSTVWXYZ";
 const THREE_YEARS = Array.from({ length: 1095 }, (_, daysAgo) =>
     aCheckIn(
         addDays(TODAY, -daysAgo),
@@ -39,8 +49,12 @@ afterAll(() => rmSync(folder, { recursive: true }));
 async function phoneWithRecords(file) {
     const context = await testContext(`${TODAY}T21:04`, file);
     await insertMany(context.db, moodEntries, THREE_YEARS);
+    await adoptRecoveryCode(context, CODE);
     return context;
 }
+
+const exported = async (context, format) =>
+    (await buildExport(context, { format, scope: EVERYTHING })).bytes;
 
 const READS = {
     patterns: lookForPatterns,
@@ -48,6 +62,13 @@ const READS = {
         listWeeks(context, { limit: 15, offset: 0 }),
     "one report": context => readWeek(context, "2027-01-11"),
     "an export's counts": context => countExport(context, null),
+    "a JSON export": async context => readJson(await exported(context, "json")),
+    "a CSV export": async context => unzip(await exported(context, "csv")),
+    async "a backup"(context) {
+        const phone = { ...context, cipher: nodeCipher, files: fakeFiles() };
+        await shareBackup(phone, { leftOut: await findLeftOut(phone) });
+        return readJson(await jsonInBackup(phone.files.shared[0].bytes, CODE));
+    },
 };
 
 test.each(Object.entries(READS))(

@@ -1,10 +1,10 @@
-import { sql } from "drizzle-orm";
 import { buildExport } from "@/actions/export/buildExport";
 import { parseRecoveryCode } from "@/domain/backup/recoveryCode";
 import { EVERYTHING } from "@/domain/export/scope";
 import { jsonInBackup } from "@/test/builders/backup";
 import { testContext } from "@/test/builders/context";
 import { readJson } from "@/test/builders/exportFiles";
+import { fillDisk, freeDisk } from "@/test/builders/fullDisk";
 import { importInto, recordsIn } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
@@ -50,12 +50,12 @@ test("a free user's backup is the whole JSON, which never holds the code", async
     expect(JSON.stringify(inside)).not.toContain(code);
 });
 
-test("a journal that can no longer be written to is backed up whole", async () => {
+test("a backup made on a full disk restores whole", async () => {
     const context = await freeUser();
     const code = await storeCode(context);
-    await context.db.run(sql`pragma query_only = on`);
+    await fillDisk(context.db);
     await shareBackup(context);
-    await context.db.run(sql`pragma query_only = off`);
+    await freeDisk(context.db);
 
     const newPhone = await testContext();
     const [{ bytes }] = context.files.shared;

@@ -28,8 +28,6 @@ export async function shareBackup(
         {
             format: "json",
             scope: { ...EVERYTHING, leftOut },
-            // It must work when nothing can be saved. A restore updates the reports.
-            readOnly: true,
             jsonSink: await createBackupSink(recovery.code, cipher),
         },
         progress

@@ -1,5 +1,5 @@
 import type { Context } from "@/actions/context";
-import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import { readWithFreshReports } from "@/actions/reports/refreshWeeklyReports";
 import type { Queries } from "@/database/database";
 import { listRowIds, readRows } from "@/database/repositories/recordPages";
 import type { ByteSink } from "@/domain/archive/bytes";
@@ -20,8 +20,6 @@ import type { OutgoingFile } from "@/services/files/files";
 export type ExportRequest = {
     format: ExportFormat;
     scope: ExportScope;
-    /** Takes the weekly reports as they are, where updating them would write. */
-    readOnly?: boolean;
     /** Makes the file out of the JSON as it is written. */
     jsonSink?: ByteSink;
 };
@@ -58,17 +56,16 @@ async function copyRecords(
 /** Makes the file from one transaction, so no save can fall between two tables. */
 export async function buildExport(
     { db, clock }: Context<"clock">,
-    { format, scope, readOnly, jsonSink }: ExportRequest,
+    { format, scope, jsonSink }: ExportRequest,
     progress = noProgress
 ): Promise<OutgoingFile> {
     await progress(0);
     const now = clock.now();
     const { type, createWriter, reading } = FORMATS[format];
     const writer = createWriter(scope, now, jsonSink);
-    await db.transaction(async tx => {
-        if (!readOnly) await refreshWeeklyReports({ db: tx, clock });
-        await copyRecords(tx, scope, writer, stageOf(progress, 0, reading));
-    });
+    await readWithFreshReports({ db, clock }, tx =>
+        copyRecords(tx, scope, writer, stageOf(progress, 0, reading))
+    );
     const bytes = await writer.finish(stageOf(progress, reading, 1));
     await progress(1);
 
