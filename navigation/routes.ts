@@ -53,11 +53,16 @@ export type Routes = {
     Breathing: { kind?: BreathingKind; minutes?: SessionMinutes } | undefined;
     Grounding: undefined;
     ToolFinished: Pick<ToolSession, "kind" | "durationSec" | "note">;
+    PastTools: undefined;
+    PastTool: { id: string };
 
     Programme: { programId: string };
     Session: SessionKey;
-    SessionReview: SessionKey;
-    SleepDiary: undefined;
+    /** A session opens at its newest attempt. */
+    SessionReview: SessionKey | { attemptId: string };
+    /** With a `morning`, only the night that ended then. */
+    SleepDiary: { morning?: LocalDate } | undefined;
+    SleepRecords: undefined;
 
     /** `id` is a tag's id or the name of a health value. */
     Pattern: { id: string };

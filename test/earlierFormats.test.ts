@@ -46,7 +46,7 @@ const VERSIONS = Array.from(
 );
 
 /** By format, the kinds of record that an upgrade rewrites. Each has a test of its own. */
-const REWRITTEN_KINDS = { 1: [] };
+const REWRITTEN_KINDS = { 1: ["CbtProgress"] };
 
 const STORED_VALUES = [
     aiConsent,

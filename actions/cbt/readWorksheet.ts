@@ -3,24 +3,33 @@ import {
     findLatestAttempt,
     readStandingAnswers,
 } from "@/database/repositories/cbtProgress";
-import { type Answers, pickAnswers } from "@/domain/cbt/answers";
+import { listNights } from "@/database/repositories/sleepNights";
+import type { Answers } from "@/domain/cbt/answers";
 import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
 import type { SessionKey } from "@/domain/cbt/content/programme";
-import { questionsOnPath } from "@/domain/cbt/flow";
+import { comparedDays } from "@/domain/cbt/sleep/diary";
+import { sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
+import {
+    answersStillHeld,
+    comparesWeeks,
+    snapshotOf,
+} from "@/domain/cbt/snapshot";
 import type { Worksheet } from "@/domain/cbt/worksheet";
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { Snapshot } from "@/domain/entities/cbtProgress";
+import { readSleepFacts } from "./sleepFacts";
 
-/**
- * An attempt in the light of today's standing answers, so that an old "none
- * of these apply" never brings back advice that has since been ruled out.
- */
+/** An attempt together with what the rest of its programme says today. */
 export async function readWorksheet(
     db: Queries,
-    attempt: SessionKey & { answers: Answers }
+    attempt: SessionKey & { answers: Answers },
+    today: LocalDate
 ): Promise<Worksheet> {
-    const { programId } = attempt;
+    const { programId, answers } = attempt;
     const programme = programmeOf(programId);
     const session = sessionOf(attempt);
     const standing = await readStandingAnswers(db, programId);
+    const sleep = sleepPlanOf(await readSleepFacts(db, programId), today);
 
     const earlier: Worksheet["earlier"] = {};
     for (const past of programme.sessions) {
@@ -29,17 +38,18 @@ export async function readWorksheet(
             programId,
             sessionId: past.id,
         });
-        if (!latest) continue;
-        // A ladder or a plan that was later ruled out is not quoted back.
-        const asked = questionsOnPath(past, { ...latest.answers, ...standing });
-        earlier[past.id] = pickAnswers(latest.answers, id =>
-            asked.some(question => question.id === id)
-        );
+        if (latest) earlier[past.id] = answersStillHeld(latest, past, sleep);
     }
-    return {
-        programme,
-        session,
-        answers: { ...attempt.answers, ...standing },
-        earlier,
-    };
+    return { programme, session, answers, earlier, standing, sleep };
+}
+
+export async function readSnapshot(
+    db: Queries,
+    sheet: Worksheet,
+    today: LocalDate
+): Promise<Snapshot | null> {
+    const diary = comparesWeeks(sheet.session)
+        ? await listNights(db, comparedDays(today))
+        : [];
+    return snapshotOf(sheet, diary);
 }

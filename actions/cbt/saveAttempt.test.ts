@@ -1,18 +1,17 @@
-import { findProgress, listNights } from "@/database/repositories/cbtProgress";
+import { findProgress } from "@/database/repositories/cbtProgress";
+import { listNights } from "@/database/repositories/sleepNights";
 import {
     countFinishes,
     listSessionTallies,
 } from "@/database/repositories/sessionTallies";
 import { programmeOf } from "@/domain/cbt/content/catalogue";
-import { areSleepChangesSafe } from "@/domain/cbt/flow";
+import { blankNight } from "@/domain/cbt/sleep/night";
 import { progressOf } from "@/domain/cbt/progress";
 import { cbtProgressSchema } from "@/domain/entities/cbtProgress";
-import { aNight } from "@/test/builders/cbt";
+import { aNight, workOn } from "@/test/builders/cbt";
 import { testContext } from "@/test/builders/context";
-import { deleteAttempt } from "./deleteAttempt";
 import { openSession } from "./openSession";
 import { readPastAttempt } from "./readPastAttempt";
-import { readSleepWindow } from "./readThisWeek";
 import { saveAttempt } from "./saveAttempt";
 import { saveNight } from "./saveNight";
 
@@ -25,18 +24,7 @@ beforeEach(async () => {
     context = await testContext("2027-01-21T21:04");
 });
 
-async function work(key, answers, more = {}) {
-    const { id, stepIndex, sheet } = await openSession(context, key);
-    const draft = {
-        ...key,
-        id,
-        stepIndex,
-        answers: { ...sheet.answers, ...answers },
-        ...more,
-    };
-    await saveAttempt(context, draft);
-    return draft;
-}
+const work = (key, answers, more?) => workOn(context, key, answers, more);
 const finish = (key, answers) => work(key, answers, { isFinished: true });
 const progress = async (id, isPro = true) =>
     progressOf(programmeOf(id), await listSessionTallies(context.db), {
@@ -117,7 +105,9 @@ it("starts a repeat blank and keeps the earlier answers", async () => {
         situation: "A queue",
     });
     for (const [age, { id }] of [second, first].entries())
-        expect(await readPastAttempt(context.db, LOOP, age)).toMatchObject({
+        expect(
+            await readPastAttempt(context.db, { ...LOOP, age }, "2027-01-21")
+        ).toMatchObject({
             attempt: { id },
             count: 2,
         });
@@ -154,57 +144,20 @@ it("lets a warning sign in one session rule out the window in another", async ()
     const { id } = await work(sleep("wind-down"), {
         sleepWarningSigns: ["high-energy"],
     });
-    const resumed = await work(sleep("sleep-window"), {});
-    expect(areSleepChangesSafe(resumed.answers)).toBe(false);
+    const resumed = await openSession(context, sleep("sleep-window"));
+    expect(resumed.sheet.sleep.areChangesSafe).toBe(false);
     expect((await findProgress(context.db, id)).answers).toEqual({
         sleepWarningSigns: ["high-energy"],
     });
 });
 
-describe("a sleep window", () => {
-    const sleepWindow = {
-        bedtime: "23:30",
-        risingTime: "07:00",
-        since: "2027-01-21",
-    };
-    const dozeOff = morning =>
-        saveNight(context, { morning, night: { sleepiness: "dozed-off" } });
-    beforeEach(() =>
-        finish(sleep("sleep-window"), {
-            sleepConditions: ["none"],
-            sleepWindow,
-        })
-    );
-
-    it("does not return when a warning sign has passed", async () => {
-        await finish(sleep("wind-down"), {
-            sleepWarningSigns: ["high-energy"],
-        });
-        await work(sleep("night-thoughts"), { sleepWarningSigns: ["none"] });
-        expect(await readSleepWindow(context.db)).toBeNull();
-    });
-
-    it("outlasts a warning sign that was ticked by mistake", async () => {
-        await work(sleep("wind-down"), { sleepWarningSigns: ["high-energy"] });
-        await work(sleep("wind-down"), { sleepWarningSigns: ["none"] });
-        expect(await readSleepWindow(context.db)).toEqual(sleepWindow);
-    });
-
-    it("ends with any dozing off since it began", async () => {
-        await dozeOff("2026-12-01");
-        expect(await readSleepWindow(context.db)).toEqual(sleepWindow);
-        await dozeOff("2027-01-23");
-        expect(await readSleepWindow(context.db)).toBeNull();
-    });
-});
-
 it("keeps one night for each morning, and counts none as a session", async () => {
     const morning = "2027-01-21";
-    await saveNight(context, { morning, night: { intoBed: "22:00" } });
-    await saveNight(context, { morning, night: aNight() });
+    await saveNight(context, aNight({ intoBed: "22:00" }));
+    await saveNight(context, aNight());
     expect(
         await listNights(context.db, { from: morning, to: morning })
-    ).toEqual([{ morning, night: aNight() }]);
+    ).toMatchObject([{ localDate: morning, intoBed: "23:00" }]);
     expect(await progress("insomnia")).toMatchObject({
         finishedCount: 0,
         upNext: { number: 1, isUnderWay: false },
@@ -213,27 +166,11 @@ it("keeps one night for each morning, and counts none as a session", async () =>
 
 it("leaves no record of a night that was cleared", async () => {
     const morning = "2027-01-21";
-    await saveNight(context, { morning, night: aNight() });
-    await saveNight(context, { morning, night: {} });
+    await saveNight(context, aNight());
+    await saveNight(context, blankNight(morning));
     expect(
         await listNights(context.db, { from: morning, to: morning })
     ).toEqual([]);
-});
-
-it("keeps the safety answers until the programme's last attempt is deleted", async () => {
-    const first = await finish(sleep("how-sleep-works"), {
-        sleepConditions: ["none"],
-    });
-    const second = await finish(sleep("bed-means-sleep"), {
-        sleepConditions: ["bipolar"],
-    });
-    const known = async () =>
-        (await openSession(context, sleep("wind-down"))).sheet.answers;
-
-    await deleteAttempt(context, second);
-    expect(await known()).toEqual({ sleepConditions: ["bipolar"] });
-    await deleteAttempt(context, first);
-    expect(await known()).toEqual({});
 });
 
 it("does not bring back a ladder that turned out to be unsuitable", async () => {
@@ -244,13 +181,4 @@ it("does not bring back a ladder that turned out to be unsuitable", async () => 
     });
     const { sheet } = await openSession(context, anxiety("room-for-maybe"));
     expect(sheet.earlier).toEqual({ "one-rung": { ladderCheck: ["trauma"] } });
-});
-
-it("lets both of two unfinished attempts be reread", async () => {
-    for (const id of ["a", "b"])
-        await saveAttempt(context, { ...LOOP, id, stepIndex: 1, answers: {} });
-    const pages = await Promise.all(
-        [0, 1].map(age => readPastAttempt(context.db, LOOP, age))
-    );
-    expect(pages.map(page => page.attempt.id)).toEqual(["a", "b"]);
 });

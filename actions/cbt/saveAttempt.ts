@@ -7,21 +7,26 @@ import {
     readStandingAnswers,
 } from "@/database/repositories/cbtProgress";
 import type { Answers } from "@/domain/cbt/answers";
-import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
-import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
+import { sessionOf } from "@/domain/cbt/content/catalogue";
+import { SLEEP_PROGRAMME_ID } from "@/domain/cbt/sleep/sleepPlan";
 import {
-    changeStanding,
-    splitAnswers,
-    STANDING_SESSION_ID,
-    standingIdOf,
-} from "@/domain/cbt/standing";
+    effectOnWindow,
+    withWindowAnswer,
+} from "@/domain/cbt/sleep/windowAnswers";
+import { standingChanges, standingRecord } from "@/domain/cbt/standing";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import { readSnapshot, readWorksheet } from "./readWorksheet";
+import { changeSleepFacts } from "./sleepFacts";
 
 export type AttemptDraft = Pick<
     CbtProgress,
     "id" | "programId" | "sessionId" | "stepIndex" | "answers"
-> & { isFinished?: boolean };
+> & {
+    /** The programme's standing answers when the session was opened. */
+    standingBefore?: Answers;
+    isFinished?: boolean;
+};
 
 async function updateStanding(
     db: Queries,
@@ -30,43 +35,53 @@ async function updateStanding(
     now: Date
 ) {
     const before = await readStandingAnswers(db, programId);
-    const answers = changeStanding(before, changes);
+    const answers = { ...before, ...changes };
     if (JSON.stringify(answers) === JSON.stringify(before)) return;
-    const id = standingIdOf(programId);
-    await putProgress(
-        db,
-        ongoingRecord(
-            { id, programId, sessionId: STANDING_SESSION_ID, answers },
-            now
-        )
-    );
+    await putProgress(db, standingRecord(programId, answers, now));
+}
+
+/** Adds all that the attempt's review will show from outside its own answers. */
+async function keepForReview(tx: Queries, attempt: CbtProgress) {
+    const sheet = await readWorksheet(tx, attempt, attempt.localDate);
+    await putProgress(tx, {
+        ...attempt,
+        answers: withWindowAnswer(sheet),
+        snapshot: await readSnapshot(tx, sheet, attempt.localDate),
+    });
 }
 
 /** Saving twice leaves one attempt, and a finished attempt never changes. */
 export function saveAttempt(
     { db, clock }: Context<"clock">,
-    { isFinished, ...draft }: AttemptDraft
+    { isFinished, standingBefore = {}, ...draft }: AttemptDraft
 ): Promise<void> {
     return db.transaction(async tx => {
         const stored = await findProgress(tx, draft.id);
         if (stored?.status === "completed") return;
 
         const now = clock.now();
-        const { own, standing } = splitAnswers(
-            programmeOf(draft.programId),
-            sessionOf(draft),
-            draft.answers
-        );
-        await putProgress(tx, {
+        const attempt: CbtProgress = {
             ...draft,
-            answers: own,
+            // A question that starts blank keeps its earlier answer until it gets a new one.
+            answers: { ...stored?.answers, ...draft.answers },
             attempt: stored?.attempt ?? (await nextAttemptNumber(tx, draft)),
             status: isFinished ? "completed" : "in_progress",
             localDate:
                 stored && !isFinished ? stored.localDate : toLocalDate(now),
             completedAt: isFinished ? now.toISOString() : null,
             updatedAt: now.toISOString(),
-        });
-        await updateStanding(tx, draft.programId, standing, now);
+            snapshot: null,
+        };
+        const session = sessionOf(draft);
+        const changes = standingChanges(session, draft.answers, standingBefore);
+
+        async function write() {
+            await putProgress(tx, attempt);
+            await updateStanding(tx, draft.programId, changes, now);
+        }
+        await (draft.programId === SLEEP_PROGRAMME_ID
+            ? changeSleepFacts(tx, now, write, effectOnWindow(stored, attempt))
+            : write());
+        if (isFinished) await keepForReview(tx, attempt);
     });
 }

@@ -3,6 +3,7 @@ import type { SqlConnection } from "@/services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
 import { staleWeeks } from "./0002-stale-weeks";
 import { feelingsAmountsAndTagGroups } from "./0003-feelings-amounts-and-tag-groups";
+import { sleepRecords } from "./0004-sleep-records";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -18,6 +19,7 @@ export const MIGRATIONS: readonly Migration[] = [
     firstRelease,
     staleWeeks,
     feelingsAmountsAndTagGroups,
+    sleepRecords,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

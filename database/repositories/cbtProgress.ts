@@ -1,42 +1,15 @@
-import {
-    and,
-    asc,
-    between,
-    desc,
-    eq,
-    gte,
-    max,
-    ne,
-    notInArray,
-    type SQL,
-    sql,
-} from "drizzle-orm";
+import { and, asc, desc, eq, max, ne, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { cbtProgress } from "@/database/schema/records";
 import type { Answers } from "@/domain/cbt/answers";
 import type { SessionKey } from "@/domain/cbt/content/programme";
-import {
-    type DiaryNight,
-    nightSchema,
-    SLEEP_DIARY,
-    type Sleepiness,
-} from "@/domain/cbt/sleep/night";
 import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
-import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
-const {
-    id,
-    programId,
-    sessionId,
-    attempt,
-    answers,
-    status,
-    localDate,
-    completedAt,
-} = cbtProgress;
+const { id, programId, sessionId, attempt, status, completedAt } = cbtProgress;
 const isFinished = eq(status, "completed");
 const isUnfinished = ne(status, "completed");
+const LATEST_FIRST = [desc(completedAt), desc(attempt), desc(id)];
 
 const ofSession = (key: SessionKey) =>
     and(eq(programId, key.programId), eq(sessionId, key.sessionId));
@@ -71,12 +44,20 @@ export function findUnfinishedAttempt(db: Queries, key: SessionKey) {
 
 /** The one finished last, after skipping so many. One under way comes after them all. */
 export function findLatestAttempt(db: Queries, key: SessionKey, skip = 0) {
-    return findFirst(
-        db,
-        ofSession(key),
-        [desc(completedAt), desc(attempt), desc(id)],
-        skip
-    );
+    return findFirst(db, ofSession(key), LATEST_FIRST, skip);
+}
+
+/** In the same order. */
+export async function listAttemptIds(
+    db: Queries,
+    key: SessionKey
+): Promise<string[]> {
+    const rows = await db
+        .select({ id })
+        .from(cbtProgress)
+        .where(ofSession(key))
+        .orderBy(...LATEST_FIRST);
+    return rows.map(row => row.id);
 }
 
 export function findLastFinished(db: Queries, programme: string) {
@@ -95,10 +76,14 @@ export async function countAttempts(
 /** At any session, even one that only an import knows. */
 export async function hasAttempts(
     db: Queries,
-    programme: string
+    programme: string,
+    exceptId = ""
 ): Promise<boolean> {
-    const ongoing = [STANDING_SESSION_ID, SLEEP_DIARY.sessionId];
-    const where = and(eq(programId, programme), notInArray(sessionId, ongoing));
+    const where = and(
+        eq(programId, programme),
+        ne(sessionId, STANDING_SESSION_ID),
+        ne(id, exceptId)
+    );
     return (await findFirst(db, where)) !== null;
 }
 
@@ -120,32 +105,12 @@ export async function readStandingAnswers(
     return (await findProgress(db, standingIdOf(programme)))?.answers ?? {};
 }
 
-/** Oldest first. */
-export async function listNights(
+/** A programme's attempts and its standing answers. */
+export async function listProgress(
     db: Queries,
-    { from, to }: DateRange
-): Promise<DiaryNight[]> {
-    const rows = await db
-        .select({ morning: localDate, answers })
-        .from(cbtProgress)
-        .where(and(ofSession(SLEEP_DIARY), between(localDate, from, to)))
-        .orderBy(localDate);
-    return rows.map(row => ({
-        morning: row.morning,
-        night: nightSchema.parse(row.answers),
-    }));
-}
-
-export async function hasDozedOffSince(
-    db: Queries,
-    day: LocalDate
-): Promise<boolean> {
-    const dozedOff = eq(
-        sql`json_extract(${answers}, '$.sleepiness')`,
-        "dozed-off" satisfies Sleepiness
-    );
-    const where = and(ofSession(SLEEP_DIARY), gte(localDate, day), dozedOff);
-    return (await findFirst(db, where)) !== null;
+    programme: string
+): Promise<CbtProgress[]> {
+    return db.select().from(cbtProgress).where(eq(programId, programme));
 }
 
 export async function putProgress(

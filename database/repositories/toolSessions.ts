@@ -1,6 +1,7 @@
-import { between, desc } from "drizzle-orm";
+import { between, desc, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { Queries } from "@/database/database";
+import type { Page } from "@/database/page";
 import { toolSessions } from "@/database/schema/records";
 import type { DateRange } from "@/domain/dates/localDate";
 import { idField } from "@/domain/entities/fields";
@@ -42,6 +43,37 @@ export async function insertToolSession(
     await db.insert(toolSessions).values(session);
 }
 
+export async function findToolSession(
+    db: Queries,
+    id: string
+): Promise<ToolSession | null> {
+    const [session] = await db
+        .select()
+        .from(toolSessions)
+        .where(eq(toolSessions.id, id));
+    return session ?? null;
+}
+
+/** Newest first. */
+export async function listToolSessions(
+    db: Queries,
+    { limit, offset }: Page
+): Promise<ToolSession[]> {
+    return db
+        .select()
+        .from(toolSessions)
+        .orderBy(desc(localDate), desc(completedAt))
+        .limit(limit)
+        .offset(offset);
+}
+
+export async function deleteToolSession(
+    db: Queries,
+    id: string
+): Promise<void> {
+    await db.delete(toolSessions).where(eq(toolSessions.id, id));
+}
+
 export async function countToolSessions(
     db: Queries,
     { from, to }: DateRange
@@ -51,10 +83,6 @@ export async function countToolSessions(
 
 /** When a tool was last finished. */
 export async function findLastToolTime(db: Queries): Promise<string | null> {
-    const [row] = await db
-        .select({ completedAt })
-        .from(toolSessions)
-        .orderBy(desc(localDate), desc(completedAt))
-        .limit(1);
-    return row?.completedAt ?? null;
+    const [last] = await listToolSessions(db, { limit: 1, offset: 0 });
+    return last?.completedAt ?? null;
 }

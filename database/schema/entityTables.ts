@@ -13,6 +13,8 @@ export const ENTITY_TABLES = {
     Message: records.messages,
     CoachMemory: records.coachMemory,
     CbtProgress: records.cbtProgress,
+    SleepNight: records.sleepNights,
+    SleepWindow: records.sleepWindows,
     ToolSession: records.toolSessions,
     HealthDaily: records.healthDaily,
     WeeklyReport: records.weeklyReports,

@@ -2,7 +2,7 @@
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { Amount } from "@/domain/entities/amount";
-import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import type { CbtProgress, Snapshot } from "@/domain/entities/cbtProgress";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
@@ -10,6 +10,8 @@ import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { Message } from "@/domain/entities/message";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { Settings } from "@/domain/entities/settings";
+import type { Sleepiness, SleepNight } from "@/domain/entities/sleepNight";
+import type { EndReason, SleepWindow } from "@/domain/entities/sleepWindow";
 import type { TagGroup } from "@/domain/entities/tagGroup";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
@@ -129,6 +131,36 @@ export const cbtProgress = storing<CbtProgress>()(
         status: oneOf<CbtProgress["status"]>(),
         localDate: text().notNull(),
         completedAt: text(),
+        updatedAt: text().notNull(),
+        snapshot: text({ mode: "json" }).$type<Snapshot>(),
+    })
+);
+
+export const sleepNights = storing<SleepNight>()(
+    sqliteTable("sleep_nights", {
+        localDate: text().primaryKey(),
+        intoBed: text(),
+        lightsOut: text(),
+        minutesToFallAsleep: integer(),
+        minutesAwake: integer(),
+        finalWaking: text(),
+        outOfBed: text(),
+        sleepless: flag(),
+        sleepiness: text().$type<Sleepiness>(),
+        minutesClocksGained: integer().notNull(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const sleepWindows = storing<SleepWindow>()(
+    sqliteTable("sleep_windows", {
+        id: text().primaryKey(),
+        bedtime: text().notNull(),
+        risingTime: text().notNull(),
+        since: text().notNull(),
+        createdAt: text().notNull(),
+        endedAt: text(),
+        endReason: text().$type<EndReason>(),
         updatedAt: text().notNull(),
     })
 );

@@ -12,15 +12,22 @@ test("the sample's sessions, sleep diary, entries and tools move to another phon
         await recordsIn(oldPhone),
         await recordsIn(newPhone),
     ];
-    for (const name of ["CbtProgress", "JournalEntry", "ToolSession"]) {
+    for (const name of [
+        "CbtProgress",
+        "SleepNight",
+        "JournalEntry",
+        "ToolSession",
+    ]) {
         expect(sent[name]).not.toEqual([]);
         expect(received[name]).toEqual(sent[name]);
     }
     expect(received.CbtProgress.map(record => record.sessionId)).toEqual(
-        expect.arrayContaining(["sleep-diary", "standing-answers"])
+        expect.arrayContaining(["standing-answers"])
     );
     const key = { programId: "stress", sessionId: "weigh-a-thought" };
-    expect(await readPastAttempt(newPhone.db, key, 1)).toMatchObject({
+    expect(
+        await readPastAttempt(newPhone.db, { ...key, age: 1 }, "2027-01-21")
+    ).toMatchObject({
         count: 2,
         attempt: { attempt: 1, answers: { thought: expect.any(String) } },
     });

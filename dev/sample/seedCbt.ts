@@ -1,12 +1,12 @@
 import { insertMany } from "@/database/insertMany";
-import { cbtProgress } from "@/database/schema/records";
+import { cbtProgress, sleepNights } from "@/database/schema/records";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
-import { ongoingRecord } from "@/domain/cbt/ongoingRecord";
-import { type Night, nightIdOf, SLEEP_DIARY } from "@/domain/cbt/sleep/night";
-import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
+import { blankNight } from "@/domain/cbt/sleep/night";
+import { standingRecord } from "@/domain/cbt/standing";
 import { addDays, toInstant } from "@/domain/dates/localDate";
 import { timeBefore } from "@/domain/dates/minutes";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import type { SleepNight } from "@/domain/entities/sleepNight";
 import {
     RECENT_ATTEMPTS,
     type SampleAttempt,
@@ -30,10 +30,12 @@ function attemptRecord(
         localDate,
         completedAt: leftAt ? null : updatedAt,
         updatedAt,
+        snapshot:
+            work.programId === "insomnia" ? { sleepChangesSafe: true } : null,
     };
 }
 
-/** Two in a short journal, and one a week through a journal of years. */
+/** Two in a short sample, and one a week through a sample of years. */
 function thoughtRecords(sample: Sample): CbtProgress[] {
     const weeks = Math.floor(sample.days.length / 7);
     const count = weeks < 52 ? 2 : weeks;
@@ -55,7 +57,7 @@ function thoughtRecords(sample: Sample): CbtProgress[] {
 function nightRecord(
     { date, sleepMinutes }: SampleDay,
     { random }: Sample
-): CbtProgress {
+): SleepNight {
     const minutesToFallAsleep = random.pick([15, 30, 45, 60]);
     const minutesAwake = random.pick([0, 15, 30, 60]);
     const asleep = Math.round(sleepMinutes / 15) * 15;
@@ -64,7 +66,8 @@ function nightRecord(
         finalWaking,
         asleep + minutesToFallAsleep + minutesAwake
     );
-    const answers: Night = {
+    return {
+        ...blankNight(date),
         intoBed: timeBefore(lightsOut, 15),
         lightsOut,
         minutesToFallAsleep,
@@ -72,30 +75,25 @@ function nightRecord(
         finalWaking,
         outOfBed: "07:00",
         sleepiness: random.pick(["alert", "a-little-sleepy"]),
+        updatedAt: toInstant(date, "07:30").toISOString(),
     };
-    return ongoingRecord(
-        { ...SLEEP_DIARY, id: nightIdOf(date), answers },
-        toInstant(date, "07:30")
-    );
 }
 
-export const seedCbt: Seeder = (tx, sample) => {
+export const seedCbt: Seeder = async (tx, sample) => {
     const { days, today } = sample;
-    const standing = ongoingRecord(
-        {
-            id: standingIdOf("insomnia"),
-            programId: "insomnia",
-            sessionId: STANDING_SESSION_ID,
-            answers: { sleepConditions: ["none"], risingTime: "07:00" },
-        },
-        toInstant(addDays(today, -10), "20:15")
-    );
-    return insertMany(tx, cbtProgress, [
+    await insertMany(tx, cbtProgress, [
         ...RECENT_ATTEMPTS.map(attempt => attemptRecord(attempt, 1, sample)),
         ...thoughtRecords(sample),
-        ...days
-            .slice(-Math.max(10, Math.floor(days.length / 12)))
-            .map(day => nightRecord(day, sample)),
-        standing,
+        standingRecord(
+            "insomnia",
+            { sleepConditions: ["none"], risingTime: "07:00" },
+            toInstant(addDays(today, -10), "20:15")
+        ),
     ]);
+    const diaryDays = days.slice(-Math.max(10, Math.floor(days.length / 12)));
+    await insertMany(
+        tx,
+        sleepNights,
+        diaryDays.map(day => nightRecord(day, sample))
+    );
 };

@@ -24,8 +24,10 @@ import {
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
 import { seedSample } from "@/dev/sample/seedSample";
+import { blankNight } from "@/domain/cbt/sleep/night";
 import type { Records } from "@/domain/entities/entities";
 import { anAmount } from "@/test/builders/amount";
+import { aNight, aWindow } from "@/test/builders/cbt";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
@@ -102,6 +104,13 @@ const RARE_RECORDS = {
         answers: {},
         status: "not_started",
     })),
+    SleepNight: [
+        aNight({ localDate: "2026-11-01", minutesClocksGained: -60 }),
+        { ...blankNight(DAY), sleepless: true, updatedAt: NOON },
+    ],
+    SleepWindow: [
+        aWindow("2027-01-05", { endedAt: NOON, endReason: "replaced" }),
+    ],
     HealthDaily: [SLEEP_ONLY],
 } satisfies Partial<Records>;
 

@@ -1,4 +1,5 @@
 import { UNARRANGED } from "@/domain/entities/activityTag";
+import { upgradeCbtRecords } from "./cbtFromFormat1";
 import { FORMAT_VERSION } from "./format";
 
 /** An export or backup as it was parsed. Nothing in its lists has been checked yet. */
@@ -34,6 +35,7 @@ const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
     2: [
         addFields("ActivityTag", () => UNARRANGED),
         addFields("MoodEntry", () => ({ feelings: [], amounts: {} })),
+        upgradeCbtRecords,
     ],
 };
 

@@ -1,38 +1,36 @@
 import { z } from "zod";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
-import { clockTimeField } from "@/domain/entities/fields";
+import { clockTimeField, ratingField } from "@/domain/entities/fields";
+import { windowHoursSchema } from "@/domain/entities/sleepWindow";
 import {
     NONE,
+    type Option,
     type Question,
     type QuestionKind,
     type QuestionOf,
 } from "./content/question";
-import { sleepWindowSchema } from "./sleep/sleepWindow";
 
 /** By question id. An imported value can have any shape. */
 export type Answers = CbtProgress["answers"];
 
-export const MAX_RATING = 100;
-
-const rating = z.number().min(0).max(MAX_RATING);
 const optionIds = z.array(z.string());
 const itemSchema = z.object({
     text: z.string(),
     group: z.string().optional(),
-    rating: rating.optional(),
+    rating: ratingField.optional(),
 });
 const items = z.array(itemSchema);
 
 const ANSWER_SCHEMAS = {
     text: z.string(),
-    rating,
+    rating: ratingField,
     time: clockTimeField,
     choice: optionIds,
     quiz: optionIds,
     list: items,
     sort: items,
     ladder: items,
-    sleepWindow: sleepWindowSchema,
+    sleepWindow: windowHoursSchema,
 } satisfies Record<QuestionKind, z.ZodType>;
 
 export type Item = z.infer<typeof itemSchema>;
@@ -49,6 +47,22 @@ export function answerTo<Kind extends QuestionKind>(
         answers[question.id]
     );
     return data as AnswerOf<Kind> | undefined;
+}
+
+export function isOnlyChoice(
+    id: string,
+    optionId: string,
+    answers: Answers
+): boolean {
+    const chosen = answerTo({ id, kind: "choice" }, answers);
+    return chosen?.length === 1 && chosen[0] === optionId;
+}
+
+/** None, unless the question is a choice. */
+export function chosenOptions(question: Question, answers: Answers): Option[] {
+    if (question.kind !== "choice") return [];
+    const chosen = answerTo(question, answers) ?? [];
+    return question.options.filter(({ id }) => chosen.includes(id));
 }
 
 export function pickAnswers(

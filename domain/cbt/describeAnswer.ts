@@ -1,14 +1,24 @@
+import { MAX_RATING } from "@/domain/entities/fields";
 import { formatTime } from "@/domain/dates/format";
-import { type Answers, answerTo, MAX_RATING, writtenItems } from "./answers";
+import { type Answers, answerTo, writtenItems } from "./answers";
 import type { Option, Question } from "./content/question";
 import { rungsOf } from "./ladder";
-import { formatSleepWindow } from "./sleep/sleepWindow";
+import type { WindowHours } from "@/domain/entities/sleepWindow";
 
 const labelOf = (options: Option[], id: string) =>
     options.find(option => option.id === id)?.label ?? id;
 
 const noted = (text: string, note: string | number | undefined) =>
     note === undefined ? text : `${text} (${note})`;
+
+export function formatSleepWindow(
+    window: WindowHours,
+    uses24Hours: boolean
+): string {
+    return [window.bedtime, window.risingTime]
+        .map(time => formatTime(time, uses24Hours))
+        .join(" to ");
+}
 
 /** An answer in words, a line for each choice or item. None when it was skipped. */
 export function describeAnswer(

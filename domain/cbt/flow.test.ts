@@ -1,13 +1,9 @@
-import {
-    listProgrammes,
-    programmeOf,
-    questionsIn,
-    sessionOf,
-} from "./content/catalogue";
+import { aWorksheet } from "@/test/builders/cbt";
+import { listProgrammes, programmeOf, questionsIn } from "./content/catalogue";
 import { pagesOnPath, placeAt } from "./flow";
 
 const path = (programId, sessionId, answers) =>
-    pagesOnPath(sessionOf({ programId, sessionId }), answers).map(
+    pagesOnPath(aWorksheet(programId, sessionId, answers)).map(
         page => page.step.id
     );
 
@@ -21,8 +17,10 @@ describe("a thought of suicide", () => {
         );
 
     it.each(records)("gets help and is never weighed in $id", session => {
-        const steps = pagesOnPath(session, {
-            thought: "I want to kill myself",
+        const steps = pagesOnPath({
+            session,
+            answers: { thought: "I want to kill myself" },
+            sleep: { areChangesSafe: true },
         }).map(page => page.step);
         expect(steps.filter(step => step.id === "pause-for-help")).toHaveLength(
             1
@@ -158,17 +156,17 @@ it("runs no experiment where a slip could do harm", () => {
 });
 
 describe("a stored step index", () => {
-    const tree = sessionOf({ programId: "anxiety", sessionId: "worry-tree" });
+    const tree = answers => aWorksheet("anxiety", "worry-tree", answers);
 
     it("steps over the branches that were not taken", () => {
-        const fork = placeAt(tree, { canAct: ["later"] }, 3);
+        const fork = placeAt(tree({ canAct: ["later"] }), 3);
         expect(fork).toMatchObject({
             step: { id: "fork" },
             number: 4,
             total: 8,
         });
         expect(
-            placeAt(tree, { canAct: ["later"] }, fork.nextIndex)
+            placeAt(tree({ canAct: ["later"] }), fork.nextIndex)
         ).toMatchObject({
             step: { id: "act-later" },
             number: 5,
@@ -177,7 +175,7 @@ describe("a stored step index", () => {
     });
 
     it("lands on the recap when it is past the end", () => {
-        expect(placeAt(tree, {}, 999)).toMatchObject({
+        expect(placeAt(tree({}), 999)).toMatchObject({
             step: null,
             number: 7,
             total: 7,

@@ -1,53 +1,36 @@
 import { assessRisk } from "@/domain/risk/assessRisk";
-import { type Answers, answerTo, typedText } from "./answers";
+import {
+    type Answers,
+    chosenOptions,
+    isOnlyChoice,
+    pickAnswers,
+    typedText,
+} from "./answers";
 import {
     type Condition,
     type Session,
     type Step,
     stepSchema,
 } from "./content/programme";
-import { NONE, type Question } from "./content/question";
+import type { Option, Question } from "./content/question";
+import type { SleepPlan } from "./sleep/sleepPlan";
+
+/** All that decides which steps of a session the user is led through. */
+export type Journey = { session: Session; answers: Answers; sleep: SleepPlan };
 
 /** `index` is the place in the session as written, whatever is left out. */
 type Page = { index: number; step: Step };
 
-const chosenFor = (id: string, answers: Answers) =>
-    answerTo({ id, kind: "choice" }, answers);
-
-function isOnlyChoice(id: string, optionId: string, answers: Answers): boolean {
-    const chosen = chosenFor(id, answers);
-    return chosen?.length === 1 && chosen[0] === optionId;
-}
-
-/** An answer that cannot be read counts as a warning sign. */
-export function hasSleepWarningSign(answers: Answers): boolean {
-    const signs = chosenFor("sleepWarningSigns", {
-        sleepWarningSigns: [],
-        ...answers,
-    });
-    return !signs?.every(sign => sign === NONE);
-}
-
-/**
- * Whether getting up at night and a sleep window may be offered. Skipping the
- * question about conditions counts as no.
- */
-export function areSleepChangesSafe(answers: Answers): boolean {
-    return (
-        isOnlyChoice("sleepConditions", NONE, answers) &&
-        !hasSleepWarningSign(answers)
-    );
-}
-
-function holds(condition: Condition, answers: Answers): boolean {
+function holds(condition: Condition, { answers, sleep }: Journey): boolean {
     if (typeof condition === "string")
-        return (
-            areSleepChangesSafe(answers) === (condition === "sleepChangesSafe")
-        );
+        return sleep.areChangesSafe === (condition === "sleepChangesSafe");
     return "is" in condition
         ? isOnlyChoice(condition.answer, condition.is, answers)
         : !isOnlyChoice(condition.answer, condition.isNot, answers);
 }
+
+const isOffered = (option: Option, { sleep }: Journey) =>
+    !option.needsWindow || sleep.window !== null;
 
 const showsRisk = (step: Step, answers: Answers) =>
     assessRisk(typedText(step.questions, answers)).level === "crisis";
@@ -56,13 +39,14 @@ const showsRisk = (step: Step, answers: Answers) =>
  * The steps that these answers lead through. After an answer that shows risk,
  * one offer of help takes the place of every step that would challenge it.
  */
-export function pagesOnPath(session: Session, answers: Answers): Page[] {
+export function pagesOnPath(journey: Journey): Page[] {
+    const { session, answers } = journey;
     const pages: Page[] = [];
     let isAtRisk = false;
     let hasOfferedHelp = false;
 
     session.steps.forEach((step, index) => {
-        if (step.when && !holds(step.when, answers)) return;
+        if (step.when && !holds(step.when, journey)) return;
         if (!isAtRisk || !step.challenges) {
             pages.push({ index, step });
             isAtRisk ||= showsRisk(step, answers);
@@ -77,11 +61,26 @@ export function pagesOnPath(session: Session, answers: Answers): Page[] {
     return pages;
 }
 
-export function questionsOnPath(
-    session: Session,
-    answers: Answers
-): Question[] {
-    return pagesOnPath(session, answers).flatMap(page => page.step.questions);
+export function questionsOnPath(journey: Journey): Question[] {
+    return pagesOnPath(journey).flatMap(page => page.step.questions);
+}
+
+/** Without answers from a branch that was left, or choices that are no longer offered. */
+export function answersOnPath(journey: Journey): Answers {
+    const { answers } = journey;
+    const held = questionsOnPath(journey).filter(question =>
+        chosenOptions(question, answers).every(one => isOffered(one, journey))
+    );
+    return pickAnswers(answers, id => held.some(one => one.id === id));
+}
+
+function withOfferedOptions(step: Step, journey: Journey): Step {
+    const questions = step.questions.map(question => {
+        if (question.kind !== "choice") return question;
+        const options = question.options.filter(one => isOffered(one, journey));
+        return { ...question, options };
+    });
+    return { ...step, questions };
 }
 
 export type Place = {
@@ -94,18 +93,15 @@ export type Place = {
 };
 
 /** Where a stored step index lands: on the first page at or after it. */
-export function placeAt(
-    session: Session,
-    answers: Answers,
-    stepIndex: number
-): Place {
-    const pages = pagesOnPath(session, answers);
+export function placeAt(journey: Journey, stepIndex: number): Place {
+    const pages = pagesOnPath(journey);
     const position = pages.filter(page => page.index < stepIndex).length;
+    const step = pages[position]?.step;
     return {
-        step: pages[position]?.step ?? null,
+        step: step ? withOfferedOptions(step, journey) : null,
         number: position + 1,
         total: pages.length + 1,
         previousIndex: pages[position - 1]?.index ?? null,
-        nextIndex: pages[position + 1]?.index ?? session.steps.length,
+        nextIndex: pages[position + 1]?.index ?? journey.session.steps.length,
     };
 }

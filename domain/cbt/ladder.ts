@@ -1,4 +1,5 @@
-import { type Item, MAX_RATING, writtenItems } from "./answers";
+import { MAX_RATING } from "@/domain/entities/fields";
+import { type Item, writtenItems } from "./answers";
 
 /** A first step this far above the suggested rating is too tall. */
 const REACH = 20;

@@ -1,6 +1,12 @@
 import { formatRelativeDay } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
-import type { ProgrammeProgress, SessionProgress } from "./progress";
+import type { Access } from "@/domain/pro/access";
+import {
+    isSessionLocked,
+    type ProgrammeProgress,
+    type SessionProgress,
+} from "./progress";
+import type { Worksheet } from "./worksheet";
 
 export function describeProgress({
     sessions,
@@ -25,4 +31,22 @@ export function describeSessionStatus(
     if (!lastFinishedOn) return null;
     const done = timesFinished > 1 ? `Done ${timesFinished} times` : "Done";
     return `${done} · ${formatRelativeDay(lastFinishedOn, today)}`;
+}
+
+/** After a session. It invites only to what can be opened, and names Pro only at a good moment. */
+export function describeWhatFollows(
+    { programme, session }: Pick<Worksheet, "programme" | "session">,
+    access: Pick<Access, "can">,
+    isHardMoment: boolean
+): string {
+    const { id: programId, sessions } = programme;
+    const next = sessions[sessions.indexOf(session) + 1];
+    if (!next)
+        return "That was the last one. You can reread any session, or do it again.";
+    if (!isSessionLocked({ programId, sessionId: next.id }, access))
+        return `Next is “${next.title}”, in about a week or whenever you are ready.`;
+    const reread = "You can reread your answers whenever you like.";
+    return isHardMoment
+        ? reread
+        : `${reread} The rest of this programme is part of Pro.`;
 }

@@ -2,7 +2,6 @@ import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { answerTo } from "./answers";
 import { findProgramme, findSession, questionsIn } from "./content/catalogue";
 import { describeAnswer } from "./describeAnswer";
-import { NIGHT_LABELS, SLEEP_DIARY } from "./sleep/night";
 import { STANDING_SESSION_ID } from "./standing";
 
 type ReadableAnswer = {
@@ -17,12 +16,6 @@ type ReadableRecord = {
     answers: ReadableAnswer[];
 };
 
-const OTHER_TITLES = new Map([
-    [SLEEP_DIARY.sessionId, "Sleep diary"],
-    [STANDING_SESSION_ID, "Current answers"],
-]);
-const OTHER_LABELS = new Map(Object.entries(NIGHT_LABELS));
-
 const asStored = (value: unknown) =>
     typeof value === "string" || typeof value === "number"
         ? value
@@ -36,10 +29,10 @@ export function readableRecord(record: CbtProgress): ReadableRecord {
     const { programId, sessionId, answers } = record;
     const programme = findProgramme(programId);
     const session = findSession(record);
-    const steps =
-        sessionId === STANDING_SESSION_ID
-            ? programme?.sessions.flatMap(each => each.steps)
-            : session?.steps;
+    const isStanding = sessionId === STANDING_SESSION_ID;
+    const steps = isStanding
+        ? programme?.sessions.flatMap(each => each.steps)
+        : session?.steps;
     const questions = new Map(
         questionsIn(steps ?? []).map(one => [one.id, one])
     );
@@ -50,8 +43,7 @@ export function readableRecord(record: CbtProgress): ReadableRecord {
         const value = question && answerTo(question, answers);
         return {
             questionId,
-            question:
-                question?.label ?? OTHER_LABELS.get(questionId) ?? questionId,
+            question: question?.label ?? questionId,
             answer:
                 question && typeof value === "object"
                     ? describeAnswer(question, answers).join("\n")
@@ -61,7 +53,7 @@ export function readableRecord(record: CbtProgress): ReadableRecord {
 
     return {
         programme: programme?.title ?? programId,
-        session: session?.title ?? OTHER_TITLES.get(sessionId) ?? sessionId,
+        session: session?.title ?? (isStanding ? "Current answers" : sessionId),
         answers: [...ids].map(read).filter(({ answer }) => answer !== ""),
     };
 }

@@ -1,7 +1,9 @@
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { type Answers, pickAnswers } from "./answers";
 import { questionsIn } from "./content/catalogue";
-import type { Programme, Session } from "./content/programme";
-import { hasSleepWarningSign } from "./flow";
+import type { Session } from "./content/programme";
+import { describeAnswer } from "./describeAnswer";
 
 /**
  * The record that holds a programme's standing answers, such as the sleep
@@ -12,32 +14,63 @@ export const STANDING_SESSION_ID = "standing-answers";
 export const standingIdOf = (programId: string) =>
     `${programId}-${STANDING_SESSION_ID}`;
 
-const standingIdsIn = (session: Session) =>
-    questionsIn(session.steps).flatMap(({ id, standing }) =>
-        standing ? id : []
-    );
-
-/** What of a worksheet's answers its attempt keeps, and what the programme does. */
-export function splitAnswers(
-    programme: Programme,
-    session: Session,
-    answers: Answers
-) {
-    const anywhere = programme.sessions.flatMap(standingIdsIn);
-    const here = standingIdsIn(session);
+/** It is never completed, so it is never counted as a session. */
+export function standingRecord(
+    programId: string,
+    answers: Answers,
+    now: Date
+): CbtProgress {
     return {
-        own: pickAnswers(
-            answers,
-            id => here.includes(id) || !anywhere.includes(id)
-        ),
-        standing: pickAnswers(answers, id => here.includes(id)),
+        id: standingIdOf(programId),
+        programId,
+        sessionId: STANDING_SESSION_ID,
+        attempt: 1,
+        stepIndex: 0,
+        answers,
+        status: "in_progress",
+        localDate: toLocalDate(now),
+        completedAt: null,
+        updatedAt: now.toISOString(),
+        snapshot: null,
     };
 }
 
-/** A warning sign ends the sleep window, so that it does not return when the sign passes. */
-export function changeStanding(before: Answers, changes: Answers): Answers {
-    const answers = { ...before, ...changes };
-    return hasSleepWarningSign(answers)
-        ? pickAnswers(answers, id => id !== "sleepWindow")
-        : answers;
+const standingQuestionsIn = (session: Session) =>
+    questionsIn(session.steps).filter(question => question.standing);
+
+/** What a session opens with: its own answers, and the standing ones that it asks to confirm. */
+export function openingAnswers(
+    session: Session,
+    own: Answers,
+    standing: Answers
+): Answers {
+    const asked = new Map(
+        standingQuestionsIn(session).map(question => [question.id, question])
+    );
+    return pickAnswers(
+        { ...own, ...pickAnswers(standing, id => asked.has(id)) },
+        id => !asked.get(id)?.startsBlank
+    );
+}
+
+/**
+ * What a session's answers change in the standing ones. While a question that
+ * starts blank is still blank, the answer from `before` the session holds.
+ */
+export function standingChanges(
+    session: Session,
+    answers: Answers,
+    before: Answers
+): Answers {
+    return Object.fromEntries(
+        standingQuestionsIn(session)
+            .filter(({ id }) => id in answers)
+            .map(question => {
+                const isStillBlank =
+                    question.startsBlank &&
+                    describeAnswer(question, answers).length === 0;
+                const { id } = question;
+                return [id, isStillBlank ? before[id] : answers[id]];
+            })
+    );
 }

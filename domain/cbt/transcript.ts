@@ -1,28 +1,52 @@
-import type { Answers } from "./answers";
+import type { Snapshot } from "@/domain/entities/cbtProgress";
+import { questionsIn } from "./content/catalogue";
 import type { Step } from "./content/programme";
 import { pagesOnPath } from "./flow";
+import { asItStood } from "./snapshot";
 import { type Answered, answeredAmong, type Worksheet } from "./worksheet";
 
-type Passage = { step: Step; isReadable: boolean; answered: Answered[] };
+export type Passage = {
+    step: Step;
+    /** Whether the step's own text is shown above the answers. */
+    isReadable: boolean;
+    answered: Answered[];
+};
 
-/**
- * An attempt to reread. Every answer that it holds is there, but a step's own
- * text only if the session is unlocked and the step would still be offered.
- */
+type Transcript = {
+    passages: Passage[];
+    /** Answers on a branch that the user went back from. */
+    setAside: Answered[];
+    /** Some of the session's advice has become unsafe since, and is left out. */
+    hasUnsafeAdvice: boolean;
+};
+
+/** An attempt to reread, along the path that it took. While it is locked, only its answers. */
 export function transcriptOf(
     sheet: Worksheet,
-    given: Answers,
+    snapshot: Snapshot | null,
     isLocked: boolean
-): Passage[] {
-    const offered = pagesOnPath(sheet.session, sheet.answers).map(
-        page => page.step
-    );
-    return sheet.session.steps.flatMap(step => {
-        const answered = answeredAmong(step.questions, given);
-        const isReadable = !isLocked && offered.includes(step);
-        const isReading = step.questions.length === 0 && !step.sleep;
-        return answered.length > 0 || (isReadable && isReading)
-            ? { step, isReadable, answered }
-            : [];
-    });
+): Transcript {
+    const { session, answers, sleep } = sheet;
+    const path = pagesOnPath(asItStood(sheet, snapshot));
+    const isOnPath = (step: Step) => path.some(page => page.step === step);
+    const isUnsafe = (step: Step) =>
+        step.when === "sleepChangesSafe" && !sleep.areChangesSafe;
+    const taken = session.steps.filter(isOnPath);
+    const left = session.steps.filter(step => !isOnPath(step));
+
+    return {
+        passages: taken.flatMap(step => {
+            const answered = answeredAmong(step.questions, answers);
+            const isReadable = !isLocked && !isUnsafe(step);
+            const isReading =
+                step.questions.length === 0 && step.sleep !== "diary";
+            const isShown =
+                answered.length > 0 ||
+                step.sleep === "comparison" ||
+                (isReadable && isReading);
+            return isShown ? { step, isReadable, answered } : [];
+        }),
+        setAside: answeredAmong(questionsIn(left), answers),
+        hasUnsafeAdvice: taken.some(isUnsafe),
+    };
 }

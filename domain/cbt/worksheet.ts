@@ -4,13 +4,12 @@ import { questionsIn } from "./content/catalogue";
 import type { Programme, Session, Step } from "./content/programme";
 import type { Question } from "./content/question";
 import { describeAnswer } from "./describeAnswer";
-import { questionsOnPath } from "./flow";
+import { answersOnPath, type Journey } from "./flow";
 
 /** A session with everything that the user has answered for it. */
-export type Worksheet = {
+export type Worksheet = Journey & {
     programme: Programme;
-    session: Session;
-    answers: Answers;
+    standing: Answers;
     /** The latest answers to the programme's earlier sessions, by session id. */
     earlier: Record<string, Answers>;
 };
@@ -27,7 +26,8 @@ type Recap = {
     risk: RiskAssessment;
 };
 
-const PRACTICE_IDS = ["practice", "otherPractice"];
+const isPractice = ({ id }: Question) =>
+    id === "practice" || id === "otherPractice";
 
 const hasAnswer = ({ question, answers }: Answered) =>
     describeAnswer(question, answers).length > 0;
@@ -41,7 +41,7 @@ export function answeredAmong(
 
 export function resolveReference(
     reference: string,
-    { programme, session, answers, earlier }: Worksheet
+    { programme, session, answers, earlier, standing }: Worksheet
 ): Answered | null {
     const [questionId, sessionId = session.id] = reference.split(".").reverse();
     const source = programme.sessions.find(({ id }) => id === sessionId);
@@ -49,10 +49,10 @@ export function resolveReference(
         ({ id }) => id === questionId
     );
     if (!question) return null;
-    const isCurrent = source === session || question.standing;
+    if (source === session) return { question, answers };
     return {
         question,
-        answers: isCurrent ? answers : (earlier[sessionId] ?? {}),
+        answers: question.standing ? standing : (earlier[sessionId] ?? {}),
     };
 }
 
@@ -76,24 +76,36 @@ function shiftOf(question: Question, sheet: Worksheet) {
     ];
 }
 
+/** The week's practice among answers that lie on one path. */
+export function practiceIn(session: Session, answers: Answers): string | null {
+    const [chosen = null] = questionsIn(session.steps)
+        .filter(isPractice)
+        .flatMap(question => describeAnswer(question, answers));
+    return chosen;
+}
+
 /** What the user wrote along the path that their answers took. */
 export function recapOf(sheet: Worksheet): Recap {
-    const { session, answers } = sheet;
-    const questions = questionsOnPath(session, answers);
-    const rerated = questions.flatMap(question => shiftOf(question, sheet));
-    const practice = questions.find(({ id }) => PRACTICE_IDS.includes(id));
-    const shownApart = [practice, ...rerated.flatMap(({ pair }) => pair)];
-    const [chosen = null] = practice ? describeAnswer(practice, answers) : [];
+    const { session } = sheet;
+    const answers = answersOnPath(sheet);
+    const questions = questionsIn(session.steps);
+    const rerated = questions.flatMap(question =>
+        shiftOf(question, { ...sheet, answers })
+    );
+    const paired: Question[] = rerated.flatMap(({ pair }) => pair);
 
     return {
         shifts: rerated.map(({ shift }) => shift),
         answered: answeredAmong(
             questions.filter(
-                one => one.kind !== "quiz" && !shownApart.includes(one)
+                one =>
+                    one.kind !== "quiz" &&
+                    !isPractice(one) &&
+                    !paired.includes(one)
             ),
             answers
         ),
-        practice: chosen,
+        practice: practiceIn(session, answers),
         risk: assessRisk(typedText(questions, answers)),
     };
 }

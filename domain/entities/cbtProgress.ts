@@ -1,9 +1,35 @@
 import { z } from "zod";
 import type { Descriptor } from "./descriptor";
-import { countField, idField, instantField, localDateField } from "./fields";
+import {
+    countField,
+    idField,
+    instantField,
+    localDateField,
+    ratingField,
+} from "./fields";
 import { newerEdit } from "./mergeRules";
 
-/** One attempt at one session, or one night of the sleep diary: see docs/cbt.md. */
+/** A night's average minutes. */
+const sleepWeekSchema = z.object({
+    inBed: z.number().positive(),
+    asleep: z.number().nonnegative(),
+});
+
+/** What a review shows from outside its own answers, as it stood when the session was finished. */
+const snapshotSchema = z.object({
+    /** By session id, and then by question id. */
+    earlierRatings: z
+        .record(z.string(), z.record(z.string(), ratingField))
+        .optional(),
+    sleepChangesSafe: z.boolean().optional(),
+    sleepWeeks: z
+        .object({ first: sleepWeekSchema, latest: sleepWeekSchema })
+        .optional(),
+});
+
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** One attempt at one session, or a programme's standing answers: see docs/cbt.md. */
 export const cbtProgressSchema = z.object({
     id: idField,
     programId: idField,
@@ -17,6 +43,7 @@ export const cbtProgressSchema = z.object({
     localDate: localDateField,
     completedAt: instantField.nullable(),
     updatedAt: instantField,
+    snapshot: snapshotSchema.nullable(),
 });
 
 export type CbtProgress = z.infer<typeof cbtProgressSchema>;
@@ -27,7 +54,7 @@ export const cbtProgressDescriptor = {
     key: "id",
     date: { field: "localDate", is: "day" },
     order: ["localDate", "updatedAt"],
-    blankWriting: { answers: {} },
+    blankWriting: { answers: {}, snapshot: null },
     isMostlyWriting: true,
     selected: { by: "choice", label: "CBT records" },
     merge: newerEdit,

@@ -11,6 +11,8 @@ import { journalEntryDescriptor } from "./journalEntry";
 import { messageDescriptor } from "./message";
 import { moodEntryDescriptor } from "./moodEntry";
 import { settingsDescriptor } from "./settings";
+import { sleepNightDescriptor } from "./sleepNight";
+import { sleepWindowDescriptor } from "./sleepWindow";
 import { tagGroupDescriptor } from "./tagGroup";
 import { toolSessionDescriptor } from "./toolSession";
 import { weeklyReportDescriptor } from "./weeklyReport";
@@ -26,6 +28,8 @@ const DESCRIPTORS = {
     Message: messageDescriptor,
     CoachMemory: coachMemoryDescriptor,
     CbtProgress: cbtProgressDescriptor,
+    SleepNight: sleepNightDescriptor,
+    SleepWindow: sleepWindowDescriptor,
     ToolSession: toolSessionDescriptor,
     HealthDaily: healthDailyDescriptor,
     WeeklyReport: weeklyReportDescriptor,

@@ -9,3 +9,6 @@ export const countField = z.int().nonnegative();
 export const positionField = countField.nullable();
 /** The name of a Material Design icon, or an emoji. Null for the usual one. */
 export const iconField = z.string().min(1).max(64).nullable();
+
+export const MAX_RATING = 100;
+export const ratingField = z.number().min(0).max(MAX_RATING);

@@ -1,28 +1,31 @@
 import { useEffect, useState } from "react";
 import { saveNight } from "@/actions/cbt/saveNight";
-import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
-import type { DiaryNight } from "@/domain/cbt/sleep/night";
-import { addDays, daysBetween, type LocalDate } from "@/domain/dates/localDate";
+import { blankNight, type Night } from "@/domain/cbt/sleep/night";
+import {
+    addDays,
+    type DateRange,
+    daysBetween,
+    type LocalDate,
+} from "@/domain/dates/localDate";
 import { clamp } from "@/domain/statistics/clamp";
-import { useToday } from "@/hooks/contexts";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { toast } from "@/hooks/toast/toast";
 import { useAutosaved } from "./useAutosaved";
 
 /** One night of the diary at a time. Changes outlive the page, saved or not. */
-export function useNightEditor(stored: DiaryNight[] = []) {
-    const today = useToday();
-    // Last night, until one is turned to or changed: then midnight leaves it be.
+export function useNightEditor({ from, to }: DateRange, stored: Night[] = []) {
+    // The latest night shows until one is turned to or changed.
+    // That one then stays, even when a new morning comes.
     const [chosen, setChosen] = useState<LocalDate | null>(null);
-    const age = clamp(daysBetween(chosen ?? today, today), 0, RECENT_DAYS - 1);
-    const morning = addDays(today, -age);
+    const age = clamp(daysBetween(chosen ?? to, to), 0, daysBetween(from, to));
+    const morning = addDays(to, -age);
 
     const {
         value: changed,
         change,
         isUnsaved,
         retry,
-    } = useAutosaved<DiaryNight[]>([], async (context, nights) => {
+    } = useAutosaved<Night[]>([], async (context, nights) => {
         for (const night of nights) await saveNight(context, night);
     });
     // The notice is above the form, which may have scrolled it out of sight.
@@ -32,18 +35,18 @@ export function useNightEditor(stored: DiaryNight[] = []) {
 
     return {
         age,
-        shown: [...changed, ...stored].find(
-            each => each.morning === morning
-        ) ?? { morning, night: {} },
+        shown:
+            [...changed, ...stored].find(each => each.localDate === morning) ??
+            blankNight(morning),
         isUnsaved,
         retry,
         guard: useLeaveGuard(isUnsaved),
-        turnTo: (nextAge: number) => setChosen(addDays(today, -nextAge)),
-        change(night: DiaryNight) {
-            setChosen(night.morning);
+        turnTo: (nextAge: number) => setChosen(addDays(to, -nextAge)),
+        change(night: Night) {
+            setChosen(night.localDate);
             change(others => [
                 night,
-                ...others.filter(each => each.morning !== night.morning),
+                ...others.filter(each => each.localDate !== night.localDate),
             ]);
         },
     };

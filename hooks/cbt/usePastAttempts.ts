@@ -1,19 +1,23 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { readPastAttempt } from "@/actions/cbt/readPastAttempt";
-import { cbtProgress } from "@/database/schema/records";
-import type { SessionKey } from "@/domain/cbt/content/programme";
+import {
+    readPastAttempt,
+    type WhichAttempt,
+} from "@/actions/cbt/readPastAttempt";
+import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
+import { useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
-/** A session's attempts, one at a time, starting with the newest. */
-export function usePastAttempts(key: SessionKey) {
-    const [age, setAge] = useState(0);
+/** A session's attempts, one at a time. */
+export function usePastAttempts(first: WhichAttempt) {
+    const today = useToday();
+    const [which, show] = useState(first);
     const query = useRecords({
-        key: ["pastAttempt", key, age],
-        from: [cbtProgress],
-        read: db => readPastAttempt(db, key, age),
+        key: ["pastAttempt", which, today],
+        from: CBT_TABLES,
+        read: db => readPastAttempt(db, which, today),
         enabled: useIsFocused(),
         keepPrevious: true,
     });
-    return { query, show: setAge };
+    return { query, show };
 }

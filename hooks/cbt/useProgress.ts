@@ -1,5 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { readPractice } from "@/actions/cbt/readThisWeek";
+import { readProgramme } from "@/actions/cbt/readProgramme";
+import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
+import { useToday } from "@/hooks/contexts";
 import {
     countFinishes,
     listSessionTallies,
@@ -29,15 +31,13 @@ export function useProgress() {
     return { data, isError, refetch };
 }
 
-/** One read, so that the practice card does not push the sessions down after they appear. */
-export function useTalliesAndPractice(programId: string) {
+/** One read, so that no card pushes the sessions down after they appear. */
+export function useProgrammePage(programId: string) {
+    const today = useToday();
     return useRecords({
-        key: ["talliesAndPractice", programId],
-        from: [cbtProgress],
-        read: async db => ({
-            tallies: await listSessionTallies(db),
-            practice: await readPractice(db, programId),
-        }),
+        key: ["programme", programId, today],
+        from: CBT_TABLES,
+        read: db => readProgramme(db, programId, today),
         enabled: useIsFocused(),
     });
 }

@@ -12,6 +12,7 @@ import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
 import { useAutosaved } from "./useAutosaved";
+import { useSheetWith } from "./useSheetWith";
 
 /** The session as the screen found it, read once. */
 export function useOpenedSession(key: SessionKey) {
@@ -25,8 +26,9 @@ export function useOpenedSession(key: SessionKey) {
 
 export type SessionControls = ReturnType<typeof useSessionPlayer>;
 
-export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
-    const { programme, session } = sheet;
+export function useSessionPlayer(opened: OpenedSession) {
+    const { id, stepIndex, sheet } = opened;
+    const sheetWith = useSheetWith(opened);
     const {
         value: draft,
         change,
@@ -35,18 +37,17 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
     } = useAutosaved<AttemptDraft>(
         {
             id,
-            programId: programme.id,
-            sessionId: session.id,
+            programId: sheet.programme.id,
+            sessionId: sheet.session.id,
             stepIndex,
             answers: sheet.answers,
+            standingBefore: sheet.standing,
         },
         saveAttempt
     );
     // Kept rather than derived: finding it assesses every answer for risk,
     // which no keystroke should pay for.
-    const [place, setPlace] = useState(() =>
-        placeAt(session, sheet.answers, stepIndex)
-    );
+    const [place, setPlace] = useState(() => placeAt(sheet, stepIndex));
     const [isFinished, setIsFinished] = useState(false);
     const finishing = useAction(saveAttempt, {
         onDone: () => setIsFinished(true),
@@ -57,12 +58,12 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
     const questions = place.step?.questions ?? [];
 
     function goTo(index: number) {
-        setPlace(placeAt(session, draft.answers, index));
+        setPlace(placeAt(sheetWith(draft.answers), index));
         change(latest => ({ ...latest, stepIndex: index }));
     }
 
     return {
-        sheet: { ...sheet, answers: draft.answers },
+        sheet: sheetWith(draft.answers),
         place,
         guard,
         isUnsaved,
@@ -72,8 +73,10 @@ export function useSessionPlayer({ id, stepIndex, sheet }: OpenedSession) {
         answer(question: Question, value: unknown) {
             const answers = { ...draft.answers, [question.id]: value };
             change(latest => ({ ...latest, answers }));
-            if (question.kind === "choice")
-                setPlace(placeAt(session, answers, draft.stepIndex));
+            if (question.kind !== "choice") return;
+            // A choice can change the path ahead, but never the page that it is made on.
+            const { step } = place;
+            setPlace({ ...placeAt(sheetWith(answers), draft.stepIndex), step });
         },
         back: () => goTo(place.previousIndex ?? 0),
         next() {

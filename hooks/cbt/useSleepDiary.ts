@@ -1,29 +1,37 @@
 import { useIsFocused } from "@react-navigation/native";
-import { readSleepWindow } from "@/actions/cbt/readThisWeek";
-import { listNights } from "@/database/repositories/cbtProgress";
-import { cbtProgress } from "@/database/schema/records";
+import {
+    listNewestNights,
+    listNights,
+} from "@/database/repositories/sleepNights";
+import { sleepNights } from "@/database/schema/records";
 import { RECENT_DAYS } from "@/domain/cbt/sleep/diary";
-import { lastDays } from "@/domain/dates/localDate";
-import { useToday } from "@/hooks/contexts";
-import { useRecords } from "@/hooks/records/useRecords";
+import { lastMorningAt } from "@/domain/cbt/sleep/night";
+import { type DateRange, lastDays } from "@/domain/dates/localDate";
+import { useNow } from "@/hooks/dates/useNow";
+import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
-/** The nights of the last so many days, oldest first. */
-export function useSleepDiary(days = RECENT_DAYS) {
-    const range = lastDays(days, useToday());
+/** The mornings for which a night can be added, up to last night's. */
+export function useRecentMornings(): DateRange {
+    return lastDays(RECENT_DAYS, lastMorningAt(useNow()));
+}
+
+/** Oldest first. */
+export function useSleepDiary(mornings: DateRange) {
     return useRecords({
-        key: ["sleepDiary", range],
-        from: [cbtProgress],
-        read: db => listNights(db, range),
+        key: ["sleepDiary", mornings],
+        from: [sleepNights],
+        read: db => listNights(db, mornings),
         enabled: useIsFocused(),
         keepPrevious: true,
     });
 }
 
-export function useSleepWindow() {
-    return useRecords({
-        key: ["sleepWindow"],
-        from: [cbtProgress],
-        read: readSleepWindow,
+/** Newest first. */
+export function useAllNights() {
+    return usePagedRecords({
+        key: ["allNights"],
+        from: [sleepNights],
+        read: listNewestNights,
         enabled: useIsFocused(),
-    }).data;
+    });
 }

@@ -1,10 +1,13 @@
 import { RISES, Stack } from "@/navigation/Stack";
 import { BreathingScreen } from "@/screens/subpages/tools/BreathingScreen";
 import { GroundingScreen } from "@/screens/subpages/tools/GroundingScreen";
+import { PastToolScreen } from "@/screens/subpages/tools/PastToolScreen";
+import { PastToolsScreen } from "@/screens/subpages/tools/PastToolsScreen";
 import { ProgrammeScreen } from "@/screens/subpages/tools/ProgrammeScreen";
 import { SessionReviewScreen } from "@/screens/subpages/tools/SessionReviewScreen";
 import { SessionScreen } from "@/screens/subpages/tools/SessionScreen";
 import { SleepDiaryScreen } from "@/screens/subpages/tools/SleepDiaryScreen";
+import { SleepRecordsScreen } from "@/screens/subpages/tools/SleepRecordsScreen";
 import { ToolFinishedScreen } from "@/screens/subpages/tools/ToolFinishedScreen";
 
 export const toolsScreens = (
@@ -24,6 +27,8 @@ export const toolsScreens = (
             component={ToolFinishedScreen}
             options={{ ...RISES, animation: "fade" }}
         />
+        <Stack.Screen name="PastTools" component={PastToolsScreen} />
+        <Stack.Screen name="PastTool" component={PastToolScreen} />
         <Stack.Screen name="Programme" component={ProgrammeScreen} />
         <Stack.Screen
             name="Session"
@@ -32,5 +37,6 @@ export const toolsScreens = (
         />
         <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
         <Stack.Screen name="SleepDiary" component={SleepDiaryScreen} />
+        <Stack.Screen name="SleepRecords" component={SleepRecordsScreen} />
     </Stack.Group>
 );

@@ -1,3 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { useHasPastTools } from "@/hooks/tools/usePastTools";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { TabHeader } from "@/components/common/header/TabHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -8,8 +11,20 @@ import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {
+    const navigation = useNavigation();
+    const pastToolsButton = useHasPastTools() && (
+        <TextButton
+            small
+            icon="history"
+            label="Past tools"
+            onPress={() => navigation.navigate("PastTools")}
+        />
+    );
     return (
-        <Screen tab header={<TabHeader title="Tools" />}>
+        <Screen
+            tab
+            header={<TabHeader title="Tools" right={pastToolsButton} />}
+        >
             <SectionTitle title="Breathe" />
             <EqualColumns>
                 {BREATHING_KINDS.map(kind => (

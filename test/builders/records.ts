@@ -14,6 +14,7 @@ import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { TOOL_KINDS } from "@/domain/entities/toolSession";
 import { anAmount } from "./amount";
+import { aNight, aWindow } from "./cbt";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
     return db.transaction(async tx => {
@@ -41,6 +42,7 @@ export const anyText = fc.string({
 const id = fc.noBias(fc.noShrink(fc.uuid({ version: 4 })));
 const count = fc.nat(500);
 const date = fc.nat(50).map(days => addDays("2026-12-01", days));
+const someDays = fc.uniqueArray(date, { maxLength: 3 });
 const instant = fc
     .integer({ min: Date.UTC(2026, 11, 1), max: Date.UTC(2027, 0, 20) })
     .map(time => new Date(time).toISOString());
@@ -162,7 +164,12 @@ const others = fc.record({
         localDate: date,
         completedAt: fc.option(instant),
         updatedAt: instant,
+        snapshot: fc.constantFrom(null, { sleepChangesSafe: true }),
     }),
+    SleepNight: someDays.map(days =>
+        days.map(localDate => aNight({ localDate }))
+    ),
+    SleepWindow: someDays.map(days => days.map(since => aWindow(since))),
     ToolSession: some({
         id,
         kind: fc.constantFrom(...TOOL_KINDS),

@@ -1,6 +1,7 @@
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import type { Records } from "@/domain/entities/entities";
 import { anAmount } from "./amount";
+import { aNight, aWindow } from "./cbt";
 import { aCheckIn } from "./checkIn";
 import { aTag } from "./tag";
 
@@ -131,8 +132,11 @@ export const SMALL_DIARY = {
             localDate: "2027-01-12",
             completedAt: null,
             updatedAt: noon("2027-01-12"),
+            snapshot: null,
         },
     ],
+    SleepNight: [aNight({ localDate: "2027-01-12", minutesAwake: 90 })],
+    SleepWindow: [aWindow("2027-01-12")],
     ToolSession: [
         {
             id: "grounding",

@@ -1,5 +1,5 @@
 import { questionsIn, sessionOf } from "@/domain/cbt/content/catalogue";
-import { anAttempt, nightsUpTo } from "@/test/builders/cbt";
+import { anAttempt, aWindow, nightsUpTo } from "@/test/builders/cbt";
 import { expect, test } from "./support/test";
 
 const PRO = { subscription: "pro" };
@@ -182,20 +182,14 @@ test("a thought of suicide is saved, opens the crisis card and is never weighed"
 test("the seventh night brings a sleep window, and an exclusion takes it away", async ({
     app,
 }) => {
-    const nights = nightsUpTo("2027-01-20", 6, { minutesAwake: 120 }).map(
-        ({ morning, night }) =>
-            anAttempt("insomnia", "sleep-diary", night, {
-                id: `sleep-diary-${morning}`,
-                localDate: morning,
-            })
-    );
-    const cbtProgress = [
-        ...nights,
-        leftAt("insomnia", "sleep-window", "sleep-conditions"),
-    ];
     await openProgramme(app, "Insomnia", {
         standIns: PRO,
-        rows: { cbtProgress },
+        rows: {
+            sleepNights: nightsUpTo("2027-01-20", 6, { minutesAwake: 120 }),
+            cbtProgress: [
+                leftAt("insomnia", "sleep-window", "sleep-conditions"),
+            ],
+        },
     });
 
     await app.tap(/^Sleep diary/);
@@ -226,7 +220,8 @@ test("the seventh night brings a sleep window, and an exclusion takes it away", 
     for (let step = 0; step < 3; step++) await app.tap("Back");
     await app.choose("Pregnancy");
     await app.tap("Next");
-    await app.tap("Next");
+    await expect(app.role("checkbox", "None of these")).not.toBeChecked();
+    await app.tap("Skip");
     await expect(app.heading("No sleep window for now")).toBeVisible();
     await app.tap("Close");
     await expect(app.button("Continue session 3")).toBeVisible();
@@ -282,13 +277,9 @@ test("a failed save is shown, and nothing is lost", async ({ app }) => {
 test("the night on which the clocks go forward is an hour shorter", async ({
     app,
 }) => {
-    const [{ morning, night }] = nightsUpTo("2027-03-13", 1);
-    const cbtProgress = [
-        anAttempt("insomnia", "sleep-diary", night, { localDate: morning }),
-    ];
     await openProgramme(app, "Insomnia", {
         time: "2027-03-14T09:00",
-        rows: { cbtProgress },
+        rows: { sleepNights: nightsUpTo("2027-03-13", 1) },
     });
     await app.tap(/^Sleep diary/);
     await app.tap("Start from my latest times");
@@ -298,4 +289,64 @@ test("the night on which the clocks go forward is an hour shorter", async ({
     }
     // Six hours of seven, where the clock alone says seven of eight.
     await expect(app.text("86%").first()).toBeVisible();
+});
+
+test("a sleepless night can be added after midnight, and an old night can be deleted", async ({
+    app,
+}) => {
+    await openProgramme(app, "Insomnia", {
+        time: "2027-01-22T00:30",
+        rows: {
+            sleepNights: [
+                ...nightsUpTo("2026-10-02", 1),
+                ...nightsUpTo("2027-01-20", 1),
+            ],
+        },
+    });
+    await app.tap(/^Sleep diary/);
+    await expect(app.text(/morning of 21\sJan/)).toBeVisible();
+    await app.tap("Start from my latest times");
+    await app.choose("I didn't sleep at all");
+    await app.tap("Back");
+
+    await app.tap(/^Sleep records/);
+    await expect(app.text("No sleep, 8 h in bed")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap(/October/);
+    await app.tap("Clear this night");
+    await app.tap("Back");
+    await expect(app.button(/ in bed$/)).toHaveCount(2);
+});
+
+test("a window can be stopped, and unfinished answers deleted with the safety answers", async ({
+    app,
+}) => {
+    const standing = { sleepConditions: ["none"], sleepWarningSigns: ["none"] };
+    await openProgramme(app, "Insomnia", {
+        standIns: PRO,
+        rows: {
+            sleepWindows: [aWindow("2027-01-14")],
+            cbtProgress: [
+                anAttempt("insomnia", "standing-answers", standing),
+                leftAt("insomnia", "wind-down", "hour", {
+                    firstChange: "Mint tea",
+                }),
+                leftAt("insomnia", "night-thoughts", "idea"),
+            ],
+        },
+    });
+    await app.tap("Stop this window");
+    await app.tap("Stop");
+    await expect(app.text("11:30 pm to 7:00 am")).toBeHidden();
+
+    await app.tap("See your answers so far to session 4");
+    await expect(app.text("Mint tea")).toBeVisible();
+    await app.tap("Delete these answers");
+    await expect(app.text("that you ticked are kept")).toBeVisible();
+    await app.choose("Delete those too");
+    await app.tap("Delete");
+
+    await app.tap(/^Sleep records/);
+    await expect(app.text("You stopped it.")).toBeVisible();
+    await expect(app.heading("Safety answers")).toBeHidden();
 });

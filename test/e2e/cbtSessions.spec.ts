@@ -42,7 +42,7 @@ async function answer(app, question, route) {
         case "choice": {
             const wanted =
                 options.find(each => each.id === (route[id] ?? "none")) ??
-                options[0];
+                options.find(each => !each.needsWindow);
             await option(wanted).check();
             return wanted.label;
         }

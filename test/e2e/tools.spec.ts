@@ -1,3 +1,4 @@
+import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { expect, test } from "./support/test";
 
 const figure = (app, words) => app.role("img", words);
@@ -137,6 +138,18 @@ test.describe("grounding", () => {
 
         await start(app);
         await expect(field(app)).toHaveValue("");
+    });
+
+    test("can be reread and deleted later", async ({ app }) => {
+        await app.open({ rows: { toolSessions: SMALL_DIARY.ToolSession } });
+        await app.goTo("Tools");
+        await app.tap("Past tools");
+        await app.tap(/^Grounding, .*with a note/);
+        await expect(app.text("A private view")).toBeVisible();
+        await app.expectAccessible();
+        await app.tap("Delete this record");
+        await app.tap("Delete");
+        await expect(app.heading("No past tools")).toBeVisible();
     });
 
     test("works while the records can't be read", async ({ app }) => {

@@ -79,8 +79,8 @@ async function paramsByRoute() {
     const connection = await openFile.mock.results.at(-1).value;
     const first = async query => (await connection.query(query))[0];
     const idIn = async table => (await first(`SELECT id FROM ${table}`))[0];
-    const [programId, sessionId] = await first(
-        "SELECT program_id, session_id FROM cbt_progress WHERE completed_at NOT NULL"
+    const [attemptId, programId, sessionId] = await first(
+        "SELECT id, program_id, session_id FROM cbt_progress WHERE completed_at NOT NULL"
     );
     const conversationId = await idIn("conversations");
     return {
@@ -88,11 +88,12 @@ async function paramsByRoute() {
         CrisisBeforeSending: { conversationId, isUrgent: true },
         EditCheckIn: { id: await idIn("mood_entries") },
         JournalEditor: { id: await idIn("journal_entries") },
+        PastTool: { id: await idIn("tool_sessions") },
         Pattern: { id: BUILT_IN_TAGS.exercise.id },
         PatternDays: { id: BUILT_IN_TAGS.exercise.id },
         Programme: { programId },
         Session: { programId, sessionId },
-        SessionReview: { programId, sessionId },
+        SessionReview: { attemptId },
         ToolFinished: { kind: "box", durationSec: 64, note: null },
         WeeklyReport: { weekStart: "2027-01-11" },
     };

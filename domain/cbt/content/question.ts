@@ -24,6 +24,10 @@ const optionSchema = z.strictObject({
     feedback: wording.optional(),
     /** Choosing it offers the crisis card. */
     needsHelp: z.literal(true).optional(),
+    /** It is offered, quoted and practised only while a sleep window stands. */
+    needsWindow: z.literal(true).optional(),
+    /** Choosing it ends the sleep window. */
+    endsWindow: z.literal(true).optional(),
 });
 
 const OPTION_SETS: Record<string, unknown> = optionSets;
@@ -40,6 +44,8 @@ const asked = z.strictObject({
     label: wording,
     /** One answer holds for the whole programme, wherever it is asked. */
     standing: z.literal(true).optional(),
+    /** The standing answer is not filled in for the user, though it holds until they give another. */
+    startsBlank: z.literal(true).optional(),
 });
 
 const scaleEnds = { low: wording, high: wording };

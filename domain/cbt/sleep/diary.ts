@@ -1,44 +1,39 @@
-import { isWithin, lastDays, type LocalDate } from "@/domain/dates/localDate";
-import { sumOf } from "@/domain/lists/sumOf";
 import {
-    type DiaryNight,
-    type NightTimes,
-    readNight,
-    type Sleep,
-} from "./night";
+    type DateRange,
+    lastDays,
+    type LocalDate,
+} from "@/domain/dates/localDate";
+import { sumOf } from "@/domain/lists/sumOf";
+import { type Night, type NightTimes, readNight, type Sleep } from "./night";
 
 export const NIGHTS_NEEDED = 7;
 
-/** How far back a night can be filled in, and still speaks for the present. */
+/** How far back a night can be added, and still speaks for the present. */
 export const RECENT_DAYS = 14;
+
+/** Far enough back for a slow run through the programme, but not for an earlier one. */
+const DAYS_COMPARED = 120;
+
+export const comparedDays = (today: LocalDate): DateRange =>
+    lastDays(DAYS_COMPARED, today);
 
 type MeasuredNight = Sleep & { morning: LocalDate };
 
 /** The nights that are filled in and add up. */
-export function measure(diary: DiaryNight[]): MeasuredNight[] {
-    return diary.flatMap(({ morning, night }) => {
+export function measure(diary: Night[]): MeasuredNight[] {
+    return diary.flatMap(night => {
         const reading = readNight(night);
-        return reading.status === "complete"
-            ? { morning, inBed: reading.inBed, asleep: reading.asleep }
-            : [];
+        if (reading.status !== "complete") return [];
+        const { inBed, asleep } = reading;
+        return { morning: night.localDate, inBed, asleep };
     });
 }
 
-export function recentNights(
-    diary: DiaryNight[],
-    today: LocalDate
-): DiaryNight[] {
-    const recent = lastDays(RECENT_DAYS, today);
-    return diary.filter(({ morning }) => isWithin(morning, recent));
-}
-
-/** The clock times of the latest whole night. Time awake is never copied. */
-export function usualTimes(diary: DiaryNight[]): NightTimes | null {
-    const latest = diary
-        .filter(({ night }) => readNight(night).status === "complete")
-        .at(-1);
+/** The clock times of the latest whole night with some sleep. Time awake is never copied. */
+export function usualTimes(diary: Night[]): NightTimes | null {
+    const latest = diary.filter(night => measure([night])[0]?.asleep).at(-1);
     if (!latest) return null;
-    const { intoBed, lightsOut, finalWaking, outOfBed } = latest.night;
+    const { intoBed, lightsOut, finalWaking, outOfBed } = latest;
     return { intoBed, lightsOut, finalWaking, outOfBed };
 }
 
@@ -50,7 +45,7 @@ export function averageOf(nights: Sleep[]): Sleep {
 }
 
 /** The first and latest seven nights. Null until the two share no night. */
-export function compareWeeks(diary: DiaryNight[]) {
+export function compareWeeks(diary: Night[]) {
     const nights = measure(diary);
     if (nights.length < 2 * NIGHTS_NEEDED) return null;
     return {

@@ -1,9 +1,10 @@
 import { aNight, nightsUpTo } from "@/test/builders/cbt";
 import { averageOf, compareWeeks } from "./diary";
-import { efficiencyOf, nightSchema, readNight } from "./night";
+import { efficiencyOf, lastMorningAt, readNight } from "./night";
 
 it("takes both awake times from lights out to final waking, across midnight", () => {
     const reading = readNight({
+        ...aNight(),
         intoBed: "23:30",
         lightsOut: "00:15",
         minutesToFallAsleep: 45,
@@ -15,7 +16,7 @@ it("takes both awake times from lights out to final waking, across midnight", ()
     expect(efficiencyOf(reading)).toBe(66);
 });
 
-it("reads a day's sleep and a night with none", () => {
+it("reads a day's sleep", () => {
     const byDay = {
         intoBed: "08:00",
         lightsOut: "08:10",
@@ -23,26 +24,39 @@ it("reads a day's sleep and a night with none", () => {
         outOfBed: "14:30",
     };
     expect(readNight(aNight(byDay))).toMatchObject({ inBed: 390, asleep: 360 });
-    expect(readNight(aNight({ minutesAwake: 480 }))).toMatchObject({
+});
+
+it.each([
+    { sleepless: true, lightsOut: null, finalWaking: null, minutesAwake: null },
+    { sleepless: true },
+    { minutesAwake: 480 },
+    { finalWaking: "23:00", minutesToFallAsleep: 480 },
+    { lightsOut: "23:30", minutesToFallAsleep: 480 },
+])("reads %j as a night without sleep", fields => {
+    expect(readNight(aNight(fields))).toEqual({
+        status: "complete",
+        inBed: 480,
         asleep: 0,
     });
 });
 
 it.each([
-    [{ outOfBed: undefined }, "unfinished"],
-    [{ minutesAwake: undefined }, "unfinished"],
+    [{ outOfBed: null }, "unfinished"],
+    [{ minutesAwake: null }, "unfinished"],
     [{ lightsOut: "22:30" }, "outOfOrder"],
     [{ finalWaking: "07:30" }, "outOfOrder"],
     [{ intoBed: "11:00" }, "tooLong"],
-    [{ minutesToFallAsleep: 240, minutesAwake: 245 }, "tooMuchAwake"],
+    [{ minutesToFallAsleep: 240, minutesAwake: 300 }, "tooMuchAwake"],
 ])("finds that %j is %s", (fields, status) => {
     expect(readNight(aNight(fields))).toEqual({ status });
 });
 
-it("keeps the readable parts of a damaged night", () => {
-    expect(
-        nightSchema.parse({ intoBed: "23:00", lightsOut: 7, minutesAwake: -5 })
-    ).toEqual({ intoBed: "23:00" });
+it.each([
+    ["2027-01-21T23:59", "2027-01-21"],
+    ["2027-01-22T00:30", "2027-01-21"],
+    ["2027-01-22T04:00", "2027-01-22"],
+])("at %s, last night ended on %s", (now, morning) => {
+    expect(lastMorningAt(new Date(now))).toBe(morning);
 });
 
 it("works out a week's efficiency from its totals", () => {

@@ -1,77 +1,61 @@
-import { z } from "zod";
-import type { SessionKey } from "@/domain/cbt/content/programme";
-import { addDays, type LocalDate, toInstant } from "@/domain/dates/localDate";
+import {
+    addDays,
+    type LocalDate,
+    toClockTime,
+    toInstant,
+    toLocalDate,
+} from "@/domain/dates/localDate";
 import { MINUTES_PER_HOUR, minutesBetween } from "@/domain/dates/minutes";
-import { clockTimeField, countField } from "@/domain/entities/fields";
-
-/** Each night is a record of its own under this key, dated by its morning. */
-export const SLEEP_DIARY: SessionKey = {
-    programId: "insomnia",
-    sessionId: "sleep-diary",
-};
-
-export const nightIdOf = (morning: LocalDate) =>
-    `${SLEEP_DIARY.sessionId}-${morning}`;
-
-export const SLEEPINESS = [
-    "alert",
-    "a-little-sleepy",
-    "very-sleepy",
-    "dozed-off",
-] as const;
-export type Sleepiness = (typeof SLEEPINESS)[number];
+import type { SleepNight } from "@/domain/entities/sleepNight";
 
 const LONGEST_NIGHT = 16 * MINUTES_PER_HOUR;
 
-const orBlank = <Value>(field: z.ZodType<Value>) =>
-    field.optional().catch(undefined);
+/** Long spells awake are guessed to the nearest hour, so they can overshoot the night by this much. */
+const ROUNDING_MINUTES = 30;
 
-/** A night is saved as it is filled in, so any part can be missing. */
-export const nightSchema = z.object({
-    intoBed: orBlank(clockTimeField),
-    lightsOut: orBlank(clockTimeField),
-    minutesToFallAsleep: orBlank(countField),
-    minutesAwake: orBlank(countField),
-    finalWaking: orBlank(clockTimeField),
-    outOfBed: orBlank(clockTimeField),
-    sleepiness: orBlank(z.enum(SLEEPINESS)),
-    /** Negative when they went back. */
-    minutesClocksGained: orBlank(z.int()),
-});
+/** Until this time, the night is still going on. */
+const EARLIEST_MORNING = "04:00";
 
-export type Night = z.infer<typeof nightSchema>;
+/** A night as the diary's form holds it. */
+export type Night = Omit<SleepNight, "updatedAt">;
 export type NightTimes = Pick<
     Night,
     "intoBed" | "lightsOut" | "finalWaking" | "outOfBed"
 >;
-export type DiaryNight = { morning: LocalDate; night: Night };
+
+export const blankNight = (morning: LocalDate): Night => ({
+    localDate: morning,
+    intoBed: null,
+    lightsOut: null,
+    minutesToFallAsleep: null,
+    minutesAwake: null,
+    finalWaking: null,
+    outOfBed: null,
+    sleepless: false,
+    sleepiness: null,
+    minutesClocksGained: 0,
+});
 
 export const isBlankNight = (night: Night) =>
-    Object.values(night).every(part => part === undefined);
+    Object.entries(blankNight(night.localDate)).every(
+        ([part, blank]) => night[part as keyof Night] === blank
+    );
 
-export const NIGHT_LABELS: Record<keyof Night, string> = {
-    intoBed: "Into bed",
-    lightsOut: "Lights out",
-    minutesToFallAsleep: "Minutes to fall asleep",
-    minutesAwake: "Minutes awake in the night",
-    finalWaking: "Final waking",
-    outOfBed: "Out of bed",
-    sleepiness: "Sleepiness the day before",
-    minutesClocksGained: "Minutes that the clocks went forward",
-};
+/** The morning of the latest night that has ended. */
+export function lastMorningAt(now: Date): LocalDate {
+    const today = toLocalDate(now);
+    return toClockTime(now) < EARLIEST_MORNING ? addDays(today, -1) : today;
+}
 
 /** Notes a clock change with the night, so that later travel cannot alter its length. */
-export function withClockChange({ morning, night }: DiaryNight): DiaryNight {
-    const { intoBed, outOfBed } = night;
-    if (!intoBed || !outOfBed) return { morning, night };
+export function withClockChange(night: Night): Night {
+    const { localDate: morning, intoBed, outOfBed } = night;
+    if (!intoBed || !outOfBed) return night;
     const evening = intoBed > outOfBed ? addDays(morning, -1) : morning;
-    const gained =
+    const minutesClocksGained =
         toInstant(evening, intoBed).getTimezoneOffset() -
         toInstant(morning, outOfBed).getTimezoneOffset();
-    return {
-        morning,
-        night: { ...night, minutesClocksGained: gained || undefined },
-    };
+    return { ...night, minutesClocksGained };
 }
 
 /** In minutes. */
@@ -82,24 +66,29 @@ export type NightReading =
     | { status: "unfinished" | "outOfOrder" | "tooLong" | "tooMuchAwake" };
 
 export function readNight(night: Night): NightReading {
-    const { intoBed, lightsOut, finalWaking, outOfBed } = night;
-    const { minutesToFallAsleep, minutesAwake } = night;
-    const gained = night.minutesClocksGained ?? 0;
+    const { intoBed, outOfBed, minutesToFallAsleep, minutesAwake } = night;
+    const lightsOut = night.sleepless ? intoBed : night.lightsOut;
+    const finalWaking = night.sleepless ? intoBed : night.finalWaking;
     if (!intoBed || !lightsOut || !finalWaking || !outOfBed)
         return { status: "unfinished" };
 
-    const inBed = minutesBetween(intoBed, outOfBed);
+    // Each of these is in minutes after getting into bed, as the clock showed.
     const dark = minutesBetween(intoBed, lightsOut);
     const woke = minutesBetween(intoBed, finalWaking);
-    if (dark >= woke || woke > inBed) return { status: "outOfOrder" };
-    if (inBed > LONGEST_NIGHT) return { status: "tooLong" };
-    if (minutesToFallAsleep === undefined || minutesAwake === undefined)
+    const rose = minutesBetween(intoBed, outOfBed);
+    const inBed = rose - night.minutesClocksGained;
+    if (dark > woke || woke > rose || inBed <= 0)
+        return { status: "outOfOrder" };
+    if (rose > LONGEST_NIGHT) return { status: "tooLong" };
+    if (dark === woke) return { status: "complete", inBed, asleep: 0 };
+    if (minutesToFallAsleep === null || minutesAwake === null)
         return { status: "unfinished" };
 
-    const asleep = woke - dark - gained - minutesToFallAsleep - minutesAwake;
-    return asleep < 0 || inBed === gained
+    const inTheDark = woke - dark - night.minutesClocksGained;
+    const asleep = inTheDark - minutesToFallAsleep - minutesAwake;
+    return asleep < -ROUNDING_MINUTES
         ? { status: "tooMuchAwake" }
-        : { status: "complete", inBed: inBed - gained, asleep };
+        : { status: "complete", inBed, asleep: Math.max(asleep, 0) };
 }
 
 /** A whole percentage, so that the figure shown is the figure that decides. */

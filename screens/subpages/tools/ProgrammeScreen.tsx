@@ -11,11 +11,11 @@ import { ProgressLine } from "@/components/tabs/tools/cbt/programme/ProgressLine
 import { SessionRow } from "@/components/tabs/tools/cbt/programme/SessionRow";
 import { StartButton } from "@/components/tabs/tools/cbt/programme/StartButton";
 import { CurrentWindow } from "@/components/tabs/tools/cbt/sleep/CurrentWindow";
-import { DiaryRow } from "@/components/tabs/tools/cbt/sleep/DiaryRow";
+import { SleepRows } from "@/components/tabs/tools/cbt/sleep/SleepRows";
 import { programmeColors } from "@/constants/programmeColors";
 import { programmeOf } from "@/domain/cbt/content/catalogue";
 import { progressOf } from "@/domain/cbt/progress";
-import { useTalliesAndPractice } from "@/hooks/cbt/useProgress";
+import { useProgrammePage } from "@/hooks/cbt/useProgress";
 import { useAccess } from "@/hooks/pro/useAccess";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -23,11 +23,11 @@ export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
     const programme = programmeOf(route.params.programId);
     const color = programmeColors[programme.id];
     const access = useAccess();
-    const query = useTalliesAndPractice(programme.id);
+    const query = useProgrammePage(programme.id);
 
     return (
         <LoadedPage title={programme.title} query={query}>
-            {({ tallies, practice }) => {
+            {({ tallies, practice, sleep, hasSleepRecords }) => {
                 const progress = progressOf(programme, tallies, access);
                 const isAtLimit = progress.upNext?.isLocked;
                 return (
@@ -46,11 +46,9 @@ export function ProgrammeScreen({ route }: ScreenProps<"Programme">) {
                         <Text variant="heading">{programme.theme}</Text>
                         <ProgressLine progress={progress} />
                         <PracticeCard practice={practice} color={color} />
+                        <CurrentWindow plan={sleep} />
                         {programme.id === "insomnia" && (
-                            <>
-                                <CurrentWindow />
-                                <DiaryRow />
-                            </>
+                            <SleepRows hasRecords={hasSleepRecords} />
                         )}
                         <RowGroup title="Sessions">
                             {progress.sessions.map(session => (

@@ -1,6 +1,9 @@
+import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
+import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { StartButton } from "@/components/tabs/tools/cbt/programme/StartButton";
@@ -17,22 +20,54 @@ import { useAccess } from "@/hooks/pro/useAccess";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function SessionReviewScreen({
-    route: { params: key },
+    route: { params },
 }: ScreenProps<"SessionReview">) {
-    const programme = programmeOf(key.programId);
-    const { query, show } = usePastAttempts(key);
-    const isLocked = isSessionLocked(key, useAccess());
-    const progress = useProgress()
-        .data?.(programme)
-        .sessions.find(each => each.sessionId === key.sessionId);
-    const shown = query.data?.attempt;
+    const { query, show } = usePastAttempts(params);
+    const access = useAccess();
+    const progressIn = useProgress().data;
+
+    // An attempt that is opened by its id names its session only once it is read.
+    const key = "sessionId" in params ? params : query.data?.attempt;
+    const isLocked = key !== undefined && isSessionLocked(key, access);
+    const progress =
+        key &&
+        progressIn?.(programmeOf(key.programId)).sessions.find(
+            each => each.sessionId === key.sessionId
+        );
+
+    function review(past: PastAttempt) {
+        const { id, programId, sessionId } = past.attempt;
+        return (
+            <>
+                <AttemptPager
+                    past={past}
+                    onChange={age => show({ programId, sessionId, age })}
+                />
+                {isLocked && (
+                    <Notice
+                        icon="lock-outline"
+                        color={colors.moon}
+                        message="This session is part of Pro. Anything you wrote in it stays yours to read."
+                    />
+                )}
+                <Transcript
+                    key={id}
+                    past={past}
+                    isLocked={isLocked}
+                    color={programmeColors[past.sheet.programme.id]}
+                />
+            </>
+        );
+    }
 
     return (
         <Screen
             header={
                 <PageHeader
-                    title={sessionOf(key).title}
-                    right={shown && <DeleteAnswersButton attempt={shown} />}
+                    title={key && sessionOf(key).title}
+                    right={
+                        query.data && <DeleteAnswersButton past={query.data} />
+                    }
                 />
             }
             footer={
@@ -44,22 +79,14 @@ export function SessionReviewScreen({
         >
             <Loaded query={query}>
                 {past =>
-                    past && (
-                        <>
-                            <AttemptPager past={past} onChange={show} />
-                            {isLocked && (
-                                <Notice
-                                    icon="lock-outline"
-                                    color={colors.moon}
-                                    message="This session is part of Pro. Anything you wrote in it stays yours to read."
-                                />
-                            )}
-                            <Transcript
-                                past={past}
-                                isLocked={isLocked}
-                                color={programmeColors[programme.id]}
-                            />
-                        </>
+                    past ? (
+                        review(past)
+                    ) : (
+                        <EmptyState
+                            art={<FrogOnPad pose="calm" />}
+                            title="No answers to show"
+                            message="They may have been deleted."
+                        />
                     )
                 }
             </Loaded>

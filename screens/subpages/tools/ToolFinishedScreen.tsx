@@ -1,14 +1,12 @@
-import { StyleSheet } from "react-native";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
-import { Card } from "@/components/common/card/Card";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { FigureCard } from "@/components/common/card/FigureCard";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
-import { Text } from "@/components/common/text/Text";
+import { GroundingNote } from "@/components/tabs/tools/grounding/GroundingNote";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
-import { BREATHING_WORDS } from "@/data/tools/breathingWords";
+import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { formatCount } from "@/domain/text/wording";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -25,8 +23,7 @@ export function ToolFinishedScreen({
     const { kind, durationSec, note } = route.params;
     const goBack = useGoBack();
     const { data: thisWeek } = useToolsThisWeek();
-    const tool =
-        kind === "grounding" ? kind : BREATHING_WORDS[kind].title.toLowerCase();
+    const tool = toolLooks(kind).title.toLowerCase();
     useAnnounce(`Finished. ${TITLE}`);
 
     return (
@@ -64,19 +61,8 @@ export function ToolFinishedScreen({
                         label={`calming ${thisWeek === 1 ? "tool" : "tools"} this week`}
                     />
                 </EqualColumns>
-                {note ? (
-                    <Card style={styles.note}>
-                        <Text variant="strong" role="heading">
-                            What you noticed
-                        </Text>
-                        <Text variant="small" soft>
-                            {note}
-                        </Text>
-                    </Card>
-                ) : null}
+                <GroundingNote note={note} />
             </EmptyState>
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({ note: { alignSelf: "stretch" } });

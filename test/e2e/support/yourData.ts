@@ -34,6 +34,8 @@ export const SMALL_DIARY_ROWS = {
     messages: SMALL_DIARY.Message,
     coachMemory: SMALL_DIARY.CoachMemory,
     cbtProgress: SMALL_DIARY.CbtProgress,
+    sleepNights: SMALL_DIARY.SleepNight,
+    sleepWindows: SMALL_DIARY.SleepWindow,
     toolSessions: SMALL_DIARY.ToolSession,
     healthDaily: SMALL_DIARY.HealthDaily,
 };

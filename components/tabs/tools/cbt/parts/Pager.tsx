@@ -18,13 +18,15 @@ export function Pager({ thing, title, detail, age, count, onChange }: Props) {
     useAnnounce(title);
     return (
         <View style={styles.pager}>
-            <IconButton
-                repeats
-                icon="chevron-left"
-                label={`Earlier ${thing}`}
-                disabled={age === count - 1}
-                onPress={() => onChange(age + 1)}
-            />
+            {count > 1 && (
+                <IconButton
+                    repeats
+                    icon="chevron-left"
+                    label={`Earlier ${thing}`}
+                    disabled={age === count - 1}
+                    onPress={() => onChange(age + 1)}
+                />
+            )}
             <View style={styles.words}>
                 <Text variant="strong" center>
                     {title}
@@ -33,13 +35,15 @@ export function Pager({ thing, title, detail, age, count, onChange }: Props) {
                     {detail}
                 </Text>
             </View>
-            <IconButton
-                repeats
-                icon="chevron-right"
-                label={`Later ${thing}`}
-                disabled={age === 0}
-                onPress={() => onChange(age - 1)}
-            />
+            {count > 1 && (
+                <IconButton
+                    repeats
+                    icon="chevron-right"
+                    label={`Later ${thing}`}
+                    disabled={age === 0}
+                    onPress={() => onChange(age - 1)}
+                />
+            )}
         </View>
     );
 }

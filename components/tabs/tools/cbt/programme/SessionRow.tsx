@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { TextButton } from "@/components/common/buttons/TextButton";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
@@ -11,6 +12,8 @@ import { useFinishCounts } from "@/hooks/cbt/useProgress";
 import { useIsLargeText, useToday } from "@/hooks/contexts";
 
 type Props = { progress: SessionProgress; color: string };
+
+const MARK_SIZE = 36;
 
 export function SessionRow({ progress, color }: Props) {
     const navigation = useNavigation();
@@ -28,10 +31,11 @@ export function SessionRow({ progress, color }: Props) {
         session.summary,
     ];
 
+    const key = { programId, sessionId };
+    const opensReview = isDone || (isLocked && isUnderWay);
+
     function open() {
-        const key = { programId, sessionId };
-        if (isDone || (isLocked && isUnderWay))
-            navigation.navigate("SessionReview", key);
+        if (opensReview) navigation.navigate("SessionReview", key);
         else if (isLocked)
             navigation.navigate("Paywall", { reason: "allSessions" });
         else navigation.navigate("Session", key);
@@ -52,32 +56,47 @@ export function SessionRow({ progress, color }: Props) {
     );
 
     return (
-        <Touchable
-            label={spoken.filter(Boolean).join(", ")}
-            onPress={open}
-            style={[styles.row, isLargeText && styles.stacked]}
-        >
-            <View
-                style={[
-                    styles.mark,
-                    { backgroundColor: isDone ? color : tint(color) },
-                ]}
+        <>
+            <Touchable
+                label={spoken.filter(Boolean).join(", ")}
+                onPress={open}
+                style={[styles.row, isLargeText && styles.stacked]}
             >
-                {isDone ? (
-                    <Icon name="check-bold" size={18} color={colors.onAccent} />
-                ) : (
-                    <Text variant="strong" color={color} maxScale={1.3}>
-                        {number}
-                    </Text>
-                )}
-            </View>
-            {!isLargeText && words}
-            <Icon
-                name={isLocked ? "lock-outline" : "chevron-right"}
-                color={isLocked ? colors.moon : colors.textSoft}
-            />
-            {isLargeText && words}
-        </Touchable>
+                <View
+                    style={[
+                        styles.mark,
+                        { backgroundColor: isDone ? color : tint(color) },
+                    ]}
+                >
+                    {isDone ? (
+                        <Icon
+                            name="check-bold"
+                            size={18}
+                            color={colors.onAccent}
+                        />
+                    ) : (
+                        <Text variant="strong" color={color} maxScale={1.3}>
+                            {number}
+                        </Text>
+                    )}
+                </View>
+                {!isLargeText && words}
+                <Icon
+                    name={isLocked ? "lock-outline" : "chevron-right"}
+                    color={isLocked ? colors.moon : colors.textSoft}
+                />
+                {isLargeText && words}
+            </Touchable>
+            {isUnderWay && !opensReview && (
+                <TextButton
+                    small
+                    label="See your answers so far"
+                    spokenLabel={`See your answers so far to session ${number}`}
+                    onPress={() => navigation.navigate("SessionReview", key)}
+                    style={[styles.soFar, !isLargeText && styles.underWords]}
+                />
+            )}
+        </>
     );
 }
 
@@ -90,13 +109,19 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.gap,
     },
     mark: {
-        width: 36,
-        height: 36,
+        width: MARK_SIZE,
+        height: MARK_SIZE,
         alignItems: "center",
         justifyContent: "center",
         borderRadius: radius.round,
     },
     stacked: { flexWrap: "wrap", justifyContent: "space-between" },
     words: { flexGrow: 1, flexBasis: 0, gap: 2 },
+    soFar: {
+        alignSelf: "flex-start",
+        maxWidth: "100%",
+        paddingHorizontal: spacing.card,
+    },
+    underWords: { marginLeft: MARK_SIZE + spacing.gap },
     ownLine: { flexBasis: "100%" },
 });

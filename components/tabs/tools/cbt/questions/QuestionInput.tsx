@@ -89,15 +89,6 @@ export function QuestionInput({
                 />
             );
         case "sleepWindow":
-            return (
-                <WindowQuestion
-                    current={answerTo(question, answers)}
-                    risingTime={answerTo(
-                        { id: "risingTime", kind: "time" },
-                        answers
-                    )}
-                    onChange={shared.onChange}
-                />
-            );
+            return <WindowQuestion />;
     }
 }

@@ -1,8 +1,8 @@
+import { MAX_RATING } from "@/domain/entities/fields";
 import { StyleSheet, View } from "react-native";
 import { Slider } from "@/components/common/picker/Slider";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
-import { MAX_RATING } from "@/domain/cbt/answers";
 
 type Props = {
     label: string;

@@ -1,57 +1,63 @@
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
 import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
+import { TextButton } from "@/components/common/buttons/TextButton";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { Text } from "@/components/common/text/Text";
 import { AnswerList } from "@/components/tabs/tools/cbt/parts/AnswerList";
 import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
 import { Takeaway } from "@/components/tabs/tools/cbt/parts/Takeaway";
-import { StepReading } from "@/components/tabs/tools/cbt/reading/StepReading";
 import { RatingShifts } from "@/components/tabs/tools/cbt/session/RatingShifts";
-import { spacing } from "@/constants/layout";
+import { ADVICE_WITHDRAWN } from "@/data/cbt/sleepWording";
+import { asItStood } from "@/domain/cbt/snapshot";
 import { transcriptOf } from "@/domain/cbt/transcript";
 import { recapOf } from "@/domain/cbt/worksheet";
+import { ReviewedStep } from "./ReviewedStep";
 
 type Props = { past: PastAttempt; isLocked: boolean; color: string };
 
 /** A whole session on one page. While it is locked, only the user's own answers. */
-export function Transcript({
-    past: { attempt, sheet },
-    isLocked,
-    color,
-}: Props) {
-    const { shifts, risk } = recapOf(sheet);
+export function Transcript({ past, isLocked, color }: Props) {
+    const [showsSetAside, setShowsSetAside] = useState(false);
+    const { sheet, snapshot } = past;
+    const { shifts, risk } = recapOf(asItStood(sheet, snapshot));
+    const { passages, setAside, hasUnsafeAdvice } = transcriptOf(
+        sheet,
+        snapshot,
+        isLocked
+    );
+
     return (
         <>
+            {hasUnsafeAdvice && <Caution message={ADVICE_WITHDRAWN} />}
             {!isLocked && (
                 <Takeaway words={sheet.session.takeaway} risk={risk} />
             )}
             <RatingShifts shifts={shifts} color={color} />
-            {transcriptOf(sheet, attempt.answers, isLocked).map(
-                ({ step, isReadable, answered }) => (
-                    <View
-                        key={step.id}
-                        style={[styles.step, isReadable && styles.apart]}
-                    >
-                        {isReadable && (
-                            <StepReading step={step} color={color} />
-                        )}
-                        <Caution message={step.caution} />
-                        <AnswerList answered={answered} color={color} />
-                        {answered.map(
-                            ({ question }) =>
-                                question.kind === "quiz" && (
-                                    <Text key={question.id} soft>
-                                        {question.explanation}
-                                    </Text>
-                                )
-                        )}
-                    </View>
-                )
+            {passages.map(passage => (
+                <ReviewedStep
+                    key={passage.step.id}
+                    passage={passage}
+                    past={past}
+                    color={color}
+                />
+            ))}
+            {setAside.length > 0 && !showsSetAside && (
+                <TextButton
+                    small
+                    label="Show answers that were set aside"
+                    onPress={() => setShowsSetAside(true)}
+                />
+            )}
+            {showsSetAside && (
+                <>
+                    <SectionTitle title="Set aside" />
+                    <Text variant="small" soft>
+                        You gave these answers before the session took another
+                        path.
+                    </Text>
+                    <AnswerList answered={setAside} color={color} />
+                </>
             )}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    step: { gap: spacing.gap },
-    apart: { marginTop: spacing.gap },
-});

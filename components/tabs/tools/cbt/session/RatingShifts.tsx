@@ -1,5 +1,5 @@
+import { MAX_RATING } from "@/domain/entities/fields";
 import { BeforeAndAfter } from "@/components/tabs/tools/cbt/parts/BeforeAndAfter";
-import { MAX_RATING } from "@/domain/cbt/answers";
 import type { Shift } from "@/domain/cbt/worksheet";
 
 type Props = { shifts: Shift[]; color: string };

@@ -4,6 +4,7 @@ import { AnswerList } from "@/components/tabs/tools/cbt/parts/AnswerList";
 import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
 import { Takeaway } from "@/components/tabs/tools/cbt/parts/Takeaway";
 import { CurrentWindow } from "@/components/tabs/tools/cbt/sleep/CurrentWindow";
+import { windowQuestionOf } from "@/domain/cbt/sleep/windowAnswers";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
 import { RatingShifts } from "./RatingShifts";
 
@@ -14,7 +15,6 @@ export function RecapPage({ sheet, color }: Props) {
     const written = answered.filter(
         ({ question }) => question.kind !== "sleepWindow"
     );
-    const hasWindow = written.length < answered.length;
     return (
         <>
             <Text variant="headline" role="heading">
@@ -22,7 +22,9 @@ export function RecapPage({ sheet, color }: Props) {
             </Text>
             <Takeaway words={sheet.session.takeaway} risk={risk} />
             <RatingShifts shifts={shifts} color={color} />
-            {hasWindow && <CurrentWindow />}
+            {windowQuestionOf(sheet.session) && (
+                <CurrentWindow plan={sheet.sleep} />
+            )}
             <PracticeCard practice={practice} color={color} />
             {written.length > 0 && <SectionTitle title="In your words" />}
             <AnswerList answered={written} color={color} />

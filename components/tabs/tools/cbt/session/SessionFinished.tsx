@@ -3,6 +3,8 @@ import { Button } from "@/components/common/buttons/Button";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
+import { describeWhatFollows } from "@/domain/cbt/progressWording";
+import { useAccess } from "@/hooks/pro/useAccess";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -12,8 +14,7 @@ type Props = { sheet: Worksheet; color: string };
 export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
-    const { sessions } = sheet.programme;
-    const following = sessions[sessions.indexOf(sheet.session) + 1];
+    const access = useAccess();
     return (
         <Screen footer={<Button label="Done" onPress={goBack} />}>
             <EmptyState
@@ -25,11 +26,7 @@ export function SessionFinished({ sheet, color }: Props) {
                     />
                 }
                 title="Session finished"
-                message={
-                    following
-                        ? `Next is “${following.title}”, in about a week or whenever you are ready.`
-                        : "That was the last one. You can reread any session, or do it again."
-                }
+                message={describeWhatFollows(sheet, access, isHardMoment)}
             >
                 <PracticeCard
                     practice={recapOf(sheet).practice}

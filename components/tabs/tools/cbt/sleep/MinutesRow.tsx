@@ -8,7 +8,7 @@ import { formatMinutes } from "@/domain/dates/minutes";
 
 type Props = {
     label: string;
-    value: number | undefined;
+    value: number | null;
     color: string;
     onChange: (minutes: number) => void;
 };
@@ -30,7 +30,7 @@ export function MinutesRow({ label, value, color, onChange }: Props) {
         <>
             <ValueRow
                 label={label}
-                value={value === undefined ? undefined : formatMinutes(value)}
+                value={value === null ? undefined : formatMinutes(value)}
                 color={color}
                 onPress={() => setIsOpen(true)}
             />

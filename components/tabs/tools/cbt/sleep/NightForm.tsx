@@ -2,6 +2,7 @@ import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Card } from "@/components/common/card/Card";
 import { RowGroup } from "@/components/common/rows/RowGroup";
+import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
 import { TimeRow } from "@/components/tabs/tools/cbt/parts/TimeRow";
@@ -9,10 +10,9 @@ import { colors } from "@/constants/colors";
 import { programmeColors } from "@/constants/programmeColors";
 import { NIGHT_PROBLEMS } from "@/data/cbt/sleepWording";
 import {
-    type DiaryNight,
+    blankNight,
     isBlankNight,
     type Night,
-    NIGHT_LABELS,
     type NightTimes,
     readNight,
     withClockChange,
@@ -25,32 +25,36 @@ import { SleepFigures } from "./SleepFigures";
 import { SleepinessQuestion } from "./SleepinessQuestion";
 
 type Props = {
-    value: DiaryNight;
+    night: Night;
     usual: NightTimes | null;
-    onChange: (night: DiaryNight) => void;
+    onChange: (night: Night) => void;
 };
 
 const color = programmeColors.insomnia;
 
-export function NightForm({ value, usual, onChange }: Props) {
-    const { morning, night } = value;
+export function NightForm({ night, usual, onChange }: Props) {
     const reading = readNight(night);
-    const gained = night.minutesClocksGained ?? 0;
+    const gained = night.minutesClocksGained;
+    const hasSlept = !night.sleepless;
     const isBlank = isBlankNight(night);
-    const fill = (parts: Night) =>
-        onChange(withClockChange({ morning, night: { ...night, ...parts } }));
+    const fill = (parts: Partial<Night>) =>
+        onChange(withClockChange({ ...night, ...parts }));
 
     function clear() {
-        onChange({ morning, night: {} });
+        onChange(blankNight(night.localDate));
         toast("Night cleared", {
-            action: { label: "Undo", onPress: () => onChange(value) },
+            action: { label: "Undo", onPress: () => onChange(night) },
         });
     }
 
-    const time = (part: keyof NightTimes, suggested: ClockTime) => (
+    const time = (
+        part: keyof NightTimes,
+        label: string,
+        suggested: ClockTime
+    ) => (
         <TimeRow
-            label={NIGHT_LABELS[part]}
-            value={night[part]}
+            label={label}
+            value={night[part] ?? undefined}
             suggested={suggested}
             color={color}
             onChange={chosen => fill({ [part]: chosen })}
@@ -80,12 +84,24 @@ export function NightForm({ value, usual, onChange }: Props) {
                 />
             )}
             <RowGroup>
-                {time("intoBed", usual?.intoBed ?? "23:00")}
-                {time("lightsOut", night.intoBed ?? "23:00")}
-                {minutes("minutesToFallAsleep", "Time to fall asleep")}
-                {minutes("minutesAwake", "Awake in the night")}
-                {time("finalWaking", usual?.finalWaking ?? "07:00")}
-                {time("outOfBed", night.finalWaking ?? "07:00")}
+                <SwitchRow
+                    title="I didn't sleep at all"
+                    value={night.sleepless}
+                    onChange={sleepless => fill({ sleepless })}
+                />
+                {time("intoBed", "Into bed", usual?.intoBed ?? "23:00")}
+                {hasSlept &&
+                    time("lightsOut", "Lights out", night.intoBed ?? "23:00")}
+                {hasSlept &&
+                    minutes("minutesToFallAsleep", "Time to fall asleep")}
+                {hasSlept && minutes("minutesAwake", "Awake in the night")}
+                {hasSlept &&
+                    time(
+                        "finalWaking",
+                        "Final waking",
+                        usual?.finalWaking ?? "07:00"
+                    )}
+                {time("outOfBed", "Out of bed", night.finalWaking ?? "07:00")}
             </RowGroup>
             <Problem message={NIGHT_PROBLEMS[reading.status]} />
             {reading.status === "complete" && (

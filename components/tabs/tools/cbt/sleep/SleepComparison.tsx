@@ -1,15 +1,13 @@
 import { Notice } from "@/components/common/card/Notice";
 import { Loaded } from "@/components/common/states/Loaded";
-import { compareWeeks } from "@/domain/cbt/sleep/diary";
+import { comparedDays, compareWeeks } from "@/domain/cbt/sleep/diary";
 import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
+import { useToday } from "@/hooks/contexts";
 import { WeekComparison } from "./WeekComparison";
 import { WeekSummary } from "./WeekSummary";
 
-/** Far enough back for a slow run through the programme, but not for an earlier one. */
-const DAYS_COMPARED = 120;
-
 export function SleepComparison() {
-    const query = useSleepDiary(DAYS_COMPARED);
+    const query = useSleepDiary(comparedDays(useToday()));
     return (
         <Loaded query={query}>
             {diary => {

@@ -4,16 +4,24 @@ import { Pager } from "@/components/tabs/tools/cbt/parts/Pager";
 import { UnsavedNotice } from "@/components/tabs/tools/cbt/parts/UnsavedNotice";
 import { RECENT_DAYS, usualTimes } from "@/domain/cbt/sleep/diary";
 import { formatDate, keepDatesWhole } from "@/domain/dates/format";
-import { addDays } from "@/domain/dates/localDate";
+import { addDays, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { useNightEditor } from "@/hooks/cbt/useNightEditor";
-import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
+import { useRecentMornings, useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 import { NightForm } from "./NightForm";
 import { WeekSummary } from "./WeekSummary";
 
-export function SleepDiary() {
-    const diary = useSleepDiary();
-    const { age, shown, ...editor } = useNightEditor(diary.data);
-    const { morning } = shown;
+type Props = {
+    /** Shows one night, of any age, in place of the recent ones. */
+    onlyMorning?: LocalDate;
+};
+
+export function SleepDiary({ onlyMorning }: Props) {
+    const recent = useRecentMornings();
+    const mornings = onlyMorning ? lastDays(1, onlyMorning) : recent;
+    const diary = useSleepDiary(mornings);
+    const { age, shown, ...editor } = useNightEditor(mornings, diary.data);
+    const morning = shown.localDate;
+    const day = formatDate(morning, onlyMorning ? "medium" : "short");
 
     return (
         <>
@@ -23,13 +31,13 @@ export function SleepDiary() {
                         <Pager
                             thing="night"
                             title={
-                                age === 0
+                                morning === recent.to
                                     ? "Last night"
                                     : `${formatDate(addDays(morning, -1), "weekday")} night`
                             }
-                            detail={`To the morning of ${keepDatesWhole(formatDate(morning, "short"))}`}
+                            detail={`To the morning of ${keepDatesWhole(day)}`}
                             age={age}
-                            count={RECENT_DAYS}
+                            count={onlyMorning ? 1 : RECENT_DAYS}
                             onChange={editor.turnTo}
                         />
                         {editor.isUnsaved && (
@@ -37,7 +45,7 @@ export function SleepDiary() {
                         )}
                         <NightForm
                             key={morning}
-                            value={shown}
+                            night={shown}
                             usual={usualTimes(nights)}
                             onChange={editor.change}
                         />

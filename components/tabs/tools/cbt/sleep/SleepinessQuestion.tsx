@@ -3,14 +3,14 @@ import { ChipGroup } from "@/components/common/chip/ChipGroup";
 import { Text } from "@/components/common/text/Text";
 import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
 import {
-    DOZED_OFF,
+    SLEEP_WARNINGS,
     SLEEPINESS_LABELS,
     VERY_SLEEPY,
 } from "@/data/cbt/sleepWording";
-import { type Sleepiness, SLEEPINESS } from "@/domain/cbt/sleep/night";
+import { type Sleepiness, SLEEPINESS } from "@/domain/entities/sleepNight";
 
 type Props = {
-    value: Sleepiness | undefined;
+    value: Sleepiness | null;
     color: string;
     onChange: (value: Sleepiness) => void;
 };
@@ -34,7 +34,9 @@ export function SleepinessQuestion({ value, color, onChange }: Props) {
                 ))}
             </ChipGroup>
             {value === "very-sleepy" && <Caution message={VERY_SLEEPY} />}
-            {value === "dozed-off" && <Caution message={DOZED_OFF} />}
+            {value === "dozed-off" && (
+                <Caution message={SLEEP_WARNINGS[value]} />
+            )}
         </>
     );
 }

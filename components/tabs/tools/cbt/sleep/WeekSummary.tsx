@@ -5,12 +5,12 @@ import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { programmeColors } from "@/constants/programmeColors";
 import { averageOf, measure, NIGHTS_NEEDED } from "@/domain/cbt/sleep/diary";
-import { type DiaryNight, efficiencyOf } from "@/domain/cbt/sleep/night";
+import { efficiencyOf, type Night } from "@/domain/cbt/sleep/night";
 import { formatDate } from "@/domain/dates/format";
 import { countOf } from "@/domain/text/wording";
 import { SleepFigures } from "./SleepFigures";
 
-type Props = { diary: DiaryNight[] };
+type Props = { diary: Night[] };
 
 const TALLEST = 84;
 

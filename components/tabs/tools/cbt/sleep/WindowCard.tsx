@@ -2,14 +2,12 @@ import type { ReactNode } from "react";
 import { Text } from "@/components/common/text/Text";
 import { Highlight } from "@/components/tabs/tools/cbt/parts/Highlight";
 import { programmeColors } from "@/constants/programmeColors";
-import {
-    formatSleepWindow,
-    type SleepWindow,
-} from "@/domain/cbt/sleep/sleepWindow";
+import { formatSleepWindow } from "@/domain/cbt/describeAnswer";
+import type { WindowHours } from "@/domain/entities/sleepWindow";
 import { formatMinutes, minutesBetween } from "@/domain/dates/minutes";
 import { useServices } from "@/hooks/contexts";
 
-type Props = { label: string; window: SleepWindow; children?: ReactNode };
+type Props = { label: string; window: WindowHours; children?: ReactNode };
 
 export function WindowCard({ label, window, children }: Props) {
     const { locale } = useServices();

@@ -3,35 +3,27 @@ import { Notice } from "@/components/common/card/Notice";
 import { Loaded } from "@/components/common/states/Loaded";
 import { Text } from "@/components/common/text/Text";
 import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
-import { DOZED_OFF, WINDOW_REASONS } from "@/data/cbt/sleepWording";
+import { ADVICE_WITHDRAWN, WINDOW_REASONS } from "@/data/cbt/sleepWording";
 import { efficiencyOf } from "@/domain/cbt/sleep/night";
-import {
-    adviseWindow,
-    type SleepWindow,
-    type WindowAdvice,
-} from "@/domain/cbt/sleep/sleepWindow";
+import type { WindowAdvice } from "@/domain/cbt/sleep/windowAdvice";
+import { takeSleepWindow } from "@/actions/cbt/sleepWindow";
+import { useAction } from "@/hooks/actions/useAction";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
-import type { ClockTime } from "@/domain/dates/localDate";
 import { formatMinutes } from "@/domain/dates/minutes";
 import { countOf } from "@/domain/text/wording";
-import { useSleepDiary } from "@/hooks/cbt/useSleepDiary";
+import { useWindowAdvice } from "@/hooks/cbt/useSleepFacts";
 import { useToday } from "@/hooks/contexts";
 import { WindowCard } from "./WindowCard";
 
-type Props = {
-    current: SleepWindow | undefined;
-    risingTime: ClockTime | undefined;
-    onChange: (window: SleepWindow) => void;
-};
-
-export function WindowQuestion({ current, risingTime, onChange }: Props) {
+export function WindowQuestion() {
     const today = useToday();
-    const nights = useSleepDiary();
+    const query = useWindowAdvice();
+    const taking = useAction(takeSleepWindow);
 
     function show(advice: WindowAdvice) {
         switch (advice.kind) {
-            case "stop":
-                return <Caution message={DOZED_OFF} />;
+            case "unsafe":
+                return <Caution message={ADVICE_WITHDRAWN} />;
             case "needsRisingTime":
                 return (
                     <Notice message="A window is counted back from your rising time. Choose one in session 1 or 3 first." />
@@ -42,19 +34,24 @@ export function WindowQuestion({ current, risingTime, onChange }: Props) {
                         message={`Your diary needs ${countOf(advice.missing, "more night")} before it can suggest anything. Until then, keep your hours as they are.`}
                     />
                 );
-            case "tooSoon":
-                return (
+            case "tooSoon": {
+                const day = keepDatesWhole(formatDay(advice.reviewOn, today));
+                return advice.window ? (
                     <WindowCard
                         label="Your sleep window"
                         window={advice.window}
                     >
                         <Text>
-                            Keep it until{" "}
-                            {keepDatesWhole(formatDay(advice.reviewOn, today))}.
-                            Then a week of the diary can say whether to move it.
+                            Keep it until {day}. Then a week of the diary can
+                            say whether to move it.
                         </Text>
                     </WindowCard>
+                ) : (
+                    <Notice
+                        message={`Your window has ended, so keep your usual hours. A week of the diary can suggest a new one from ${day}.`}
+                    />
                 );
+            }
             case "offer":
                 return (
                     <WindowCard label="A window to try" window={advice.window}>
@@ -67,16 +64,12 @@ export function WindowQuestion({ current, risingTime, onChange }: Props) {
                         <Button
                             small
                             label="Use this window"
-                            onPress={() => onChange(advice.window)}
+                            onPress={() => taking.run()}
                         />
                     </WindowCard>
                 );
         }
     }
 
-    return (
-        <Loaded query={nights}>
-            {diary => show(adviseWindow({ diary, risingTime, current, today }))}
-        </Loaded>
-    );
+    return <Loaded query={query}>{show}</Loaded>;
 }

@@ -1,16 +1,17 @@
 import fc from "fast-check";
 import { minutesBetween, timeBefore } from "@/domain/dates/minutes";
-import { nightsUpTo } from "@/test/builders/cbt";
-import { adviseWindow, sleepWindowSchema } from "./sleepWindow";
+import { sleepWindowSchema } from "@/domain/entities/sleepWindow";
+import { aWindow, nightsUpTo } from "@/test/builders/cbt";
+import { NO_SLEEP_FACTS } from "./sleepPlan";
+import { adviseWindow } from "./windowAdvice";
 
 const today = "2027-01-21";
-const advise = (diary, more = {}) =>
-    adviseWindow({ diary, risingTime: "07:00", today, ...more });
+const standing = { sleepConditions: ["none"], risingTime: "07:00" };
+const advise = (diary, facts = {}) =>
+    adviseWindow({ ...NO_SLEEP_FACTS, standing, ...facts }, diary, today);
 const week = fields => nightsUpTo(today, 7, fields);
 const inBedFrom = time => ({ intoBed: time, lightsOut: time });
-const setOn = since => ({
-    current: { bedtime: "23:30", risingTime: "07:00", since },
-});
+const setOn = since => ({ latestWindow: aWindow(since) });
 
 it.each([
     [50, 240, "23:30", "shorter"],
@@ -53,11 +54,8 @@ it("never goes under six hours or the average sleep, or cuts over 30 minutes", (
                 const minutesAwake = Math.floor((inBed * percentAwake) / 100);
                 return {
                     ...entry,
-                    night: {
-                        ...entry.night,
-                        ...inBedFrom(timeBefore("07:00", inBed)),
-                        minutesAwake,
-                    },
+                    ...inBedFrom(timeBefore("07:00", inBed)),
+                    minutesAwake,
                 };
             });
             const { window, week: average } = advise(diary);
@@ -80,16 +78,18 @@ it("waits for seven whole nights from the last two weeks", () => {
         kind: "needsNights",
         missing: 5,
     });
-    expect(advise(week({ outOfBed: undefined }))).toEqual({
+    expect(advise(week({ outOfBed: null }))).toEqual({
         kind: "needsNights",
         missing: 7,
     });
 });
 
 it("needs a rising time", () => {
-    expect(advise(week(), { risingTime: undefined })).toEqual({
-        kind: "needsRisingTime",
-    });
+    expect(advise(week(), { standing: { sleepConditions: ["none"] } })).toEqual(
+        {
+            kind: "needsRisingTime",
+        }
+    );
 });
 
 it("changes once a week, and only on nights since the last change", () => {
@@ -104,23 +104,14 @@ it("changes once a week, and only on nights since the last change", () => {
     });
 });
 
-it("stops, even midweek, when the diary shows dozing off by day", () => {
-    const diary = [
-        ...nightsUpTo("2027-01-20", 7),
-        ...nightsUpTo(today, 1, {
-            sleepiness: "dozed-off",
-            outOfBed: undefined,
-        }),
-    ];
-    expect(advise(diary, setOn("2027-01-19"))).toEqual({ kind: "stop" });
+it("offers nothing after dozing off by day", () => {
+    expect(advise(week(), { lastDozedOffOn: "2027-01-08" })).toEqual({
+        kind: "unsafe",
+    });
 });
 
 it("does not accept an imported window of under six hours", () => {
-    expect(
-        sleepWindowSchema.safeParse({
-            bedtime: "02:00",
-            risingTime: "07:00",
-            since: today,
-        }).success
-    ).toBe(false);
+    const isAccepted = bedtime =>
+        sleepWindowSchema.safeParse(aWindow(today, { bedtime })).success;
+    expect(["01:00", "01:05"].map(isAccepted)).toEqual([true, false]);
 });

@@ -1,0 +1,43 @@
+import { CBT_TABLES, readSleepFacts } from "@/actions/cbt/sleepFacts";
+import { readWindowAdvice } from "@/actions/cbt/sleepWindow";
+import { listWindows } from "@/database/repositories/sleepWindows";
+import { safetyAnswersIn } from "@/domain/cbt/sleep/safetyAnswers";
+import { SLEEP_PROGRAMME_ID, sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
+import { useToday } from "@/hooks/contexts";
+import { useRecords } from "@/hooks/records/useRecords";
+
+/** Only the programme on sleep reads them. */
+export function useSleepFacts(programId: string) {
+    return useRecords({
+        key: ["sleepFacts", programId],
+        from: CBT_TABLES,
+        read: readSleepFacts,
+        enabled: programId === SLEEP_PROGRAMME_ID,
+    }).data;
+}
+
+export function useWindowAdvice() {
+    const today = useToday();
+    return useRecords({
+        key: ["windowAdvice", today],
+        from: CBT_TABLES,
+        read: db => readWindowAdvice(db, today),
+    });
+}
+
+/** The safety answers, and every window from the newest. Only the newest can stand. */
+export function useSleepRecords() {
+    const today = useToday();
+    return useRecords({
+        key: ["sleepRecords", today],
+        from: CBT_TABLES,
+        async read(db) {
+            const facts = await readSleepFacts(db);
+            return {
+                safetyAnswers: safetyAnswersIn(facts.standing),
+                windows: await listWindows(db),
+                standingWindow: sleepPlanOf(facts, today).window,
+            };
+        },
+    });
+}

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from "react-native";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Row } from "@/components/common/rows/Row";
+import { Screen } from "@/components/common/screen/Screen";
+import { Loaded } from "@/components/common/states/Loaded";
+import { SectionTitle } from "@/components/common/text/SectionTitle";
+import { Text } from "@/components/common/text/Text";
+import { SafetyAnswers } from "@/components/tabs/tools/cbt/sleep/SafetyAnswers";
+import { WindowList } from "@/components/tabs/tools/cbt/sleep/WindowList";
+import { PagedRows } from "@/components/tabs/tools/PagedRows";
+import { spacing } from "@/constants/layout";
+import { type Night, readNight } from "@/domain/cbt/sleep/night";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { addDays } from "@/domain/dates/localDate";
+import { formatMinutes } from "@/domain/dates/minutes";
+import { useAllNights } from "@/hooks/cbt/useSleepDiary";
+import { useSleepRecords } from "@/hooks/cbt/useSleepFacts";
+import { useToday } from "@/hooks/contexts";
+import type { ScreenProps } from "@/navigation/routes";
+
+function describeNight(night: Night): string {
+    const reading = readNight(night);
+    if (reading.status === "unfinished") return "Partly filled in";
+    if (reading.status !== "complete") return "Its times need checking";
+    const inBed = `${formatMinutes(reading.inBed)} in bed`;
+    return reading.asleep === 0
+        ? `No sleep, ${inBed}`
+        : `${formatMinutes(reading.asleep)} asleep, ${inBed}`;
+}
+
+export function SleepRecordsScreen({
+    navigation,
+}: ScreenProps<"SleepRecords">) {
+    const today = useToday();
+    const records = useSleepRecords();
+    const nights = useAllNights();
+
+    const nightRow = (night: Night) => (
+        <Row
+            title={keepDatesWhole(
+                formatDay(addDays(night.localDate, -1), today)
+            )}
+            detail={describeNight(night)}
+            onPress={() =>
+                navigation.navigate("SleepDiary", { morning: night.localDate })
+            }
+        />
+    );
+
+    return (
+        <Screen fixed header={<PageHeader title="Sleep records" />}>
+            <Loaded query={records}>
+                {({ safetyAnswers, windows, standingWindow }) => (
+                    <PagedRows
+                        query={nights}
+                        keyOf={night => night.localDate}
+                        header={
+                            <View style={styles.header}>
+                                <SafetyAnswers answered={safetyAnswers} />
+                                <WindowList
+                                    windows={windows}
+                                    standing={standingWindow}
+                                />
+                                <SectionTitle title="Nights" />
+                            </View>
+                        }
+                        empty={<Text soft>Your sleep diary is empty.</Text>}
+                    >
+                        {nightRow}
+                    </PagedRows>
+                )}
+            </Loaded>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.gap, marginBottom: spacing.sm },
+});
