@@ -62,7 +62,7 @@ export function useOpenDatabase() {
                 await state.db.close();
                 state.cache.clear();
             }
-            await services.reminders.cancel();
+            await services.reminders.schedule([]);
             await services.databaseFile.erase();
             resetUiStores();
         } catch {

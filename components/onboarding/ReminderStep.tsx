@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { TimeWheels } from "@/components/common/picker/TimeWheels";
 import { NotificationsOffNotice } from "@/components/settings/NotificationsOffNotice";
+import { SUGGESTED_REMINDER } from "@/domain/entities/settings";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
-import { SUGGESTED_REMINDER, useReminder } from "@/hooks/reminder/useReminder";
+import { useReminder } from "@/hooks/reminder/useReminder";
 import { OfferStep, type StepProps } from "./OfferStep";
 
 export function ReminderStep(step: StepProps) {
@@ -15,15 +16,15 @@ export function ReminderStep(step: StepProps) {
             place="2 of 3"
             icon="bell"
             title="A gentle nudge each day?"
-            message="Just one, when it suits you."
+            message="Only if you haven't checked in."
             offer={{
-                label: `Remind me at ${formatTime(time).replace(" ", "\u00A0")}`,
-                onPress: () => reminder.set(time),
+                label: `Remind me ${reminder.atOrAround} ${formatTime(time).replace(" ", "\u00A0")}`,
+                onPress: () => reminder.change({ isOn: true, times: [time] }),
             }}
             onBack={step.onBack}
             // It may have been set before the user came back to this page.
             onNext={() =>
-                reminder.time === null ? step.onNext() : reminder.set(null)
+                reminder.isOn ? reminder.change({ isOn: false }) : step.onNext()
             }
         >
             {reminder.isBlocked && <NotificationsOffNotice />}

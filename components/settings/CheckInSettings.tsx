@@ -5,15 +5,22 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { colors } from "@/constants/colors";
+import type { ClockTime } from "@/domain/dates/localDate";
+import { MOST_REMINDER_TIMES } from "@/domain/entities/settings";
+import { suggestAnotherTime } from "@/domain/reminder/reminder";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
-import { SUGGESTED_REMINDER, useReminder } from "@/hooks/reminder/useReminder";
+import { useReminder } from "@/hooks/reminder/useReminder";
 import { NotificationsOffNotice } from "./NotificationsOffNotice";
+
+const PLACES = ["First", "Second", "Third"];
 
 export function CheckInSettings() {
     const navigation = useNavigation();
     const formatTime = useTimeFormat();
-    const { time, set, isBlocked } = useReminder();
-    const [isChoosing, setIsChoosing] = useState(false);
+    const { isOn, times, change, atOrAround, ...reminder } = useReminder();
+    const [editing, setEditing] = useState<ClockTime | "new" | null>(null);
+    const otherTimes = times.filter(time => time !== editing);
+    const isSingle = times.length === 1;
 
     return (
         <>
@@ -22,16 +29,50 @@ export function CheckInSettings() {
                     icon="bell"
                     color={colors.moon}
                     title="Daily reminder"
-                    value={time !== null}
-                    onChange={isOn => set(isOn ? SUGGESTED_REMINDER : null)}
+                    value={isOn}
+                    onChange={value => change({ isOn: value })}
                 />
-                {time !== null && (
+                {isOn &&
+                    times.map((time, index) => (
+                        <Row
+                            key={PLACES[index]}
+                            icon="clock-outline"
+                            color={colors.moon}
+                            title={
+                                isSingle
+                                    ? "Reminder time"
+                                    : `${PLACES[index]} reminder`
+                            }
+                            detail={
+                                atOrAround === "at"
+                                    ? formatTime(time)
+                                    : `Around ${formatTime(time)}`
+                            }
+                            onPress={() => setEditing(time)}
+                        />
+                    ))}
+                {isOn && times.length < MOST_REMINDER_TIMES && (
                     <Row
-                        icon="clock-outline"
+                        icon="plus"
                         color={colors.moon}
-                        title="Reminder time"
-                        detail={formatTime(time)}
-                        onPress={() => setIsChoosing(true)}
+                        title="Add another time"
+                        onPress={() => setEditing("new")}
+                    />
+                )}
+                {isOn && (
+                    <SwitchRow
+                        icon="check"
+                        color={colors.moon}
+                        title="Only if I haven't checked in"
+                        detail={
+                            isSingle
+                                ? undefined
+                                : "One check-in skips the rest of that day's reminders"
+                        }
+                        value={reminder.onlyWithoutCheckIn}
+                        onChange={value =>
+                            change({ onlyWithoutCheckIn: value })
+                        }
                     />
                 )}
                 <Row
@@ -41,13 +82,20 @@ export function CheckInSettings() {
                     onPress={() => navigation.navigate("Tags")}
                 />
             </RowGroup>
-            {isBlocked && <NotificationsOffNotice />}
-            {isChoosing && time !== null && (
+            {reminder.isBlocked && <NotificationsOffNotice />}
+            {editing && (
                 <TimeSheet
-                    title="Remind me at"
-                    initial={time}
-                    onChoose={set}
-                    onClose={() => setIsChoosing(false)}
+                    title={`Remind me ${atOrAround}`}
+                    initial={
+                        editing === "new" ? suggestAnotherTime(times) : editing
+                    }
+                    onChoose={time => change({ times: [...otherTimes, time] })}
+                    onRemove={
+                        editing === "new" || isSingle
+                            ? undefined
+                            : () => change({ times: otherTimes })
+                    }
+                    onClose={() => setEditing(null)}
                 />
             )}
         </>

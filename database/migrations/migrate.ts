@@ -1,9 +1,11 @@
+import { rollBack } from "@/database/database";
 import { Refusal } from "@/domain/errors/Refusal";
 import type { SqlConnection } from "@/services/sqlite/sqlite";
 import { firstRelease } from "./0001-first-release";
 import { staleWeeks } from "./0002-stale-weeks";
 import { feelingsAmountsAndTagGroups } from "./0003-feelings-amounts-and-tag-groups";
 import { sleepRecords } from "./0004-sleep-records";
+import { reminderTimes } from "./0005-reminder-times";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -20,6 +22,7 @@ export const MIGRATIONS: readonly Migration[] = [
     staleWeeks,
     feelingsAmountsAndTagGroups,
     sleepRecords,
+    reminderTimes,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */
@@ -44,7 +47,7 @@ export async function migrate(
                     : step(connection));
             await connection.exec(`PRAGMA user_version = ${index + 1}; COMMIT`);
         } catch (error) {
-            await connection.exec("ROLLBACK");
+            await rollBack(connection);
             throw error;
         }
     }

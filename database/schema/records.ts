@@ -205,6 +205,8 @@ export const settings = storing<Settings>()(
     sqliteTable("settings", {
         lockEnabled: flag(),
         reminderTime: text(),
+        reminderTimes: json<string[]>(),
+        remindOnlyWithoutCheckIn: integer({ mode: "boolean" }),
         healthLinked: flag(),
         disclaimerAccepted: flag(),
         isPro: flag(),

@@ -7,6 +7,8 @@ import {
 import { canOpenLinks, lastLink, textScale } from "@/dev/standIns/phone";
 import {
     notificationsAllowed,
+    reminderIsPunctual,
+    reminderSkipsToday,
     reminderTapped,
     scheduledReminder,
 } from "@/dev/standIns/reminders";
@@ -17,6 +19,7 @@ export function PhoneControls() {
     const prompts = useDevSetting(promptCount);
     const isCovered = useDevSetting(switcherCovered);
     const reminder = useDevSetting(scheduledReminder);
+    const skipsToday = useDevSetting(reminderSkipsToday);
     const link = useDevSetting(lastLink);
 
     return (
@@ -48,7 +51,18 @@ export function PhoneControls() {
                 setting={notificationsAllowed}
                 options={{ Allowed: true, Denied: false }}
             />
-            <p>{reminder ? `Scheduled for ${reminder}.` : "None scheduled."}</p>
+            <Choice
+                label="It arrives"
+                setting={reminderIsPunctual}
+                options={{
+                    "On time (iOS)": true,
+                    "Around its time (Android)": false,
+                }}
+            />
+            <p>
+                {reminder ? `Scheduled for ${reminder}.` : "None scheduled."}
+                {skipsToday && " The rest of today is skipped."}
+            </p>
             {reminder && (
                 <button onClick={() => reminderTapped.set(true)}>
                     Tap the reminder

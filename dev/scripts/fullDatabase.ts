@@ -168,7 +168,9 @@ export async function writeFullDatabase(context: Context<"clock">) {
     await refreshWeeklyReports(context);
     await updateSettings(db, {
         lockEnabled: true,
-        reminderTime: "21:30",
+        reminderTime: "08:15",
+        reminderTimes: ["08:15", "21:30"],
+        remindOnlyWithoutCheckIn: true,
         isPro: true,
         proExpiresAt: "2028-01-14T12:00:00.000Z",
         userId: "anonymous-user",

@@ -6,13 +6,19 @@ export const scheduledReminder = devSetting<string | null>(
     "scheduledReminder",
     null
 );
+export const reminderSkipsToday = devSetting("reminderSkipsToday", false);
+export const reminderIsPunctual = devSetting("reminderIsPunctual", true);
 export const reminderTapped = devSetting("reminderTapped", false);
 
 export const standInReminders: Reminders = {
     isAllowed: async () => notificationsAllowed.get(),
     askPermission: async () => notificationsAllowed.get(),
-    schedule: async time => scheduledReminder.set(time),
-    cancel: async () => scheduledReminder.set(null),
+    isPunctual: () => reminderIsPunctual.get(),
+    async schedule(plan) {
+        const times = new Set(plan.map(({ time }) => time));
+        scheduledReminder.set([...times].join(", ") || null);
+        reminderSkipsToday.set(plan.some(({ postponedTo }) => postponedTo));
+    },
     onOpened(listener) {
         function report() {
             if (!reminderTapped.get()) return;

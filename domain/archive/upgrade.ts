@@ -1,5 +1,6 @@
 import { UNARRANGED } from "@/domain/entities/activityTag";
 import { upgradeCbtRecords } from "./cbtFromFormat1";
+import { SUGGESTED_REMINDER } from "@/domain/entities/settings";
 import { FORMAT_VERSION } from "./format";
 
 /** An export or backup as it was parsed. Nothing in its lists has been checked yet. */
@@ -34,6 +35,10 @@ export function addFields(
 const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
     2: [
         addFields("ActivityTag", () => UNARRANGED),
+        addFields("Settings", ({ reminderTime }) => ({
+            reminderTimes: [reminderTime ?? SUGGESTED_REMINDER],
+            remindOnlyWithoutCheckIn: null,
+        })),
         addFields("MoodEntry", () => ({ feelings: [], amounts: {} })),
         upgradeCbtRecords,
     ],

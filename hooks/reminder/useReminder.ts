@@ -1,22 +1,20 @@
 import { useState } from "react";
-import { setReminder } from "@/actions/reminder/setReminder";
-import type { ClockTime } from "@/domain/dates/localDate";
+import { changeReminder } from "@/actions/reminder/changeReminder";
+import { reminderChoiceIn } from "@/domain/reminder/reminder";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
 import { useSystemSetting } from "@/hooks/phone/useSystemSetting";
 import { useSettings } from "@/hooks/records/useSettings";
 
-export const SUGGESTED_REMINDER: ClockTime = "20:00";
-
 export function useReminder({ onSet }: { onSet?: () => void } = {}) {
     const { reminders } = useServices();
-    const { reminderTime } = useSettings();
+    const choice = reminderChoiceIn(useSettings());
     const allowed = useSystemSetting("notifications", () =>
         reminders.isAllowed()
     );
     const [wasRefused, setWasRefused] = useState(false);
 
-    const { run } = useAction(setReminder, {
+    const { run } = useAction(changeReminder, {
         failure: "The reminder couldn't be changed. Please try again.",
         onDone(isSet) {
             setWasRefused(!isSet);
@@ -25,10 +23,11 @@ export function useReminder({ onSet }: { onSet?: () => void } = {}) {
         },
     });
 
-    const isWanted = wasRefused || reminderTime !== null;
+    const isWanted = wasRefused || choice.isOn;
     return {
-        time: reminderTime,
-        set: run,
+        ...choice,
+        change: run,
+        atOrAround: reminders.isPunctual() ? "at" : "around",
         isBlocked: isWanted && allowed.data === false && !allowed.isFetching,
     };
 }

@@ -1,19 +1,28 @@
-import { useEffect, useEffectEvent } from "react";
-import { useServices } from "@/hooks/contexts";
+import { getTableName } from "drizzle-orm";
+import { useCallback, useEffect } from "react";
+import { rescheduleReminders } from "@/actions/reminder/changeReminder";
+import { moodEntries } from "@/database/schema/records";
+import { useActionContext, useToday } from "@/hooks/contexts";
 import { useOnAppState } from "@/hooks/phone/useForeground";
-import { useSettings } from "@/hooks/records/useSettings";
 
-/** Schedules the reminder again at each opening, so that it follows a change of time zone. */
+/**
+ * Plans the reminders again whenever a check-in is saved or deleted, as the day
+ * turns, and at each opening, which also follows a change of time zone.
+ */
 export function useReminderUpkeep() {
-    const { reminders } = useServices();
-    const { reminderTime } = useSettings();
+    const context = useActionContext();
+    const today = useToday();
+    // If this fails, what is already scheduled stands until the next try.
+    const reschedule = useCallback(
+        () => void rescheduleReminders(context).catch(() => {}),
+        [context]
+    );
 
-    function reschedule() {
-        // If this fails, the reminder that is already scheduled stands.
-        if (reminderTime) reminders.schedule(reminderTime).catch(() => {});
-    }
-
-    const onLaunch = useEffectEvent(reschedule);
-    useEffect(() => onLaunch(), []);
     useOnAppState("active", reschedule);
+    useEffect(() => {
+        reschedule();
+        return context.db.onChange(written => {
+            if (written.has(getTableName(moodEntries))) reschedule();
+        });
+    }, [context, reschedule, today]);
 }

@@ -1,8 +1,11 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { partsOfTime } from "@/domain/dates/localDate";
+import type { PlannedReminder } from "@/domain/reminder/reminder";
+import { createQueue } from "@/domain/work/queue";
 import type { Reminders } from "./reminders";
 
+/** Android's channel, and the start of every reminder's identifier. */
 const REMINDER_ID = "daily-check-in";
 
 // Without a handler, a reminder that falls due while the app is open is
@@ -35,6 +38,47 @@ async function canShow({ granted }: { granted: boolean }) {
     );
 }
 
+const identifierOf = ({ weekday, time }: PlannedReminder) =>
+    `${REMINDER_ID}-${weekday}-${time.replace(":", "")}`;
+
+function scheduleOne(reminder: PlannedReminder) {
+    const { weekday, time, postponedTo } = reminder;
+    const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+    const channelId = REMINDER_ID;
+    return Notifications.scheduleNotificationAsync({
+        identifier: identifierOf(reminder),
+        // Anyone can read a lock screen, so it names no mood.
+        content: {
+            title: "Moonpond",
+            body: "The pond is quiet. Got a minute?",
+        },
+        // The library counts Sunday as 1.
+        trigger: postponedTo
+            ? { type: DATE, channelId, date: postponedTo }
+            : {
+                  type: WEEKLY,
+                  channelId,
+                  weekday: weekday + 1,
+                  ...partsOfTime(time),
+              },
+    });
+}
+
+/** The new ones go in first, so a failure never leaves the user without a reminder. */
+async function replaceScheduled(plan: readonly PlannedReminder[]) {
+    if (plan.length > 0) await ensureChannel();
+    await Promise.all(plan.map(scheduleOne));
+
+    const planned = plan.map(identifierOf);
+    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+    for (const { identifier } of scheduled)
+        if (identifier.startsWith(REMINDER_ID) && !planned.includes(identifier))
+            await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (plan.length === 0) await Notifications.dismissAllNotificationsAsync();
+}
+
+const inTurn = createQueue();
+
 export const deviceReminders: Reminders = {
     isAllowed: async () => canShow(await Notifications.getPermissionsAsync()),
 
@@ -45,33 +89,20 @@ export const deviceReminders: Reminders = {
         return canShow(await Notifications.requestPermissionsAsync({ ios }));
     },
 
-    async schedule(time) {
-        await ensureChannel();
-        await Notifications.scheduleNotificationAsync({
-            identifier: REMINDER_ID,
-            // Anyone can read a lock screen, so it names no mood.
-            content: {
-                title: "Moonpond",
-                body: "The pond is quiet. Got a minute?",
-            },
-            trigger: {
-                type: Notifications.SchedulableTriggerInputTypes.DAILY,
-                channelId: REMINDER_ID,
-                ...partsOfTime(time),
-            },
-        });
-    },
+    // Since Android 12 an exact alarm needs a special permission, which the app does not ask for.
+    isPunctual: () => Platform.OS !== "android",
 
-    async cancel() {
-        await Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
-        await Notifications.dismissAllNotificationsAsync();
-    },
+    schedule: plan => inTurn(() => replaceScheduled(plan)),
 
     onOpened(listener) {
         const report = (
             response: Notifications.NotificationResponse | null
         ) => {
-            if (response?.notification.request.identifier !== REMINDER_ID)
+            if (
+                !response?.notification.request.identifier.startsWith(
+                    REMINDER_ID
+                )
+            )
                 return;
             Notifications.clearLastNotificationResponse();
             listener();

@@ -22,11 +22,32 @@ test("onboarding sets the reminder and the lock, and Settings changes the remind
     await expect.poll(() => app.get("scheduledReminder")).toBeNull();
 });
 
-test("the reminder is scheduled again at launch, so it follows the time zone", async ({
+test("a check-in skips today's reminder, and a second time is added, kept and removed", async ({
     app,
 }) => {
-    await app.open({ settings: { reminderTime: "20:00" } });
+    await app.open({
+        time: "2027-01-21T12:00",
+        settings: { reminderTime: "20:00" },
+        standIns: { reminderIsPunctual: false },
+    });
     await expect.poll(() => app.get("scheduledReminder")).toBe("20:00");
+    await app.tap("Good");
+    await app.tap("Save check-in");
+    await expect.poll(() => app.get("reminderSkipsToday")).toBe(true);
+
+    await app.tap("Settings");
+    await app.tap("Add another time");
+    await app.tap("Done");
+    await expect(app.role("switch", /^Only if I haven't/)).not.toBeChecked();
+    await app.choose("Daily reminder");
+    await expect(app.button("Add another time")).toBeHidden();
+    await app.reopen();
+    await app.tap("Settings");
+    await app.choose("Daily reminder");
+    await app.tap("Second reminder, Around 8:00 pm");
+    await app.tap("Remove this time");
+    await expect(app.button("Reminder time, Around 9:00 am")).toBeVisible();
+    expect(await app.get("scheduledReminder")).toBe("09:00");
 });
 
 test("denied notifications leave the reminder off and point to the phone's settings", async ({

@@ -26,6 +26,8 @@ jest.mock("expo-network", () => ({
 jest.mock("expo-notifications", () => ({
     getPermissionsAsync: async () => ({ granted: true }),
     getNotificationChannelAsync: async () => null,
+    getAllScheduledNotificationsAsync: async () => [],
+    dismissAllNotificationsAsync: async () => {},
     setNotificationHandler() {},
     getLastNotificationResponse: () => null,
     addNotificationResponseReceivedListener: () => ({ remove() {} }),

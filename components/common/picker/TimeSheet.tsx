@@ -8,10 +8,17 @@ type Props = {
     title: string;
     initial: ClockTime;
     onChoose: (time: ClockTime) => void;
+    onRemove?: () => void;
     onClose: () => void;
 };
 
-export function TimeSheet({ title, initial, onChoose, onClose }: Props) {
+export function TimeSheet({
+    title,
+    initial,
+    onChoose,
+    onRemove,
+    onClose,
+}: Props) {
     const [time, setTime] = useState(initial);
 
     function finish() {
@@ -23,6 +30,17 @@ export function TimeSheet({ title, initial, onChoose, onClose }: Props) {
         <Sheet title={title} onClose={onClose}>
             <TimeWheels value={time} onChange={setTime} />
             <Button label="Done" onPress={finish} />
+            {onRemove && (
+                <Button
+                    label="Remove this time"
+                    tone="quiet"
+                    small
+                    onPress={() => {
+                        onRemove();
+                        onClose();
+                    }}
+                />
+            )}
         </Sheet>
     );
 }
