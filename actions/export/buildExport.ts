@@ -1,7 +1,7 @@
 import type { Context } from "@/actions/context";
 import { readWithFreshReports } from "@/actions/reports/refreshWeeklyReports";
 import type { Queries } from "@/database/database";
-import { listRowIds, readRows } from "@/database/repositories/recordPages";
+import { listRowIds } from "@/database/repositories/recordPages";
 import type { ByteSink } from "@/domain/archive/bytes";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { ENTITIES } from "@/domain/entities/entities";
@@ -16,6 +16,7 @@ import type { ExportFormat, ExportWriter } from "@/domain/export/writer";
 import { pagesOf } from "@/domain/work/pages";
 import { noProgress, type Progress, stageOf } from "@/domain/work/progress";
 import type { OutgoingFile } from "@/services/files/files";
+import { readWithinDates } from "./readWithinDates";
 
 export type ExportRequest = {
     format: ExportFormat;
@@ -43,7 +44,7 @@ async function copyRecords(
         await progress(0);
     }
     for (const [index, { name, ids }] of pages.entries()) {
-        const page = await readRows(tx, name, ids);
+        const page = await readWithinDates(tx, name, ids, scope);
         if (!scope.notes)
             page.forEach(record =>
                 Object.assign(record, ENTITIES[name].blankWriting)

@@ -1,10 +1,11 @@
-import { sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isAmong } from "@/database/isAmong";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
 import {
     ENTITIES,
     type Entities,
+    ENTITY_NAMES,
     type EntityName,
 } from "@/domain/entities/entities";
 import type { ExportScope } from "@/domain/export/scope";
@@ -59,4 +60,30 @@ export async function readRows<Name extends EntityName>(
         .where(isAmong(rowId, rowIds))
         .orderBy(orderOf(name));
     return rows as Entities[Name][];
+}
+
+/** For each of these keys, the parts of its record that are in scope, in file order. */
+export async function readPartsInScope(
+    tx: Queries,
+    name: EntityName,
+    keys: string[],
+    scope: ExportScope
+): Promise<Map<unknown, unknown[]>> {
+    const parts = new Map<unknown, unknown[]>(keys.map(key => [key, []]));
+    for (const kind of ENTITY_NAMES) {
+        const { parent } = ENTITIES[kind];
+        if (parent?.to !== name) continue;
+        const rows = await tx
+            .select()
+            .from(tableOf(kind))
+            .where(
+                and(
+                    isAmong(columnOf(kind, parent.field), keys),
+                    inScope(kind, scope)
+                )
+            )
+            .orderBy(orderOf(kind));
+        for (const row of rows) parts.get(row[parent.field])?.push(row);
+    }
+    return parts;
 }

@@ -43,6 +43,9 @@ export const activityTagDescriptor = {
     noun: ["tag"],
     key: "id",
     nameField: "name",
+    withinDates: ({ since }, { from, to }) => ({
+        since: since < from ? from : since > to ? to : since,
+    }),
     blankWriting: {},
     selected: { by: "reference" },
     references: [

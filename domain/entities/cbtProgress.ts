@@ -53,6 +53,7 @@ export const cbtProgressDescriptor = {
     noun: ["CBT record"],
     key: "id",
     date: { field: "localDate", is: "day" },
+    withinDates: () => ({ snapshot: null }),
     order: ["localDate", "updatedAt"],
     blankWriting: { answers: {}, snapshot: null },
     isMostlyWriting: true,

@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { titleFrom } from "@/domain/coach/conversationRules";
+import { isWithin, toLocalDate } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
-import { newerEdit } from "./mergeRules";
+import { newerEdit, withValues } from "./mergeRules";
+import type { Message } from "./message";
 
 export const conversationSchema = z.object({
     id: idField,
@@ -21,9 +24,36 @@ export const conversationDescriptor = {
     key: "id",
     nameField: "title",
     date: { field: "localDate", is: "day" },
+    withinDates(
+        { localDate, messageCount },
+        range,
+        messages: readonly Message[]
+    ) {
+        if (isWithin(localDate, range) && messages.length >= messageCount)
+            return {};
+        // The title may quote a message from another day.
+        const [first, last] = [messages[0], messages.at(-1)];
+        if (!first || !last) return { title: "", messageCount: 0 };
+        return {
+            title: titleFrom(first.text),
+            createdAt: first.createdAt,
+            localDate: toLocalDate(new Date(first.createdAt)),
+            lastMessageAt: last.createdAt,
+            messageCount: messages.length,
+        };
+    },
     order: ["createdAt", "id"],
     blankWriting: { title: "" },
     isMostlyWriting: true,
     selected: { by: "choice", label: "Coach conversations" },
-    merge: newerEdit,
+    // Either copy may hold only some of its days.
+    merge(ours, theirs) {
+        const newer = newerEdit(ours, theirs);
+        const other = newer === ours ? theirs : ours;
+        const { createdAt, localDate } =
+            other.createdAt < newer.createdAt ? other : newer;
+        const { lastMessageAt } =
+            other.lastMessageAt > newer.lastMessageAt ? other : newer;
+        return withValues(newer, { createdAt, localDate, lastMessageAt });
+    },
 } as const satisfies Descriptor<Conversation>;

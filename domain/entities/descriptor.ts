@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { DateRange } from "@/domain/dates/localDate";
 
 export type Field<Item> = keyof Item & string;
 
@@ -21,6 +22,16 @@ export type Descriptor<Item, Name extends string = string> = {
     nameField?: Field<Item>;
     /** The field by which an export of chosen dates picks it. */
     date?: { field: Field<Item>; is: "day" | "week" | "instant" };
+    /**
+     * The fields that can tell of other days, as an export of these dates holds
+     * them. `parts` are those of its parts that the export has, in order.
+     * Instants need no mention: `keepToDates` moves them all into the range.
+     */
+    withinDates?(
+        record: Item,
+        range: DateRange,
+        parts: readonly unknown[]
+    ): Partial<Item>;
     /** Files list the records by these fields, and then as they were stored. */
     order?: readonly Field<Item>[];
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { toLocalDate } from "@/domain/dates/localDate";
 import { MINUTES_PER_HOUR, minutesBetween } from "@/domain/dates/minutes";
 import type { Descriptor } from "./descriptor";
 import {
@@ -59,6 +60,10 @@ export const sleepWindowDescriptor = {
     noun: ["sleep window"],
     key: "id",
     date: { field: "since", is: "day" },
+    withinDates: ({ endedAt }, { to }) =>
+        endedAt && toLocalDate(new Date(endedAt)) > to
+            ? { endedAt: null, endReason: null }
+            : {},
     order: ["since", "createdAt"],
     blankWriting: {},
     selected: { by: "choiceOf", other: "SleepNight" },

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DAYS_PER_WEEK, daysBetween } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
 
@@ -23,6 +24,13 @@ export const weeklyReportDescriptor = {
     noun: ["weekly report"],
     key: "weekStart",
     date: { field: "weekStart", is: "week" },
+    withinDates({ weekStart, deltaVsPrev, streak }, { from }) {
+        const daysBefore = daysBetween(from, weekStart);
+        return {
+            deltaVsPrev: daysBefore < DAYS_PER_WEEK ? null : deltaVsPrev,
+            streak: Math.min(streak, daysBefore + DAYS_PER_WEEK),
+        };
+    },
     order: ["weekStart"],
     blankWriting: {},
     selected: { by: "choice", label: "Weekly reports" },
