@@ -6,6 +6,7 @@ import { z } from "zod";
 import { openImport, unlockImport } from "@/actions/import/openImport";
 import { previewImport } from "@/actions/import/previewImport";
 import { runImport } from "@/actions/import/runImport";
+import { paymentPendingSince } from "@/actions/pro/pendingPayment";
 import { supportDraft } from "@/actions/pro/writeToSupport";
 import { findNewReport } from "@/actions/reports/newReport";
 import { aiConsent } from "@/database/repositories/aiConsent";
@@ -17,6 +18,7 @@ import {
 import { listCelebrations } from "@/database/repositories/celebrations";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
+    helpMarkOf,
     messageDraftOf,
     ticketOf,
 } from "@/database/repositories/conversations";
@@ -30,6 +32,7 @@ import {
     groundingDraft,
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
+import { firstUnanswered } from "@/database/repositories/unansweredMessages";
 import { FORMAT_VERSION } from "@/domain/archive/format";
 import { upgradeFile } from "@/domain/archive/upgrade";
 import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
@@ -52,14 +55,17 @@ const STORED_VALUES = [
     aiConsent,
     backupOfferAnswered,
     checkInDraft("unsaved"),
+    firstUnanswered,
     groundingDraft,
     healthProgress,
+    helpMarkOf("conversation"),
     journalDraft("entry"),
     lastBackupDay,
     lastBreathingChoice,
     { key: "memoryBacklog", read: listBacklog },
     messageDraftOf("new"),
     messageDraftOf("conversation"),
+    paymentPendingSince,
     recoveryCode,
     shownHeadlines,
     supportDraft,

@@ -21,6 +21,7 @@ import { failedWith } from "@/domain/relay/RelayError";
 import { withinTime } from "@/domain/relay/timeLimits";
 import { createQueue } from "@/domain/work/queue";
 import type { Relay } from "@/services/relay/relay";
+import { condenseOverflow } from "./condenseOverflow";
 
 type MemoryContext = Context<"clock" | "relay">;
 type Job = { item: BacklogItem; memory: string; messages: Message[] };
@@ -112,7 +113,8 @@ export async function hasTalkToCondense(db: Queries): Promise<boolean> {
 
 /**
  * When the user starts a conversation or comes back to one, brings the memory
- * up to date with the others. It never rejects: a reply matters more.
+ * up to date with the others and with any restored notes. It never rejects,
+ * since the reply matters more.
  */
 export async function catchUpMemory(
     context: MemoryContext,
@@ -121,11 +123,12 @@ export async function catchUpMemory(
     async function catchUp() {
         const job = await readJob(context.db, conversationId);
         const isMidTalk = job?.messages.some(({ status }) => status === "sent");
-        if (!isMidTalk)
-            await condenseConversations(context, {
-                idleMs: 0,
-                except: conversationId,
-            });
+        if (isMidTalk) return;
+        await inTurn(() => condenseOverflow(context));
+        await condenseConversations(context, {
+            idleMs: 0,
+            except: conversationId,
+        });
     }
     await withinTime(MEMORY_WAIT_MS, catchUp()).catch(() => {});
 }

@@ -6,6 +6,7 @@ import { staleWeeks } from "./0002-stale-weeks";
 import { feelingsAmountsAndTagGroups } from "./0003-feelings-amounts-and-tag-groups";
 import { sleepRecords } from "./0004-sleep-records";
 import { reminderTimes } from "./0005-reminder-times";
+import { memoryOverflow } from "./0006-memory-overflow";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -23,6 +24,7 @@ export const MIGRATIONS: readonly Migration[] = [
     feelingsAmountsAndTagGroups,
     sleepRecords,
     reminderTimes,
+    memoryOverflow,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

@@ -16,11 +16,11 @@ export async function readMemorySummary(db: Queries): Promise<string> {
 
 export async function putMemory(
     db: Queries,
-    fields: Omit<CoachMemory, "id">
+    fields: Pick<CoachMemory, "summary" | "updatedAt"> & { overflow?: string }
 ): Promise<void> {
     await db
         .insert(coachMemory)
-        .values({ id: COACH_MEMORY_ID, ...fields })
+        .values({ id: COACH_MEMORY_ID, overflow: "", ...fields })
         .onConflictDoUpdate({ target: coachMemory.id, set: fields });
 }
 

@@ -35,8 +35,8 @@ export const helpMarkOf = (conversationId: string) =>
 
 const DRAFT_PREFIX = "coach:";
 
-export const messageDraftOf = (conversationId: string | null) =>
-    draftValue(DRAFT_PREFIX + (conversationId ?? "new"), z.string());
+export const messageDraftOf = (conversationId: string) =>
+    draftValue(DRAFT_PREFIX + conversationId, z.string());
 
 /** Gives a new conversation the draft of one that was opened and never started. */
 export async function adoptUnsentDraft(db: Queries, conversationId: string) {

@@ -6,26 +6,26 @@ import { countField, idField } from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 /** Pairs of a conversation's id and the position of its first such message. */
-const firstPositions = stateValue(
+export const firstUnanswered = stateValue(
     "unansweredMessages",
     z.array(z.tuple([idField, countField]))
 );
 
-export const abandonAllUnanswered = firstPositions.clear;
+export const abandonAllUnanswered = firstUnanswered.clear;
 
 /** Marks one more message, and gives the position of the first. Call it inside a transaction. */
 export async function markUnanswered(
     tx: Queries,
     { conversationId, position }: { conversationId: string; position: number }
 ): Promise<number> {
-    const all = new Map(await firstPositions.read(tx));
+    const all = new Map(await firstUnanswered.read(tx));
     const first = Math.min(position, all.get(conversationId) ?? position);
-    await firstPositions.write(tx, [...all.set(conversationId, first)]);
+    await firstUnanswered.write(tx, [...all.set(conversationId, first)]);
     return first;
 }
 
 /** Nothing said so far goes along with the next message. Call it inside a transaction. */
 export async function abandonUnanswered(tx: Queries, conversationId: string) {
-    const all = new Map(await firstPositions.read(tx));
-    if (all.delete(conversationId)) await firstPositions.write(tx, [...all]);
+    const all = new Map(await firstUnanswered.read(tx));
+    if (all.delete(conversationId)) await firstUnanswered.write(tx, [...all]);
 }

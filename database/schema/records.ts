@@ -101,6 +101,7 @@ export const coachMemory = storing<CoachMemory>()(
         id: oneOf<CoachMemory["id"]>().primaryKey(),
         summary: text().notNull(),
         updatedAt: text().notNull(),
+        overflow: text().notNull(),
     })
 );
 

@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import { paymentPendingSince } from "@/actions/pro/pendingPayment";
 import { supportDraft } from "@/actions/pro/writeToSupport";
 import { markReportSeen } from "@/actions/reports/newReport";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
@@ -10,6 +11,7 @@ import {
 } from "@/database/repositories/backupState";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
+    helpMarkOf,
     messageDraftOf,
     ticketOf,
 } from "@/database/repositories/conversations";
@@ -23,6 +25,8 @@ import {
     groundingDraft,
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
+import { markUnanswered } from "@/database/repositories/unansweredMessages";
+import { coachMemory } from "@/database/schema/records";
 import { seedSample } from "@/dev/sample/seedSample";
 import { blankNight } from "@/domain/cbt/sleep/night";
 import type { Records } from "@/domain/entities/entities";
@@ -128,7 +132,7 @@ async function writeDrafts(db: Database) {
         title: "Half",
         body: "a thought",
     });
-    await messageDraftOf(null).write(db, "I was");
+    await messageDraftOf("new").write(db, "I was");
     await messageDraftOf("conversation").write(db, "And then");
     await groundingDraft.write(db, { see: "A lamp" });
     await supportDraft.write(db, { topic: "Idea", message: "What if" });
@@ -137,6 +141,9 @@ async function writeDrafts(db: Database) {
 async function writeState(db: Database) {
     await aiConsent.write(db, { agreedAt: NOON });
     await ticketOf("conversation").write(db, "ticket");
+    await helpMarkOf("conversation").write(db, true);
+    await markUnanswered(db, { conversationId: "conversation", position: 4 });
+    await paymentPendingSince.write(db, NOON);
     await putBacklogItem(db, {
         conversationId: "conversation",
         fromPosition: 2,
@@ -165,6 +172,7 @@ export async function writeFullDatabase(context: Context<"clock">) {
     await seedSample(db, "month", FULL_DATABASE_DAY);
     await storeRecords(db, { ...SMALL_DIARY, CoachMemory: [] });
     await storeRecords(db, RARE_RECORDS);
+    await db.update(coachMemory).set({ overflow: "You used to keep bees." });
     await refreshWeeklyReports(context);
     await updateSettings(db, {
         lockEnabled: true,

@@ -41,6 +41,7 @@ const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
         })),
         addFields("MoodEntry", () => ({ feelings: [], amounts: {} })),
         upgradeCbtRecords,
+        addFields("CoachMemory", () => ({ overflow: "" })),
     ],
 };
 

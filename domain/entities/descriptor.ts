@@ -60,6 +60,8 @@ export type Descriptor<Item, Name extends string = string> = {
      * in it is not an edit.
      */
     merge(ours: Item, theirs: Item, file: { hasNotes: boolean }): Item;
+    /** Its merge keeps all of both copies, so an import reports an addition and not an edit. */
+    mergesByAdding?: true;
     /** Where two with different ids are still one record, this gives both the same text. */
     sameWhen?(record: Item): string;
     /** Fields to correct in a record that comes from a file. */

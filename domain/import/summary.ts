@@ -2,6 +2,7 @@ import type { LeftOut } from "@/domain/archive/format";
 import { spanOf } from "@/domain/dates/calendar";
 import type { DateRange } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import { ENTITIES } from "@/domain/entities/entities";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 import { type MoodMix, moodMixOf } from "@/domain/mood/moodMix";
@@ -72,7 +73,12 @@ export function summarise(
     { skipped, leftOut }: Incoming
 ): ImportSummary {
     const counted = COUNTED_NAMES.map(name => plan[name]);
-    const added = IMPORTED_NAMES.map(name => [name, countAdded(plan[name])]);
+    const joined = (name: ImportedName) =>
+        ENTITIES[name].mergesByAdding ? plan[name].replaced.length : 0;
+    const added = IMPORTED_NAMES.map(name => [
+        name,
+        countAdded(plan[name]) + joined(name),
+    ]);
     return {
         added: Object.fromEntries(added),
         figures: figuresOf(plan.MoodEntry.added),
@@ -80,7 +86,10 @@ export function summarise(
             ...ourTags,
             ...plan.ActivityTag.added,
         ]),
-        updated: sumOf(counted, each => each.replaced.length),
+        updated: sumOf(
+            COUNTED_NAMES,
+            name => plan[name].replaced.length - joined(name)
+        ),
         alreadyPresent: sumOf(counted, each => each.present),
         changesAnything: Object.values(plan).some(
             each => countAdded(each) + each.replaced.length > 0

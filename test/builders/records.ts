@@ -144,6 +144,7 @@ const others = fc.record({
     CoachMemory: some({
         id: fc.constant(COACH_MEMORY_ID),
         summary: anyText,
+        overflow: anyText,
         updatedAt: instant,
     }).map(rows => rows.slice(0, 1)),
     CbtProgress: some({

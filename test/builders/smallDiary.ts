@@ -114,6 +114,7 @@ export const SMALL_DIARY = {
         {
             id: "memory",
             summary: "A private summary",
+            overflow: "",
             updatedAt: noon("2027-01-13"),
         },
     ],

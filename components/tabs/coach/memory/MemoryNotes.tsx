@@ -9,14 +9,13 @@ import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
-import type { CoachMemory } from "@/domain/entities/coachMemory";
+import { type CoachMemory, notesOf } from "@/domain/entities/coachMemory";
 import { useToday } from "@/hooks/contexts";
 
 type Props = { memory: CoachMemory; hasNotesToCome: boolean };
 
 export function MemoryNotes({ memory, hasNotesToCome }: Props) {
     const day = formatDay(toLocalDate(new Date(memory.updatedAt)), useToday());
-    const notes = memory.summary.split("\n").filter(line => line.trim() !== "");
     return (
         <>
             <View style={styles.frog}>
@@ -24,7 +23,7 @@ export function MemoryNotes({ memory, hasNotesToCome }: Props) {
                 <LivingFrog pose="good" size={84} />
             </View>
             <Card style={styles.notes}>
-                {notes.map((note, index) => (
+                {notesOf(memory).map((note, index) => (
                     <View key={index} style={styles.note}>
                         <Icon name="circle-medium" color={colors.moon} />
                         <Text selectable style={styles.words}>

@@ -1,0 +1,3 @@
+export const memoryOverflow = `
+ALTER TABLE coach_memory ADD COLUMN overflow TEXT NOT NULL DEFAULT '';
+`;
