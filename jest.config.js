@@ -59,6 +59,7 @@ module.exports = {
         {
             ...node,
             displayName: "emulator",
+            setupFiles: ["<rootDir>/test/emulator/emulatorHosts.ts"],
             testMatch: ["<rootDir>/test/emulator/**/*.test.ts"],
         },
         phone("ios"),
