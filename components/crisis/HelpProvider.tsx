@@ -5,6 +5,7 @@ import {
     StackActions,
 } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
+import { Keyboard } from "react-native";
 import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
 import { createRiskWatch, NO_RISK } from "@/domain/risk/riskWatch";
 import { type Help, HelpContext, RiskContext } from "@/hooks/crisis/useHelp";
@@ -50,6 +51,7 @@ function createHelp(
 
     const openCard: Help["openCard"] = ({ isUrgent }, heldBack) => {
         watch.noteCardShown();
+        Keyboard.dismiss();
         if (heldBack)
             navigation.navigate("CrisisBeforeSending", {
                 ...heldBack,

@@ -156,6 +156,23 @@ test("an insight needs a connection and consent, survives a failed try, and says
     await expect(app.text("about the earlier text")).toBeVisible();
 });
 
+test("an insight that fails after the editor is closed says so", async ({
+    app,
+    page,
+}) => {
+    await app.open();
+    const request = new Promise(resolve =>
+        page.route("**/journalInsight", resolve, { times: 1 })
+    );
+    await startWriting(app, "A long day #refuse");
+    await app.tap("Get insight");
+    await app.tap(AGREE);
+    await app.tap("Back");
+    await app.button("Write").waitFor();
+    await (await request).continue();
+    await expect(app.text("No insight this time")).toBeVisible();
+});
+
 test("worrying words are saved, and bring help before anything is sent", async ({
     app,
 }) => {

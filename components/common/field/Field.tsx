@@ -1,5 +1,7 @@
-import { type Ref, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type Ref, use, useState } from "react";
 import {
+    Keyboard,
     Platform,
     type StyleProp,
     StyleSheet,
@@ -75,6 +77,7 @@ export function Field({
     onBlur,
     ...input
 }: Props) {
+    const navigation = use(NavigationContext);
     const [isFocused, setIsFocused] = useState(false);
     const { lineHeight, ...font } = useTextStyle(variant);
     const length = lengthOf(input.value);
@@ -137,6 +140,9 @@ export function Field({
                         selectionHandleColor={colors.mint}
                         onFocus={event => {
                             setIsFocused(true);
+                            // A refused form focuses its field, even behind the crisis card.
+                            if (navigation?.isFocused() === false)
+                                Keyboard.dismiss();
                             onFocus?.(event);
                         }}
                         onBlur={event => {

@@ -1,4 +1,6 @@
+import { useEffect, useEffectEvent } from "react";
 import { Button } from "@/components/common/buttons/Button";
+import { useIsCovered } from "@/hooks/navigation/useIsCovered";
 import { Dialog, type DialogProps } from "./Dialog";
 
 export type ConfirmDialogProps = DialogProps & {
@@ -21,6 +23,13 @@ export function ConfirmDialog({
     children,
     ...dialog
 }: ConfirmDialogProps) {
+    // Nobody should come back from another screen to a Delete button under their finger.
+    const isOutdated = useIsCovered() && danger;
+    const withdraw = useEffectEvent(dialog.onClose);
+    useEffect(() => {
+        if (isOutdated) withdraw();
+    }, [isOutdated]);
+
     return (
         <Dialog {...dialog}>
             {children}

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { colors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
 import { useIsConcealed } from "@/hooks/contexts";
+import { useIsCovered } from "@/hooks/navigation/useIsCovered";
 import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 
 type Props = {
@@ -17,12 +18,14 @@ type Props = {
 
 /**
  * The dimmed layer under sheets and dialogs. A system modal would sit above the
- * lock screen, so it leaves while the app is locked: keep typed text in the
- * component that renders the sheet or dialog, not in one inside it.
+ * lock and above any screen that opens later, so it leaves while either covers
+ * its own screen. Keep typed text in the component that renders the sheet or
+ * dialog, not in one inside it.
  */
 export function Overlay({ label, onClose, onPressOutside, children }: Props) {
     const tapCounts = useTapGuard();
-    if (useIsConcealed()) return null;
+    const isCovered = useIsCovered();
+    if (useIsConcealed() || isCovered) return null;
     return (
         <Modal
             transparent

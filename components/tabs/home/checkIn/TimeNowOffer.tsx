@@ -17,7 +17,7 @@ export function TimeNowOffer({ begunAt, onAccept }: Props) {
         <Notice
             icon="history"
             color={colors.moon}
-            message="This check-in keeps the time when you began it."
+            message="You began this check-in a while ago."
             action={{ label: "Use the time now", onPress: () => onAccept(now) }}
         />
     );
