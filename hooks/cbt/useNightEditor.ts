@@ -8,9 +8,8 @@ import {
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { clamp } from "@/domain/statistics/clamp";
-import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
+import { useDraft } from "@/hooks/records/useDraft";
 import { toast } from "@/hooks/toast/toast";
-import { useAutosaved } from "./useAutosaved";
 
 /** One night of the diary at a time. Changes outlive the page, saved or not. */
 export function useNightEditor({ from, to }: DateRange, stored: Night[] = []) {
@@ -23,10 +22,14 @@ export function useNightEditor({ from, to }: DateRange, stored: Night[] = []) {
     const {
         value: changed,
         change,
-        isUnsaved,
+        hasFailed: isUnsaved,
         retry,
-    } = useAutosaved<Night[]>([], async (context, nights) => {
-        for (const night of nights) await saveNight(context, night);
+        guard,
+    } = useDraft<Night[]>({
+        initial: [],
+        async keepIn(context, nights) {
+            for (const night of nights) await saveNight(context, night);
+        },
     });
     // The notice is above the form, which may have scrolled it out of sight.
     useEffect(() => {
@@ -40,7 +43,7 @@ export function useNightEditor({ from, to }: DateRange, stored: Night[] = []) {
             blankNight(morning),
         isUnsaved,
         retry,
-        guard: useLeaveGuard(isUnsaved),
+        guard,
         turnTo: (nextAge: number) => setChosen(addDays(to, -nextAge)),
         change(night: Night) {
             setChosen(night.localDate);

@@ -10,8 +10,7 @@ import { useAction } from "@/hooks/actions/useAction";
 import { useActionContext } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
-import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
-import { useAutosaved } from "./useAutosaved";
+import { useDraft } from "@/hooks/records/useDraft";
 import { useSheetWith } from "./useSheetWith";
 
 /** The session as the screen found it, read once. */
@@ -32,10 +31,13 @@ export function useSessionPlayer(opened: OpenedSession) {
     const {
         value: draft,
         change,
-        isUnsaved,
+        hasFailed: isUnsaved,
         retry,
-    } = useAutosaved<AttemptDraft>(
-        {
+        guard,
+        finish,
+    } = useDraft<AttemptDraft>({
+        keepIn: saveAttempt,
+        initial: {
             id,
             programId: sheet.programme.id,
             sessionId: sheet.session.id,
@@ -43,16 +45,17 @@ export function useSessionPlayer(opened: OpenedSession) {
             answers: sheet.answers,
             standingBefore: sheet.standing,
         },
-        saveAttempt
-    );
+    });
     // Kept rather than derived: finding it assesses every answer for risk,
     // which no keystroke should pay for.
     const [place, setPlace] = useState(() => placeAt(sheet, stepIndex));
     const [isFinished, setIsFinished] = useState(false);
     const finishing = useAction(saveAttempt, {
-        onDone: () => setIsFinished(true),
+        onDone() {
+            finish();
+            setIsFinished(true);
+        },
     });
-    const guard = useLeaveGuard(isUnsaved && !isFinished);
     const help = useHelp();
 
     const questions = place.step?.questions ?? [];

@@ -167,9 +167,10 @@ test("an insight that fails after the editor is closed says so", async ({
     await startWriting(app, "A long day #refuse");
     await app.tap("Get insight");
     await app.tap(AGREE);
+    const held = await request;
     await app.tap("Back");
     await app.button("Write").waitFor();
-    await (await request).continue();
+    await held.continue();
     await expect(app.text("No insight this time")).toBeVisible();
 });
 
