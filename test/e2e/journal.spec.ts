@@ -162,7 +162,7 @@ test("an insight that fails after the editor is closed says so", async ({
 }) => {
     await app.open();
     const request = new Promise(resolve =>
-        page.route("**/journalInsight", resolve, { times: 1 })
+        page.route(/\/journalInsight/, resolve, { times: 1 })
     );
     await startWriting(app, "A long day #refuse");
     await app.tap("Get insight");
