@@ -14,8 +14,11 @@ export async function insertMany<Table extends SQLiteTable>(
     rows: readonly Table["$inferSelect"][]
 ): Promise<void> {
     const fields = sql.join(
-        Object.keys(getTableColumns(table)).map(
-            field => sql`value ->> ${field}`
+        // `->>` would take the quotes off a JSON value that is a string.
+        Object.entries(getTableColumns(table)).map(([field, column]) =>
+            column.dataType === "json" && column.notNull
+                ? sql`value -> ${field}`
+                : sql`value ->> ${field}`
         ),
         sql`, `
     );

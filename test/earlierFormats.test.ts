@@ -117,7 +117,8 @@ describe("the files kept of today's format use", () => {
             expect([value, undefined]).not.toContain(file.Settings[0][field]);
     });
 
-    test.each(IMPORTED_NAMES)(
+    // No export has drafts. They are among the stored values above.
+    test.each(IMPORTED_NAMES.filter(name => name !== "Draft"))(
         "every field of %s, in each of its states",
         name => {
             const unused = Object.entries(ENTITIES[name].schema.shape).filter(
@@ -224,6 +225,8 @@ describe.each(VERSIONS)("what format %d wrote opens whole", version => {
         await runImport(phone, await previewImport(phone, source, NO_ANSWERS));
 
         expect(await recordsIn(phone)).toMatchObject(onAnotherPhone);
+        const draft = await journalDraft("entry").read(phone.db);
+        expect(draft?.body).toBe(version === 1 ? undefined : "a thought");
     });
 
     test("the check-ins of its zip, with their tags", async () => {

@@ -7,13 +7,13 @@ import {
     MAX_BACKUP_BYTES,
     roomTakenBy,
 } from "@/domain/backup/backupSize";
-import { EVERYTHING } from "@/domain/export/scope";
+import { BACKUP } from "@/domain/export/scope";
 
 /** What a backup must leave out in order to fit. Undefined when everything fits. */
 export async function findLeftOut(
     context: Context<"clock">
 ): Promise<LeftOut | undefined> {
-    const size = await measureJson(context, EVERYTHING);
+    const size = await measureJson(context, BACKUP);
     const roomNeeded = roomTakenBy(size) - MAX_BACKUP_BYTES;
     if (roomNeeded <= 0) return undefined;
     return chooseLeftOut(await measureConversations(context.db), roomNeeded);

@@ -46,7 +46,7 @@ test("a free user's backup is the whole JSON, which never holds the code", async
     const [file] = context.files.shared;
     const inside = readJson(await jsonInBackup(file.bytes, code));
     expect(file.name).toBe("moonpond-backup-2027-01-21.moonpond");
-    expect(inside).toEqual(readJson(json.bytes));
+    expect(inside).toEqual({ ...readJson(json.bytes), Draft: [] });
     expect(JSON.stringify(inside)).not.toContain(code);
 });
 

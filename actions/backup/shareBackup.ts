@@ -6,7 +6,7 @@ import type { LeftOut } from "@/domain/archive/format";
 import { createBackupSink } from "@/domain/backup/backupEnvelope";
 import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import { Refusal } from "@/domain/errors/Refusal";
-import { EVERYTHING } from "@/domain/export/scope";
+import { BACKUP } from "@/domain/export/scope";
 
 type Options = SendOptions & {
     /** What `findLeftOut` found, once the user has agreed to it. */
@@ -27,7 +27,7 @@ export async function shareBackup(
         context,
         {
             format: "json",
-            scope: { ...EVERYTHING, leftOut },
+            scope: { ...BACKUP, leftOut },
             jsonSink: await createBackupSink(recovery.code, cipher),
         },
         progress

@@ -4,7 +4,7 @@ import { putCheckIn } from "@/database/repositories/moodEntries";
 import { splitList, unescapeText } from "@/domain/archive/csvCells";
 import { addDays } from "@/domain/dates/localDate";
 import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
-import { EVERYTHING, RECORD_TYPES } from "@/domain/export/scope";
+import { entitiesIn, EVERYTHING, RECORD_TYPES } from "@/domain/export/scope";
 import { progressTo } from "@/domain/work/progress";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
@@ -53,7 +53,7 @@ describe("JSON", () => {
             exportedAt: phone.clock.now().toISOString(),
             scope: { complete: true, from: null, to: null, notes: true },
         });
-        for (const name of ENTITY_NAMES)
+        for (const name of entitiesIn(EVERYTHING))
             expect(ENTITIES[name].schema.safeParse(file[name][0]).success).toBe(
                 true
             );
@@ -82,7 +82,7 @@ describe("CSV", () => {
     test("every table has its header and a byte-order mark, also when empty", async () => {
         const files = await unzip(await (await phoneWith({})).bytes("csv"));
 
-        for (const name of ENTITY_NAMES)
+        for (const name of entitiesIn(EVERYTHING))
             expect(files[`${name}.csv`]).toMatch(/^\uFEFF"\w+",/);
         expect(files["HealthDaily.csv"]).toBe(
             '\uFEFF"localDate","steps","sleepMinutes","restingHr"\r\n'

@@ -16,6 +16,7 @@ import {
 } from "@/domain/import/importedEntities";
 import type { Incoming } from "@/domain/import/incoming";
 import type { ImportPlan } from "@/domain/import/merge/changes";
+import { entryIdsOf } from "@/domain/import/merge/fitDrafts";
 import { planImport } from "@/domain/import/merge/planImport";
 import { countMessages } from "@/domain/import/messagePage";
 import { type ImportSummary, summarise } from "@/domain/import/summary";
@@ -60,6 +61,8 @@ async function readStoredFor(
             }
         }
 
+        const drafted =
+            name === "JournalEntry" ? entryIdsOf(records.Draft) : [];
         const matchesUnderAnyId =
             ENTITIES[name].sameWhen || name === "MoodEntry";
         if (matchesUnderAnyId)
@@ -67,14 +70,17 @@ async function readStoredFor(
                 readRows(tx, name, ids).then(keep)
             );
         else
-            await inSteps([...inFile.keys()], stage, keys =>
-                readByKeys(tx, name, keys).then(keep)
+            await inSteps(
+                [...new Set([...inFile.keys(), ...drafted])],
+                stage,
+                keys => readByKeys(tx, name, keys).then(keep)
             );
     }
 
-    // A kind that matches by name is always read, since other records refer to it.
+    // A kind that the file lacks is still read if a draft may be for it, or if it matches by name.
     const sizeOf = (name: ImportedName) =>
-        records[name].length + (ENTITIES[name].sameWhen ? 1 : 0);
+        records[name].length +
+        (ENTITIES[name].sameWhen || records.Draft.length > 0 ? 1 : 0);
     for (const [name, stage] of stagesBySize(progress, sizeOf))
         await read(name, stage);
     return stored;

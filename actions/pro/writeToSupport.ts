@@ -1,11 +1,8 @@
 import { draftValue } from "@/database/repositories/storedValue";
-import {
-    supportDraftSchema,
-    type SupportRequest,
-} from "@/domain/support/supportRequest";
+import type { SupportRequest } from "@/domain/support/supportRequest";
 import type { Services } from "@/services/services";
 
-export const supportDraft = draftValue("support", supportDraftSchema);
+export const supportDraft = draftValue("support");
 
 /**
  * Opens a mail draft, and says whether a mail app took it. It is handed no

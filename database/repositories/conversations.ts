@@ -13,10 +13,10 @@ import { alias } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
-import { drafts } from "@/database/schema/internal";
-import { conversations, messages } from "@/database/schema/records";
+import { conversations, drafts, messages } from "@/database/schema/records";
 import { hasWords } from "@/database/textSearch";
 import type { Conversation } from "@/domain/entities/conversation";
+import { draftKey } from "@/domain/entities/draft";
 import type { Message } from "@/domain/entities/message";
 import { draftValue, stateValue } from "./storedValue";
 import { abandonUnanswered } from "./unansweredMessages";
@@ -33,10 +33,10 @@ export const ticketOf = (conversationId: string) =>
 export const helpMarkOf = (conversationId: string) =>
     stateValue(`coachHelp:${conversationId}`, z.literal(true));
 
-const DRAFT_PREFIX = "coach:";
+const DRAFT_PREFIX = draftKey("coach", "");
 
 export const messageDraftOf = (conversationId: string) =>
-    draftValue(DRAFT_PREFIX + conversationId, z.string());
+    draftValue("coach", conversationId);
 
 /** Gives a new conversation the draft of one that was opened and never started. */
 export async function adoptUnsentDraft(db: Queries, conversationId: string) {

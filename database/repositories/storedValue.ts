@@ -1,7 +1,14 @@
 import { eq } from "drizzle-orm";
 import type { ZodType } from "zod";
 import type { Queries } from "@/database/database";
-import { appState, drafts } from "@/database/schema/internal";
+import { appState } from "@/database/schema/internal";
+import { drafts } from "@/database/schema/records";
+import {
+    DRAFT_SCHEMAS,
+    draftKey,
+    type DraftKind,
+    type DraftOf,
+} from "@/domain/entities/draft";
 
 /** One typed value under one key. */
 export type StoredValue<Value> = {
@@ -39,5 +46,14 @@ function storedIn(table: typeof appState | typeof drafts) {
 /** A small fact about this install. */
 export const stateValue = storedIn(appState);
 
-/** Unsaved typing. Its schema must take anything that can be typed. */
-export const draftValue = storedIn(drafts);
+/** Unsaved typing. */
+export function draftValue<Kind extends DraftKind>(
+    kind: Kind,
+    recordId?: string
+) {
+    const schema: ZodType = DRAFT_SCHEMAS[kind];
+    return storedIn(drafts)(
+        draftKey(kind, recordId),
+        schema as ZodType<DraftOf<Kind>>
+    );
+}

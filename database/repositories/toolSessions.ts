@@ -7,7 +7,6 @@ import type { DateRange } from "@/domain/dates/localDate";
 import { idField } from "@/domain/entities/fields";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import { BREATHING_KINDS, SESSION_MINUTES } from "@/domain/tools/breathing";
-import { SENSES } from "@/domain/tools/grounding";
 import { draftValue, stateValue } from "./storedValue";
 
 const { localDate, completedAt } = toolSessions;
@@ -31,10 +30,7 @@ export const breathingDeclinedAfter = stateValue(
     idField
 );
 
-export const groundingDraft = draftValue(
-    "grounding",
-    z.partialRecord(z.enum(SENSES), z.string())
-);
+export const groundingDraft = draftValue("grounding");
 
 export async function insertToolSession(
     db: Queries,

@@ -18,6 +18,7 @@ export const ENTITY_TABLES = {
     ToolSession: records.toolSessions,
     HealthDaily: records.healthDaily,
     WeeklyReport: records.weeklyReports,
+    Draft: records.drafts,
     Settings: records.settings,
 } satisfies { [Name in EntityName]: { $inferSelect: Entities[Name] } };
 

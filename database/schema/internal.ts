@@ -12,11 +12,6 @@ export const quotaUsed = sqliteTable("quota_used", {
     used: integer().notNull(),
 });
 
-export const drafts = sqliteTable("drafts", {
-    key: text().primaryKey(),
-    value: json<unknown>(),
-});
-
 /** Small facts about this install, such as consent and the last headlines. */
 export const appState = sqliteTable("app_state", {
     key: text().primaryKey(),

@@ -215,3 +215,9 @@ export const settings = storing<Settings>()(
         userId: text().notNull(),
     })
 );
+
+/** Unsaved typing. A backup holds it, and an export does not. */
+export const drafts = sqliteTable("drafts", {
+    key: text().primaryKey(),
+    value: json<unknown>(),
+});

@@ -6,6 +6,7 @@ import { cbtProgressDescriptor } from "./cbtProgress";
 import { coachMemoryDescriptor } from "./coachMemory";
 import { conversationDescriptor } from "./conversation";
 import type { Descriptor, Reference } from "./descriptor";
+import { draftDescriptor } from "./draft";
 import { healthDailyDescriptor } from "./healthDaily";
 import { journalEntryDescriptor } from "./journalEntry";
 import { messageDescriptor } from "./message";
@@ -33,6 +34,7 @@ const DESCRIPTORS = {
     ToolSession: toolSessionDescriptor,
     HealthDaily: healthDailyDescriptor,
     WeeklyReport: weeklyReportDescriptor,
+    Draft: draftDescriptor,
     Settings: settingsDescriptor,
 };
 

@@ -30,6 +30,8 @@ export type ExportScope = {
     notes: boolean;
     /** Only for a backup, which is otherwise complete. */
     leftOut?: LeftOut;
+    /** Only for a backup. An export may be handed to someone, and a draft was never meant to be read. */
+    drafts?: boolean;
 };
 
 export const EVERYTHING: ExportScope = {
@@ -37,6 +39,8 @@ export const EVERYTHING: ExportScope = {
     range: null,
     notes: true,
 };
+
+export const BACKUP: ExportScope = { ...EVERYTHING, drafts: true };
 
 export function isComplete({ types, range, notes }: ExportScope): boolean {
     return notes && !range && RECORD_TYPES.every(type => types.includes(type));
@@ -62,6 +66,6 @@ function isSelected(name: EntityName, types: readonly EntityName[]): boolean {
 
 export function entitiesIn(scope: ExportScope): EntityName[] {
     return isComplete(scope)
-        ? ENTITY_NAMES
+        ? ENTITY_NAMES.filter(name => name !== "Draft" || scope.drafts)
         : ENTITY_NAMES.filter(name => isSelected(name, scope.types));
 }

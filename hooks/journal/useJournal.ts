@@ -5,8 +5,7 @@ import {
     type JournalFilter,
     listJournalEntries,
 } from "@/database/repositories/journalEntries";
-import { drafts } from "@/database/schema/internal";
-import { journalEntries } from "@/database/schema/records";
+import { drafts, journalEntries } from "@/database/schema/records";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
 export function useJournalEntries(filter: JournalFilter) {

@@ -191,7 +191,7 @@ const others = fc.record({
 
 /** A small journal from December 2026 and January 2027, to add to a fresh install. */
 export const anyRecords: fc.Arbitrary<
-    Omit<Records, "WeeklyReport" | "Settings">
+    Omit<Records, "WeeklyReport" | "Draft" | "Settings">
 > = tags.chain(ActivityTag => {
     const allTags = [...Object.values(BUILT_IN_TAGS), ...ActivityTag];
     return fc

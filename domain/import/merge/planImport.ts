@@ -21,6 +21,7 @@ import {
     type Resolve,
     writtenBy,
 } from "./changes";
+import { fitDrafts } from "./fitDrafts";
 import { mergeByName } from "./mergeByName";
 import { mergeCheckIns } from "./mergeCheckIns";
 
@@ -125,7 +126,12 @@ export function planImport(
         mapWritten<Entities[Name]>(mergedAlready[name] ?? merge(name), record =>
             withStoredIds(name, record, storedIds)
         );
-    return Object.fromEntries(
+    const plan = Object.fromEntries(
         IMPORTED_NAMES.map(name => [name, changesTo(name)])
     ) as ImportPlan;
+    const both = { ours: stored, theirs: records };
+    return {
+        ...plan,
+        Draft: fitDrafts(plan.Draft, both, storedIds.get("ActivityTag")),
+    };
 }
