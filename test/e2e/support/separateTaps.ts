@@ -12,9 +12,11 @@ export function separateTaps(page: Page) {
         let last: { x: number; y: number; timeStamp: number } | undefined;
         addEventListener(
             "click",
-            ({ x, y, timeStamp, isTrusted }) => {
-                // A download and the file picker each click from script.
-                if (isTrusted) last = { x, y, timeStamp };
+            ({ x, y, timeStamp, target }) => {
+                // A click from a key or a script has no position, and one on a
+                // cover never reaches the app.
+                if (x && !(target as Element).matches(".tap-cover"))
+                    last = { x, y, timeStamp };
             },
             true
         );
@@ -25,6 +27,7 @@ export function separateTaps(page: Page) {
                 const wait = last.timeStamp + milliseconds - performance.now();
                 if (wait <= 0) return;
                 const cover = document.createElement("div");
+                cover.className = "tap-cover";
                 cover.style.cssText = `position: fixed; z-index: 99999; left: ${last.x - radius}px; top: ${last.y - radius}px; padding: ${radius}px`;
                 document.body.append(cover);
                 setTimeout(() => cover.remove(), wait);
