@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { type FinishedTool, finishTool } from "@/actions/tools/finishTool";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
@@ -7,7 +6,6 @@ import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
 
 /** Logs a tool, then puts the finish screen in its place, unless the crisis card has opened over it. */
 export function useFinishTool(onLogged?: () => void) {
-    const navigation = useNavigation();
     const openInPlace = useOpenInPlace();
     const help = useHelp();
     const { haptics } = useServices();
@@ -22,8 +20,6 @@ export function useFinishTool(onLogged?: () => void) {
     });
     return {
         finish(tool: FinishedTool) {
-            // A tap while the screen fades out would log it twice.
-            if (!navigation.isFocused()) return;
             help.offer();
             run(tool);
         },
