@@ -129,6 +129,12 @@ module.exports = defineConfig([
                     ].join(),
                     message: "services.clock is the only source of now.",
                 },
+                {
+                    selector:
+                        "MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]",
+                    message:
+                        "Date keeps the old time zone after a flight. Use domain/dates.",
+                },
             ],
         },
     },

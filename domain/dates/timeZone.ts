@@ -32,6 +32,7 @@ export function followTimeZone(zone: string | null) {
 
 /** How many minutes the phone's clock is ahead of UTC at this instant. */
 export function minutesAheadOfUtc(instant: Date): number {
+    // eslint-disable-next-line no-restricted-syntax -- Right until the zone changes.
     if (!changedZone) return -instant.getTimezoneOffset();
 
     // "1/21/2027, 9:04 PM", or "1/21/2027, 21:04" on an iPhone set to 24 hours.

@@ -1,6 +1,7 @@
 // Node's own zone never changes here, just as Hermes keeps its own after a flight.
 import { getCalendars } from "expo-localization";
 import fc from "fast-check";
+import { blankNight, withClockChange } from "@/domain/cbt/sleep/night";
 import { blankCheckIn, momentOf } from "@/domain/checkIn/checkInForm";
 import { withPart } from "@/domain/dates/dateParts";
 import { formatDate } from "@/domain/dates/format";
@@ -57,6 +58,16 @@ test("a day starts and ends at the new zone's midnights", () => {
         start: new Date("2027-03-14T05:00Z"),
         end: new Date("2027-03-15T04:00Z"),
     });
+});
+
+test("the sleep diary notes the new zone's clock change", () => {
+    landIn("Australia/Lord_Howe");
+    const night = {
+        ...blankNight("2027-10-03"),
+        intoBed: "23:00",
+        outOfBed: "07:00",
+    };
+    expect(withClockChange(night).minutesClocksGained).toBe(30);
 });
 
 test("a skipped time falls after the change, and a repeated one before it", () => {

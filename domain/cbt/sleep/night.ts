@@ -6,6 +6,7 @@ import {
     toLocalDate,
 } from "@/domain/dates/localDate";
 import { MINUTES_PER_HOUR, minutesBetween } from "@/domain/dates/minutes";
+import { minutesAheadOfUtc } from "@/domain/dates/timeZone";
 import type { SleepNight } from "@/domain/entities/sleepNight";
 
 const LONGEST_NIGHT = 16 * MINUTES_PER_HOUR;
@@ -53,8 +54,8 @@ export function withClockChange(night: Night): Night {
     if (!intoBed || !outOfBed) return night;
     const evening = intoBed > outOfBed ? addDays(morning, -1) : morning;
     const minutesClocksGained =
-        toInstant(evening, intoBed).getTimezoneOffset() -
-        toInstant(morning, outOfBed).getTimezoneOffset();
+        minutesAheadOfUtc(toInstant(morning, outOfBed)) -
+        minutesAheadOfUtc(toInstant(evening, intoBed));
     return { ...night, minutesClocksGained };
 }
 
