@@ -42,7 +42,7 @@ export function createEncryptedFile({
     let known: { key: string; source?: KeyCopy } | null = null;
 
     async function disconnect() {
-        // A connection that is already closed rejects.
+        // A connection that will not close must not stand in the way of a retry.
         await lastConnection?.close().catch(() => {});
         lastConnection = null;
     }

@@ -2,6 +2,7 @@ import type { SQLiteDatabase } from "expo-sqlite";
 import type { SqlConnection } from "./sqlite";
 
 export function toConnection(database: SQLiteDatabase): SqlConnection {
+    let closing: Promise<void> | undefined;
     return {
         async query(sql, params = []) {
             const statement = await database.prepareAsync(sql);
@@ -16,6 +17,7 @@ export function toConnection(database: SQLiteDatabase): SqlConnection {
             }
         },
         exec: script => database.execAsync(script),
-        close: () => database.closeAsync(),
+        // expo-sqlite rejects a second close.
+        close: () => (closing ??= database.closeAsync()),
     };
 }
