@@ -77,6 +77,7 @@ export type Routes = {
 
     YourData: undefined;
     Backup: undefined;
+    RecoveryCode: undefined;
 
     Import: undefined;
 

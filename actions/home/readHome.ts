@@ -1,4 +1,4 @@
-import { isBackupOfferDue } from "@/actions/backup/isBackupOfferDue";
+import { findBackupOffer } from "@/actions/backup/backupOffer";
 import { findNewReport } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
@@ -47,6 +47,6 @@ export async function readHome(db: Queries, today: LocalDate) {
         lastToolAt: await findLastToolTime(db),
         breathingDeclinedAfter: await breathingDeclinedAfter.read(db),
         newReportWeek: await findNewReport(db),
-        isBackupDue: await isBackupOfferDue(db, today),
+        backupOffer: await findBackupOffer(db, today),
     };
 }

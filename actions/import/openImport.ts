@@ -7,12 +7,8 @@ import {
     SIGNATURE_BYTES,
 } from "@/domain/backup/backupEnvelope";
 import { MAX_BACKUP_BYTES } from "@/domain/backup/backupSize";
-import {
-    parseRecoveryCode,
-    RECOVERY_CODE_LENGTH,
-} from "@/domain/backup/recoveryCode";
+import { requireRecoveryCode } from "@/domain/backup/recoveryCode";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { Refusal } from "@/domain/errors/Refusal";
 import { readArchive } from "@/domain/import/readArchive";
 import { type FileContents, readFile } from "@/domain/import/readFile";
 import { FileTooLarge, isTooLarge } from "@/domain/import/sizeLimit";
@@ -47,12 +43,7 @@ export async function unlockImport(
     typedCode: string,
     progress = noProgress
 ): Promise<ImportSource> {
-    const recoveryCode = parseRecoveryCode(typedCode);
-    if (!recoveryCode) {
-        throw new Refusal(
-            `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits. Check it and try again.`
-        );
-    }
+    const recoveryCode = requireRecoveryCode(typedCode);
     const json = await openBackup(bytes, recoveryCode, cipher);
     const incoming = await readArchive(json, progress);
     return { kind: "archive", incoming, recoveryCode };

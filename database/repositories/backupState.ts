@@ -20,3 +20,5 @@ export const backupOfferAnswered = stateValue(
     "backupOfferAnswered",
     z.boolean()
 );
+
+export const codeOfferAnswered = stateValue("codeOfferAnswered", z.boolean());

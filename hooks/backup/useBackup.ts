@@ -11,10 +11,10 @@ import { type Destination, useFileJob } from "@/hooks/export/useFileJob";
 import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
 import { toast } from "@/hooks/toast/toast";
 
-/** A first backup goes through `store` and `check`. Later, `show` is a reminder. */
+/** A first backup goes through `store` and `check`. */
 type Step =
     | { name: "overview" }
-    | { name: "store" | "check" | "show"; code: string }
+    | { name: "store" | "check"; code: string }
     | { name: "tooLarge"; to: Destination; leftOut: LeftOut }
     | { name: "confirm"; day: LocalDate };
 
@@ -67,15 +67,6 @@ export function useBackup() {
         },
     });
 
-    const showCode = useAction(
-        async context => {
-            if (!(await confirmOwner("Show your recovery code"))) return;
-            const { code } = await obtainRecoveryCode(context);
-            goTo({ name: "show", code });
-        },
-        { failure: "Your code couldn't be read. Please try again." }
-    );
-
     return {
         step,
         goTo,
@@ -83,6 +74,5 @@ export function useBackup() {
         backUp,
         finishFirstBackup,
         confirmSaved,
-        showCode,
     };
 }

@@ -37,7 +37,7 @@ export function useHome() {
         offers: {
             breathingAfter: offersBreathing ? latest.id : null,
             reportWeek: canOpenReports && !isHard ? data.newReportWeek : null,
-            backup: data.isBackupDue && !isHard,
+            backup: isHard ? null : data.backupOffer,
         },
     };
 }

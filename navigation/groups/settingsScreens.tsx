@@ -5,6 +5,7 @@ import { HealthLinkScreen } from "@/screens/subpages/settings/HealthLinkScreen";
 import { ImportScreen } from "@/screens/subpages/settings/ImportScreen";
 import { PaywallScreen } from "@/screens/subpages/settings/PaywallScreen";
 import { PrivacyScreen } from "@/screens/subpages/settings/PrivacyScreen";
+import { RecoveryCodeScreen } from "@/screens/subpages/settings/RecoveryCodeScreen";
 import { SettingsScreen } from "@/screens/subpages/settings/SettingsScreen";
 import { SupportScreen } from "@/screens/subpages/settings/SupportScreen";
 import { TagsScreen } from "@/screens/subpages/settings/TagsScreen";
@@ -19,6 +20,7 @@ export const settingsScreens = (
         <Stack.Screen name="HealthLink" component={HealthLinkScreen} />
         <Stack.Screen name="YourData" component={YourDataScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen
             name="Paywall"

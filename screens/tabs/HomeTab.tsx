@@ -92,7 +92,7 @@ export function HomeTab() {
                 {offers?.reportWeek && (
                     <ReportOffer weekStart={offers.reportWeek} />
                 )}
-                {offers?.backup && <BackupOffer />}
+                {offers?.backup && <BackupOffer kind={offers.backup} />}
             </View>
         </Screen>
     );

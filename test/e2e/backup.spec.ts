@@ -137,13 +137,17 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
     await app.tap(/^Back up/);
     await expectRefused(() => app.tap("Back up now"));
     await expectRefused(() => app.tap("Save to a folder"));
-    await expectRefused(() => app.tap(/^Show recovery code/));
 
     const backup = await downloadAfter(app, "Back up now");
     expect(downloads).toEqual([backup.name]);
     await app.tap("Yes, it's saved");
     await expect(app.text("Last made today")).toBeVisible();
-    await app.tap(/^Show recovery code/);
+    await app.tap(/^Recovery code/);
+    await app.tap("Change my code");
+    await expectRefused(() => app.tap("Get a new code"));
+    await expectRefused(() => app.tap("Show my code"));
+    await expect(shownCode(app)).toBeHidden();
+    await app.tap("Show my code");
     await expect(shownCode(app)).toHaveText(value.code);
 });
 

@@ -7,22 +7,18 @@ import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
 import { FileJobButton } from "@/components/settings/export/FileJobButton";
 import { colors } from "@/constants/colors";
-import { recoveryCode } from "@/database/repositories/backupState";
 import { useLastBackup } from "@/hooks/backup/useLastBackup";
 import type { Destination, FileJob } from "@/hooks/export/useFileJob";
-import { useStateValue } from "@/hooks/records/useStateValue";
 import { BackupIntro } from "./BackupIntro";
 
 type Props = {
     job: FileJob;
     onBackUp: (to: Destination) => void;
-    onShowCode: () => void;
 };
 
-export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
+export function BackupOverview({ job, onBackUp }: Props) {
     const navigation = useNavigation();
     const lastBackup = useLastBackup();
-    const { data: code } = useStateValue(recoveryCode);
 
     return (
         <Screen
@@ -53,26 +49,13 @@ export function BackupOverview({ job, onBackUp, onShowCode }: Props) {
                     title={lastBackup}
                     detail="Keep the file off this phone, such as in a cloud drive or on a computer."
                 />
-                {code?.isStoredElsewhere ? (
-                    <Row
-                        icon="key-variant"
-                        color={colors.sky}
-                        title="Show recovery code"
-                        detail="It opens every backup you make"
-                        onPress={onShowCode}
-                    />
-                ) : (
-                    <RowContent
-                        icon="key-variant"
-                        color={colors.sky}
-                        title="Only you can open it"
-                        detail={
-                            code === undefined
-                                ? "With your recovery code"
-                                : "You'll get a recovery code to keep."
-                        }
-                    />
-                )}
+                <Row
+                    icon="key-variant"
+                    color={colors.sky}
+                    title="Recovery code"
+                    detail="The spare key to your journal and its backups"
+                    onPress={() => navigation.navigate("RecoveryCode")}
+                />
             </RowGroup>
             <RowGroup>
                 <Row

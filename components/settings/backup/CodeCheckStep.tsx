@@ -8,12 +8,17 @@ import { useBackButton } from "@/hooks/navigation/useBackButton";
 import { BackupIntro } from "./BackupIntro";
 import { RecoveryCodeField } from "./RecoveryCodeField";
 
-type Props = { code: string; onPass: () => void; onBack: () => void };
+type Props = {
+    code: string;
+    passLabel: string;
+    onPass: () => void;
+    onBack: () => void;
+};
 
 const MISMATCH = "That isn't your code. Check your copy.";
 
 /** Asks for the whole code, since one miscopied character would lose every backup. */
-export function CodeCheckStep({ code, onPass, onBack }: Props) {
+export function CodeCheckStep({ code, passLabel, onPass, onBack }: Props) {
     const [typed, setTyped] = useState("");
     const [refused, setRefused] = useState<string | null>(null);
     useBackButton(onBack);
@@ -24,7 +29,7 @@ export function CodeCheckStep({ code, onPass, onBack }: Props) {
     return (
         <Screen
             header={<PageHeader onBack={onBack} />}
-            footer={<Button label="Make the backup" onPress={check} />}
+            footer={<Button label={passLabel} onPress={check} />}
         >
             <BackupIntro
                 title="Check your copy"

@@ -10,12 +10,20 @@ import { RecoveryCodeCard } from "./RecoveryCodeCard";
 
 type Props = {
     code: string;
+    /** The code is about to replace an earlier one. */
+    isChange?: boolean;
     nextLabel: string;
     onNext: () => void;
     onBack: () => void;
 };
 
-export function RecoveryCodeStep({ code, nextLabel, onNext, onBack }: Props) {
+export function RecoveryCodeStep({
+    code,
+    isChange,
+    nextLabel,
+    onNext,
+    onBack,
+}: Props) {
     useBackButton(onBack);
     return (
         <Screen
@@ -30,14 +38,14 @@ export function RecoveryCodeStep({ code, nextLabel, onNext, onBack }: Props) {
                         size={72}
                     />
                 }
-                title="Your recovery code"
-                message="It opens all your backups."
+                title={isChange ? "Your new code" : "Your recovery code"}
+                message="It is your journal's spare key."
             />
             <RecoveryCodeCard code={code} />
             <Notice
                 icon="alert-outline"
                 color={colors.moon}
-                message="Write it down, or keep it in a password manager. If you lose both this phone and the code, nobody can open your backups, not even us."
+                message="Write it down, or keep it in a password manager. If you lose both this phone and the code, nobody can open your journal or its backups, not even us."
             />
         </Screen>
     );

@@ -35,7 +35,7 @@ export function DeleteAllRow() {
                     onClose={close}
                 >
                     <Text variant="small" soft center maxScale={1.6}>
-                        Files you have shared stay where they are. To open a
+                        Backups and exports stay where they are. To open a
                         backup, you'll need your own copy of its code.
                         {status !== "free" &&
                             " Deleting doesn't cancel a subscription."}

@@ -7,15 +7,8 @@ import { describeLeftOut } from "@/domain/backup/backupSize";
 import { useBackup } from "@/hooks/backup/useBackup";
 
 export function BackupScreen() {
-    const {
-        step,
-        goTo,
-        job,
-        backUp,
-        finishFirstBackup,
-        confirmSaved,
-        showCode,
-    } = useBackup();
+    const { step, goTo, job, backUp, finishFirstBackup, confirmSaved } =
+        useBackup();
     const toOverview = () => goTo({ name: "overview" });
 
     switch (step.name) {
@@ -23,11 +16,7 @@ export function BackupScreen() {
         case "tooLarge":
             return (
                 <>
-                    <BackupOverview
-                        job={job}
-                        onBackUp={backUp.run}
-                        onShowCode={showCode.run}
-                    />
+                    <BackupOverview job={job} onBackUp={backUp.run} />
                     {step.name === "tooLarge" && (
                         <ConfirmDialog
                             title="Leave out the oldest conversations?"
@@ -55,6 +44,7 @@ export function BackupScreen() {
             return (
                 <CodeCheckStep
                     code={step.code}
+                    passLabel="Make the backup"
                     onPass={() => finishFirstBackup.run(step.code)}
                     onBack={() => goTo({ ...step, name: "store" })}
                 />
@@ -63,15 +53,6 @@ export function BackupScreen() {
             return (
                 <SavedCheckStep
                     onSaved={() => confirmSaved.run(step.day)}
-                    onBack={toOverview}
-                />
-            );
-        case "show":
-            return (
-                <RecoveryCodeStep
-                    code={step.code}
-                    nextLabel="Done"
-                    onNext={toOverview}
                     onBack={toOverview}
                 />
             );

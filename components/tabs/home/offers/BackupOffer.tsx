@@ -1,26 +1,44 @@
 import { useNavigation } from "@react-navigation/native";
+import {
+    answerBackupOffer,
+    type BackupOfferKind,
+} from "@/actions/backup/backupOffer";
 import { colors } from "@/constants/colors";
-import { backupOfferAnswered } from "@/database/repositories/backupState";
 import { useAction } from "@/hooks/actions/useAction";
 import { OfferCard } from "./OfferCard";
 
-export function BackupOffer() {
+type Props = { kind: BackupOfferKind };
+
+const OFFERS = {
+    code: {
+        route: "RecoveryCode",
+        icon: "key-variant",
+        title: "Keep a spare key",
+        detail: "Get a recovery code, for when you change phones.",
+    },
+    backup: {
+        route: "Backup",
+        icon: "shield-lock",
+        title: "Keep a backup",
+        detail: "Your journal lives only on this phone. A backup is free.",
+    },
+} as const;
+
+export function BackupOffer({ kind }: Props) {
     const navigation = useNavigation();
-    const { run: putAway } = useAction(({ db }) =>
-        backupOfferAnswered.write(db, true)
-    );
+    const answer = useAction(answerBackupOffer);
+    const { route, ...content } = OFFERS[kind];
+    const putAway = () => answer.run(kind);
 
     function accept() {
         putAway();
-        navigation.navigate("Backup");
+        navigation.navigate(route);
     }
 
     return (
         <OfferCard
-            icon="shield-lock"
+            {...content}
             color={colors.sky}
-            title="Keep a backup"
-            detail="Your journal lives only on this phone. A backup is free."
             onPress={accept}
             onDismiss={putAway}
         />
