@@ -12,7 +12,9 @@ import { findNewReport } from "@/actions/reports/newReport";
 import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
+    codeOfferAnswered,
     lastBackupDay,
+    nextRecoveryCode,
     recoveryCode,
 } from "@/database/repositories/backupState";
 import { listCelebrations } from "@/database/repositories/celebrations";
@@ -56,6 +58,7 @@ const STORED_VALUES = [
     backupOfferAnswered,
     checkInDraft("unsaved"),
     firstUnanswered,
+    codeOfferAnswered,
     groundingDraft,
     healthProgress,
     helpMarkOf("conversation"),
@@ -66,6 +69,7 @@ const STORED_VALUES = [
     messageDraftOf("new"),
     messageDraftOf("conversation"),
     paymentPendingSince,
+    nextRecoveryCode,
     recoveryCode,
     shownHeadlines,
     supportDraft,

@@ -7,7 +7,9 @@ import type { Database } from "@/database/database";
 import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
+    codeOfferAnswered,
     lastBackupDay,
+    nextRecoveryCode,
 } from "@/database/repositories/backupState";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import {
@@ -150,6 +152,8 @@ async function writeState(db: Database) {
         waitingSince: NOON,
     });
     await backupOfferAnswered.write(db, true);
+    await codeOfferAnswered.write(db, true);
+    await nextRecoveryCode.write(db, "ZYXWVTSRQPNMKJHGFEDCBA10");
     await lastBackupDay.write(db, DAY);
     await healthProgress.write(db, {
         covered: { from: DAY, to: FULL_DATABASE_DAY },
