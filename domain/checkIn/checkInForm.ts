@@ -13,10 +13,10 @@ import {
     moodEntrySchema,
     MOODS,
 } from "@/domain/entities/moodEntry";
+import { STARTING_INTENSITY } from "@/domain/feelings/intensity";
 import { lengthOf } from "@/domain/text/length";
 
 const NOTE_LIMIT = 500;
-export const STARTING_INTENSITY = 3;
 
 /** Until this time, a check-in may well be meant for the evening before. */
 const SMALL_HOURS_END: ClockTime = "04:00";

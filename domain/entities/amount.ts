@@ -7,6 +7,8 @@ import { newerEdit } from "./mergeRules";
 /** A `scale` runs from 0 to 10. Only a `number` has a unit of the user's own. */
 export const AMOUNT_KINDS = ["count", "hours", "scale", "number"] as const;
 
+export const SCALE_TOP = 10;
+
 /** A number that the user tracks, such as hours slept. Check-ins hold its values. */
 export const amountSchema = z.object({
     id: idField,

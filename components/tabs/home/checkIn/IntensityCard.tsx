@@ -4,7 +4,7 @@ import { Slider } from "@/components/common/picker/Slider";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import { STARTING_INTENSITY } from "@/domain/checkIn/checkInForm";
+import { STARTING_INTENSITY } from "@/domain/feelings/intensity";
 
 type Props = { value: number | null; onChange: (intensity: number) => void };
 
