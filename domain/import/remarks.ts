@@ -15,7 +15,7 @@ export function additionsIn({ added }: ImportSummary): string[] {
 }
 
 export function remarkOnLeftOut(leftOut: LeftOut): string {
-    return `This backup had no room for ${describeLeftOut(leftOut)}. If you have an older backup, restore that too. Nothing will be doubled.`;
+    return `This backup had no room for ${describeLeftOut(leftOut)}. If you have an older backup, restore that too.`;
 }
 
 /** What a user should know before importing, beyond the counts. */
