@@ -7,7 +7,8 @@ import {
 import { toLocalDate } from "@/domain/dates/localDate";
 import { UNARRANGED } from "@/domain/entities/activityTag";
 import { Refusal } from "@/domain/errors/Refusal";
-import { findTagNamed, parseTagName } from "@/domain/tags/tagChoice";
+import { parseTagName } from "@/domain/tags/tagChoice";
+import { findNamed } from "@/domain/text/names";
 
 /** Gives the id of the tag with this name, which is made or restored if need be. */
 export function addTag(
@@ -18,7 +19,7 @@ export function addTag(
     const inUse = { archived: false, updatedAt: now.toISOString() };
     return db.transaction(async tx => {
         const name = parseTagName(typed);
-        const existing = findTagNamed(await listTags(tx), name);
+        const existing = findNamed(await listTags(tx), name);
         if (existing?.archived) await updateTag(tx, existing.id, inUse);
         if (existing) return existing.id;
 
@@ -41,7 +42,7 @@ export function renameTag(
 ): Promise<void> {
     return db.transaction(async tx => {
         const name = parseTagName(typed);
-        const namesake = findTagNamed(await listTags(tx), name);
+        const namesake = findNamed(await listTags(tx), name);
         if (namesake && namesake.id !== id)
             throw new Refusal("You already have a tag with that name.");
         await updateTag(tx, id, { name, updatedAt: clock.now().toISOString() });

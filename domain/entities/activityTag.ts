@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { oneLine } from "@/domain/text/spacing";
+import { nameKey } from "@/domain/text/names";
 import { capitalise } from "@/domain/text/wording";
 import type { Descriptor } from "./descriptor";
 import {
@@ -55,7 +55,7 @@ export const activityTagDescriptor = {
         withValues(newerEdit(ours, theirs), {
             since: ours.since < theirs.since ? ours.since : theirs.since,
         }),
-    sameWhen: tag => tagKey(tag.name),
+    sameWhen: tag => nameKey(tag.name),
     isUncounted: true,
 } as const satisfies Descriptor<ActivityTag>;
 
@@ -74,15 +74,6 @@ export const BUILT_IN_TAGS = {
     outdoors: builtIn(6, "outdoors"),
     screenTime: builtIn(7, "screen time"),
 } as const;
-
-export function tidyTagName(name: string): string {
-    return oneLine(name.normalize("NFC"));
-}
-
-/** Two names with the same key are the same tag. */
-export function tagKey(name: string): string {
-    return tidyTagName(name).toLowerCase();
-}
 
 /** The name as a chip or a title shows it. A spelling like "iPad" is kept. */
 export function tagLabel({ name }: { name: string }): string {

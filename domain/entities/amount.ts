@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { tagKey } from "./activityTag";
+import { nameKey } from "@/domain/text/names";
 import type { Descriptor } from "./descriptor";
 import { iconField, idField, instantField, positionField } from "./fields";
 import { newerEdit } from "./mergeRules";
@@ -36,6 +36,10 @@ export const amountDescriptor = {
     merge: newerEdit,
     // Weight in pounds is not weight in kilograms, nor energy out of 100 energy out of 10.
     sameWhen: ({ name, kind, unit }) =>
-        JSON.stringify([tagKey(name), kind === "scale", unit && tagKey(unit)]),
+        JSON.stringify([
+            nameKey(name),
+            kind === "scale",
+            unit && nameKey(unit),
+        ]),
     isUncounted: true,
 } as const satisfies Descriptor<Amount>;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { tagKey } from "./activityTag";
+import { nameKey } from "@/domain/text/names";
 import type { Descriptor } from "./descriptor";
 import { idField, instantField, positionField } from "./fields";
 import { newerEdit } from "./mergeRules";
@@ -22,6 +22,6 @@ export const tagGroupDescriptor = {
     blankWriting: {},
     selected: { by: "reference" },
     merge: newerEdit,
-    sameWhen: group => tagKey(group.name),
+    sameWhen: group => nameKey(group.name),
     isUncounted: true,
 } as const satisfies Descriptor<TagGroup>;

@@ -1,15 +1,11 @@
 import type { LeftOut } from "@/domain/archive/format";
 import { toInstant } from "@/domain/dates/localDate";
-import {
-    type ActivityTag,
-    tagKey,
-    tidyTagName,
-    UNARRANGED,
-} from "@/domain/entities/activityTag";
+import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
 import type { Amount } from "@/domain/entities/amount";
 import type { Records } from "@/domain/entities/entities";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { type MoodEntry, scoreOf } from "@/domain/entities/moodEntry";
+import { nameKey, tidyName } from "@/domain/text/names";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
 import { type Diary, type ImportAnswers, settleDiary } from "./diary";
@@ -50,11 +46,11 @@ export async function incomingFromDiary(
     }
 
     function tagIdFor(name: string, { localDate, updatedAt }: MoodEntry) {
-        const key = tagKey(name);
+        const key = nameKey(name);
         if (key === "") return [];
         const tag = tags.get(key) ?? {
             id: makeId(),
-            name: tidyTagName(name),
+            name: tidyName(name),
             builtIn: false,
             archived: false,
             since: localDate,
@@ -67,10 +63,10 @@ export async function incomingFromDiary(
     }
 
     function amountIdFor(name: string, id?: string) {
-        const key = id ?? tagKey(name);
+        const key = id ?? nameKey(name);
         const amount = amounts.get(key) ?? {
             id: id ?? makeId(),
-            name: tidyTagName(name),
+            name: tidyName(name),
             kind: "number",
             unit: null,
             perDay: "average",

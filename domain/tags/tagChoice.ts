@@ -2,11 +2,10 @@ import { z } from "zod";
 import {
     type ActivityTag,
     TAG_NAME_LIMIT,
-    tagKey,
-    tidyTagName,
 } from "@/domain/entities/activityTag";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { countEach } from "@/domain/lists/countEach";
+import { nameKey, tidyName } from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
 
 const tagNameSchema = z
@@ -18,23 +17,15 @@ const tagNameSchema = z
     );
 
 export function parseTagName(typed: string): string {
-    return parseOrRefuse(tagNameSchema, tidyTagName(typed));
-}
-
-export function findTagNamed(
-    tags: readonly ActivityTag[],
-    name: string
-): ActivityTag | undefined {
-    const key = tagKey(name);
-    return tags.find(tag => tagKey(tag.name) === key);
+    return parseOrRefuse(tagNameSchema, tidyName(typed));
 }
 
 export function tagsMatching(
     tags: readonly ActivityTag[],
     search: string
 ): ActivityTag[] {
-    const key = tagKey(search);
-    return tags.filter(tag => tagKey(tag.name).includes(key));
+    const key = nameKey(search);
+    return tags.filter(tag => nameKey(tag.name).includes(key));
 }
 
 /** `uses` holds a tag's id once for each time it was chosen. Ties keep their order. */

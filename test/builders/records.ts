@@ -3,16 +3,13 @@ import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { ENTITY_TABLES } from "@/database/schema/entityTables";
 import { addDays, weekOf } from "@/domain/dates/localDate";
-import {
-    BUILT_IN_TAGS,
-    tagKey,
-    tidyTagName,
-} from "@/domain/entities/activityTag";
+import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { COACH_MEMORY_ID } from "@/domain/entities/coachMemory";
 import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { TOOL_KINDS } from "@/domain/entities/toolSession";
+import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
 
@@ -54,7 +51,7 @@ const tags = fc.uniqueArray(
     fc.record(
         {
             id,
-            name: anyText.map(tidyTagName).filter(Boolean),
+            name: anyText.map(tidyName).filter(Boolean),
             builtIn: fc.constant(false),
             archived: fc.boolean(),
             since: date,
@@ -66,7 +63,7 @@ const tags = fc.uniqueArray(
         },
         { noNullPrototype: true }
     ),
-    { maxLength: 4, selector: tag => tagKey(tag.name) }
+    { maxLength: 4, selector: tag => nameKey(tag.name) }
 );
 
 const AMOUNTS = [

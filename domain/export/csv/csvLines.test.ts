@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 import { splitList, unescapeText } from "@/domain/archive/csvCells";
-import { tidyTagName } from "@/domain/entities/activityTag";
+import { tidyName } from "@/domain/text/names";
 import { anyText } from "@/test/builders/records";
 import { csvLines } from "./csvLines";
 
@@ -70,13 +70,10 @@ test("any text comes back exactly", () => {
 
 test("any list of names comes back exactly", () => {
     fc.assert(
-        fc.property(
-            fc.array(anyText.map(tidyTagName).filter(Boolean)),
-            names => {
-                const [cell] = readBack([names]);
-                expect(splitList(unescapeText(cell))).toEqual(names);
-            }
-        ),
+        fc.property(fc.array(anyText.map(tidyName).filter(Boolean)), names => {
+            const [cell] = readBack([names]);
+            expect(splitList(unescapeText(cell))).toEqual(names);
+        }),
         { seed: 2, numRuns: 500 }
     );
 });

@@ -4,12 +4,13 @@ import {
     fromDayNumber,
     type LocalDate,
 } from "@/domain/dates/localDate";
-import { type ActivityTag, tagKey } from "@/domain/entities/activityTag";
+import { type ActivityTag } from "@/domain/entities/activityTag";
 import type { Amount } from "@/domain/entities/amount";
 import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { withBackDatedDays } from "@/domain/patterns/backDating";
 import { toDailyTable, valuesOf } from "@/domain/patterns/dailyTable";
+import { nameKey } from "@/domain/text/names";
 import type { Column, Sheet } from "./sheet";
 
 export type DailySource = {
@@ -46,9 +47,9 @@ function withDistinctNames<Row>(columns: Column<Row>[]): Column<Row>[] {
     const taken = new Set<string>();
     return columns.map(column => {
         let { name } = column;
-        for (let copy = 2; taken.has(tagKey(name)); copy++)
+        for (let copy = 2; taken.has(nameKey(name)); copy++)
             name = `${column.name} (${copy})`;
-        taken.add(tagKey(name));
+        taken.add(nameKey(name));
         return { ...column, name };
     });
 }

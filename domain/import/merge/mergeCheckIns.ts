@@ -1,7 +1,7 @@
-import { tagKey } from "@/domain/entities/activityTag";
 import { ENTITIES, type Records } from "@/domain/entities/entities";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { Incoming } from "@/domain/import/incoming";
+import { nameKey } from "@/domain/text/names";
 import { type Changes, mergeByKey } from "./changes";
 
 type Likeness = (checkIn: MoodEntry) => string;
@@ -74,7 +74,7 @@ export function mergeCheckIns(
     const added = withoutThoseAlreadyStored(
         stored.MoodEntry.filter(({ id }) => !theirIds.has(id)),
         byId.added,
-        new Map(tags.map(({ id, name }) => [id, tagKey(name)])),
+        new Map(tags.map(({ id, name }) => [id, nameKey(name)])),
         madeIds
     );
     const alreadyStored = byId.added.length - added.length;

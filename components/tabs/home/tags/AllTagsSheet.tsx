@@ -6,7 +6,8 @@ import { SearchField } from "@/components/common/field/SearchField";
 import { Sheet } from "@/components/common/overlay/Sheet";
 import { Text } from "@/components/common/text/Text";
 import type { ActivityTag } from "@/domain/entities/activityTag";
-import { findTagNamed, tagsMatching } from "@/domain/tags/tagChoice";
+import { tagsMatching } from "@/domain/tags/tagChoice";
+import { findNamed } from "@/domain/text/names";
 import { TagChip } from "./TagChip";
 
 type Props = {
@@ -51,7 +52,7 @@ export function AllTagsSheet({
                         onToggle={onToggle}
                     />
                 ))}
-                {onCreate && name !== "" && !findTagNamed(found, name) && (
+                {onCreate && name !== "" && !findNamed(found, name) && (
                     <Chip
                         icon="plus"
                         label={`New tag “${name}”`}

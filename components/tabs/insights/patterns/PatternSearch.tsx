@@ -3,9 +3,9 @@ import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { SearchField } from "@/components/common/field/SearchField";
 import { RowList } from "@/components/common/rows/RowList";
 import { EmptyState } from "@/components/common/states/EmptyState";
-import { tagKey } from "@/domain/entities/activityTag";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { R_NOTE } from "@/domain/patterns/report/patternWording";
+import { nameKey } from "@/domain/text/names";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };
@@ -13,7 +13,7 @@ type Props = { patterns: Pattern[] };
 export function PatternSearch({ patterns }: Props) {
     const [words, setWords] = useState("");
     const found = patterns.filter(({ subject }) =>
-        tagKey(subject.name).includes(tagKey(words))
+        nameKey(subject.name).includes(nameKey(words))
     );
 
     return (
