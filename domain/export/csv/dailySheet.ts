@@ -4,7 +4,7 @@ import {
     fromDayNumber,
     type LocalDate,
 } from "@/domain/dates/localDate";
-import { type ActivityTag } from "@/domain/entities/activityTag";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { Amount } from "@/domain/entities/amount";
 import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
