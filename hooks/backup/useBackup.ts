@@ -57,7 +57,10 @@ export function useBackup() {
             if (isStoredElsewhere) job.run({ to });
             else goTo({ name: "store", code });
         },
-        { failure: "The backup couldn't be started. Please try again." }
+        {
+            failure:
+                "The backup couldn't be started. Check that your phone has free space, then try again.",
+        }
     );
 
     const finishFirstBackup = useAction(adoptRecoveryCode, {
