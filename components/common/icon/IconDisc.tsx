@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "@/constants/colors";
-import type { IconName } from "@/constants/icons";
+import type { Glyph } from "@/constants/icons";
 import { radius, sizes } from "@/constants/layout";
 import { Icon } from "./Icon";
 
-type Props = { name: IconName; color?: string; size?: number };
+type Props = { name: Glyph; color?: string; size?: number };
 
 export function IconDisc({
     name,

@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconDisc } from "@/components/common/icon/IconDisc";
 import { Text } from "@/components/common/text/Text";
-import type { IconName } from "@/constants/icons";
+import type { Glyph } from "@/constants/icons";
 import { sizes, spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/contexts";
 
 export type RowContentProps = {
     title: string;
     detail?: string;
-    icon?: IconName;
+    icon?: Glyph;
     color?: string;
     /** Shown at the row's end. */
     children?: ReactNode;
