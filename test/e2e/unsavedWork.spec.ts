@@ -135,7 +135,7 @@ async function turnAwayAndBack(app) {
     await app.tap("Later night");
 }
 
-test("a night outlasts a turned page, an undone Clear, a failed write and midnight", async ({
+test("a night outlasts a turned page, an undone Clear, a failed write and a new morning", async ({
     app,
 }) => {
     await app.open({ time: "2027-01-21T23:50" });
@@ -149,7 +149,7 @@ test("a night outlasts a turned page, an undone Clear, a failed write and midnig
     await app.set("databaseFault", "write");
     await app.choose("Very sleepy");
     await turnAwayAndBack(app);
-    await app.returnAt("2027-01-22T00:01");
+    await app.returnAt("2027-01-22T04:01");
     await expect(app.text("Wednesday night")).toBeVisible();
     await expect(app.role("radio", "Very sleepy")).toBeChecked();
     await app.set("databaseFault", "none");
