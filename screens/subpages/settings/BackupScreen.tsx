@@ -19,8 +19,8 @@ export function BackupScreen() {
                     <BackupOverview job={job} onBackUp={backUp.run} />
                     {step.name === "tooLarge" && (
                         <ConfirmDialog
-                            title="Leave out the oldest conversations?"
-                            message={`One backup has room for everything except ${describeLeftOut(step.leftOut)}. Nothing is deleted from this phone. Keep your older backups too.`}
+                            title="Too much for one backup"
+                            message={`There is room for everything except ${describeLeftOut(step.leftOut)}. Nothing is deleted from this phone. Keep your older backups too.`}
                             confirmLabel="Back up the rest"
                             onConfirm={() => {
                                 toOverview();
