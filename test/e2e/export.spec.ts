@@ -73,7 +73,13 @@ test("a therapist gets the moods of chosen dates, and nothing that was written",
     const { name, bytes } = await downloadAfter(app, "Export");
     const tables = await readTables(bytes);
     expect(name).toBe("moonpond-selection-2027-01-14.zip");
-    expect(Object.keys(tables)).toEqual(["ActivityTag", "MoodEntry", "Daily"]);
+    expect(Object.keys(tables)).toEqual([
+        "TagGroup",
+        "ActivityTag",
+        "Amount",
+        "MoodEntry",
+        "Daily",
+    ]);
     expect(tables.MoodEntry.map(row => row.mood)).toEqual([
         "great",
         "great",
