@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { lengthOf } from "@/domain/text/length";
 import type { Descriptor } from "./descriptor";
 import { instantField } from "./fields";
 import { newerEdit } from "./mergeRules";
@@ -17,7 +18,7 @@ export const coachMemorySchema = z.object({
     overflow: z
         .string()
         .refine(text =>
-            linesOf(text).every(line => line.length <= MEMORY_LIMIT)
+            linesOf(text).every(line => lengthOf(line) <= MEMORY_LIMIT)
         ),
 });
 

@@ -3,6 +3,7 @@ import OpenAI from "openai";
 import { REPLY_LIMIT } from "@/domain/relay/limits";
 import { RelayError } from "@/domain/relay/RelayError";
 import { startSilenceTimer } from "@/domain/relay/timeLimits";
+import { lengthOf } from "@/domain/text/length";
 import type { AnswerOptions, ChatMessage, Model } from "./model";
 import { readChunks } from "./readChunks";
 import { ANSWER_TOKENS, likelyTokensFor } from "./tokens";
@@ -37,7 +38,7 @@ async function* readAnswer(
             if (chunk.isRefusal) throw new RelayError("refused");
             answer += chunk.text;
             // A server that does not know the token field ignores the limit.
-            if (answer.length > REPLY_LIMIT)
+            if (lengthOf(answer) > REPLY_LIMIT)
                 throw new Error("The answer is too long");
             if (chunk.text) yield chunk.text;
             ending ||= chunk.ending;

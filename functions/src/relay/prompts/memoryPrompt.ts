@@ -1,6 +1,7 @@
 import { MEMORY_LIMIT } from "@/domain/entities/coachMemory";
 import type { RelayRequest } from "@/domain/relay/contract";
 import { clip } from "@/domain/text/clip";
+import { lengthOf } from "@/domain/text/length";
 import type { ChatMessage } from "@/functions/src/relay/model/model";
 
 /** The model's answer when no notes remain. */
@@ -39,7 +40,7 @@ export function memoryPrompt(
  */
 export function memoryFrom(answer: string): string {
     if (saysNoNotes(answer)) return "";
-    if (answer.length <= MEMORY_LIMIT) return answer;
+    if (lengthOf(answer) <= MEMORY_LIMIT) return answer;
     const kept = clip(answer, MEMORY_LIMIT);
     return /^[^]*[.!?\n]/.exec(kept)?.[0].trim() ?? kept;
 }
