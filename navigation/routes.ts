@@ -34,6 +34,9 @@ export type Routes = {
     Crisis: { isUrgent?: boolean } | undefined;
     Settings: undefined;
     Tags: undefined;
+    Amounts: undefined;
+    /** Without an id it makes a new amount. */
+    EditAmount: { id: string } | undefined;
 
     /** The conversation is stored under `id` once its first message is sent. */
     Chat: { id: string; sendAnyway?: boolean };

@@ -23,6 +23,8 @@ const formFor = (localDate, fields = {}) => ({
     mood: "good",
     intensity: 3,
     tagIds: [],
+    feelings: [],
+    amounts: {},
     note: "",
     ...fields,
 });

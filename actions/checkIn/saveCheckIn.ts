@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import { listAmounts } from "@/database/repositories/amounts";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import { findCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
@@ -23,10 +24,15 @@ export function saveCheckIn(
                 "That day hasn't come yet. Choose today or earlier."
             );
         }
+        // An amount may have been deleted since its value was entered.
+        const amountIds = (await listAmounts(tx)).map(amount => amount.id);
         await putCheckIn(tx, {
-            feelings: saved?.feelings ?? [],
-            amounts: saved?.amounts ?? {},
             ...form,
+            amounts: Object.fromEntries(
+                Object.entries(form.amounts).filter(([id]) =>
+                    amountIds.includes(id)
+                )
+            ),
             moodScore: scoreOf(form.mood),
             note: form.note || null,
             createdAt: saved?.createdAt ?? now.toISOString(),

@@ -2,6 +2,7 @@ import { findBackupOffer } from "@/actions/backup/backupOffer";
 import { findNewReport } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
+import { listAmounts } from "@/database/repositories/amounts";
 import {
     findLatestCheckIn,
     listCheckInDates,
@@ -15,6 +16,7 @@ import {
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
+    amounts,
     moodEntries,
     toolSessions,
     weeklyReports,
@@ -25,6 +27,7 @@ import { streakOn } from "@/domain/streak/streak";
 export const HOME_TABLES = [
     moodEntries,
     activityTags,
+    amounts,
     toolSessions,
     weeklyReports,
     appState,
@@ -44,6 +47,7 @@ export async function readHome(db: Queries, today: LocalDate) {
         week: await listDayMoods(db, lastDays(7, today)),
         latest: await findLatestCheckIn(db, today),
         tags: await listTags(db),
+        amounts: await listAmounts(db),
         lastToolAt: await findLastToolTime(db),
         breathingDeclinedAfter: await breathingDeclinedAfter.read(db),
         newReportWeek: await findNewReport(db),

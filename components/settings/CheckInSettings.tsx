@@ -81,6 +81,13 @@ export function CheckInSettings() {
                     detail="Archive any, rename your own"
                     onPress={() => navigation.navigate("Tags")}
                 />
+                <Row
+                    icon="counter"
+                    color={colors.sky}
+                    title="Your amounts"
+                    detail="Hours slept, coffee or any number"
+                    onPress={() => navigation.navigate("Amounts")}
+                />
             </RowGroup>
             {reminder.isBlocked && <NotificationsOffNotice />}
             {editing && (

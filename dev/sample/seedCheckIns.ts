@@ -1,6 +1,6 @@
 import { insertMany } from "@/database/insertMany";
 import { listTags } from "@/database/repositories/activityTags";
-import { activityTags, moodEntries } from "@/database/schema/records";
+import { activityTags, amounts, moodEntries } from "@/database/schema/records";
 import { addDays, clockTimeOf, toInstant } from "@/domain/dates/localDate";
 import { UNARRANGED } from "@/domain/entities/activityTag";
 import {
@@ -10,6 +10,7 @@ import {
 } from "@/domain/entities/moodEntry";
 import { moodNearest } from "@/domain/mood/moodScale";
 import { CUSTOM_TAG_NAMES, NOTES } from "./checkInWords";
+import { sampleFeelingsAndAmounts } from "./feelingsAndAmounts";
 import type { SampleDay, Seeder } from "./sample";
 
 /** The tags after these stand for no habit, and turn up by chance. */
@@ -77,6 +78,9 @@ export const seedCheckIns: Seeder = async (
         });
     }
 
+    const extras = sampleFeelingsAndAmounts(toInstant(since).toISOString());
+    await insertMany(tx, amounts, extras.amounts);
+
     const logged = days.filter(day => day.hasCheckIn);
     const dueBy = (index: number) =>
         Math.round((index * size.checkIns) / logged.length);
@@ -84,7 +88,7 @@ export const seedCheckIns: Seeder = async (
         tx,
         moodEntries,
         logged.flatMap((day, index) =>
-            checkInsOn(day, dueBy(index + 1) - dueBy(index))
+            extras.fillIn(day, checkInsOn(day, dueBy(index + 1) - dueBy(index)))
         )
     );
 };

@@ -1,18 +1,17 @@
 import { type Amount, SCALE_TOP } from "@/domain/entities/amount";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { formatCount } from "@/domain/text/wording";
+import { toMostDecimals } from "./amountKinds";
+import { dailyValuesOf } from "./dailyAmounts";
 
 type Worded = Pick<Amount, "name" | "kind" | "unit">;
-
-/** The most that can be typed after the decimal point. */
-export const MOST_DECIMALS = 3;
 
 const PARTS_OF_AN_HOUR: Record<string, string> = { 25: "¼", 5: "½", 75: "¾" };
 
 /** A value that could have been typed is kept whole. An average is shortened. */
 function rounded(size: number): number {
-    if (Number(size.toFixed(MOST_DECIMALS)) === size) return size;
-    return Number(size.toFixed(size < 1 ? MOST_DECIMALS : 1));
+    if (toMostDecimals(size) === size) return size;
+    return size < 1 ? toMostDecimals(size) : Number(size.toFixed(1));
 }
 
 /** The number alone: "6½" for hours, otherwise "3", "72.5" or "4,210". */
@@ -63,4 +62,16 @@ export function describeAmounts(
         const value = values[amount.id];
         return typeof value === "number" ? describeAmount(amount, value) : [];
     });
+}
+
+/** The same for the check-ins of one day, added up or averaged. */
+export function describeDayAmounts(
+    checkIns: readonly MoodEntry[],
+    amounts: readonly Amount[]
+): string[] {
+    return amounts.flatMap(amount =>
+        Array.from(dailyValuesOf(amount, checkIns).values(), value =>
+            describeAmount(amount, value)
+        )
+    );
 }

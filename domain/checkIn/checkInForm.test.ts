@@ -1,4 +1,9 @@
-import { blankCheckIn, differsFrom, isSameSitting } from "./checkInForm";
+import {
+    blankCheckIn,
+    checkInDraftSchema,
+    differsFrom,
+    isSameSitting,
+} from "./checkInForm";
 
 const start = { ...blankCheckIn(new Date("2027-01-21T08:00")), mood: "low" };
 
@@ -8,9 +13,31 @@ test.each([
     { localDate: "2027-01-20" },
     { localTime: "07:00" },
     { tagIds: ["work"] },
+    { feelings: ["Sad"] },
+    { amounts: { coffee: 0 } },
     { note: "Tired" },
 ])("%j is a change", change => {
     expect(differsFrom({ ...start, ...change }, start)).toBe(true);
+});
+
+test("the same amounts entered in another order are no change", () => {
+    expect(
+        differsFrom(
+            { ...start, amounts: { a: 1, b: 2 } },
+            { ...start, amounts: { b: 2, a: 1 } }
+        )
+    ).toBe(false);
+});
+
+test("a draft from release 1.0 opens, and says nothing of feelings or amounts", () => {
+    const draft = {
+        localDate: "2027-01-21",
+        localTime: "08:00",
+        intensity: 3,
+        tagIds: [],
+        note: "Half a thought",
+    };
+    expect(checkInDraftSchema.parse(draft)).toStrictEqual(draft);
 });
 
 test("spaces that saving would trim are no change", () => {

@@ -9,6 +9,7 @@ import {
     toLocalDate,
 } from "@/domain/dates/localDate";
 import {
+    type Mood,
     type MoodEntry,
     moodEntrySchema,
     MOODS,
@@ -25,6 +26,9 @@ const SITTING_MS = 60 * MS_PER_MINUTE;
 
 export type Moment = Pick<MoodEntry, "localDate" | "localTime">;
 
+/** What the form learns its usual feelings and values from. */
+export type RecentCheckIn = Pick<MoodEntry, "mood" | "feelings" | "amounts">;
+
 /** An imported note may be longer. It is never cut, so it has no limit. */
 export function noteLimitFor(saved: MoodEntry | null): number | undefined {
     return lengthOf(saved?.note ?? "") > NOTE_LIMIT ? undefined : NOTE_LIMIT;
@@ -38,6 +42,8 @@ export function checkInFormSchema(noteLimit = Infinity) {
             localTime: true,
             intensity: true,
             tagIds: true,
+            feelings: true,
+            amounts: true,
         })
         .extend({
             mood: z.enum(MOODS, "Choose the face that fits best."),
@@ -50,10 +56,13 @@ export function checkInFormSchema(noteLimit = Infinity) {
 
 export type CheckInForm = z.infer<ReturnType<typeof checkInFormSchema>>;
 
-/** What is kept of an unsaved form. */
+/** A form as it opens, when its face may still be missing. */
+export type OpenCheckIn = Omit<CheckInForm, "id" | "mood"> & { mood?: Mood };
+
+/** What is kept of an unsaved form. Release 1.0 kept no feelings or amounts. */
 export const checkInDraftSchema = checkInFormSchema()
     .omit({ id: true })
-    .partial({ mood: true })
+    .partial({ mood: true, feelings: true, amounts: true })
     .extend({ note: z.string() });
 
 export type CheckInDraft = z.infer<typeof checkInDraftSchema>;
@@ -97,7 +106,7 @@ export function eveningBefore(
 }
 
 /** A form for now, or for this time of day on `date`. The small hours count as a day's end. */
-export function blankCheckIn(now: Date, date?: LocalDate): CheckInDraft {
+export function blankCheckIn(now: Date, date?: LocalDate): OpenCheckIn {
     const present = momentOf(now);
     const today = present.localDate;
     const localDate = date ?? today;
@@ -108,19 +117,23 @@ export function blankCheckIn(now: Date, date?: LocalDate): CheckInDraft {
         localTime,
         intensity: STARTING_INTENSITY,
         tagIds: [],
+        feelings: [],
+        amounts: {},
         note: "",
     };
 }
 
+const DRAFT_FIELDS = checkInDraftSchema.keyof().options;
+
 /** Whether saving `form` would store anything other than `start`. */
 export function differsFrom(form: CheckInDraft, start: CheckInDraft): boolean {
-    const asSaved = (draft: CheckInDraft) =>
-        JSON.stringify(
-            checkInDraftSchema
-                .keyof()
-                .options.map(field =>
-                    field === "note" ? draft.note.trim() : draft[field]
-                )
-        );
+    function asSaved(draft: CheckInDraft) {
+        const tidied = {
+            ...draft,
+            note: draft.note.trim(),
+            amounts: Object.entries(draft.amounts ?? {}).sort(),
+        };
+        return JSON.stringify(DRAFT_FIELDS.map(field => tidied[field]));
+    }
     return asSaved(form) !== asSaved(start);
 }

@@ -35,7 +35,7 @@ export const amountDescriptor = {
     selected: { by: "reference" },
     merge: newerEdit,
     // Weight in pounds is not weight in kilograms, nor energy out of 100 energy out of 10.
-    sameWhen: ({ name, kind, unit }) =>
+    sameWhen: ({ name, kind, unit }: Pick<Amount, "name" | "kind" | "unit">) =>
         JSON.stringify([
             nameKey(name),
             kind === "scale",

@@ -11,6 +11,8 @@ import {
     type Moment,
     momentOf,
     noteLimitFor,
+    type OpenCheckIn,
+    type RecentCheckIn,
 } from "@/domain/checkIn/checkInForm";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { useAction } from "@/hooks/actions/useAction";
@@ -23,7 +25,9 @@ import { useDraft } from "@/hooks/records/useDraft";
 import { useCelebration } from "@/hooks/streak/useCelebration";
 
 export type CheckInFormOptions = {
-    initial: CheckInDraft & Omit<CheckInForm, "mood">;
+    initial: OpenCheckIn & { id: string };
+    /** The latest check-ins, newest first. */
+    recent: RecentCheckIn[];
     /** The check-in that is being edited. */
     saved?: MoodEntry;
     /** No day was asked for, so the form follows the clock until it is begun. */
@@ -107,7 +111,11 @@ export function useCheckInForm({
         /** The moment that the clock gave the form, once it no longer follows the clock. */
         begunAt: isForNow && draft.hasChanges ? start : null,
         save() {
-            if (getValues("note") !== saved?.note) help.offer();
+            const { note, feelings } = getValues();
+            const hasNewWords =
+                note !== saved?.note ||
+                feelings.some(word => !saved.feelings.includes(word));
+            if (hasNewWords) help.offer();
             void handleSubmit(saving.run)();
         },
         isSaving: saving.isRunning,

@@ -1,5 +1,6 @@
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import { findCheckIn } from "@/database/repositories/moodEntries";
+import { listRecentCheckIns } from "@/database/repositories/recentCheckIns";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
@@ -11,6 +12,7 @@ export function useCheckInToEdit(id: string) {
         const draft = await checkInDraft(id).read(db);
         return {
             initial: { ...saved, note: saved.note ?? "", ...draft },
+            recent: await listRecentCheckIns(db),
             isResumed: draft !== null,
             saved,
         };

@@ -1,4 +1,5 @@
 import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
+import { listRecentCheckIns } from "@/database/repositories/recentCheckIns";
 import { blankCheckIn, isSameSitting } from "@/domain/checkIn/checkInForm";
 import { useServices } from "@/hooks/contexts";
 import { useReadOnce } from "@/hooks/records/useRecords";
@@ -23,7 +24,8 @@ export function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
             drafts.find(draft => draft.localDate === blank.localDate) ??
             drafts[0];
         return {
-            initial: resumed ?? { ...blank, mood },
+            initial: { ...blank, ...(resumed ?? { mood }) },
+            recent: await listRecentCheckIns(db),
             isResumed: resumed !== undefined,
             isForNow: !date && !draftId,
             unfinished: resumed ? undefined : offered,

@@ -1,6 +1,8 @@
 import { RISES, Stack } from "@/navigation/Stack";
+import { AmountsScreen } from "@/screens/subpages/settings/AmountsScreen";
 import { BackupScreen } from "@/screens/subpages/settings/BackupScreen";
 import { CoachMemoryScreen } from "@/screens/subpages/settings/CoachMemoryScreen";
+import { EditAmountScreen } from "@/screens/subpages/settings/EditAmountScreen";
 import { HealthLinkScreen } from "@/screens/subpages/settings/HealthLinkScreen";
 import { ImportScreen } from "@/screens/subpages/settings/ImportScreen";
 import { PaywallScreen } from "@/screens/subpages/settings/PaywallScreen";
@@ -15,6 +17,8 @@ export const settingsScreens = (
     <Stack.Group>
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Tags" component={TagsScreen} />
+        <Stack.Screen name="Amounts" component={AmountsScreen} />
+        <Stack.Screen name="EditAmount" component={EditAmountScreen} />
         <Stack.Screen name="CoachMemory" component={CoachMemoryScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="HealthLink" component={HealthLinkScreen} />

@@ -72,8 +72,9 @@ export function HomeTab() {
                         {latest ? (
                             <TodayCard
                                 latest={latest}
-                                count={data.checkIns.length}
+                                checkIns={data.checkIns}
                                 allTags={data.tags}
+                                allAmounts={data.amounts}
                             />
                         ) : (
                             <AskCard isNew={data.isNew} />

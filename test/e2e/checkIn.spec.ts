@@ -32,7 +32,7 @@ test("acceptance 2: a low check-in edited to okay is one okay check-in", async (
     await app.tap("Low");
     const slider = app.role("slider", "How strongly?");
     await expect(slider).toHaveAttribute("aria-valuenow", "3");
-    await slider.click({ position: { x: 235, y: 22 } });
+    await slider.click({ position: { x: 132, y: 22 } });
     await app.choose("Work");
     await app.choose("Sleep");
     await app.expectAccessible();
@@ -145,7 +145,9 @@ test("a tag is made in place, renamed and archived", async ({ app }) => {
     await app.tap("Back");
     await expect(app.button(/^Feeling good today.*Singing/)).toBeVisible();
     await app.tap("Check in again");
-    await expect(app.role("checkbox", /./)).toHaveCount(7);
+    await expect(app.role("group", "Tags").getByRole("checkbox")).toHaveCount(
+        7
+    );
 });
 
 test("with 120 tags the form stays short, and the rest are searched", async ({
@@ -161,8 +163,12 @@ test("with 120 tags the form stays short, and the rest are searched", async ({
         },
     });
     await app.tap("Good");
-    await expect(app.role("checkbox", /./)).toHaveCount(10);
-    await expect(app.role("checkbox", /./).first()).toHaveText("Habit 90");
+    await expect(app.role("group", "Tags").getByRole("checkbox")).toHaveCount(
+        10
+    );
+    await expect(
+        app.role("group", "Tags").getByRole("checkbox").first()
+    ).toHaveText("Habit 90");
     await app.tap("110 more");
     await app.field("Search tags").fill("habit 77");
     await app.choose("Habit 77");

@@ -19,7 +19,7 @@ test("a note left unsaved overnight stays with its own day", async ({
 
     await app.tap("Check in again");
     await app.tap("Finish that one");
-    await expect(app.heading("Feeling low")).toBeVisible();
+    await expect(app.role("radio", "Low")).toBeChecked();
     await expect(app.button(/^Yesterday, 10:3\d.pm/)).toBeVisible();
     await expect(app.role("checkbox", "Work")).toBeChecked();
     await expect(app.field("Note")).toHaveValue("Thursday was rough");
@@ -66,7 +66,7 @@ test("a morning's draft keeps its face and time when the evening feels different
     await app.tap("Great");
     await expect(app.role("checkbox", "Work")).not.toBeChecked();
     await app.tap("Finish that one");
-    await expect(app.heading("Feeling awful")).toBeVisible();
+    await expect(app.role("radio", "Awful")).toBeChecked();
     await expect(app.button(/^Today, 8:0\d.am/)).toBeVisible();
     await expect(app.role("checkbox", "Work")).toBeChecked();
 });

@@ -83,7 +83,7 @@ test("an open dialog leaves in the app switcher and behind the lock, and comes b
     await enter("active");
     expect(screen.getByText("Moonpond is locked")).toBeVisible();
     expect(
-        screen.getByText("Feeling good", { includeHiddenElements: true })
+        screen.getByText("Save check-in", { includeHiddenElements: true })
     ).not.toBeVisible();
 
     await tap("Unlock");

@@ -18,6 +18,8 @@ type Props = {
     endIcon?: IconName;
     /** Its fill when selected. */
     color?: string;
+    /** It stands on a card, so it needs a lighter ground. */
+    raised?: boolean;
 };
 
 export function Chip({
@@ -29,6 +31,7 @@ export function Chip({
     icon,
     endIcon,
     color = colors.mint,
+    raised,
 }: Props) {
     const ink = selected ? colors.onAccent : colors.text;
     const choiceRole = single ? "radio" : "checkbox";
@@ -40,6 +43,7 @@ export function Chip({
             aria-checked={selected}
             style={[
                 styles.chip,
+                raised && styles.raised,
                 selected && { backgroundColor: color, borderColor: color },
             ]}
         >
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
         borderColor: colors.line,
         backgroundColor: colors.card,
     },
+    raised: { backgroundColor: colors.raised },
     label: { flexShrink: 1, minWidth: 0 },
 });

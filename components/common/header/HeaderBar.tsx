@@ -10,9 +10,17 @@ export type HeaderBarProps = {
     close?: boolean;
     onBack: () => void;
     right?: ReactNode;
+    /** A control in place of the title. */
+    children?: ReactNode;
 };
 
-export function HeaderBar({ title, close, onBack, right }: HeaderBarProps) {
+export function HeaderBar({
+    title,
+    close,
+    onBack,
+    right,
+    children,
+}: HeaderBarProps) {
     return (
         <View style={styles.bar}>
             <View style={styles.side}>
@@ -34,7 +42,9 @@ export function HeaderBar({ title, close, onBack, right }: HeaderBarProps) {
                 >
                     {title}
                 </Text>
-            ) : null}
+            ) : (
+                children
+            )}
             <View style={[styles.side, styles.right]}>{right}</View>
         </View>
     );

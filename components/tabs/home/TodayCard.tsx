@@ -4,17 +4,41 @@ import { MoodFace } from "@/components/common/art/MoodFace";
 import { Button } from "@/components/common/buttons/Button";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Card } from "@/components/common/card/Card";
+import { Pill } from "@/components/common/chip/Pill";
 import { Text } from "@/components/common/text/Text";
+import { colors, moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
+import { describeDayAmounts } from "@/domain/amounts/amountWording";
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { describeFeelings } from "@/domain/feelings/feelingWording";
+import { capitalise } from "@/domain/text/wording";
 import { useCheckInWords } from "@/hooks/checkIn/useCheckInWords";
 
-type Props = { latest: MoodEntry; count: number; allTags: ActivityTag[] };
+type Props = {
+    latest: MoodEntry;
+    /** All of today's check-ins. */
+    checkIns: MoodEntry[];
+    allTags: ActivityTag[];
+    allAmounts: Amount[];
+};
 
-export function TodayCard({ latest, count, allTags }: Props) {
+const MOST_PILLS = 4;
+
+export function TodayCard({ latest, checkIns, allTags, allAmounts }: Props) {
     const navigation = useNavigation();
     const { time, tags } = useCheckInWords(latest, allTags);
+    const count = checkIns.length;
+    const feelings = capitalise(describeFeelings(latest.feelings));
+    const totals = describeDayAmounts(checkIns, allAmounts);
+    const pills =
+        totals.length > MOST_PILLS
+            ? [
+                  ...totals.slice(0, MOST_PILLS - 1),
+                  `${totals.length - MOST_PILLS + 1} more`,
+              ]
+            : totals;
     const title = `Feeling ${latest.mood} today`;
     const detail = [time, count > 1 && `latest of ${count}`, tags]
         .filter(Boolean)
@@ -23,7 +47,9 @@ export function TodayCard({ latest, count, allTags }: Props) {
     return (
         <Card>
             <Touchable
-                label={`${title}, ${detail}`}
+                label={[title, feelings, detail, ...totals]
+                    .filter(Boolean)
+                    .join(", ")}
                 onPress={() => navigation.navigate("History")}
                 style={styles.summary}
             >
@@ -32,9 +58,29 @@ export function TodayCard({ latest, count, allTags }: Props) {
                     <Text variant="heading" maxScale={1.4}>
                         {title}
                     </Text>
+                    {feelings !== "" && (
+                        <Text
+                            variant="smallMedium"
+                            color={moodColors[latest.mood]}
+                            numberOfLines={1}
+                        >
+                            {feelings}
+                        </Text>
+                    )}
                     <Text variant="small" soft numberOfLines={2}>
                         {detail}
                     </Text>
+                    {totals.length > 0 && (
+                        <View style={styles.totals}>
+                            {pills.map((label, index) => (
+                                <Pill
+                                    key={index}
+                                    label={label}
+                                    color={colors.sky}
+                                />
+                            ))}
+                        </View>
+                    )}
                 </View>
             </Touchable>
             <Button
@@ -50,5 +96,11 @@ export function TodayCard({ latest, count, allTags }: Props) {
 
 const styles = StyleSheet.create({
     summary: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    totals: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        gap: spacing.xs,
+        marginVertical: spacing.xs,
+    },
     words: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { Amount } from "@/domain/entities/amount";
 import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
+import { eachFeelingOnce } from "@/domain/feelings/feelingChoice";
 import { withBackDatedDays } from "@/domain/patterns/backDating";
 import { toDailyTable, valuesOf } from "@/domain/patterns/dailyTable";
 import { nameKey } from "@/domain/text/names";
@@ -58,9 +59,10 @@ function feelingsByDate(entries: DailySource["entries"]) {
     const byDate = new Map<LocalDate, string[]>();
     for (const { localDate, feelings } of entries)
         if (feelings.length > 0)
-            byDate.set(localDate, [
-                ...new Set([...(byDate.get(localDate) ?? []), ...feelings]),
-            ]);
+            byDate.set(
+                localDate,
+                eachFeelingOnce([...(byDate.get(localDate) ?? []), ...feelings])
+            );
     return byDate;
 }
 

@@ -1,19 +1,21 @@
 import { Controller } from "react-hook-form";
 import { Button } from "@/components/common/buttons/Button";
 import { Field } from "@/components/common/field/Field";
-import { PageHeader } from "@/components/common/header/PageHeader";
-import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
+import { DiscardDialog } from "@/components/common/overlay/DiscardDialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
+import { AmountsCard } from "@/components/tabs/home/amounts/AmountsCard";
+import { AmountsLink } from "@/components/tabs/home/amounts/AmountsLink";
+import { FeelingsCard } from "@/components/tabs/home/feelings/FeelingsCard";
 import { TagPicker } from "@/components/tabs/home/tags/TagPicker";
 import {
     type CheckInFormOptions,
     useCheckInForm,
 } from "@/hooks/checkIn/useCheckInForm";
-import { CheckInHeading } from "./CheckInHeading";
+import { CheckInHeader } from "./CheckInHeader";
 import { DraftNotice } from "./DraftNotice";
-import { IntensityCard } from "./IntensityCard";
+import { MomentOffers } from "./MomentOffers";
 import { MoodPicker } from "./MoodPicker";
 
 export function CheckInEditor(options: CheckInFormOptions) {
@@ -22,12 +24,7 @@ export function CheckInEditor(options: CheckInFormOptions) {
 
     return (
         <Screen
-            header={
-                <PageHeader
-                    close
-                    title={isNew ? "Check in" : "Edit check-in"}
-                />
-            }
+            header={<CheckInHeader control={control} isNew={isNew} />}
             footer={
                 <>
                     <Problem center message={form.problem} />
@@ -39,7 +36,7 @@ export function CheckInEditor(options: CheckInFormOptions) {
                 </>
             }
         >
-            <CheckInHeading
+            <MomentOffers
                 control={control}
                 isNew={isNew}
                 begunAt={form.begunAt}
@@ -55,16 +52,7 @@ export function CheckInEditor(options: CheckInFormOptions) {
                     />
                 )}
             />
-            <Controller
-                control={control}
-                name="intensity"
-                render={({ field }) => (
-                    <IntensityCard
-                        value={field.value}
-                        onChange={field.onChange}
-                    />
-                )}
-            />
+            <FeelingsCard control={control} recent={options.recent} />
             <Text variant="strong" role="heading">
                 What was part of your day?
             </Text>
@@ -75,16 +63,17 @@ export function CheckInEditor(options: CheckInFormOptions) {
                     <TagPicker chosen={field.value} onChange={field.onChange} />
                 )}
             />
+            <AmountsCard control={control} recent={options.recent} />
             <Controller
                 control={control}
                 name="note"
                 render={({ field }) => (
                     <Field
                         grows
-                        lines={3}
+                        countsLate
                         hideLabel
                         label="Note"
-                        placeholder="Anything to remember? (optional)"
+                        placeholder="Add a note"
                         limit={form.noteLimit}
                         ref={field.ref}
                         value={field.value}
@@ -92,17 +81,10 @@ export function CheckInEditor(options: CheckInFormOptions) {
                     />
                 )}
             />
+            <AmountsLink />
             {form.isAskingToLeave && (
-                <ConfirmDialog
-                    danger
-                    title={
-                        isNew
-                            ? "Discard this check-in?"
-                            : "Discard your changes?"
-                    }
-                    message="What you've added here hasn't been saved."
-                    confirmLabel="Discard"
-                    cancelLabel="Keep editing"
+                <DiscardDialog
+                    newRecord={isNew ? "check-in" : undefined}
                     onConfirm={form.discard}
                     onClose={form.stay}
                 />

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
         flex: 1,
         alignItems: "center",
         gap: 2,
-        paddingVertical: spacing.gap,
+        paddingVertical: 6,
         borderRadius: radius.button,
         borderWidth: 2,
         borderColor: colors.card,
