@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from "entities/decode";
+import { decodeHTMLStrict } from "entities";
 import { withoutControls } from "./text";
 
 /** Attributes need a quoted value, so "a <b and c> d" is not markup. */
