@@ -1,36 +1,27 @@
-import { useEffect } from "react";
 import {
-    cancelAnimation,
-    Easing,
+    type CSSAnimationProperties,
+    type CSSKeyframesRule,
     useReducedMotion,
-    useSharedValue,
-    withRepeat,
-    withTiming,
 } from "react-native-reanimated";
 import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 
 /**
- * Goes round once in `duration` ms on the UI thread; its fraction is the
- * phase. It rests while the screen is out of sight and under Reduce Motion.
+ * A style for an `Animated.View` that repeats these keyframes, with no
+ * JavaScript running from frame to frame. It rests while the screen is out of
+ * sight and under Reduce Motion.
  */
-export function useLoop(duration: number) {
-    const turns = useSharedValue(0);
+export function useLoop(
+    keyframes: CSSKeyframesRule,
+    milliseconds: number
+): CSSAnimationProperties {
     const isStill = useReducedMotion();
     const isMoving = useIsVisible() && !isStill;
 
-    useEffect(() => {
-        if (!isMoving) return;
-        turns.set(
-            withRepeat(
-                withTiming(turns.get() + 1, {
-                    duration,
-                    easing: Easing.linear,
-                }),
-                -1
-            )
-        );
-        return () => cancelAnimation(turns);
-    }, [duration, isMoving, turns]);
-
-    return turns;
+    return {
+        animationName: keyframes,
+        animationDuration: milliseconds,
+        animationIterationCount: "infinite",
+        animationTimingFunction: "ease-in-out",
+        animationPlayState: isMoving ? "running" : "paused",
+    };
 }

@@ -1,13 +1,21 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/constants/layout";
+import Animated, { css } from "react-native-reanimated";
+import { colors } from "@/constants/colors";
+import { radius, spacing } from "@/constants/layout";
 import { useLoop } from "@/hooks/layout/useLoop";
-import { TypingDot } from "./TypingDot";
 
 const WAVE_MS = 1200;
-const DELAYS = [0, 0.2, 0.4];
+const DELAYS_MS = [0, -960, -720];
+
+const GLOW = css.keyframes({
+    from: { opacity: 1 },
+    "50%": { opacity: 0.3 },
+    to: { opacity: 1 },
+});
 
 export function TypingDots() {
-    const turns = useLoop(WAVE_MS);
+    const glow = useLoop(GLOW, WAVE_MS);
+
     return (
         <View
             accessible
@@ -15,8 +23,11 @@ export function TypingDots() {
             aria-label="The coach is writing"
             style={styles.dots}
         >
-            {DELAYS.map(delay => (
-                <TypingDot key={delay} turns={turns} delay={delay} />
+            {DELAYS_MS.map(animationDelay => (
+                <Animated.View
+                    key={animationDelay}
+                    style={[styles.dot, glow, { animationDelay }]}
+                />
             ))}
         </View>
     );
@@ -24,4 +35,10 @@ export function TypingDots() {
 
 const styles = StyleSheet.create({
     dots: { flexDirection: "row", gap: 6, paddingVertical: spacing.sm - 1 },
+    dot: {
+        width: 8,
+        height: 8,
+        borderRadius: radius.round,
+        backgroundColor: colors.textSoft,
+    },
 });
