@@ -2,7 +2,11 @@ import { fetchReply, type ReplyContext } from "@/actions/coach/fetchReply";
 import type { Message } from "@/domain/entities/message";
 import { messageFor } from "@/domain/errors/Refusal";
 import { RelayError } from "@/domain/relay/RelayError";
+import { throttle } from "@/domain/work/throttle";
 import { setAttempt, setStreamed } from "@/stores/replyStore";
+
+/** A model can send pieces faster than a slow phone can draw them. */
+const REDRAW_MS = 80;
 
 /**
  * Fetches a reply into the store, where it outlives the chat screen. A failure
@@ -15,12 +19,15 @@ export async function streamReply(
 ): Promise<void> {
     let text = "";
     let needsHelp = false;
+    const shown = throttle(REDRAW_MS, (soFar: string) =>
+        setStreamed(message.id, soFar)
+    );
     setStreamed(message.id, text);
     setAttempt(message.id, { problem: null });
     try {
         await fetchReply(context, message, piece => {
             text += piece.text;
-            setStreamed(message.id, text);
+            shown.push(text);
             if (needsHelp || !piece.needsHelp) return;
             needsHelp = true;
             onNeedsHelp();
@@ -30,5 +37,7 @@ export async function streamReply(
         const reason = error instanceof RelayError ? error.reason : undefined;
         setAttempt(message.id, { problem, reason });
         if (reason === "limit") throw error;
+    } finally {
+        shown.flush();
     }
 }

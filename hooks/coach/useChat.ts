@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
+import { useStore } from "zustand";
 import { chatRows } from "@/domain/coach/chatRows";
 import { conversationRisk } from "@/domain/coach/conversationRisk";
 import { isFull } from "@/domain/coach/conversationRules";
@@ -37,10 +38,13 @@ export function useChat(stored: StoredChat, unsent: string | null) {
     );
 
     const isAwaiting = rows.some(row => row.kind === "awaited");
-    const isReady = isOnline && !isAwaiting && lengthOf(draft) <= MESSAGE_LIMIT;
+    const hasDraft = useStore(draft, text => text !== "");
+    const canSend = (text: string) =>
+        isOnline && !isAwaiting && lengthOf(text) <= MESSAGE_LIMIT;
 
     function sendDraft() {
-        if (isReady) consent.ask(() => send({ draft }));
+        const text = draft.getState();
+        if (canSend(text)) consent.ask(() => send({ draft: text }));
     }
 
     const onSendAnyway = useEffectEvent(() => {
@@ -54,6 +58,7 @@ export function useChat(stored: StoredChat, unsent: string | null) {
     return {
         rows,
         draft,
+        hasDraft,
         setDraft,
         guard,
         isOnline,
@@ -62,11 +67,15 @@ export function useChat(stored: StoredChat, unsent: string | null) {
         risk,
         consentRequest: consent.request,
         /** Nothing that holds a message back may hold back the crisis card. */
-        canSubmit: isReady ? draft.trim() !== "" : draftRisk.level === "crisis",
+        canSubmit: (text: string) =>
+            canSend(text) ? text.trim() !== "" : draftRisk.level === "crisis",
         submit() {
             const typed = help.assess();
             if (typed.level !== "crisis") return sendDraft();
-            help.openCard(typed, { conversationId: id, canSend: isReady });
+            help.openCard(typed, {
+                conversationId: id,
+                canSend: canSend(draft.getState()),
+            });
         },
         retry: (retryOf: string) => consent.ask(() => send({ retryOf })),
     };

@@ -1,24 +1,33 @@
+import { useState } from "react";
+import { createStore } from "zustand";
 import { messageDraftOf } from "@/database/repositories/conversations";
 import { useDraft } from "@/hooks/records/useDraft";
 
 /** The text in the message box, which starts with any that was left `unsent`. */
 export function useMessageDraft(conversationId: string, unsent: string | null) {
-    const { value, change, guard } = useDraft({
+    const initial = unsent ?? "";
+    const [draft] = useState(() => createStore(() => initial));
+    const { keep, guard } = useDraft({
         keepIn: messageDraftOf(conversationId),
-        initial: unsent ?? "",
+        initial,
         isChanged: text => text !== "",
     });
 
+    function setDraft(text: string) {
+        draft.setState(text);
+        keep(text);
+    }
+
     return {
         guard,
-        draft: value,
-        setDraft: (text: string) => change(() => text),
+        /** A store, so that a keystroke redraws only the message box. */
+        draft,
+        setDraft,
         /** Storing a message takes a moment, and whatever was typed meanwhile stays. */
-        removeSent: (sent: string) =>
-            change(text =>
-                text.startsWith(sent)
-                    ? text.slice(sent.length).trimStart()
-                    : text
-            ),
+        removeSent(sent: string) {
+            const text = draft.getState();
+            if (text.startsWith(sent))
+                setDraft(text.slice(sent.length).trimStart());
+        },
     };
 }

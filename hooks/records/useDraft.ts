@@ -91,6 +91,8 @@ export function useDraft<Value>({
             keep(update(latest.current));
             setValue(latest.current);
         },
+        /** Like `change`, for a value that the caller holds. It sets no `value`. */
+        keep,
         retry: () => keep(latest.current),
         /**
          * Call it once the work has been saved, sent or deleted. It removes the

@@ -54,9 +54,9 @@ export function Chat({ stored, unsent }: Props) {
                         <FullNotice disabled={chat.isAwaiting} />
                     ) : (
                         <Composer
-                            value={chat.draft}
+                            draft={chat.draft}
                             disabled={!chat.isOnline}
-                            canSend={chat.canSubmit}
+                            canSubmit={chat.canSubmit}
                             onChange={chat.setDraft}
                             onSend={chat.submit}
                         />
@@ -80,7 +80,7 @@ export function Chat({ stored, unsent }: Props) {
                 <Starters
                     isOnline={chat.isOnline}
                     onChoose={
-                        chat.isOnline && chat.draft === ""
+                        chat.isOnline && !chat.hasDraft
                             ? chat.setDraft
                             : undefined
                     }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Field } from "@/components/common/field/Field";
 import { Icon } from "@/components/common/icon/Icon";
@@ -10,9 +11,9 @@ import { lengthOf } from "@/domain/text/length";
 import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
-    value: string;
+    draft: StoreApi<string>;
     disabled: boolean;
-    canSend: boolean;
+    canSubmit: (text: string) => boolean;
     onChange: (text: string) => void;
     onSend: () => void;
 };
@@ -20,12 +21,14 @@ type Props = {
 const MAX_HEIGHT = 140;
 
 export function Composer({
-    value,
+    draft,
     disabled,
-    canSend,
+    canSubmit,
     onChange,
     onSend,
 }: Props) {
+    const value = useStore(draft);
+    const canSend = canSubmit(value);
     const isLargeText = useIsLargeText();
     return (
         <>

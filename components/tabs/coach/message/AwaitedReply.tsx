@@ -1,4 +1,4 @@
-import { useStreamedText } from "@/hooks/coach/useStreamedText";
+import { useReplyStore } from "@/stores/replyStore";
 import { CoachBubble } from "./CoachBubble";
 import { closeOpenBold } from "./replyMarkdown";
 import { ReplyText } from "./ReplyText";
@@ -8,7 +8,8 @@ type Props = { messageId: string };
 
 /** The only part that follows the stream. */
 export function AwaitedReply({ messageId }: Props) {
-    const text = closeOpenBold(useStreamedText(messageId));
+    const arrived = useReplyStore(state => state.streamed[messageId] ?? "");
+    const text = closeOpenBold(arrived.trim());
     return (
         <CoachBubble>
             {text ? <ReplyText markdown={text} /> : <TypingDots />}

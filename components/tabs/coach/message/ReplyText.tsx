@@ -1,8 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import Markdown, {
     type ASTNode,
+    AstRenderer,
     hasParents,
+    type RenderFunction,
     type RenderRules,
+    renderRules,
 } from "react-native-markdown-display";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
@@ -17,17 +20,34 @@ const isBold = (parents: { type: string }[]) =>
 /** The number as it was written, since a list can count down. The library's types leave this field out. */
 const numberOf = (item: ASTNode & { sourceInfo?: string }) => item.sourceInfo;
 
-/** Draws with the app's own text, so that replies follow its fonts and text size. */
+const block: RenderFunction = (node, children) => (
+    <View key={node.index}>{children}</View>
+);
+
+/**
+ * Draws with the app's own text, so that replies follow its fonts and size. A part
+ * is keyed by its position. The library's keys are new at each parse, which
+ * would rebuild every view of a reply whenever a word arrives.
+ */
 const RULES: RenderRules = {
+    ...renderRules,
     body: (node, children) => (
-        <View key={node.key} style={styles.body}>
+        <View key={node.index} style={styles.body}>
             {children}
         </View>
     ),
-    paragraph: (node, children) => <View key={node.key}>{children}</View>,
+    paragraph: block,
+    heading1: block,
+    heading2: block,
+    heading3: block,
+    heading4: block,
+    heading5: block,
+    heading6: block,
+    bullet_list: block,
+    ordered_list: block,
     textgroup: (node, children, parents) => (
         <Text
-            key={node.key}
+            key={node.index}
             style={[styles.words, isBold(parents) && styles.bold]}
         >
             {children}
@@ -35,7 +55,7 @@ const RULES: RenderRules = {
     ),
     strong: (node, children, parents) => (
         <Text
-            key={node.key}
+            key={node.index}
             style={hasParents(parents, "em") ? styles.boldItalic : styles.bold}
         >
             {children}
@@ -43,14 +63,14 @@ const RULES: RenderRules = {
     ),
     em: (node, children, parents) => (
         <Text
-            key={node.key}
+            key={node.index}
             style={isBold(parents) ? styles.boldItalic : styles.italic}
         >
             {children}
         </Text>
     ),
     list_item: (node, children, [list]) => (
-        <View key={node.key} style={styles.item}>
+        <View key={node.index} style={styles.item}>
             <Text soft>
                 {list?.type === "ordered_list" ? `${numberOf(node)}.` : "•"}
             </Text>
@@ -64,9 +84,12 @@ const RULES: RenderRules = {
         hasParents(parents, "textgroup") ? "\n" : null,
 };
 
+/** Given only rules, the library would make a renderer and a style sheet at each draw. */
+const RENDERER = new AstRenderer(RULES, {});
+
 export function ReplyText({ markdown }: Props) {
     return (
-        <Markdown markdownit={replyParser} rules={RULES}>
+        <Markdown markdownit={replyParser} renderer={RENDERER}>
             {markdown}
         </Markdown>
     );
