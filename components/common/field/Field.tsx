@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { type Ref, use, useState } from "react";
+import { memo, type Ref, use, useState } from "react";
 import {
     Keyboard,
     Platform,
@@ -58,6 +58,27 @@ const NEARLY_FULL = 0.9;
 const SELECTION =
     Platform.OS === "android" ? tint(colors.mint, 0.35) : colors.mint;
 
+/** Cuts a text at the first line break after every 200 characters. */
+const passagesOf = (text: string) =>
+    Array.from(
+        `${text}\n`.matchAll(/([^]{0,200}[^\n]*)\n/g),
+        ([, passage = ""]) => passage
+    );
+
+/** A piece of the unseen copy. A keystroke lays out only the piece that it changed. */
+const Passage = memo(function Passage({
+    text,
+    variant,
+}: {
+    text: string;
+    variant: TextVariant;
+}) {
+    return (
+        // Android wraps a field's lines this way. The space keeps an empty last line.
+        <Text variant={variant} textBreakStrategy="simple">{`${text} `}</Text>
+    );
+});
+
 export function Field({
     label,
     hideLabel,
@@ -114,19 +135,24 @@ export function Field({
                     )}
                     {/* An unseen copy sets the height, the same way on every platform. */}
                     {grows && (
-                        <Text
+                        <View
                             aria-hidden
-                            variant={variant}
-                            // Android wraps a field's lines this way.
-                            textBreakStrategy="simple"
                             style={[
-                                styles.input,
+                                styles.words,
                                 styles.unseen,
                                 { minHeight: height },
                             ]}
                         >
-                            {`${input.value || input.placeholder || ""} `}
-                        </Text>
+                            {passagesOf(
+                                input.value || input.placeholder || ""
+                            ).map((text, index) => (
+                                <Passage
+                                    key={index}
+                                    text={text}
+                                    variant={variant}
+                                />
+                            ))}
+                        </View>
                     )}
                     <TextInput
                         multiline={multiline}
@@ -150,6 +176,7 @@ export function Field({
                             onBlur?.(event);
                         }}
                         style={[
+                            styles.words,
                             styles.input,
                             font,
                             multiline && {
@@ -192,12 +219,14 @@ const styles = StyleSheet.create({
     readOnly: { borderColor: colors.card, backgroundColor: colors.background },
     line: { flexDirection: "row", overflow: "hidden" },
     icon: { justifyContent: "center", marginLeft: 14, marginRight: -6 },
-    input: {
+    words: {
         flex: 1,
         minWidth: 0,
         minHeight: 48,
         paddingHorizontal: 14,
         paddingVertical: PADDING,
+    },
+    input: {
         color: colors.text,
         // The box's border shows the focus.
         outlineStyle: "solid",
