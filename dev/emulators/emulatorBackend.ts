@@ -5,6 +5,7 @@ import {
     type Persistence,
 } from "firebase/auth";
 import { getFunctions, httpsCallableFromURL } from "firebase/functions";
+import { once } from "@/domain/work/once";
 import type { Backend } from "@/services/backend/backend";
 import type { Clock } from "@/services/clock/clock";
 import { AUTH_ORIGIN, functionUrl, PROJECT_ID } from "./addresses";
@@ -18,17 +19,22 @@ export function emulatorBackend(
     persistence: Persistence,
     install?: string
 ): Backend {
-    const app = initializeApp(
-        { projectId: PROJECT_ID, apiKey: "demo" },
-        install
-    );
-    const auth = initializeAuth(app, { persistence });
-    connectAuthEmulator(auth, AUTH_ORIGIN, { disableWarnings: true });
+    const connect = once(() => {
+        const app = initializeApp(
+            { projectId: PROJECT_ID, apiKey: "demo" },
+            install
+        );
+        const auth = initializeAuth(app, { persistence });
+        connectAuthEmulator(auth, AUTH_ORIGIN, { disableWarnings: true });
+        return auth;
+    });
     return {
-        auth,
+        get auth() {
+            return connect();
+        },
         callable: name =>
             httpsCallableFromURL(
-                getFunctions(app),
+                getFunctions(connect().app),
                 `${functionUrl(name)}?now=${clock.now().getTime()}`
             ),
     };

@@ -12,35 +12,33 @@ function shared<Result>(job: () => Promise<Result>) {
     return () => (running ??= job().finally(() => (running = null)));
 }
 
-export function firebaseAccount(
-    { auth, callable }: Backend,
-    secrets: Secrets
-): Account {
+export function firebaseAccount(backend: Backend, secrets: Secrets): Account {
     /** Firebase signs out of an account that no longer exists, except on this code. */
     async function unlessAccountIsGone(error: AuthError) {
-        if (error.code === "auth/invalid-refresh-token") await auth.signOut();
-        if (auth.currentUser) throw error;
+        if (error.code === "auth/invalid-refresh-token")
+            await backend.auth.signOut();
+        if (backend.auth.currentUser) throw error;
     }
 
     const deleteIfDue = shared(async () => {
-        await auth.authStateReady();
+        await backend.auth.authStateReady();
         if (!(await secrets.get(DELETION_DUE))) return;
-        await auth.currentUser?.delete().catch(unlessAccountIsGone);
+        await backend.auth.currentUser?.delete().catch(unlessAccountIsGone);
         await secrets.remove(DELETION_DUE);
     });
 
     const signedInUser = shared(async () => {
         await deleteIfDue();
         // A call goes out without a token if refreshing it fails, so fail here.
-        await auth.currentUser?.getIdToken().catch(unlessAccountIsGone);
-        return (await signInAnonymously(auth)).user;
+        await backend.auth.currentUser?.getIdToken().catch(unlessAccountIsGone);
+        return (await signInAnonymously(backend.auth)).user;
     });
 
     return {
         signIn: async () => (await signedInUser()).uid,
         async verifyPurchase(receipt) {
             const user = await signedInUser();
-            const { data } = await callable("verifyPurchase")(receipt);
+            const { data } = await backend.callable("verifyPurchase")(receipt);
             await user.getIdToken(true);
             return entitlementSchema.parse(data);
         },

@@ -1,6 +1,7 @@
 import { type FirebaseOptions, initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { getFunctions, httpsCallable } from "firebase/functions";
+import { once } from "@/domain/work/once";
 import type { Secrets } from "@/services/secrets/secrets";
 import type { Backend } from "./backend";
 import { sessionStorage } from "./sessionStorage";
@@ -9,10 +10,15 @@ export function firebaseBackend(
     options: FirebaseOptions,
     secrets: Secrets
 ): Backend {
-    const app = initializeApp(options);
-    const persistence = getReactNativePersistence(sessionStorage(secrets));
+    const connect = once(() => {
+        const app = initializeApp(options);
+        const persistence = getReactNativePersistence(sessionStorage(secrets));
+        return initializeAuth(app, { persistence });
+    });
     return {
-        auth: initializeAuth(app, { persistence }),
-        callable: name => httpsCallable(getFunctions(app), name),
+        get auth() {
+            return connect();
+        },
+        callable: name => httpsCallable(getFunctions(connect().app), name),
     };
 }
