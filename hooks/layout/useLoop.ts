@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import {
     type CSSAnimationProperties,
     type CSSKeyframesRule,
@@ -15,7 +16,8 @@ export function useLoop(
     milliseconds: number
 ): CSSAnimationProperties {
     const isStill = useReducedMotion();
-    const isMoving = useIsVisible() && !isStill;
+    // The screen that is opening is drawn first.
+    const isMoving = useDeferredValue(useIsVisible()) && !isStill;
 
     return {
         animationName: keyframes,

@@ -282,3 +282,23 @@ for (const mood of ["low", "good"]) {
         expect(await page.evaluate(() => globalThis.places.size)).toBe(2);
     });
 }
+
+test("the pond moves only while it is in sight", async ({ app }) => {
+    const countMoving = () =>
+        app.page.evaluate(
+            () =>
+                document
+                    .getAnimations()
+                    .filter(({ playState }) => playState === "running").length
+        );
+    await app.open({ sample: "season" });
+    await expect(app.button(/-day streak/)).toBeVisible();
+    expect(await countMoving()).toBe(0);
+
+    await app.page.emulateMedia({ reducedMotion: "no-preference" });
+    await app.reopen();
+    // The frog's breath and blink are two, and the rest are fireflies.
+    await expect.poll(countMoving).toBeGreaterThan(2);
+    await app.setVisibility("hidden");
+    await expect.poll(countMoving).toBe(0);
+});

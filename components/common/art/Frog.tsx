@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Awful from "@/assets/art/frog-awful.svg";
 import Calm from "@/assets/art/frog-calm.svg";
 import Good from "@/assets/art/frog-good.svg";
@@ -20,7 +21,7 @@ const POSES = {
     calm: Calm,
 };
 
-export function Frog({ pose, size }: Props) {
+export const Frog = memo(function Frog({ pose, size }: Props) {
     const Drawing = POSES[pose];
     return (
         <Drawing
@@ -30,4 +31,4 @@ export function Frog({ pose, size }: Props) {
             aria-hidden
         />
     );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Closed from "@/assets/art/lily-closed.svg";
 import Open from "@/assets/art/lily.svg";
 
@@ -8,7 +9,7 @@ type Props = {
 
 export const LILY_ASPECT = 52 / 72;
 
-export function Lily({ size, closed }: Props) {
+export const Lily = memo(function Lily({ size, closed }: Props) {
     const Drawing = closed ? Closed : Open;
     return (
         <Drawing
@@ -18,4 +19,4 @@ export function Lily({ size, closed }: Props) {
             aria-hidden
         />
     );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Awful from "@/assets/art/face-awful.svg";
 import Good from "@/assets/art/face-good.svg";
 import Great from "@/assets/art/face-great.svg";
@@ -10,7 +11,7 @@ type Props = { mood: Mood; size: number; /** Not chosen. */ grey?: boolean };
 
 const FACES = { great: Great, good: Good, okay: Okay, low: Low, awful: Awful };
 
-export function MoodFace({ mood, size, grey }: Props) {
+export const MoodFace = memo(function MoodFace({ mood, size, grey }: Props) {
     const Face = FACES[mood];
     return (
         <Face
@@ -21,4 +22,4 @@ export function MoodFace({ mood, size, grey }: Props) {
             aria-hidden
         />
     );
-}
+});

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { css } from "react-native-reanimated";
 import Glow from "@/assets/art/firefly.svg";
@@ -11,7 +11,7 @@ const SIZE = 20;
 const ROUND_MS = 16_000;
 /** The golden ratio spreads their phases, so no two move together. */
 const PHASE_STEP = 0.618;
-const STEPS = 32;
+const STEPS = 16;
 
 /** A figure of eight, in which a firefly brightens four times. */
 const DRIFT = css.keyframes(
@@ -38,8 +38,10 @@ const GLOW = <Glow width={SIZE} height={SIZE} />;
 
 export const Fireflies = memo(function Fireflies({ count, scale }: Props) {
     const drift = useLoop(DRIFT, ROUND_MS);
+    // The rest of Home does not wait for them.
+    const lit = useDeferredValue(count, 0);
 
-    return FIREFLIES.slice(0, count).map(([x, y], index) => (
+    return FIREFLIES.slice(0, lit).map(([x, y], index) => (
         <Animated.View
             key={index}
             aria-hidden

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Moon from "@/assets/art/moon.svg";
-import Scene from "@/assets/art/pond.svg";
+import SceneDrawing from "@/assets/art/pond.svg";
 import type { FrogPose } from "@/components/common/art/Frog";
 import { Lily, LILY_ASPECT } from "@/components/common/art/Lily";
 import { LivingFrog } from "@/components/common/art/LivingFrog";
@@ -24,6 +24,8 @@ type Props = {
     /** Set over the sky. */
     children?: ReactNode;
 };
+
+const Scene = memo(SceneDrawing);
 
 export function Pond({
     pose,
