@@ -1,5 +1,6 @@
 import { z } from "zod";
 import sharedSteps from "@/data/cbt/sharedSteps.json";
+import { once } from "@/domain/work/once";
 import {
     answerReference,
     iconName,
@@ -58,14 +59,27 @@ export const stepSchema = z.preprocess(
     })
 );
 
-const sessionSchema = z.strictObject({
-    id: slug,
-    title: wording,
-    summary: wording,
-    /** Opens the recap. */
-    takeaway: wording,
-    steps: z.array(stepSchema).min(1),
-});
+const sessionSchema = z
+    .strictObject({
+        id: slug,
+        title: wording,
+        summary: wording,
+        /** Opens the recap. */
+        takeaway: wording,
+        steps: z.array(z.unknown()).min(1),
+    })
+    .transform(({ steps: content, ...session }) => {
+        const checkedSteps = once(() =>
+            content.map(step => stepSchema.parse(step))
+        );
+        return {
+            ...session,
+            /** Checked on first use, so that a list of sessions does not pay for it. */
+            get steps() {
+                return checkedSteps();
+            },
+        };
+    });
 
 export const programmeSchema = z.strictObject({
     id: z.enum(["stress", "burnout", "anxiety", "insomnia"]),
