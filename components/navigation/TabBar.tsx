@@ -6,6 +6,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, sizes, spacing } from "@/constants/layout";
+import { usePreloadedTabs } from "@/hooks/navigation/usePreloadedTabs";
 import type { TabRoutes } from "@/navigation/routes";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -17,6 +18,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+    usePreloadedTabs({ state, navigation });
+
     return (
         <View
             accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}

@@ -23,7 +23,7 @@ export function useProgress() {
         key: ["sessionTallies"],
         from: [cbtProgress],
         read: listSessionTallies,
-        enabled: useIsFocused(),
+        renews: useIsFocused(),
     });
     const data =
         tallies &&

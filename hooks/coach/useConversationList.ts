@@ -11,7 +11,7 @@ export function useConversationList() {
     const list = usePagedRecords({
         key: ["conversations", words],
         from: [conversations, messages],
-        enabled: useIsFocused(),
+        renews: useIsFocused(),
         keepPrevious: true,
         read: (db, page) => listConversations(db, page, words),
     });

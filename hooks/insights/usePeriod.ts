@@ -11,7 +11,7 @@ export function usePeriod(length: PeriodLength | undefined) {
         key: ["period", today, length],
         from: [moodEntries, activityTags],
         read: db => readPeriod(db, today, length),
-        enabled: useIsVisible(),
+        renews: useIsVisible(),
         keepPrevious: true,
     });
 }

@@ -32,6 +32,6 @@ export function useJournalDrafts() {
         from: [drafts],
         read: listJournalDrafts,
         // Or every keystroke in the editor would redraw the list behind it.
-        enabled: useIsFocused(),
+        renews: useIsFocused(),
     });
 }

@@ -1,6 +1,7 @@
 import {
     keepPreviousData,
     type QueryKey,
+    type QueryStatus,
     useInfiniteQuery,
     useQuery,
     useQueryClient,
@@ -17,16 +18,25 @@ type Options = {
     from: readonly Table[];
     /** While false it keeps its answer, and catches up afterwards. */
     enabled?: boolean;
+    /** The same, except that its first read goes ahead, so that a tab is ready before its first visit. */
+    renews?: boolean;
     /** Shows the last answer while the one for a new key loads. */
     keepPrevious?: boolean;
 };
 
 const PAGE_SIZE = 15;
 
-const toQueryOptions = ({ key, from, enabled, keepPrevious }: Options) => ({
+const toQueryOptions = ({
+    key,
+    from,
+    enabled = true,
+    renews = true,
+    keepPrevious,
+}: Options) => ({
     queryKey: key,
     meta: { from },
-    enabled,
+    enabled: ({ state }: { state: { status: QueryStatus } }) =>
+        enabled && (renews || state.status === "pending"),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
 });
 

@@ -91,7 +91,8 @@ export function InsightsTab() {
                             </Loaded>
                         </>
                     ) : (
-                        <NoCheckIns />
+                        // The tab may have been read before the first check-in.
+                        !period.isStale && <NoCheckIns />
                     )
                 }
             </Loaded>

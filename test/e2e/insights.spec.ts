@@ -177,6 +177,8 @@ test("a failed read offers a retry, and an empty journal a check-in", async ({
     await app.open();
     await expect(app.button("Good")).toBeVisible();
     await app.set("databaseFault", "read");
+    // The tab may have been read ahead. A new day needs a new read.
+    await app.returnAt("2027-01-22T09:00");
     await app.goTo("Insights");
     await expect(app.heading("This didn't load")).toBeVisible();
     await app.set("databaseFault", "none");

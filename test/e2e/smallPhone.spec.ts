@@ -31,7 +31,8 @@ test("an empty or failed tab shows its button without scrolling", async ({
     await expect(app.button("Write")).toBeInViewport({ ratio: 1 });
 
     await app.set("databaseFault", "read");
-    await app.goTo("Coach");
+    await app.returnAt("2027-01-22T09:00");
+    await app.goTo("Insights");
     await expect(app.button("Try again")).toBeInViewport({ ratio: 1 });
 });
 

@@ -10,7 +10,11 @@ import { Keyboard } from "react-native";
 type Props<Item> = FlashListProps<Item> & { search: string };
 
 /** A list under a search field. Each new search starts at its first match. */
-export function SearchedList<Item>({ search, ...props }: Props<Item>) {
+export function SearchedList<Item>({
+    search,
+    onEndReached,
+    ...props
+}: Props<Item>) {
     const list = useRef<FlashListRef<Item>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToTop(), [search]);
@@ -22,6 +26,10 @@ export function SearchedList<Item>({ search, ...props }: Props<Item>) {
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             showsVerticalScrollIndicator={false}
+            onEndReached={() => {
+                // Hidden rows have no height, so a hidden list would read every page.
+                if (list.current?.getWindowSize().height) onEndReached?.();
+            }}
             {...props}
         />
     );

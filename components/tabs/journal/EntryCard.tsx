@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/common/card/Card";
 import { Pill } from "@/components/common/chip/Pill";
@@ -20,7 +21,7 @@ type Props = {
     search?: string;
 };
 
-export function EntryCard({
+export const EntryCard = memo(function EntryCard({
     entry,
     caption,
     insight,
@@ -93,7 +94,7 @@ export function EntryCard({
             ) : null}
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: 6, marginBottom: spacing.gap },
