@@ -7,6 +7,7 @@ import type { Clock } from "@/services/clock/clock";
 import type { DatabaseFile } from "@/services/sqlite/sqlite";
 import { createDatabase, type Database, type Queries } from "./database";
 import { migrate } from "./migrations/migrate";
+import { mergeNamesakeTags } from "./repositories/mergeTags";
 import { activityTags, settings } from "./schema/records";
 
 const PRAGMAS = `
@@ -49,7 +50,10 @@ export async function openDatabase(
         await connection.exec(PRAGMAS);
         await migrate(connection);
         const db = createDatabase(connection);
-        await db.transaction(tx => addFirstRows(tx, clock));
+        await db.transaction(async tx => {
+            await addFirstRows(tx, clock);
+            await mergeNamesakeTags(tx, clock.now());
+        });
         return db;
     } catch (error) {
         await connection.close();

@@ -1,9 +1,12 @@
-import { or, type SQL, sql } from "drizzle-orm";
+import { eq, or, type SQL, sql } from "drizzle-orm";
 import {
     ENTITIES,
+    ENTITY_NAMES,
     type EntityName,
     referencesOf,
 } from "@/domain/entities/entities";
+import { replaceIds } from "@/domain/entities/replaceIds";
+import type { Queries } from "./database";
 import { columnOf, tableOf } from "./schema/entityTables";
 
 /** Selects the ids in a field, whether it holds one, a list of them, or values by id. */
@@ -31,4 +34,38 @@ export function isReferredTo(
                 )
         )
     );
+}
+
+/** Makes every record that refers to one of kind `name` refer to another instead. */
+export async function redirectReferences(
+    tx: Queries,
+    name: EntityName,
+    fromId: string,
+    toId: string
+): Promise<void> {
+    for (const other of ENTITY_NAMES) {
+        const table = tableOf(other);
+        const key = columnOf(other, ENTITIES[other].key);
+        for (const { field, to } of referencesOf(other)) {
+            if (to !== name) continue;
+            const ids = columnOf(other, field);
+            const mentions =
+                ids.dataType === "json"
+                    ? sql`instr(${ids}, ${JSON.stringify(fromId)})`
+                    : eq(ids, fromId);
+            const rows = await tx
+                .select({ key, ids })
+                .from(table)
+                .where(mentions);
+            const changes = rows.map(row => [
+                row.key,
+                replaceIds(row.ids, id => (id === fromId ? toId : id)),
+            ]);
+            await tx
+                .update(table)
+                .set({ [field]: sql`change.value ->> 1` })
+                .from(sql`json_each(${JSON.stringify(changes)}) as change`)
+                .where(eq(key, sql`change.value ->> 0`));
+        }
+    }
 }

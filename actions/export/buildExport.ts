@@ -4,7 +4,7 @@ import type { Queries } from "@/database/database";
 import { listRowIds } from "@/database/repositories/recordPages";
 import type { ByteSink } from "@/domain/archive/bytes";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { ENTITIES } from "@/domain/entities/entities";
+import { ENTITIES, type EntityName } from "@/domain/entities/entities";
 import { createCsvWriter } from "@/domain/export/csv/csvWriter";
 import { createJsonWriter } from "@/domain/export/jsonWriter";
 import {
@@ -31,6 +31,16 @@ const FORMATS = {
     csv: { type: "zip", createWriter: createCsvWriter, reading: 0.5 },
 } as const;
 
+/** The fields that this export leaves empty. */
+function blanksFor(name: EntityName, scope: ExportScope) {
+    const { blankWriting, selected } = ENTITIES[name];
+    const isReferredTo = !isComplete(scope) && selected.by === "reference";
+    return {
+        ...(!scope.notes && blankWriting),
+        ...(isReferredTo && selected.without),
+    };
+}
+
 async function copyRecords(
     tx: Queries,
     scope: ExportScope,
@@ -45,10 +55,8 @@ async function copyRecords(
     }
     for (const [index, { name, ids }] of pages.entries()) {
         const page = await readWithinDates(tx, name, ids, scope);
-        if (!scope.notes)
-            page.forEach(record =>
-                Object.assign(record, ENTITIES[name].blankWriting)
-            );
+        const blanks = blanksFor(name, scope);
+        page.forEach(record => Object.assign(record, blanks));
         await writer.add(name, page);
         await progress((index + 1) / pages.length);
     }

@@ -1,11 +1,14 @@
 import type { Context } from "@/actions/context";
+import { storeUsersOrder } from "@/database/inUsersOrder";
 import {
     insertTag,
     listTags,
     updateTag,
 } from "@/database/repositories/activityTags";
+import { mergeTagInto } from "@/database/repositories/mergeTags";
+import { activityTags } from "@/database/schema/records";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { UNARRANGED } from "@/domain/entities/activityTag";
+import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
 import { Refusal } from "@/domain/errors/Refusal";
 import { parseTagName } from "@/domain/tags/tagChoice";
 import { findNamed } from "@/domain/text/names";
@@ -44,18 +47,42 @@ export function renameTag(
         const name = parseTagName(typed);
         const namesake = findNamed(await listTags(tx), name);
         if (namesake && namesake.id !== id)
-            throw new Refusal("You already have a tag with that name.");
+            throw new Refusal(
+                "You already have a tag with that name. You can merge the two instead."
+            );
         await updateTag(tx, id, { name, updatedAt: clock.now().toISOString() });
     });
 }
 
-/** An archived tag leaves the form, and stays on the check-ins that have it. */
-export function setTagArchived(
+export type TagChange = { ids: string[] } & Partial<
+    Pick<ActivityTag, "archived" | "groupId" | "pinned" | "icon">
+>;
+
+export function changeTags(
     { db, clock }: Context<"clock">,
-    { id, archived }: { id: string; archived: boolean }
+    { ids, ...change }: TagChange
 ): Promise<void> {
-    return updateTag(db, id, {
-        archived,
-        updatedAt: clock.now().toISOString(),
+    const updatedAt = clock.now().toISOString();
+    return updateTag(db, ids, { ...change, updatedAt });
+}
+
+export function orderTags(
+    { db, clock }: Context<"clock">,
+    ids: string[]
+): Promise<void> {
+    return storeUsersOrder(db, activityTags, ids, clock.now());
+}
+
+export function mergeTags(
+    { db, clock }: Context<"clock">,
+    { mergedId, keptId }: { mergedId: string; keptId: string }
+): Promise<void> {
+    return db.transaction(async tx => {
+        const tags = await listTags(tx);
+        const merged = tags.find(tag => tag.id === mergedId);
+        const kept = tags.find(tag => tag.id === keptId);
+        if (!merged || !kept || merged === kept)
+            throw new Refusal("Choose two different tags to merge.");
+        await mergeTagInto(tx, { merged, kept }, clock.now());
     });
 }

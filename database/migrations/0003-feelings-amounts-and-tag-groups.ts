@@ -25,4 +25,5 @@ ALTER TABLE activity_tags ADD COLUMN group_id TEXT;
 ALTER TABLE activity_tags ADD COLUMN pinned INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE activity_tags ADD COLUMN icon TEXT;
 ALTER TABLE activity_tags ADD COLUMN position INTEGER;
+ALTER TABLE activity_tags ADD COLUMN merged_tags TEXT NOT NULL DEFAULT '{}';
 `;

@@ -46,6 +46,7 @@ export const activityTags = storing<ActivityTag>()(
         pinned: flag(),
         icon: text(),
         position: integer(),
+        mergedTags: json<Record<string, string>>(),
     })
 );
 

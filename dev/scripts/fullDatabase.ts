@@ -60,7 +60,11 @@ const RARE_RECORDS = {
         anAmount("Naps", { id: "naps", kind: "hours" }),
     ],
     ActivityTag: [
-        aTag("tea | coffee", { id: "drinks", since: DAY }),
+        aTag("tea | coffee", {
+            id: "drinks",
+            since: DAY,
+            mergedTags: { tea: "Tea" },
+        }),
         aTag("5:2", { id: "fast", since: DAY }),
     ],
     MoodEntry: [

@@ -9,7 +9,7 @@ import {
     localDateField,
     positionField,
 } from "./fields";
-import { newerEdit, withValues } from "./mergeRules";
+import { editOrder, withValues } from "./mergeRules";
 
 /** The limit for typed names. An imported name is never cut. */
 export const TAG_NAME_LIMIT = 24;
@@ -26,6 +26,8 @@ export const activityTagSchema = z.object({
     pinned: z.boolean(),
     icon: iconField,
     position: positionField,
+    /** The names of the tags that were merged into it, by the ids that they had. */
+    mergedTags: z.record(idField, z.string().min(1)),
 });
 
 export type ActivityTag = z.infer<typeof activityTagSchema>;
@@ -36,7 +38,35 @@ export const UNARRANGED = {
     pinned: false,
     icon: null,
     position: null,
+    mergedTags: {},
 } satisfies Partial<ActivityTag>;
+
+/** The tag with the earlier `since` of the two, and all that was merged into either. */
+function withPastOf(tag: ActivityTag, other: ActivityTag): ActivityTag {
+    const more = Object.entries(other.mergedTags).filter(
+        ([id]) => id !== tag.id && !Object.hasOwn(tag.mergedTags, id)
+    );
+    return withValues(tag, {
+        since: tag.since < other.since ? tag.since : other.since,
+        mergedTags:
+            more.length === 0
+                ? tag.mergedTags
+                : { ...tag.mergedTags, ...Object.fromEntries(more) },
+    });
+}
+
+/** What `kept` becomes when `merged` is merged into it. */
+export function joinTags(kept: ActivityTag, merged: ActivityTag): ActivityTag {
+    const joined = withPastOf(kept, merged);
+    return {
+        ...joined,
+        archived: kept.archived && merged.archived,
+        groupId: kept.groupId ?? merged.groupId,
+        pinned: kept.pinned || merged.pinned,
+        icon: kept.builtIn ? kept.icon : (kept.icon ?? merged.icon),
+        mergedTags: { ...joined.mergedTags, [merged.id]: merged.name },
+    };
+}
 
 export const activityTagDescriptor = {
     schema: activityTagSchema,
@@ -47,15 +77,25 @@ export const activityTagDescriptor = {
         since: since < from ? from : since > to ? to : since,
     }),
     blankWriting: {},
-    selected: { by: "reference" },
+    selected: { by: "reference", without: { mergedTags: {} } },
     references: [
         { field: "groupId", to: "TagGroup", namesColumn: "groupName" },
     ],
     merge: (ours, theirs) =>
-        withValues(newerEdit(ours, theirs), {
-            since: ours.since < theirs.since ? ours.since : theirs.since,
-        }),
+        editOrder(ours, theirs) > 0
+            ? withPastOf(theirs, ours)
+            : withPastOf(ours, theirs),
     sameWhen: tag => nameKey(tag.name),
+    joining: {
+        join: joinTags,
+        joinedInto: tag =>
+            Object.entries(tag.mergedTags).map(([id, name]) => ({
+                ...tag,
+                id,
+                name,
+            })),
+        setAside: { archived: true },
+    },
     isUncounted: true,
 } as const satisfies Descriptor<ActivityTag>;
 
@@ -75,7 +115,11 @@ export const BUILT_IN_TAGS = {
     screenTime: builtIn(7, "screen time"),
 } as const;
 
-/** The name as a chip or a title shows it. A spelling like "iPad" is kept. */
-export function tagLabel({ name }: { name: string }): string {
-    return name === name.toLowerCase() ? capitalise(name) : name;
+const FIRST_NAMES = new Map<string, string>(
+    Object.values(BUILT_IN_TAGS).map(({ id, name }) => [id, name])
+);
+
+/** The name as a chip or a title shows it: as the user typed it, or a built-in name with a capital. */
+export function tagLabel({ id, name }: { id: string; name: string }): string {
+    return FIRST_NAMES.get(id) === name ? capitalise(name) : name;
 }

@@ -47,8 +47,8 @@ export type Descriptor<Item, Name extends string = string> = {
         /** The user ticks a row with this label. */
         | { by: "choice"; label: string }
         | { by: "choiceOf"; other: Name }
-        /** Only those that a selected record refers to, since a name can be private. */
-        | { by: "reference" }
+        /** Only those that a selected record refers to, since a name can be private. `without` blanks any other names that it holds. */
+        | { by: "reference"; without?: Partial<Item> }
         | { by: "nothing" };
     references?: readonly Reference<Item, Name>[];
     /** The record that it is a part of, and cannot be stored without. */
@@ -64,6 +64,14 @@ export type Descriptor<Item, Name extends string = string> = {
     mergesByAdding?: true;
     /** Where two with different ids are still one record, this gives both the same text. */
     sameWhen?(record: Item): string;
+    /** For a kind of which the user can merge two into one. It needs `sameWhen`. */
+    joining?: {
+        join(kept: Item, merged: Item): Item;
+        /** Those that were merged into this one. A file's copy of one of them counts as this one. */
+        joinedInto(record: Item): Item[];
+        /** What becomes of a stored record that a file has merged away, since an import removes nothing. */
+        setAside: Partial<Item>;
+    };
     /** Fields to correct in a record that comes from a file. */
     onArrival?(record: Item): Partial<Item>;
     /** It comes along with other records, so an import's counts leave it out. */

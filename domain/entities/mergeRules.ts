@@ -1,4 +1,4 @@
-type Edited = { updatedAt: string };
+export type Edited = { updatedAt: string };
 
 /** Older than any edit, so the other copy wins a merge. */
 export const NEVER_EDITED = new Date(0).toISOString();

@@ -8,16 +8,29 @@ import { countEach } from "@/domain/lists/countEach";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
 
-const tagNameSchema = z
-    .string()
-    .refine(name => !isInvisible(name), "Give the tag a name.")
-    .max(
-        TAG_NAME_LIMIT,
-        `A tag's name holds up to ${TAG_NAME_LIMIT} characters.`
-    );
+export function parseTagName(
+    typed: string,
+    noun: "tag" | "group" = "tag"
+): string {
+    const schema = z
+        .string()
+        .refine(name => !isInvisible(name), `Give the ${noun} a name.`)
+        .max(
+            TAG_NAME_LIMIT,
+            `A ${noun}'s name holds up to ${TAG_NAME_LIMIT} characters.`
+        );
+    return parseOrRefuse(schema, tidyName(typed));
+}
 
-export function parseTagName(typed: string): string {
-    return parseOrRefuse(tagNameSchema, tidyName(typed));
+/** The ids, with that of a merged tag replaced by the tag that it was merged into. */
+export function withCurrentIds(
+    ids: readonly string[],
+    tags: readonly ActivityTag[]
+): string[] {
+    const currentOf = (id: string) =>
+        tags.find(tag => tag.id === id) ??
+        tags.find(tag => Object.hasOwn(tag.mergedTags, id));
+    return [...new Set(ids.map(id => currentOf(id)?.id ?? id))];
 }
 
 export function tagsMatching(

@@ -60,6 +60,10 @@ const tags = fc.uniqueArray(
             pinned: fc.boolean(),
             icon: fc.constantFrom(null, "run", "🐸"),
             position: fc.option(count),
+            mergedTags: fc.constantFrom<Record<string, string>>(
+                {},
+                { gone: "=Jog" }
+            ),
         },
         { noNullPrototype: true }
     ),

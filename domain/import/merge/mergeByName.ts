@@ -1,5 +1,10 @@
 import { ENTITIES, type Entities, keyOf } from "@/domain/entities/entities";
-import { NEVER_EDITED } from "@/domain/entities/mergeRules";
+import {
+    type Edited,
+    editOrder,
+    NEVER_EDITED,
+    withValues,
+} from "@/domain/entities/mergeRules";
 import type { ImportedName } from "@/domain/import/importedEntities";
 import { mergeByKey, type Resolve } from "./changes";
 
@@ -15,9 +20,10 @@ export function mergeByName<Name extends ImportedName>(
     nameOf: (record: Entities[Name]) => string
 ) {
     type Item = Entities[Name];
-    const { key, nameField = key } = ENTITIES[name];
+    const { key, nameField = key, joining } = ENTITIES[name];
     const idOf = (record: Item) => keyOf(name, record);
-    const storedIds = new Map(ours.map(each => [idOf(each), idOf(each)]));
+    const ourIds = new Set(ours.map(idOf));
+    const storedIds = new Map([...ourIds].map(id => [id, id]));
     const theirsById = new Map(theirs.map(each => [idOf(each), each]));
     const edits = ours.map(before => {
         const their = theirsById.get(idOf(before));
@@ -41,14 +47,50 @@ export function mergeByName<Name extends ImportedName>(
                 : after
         );
 
-    for (const their of theirs.filter(each => !storedIds.has(idOf(each)))) {
-        const namesake = byName.get(nameOf(their));
+    /** Each record that was merged away, beside the one that took it in. */
+    const mergesIn = (records: readonly Item[]) =>
+        records.flatMap(
+            kept =>
+                joining?.joinedInto(kept).map(gone => ({ gone, kept })) ?? []
+        );
+    const keptForId = new Map<string, Item>();
+    const keptForName = new Map<string, Item>();
+    for (const { gone, kept } of mergesIn(ours)) {
+        keptForId.set(idOf(gone), kept);
+        keptForName.set(nameOf(gone), kept);
+    }
+
+    function fitIn(their: Item): Item {
+        const found =
+            keptForId.get(idOf(their)) ??
+            byName.get(nameOf(their)) ??
+            keptForName.get(nameOf(their));
+        const same = found && merged.get(idOf(found));
+        if (!same) return their;
+        // An older file can itself hold two that count as one today.
+        if (joining && !ourIds.has(idOf(same)))
+            return joining.join(same, their);
         // It was made apart from ours, so it is never a later edit of ours.
-        const record = namesake
-            ? resolve(namesake, { ...their, updatedAt: NEVER_EDITED })
-            : their;
+        return resolve(same, { ...their, updatedAt: NEVER_EDITED });
+    }
+
+    for (const their of theirs.filter(each => !ourIds.has(idOf(each)))) {
+        const record = fitIn(their);
         keep(record);
         storedIds.set(idOf(their), idOf(record));
+    }
+
+    // A new phone starts with every built-in tag, even one that its backup has merged away.
+    const inFile = new Set(theirs.map(each => storedIds.get(idOf(each))));
+    for (const { gone, kept } of mergesIn(theirs)) {
+        const stored = merged.get(idOf(gone));
+        if (
+            joining &&
+            stored &&
+            !inFile.has(idOf(gone)) &&
+            editOrder(stored as Edited, kept as Edited) > 0
+        )
+            keep(withValues(stored, joining.setAside));
     }
 
     const changes = mergeByKey(

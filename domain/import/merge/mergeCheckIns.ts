@@ -37,7 +37,7 @@ function withoutThoseAlreadyStored(
     const moment: Likeness = each => `${each.localDate} ${each.localTime}`;
     const andNote: Likeness = each => `${moment(each)} ${each.note}`;
     const andTags: Likeness = each =>
-        `${andNote(each)} ${each.tagIds.map(id => tagKeys.get(id)).sort()}`;
+        `${andNote(each)} ${[...new Set(each.tagIds.map(id => tagKeys.get(id)))].sort()}`;
     const andMood: Likeness = each => `${andTags(each)} ${each.mood}`;
 
     // Date and time decide how many rows match. The rest only picks which of
@@ -59,6 +59,21 @@ function withoutThoseAlreadyStored(
     return unknown.filter(each => rows.has(each) || records.has(each));
 }
 
+/** By id, a key that a tag shares with its namesakes and with any that it was merged with. */
+function tagKeysOf(tags: Records["ActivityTag"]): Map<string, string> {
+    const keptNames = new Map(
+        tags.flatMap(({ name, mergedTags }) =>
+            Object.values(mergedTags).map(gone => [nameKey(gone), name])
+        )
+    );
+    return new Map(
+        tags.map(({ id, name }) => [
+            id,
+            nameKey(keptNames.get(nameKey(name)) ?? name),
+        ])
+    );
+}
+
 export function mergeCheckIns(
     stored: Records,
     { records, madeIds, hasNotes }: Incoming
@@ -74,7 +89,7 @@ export function mergeCheckIns(
     const added = withoutThoseAlreadyStored(
         stored.MoodEntry.filter(({ id }) => !theirIds.has(id)),
         byId.added,
-        new Map(tags.map(({ id, name }) => [id, nameKey(name)])),
+        tagKeysOf(tags),
         madeIds
     );
     const alreadyStored = byId.added.length - added.length;

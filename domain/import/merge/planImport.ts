@@ -7,6 +7,7 @@ import {
     type Records,
 } from "@/domain/entities/entities";
 import { withValues } from "@/domain/entities/mergeRules";
+import { replaceIds } from "@/domain/entities/replaceIds";
 import {
     IMPORTED_NAMES,
     type ImportedName,
@@ -48,15 +49,6 @@ function mergeConversations(
     );
 }
 
-function replaceIds(value: unknown, ids: ReadonlyMap<string, string>): unknown {
-    if (Array.isArray(value))
-        return [...new Set(value.flatMap(id => ids.get(id) ?? []))];
-    if (typeof value !== "object" || !value)
-        return ids.get(String(value)) ?? null;
-    const known = Object.entries(value).filter(([id]) => ids.has(id));
-    return Object.fromEntries(known.map(([id, each]) => [ids.get(id), each]));
-}
-
 /** Points a record's references at stored records, and drops those that lead nowhere. */
 function withStoredIds<Name extends EntityName>(
     name: Name,
@@ -67,7 +59,10 @@ function withStoredIds<Name extends EntityName>(
     for (const { field, to } of ENTITIES[name].references ?? []) {
         const ids = storedIds.get(to);
         if (ids)
-            result = { ...result, [field]: replaceIds(record[field], ids) };
+            result = {
+                ...result,
+                [field]: replaceIds(record[field], id => ids.get(id)),
+            };
     }
     return result;
 }

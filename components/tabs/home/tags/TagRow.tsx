@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { setTagArchived } from "@/actions/tags/tags";
+import { changeTags } from "@/actions/tags/tags";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { tagIcon } from "@/components/common/icon/tagIcon";
 import { RowContent } from "@/components/common/rows/RowContent";
@@ -15,7 +15,7 @@ export function TagRow({ tag, onRename }: Props) {
     const { id, archived, builtIn } = tag;
     const name = tagLabel(tag);
     const isLargeText = useIsLargeText();
-    const archiving = useAction(setTagArchived);
+    const archiving = useAction(changeTags);
 
     return (
         <RowContent
@@ -39,7 +39,9 @@ export function TagRow({ tag, onRename }: Props) {
                     size={22}
                     color={archived ? colors.mint : colors.textSoft}
                     label={`${archived ? "Restore" : "Archive"} ${name}`}
-                    onPress={() => archiving.run({ id, archived: !archived })}
+                    onPress={() =>
+                        archiving.run({ ids: [id], archived: !archived })
+                    }
                 />
             </View>
         </RowContent>
