@@ -11,6 +11,7 @@ import { seedConversations } from "./seedConversations";
 import { seedHealth } from "./seedHealth";
 import { seedJournal } from "./seedJournal";
 import { seedReports } from "./seedReports";
+import { seedTagGroups } from "./seedTagGroups";
 import { seedToolSessions } from "./seedToolSessions";
 
 const SEEDERS = [
@@ -21,6 +22,7 @@ const SEEDERS = [
     seedToolSessions,
     seedCbt,
     seedReports,
+    seedTagGroups,
 ];
 const SEED = 11;
 

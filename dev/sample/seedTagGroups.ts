@@ -7,7 +7,7 @@ import type { Seeder } from "./sample";
 /** A tag joins the group that lists the end of its name, so "long walk" goes with "walk". */
 const GROUPS = {
     People: ["social", "family", "phone call"],
-    Evenings: ["screen time", "reading", "cooking", "music", "film", "bath"],
+    Unwinding: ["screen time", "reading", "cooking", "music", "film", "bath"],
     Moving: ["walk", "yoga", "swim", "cycling"],
     Making: ["baking", "drawing", "piano", "knitting"],
     "Must do": ["chores", "meeting", "commute", "shopping"],

@@ -3,7 +3,7 @@ import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
-import type { IconName } from "@/constants/icons";
+import type { Glyph } from "@/constants/icons";
 import { radius, sizes, spacing } from "@/constants/layout";
 
 type Props = {
@@ -14,8 +14,8 @@ type Props = {
     selected?: boolean;
     /** One of a set, rather than on or off by itself. */
     single?: boolean;
-    icon?: IconName;
-    endIcon?: IconName;
+    icon?: Glyph;
+    endIcon?: Glyph;
     /** Its fill when selected. */
     color?: string;
     /** It stands on a card, so it needs a lighter ground. */
