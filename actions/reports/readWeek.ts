@@ -7,6 +7,7 @@ import {
 } from "@/database/repositories/weeklyReports";
 import { readWeekRecords } from "@/database/repositories/weekRecords";
 import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
@@ -16,7 +17,7 @@ import { tellWeek, type WeekStory } from "@/domain/reports/weekStory";
 import { streakThrough, type WeekStreak } from "@/domain/reports/weekStreak";
 import { readWithFreshReports } from "./refreshWeeklyReports";
 
-export type NamedTag = RankedTag & { name: string };
+export type NamedTag = RankedTag & Pick<ActivityTag, "name" | "icon">;
 
 /** A report with all that its page shows. */
 export type Week = {
@@ -43,8 +44,8 @@ export function readWeek(
 
         const tags = await listTags(tx);
         const named = (ranked: RankedTag) => {
-            const name = tags.find(tag => tag.id === ranked.id)?.name;
-            return name ? { ...ranked, name } : [];
+            const tag = tags.find(({ id }) => id === ranked.id);
+            return tag ? { ...ranked, name: tag.name, icon: tag.icon } : [];
         };
         const { best, hardest } = rankTags(records.days);
         const { earlier, later } = await findNeighbours(tx, weekStart);

@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { FEELING_FAMILIES, FIRST_FEELINGS } from "@/data/feelings";
-import { tagLabel } from "@/domain/entities/activityTag";
 import { type Mood, type MoodEntry, MOODS } from "@/domain/entities/moodEntry";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { commonestFirst } from "@/domain/lists/commonestFirst";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
+import { capitalise } from "@/domain/text/wording";
 
 export const FEELING_LIMIT = 24;
 const WORDS_IN_ROW = 5;
@@ -107,6 +107,6 @@ export function parseFeeling(typed: string, known: readonly string[]): string {
     const name = parseOrRefuse(typedFeelingSchema, tidyName(typed));
     return (
         [...BUILT_IN, ...known].find(word => isSameFeeling(word, name)) ??
-        tagLabel({ name })
+        (name === name.toLowerCase() ? capitalise(name) : name)
     );
 }

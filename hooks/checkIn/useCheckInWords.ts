@@ -8,11 +8,11 @@ export function useCheckInWords(
     allTags: ActivityTag[] = []
 ) {
     const formatTime = useTimeFormat();
+    const ownTags = allTags.filter(tag => tagIds.includes(tag.id));
     return {
         time: localTime === null ? "" : formatTime(localTime),
-        tags: allTags
-            .filter(tag => tagIds.includes(tag.id))
-            .map(tagLabel)
-            .join(" · "),
+        tags: ownTags.map(tagLabel).join(" · "),
+        /** For `TagNames`, which adds their icons. */
+        ownTags,
     };
 }

@@ -1,7 +1,8 @@
-import type { IconName } from "@/constants/icons";
-import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import type { Glyph, IconName } from "@/constants/icons";
+import { type ActivityTag, BUILT_IN_TAGS } from "@/domain/entities/activityTag";
+import { toGlyph } from "./glyphs";
 
-const ICONS = new Map<string, IconName>([
+const BUILT_IN_ICONS = new Map<string, IconName>([
     [BUILT_IN_TAGS.exercise.id, "run"],
     [BUILT_IN_TAGS.sleep.id, "sleep"],
     [BUILT_IN_TAGS.work.id, "briefcase"],
@@ -11,5 +12,13 @@ const ICONS = new Map<string, IconName>([
     [BUILT_IN_TAGS.screenTime.id, "cellphone"],
 ]);
 
-export const tagIcon = (tagId: string): IconName =>
-    ICONS.get(tagId) ?? "tag-outline";
+/** Stands in where a layout needs an icon and the tag has none. */
+export const PLAIN_TAG_ICON: IconName = "tag-outline";
+
+/** The icon or emoji that the user chose, or else a built-in tag's first icon. */
+export function tagIcon({
+    id,
+    icon,
+}: Pick<ActivityTag, "id" | "icon">): Glyph | undefined {
+    return toGlyph(icon) ?? BUILT_IN_ICONS.get(id);
+}

@@ -1,16 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import { isValidElement, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
-import { radius, spacing } from "@/constants/layout";
+import { radius, sizes, spacing } from "@/constants/layout";
 import { SearchedList } from "./SearchedList";
 
 type Props<Item> = {
-    items: Item[];
+    /** An element among them is a heading, which needs a `key`. A new card starts after it. */
+    items: (Item | ReactElement)[];
     search: string;
     keyOf: (item: Item) => string;
     /** Stands above the card until there is a search. */
-    note: string;
+    note: string | ReactElement;
     empty: ReactElement;
     children: (item: Item) => ReactNode;
 };
@@ -24,27 +25,40 @@ export function RowList<Item>({
     empty,
     children,
 }: Props<Item>) {
+    const isRow = (item: Item | ReactElement | undefined): item is Item =>
+        item !== undefined && !isValidElement(item);
     return (
         <SearchedList
             search={search}
             data={items}
-            keyExtractor={keyOf}
-            renderItem={({ item, index }) => (
-                <View
-                    style={[
-                        styles.row,
-                        index === 0 && styles.first,
-                        index === items.length - 1 && styles.last,
-                    ]}
-                >
-                    {children(item)}
-                </View>
-            )}
+            keyExtractor={item => (isRow(item) ? keyOf(item) : `${item.key}`)}
+            getItemType={item => (isRow(item) ? "row" : "heading")}
+            renderItem={({ item, index }) =>
+                isRow(item) ? (
+                    <View
+                        style={[
+                            styles.row,
+                            !isRow(items[index - 1]) && styles.first,
+                            !isRow(items[index + 1]) && styles.last,
+                        ]}
+                    >
+                        {children(item)}
+                    </View>
+                ) : (
+                    <View style={styles.heading}>{item}</View>
+                )
+            }
             ListHeaderComponent={
                 search ? null : (
-                    <Text variant="small" soft style={styles.note}>
-                        {note}
-                    </Text>
+                    <View style={styles.note}>
+                        {typeof note === "string" ? (
+                            <Text variant="small" soft>
+                                {note}
+                            </Text>
+                        ) : (
+                            note
+                        )}
+                    </View>
                 )
             }
             ListEmptyComponent={empty}
@@ -53,7 +67,8 @@ export function RowList<Item>({
 }
 
 const styles = StyleSheet.create({
-    note: { paddingBottom: spacing.gap },
+    note: { gap: spacing.gap, paddingBottom: spacing.gap },
+    heading: { minHeight: sizes.header, justifyContent: "center" },
     row: {
         borderTopWidth: 1,
         borderTopColor: colors.raised,

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { MoodFace } from "@/components/common/art/MoodFace";
+import { TagNames } from "@/components/common/text/TagNames";
 import { Text } from "@/components/common/text/Text";
 import { moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
-import { tagLabel } from "@/domain/entities/activityTag";
 import type { Sample } from "@/domain/import/summary";
 import { capitalise } from "@/domain/text/wording";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
@@ -33,7 +33,7 @@ export function SampleCheckIn({ sample }: Props) {
                 </View>
                 {tags.length > 0 && (
                     <Text variant="smallMedium" soft numberOfLines={1}>
-                        {tags.map(tagLabel).join(" · ")}
+                        <TagNames tags={tags} />
                     </Text>
                 )}
                 {note ? (

@@ -5,6 +5,7 @@ import { Button } from "@/components/common/buttons/Button";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Card } from "@/components/common/card/Card";
 import { Pill } from "@/components/common/chip/Pill";
+import { TagNames } from "@/components/common/text/TagNames";
 import { Text } from "@/components/common/text/Text";
 import { colors, moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
@@ -28,7 +29,7 @@ const MOST_PILLS = 4;
 
 export function TodayCard({ latest, checkIns, allTags, allAmounts }: Props) {
     const navigation = useNavigation();
-    const { time, tags } = useCheckInWords(latest, allTags);
+    const { time, tags, ownTags } = useCheckInWords(latest, allTags);
     const count = checkIns.length;
     const feelings = capitalise(describeFeelings(latest.feelings));
     const totals = describeDayAmounts(checkIns, allAmounts);
@@ -40,14 +41,14 @@ export function TodayCard({ latest, checkIns, allTags, allAmounts }: Props) {
               ]
             : totals;
     const title = `Feeling ${latest.mood} today`;
-    const detail = [time, count > 1 && `latest of ${count}`, tags]
+    const detail = [time, count > 1 && `latest of ${count}`]
         .filter(Boolean)
         .join(" · ");
 
     return (
         <Card>
             <Touchable
-                label={[title, feelings, detail, ...totals]
+                label={[title, feelings, detail, tags, ...totals]
                     .filter(Boolean)
                     .join(", ")}
                 onPress={() => navigation.navigate("History")}
@@ -69,6 +70,8 @@ export function TodayCard({ latest, checkIns, allTags, allAmounts }: Props) {
                     )}
                     <Text variant="small" soft numberOfLines={2}>
                         {detail}
+                        {detail !== "" && tags !== "" && " · "}
+                        <TagNames tags={ownTags} />
                     </Text>
                     {totals.length > 0 && (
                         <View style={styles.totals}>

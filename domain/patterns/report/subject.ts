@@ -8,7 +8,8 @@ import { HEALTH_WORDING } from "@/domain/health/healthWording";
 
 /** A tag or a health value. `phrase` is its name inside a sentence. */
 export type Subject = { name: string; phrase: string } & (
-    { kind: "tag"; id: string } | { kind: "health"; id: HealthValue }
+    | { kind: "tag"; id: string; icon: string | null }
+    | { kind: "health"; id: HealthValue }
 );
 
 /** Names that do not read well after "with". Any other stays as it was typed. */
@@ -26,6 +27,7 @@ export function subjectsOf(tags: readonly ActivityTag[]): Subject[] {
         ...tags.map((tag): Subject => ({
             kind: "tag",
             id: tag.id,
+            icon: tag.icon,
             name: tagLabel(tag),
             phrase: phraseOf(tag),
         })),

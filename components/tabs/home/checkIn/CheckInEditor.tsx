@@ -4,7 +4,6 @@ import { Field } from "@/components/common/field/Field";
 import { DiscardDialog } from "@/components/common/overlay/DiscardDialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
-import { Text } from "@/components/common/text/Text";
 import { AmountsCard } from "@/components/tabs/home/amounts/AmountsCard";
 import { AmountsLink } from "@/components/tabs/home/amounts/AmountsLink";
 import { FeelingsCard } from "@/components/tabs/home/feelings/FeelingsCard";
@@ -53,9 +52,6 @@ export function CheckInEditor(options: CheckInFormOptions) {
                 )}
             />
             <FeelingsCard control={control} recent={options.recent} />
-            <Text variant="strong" role="heading">
-                What was part of your day?
-            </Text>
             <Controller
                 control={control}
                 name="tagIds"

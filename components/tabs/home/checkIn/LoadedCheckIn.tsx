@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 import { LoadedPage } from "@/components/common/states/LoadedPage";
 import { useAmounts } from "@/hooks/amounts/useAmounts";
-import { useRankedTags } from "@/hooks/tags/useRankedTags";
+import { useTagChoices } from "@/hooks/tags/useTags";
 
 type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
 
@@ -9,7 +9,7 @@ type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
 export function LoadedCheckIn<Data>({ query, ...page }: Props<Data>) {
     // A query only reports changes to the fields that have been read.
     const { data, isError } = query;
-    const tags = useRankedTags();
+    const tags = useTagChoices();
     const amounts = useAmounts();
     const isReady = [tags.data, amounts.data].every(Boolean);
     return (

@@ -4,7 +4,8 @@ import { type ActivityTag, tagLabel } from "@/domain/entities/activityTag";
 
 type Props = {
     tag: ActivityTag;
-    chosen: string[];
+    /** Leave it out for a chip that acts as a button. */
+    chosen?: string[];
     onToggle: (id: string) => void;
 };
 
@@ -12,8 +13,8 @@ export function TagChip({ tag, chosen, onToggle }: Props) {
     return (
         <Chip
             label={tagLabel(tag)}
-            icon={tag.builtIn ? tagIcon(tag.id) : undefined}
-            selected={chosen.includes(tag.id)}
+            icon={tagIcon(tag)}
+            selected={chosen?.includes(tag.id)}
             onPress={() => onToggle(tag.id)}
         />
     );

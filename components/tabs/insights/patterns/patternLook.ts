@@ -1,7 +1,7 @@
 import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
-import { tagIcon } from "@/components/common/icon/tagIcon";
+import { PLAIN_TAG_ICON, tagIcon } from "@/components/common/icon/tagIcon";
 import { colors } from "@/constants/colors";
-import type { IconName } from "@/constants/icons";
+import type { Glyph } from "@/constants/icons";
 import { type Finding, isHeadline } from "@/domain/patterns/finding";
 import type { Subject } from "@/domain/patterns/report/subject";
 
@@ -11,9 +11,9 @@ export const TIER_COLORS = {
     early: colors.lilac,
 };
 
-export function iconOf(subject: Subject): IconName {
+export function iconOf(subject: Subject): Glyph {
     return subject.kind === "tag"
-        ? tagIcon(subject.id)
+        ? (tagIcon(subject) ?? PLAIN_TAG_ICON)
         : HEALTH_LOOKS[subject.id].icon;
 }
 

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { MoodFace } from "@/components/common/art/MoodFace";
 import { Touchable } from "@/components/common/buttons/Touchable";
+import { TagNames } from "@/components/common/text/TagNames";
 import { Text } from "@/components/common/text/Text";
 import { colors, moodColors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { tagLabel } from "@/domain/entities/activityTag";
 import { isRepeated, type TagAverage } from "@/domain/insights/period";
 import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
 import { scoreOf } from "@/domain/entities/moodEntry";
@@ -33,7 +33,7 @@ export function TagAverageRow({ tag, average, days }: Props) {
             <View style={styles.measure}>
                 <View style={styles.words}>
                     <Text variant="smallMedium" style={styles.name}>
-                        {tagLabel(tag)}
+                        <TagNames tags={[tag]} />
                         <Text variant="small" soft>{` · ${dayCount}`}</Text>
                     </Text>
                     <Text variant="smallStrong">{formatMood(average)}</Text>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import type { NamedTag } from "@/actions/reports/readWeek";
 import { Card } from "@/components/common/card/Card";
+import { TagNames } from "@/components/common/text/TagNames";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
-import { tagLabel } from "@/domain/entities/activityTag";
 import { formatMood } from "@/domain/mood/formatMood";
 import { countOf } from "@/domain/text/wording";
 
@@ -21,7 +21,7 @@ export function RankedTagsCard({ title, color, tags }: Props) {
             {tags.map(tag => (
                 <View key={tag.id} accessible>
                     <Text variant="strong" color={color}>
-                        {tagLabel(tag)}
+                        <TagNames tags={[tag]} variant="strong" />
                     </Text>
                     <Text variant="caption" soft>
                         {countOf(tag.days, "day")} · mood{" "}
