@@ -6,7 +6,7 @@ import {
     createJsonWriter,
 } from "@/domain/export/jsonWriter";
 import { entitiesIn, type ExportScope } from "@/domain/export/scope";
-import { isTooLarge } from "@/domain/import/sizeLimit";
+import { isTooLarge } from "@/domain/import/limits";
 import { noProgress } from "@/domain/work/progress";
 
 /** The most bytes that this scope's JSON can take, found without building it. */

@@ -9,9 +9,10 @@ import {
 import { MAX_BACKUP_BYTES } from "@/domain/backup/backupSize";
 import { requireRecoveryCode } from "@/domain/backup/recoveryCode";
 import { toLocalDate } from "@/domain/dates/localDate";
+import { FileTooLarge, isTooLarge } from "@/domain/import/limits";
+import type { OpenTable } from "@/domain/import/openTable";
 import { readArchive } from "@/domain/import/readArchive";
 import { type FileContents, readFile } from "@/domain/import/readFile";
-import { FileTooLarge, isTooLarge } from "@/domain/import/sizeLimit";
 import { noProgress } from "@/domain/work/progress";
 import type { PickedFile } from "@/services/files/files";
 
@@ -25,7 +26,7 @@ export async function openImport(
     { clock }: Context<"clock">,
     file: PickedFile,
     progress = noProgress
-): Promise<ImportSource | LockedBackup> {
+): Promise<ImportSource | LockedBackup | OpenTable> {
     await progress(0);
     if (isTooLarge(file.size) && !isBackup(await file.read(SIGNATURE_BYTES)))
         throw new FileTooLarge();

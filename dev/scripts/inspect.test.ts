@@ -2,6 +2,7 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { followTimeZone } from "@/domain/dates/timeZone";
 import expected from "@/test/fixtures/imports/expected.json";
 import { inspectFile } from "./inspectFile";
 
@@ -10,9 +11,24 @@ const NOW = new Date("2027-01-21T21:04");
 const fixture = name => join(ROOT, "test/fixtures/imports", name);
 
 function resultOf(name) {
-    const { format, quirks, moodChoices, whenImportedAfter, ...result } =
-        expected.files[name];
-    return result;
+    const {
+        format,
+        quirks,
+        moodChoices,
+        dateOrder,
+        deviceZone,
+        whenImportedAfter,
+        entries,
+        ...result
+    } = expected.files[name];
+    return {
+        ...result,
+        entries: entries.map(entry => ({
+            feelings: [],
+            amounts: {},
+            ...entry,
+        })),
+    };
 }
 
 const inspect = (...args) =>
@@ -26,15 +42,22 @@ const inspect = (...args) =>
     );
 
 let folder;
+beforeAll(() => followTimeZone("UTC"));
 beforeEach(() => (folder = mkdtempSync(join(tmpdir(), "moonpond-"))));
 afterEach(() => rmSync(folder, { recursive: true }));
 
 test.each(Object.keys(expected.files))(
     "%s gives its expected result, and so do our exports of it",
     async name => {
-        const moods = new Map(Object.entries(expected.files[name].moodChoices));
+        const { moodChoices, dateOrder, deviceZone } = expected.files[name];
+        followTimeZone(deviceZone ?? "UTC");
         expect(
-            await inspectFile(fixture(name), NOW, { moods, exportTo: folder })
+            await inspectFile(fixture(name), NOW, {
+                asProposed: true,
+                moods: new Map(Object.entries(moodChoices)),
+                dateOrder,
+                exportTo: folder,
+            })
         ).toEqual(resultOf(name));
 
         expect(readdirSync(folder)).toHaveLength(2);
@@ -46,6 +69,22 @@ test.each(Object.keys(expected.files))(
                 entries: expect.arrayContaining(resultOf(name).entries),
             });
         }
+    }
+);
+
+test.each([
+    ["json-array.json", true, "a kind that Moonpond doesn't know"],
+    ["loop-checkmarks.csv", true, "no mood column"],
+    ["how-we-feel.csv", true, "“Cosy” and “Rushed”"],
+    ["time-24-00.csv", true, "which part comes first"],
+    ["mood-under-other-heading.csv", false, "“Answer” is proposed as the mood"],
+    ["habit-columns.csv", false, "Choose a face for these moods first: “6”"],
+])(
+    "%s is refused when accepting proposals is %s",
+    async (name, asProposed, message) => {
+        await expect(
+            inspectFile(fixture(name), NOW, { asProposed })
+        ).rejects.toThrow(message);
     }
 );
 

@@ -4,12 +4,15 @@ import { MOODS } from "@/domain/entities/moodEntry";
 import { DATE_ORDERS } from "@/domain/import/diary";
 import { inspectFile } from "./inspectFile";
 
+const MOOD_CHOICES = [...MOODS, "skip"] as const;
+
 const USAGE = `Usage: npm run -s inspect -- FILE [options]
 
 Imports FILE into an empty database and prints the result as JSON.
 
-  --other-moods MOOD   answer every mood question: ${MOODS.join(", ")}
-  --mood NAME=MOOD     answer one of them; repeat it for more
+  --as-proposed        accept every proposal for columns, moods and dates
+  --other-moods MOOD   answer for every unknown mood: ${MOOD_CHOICES.join(", ")}
+  --mood NAME=MOOD     answer for one mood; repeat it for more
   --date-order ORDER   answer the date question: ${DATE_ORDERS.join(", ")}
   --code CODE          the recovery code of a Moonpond backup
   --export DIR         also write the app's JSON and zip there`;
@@ -23,7 +26,10 @@ function oneOf<Value extends string>(allowed: readonly Value[], text: string) {
 function moodAnswer(pair: string) {
     const at = pair.lastIndexOf("=");
     if (at < 1) throw new Error(`--mood takes NAME=MOOD, not "${pair}".`);
-    return [pair.slice(0, at), oneOf(MOODS, pair.slice(at + 1))] as const;
+    return [
+        pair.slice(0, at),
+        oneOf(MOOD_CHOICES, pair.slice(at + 1)),
+    ] as const;
 }
 
 /** npm runs a script in the project's root, wherever it was typed. */
@@ -33,6 +39,7 @@ async function main() {
     const { values, positionals } = parseArgs({
         allowPositionals: true,
         options: {
+            "as-proposed": { type: "boolean" },
             "other-moods": { type: "string" },
             mood: { type: "string", multiple: true },
             "date-order": { type: "string" },
@@ -47,8 +54,9 @@ async function main() {
 
     const { "other-moods": otherMoods, "date-order": dateOrder } = values;
     const result = await inspectFile(asTyped(file), new Date(), {
+        asProposed: values["as-proposed"],
         moods: new Map(values.mood?.map(moodAnswer)),
-        otherMoods: otherMoods ? oneOf(MOODS, otherMoods) : undefined,
+        otherMoods: otherMoods ? oneOf(MOOD_CHOICES, otherMoods) : undefined,
         dateOrder: dateOrder ? oneOf(DATE_ORDERS, dateOrder) : undefined,
         code: values.code,
         exportTo: values.export && asTyped(values.export),

@@ -1,5 +1,5 @@
-import { monthNamed } from "@/domain/import/csv/monthNames";
 import { fold } from "@/domain/import/text";
+import { monthNamed } from "@/domain/import/values/calendarNames";
 
 /** A count, day, instant or time as we write it. A spreadsheet keeps its meaning. */
 const OUR_OWN_FORM =

@@ -1,9 +1,11 @@
+// A diary is what a table or another app's file holds: check-ins whose tags and
+// amounts have names instead of ids, and whose dates and moods may still depend
+// on the user's answers.
 import type { ClockTime, DateRange, LocalDate } from "@/domain/dates/localDate";
+import type { Amount } from "@/domain/entities/amount";
+import type { Records } from "@/domain/entities/entities";
 import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
-import { Refusal } from "@/domain/errors/Refusal";
-import { countEach } from "@/domain/lists/countEach";
-import { listOf } from "@/domain/text/wording";
-import type { Skipped } from "./skipped";
+import type { LeftBehind, Skipped } from "./skipped";
 
 export const DATE_ORDERS = ["day-first", "month-first", "year-first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -11,132 +13,109 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** The day that a written date means under each order, if any. */
 export type DateReadings = Record<DateOrder, LocalDate | null>;
 
-/** A check-in as a table or another app has it: tags and amounts by name. */
-type DiaryCheckIn = {
-    localDate: LocalDate;
-    localTime: ClockTime | null;
-    mood: Mood;
+export type DiaryTag = { name: string; group?: string };
+
+/** Without more than a name, it is a plain number that is averaged over a day. */
+export type DiaryAmount = Pick<Amount, "name"> &
+    Partial<Pick<Amount, "id" | "kind" | "unit" | "perDay">>;
+
+/** What a check-in holds besides its date, time and mood. */
+export type Details = {
     intensity: number | null;
-    tags: string[];
+    tags: DiaryTag[];
     feelings: string[];
-    /** Only our own table knows an amount's id. */
-    amounts: { id?: string; name: string; value: number }[];
+    amounts: { amount: DiaryAmount; value: number }[];
     note: string | null;
+};
+
+export type DiaryRow = Details & {
+    source: Omit<Skipped, "reason">;
+    /** A `detail` is added to a check-in of its day, and an `other` is skipped. */
+    kind: "check-in" | "detail" | "other";
+    date: DateReadings;
+    writtenDate: string;
+    localTime: ClockTime | null;
+    /** What stood in place of a clock time, such as "Morning". */
+    unreadTime: string;
+    /** Orders a day's check-ins that have no time: 0 is the morning. */
+    partOfDay: number;
+    /**
+     * A mood where the file leaves no doubt. Otherwise the names or the number
+     * that were written for it, which may be none.
+     */
+    mood: Mood | string[];
     /** Only a row of our own check-in table has these. */
     own: Pick<MoodEntry, "id" | "createdAt" | "updatedAt"> | null;
 };
 
-/** A row whose date and mood may still depend on the user's answers. */
-export type DiaryRow = Omit<DiaryCheckIn, "localDate" | "mood"> & {
-    source: Omit<Skipped, "reason">;
-    date: DateReadings;
-    mood: Mood | { unknown: string } | null;
+export type DateQuestion = {
+    /** A date from the file that the choices read differently. */
+    example: string;
+    /** `unread` counts the rows that have a date only under another order. */
+    choices: { order: DateOrder; range: DateRange; unread: number }[];
+    proposal: DateOrder | null;
+    /** The proposal is sure enough that the user is not asked. */
+    isSettled: boolean;
 };
 
-type DateChoice = { order: DateOrder; range: DateRange };
-export type DateQuestion = { example: string; choices: DateChoice[] };
-export type MoodQuestion = { name: string; count: number };
+/** The numbers at the two ends of a scale of moods. Either may be the higher. */
+export type Scale = { worst: number; best: number };
+
+export type MoodChoice = Mood | "skip";
+
+/** One of the different things that a file has written for a mood. */
+export type WrittenMood = {
+    name: string;
+    count: number;
+    /** Set if the name is a number. */
+    value: number | null;
+    proposal: MoodChoice | null;
+};
 
 export type Diary = {
-    format: "daylio-csv" | "daylio-backup" | "moonpond-csv" | "csv";
+    /** The app that wrote the file, such as "Daylio". Null for any other table. */
+    app: string | null;
     rows: DiaryRow[];
-    dateOrder: DateOrder | DateQuestion;
-    /** Rows that are kept without the time that they were given. */
-    unreadTimes: number;
+    dates: DateQuestion;
+    moods: WrittenMood[];
+    /** Proposed for the moods that are numbers. Null if there are none. */
+    scale: Scale | null;
+    /** Tags, groups and amounts that the file holds as whole records. */
+    records: Partial<Pick<Records, "ActivityTag" | "TagGroup" | "Amount">>;
+    /** Everything but rows that the import will not bring. */
+    leftBehind: LeftBehind[];
 };
 
+/** Where there is no answer, the diary's proposal holds. */
 export type ImportAnswers = {
     dateOrder: DateOrder | null;
-    moods: ReadonlyMap<string, Mood>;
+    scale: Scale | null;
+    /** By name. Null where the user has turned a proposal down and not yet chosen. */
+    moods: ReadonlyMap<string, MoodChoice | null>;
 };
 
-export const NO_ANSWERS: ImportAnswers = { dateOrder: null, moods: new Map() };
+export const NO_ANSWERS: ImportAnswers = {
+    dateOrder: null,
+    scale: null,
+    moods: new Map(),
+};
 
 export function inEveryOrder(date: LocalDate | null): DateReadings {
     return { "day-first": date, "month-first": date, "year-first": date };
 }
 
+export const NO_DATE = inEveryOrder(null);
+
 export function hasDate(readings: DateReadings): boolean {
     return DATE_ORDERS.some(order => readings[order] !== null);
 }
 
-export function dateQuestionOf({ dateOrder }: Diary): DateQuestion | null {
-    return typeof dateOrder === "string" ? null : dateOrder;
-}
-
-/** The mood names that only the user can place: numbers in order, then the most used. */
-export function moodQuestionsOf({ rows }: Diary): MoodQuestion[] {
-    const counts = countEach(
-        rows.flatMap(({ mood, date }) =>
-            mood && typeof mood !== "string" && hasDate(date)
-                ? mood.unknown
-                : []
-        )
-    );
-    const rank = ({ name }: MoodQuestion) =>
-        Number.isNaN(Number(name)) ? -Number.MAX_VALUE : Number(name);
-    return Array.from(counts, ([name, count]) => ({ name, count })).sort(
-        (a, b) => rank(b) - rank(a) || b.count - a.count
-    );
-}
-
-function settleOrder({ dateOrder }: Diary, answers: ImportAnswers): DateOrder {
-    if (typeof dateOrder === "string") return dateOrder;
-    if (answers.dateOrder) return answers.dateOrder;
-    throw new Refusal(
-        `A date like ${dateOrder.example} can be read more than one way. Say which part comes first.`
-    );
-}
-
-/** Refuses while a question is open, since nothing is ever guessed. */
-export function settleDiary(diary: Diary, answers: ImportAnswers) {
-    const order = settleOrder(diary, answers);
-    const open = moodQuestionsOf(diary).filter(
-        ({ name }) => !answers.moods.has(name)
-    );
-    if (open.length > 0) {
-        const names = listOf(open.map(({ name }) => `“${name}”`));
-        throw new Refusal(`Choose a face for these moods first: ${names}.`);
-    }
-
-    const checkIns: DiaryCheckIn[] = [];
-    const skipped: Skipped[] = [];
-    const ownIds = new Set<string>();
-    for (const row of diary.rows) {
-        const {
-            source,
-            date,
-            localTime,
-            mood: written,
-            intensity,
-            tags,
-            feelings,
-            amounts,
-            note,
-        } = row;
-        const localDate = date[order];
-        const mood =
-            written && typeof written !== "string"
-                ? answers.moods.get(written.unknown)
-                : written;
-        if (!localDate) skipped.push({ ...source, reason: "bad-date" });
-        else if (!mood) skipped.push({ ...source, reason: "no-mood" });
-        else {
-            // A row that was copied in a spreadsheet is a check-in of its own.
-            const own = row.own && ownIds.has(row.own.id) ? null : row.own;
-            if (own) ownIds.add(own.id);
-            checkIns.push({
-                localDate,
-                localTime,
-                mood,
-                intensity,
-                tags,
-                feelings,
-                amounts,
-                note,
-                own,
-            });
-        }
-    }
-    return { checkIns, skipped };
+export function joinDetails(parts: readonly Partial<Details>[]): Details {
+    return {
+        intensity: parts.find(part => part.intensity)?.intensity ?? null,
+        tags: parts.flatMap(part => part.tags ?? []),
+        feelings: parts.flatMap(part => part.feelings ?? []),
+        amounts: parts.flatMap(part => part.amounts ?? []),
+        note: parts.flatMap(part => part.note || []).join("\n\n") || null,
+    };
 }

@@ -1,16 +1,14 @@
 import type { LeftOut } from "@/domain/archive/format";
-import { toInstant } from "@/domain/dates/localDate";
-import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
-import type { Amount } from "@/domain/entities/amount";
+import { type LocalDate, toInstant } from "@/domain/dates/localDate";
 import type { Records } from "@/domain/entities/entities";
-import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { type MoodEntry, scoreOf } from "@/domain/entities/moodEntry";
-import { nameKey, tidyName } from "@/domain/text/names";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
-import { type Diary, type ImportAnswers, settleDiary } from "./diary";
+import type { Diary, ImportAnswers } from "./diary";
 import { noRecords } from "./importedEntities";
 import type { MessagePage } from "./messagePage";
+import { createNamedRecords } from "./namedRecords";
+import { settleDiary, type SettledRow } from "./settleDiary";
 import type { Skipped } from "./skipped";
 
 /** Whatever the file was, it comes down to this before it is compared with what is stored. */
@@ -27,6 +25,24 @@ export type Incoming = {
 };
 
 const TIME_IF_NONE = "12:00";
+const MS_PER_PART_OF_DAY = 1000;
+
+/**
+ * Gives a function that dates each row in turn. Rows without a time are dated
+ * moments apart at noon, so that they keep their order within the day.
+ */
+function creationTimer() {
+    const untimedSoFar = new Map<LocalDate, number>();
+    return ({ localDate, localTime, partOfDay }: SettledRow): string => {
+        if (localTime) return toInstant(localDate, localTime).toISOString();
+        const earlier = untimedSoFar.get(localDate) ?? 0;
+        untimedSoFar.set(localDate, earlier + 1);
+        const noon = toInstant(localDate, TIME_IF_NONE).getTime();
+        return new Date(
+            noon + partOfDay * MS_PER_PART_OF_DAY + earlier
+        ).toISOString();
+    };
+}
 
 export async function incomingFromDiary(
     diary: Diary,
@@ -36,8 +52,6 @@ export async function incomingFromDiary(
 ): Promise<Incoming> {
     const { checkIns: rows, skipped } = settleDiary(diary, answers);
     const madeIds = new Set<string>();
-    const tags = new Map<string, ActivityTag>();
-    const amounts = new Map<string, Amount>();
 
     function makeId() {
         const id = nextId();
@@ -45,47 +59,13 @@ export async function incomingFromDiary(
         return id;
     }
 
-    function tagIdFor(name: string, { localDate, updatedAt }: MoodEntry) {
-        const key = nameKey(name);
-        if (key === "") return [];
-        const tag = tags.get(key) ?? {
-            id: makeId(),
-            name: tidyName(name),
-            builtIn: false,
-            archived: false,
-            since: localDate,
-            updatedAt,
-            ...UNARRANGED,
-        };
-        if (localDate < tag.since) tag.since = localDate;
-        tags.set(key, tag);
-        return tag.id;
-    }
-
-    function amountIdFor(name: string, id?: string) {
-        const key = id ?? nameKey(name);
-        const amount = amounts.get(key) ?? {
-            id: id ?? makeId(),
-            name: tidyName(name),
-            kind: "number",
-            unit: null,
-            perDay: "average",
-            icon: null,
-            // No amount is on the check-in form until the user has chosen it.
-            archived: true,
-            position: null,
-            updatedAt: NEVER_EDITED,
-        };
-        amounts.set(key, amount);
-        return amount.id;
-    }
-
-    const checkIns = await mapInSteps(rows, progress, row => {
+    const named = createNamedRecords(diary.records, makeId);
+    const creationTimeOf = creationTimer();
+    const checkIns = await mapInSteps(rows, progress, (row): MoodEntry => {
         const { localDate, localTime, mood, intensity, note, own } = row;
-        const createdAt =
-            own?.createdAt ??
-            toInstant(localDate, localTime ?? TIME_IF_NONE).toISOString();
-        const checkIn: MoodEntry = {
+        const createdAt = own?.createdAt ?? creationTimeOf(row);
+        const updatedAt = own?.updatedAt ?? createdAt;
+        return {
             id: own?.id ?? makeId(),
             createdAt,
             localDate,
@@ -93,28 +73,14 @@ export async function incomingFromDiary(
             mood,
             moodScore: scoreOf(mood),
             intensity,
-            tagIds: [],
             note,
-            updatedAt: own?.updatedAt ?? createdAt,
-            feelings: row.feelings,
-            amounts: Object.fromEntries(
-                row.amounts.map(({ id, name, value }) => [
-                    amountIdFor(name, id),
-                    value,
-                ])
-            ),
+            updatedAt,
+            ...named.fieldsFor(row, { localDate, updatedAt }),
         };
-        const tagIds = row.tags.flatMap(name => tagIdFor(name, checkIn));
-        return { ...checkIn, tagIds: [...new Set(tagIds)] };
     });
 
     return {
-        records: {
-            ...noRecords(),
-            ActivityTag: [...tags.values()],
-            Amount: [...amounts.values()],
-            MoodEntry: checkIns,
-        },
+        records: { ...noRecords(), ...named.list(), MoodEntry: checkIns },
         messagePages: [],
         madeIds,
         hasNotes: checkIns.some(checkIn => checkIn.note !== null),

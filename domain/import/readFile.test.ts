@@ -1,15 +1,11 @@
 import JSZip from "jszip";
-import { noProgress } from "@/domain/work/progress";
 import { aCheckIn } from "@/test/builders/checkIn";
-import { readFile } from "./readFile";
+import { openFile as read } from "@/test/builders/importing";
 
 jest.mock("@/domain/archive/format", () => ({
     ...jest.requireActual("@/domain/archive/format"),
     MAX_FILE_BYTES: 100_000,
 }));
-
-const read = contents =>
-    readFile(Buffer.from(contents), "2027-01-21", noProgress);
 
 const zipOf = (name, contents) =>
     new JSZip()
@@ -47,7 +43,11 @@ test.each([
         Buffer.from("date,mood\n2024-03-14,così così", "latin1"),
         "CSV UTF-8",
     ],
-    ["another app's JSON", '{"entries":[]}', "wasn't made by Moonpond"],
+    [
+        "another app's JSON",
+        '{"entries":[]}',
+        "a kind that Moonpond doesn't know",
+    ],
     [
         "JSON that was cut short",
         '{"format":"moonpond","formatV',
@@ -63,17 +63,13 @@ test.each([
         zipOf("xl/workbook.xml", "<x/>"),
         "spreadsheet's own format",
     ],
-    [
-        "another zip",
-        zipOf("photo.jpg", "x"),
-        "has no check-ins from Moonpond or Daylio",
-    ],
+    ["another zip", zipOf("photo.jpg", "x"), "has no check-ins"],
     [
         "half a zip",
         zipOf("backup.daylio", "x").then(zip => zip.slice(0, 40)),
         "damaged",
     ],
-    ["a zip by the size that it states", zipStating(100_001, "e"), "100 MB"],
+    ["a list that was cut short", '[{"date":"2024', "damaged or incomplete"],
     [
         "a zip that understates its size",
         zipStating(10, "e".repeat(100_001)),
@@ -113,7 +109,7 @@ test("reads a Daylio backup that is not zipped, and makes nothing up", async () 
             mood: "good",
             tags: [],
         },
-        { date: { "year-first": null }, localTime: null, mood: null },
+        { date: { "year-first": null }, localTime: null, mood: [] },
     ]);
 });
 

@@ -33,13 +33,10 @@ export function remarksOn(
             `You already have ${count(alreadyPresent)} from this file. Nothing will be doubled.`,
         updated > 0 &&
             `${count(updated)} will be updated, because the file has a newer edit.`,
-        diary &&
-            diary.unreadTimes > 0 &&
-            `${count(diary.unreadTimes)} will have no time of day, because it can't be read.`,
         figures.span &&
             figures.span.to > today &&
             "Some dates are after today. Those check-ins will show when their day comes.",
-        diary?.format === "moonpond-csv" &&
+        diary?.app === "Moonpond" &&
             "A table brings only check-ins. For everything else, import the JSON file or a backup.",
         contents.kind === "archive" &&
             !contents.incoming.hasNotes &&

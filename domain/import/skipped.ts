@@ -1,6 +1,8 @@
 export const SKIP_REASONS = {
     "bad-date": "the date can't be read",
     "no-mood": "there is no mood",
+    "mood-skipped": "its mood is set to be skipped",
+    "other-kind": "it is not a record of a mood",
     repeated: "it is in the file twice",
     damaged: "it is damaged",
     "no-conversation": "its conversation is missing",
@@ -18,3 +20,6 @@ export type Skipped = {
     /** Enough of it to recognise. May be empty. */
     excerpt: string;
 };
+
+/** Anything else that stays behind, such as a column or a file's photos. */
+export type LeftBehind = { title: string; detail: string };

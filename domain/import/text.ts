@@ -21,3 +21,10 @@ export function fold(text: string): string {
 export function withoutControls(text: string): string {
     return text.replace(/[\0-\x08\x0b-\x1f]/g, "");
 }
+
+/** Enough of a file's start to tell what kind it is, whether or not it is text. */
+export function startOf(bytes: Uint8Array): string {
+    return new TextDecoder().decode(bytes.subarray(0, 200));
+}
+
+export const quoted = (text: string) => `“${text}”`;

@@ -1,10 +1,9 @@
 import JSZip from "jszip";
-import { joinBytes, toUtf8 } from "@/domain/archive/bytes";
+import { joinBytes } from "@/domain/archive/bytes";
 import { Refusal } from "@/domain/errors/Refusal";
-import { FileTooLarge, isTooLarge } from "./sizeLimit";
+import { FORMATS } from "./formats/formats";
+import { checkTableSize, FileTooLarge, isTooLarge } from "./limits";
 
-/** Daylio's diary, or the check-in table of our own export. */
-const WANTED = /(?:^|\/)(?:backup\.daylio|MoodEntry\.csv)$/;
 /** Found in Excel, OpenDocument and Numbers files. */
 const WORKBOOK = /^(?:xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/;
 
@@ -12,25 +11,6 @@ const DAMAGED = "This zip is damaged or incomplete. Try another copy of it.";
 
 export function isZip([p, k, kind = 0]: Uint8Array): boolean {
     return p === 0x50 && k === 0x4b && kind < 0x08;
-}
-
-/** An entry of the directory at a zip's end: its signature, and two offsets. */
-const ENTRY = { signature: 0x02014b50, size: 24, name: 46 };
-const SIZE_KEPT_ELSEWHERE = 0xffffffff;
-
-/** The unpacked size that a zip states, which JSZip keeps private. 0 if unknown. */
-function statedSize(zip: Uint8Array, fileName: string): number {
-    const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
-    const name = toUtf8(fileName);
-    for (let at = zip.length - ENTRY.name; at >= 0; at--) {
-        const isItsEntry =
-            view.getUint32(at, true) === ENTRY.signature &&
-            name.every((byte, index) => zip[at + ENTRY.name + index] === byte);
-        if (!isItsEntry) continue;
-        const size = view.getUint32(at + ENTRY.size, true);
-        return size === SIZE_KEPT_ELSEWHERE ? 0 : size;
-    }
-    return 0;
 }
 
 /** Counts as it unpacks, since a zip can lie about its size. */
@@ -42,9 +22,14 @@ function unpack(file: JSZip.JSZipObject): Promise<Uint8Array> {
         stream
             .on("data", chunk => {
                 size += chunk.length;
-                if (!isTooLarge(size)) return void chunks.push(chunk);
-                stream.pause();
-                reject(new FileTooLarge());
+                try {
+                    if (file.name.endsWith(".csv")) checkTableSize(size);
+                    if (isTooLarge(size)) throw new FileTooLarge();
+                    chunks.push(chunk);
+                } catch (refusal) {
+                    stream.pause();
+                    reject(refusal);
+                }
             })
             .on("error", () => reject(new Refusal(DAMAGED)))
             .on("end", () => resolve(joinBytes(chunks)))
@@ -52,18 +37,28 @@ function unpack(file: JSZip.JSZipObject): Promise<Uint8Array> {
     });
 }
 
-/** The one file in a zip that holds check-ins. Nothing else is unpacked. */
-export async function unzipCheckIns(bytes: Uint8Array): Promise<Uint8Array> {
-    const zip = await JSZip.loadAsync(bytes).catch(() => {
+/** The file in a zip that holds check-ins, and those that its format reads with it. Nothing else is unpacked. */
+export async function unzipCheckIns(zipped: Uint8Array) {
+    const zip = await JSZip.loadAsync(zipped).catch(() => {
         throw new Refusal(DAMAGED);
     });
-    const [file] = zip.file(WANTED);
-    if (file && isTooLarge(statedSize(bytes, file.name)))
-        throw new FileTooLarge();
-    if (file) return unpack(file);
+    const named = (name: string) =>
+        zip.filter(path => `/${path}`.endsWith(`/${name}`));
+
+    for (const { inZip } of FORMATS) {
+        const [file] = inZip?.checkIns.flatMap(named) ?? [];
+        if (!file) continue;
+        const bytes = await unpack(file);
+        const others = new Map<string, Uint8Array>();
+        for (const name of inZip?.others ?? []) {
+            const [other] = named(name);
+            if (other) others.set(name, await unpack(other));
+        }
+        return { bytes, others };
+    }
     throw new Refusal(
         zip.file(WORKBOOK).length > 0
             ? "This is a spreadsheet's own format. Save it as “CSV UTF-8” and try again."
-            : "This zip has no check-ins from Moonpond or Daylio. If your file is inside, unzip it first."
+            : "This zip has no check-ins that Moonpond knows. If your file is inside, unzip it first."
     );
 }

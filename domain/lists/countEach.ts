@@ -4,3 +4,8 @@ export function countEach<Item>(items: readonly Item[]): Map<Item, number> {
     for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
     return counts;
 }
+
+/** The item that occurs most often, or the first of several that tie. */
+export function commonest<Item>(items: readonly Item[]): Item | undefined {
+    return [...countEach(items)].sort(([, a], [, b]) => b - a)[0]?.[0];
+}

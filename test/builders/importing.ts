@@ -4,7 +4,10 @@ import { previewImport } from "@/actions/import/previewImport";
 import { runImport } from "@/actions/import/runImport";
 import type { Mood } from "@/domain/entities/moodEntry";
 import { EVERYTHING, type ExportScope } from "@/domain/export/scope";
-import type { Progress } from "@/domain/work/progress";
+import { type Diary, NO_ANSWERS } from "@/domain/import/diary";
+import { readOpenTable } from "@/domain/import/openTable";
+import { readFile } from "@/domain/import/readFile";
+import { noProgress, type Progress } from "@/domain/work/progress";
 import type { testContext } from "./context";
 
 type Context = Awaited<ReturnType<typeof testContext>>;
@@ -20,8 +23,12 @@ export async function previewOf(
     moods: Record<string, Mood> = {},
     progress?: Progress
 ) {
-    const source = await openImport(context, aPickedFile(contents), progress);
-    const answers = { dateOrder: null, moods: new Map(Object.entries(moods)) };
+    const opened = await openImport(context, aPickedFile(contents), progress);
+    const source =
+        opened.kind === "table"
+            ? await readOpenTable(opened, opened.columns, noProgress)
+            : opened;
+    const answers = { ...NO_ANSWERS, moods: new Map(Object.entries(moods)) };
     return previewImport(context, source as ImportSource, answers, progress);
 }
 
@@ -47,4 +54,20 @@ export async function recordsIn(context: Context) {
         await exportJson(context)
     );
     return records;
+}
+
+const TODAY = "2027-01-21";
+
+/** What the importer makes of a file before any question is answered. */
+export function openFile(contents: string | Uint8Array) {
+    return readFile(Buffer.from(contents), TODAY, noProgress);
+}
+
+/** The diary in a file, with its columns read as proposed. */
+export async function diaryOf(contents: string | Uint8Array): Promise<Diary> {
+    const opened = await openFile(contents);
+    if (opened.kind === "archive") throw new Error("This file is no diary.");
+    return opened.kind === "table"
+        ? (await readOpenTable(opened, opened.columns, noProgress)).diary
+        : opened.diary;
 }

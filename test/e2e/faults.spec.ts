@@ -2,7 +2,7 @@ import { eachDay, lastDays } from "@/domain/dates/localDate";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { AppDriver } from "./support/AppDriver";
 import { CONSENTED, openChat, say, wholeReplies } from "./support/coach";
-import { openImport, pickFile } from "./support/importing";
+import { openImport, previewTable } from "./support/importing";
 import { killMidway } from "./support/killing";
 import { expect, test } from "./support/test";
 
@@ -52,7 +52,7 @@ test.describe("killed in the middle of", () => {
         const days = eachDay(lastDays(900, "2027-01-20"));
         async function importDays() {
             await openImport(app);
-            await pickFile(app, `date,mood\n${days.join(",4\n")},4`);
+            await previewTable(app, `date,mood\n${days.join(",4\n")},4`);
             await expect(app.heading("900 check-ins to add")).toBeVisible();
             await app.tap("Import");
         }

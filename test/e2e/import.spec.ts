@@ -6,7 +6,7 @@ import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import { exportJson } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
-import { openImport, pickFile } from "./support/importing";
+import { openImport, pickFile, previewTable } from "./support/importing";
 import { expect, test } from "./support/test";
 
 const TEN_DAYS = eachDay(lastDays(10, "2027-01-20"));
@@ -23,7 +23,7 @@ test("ten imported days carry on the streak at once, with no celebration", async
     await app.open();
     await openImport(app);
     await app.expectAccessible();
-    await pickFile(app, TEN_DAY_TABLE);
+    await previewTable(app, TEN_DAY_TABLE);
     await expect(app.text("11 Jan 2027 to 20 Jan 2027")).toBeVisible();
     await app.tap("Import");
     await expect(app.text("Added 10 check-ins.")).toBeVisible();
@@ -36,7 +36,7 @@ test("ten imported days carry on the streak at once, with no celebration", async
     await expect(app.text("11-day streak")).toBeVisible();
 
     await openImport(app);
-    await pickFile(app, TEN_DAY_TABLE);
+    await previewTable(app, TEN_DAY_TABLE);
     await expect(app.heading("Nothing new to add")).toBeVisible();
     await expect(app.text("7 days in a row")).toHaveCount(0);
 });
@@ -72,7 +72,7 @@ test("asks about four mood names, keeps all seven rows, and can undo", async ({
     await expect(app.text("Added 7 check-ins.")).toBeVisible();
 
     await app.tap("Undo this import");
-    await pickFile(app, "date,time,mood\n2021-06-06,22:00,2");
+    await previewTable(app, "date,time,mood\n2021-06-06,22:00,2");
     await expect(app.heading("1 check-in to add")).toBeVisible();
 });
 
@@ -86,6 +86,7 @@ test("explains a wrong file, skipped rows and a failed write", async ({
     await app.tap("OK");
 
     await pickFile(app, fixture("daylio-damaged.csv"));
+    await app.tap("Continue");
     await expect(app.heading("3 check-ins to add")).toBeVisible();
     await expect(app.text(/^Row \d/)).toHaveText([
         "Row 4: the date can't be read",
@@ -107,12 +108,59 @@ test("asks whether the day or the month comes first", async ({ app }) => {
     await app.open();
     await openImport(app);
     await pickFile(app, "Date;Mood\n03/04/2024;5\n03/05/2024;2");
+    await app.tap("Looks right");
     await expect(app.button("Continue")).toBeDisabled();
     await app.expectAccessible();
     await app.choose(/^The month/);
     await app.tap("Continue");
+    await app.heading("Match your moods").waitFor();
+    await app.tap("Continue");
     await expect(app.heading("2 check-ins to add")).toBeVisible();
     await expect(app.text("4 Mar 2024 to 5 Mar 2024")).toBeVisible();
+
+    await app.tap(/^The month comes first/);
+    await app.choose(/^The day/);
+    await expect(app.button(/^The day comes first/)).toBeVisible();
+    await expect(app.text("3 Apr 2024 to 3 May 2024")).toBeVisible();
+});
+
+test("every proposal for a table can be changed, and the preview names what stays behind", async ({
+    app,
+}) => {
+    await app.open();
+    await openImport(app);
+    await pickFile(
+        app,
+        [
+            "Datum;Stimmung;Mit;Gewicht;KW",
+            "14.03.2024;9;Ana/Ben;71,5;11",
+            "15.03.2024;2;Ana/Ben;71;11",
+            "16.03.2024;1;Ana;72;11",
+            "17.03.2024;krank;;72;11",
+        ].join("\n")
+    );
+    await expect(app.button(/^Stimmung, Mood, 1 to 10/)).toBeVisible();
+    await app.expectAccessible();
+    await app.tap(/^Mit, Tags, Not split/);
+    await app.choose("Slashes");
+    await expect(app.text("This gives “Ana” and “Ben”.")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Done");
+    await app.tap(/^Gewicht, An amount/);
+    await app.choose("Leave out");
+    await app.tap("Done");
+    await app.tap("Looks right");
+
+    await app.choose("1 is best");
+    await app.role("checkbox", "Skip krank").click();
+    await app.expectAccessible();
+    await app.tap("Continue");
+    await expect(app.role("img", /2 great.* 1 awful/)).toBeVisible();
+    await expect(app.text("“Gewicht”")).toBeVisible();
+    await expect(app.text("“KW”")).toBeVisible();
+    await expect(
+        app.text("Row 5: its mood is set to be skipped")
+    ).toBeVisible();
 });
 
 test("restores a backup with its code from the welcome screen", async ({

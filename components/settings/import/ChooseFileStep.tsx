@@ -4,6 +4,8 @@ import { RowContent } from "@/components/common/rows/RowContent";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { colors } from "@/constants/colors";
+import { OTHER_APPS } from "@/domain/import/formats/formats";
+import { listOf } from "@/domain/text/wording";
 import type { ImportWork } from "@/hooks/import/useImportWork";
 import { ImportPage } from "./ImportPage";
 
@@ -19,14 +21,14 @@ const SOURCES = [
     {
         icon: "emoticon-happy-outline",
         color: colors.moon,
-        title: "From Daylio",
-        detail: "Its backup file, or its CSV export",
+        title: "From another app",
+        detail: listOf(OTHER_APPS),
     },
     {
         icon: "table",
         color: colors.sky,
         title: "From a spreadsheet",
-        detail: "Any CSV with a date and a mood column",
+        detail: "Any CSV with dates and moods, in any language",
     },
 ] as const;
 

@@ -1,64 +1,40 @@
-import { StyleSheet, View } from "react-native";
 import { Frog } from "@/components/common/art/Frog";
 import { Button } from "@/components/common/buttons/Button";
-import { OptionCard } from "@/components/common/card/OptionCard";
-import { spacing } from "@/constants/layout";
-import { formatSpan } from "@/domain/dates/format";
 import type { DateOrder, DateQuestion } from "@/domain/import/diary";
 import type { ImportWork } from "@/hooks/import/useImportWork";
-import { ImportPage } from "./ImportPage";
+import { DATE_ORDER_TITLE, DateOrderChoices } from "./DateOrderChoices";
+import { ImportPage, type Position } from "./ImportPage";
 import { StepHeading } from "./StepHeading";
 
 type Props = {
     work: ImportWork;
+    position?: Position;
     question: DateQuestion;
     chosen: DateOrder | null;
     onChoose: (order: DateOrder) => void;
     onNext: () => void;
 };
 
-const TITLE = "Which comes first?";
-
-const ORDER_NAMES: Record<DateOrder, string> = {
-    "day-first": "The day",
-    "month-first": "The month",
-    "year-first": "The year",
-};
-
-export function DateOrderStep({
-    work,
-    question,
-    chosen,
-    onChoose,
-    onNext,
-}: Props) {
+export function DateOrderStep({ work, position, onNext, ...choices }: Props) {
     return (
         <ImportPage
             work={work}
-            announcement={TITLE}
+            position={position}
+            announcement={DATE_ORDER_TITLE}
             action={
-                <Button label="Continue" disabled={!chosen} onPress={onNext} />
+                <Button
+                    label="Continue"
+                    disabled={!choices.chosen}
+                    onPress={onNext}
+                />
             }
         >
             <StepHeading
-                title={TITLE}
-                detail={`A date like ${question.example} can be read more than one way.`}
+                title={DATE_ORDER_TITLE}
+                detail={`A date like ${choices.question.example} can be read more than one way.`}
                 art={<Frog pose="okay" size={76} />}
             />
-            <View role="radiogroup" aria-label={TITLE} style={styles.choices}>
-                {question.choices.map(({ order, range }) => (
-                    <OptionCard
-                        key={order}
-                        icon="calendar-blank-outline"
-                        title={ORDER_NAMES[order]}
-                        detail={formatSpan(range)}
-                        selected={order === chosen}
-                        onPress={() => onChoose(order)}
-                    />
-                ))}
-            </View>
+            <DateOrderChoices {...choices} />
         </ImportPage>
     );
 }
-
-const styles = StyleSheet.create({ choices: { gap: spacing.gap } });

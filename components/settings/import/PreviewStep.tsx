@@ -1,47 +1,53 @@
 import { Frog } from "@/components/common/art/Frog";
 import { Button } from "@/components/common/buttons/Button";
-import { TextButton } from "@/components/common/buttons/TextButton";
 import { Card } from "@/components/common/card/Card";
 import { Notice } from "@/components/common/card/Notice";
 import { RowGroup } from "@/components/common/rows/RowGroup";
-import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { Text } from "@/components/common/text/Text";
 import { formatSpan } from "@/domain/dates/format";
+import type { ImportAnswers } from "@/domain/import/diary";
 import type { FileContents } from "@/domain/import/readFile";
 import { additionsIn, remarksOn } from "@/domain/import/remarks";
 import type { Skipped } from "@/domain/import/skipped";
 import type { ImportSummary } from "@/domain/import/summary";
-import { capitalise, formatCount, listOf } from "@/domain/text/wording";
+import { capitalise, listOf } from "@/domain/text/wording";
 import { useToday } from "@/hooks/contexts";
 import type { ImportWork } from "@/hooks/import/useImportWork";
 import { CheckInFigures } from "./CheckInFigures";
-import { ImportPage } from "./ImportPage";
+import { DateOrderRow } from "./DateOrderRow";
+import { ImportPage, type Position } from "./ImportPage";
 import { SampleCheckIn } from "./SampleCheckIn";
-import { SkippedRow } from "./SkippedRow";
+import { StaysBehind } from "./StaysBehind";
 import { StepHeading } from "./StepHeading";
 
 type Props = {
     work: ImportWork;
+    position?: Position;
     fileName: string;
     contents: FileContents;
     summary: ImportSummary;
+    answers: ImportAnswers;
+    /** Works the preview out again with another answer. */
+    onRevise: (answer: Partial<ImportAnswers>) => void;
     onShowSkipped: (rows: Skipped[]) => void;
     onPickAgain: () => void;
     onConfirm: () => void;
 };
 
-const SKIPPED_SHOWN = 3;
-
 export function PreviewStep({
     work,
+    position,
     fileName,
     contents,
     summary,
+    answers,
+    onRevise,
     onShowSkipped,
     onPickAgain,
     onConfirm,
 }: Props) {
     const today = useToday();
+    const diary = contents.kind === "diary" ? contents.diary : null;
     const { changesAnything, skipped } = summary;
     const { span } = summary.figures;
     const [first = "changes", ...others] = additionsIn(summary);
@@ -72,6 +78,13 @@ export function PreviewStep({
                     <Frog pose={changesAnything ? "good" : "calm"} size={76} />
                 }
             />
+            {diary && (
+                <DateOrderRow
+                    question={diary.dates}
+                    answer={answers.dateOrder}
+                    onChange={dateOrder => onRevise({ dateOrder })}
+                />
+            )}
             {span && <CheckInFigures summary={summary} />}
             {others.length > 0 && (
                 <Card>
@@ -82,26 +95,11 @@ export function PreviewStep({
             {remarksOn(contents, summary, today).map(remark => (
                 <Notice key={remark} message={remark} />
             ))}
-            {skipped.length > 0 && (
-                <>
-                    <SectionTitle
-                        title={`${formatCount(skipped.length)} skipped`}
-                        right={
-                            skipped.length > SKIPPED_SHOWN && (
-                                <TextButton
-                                    label="Show all"
-                                    onPress={() => onShowSkipped(skipped)}
-                                />
-                            )
-                        }
-                    />
-                    <Card>
-                        {skipped.slice(0, SKIPPED_SHOWN).map((row, index) => (
-                            <SkippedRow key={index} row={row} />
-                        ))}
-                    </Card>
-                </>
-            )}
+            <StaysBehind
+                leftBehind={diary?.leftBehind ?? []}
+                skipped={skipped}
+                onShowSkipped={onShowSkipped}
+            />
             {span && (
                 <RowGroup title="The latest">
                     {summary.samples.map(sample => (

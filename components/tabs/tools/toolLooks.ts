@@ -1,8 +1,8 @@
-import { BREATHING_COLORS } from "@/components/tabs/tools/breathing/breathingColors";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import type { ToolKind } from "@/domain/entities/toolSession";
+import { BREATHING_COLORS } from "./breathing/breathingColors";
 
 type ToolLooks = { title: string; icon: IconName; color: string };
 

@@ -92,6 +92,8 @@ export function planImport(
             ...Object.keys(amounts),
         ])
     );
+    for (const { id, groupId } of records.ActivityTag)
+        if (groupId && inUse.has(id)) inUse.add(groupId);
     const isWanted = (id: string) => inUse.has(id) || !madeIds.has(id);
     const storedIds: StoredIds = new Map();
 

@@ -1,4 +1,5 @@
 import { ChooseFileStep } from "@/components/settings/import/ChooseFileStep";
+import { ColumnsStep } from "@/components/settings/import/ColumnsStep";
 import { DateOrderStep } from "@/components/settings/import/DateOrderStep";
 import { DoneStep } from "@/components/settings/import/DoneStep";
 import { MoodsStep } from "@/components/settings/import/MoodsStep";
@@ -9,7 +10,7 @@ import { useImportFlow } from "@/hooks/import/useImportFlow";
 
 export function ImportScreen() {
     const flow = useImportFlow();
-    const { step, work, answers } = flow;
+    const { step, position, work, answers } = flow;
 
     switch (step?.kind) {
         case undefined:
@@ -21,13 +22,25 @@ export function ImportScreen() {
                     onSubmit={code => flow.unlock(step, code)}
                 />
             );
+        case "columns":
+            return (
+                <ColumnsStep
+                    work={work}
+                    position={position}
+                    open={step.open}
+                    columns={step.columns}
+                    onChange={columns => flow.changeColumns(step, columns)}
+                    onNext={() => flow.readColumns(step)}
+                />
+            );
         case "dates":
             return (
                 <DateOrderStep
                     work={work}
-                    question={step.question}
-                    chosen={answers.dateOrder}
-                    onChoose={flow.chooseDateOrder}
+                    position={position}
+                    question={step.diary.dates}
+                    chosen={answers.dateOrder ?? step.diary.dates.proposal}
+                    onChoose={dateOrder => flow.answer({ dateOrder })}
                     onNext={() => flow.goOn(step.source)}
                 />
             );
@@ -35,9 +48,10 @@ export function ImportScreen() {
             return (
                 <MoodsStep
                     work={work}
-                    questions={step.questions}
-                    chosen={answers.moods}
-                    onChoose={flow.chooseMood}
+                    position={position}
+                    diary={step.diary}
+                    answers={answers}
+                    onAnswer={flow.answer}
                     onNext={() => flow.goOn(step.source)}
                 />
             );
@@ -45,6 +59,9 @@ export function ImportScreen() {
             return (
                 <PreviewStep
                     work={work}
+                    position={position}
+                    answers={answers}
+                    onRevise={answer => flow.revise(step.source, answer)}
                     fileName={flow.fileName}
                     contents={step.source}
                     summary={step.preview.summary}

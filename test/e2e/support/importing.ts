@@ -17,3 +17,10 @@ export async function pickFile(app: AppDriver, contents: string | Uint8Array) {
     };
     await (await chooser).setFiles(file);
 }
+
+/** Hands over a plain table, and accepts the proposals for its columns and moods. */
+export async function previewTable(app: AppDriver, table: string) {
+    await pickFile(app, table);
+    await app.tap("Looks right");
+    await app.tap("Continue");
+}

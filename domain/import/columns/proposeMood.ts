@@ -1,0 +1,86 @@
+import type { Heading } from "@/domain/import/table/headings";
+import { readMeasure } from "@/domain/import/values/numbers";
+import {
+    levelNamed,
+    partOfDayNamed,
+    proposeMood,
+} from "@/domain/import/values/words";
+import {
+    holdsNumbers,
+    holdsTicks,
+    isMostly,
+    type Profile,
+    shareOf,
+} from "./profile";
+import { holdsLabels } from "./proposeText";
+
+/** The part of the day in a heading such as "Mood (evening)". */
+export const partOfDayIn = ({ words }: Heading) =>
+    words.map(partOfDayNamed).find(part => part !== undefined);
+
+const staysWithin = (profile: Profile, size: number) =>
+    isMostly(profile, value => {
+        const measure = readMeasure(value);
+        return measure?.unit === "" && Math.abs(measure.value) <= size;
+    });
+
+const holdsLevels = (profile: Profile) =>
+    holdsNumbers(profile) || shareOf(profile, levelNamed) > 0.5;
+
+const isOtherMeasure = ({ heading }: Profile) =>
+    heading.mentions(
+        "measure",
+        "duration",
+        "hours",
+        "intensity",
+        "otherTime"
+    ) || heading.is("rowNumber", "week", "month");
+
+/** Signs that a column holds the mood, the surest first. */
+const SIGNS: ((profile: Profile) => boolean)[] = [
+    each => each.heading.is("mood") && holdsLevels(each),
+    each =>
+        each.heading.mentions("mood") &&
+        each.heading.saysOnly("mood", "rating") &&
+        holdsLevels(each),
+    each => each.heading.is("mood") && holdsLabels(each, "nothing"),
+    each =>
+        each.heading.mentions("mood") &&
+        !isOtherMeasure(each) &&
+        holdsLevels(each),
+    each =>
+        each.heading.mentions("feelings") &&
+        !isOtherMeasure(each) &&
+        holdsLevels(each),
+    each =>
+        each.heading.saysOnly("rating") &&
+        !each.heading.is("day") &&
+        holdsLevels(each),
+    each => each.heading.mentions("mood") && holdsLabels(each, "nothing"),
+    each => !isOtherMeasure(each) && shareOf(each, levelNamed) > 0.5,
+    each => each.heading.is("mood", "feelings") && holdsLabels(each, "nothing"),
+    // A count of something has days with none, and most scales of mood start at 1.
+    each =>
+        !isOtherMeasure(each) &&
+        staysWithin(each, 10) &&
+        each.numbers.every(number => number !== 0 && Number.isInteger(number)),
+    each => !isOtherMeasure(each) && shareOf(each, proposeMood) > 0.5,
+    each => !isOtherMeasure(each) && staysWithin(each, 10),
+    each => !isOtherMeasure(each) && staysWithin(each, 100),
+    each => each.heading.is("mood"),
+];
+
+/** One column, or one for each part of the day. Empty if none holds a mood. */
+export function findMoods(profiles: readonly Profile[]): Profile[] {
+    const candidates = profiles.filter(
+        each => each.heading.is("mood") || !holdsTicks(each)
+    );
+    const isTimed = ({ heading }: Profile) =>
+        partOfDayIn(heading) !== undefined;
+    for (const sign of SIGNS) {
+        const found = candidates.filter(sign);
+        const wholeDay = found.find(each => !isTimed(each));
+        if (found.length > 0) return wholeDay ? [wholeDay] : found;
+    }
+    return [];
+}

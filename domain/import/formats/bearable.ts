@@ -1,0 +1,95 @@
+// Bearable's CSV has a row for every reading. Only a mood is a check-in. The
+// day's factors, symptoms, doses and sleep are added to a check-in of that day.
+import { splitCell } from "@/domain/import/columns/column";
+import { type Details, joinDetails } from "@/domain/import/diary";
+import { ONE_TO_TEN } from "@/domain/import/scale";
+import { cellFinder, hasHeadings, placesOf } from "@/domain/import/table/table";
+import { fold } from "@/domain/import/text";
+import { noteFrom } from "@/domain/import/values/notes";
+import { amountMeasured, readMeasure } from "@/domain/import/values/numbers";
+import { readWhen } from "@/domain/import/values/when";
+import { type Format, moodWritten } from "./format";
+
+const COLUMNS = [
+    "date",
+    "dateformatted",
+    "weekday",
+    "timeofday",
+    "category",
+    "ratingamount",
+    "detail",
+    "notes",
+];
+
+/** In these categories the detail only puts the number into words. */
+const NAMED_BY_CATEGORY = ["sleep", "sleep quality", "energy"];
+
+function readReading(
+    category: string,
+    rating: string,
+    detail: string
+): Partial<Details> {
+    const kind = fold(category);
+    if (rating === "" && !/gratitude|note|^sleep$/.test(kind))
+        return {
+            tags: splitCell(detail, "bars").map(name => ({
+                name,
+                group: category,
+            })),
+        };
+
+    const measure = readMeasure(rating);
+    if (!measure) {
+        const words = `${detail} ${rating}`.trim();
+        return { note: words && noteFrom(`${category}: ${words}`) };
+    }
+    // The brackets hold a symptom's severity in words, and otherwise a unit.
+    const [, thing = detail, inBrackets = ""] =
+        /^(.+) \(([^()]*)\)$/.exec(detail) ?? [];
+    const isNamed = thing !== "" && !NAMED_BY_CATEGORY.includes(kind);
+    const unit =
+        measure.unit || (isNamed && kind !== "symptom" ? inBrackets : "");
+    const amount = amountMeasured(isNamed ? thing : category, { unit });
+    const perDay = kind.startsWith("med") ? "sum" : "average";
+    return {
+        amounts: [{ amount: { ...amount, perDay }, value: measure.value }],
+    };
+}
+
+export const bearable: Format = {
+    app: "Bearable",
+    fromTable(table, today) {
+        if (!hasHeadings(table, "date", "category", "ratingamount", "detail"))
+            return null;
+        const cell = cellFinder(table);
+        return {
+            columns: placesOf(table, COLUMNS),
+            proposeScale: () => ONE_TO_TEN,
+            read(row) {
+                const category = cell(row, "category");
+                const rating = cell(row, "ratingamount");
+                const detail = cell(row, "detail");
+                const note = noteFrom(cell(row, "notes"));
+                const when = readWhen(
+                    cell(row, "date"),
+                    cell(row, "timeofday"),
+                    today
+                );
+                if (fold(category) === "mood")
+                    return [
+                        {
+                            ...when,
+                            mood: moodWritten(rating),
+                            feelings: splitCell(detail, "bars"),
+                            note,
+                        },
+                    ];
+                const details = joinDetails([
+                    readReading(category, rating, detail),
+                    { note },
+                ]);
+                return [{ ...when, ...details, kind: "detail" }];
+            },
+        };
+    },
+};

@@ -1,0 +1,144 @@
+// Moonpond's own zip of tables, or its check-in table alone. Its JSON holds every
+// kind of record, and is read by `readArchive`.
+import type { z } from "zod";
+import { splitList, unescapeText } from "@/domain/archive/csvCells";
+import { activityTagSchema, UNARRANGED } from "@/domain/entities/activityTag";
+import { amountSchema } from "@/domain/entities/amount";
+import { idField } from "@/domain/entities/fields";
+import { moodEntrySchema, MOODS } from "@/domain/entities/moodEntry";
+import { tagGroupSchema } from "@/domain/entities/tagGroup";
+import type { Details } from "@/domain/import/diary";
+import { readTable } from "@/domain/import/table/readTable";
+import {
+    cellFinder,
+    hasHeadings,
+    placesOf,
+    type Table,
+} from "@/domain/import/table/table";
+import { readIntensity } from "@/domain/import/values/numbers";
+import { readWhen } from "@/domain/import/values/when";
+import { type Format, moodWritten } from "./format";
+
+const COLUMNS = [
+    ...Object.keys(moodEntrySchema.shape),
+    "tagNames",
+    "namedAmounts",
+].map(name => name.toLowerCase());
+
+const ownSchema = moodEntrySchema.pick({
+    id: true,
+    createdAt: true,
+    updatedAt: true,
+});
+
+/** Everything that a cell could stand for. Its field's schema picks one. */
+function meaningsOf(cell: string): unknown[] {
+    if (cell === "") return [null];
+    return [unescapeText(cell), Number(cell), cell.toLowerCase() === "true"];
+}
+
+/** A record that no longer fits is passed over, and is made again from its name in the check-ins. */
+function recordsIn<Schema extends z.ZodObject>(
+    table: Table | undefined,
+    schema: Schema,
+    defaults = {}
+) {
+    if (!table) return [];
+    const cell = cellFinder(table);
+    const fields = Object.entries<z.ZodType>(schema.shape).filter(([name]) =>
+        hasHeadings(table, name.toLowerCase())
+    );
+    return table.rows.flatMap(row => {
+        const values = fields.map(([name, field]) => [
+            name,
+            meaningsOf(cell(row, name.toLowerCase())).find(
+                value => field.safeParse(value).success
+            ),
+        ]);
+        const record = schema.safeParse({
+            ...defaults,
+            ...Object.fromEntries(values),
+        });
+        return record.success ? [record.data] : [];
+    });
+}
+
+/** `namedAmounts` lists "Coffee: 2" in the order of the ids in `amounts`. */
+function readAmounts(byId: string, named: string[]): Details["amounts"] {
+    const ids = Array.from(
+        byId.matchAll(/"([^"]+)":/g),
+        ([, id]) => idField.safeParse(id).data
+    );
+    return named.flatMap((text, index) => {
+        const [, name, digits] = /^(.+): (\S+)$/.exec(text) ?? [];
+        const value = Number(digits);
+        return name && Number.isFinite(value)
+            ? { amount: { id: ids[index], name }, value }
+            : [];
+    });
+}
+
+export const moonpond: Format = {
+    app: "Moonpond",
+    inZip: {
+        checkIns: ["MoodEntry.csv"],
+        others: ["TagGroup.csv", "ActivityTag.csv", "Amount.csv"],
+    },
+    fromTable(table, today, others) {
+        const isOurs =
+            hasHeadings(table, "localdate", "mood") &&
+            placesOf(table, ["tagnames", "tagids", "moodscore", "updatedat"])
+                .length > 0;
+        if (!isOurs) return null;
+        const cell = cellFinder(table);
+        function tableOf(name: string) {
+            const bytes = others.get(`${name}.csv`);
+            return bytes && readTable(bytes, today);
+        }
+
+        return {
+            columns: placesOf(table, COLUMNS),
+            records: {
+                TagGroup: recordsIn(tableOf("TagGroup"), tagGroupSchema),
+                ActivityTag: recordsIn(
+                    tableOf("ActivityTag"),
+                    activityTagSchema,
+                    UNARRANGED
+                ),
+                Amount: recordsIn(tableOf("Amount"), amountSchema),
+            },
+            read(row) {
+                const text = (key: string) => unescapeText(cell(row, key));
+                const mood = text("mood");
+                const own = ownSchema.safeParse({
+                    id: text("id"),
+                    createdAt: text("createdat"),
+                    updatedAt: text("updatedat"),
+                });
+                return [
+                    {
+                        ...readWhen(
+                            text("localdate"),
+                            text("localtime"),
+                            today
+                        ),
+                        mood:
+                            MOODS.find(each => each === mood.toLowerCase()) ??
+                            moodWritten(mood),
+                        intensity: readIntensity(text("intensity")),
+                        tags: splitList(text("tagnames")).map(name => ({
+                            name,
+                        })),
+                        feelings: splitList(text("feelings")),
+                        amounts: readAmounts(
+                            text("amounts"),
+                            splitList(text("namedamounts"))
+                        ),
+                        note: text("note") || null,
+                        own: own.data ?? null,
+                    },
+                ];
+            },
+        };
+    },
+};

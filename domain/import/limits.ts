@@ -1,0 +1,56 @@
+// Far above any real diary, and low enough for a phone's memory. A file that is
+// past a limit is refused, and nothing is ever cut to fit.
+import {
+    BYTES_PER_MB,
+    MAX_FILE_BYTES,
+    MAX_FILE_MB,
+} from "@/domain/archive/format";
+import { Refusal } from "@/domain/errors/Refusal";
+import { formatCount } from "@/domain/text/wording";
+
+const MAX_TABLE_MB = 25;
+/** For a table, and for another app's JSON. */
+export const MAX_TABLE_BYTES = MAX_TABLE_MB * BYTES_PER_MB;
+/** Fifty a day for ten years. */
+export const MAX_ROWS = 200_000;
+export const MAX_COLUMNS = 2_500;
+export const MAX_CELL_LENGTH = 100_000;
+/** Different tags. Feelings and amounts each have the same limit. */
+export const MAX_TAGS = 2_000;
+/** The tags, feelings and amounts of all rows together. */
+export const MAX_DETAILS = 2_000_000;
+/** Lines of a table, empty ones included, or lists and objects of a JSON file. */
+const MAX_PARTS = 2_000_000;
+
+export const isTooLarge = (bytes: number) => bytes > MAX_FILE_BYTES;
+
+export class FileTooLarge extends Refusal {
+    constructor() {
+        super(
+            `This file holds more than the ${MAX_FILE_MB} MB that Moonpond can read. If it's a Daylio backup with photos, import Daylio's CSV instead.`
+        );
+    }
+}
+
+export class PastLimit extends Refusal {
+    constructor(
+        limit: number,
+        things: string,
+        advice = "Split it into smaller files and import each."
+    ) {
+        super(
+            `This file has more than the ${formatCount(limit)} ${things} that Moonpond can read at once. ${advice}`
+        );
+    }
+}
+
+export function checkTableSize(bytes: number): void {
+    if (bytes > MAX_TABLE_BYTES) throw new PastLimit(MAX_TABLE_MB, "MB");
+}
+
+/** Counts the matches of a global pattern, before a parser makes an object for each. */
+export function hasTooManyParts(text: string, part: RegExp): boolean {
+    let count = 0;
+    while (count <= MAX_PARTS && part.test(text)) count += 1;
+    return count > MAX_PARTS;
+}

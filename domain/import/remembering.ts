@@ -1,0 +1,8 @@
+/** The same function, run once for each argument. A diary repeats a few values many times. */
+export function remembering<Key, Result>(compute: (key: Key) => Result) {
+    const results = new Map<Key, Result>();
+    return (key: Key): Result => {
+        if (!results.has(key)) results.set(key, compute(key));
+        return results.get(key) as Result;
+    };
+}
