@@ -11,6 +11,7 @@ export const FEELING_LIMIT = 24;
 const WORDS_IN_ROW = 5;
 
 const BUILT_IN: string[] = FEELING_FAMILIES.flatMap(family => family.words);
+const BUILT_IN_KEYS = new Set(BUILT_IN.map(nameKey));
 
 /** Like tags, two words that differ only by letter case are one feeling. */
 export function isSameFeeling(one: string, other: string): boolean {
@@ -22,7 +23,7 @@ export function hasFeeling(words: readonly string[], word: string): boolean {
 }
 
 export function isOwnFeeling(word: string): boolean {
-    return !hasFeeling(BUILT_IN, word);
+    return !BUILT_IN_KEYS.has(nameKey(word));
 }
 
 /** The same list, with each feeling spelt as it is where it first appears. */

@@ -86,6 +86,7 @@ async function paramsByRoute() {
     return {
         Chat: { id: conversationId },
         CrisisBeforeSending: { conversationId, isUrgent: true },
+        EditAmount: { id: await idIn("amounts") },
         EditCheckIn: { id: await idIn("mood_entries") },
         JournalEditor: { id: await idIn("journal_entries") },
         PastTool: { id: await idIn("tool_sessions") },

@@ -33,8 +33,8 @@ const PER_DAY = [
     { value: "average", label: "Average them" },
 ] as const;
 const PER_DAY_HINTS = {
-    sum: "2 in the morning and 4 at night make a day of 6.",
-    average: "2 in the morning and 4 at night make a day of 3.",
+    sum: "A day with a 2 and a 4 counts as 6.",
+    average: "A day with a 2 and a 4 counts as 3.",
 };
 
 export function AmountFields({ control, limits, isNew }: Props) {

@@ -19,9 +19,9 @@ export function TrackedAmounts({ amounts }: Props) {
     const [isReordering, setIsReordering] = useState(false);
     if (amounts.length === 0)
         return (
-            <Text soft>
-                An amount is a number that you note when you check in. Pick one
-                below or make your own. You can always leave it blank.
+            <Text soft maxScale={1.5}>
+                Pick a number to note when you check in, or make your own. You
+                can always leave it blank.
             </Text>
         );
     return (

@@ -63,7 +63,7 @@ export function TodayCard({ latest, checkIns, allTags, allAmounts }: Props) {
                         <Text
                             variant="smallMedium"
                             color={moodColors[latest.mood]}
-                            numberOfLines={1}
+                            numberOfLines={2}
                         >
                             {feelings}
                         </Text>

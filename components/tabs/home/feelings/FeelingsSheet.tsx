@@ -18,6 +18,7 @@ import {
 } from "@/domain/feelings/feelingChoice";
 import { excerpt } from "@/domain/text/clip";
 import { matchesSearch } from "@/domain/text/search";
+import { useIsLargeText } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useOwnFeelings } from "@/hooks/feelings/useOwnFeelings";
 
@@ -44,6 +45,7 @@ export function FeelingsSheet({
     onClose,
 }: Props) {
     const help = useHelp();
+    const isLargeText = useIsLargeText();
     const query = useOwnFeelings(OFFERED_FOR_CHECK_INS);
     const [typed, setTyped] = useState("");
     const [problem, setProblem] = useState<string | null>(null);
@@ -60,6 +62,8 @@ export function FeelingsSheet({
         .filter(group => group.words.length > 0);
     const isNewWord =
         search !== "" && !groups.some(group => hasFeeling(group.words, search));
+    // Anything else is only the start of a word that is being looked for.
+    const isWholeWord = search !== "" && (!isNewWord || groups.length === 0);
 
     function chooseTyped() {
         help.offer();
@@ -76,8 +80,7 @@ export function FeelingsSheet({
     }
 
     function finish() {
-        // A word that matches nothing was typed to be added, so Done does not drop it.
-        if (groups.length > 0 || chooseTyped()) onClose();
+        if (!isWholeWord || chooseTyped()) onClose();
     }
 
     return (
@@ -92,7 +95,7 @@ export function FeelingsSheet({
                 countsLate
                 icon="magnify"
                 label="Find or add a word"
-                placeholder="Find or add a word"
+                placeholder={isLargeText ? "Find or add" : "Find or add a word"}
                 limit={FEELING_LIMIT}
                 enterKeyHint="done"
                 value={typed}
@@ -102,8 +105,7 @@ export function FeelingsSheet({
                     setProblem(null);
                 }}
                 onSubmitEditing={() => {
-                    if (search !== "" && (groups.length === 0 || !isNewWord))
-                        chooseTyped();
+                    if (isWholeWord) chooseTyped();
                 }}
             />
             <Loaded query={query}>
