@@ -155,12 +155,18 @@ test("the release entry checks in by screen reader", async () => {
     expect(control("How strongly?")).toHaveAccessibilityValue({ now: 4 });
     await tap("Exercise");
     expect(control("Exercise")).toBeChecked();
+    await tap("More feelings");
+    await tap("Inspired");
+    await tap("Done");
+    await tap(/^Hours slept: blank/);
+    await tap("6½");
     await tap(/^Today, 21:04/);
     await swipe("Hour", "decrement");
     await tap("Done");
     expect(control(/^Today, 20:04/)).toBeOnTheScreen();
     await tap("Save check-in");
     expect(control(/^13-day streak/)).toBeOnTheScreen();
+    expect(control(/Inspired.*6½ hours slept/)).toBeOnTheScreen();
 });
 
 test("a CBT answer past the limit is kept whole, and holds back only the next step", async () => {
