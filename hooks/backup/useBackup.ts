@@ -8,7 +8,7 @@ import type { LeftOut } from "@/domain/archive/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { useAction } from "@/hooks/actions/useAction";
 import { type Destination, useFileJob } from "@/hooks/export/useFileJob";
-import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
+import { useOwnerAction } from "@/hooks/lock/useOwnerAction";
 import { toast } from "@/hooks/toast/toast";
 
 /** A first backup goes through `store` and `check`. */
@@ -22,7 +22,6 @@ type Step =
 type JobRequest = { to: Destination; leftOut?: LeftOut };
 
 export function useBackup() {
-    const confirmOwner = useConfirmOwner();
     const [step, goTo] = useState<Step>({ name: "overview" });
     const [destination, setDestination] = useState<Destination>("shareSheet");
 
@@ -48,9 +47,9 @@ export function useBackup() {
         confirmSaved.run(day);
     });
 
-    const backUp = useAction(
+    const backUp = useOwnerAction(
+        "Back up your journal",
         async (context, to: Destination) => {
-            if (!(await confirmOwner("Back up your journal"))) return;
             const { code, isStoredElsewhere } =
                 await obtainRecoveryCode(context);
             setDestination(to);

@@ -5,7 +5,7 @@ import {
     obtainRecoveryCode,
 } from "@/actions/backup/obtainRecoveryCode";
 import { useAction } from "@/hooks/actions/useAction";
-import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
+import { useOwnerAction } from "@/hooks/lock/useOwnerAction";
 
 /** A first or changed code goes through `store`, `check` and `done`. `show` is a reminder. */
 type Step = { name: "overview" } | { name: "show"; code: string } | NewCodeStep;
@@ -17,12 +17,11 @@ type NewCodeStep = {
 };
 
 export function useRecoveryCode() {
-    const confirmOwner = useConfirmOwner();
     const [step, goTo] = useState<Step>({ name: "overview" });
 
-    const show = useAction(
+    const show = useOwnerAction(
+        "Show your recovery code",
         async context => {
-            if (!(await confirmOwner("Show your recovery code"))) return;
             const { code, isStoredElsewhere } =
                 await obtainRecoveryCode(context);
             if (isStoredElsewhere) goTo({ name: "show", code });
@@ -31,9 +30,9 @@ export function useRecoveryCode() {
         { failure: "Your code couldn't be read. Please try again." }
     );
 
-    const change = useAction(
+    const change = useOwnerAction(
+        "Change your recovery code",
         async context => {
-            if (!(await confirmOwner("Change your recovery code"))) return;
             const code = await obtainNextRecoveryCode(context);
             goTo({ name: "store", code, isChange: true });
         },

@@ -1,16 +1,14 @@
 import { deleteOutsideDatabase } from "@/actions/deleteAll/deleteOutsideDatabase";
-import { useAction } from "@/hooks/actions/useAction";
 import { useStartOver } from "@/hooks/contexts";
-import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
+import { useOwnerAction } from "@/hooks/lock/useOwnerAction";
 
 export function useDeleteAll() {
-    const confirmOwner = useConfirmOwner();
     const startOver = useStartOver();
 
-    return useAction(
+    return useOwnerAction(
+        "Delete all your data",
         async context => {
-            if (!(await confirmOwner("Delete all your data"))) return;
-            // The journal goes last, so that a failure leaves a way to try again.
+            // The database goes last, so that a failure leaves a way to try again.
             await deleteOutsideDatabase(context);
             await startOver();
         },

@@ -1,9 +1,9 @@
 import { updateSettings } from "@/database/repositories/settings";
-import { Refusal } from "@/domain/errors/Refusal";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";
 import { useSystemSetting } from "@/hooks/phone/useSystemSetting";
 import { useSettings } from "@/hooks/records/useSettings";
+import { toast } from "@/hooks/toast/toast";
 import { useOwnerPrompt } from "./useOwnerPrompt";
 
 export const NOT_ENROLLED =
@@ -18,26 +18,27 @@ export function useLockSetting({ onChanged }: { onChanged?: () => void } = {}) {
         biometrics.isEnrolled()
     );
 
-    const { run } = useAction(
-        async ({ db }, isOn: boolean) => {
-            const verdict = await prompt(
-                isOn ? "Turn on the lock" : "Turn off the lock"
-            );
-            if (verdict === "failed")
-                throw new Refusal(
-                    `Your phone didn't recognise you, so the lock is still ${isOn ? "off" : "on"}.`
-                );
-            if (verdict === "passed")
-                await updateSettings(db, { lockEnabled: isOn });
-            return verdict;
-        },
-        { onDone: verdict => verdict === "passed" && onChanged?.() }
+    const saving = useAction(
+        ({ db }, isOn: boolean) => updateSettings(db, { lockEnabled: isOn }),
+        { onDone: () => onChanged?.() }
     );
+
+    async function set(isOn: boolean) {
+        const verdict = await prompt(
+            isOn ? "Turn on the lock" : "Turn off the lock"
+        );
+        if (verdict === "passed") saving.run(isOn);
+        if (verdict === "failed")
+            toast(
+                `Your phone didn't recognise you, so the lock is still ${isOn ? "off" : "on"}.`,
+                { tone: "problem" }
+            );
+    }
 
     // The passcode still works once biometrics are removed, so a lock that is on can be turned off.
     return {
         isOn: lockEnabled,
-        set: run,
+        set: (isOn: boolean) => void set(isOn),
         isUnavailable: !lockEnabled && enrolled.data === false,
     };
 }

@@ -9,7 +9,10 @@ import { useLockStore } from "@/stores/lockStore";
 const letsIn = (verdict: Verdict) =>
     verdict === "passed" || verdict === "unprotected";
 
-/** Shows the system prompt. Passing it unlocks the app. */
+/**
+ * Shows the system prompt. Passing it unlocks the app. Never wait for it inside
+ * `useAction`, which would ignore the tap that replaces a dropped prompt.
+ */
 export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
     const { db, biometrics, clock } = useActionContext();
 
@@ -18,7 +21,7 @@ export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
             async function ask() {
                 const verdict = await biometrics.prompt(reason);
                 if (verdict === "unprotected") {
-                    // With no passcode every prompt fails, and the journal
+                    // With no passcode every prompt fails, and the app
                     // would be shut for good. If this write fails, the next
                     // prompt ends up here again.
                     await updateSettings(db, { lockEnabled: false }).catch(
