@@ -9,6 +9,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { radius, sizes, spacing } from "@/constants/layout";
 import { type Band, riseToClear } from "@/domain/toast/riseToClear";
+import { useTextRoom } from "@/hooks/layout/useTextRoom";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { dismissToast, useCurrentToast } from "@/hooks/toast/toast";
 import type { Toast } from "@/stores/toastStore";
@@ -74,6 +75,8 @@ function ShownToast({ message, tone, action }: Toast) {
     const { floor, toast, rise } = useRise();
     const isProblem = tone === "problem";
     const touches = action ? styles.passesTouches : styles.untouchable;
+    const isCramped = useTextRoom() < sizes.smallPhone;
+    const withAction = !isCramped && styles.oneRow;
 
     return (
         <KeyboardStickyView
@@ -88,22 +91,30 @@ function ShownToast({ message, tone, action }: Toast) {
                     <View
                         ref={toast}
                         role="status"
-                        style={[styles.toast, !action && styles.snug]}
+                        style={[
+                            styles.toast,
+                            action ? withAction : styles.snug,
+                        ]}
                     >
-                        <Icon
-                            name={isProblem ? "alert-circle" : "check-circle"}
-                            color={isProblem ? colors.rose : colors.mint}
-                        />
-                        <Text
-                            variant="smallMedium"
-                            maxScale={1.6}
-                            style={styles.message}
-                        >
-                            {message}
-                        </Text>
+                        <View style={styles.words}>
+                            <Icon
+                                name={
+                                    isProblem ? "alert-circle" : "check-circle"
+                                }
+                                color={isProblem ? colors.rose : colors.mint}
+                            />
+                            <Text
+                                variant="smallMedium"
+                                maxScale={1.6}
+                                style={styles.message}
+                            >
+                                {message}
+                            </Text>
+                        </View>
                         {action && (
                             <TextButton
                                 label={action.label}
+                                style={isCramped && styles.actionBelow}
                                 onPress={() => {
                                     dismissToast();
                                     action.onPress();
@@ -128,9 +139,6 @@ const styles = StyleSheet.create({
     untouchable: { pointerEvents: "none" },
     passesTouches: { pointerEvents: "box-none" },
     toast: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: 10,
         paddingHorizontal: spacing.card,
         borderRadius: radius.button,
         borderWidth: 1,
@@ -139,9 +147,23 @@ const styles = StyleSheet.create({
         boxShadow: `0 4px 16px ${colors.scrim}`,
     },
     snug: { alignSelf: "center", maxWidth: "100%" },
-    message: {
+    oneRow: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: 10,
+    },
+    words: {
         flexShrink: 1,
-        marginRight: "auto",
-        paddingVertical: spacing.card,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 10,
+    },
+    // Without `minWidth`, a browser would not break a word that is too long.
+    message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.card },
+    actionBelow: {
+        alignSelf: "flex-end",
+        marginTop: -spacing.gap,
+        marginBottom: spacing.xs,
     },
 });
