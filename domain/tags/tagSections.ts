@@ -1,6 +1,6 @@
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { TagGroup } from "@/domain/entities/tagGroup";
-import { mostUsedFirst } from "./tagChoice";
+import { countEach } from "@/domain/lists/countEach";
 
 /** Some tags under one heading, in the user's order. A group's section has the group's id. */
 export type TagSection = {
@@ -13,6 +13,8 @@ export type TagSection = {
 /** With more unpinned tags than this, the form offers the most used and keeps the rest a tap away. */
 const MANY_TAGS = 16;
 const MOST_USED = 12;
+/** Beside pins and groups, a tag must be used at least this often, against the most used one, to be listed apart. */
+const USUAL_SHARE = 0.1;
 
 const section = (
     kind: TagSection["kind"],
@@ -73,13 +75,17 @@ export function formSections(
     const isArranged = sections.some(
         each => each.kind !== "other" && hasTags(each)
     );
-    const mostUsed = new Set(
-        mostUsedFirst(unpinned, recentUses)
-            .slice(0, MOST_USED)
-            .map(tag => tag.id)
-            .filter(id => !isArranged || recentUses.includes(id))
-    );
-    const isMostUsed = (tag: ActivityTag) => mostUsed.has(tag.id);
+    const counts = countEach(recentUses);
+    const usesOf = (tag: ActivityTag) => counts.get(tag.id) ?? 0;
+    const leastUses = isArranged
+        ? USUAL_SHARE * Math.max(1, ...counts.values())
+        : 0;
+    const mostUsed = unpinned
+        .filter(tag => usesOf(tag) >= leastUses)
+        .sort((a, b) => usesOf(b) - usesOf(a))
+        .slice(0, MOST_USED)
+        .map(tag => tag.id);
+    const isMostUsed = (tag: ActivityTag) => mostUsed.includes(tag.id);
     // Without pins or groups there are no headings, so one list holds both.
     const staysAmongOthers = (tag: ActivityTag) =>
         isMostUsed(tag) ? !isArranged : isKept(tag);

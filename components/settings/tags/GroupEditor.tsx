@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { nameGroup, setGroupTags } from "@/actions/tags/tagGroups";
+import { nameGroup, orderGroups, setGroupTags } from "@/actions/tags/tagGroups";
 import { Button } from "@/components/common/buttons/Button";
 import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
 import { Sheet } from "@/components/common/overlay/Sheet";
+import { ReorderSheet } from "@/components/common/reorder/ReorderSheet";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Problem } from "@/components/common/text/Problem";
@@ -14,6 +15,7 @@ import {
     type ActivityTag,
     TAG_NAME_LIMIT,
 } from "@/domain/entities/activityTag";
+import type { TagGroup } from "@/domain/entities/tagGroup";
 import { toggled } from "@/domain/lists/toggled";
 import type { TagSection } from "@/domain/tags/tagSections";
 import { useAction } from "@/hooks/actions/useAction";
@@ -22,14 +24,15 @@ import { ReorderTagsSheet } from "./ReorderTagsSheet";
 type Props = {
     /** Left out for a new group, which is named and then filled. */
     group?: TagSection;
+    groups: TagGroup[];
     tags: ActivityTag[];
     onClose: () => void;
 };
 
-type Step = "name" | "tags" | "order" | "delete";
+type Step = "name" | "tags" | "order" | "move" | "delete";
 
 /** Everything that can be done to one group: a sheet, and the steps that open from it. */
-export function GroupEditor({ group, tags, onClose }: Props) {
+export function GroupEditor({ group, groups, tags, onClose }: Props) {
     const [step, setStep] = useState<Step | null>(group ? null : "name");
     const [groupId, setGroupId] = useState(group?.id);
     const [tagIds, setTagIds] = useState(() =>
@@ -79,6 +82,15 @@ export function GroupEditor({ group, tags, onClose }: Props) {
         );
     if (step === "order")
         return <ReorderTagsSheet section={group} onClose={onClose} />;
+    if (step === "move")
+        return (
+            <ReorderSheet
+                title="Groups"
+                items={groups.map(({ id, name }) => ({ id, label: name }))}
+                action={orderGroups}
+                onClose={onClose}
+            />
+        );
     if (step === "delete")
         return (
             <DeleteDialog
@@ -104,6 +116,13 @@ export function GroupEditor({ group, tags, onClose }: Props) {
                         icon="swap-vertical"
                         title="Reorder its tags"
                         onPress={() => setStep("order")}
+                    />
+                )}
+                {groups.length > 1 && (
+                    <Row
+                        icon="folder-swap-outline"
+                        title="Reorder the groups"
+                        onPress={() => setStep("move")}
                     />
                 )}
                 <Row

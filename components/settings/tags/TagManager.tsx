@@ -1,11 +1,9 @@
 import { useState } from "react";
-import { orderGroups } from "@/actions/tags/tagGroups";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Notice } from "@/components/common/card/Notice";
 import { Chip } from "@/components/common/chip/Chip";
 import { ChipGroup } from "@/components/common/chip/ChipGroup";
 import { PLAIN_TAG_ICON, tagIcon } from "@/components/common/icon/tagIcon";
-import { ReorderSheet } from "@/components/common/reorder/ReorderSheet";
 import { Row } from "@/components/common/rows/Row";
 import { RowList } from "@/components/common/rows/RowList";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -41,7 +39,7 @@ type Props = {
 
 /** The sheet or dialog that is open. */
 type Task =
-    | { kind: "newTag" | "orderGroups" | "unused" }
+    | { kind: "newTag" | "unused" }
     | { kind: "tag"; id: string }
     | { kind: "group"; section?: TagSection }
     | { kind: "order"; section: TagSection };
@@ -101,15 +99,6 @@ export function TagManager({ search, ...records }: Props) {
                                 label="New group"
                                 onPress={() => setTask({ kind: "group" })}
                             />
-                            {groups.length > 1 && (
-                                <Chip
-                                    icon="swap-vertical"
-                                    label="Reorder groups"
-                                    onPress={() =>
-                                        setTask({ kind: "orderGroups" })
-                                    }
-                                />
-                            )}
                         </ChipGroup>
                         {unused.length > 0 && (
                             <Notice
@@ -152,18 +141,15 @@ export function TagManager({ search, ...records }: Props) {
                 />
             )}
             {task?.kind === "group" && (
-                <GroupEditor group={task.section} tags={tags} onClose={close} />
+                <GroupEditor
+                    group={task.section}
+                    groups={groups}
+                    tags={tags}
+                    onClose={close}
+                />
             )}
             {task?.kind === "order" && (
                 <ReorderTagsSheet section={task.section} onClose={close} />
-            )}
-            {task?.kind === "orderGroups" && (
-                <ReorderSheet
-                    title="Groups"
-                    items={groups.map(({ id, name }) => ({ id, label: name }))}
-                    action={orderGroups}
-                    onClose={close}
-                />
             )}
             {task?.kind === "unused" && (
                 <UnusedTagsSheet tags={unused} onClose={close} />
