@@ -141,8 +141,8 @@ test("a long list of tags is cut short and can be searched", async ({
     await app.tap("See all 120");
     await app.expectAccessible();
     await app.field("Find a tag").fill(" HOBBY 112");
-    await expect(app.button(/^Hobby/)).toHaveCount(1);
-    await app.tap("Hobby 112, No clear link · Not used yet");
+    await expect(app.button(/^hobby/)).toHaveCount(1);
+    await app.tap("hobby 112, No clear link · Not used yet");
     await expect(app.heading("No clear link with hobby 112")).toBeVisible();
 });
 

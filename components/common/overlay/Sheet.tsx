@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     sheet: { backgroundColor: colors.background },
     content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
     header: { flexDirection: "row", alignItems: "center", marginRight: -10 },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
 });

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     },
     lifted: { zIndex: 1, backgroundColor: colors.line },
     icon: { marginRight: spacing.gap },
-    label: { flex: 1 },
+    label: { flex: 1, minWidth: 0 },
     handle: {
         width: HEIGHT,
         height: HEIGHT,

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm,
         marginTop: spacing.xs,
     },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, minWidth: 0 },
 });

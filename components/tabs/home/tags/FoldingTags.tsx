@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
 });
