@@ -1,11 +1,12 @@
-import { useScrollToTop } from "@react-navigation/native";
+import { useIsFocused, useScrollToTop } from "@react-navigation/native";
 import {
     FlashList,
     type FlashListProps,
     type FlashListRef,
 } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useWidth } from "@/hooks/layout/useWidth";
 
 type Props<Item> = FlashListProps<Item> & { search: string };
 
@@ -18,19 +19,31 @@ export function SearchedList<Item>({
     const list = useRef<FlashListRef<Item>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToTop(), [search]);
+    // On a tab that is being got ready, a list with no size would draw every row.
+    const { width, onLayout } = useWidth();
+    const canMeasure = useIsFocused() || width > 0;
 
     return (
-        <FlashList
-            ref={list}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={Keyboard.dismiss}
-            showsVerticalScrollIndicator={false}
-            onEndReached={() => {
-                // Hidden rows have no height, so a hidden list would read every page.
-                if (list.current?.getWindowSize().height) onEndReached?.();
-            }}
-            {...props}
-        />
+        <View style={styles.fill} onLayout={onLayout}>
+            {canMeasure && (
+                <FlashList
+                    ref={list}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    keyboardShouldPersistTaps="handled"
+                    onScrollBeginDrag={Keyboard.dismiss}
+                    showsVerticalScrollIndicator={false}
+                    onEndReached={() => {
+                        // Hidden rows have no height, so a hidden list would read every page.
+                        if (list.current?.getWindowSize().height)
+                            onEndReached?.();
+                    }}
+                    {...props}
+                />
+            )}
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});

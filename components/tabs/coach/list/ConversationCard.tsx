@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Card } from "@/components/common/card/Card";
@@ -13,7 +14,10 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import { excerpt } from "@/domain/text/clip";
 import { useToday } from "@/hooks/contexts";
 
-type Props = { conversation: ConversationPreview; onMore: () => void };
+type Props = {
+    conversation: ConversationPreview;
+    onMore: (conversation: ConversationPreview) => void;
+};
 
 const PREVIEW_LENGTH = 140;
 
@@ -23,7 +27,10 @@ function previewOf({ lastMessage }: ConversationPreview): string {
     return lastMessage.role === "user" ? `You: ${words}` : words;
 }
 
-export function ConversationCard({ conversation, onMore }: Props) {
+export const ConversationCard = memo(function ConversationCard({
+    conversation,
+    onMore,
+}: Props) {
     const navigation = useNavigation();
     const { id, title, lastMessage, lastMessageAt } = conversation;
     const day = formatRelativeDay(
@@ -58,12 +65,12 @@ export function ConversationCard({ conversation, onMore }: Props) {
                     icon="dots-horizontal"
                     label={`Options for ${title}`}
                     color={colors.textSoft}
-                    onPress={onMore}
+                    onPress={() => onMore(conversation)}
                 />
             </View>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingBottom: spacing.gap },

@@ -25,10 +25,7 @@ export function ConversationList({
                 data={conversations}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => (
-                    <ConversationCard
-                        conversation={item}
-                        onMore={() => setChosen(item)}
-                    />
+                    <ConversationCard conversation={item} onMore={setChosen} />
                 )}
                 ListHeaderComponent={header}
                 onEndReached={onEndReached}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Anxiety from "@/assets/covers/anxiety.svg";
 import Burnout from "@/assets/covers/burnout.svg";
@@ -15,7 +16,10 @@ const COVERS = {
     insomnia: Insomnia,
 };
 
-export function ProgrammeCover({ id, rounded }: Props) {
+export const ProgrammeCover = memo(function ProgrammeCover({
+    id,
+    rounded,
+}: Props) {
     const Drawing = COVERS[id];
     return (
         <View aria-hidden style={[styles.cover, rounded && styles.rounded]}>
@@ -26,7 +30,7 @@ export function ProgrammeCover({ id, rounded }: Props) {
             />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     cover: { width: "100%", aspectRatio: 2, overflow: "hidden" },
