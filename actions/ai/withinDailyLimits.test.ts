@@ -11,7 +11,7 @@ beforeEach(async () => void (context = await coachContext()));
 async function askForInsight() {
     const form = { type: "gratitude", title: "", body: "The driver waited." };
     await saveJournalEntry(context, { id: "a", form });
-    return fetchJournalInsight(context, "a");
+    return fetchJournalInsight(context, "a", () => {});
 }
 
 async function subscribe() {
@@ -45,7 +45,8 @@ describe.each([
             await subscribe();
             context.relay[name].mockRejectedValueOnce(new RelayError(reason));
 
-            expect(await ask()).toHaveProperty("text");
+            await ask();
+            expect(context.relay[name]).toHaveBeenCalledTimes(2);
             expect(context.account.verified).toHaveLength(1);
         }
     );

@@ -15,7 +15,8 @@ let context;
 
 const save = (changes = {}) =>
     saveJournalEntry(context, { id: "a", form: { ...form, ...changes } });
-const ask = () => fetchJournalInsight(context, "a");
+const ask = (onNeedsHelp = () => {}) =>
+    fetchJournalInsight(context, "a", onNeedsHelp);
 const stored = () => findJournalEntry(context.db, "a");
 const answerAfter = meanwhile =>
     context.relay.journalInsight.mockImplementationOnce(async () => {
@@ -34,13 +35,24 @@ beforeEach(async () => {
 it("sends the entry's text and nothing else, and stores the answer", async () => {
     await ask();
     expect(context.relay.journalInsight.mock.calls).toEqual([
-        [{ text: "Bus\n\nThe driver waited." }],
+        [{ text: "Bus\n\nThe driver waited." }, expect.any(Function)],
     ]);
     expect(await stored()).toMatchObject({
         insight: "You notice small kindnesses.",
         insightAt: context.clock.now().toISOString(),
         insightOutdated: false,
     });
+});
+
+it("passes on the model's call for help even if the answer then breaks off", async () => {
+    const onNeedsHelp = jest.fn();
+    context.relay.journalInsight.mockImplementationOnce(async (_, onPiece) => {
+        onPiece({ text: "That", needsHelp: false });
+        onPiece({ text: "", needsHelp: true });
+        throw new RelayError("refused");
+    });
+    await expect(ask(onNeedsHelp)).rejects.toThrow("couldn't answer");
+    expect(onNeedsHelp).toHaveBeenCalledTimes(1);
 });
 
 it("sends nothing without consent", async () => {

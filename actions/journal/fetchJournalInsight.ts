@@ -10,18 +10,20 @@ import {
 } from "@/database/repositories/journalEntries";
 import { Refusal } from "@/domain/errors/Refusal";
 import { entryText } from "@/domain/journal/entryText";
-import type { ModelText } from "@/domain/relay/contract";
 import { ENTRY_TEXT_LIMIT } from "@/domain/relay/limits";
 import { clip } from "@/domain/text/clip";
 
 /**
  * Asks the model about a saved entry and keeps its answer. A free user's one
  * insight is spent by being stored, so a failed try costs nothing.
+ * `onNeedsHelp` is called as soon as the model asks for the crisis card, since
+ * the answer may yet break off or fail to be stored.
  */
 export async function fetchJournalInsight(
     context: RelayContext,
-    entryId: string
-): Promise<ModelText> {
+    entryId: string,
+    onNeedsHelp: () => void
+): Promise<void> {
     const { db, clock, relay } = context;
     const entry = await findJournalEntry(db, entryId);
     if (!entry) throw new Refusal("This entry has been deleted.");
@@ -32,7 +34,12 @@ export async function fetchJournalInsight(
     const answer = await withinDailyLimits(context, async () => {
         await requireAiConsent(db);
         // Only an imported entry can be longer than the relay takes.
-        return relay.journalInsight({ text: clip(sent, ENTRY_TEXT_LIMIT) });
+        return relay.journalInsight(
+            { text: clip(sent, ENTRY_TEXT_LIMIT) },
+            piece => {
+                if (piece.needsHelp) onNeedsHelp();
+            }
+        );
     });
 
     await db.transaction(async tx => {
@@ -46,5 +53,4 @@ export async function fetchJournalInsight(
             insightOutdated: entryText(latest) !== sent,
         });
     });
-    return answer;
 }

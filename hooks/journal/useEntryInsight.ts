@@ -22,16 +22,14 @@ export function useEntryInsight() {
     const [isReady, setIsReady] = useState(false);
     useAnnounce(isReady ? "Your insight is ready" : null);
     const fetching = useAction(
-        (context, entry: JournalEntry) =>
-            fetchJournalInsight(context, entry.id).catch(explainFailure),
-        {
-            inline: true,
-            onDone({ needsHelp }, entry) {
-                const isCardOpen =
-                    needsHelp && help.heedModel(entryText(entry));
-                setIsReady(!isCardOpen);
-            },
-        }
+        async (context, entry: JournalEntry) => {
+            let hasOpenedCard = false;
+            await fetchJournalInsight(context, entry.id, () => {
+                hasOpenedCard ||= help.heedModel(entryText(entry));
+            }).catch(explainFailure);
+            setIsReady(!hasOpenedCard);
+        },
+        { inline: true }
     );
 
     return {

@@ -91,7 +91,8 @@ export function firebaseRelay(
         createConversation: request => call("createConversation", request),
         coachReply: (request, onPiece) => call("coachReply", request, onPiece),
         condenseMemory: request => call("condenseMemory", request),
-        journalInsight: request => call("journalInsight", request),
+        journalInsight: (request, onPiece) =>
+            call("journalInsight", request, onPiece),
         cancelAll: () => underWay.forEach(fail => fail("cancelled")),
     };
 }

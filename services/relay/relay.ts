@@ -16,7 +16,10 @@ export interface Relay {
     condenseMemory(
         request: RelayRequest<"condenseMemory">
     ): Promise<RelayResult<"condenseMemory">>;
-    journalInsight(request: RelayRequest<"journalInsight">): Promise<ModelText>;
+    journalInsight(
+        request: RelayRequest<"journalInsight">,
+        onPiece: (piece: ModelText) => void
+    ): Promise<ModelText>;
     /** Ends every call under way as `cancelled`. Later calls work as usual. */
     cancelAll(): void;
 }
