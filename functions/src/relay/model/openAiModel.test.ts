@@ -221,6 +221,7 @@ describe("the cost of a call", () => {
             30,
         ],
         ["nothing in an outage", failWith(503), 0],
+        ["nothing if the connection fails", r => r.destroy(), 0],
     ])("is %s", async (_, respond, tokens) => {
         server.answerWith(respond);
         await ask().catch(() => {});

@@ -108,9 +108,12 @@ export function createOpenAiModel(
                 const reason = late.signal.aborted ? "timeout" : "unavailable";
                 const status: number | undefined =
                     error instanceof OpenAI.APIError ? error.status : undefined;
+                const isUnreachable =
+                    reason === "unavailable" &&
+                    error instanceof OpenAI.APIConnectionError;
                 // An outage is not billed, so it must not use up the day's
                 // tokens. A 400 can be a filter that has read the prompt.
-                if (status && status !== 400) onCost(0);
+                if (isUnreachable || (status && status !== 400)) onCost(0);
                 // A vendor's error can quote the prompt, so only its status is kept.
                 logger.warn("The model did not answer", { reason, status });
                 throw new RelayError(reason);
