@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator, Platform } from "react-native";
+import { supportDraft } from "@/actions/pro/writeToSupport";
 import { Pill } from "@/components/common/chip/Pill";
 import { Icon } from "@/components/common/icon/Icon";
 import { Row } from "@/components/common/rows/Row";
 import { RowContent } from "@/components/common/rows/RowContent";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { colors } from "@/constants/colors";
+import { drafts } from "@/database/schema/records";
 import { keepDatesWhole } from "@/domain/dates/format";
 import { awaitsStore } from "@/domain/pro/access";
 import { describeAccess } from "@/domain/pro/describeAccess";
@@ -14,6 +16,7 @@ import { useAccess } from "@/hooks/pro/useAccess";
 import { useIsPaymentPending } from "@/hooks/pro/useIsPaymentPending";
 import { useProGate } from "@/hooks/pro/useProGate";
 import { useRestore } from "@/hooks/pro/useRestore";
+import { useRecords } from "@/hooks/records/useRecords";
 
 const STORE_SUBSCRIPTIONS =
     Platform.OS === "android"
@@ -27,6 +30,13 @@ export function ProSettings() {
     const support = useProGate("support");
     const restore = useRestore();
     const openLink = useOpenLink();
+    // A message that was begun with Pro can be finished or erased without it.
+    const { data: hasUnsentMessage } = useRecords({
+        key: ["hasSupportDraft"],
+        from: [drafts],
+        read: async db => (await supportDraft.read(db)) !== null,
+    });
+    const openSupport = () => navigation.navigate("Support");
 
     const { title, detail } = describeAccess(access, { isPaymentPending });
     const status = {
@@ -69,11 +79,14 @@ export function ProSettings() {
             <Row
                 icon="email-outline"
                 title="Priority support"
+                detail={
+                    hasUnsentMessage ? "You have an unsent message" : undefined
+                }
                 onPress={() =>
-                    support.pass(() => navigation.navigate("Support"))
+                    hasUnsentMessage ? openSupport() : support.pass(openSupport)
                 }
             >
-                {support.isLocked ? (
+                {support.isLocked && !hasUnsentMessage ? (
                     <Pill label="Pro" color={colors.moon} />
                 ) : undefined}
             </Row>

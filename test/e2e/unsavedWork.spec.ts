@@ -190,3 +190,17 @@ for (const [name, fillIn] of Object.entries(FORMS)) {
         await expect(app.heading("Leave without saving?")).toBeVisible();
     });
 }
+
+test("an unsent message to support can be read and erased without Pro", async ({
+    app,
+}) => {
+    const value = { topic: "Question", message: "Begun with Pro" };
+    await app.open({ rows: { drafts: [{ key: "support", value }] } });
+    await app.tap("Settings");
+    await app.tap("Priority support, You have an unsent message");
+    await expect(app.field("Message")).toHaveValue(value.message);
+    await app.field("Message").clear();
+    await app.tap("Back");
+    await app.tap("Priority support");
+    await expect(app.heading("Moonpond Pro")).toBeVisible();
+});
