@@ -14,7 +14,7 @@ type Props = { routeKey: string; children: ReactNode };
 
 const TYPING_PAUSE_MS = 900;
 
-/** Surrounds every screen, and watches what is written on it. See docs/safety.md. */
+/** Surrounds a screen or a dialog, and watches what is written in it. See docs/safety.md. */
 export function HelpProvider({ routeKey, children }: Props) {
     // The whole app's navigation, since the card may be due as this screen closes.
     const navigation = use(NavigationContainerRefContext);

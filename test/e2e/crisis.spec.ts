@@ -1,4 +1,5 @@
 import { aCheckIn } from "@/test/builders/checkIn";
+import { aConversation } from "@/test/builders/conversation";
 import { expect, test } from "./support/test";
 
 test("the crisis card works offline, and remembers another country", async ({
@@ -139,4 +140,22 @@ test("a toast rises clear of help", async ({ app, page }) => {
             return (await app.button("Breathe").boundingBox()).y - y - height;
         })
         .toBeGreaterThan(0);
+});
+
+test("a name that is typed in a dialog brings the help link into the dialog", async ({
+    app,
+    page,
+}) => {
+    await app.open({ rows: aConversation(["Hello", "Hello to you"]) });
+    await app.goTo("Coach");
+    await app.tap(/^Options for/);
+    await app.tap("Rename");
+    await app.field("Title").fill("I can't do this any more");
+    await page
+        .getByRole("dialog")
+        .getByLabel(/^That sounds heavy/)
+        .click();
+    await expect(app.button("Call 911")).toBeVisible();
+    await app.tap("Close");
+    await expect(app.field("Title")).toHaveValue("I can't do this any more");
 });

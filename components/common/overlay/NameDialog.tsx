@@ -1,7 +1,10 @@
+import { useRoute } from "@react-navigation/native";
 import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { Field } from "@/components/common/field/Field";
-import { useHelp } from "@/hooks/crisis/useHelp";
+import { HelpLink } from "@/components/crisis/HelpLink";
+import { HelpProvider } from "@/components/crisis/HelpProvider";
+import { useHelp, useRisk } from "@/hooks/crisis/useHelp";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = {
@@ -19,8 +22,19 @@ type Props = {
 const FOCUSES_LATE = Platform.OS === "android";
 const WINDOW_READY_MS = 200;
 
-/** Asks for one short name. */
-export function NameDialog({
+/**
+ * Asks for one short name. The name is watched for risk apart from the screen,
+ * whose help link cannot be reached behind a dialog.
+ */
+export function NameDialog(props: Props) {
+    return (
+        <HelpProvider routeKey={useRoute().key}>
+            <NameForm {...props} />
+        </HelpProvider>
+    );
+}
+
+function NameForm({
     label,
     limit,
     initial,
@@ -30,6 +44,7 @@ export function NameDialog({
 }: Props) {
     const [name, setName] = useState(initial);
     const help = useHelp();
+    const risk = useRisk();
     const field = useRef<ComponentRef<typeof Field>>(null);
 
     useEffect(() => {
@@ -56,6 +71,7 @@ export function NameDialog({
                 onChangeText={setName}
                 onSubmitEditing={confirm}
             />
+            <HelpLink risk={risk} />
         </ConfirmDialog>
     );
 }

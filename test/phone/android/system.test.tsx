@@ -1,4 +1,8 @@
-import { NavigationContext } from "@react-navigation/native";
+import {
+    NavigationContainerRefContext,
+    NavigationContext,
+    NavigationRouteContext,
+} from "@react-navigation/native";
 import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { BackHandler, TextInput } from "react-native";
 import { NameDialog } from "@/components/common/overlay/NameDialog";
@@ -44,12 +48,16 @@ test("a dialog's field is focused after its window has opened", () => {
     jest.useFakeTimers();
     render(
         <ServicesContext value={{}}>
-            <NameDialog
-                title="New tag"
-                label="Name"
-                confirmLabel="Add"
-                initial=""
-            />
+            <NavigationContainerRefContext value={{}}>
+                <NavigationRouteContext value={{ key: "CheckIn" }}>
+                    <NameDialog
+                        title="New tag"
+                        label="Name"
+                        confirmLabel="Add"
+                        initial=""
+                    />
+                </NavigationRouteContext>
+            </NavigationContainerRefContext>
         </ServicesContext>
     );
     expect(screen.getByLabelText("Name")).toHaveProp("autoFocus", false);
