@@ -68,10 +68,10 @@ function createHelp(
             if (due) openCard(due);
             return due !== null;
         },
-        heedModel(sent) {
-            const risk = assessRisk(sent);
-            if (risk.level !== "crisis") openCard(risk);
-            return risk.level !== "crisis";
+        heedModel(sent, earlier = NO_RISK) {
+            if (assessRisk(sent).level === "crisis") return false;
+            openCard(earlier);
+            return true;
         },
         closeBehindCard() {
             if (navigation.getCurrentRoute()?.name !== "Crisis") return false;

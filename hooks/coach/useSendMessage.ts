@@ -1,18 +1,19 @@
 import { queueMessage, requeueMessage } from "@/actions/coach/queueMessage";
 import { failedWith } from "@/domain/relay/RelayError";
 import { useAction } from "@/hooks/actions/useAction";
-import { useHelp } from "@/hooks/crisis/useHelp";
 import { streamReply } from "./streamReply";
 
 type Outgoing = { draft: string } | { retryOf: string };
-type Events = { onDraftSent(draft: string): void; onDailyLimit(): void };
+type Events = {
+    onDraftSent(draft: string): void;
+    onNeedsHelp(sent: string): void;
+    onDailyLimit(): void;
+};
 
 export function useSendMessage(
     conversationId: string,
-    { onDraftSent, onDailyLimit }: Events
+    { onDraftSent, onNeedsHelp, onDailyLimit }: Events
 ) {
-    const help = useHelp();
-
     return useAction(
         async (context, outgoing: Outgoing) => {
             try {
@@ -21,7 +22,7 @@ export function useSendMessage(
                     : requeueMessage(context, outgoing.retryOf));
                 if ("draft" in outgoing) onDraftSent(outgoing.draft);
                 await streamReply(context, message, () =>
-                    help.heedModel(message.text)
+                    onNeedsHelp(message.text)
                 );
             } catch (error) {
                 if (!failedWith(error, "limit")) throw error;

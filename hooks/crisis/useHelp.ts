@@ -19,8 +19,12 @@ export type Help = {
         risk: RiskAssessment,
         heldBack?: Omit<Routes["CrisisBeforeSending"], "isUrgent">
     ): void;
-    /** The model has seen risk in `sent`. Opens the card unless the phrases did so before it was sent, and says whether it did. */
-    heedModel(sent: string): boolean;
+    /**
+     * The model has seen risk in `sent`. Opens the card unless the phrases did
+     * so before it was sent, and says whether it did. `earlier` is the risk in
+     * what was said before, which can make the card urgent.
+     */
+    heedModel(sent: string, earlier?: RiskAssessment): boolean;
     /** If the card covers this screen, closes the screen beneath it. It says whether it did. */
     closeBehindCard(): boolean;
     /** These two are for `useWatchedText`. */

@@ -147,7 +147,7 @@ test("an unanswered cry for help is never met with the Paywall, goes with the ne
     const request = page.waitForRequest(REPLY_URL);
     await say(app, "hello?");
     expect((await request).postData()).toContain("I took an overdose");
-    await expect(app.heading(CARD)).toBeVisible();
+    await expect(app.heading("Please call for help now")).toBeVisible();
     await app.tap("Close");
     await expect(wholeReplies(app)).toHaveCount(1);
     await expect(app.button("Retry")).toBeHidden();
