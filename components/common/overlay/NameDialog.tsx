@@ -43,6 +43,7 @@ function NameForm({
     ...dialog
 }: Props) {
     const [name, setName] = useState(initial);
+    const [triedName, setTriedName] = useState<string>();
     const help = useHelp();
     const risk = useRisk();
     const field = useRef<ComponentRef<typeof Field>>(null);
@@ -55,6 +56,7 @@ function NameForm({
 
     function confirm() {
         help.offer();
+        setTriedName(name);
         onConfirm(name);
     }
 
@@ -66,7 +68,7 @@ function NameForm({
                 label={label}
                 limit={limit}
                 value={name}
-                error={problem}
+                error={name === triedName ? problem : null}
                 enterKeyHint="done"
                 onChangeText={setName}
                 onSubmitEditing={confirm}
