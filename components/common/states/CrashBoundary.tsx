@@ -2,13 +2,18 @@ import { Component, type ReactNode } from "react";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { HeaderBar } from "@/components/common/header/HeaderBar";
 import { Screen } from "@/components/common/screen/Screen";
+import { CrisisCard } from "@/components/crisis/CrisisCard";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { EmptyState } from "./EmptyState";
 
 type Props = { onBack?: () => void; children: ReactNode };
 
-/** Keeps a fault in one screen from taking the app down with it. */
+/**
+ * Keeps a fault in one screen from taking the app down with it. It draws the
+ * crisis card itself, because the navigator may be what has crashed.
+ */
 export class CrashBoundary extends Component<Props> {
-    override state = { hasCrashed: false };
+    override state = { hasCrashed: false, isShowingHelp: false };
 
     static getDerivedStateFromError() {
         return { hasCrashed: true };
@@ -17,8 +22,16 @@ export class CrashBoundary extends Component<Props> {
     override render() {
         const { onBack, children } = this.props;
         if (!this.state.hasCrashed) return children;
+
+        const showHelp = (isShowingHelp: boolean) =>
+            this.setState({ isShowingHelp });
+        if (this.state.isShowingHelp)
+            return <CrisisCard onClose={() => showHelp(false)} />;
         return (
-            <Screen header={onBack && <HeaderBar onBack={onBack} />}>
+            <Screen
+                header={onBack && <HeaderBar onBack={onBack} />}
+                footer={<CrisisHelpButton onPress={() => showHelp(true)} />}
+            >
                 <EmptyState
                     art={<FrogOnPad pose="low" />}
                     title="Something went wrong"

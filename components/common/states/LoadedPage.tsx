@@ -1,6 +1,7 @@
 import type { ComponentProps } from "react";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
+import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { Loaded } from "./Loaded";
 
 type Props<Data> = ComponentProps<typeof Loaded<Data>> & {
@@ -10,7 +11,8 @@ type Props<Data> = ComponentProps<typeof Loaded<Data>> & {
 
 /**
  * `Loaded` for children that draw a whole screen. Until then it keeps a way
- * back, and once they are drawn a failed read does not take a form away.
+ * back, and offers help if the read fails. Once they are drawn, a failed read
+ * does not take a form away.
  */
 export function LoadedPage<Data>({
     title,
@@ -20,7 +22,10 @@ export function LoadedPage<Data>({
 }: Props<Data>) {
     if (query.data !== undefined) return children(query.data);
     return (
-        <Screen header={<PageHeader title={title} close={close} />}>
+        <Screen
+            header={<PageHeader title={title} close={close} />}
+            footer={query.isError && <CalmShortcuts />}
+        >
             <Loaded query={query}>{children}</Loaded>
         </Screen>
     );
