@@ -7,6 +7,7 @@ import {
     toClockTime,
     toInstant,
     toLocalDate,
+    weekdayOf,
 } from "@/domain/dates/localDate";
 import { reminderTimesSchema, type Settings } from "@/domain/entities/settings";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
@@ -68,8 +69,10 @@ export function planReminders(
     { now, hasCheckedIn }: { now: Date; hasCheckedIn: boolean }
 ): PlannedReminder[] {
     if (!isOn) return [];
-    const skippedDay = onlyWithoutCheckIn && hasCheckedIn ? now.getDay() : null;
-    const inAWeek = addDays(toLocalDate(now), DAYS_PER_WEEK);
+    const today = toLocalDate(now);
+    const skippedDay =
+        onlyWithoutCheckIn && hasCheckedIn ? weekdayOf(today) : null;
+    const inAWeek = addDays(today, DAYS_PER_WEEK);
     return times.flatMap(time =>
         Array.from({ length: DAYS_PER_WEEK }, (_, weekday) =>
             weekday === skippedDay && time > toClockTime(now)

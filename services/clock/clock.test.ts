@@ -7,6 +7,7 @@ import { withPart } from "@/domain/dates/dateParts";
 import { formatDate } from "@/domain/dates/format";
 import { addMonths, toInstant } from "@/domain/dates/localDate";
 import { midnightsAround } from "@/domain/health/healthDays";
+import { planReminders } from "@/domain/reminder/reminder";
 import { systemClock } from "./clock";
 
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn() }));
@@ -51,6 +52,15 @@ test.each([
         });
     }
 );
+
+test("a check-in silences the reminder of the new zone's day", () => {
+    const plan = planReminders(
+        { isOn: true, times: ["20:00"], onlyWithoutCheckIn: true },
+        { now: landIn("Asia/Tokyo"), hasCheckedIn: true }
+    );
+    const friday = { weekday: 5, postponedTo: new Date("2027-01-29T11:00Z") };
+    expect(plan.filter(each => each.postponedTo)).toMatchObject([friday]);
+});
 
 test("a day starts and ends at the new zone's midnights", () => {
     landIn("America/New_York");
