@@ -8,6 +8,7 @@ import {
 } from "@/database/repositories/cbtProgress";
 import type { Answers } from "@/domain/cbt/answers";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
+import { NONE } from "@/domain/cbt/content/question";
 import { SLEEP_PROGRAMME_ID } from "@/domain/cbt/sleep/sleepPlan";
 import {
     effectOnWindow,
@@ -84,4 +85,18 @@ export function saveAttempt(
             : write());
         if (isFinished) await keepForReview(tx, attempt);
     });
+}
+
+/**
+ * Answers "None of these" to the warning signs without a session, since the
+ * sessions that ask may be locked or finished. No ended window comes back.
+ */
+export function clearWarningSigns({ db, clock }: Context<"clock">) {
+    const now = clock.now();
+    const answer = { sleepWarningSigns: [NONE] };
+    return db.transaction(tx =>
+        changeSleepFacts(tx, now, () =>
+            updateStanding(tx, SLEEP_PROGRAMME_ID, answer, now)
+        )
+    );
 }

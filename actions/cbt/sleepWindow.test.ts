@@ -9,7 +9,7 @@ import { storeRecords } from "@/test/builders/records";
 import { deleteAttempt, deleteSafetyAnswers } from "./deleteAttempt";
 import { openSession } from "./openSession";
 import { readProgramme } from "./readProgramme";
-import { saveAttempt } from "./saveAttempt";
+import { clearWarningSigns, saveAttempt } from "./saveAttempt";
 import { saveNight } from "./saveNight";
 import {
     deleteSleepWindow,
@@ -59,6 +59,19 @@ it("stands once it is taken, and is the week's practice", async () => {
     expect(await page()).toMatchObject({
         sleep: { window: HOURS },
         practice: "Keep my window, and rate my sleepiness each day",
+    });
+});
+
+it("stays ended when its warning sign is cleared without a session", async () => {
+    await work("wind-down", HIGH_ENERGY);
+    await clearWarningSigns(context);
+    // The unfinished attempt still holds the tick.
+    await work("wind-down", { firstChange: "Mint tea" });
+
+    expect((await page()).sleep).toEqual({
+        areChangesSafe: true,
+        warning: null,
+        window: null,
     });
 });
 

@@ -45,6 +45,9 @@ export const SLEEP_WARNINGS: Record<SleepWarning, string> = {
         "You reported a warning sign. Stop any sleep window or getting up at night, go back to your usual hours and ask a doctor soon.",
 };
 
+export const WARNING_SIGNS_AGAIN =
+    "Dozing off in the day, a marked drop in mood, or unusually high energy on little sleep. Tell a doctor even if it has passed.";
+
 export const ADVICE_WITHDRAWN =
     "Getting up at night and keeping a sleep window may not be safe for you now, so that advice is left out. Keep your usual hours, and ask a doctor first.";
 

@@ -11,6 +11,7 @@ import { SLEEP_WARNINGS, WINDOW_REMINDER } from "@/data/cbt/sleepWording";
 import type { SleepPlan } from "@/domain/cbt/sleep/sleepPlan";
 import { useAction } from "@/hooks/actions/useAction";
 import { toast } from "@/hooks/toast/toast";
+import { WarningSignCaution } from "./WarningSignCaution";
 import { WindowCard } from "./WindowCard";
 
 type Props = { plan: SleepPlan };
@@ -22,6 +23,7 @@ export function CurrentWindow({ plan: { warning, window } }: Props) {
         onDone: () => toast("Window stopped"),
     });
 
+    if (warning === "warning-sign") return <WarningSignCaution />;
     if (warning) return <Caution message={SLEEP_WARNINGS[warning]} />;
     if (!window) return null;
     return (
