@@ -14,13 +14,14 @@ export async function measureJson(
     { db, clock }: Context<"clock">,
     scope: ExportScope
 ) {
-    const size = { messageBytes: 0, otherBytes: 0 };
+    const size = { messageBytes: 0, otherBytes: 0, otherRecords: 0 };
     const withoutRecords = createJsonWriter(scope, clock.now());
     for (const name of entitiesIn(scope)) {
         await withoutRecords.add(name, []);
+        const { bytes, records } = await measureRecords(db, name, scope);
         const part = name === "Message" ? "messageBytes" : "otherBytes";
-        size[part] +=
-            (await measureRecords(db, name, scope)) + AFTER_LAST_RECORD.length;
+        size[part] += bytes + AFTER_LAST_RECORD.length;
+        if (name !== "Message") size.otherRecords += records;
     }
     size.otherBytes += (await withoutRecords.finish(noProgress)).length;
     return size;

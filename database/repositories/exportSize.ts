@@ -1,6 +1,6 @@
 // Works out in SQL how long the records are as JSON, without reading any of
 // them. Each figure can be a little too high, and is never too low.
-import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { count, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import type { Queries } from "@/database/database";
 import { tableOf } from "@/database/schema/entityTables";
@@ -39,14 +39,15 @@ export async function measureRecords(
     db: Queries,
     name: EntityName,
     scope: ExportScope
-): Promise<number> {
+): Promise<{ bytes: number; records: number }> {
     const [row] = await db
         .select({
             bytes: sql<number>`total(${bytesOfRecord(name, scope.notes)})`,
+            records: count(),
         })
         .from(tableOf(name))
         .where(inScope(name, scope));
-    return row?.bytes ?? 0;
+    return row ?? { bytes: 0, records: 0 };
 }
 
 /** Oldest first, by their last message. */
@@ -60,6 +61,7 @@ export function measureConversations(db: Queries): Promise<ConversationSize[]> {
             lastMessageAt: conversations.lastMessageAt,
             messageBytes: sql<number>`${itsMessages}`,
             otherBytes: sql<number>`${bytesOfRecord("Conversation")}`,
+            otherRecords: sql<number>`1`,
         })
         .from(conversations)
         .orderBy(conversations.lastMessageAt);

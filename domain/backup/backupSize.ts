@@ -9,19 +9,27 @@ import { sumOf } from "@/domain/lists/sumOf";
 export const MAX_BACKUP_MB = 300;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * BYTES_PER_MB;
 
-/**
- * A restore leaves messages in the file but holds every other record in memory,
- * so each byte of those takes this many bytes of a backup's room.
- */
-export const WEIGHT_OF_OTHER_RECORDS = 5;
+// A restore leaves messages in the file but holds every other record in memory,
+// where text can take twice its bytes and each record has a cost of its own.
+// So those take more of a backup's room. bench/backup.bench.ts checks both weights.
+const ROOM_PER_OTHER_BYTE = 3;
+const ROOM_PER_OTHER_RECORD = 600;
 
-/** In bytes of JSON. */
-export type BackupSize = { messageBytes: number; otherBytes: number };
+/** The bytes are those of the JSON. */
+export type BackupSize = {
+    messageBytes: number;
+    otherBytes: number;
+    otherRecords: number;
+};
 
 export type ConversationSize = BackupSize & { lastMessageAt: string };
 
-export function roomTakenBy({ messageBytes, otherBytes }: BackupSize): number {
-    return messageBytes + WEIGHT_OF_OTHER_RECORDS * otherBytes;
+export function roomTakenBy(size: BackupSize): number {
+    return (
+        size.messageBytes +
+        ROOM_PER_OTHER_BYTE * size.otherBytes +
+        ROOM_PER_OTHER_RECORD * size.otherRecords
+    );
 }
 
 /** The fewest days of the oldest conversations that free this much room. */
@@ -31,7 +39,7 @@ export function chooseLeftOut(
 ): LeftOut {
     if (sumOf(oldestFirst, roomTakenBy) < roomNeeded) {
         throw new Refusal(
-            `Even without conversations, your records are over the ${MAX_BACKUP_MB / WEIGHT_OF_OTHER_RECORDS} MB that a backup has room for. Deleting very long entries or notes makes the most room.`
+            "Even without conversations, your records are more than a phone could restore from one backup. Deleting very long entries or notes makes the most room."
         );
     }
     const leftOut = { conversations: 0, before: "" };
