@@ -18,7 +18,7 @@ export function WarningSignCaution() {
             <Caution
                 message={SLEEP_WARNINGS["warning-sign"]}
                 action={{
-                    label: "It has passed",
+                    label: "Has it passed?",
                     onPress: () => setIsAsking(true),
                 }}
             />
@@ -27,7 +27,7 @@ export function WarningSignCaution() {
                     title="Any of these in the last week?"
                     message={WARNING_SIGNS_AGAIN}
                     confirmLabel="None of these"
-                    cancelLabel="Yes, or I'm not sure"
+                    cancelLabel="Yes, or not sure"
                     onConfirm={() => {
                         setIsAsking(false);
                         clearing.run();
