@@ -1,5 +1,7 @@
+import { READY_AMOUNTS } from "@/domain/amounts/amountForm";
 import { anAmount } from "@/test/builders/amount";
 import { aCheckIn } from "@/test/builders/checkIn";
+import { aTag } from "@/test/builders/tag";
 import { expect, test } from "./support/test";
 
 /** What the status bar and the home bar take of a 390×844 phone. A browser has neither. */
@@ -21,6 +23,29 @@ test("a new user's form fits a 390×844 phone without scrolling, whatever the fa
         });
         expect(hidden).toBe(0);
     }
+});
+
+test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes at most 22 taps", async ({ app, page }) => {
+    const activityTags = Array.from({ length: 113 }, (_, index) => aTag(`Habit ${index}`));
+    const usual = activityTags.slice(-11).map(tag => tag.name);
+    const amounts = [READY_AMOUNTS.sleep, READY_AMOUNTS.coffee].map(ready => anAmount(ready.name, ready));
+    const moodEntries = [aCheckIn("2027-01-20", { tagIds: usual })];
+    await app.open({ rows: { activityTags, amounts, moodEntries } });
+    await page.evaluate(() => {
+        globalThis.taps = 0;
+        addEventListener("pointerup", () => globalThis.taps++, true);
+    });
+
+    await app.tap("Low");
+    for (const name of ["Anxious", "Tired", ...usual]) await app.choose(name);
+    await app.tap("Increase Hours slept");
+    await app.tap("Decrease Hours slept");
+    for (let cups = 0; cups < 3; cups++) await app.tap("Increase Coffee");
+    await app.tap("Save check-in");
+
+    for (const words of ["Anxious, tired", "6½ hours slept", "3 coffees", usual.join(" · ")])
+        await expect(app.button(/^Feeling low today/)).toContainText(words);
+    expect(await page.evaluate(() => globalThis.taps)).toBe(20);
 });
 
 test("feelings fit the face, and a mistyped own word is put right", async ({

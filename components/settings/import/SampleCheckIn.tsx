@@ -5,8 +5,8 @@ import { Text } from "@/components/common/text/Text";
 import { moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
+import { describeMoodAndFeelings } from "@/domain/feelings/feelingWording";
 import type { Sample } from "@/domain/import/summary";
-import { capitalise } from "@/domain/text/wording";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 
 type Props = { sample: Sample };
@@ -24,10 +24,10 @@ export function SampleCheckIn({ sample }: Props) {
             <MoodFace mood={mood} size={40} />
             <View style={styles.words}>
                 <View style={styles.heading}>
-                    <Text variant="strong" color={moodColors[mood]}>
-                        {capitalise(mood)}
+                    <Text variant="strong" color={moodColors[mood]} style={styles.shrinks}>
+                        {describeMoodAndFeelings(sample)}
                     </Text>
-                    <Text variant="small" soft style={styles.when}>
+                    <Text variant="small" soft style={styles.shrinks}>
                         {when.filter(Boolean).join(" · ")}
                     </Text>
                 </View>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         columnGap: spacing.sm,
     },
-    when: { flexShrink: 1 },
+    shrinks: { flexShrink: 1 },
 });
