@@ -24,7 +24,11 @@ export function SampleCheckIn({ sample }: Props) {
             <MoodFace mood={mood} size={40} />
             <View style={styles.words}>
                 <View style={styles.heading}>
-                    <Text variant="strong" color={moodColors[mood]} style={styles.shrinks}>
+                    <Text
+                        variant="strong"
+                        color={moodColors[mood]}
+                        style={styles.shrinks}
+                    >
                         {describeMoodAndFeelings(sample)}
                     </Text>
                     <Text variant="small" soft style={styles.shrinks}>

@@ -114,14 +114,14 @@ export function AmountStepper({
                     style={styles.value}
                 >
                     <Text
-                        variant="button"
+                        variant={value === null ? "small" : "button"}
                         soft={value === null}
                         maxScale={1.5}
                         center
                         style={styles.figure}
                     >
                         {value === null
-                            ? "–"
+                            ? "Blank"
                             : formatAmountValue(amount, value)}
                     </Text>
                 </Touchable>
