@@ -4,6 +4,7 @@ import { messageDraftOf } from "@/database/repositories/conversations";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { blankCheckIn } from "@/domain/checkIn/checkInForm";
 import { BACKUP } from "@/domain/export/scope";
+import { anAmount } from "@/test/builders/amount";
 import { testContext } from "@/test/builders/context";
 import { exportJson, importInto } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
@@ -59,20 +60,26 @@ test.each([
     }
 );
 
-test("a check-in's draft takes this phone's tag of the same name", async () => {
+test("a check-in's draft takes this phone's tag and amount of the same name", async () => {
     await storeRecords(old.db, {
         ActivityTag: [aTag("Kayak", { id: "theirs" })],
+        Amount: [anAmount("Coffee", { id: "theirCups" })],
     });
     await storeRecords(phone.db, {
         ActivityTag: [aTag("kayak", { id: "ours" })],
+        Amount: [anAmount("coffee", { id: "ourCups" })],
     });
     await checkInDraft("new").write(old.db, {
         ...blankCheckIn(old.clock.now()),
         tagIds: ["theirs"],
+        amounts: { theirCups: 2 },
     });
     await restore();
 
-    expect((await checkInDraft("new").read(phone.db)).tagIds).toEqual(["ours"]);
+    expect(await checkInDraft("new").read(phone.db)).toMatchObject({
+        tagIds: ["ours"],
+        amounts: { ourCups: 2 },
+    });
 });
 
 test("a damaged draft is skipped, so that its editor still opens", async () => {

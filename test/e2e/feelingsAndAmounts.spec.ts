@@ -25,10 +25,17 @@ test("a new user's form fits a 390×844 phone without scrolling, whatever the fa
     }
 });
 
-test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes at most 22 taps", async ({ app, page }) => {
-    const activityTags = Array.from({ length: 113 }, (_, index) => aTag(`Habit ${index}`));
+test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes at most 22 taps", async ({
+    app,
+    page,
+}) => {
+    const activityTags = Array.from({ length: 113 }, (_, index) =>
+        aTag(`Habit ${index}`)
+    );
     const usual = activityTags.slice(-11).map(tag => tag.name);
-    const amounts = [READY_AMOUNTS.sleep, READY_AMOUNTS.coffee].map(ready => anAmount(ready.name, ready));
+    const amounts = [READY_AMOUNTS.sleep, READY_AMOUNTS.coffee].map(ready =>
+        anAmount(ready.name, ready)
+    );
     const moodEntries = [aCheckIn("2027-01-20", { tagIds: usual })];
     await app.open({ rows: { activityTags, amounts, moodEntries } });
     await page.evaluate(() => {
@@ -43,7 +50,12 @@ test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes 
     for (let cups = 0; cups < 3; cups++) await app.tap("Increase Coffee");
     await app.tap("Save check-in");
 
-    for (const words of ["Anxious, tired", "6½ hours slept", "3 coffees", usual.join(" · ")])
+    for (const words of [
+        "Anxious, tired",
+        "6½ hours slept",
+        "3 coffees",
+        usual.join(" · "),
+    ])
         await expect(app.button(/^Feeling low today/)).toContainText(words);
     expect(await page.evaluate(() => globalThis.taps)).toBe(20);
 });

@@ -6,6 +6,7 @@ import {
 import type { Records } from "@/domain/entities/entities";
 import { editOrder } from "@/domain/entities/mergeRules";
 import type { Changes } from "./changes";
+import { type StoredIds, withStoredIds } from "./storedIds";
 
 type Edited = { id: string; updatedAt: string };
 
@@ -28,12 +29,12 @@ export function entryIdsOf(drafts: readonly Draft[]): string[] {
 /**
  * Fits a backup's drafts to this phone. One whose record has been saved since
  * is left out, or the editor would open on the older words. A check-in's tags
- * take the ids that they have here.
+ * and amounts take the ids that they have here.
  */
 export function fitDrafts(
     changes: Changes<Draft>,
     records: { ours: Records; theirs: Records },
-    storedTagIds: ReadonlyMap<string, string> | undefined
+    storedIds: StoredIds
 ): Changes<Draft> {
     const unsaved = changes.added.filter(draft => {
         const ours = recordOf(draft, records.ours);
@@ -43,10 +44,7 @@ export function fitDrafts(
     const added = unsaved.map(({ key, value }) => {
         if (partsOfDraftKey(key).kind !== "checkIn") return { key, value };
         const checkIn = DRAFT_SCHEMAS.checkIn.parse(value);
-        const tagIds = checkIn.tagIds.flatMap(
-            id => storedTagIds?.get(id) ?? []
-        );
-        return { key, value: { ...checkIn, tagIds } };
+        return { key, value: withStoredIds("MoodEntry", checkIn, storedIds) };
     });
     const savedSince = changes.added.length - added.length;
     return { ...changes, added, present: changes.present + savedSince };

@@ -2,12 +2,10 @@ import type { Conversation } from "@/domain/entities/conversation";
 import {
     ENTITIES,
     type Entities,
-    type EntityName,
     keyOf,
     type Records,
 } from "@/domain/entities/entities";
 import { withValues } from "@/domain/entities/mergeRules";
-import { replaceIds } from "@/domain/entities/replaceIds";
 import {
     IMPORTED_NAMES,
     type ImportedName,
@@ -25,9 +23,7 @@ import {
 import { fitDrafts } from "./fitDrafts";
 import { mergeByName } from "./mergeByName";
 import { mergeCheckIns } from "./mergeCheckIns";
-
-/** For each kind that matches by name, the id under which each of the file's records is stored. */
-type StoredIds = Map<EntityName, ReadonlyMap<string, string>>;
+import { type StoredIds, withStoredIds } from "./storedIds";
 
 /** An export of some dates can hold only part of a conversation, so its messages are counted again. */
 function mergeConversations(
@@ -47,24 +43,6 @@ function mergeConversations(
         ),
         recount
     );
-}
-
-/** Points a record's references at stored records, and drops those that lead nowhere. */
-function withStoredIds<Name extends EntityName>(
-    name: Name,
-    record: Entities[Name],
-    storedIds: StoredIds
-): Entities[Name] {
-    let result = record;
-    for (const { field, to } of ENTITIES[name].references ?? []) {
-        const ids = storedIds.get(to);
-        if (ids)
-            result = {
-                ...result,
-                [field]: replaceIds(record[field], id => ids.get(id)),
-            };
-    }
-    return result;
 }
 
 /** What to add and replace. Nothing is ever removed. */
@@ -129,6 +107,6 @@ export function planImport(
     const both = { ours: stored, theirs: records };
     return {
         ...plan,
-        Draft: fitDrafts(plan.Draft, both, storedIds.get("ActivityTag")),
+        Draft: fitDrafts(plan.Draft, both, storedIds),
     };
 }
