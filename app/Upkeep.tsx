@@ -7,6 +7,7 @@ import { useProUpkeep } from "@/hooks/pro/useProUpkeep";
 import { whenQuiet } from "@/hooks/records/whenQuiet";
 import { useReminderUpkeep } from "@/hooks/reminder/useReminderUpkeep";
 import { useReportUpkeep } from "@/hooks/reports/useReportUpkeep";
+import { useSearchUpkeep } from "@/hooks/search/useSearchUpkeep";
 
 /** The jobs that run behind the screens. They start once the first screen has what it needs. */
 export function Upkeep() {
@@ -23,5 +24,6 @@ function Jobs() {
     useHealthUpkeep();
     useReportUpkeep();
     useCoachUpkeep();
+    useSearchUpkeep();
     return null;
 }

@@ -1,31 +1,130 @@
-import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import { wordsIn } from "@/domain/text/spacing";
+// SQLite cannot fold text, so searches read folded copies of it. The copies are
+// only there for speed: a search folds whatever has no copy yet by itself.
+import { and, type SQL, sql } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { fold } from "@/domain/text/fold";
+import { searchWords } from "@/domain/text/search";
+import type { Queries } from "./database";
+import { insertMany } from "./insertMany";
+import { isAmong } from "./isAmong";
+import {
+    foldedConversations,
+    foldedJournalEntries,
+    foldedMessages,
+    foldedMoodEntries,
+} from "./schema/internal";
+import {
+    conversations,
+    journalEntries,
+    messages,
+    moodEntries,
+} from "./schema/records";
 
-/** LIKE ignores case only for A to Z, so each letter becomes a GLOB class. */
-function inAnyCase(character: string): string {
-    const forms = new Set(
-        [character, character.toLowerCase(), character.toUpperCase()].filter(
-            form => form.length === character.length
-        )
-    );
-    return forms.size > 1 || "*?[".includes(character)
-        ? `[${[...forms].join("")}]`
-        : character;
-}
+type Searched = {
+    table: SQLiteTable;
+    /** The migration's triggers must watch every column that this reads. */
+    text: SQL;
+    copies: typeof foldedMoodEntries;
+};
 
-/** Phone keyboards type either apostrophe. */
-const toGlob = (character: string) =>
-    "'’".includes(character) ? "['’]" : inAnyCase(character);
+export const SEARCHED = {
+    checkIns: {
+        table: moodEntries,
+        text: sql`concat_ws(' ', ${moodEntries.note}, (select group_concat(value, ' ') from json_each(${moodEntries.feelings})))`,
+        copies: foldedMoodEntries,
+    },
+    entries: {
+        table: journalEntries,
+        text: sql`concat_ws(' ', ${journalEntries.title}, ${journalEntries.body})`,
+        copies: foldedJournalEntries,
+    },
+    conversations: {
+        table: conversations,
+        text: sql`${conversations.title}`,
+        copies: foldedConversations,
+    },
+    messages: {
+        table: messages,
+        text: sql`${messages.text}`,
+        copies: foldedMessages,
+    },
+} satisfies Record<string, Searched>;
+
+/** Few enough that a screen's read never waits long behind one batch. */
+const BATCH_SIZE = 200;
 
 /**
- * True where the text holds every word of the search, in any letter case.
- * No character is a wildcard. Undefined, so no condition, for a blank search.
+ * Folds the next batch of records that have no copy: those whose text has
+ * changed, and those added since the last copy was stored. SQLite gives a new
+ * record a higher rowid than any other, so adding one needs no trigger.
  */
-export function hasWords(text: SQLWrapper, search: string): SQL | undefined {
-    return and(
-        ...wordsIn(search).map(
-            word =>
-                sql`${text} glob ${`*${Array.from(word, toGlob).join("")}*`}`
-        )
+async function foldNext(
+    db: Queries,
+    { table, text, copies }: Searched,
+    after = 0
+) {
+    const rows = await db.values<[number, string]>(
+        sql`select rowid, ${text} from ${table}
+            where rowid in (select record from ${copies} where folded is null and record > ${after})
+            union all
+            select rowid, ${text} from ${table}
+            where rowid > max(${after}, ifnull((select max(record) from ${copies}), 0))
+            order by 1 limit ${BATCH_SIZE}`
     );
+    return rows.map(([record, words]) => ({ record, folded: fold(words) }));
+}
+
+function storeNext(db: Queries, searched: Searched): Promise<number> {
+    return db.transaction(async tx => {
+        const batch = await foldNext(tx, searched);
+        if (batch.length === 0) return 0;
+        const { copies } = searched;
+        const records = batch.map(copy => copy.record);
+        await tx.delete(copies).where(isAmong(copies.record, records));
+        await insertMany(tx, copies, batch);
+        return batch.length;
+    });
+}
+
+/** Stores every copy that is missing. Other reads and writes get a turn between batches. */
+export async function storeFoldedCopies(db: Queries): Promise<void> {
+    for (const searched of Object.values(SEARCHED)) {
+        let stored = BATCH_SIZE;
+        while (stored === BATCH_SIZE) stored = await storeNext(db, searched);
+    }
+}
+
+/**
+ * A condition for the records that `matchesSearch` would accept. It is
+ * undefined, so no condition, for a blank search. Nothing is written.
+ */
+export async function hasWords(
+    db: Queries,
+    searched: Searched,
+    search: string
+): Promise<SQL | undefined> {
+    const words = searchWords(search);
+    if (words.length === 0) return undefined;
+
+    const foundWithoutCopy: number[] = [];
+    let after: number | undefined = 0;
+    while (after !== undefined) {
+        const batch = await foldNext(db, searched, after);
+        for (const { record, folded } of batch)
+            if (words.every(word => folded.includes(word)))
+                foundWithoutCopy.push(record);
+        after = batch[BATCH_SIZE - 1]?.record;
+    }
+
+    // The first word rules out most copies quickly. The others travel as one
+    // parameter, since a pasted page has more words than SQLite takes conditions.
+    const [first, ...others] = words;
+    const holdsWords = and(
+        sql`instr(folded, ${first})`,
+        sql`not exists (select 1 from json_each(${JSON.stringify(others)}) where not instr(folded, value))`
+    );
+    // The plus makes SQLite walk a small index, and not fetch every record found.
+    return sql`+${searched.table}.rowid in (
+        select record from ${searched.copies} where ${holdsWords}
+        union all select value from json_each(${JSON.stringify(foundWithoutCopy)}))`;
 }

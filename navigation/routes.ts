@@ -6,6 +6,7 @@ import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import type { PaywallReason } from "@/domain/pro/feature";
+import type { SearchFilter } from "@/domain/search/searchFilter";
 import type { BreathingKind, SessionMinutes } from "@/domain/tools/breathing";
 
 export type TabRoutes = {
@@ -30,7 +31,8 @@ export type Routes = {
         | undefined;
     EditCheckIn: { id: string };
     History: { date?: LocalDate } | undefined;
-    CheckInSearch: { tagId?: string } | undefined;
+    Search:
+        { filter?: Partial<SearchFilter>; opensKeyboard?: boolean } | undefined;
     Crisis: { isUrgent?: boolean } | undefined;
     Settings: undefined;
     Tags: undefined;
@@ -50,7 +52,6 @@ export type Routes = {
 
     JournalEditor:
         { id?: string; type?: JournalType; prompt?: string } | undefined;
-    JournalSearch: undefined;
 
     /** What is left out is as it was last time. */
     Breathing: { kind?: BreathingKind; minutes?: SessionMinutes } | undefined;

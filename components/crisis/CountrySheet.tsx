@@ -3,6 +3,7 @@ import { OptionCard } from "@/components/common/card/OptionCard";
 import { SearchField } from "@/components/common/field/SearchField";
 import { Sheet } from "@/components/common/overlay/Sheet";
 import { CRISIS_REGIONS } from "@/data/crisisRegions";
+import { matchesSearch } from "@/domain/text/search";
 
 type Props = {
     chosen?: string;
@@ -13,7 +14,7 @@ type Props = {
 const COUNTRIES = CRISIS_REGIONS.map(({ code, name, otherNames = [] }) => ({
     code,
     name: name.replace(/^the /, ""),
-    searched: [code, name, ...otherNames].join("\n").toLowerCase(),
+    searched: [code, name, ...otherNames].join(" "),
 }));
 const ELSEWHERE = { code: "ZZ", name: "Somewhere else" };
 
@@ -24,7 +25,7 @@ export function CountrySheet({
 }: Props) {
     const [search, setSearch] = useState("");
     const found = COUNTRIES.filter(({ searched }) =>
-        searched.includes(search.trim().toLowerCase())
+        matchesSearch(searched, search)
     );
 
     return (

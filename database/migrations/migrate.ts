@@ -7,6 +7,7 @@ import { feelingsAmountsAndTagGroups } from "./0003-feelings-amounts-and-tag-gro
 import { sleepRecords } from "./0004-sleep-records";
 import { reminderTimes } from "./0005-reminder-times";
 import { memoryOverflow } from "./0006-memory-overflow";
+import { searchAndDays } from "./0007-search-and-days";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -25,6 +26,7 @@ export const MIGRATIONS: readonly Migration[] = [
     sleepRecords,
     reminderTimes,
     memoryOverflow,
+    searchAndDays,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

@@ -2,8 +2,8 @@ import {
     and,
     desc,
     eq,
-    exists,
     getTableColumns,
+    inArray,
     like,
     notExists,
     or,
@@ -14,7 +14,7 @@ import { z } from "zod";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { conversations, drafts, messages } from "@/database/schema/records";
-import { hasWords } from "@/database/textSearch";
+import { hasWords, SEARCHED } from "@/database/textSearch";
 import type { Conversation } from "@/domain/entities/conversation";
 import { draftKey } from "@/domain/entities/draft";
 import type { Message } from "@/domain/entities/message";
@@ -67,22 +67,18 @@ export async function findConversation(
     return row ?? null;
 }
 
-function mentions(db: Queries, words: string) {
-    if (words.trim() === "") return undefined;
-    const matching = db
-        .select({ id: messages.id })
+async function mentions(db: Queries, words: string) {
+    const inTitle = await hasWords(db, SEARCHED.conversations, words);
+    if (!inTitle) return undefined;
+    const inMessages = db
+        .select({ id: messages.conversationId })
         .from(messages)
-        .where(
-            and(
-                eq(messages.conversationId, conversations.id),
-                hasWords(messages.text, words)
-            )
-        );
-    return or(hasWords(conversations.title, words), exists(matching));
+        .where(await hasWords(db, SEARCHED.messages, words));
+    return or(inTitle, inArray(conversations.id, inMessages));
 }
 
 /** Latest first. With `words`, only those whose title or one message holds them all. */
-export function listConversations(
+export async function listConversations(
     db: Queries,
     { limit, offset }: Page,
     words = ""
@@ -106,7 +102,7 @@ export function listConversations(
         })
         .from(conversations)
         .leftJoin(last, eq(sql`${last}.rowid`, lastRow))
-        .where(mentions(db, words))
+        .where(await mentions(db, words))
         .orderBy(desc(conversations.lastMessageAt))
         .limit(limit)
         .offset(offset)

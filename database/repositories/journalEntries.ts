@@ -1,38 +1,22 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { journalEntries } from "@/database/schema/records";
-import { hasWords } from "@/database/textSearch";
 import type { JournalEntry, JournalType } from "@/domain/entities/journalEntry";
 import { journalDraft } from "./journalDrafts";
 
-const { id, type, title, body, localDate, createdAt } = journalEntries;
-
-export type JournalFilter = {
-    /** Every type when null. */
-    type: JournalType | null;
-    /** Every word must be in the title or the body. */
-    words: string;
-};
+const { id, type, localDate, createdAt } = journalEntries;
 
 /** Newest first, in the order of an index, so that only the page is read. */
 export function listJournalEntries(
     db: Queries,
-    filter: JournalFilter,
+    onlyType: JournalType | null,
     { limit, offset }: Page
 ): Promise<JournalEntry[]> {
     return db
         .select()
         .from(journalEntries)
-        .where(
-            and(
-                filter.type ? eq(type, filter.type) : undefined,
-                hasWords(
-                    sql`(ifnull(${title}, '') || ' ' || ${body})`,
-                    filter.words
-                )
-            )
-        )
+        .where(onlyType ? eq(type, onlyType) : undefined)
         .orderBy(desc(localDate), desc(createdAt), desc(sql`rowid`))
         .limit(limit)
         .offset(offset)

@@ -1,26 +1,12 @@
-import {
-    and,
-    between,
-    count,
-    desc,
-    eq,
-    inArray,
-    lte,
-    max,
-    min,
-    sql,
-} from "drizzle-orm";
+import { between, count, desc, eq, lte, max, min, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
-import type { Page } from "@/database/page";
 import { moodEntries } from "@/database/schema/records";
-import { hasWords } from "@/database/textSearch";
 import type { DateRange, LocalDate } from "@/domain/dates/localDate";
-import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { DayMood } from "@/domain/mood/moodScale";
 import { checkInDraft } from "./checkInDrafts";
 
-const { id, localDate, localTime, createdAt, mood, moodScore, note, tagIds } =
-    moodEntries;
+const { id, localDate, localTime, createdAt, moodScore, tagIds } = moodEntries;
 const NEWEST_FIRST = [
     desc(localDate),
     desc(localTime),
@@ -121,40 +107,6 @@ export async function listRecentTagIds(
         .orderBy(desc(localDate))
         .limit(limit);
     return rows.flatMap(row => row.tagIds);
-}
-
-export type CheckInFilter = {
-    /** Every word must be in the note. */
-    words: string;
-    /** Any of these; all moods when empty. */
-    moods: Mood[];
-    /** All of these. */
-    tagIds: string[];
-};
-
-export function searchCheckIns(
-    db: Queries,
-    filter: CheckInFilter,
-    { limit, offset }: Page
-): Promise<MoodEntry[]> {
-    return db
-        .select()
-        .from(moodEntries)
-        .where(
-            and(
-                hasWords(note, filter.words),
-                filter.moods.length > 0
-                    ? inArray(mood, filter.moods)
-                    : undefined,
-                ...filter.tagIds.map(
-                    tagId => sql`instr(${tagIds}, ${JSON.stringify(tagId)})`
-                )
-            )
-        )
-        .orderBy(...NEWEST_FIRST)
-        .limit(limit)
-        .offset(offset)
-        .all();
 }
 
 /** Saving the same check-in twice leaves one. */

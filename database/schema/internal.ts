@@ -27,3 +27,17 @@ export const celebrations = sqliteTable("celebrations", {
 export const staleWeeks = sqliteTable("stale_weeks", {
     weekStart: text().primaryKey(),
 });
+
+/** A copy of each record's text, folded for searching. See `database/textSearch.ts`. */
+const foldedCopiesOf = (table: string) =>
+    sqliteTable(`folded_${table}`, {
+        /** The record's rowid. */
+        record: integer().primaryKey(),
+        /** A trigger makes it null when the record's text changes. */
+        folded: text(),
+    });
+
+export const foldedMoodEntries = foldedCopiesOf("mood_entries");
+export const foldedJournalEntries = foldedCopiesOf("journal_entries");
+export const foldedConversations = foldedCopiesOf("conversations");
+export const foldedMessages = foldedCopiesOf("messages");

@@ -1,6 +1,7 @@
 import { claimCelebration } from "@/actions/streak/claimCelebration";
 import type { Database } from "@/database/database";
 import { updateSettings } from "@/database/repositories/settings";
+import { storeFoldedCopies } from "@/database/textSearch";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { liveDays } from "./liveDays";
 import { createRandom } from "./random";
@@ -44,6 +45,7 @@ export function seedSample(
                 random: createRandom(SEED + index + 1),
             });
         }
+        await storeFoldedCopies(tx);
         await claimCelebration(tx, today);
         await updateSettings(tx, { disclaimerAccepted: true });
     });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { localDateField } from "@/domain/entities/fields";
 import {
     JOURNAL_TYPES,
     type JournalEntry,
@@ -16,6 +17,8 @@ export const journalDraftSchema = z.object({
     type: z.enum(JOURNAL_TYPES),
     title: z.string(),
     body: z.string(),
+    /** The day that the user chose, if any. A draft from release 1.0 lacks this field. */
+    movedTo: localDateField.nullish(),
 });
 
 export const journalFormSchema = journalDraftSchema.extend({
@@ -36,7 +39,7 @@ export const journalFormSchema = journalDraftSchema.extend({
 export type JournalForm = z.infer<typeof journalFormSchema>;
 
 export function formOfEntry({ type, title, body }: JournalEntry): JournalForm {
-    return { type, title: title ?? "", body };
+    return { type, title: title ?? "", body, movedTo: null };
 }
 
 type Start = { type?: JournalType; prompt?: string };
@@ -51,14 +54,17 @@ export function blankForm({
         : { type, title: prompt, body: "" };
 }
 
-/** Whether saving would change anything. Until there is an entry, a type alone is nothing to save. */
+/** Whether saving would change anything. Until there is an entry, a type or a day alone is nothing to save. */
 export function differsFromEntry(
     form: JournalForm,
     saved: JournalEntry | null
 ): boolean {
     if (!saved) return entryText(form) !== "";
     const stored = formOfEntry(saved);
-    return journalDraftSchema
-        .keyof()
-        .options.some(field => form[field].trim() !== stored[field].trim());
+    return (
+        (form.movedTo ?? saved.localDate) !== saved.localDate ||
+        (["type", "title", "body"] as const).some(
+            field => form[field].trim() !== stored[field].trim()
+        )
+    );
 }

@@ -5,7 +5,8 @@ import {
 } from "@/domain/entities/activityTag";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { countEach } from "@/domain/lists/countEach";
-import { nameKey, tidyName } from "@/domain/text/names";
+import { tidyName } from "@/domain/text/names";
+import { matchesSearch } from "@/domain/text/search";
 import { isInvisible } from "@/domain/text/spacing";
 
 export function parseTagName(
@@ -37,8 +38,7 @@ export function tagsMatching(
     tags: readonly ActivityTag[],
     search: string
 ): ActivityTag[] {
-    const key = nameKey(search);
-    return tags.filter(tag => nameKey(tag.name).includes(key));
+    return tags.filter(tag => matchesSearch(tag.name, search));
 }
 
 /** `uses` holds a tag's id once for each time it was chosen. Ties keep their order. */

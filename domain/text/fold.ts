@@ -24,7 +24,10 @@ const OTHER_LETTERS = new RegExp(
     "g"
 );
 
-/** Text without its accents, letter case and kinds of quote, for searching. */
+/**
+ * Text without its accents, letter case and kinds of quote, for searching. The
+ * database keeps folded copies, so a change here needs a migration that empties them.
+ */
 export function fold(text: string): string {
     return text
         .replace(QUOTES, "'")

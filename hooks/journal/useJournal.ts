@@ -2,17 +2,17 @@ import { useIsFocused } from "@react-navigation/native";
 import { listJournalDrafts } from "@/database/repositories/journalDrafts";
 import {
     findJournalEntry,
-    type JournalFilter,
     listJournalEntries,
 } from "@/database/repositories/journalEntries";
 import { drafts, journalEntries } from "@/database/schema/records";
+import type { JournalType } from "@/domain/entities/journalEntry";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
-export function useJournalEntries(filter: JournalFilter) {
+export function useJournalEntries(type: JournalType | null) {
     return usePagedRecords({
-        key: ["journalEntries", filter],
+        key: ["journalEntries", type],
         from: [journalEntries],
-        read: (db, page) => listJournalEntries(db, filter, page),
+        read: (db, page) => listJournalEntries(db, type, page),
         keepPrevious: true,
     });
 }

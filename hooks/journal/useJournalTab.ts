@@ -11,7 +11,7 @@ export function useJournalTab() {
     const drafts = (useJournalDrafts().data ?? []).filter(
         draft => draft.isNew && draft.type === (type ?? draft.type)
     );
-    const entries = useJournalEntries({ type, words: "" });
+    const entries = useJournalEntries(type);
 
     /** Carries on with the draft in view, if there is one. */
     function write() {
@@ -31,6 +31,6 @@ export function useJournalTab() {
         entriesLeft,
         drafts,
         write,
-        search: () => navigation.navigate("JournalSearch"),
+        search: () => navigation.navigate("Search", { opensKeyboard: true }),
     };
 }

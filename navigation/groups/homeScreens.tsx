@@ -1,9 +1,9 @@
 import { RISES, Stack } from "@/navigation/Stack";
 import { CheckInScreen } from "@/screens/subpages/home/CheckInScreen";
-import { CheckInSearchScreen } from "@/screens/subpages/home/CheckInSearchScreen";
 import { CrisisScreen } from "@/screens/subpages/home/CrisisScreen";
 import { EditCheckInScreen } from "@/screens/subpages/home/EditCheckInScreen";
 import { HistoryScreen } from "@/screens/subpages/home/HistoryScreen";
+import { SearchScreen } from "@/screens/subpages/home/SearchScreen";
 
 export const homeScreens = (
     <Stack.Group>
@@ -19,6 +19,6 @@ export const homeScreens = (
         />
         <Stack.Screen name="Crisis" component={CrisisScreen} options={RISES} />
         <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="CheckInSearch" component={CheckInSearchScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
     </Stack.Group>
 );

@@ -37,7 +37,7 @@ export function JournalTab() {
                         <IconButton
                             filled
                             icon="magnify"
-                            label="Search entries"
+                            label="Search"
                             onPress={search}
                         />
                     }
@@ -46,7 +46,6 @@ export function JournalTab() {
         >
             <EntryList
                 type={type}
-                words=""
                 onChooseType={setType}
                 newDrafts={drafts}
                 empty={

@@ -38,7 +38,7 @@ test("the second half of a double tap presses nothing", async ({
     await app.tap("History");
     await expect(app.button(/^Edit /)).toHaveCount(1);
 
-    await app.tap("Search check-ins");
+    await app.tap("Search");
     await doubleTap(app, "Back");
     // A pager is meant to be tapped quickly.
     await doubleTap(app, "Previous month");

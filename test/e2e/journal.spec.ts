@@ -263,12 +263,13 @@ test("the sample's entries can be filtered, searched and scrolled to the first",
     await expect(app.button(/Phone out of the bedroom/)).toBeInViewport();
     await expect(app.button(/Gratitude\./)).toHaveCount(0);
 
-    await app.tap("Search entries");
-    await app.field("Search your entries").fill("SCONES gran");
+    await app.tap("Search");
+    await app.field("Search check-ins and entries").fill("SCONES gran");
     await expect(app.button(/(Gratitude|Reflection|Goal)\./)).toHaveText([
         /Missing Gran/,
     ]);
     await app.expectAccessible();
-    await app.choose("Goals");
-    await expect(app.heading("No entries match")).toBeVisible();
+    await app.tap("Filter by kind");
+    await app.choose("Goal entries");
+    await expect(app.heading("Nothing matches")).toBeVisible();
 });

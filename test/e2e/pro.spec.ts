@@ -190,7 +190,7 @@ test("Pro ends at its expiry, export thirty days later, and the records stay", a
 
     await app.reopen();
     await app.tap("History");
-    await app.tap("Search check-ins");
+    await app.tap("Search");
     await expect(app.text(NOTE)).toBeVisible();
 });
 

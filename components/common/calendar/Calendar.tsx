@@ -23,6 +23,8 @@ type Props = {
     range: DateRange;
     selected: LocalDate | null;
     onSelect: (date: LocalDate) => void;
+    /** Days that hold something other than a check-in. They get a dot. */
+    withOtherRecords?: readonly LocalDate[];
     faceSize?: number;
     /** As high as the longest month, so that turning the page moves nothing around it. */
     steady?: boolean;
@@ -35,6 +37,7 @@ export function Calendar({
     range,
     selected,
     onSelect,
+    withOtherRecords = [],
     faceSize,
     steady,
 }: Props) {
@@ -52,10 +55,15 @@ export function Calendar({
         const day = formatDay(date, today);
         const isSelected = date === selected;
         const isToCome = date > today && !mood;
+        const hasOthers = withOtherRecords.includes(date);
+        const blank = hasOthers
+            ? "no check-in, but other records"
+            : "no check-in";
         const face = (
             <>
                 <DayMark
                     mood={mood}
+                    hasOthers={hasOthers}
                     isToday={date === today}
                     size={faceSize ?? fullSize}
                 />
@@ -82,7 +90,7 @@ export function Calendar({
             <Touchable
                 key={date}
                 role="radio"
-                label={days ? `${day}, ${mood ?? "no check-in"}` : day}
+                label={days ? `${day}, ${mood ?? blank}` : day}
                 aria-checked={isSelected}
                 disabled={isToCome || isPending}
                 onPress={() => onSelect(date)}

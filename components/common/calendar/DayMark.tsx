@@ -4,10 +4,15 @@ import { colors } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import type { Mood } from "@/domain/entities/moodEntry";
 
-type Props = { mood: Mood | undefined; isToday: boolean; size: number };
+type Props = {
+    mood: Mood | undefined;
+    hasOthers?: boolean;
+    isToday: boolean;
+    size: number;
+};
 
 /** A day's face, or the place where it would be. */
-export function DayMark({ mood, isToday, size }: Props) {
+export function DayMark({ mood, hasOthers, isToday, size }: Props) {
     if (mood) return <MoodFace mood={mood} size={size} />;
     return (
         <View
@@ -16,12 +21,25 @@ export function DayMark({ mood, isToday, size }: Props) {
                 isToday && styles.waiting,
                 { width: size * 0.7, height: size * 0.7, margin: size * 0.15 },
             ]}
-        />
+        >
+            {hasOthers && <View style={styles.dot} />}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    blank: { borderRadius: radius.round, backgroundColor: colors.raised },
+    dot: {
+        width: 7,
+        height: 7,
+        borderRadius: radius.round,
+        backgroundColor: colors.textSoft,
+    },
+    blank: {
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radius.round,
+        backgroundColor: colors.raised,
+    },
     waiting: {
         borderWidth: 2,
         borderStyle: "dashed",

@@ -1,8 +1,7 @@
 import glyphMap from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
 import type { Glyph, IconName } from "@/constants/icons";
 import { findEmoji } from "@/domain/text/emoji";
-import { fold } from "@/domain/text/fold";
-import { wordsIn } from "@/domain/text/spacing";
+import { searchWords } from "@/domain/text/search";
 
 export const isIconName = (name: string): name is IconName =>
     Object.hasOwn(glyphMap, name);
@@ -17,7 +16,7 @@ export function toGlyph(icon: string | null): Glyph | undefined {
 export function searchGlyphs(search: string): Glyph[] {
     const emoji = findEmoji(search);
     if (emoji) return [emoji as Glyph];
-    const words = wordsIn(fold(search));
+    const words = searchWords(search);
     return (Object.keys(glyphMap) as IconName[])
         .filter(
             name =>

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { Button } from "@/components/common/buttons/Button";
+import { DatesSheet } from "@/components/common/picker/DatesSheet";
 import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
 import { formatSpan } from "@/domain/dates/format";
 import type { DateRange } from "@/domain/dates/localDate";
 import { type ExportPeriod, RECENT_DAYS } from "@/hooks/export/useExport";
-import { DatesSheet } from "./DatesSheet";
 
 type Props = {
     period: ExportPeriod;

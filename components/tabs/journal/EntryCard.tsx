@@ -9,8 +9,7 @@ import { colors } from "@/constants/colors";
 import { journalTypes } from "@/constants/journalTypes";
 import { radius, spacing } from "@/constants/layout";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
-import { excerptOf } from "@/domain/journal/entryText";
-import { FoundText } from "./FoundText";
+import { excerptOf } from "@/domain/text/search";
 
 type Props = {
     entry: Pick<JournalEntry, "id" | "type" | "title" | "body">;
@@ -18,7 +17,6 @@ type Props = {
     caption: string;
     insight?: string | null;
     isUnsaved?: boolean;
-    search?: string;
 };
 
 export const EntryCard = memo(function EntryCard({
@@ -26,11 +24,10 @@ export const EntryCard = memo(function EntryCard({
     caption,
     insight,
     isUnsaved,
-    search = "",
 }: Props) {
     const navigation = useNavigation();
     const { label, color } = journalTypes[entry.type];
-    const excerpt = excerptOf(entry.body, search);
+    const excerpt = excerptOf(entry.body);
 
     return (
         <Card
@@ -55,21 +52,14 @@ export const EntryCard = memo(function EntryCard({
                 </Text>
             </View>
             {entry.title ? (
-                <FoundText
-                    variant="heading"
-                    numberOfLines={3}
-                    maxScale={1.6}
-                    text={entry.title}
-                    search={search}
-                />
+                <Text variant="heading" numberOfLines={3} maxScale={1.6}>
+                    {entry.title}
+                </Text>
             ) : null}
             {excerpt ? (
-                <FoundText
-                    soft
-                    numberOfLines={entry.title ? 2 : 3}
-                    text={excerpt}
-                    search={search}
-                />
+                <Text soft numberOfLines={entry.title ? 2 : 3}>
+                    {excerpt}
+                </Text>
             ) : null}
             {insight ? (
                 <View style={styles.insight}>

@@ -4,7 +4,6 @@ import { SearchedList } from "@/components/common/rows/SearchedList";
 import { Loaded } from "@/components/common/states/Loaded";
 import { sizes, spacing } from "@/constants/layout";
 import type { JournalDraft } from "@/database/repositories/journalDrafts";
-import type { JournalFilter } from "@/database/repositories/journalEntries";
 import { formatRelativeDay } from "@/domain/dates/format";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import { useToday } from "@/hooks/contexts";
@@ -15,22 +14,18 @@ import {
 import { EntryCard } from "./EntryCard";
 import { TypeFilter } from "./TypeFilter";
 
-type Props = JournalFilter & {
+type Props = {
+    /** Every type when null. */
+    type: JournalType | null;
     onChooseType: (type: JournalType | null) => void;
     /** Shown above the entries. */
     newDrafts?: JournalDraft[];
     empty: ReactNode;
 };
 
-export function EntryList({
-    type,
-    words,
-    onChooseType,
-    newDrafts,
-    empty,
-}: Props) {
+export function EntryList({ type, onChooseType, newDrafts, empty }: Props) {
     const today = useToday();
-    const entries = useJournalEntries({ type, words });
+    const entries = useJournalEntries(type);
     const drafts = useJournalDrafts().data;
     // The drafts are not read behind the editor, so for a moment they are older.
     const unsaved = newDrafts?.filter(
@@ -39,7 +34,7 @@ export function EntryList({
 
     return (
         <SearchedList
-            search={words}
+            search={type ?? ""}
             data={entries.isError ? [] : entries.data}
             keyExtractor={entry => entry.id}
             renderItem={({ item }) => {
@@ -53,7 +48,6 @@ export function EntryList({
                         caption={isUnsaved ? `Unsaved changes · ${day}` : day}
                         insight={item.insightOutdated ? null : item.insight}
                         isUnsaved={isUnsaved}
-                        search={words}
                     />
                 );
             }}

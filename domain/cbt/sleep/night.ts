@@ -5,7 +5,11 @@ import {
     toInstant,
     toLocalDate,
 } from "@/domain/dates/localDate";
-import { MINUTES_PER_HOUR, minutesBetween } from "@/domain/dates/minutes";
+import {
+    formatMinutes,
+    MINUTES_PER_HOUR,
+    minutesBetween,
+} from "@/domain/dates/minutes";
 import { minutesAheadOfUtc } from "@/domain/dates/timeZone";
 import type { SleepNight } from "@/domain/entities/sleepNight";
 
@@ -90,6 +94,16 @@ export function readNight(night: Night): NightReading {
     return asleep < -ROUNDING_MINUTES
         ? { status: "tooMuchAwake" }
         : { status: "complete", inBed, asleep: Math.max(asleep, 0) };
+}
+
+export function describeNight(night: Night): string {
+    const reading = readNight(night);
+    if (reading.status === "unfinished") return "Partly filled in";
+    if (reading.status !== "complete") return "Its times need checking";
+    const inBed = `${formatMinutes(reading.inBed)} in bed`;
+    return reading.asleep === 0
+        ? `No sleep, ${inBed}`
+        : `${formatMinutes(reading.asleep)} asleep, ${inBed}`;
 }
 
 /** A whole percentage, so that the figure shown is the figure that decides. */

@@ -5,7 +5,7 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
 import { Loaded } from "@/components/common/states/Loaded";
-import { DayCheckIns } from "@/components/tabs/home/history/DayCheckIns";
+import { DayTimeline } from "@/components/tabs/home/history/DayTimeline";
 import { JumpSheet } from "@/components/tabs/home/history/JumpSheet";
 import { PeriodPager } from "@/components/tabs/home/history/PeriodPager";
 import { YearOfDots } from "@/components/tabs/home/history/YearOfDots";
@@ -27,6 +27,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
         setDate,
         range,
         moods,
+        withOtherRecords,
         title,
         bounds,
         hasNext,
@@ -47,8 +48,8 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
                     right={
                         <IconButton
                             icon="magnify"
-                            label="Search check-ins"
-                            onPress={() => navigation.navigate("CheckInSearch")}
+                            label="Search"
+                            onPress={() => navigation.navigate("Search")}
                         />
                     }
                 />
@@ -81,10 +82,11 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">) {
                         range={range}
                         selected={date}
                         onSelect={setDate}
+                        withOtherRecords={withOtherRecords}
                     />
                 )}
             </PeriodPager>
-            {period !== "year" && !moods.isError && <DayCheckIns date={date} />}
+            {period !== "year" && !moods.isError && <DayTimeline date={date} />}
             {isJumping && (
                 <JumpSheet
                     initial={date}

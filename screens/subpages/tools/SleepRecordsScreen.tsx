@@ -9,24 +9,13 @@ import { SafetyAnswers } from "@/components/tabs/tools/cbt/sleep/SafetyAnswers";
 import { WindowList } from "@/components/tabs/tools/cbt/sleep/WindowList";
 import { PagedRows } from "@/components/tabs/tools/PagedRows";
 import { spacing } from "@/constants/layout";
-import { type Night, readNight } from "@/domain/cbt/sleep/night";
+import { describeNight, type Night } from "@/domain/cbt/sleep/night";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import { addDays } from "@/domain/dates/localDate";
-import { formatMinutes } from "@/domain/dates/minutes";
 import { useAllNights } from "@/hooks/cbt/useSleepDiary";
 import { useSleepRecords } from "@/hooks/cbt/useSleepFacts";
 import { useToday } from "@/hooks/contexts";
 import type { ScreenProps } from "@/navigation/routes";
-
-function describeNight(night: Night): string {
-    const reading = readNight(night);
-    if (reading.status === "unfinished") return "Partly filled in";
-    if (reading.status !== "complete") return "Its times need checking";
-    const inBed = `${formatMinutes(reading.inBed)} in bed`;
-    return reading.asleep === 0
-        ? `No sleep, ${inBed}`
-        : `${formatMinutes(reading.asleep)} asleep, ${inBed}`;
-}
 
 export function SleepRecordsScreen({
     navigation,

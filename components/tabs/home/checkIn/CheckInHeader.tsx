@@ -1,11 +1,7 @@
 import { useState } from "react";
 import type { Control } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
-import { Touchable } from "@/components/common/buttons/Touchable";
 import { PageHeader } from "@/components/common/header/PageHeader";
-import { Icon } from "@/components/common/icon/Icon";
-import { Text } from "@/components/common/text/Text";
-import { sizes, spacing } from "@/constants/layout";
+import { TitleButton } from "@/components/common/header/TitleButton";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
 import { formatRelativeDay } from "@/domain/dates/format";
 import { useMoment } from "@/hooks/checkIn/useMoment";
@@ -31,27 +27,12 @@ export function CheckInHeader({ control, isNew }: Props) {
     return (
         <>
             <PageHeader close>
-                <View
-                    role="heading"
-                    aria-label={isNew ? "Check in" : "Edit check-in"}
-                    style={styles.shrinks}
-                >
-                    <Touchable
-                        label={`${when}. Change the day or time`}
-                        onPress={() => setIsChoosing(true)}
-                        style={styles.title}
-                    >
-                        <Text
-                            variant="button"
-                            center
-                            maxScale={1.3}
-                            style={styles.shrinks}
-                        >
-                            {when}
-                        </Text>
-                        <Icon name="chevron-down" size={20} />
-                    </Touchable>
-                </View>
+                <TitleButton
+                    heading={isNew ? "Check in" : "Edit check-in"}
+                    title={when}
+                    action="Change the day or time"
+                    onPress={() => setIsChoosing(true)}
+                />
             </PageHeader>
             {isChoosing && (
                 <MomentSheet
@@ -63,13 +44,3 @@ export function CheckInHeader({ control, isNew }: Props) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    shrinks: { flexShrink: 1 },
-    title: {
-        minHeight: sizes.touch,
-        flexDirection: "row",
-        alignItems: "center",
-        gap: spacing.xs,
-    },
-});

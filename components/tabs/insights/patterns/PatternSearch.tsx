@@ -5,7 +5,7 @@ import { RowList } from "@/components/common/rows/RowList";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { R_NOTE } from "@/domain/patterns/report/patternWording";
-import { nameKey } from "@/domain/text/names";
+import { matchesSearch } from "@/domain/text/search";
 import { CorrelationRow } from "./CorrelationRow";
 
 type Props = { patterns: Pattern[] };
@@ -13,7 +13,7 @@ type Props = { patterns: Pattern[] };
 export function PatternSearch({ patterns }: Props) {
     const [words, setWords] = useState("");
     const found = patterns.filter(({ subject }) =>
-        nameKey(subject.name).includes(nameKey(words))
+        matchesSearch(subject.name, words)
     );
 
     return (

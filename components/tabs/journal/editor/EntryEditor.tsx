@@ -6,7 +6,6 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
-import { formatDate } from "@/domain/dates/format";
 import { QUOTA_MESSAGE } from "@/domain/journal/journalQuota";
 import {
     type EntryFormOptions,
@@ -14,6 +13,7 @@ import {
 } from "@/hooks/journal/useEntryForm";
 import { BodyField } from "./BodyField";
 import { DeleteEntryDialog } from "./DeleteEntryDialog";
+import { EntryDay } from "./EntryDay";
 import { InsightSection } from "./InsightSection";
 import { TitleField } from "./TitleField";
 import { TypePicker } from "./TypePicker";
@@ -29,11 +29,6 @@ export function EntryEditor(props: EntryFormOptions) {
         <Screen
             header={
                 <PageHeader
-                    title={
-                        saved
-                            ? formatDate(saved.localDate, "dayMonthYear")
-                            : "New entry"
-                    }
                     right={
                         form.hasWords && (
                             <IconButton
@@ -43,7 +38,9 @@ export function EntryEditor(props: EntryFormOptions) {
                             />
                         )
                     }
-                />
+                >
+                    <EntryDay control={form.control} saved={saved} />
+                </PageHeader>
             }
             footer={
                 <>

@@ -1,9 +1,9 @@
 import { Button } from "@/components/common/buttons/Button";
 import { Sheet } from "@/components/common/overlay/Sheet";
-import { DateWheels } from "@/components/common/picker/DateWheels";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
 import type { DateRange } from "@/domain/dates/localDate";
+import { DateWheels } from "./DateWheels";
 
 type Props = {
     range: DateRange;

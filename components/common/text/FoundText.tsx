@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "@/components/common/text/Text";
 import { colors, tint } from "@/constants/colors";
-import { splitAtWords } from "@/domain/journal/entryText";
+import { splitAtWords } from "@/domain/text/search";
+import { Text } from "./Text";
 
 type Props = ComponentProps<typeof Text> & { text: string; search: string };
 

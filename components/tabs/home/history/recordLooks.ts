@@ -1,0 +1,94 @@
+import type { NavigationProp } from "@react-navigation/native";
+import { toolLooks } from "@/components/tabs/tools/toolLooks";
+import { colors } from "@/constants/colors";
+import type { IconName } from "@/constants/icons";
+import { journalTypes } from "@/constants/journalTypes";
+import { describeNight } from "@/domain/cbt/sleep/night";
+import { formatDate } from "@/domain/dates/format";
+import { toLocalDate } from "@/domain/dates/localDate";
+import type { DayRecord } from "@/domain/history/dayRecord";
+import {
+    describeAttempt,
+    describeDuration,
+    describeMessages,
+} from "@/domain/history/dayWording";
+import type { Routes } from "@/navigation/routes";
+
+type Looks = {
+    icon: IconName;
+    color: string;
+    /** Spoken in place of the icon, where the title does not say what kind of record it is. */
+    noun?: string;
+    title: string;
+    detail: string | null;
+    remark?: string;
+    open: (navigation: Pick<NavigationProp<Routes>, "navigate">) => void;
+};
+
+/** How each record other than a check-in appears on a timeline, and where it opens. */
+export function recordLooks({
+    kind,
+    record,
+}: Exclude<DayRecord, { kind: "checkIn" }>): Looks {
+    switch (kind) {
+        case "night":
+            return {
+                icon: "bed",
+                color: colors.sky,
+                title: "Sleep diary",
+                detail: describeNight(record),
+                open: navigation =>
+                    navigation.navigate("SleepDiary", {
+                        morning: record.localDate,
+                    }),
+            };
+        case "tool": {
+            const tool = toolLooks(record.kind);
+            return {
+                ...tool,
+                title: `${tool.title}, ${describeDuration(record.durationSec)}`,
+                detail: record.note,
+                open: navigation =>
+                    navigation.navigate("PastTool", { id: record.id }),
+            };
+        }
+        case "cbt":
+            return {
+                icon: "head-lightbulb",
+                color: colors.lilac,
+                noun: "CBT",
+                ...describeAttempt(record),
+                open: navigation =>
+                    navigation.navigate("SessionReview", {
+                        attemptId: record.id,
+                    }),
+            };
+        case "conversation":
+            return {
+                icon: "chat-processing",
+                color: colors.mint,
+                noun: "Conversation",
+                title: record.title,
+                detail: describeMessages(record),
+                open: navigation =>
+                    navigation.navigate("Chat", { id: record.id }),
+            };
+        case "entry": {
+            const { label, color } = journalTypes[record.type];
+            const writtenOn = toLocalDate(new Date(record.createdAt));
+            return {
+                icon: "book-open-variant",
+                color,
+                noun: record.title ? label : undefined,
+                title: record.title || label,
+                detail: record.body,
+                remark:
+                    writtenOn === record.localDate
+                        ? undefined
+                        : `Written on ${formatDate(writtenOn, "medium")}`,
+                open: navigation =>
+                    navigation.navigate("JournalEditor", { id: record.id }),
+            };
+        }
+    }
+}

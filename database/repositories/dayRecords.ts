@@ -1,0 +1,121 @@
+import { and, count, eq, gte, lt, ne, sql } from "drizzle-orm";
+import type { Queries } from "@/database/database";
+import { isAmong } from "@/database/isAmong";
+import {
+    amounts,
+    cbtProgress,
+    conversations,
+    healthDaily,
+    journalEntries,
+    messages,
+    moodEntries,
+    sleepNights,
+    toolSessions,
+} from "@/database/schema/records";
+import { findSession } from "@/domain/cbt/content/catalogue";
+import { addDays, type LocalDate, toInstant } from "@/domain/dates/localDate";
+import { conversationDays } from "@/domain/history/conversationDays";
+import {
+    asDayRecords,
+    type DayRecord,
+    inTimeOrder,
+} from "@/domain/history/dayRecord";
+import { describeDayValues } from "@/domain/history/dayWording";
+import { listAmounts } from "./amounts";
+import { listHealthDays } from "./healthDaily";
+import { listCheckIns } from "./moodEntries";
+
+/** The tables that a day in History is read from. */
+export const DAY_SOURCES = [
+    moodEntries,
+    journalEntries,
+    conversations,
+    messages,
+    toolSessions,
+    cbtProgress,
+    sleepNights,
+    amounts,
+    healthDaily,
+];
+
+/** Midnight falls on a quarter of an hour in every time zone. */
+const QUARTER_HOUR = sql`unixepoch(${messages.createdAt}) / 900`;
+
+async function listConversationsOn(db: Queries, dates: readonly LocalDate[]) {
+    const [first, last] = [dates[0], dates.at(-1)];
+    if (!first || !last) return [];
+    // A day more on each side, for what was written in another time zone.
+    const start = toInstant(addDays(first, -1)).toISOString();
+    const end = toInstant(addDays(last, 2)).toISOString();
+    const firstMessageAt = sql<string>`min(${messages.createdAt})`;
+    const runs = await db
+        .select({
+            conversation: conversations,
+            firstMessageAt,
+            messageCount: count(),
+        })
+        .from(messages)
+        .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+        .where(and(gte(messages.createdAt, start), lt(messages.createdAt, end)))
+        .groupBy(QUARTER_HOUR, messages.conversationId)
+        .orderBy(firstMessageAt);
+    return conversationDays(runs).filter(day => dates.includes(day.localDate));
+}
+
+/** Everything but the check-ins on these days, which are given oldest first. */
+export async function listOtherRecords(
+    db: Queries,
+    dates: readonly LocalDate[]
+): Promise<DayRecord[]> {
+    const [nights, tools, attempts, talks, entries] = await Promise.all([
+        db
+            .select()
+            .from(sleepNights)
+            .where(isAmong(sleepNights.localDate, dates)),
+        db
+            .select()
+            .from(toolSessions)
+            .where(isAmong(toolSessions.localDate, dates)),
+        db
+            .select()
+            .from(cbtProgress)
+            .where(
+                and(
+                    isAmong(cbtProgress.localDate, dates),
+                    ne(cbtProgress.status, "not_started")
+                )
+            ),
+        listConversationsOn(db, dates),
+        db
+            .select()
+            .from(journalEntries)
+            .where(isAmong(journalEntries.localDate, dates)),
+    ]);
+    return [
+        ...asDayRecords("night", nights),
+        ...asDayRecords("tool", tools),
+        // Standing answers, and sessions that only an import knows, have no page to open.
+        ...asDayRecords("cbt", attempts.filter(findSession)),
+        ...asDayRecords("conversation", talks),
+        ...asDayRecords("entry", entries),
+    ];
+}
+
+/** A day's timeline, and its amounts and health values in words. */
+export async function readDay(db: Queries, date: LocalDate) {
+    const day = { from: date, to: date };
+    const [checkIns, others, tracked, [health]] = await Promise.all([
+        listCheckIns(db, day),
+        listOtherRecords(db, [date]),
+        listAmounts(db),
+        listHealthDays(db, day),
+    ]);
+    return {
+        date,
+        values: describeDayValues({ date, checkIns, amounts: tracked, health }),
+        rows: inTimeOrder([
+            ...asDayRecords("checkIn", checkIns).reverse(),
+            ...others,
+        ]),
+    };
+}
