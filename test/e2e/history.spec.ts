@@ -71,7 +71,7 @@ test("one search finds check-ins and entries, counts their days and leads to eac
     await app.goTo("Journal");
     await app.tap("Search");
     await app.field("Search check-ins and entries").fill("lake");
-    await expect(app.heading("3 days from 2024 to 2026")).toBeVisible();
+    await expect(app.heading("3 days from Sep 2024 to Dec 2026")).toBeVisible();
     await expect(app.text("Läke")).toBeVisible();
     await app.tap("Filter by dates");
     await app.choose("December 2026");
