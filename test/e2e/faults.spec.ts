@@ -97,7 +97,7 @@ test.describe("killed in the middle of", () => {
 });
 
 // Without the `app` fixture, because React reports the crash to the console.
-test("a screen that crashes leaves a way back, and the rest works", async ({
+test("a screen that crashes leaves help and a way back, and the rest works", async ({
     page,
 }) => {
     const app = new AppDriver(page);
@@ -108,6 +108,9 @@ test("a screen that crashes leaves a way back, and the rest works", async ({
     await app.choose(/^Wednesday 20 January/);
     await expect(app.heading("Something went wrong")).toBeVisible();
     await app.expectAccessible();
+    await app.tap("Crisis help");
+    await expect(app.button(/^Call 911/)).toBeVisible();
+    await app.tap("Close");
 
     await app.tap("Back");
     await app.openCrisisHelp();
