@@ -12,7 +12,7 @@ import { useAnnounce } from "@/hooks/phone/useAnnounce";
 type Props = { risk: RiskAssessment };
 
 const MESSAGE = "That sounds heavy.";
-const ACTION = "Talk to someone";
+const ACTION = "Open Crisis help";
 const SPOKEN = `${MESSAGE} ${ACTION}`;
 
 /** A quiet way to the crisis card. It draws nothing when there is no risk. */

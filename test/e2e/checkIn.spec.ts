@@ -183,7 +183,7 @@ test("a note over 500 characters is refused and not cut, and still brings help",
     await app.open();
     await app.tap("Awful");
     await app.field("Note").fill(note);
-    await expect(app.button(/Talk to someone/)).toBeVisible();
+    await expect(app.button(/Open Crisis help/)).toBeVisible();
     await app.tap("Save check-in");
     await expect(app.button("Call 988")).toBeVisible();
     await app.tap("Close");

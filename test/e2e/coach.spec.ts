@@ -10,7 +10,7 @@ import {
 import { expect, test } from "./support/test";
 
 const CARD = "You don't have to carry this alone";
-const HELP_LINK = "That sounds heavy. Talk to someone";
+const HELP_LINK = "That sounds heavy. Open Crisis help";
 const REPLY_URL = /\/coachReply/;
 const TICKET_URL = /\/createConversation/;
 const OVER_LIMIT = {

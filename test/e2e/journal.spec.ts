@@ -113,7 +113,7 @@ test("a long entry is shown whole, with its last line and any help in view", asy
     expect(y + height - padding).toBeLessThanOrEqual(save.y);
 
     await page.keyboard.insertText(". I can't do this any more");
-    await expect(app.button(/Talk to someone/)).toBeInViewport();
+    await expect(app.button(/Open Crisis help/)).toBeInViewport();
 });
 
 test("a failed write loses nothing", async ({ app }) => {
@@ -180,7 +180,7 @@ test("worrying words are saved, and bring help before anything is sent", async (
     const card = app.heading("You don't have to carry this alone");
     await app.open();
     await startWriting(app, "I can't do this any more");
-    await expect(app.button(/Talk to someone/)).toBeVisible();
+    await expect(app.button(/Open Crisis help/)).toBeVisible();
     await app.field("Entry").fill("I want to die");
     await app.tap("Save entry");
     await expect(card).toBeVisible();

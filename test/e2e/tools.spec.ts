@@ -166,7 +166,7 @@ test.describe("grounding", () => {
         await app.open();
         await start(app);
         await field(app).fill("I want to kill myself");
-        await expect(app.button(/Talk to someone/)).toBeVisible();
+        await expect(app.button(/Open Crisis help/)).toBeVisible();
         await walkToLastPage(app);
         await app.tap("Finish");
         await expect(app.button(/^Call 911/)).toBeVisible();
