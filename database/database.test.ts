@@ -7,7 +7,7 @@ import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
 import { insertMany } from "./insertMany";
 import { migrate, MIGRATIONS } from "./migrations/migrate";
 import { listTags } from "./repositories/activityTags";
-import { listCheckInDates, putCheckIn } from "./repositories/moodEntries";
+import { putCheckIn, readCheckInSpan } from "./repositories/moodEntries";
 import { updateSettings } from "./repositories/settings";
 import * as internal from "./schema/internal";
 import * as records from "./schema/records";
@@ -79,7 +79,10 @@ describe("the queue", () => {
         const other = putCheckIn(db, aCheckIn("2027-01-02"));
         await expect(failing).rejects.toThrow("halfway");
         await other;
-        expect(await listCheckInDates(db)).toEqual(["2027-01-02"]);
+        expect(await readCheckInSpan(db)).toEqual({
+            from: "2027-01-02",
+            to: "2027-01-02",
+        });
     });
 
     test("reports the tables of a committed transaction, once", async () => {
@@ -90,7 +93,7 @@ describe("the queue", () => {
             await insertMany(tx, records.moodEntries, [aCheckIn("2027-01-01")]);
             await updateSettings(tx, { lockEnabled: true });
         });
-        await listCheckInDates(db);
+        await readCheckInSpan(db);
         await db.delete(records.moodEntries);
         expect(changes).toEqual([
             ["mood_entries", "settings"],

@@ -34,6 +34,7 @@ export type Routes = {
     Search:
         { filter?: Partial<SearchFilter>; opensKeyboard?: boolean } | undefined;
     Crisis: { isUrgent?: boolean } | undefined;
+    SeeingSomeone: undefined;
     Settings: undefined;
     Tags: undefined;
     Amounts: undefined;

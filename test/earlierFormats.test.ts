@@ -12,7 +12,6 @@ import { findNewReport } from "@/actions/reports/newReport";
 import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
-    codeOfferAnswered,
     lastBackupDay,
     nextRecoveryCode,
     recoveryCode,
@@ -28,6 +27,7 @@ import { healthProgress } from "@/database/repositories/healthProgress";
 import { shownHeadlines } from "@/database/repositories/insights";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { listBacklog } from "@/database/repositories/memoryBacklog";
+import { pastSuggestions } from "@/database/repositories/pastSuggestions";
 import { readQuotaUsed } from "@/database/repositories/quota";
 import { readSettings } from "@/database/repositories/settings";
 import {
@@ -58,7 +58,7 @@ const STORED_VALUES = [
     backupOfferAnswered,
     checkInDraft("unsaved"),
     firstUnanswered,
-    codeOfferAnswered,
+    pastSuggestions,
     groundingDraft,
     healthProgress,
     helpMarkOf("conversation"),

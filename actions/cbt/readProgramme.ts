@@ -1,5 +1,8 @@
 import type { Queries } from "@/database/database";
-import { findLastFinished } from "@/database/repositories/cbtProgress";
+import {
+    findLastFinished,
+    findLastFinishedWithin,
+} from "@/database/repositories/cbtProgress";
 import { listSessionTallies } from "@/database/repositories/sessionTallies";
 import { listNewestNights } from "@/database/repositories/sleepNights";
 import { findSession } from "@/domain/cbt/content/catalogue";
@@ -12,15 +15,32 @@ import {
 } from "@/domain/cbt/sleep/sleepPlan";
 import { answersStillHeld } from "@/domain/cbt/snapshot";
 import { practiceIn } from "@/domain/cbt/worksheet";
-import type { LocalDate } from "@/domain/dates/localDate";
+import {
+    DAYS_PER_WEEK,
+    lastDays,
+    type LocalDate,
+} from "@/domain/dates/localDate";
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { readSleepFacts } from "./sleepFacts";
 
-/** What the user chose to practise in the session that they finished last, while it still holds. */
-async function readPractice(db: Queries, programId: string, sleep: SleepPlan) {
-    const attempt = await findLastFinished(db, programId);
+/** What the user chose to practise in a finished session, while it still holds. */
+function practiceOf(attempt: CbtProgress | null, sleep: SleepPlan) {
     const session = attempt && findSession(attempt);
     if (!attempt || !session) return null;
     return practiceIn(session, answersStillHeld(attempt, session, sleep));
+}
+
+/** The practice from the latest session of any programme, for a week after it was finished. */
+export async function findWeeksPractice(db: Queries, today: LocalDate) {
+    const attempt = await findLastFinishedWithin(
+        db,
+        lastDays(DAYS_PER_WEEK, today)
+    );
+    if (!attempt) return null;
+    const { id: attemptId, programId } = attempt;
+    const sleep = sleepPlanOf(await readSleepFacts(db, programId), today);
+    const words = practiceOf(attempt, sleep);
+    return words ? { attemptId, programId, words } : null;
 }
 
 async function hasSleepRecords(db: Queries, facts: SleepFacts) {
@@ -39,7 +59,7 @@ export async function readProgramme(
     const sleep = sleepPlanOf(facts, today);
     return {
         tallies: await listSessionTallies(db),
-        practice: await readPractice(db, programId, sleep),
+        practice: practiceOf(await findLastFinished(db, programId), sleep),
         sleep,
         hasSleepRecords:
             programId === SLEEP_PROGRAMME_ID &&

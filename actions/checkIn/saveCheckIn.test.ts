@@ -5,7 +5,7 @@ import {
 import {
     deleteCheckIn,
     findCheckIn,
-    listCheckInDates,
+    readCheckInSpan,
 } from "@/database/repositories/moodEntries";
 import {
     blankCheckIn,
@@ -51,7 +51,10 @@ test("a later day is refused, unless travel has left the check-in there", async 
     await expect(saveCheckIn(context, formFor("2027-01-23"))).rejects.toThrow(
         "hasn't come yet"
     );
-    expect(await listCheckInDates(context.db)).toEqual(["2027-01-22"]);
+    expect(await readCheckInSpan(context.db)).toEqual({
+        from: "2027-01-22",
+        to: "2027-01-22",
+    });
 });
 
 test("saving or deleting a check-in uses up its own draft, and no other", async () => {

@@ -1,28 +1,36 @@
-import { findBackupOffer } from "@/actions/backup/backupOffer";
+import { findWeeksPractice } from "@/actions/cbt/readProgramme";
+import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
 import { findNewReport } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
 import { listAmounts } from "@/database/repositories/amounts";
 import {
+    backupOfferAnswered,
+    lastBackupDay,
+    recoveryCode,
+} from "@/database/repositories/backupState";
+import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
+import { listStreakRuns } from "@/database/repositories/checkInRuns";
+import { listJournalDrafts } from "@/database/repositories/journalDrafts";
+import {
+    findFirstCheckInDate,
     findLatestCheckIn,
-    listCheckInDates,
     listCheckIns,
     listDayMoods,
 } from "@/database/repositories/moodEntries";
-import {
-    breathingDeclinedAfter,
-    findLastToolTime,
-} from "@/database/repositories/toolSessions";
+import { readPastSuggestions } from "@/database/repositories/pastSuggestions";
+import { findLastToolTime } from "@/database/repositories/toolSessions";
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
     amounts,
+    drafts,
     moodEntries,
     toolSessions,
     weeklyReports,
 } from "@/database/schema/records";
-import { lastDays, type LocalDate } from "@/domain/dates/localDate";
-import { streakOn } from "@/domain/streak/streak";
+import { addMonths, lastDays, type LocalDate } from "@/domain/dates/localDate";
+import { mendedLength, streakFromRuns } from "@/domain/streak/streak";
 
 export const HOME_TABLES = [
     moodEntries,
@@ -33,24 +41,42 @@ export const HOME_TABLES = [
     appState,
 ];
 
+/** Home reads these too, but they are written at every keystroke. */
+export const TYPED_TABLES = [drafts, ...CBT_TABLES];
+
+async function readYearAgo(db: Queries, today: LocalDate) {
+    const date = addMonths(today, -12);
+    const checkIns = await listCheckIns(db, lastDays(1, date));
+    return { date, moods: checkIns.map(checkIn => checkIn.mood) };
+}
+
 /**
- * Everything that Home shows. It is one read so that the cards appear at the
- * same moment, and the way to help never moves under a finger.
+ * Everything that Home shows or chooses its suggestion from. It is one read so
+ * that the cards appear at the same moment, and the way to help never moves
+ * under a finger. No part of it takes longer as the years of records grow.
  */
 export async function readHome(db: Queries, today: LocalDate) {
-    const dates = await listCheckInDates(db);
+    const runs = await listStreakRuns(db, today);
     return {
         today,
-        isNew: dates.length === 0,
-        streak: streakOn(dates, today),
+        streak: streakFromRuns(runs, today),
+        mendedStreak: mendedLength(runs, today),
+        firstCheckInOn: await findFirstCheckInDate(db),
         checkIns: await listCheckIns(db, lastDays(1, today)),
-        week: await listDayMoods(db, lastDays(7, today)),
+        fortnight: await listDayMoods(db, lastDays(14, today)),
         latest: await findLatestCheckIn(db, today),
         tags: await listTags(db),
         amounts: await listAmounts(db),
+        past: await readPastSuggestions(db),
         lastToolAt: await findLastToolTime(db),
-        breathingDeclinedAfter: await breathingDeclinedAfter.read(db),
+        checkInDrafts: await listCheckInDrafts(db),
+        journalDrafts: await listJournalDrafts(db),
+        practice: await findWeeksPractice(db, today),
         newReportWeek: await findNewReport(db),
-        backupOffer: await findBackupOffer(db, today),
+        needsBackup:
+            !(await lastBackupDay.read(db)) &&
+            !(await backupOfferAnswered.read(db)),
+        needsRecoveryCode: !(await recoveryCode.read(db))?.isStoredElsewhere,
+        yearAgo: await readYearAgo(db, today),
     };
 }

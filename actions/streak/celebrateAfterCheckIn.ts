@@ -1,13 +1,11 @@
 import type { Context } from "@/actions/context";
-import {
-    findLatestCheckIn,
-    listCheckInDates,
-} from "@/database/repositories/moodEntries";
-import { addDays, toLocalDate } from "@/domain/dates/localDate";
+import { listStreakRuns } from "@/database/repositories/checkInRuns";
+import { findLatestCheckIn } from "@/database/repositories/moodEntries";
+import { addDays, type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { Mood } from "@/domain/entities/moodEntry";
 import { isHardMoment } from "@/domain/mood/hardMoment";
 import type { ReachedMilestone } from "@/domain/streak/milestones";
-import { streakOn } from "@/domain/streak/streak";
+import { streakFromRuns } from "@/domain/streak/streak";
 import { claimCelebration } from "./claimCelebration";
 
 /** Claims the milestone that is due after a check-in. At a hard moment it waits for a later one. */
@@ -24,10 +22,11 @@ export function celebrateAfterCheckIn(
         const claimed = await claimCelebration(tx, today);
         if (!claimed) return null;
 
-        const dates = await listCheckInDates(tx);
-        const streakLength = streakOn(dates, today).length;
+        const readStreak = async (day: LocalDate) =>
+            streakFromRuns(await listStreakRuns(tx, day), day);
+        const streakLength = (await readStreak(today)).length;
         const dayBeforeStreak = addDays(claimed.localDate, -streakLength);
-        const earlierBest = streakOn(dates, dayBeforeStreak).best;
+        const earlierBest = (await readStreak(dayBeforeStreak)).best;
         return { days: claimed.days, streakLength, earlierBest };
     });
 }

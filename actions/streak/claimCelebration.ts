@@ -3,17 +3,17 @@ import {
     insertCelebration,
     listCelebrations,
 } from "@/database/repositories/celebrations";
-import { listCheckInDates } from "@/database/repositories/moodEntries";
+import { listStreakRuns } from "@/database/repositories/checkInRuns";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { type Celebration, celebrationDue } from "@/domain/streak/milestones";
-import { streakOn } from "@/domain/streak/streak";
+import { streakFromRuns } from "@/domain/streak/streak";
 
 /** The milestone that is due, if any. It will not be due again in this streak. */
 export async function claimCelebration(
     tx: Queries,
     today: LocalDate
 ): Promise<Celebration | null> {
-    const streak = streakOn(await listCheckInDates(tx), today);
+    const streak = streakFromRuns(await listStreakRuns(tx, today), today);
     const due = celebrationDue(streak, await listCelebrations(tx));
     if (due) await insertCelebration(tx, due);
     return due;

@@ -23,24 +23,34 @@ const SHORTCUTS = [
     },
 ] as const;
 
+const TILE_WIDTH = 78;
+
+export const TILES_WIDTH = 2 * TILE_WIDTH + spacing.sm;
+
+type Props = {
+    /** Two small tiles, `TILES_WIDTH` wide together, that stand beside something else. */
+    asTiles?: boolean;
+};
+
 /** Breathing and the crisis card, one tap away. Always one row, so that a footer can hold it. */
-export function CalmShortcuts() {
+export function CalmShortcuts({ asTiles }: Props) {
     const navigation = useNavigation();
-    const hasIcons = useTextRoom() >= sizes.smallPhone;
+    const hasIcons = useTextRoom() >= sizes.smallPhone || asTiles;
     return (
-        <ClearOfToasts style={styles.pair}>
+        <ClearOfToasts style={[styles.pair, asTiles && styles.tiles]}>
             {SHORTCUTS.map(({ route, label, icon, color }) => (
                 <Card
                     key={route}
                     label={label}
                     onPress={() => navigation.navigate(route)}
-                    style={styles.shortcut}
+                    style={asTiles ? styles.tile : styles.shortcut}
                 >
                     {hasIcons && <Icon name={icon} color={color} />}
                     <Text
-                        variant="strong"
+                        variant={asTiles ? "captionStrong" : "strong"}
                         color={hasIcons ? colors.text : color}
-                        maxScale={1.4}
+                        maxScale={asTiles ? 1.15 : 1.4}
+                        center
                     >
                         {label}
                     </Text>
@@ -52,6 +62,14 @@ export function CalmShortcuts() {
 
 const styles = StyleSheet.create({
     pair: { alignSelf: "stretch", flexDirection: "row", gap: spacing.gap },
+    tiles: { gap: spacing.sm },
+    tile: {
+        width: TILE_WIDTH,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: 6,
+        padding: 0,
+    },
     shortcut: {
         flexGrow: 1,
         flexDirection: "row",

@@ -8,6 +8,7 @@ import { sleepRecords } from "./0004-sleep-records";
 import { reminderTimes } from "./0005-reminder-times";
 import { memoryOverflow } from "./0006-memory-overflow";
 import { searchAndDays } from "./0007-search-and-days";
+import { checkInRuns } from "./0008-check-in-runs";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -27,6 +28,7 @@ export const MIGRATIONS: readonly Migration[] = [
     reminderTimes,
     memoryOverflow,
     searchAndDays,
+    checkInRuns,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

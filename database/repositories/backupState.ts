@@ -16,9 +16,8 @@ export const nextRecoveryCode = stateValue("nextRecoveryCode", z.string());
 
 export const lastBackupDay = stateValue("lastBackupDay", localDateField);
 
+/** Written by release 1.0, when its offer of a backup was opened or dismissed. */
 export const backupOfferAnswered = stateValue(
     "backupOfferAnswered",
     z.boolean()
 );
-
-export const codeOfferAnswered = stateValue("codeOfferAnswered", z.boolean());

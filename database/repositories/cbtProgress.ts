@@ -1,9 +1,10 @@
-import { and, asc, desc, eq, max, ne, type SQL } from "drizzle-orm";
+import { and, asc, between, desc, eq, max, ne, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { cbtProgress } from "@/database/schema/records";
 import type { Answers } from "@/domain/cbt/answers";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
+import type { DateRange } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 
 const { id, programId, sessionId, attempt, status, completedAt } = cbtProgress;
@@ -64,6 +65,12 @@ export function findLastFinished(db: Queries, programme: string) {
     return findFirst(db, and(eq(programId, programme), isFinished), [
         desc(completedAt),
     ]);
+}
+
+/** In any programme. */
+export function findLastFinishedWithin(db: Queries, { from, to }: DateRange) {
+    const isWithin = between(cbtProgress.localDate, from, to);
+    return findFirst(db, and(isWithin, isFinished), [desc(completedAt)]);
 }
 
 export async function countAttempts(

@@ -83,19 +83,6 @@ export function listDayMoods(
         .all();
 }
 
-/** Every day with a check-in, oldest first: read from the index, as one value. */
-export async function listCheckInDates(db: Queries): Promise<LocalDate[]> {
-    const days = db
-        .selectDistinct({ localDate })
-        .from(moodEntries)
-        .orderBy(localDate)
-        .as("days");
-    const [row] = await db
-        .select({ dates: sql<string | null>`group_concat(${days.localDate})` })
-        .from(days);
-    return row?.dates?.split(",") ?? [];
-}
-
 /** The tags on each of the latest check-ins. */
 export async function listRecentTagIds(
     db: Queries,

@@ -4,7 +4,6 @@ import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { toolSessions } from "@/database/schema/records";
 import type { DateRange } from "@/domain/dates/localDate";
-import { idField } from "@/domain/entities/fields";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import { BREATHING_KINDS, SESSION_MINUTES } from "@/domain/tools/breathing";
 import { draftValue, stateValue } from "./storedValue";
@@ -22,12 +21,6 @@ export type BreathingChoice = z.infer<typeof breathingChoiceSchema>;
 export const lastBreathingChoice = stateValue(
     "tools.breathing",
     breathingChoiceSchema
-);
-
-/** The check-in after which Home's offer of breathing was put away. */
-export const breathingDeclinedAfter = stateValue(
-    "tools.offerDeclinedAfter",
-    idField
 );
 
 export const groundingDraft = draftValue("grounding");

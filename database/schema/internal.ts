@@ -41,3 +41,9 @@ export const foldedMoodEntries = foldedCopiesOf("mood_entries");
 export const foldedJournalEntries = foldedCopiesOf("journal_entries");
 export const foldedConversations = foldedCopiesOf("conversations");
 export const foldedMessages = foldedCopiesOf("messages");
+
+/** Each unbroken run of days with a check-in. Triggers write the rows. */
+export const checkInRuns = sqliteTable("check_in_runs", {
+    firstDay: text().primaryKey(),
+    lastDay: text().notNull(),
+});

@@ -7,7 +7,6 @@ import type { Database } from "@/database/database";
 import { aiConsent } from "@/database/repositories/aiConsent";
 import {
     backupOfferAnswered,
-    codeOfferAnswered,
     lastBackupDay,
     nextRecoveryCode,
 } from "@/database/repositories/backupState";
@@ -21,6 +20,7 @@ import { healthProgress } from "@/database/repositories/healthProgress";
 import { shownHeadlines } from "@/database/repositories/insights";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { putBacklogItem } from "@/database/repositories/memoryBacklog";
+import { pastSuggestions } from "@/database/repositories/pastSuggestions";
 import { spendQuota } from "@/database/repositories/quota";
 import { updateSettings } from "@/database/repositories/settings";
 import {
@@ -156,7 +156,9 @@ async function writeState(db: Database) {
         waitingSince: NOON,
     });
     await backupOfferAnswered.write(db, true);
-    await codeOfferAnswered.write(db, true);
+    await pastSuggestions.write(db, {
+        professional: { answered: [DAY], shownOn: DAY },
+    });
     await nextRecoveryCode.write(db, "ZYXWVTSRQPNMKJHGFEDCBA10");
     await lastBackupDay.write(db, DAY);
     await healthProgress.write(db, {

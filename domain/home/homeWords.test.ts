@@ -1,18 +1,18 @@
 import { frogWords } from "./homeWords";
 
 it.each([
-    [undefined, false],
-    ["awful", false],
-    ["low", false],
-    ["okay", true],
-    ["great", true],
+    [undefined, false, true],
+    ["great", false, true],
+    ["great", true, false],
+    ["low", false, false],
+    ["awful", true, false],
 ])(
-    "with today's mood %s, the frog tells of a new report: %s",
-    (mood, tells) => {
+    "with today's mood %s and a hard moment %s, the frog counts fireflies: %s",
+    (moodToday, isHardMoment, counts) => {
         const words = frogWords(
             { length: 12, best: 21 },
-            { moodToday: mood, hasNewReport: true }
+            { moodToday, isHardMoment }
         );
-        expect(words.includes("report")).toBe(tells);
+        expect(words.includes("12 fireflies")).toBe(counts);
     }
 );

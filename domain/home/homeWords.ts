@@ -16,21 +16,17 @@ export function greetingAt(hour: number): string {
 type Occasion = {
     moodToday: Mood | undefined;
     isHardMoment: boolean;
-    hasNewReport: boolean;
 };
 
 /** What the frog says: no guilt about a missed day, and no cheer at a bad one. */
 export function frogWords(
     { length, best }: Streak,
-    { moodToday, isHardMoment, hasNewReport }: Occasion
+    { moodToday, isHardMoment }: Occasion
 ): string {
     if (moodToday === "awful")
         return "That sounds really hard. I'll sit here with you.";
     if (moodToday === "low") return "A heavy one. Thank you for telling me.";
     if (isHardMoment) return "I'm here with you. Take your time.";
-    // Its card is below the fold on smaller phones.
-    if (moodToday && hasNewReport)
-        return "Your weekly report has come. It's just below.";
     if (best === 0) return "Hello! Each day you check in lights a firefly.";
     if (length === 0) return "It's good to see you. I kept your place.";
     if (length > FULL_OF_FIREFLIES)

@@ -1,7 +1,8 @@
 import {
+    addDays,
     type DateRange,
     dayNumber,
-    fromDayNumber,
+    daysBetween,
     type LocalDate,
 } from "@/domain/dates/localDate";
 
@@ -14,28 +15,56 @@ export type Streak = {
     best: number;
 };
 
+const lengthOf = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
+
 /**
- * `dates` are the days with a check-in: distinct, oldest first. Days after
+ * `runs` are unbroken runs of days with a check-in, in any order. Days after
  * `today`, which flying west can leave behind, count once they arrive.
  */
+export function streakFromRuns(
+    runs: readonly DateRange[],
+    today: LocalDate
+): Streak {
+    const yesterday = addDays(today, -1);
+    const soFar = runs
+        .filter(run => run.from <= today)
+        .map(({ from, to }) => ({ from, to: to < today ? to : today }));
+    const range = soFar.find(run => run.to >= yesterday) ?? null;
+    return {
+        length: range ? lengthOf(range) : 0,
+        range,
+        best: Math.max(0, ...soFar.map(lengthOf)),
+    };
+}
+
+/** The same from the days with a check-in: distinct, oldest first. */
 export function streakOn(
     dates: readonly LocalDate[],
     today: LocalDate
 ): Streak {
-    let run = 0;
-    let best = 0;
+    const runs: DateRange[] = [];
+    let run: DateRange | undefined;
     let lastDay = -Infinity;
     for (const date of dates) {
         if (date > today) break;
         const day = dayNumber(date);
-        run = day === lastDay + 1 ? run + 1 : 1;
-        best = Math.max(best, run);
+        if (run && day === lastDay + 1) run.to = date;
+        else {
+            run = { from: date, to: date };
+            runs.push(run);
+        }
         lastDay = day;
     }
-    if (lastDay < dayNumber(today) - 1) return { length: 0, range: null, best };
-    const range = {
-        from: fromDayNumber(lastDay - run + 1),
-        to: fromDayNumber(lastDay),
-    };
-    return { length: run, range, best };
+    return streakFromRuns(runs, today);
+}
+
+/** The streak's length if yesterday were filled in. Null unless yesterday alone broke it. */
+export function mendedLength(
+    runs: readonly DateRange[],
+    today: LocalDate
+): number | null {
+    const broken = runs.find(run => run.to === addDays(today, -2));
+    return broken
+        ? lengthOf(broken) + 1 + streakFromRuns(runs, today).length
+        : null;
 }

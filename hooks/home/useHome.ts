@@ -1,13 +1,46 @@
-import { HOME_TABLES, readHome } from "@/actions/home/readHome";
+import { useNavigation } from "@react-navigation/native";
+import { getTableName } from "drizzle-orm";
+import { useEffect } from "react";
+import { HOME_TABLES, readHome, TYPED_TABLES } from "@/actions/home/readHome";
+import { chooseSuggestion } from "@/domain/home/chooseSuggestion";
 import { isHardMoment } from "@/domain/mood/hardMoment";
-import { callsForBreathing } from "@/domain/tools/breathingOffer";
-import { useToday } from "@/hooks/contexts";
+import { useDatabase, useToday } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
 import { useMomentStore } from "@/stores/momentStore";
 
-/** Home's records, and what it offers at this moment. */
+/**
+ * Home stays mounted under every editor, and must not be read again for each
+ * keystroke. It catches up with typing once the tabs are in front again.
+ */
+function useCatchUpAfterTyping(readAgain: () => unknown) {
+    const db = useDatabase();
+    const navigation = useNavigation();
+
+    useEffect(() => {
+        const tabs = navigation.getParent();
+        let isBehind = false;
+        function catchUp() {
+            if (!isBehind || !tabs?.isFocused()) return;
+            isBehind = false;
+            readAgain();
+        }
+        const stopWatchingFocus = tabs?.addListener("focus", catchUp);
+        const stopWatchingWrites = db.onChange(written => {
+            isBehind ||= TYPED_TABLES.some(table =>
+                written.has(getTableName(table))
+            );
+            catchUp();
+        });
+        return () => {
+            stopWatchingFocus?.();
+            stopWatchingWrites();
+        };
+    }, [db, navigation, readAgain]);
+}
+
+/** Home's records, and what it suggests at this moment. */
 export function useHome() {
     const today = useToday();
     const now = useNow();
@@ -19,25 +52,28 @@ export function useHome() {
         keepPrevious: true,
         read: db => readHome(db, today),
     });
+    useCatchUpAfterTyping(refetch);
+
     const status = { isError, isPending, refetch };
     // A failed read may hide a hard moment, so help comes first then too.
     if (!data || isError)
-        return { ...status, data: null, offers: null, isHardMoment: isError };
+        return {
+            ...status,
+            data: null,
+            suggestion: null,
+            isHardMoment: isError,
+        };
 
-    const { latest, lastToolAt, breathingDeclinedAfter } = data;
-    const isHard = isHardMoment({ latest, soughtHelpAt }, now);
-    const offersBreathing =
-        latest &&
-        latest.id !== breathingDeclinedAfter &&
-        callsForBreathing(latest, lastToolAt, now);
+    const isHard = isHardMoment({ latest: data.latest, soughtHelpAt }, now);
     return {
         ...status,
         data,
         isHardMoment: isHard,
-        offers: {
-            breathingAfter: offersBreathing ? latest.id : null,
-            reportWeek: canOpenReports && !isHard ? data.newReportWeek : null,
-            backup: isHard ? null : data.backupOffer,
-        },
+        suggestion: chooseSuggestion({
+            ...data,
+            now,
+            canOpenReports,
+            isHardMoment: isHard,
+        }),
     };
 }

@@ -4,6 +4,7 @@ import { CrisisScreen } from "@/screens/subpages/home/CrisisScreen";
 import { EditCheckInScreen } from "@/screens/subpages/home/EditCheckInScreen";
 import { HistoryScreen } from "@/screens/subpages/home/HistoryScreen";
 import { SearchScreen } from "@/screens/subpages/home/SearchScreen";
+import { SeeingSomeoneScreen } from "@/screens/subpages/home/SeeingSomeoneScreen";
 
 export const homeScreens = (
     <Stack.Group>
@@ -20,5 +21,6 @@ export const homeScreens = (
         <Stack.Screen name="Crisis" component={CrisisScreen} options={RISES} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="SeeingSomeone" component={SeeingSomeoneScreen} />
     </Stack.Group>
 );

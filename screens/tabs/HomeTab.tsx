@@ -5,11 +5,9 @@ import { Spinner } from "@/components/common/states/Spinner";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { AskCard } from "@/components/tabs/home/AskCard";
 import { HomeHeader } from "@/components/tabs/home/HomeHeader";
-import { BackupOffer } from "@/components/tabs/home/offers/BackupOffer";
-import { BreathingOffer } from "@/components/tabs/home/offers/BreathingOffer";
-import { ReportOffer } from "@/components/tabs/home/offers/ReportOffer";
 import { Pond } from "@/components/tabs/home/pond/Pond";
-import { StreakCard } from "@/components/tabs/home/streak/StreakCard";
+import { StreakRow } from "@/components/tabs/home/streak/StreakRow";
+import { SuggestionCard } from "@/components/tabs/home/SuggestionCard";
 import { TodayCard } from "@/components/tabs/home/TodayCard";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
@@ -20,20 +18,18 @@ import { useTextScale } from "@/hooks/contexts";
 import { useHome } from "@/hooks/home/useHome";
 import { useReminderTap } from "@/hooks/reminder/useReminderTap";
 
-/** The cards that are always there, and the tab bar. */
-const CARDS_HEIGHT = 396;
-const REPORT_HEIGHT = 60;
+/** The cards and the tab bar. A suggestion's room is always kept, so the pond stays still when one comes or goes. */
+const CARDS_HEIGHT = 420;
 const HEADER_AND_WORDS = 156;
 /** The header and the frog's words stop growing at this text size. */
 const MOST_SCALE = 1.2;
 
 export function HomeTab() {
-    const { data, isHardMoment, offers, ...home } = useHome();
+    const { data, isHardMoment, suggestion, ...home } = useHome();
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
     const moodToday = latest?.mood;
-    const hasNewReport = Boolean(offers?.reportWeek);
     const isHelpFirst = isHardMoment || isHardMood(moodToday);
     const isQuiet = home.isPending || (isHardMoment && !isHardMood(moodToday));
     useReminderTap();
@@ -44,11 +40,8 @@ export function HomeTab() {
                 pose={isQuiet ? "calm" : (moodToday ?? "good")}
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
-                words={
-                    streak &&
-                    frogWords(streak, { moodToday, isHardMoment, hasNewReport })
-                }
-                roomBelow={CARDS_HEIGHT + (hasNewReport ? REPORT_HEIGHT : 0)}
+                words={streak && frogWords(streak, { moodToday, isHardMoment })}
+                roomBelow={CARDS_HEIGHT}
                 headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
             >
                 <HomeHeader />
@@ -77,23 +70,22 @@ export function HomeTab() {
                                 allAmounts={data.amounts}
                             />
                         ) : (
-                            <AskCard isNew={data.isNew} />
+                            <AskCard isNew={data.firstCheckInOn === null} />
                         )}
-                        {offers.breathingAfter && (
-                            <BreathingOffer checkInId={offers.breathingAfter} />
+                        {suggestion && (
+                            <SuggestionCard
+                                suggestion={suggestion}
+                                today={data.today}
+                            />
                         )}
-                        <StreakCard
+                        <StreakRow
                             streak={data.streak}
-                            week={data.week}
+                            days={data.fortnight}
                             today={data.today}
+                            hasShortcuts={!isHelpFirst}
                         />
                     </>
                 )}
-                {!isHelpFirst && !home.isPending && <CalmShortcuts />}
-                {offers?.reportWeek && (
-                    <ReportOffer weekStart={offers.reportWeek} />
-                )}
-                {offers?.backup && <BackupOffer kind={offers.backup} />}
             </View>
         </Screen>
     );

@@ -267,7 +267,9 @@ for (const mood of ["low", "good"]) {
                         "[aria-label='Breathe'], [aria-label*='-day streak']"
                     )
                     .forEach(part =>
-                        globalThis.places.add(part.getBoundingClientRect().y)
+                        globalThis.places.add(
+                            JSON.stringify(part.getBoundingClientRect())
+                        )
                     );
                 requestAnimationFrame(look);
             })();

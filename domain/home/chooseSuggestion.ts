@@ -1,0 +1,42 @@
+import { addMonths, type LocalDate } from "@/domain/dates/localDate";
+import type { Suggestion, SuggestionFacts } from "./suggestion";
+import { SUGGESTION_RULES } from "./suggestionRules";
+
+const onlyOn = (day: LocalDate, occasion: string) => `${occasion} on ${day}`;
+
+/** It counts both ways, so a clock that once ran years ahead cannot silence a suggestion. */
+const isAnotherDayWithinAMonth = (day: LocalDate, today: LocalDate) =>
+    day !== today && today < addMonths(day, 1) && day < addMonths(today, 1);
+
+/** The one thing that Home suggests: the first that applies and has not been answered. */
+export function chooseSuggestion(facts: SuggestionFacts): Suggestion | null {
+    const { today, isHardMoment, past } = facts;
+    for (const { offers, ...rule } of SUGGESTION_RULES) {
+        const { answered = [], shownOn } = past[rule.kind] ?? {};
+        if (isHardMoment && !rule.isSupport) continue;
+        if (
+            rule.isMonthly &&
+            shownOn &&
+            isAnotherDayWithinAMonth(shownOn, today)
+        )
+            continue;
+        const offer = [offers(facts) ?? []]
+            .flat()
+            .find(
+                ({ occasion }) =>
+                    !answered.includes(occasion) &&
+                    !answered.includes(onlyOn(today, occasion))
+            );
+        if (offer) return { ...rule, ...offer };
+    }
+    return null;
+}
+
+/** The occasion that opening a suggestion answers, if any. */
+export function answeredByOpening(
+    { onceOpened, occasion }: Suggestion,
+    today: LocalDate
+): string | null {
+    if (!onceOpened) return null;
+    return onceOpened === "done" ? occasion : onlyOn(today, occasion);
+}

@@ -1,0 +1,77 @@
+import { z } from "zod";
+import type { IconName } from "@/constants/icons";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { localDateField } from "@/domain/entities/fields";
+import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import type { DayMood } from "@/domain/mood/moodScale";
+import type { Routes } from "@/navigation/routes";
+
+/** By kind of suggestion: the occasions that were answered, and the day it was last shown. */
+export const pastSuggestionsSchema = z.record(
+    z.string(),
+    z.object({
+        answered: z.array(z.string()).optional(),
+        shownOn: localDateField.optional(),
+    })
+);
+
+export type PastSuggestions = z.infer<typeof pastSuggestionsSchema>;
+
+type WaitingDraft = { id: string; isNew: boolean };
+
+/** Everything that the choice depends on. */
+export type SuggestionFacts = {
+    now: Date;
+    today: LocalDate;
+    isHardMoment: boolean;
+    canOpenReports: boolean;
+    past: PastSuggestions;
+    /** The days with a check-in among the last fourteen. */
+    fortnight: DayMood[];
+    latest: MoodEntry | null;
+    lastToolAt: string | null;
+    checkInDrafts: (WaitingDraft & { localDate: LocalDate })[];
+    journalDrafts: WaitingDraft[];
+    /** What the streak would be with yesterday filled in, if that would mend it. */
+    mendedStreak: number | null;
+    practice: { attemptId: string; programId: string; words: string } | null;
+    newReportWeek: LocalDate | null;
+    firstCheckInOn: LocalDate | null;
+    needsBackup: boolean;
+    needsRecoveryCode: boolean;
+    yearAgo: { date: LocalDate; moods: Mood[] };
+};
+
+type Destination = {
+    [Name in keyof Routes]: undefined extends Routes[Name]
+        ? [Name, Routes[Name]?]
+        : [Name, Routes[Name]];
+}[keyof Routes];
+
+export type Offer = {
+    /** What it is about, such as a draft's id or a week. A dismissal lasts as long as this stays the same. */
+    occasion: string;
+    icon: IconName;
+    color: string;
+    title: string;
+    detail: string;
+    opens: Destination;
+};
+
+type Behaviour = {
+    /** Answers are stored under this name, so it never changes. */
+    kind: string;
+    /** Only support is suggested in a hard moment. */
+    isSupport?: true;
+    /** Shown on one day, and then not again for a month. */
+    isMonthly?: true;
+    /** What opening it counts as. Without this, it stays until its facts change. */
+    onceOpened?: "done" | "doneToday";
+};
+
+export type SuggestionRule = Behaviour & {
+    /** What there is to offer now, best first. */
+    offers(facts: SuggestionFacts): Offer | Offer[] | null;
+};
+
+export type Suggestion = Behaviour & Offer;

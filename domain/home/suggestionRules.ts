@@ -1,0 +1,191 @@
+import { colors } from "@/constants/colors";
+import { formatDay, formatWeek, keepDatesWhole } from "@/domain/dates/format";
+import {
+    addDays,
+    addMonths,
+    DAYS_PER_WEEK,
+    weekOf,
+} from "@/domain/dates/localDate";
+import { feelingInSentence } from "@/domain/feelings/feelingWording";
+import { isHardMood, moodNearest } from "@/domain/mood/moodScale";
+import { formatCount } from "@/domain/text/wording";
+import { callsForNextStep, nextStepFor } from "@/domain/tools/nextStep";
+import type { Offer, SuggestionRule } from "./suggestion";
+
+/** Of the last fourteen. Health services advise seeing someone after two weeks of low mood. */
+const HARD_DAYS_FOR_PROFESSIONAL = 8;
+
+/** Everything that Home can suggest, most important first. See docs/home.md. */
+export const SUGGESTION_RULES: readonly SuggestionRule[] = [
+    {
+        kind: "professional",
+        isSupport: true,
+        isMonthly: true,
+        onceOpened: "done",
+        offers({ fortnight, today }) {
+            const hardDays = fortnight.filter(day =>
+                isHardMood(moodNearest(day.average))
+            );
+            if (hardDays.length < HARD_DAYS_FOR_PROFESSIONAL) return null;
+            return {
+                occasion: today,
+                icon: "hand-heart",
+                color: colors.lilac,
+                title: "A hard two weeks",
+                detail: "A doctor or counsellor could help.",
+                opens: ["SeeingSomeone"],
+            };
+        },
+    },
+    {
+        kind: "nextStep",
+        isSupport: true,
+        offers({ latest, lastToolAt, now }) {
+            if (!latest || !callsForNextStep(latest, lastToolAt, now))
+                return null;
+            const { tool, feeling } = nextStepFor(latest);
+            const common = {
+                occasion: latest.id,
+                color: colors.sky,
+                detail: feeling
+                    ? `It can help when you feel ${feelingInSentence(feeling)}.`
+                    : "Only if you feel like it.",
+            };
+            return tool === "grounding"
+                ? {
+                      ...common,
+                      icon: "eye-outline",
+                      title: "A moment of grounding?",
+                      opens: ["Grounding"],
+                  }
+                : {
+                      ...common,
+                      icon: "weather-windy",
+                      title: "A minute of breathing?",
+                      opens: ["Breathing", { kind: tool, minutes: 1 }],
+                  };
+        },
+    },
+    {
+        kind: "checkInDraft",
+        offers: ({ checkInDrafts, today }) =>
+            checkInDrafts.map(({ id, isNew, localDate }): Offer => ({
+                occasion: id,
+                icon: "pencil",
+                color: colors.moon,
+                title: "Finish your check-in?",
+                detail: `${isNew ? "A draft" : "Unsaved changes"} for ${localDate === today ? "today" : keepDatesWhole(formatDay(localDate, today))}`,
+                opens: isNew
+                    ? ["CheckIn", { draftId: id }]
+                    : ["EditCheckIn", { id }],
+            })),
+    },
+    {
+        kind: "journalDraft",
+        offers: ({ journalDrafts }) =>
+            journalDrafts.map(({ id, isNew }): Offer => ({
+                occasion: id,
+                icon: "pencil",
+                color: colors.moon,
+                title: "Finish your entry?",
+                detail: isNew
+                    ? "Your draft is waiting."
+                    : "Your changes aren't saved yet.",
+                opens: ["JournalEditor", { id }],
+            })),
+    },
+    {
+        kind: "yesterday",
+        offers({ mendedStreak, today }) {
+            if (!mendedStreak) return null;
+            const date = addDays(today, -1);
+            return {
+                occasion: date,
+                icon: "calendar-plus",
+                color: colors.moon,
+                title: "Fill in yesterday?",
+                detail: `That makes ${formatCount(mendedStreak)} days in a row.`,
+                opens: ["CheckIn", { date }],
+            };
+        },
+    },
+    {
+        kind: "practice",
+        onceOpened: "doneToday",
+        offers: ({ practice }) =>
+            practice && {
+                occasion: practice.attemptId,
+                icon: "sprout",
+                color: colors.mint,
+                title: "This week's practice",
+                detail: practice.words,
+                opens: ["Programme", { programId: practice.programId }],
+            },
+    },
+    {
+        kind: "report",
+        offers({ newReportWeek: weekStart, canOpenReports, today }) {
+            if (!weekStart || !canOpenReports) return null;
+            return {
+                occasion: weekStart,
+                icon: "email-open-heart-outline",
+                color: colors.moon,
+                title: "Your weekly report is ready",
+                detail: `Look back on ${formatWeek(weekOf(weekStart), today)}`,
+                opens: ["WeeklyReport", { weekStart }],
+            };
+        },
+    },
+    {
+        kind: "backup",
+        onceOpened: "done",
+        offers({ needsBackup, firstCheckInOn, today }) {
+            if (!needsBackup || !firstCheckInOn) return null;
+            if (today < addMonths(firstCheckInOn, 1)) return null;
+            return {
+                occasion: "once",
+                icon: "shield-lock",
+                color: colors.sky,
+                title: "Keep a backup",
+                detail: "Your records live only on this phone. A backup is free.",
+                opens: ["Backup"],
+            };
+        },
+    },
+    {
+        kind: "recoveryCode",
+        onceOpened: "done",
+        offers({ needsRecoveryCode, firstCheckInOn, past, today }) {
+            // A backup comes with a code, so an answer to that suggestion answers this one.
+            if (!needsRecoveryCode || past.backup || !firstCheckInOn)
+                return null;
+            if (today < addDays(firstCheckInOn, DAYS_PER_WEEK)) return null;
+            return {
+                occasion: "once",
+                icon: "key-variant",
+                color: colors.sky,
+                title: "Keep a spare key",
+                detail: "Get a recovery code, for when you change phones.",
+                opens: ["RecoveryCode"],
+            };
+        },
+    },
+    {
+        kind: "yearAgo",
+        onceOpened: "done",
+        offers({ yearAgo: { date, moods }, latest, today }) {
+            const isHardToday =
+                latest?.localDate === today && isHardMood(latest.mood);
+            if (moods.length === 0 || moods.some(isHardMood) || isHardToday)
+                return null;
+            return {
+                occasion: date,
+                icon: "calendar-heart",
+                color: colors.mint,
+                title: "A year ago",
+                detail: keepDatesWhole(formatDay(date, today)),
+                opens: ["History", { date }],
+            };
+        },
+    },
+];
