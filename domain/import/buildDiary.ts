@@ -1,19 +1,12 @@
 import { countEach } from "@/domain/lists/countEach";
 import { excerpt } from "@/domain/text/clip";
-import { nameKey } from "@/domain/text/names";
 import { countOf, shortList } from "@/domain/text/wording";
 import { mapInSteps } from "@/domain/work/inSteps";
 import type { Progress } from "@/domain/work/progress";
 import { findDateOrder } from "./dateOrder";
-import {
-    type Details,
-    type Diary,
-    type DiaryRow,
-    hasDate,
-    NO_DATE,
-} from "./diary";
+import { type Diary, type DiaryRow, hasDate, NO_DATE } from "./diary";
 import type { Reader, RowFields } from "./formats/format";
-import { MAX_DETAILS, MAX_ROWS, MAX_TAGS, PastLimit } from "./limits";
+import { limitChecker } from "./limits";
 import { listMoods } from "./moods";
 import { proposeScale } from "./scale";
 import type { LeftBehind } from "./skipped";
@@ -28,57 +21,30 @@ type Source<Item> = Reader<Item> & {
     describe?(item: Item): Pick<DiaryRow["source"], "place" | "excerpt">;
 };
 
-const EMPTY_ROW: Required<RowFields> = {
-    kind: "check-in",
-    date: NO_DATE,
-    writtenDate: "",
-    localTime: null,
-    unreadTime: "",
-    partOfDay: 0,
-    mood: [],
-    intensity: null,
-    tags: [],
-    feelings: [],
-    amounts: [],
-    note: null,
-    own: null,
-};
-
-/** Gives a function that takes names, and refuses once too many differ. */
-function nameCounter(things: string) {
-    const spellings = new Set<string>();
-    const keys = new Set<string>();
-    return (name: string) => {
-        if (spellings.has(name)) return;
-        spellings.add(name);
-        if (name.trim() && keys.add(nameKey(name)).size > MAX_TAGS)
-            throw new PastLimit(
-                MAX_TAGS,
-                things,
-                "If a column holds writing, import it as a note."
-            );
+/** Field by field, since a row that is spread together takes twice the memory. */
+function rowOf(fields: RowFields, source: DiaryRow["source"]): DiaryRow {
+    return {
+        source,
+        kind: fields.kind ?? "check-in",
+        date: fields.date ?? NO_DATE,
+        writtenDate: fields.writtenDate ?? "",
+        localTime: fields.localTime ?? null,
+        unreadTime: fields.unreadTime ?? "",
+        partOfDay: fields.partOfDay ?? 0,
+        mood: fields.mood ?? [],
+        intensity: fields.intensity ?? null,
+        tags: fields.tags ?? [],
+        feelings: fields.feelings ?? [],
+        amounts: fields.amounts ?? [],
+        note: fields.note ?? null,
+        own: fields.own ?? null,
     };
 }
 
-/** Gives a function that takes each row, and refuses as soon as a limit is passed. */
-function limitChecker() {
-    const countTag = nameCounter("tags");
-    const countFeeling = nameCounter("feelings");
-    const countAmount = nameCounter("amounts");
-    let rows = 0;
-    let details = 0;
-    return ({ tags, feelings, amounts }: Details) => {
-        rows += 1;
-        details += tags.length + feelings.length + amounts.length;
-        if (rows > MAX_ROWS) throw new PastLimit(MAX_ROWS, "rows");
-        if (details > MAX_DETAILS) throw new PastLimit(MAX_DETAILS, "values");
-        for (const { name } of tags) countTag(name);
-        for (const name of feelings) countFeeling(name);
-        for (const { amount } of amounts) countAmount(amount.name);
-    };
-}
-
-function unreadTimesIn(rows: readonly DiaryRow[]): LeftBehind[] {
+function unreadTimesIn(
+    rows: readonly DiaryRow[],
+    column?: string
+): LeftBehind[] {
     const times = rows
         .filter(({ unreadTime, mood }) => unreadTime && mood.length > 0)
         .map(row => row.unreadTime);
@@ -87,7 +53,7 @@ function unreadTimesIn(rows: readonly DiaryRow[]): LeftBehind[] {
     return [
         {
             title: `${countOf(times.length, "check-in")} will have no time of day`,
-            detail: `${shortList(examples)} can't be read as a time on the clock.`,
+            detail: `${column ? `Under ${quoted(column)}, ` : ""}${shortList(examples)} can't be read as a time on the clock.`,
         },
     ];
 }
@@ -101,16 +67,11 @@ export async function buildDiary<Item>(
     const rows: DiaryRow[] = [];
     await mapInSteps(source.items, progress, (item, index) => {
         for (const fields of source.read(item)) {
-            const row = {
-                ...EMPTY_ROW,
-                ...fields,
-                source: {
-                    record: index + 1,
-                    place: `Check-in ${index + 1}`,
-                    excerpt: fields.writtenDate ?? "",
-                    ...source.describe?.(item),
-                },
+            const { place, excerpt } = source.describe?.(item) ?? {
+                place: `Check-in ${index + 1}`,
+                excerpt: fields.writtenDate ?? "",
             };
+            const row = rowOf(fields, { record: index + 1, place, excerpt });
             checkLimits?.(row);
             rows.push(row);
         }
@@ -132,6 +93,9 @@ export async function buildDiary<Item>(
         moods,
         scale: hasNumbers ? (source.proposeScale ?? proposeScale)(moods) : null,
         records: source.records ?? {},
-        leftBehind: [...(source.leftBehind ?? []), ...unreadTimesIn(dated)],
+        leftBehind: [
+            ...(source.leftBehind ?? []),
+            ...unreadTimesIn(dated, source.timeColumn),
+        ],
     };
 }

@@ -111,11 +111,19 @@ export function hasDate(readings: DateReadings): boolean {
 }
 
 export function joinDetails(parts: readonly Partial<Details>[]): Details {
-    return {
-        intensity: parts.find(part => part.intensity)?.intensity ?? null,
-        tags: parts.flatMap(part => part.tags ?? []),
-        feelings: parts.flatMap(part => part.feelings ?? []),
-        amounts: parts.flatMap(part => part.amounts ?? []),
-        note: parts.flatMap(part => part.note || []).join("\n\n") || null,
+    const all: Details = {
+        intensity: null,
+        tags: [],
+        feelings: [],
+        amounts: [],
+        note: null,
     };
+    for (const { intensity = null, tags, feelings, amounts, note } of parts) {
+        all.intensity ??= intensity;
+        if (tags?.length) all.tags = all.tags.concat(tags);
+        if (feelings?.length) all.feelings = all.feelings.concat(feelings);
+        if (amounts?.length) all.amounts = all.amounts.concat(amounts);
+        if (note) all.note = all.note ? `${all.note}\n\n${note}` : note;
+    }
+    return all;
 }

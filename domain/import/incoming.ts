@@ -65,6 +65,10 @@ export async function incomingFromDiary(
         const { localDate, localTime, mood, intensity, note, own } = row;
         const createdAt = own?.createdAt ?? creationTimeOf(row);
         const updatedAt = own?.updatedAt ?? createdAt;
+        const { tagIds, feelings, amounts } = named.fieldsFor(row, {
+            localDate,
+            updatedAt,
+        });
         return {
             id: own?.id ?? makeId(),
             createdAt,
@@ -75,7 +79,9 @@ export async function incomingFromDiary(
             intensity,
             note,
             updatedAt,
-            ...named.fieldsFor(row, { localDate, updatedAt }),
+            tagIds,
+            feelings,
+            amounts,
         };
     });
 

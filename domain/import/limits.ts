@@ -6,7 +6,9 @@ import {
     MAX_FILE_MB,
 } from "@/domain/archive/format";
 import { Refusal } from "@/domain/errors/Refusal";
+import { nameKey } from "@/domain/text/names";
 import { formatCount } from "@/domain/text/wording";
+import type { Details } from "./diary";
 
 const MAX_TABLE_MB = 25;
 /** For a table, and for another app's JSON. */
@@ -18,9 +20,9 @@ export const MAX_CELL_LENGTH = 100_000;
 /** Different tags. Feelings and amounts each have the same limit. */
 export const MAX_TAGS = 2_000;
 /** The tags, feelings and amounts of all rows together. */
-export const MAX_DETAILS = 2_000_000;
-/** Lines of a table, empty ones included, or lists and objects of a JSON file. */
-const MAX_PARTS = 2_000_000;
+export const MAX_DETAILS = 1_000_000;
+/** The lists and objects of a JSON file, or the lines of a table. Excel can save a million empty ones. */
+const MAX_PARTS = 1_100_000;
 
 export const isTooLarge = (bytes: number) => bytes > MAX_FILE_BYTES;
 
@@ -53,4 +55,38 @@ export function hasTooManyParts(text: string, part: RegExp): boolean {
     let count = 0;
     while (count <= MAX_PARTS && part.test(text)) count += 1;
     return count > MAX_PARTS;
+}
+
+/** Gives a function that takes names, and refuses once too many differ. */
+export function nameCounter(things: string) {
+    const spellings = new Set<string>();
+    const keys = new Set<string>();
+    return (name: string) => {
+        if (spellings.has(name)) return;
+        spellings.add(name);
+        if (name.trim() && keys.add(nameKey(name)).size > MAX_TAGS)
+            throw new PastLimit(
+                MAX_TAGS,
+                things,
+                "If a column holds writing, import it as a note."
+            );
+    };
+}
+
+/** Gives a function that takes each row, and refuses as soon as a limit is passed. */
+export function limitChecker() {
+    const countTag = nameCounter("tags");
+    const countFeeling = nameCounter("feelings");
+    const countAmount = nameCounter("amounts");
+    let rows = 0;
+    let details = 0;
+    return ({ tags, feelings, amounts }: Details) => {
+        rows += 1;
+        details += tags.length + feelings.length + amounts.length;
+        if (rows > MAX_ROWS) throw new PastLimit(MAX_ROWS, "rows");
+        if (details > MAX_DETAILS) throw new PastLimit(MAX_DETAILS, "values");
+        for (const { name } of tags) countTag(name);
+        for (const name of feelings) countFeeling(name);
+        for (const { amount } of amounts) countAmount(amount.name);
+    };
 }

@@ -4,14 +4,22 @@ import { excerpt } from "@/domain/text/clip";
 import { countOf, listOf } from "@/domain/text/wording";
 import type { Progress } from "@/domain/work/progress";
 import { buildDiary } from "./buildDiary";
-import { type Column, type Role, ROLES, withRole } from "./columns/column";
+import {
+    type Column,
+    namesIn,
+    type Role,
+    ROLES,
+    withRole,
+} from "./columns/column";
 import { proposeColumns } from "./columns/proposeColumns";
 import { detailsReader, plainReader } from "./columns/readColumns";
 import { type Diary, joinDetails } from "./diary";
 import type { TableReader } from "./formats/format";
+import { nameCounter } from "./limits";
 import type { LeftBehind } from "./skipped";
 import { readHeading } from "./table/headings";
 import {
+    cellAt,
     filledCells,
     joinSurplus,
     type Table,
@@ -114,6 +122,20 @@ function leftBehindOf(
     ];
 }
 
+/** A quick pass over the tags alone, so that too many are refused before the slow reading. */
+function checkTagCount(
+    { table, known }: OpenTable,
+    columns: readonly Column[]
+) {
+    const count = nameCounter("tags");
+    const lists = withRole(columns, "tags");
+    for (const row of table.rows) {
+        for (const { name } of known?.reader.tagsOf?.(row) ?? []) count(name);
+        for (const column of lists)
+            namesIn(cellAt(row, column.index), column).forEach(count);
+    }
+}
+
 /** Reads the table with its columns as the user left them. */
 export async function readOpenTable(
     open: OpenTable,
@@ -127,6 +149,7 @@ export async function readOpenTable(
             `This table has no ${missing} column, and a check-in needs one.`
         );
     const reader = known?.reader ?? plainReader(table, columns, today);
+    checkTagCount(open, columns);
     const detailsOf = detailsReader(table, columns);
 
     const diary = await buildDiary(
@@ -156,7 +179,7 @@ export async function readOpenTable(
                           ...checkIns,
                           { ...first, ...details, mood: [], kind: "detail" },
                       ]
-                    : [{ ...first, ...joinDetails([first, details]) }];
+                    : [Object.assign(first, joinDetails([first, details]))];
             },
         },
         progress

@@ -86,51 +86,46 @@ export function rangeOf(moods: readonly Counted[]): Scale | null {
     return low === undefined ? null : scaleOf(low, values.at(-1) ?? low);
 }
 
-/** The scales that could have given these numbers, the likeliest first. */
-function scalesFor(moods: readonly Counted[], heading = ""): Scale[] {
-    const numbers = moods.filter(({ value }) => value !== null);
-    const range = rangeOf(numbers);
-    if (!range) return [];
-    const total = sumOf(numbers, ({ count }) => count);
-
-    function holds(scale: Scale) {
-        const outside = numbers.filter(({ value }) => !isOnScale(value, scale));
-        // A rare number below the scale is a very bad day, and no mistake.
-        return (
-            scale.worst <= (range?.worst ?? 0) &&
-            sumOf(outside, ({ count }) => count) <= mistakesAmong(total)
-        );
-    }
+/** The scale that a heading, or a value such as "7/10", states. */
+function statedScale(
+    numbers: readonly Counted[],
+    heading: string
+): Scale | null {
     const top = numbers.map(({ name }) => readMeasure(name)?.top).find(Boolean);
-    const stated = scaleInHeading(heading) ?? (top ? scaleOf(1, top) : null);
-    const isFilled = ({ worst, best }: Scale) =>
-        total >= MANY_NUMBERS && worst === range.worst && best === range.best;
-    return [
-        ...(stated
-            ? [
-                  range.worst === 0 && stated.worst === 1
-                      ? scaleOf(0, stated.best)
-                      : stated,
-              ]
-            : []),
-        ...RARE_SCALES.filter(
-            scale =>
-                isFilled(scale) && !holds(scaleOf(scale.worst, scale.best - 1))
-        ),
-        ...USUAL_SCALES.filter(holds),
-        range,
-    ];
+    const stated =
+        scaleInHeading(heading) ?? (top && top > 1 ? scaleOf(1, top) : null);
+    const hasZero = numbers.some(({ value }) => value === 0);
+    return stated?.worst === 1 && hasZero ? scaleOf(0, stated.best) : stated;
 }
 
-/** Null if none of the moods is a number. */
+/** The scale that most likely gave these numbers, which run over `range`. */
+function likeliestScale(numbers: readonly Counted[], range: Scale): Scale {
+    const countAbove = (top: number) =>
+        sumOf(numbers, ({ value, count }) => (Number(value) > top ? count : 0));
+    const total = countAbove(-Infinity);
+    // A rare number above a scale may be a mistake, but one below it is a very bad day.
+    const holds = ({ worst, best }: Scale) =>
+        worst <= range.worst && countAbove(best) <= mistakesAmong(total);
+    const isFilled = ({ worst, best }: Scale) =>
+        total >= MANY_NUMBERS &&
+        worst === range.worst &&
+        best === range.best &&
+        !holds(scaleOf(worst, best - 1));
+    return RARE_SCALES.find(isFilled) ?? USUAL_SCALES.find(holds) ?? range;
+}
+
+/** Null if the moods hold no numbers that make a scale. */
 export function proposeScale(
     moods: readonly Counted[],
     heading = ""
 ): Scale | null {
-    const [scale = null] = scalesFor(moods, heading).filter(
-        ({ worst, best }) => worst !== best
-    );
-    return scale && BEST_FIRST.test(fold(heading)) ? reversed(scale) : scale;
+    const numbers = moods.filter(({ value }) => value !== null);
+    const range = rangeOf(numbers);
+    if (!range) return null;
+    const scale =
+        statedScale(numbers, heading) ?? likeliestScale(numbers, range);
+    if (scale.worst === scale.best) return null;
+    return BEST_FIRST.test(fold(heading)) ? reversed(scale) : scale;
 }
 
 /** What the user can choose from, each with its highest number as the best. */
@@ -140,12 +135,14 @@ export function scaleChoices(
 ): Scale[] {
     const { low, high } = endsOf(proposal);
     const range = rangeOf(moods) ?? proposal;
-    const others = [...scalesFor(moods), ...RARE_SCALES]
-        .filter(({ worst, best }) => worst < best && worst < 0 === low < 0)
+    const hasNegatives = low < 0;
+    const others = [...USUAL_SCALES, ...RARE_SCALES, range]
         .filter(
-            scale =>
-                isOnScale(range.worst, scale) &&
-                isOnScale(Math.min(range.best, high), scale)
+            ({ worst, best }) => worst < best && (hasNegatives || worst >= 0)
+        )
+        .filter(
+            ({ worst, best }) =>
+                worst <= range.worst && best >= Math.min(range.best, high)
         )
         .sort((a, b) => a.best - b.best || b.worst - a.worst);
     // Starting at 0 or at 1 hardly changes a mood, so each top is offered once.

@@ -2,6 +2,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { Mood } from "@/domain/entities/moodEntry";
 import { Refusal } from "@/domain/errors/Refusal";
 import {
+    type Details,
     type Diary,
     type DiaryRow,
     type ImportAnswers,
@@ -10,10 +11,11 @@ import {
 import { moodFinder } from "./moods";
 import type { Skipped, SkipReason } from "./skipped";
 
-export type SettledRow = Omit<DiaryRow, "mood"> & {
-    localDate: LocalDate;
-    mood: Mood;
-};
+export type SettledRow = Details &
+    Pick<DiaryRow, "localTime" | "partOfDay" | "own"> & {
+        localDate: LocalDate;
+        mood: Mood;
+    };
 
 /**
  * Sorts a diary's rows into check-ins and skipped rows. It refuses while a
@@ -52,7 +54,27 @@ export function settleDiary(diary: Diary, answers: ImportAnswers) {
             // A row that was copied in a spreadsheet is a check-in of its own.
             const own = row.own && ownIds.has(row.own.id) ? null : row.own;
             if (own) ownIds.add(own.id);
-            checkIns.push({ ...row, localDate, mood, own });
+            const {
+                localTime,
+                partOfDay,
+                intensity,
+                tags,
+                feelings,
+                amounts,
+                note,
+            } = row;
+            checkIns.push({
+                localDate,
+                localTime,
+                partOfDay,
+                mood,
+                intensity,
+                tags,
+                feelings,
+                amounts,
+                note,
+                own,
+            });
         }
     }
 

@@ -8,18 +8,18 @@ import { SearchedList } from "./SearchedList";
 type Props<Item> = {
     /** An element among them is a heading, which needs a `key`. A new card starts after it. */
     items: (Item | ReactElement)[];
-    search: string;
+    search?: string;
     keyOf: (item: Item) => string;
     /** Stands above the card until there is a search. */
     note: string | ReactElement;
-    empty: ReactElement;
+    empty?: ReactElement;
     children: (item: Item) => ReactNode;
 };
 
 /** A `RowGroup` of any length, for a `fixed` screen. Rows are recycled, so they must hold no state. */
 export function RowList<Item>({
     items,
-    search,
+    search = "",
     keyOf,
     note,
     empty,

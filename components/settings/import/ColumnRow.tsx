@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.sm,
         paddingHorizontal: spacing.card,
-        paddingVertical: spacing.sm,
+        paddingVertical: 10,
     },
     stacked: { flexDirection: "column", alignItems: "flex-start" },
     words: { flex: 1, gap: 1 },

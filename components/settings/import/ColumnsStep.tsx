@@ -1,10 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/buttons/Button";
 import { Notice } from "@/components/common/card/Notice";
+import { RowList } from "@/components/common/rows/RowList";
 import { colors } from "@/constants/colors";
-import { radius, spacing } from "@/constants/layout";
 import {
     type Column,
     type Role,
@@ -88,7 +86,6 @@ export function ColumnsStep({
     const [opened, setOpened] = useState<Role[]>([]);
     const [changing, setChanging] = useState<number | null>(null);
     const inSheet = columns.find(({ index }) => index === changing);
-    const items = listItems(open.columns, columns, opened);
     const missing = missingRole(open, columns);
     const moodCount = withRole(columns, "mood").length;
 
@@ -139,24 +136,13 @@ export function ColumnsStep({
                 />
             }
         >
-            <FlashList
-                data={items}
-                keyExtractor={item =>
+            <RowList
+                items={listItems(open.columns, columns, opened)}
+                keyOf={item =>
                     "members" in item ? item.proposal : String(item.index)
                 }
-                renderItem={({ item, index }) => (
-                    <View
-                        style={[
-                            styles.row,
-                            index === 0 && styles.first,
-                            index === items.length - 1 && styles.last,
-                        ]}
-                    >
-                        {"members" in item ? foldRow(item) : columnRow(item)}
-                    </View>
-                )}
-                ListHeaderComponent={
-                    <View style={styles.header}>
+                note={
+                    <>
                         <StepHeading
                             title={TITLE}
                             detail={describeTable(open)}
@@ -172,11 +158,11 @@ export function ColumnsStep({
                                 message={`Each of the ${moodCount} mood columns gives a check-in of its own.`}
                             />
                         )}
-                    </View>
+                    </>
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
-                showsVerticalScrollIndicator={false}
-            />
+            >
+                {item => ("members" in item ? foldRow(item) : columnRow(item))}
+            </RowList>
             {inSheet && (
                 <ColumnSheet
                     column={inSheet}
@@ -188,19 +174,3 @@ export function ColumnsStep({
         </ImportPage>
     );
 }
-
-const styles = StyleSheet.create({
-    header: { gap: spacing.sm, paddingBottom: spacing.gap },
-    row: { backgroundColor: colors.card },
-    first: {
-        paddingTop: spacing.sm,
-        borderTopLeftRadius: radius.card,
-        borderTopRightRadius: radius.card,
-    },
-    last: {
-        marginBottom: spacing.gutter,
-        paddingBottom: spacing.sm,
-        borderBottomLeftRadius: radius.card,
-        borderBottomRightRadius: radius.card,
-    },
-});

@@ -58,6 +58,7 @@ export function PreviewStep({
     return (
         <ImportPage
             work={work}
+            position={position}
             announcement={title}
             action={
                 changesAnything ? (

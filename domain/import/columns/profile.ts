@@ -1,6 +1,6 @@
 import { type Heading, readHeading } from "@/domain/import/table/headings";
 import { cellAt, type TableRow } from "@/domain/import/table/table";
-import { readNumber } from "@/domain/import/values/numbers";
+import { readMeasure, readNumber } from "@/domain/import/values/numbers";
 import { isNoValue, yesOrNo } from "@/domain/import/values/words";
 import { sumOf } from "@/domain/lists/sumOf";
 
@@ -16,6 +16,7 @@ export type Profile = {
 };
 
 const VALUES_KEPT = 300;
+const CELLS_READ = 5_000;
 
 /** A few cells may be mistyped, or hold a remark, without changing what a column is. */
 const MOST = 0.75;
@@ -26,11 +27,13 @@ export function profileOf(
     heading = ""
 ): Profile {
     const seen = new Map<string, number>();
+    let filled = 0;
     for (const row of rows) {
         const cell = cellAt(row, index);
         if (cell === "") continue;
         seen.set(cell, (seen.get(cell) ?? 0) + 1);
-        if (seen.size === VALUES_KEPT) break;
+        filled += 1;
+        if (seen.size === VALUES_KEPT || filled === CELLS_READ) break;
     }
     const counts = [...seen].filter(([value]) => !isNoValue(value));
     const values = counts.map(([value]) => value);
@@ -68,23 +71,21 @@ export const holdsWholeNumbers = (profile: Profile, from: number, to: number) =>
         return Number.isInteger(number) && number >= from && number <= to;
     });
 
+/** Habit trackers write 2 for done, 0 for not done and -1 for unknown, and now and then a 1 or 3. */
+function holdsTrackerMarks(profile: Profile): boolean {
+    const { numbers } = profile;
+    return (
+        Math.min(...numbers) === -1 &&
+        [-1, 0, 2, 3].includes(Math.max(...numbers)) &&
+        isMostly(profile, value => [-1, 0, 2].includes(Number(value)))
+    );
+}
+
 /** Yes and no in words or marks, or as 1 and 0. */
 export function holdsTicks(profile: Profile): boolean {
-    const { numbers } = profile;
-    const isAmong = (marks: number[]) => (value: string) =>
-        marks.includes(readNumber(value) ?? NaN);
-    // Habit trackers write 2 for done, 0 for not done and -1 for unknown.
-    if (numbers.includes(-1))
-        return (
-            numbers.every(number => number >= -1 && number <= 3) &&
-            isMostly(profile, isAmong([-1, 0, 2])) &&
-            (numbers.includes(2) || !numbers.includes(1))
-        );
-    const isBit = (value: string) =>
-        /^[01](?:[.,]0+)?$/.test(value.normalize("NFKC")) ||
-        [0, 1].includes(Number(value));
-    return (
-        numbers.every(number => number === 0 || number === 1) &&
-        isMostly(profile, value => isBit(value) || yesOrNo(value) !== undefined)
-    );
+    const isTick = (value: string) =>
+        readMeasure(value)?.unit === "" || yesOrNo(value) !== undefined;
+    return profile.numbers.every(number => number === 0 || number === 1)
+        ? isMostly(profile, isTick)
+        : holdsTrackerMarks(profile);
 }

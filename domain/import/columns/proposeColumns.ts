@@ -68,19 +68,27 @@ function namesMood(
     );
 }
 
+/** Ones among zeros or gaps are a habit, even under a heading such as "Week" or "Notes". */
+function holdsOnesAndGaps(
+    profile: Profile,
+    rows: readonly TableRow[]
+): boolean {
+    return (
+        profile.numbers.length === profile.values.length &&
+        holdsTicks(profile) &&
+        rows.some(row => Number(cellAt(row, profile.index)) === 0)
+    );
+}
+
 /** The role of a column that is not the date, the time or the mood. */
 function proposeDetail(profile: Profile, split: Column["split"]): Role {
     const { heading, values } = profile;
     if (heading.is("intensity") && values.every(readIntensity))
         return "intensity";
-    // "Journal" over ones and zeros is a habit, but "Notes" over anything is a note.
-    if (/^(?:notes|comments?|title)$/i.test(heading.text)) return "note";
-    if (
-        holdsTicks(profile) &&
-        !heading.is("tags") &&
-        !/^note$/i.test(heading.text)
-    )
-        return "habit";
+    // "Journal" over yes and no is a habit, but "Notes" over them is writing.
+    if (/^(?:notes?|comments?|remarks?|title)$/i.test(heading.text))
+        return "note";
+    if (holdsTicks(profile) && !heading.is("tags")) return "habit";
     if (holdsClockTimes(profile)) {
         const isLength =
             heading.mentions("duration", "hours", "measure") &&
@@ -144,16 +152,23 @@ export function proposeColumns(
     }
     if (!known) assign("date", dates);
     if (!known && dated) assign("time", findTime(rest(), dated));
+    const notMood = () =>
+        rest().filter(({ heading }) => known || !heading.is("mood"));
     assign(
         "leftOut",
-        rest().filter(
-            each =>
-                !each.heading.is("mood") &&
-                (each.values.length === 0 ||
-                    numbersRows(each, compared) ||
-                    (dated && repeatsDate(each, dated)))
+        notMood().filter(
+            each => each.values.length === 0 || numbersRows(each, compared)
         )
     );
+    assign(
+        "habit",
+        notMood().filter(each => holdsOnesAndGaps(each, rows))
+    );
+    if (dated)
+        assign(
+            "leftOut",
+            notMood().filter(each => repeatsDate(each, dated))
+        );
     const [mood] = known ? [] : assign("mood", findMoods(rest()));
     if (mood)
         assign(

@@ -5,18 +5,15 @@ import {
     partOfDayNamed,
     proposeMood,
 } from "@/domain/import/values/words";
-import {
-    holdsNumbers,
-    holdsTicks,
-    isMostly,
-    type Profile,
-    shareOf,
-} from "./profile";
+import { holdsTicks, isMostly, type Profile, shareOf } from "./profile";
 import { holdsLabels } from "./proposeText";
 
 /** The part of the day in a heading such as "Mood (evening)". */
 export const partOfDayIn = ({ words }: Heading) =>
     words.map(partOfDayNamed).find(part => part !== undefined);
+
+const nameWithoutTime = ({ heading }: Profile) =>
+    heading.words.filter(word => partOfDayNamed(word) === undefined).join();
 
 const staysWithin = (profile: Profile, size: number) =>
     isMostly(profile, value => {
@@ -25,7 +22,7 @@ const staysWithin = (profile: Profile, size: number) =>
     });
 
 const holdsLevels = (profile: Profile) =>
-    holdsNumbers(profile) || shareOf(profile, levelNamed) > 0.5;
+    shareOf(profile, value => readMeasure(value) ?? levelNamed(value)) >= 0.5;
 
 const isOtherMeasure = ({ heading }: Profile) =>
     heading.mentions(
@@ -80,7 +77,12 @@ export function findMoods(profiles: readonly Profile[]): Profile[] {
     for (const sign of SIGNS) {
         const found = candidates.filter(sign);
         const wholeDay = found.find(each => !isTimed(each));
-        if (found.length > 0) return wholeDay ? [wholeDay] : found;
+        if (wholeDay) return [wholeDay];
+        const name = found[0] && nameWithoutTime(found[0]);
+        if (name !== undefined)
+            return candidates.filter(
+                each => isTimed(each) && nameWithoutTime(each) === name
+            );
     }
     return [];
 }

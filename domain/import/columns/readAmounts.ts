@@ -15,11 +15,12 @@ import { capitalise } from "@/domain/text/wording";
 import { type Column, inWords } from "./column";
 import { profileOf } from "./profile";
 
+const ENDS_IN_RANGE = / \d+ ?(?:-|to) ?\d+$/;
 const ENDS_IN_BRACKETS = /^(.+?) ?[([（]([^()[\]]{1,12})[)\]）]$/;
 
 /** Splits "Weight (kg)" into a name and a unit. A range such as "(1-10)" is neither. */
 export function nameAndUnitOf(column: Column) {
-    const whole = capitalise(inWords(column.name));
+    const whole = capitalise(inWords(column.name)).replace(ENDS_IN_RANGE, "");
     const [, name, inside = ""] = ENDS_IN_BRACKETS.exec(whole) ?? [];
     if (name && scaleInHeading(inside)) return { name, unit: "" };
     const isUnit =

@@ -26,6 +26,9 @@ import { amountReader, nameAndUnitOf } from "./readAmounts";
 type Gathered = Omit<Details, "note"> & { notes: string[] };
 type CellReader = (cell: string, row: Gathered) => unknown;
 
+/** The end of a heading such as "Yoga? (y/n)". */
+const ASKS_YES_OR_NO = /\??(?: ?\((?:y(?:es)?\/no?|[01]\/[01])\))?$/i;
+
 /** A cell that does not fit its column goes into the note, so that it is not lost. */
 function cellReader(
     table: Table,
@@ -52,12 +55,7 @@ function cellReader(
                 );
         }
         case "habit": {
-            const tag = {
-                name:
-                    name
-                        .replace(/ ?\((?:y(?:es)?\/no?|[01]\/[01])\)$/i, "")
-                        .replace(/(.)\?$/, "$1") || name,
-            };
+            const tag = { name: name.replace(ASKS_YES_OR_NO, "") || name };
             const isTicked = remembering((cell: string) => {
                 const number = readNumber(cell);
                 return number === null ? yesOrNo(cell) : number > 0;
@@ -109,14 +107,7 @@ export function detailsReader(table: Table, columns: readonly Column[]) {
             column,
             amountNames.get(amountName(column)) !== 1
         );
-        // "Nan" may be a person, and "-" may be all that someone wanted to write.
-        const isEmpty =
-            column.role === "note"
-                ? () => false
-                : column.role === "tags"
-                  ? (cell: string) => cell !== "Nan" && isNoValue(cell)
-                  : isNoValue;
-        return read ? { index: column.index, read, isEmpty } : [];
+        return read ? { ...column, read } : [];
     });
 
     return (row: TableRow): Details => {
@@ -127,9 +118,10 @@ export function detailsReader(table: Table, columns: readonly Column[]) {
             amounts: [],
             notes: [],
         };
-        for (const { index, read, isEmpty } of readers) {
+        for (const { index, role, read } of readers) {
             const cell = cellAt(row, index);
-            if (cell && !isEmpty(cell)) read(cell, gathered);
+            if (cell && (role === "note" || !isNoValue(cell)))
+                read(cell, gathered);
         }
         const { notes, ...details } = gathered;
         return { ...details, note: noteFrom(...notes) };
@@ -211,6 +203,7 @@ export function plainReader(
         partOfDay: partOfDayIn(readHeading(name)),
     }));
     return {
+        timeColumn: withRole(columns, "time")[0]?.name,
         proposeScale: written => proposeScale(written, moods[0]?.name),
         read(row) {
             const when = whenOf(row);

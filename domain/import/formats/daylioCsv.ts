@@ -191,8 +191,11 @@ export const daylioCsv: Format = {
         const table = withMoodsWhole(headed);
         const cell = cellFinder(table);
         const whenOf = whenReader(table, today);
+        const tagsOf = (row: TableRow) =>
+            splitCell(cell(row, "activities"), "bars").map(name => ({ name }));
         return {
             table,
+            tagsOf,
             columns: placesOf(table, COLUMNS),
             proposeMood: moodProposer(table.rows.map(row => cell(row, "mood"))),
             proposeScale: moods =>
@@ -205,10 +208,7 @@ export const daylioCsv: Format = {
                     mood: splitCell(cell(row, "mood"), "nothing"),
                     ...joinDetails([
                         {
-                            tags: splitCell(
-                                cell(row, "activities"),
-                                "bars"
-                            ).map(name => ({ name })),
+                            tags: tagsOf(row),
                             note: noteFrom(
                                 htmlToText(cell(row, "notetitle")),
                                 htmlToText(cell(row, "note"))

@@ -3,6 +3,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type {
     Diary,
     DiaryRow,
+    DiaryTag,
     MoodChoice,
     Scale,
     WrittenMood,
@@ -22,6 +23,8 @@ export type Reader<Item> = Partial<Pick<Diary, "records" | "leftBehind">> & {
     /** Without these two, moods are proposed as for any table. */
     proposeMood?(name: string): MoodChoice | undefined;
     proposeScale?(moods: readonly WrittenMood[]): Scale | null;
+    /** The name of the column whose times may turn out to be unreadable. */
+    timeColumn?: string;
     /** A backup cannot be split into smaller files, so only its size is limited. */
     isBackup?: boolean;
 };
@@ -33,6 +36,8 @@ export type ListReader<Item = unknown> = Reader<Item> & {
 export type TableReader = Reader<TableRow> & {
     /** The places of the columns that it knows. The user is asked about any others. */
     columns: number[];
+    /** Lets a long table with too many tags be refused before the rest of it is read. */
+    tagsOf?(row: TableRow): DiaryTag[];
     /** The table to read, if the format had to put something right in it. */
     table?: Table;
 };

@@ -14,6 +14,7 @@ import {
     hasHeadings,
     placesOf,
     type Table,
+    type TableRow,
 } from "@/domain/import/table/table";
 import { readIntensity } from "@/domain/import/values/numbers";
 import { readWhen } from "@/domain/import/values/when";
@@ -34,7 +35,15 @@ const ownSchema = moodEntrySchema.pick({
 /** Everything that a cell could stand for. Its field's schema picks one. */
 function meaningsOf(cell: string): unknown[] {
     if (cell === "") return [null];
-    return [unescapeText(cell), Number(cell), cell.toLowerCase() === "true"];
+    try {
+        // A spreadsheet writes true and false in capitals.
+        return [
+            unescapeText(cell),
+            JSON.parse(cell.startsWith("{") ? cell : cell.toLowerCase()),
+        ];
+    } catch {
+        return [unescapeText(cell)];
+    }
 }
 
 /** A record that no longer fits is passed over, and is made again from its name in the check-ins. */
@@ -91,6 +100,10 @@ export const moonpond: Format = {
                 .length > 0;
         if (!isOurs) return null;
         const cell = cellFinder(table);
+        const tagsOf = (row: TableRow) =>
+            splitList(unescapeText(cell(row, "tagnames"))).map(name => ({
+                name,
+            }));
         function tableOf(name: string) {
             const bytes = others.get(`${name}.csv`);
             return bytes && readTable(bytes, today);
@@ -98,6 +111,7 @@ export const moonpond: Format = {
 
         return {
             columns: placesOf(table, COLUMNS),
+            tagsOf,
             records: {
                 TagGroup: recordsIn(tableOf("TagGroup"), tagGroupSchema),
                 ActivityTag: recordsIn(
@@ -126,9 +140,7 @@ export const moonpond: Format = {
                             MOODS.find(each => each === mood.toLowerCase()) ??
                             moodWritten(mood),
                         intensity: readIntensity(text("intensity")),
-                        tags: splitList(text("tagnames")).map(name => ({
-                            name,
-                        })),
+                        tags: tagsOf(row),
                         feelings: splitList(text("feelings")),
                         amounts: readAmounts(
                             text("amounts"),

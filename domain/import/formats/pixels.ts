@@ -2,6 +2,7 @@
 // Since then it has several `scores`, and its emotions are one group of its tags.
 import { z } from "zod";
 import { ONE_TO_FIVE } from "@/domain/import/scale";
+import { fold } from "@/domain/import/text";
 import { noteFrom } from "@/domain/import/values/notes";
 import { readWhen } from "@/domain/import/values/when";
 import {
@@ -33,8 +34,7 @@ const daySchema = z.object({
     ),
 });
 
-const isEmotions = ({ type }: { type: string }) =>
-    type.toLowerCase() === "emotions";
+const isEmotions = ({ type }: { type: string }) => fold(type) === "emotions";
 
 export const pixels: Format = {
     app: "Pixels",
@@ -46,7 +46,7 @@ export const pixels: Format = {
             read(item) {
                 const day = daySchema.safeParse(item).data;
                 const when = readWhen(day?.date ?? "", "", today);
-                if (day?.type.toLowerCase() !== "mood")
+                if (!day || fold(day.type) !== "mood")
                     return [{ ...when, kind: "other" }];
 
                 const feelings = [

@@ -29,13 +29,18 @@ const itemSchema = z.object({
     /** The day where the user was. */
     date: optionalText,
     /** In UTC, so only its time on this phone's clock is used. */
-    dateTime: z.iso.datetime({ offset: true }).nullable().catch(null),
+    dateTime: optionalText,
     rating: optionalText,
     message: optionalText,
     emotions: optionalList(z.string()),
     tags: tagsSchema,
     sleep: z.object({ quality: optionalText }).catch({ quality: "" }),
 });
+
+function timeOf(dateTime: string): string {
+    const instant = new Date(dateTime);
+    return Number.isNaN(instant.getTime()) ? dateTime : toClockTime(instant);
+}
 
 export const pixy: Format = {
     app: "Pixy",
@@ -63,13 +68,7 @@ export const pixy: Format = {
                     });
                 return [
                     {
-                        ...readWhen(
-                            item.date,
-                            item.dateTime
-                                ? toClockTime(new Date(item.dateTime))
-                                : "",
-                            today
-                        ),
+                        ...readWhen(item.date, timeOf(item.dateTime), today),
                         mood: moodWritten(inWords(item.rating)),
                         feelings: item.emotions.map(inWords),
                         tags,

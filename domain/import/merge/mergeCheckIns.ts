@@ -47,9 +47,9 @@ function withoutThoseAlreadyStored(
     for (const likeness of [andMood, andTags, andNote, moment])
         pairOff(ours, rows, likeness);
 
-    // A row that was imported and then moved to another time keeps `createdAt`.
+    // A row that was imported and then moved to another time keeps the minute of its `createdAt`.
     const edited = [...ours].filter(each => each.updatedAt !== each.createdAt);
-    pairOff(new Set(edited), rows, each => each.createdAt);
+    pairOff(new Set(edited), rows, each => each.createdAt.slice(0, 16));
 
     // One diary imported on two phones has other ids on each.
     const imported = new Set([...ours].filter(each => each.intensity === null));

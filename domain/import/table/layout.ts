@@ -107,10 +107,16 @@ export function findHeader(
         ).length;
         const isAboveData = firstDated < 0 || place < firstDated;
         const hasValues = cells.some(cell => /^[\d\s.,:/+-]+$/.test(cell));
+        // A line such as "Exported on 1 May 2024" has a date too, but few cells.
+        const isWidestSoFar = first
+            .slice(0, place)
+            .every(above => filledCells(above).length < cells.length);
         const isPossible =
             row.cells.length > 1 &&
             datePlaces[place]?.length === 0 &&
-            (isAboveData ? named > 0 || !hasValues : named > 1 && !hasValues);
+            (isAboveData
+                ? named > 0 || !hasValues
+                : (named > 1 || isWidestSoFar) && !hasValues);
         return isPossible ? cells.length + 2 * named : 0;
     }
 

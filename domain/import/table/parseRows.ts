@@ -5,7 +5,7 @@ import { formatCount } from "@/domain/text/wording";
 import type { TableRow } from "./table";
 
 /** The text is parsed in pieces, so that an endless row is refused before it fills the memory. */
-const PIECE_LENGTH = 1_000_000;
+const PIECE_LENGTH = 250_000;
 const MOST_PIECES_IN_A_ROW = 2;
 
 export class RowTooLong extends Refusal {

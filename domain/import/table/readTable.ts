@@ -67,7 +67,7 @@ export function readTable(bytes: Uint8Array, today: LocalDate): Table {
     if (hasTooManyParts(written, /\r\n?|\n/g))
         throw new PastLimit(MAX_ROWS, "rows");
 
-    const lines = written.replace(/\r\n?/g, "\n");
+    const lines = written.split(/\r\n?/).join("\n");
     const wrapped = unwrapColumn(lines, today);
     const text = wrapped?.text ?? lines;
     const {

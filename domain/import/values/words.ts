@@ -68,5 +68,9 @@ export function proposeMood(name: string): MoodChoice | undefined {
 
 /** An empty cell, or what people and spreadsheets put where there is no value. */
 export function isNoValue(cell: string): boolean {
-    return /^(?:[-–—]*|#?n\/a|na|nan|null|#[\w/]+[!?])$/i.test(cell);
+    // "Nan" is a grandmother, unlike "NaN".
+    return (
+        cell !== "Nan" &&
+        /^(?:[-–—]*|#?n\/a|na|nan|null|#[\w/]+[!?])$/i.test(cell)
+    );
 }
