@@ -15,7 +15,6 @@ import {
     tagsNamedBy,
 } from "@/domain/search/searchFilter";
 import { useToday } from "@/hooks/contexts";
-import { useRankedTags } from "@/hooks/tags/useRankedTags";
 import { useTags } from "@/hooks/tags/useTags";
 import { SCOPE_NAMES, ScopeSheet } from "./ScopeSheet";
 import { SearchDatesSheet } from "./SearchDatesSheet";
@@ -34,7 +33,6 @@ export function SearchFilters({ filter, found, onChange }: Props) {
     const today = useToday();
     const [sheet, setSheet] = useState<SheetName | null>(null);
     const { data: tags = [] } = useTags();
-    const ranked = useRankedTags({ enabled: sheet === "Tag" });
     const hasCheckIns = findsCheckIns(filter);
     const sheets: SheetName[] = hasCheckIns
         ? ["Feeling", "Tag", "Dates", "Kind"]
@@ -120,9 +118,9 @@ export function SearchFilters({ filter, found, onChange }: Props) {
                     onClose={close}
                 />
             )}
-            {sheet === "Tag" && !ranked.isPending && (
+            {sheet === "Tag" && (
                 <AllTagsSheet
-                    tags={ranked.data ?? tags}
+                    tags={tags}
                     chosen={tagIds}
                     onToggle={toggleTag}
                     onClose={close}

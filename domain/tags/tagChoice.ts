@@ -4,7 +4,6 @@ import {
     TAG_NAME_LIMIT,
 } from "@/domain/entities/activityTag";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
-import { countEach } from "@/domain/lists/countEach";
 import { tidyName } from "@/domain/text/names";
 import { matchesSearch } from "@/domain/text/search";
 import { isInvisible } from "@/domain/text/spacing";
@@ -39,14 +38,4 @@ export function tagsMatching(
     search: string
 ): ActivityTag[] {
     return tags.filter(tag => matchesSearch(tag.name, search));
-}
-
-/** `uses` holds a tag's id once for each time it was chosen. Ties keep their order. */
-export function mostUsedFirst(
-    tags: readonly ActivityTag[],
-    uses: readonly string[]
-): ActivityTag[] {
-    const counts = countEach(uses);
-    const usesOf = (tag: ActivityTag) => counts.get(tag.id) ?? 0;
-    return [...tags].sort((a, b) => usesOf(b) - usesOf(a));
 }

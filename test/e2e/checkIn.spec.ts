@@ -46,7 +46,7 @@ test("acceptance 2: a low check-in edited to okay is one okay check-in", async (
     await expect(app.button(/^Edit okay check-in/)).toBeVisible();
     await expect(app.button(/^Edit /)).toHaveCount(1);
     await expect(app.text("intensity 4")).toBeVisible();
-    await expect(app.text("Sleep · Work")).toBeVisible();
+    await expect(app.text(/Sleep ·\W+Work/)).toBeVisible();
     await app.expectAccessible();
     await app.tap("Back");
     await expect(app.button(/^1-day streak/)).toBeVisible();

@@ -31,8 +31,8 @@ test("Home announces a report once Sunday ends, until it has been read", async (
     await expect(app.heading("A hard Tuesday, then you climbed")).toBeVisible();
     for (const words of [
         "Average 3.1 · down 0.4 on the week before",
-        /^Best days had.\sOutdoors2 days · mood 4.5$/,
-        /^Hardest days had.\sWork2 days · mood 1.5$/,
+        /^Best days had\W+Outdoors2 days · mood 4.5$/,
+        /^Hardest days had\W+Work2 days · mood 1.5$/,
         "A milestone on Friday",
         "7 days in a row · the week ended on 9",
     ])

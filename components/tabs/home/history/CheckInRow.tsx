@@ -6,6 +6,7 @@ import { IconButton } from "@/components/common/buttons/IconButton";
 import { Icon } from "@/components/common/icon/Icon";
 import { DeleteDialog } from "@/components/common/overlay/DeleteDialog";
 import { FoundText } from "@/components/common/text/FoundText";
+import { TagNames } from "@/components/common/text/TagNames";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
@@ -31,7 +32,7 @@ export function CheckInRow({ checkIn, search }: Props) {
     const navigation = useNavigation();
     // An id, because a list may hand this row another check-in.
     const [deletingId, setDeletingId] = useState<string | null>(null);
-    const { time, tags } = useCheckInWords(checkIn, useTags().data);
+    const { time, tags, ownTags } = useCheckInWords(checkIn, useTags().data);
     const name = time ? `${mood} check-in at ${time}` : `${mood} check-in`;
     const note =
         checkIn.note && search ? excerptOf(checkIn.note, search) : checkIn.note;
@@ -89,7 +90,7 @@ export function CheckInRow({ checkIn, search }: Props) {
                                 soft
                                 style={styles.tags}
                             >
-                                {tags}
+                                <TagNames tags={ownTags} variant="caption" />
                             </Text>
                         )}
                         {strength !== "" && (
