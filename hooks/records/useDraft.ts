@@ -30,7 +30,7 @@ type Options<Value> = {
     alwaysAsks?: boolean;
 };
 
-/** Keeps an editor's unsaved work, by the policy under "Drafts" in docs/architecture.md. */
+/** Keeps an editor's unsaved work, by the rules in docs/drafts.md. */
 export function useDraft<Value>({
     keepIn,
     initial,
