@@ -35,9 +35,10 @@ type Step = "name" | "tags" | "order" | "move" | "delete";
 export function GroupEditor({ group, groups, tags, onClose }: Props) {
     const [step, setStep] = useState<Step | null>(group ? null : "name");
     const [groupId, setGroupId] = useState(group?.id);
-    const [tagIds, setTagIds] = useState(() =>
-        tags.filter(tag => tag.groupId === groupId).map(tag => tag.id)
-    );
+    const [picked, setPicked] = useState<string[] | null>(null);
+    const tagIds =
+        picked ??
+        tags.filter(tag => tag.groupId === groupId).map(tag => tag.id);
     const naming = useAction(nameGroup, {
         inline: true,
         onDone(id) {
@@ -54,7 +55,7 @@ export function GroupEditor({ group, groups, tags, onClose }: Props) {
                 title={group ? `Tags in “${group.title}”` : "Choose its tags"}
                 tags={tags.filter(tag => !tag.archived)}
                 chosen={tagIds}
-                onToggle={id => setTagIds(toggled(tagIds, id))}
+                onToggle={id => setPicked(toggled(tagIds, id))}
                 footer={
                     <>
                         <Problem center message={filling.problem} />

@@ -38,11 +38,11 @@ type Props = {
 };
 
 /** The sheet or dialog that is open. */
-type Task =
-    | { kind: "newTag" | "unused" }
-    | { kind: "tag"; id: string }
-    | { kind: "group"; section?: TagSection }
-    | { kind: "order"; section: TagSection };
+type Task = {
+    kind: "newTag" | "tag" | "group" | "order" | "unused";
+    /** The tag or section that it is for. A new group has none. */
+    id?: string;
+};
 
 export function TagManager({ search, ...records }: Props) {
     const { tags, groups, uses } = records;
@@ -55,6 +55,7 @@ export function TagManager({ search, ...records }: Props) {
         section => hasTags(section) || (section.kind === "group" && !search)
     );
     const edited = task?.kind === "tag" && tags.find(tag => tag.id === task.id);
+    const editedSection = sections.find(({ id }) => id === task?.id);
 
     function actionFor(section: TagSection) {
         if (search || section.kind === "archived") return null;
@@ -67,7 +68,10 @@ export function TagManager({ search, ...records }: Props) {
                 label={label}
                 spokenLabel={`${label} ${section.title}`}
                 onPress={() =>
-                    setTask({ kind: isGroup ? "group" : "order", section })
+                    setTask({
+                        kind: isGroup ? "group" : "order",
+                        id: section.id,
+                    })
                 }
             />
         );
@@ -142,14 +146,14 @@ export function TagManager({ search, ...records }: Props) {
             )}
             {task?.kind === "group" && (
                 <GroupEditor
-                    group={task.section}
+                    group={editedSection}
                     groups={groups}
                     tags={tags}
                     onClose={close}
                 />
             )}
-            {task?.kind === "order" && (
-                <ReorderTagsSheet section={task.section} onClose={close} />
+            {task?.kind === "order" && editedSection && (
+                <ReorderTagsSheet section={editedSection} onClose={close} />
             )}
             {task?.kind === "unused" && (
                 <UnusedTagsSheet tags={unused} onClose={close} />
