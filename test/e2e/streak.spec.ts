@@ -266,9 +266,9 @@ for (const mood of ["low", "good"]) {
                     .querySelectorAll(
                         "[aria-label='Breathe'], [aria-label*='-day streak']"
                     )
-                    .forEach(part =>
+                    .forEach((part, index) =>
                         globalThis.places.add(
-                            JSON.stringify(part.getBoundingClientRect())
+                            `${index} at ${part.getBoundingClientRect().y}`
                         )
                     );
                 requestAnimationFrame(look);
