@@ -119,13 +119,11 @@ async function writeExports(context: Context, folder: string) {
     }
 }
 
-/** Imports a file into an empty database, and describes what that then holds. */
-export async function inspectFile(
+async function previewFile(
+    context: Context,
     path: string,
-    now: Date,
-    options: InspectOptions = {}
+    options: InspectOptions
 ) {
-    const context = await testContext(now.toISOString());
     const source = await open(context, path, options);
     if (source.kind === "diary" && !options.asProposed)
         source.diary = withoutGuesses(source.diary);
@@ -133,8 +131,20 @@ export async function inspectFile(
         source.kind === "diary"
             ? answersFor(source.diary, options)
             : NO_ANSWERS;
-    const preview = await previewImport(context, source, answers);
-    const { summary } = await runImport(context, preview);
+    return previewImport(context, source, answers);
+}
+
+/** Imports a file into an empty database, and describes what that then holds. */
+export async function inspectFile(
+    path: string,
+    now: Date,
+    options: InspectOptions = {}
+) {
+    const context = await testContext(now.toISOString());
+    // Each stage's records can leave memory as soon as the next is done with them.
+    const skipped = await previewFile(context, path, options)
+        .then(preview => runImport(context, preview))
+        .then(({ summary }) => summary.skipped);
     if (options.exportTo) await writeExports(context, options.exportTo);
 
     const stored = await context.db
@@ -148,7 +158,7 @@ export async function inspectFile(
     const { distinctDays, span, longestStreak, moodMix } = figuresOf(stored);
     return {
         imported: stored.length,
-        skipped: summary.skipped.map(({ record, reason }) => ({
+        skipped: skipped.map(({ record, reason }) => ({
             record,
             reason,
         })),

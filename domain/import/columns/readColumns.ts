@@ -49,9 +49,13 @@ function cellReader(
                 heading.text && !heading.is("tags")
                     ? capitalise(name)
                     : undefined;
+            const tagNamed = remembering((each: string) => ({
+                name: each,
+                group,
+            }));
             return (cell, row) =>
                 namesIn(cell, column).forEach(each =>
-                    row.tags.push({ name: each, group })
+                    row.tags.push(tagNamed(each))
                 );
         }
         case "habit": {
@@ -73,7 +77,9 @@ function cellReader(
             };
         }
         case "amount": {
-            const readAmount = amountReader(table, column, sharesName);
+            const readAmount = remembering(
+                amountReader(table, column, sharesName)
+            );
             return (cell, row) => {
                 const amount = readAmount(cell);
                 if (amount) row.amounts.push(amount);

@@ -53,6 +53,8 @@ function filledRows(
                 "columns",
                 "At most 2,000 of them can be tags."
             );
+        // The parser's list has spare room, which adds up over many rows.
+        row.cells = cells.slice();
         if (rows.push(row) > MAX_ROWS + 1)
             throw new PastLimit(MAX_ROWS, "rows");
     });
