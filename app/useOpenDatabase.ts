@@ -46,7 +46,8 @@ export function useOpenDatabase() {
 
     useEffect(() => {
         void open(services).then(setState);
-        // No export outlives a launch. If this fails, the next launch tries again.
+        // Removes leftover copies of shared and picked files. If this fails, the
+        // next launch tries again.
         services.files.clear().catch(() => {});
     }, [services]);
 

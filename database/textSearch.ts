@@ -123,7 +123,8 @@ export async function hasWords(
         sql`instr(folded, ${first})`,
         sql`not exists (select 1 from json_each(${JSON.stringify(others)}) where not instr(folded, value))`
     );
-    // The plus makes SQLite walk a small index, and not fetch every record found.
+    // The `+` before the rowid makes SQLite walk a small index instead of fetching
+    // every record found.
     return sql`+${searched.table}.rowid in (
         select record from ${searched.copies} where ${holdsWords}
         union all select value from json_each(${JSON.stringify(foundWithoutCopy)}))`;

@@ -9,7 +9,11 @@ export function giveAiConsent({ db, clock }: Context<"clock">) {
     return aiConsent.write(db, { agreedAt: clock.now().toISOString() });
 }
 
-/** Nothing more leaves the phone: no call under way, no unanswered message, and no talk that was yet to be condensed. */
+/**
+ * Stops anything more from going to the model. Calls under way are cancelled,
+ * unanswered messages are not sent again, and no more messages are added to the
+ * memory.
+ */
 export async function withdrawAiConsent(context: Context<"relay">) {
     await context.db.transaction(async tx => {
         await aiConsent.clear(tx);

@@ -2,9 +2,9 @@ import type { Queries } from "@/database/database";
 import { recoveryCode } from "@/database/repositories/backupState";
 
 /**
- * Locks later backups with a code that the user has shown they keep, by the
- * first backup's check or by restoring with it. An earlier such code stays,
- * and the answer is then false.
+ * Makes this the recovery code for later backups. Call it once the user has shown
+ * that they have the code, as by restoring with it. If a code is already confirmed,
+ * that one stays and the result is false.
  */
 export async function adoptRecoveryCode(
     { db }: { db: Queries },

@@ -20,7 +20,8 @@ export async function confirmRecoveryCode(
             await context.databaseFile.keepSpareKey(code);
         });
     } catch (error) {
-        // The earlier code still stands, so it must still open the spare key.
+        // The earlier code is still the one in use, so it must still open the spare
+        // key.
         await syncSpareKey(context).catch(() => {});
         throw error;
     }

@@ -29,7 +29,10 @@ export function obtainRecoveryCode({ db, cipher }: Context<"cipher">) {
     });
 }
 
-/** The same for a code to change to. The present one stays in use until this one is confirmed. */
+/**
+ * Like `obtainRecoveryCode`, for a replacement code. The present code stays in use
+ * until the new one is confirmed.
+ */
 export function obtainNextRecoveryCode({ db, cipher }: Context<"cipher">) {
     return db.transaction(async tx => {
         const code =

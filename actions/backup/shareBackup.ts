@@ -13,7 +13,10 @@ type Options = SendOptions & {
     leftOut?: LeftOut;
 };
 
-/** Gives the backup's day, but does not note it: the user may not have kept the file. */
+/**
+ * Makes and shares a backup, and returns its date. It does not record that as the
+ * last backup, because the user may not have kept the file.
+ */
 export async function shareBackup(
     context: Context<"clock" | "cipher" | "files">,
     { leftOut, progress, send = context.files.share }: Options = {}

@@ -15,7 +15,7 @@ import { standingIdOf } from "@/domain/cbt/standing";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { changeSleepFacts } from "./sleepFacts";
 
-/** Takes them out of the standing answers, and out of every attempt that holds a copy. */
+/** Takes the safety answers out of the standing answers and out of every attempt. */
 async function removeSafetyAnswers(tx: Queries, now: Date) {
     for (const record of await listProgress(tx, SLEEP_PROGRAMME_ID)) {
         if (!holdsSafetyAnswers(record.answers)) continue;
@@ -27,7 +27,10 @@ async function removeSafetyAnswers(tx: Queries, now: Date) {
     }
 }
 
-/** Deletes the ticked health conditions and warning signs. No window stands without them. */
+/**
+ * Deletes the ticked health conditions and warning signs, which also ends any sleep
+ * window.
+ */
 export function deleteSafetyAnswers({ db, clock }: Context<"clock">) {
     const now = clock.now();
     return db.transaction(tx =>
@@ -36,7 +39,7 @@ export function deleteSafetyAnswers({ db, clock }: Context<"clock">) {
 }
 
 /**
- * The programme's standing answers keep its other attempts safe, so they go
+ * The programme's other attempts depend on its safety answers. So those are deleted
  * only with the last attempt, or when the user asks for that.
  */
 export function deleteAttempt(

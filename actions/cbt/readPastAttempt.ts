@@ -21,7 +21,10 @@ export type WhichAttempt =
 export type PastAttempt = {
     attempt: CbtProgress;
     sheet: Worksheet;
-    /** The one kept when it was finished. Until then, today's. */
+    /**
+     * As stored when the attempt was finished. For an unfinished one, it is made
+     * from today's records.
+     */
     snapshot: Snapshot | null;
     /** How many attempts are newer. The one under way counts as the newest. */
     age: number;

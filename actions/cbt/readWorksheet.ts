@@ -19,7 +19,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { Snapshot } from "@/domain/entities/cbtProgress";
 import { readSleepFacts } from "./sleepFacts";
 
-/** An attempt together with what the rest of its programme says today. */
+/** Reads what an attempt needs from the rest of its programme, as that is today. */
 export async function readWorksheet(
     db: Queries,
     attempt: SessionKey & { answers: Answers },

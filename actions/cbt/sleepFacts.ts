@@ -25,7 +25,7 @@ import {
 /** The tables behind any read that depends on the sleep facts. */
 export const CBT_TABLES = [cbtProgress, sleepNights, sleepWindows];
 
-/** For any programme but the one on sleep, there are none. */
+/** Only the insomnia programme has sleep facts. Any other gets `NO_SLEEP_FACTS`. */
 export async function readSleepFacts(
     db: Queries,
     programId = SLEEP_PROGRAMME_ID
@@ -43,7 +43,7 @@ export async function readSleepFacts(
     };
 }
 
-/** Stores the ending or the new hours that the facts give the window. */
+/** Ends the latest sleep window or moves its hours, if the sleep facts call for that. */
 export async function settleStoredWindow(
     tx: Queries,
     now: Date,
@@ -57,8 +57,9 @@ export async function settleStoredWindow(
 }
 
 /**
- * Every change to the sleep facts goes through here. The window is settled
- * first too, because the change may remove a warning that came in an import.
+ * Every change to the sleep facts goes through here, so that the sleep window is
+ * updated after it. The window is also updated before, because the change may
+ * remove an imported warning that should have ended it.
  */
 export async function changeSleepFacts(
     tx: Queries,

@@ -27,7 +27,7 @@ export async function readWindowAdvice(
     return adviseWindow(await readSleepFacts(db), diary, today);
 }
 
-/** Takes on the window that is on offer, if there still is one. */
+/** Starts the sleep window that is on offer, if there still is one. */
 export function takeSleepWindow({
     db,
     clock,

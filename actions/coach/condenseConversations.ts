@@ -46,7 +46,7 @@ async function readJob(
     return { item, memory: await readMemorySummary(tx), messages };
 }
 
-/** Null when it is worth trying again later. */
+/** The new memory, or null after a failure that is worth trying again later. */
 async function summarise(relay: Relay, { memory, messages }: Job) {
     if (messages.length === 0) return memory;
     try {
@@ -68,7 +68,8 @@ async function condense(
     await db.transaction(async tx => {
         const now = clock.now().toISOString();
         const current = await readJob(tx, conversationId);
-        // Cleared, deleted or withdrawn meanwhile: the answer must not undo that.
+        // During the call the memory may have been cleared, the conversation
+        // deleted or consent withdrawn. The summary must not undo that.
         if (
             current?.item.fromPosition !== job.item.fromPosition ||
             current.memory !== job.memory

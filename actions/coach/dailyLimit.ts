@@ -24,7 +24,10 @@ export async function mayStartConversation(
     );
 }
 
-/** The relay can know of more conversations than this install does, as after reinstalling. */
+/**
+ * Marks the day's free conversations as used up. The relay may have counted more
+ * than this install has, as after reinstalling.
+ */
 export async function spendRestOfDay(
     tx: Queries,
     date: LocalDate

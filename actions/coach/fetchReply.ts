@@ -108,7 +108,8 @@ export async function fetchReply(
     } catch (error) {
         await context.db.transaction(async tx => {
             await settleMessages(tx, conversationId, "failed");
-            // Sent again, refused words would get every later message refused.
+            // If a refused message went along with later ones, the model would
+            // refuse those too.
             if (failedWith(error, "refused"))
                 await abandonUnanswered(tx, conversationId);
         });

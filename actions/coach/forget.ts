@@ -14,7 +14,10 @@ import { deleteMessage, listMessages } from "@/database/repositories/messages";
 import { titleFrom } from "@/domain/coach/conversationRules";
 import type { Message } from "@/domain/entities/message";
 
-/** Talk that was still waiting to be condensed goes too, or it would refill the memory. */
+/**
+ * Also forgets the messages that were waiting to be condensed, or they would refill
+ * the memory.
+ */
 async function forgetEverything(tx: Queries) {
     await deleteMemory(tx);
     await clearBacklog(tx);
@@ -39,7 +42,10 @@ export function forgetConversation(
     });
 }
 
-/** A title that was made from it goes too, and so does a conversation with nothing else in it. */
+/**
+ * Also removes a title that was made from the message, and the conversation if it
+ * is left empty.
+ */
 export function deleteUnsentMessage(
     { db, clock }: Context<"clock">,
     message: Message

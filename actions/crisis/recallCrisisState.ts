@@ -6,8 +6,9 @@ import {
 import { isWithinQuietHours } from "@/domain/mood/hardMoment";
 
 /**
- * What the crisis card stored before this launch. The start of quiet hours
- * that have ended is erased. It never fails, so it cannot keep the app shut.
+ * Reads the country and the start of quiet hours that the crisis card stored, and
+ * erases that time if the hours have ended. It never rejects, so it cannot stop the
+ * app from opening.
  */
 export async function recallCrisisState({ db, clock }: Context<"clock">) {
     const [crisisRegion, start] = await Promise.all([

@@ -21,7 +21,10 @@ import { readWithinDates } from "./readWithinDates";
 export type ExportRequest = {
     format: ExportFormat;
     scope: ExportScope;
-    /** Makes the file out of the JSON as it is written. */
+    /**
+     * Receives the JSON as it is written, and makes the file. A backup passes one
+     * that encrypts.
+     */
     jsonSink?: ByteSink;
 };
 

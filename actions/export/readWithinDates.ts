@@ -11,7 +11,10 @@ import {
 import { keepToDates } from "@/domain/export/keepToDates";
 import type { ExportScope } from "@/domain/export/scope";
 
-/** A page of records. If the scope has dates, they say nothing of other days. */
+/**
+ * A page of records. If the scope has dates, anything that the records say about
+ * other days is removed.
+ */
 export async function readWithinDates<Name extends EntityName>(
     tx: Queries,
     name: Name,

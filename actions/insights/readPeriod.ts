@@ -9,7 +9,10 @@ import {
     summarisePeriod,
 } from "@/domain/insights/period";
 
-/** The last `length` days, or whichever length suits the journal best. Null if it has no check-in. */
+/**
+ * Sums up the last `length` days. Without a length, `openingLength` chooses one.
+ * Null if the user has never checked in.
+ */
 export async function readPeriod(
     db: Queries,
     today: LocalDate,
@@ -18,7 +21,7 @@ export async function readPeriod(
     const read = (days: PeriodLength) =>
         readRecentRecords(db, recentRange(days, today));
     let recent = await read(length ?? 30);
-    // Only a new or quiet journal needs a longer look before it is chosen.
+    // Ninety days are read only if the first read does not settle on a month.
     if (recent && !length && openingLength(recent.checkIns, today) !== 30)
         recent = await read(90);
     return (

@@ -34,7 +34,7 @@ export function lookForPatterns({
             await shownHeadlines.write(tx, report.toRemember);
         return report;
     });
-    // Remembering only steadies the next look, so the report stands even if a
-    // full disk refuses the write or its commit.
+    // Storing the headlines only keeps them steady next time. So the report is
+    // still returned if a full disk makes the write or its commit fail.
     return looking.catch(error => report ?? Promise.reject(error));
 }

@@ -12,7 +12,10 @@ export async function readLastReceipt(
     return text ? receiptSchema.parse(JSON.parse(text)) : null;
 }
 
-/** Apple's is several kilobytes. A keychain that refuses it fails no purchase. */
+/**
+ * Apple's receipt is several kilobytes. If the keychain refuses it, the purchase
+ * still succeeds.
+ */
 export function keepReceipt(secrets: Secrets, receipt: Receipt): Promise<void> {
     return secrets.set(RECEIPT_SECRET, JSON.stringify(receipt)).catch(() => {});
 }

@@ -27,8 +27,9 @@ export function askStore(
 }
 
 /**
- * The store's word decides, and the server only adds the expiry. In the place
- * of a store that may not be asked, it decides about a purchase that it knows.
+ * Has the server check the receipt. Normally the store decides who has Pro, and the
+ * server only adds the expiry date. When the store may not be asked
+ * (`inPlaceOfStore`), the server decides, provided that it knows the purchase.
  */
 async function askServer(
     context: SubscriptionContext,
@@ -50,7 +51,10 @@ async function askServer(
     });
 }
 
-/** Never rejects: nothing on the phone needs the server, and each launch tries again. */
+/**
+ * Signs in and sends the server the receipt. It never rejects, because nothing on
+ * the phone needs the server and each launch tries again.
+ */
 export async function tellServer(
     context: SubscriptionContext,
     answer: StoreAnswer | "notAllowed" | "unreachable"
@@ -66,7 +70,10 @@ export async function tellServer(
     } catch {}
 }
 
-/** Without an answer, the cache stands. */
+/**
+ * Asks the store. If it gives no answer, the cached one is kept and the reason is
+ * returned.
+ */
 function tryStore(context: SubscriptionContext) {
     return askStore(context, () => context.purchases.getEntitlement()).catch(
         (error: unknown) =>

@@ -5,7 +5,10 @@ import { listReports } from "@/database/repositories/weeklyReports";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { localDateField } from "@/domain/entities/fields";
 
-/** Not just the latest, or a clock once set ahead would silence the weeks between. */
+/**
+ * The weeks whose reports were seen. If only the latest were kept, a clock that was
+ * once set ahead would hide the reports of the weeks in between.
+ */
 const seenWeeks = stateValue("reports.seen", localDateField.array());
 
 /** The Monday of the newest report, until it has been opened or put away. */

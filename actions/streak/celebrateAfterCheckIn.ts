@@ -8,7 +8,10 @@ import type { ReachedMilestone } from "@/domain/streak/milestones";
 import { streakFromRuns } from "@/domain/streak/streak";
 import { claimCelebration } from "./claimCelebration";
 
-/** Claims the milestone that is due after a check-in. At a hard moment it waits for a later one. */
+/**
+ * The milestone to celebrate after a check-in, if any. At a hard moment it is left
+ * for a later check-in.
+ */
 export function celebrateAfterCheckIn(
     { db, clock }: Context<"clock">,
     { mood, soughtHelpAt }: { mood: Mood; soughtHelpAt: Date | null }

@@ -8,7 +8,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { type Celebration, celebrationDue } from "@/domain/streak/milestones";
 import { streakFromRuns } from "@/domain/streak/streak";
 
-/** The milestone that is due, if any. It will not be due again in this streak. */
+/** Returns the milestone that is due, if any, and marks it as celebrated for this streak. */
 export async function claimCelebration(
     tx: Queries,
     today: LocalDate

@@ -33,7 +33,8 @@ export function CrisisCard({ isUrgent, onClose, footer }: Props) {
     const [isChoosing, setIsChoosing] = useState(false);
     const [byHand, setByHand] = useState<string | null>(null);
     const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
-    // The world's numbers come after more words, and must stay in view.
+    // Without a known country, more text comes before the numbers, which must stay
+    // in view.
     const isCramped = useIsNarrow() && !region;
     // It can open while the user is typing.
     useEffect(() => Keyboard.dismiss(), []);

@@ -16,7 +16,8 @@ const TYPING_PAUSE_MS = 900;
 
 /** Surrounds a screen or a dialog, and watches what is written in it. See docs/safety.md. */
 export function HelpProvider({ routeKey, children }: Props) {
-    // The whole app's navigation, since the card may be due as this screen closes.
+    // This uses the root navigation, since the card may need to open as this screen
+    // closes.
     const navigation = use(NavigationContainerRefContext);
     const [risk, setRisk] = useState(NO_RISK);
     const [help] = useState(() =>

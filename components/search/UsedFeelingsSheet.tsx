@@ -18,7 +18,7 @@ type Props = {
     onClose: () => void;
 };
 
-/** Offers the feelings that are on any check-in, most used first. */
+/** Offers every feeling that the user has used, most used first. */
 export function UsedFeelingsSheet({ chosen, onToggle, onClose }: Props) {
     const [search, setSearch] = useState("");
     const used = useRecords({

@@ -3,8 +3,8 @@ import { localDateField } from "@/domain/entities/fields";
 import { stateValue } from "./storedValue";
 
 /**
- * The code opens nothing that this database does not hold, so it is kept
- * here, where it lasts exactly as long as the records do.
+ * The recovery code is kept in the encrypted database. Anyone who can read it there
+ * can already read the records, and it is erased together with them.
  */
 export const recoveryCode = stateValue(
     "recoveryCode",

@@ -35,7 +35,10 @@ export function findProgress(db: Queries, recordId: string) {
     return findFirst(db, eq(id, recordId));
 }
 
-/** An import can bring a second one. They are taken up in order. */
+/**
+ * After an import there can be several. The one with the lowest attempt number
+ * comes first.
+ */
 export function findUnfinishedAttempt(db: Queries, key: SessionKey) {
     return findFirst(db, and(ofSession(key), isUnfinished), [
         asc(attempt),
@@ -43,12 +46,15 @@ export function findUnfinishedAttempt(db: Queries, key: SessionKey) {
     ]);
 }
 
-/** The one finished last, after skipping so many. One under way comes after them all. */
+/**
+ * The attempt that was finished last, or `skip` places before that. Unfinished
+ * attempts come after all finished ones.
+ */
 export function findLatestAttempt(db: Queries, key: SessionKey, skip = 0) {
     return findFirst(db, ofSession(key), LATEST_FIRST, skip);
 }
 
-/** In the same order. */
+/** In the order that `findLatestAttempt` uses. */
 export async function listAttemptIds(
     db: Queries,
     key: SessionKey
@@ -80,7 +86,10 @@ export async function countAttempts(
     return db.$count(cbtProgress, ofSession(key));
 }
 
-/** At any session, even one that only an import knows. */
+/**
+ * Whether the programme has any attempt, even an imported one at a session that
+ * this release lacks.
+ */
 export async function hasAttempts(
     db: Queries,
     programme: string,

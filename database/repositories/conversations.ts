@@ -84,7 +84,8 @@ export async function listConversations(
     words = ""
 ): Promise<ConversationPreview[]> {
     const last = alias(messages, "last");
-    // By rowid, which the index holds, so no other page has to be read.
+    // The last message is found by its rowid, which SQLite can take from the index
+    // alone.
     const lastRow = db
         .select({ rowid: sql`${messages}.rowid` })
         .from(messages)

@@ -94,7 +94,8 @@ export async function listOtherRecords(
     return [
         ...asDayRecords("night", nights),
         ...asDayRecords("tool", tools),
-        // Standing answers, and sessions that only an import knows, have no page to open.
+        // Standing answers, and imported sessions that this release lacks, have no
+        // page to open.
         ...asDayRecords("cbt", attempts.filter(findSession)),
         ...asDayRecords("conversation", talks),
         ...asDayRecords("entry", entries),

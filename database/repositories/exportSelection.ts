@@ -28,7 +28,8 @@ function datedWithin(
     switch (date.is) {
         case "day":
             return between(column, from, to);
-        // A week that reaches outside the range would tell of other days.
+        // Only whole weeks, since a week that reaches outside the range would
+        // reveal other days.
         case "week":
             return between(column, from, addDays(to, -6));
         case "instant":

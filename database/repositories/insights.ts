@@ -39,7 +39,7 @@ export async function listScoredCheckIns(db: Queries, range?: DateRange) {
     }));
 }
 
-/** What the charts need. Null if the journal has no check-in at all. */
+/** What the charts need. Null if the user has never checked in. */
 export async function readRecentRecords(
     db: Queries,
     range: DateRange

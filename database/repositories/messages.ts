@@ -25,7 +25,7 @@ export async function findMessage(
     return row ?? null;
 }
 
-/** Keeps the conversation's totals true to its messages. */
+/** Updates the conversation's message count and the time of its last message. */
 async function recount(tx: Queries, conversationId: string, now: string) {
     const all = await listMessages(tx, conversationId);
     await updateConversation(tx, conversationId, {
@@ -77,7 +77,7 @@ export async function resendFrom(
         );
 }
 
-/** Ends the wait of the conversation's messages that are `sending`. */
+/** Marks all of the conversation's `sending` messages as sent or failed. */
 export async function settleMessages(
     db: Queries,
     conversationId: string,

@@ -46,7 +46,8 @@ export async function findFirstCheckInDate(
 
 /** From the first day with a check-in to the last; null when there is none. */
 export async function readCheckInSpan(db: Queries): Promise<DateRange | null> {
-    // Asked for one at a time, each is a single step in the index.
+    // These are two queries, because SQLite finds a lone min or max with one step
+    // in the index.
     const from = await findFirstCheckInDate(db);
     const [last] = await db.select({ date: max(localDate) }).from(moodEntries);
     return from && last?.date ? { from, to: last.date } : null;

@@ -7,7 +7,10 @@ import {
 } from "@/domain/home/suggestion";
 import { stateValue } from "./storedValue";
 
-/** For each kind, so that the value does not grow over the years. */
+/**
+ * How many answers are kept for each kind of suggestion, so that the list does not
+ * grow for ever.
+ */
 const ANSWERS_KEPT = 100;
 
 export const pastSuggestions = stateValue(

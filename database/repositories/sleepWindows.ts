@@ -30,7 +30,7 @@ export async function putWindow(
         .onConflictDoUpdate({ target: id, set: window });
 }
 
-/** An import can leave more than one without an ending. */
+/** Ends every window that has not ended. After an import there can be more than one. */
 export async function markOpenWindowsReplaced(
     db: Queries,
     at: string

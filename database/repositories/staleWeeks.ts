@@ -3,7 +3,7 @@ import type { Queries } from "@/database/database";
 import { staleWeeks } from "@/database/schema/internal";
 import type { LocalDate } from "@/domain/dates/localDate";
 
-/** Their Mondays, oldest first. */
+/** The Mondays of the weeks whose reports are out of date, oldest first. */
 export async function listStaleWeeks(
     db: Queries,
     before: LocalDate

@@ -6,7 +6,10 @@ import { fitsKind, KIND_RULES, toMostDecimals } from "./amountKinds";
 
 /** How one amount is entered without typing, learnt from its recent values. */
 export type AmountSteps = {
-    /** Where the plus button takes a blank. Null when there is nothing to guess from. */
+    /**
+     * The value that the plus button gives a blank amount. Null when there is
+     * nothing to guess from.
+     */
     first: number | null;
     /** The values that are offered for one tap, in rising order. */
     choices: number[];

@@ -64,7 +64,7 @@ export function describeAmounts(
     });
 }
 
-/** The same for the check-ins of one day, added up or averaged. */
+/** Like `describeAmounts`, for all of one day's check-ins, added up or averaged. */
 export function describeDayAmounts(
     checkIns: readonly MoodEntry[],
     amounts: readonly Amount[]

@@ -102,7 +102,7 @@ export async function createBackupSink(
     code: string,
     sealer: Sealer
 ): Promise<ByteSink> {
-    // Opening this first tells a wrong code from a damaged file.
+    // A restore decrypts this part first, to tell a wrong code from a damaged file.
     let sealed = await sealer.seal(SIGNATURE, code);
     const parts = [SIGNATURE, Uint8Array.of(ENVELOPE_VERSION), sealed];
     let waiting: Uint8Array = new Uint8Array();
@@ -112,7 +112,8 @@ export async function createBackupSink(
         const packed = deflateSync(json, { level: 1 });
         sealed = await sealer.seal(joinBytes([tagBefore, packed]), code);
 
-        // The next time that it is opened, the records may be gone.
+        // Each block is checked now, because by the time it is restored the records
+        // may be gone.
         const reopened = await openBlock(
             { sealed, tagBefore },
             code,

@@ -32,7 +32,7 @@ export function parseRecoveryCode(typed: string): string | null {
     return WHOLE_CODE.test(code) ? code : null;
 }
 
-/** The same, but what is no code is refused in words. */
+/** Like `parseRecoveryCode`, but throws a `Refusal` if the text is not a code. */
 export function requireRecoveryCode(typed: string): string {
     const code = parseRecoveryCode(typed);
     if (code) return code;

@@ -14,7 +14,10 @@ export function lengthProblem(text: string): string | null {
         : null;
 }
 
-/** Such an answer is still saved whole. It only holds back the next step. */
+/**
+ * An answer over the limit is still saved whole. It only stops the user from going
+ * to the next step.
+ */
 export function hasOverlongAnswer(
     questions: Question[],
     answers: Answers

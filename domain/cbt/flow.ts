@@ -65,7 +65,10 @@ export function questionsOnPath(journey: Journey): Question[] {
     return pagesOnPath(journey).flatMap(page => page.step.questions);
 }
 
-/** Without answers from a branch that was left, or choices that are no longer offered. */
+/**
+ * The answers, less any on a branch that the user went back from and any choice
+ * that is no longer offered.
+ */
 export function answersOnPath(journey: Journey): Answers {
     const { answers } = journey;
     const held = questionsOnPath(journey).filter(question =>

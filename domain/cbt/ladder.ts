@@ -1,7 +1,7 @@
 import { MAX_RATING } from "@/domain/entities/fields";
 import { type Item, writtenItems } from "./answers";
 
-/** A first step this far above the suggested rating is too tall. */
+/** A step rated more than this above the suggested rating is too hard to begin with. */
 const REACH = 20;
 
 const heightOf = (rung: Item) => rung.rating ?? MAX_RATING + 1;
@@ -11,7 +11,7 @@ export function rungsOf(items: Item[] | undefined): Item[] {
     return writtenItems(items).sort((a, b) => heightOf(a) - heightOf(b));
 }
 
-/** The step nearest to the suggested rating, or null when all are too tall. */
+/** The step nearest to the suggested rating, or null when all are too hard. */
 export function firstRung(items: Item[], startNear?: number): Item | null {
     if (startNear === undefined) return rungsOf(items)[0] ?? null;
     const distance = (rung: Item) => Math.abs(heightOf(rung) - startNear);

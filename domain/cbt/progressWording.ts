@@ -33,7 +33,10 @@ export function describeSessionStatus(
     return `${done} · ${formatRelativeDay(lastFinishedOn, today)}`;
 }
 
-/** After a session. It invites only to what can be opened, and names Pro only at a good moment. */
+/**
+ * What to say after a session. It suggests only a session that the user can open,
+ * and never mentions Pro at a hard moment.
+ */
 export function describeWhatFollows(
     { programme, session }: Pick<Worksheet, "programme" | "session">,
     access: Pick<Access, "can">,

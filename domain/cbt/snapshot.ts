@@ -11,7 +11,7 @@ import type { Worksheet } from "./worksheet";
 export const comparesWeeks = (session: Session) =>
     session.steps.some(step => step.sleep === "comparison");
 
-/** The ratings from other sessions that this one sets its own against. */
+/** The ratings from other sessions that this session compares its own with. */
 function earlierRatingsFor({ session, earlier }: Worksheet) {
     const ratings: NonNullable<Snapshot["earlierRatings"]> = {};
     for (const question of questionsIn(session.steps)) {

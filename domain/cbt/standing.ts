@@ -6,8 +6,9 @@ import type { Session } from "./content/programme";
 import { describeAnswer } from "./describeAnswer";
 
 /**
- * The record that holds a programme's standing answers, such as the sleep
- * safety questions. An attempt keeps a copy as history; this one decides.
+ * Standing answers apply to a whole programme, as the sleep safety answers do. They
+ * have a record of their own under this session id. An attempt keeps a copy as
+ * history, but only that record counts.
  */
 export const STANDING_SESSION_ID = "standing-answers";
 

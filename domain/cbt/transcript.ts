@@ -20,7 +20,10 @@ type Transcript = {
     hasUnsafeAdvice: boolean;
 };
 
-/** An attempt to reread, along the path that it took. While it is locked, only its answers. */
+/**
+ * An attempt laid out for rereading, with the steps that the user went through. If
+ * the session needs Pro and `isLocked`, only their answers are given.
+ */
 export function transcriptOf(
     sheet: Worksheet,
     snapshot: Snapshot | null,

@@ -26,7 +26,10 @@ export const titleSchema = z
     .refine(title => !isInvisible(title), "Give it a name.")
     .max(TITLE_LIMIT, `A title holds up to ${TITLE_LIMIT} characters.`);
 
-/** The opening of the first message: whole sentences once they say enough. */
+/**
+ * A title from the first message: up to the first end of a sentence after twelve
+ * characters.
+ */
 export function titleFrom(firstMessage: string): string {
     const opening = /^[^]{12,}?(?:[?!](?=\s|$)|(?=\.+(?:\s|$)|\n))/.exec(
         firstMessage
@@ -34,7 +37,10 @@ export function titleFrom(firstMessage: string): string {
     return excerpt(opening?.[0] ?? firstMessage, AUTOMATIC_TITLE_LIMIT);
 }
 
-/** No room for one more message and its reply. An unanswered message keeps a place for its own. */
+/**
+ * True when there is no room for one more message and its reply. Room is also kept
+ * for the reply to each unanswered message.
+ */
 export function isFull(messages: readonly Pick<Message, "status">[]): boolean {
     const unanswered = messages.filter(({ status }) => status !== "sent");
     return messages.length + unanswered.length + 2 > MESSAGES_PER_CONVERSATION;

@@ -41,7 +41,7 @@ export const UNARRANGED = {
     mergedTags: {},
 } satisfies Partial<ActivityTag>;
 
-/** The tag with the earlier `since` of the two, and all that was merged into either. */
+/** Gives `tag` the earlier `since` of the two, and the `mergedTags` of both. */
 function withPastOf(tag: ActivityTag, other: ActivityTag): ActivityTag {
     const more = Object.entries(other.mergedTags).filter(
         ([id]) => id !== tag.id && !Object.hasOwn(tag.mergedTags, id)

@@ -34,7 +34,8 @@ export const amountDescriptor = {
     blankWriting: {},
     selected: { by: "reference" },
     merge: newerEdit,
-    // Weight in pounds is not weight in kilograms, nor energy out of 100 energy out of 10.
+    // The unit and the scale must match too: weight in pounds is not weight in
+    // kilograms.
     sameWhen: ({ name, kind, unit }: Pick<Amount, "name" | "kind" | "unit">) =>
         JSON.stringify([
             nameKey(name),

@@ -52,7 +52,7 @@ export const coachMemoryDescriptor = {
     key: "id",
     blankWriting: { summary: "", overflow: "" },
     aiMark: { name: "aiGenerated", after: "summary", of: () => true },
-    // It sums up every conversation, whatever its date.
+    // No selection holds it, because it sums up conversations from every date.
     selected: { by: "nothing" },
     merge: joinMemories,
     mergesByAdding: true,

@@ -46,7 +46,8 @@ export const conversationDescriptor = {
     blankWriting: { title: "" },
     isMostlyWriting: true,
     selected: { by: "choice", label: "Coach conversations" },
-    // Either copy may hold only some of its days.
+    // Either copy may come from an export of some dates, so the earliest start and
+    // the latest message are kept.
     merge(ours, theirs) {
         const newer = newerEdit(ours, theirs);
         const other = newer === ours ? theirs : ours;

@@ -7,7 +7,10 @@ export type Field<Item> = keyof Item & string;
 export type Reference<Item, Name extends string = string> = {
     field: Field<Item>;
     to: Name;
-    /** A table is read on its own, so this CSV column names what the ids stand for. */
+    /**
+     * A CSV column that gives the names behind the ids, so that the table can be
+     * read on its own.
+     */
     namesColumn: string;
 };
 
@@ -23,9 +26,10 @@ export type Descriptor<Item, Name extends string = string> = {
     /** The field by which an export of chosen dates picks it. */
     date?: { field: Field<Item>; is: "day" | "week" | "instant" };
     /**
-     * The fields that can tell of other days, as an export of these dates holds
-     * them. `parts` are those of its parts that the export has, in order.
-     * Instants need no mention: `keepToDates` moves them all into the range.
+     * For an export of some dates: new values for the fields that would reveal
+     * other days. `parts` are the record's exported parts, such as a conversation's
+     * messages, in order. Instants can be left alone, because `keepToDates` moves
+     * them into the range.
      */
     withinDates?(
         record: Item,
@@ -37,7 +41,10 @@ export type Descriptor<Item, Name extends string = string> = {
 
     /** Its free text, blanked as an export without notes holds it. */
     blankWriting: Partial<Item>;
-    /** Without its writing it is an empty shell, which is not imported. */
+    /**
+     * The record is useless without its free text, so it is not imported from an
+     * export without notes.
+     */
     isMostlyWriting?: true;
     /** A field that files add to say whether a model wrote the text beside it. */
     aiMark?: { name: string; after: Field<Item>; of(record: Item): boolean };
@@ -62,12 +69,18 @@ export type Descriptor<Item, Name extends string = string> = {
     merge(ours: Item, theirs: Item, file: { hasNotes: boolean }): Item;
     /** Its merge keeps all of both copies, so an import reports an addition and not an edit. */
     mergesByAdding?: true;
-    /** Where two with different ids are still one record, this gives both the same text. */
+    /**
+     * A key, such as a tag's name. Two records with the same key are one, even if
+     * their ids differ.
+     */
     sameWhen?(record: Item): string;
-    /** For a kind of which the user can merge two into one. It needs `sameWhen`. */
+    /** Set if the user can merge two records of this kind into one. It needs `sameWhen`. */
     joining?: {
         join(kept: Item, merged: Item): Item;
-        /** Those that were merged into this one. A file's copy of one of them counts as this one. */
+        /**
+         * The records that were merged into this one. A file's copy of one of them
+         * counts as this one.
+         */
         joinedInto(record: Item): Item[];
         /** What becomes of a stored record that a file has merged away, since an import removes nothing. */
         setAside: Partial<Item>;

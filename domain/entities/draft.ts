@@ -5,7 +5,10 @@ import { supportDraftSchema } from "@/domain/support/supportRequest";
 import { SENSES } from "@/domain/tools/grounding";
 import type { Descriptor } from "./descriptor";
 
-/** Each must take anything that can be typed, and every draft that an earlier release wrote. */
+/**
+ * Each schema must accept anything that can be typed, and every draft that an
+ * earlier release wrote.
+ */
 export const DRAFT_SCHEMAS = {
     checkIn: checkInDraftSchema,
     journal: journalDraftSchema,

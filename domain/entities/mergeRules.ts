@@ -1,6 +1,6 @@
 export type Edited = { updatedAt: string };
 
-/** Older than any edit, so the other copy wins a merge. */
+/** An `updatedAt` that is older than any edit, so that the other copy wins a merge. */
 export const NEVER_EDITED = new Date(0).toISOString();
 
 /** Positive when theirs was edited later. */
@@ -12,7 +12,7 @@ export function newerEdit<Item extends Edited>(ours: Item, theirs: Item): Item {
     return editOrder(ours, theirs) > 0 ? theirs : ours;
 }
 
-/** The record itself when it has these values already. */
+/** A copy of the record with these values, or the record itself if it has them already. */
 export function withValues<Item>(record: Item, values: Partial<Item>): Item {
     const fields = Object.keys(values) as (keyof Item)[];
     return fields.every(field => record[field] === values[field])
@@ -20,7 +20,10 @@ export function withValues<Item>(record: Item, values: Partial<Item>): Item {
         : { ...record, ...values };
 }
 
-/** Ours may have come from an export without notes. */
+/**
+ * Fills in our missing note from theirs, since ours may have come from an export
+ * without notes.
+ */
 export function withMissingNote<Item extends { note: string | null }>(
     ours: Item,
     theirs: Item

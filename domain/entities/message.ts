@@ -37,7 +37,8 @@ export const messageDescriptor = {
     },
     merge: (ours, theirs) =>
         ours.status !== "sent" && theirs.status === "sent" ? theirs : ours,
-    // No reply will ever reach this phone, so it must offer a retry.
+    // A message that was still `sending` will get no reply on this phone, so it
+    // must offer Retry.
     onArrival: ({ status }) => ({
         status: status === "sending" ? "failed" : status,
     }),

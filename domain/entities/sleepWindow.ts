@@ -49,7 +49,7 @@ export const sleepWindowSchema = z
 
 export type SleepWindow = z.infer<typeof sleepWindowSchema>;
 
-/** No file brings back a window that has ended. */
+/** An ended copy always wins, so that no import brings a sleep window back. */
 function endedOrNewer(ours: SleepWindow, theirs: SleepWindow): SleepWindow {
     if (!ours.endReason === !theirs.endReason) return newerEdit(ours, theirs);
     return ours.endReason ? ours : theirs;

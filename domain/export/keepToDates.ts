@@ -6,13 +6,16 @@ import {
 } from "@/domain/entities/entities";
 import { NEVER_EDITED, withValues } from "@/domain/entities/mergeRules";
 
-/** In a merge this gives way to any real edit, and still wins over a record that was never edited. */
+/**
+ * The `updatedAt` of a reduced copy. In a merge it loses to any real edit, and wins
+ * over a record that was never edited.
+ */
 const EDIT_TIME_WITHHELD = new Date(1).toISOString();
 
 /**
- * Gives a function that rids one kind of record of all that it says about days
- * outside the range. Its instants are moved into the range here, and its
- * descriptor sees to the rest.
+ * Returns a function that removes from a record all that it says about days outside
+ * the range. Instants are moved into the range here, and the descriptor's
+ * `withinDates` handles the other fields.
  */
 export function keepToDates<Name extends EntityName>(
     name: Name,

@@ -9,7 +9,7 @@ import { healthDay, withoutUnfinishedSteps } from "./healthDays";
 type Days = readonly HealthDaily[];
 
 type Comparison = {
-    /** What the journal holds for the days that were read, imports included. */
+    /** What the database holds for the days that were read, imports included. */
     stored: Days;
     /** What the health store gave before. */
     lastRead: Days;

@@ -60,7 +60,10 @@ export function planReads({
     ];
 }
 
-/** Where the link stands after one more read. A clock that was ahead leaves no trace. */
+/**
+ * The link's progress after one more read. Days after today, which a clock set
+ * ahead may have covered, are forgotten.
+ */
 export function progressAfter(
     { covered, sharedFrom, lastRead = [] }: ReadProgress,
     range: DateRange,

@@ -96,8 +96,8 @@ function describeShifts(attempt: CbtProgress): string[] {
 }
 
 /**
- * An attempt is known by its session, or by its thought once that has been
- * weighed. A thought that shows risk is never weighed, so it is never a headline.
+ * An attempt's title is its session's, or the thought that the user examined in it.
+ * A thought that shows risk is never examined, so it never becomes a title.
  */
 export function describeAttempt(attempt: CbtProgress) {
     const { title } = sessionOf(attempt);

@@ -4,7 +4,10 @@ import { SUGGESTION_RULES } from "./suggestionRules";
 
 const onlyOn = (day: LocalDate, occasion: string) => `${occasion} on ${day}`;
 
-/** It counts both ways, so a clock that once ran years ahead cannot silence a suggestion. */
+/**
+ * Within a month before or after, so that a date from a clock that ran years ahead
+ * cannot block a suggestion until then.
+ */
 const isAnotherDayWithinAMonth = (day: LocalDate, today: LocalDate) =>
     day !== today && today < addMonths(day, 1) && day < addMonths(today, 1);
 
@@ -32,7 +35,10 @@ export function chooseSuggestion(facts: SuggestionFacts): Suggestion | null {
     return null;
 }
 
-/** The occasion that opening a suggestion answers, if any. */
+/**
+ * What to store as answered when the user opens the suggestion. Null if opening it
+ * is no answer.
+ */
 export function answeredByOpening(
     { onceOpened, occasion }: Suggestion,
     today: LocalDate

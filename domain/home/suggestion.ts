@@ -61,7 +61,7 @@ export type Offer = {
 type Behaviour = {
     /** Answers are stored under this name, so it never changes. */
     kind: string;
-    /** Only support is suggested in a hard moment. */
+    /** It offers support. Only such suggestions appear in a hard moment. */
     isSupport?: true;
     /** Shown on one day, and then not again for a month. */
     isMonthly?: true;

@@ -12,7 +12,10 @@ import { formatCount } from "@/domain/text/wording";
 import { callsForNextStep, nextStepFor } from "@/domain/tools/nextStep";
 import type { Offer, SuggestionRule } from "./suggestion";
 
-/** Of the last fourteen. Health services advise seeing someone after two weeks of low mood. */
+/**
+ * How many of the last fourteen days must be hard. Health services advise seeing
+ * someone after two weeks of low mood.
+ */
 const HARD_DAYS_FOR_PROFESSIONAL = 8;
 
 /** Everything that Home can suggest, most important first. See docs/home.md. */
@@ -156,7 +159,8 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
         kind: "recoveryCode",
         onceOpened: "done",
         offers({ needsRecoveryCode, firstCheckInOn, past, today }) {
-            // A backup comes with a code, so an answer to that suggestion answers this one.
+            // A backup comes with a recovery code, so someone who has answered that
+            // suggestion is not asked again.
             if (!needsRecoveryCode || past.backup || !firstCheckInOn)
                 return null;
             if (today < addDays(firstCheckInOn, DAYS_PER_WEEK)) return null;

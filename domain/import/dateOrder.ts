@@ -21,7 +21,10 @@ export function findDateOrder(rows: readonly DiaryRow[]): DateQuestion {
     const covers = (a: DateOrder, b: DateOrder) =>
         dates.every(date => !date[b] || date[a] === date[b]);
 
-    /** Counts only among the dates that the rival can read too. */
+    /**
+     * How often `order` puts a row within a week of the one before, among the dates
+     * that `rival` can read too.
+     */
     function shortSteps(order: DateOrder, rival: DateOrder): number {
         const days = dates.flatMap(date => (date[rival] && date[order]) ?? []);
         return days.filter((day, index) => {
@@ -36,7 +39,7 @@ export function findDateOrder(rows: readonly DiaryRow[]): DateQuestion {
     const isLikelier = (a: DateOrder, b: DateOrder) =>
         rulesOut(a, b) || (lead(a, b) >= -1 && isCloser(a, b));
 
-    // An order is no choice if another reads all of its dates the same way.
+    // An order is left out if another reads all of its dates the same way.
     const orders = DATE_ORDERS.filter(
         (order, place) =>
             !DATE_ORDERS.some(

@@ -1,4 +1,7 @@
-/** The same function, run once for each argument. A diary repeats a few values many times. */
+/**
+ * Caches a function's result for each argument, since a diary repeats a few values
+ * many times.
+ */
 export function remembering<Key, Result>(compute: (key: Key) => Result) {
     const results = new Map<Key, Result>();
     return (key: Key): Result => {

@@ -51,7 +51,10 @@ export function recentRange(length: PeriodLength, today: LocalDate): DateRange {
     return lastDays(2 * length, today);
 }
 
-/** A month, unless the journal is only days old or has been quiet for longer. */
+/**
+ * The period that Insights opens on. It is 30 days, or 7 if all the check-ins are
+ * that recent, or 90 if that is what it takes to show any.
+ */
 export function openingLength(
     checkIns: readonly ScoredCheckIn[],
     today: LocalDate
@@ -116,7 +119,7 @@ export function summarisePeriod(
 /** One day is too thin a basis for singling a tag out. */
 export const isRepeated = ({ days }: { days: number }) => days > 1;
 
-/** A short list whole; of a long one, the brightest and the lowest few. */
+/** All the tags of a short list, or the few at each end of a long one. */
 export function notableTags(
     tags: readonly TagAverage[]
 ): readonly TagAverage[] {

@@ -4,7 +4,10 @@ import { phraseOf } from "@/domain/patterns/report/subject";
 import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { isRepeated, type PeriodSummary } from "./period";
 
-/** A day or two must not pass for the whole period before. */
+/**
+ * The change from the period before. If few of that period's days have a check-in,
+ * it says how many.
+ */
 export function describeChange({
     change,
     length,
@@ -59,7 +62,10 @@ export function describeTagAverages({ tags }: PeriodSummary): string {
     return ends ? `${ends}.` : "Your average mood on the days with each tag.";
 }
 
-/** Names the top and the bottom, unless too many look the same on screen. */
+/**
+ * Names the items with the highest and lowest averages, unless too many tie once
+ * rounded.
+ */
 function describeEnds(
     items: { name: string; average: number }[],
     preposition: string

@@ -2,7 +2,7 @@ import type { Mood } from "@/domain/entities/moodEntry";
 import { capitalise } from "@/domain/text/wording";
 import { moodNearest } from "./moodScale";
 
-/** Makes an exact half round up, in whatever order it was summed. */
+/** Added before rounding, so that an exact half rounds up despite floating-point error. */
 const DUST = 1e-9;
 
 /** An average mood, such as "3.4". */
@@ -10,7 +10,10 @@ export function formatMood(average: number): string {
     return (average + DUST).toFixed(1);
 }
 
-/** The face to put beside that figure: 3.46 reads 3.5, so it wears the same one. */
+/**
+ * The face for an average as it is shown: 3.46 is shown as 3.5, so it gets the face
+ * of 3.5.
+ */
 export function moodShown(average: number): Mood {
     return moodNearest(Number(formatMood(average)));
 }

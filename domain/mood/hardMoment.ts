@@ -3,7 +3,10 @@ import type { MoodEntry } from "@/domain/entities/moodEntry";
 
 const QUIET_HOURS_MS = 180 * MS_PER_MINUTE;
 
-/** It counts both ways, so a start stamped by a clock that ran ahead cannot last for days. */
+/**
+ * True within three hours before or after `start`. So if a clock that ran ahead
+ * stored it, the quiet hours still cannot last for days.
+ */
 export function isWithinQuietHours(start: Date | null, now: Date): boolean {
     return (
         start !== null &&

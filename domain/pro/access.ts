@@ -11,15 +11,18 @@ import type { Feature } from "./feature";
 const GRACE_DAYS = 3;
 const EXPORT_DAYS_AFTER_LAPSE = 30;
 
-/** A yes that came without an expiry is not called overdue any sooner. */
+/**
+ * When the store says Pro and gives no expiry, that answer is trusted for this long
+ * before grace begins.
+ */
 const FRESH_FOR_MS = 60 * MS_PER_MINUTE;
 
 type Standing =
     | { status: "free" }
     | { status: "pro"; paidThrough: LocalDate | null }
-    /** The paid time has run out, and the store has not been heard since. */
+    /** The paid time has run out, and the store has not been reached since. */
     | { status: "grace"; graceEndsOn: LocalDate }
-    /** Unconfirmed when grace ran out before the store could be asked. */
+    /** `isConfirmed` is false when grace ran out before the store could be reached. */
     | { status: "lapsed"; endedOn: LocalDate; isConfirmed: boolean };
 
 export type Access = Standing & {

@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { instantField } from "@/domain/entities/fields";
 
-/** A store's word. Play gives no expiry on the phone, only to the server. */
+/**
+ * Whether the store says that the user has Pro. Play tells only the server when it
+ * expires.
+ */
 export const entitlementSchema = z.object({
     isPro: z.boolean(),
     expiresAt: instantField.nullable(),
@@ -9,7 +12,7 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-/** The store's last word. After a lapse, `expiresAt` is when Pro ended. */
+/** The store's last answer. After a lapse, `expiresAt` is when Pro ended. */
 export const cachedEntitlementSchema = entitlementSchema.extend({
     checkedAt: instantField,
 });

@@ -12,5 +12,5 @@ export const FEATURES = [
 
 export type Feature = (typeof FEATURES)[number];
 
-/** What the user was reaching for. The journal has two limits. */
+/** What the user tried to use. "anotherInsight" is a second insight on one journal entry. */
 export type PaywallReason = Feature | "anotherInsight";

@@ -2,7 +2,7 @@ import { averageOfDays } from "@/domain/mood/moodScale";
 import { type ReportDay, tidyScore } from "./week";
 
 const MIN_TAG_DAYS = 2;
-/** Between the days with a tag and the rest: half a face. */
+/** The least difference, in mood points, between the days with a tag and the other days. */
 const MIN_GAP = 0.5;
 const TAGS_PER_SIDE = 3;
 

@@ -14,7 +14,7 @@ export type WeekRecords = {
     cbtCompleted: number;
 };
 
-/** Drops floating-point dust, so that equal moods compare and export as equal. */
+/** Rounds away floating-point error, so that equal moods compare and export as equal. */
 export function tidyScore(score: number): number {
     return Math.round(score * 10_000) / 10_000;
 }

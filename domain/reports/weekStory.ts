@@ -11,7 +11,7 @@ import { listOf } from "@/domain/text/wording";
 /** A report's title, and a question to reflect on that fits it. */
 export type WeekStory = { title: string; question: string };
 
-/** Fewer days than this have no shape to speak of. */
+/** With fewer days than this, the title does not describe how the week went. */
 const DAYS_FOR_A_SHAPE = 3;
 /** A difference worth a title: one whole face. */
 const ONE_FACE = 1;
@@ -30,7 +30,8 @@ const areFew = (some: readonly DayMood[], all: readonly DayMood[]) =>
 
 function shapeOf(days: readonly DayMood[]) {
     const half = Math.floor(days.length / 2);
-    // Of equally low days the last, since a climb can only start from there.
+    // If several days tie, this is the last of them, since a recovery can only
+    // start from there.
     const lowest = days.reduce((a, b) => (b.average <= a.average ? b : a));
     const highest = days.reduce((a, b) => (b.average > a.average ? b : a));
     return {
@@ -43,7 +44,7 @@ function shapeOf(days: readonly DayMood[]) {
             averageOfDays(days.slice(0, half)),
         hard: days.filter(isHardDay),
         bright: days.filter(isBrightDay),
-        /** The days that wear the week's best face. */
+        /** The days that have the week's best face. */
         peaks: days.filter(
             day => moodNearest(day.average) === moodNearest(highest.average)
         ),
@@ -72,7 +73,7 @@ function hasBrighterWeekend({ days }: Shape) {
     );
 }
 
-/** The first that fits is told. */
+/** A week gets the first story that fits it. */
 const STORIES: ((week: Shape) => WeekStory | false)[] = [
     ({ days }) =>
         days.length < DAYS_FOR_A_SHAPE && {

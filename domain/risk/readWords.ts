@@ -23,7 +23,10 @@ const MASKABLE_WORD = /[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**/g;
 /** "I want to... die": a pause after one of these words ends nothing. */
 const HESITATION = /\b(want to|wanna|just|kill|my) ?(?:\.{2,}|,|\n)/g;
 
-/** A symbol can hide any letter, but "5ms" is not "kms". */
+/**
+ * A symbol can stand for any letter, but a digit only for one that it looks like:
+ * "5ms" is not "kms".
+ */
 const standsFor = (sign: string, letter = "") =>
     sign === letter || (LOOK_ALIKES[sign]?.includes(letter) ?? /\W/.test(sign));
 
@@ -36,7 +39,10 @@ function unmask(word: string): string {
     return MASKED.find(fits) ?? word;
 }
 
-/** Whatever is left between a shared start and a shared end is the slip. */
+/**
+ * Whether the words differ by one typo. It compares what is left between their
+ * shared start and end.
+ */
 function isOneSlipFrom(word: string, target: string): boolean {
     if (Math.abs(word.length - target.length) > 1) return false;
     const shortest = Math.min(word.length, target.length);

@@ -45,10 +45,13 @@ export function createRiskWatch() {
         /** The risk in everything on the screen. */
         assess: () => assessTogether(allTexts()),
 
-        /** Null unless words that have not had the card yet call for it. */
+        /**
+         * The risk for which the card should open now. Null if there is none, or if
+         * it has already opened for these words.
+         */
         cardDue: () => cardFor([...fields.keys()]),
 
-        /** The same words pass from now on, so that a false alarm costs one tap. */
+        /** The same words will not open the card again, so a false alarm costs one tap. */
         noteCardShown() {
             for (const text of allTexts()) alreadyAnswered.add(text);
         },

@@ -18,7 +18,7 @@ const MIN_FREEDOM = 5;
 const MIN_SHARE_LEFT = 0.05;
 /** The variance of rounding to a whole number: no mood is known better. */
 const ROUNDING_NOISE = 1 / 12;
-/** Short journals understate how much of a mood carries into the next day. */
+/** A few weeks of check-ins understate how much of a mood carries into the next day. */
 const MIN_CARRY_OVER = 0.2;
 
 /**

@@ -28,7 +28,10 @@ function cycleSeconds(rhythm: Rhythm): number {
     return rhythm.in + rhythm.hold + rhythm.out + rhythm.rest;
 }
 
-/** The chosen minutes, rounded up to whole breaths: a session ends breathed out. */
+/**
+ * The chosen minutes, rounded up to whole breaths, so that a session ends after a
+ * breath out.
+ */
 export function sessionSeconds(
     rhythm: Rhythm,
     minutes: SessionMinutes

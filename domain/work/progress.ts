@@ -19,7 +19,10 @@ export function progressTo(
     };
 }
 
-/** For a stage that takes the whole from `start` to `end`. */
+/**
+ * Progress for one stage of the work, whose 0 to 1 is reported as `start` to `end`
+ * of the whole.
+ */
 export function stageOf(whole: Progress, start: number, end: number): Progress {
     return fraction => whole(start + (end - start) * fraction);
 }

@@ -29,7 +29,7 @@ export function useAiReport(
         },
         { inline: true, onDone: onOpened }
     );
-    // From an effect, so that the sheet has gone by then.
+    // The mail draft is opened from an effect, so that the sheet has gone by then.
     useEffect(() => {
         if (isOpening) run();
     }, [isOpening, run]);

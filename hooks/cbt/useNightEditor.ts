@@ -11,10 +11,13 @@ import { clamp } from "@/domain/statistics/clamp";
 import { useDraft } from "@/hooks/records/useDraft";
 import { toast } from "@/hooks/toast/toast";
 
-/** One night of the diary at a time. Changes outlive the page, saved or not. */
+/**
+ * Edits one night of the diary at a time. Changes are kept when the user turns to
+ * another night, even if they could not be saved.
+ */
 export function useNightEditor({ from, to }: DateRange, stored: Night[] = []) {
-    // The latest night shows until one is turned to or changed.
-    // That one then stays, even when a new morning comes.
+    // The latest night is shown until the user turns to a night or changes one.
+    // That night then stays, even when a new morning comes.
     const [chosen, setChosen] = useState<LocalDate | null>(null);
     const age = clamp(daysBetween(chosen ?? to, to), 0, daysBetween(from, to));
     const morning = addDays(to, -age);

@@ -30,7 +30,10 @@ export type CheckInFormOptions = {
     recent: RecentCheckIn[];
     /** The check-in that is being edited. */
     saved?: MoodEntry;
-    /** No day was asked for, so the form follows the clock until it is begun. */
+    /**
+     * No day was asked for, so the form keeps to the present time until the user
+     * changes something.
+     */
     isForNow?: boolean;
     /** It starts from a draft. */
     isResumed: boolean;
@@ -63,7 +66,8 @@ export function useCheckInForm({
     function isChanged(values: CheckInDraft) {
         if (saved)
             return differsFrom(values, { ...saved, note: saved.note ?? "" });
-        // A face is how a new form is opened, so by itself it is nothing to lose.
+        // Tapping a face is how a new form is opened, so the face alone is not a
+        // change.
         return (
             isResumed || differsFrom(values, { ...start, mood: values.mood })
         );
@@ -108,7 +112,10 @@ export function useCheckInForm({
     return {
         control,
         noteLimit,
-        /** The moment that the clock gave the form, once it no longer follows the clock. */
+        /**
+         * The form's day and time when the user first changed it. Null for a form
+         * that is not for now.
+         */
         begunAt: isForNow && draft.hasChanges ? start : null,
         save() {
             const { note, feelings } = getValues();

@@ -4,7 +4,7 @@ import { listRecentCheckIns } from "@/database/repositories/recentCheckIns";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
-/** How the form starts: as it was saved, or with the changes that were not. */
+/** Reads what the form starts with: the saved check-in, and any unsaved changes to it. */
 export function useCheckInToEdit(id: string) {
     return useReadOnce<CheckInFormOptions>(`checkIn:${id}`, async db => {
         const saved = await findCheckIn(db, id);

@@ -7,8 +7,9 @@ import type { Routes } from "@/navigation/routes";
 import type { CheckInFormOptions } from "./useCheckInForm";
 
 /**
- * How the form starts. A draft keeps its own time and face, so it is resumed
- * only if it is asked for or fits this form. Any other draft is only offered.
+ * Reads what a new form starts with. It carries on with a draft that `draftId`
+ * names, or that has the same day and face and is from within an hour. Any other
+ * draft is passed on as `unfinished`, which the form offers to open.
  */
 export function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
     const { clock, ids } = useServices();

@@ -67,7 +67,10 @@ export function useChat(stored: StoredChat, unsent: string | null) {
         isFull: isFull(messages),
         risk,
         consentRequest: consent.request,
-        /** Nothing that holds a message back may hold back the crisis card. */
+        /**
+         * Send is always enabled for words that suggest a crisis, so that it can
+         * open the card even when no message can be sent.
+         */
         canSubmit: (text: string) =>
             canSend(text) ? text.trim() !== "" : draftRisk.level === "crisis",
         submit() {

@@ -9,9 +9,9 @@ export type Help = {
     /** The risk in everything that is written on the screen now. */
     assess(): RiskAssessment;
     /**
-     * Opens the crisis card if the words call for it and have not had it yet,
-     * and says whether it did. Call it first when the user saves or moves on,
-     * before anything that can fail.
+     * Opens the crisis card if the words on screen suggest a crisis and it has not
+     * yet opened for them. Returns whether it did. Call it first when the user
+     * saves or moves on, before anything that can fail.
      */
     offer(): boolean;
     /** Opens the crisis card, whatever is written. For a message that is `heldBack`, the card can still send it. */
@@ -20,9 +20,10 @@ export type Help = {
         heldBack?: Omit<Routes["CrisisBeforeSending"], "isUrgent">
     ): void;
     /**
-     * The model has seen risk in `sent`. Opens the card unless the phrases did
-     * so before it was sent, and says whether it did. `earlier` is the risk in
-     * what was said before, which can make the card urgent.
+     * Call it when the model flags risk in the text `sent`. It opens the card,
+     * unless the risk phrases already did for that text, and returns whether it
+     * did. `earlier` is the risk in what was said before, which can make the card
+     * urgent.
      */
     heedModel(sent: string, earlier?: RiskAssessment): boolean;
     /** If the card covers this screen, closes the screen beneath it. It says whether it did. */
@@ -42,7 +43,8 @@ export const useRisk = () => use(RiskContext);
 
 /** Has a text watched for risk for as long as it is on screen. Every `Field` does this by itself. */
 export function useWatchedText(text: string, level: HelpLevel = "card") {
-    // The lock screen and the other gates are outside the navigator, and have none.
+    // The lock screen and the other gates are outside the navigator, so there
+    // `help` is null.
     const help = use(HelpContext);
     const id = useId();
     useEffect(() => help?.note(id, text, level), [help, id, text, level]);

@@ -43,7 +43,10 @@ export function useHealthLink() {
         isLinked,
         canRead,
         storedDays: storedDays ?? 0,
-        /** On while the system asks, so that a refusal is seen to turn it off. */
+        /**
+         * The switch is on while the system asks for access, so that a refusal
+         * visibly turns it off.
+         */
         isOn: isLinked || (canRead && linking.isRunning),
         obstacle: isLinked ? null : obstacle,
         toggle() {
@@ -52,7 +55,7 @@ export function useHealthLink() {
             else if (storedDays !== 0) ask();
             else unlinking.run("keep");
         },
-        /** Whether what was read should be removed. */
+        /** True while the user is being asked whether to remove the health data too. */
         isAsking,
         ask,
         stopAsking: () => setIsAsking(false),

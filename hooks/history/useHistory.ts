@@ -22,7 +22,8 @@ import { useRecords } from "@/hooks/records/useRecords";
 export function useHistory(initial?: LocalDate) {
     const today = useToday();
     const { locale } = useServices();
-    // A week leaves room for the day that the user came to see.
+    // A link to one day opens on its week, which leaves more room for that day's
+    // records.
     const [period, setPeriod] = useState<Period>(initial ? "week" : "month");
     const [date, setDate] = useState(initial ?? today);
     const { data: span } = useRecords({

@@ -55,7 +55,8 @@ export function useHome() {
     useCatchUpAfterTyping(refetch);
 
     const status = { isError, isPending, refetch };
-    // A failed read may hide a hard moment, so help comes first then too.
+    // If the read failed, this could be a hard moment, so Home treats it as one and
+    // puts help first.
     if (!data || isError)
         return {
             ...status,

@@ -14,8 +14,8 @@ export function useInsights() {
     const isUnlocked = useAccess().can("insights");
     const [length, setLength] = useState<PeriodLength>();
     const period = usePeriod(isUnlocked ? length : BASIC_PERIOD);
-    // The whole journal is read only once the chart has had its turn, and the
-    // chart is blank until it knows its width.
+    // Finding patterns reads every check-in, so it waits until the chart has been
+    // drawn. The chart is blank until it knows its width.
     const plot = useWidth();
     const isPending =
         period.isStale ||
@@ -29,7 +29,8 @@ export function useInsights() {
         plot,
         patterns,
         chooseLength(next: PeriodLength) {
-            // Also while locked, so that it is waiting after a purchase.
+            // The length is remembered without Pro too, so that it is shown after a
+            // purchase.
             setLength(next);
             if (!isUnlocked && next !== BASIC_PERIOD)
                 navigation.navigate("Paywall", { reason: "insights" });

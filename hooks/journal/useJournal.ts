@@ -31,7 +31,8 @@ export function useJournalDrafts() {
         key: ["journalDrafts"],
         from: [drafts],
         read: listJournalDrafts,
-        // Or every keystroke in the editor would redraw the list behind it.
+        // Without this, every keystroke in the editor would redraw the list behind
+        // it.
         renews: useIsFocused(),
     });
 }

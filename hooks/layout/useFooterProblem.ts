@@ -16,7 +16,7 @@ export function useFooterProblem(message: string | null | undefined): boolean {
     useEffect(() => {
         if (!message || !setProblems) return;
         setProblems(shown => [...shown, message]);
-        // Two fields can have the same problem, so only one copy goes.
+        // Two fields can show the same message, so only one copy of it is removed.
         return () =>
             setProblems(shown =>
                 shown.filter((_, at) => at !== shown.indexOf(message))

@@ -16,7 +16,8 @@ export function useLoop(
     milliseconds: number
 ): CSSAnimationProperties {
     const isStill = useReducedMotion();
-    // The screen that is opening is drawn first.
+    // Deferred, so that a screen that is opening is drawn before the loop starts or
+    // stops.
     const isMoving = useDeferredValue(useIsVisible()) && !isStill;
 
     return {

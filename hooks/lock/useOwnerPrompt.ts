@@ -36,8 +36,8 @@ export function useOwnerPrompt(): (reason: string) => Promise<Verdict> {
                     prompt: null,
                     ...(letsIn(verdict) && {
                         isUnlocked: true,
-                        // Android's passcode page puts the app in the
-                        // background. Only the time from now on is an absence.
+                        // Android's passcode page puts the app in the background. Time
+                        // spent there must not count as time away.
                         leftAt: leftAt && clock.now(),
                     }),
                 }));

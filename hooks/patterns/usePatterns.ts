@@ -9,8 +9,8 @@ import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /**
- * The whole journal's patterns. They are worked out only for a screen that is
- * in sight, and then not again until a record changes.
+ * The patterns in all of the user's check-ins. They are worked out only for a
+ * screen that is in sight, and then not again until a record changes.
  */
 export function usePatterns({ enabled = true } = {}) {
     const { clock } = useServices();

@@ -15,7 +15,8 @@ export const accessQuery = (context: AccessContext) =>
     queryOptions({
         queryKey,
         queryFn: () => readAccess(context),
-        // Each answer from the store is also written there.
+        // Each answer from the store is also written to Settings, so a write there
+        // renews this.
         meta: { from: [settings] },
     });
 
@@ -24,7 +25,10 @@ export function useAccess(): Access {
     return useSuspenseQuery(accessQuery(useServices())).data;
 }
 
-/** For what Settings cannot signal: time passing, or a purchase while it cannot be written. */
+/**
+ * Reads access again, for when no write to Settings does: as time passes, or after
+ * a purchase that could not be written there.
+ */
 export function useRenewAccess() {
     const cache = useQueryClient();
     return useCallback(

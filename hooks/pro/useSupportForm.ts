@@ -55,7 +55,10 @@ export function useSupportForm(unsent: SupportRequest | null) {
             })();
         },
         keepWriting: () => setHandover(null),
-        /** Phones do not say whether a mail was sent, so the text stays until the user does. */
+        /**
+         * Phones do not say whether a mail was sent, so the text is kept until the
+         * user says so.
+         */
         finish() {
             draft.finish();
             setHandover(null);

@@ -25,7 +25,8 @@ export function createRecordCache(db: Database): QueryClient {
         const predicate = (query: Query) =>
             query.meta?.from.some(table => written.has(getTableName(table))) ??
             false;
-        // Dropped outright, so that no screen opens on an outdated answer.
+        // Answers that no screen is using are removed, so that none opens on an
+        // outdated one.
         cache.removeQueries({
             predicate: query =>
                 predicate(query) && query.getObserversCount() === 0,

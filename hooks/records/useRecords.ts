@@ -18,7 +18,10 @@ type Options = {
     from: readonly Table[];
     /** While false it keeps its answer, and catches up afterwards. */
     enabled?: boolean;
-    /** The same, except that its first read goes ahead, so that a tab is ready before its first visit. */
+    /**
+     * Like `enabled`, except that the first read goes ahead, so that a tab is ready
+     * before its first visit.
+     */
     renews?: boolean;
     /** Shows the last answer while the one for a new key loads. */
     keepPrevious?: boolean;

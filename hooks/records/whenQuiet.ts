@@ -1,7 +1,10 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 const LOOK_MS = 50;
-/** One quiet moment may fall between a read and what it draws. */
+/**
+ * How many checks in a row must find no read under way. A single one could fall
+ * between a read and the drawing of its result.
+ */
 const QUIET_LOOKS = 2;
 
 /**

@@ -30,7 +30,7 @@ export function useWeek(weekStart: LocalDate) {
     });
     const shown = week.data?.report.weekStart;
     useEffect(() => {
-        // If this fails the report is announced again, which needs no apology.
+        // If this fails, Home only suggests the report again, so no error is shown.
         if (shown) markReportSeen(context, shown).catch(() => {});
     }, [context, shown]);
     return week;

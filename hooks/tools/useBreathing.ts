@@ -42,7 +42,8 @@ export function useBreathing(initial: BreathingChoice) {
         choose(changes: Partial<BreathingChoice>) {
             const next = { ...choice, ...changes };
             setChoice(next);
-            // A choice that isn't remembered is no reason to interrupt.
+            // If the choice cannot be stored, breathing goes on and no error is
+            // shown.
             lastBreathingChoice.write(db, next).catch(() => {});
         },
     };

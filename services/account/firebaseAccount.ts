@@ -13,7 +13,10 @@ function shared<Result>(job: () => Promise<Result>) {
 }
 
 export function firebaseAccount(backend: Backend, secrets: Secrets): Account {
-    /** Firebase signs out of an account that no longer exists, except on this code. */
+    /**
+     * Throws the error again unless the account no longer exists. Firebase then
+     * signs out by itself, except for this one error code.
+     */
     async function unlessAccountIsGone(error: AuthError) {
         if (error.code === "auth/invalid-refresh-token")
             await backend.auth.signOut();

@@ -1,7 +1,7 @@
 import { getCalendars } from "expo-localization";
 import { followTimeZone } from "@/domain/dates/timeZone";
 
-/** The only source of now. */
+/** The only source of the current time. */
 export interface Clock {
     now(): Date;
 }

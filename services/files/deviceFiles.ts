@@ -65,7 +65,7 @@ async function pickFolder(): Promise<Folder | null> {
             try {
                 file.write(bytes);
             } catch (error) {
-                // Half a file would pass for a backup.
+                // A half-written file could be mistaken for a whole backup.
                 removeIfPossible(file);
                 throw error;
             }
@@ -86,7 +86,8 @@ export const deviceFiles: Files = {
             removeIfPossible(folder);
             throw error;
         }
-        // Nobody can read a backup, so it stays for a slow upload until the next launch.
+        // A backup is encrypted, so it can stay until the next launch, in case its
+        // upload is slow.
         if (type !== "moonpond")
             setTimeout(() => removeIfPossible(folder), EXPORT_KEPT_MS);
     },

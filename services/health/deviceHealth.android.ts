@@ -79,7 +79,7 @@ async function readAggregate<Type extends "Steps" | "RestingHeartRate">(
     );
 }
 
-/** A session whose stages say nothing counts whole. */
+/** If a session has no known sleep stages, all of it counts as sleep. */
 function timeAsleep(session: RecordResult<"SleepSession">): TimeSpan[] {
     const stages = session.stages ?? [];
     const pieces = stages.every(({ stage }) => stage === SleepStageType.UNKNOWN)
@@ -108,7 +108,8 @@ async function readSleep(range: DateRange): Promise<DailyValues> {
 
 export const deviceHealth: HealthSource = {
     name: "Health Connect",
-    // It shares the 30 days before access was given, and sleep needs the night before.
+    // Health Connect shares the 30 days before access was given, and a day's sleep
+    // needs the night before it.
     historyDays: 29,
     async requestAccess() {
         const status = await getSdkStatus();

@@ -2,7 +2,7 @@ import type { Entitlement } from "@/domain/pro/entitlement";
 import type { Plan, PlanId } from "@/domain/pro/plan";
 import type { Receipt } from "@/domain/pro/receipt";
 
-/** A yes comes with the receipt that proves it to the server. */
+/** An active subscription comes with the receipt that proves it to the server. */
 export type StoreAnswer = Entitlement & { receipt: Receipt | null };
 
 /** The app store's billing. Every call rejects only with a `StoreError`. */

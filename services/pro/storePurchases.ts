@@ -116,7 +116,7 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         return all.filter(purchase => skus.includes(purchase.productId));
     }
 
-    /** Both stores answer from a copy on the phone. */
+    /** Both stores answer from their own cache on the phone. */
     async function readCopy(): Promise<StoreAnswer> {
         if (platform === "android")
             (await readHistory()).filter(isUnacknowledged).forEach(finish);
@@ -127,8 +127,9 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
     }
 
     /**
-     * Offline, the copy hears of neither a renewal nor an ending. Only a yes
-     * with its own expiry still holds, and Play's has none.
+     * Offline, the store's cache cannot learn of a renewal or a cancellation. So
+     * only an active subscription with an expiry date is trusted then, and only
+     * Apple gives that date.
      */
     async function readEntitlement(): Promise<StoreAnswer> {
         const answer = await readCopy();
@@ -137,7 +138,10 @@ export function storePurchases(productIds: Record<PlanId, string>): Purchases {
         throw new StoreError("unreachable");
     }
 
-    /** Play would sell the second plan beside a paid or pending first one. */
+    /**
+     * The user's paid or pending purchase on Play, which would otherwise sell them
+     * the other plan as well.
+     */
     const heldOnPlay = async () =>
         platform === "android" ? (await readHistory())[0] : undefined;
 

@@ -33,7 +33,7 @@ export const deviceFolder: DatabaseFolder = {
         const connection = toConnection(await openDatabaseAsync(DATABASE));
         try {
             await connection.exec(`PRAGMA key = "x'${key}'"`);
-            // Plain SQLite ignores the key without a word.
+            // SQLite without SQLCipher silently ignores the key.
             const version = await connection.query("PRAGMA cipher_version");
             if (version.length === 0)
                 throw new Error("This build lacks SQLCipher");

@@ -104,7 +104,7 @@ export function createEncryptedFile({
         const { key, source } = known;
         const spare = await folder.readSpareKey();
         if (code === null) {
-            // It stays for as long as it is the only copy of the key.
+            // The spare key is not removed while it is the only copy of the key.
             if (spare && (await copies.repair(key, source)))
                 await folder.removeSpareKey();
         } else if ((await openSpareKey(spare, code, cipher)) !== key) {

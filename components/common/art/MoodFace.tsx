@@ -7,7 +7,11 @@ import Okay from "@/assets/art/face-okay.svg";
 import { colors, moodColors } from "@/constants/colors";
 import type { Mood } from "@/domain/entities/moodEntry";
 
-type Props = { mood: Mood; size: number; /** Not chosen. */ grey?: boolean };
+type Props = {
+    mood: Mood;
+    size: number;
+    /** For a face that is not chosen. */ grey?: boolean;
+};
 
 const FACES = { great: Great, good: Good, okay: Okay, low: Low, awful: Awful };
 

@@ -9,7 +9,7 @@ type Props = {
     icon: IconName;
     label: string;
     onPress: () => void;
-    /** On a round, raised ground. */
+    /** Draws a raised circle behind the icon. */
     filled?: boolean;
     color?: string;
     size?: number;

@@ -32,7 +32,10 @@ type Props = {
 
 const MOST_WEEKS = 6;
 
-/** Days in rows of seven, each wearing its average mood. Days to come cannot be chosen. */
+/**
+ * Days in rows of seven, each with the face of its average mood. Future days cannot
+ * be chosen.
+ */
 export function Calendar({
     range,
     selected,

@@ -11,7 +11,7 @@ type Props = {
     size: number;
 };
 
-/** A day's face, or the place where it would be. */
+/** A day's face, or an empty circle for a day with no check-in. */
 export function DayMark({ mood, hasOthers, isToday, size }: Props) {
     if (mood) return <MoodFace mood={mood} size={size} />;
     return (

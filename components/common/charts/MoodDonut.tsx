@@ -7,7 +7,7 @@ import { spacing } from "@/constants/layout";
 import { describeCounts, type MoodMix, totalOf } from "@/domain/mood/moodMix";
 import { capitalise, countOf, formatCount } from "@/domain/text/wording";
 
-type Props = { /** Of check-ins, and at least one. */ mix: MoodMix };
+type Props = { /** It must count at least one check-in. */ mix: MoodMix };
 
 const SIZE = 124;
 const THICKNESS = 20;

@@ -19,7 +19,7 @@ type Props = {
 const HEIGHT_PER_POINT = 22;
 const BAR_WIDTH = 22;
 
-/** A bar for each day of the week, wearing the face of its mood. */
+/** A bar for each day of the week, with the face of its mood. */
 export function WeekdayBars({ days, showsAverages, onPressDay }: Props) {
     return (
         <View style={styles.bars}>

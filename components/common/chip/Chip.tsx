@@ -18,7 +18,7 @@ type Props = {
     endIcon?: Glyph;
     /** Its fill when selected. */
     color?: string;
-    /** It stands on a card, so it needs a lighter ground. */
+    /** Gives it a lighter background, for use on a card. */
     raised?: boolean;
 };
 

@@ -33,9 +33,15 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     limit?: number;
     /** The counter appears only when it is about to matter. */
     countsLate?: boolean;
-    /** Under a single line. More lines can push that out of sight, so theirs is in the screen's footer. */
+    /**
+     * Shown under a one-line field. A multiline field could push it out of sight,
+     * so there it is shown in the screen's footer.
+     */
     error?: string | null;
-    /** Words that suggest risk bring the help link and the crisis card, unless this asks for less. */
+    /**
+     * By default, words that suggest risk bring up the help link and the crisis
+     * card. This can turn off the card, or both.
+     */
     help?: HelpLevel;
     icon?: IconName;
     /** The height of a multiline field, beyond which it scrolls. */
@@ -65,7 +71,10 @@ const passagesOf = (text: string) =>
         ([, passage = ""]) => passage
     );
 
-/** A piece of the unseen copy. A keystroke lays out only the piece that it changed. */
+/**
+ * A piece of the hidden copy of the text that sets a growing field's height. A
+ * keystroke lays out only the piece that it changed.
+ */
 const Passage = memo(function Passage({
     text,
     variant,
@@ -133,7 +142,7 @@ export function Field({
                             <Icon name={icon} color={colors.textSoft} />
                         </View>
                     )}
-                    {/* An unseen copy sets the height, the same way on every platform. */}
+                    {/* A hidden copy of the text sets the height on every platform. */}
                     {grows && (
                         <View
                             aria-hidden
@@ -166,7 +175,8 @@ export function Field({
                         selectionHandleColor={colors.mint}
                         onFocus={event => {
                             setIsFocused(true);
-                            // A refused form focuses its field, even behind the crisis card.
+                            // A form that fails validation focuses its field, even behind
+                            // the crisis card.
                             if (navigation?.isFocused() === false)
                                 Keyboard.dismiss();
                             onFocus?.(event);

@@ -13,7 +13,8 @@ export function SearchField(props: Props) {
     return (
         <Field
             hideLabel
-            // Looking a word up is not the same as saying it.
+            // Searches are not watched for risk: looking a word up is not saying
+            // it.
             help="none"
             icon="magnify"
             placeholder={isLargeText ? "Search" : props.label}

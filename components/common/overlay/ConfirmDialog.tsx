@@ -7,7 +7,7 @@ export type ConfirmDialogProps = DialogProps & {
     confirmLabel: string;
     cancelLabel?: string;
     onConfirm: () => void;
-    /** Something will be lost. */
+    /** Confirming deletes or discards something. */
     danger?: boolean;
     disabled?: boolean;
     busy?: boolean;

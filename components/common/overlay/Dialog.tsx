@@ -17,7 +17,7 @@ export type DialogProps = {
     children?: ReactNode;
 };
 
-/** A question or a moment. It shows for as long as it is rendered. */
+/** A box in the middle of the screen. It shows for as long as it is rendered. */
 export function Dialog({
     title,
     message,

@@ -8,7 +8,7 @@ import { ProgressBar } from "./ProgressBar";
 
 type Props = { label: string; fraction: number; onStop?: () => void };
 
-/** Stands where a button was, while the work that it started goes on. */
+/** A progress bar that replaces a button while the button's work goes on. */
 export function WorkInProgress({ label, fraction, onStop }: Props) {
     useAnnounce(label);
     return (

@@ -17,7 +17,7 @@ type Props = {
     item: ReorderItem;
     index: number;
     count: number;
-    /** How many places it stands aside for the row that is being dragged. */
+    /** How many places it moves to make room for the row that is being dragged. */
     shift: number;
     /** The place that it is held over, or null once it is let go. */
     onHover: (index: number | null) => void;

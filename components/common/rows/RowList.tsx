@@ -10,7 +10,7 @@ type Props<Item> = {
     items: (Item | ReactElement)[];
     search?: string;
     keyOf: (item: Item) => string;
-    /** Stands above the card until there is a search. */
+    /** Shown above the rows while the search is empty. */
     note: string | ReactElement;
     empty?: ReactElement;
     children: (item: Item) => ReactNode;

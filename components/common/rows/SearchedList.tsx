@@ -19,7 +19,8 @@ export function SearchedList<Item>({
     const list = useRef<FlashListRef<Item>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToTop(), [search]);
-    // On a tab that is being got ready, a list with no size would draw every row.
+    // A preloaded tab has no size yet, and a list with no size would draw every
+    // row.
     const { width, onLayout } = useWidth();
     const canMeasure = useIsFocused() || width > 0;
 

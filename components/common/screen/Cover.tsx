@@ -2,7 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { Frog } from "@/components/common/art/Frog";
 import { colors } from "@/constants/colors";
 
-/** The splash screen's twin: shown while the app starts, and over it while it is away. */
+/**
+ * Looks like the splash screen. It covers the app while it starts and while it is
+ * in the background.
+ */
 export function Cover() {
     return (
         <View

@@ -2,7 +2,10 @@ import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
-/** Each gives its view, or null while its screen is behind another. */
+/**
+ * A function for each mounted `ClearOfToasts`. It returns the view, or null while
+ * that screen is behind another.
+ */
 const mounted = new Set<() => View | null>();
 
 export const viewsToKeepClear = (): View[] =>

@@ -9,7 +9,7 @@ import { BackupIntro } from "./BackupIntro";
 
 type Props = { onSaved: () => void; onBack: () => void };
 
-/** The share sheet ends the same way when it is dismissed, so only the user knows. */
+/** Asks whether the backup was saved, because the share sheet does not say. */
 export function SavedCheckStep({ onSaved, onBack }: Props) {
     useBackButton(onBack);
     return (

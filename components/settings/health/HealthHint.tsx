@@ -21,7 +21,7 @@ function hintFor(reason: Props["reason"], store: HealthStoreName) {
     switch (reason) {
         case "denied":
             return toSettings(
-                // iOS doesn't tell a refusal from an empty store.
+                // On iOS, denied access looks the same as having no data.
                 store === "Apple Health"
                     ? "Access is off, or Health has no data yet."
                     : "Access was denied, so the link stays off."

@@ -44,7 +44,10 @@ type Fold = { proposal: Role; members: Column[] };
 const TITLE = "Did I read this right?";
 const MOST_UNFOLDED = 8;
 
-/** Folds go by the proposals, so that no row moves when it is changed. They come last. */
+/**
+ * Many columns with the same proposed role are folded into one row at the end.
+ * Folding by the proposal means that no row moves when the user changes its role.
+ */
 function listItems(
     proposed: Column[],
     columns: Column[],

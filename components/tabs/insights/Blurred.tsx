@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     },
     content: {
         flex: 1,
-        // Past the first title, so that a chart is what shows.
+        // Shifts the first title out of view, so that the blur shows a chart.
         marginTop: -72,
         gap: spacing.gap,
         paddingHorizontal: spacing.gutter,

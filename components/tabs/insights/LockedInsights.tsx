@@ -17,7 +17,7 @@ const WITHOUT_TEASING = {
     message: "All your check-ins are in History, which is always free.",
 };
 
-/** The user's own charts, blurred, behind a true account of what Pro would show. */
+/** The user's own charts, blurred, behind a card that says what Pro would show them. */
 export function LockedInsights({ period, report }: Props) {
     const hasCharts = period.loggedDays > 0;
     const words = useIsInQuietHours()

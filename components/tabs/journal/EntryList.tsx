@@ -27,7 +27,8 @@ export function EntryList({ type, onChooseType, newDrafts, empty }: Props) {
     const today = useToday();
     const entries = useJournalEntries(type);
     const drafts = useJournalDrafts().data;
-    // The drafts are not read behind the editor, so for a moment they are older.
+    // Drafts are not read again while the editor is open, so for a moment one that
+    // was just saved may still be listed.
     const unsaved = newDrafts?.filter(
         draft => !entries.data?.some(entry => entry.id === draft.id)
     );

@@ -52,7 +52,10 @@ export const stepSchema = z.preprocess(
         caution: wording.optional(),
         links: z.array(z.enum(["breathing", "grounding", "help"])).default([]),
         when: conditionSchema.optional(),
-        /** Tests a thought or stretches the user, so never follows a sign of risk. */
+        /**
+         * The step tests a thought or asks something hard, so it is left out after
+         * a sign of risk.
+         */
         challenges: z.literal(true).optional(),
         /** The forward button's label. */
         next: wording.optional(),

@@ -24,7 +24,7 @@ const optionSchema = z.strictObject({
     feedback: wording.optional(),
     /** Choosing it offers the crisis card. */
     needsHelp: z.literal(true).optional(),
-    /** It is offered, quoted and practised only while a sleep window stands. */
+    /** It is offered, quoted and practised only while a sleep window is in force. */
     needsWindow: z.literal(true).optional(),
     /** Choosing it ends the sleep window. */
     endsWindow: z.literal(true).optional(),
@@ -44,7 +44,10 @@ const asked = z.strictObject({
     label: wording,
     /** One answer holds for the whole programme, wherever it is asked. */
     standing: z.literal(true).optional(),
-    /** The standing answer is not filled in for the user, though it holds until they give another. */
+    /**
+     * The question is shown empty. Its standing answer still applies until the user
+     * gives another.
+     */
     startsBlank: z.literal(true).optional(),
 });
 
@@ -60,7 +63,7 @@ export const questionSchema = z.discriminatedUnion("kind", [
     asked.extend({
         kind: z.literal("rating"),
         ...scaleEnds,
-        /** The earlier rating that the recap sets this one against. */
+        /** The earlier rating that the recap compares this one with. */
         before: answerReference.optional(),
         /** What the recap calls that pair. */
         measures: wording.optional(),

@@ -8,10 +8,16 @@ import { type Night, type NightTimes, readNight, type Sleep } from "./night";
 
 export const NIGHTS_NEEDED = 7;
 
-/** How far back a night can be added, and still speaks for the present. */
+/**
+ * Nights this recent can still be added to the diary, and count as how the user
+ * sleeps now.
+ */
 export const RECENT_DAYS = 14;
 
-/** Far enough back for a slow run through the programme, but not for an earlier one. */
+/**
+ * Long enough for someone who takes the programme slowly, and short enough to leave
+ * out an earlier time that they took it.
+ */
 const DAYS_COMPARED = 120;
 
 export const comparedDays = (today: LocalDate): DateRange =>
@@ -19,7 +25,7 @@ export const comparedDays = (today: LocalDate): DateRange =>
 
 type MeasuredNight = Sleep & { morning: LocalDate };
 
-/** The nights that are filled in and add up. */
+/** The time in bed and asleep for each night that is fully and consistently filled in. */
 export function measure(diary: Night[]): MeasuredNight[] {
     return diary.flatMap(night => {
         const reading = readNight(night);
@@ -37,7 +43,10 @@ export function usualTimes(diary: Night[]): NightTimes | null {
     return { intoBed, lightsOut, finalWaking, outOfBed };
 }
 
-/** Its efficiency is that of the totals, not the mean of the nights' own. */
+/**
+ * An average night. Its efficiency is total sleep over total time in bed, and not
+ * the mean of each night's efficiency.
+ */
 export function averageOf(nights: Sleep[]): Sleep {
     const mean = (part: keyof Sleep) =>
         sumOf(nights, night => night[part]) / nights.length;

@@ -17,7 +17,10 @@ import { RECENT_DAYS } from "./diary";
 export const SLEEP_PROGRAMME_ID = "insomnia";
 export const LAST_SLEEP_SESSION_ID = "keep-the-gains";
 
-/** A tick that is taken back within this time was a slip of the thumb. */
+/**
+ * An answer that is undone within this time counts as a mistaken tap, and the
+ * window that it ended comes back.
+ */
 const MINUTES_TO_CORRECT = 10;
 
 /** Everything stored that decides what the insomnia programme may ask of the user. */
@@ -27,7 +30,10 @@ export type SleepFacts = {
     lastDozedOffOn: LocalDate | null;
     /** When the programme's last session was last finished. */
     programmeFinishedAt: string | null;
-    /** The window that was taken last, even if it has ended. No earlier one can stand. */
+    /**
+     * The window that was taken last, even if it has ended. No earlier one can be
+     * in force.
+     */
     latestWindow: SleepWindow | null;
 };
 
@@ -45,7 +51,7 @@ export type SleepPlan = {
     areChangesSafe: boolean;
     /** What the user should take to a doctor. */
     warning: SleepWarning | null;
-    /** The window that stands. */
+    /** The sleep window that is in force. */
     window: WindowHours | null;
 };
 
@@ -97,7 +103,10 @@ export function risingTimeIn(standing: Answers) {
     return answerTo({ id: "risingTime", kind: "time" }, standing);
 }
 
-/** The one rule that every screen asks: what is safe today, and which window stands. */
+/**
+ * Decides what is safe today, and which sleep window is in force. Every screen uses
+ * this.
+ */
 export function sleepPlanOf(facts: SleepFacts, today: LocalDate): SleepPlan {
     const { latestWindow: window } = facts;
     const warning = warningAsOf(today, facts);
@@ -114,17 +123,18 @@ export function sleepPlanOf(facts: SleepFacts, today: LocalDate): SleepPlan {
     };
 }
 
-/** What a change does to the window, beyond what the facts show. */
+/** What a change does to the sleep window that cannot be told from the sleep facts alone. */
 export type WindowEffect = {
     /** The user chose to end it. */
     ends?: EndReason;
-    /** The reasons to end it that the changed record gave, and no longer gives. */
+    /** Reasons to end the window that the user has just undone. */
     takesBack?: EndReason[];
 };
 
 /**
- * The window as it must now be stored, so that an ending outlasts its cause.
- * It is the same object when nothing has changed.
+ * The window as it must now be stored: ended, moved or restored. An ending is
+ * stored so that the window stays ended after its cause has passed. It returns the
+ * same object when nothing has changed.
  */
 export function settleWindow(
     window: SleepWindow,

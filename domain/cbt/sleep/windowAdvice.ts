@@ -32,7 +32,7 @@ function adjustmentFor(efficiency: number): number {
     return efficiency > 90 ? 15 : 0;
 }
 
-/** Rounding always gives time in bed, and never takes it. */
+/** Rounds up to five minutes, so that rounding never shortens the time in bed. */
 const roundUp = (minutes: number) => Math.ceil(minutes / 5) * 5;
 
 function resize(week: Sleep): { length: number; change: WindowChange } {

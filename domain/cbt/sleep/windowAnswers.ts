@@ -25,7 +25,8 @@ export function effectOnWindow(
 ): WindowEffect {
     const before = stored ? endReasonsIn(stored) : [];
     const after = endReasonsIn(attempt);
-    // Someone who goes back to take a window keeps it, unless they finish with this choice.
+    // Someone who chose their usual hours and then went back to take a window keeps
+    // the window, unless they finish the session with that choice.
     const isDecided =
         !before.includes("usual-hours") || attempt.status === "completed";
     return {
@@ -34,7 +35,10 @@ export function effectOnWindow(
     };
 }
 
-/** The answers to finish with. A session that showed the window notes the one that stands. */
+/**
+ * The answers to store when a session is finished. If it asked about the sleep
+ * window, the answer is the window in force.
+ */
 export function withWindowAnswer(journey: Journey): Answers {
     const { session, answers, sleep } = journey;
     const question = windowQuestionOf(session);

@@ -4,7 +4,7 @@ import { sumOf } from "@/domain/lists/sumOf";
 import { clamp } from "@/domain/statistics/clamp";
 import type { Progress } from "@/domain/work/progress";
 
-/** Of zipped output. */
+/** Progress is reported after this many bytes of zipped output. */
 const BYTES_PER_STEP = 32_768;
 
 /** Takes each file's name and its bytes, in parts. */
@@ -38,7 +38,8 @@ export function zipFiles(
             type: "uint8array",
             compression: "DEFLATE",
             compressionOptions: { level: 1 },
-            // Otherwise nothing is heard from a file until all of it is done.
+            // Without this, JSZip reports no progress on a file until all of it is
+            // done.
             streamFiles: true,
         });
         stream

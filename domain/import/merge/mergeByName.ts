@@ -38,7 +38,8 @@ export function mergeByName<Name extends ImportedName>(
         byName.set(nameOf(record), record);
     }
 
-    // Those that keep their names go first, so a rename cannot take one in use.
+    // Records that keep their names go first, so that a rename cannot take a name
+    // that is in use.
     for (const { after, isRenamed } of edits) if (!isRenamed) keep(after);
     for (const { before, after } of edits.filter(edit => edit.isRenamed))
         keep(
@@ -70,7 +71,8 @@ export function mergeByName<Name extends ImportedName>(
         // An older file can itself hold two that count as one today.
         if (joining && !ourIds.has(idOf(same)))
             return joining.join(same, their);
-        // It was made apart from ours, so it is never a later edit of ours.
+        // The file's record only shares a name with ours, so it never counts as a
+        // later edit of ours.
         return resolve(same, { ...their, updatedAt: NEVER_EDITED });
     }
 

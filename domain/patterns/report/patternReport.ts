@@ -22,7 +22,10 @@ export type Pattern<Lead extends Finding = Finding> = {
     sameDay: Finding;
     /** A next-day link is shown only once it is a headline. */
     nextDay: Headline | null;
-    /** The finding to speak of: the same day, unless only the next is a headline. */
+    /**
+     * The finding that screens describe. It is the same day's, unless only the next
+     * day's is a headline.
+     */
     lead: Lead;
     /** The tags and health values that `lead` cannot be told apart from. */
     rivals: { subject: Subject; isDayBefore: boolean }[];
@@ -36,7 +39,7 @@ export type HeadlineGroup = {
 
 export type PatternReport = {
     table: DailyTable;
-    /** Days with a check-in, in the whole journal. */
+    /** The number of all days with a check-in. */
     dayCount: number;
     /** Headlines, early signs, the rest, then the unused: each strongest first. */
     patterns: Pattern[];

@@ -90,7 +90,7 @@ export function headlineDetail({
         : `${effect}, and ${later}`;
 }
 
-/** A claim exactly as strong as the finding. */
+/** A pattern's title, worded only as firmly as its evidence allows. */
 export function patternTitle({ lead, subject }: Pattern): string {
     if (lead.status !== "link")
         return lead.status === "need-more-data"

@@ -13,7 +13,7 @@ import type { Pattern } from "./patternReport";
 import { formatR, labelOf } from "./patternWording";
 import type { Subject } from "./subject";
 
-/** What the headline has been shown not to be. */
+/** The other explanations that have been ruled out for this headline. */
 export function testsPassed({ r, mayBe }: Headline): string[] {
     return [
         "Not just weekends",
@@ -89,7 +89,7 @@ function whileEarly(sign: EarlySign): string | null {
                 ? "It could be chance or a passing stretch. The gap would need to grow, and hold from week to week."
                 : `It could be chance. If it keeps up, ${describeWait(sign.daysToSettle)} could settle it.`;
         case "explained":
-            // More days would not help: its caveats say what would.
+            // More days would not settle it. Its caveats say what would.
             return null;
     }
 }

@@ -11,7 +11,7 @@ const progressOf = (dayCount: number) => `${dayCount} of ${RULES.minDays} days`;
 const daysToGo = (dayCount: number) =>
     countOf(RULES.minDays - dayCount, "more day");
 
-/** Where the search stands, for a journal without a headline. */
+/** Says how the search for patterns is going, for someone with no headline yet. */
 export function describeSearch({
     dayCount,
     earlySigns,
@@ -36,7 +36,8 @@ export function describeSearch({
             title: "Ready for some tags",
             message: "Add what was part of your day when you check in.",
         };
-    // Tags can be days old in a journal of years, as after an import.
+    // The tags may be only days old although there are years of check-ins, as after
+    // an import.
     const pairedDays = Math.max(
         ...patterns.filter(isInUse).map(({ sameDay }) => sameDay.n)
     );
@@ -52,7 +53,7 @@ export function describeSearch({
     };
 }
 
-/** What Pro would show, said without naming it or overselling it. */
+/** Says what Pro would show, without naming any pattern or promising too much. */
 export function describeLocked({
     dayCount,
     headlines,

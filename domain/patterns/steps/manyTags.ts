@@ -10,7 +10,7 @@ import type { Trial } from "./trial";
 
 export type RankedTrial = Trial & { q: number; passes: boolean };
 
-/** The factors that had their chance to show a link, whether or not they did. */
+/** Counts the tests that had enough days to show a link, whether or not they did. */
 export function countTried(measured: readonly Measured[]): number {
     const tried = measured.filter(({ factor, result: { n, r, daysWith } }) => {
         const rarerSide =
@@ -48,7 +48,10 @@ function byStrength(a: Trial, b: Trial): number {
     );
 }
 
-/** A headline near the bar would otherwise come and go from week to week. */
+/**
+ * The q-value that a link must reach. One that was shown last time gets an easier
+ * one, so that it does not come and go from week to week.
+ */
 function barFor(link: Link, previous: readonly ShownHeadline[]): number {
     const wasShown = previous.some(
         shown => isSameKey(shown, link) && shown.r * link.r > 0

@@ -1,4 +1,4 @@
-// Step 1. Pearson's r over the whole journal decides what counts as a link.
+// Step 1. Pearson's r over all days with a check-in decides what counts as a link.
 import type {
     DailyTable,
     Factor,
@@ -44,8 +44,9 @@ function classify(measurement: Measurement): Link | NoLink {
 
 /** `moods` holds, in each row, the mood that the row's value is paired with. */
 function measurerAt(lag: Lag, moods: Series) {
-    // With mood summed once from each row to the end, a tag costs only the
-    // days that it is on, however long the journal and whenever it was made.
+    // Mood is summed once, from each row to the end. Measuring a tag then reads
+    // only the days that it is on, however many days there are and whenever it was
+    // made.
     const moodFrom: MoodSums[] = [];
     for (let row = moods.length - 1, sums = NO_DAYS; row >= 0; row--) {
         const y = moods[row]!;

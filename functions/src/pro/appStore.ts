@@ -41,7 +41,10 @@ const SIGNED_FOR_ELSEWHERE = [
     VerificationStatus.INVALID_ENVIRONMENT,
 ];
 
-/** Turns a definite no into null, and lets "cannot tell" through. */
+/**
+ * Null if Apple definitely does not know the purchase as ours. Any other error is
+ * thrown again.
+ */
 function nullIfRefused(error: unknown): null {
     const isRefusal =
         error instanceof VerificationException

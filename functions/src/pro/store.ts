@@ -2,7 +2,10 @@ import type { StorePlatform } from "@/domain/pro/receipt";
 
 export type Verdict =
     | { isPro: true; expiresAt: Date; purchaseId: string }
-    /** With the time at which it ended, if it was ever a purchase of ours. */
+    /**
+     * `expiresAt` is when Pro ended, or null if the receipt is not for one of our
+     * products.
+     */
     | { isPro: false; expiresAt: Date | null };
 
 export const NOT_OURS: Verdict = { isPro: false, expiresAt: null };

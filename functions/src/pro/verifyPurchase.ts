@@ -9,7 +9,10 @@ import { type Host, keyedHash } from "@/functions/src/host";
 import { statusOf } from "./statusOf";
 import type { Stores } from "./store";
 
-/** So short that a refund ends Pro with no webhook and no stored receipt. */
+/**
+ * The claim is short-lived, so that a refund ends Pro without a webhook or a stored
+ * receipt.
+ */
 const CLAIM_LIFETIME_MS = 3 * MS_PER_DAY;
 
 /** Leaves the claim as it is: Pro is neither granted nor cleared. */

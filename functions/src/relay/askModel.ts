@@ -11,7 +11,8 @@ export async function askModel(
     prompt: ChatMessage[],
     context: CallContext
 ): Promise<ModelText> {
-    // A call whose cost is never learned stays counted at its worst.
+    // If the model never reports the cost, the call stays counted at the most that
+    // it could cost.
     let cost = mostTokensFor(prompt);
     const settle = await reserveTokens(context, cost);
     let whole = "";

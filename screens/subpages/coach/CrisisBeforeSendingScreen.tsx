@@ -10,7 +10,8 @@ export function CrisisBeforeSendingScreen({
 }: ScreenProps<"CrisisBeforeSending">) {
     const { conversationId: id, isUrgent, canSend } = route.params;
     const goBack = useGoBack();
-    // Large buttons would cover the emergency call.
+    // With large text the buttons are kept short, or they would cover the emergency
+    // number.
     const isLargeText = useIsLargeText();
     const sendAnyway = () => navigation.popTo("Chat", { id, sendAnyway: true });
 

@@ -18,7 +18,10 @@ import type { ScreenProps } from "@/navigation/routes";
 
 /** With less room, drawings would push the terms out of sight. */
 const HEIGHT_FOR_ART = 810;
-/** With less still, the title moves up into the header, if it fits beside Restore. */
+/**
+ * With less height than this, the title moves up into the header, if it fits beside
+ * Restore.
+ */
 const HEIGHT_FOR_TITLE = 700;
 const TITLE = "Moonpond Pro";
 

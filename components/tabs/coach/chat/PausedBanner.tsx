@@ -4,7 +4,7 @@ import { ChatBanner } from "./ChatBanner";
 
 type Props = { isOnline: boolean; latest: ChatRow | undefined };
 
-/** A retry will not get past these for a while. */
+/** Failures for which an immediate retry would not help. */
 const LASTING = new Set<RelayFailure | undefined>([
     "limit",
     "ceiling",

@@ -14,7 +14,7 @@ import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
     isOnline: boolean;
-    /** Without it, only the frog shows. */
+    /** Without this, the frog is shown and no starters are offered. */
     onChoose?: (text: string) => void;
 };
 

@@ -6,7 +6,7 @@ import { TypingDots } from "./TypingDots";
 
 type Props = { messageId: string };
 
-/** The only part that follows the stream. */
+/** The reply as it arrives. No other part of the chat is redrawn for each new word. */
 export function AwaitedReply({ messageId }: Props) {
     const arrived = useReplyStore(state => state.streamed[messageId] ?? "");
     const text = closeOpenBold(arrived.trim());

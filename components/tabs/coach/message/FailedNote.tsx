@@ -16,7 +16,7 @@ type Props = {
     onMore: () => void;
 };
 
-/** The coach turns the user away for these, so a person is offered instead. */
+/** For these failures the coach will not answer, so Crisis help is offered. */
 const TURNED_AWAY = new Set<Props["reason"]>(["refused", "unconfirmed"]);
 
 export function FailedNote({

@@ -5,9 +5,13 @@ import { useTagChoices } from "@/hooks/tags/useTags";
 
 type Props<Data> = ComponentProps<typeof LoadedPage<Data>>;
 
-/** Also waits for the tags and amounts, which would otherwise push the note away from under a finger. */
+/**
+ * A `LoadedPage` that also waits for the tags and amounts. If they arrived later,
+ * they would push the note down just as the user taps it.
+ */
 export function LoadedCheckIn<Data>({ query, ...page }: Props<Data>) {
-    // A query only reports changes to the fields that have been read.
+    // React Query redraws only for the fields that were read, so both are always
+    // read.
     const { data, isError } = query;
     const tags = useTagChoices();
     const amounts = useAmounts();

@@ -31,7 +31,10 @@ type Props = {
     onClose: () => void;
 };
 
-/** An own word is offered until it has gone unused for this many check-ins. */
+/**
+ * One of the user's own words is offered until it has gone unused for this many
+ * check-ins.
+ */
 const OFFERED_FOR_CHECK_INS = 1000;
 const OWN_WORDS = "Your own words";
 
@@ -62,7 +65,7 @@ export function FeelingsSheet({
         .filter(group => group.words.length > 0);
     const isNewWord =
         search !== "" && !groups.some(group => hasFeeling(group.words, search));
-    // Anything else is only the start of a word that is being looked for.
+    // Text that only partly matches some feelings is taken as an unfinished search.
     const isWholeWord = search !== "" && (!isNewWord || groups.length === 0);
 
     function chooseTyped() {

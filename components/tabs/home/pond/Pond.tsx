@@ -19,7 +19,10 @@ type Props = {
     words?: string;
     /** The sky is cropped to leave this much of the window for what follows. */
     roomBelow: number;
-    /** But this much always stays between the status bar and the frog. */
+    /**
+     * The least room between the status bar and the frog, however much the sky is
+     * cropped.
+     */
     headroom: number;
     /** Set over the sky. */
     children?: ReactNode;

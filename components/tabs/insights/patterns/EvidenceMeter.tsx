@@ -20,7 +20,10 @@ const AMOUNTS = [
     "Nearly enough evidence",
 ];
 
-/** A moon that waxes as an early sign firms up. Only a headline would fill it. */
+/**
+ * Phases of the moon that show how much evidence an early sign has. It never
+ * reaches full.
+ */
 export function EvidenceMeter({ pattern }: Props) {
     const share = evidenceShareOf(pattern);
     if (share === null) return null;

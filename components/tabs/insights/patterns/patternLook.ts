@@ -21,7 +21,7 @@ export function tierColorOf({ tier }: Finding): string {
     return tier ? TIER_COLORS[tier] : colors.textSoft;
 }
 
-/** Only a headline has earned a colour that says brighter or lower. */
+/** Mint for a brighter mood and rose for a lower one. Anything but a headline is grey. */
 export function directionColorOf(finding: Finding): string {
     if (!isHeadline(finding)) return colors.textSoft;
     return finding.r > 0 ? colors.mint : colors.rose;

@@ -1,6 +1,6 @@
 import type { TrendPoint } from "@/domain/insights/trend";
 
-/** Over a longer silence the line says nothing at all. */
+/** The line is not drawn across a gap of more days than this. */
 const LONGEST_BRIDGE = 7;
 
 type Place = (point: TrendPoint) => { x: number; y: number };

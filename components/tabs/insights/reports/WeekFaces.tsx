@@ -8,7 +8,10 @@ import { useToday } from "@/hooks/contexts";
 
 type Props = { weekStart: LocalDate; days: readonly DayMood[] };
 
-/** Monday to Sunday at a glance. The card around it does the speaking. */
+/**
+ * The faces from Monday to Sunday. A screen reader skips them, and reads the card
+ * around them.
+ */
 export function WeekFaces({ weekStart, days }: Props) {
     const today = useToday();
     const moods = moodsByDate(days);

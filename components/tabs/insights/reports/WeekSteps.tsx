@@ -10,7 +10,7 @@ type Props = Pick<Week, "earlier" | "later"> & {
     onStep: (weekStart: LocalDate) => void;
 };
 
-/** The way to the reports on either side. */
+/** Buttons to the previous and the next report. */
 export function WeekSteps({ earlier, later, onStep }: Props) {
     const today = useToday();
     const stepTo = (weekStart: LocalDate, name: string) => {

@@ -42,12 +42,14 @@ async function* readAnswer(
                 throw new Error("The answer is too long");
             if (chunk.text) yield chunk.text;
             ending ||= chunk.ending;
-            // A count from before the ending covers only part of the answer.
+            // A token count that arrives before the answer has ended covers only
+            // part of it.
             if (ending) tokens = chunk.tokens ?? tokens;
         }
         if (ending) tokens ??= likelyTokensFor(prompt, answer);
     } catch (error) {
-        // After the ending only the count is missing, and the answer stands.
+        // If the answer had already ended, only the token count is lost, so the
+        // answer is kept.
         if (!ending) throw error;
     }
     if (tokens) onCost(tokens);

@@ -7,7 +7,7 @@ import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
 type Props = { icon: IconName; color: string; text: string; detail?: string };
 
-/** One line of an argument. */
+/** One reason for or against a pattern, with its icon. */
 export function Point({ icon, color, text, detail }: Props) {
     const { lineHeight } = useTextStyle("body");
     return (

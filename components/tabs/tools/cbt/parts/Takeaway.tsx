@@ -4,7 +4,10 @@ import { FrogSays } from "./FrogSays";
 
 type Props = { words: string; risk: RiskAssessment };
 
-/** A session's lesson. Beside words about danger it could read as doubting them, so help stands in for it. */
+/**
+ * A session's main lesson. After an answer that suggests a crisis it could sound
+ * dismissive, so the help link is shown instead.
+ */
 export function Takeaway({ words, risk }: Props) {
     return risk.level === "crisis" ? (
         <HelpLink risk={risk} />

@@ -12,7 +12,8 @@ type Props = { player: SessionControls };
 export function SessionFooter({ player }: Props) {
     const isLargeText = useIsLargeText();
     const { step, previousIndex } = player.place;
-    // A sleep window is often not on offer yet, and then there is nothing to skip.
+    // A sleep window is often not on offer yet, so going on without one is not
+    // skipping.
     const questions =
         step?.questions.filter(({ kind }) => kind !== "sleepWindow") ?? [];
     const isSkipping =

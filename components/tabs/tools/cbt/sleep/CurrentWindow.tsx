@@ -16,7 +16,7 @@ import { WindowCard } from "./WindowCard";
 
 type Props = { plan: SleepPlan };
 
-/** The window that stands, or else the warning that rules one out. */
+/** The sleep window that is in force, or else the warning that rules one out. */
 export function CurrentWindow({ plan: { warning, window } }: Props) {
     const [isAsking, setIsAsking] = useState(false);
     const stopping = useAction(stopSleepWindow, {

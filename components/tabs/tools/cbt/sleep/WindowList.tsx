@@ -15,7 +15,7 @@ import { toast } from "@/hooks/toast/toast";
 type Props = {
     /** Newest first. */
     windows: SleepWindow[];
-    /** The newest one's hours, if it stands. */
+    /** The newest window's hours, if it is still in force. */
     standing: WindowHours | null;
 };
 
