@@ -227,6 +227,14 @@ describe("the ceiling on all free accounts together", () => {
         expect(await outcomeOf(insight())).toBe("ok");
     });
 
+    it("uses up none of the free conversations, so it never leads to the Paywall", async () => {
+        await shards.doc("0").set({ tokens: 499_999_000 });
+
+        for (let tries = 0; tries < 11; tries++)
+            expect(await outcomeOf(start(`try-${tries}`))).toBe("ceiling");
+        expect((await counterOf(auth.uid).get()).exists).toBe(false);
+    });
+
     it("neither stops nor counts Pro", async () => {
         await shards.doc("0").set({ tokens: 600_000_000 });
         expect(await outcomeOf(insight(aSubscriber()))).toBe("ok");

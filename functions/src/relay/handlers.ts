@@ -9,6 +9,7 @@ import type { CallContext } from "./callContext";
 import { coachPrompt } from "./prompts/coachPrompt";
 import { insightPrompt } from "./prompts/insightPrompt";
 import { memoryFrom, memoryPrompt } from "./prompts/memoryPrompt";
+import { passesSharedCeiling } from "./reserveTokens";
 import { isTodaySomewhere } from "./today";
 
 type Handlers = {
@@ -17,6 +18,9 @@ type Handlers = {
         context: CallContext
     ) => Promise<RelayResult<Call>>;
 };
+
+/** More than the longest first message and a full memory reserve, in any script. */
+const TOKENS_FOR_A_FIRST_REPLY = 30_000;
 
 /** Proves, with nothing stored, that this user's conversation was counted. */
 const ticketFor = (conversationId: string, { hash, uid }: CallContext) =>
@@ -28,6 +32,9 @@ export const handlers: Handlers = {
         if (!pro) {
             if (!isTodaySomewhere(localDate, now))
                 throw new RelayError("wrongDate");
+            // A conversation that can get no answer must not use up one of the day's.
+            if (await passesSharedCeiling(context, TOKENS_FOR_A_FIRST_REPLY))
+                throw new RelayError("sharedCeiling");
             const fingerprint = hash("conversation", uid, conversationId);
             if (!(await usage.countConversation(uid, localDate, fingerprint)))
                 throw new RelayError("limit");

@@ -10,14 +10,25 @@ import { todayInUtc } from "./today";
 /** Replaces the reserved tokens with those that the call used. It never rejects. */
 type Settle = (used: number) => Promise<void>;
 
+/** Whether this many more tokens would take free accounts past their ceiling. Never for Pro. */
+export async function passesSharedCeiling(
+    { usage, pro, now, freeTokensPerDay }: CallContext,
+    more: number
+): Promise<boolean> {
+    if (pro) return false;
+    const used = await usage.readFreeTotal(todayInUtc(now));
+    return used + more > freeTokensPerDay;
+}
+
 /**
  * Counts a model call and the most that it can cost, or refuses it. Counting
  * comes before spending, so calls made at once cannot pass a limit together.
  */
 export async function reserveTokens(
-    { usage, uid, pro, now, freeTokensPerDay }: CallContext,
+    context: CallContext,
     reserved: number
 ): Promise<Settle> {
+    const { usage, uid, pro, now } = context;
     const date = todayInUtc(now);
     // One purchase can be restored under many uids, so Pro is counted by purchase.
     const owner = pro?.purchaseHash ?? uid;
@@ -26,9 +37,6 @@ export async function reserveTokens(
         calls: MODEL_CALLS_PER_DAY[plan],
         tokens: MODEL_TOKENS_PER_DAY[plan],
     };
-
-    const passesSharedCeiling = async (more: number) =>
-        !pro && (await usage.readFreeTotal(date)) + more > freeTokensPerDay;
 
     async function settle(used: number) {
         const change = used - reserved;
@@ -39,13 +47,13 @@ export async function reserveTokens(
         ]).catch(() => logger.warn("Reserved tokens were not given back"));
     }
 
-    if (await passesSharedCeiling(reserved))
+    if (await passesSharedCeiling(context, reserved))
         throw new RelayError("sharedCeiling");
     if (!(await usage.countModelCall(owner, date, reserved, limits)))
         throw new RelayError("ceiling");
     if (!pro) await usage.addToFreeTotal(date, reserved);
     // Calls from other accounts may have passed the first check at the same time.
-    if (await passesSharedCeiling(0)) {
+    if (await passesSharedCeiling(context, 0)) {
         await settle(0);
         throw new RelayError("sharedCeiling");
     }
