@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Cover } from "@/components/common/screen/Cover";
-import { ConcealedContext } from "@/hooks/contexts";
+import { HiddenByLockContext } from "@/hooks/contexts";
 import { useLockState } from "@/hooks/lock/useLockState";
 import { LockScreen } from "@/screens/gates/LockScreen";
 
@@ -14,19 +14,19 @@ export function LockGate({ children }: Props) {
     // the card away, so the gate stays as it was until the card is closed.
     const [heldForHelp, holdForHelp] = useState<typeof lock | null>(null);
     const { mayMount, isLocked, isAway } = heldForHelp ?? lock;
-    const isConcealed = isLocked || isAway;
+    const isHiddenByLock = isLocked || isAway;
 
     return (
         <>
             {mayMount && (
                 <View
                     style={isLocked ? styles.hidden : styles.shown}
-                    aria-hidden={isConcealed}
+                    aria-hidden={isHiddenByLock}
                     collapsable={false}
                 >
-                    <ConcealedContext value={isConcealed}>
+                    <HiddenByLockContext value={isHiddenByLock}>
                         {children}
-                    </ConcealedContext>
+                    </HiddenByLockContext>
                 </View>
             )}
             {isLocked ? (

@@ -1,6 +1,6 @@
 import { toSnakeCase } from "drizzle-orm/casing";
 import { getTableConfig } from "drizzle-orm/sqlite-core";
-import { UNARRANGED } from "@/domain/entities/activityTag";
+import { NEW_TAG_DEFAULTS } from "@/domain/entities/activityTag";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import { nodeDatabaseFile } from "@/test/fakes/nodeDatabaseFile";
@@ -116,7 +116,7 @@ test("many rows arrive with every value as it was", async () => {
         ...(await listTags(db))[0],
         id: "own",
         builtIn: false,
-        ...UNARRANGED,
+        ...NEW_TAG_DEFAULTS,
         archived: true,
     };
     await insertMany(db, records.moodEntries, checkIns);

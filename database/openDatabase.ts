@@ -1,5 +1,5 @@
 import { toLocalDate } from "@/domain/dates/localDate";
-import { BUILT_IN_TAGS, UNARRANGED } from "@/domain/entities/activityTag";
+import { BUILT_IN_TAGS, NEW_TAG_DEFAULTS } from "@/domain/entities/activityTag";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { Refusal } from "@/domain/errors/Refusal";
@@ -26,7 +26,7 @@ async function addFirstRows(tx: Queries, clock: Clock) {
     await tx.insert(activityTags).values(
         Object.values(BUILT_IN_TAGS).map(tag => ({
             ...tag,
-            ...UNARRANGED,
+            ...NEW_TAG_DEFAULTS,
             builtIn: true,
             archived: false,
             since: toLocalDate(clock.now()),

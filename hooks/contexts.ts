@@ -16,7 +16,7 @@ export const StartOverContext = createContext<(() => Promise<void>) | null>(
 );
 export const TodayContext = createContext<LocalDate | null>(null);
 export const TextScaleContext = createContext(1);
-export const ConcealedContext = createContext(false);
+export const HiddenByLockContext = createContext(false);
 
 export function useProvided<Value>(context: ReactContext<Value | null>): Value {
     const value = use(context);
@@ -41,7 +41,7 @@ export const useTextScale = () => use(TextScaleContext);
 export const useIsLargeText = () => useTextScale() > 1.3;
 
 /** True while the lock hides the app. Nothing may be drawn or spoken then. */
-export const useIsConcealed = () => use(ConcealedContext);
+export const useIsHiddenByLock = () => use(HiddenByLockContext);
 
 export function useActionContext(): Context<keyof Services> {
     const db = useDatabase();

@@ -10,7 +10,7 @@ export const Stack = createNativeStackNavigator<Routes>();
  * For a screen that closes with a cross. It is not a system modal, which would
  * sit above the lock screen.
  */
-export const RISES: NativeStackNavigationOptions = {
+export const SLIDE_FROM_BOTTOM: NativeStackNavigationOptions = {
     animation: "slide_from_bottom",
     animationDuration: 280,
     gestureEnabled: false,

@@ -6,10 +6,11 @@ type MomentState = {
     milestone: ReachedMilestone | null;
     /** When the crisis card was last opened, which starts the quiet hours. */
     soughtHelpAt: Date | null;
-    /** The country chosen on the crisis card. Both of these are read back at launch. */
+    /** The country chosen on the crisis card. It and `soughtHelpAt` are restored at launch. */
     crisisRegion: string | null;
 };
 
+/** What is going on for the user right now: a celebration, or a visit to the crisis card. */
 export const useMomentStore = createUiStore<MomentState>({
     milestone: null,
     soughtHelpAt: null,

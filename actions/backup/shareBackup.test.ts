@@ -84,7 +84,7 @@ test("a backup that would not open is never shared", async () => {
     expect(context.files.shared).toEqual([]);
 });
 
-test("a journal has one code, also after a double tap, and no two share one", async () => {
+test("a database has one code, also after a double tap, and no two share one", async () => {
     const context = await freeUser();
     const [first, second] = await Promise.all([
         codeOf(context),

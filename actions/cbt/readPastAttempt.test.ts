@@ -1,4 +1,4 @@
-import { asItStood } from "@/domain/cbt/snapshot";
+import { withSnapshot } from "@/domain/cbt/snapshot";
 import { transcriptOf } from "@/domain/cbt/transcript";
 import { recapOf } from "@/domain/cbt/worksheet";
 import { toLocalDate } from "@/domain/dates/localDate";
@@ -25,7 +25,7 @@ async function reviewOf({ id }) {
     const { sheet, snapshot } = await read({ attemptId: id });
     const { passages } = transcriptOf(sheet, snapshot, false);
     return {
-        shifts: recapOf(asItStood(sheet, snapshot)).shifts,
+        shifts: recapOf(withSnapshot(sheet, snapshot)).shifts,
         steps: passages.map(({ step }) => step.id),
         weeks: snapshot?.sleepWeeks,
     };

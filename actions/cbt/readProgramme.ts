@@ -13,7 +13,7 @@ import {
     type SleepPlan,
     sleepPlanOf,
 } from "@/domain/cbt/sleep/sleepPlan";
-import { answersStillHeld } from "@/domain/cbt/snapshot";
+import { answersStillValid } from "@/domain/cbt/snapshot";
 import { practiceIn } from "@/domain/cbt/worksheet";
 import {
     DAYS_PER_WEEK,
@@ -27,7 +27,7 @@ import { readSleepFacts } from "./sleepFacts";
 function practiceOf(attempt: CbtProgress | null, sleep: SleepPlan) {
     const session = attempt && findSession(attempt);
     if (!attempt || !session) return null;
-    return practiceIn(session, answersStillHeld(attempt, session, sleep));
+    return practiceIn(session, answersStillValid(attempt, session, sleep));
 }
 
 /** The practice from the latest session of any programme, for a week after it was finished. */

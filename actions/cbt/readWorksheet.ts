@@ -10,7 +10,7 @@ import type { SessionKey } from "@/domain/cbt/content/programme";
 import { comparedDays } from "@/domain/cbt/sleep/diary";
 import { sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
 import {
-    answersStillHeld,
+    answersStillValid,
     comparesWeeks,
     snapshotOf,
 } from "@/domain/cbt/snapshot";
@@ -38,7 +38,7 @@ export async function readWorksheet(
             programId,
             sessionId: past.id,
         });
-        if (latest) earlier[past.id] = answersStillHeld(latest, past, sleep);
+        if (latest) earlier[past.id] = answersStillValid(latest, past, sleep);
     }
     return { programme, session, answers, earlier, standing, sleep };
 }

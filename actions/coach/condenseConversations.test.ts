@@ -9,7 +9,7 @@ import { RelayError } from "@/domain/relay/RelayError";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
 import {
     condenseConversations,
-    hasTalkToCondense,
+    hasMessagesToCondense,
 } from "./condenseConversations";
 import { clearMemory, deleteUnsentMessage, forgetConversation } from "./forget";
 import { openNewConversation } from "./openNewConversation";
@@ -123,11 +123,11 @@ test("a failed call is tried again five minutes later, and a refused one is not"
 });
 
 test("a talk can be cleared before any notes are made of it", async () => {
-    expect(await hasTalkToCondense(context.db)).toBe(true);
+    expect(await hasMessagesToCondense(context.db)).toBe(true);
 
     await clearMemory(context);
     await failToSay(context, "b", "Unsent");
-    expect(await hasTalkToCondense(context.db)).toBe(false);
+    expect(await hasMessagesToCondense(context.db)).toBe(false);
 
     await condenseAfter(5);
     expect(condensed()).toEqual([]);

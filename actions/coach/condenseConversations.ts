@@ -106,7 +106,7 @@ export async function condenseConversations(
 }
 
 /** Whether anything has been said that the memory has yet to take in. */
-export async function hasTalkToCondense(db: Queries): Promise<boolean> {
+export async function hasMessagesToCondense(db: Queries): Promise<boolean> {
     for (const { conversationId } of await listBacklog(db))
         if ((await readJob(db, conversationId))?.messages.length) return true;
     return false;

@@ -147,7 +147,7 @@ describe("CSV", () => {
     });
 });
 
-test("both formats give back every stored value of any journal", async () => {
+test("both formats give back every stored value of any database", async () => {
     const readCell = (cell, like) => {
         if (like === null) return cell === "" ? null : cell;
         if (Array.isArray(like)) return splitList(unescapeText(cell));
@@ -310,7 +310,7 @@ describe.each(["json", "tables"])("a long export to %s", format => {
     });
 
     test.each([0.2, 0.7])(
-        "stops when cancelled at %d, and the journal stays usable",
+        "stops when cancelled at %d, and the database stays usable",
         async when => {
             const phone = await phoneWith(manyCheckIns(2500));
             const controller = new AbortController();

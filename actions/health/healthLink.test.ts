@@ -101,7 +101,7 @@ test("the last week is read again, and written only if it changed", async () => 
     expect(days.filter(day => day.sleepMinutes === 500)).toHaveLength(7);
 });
 
-describe("a blank where the journal has a value", () => {
+describe("a blank where the database has a value", () => {
     const localDate = "2027-01-18";
     const storedDay = ({ db }) =>
         listHealthDays(db, { from: localDate, to: localDate });

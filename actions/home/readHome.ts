@@ -42,7 +42,7 @@ export const HOME_TABLES = [
 ];
 
 /** Home reads these too, but they are written at every keystroke. */
-export const TYPED_TABLES = [drafts, ...CBT_TABLES];
+export const KEYSTROKE_TABLES = [drafts, ...CBT_TABLES];
 
 async function readYearAgo(db: Queries, today: LocalDate) {
     const date = addMonths(today, -12);

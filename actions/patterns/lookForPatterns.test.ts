@@ -16,7 +16,7 @@ import { lookForPatterns } from "./lookForPatterns";
 
 const EXERCISE = BUILT_IN_TAGS.exercise.id;
 
-/** The app was installed on the journal's last day. */
+/** The app was installed on the day of the last check-in. */
 async function installedAfter({ entries }, fields = {}) {
     const context = await testContext(`${entries.at(-1).localDate}T20:00`);
     const checkIns = entries.map(({ localDate, moodScore, tagIds }) =>

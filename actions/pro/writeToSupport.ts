@@ -1,5 +1,5 @@
 import { draftValue } from "@/database/repositories/storedValue";
-import type { SupportRequest } from "@/domain/support/supportRequest";
+import type { SupportRequest } from "@/domain/pro/supportRequest";
 import type { Services } from "@/services/services";
 
 export const supportDraft = draftValue("support");

@@ -2,7 +2,7 @@ import type { Context } from "@/actions/context";
 import type { Page } from "@/database/page";
 import { listReports } from "@/database/repositories/weeklyReports";
 import { readWeekRecords } from "@/database/repositories/weekRecords";
-import { tellWeek } from "@/domain/reports/weekStory";
+import { weekStoryOf } from "@/domain/reports/weekStory";
 import type { Week } from "./readWeek";
 import { readWithFreshReports } from "./refreshWeeklyReports";
 
@@ -19,7 +19,7 @@ export function listWeeks(
         const weeks = await readWeekRecords(tx, mondays);
         return weeks.flatMap(({ days }, index) => {
             const report = reports[index];
-            return report ? { report, days, story: tellWeek(days) } : [];
+            return report ? { report, days, story: weekStoryOf(days) } : [];
         });
     });
 }

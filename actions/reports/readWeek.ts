@@ -13,7 +13,7 @@ import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
 import { weekBefore } from "@/domain/reports/reviseReports";
 import type { ReportDay } from "@/domain/reports/week";
-import { tellWeek, type WeekStory } from "@/domain/reports/weekStory";
+import { weekStoryOf, type WeekStory } from "@/domain/reports/weekStory";
 import { streakThrough, type WeekStreak } from "@/domain/reports/weekStreak";
 import { readWithFreshReports } from "./refreshWeeklyReports";
 
@@ -54,7 +54,7 @@ export function readWeek(
         return {
             report,
             days: records.days,
-            story: tellWeek(records.days),
+            story: weekStoryOf(records.days),
             bestTags: best.flatMap(named),
             hardestTags: hardest.flatMap(named),
             streak: streakThrough(records, carriedIn),

@@ -115,7 +115,7 @@ test("counts the week's entries, tools and finished sessions, and follows delete
 
 test("an edit made just before the app was killed is not forgotten", async () => {
     const folder = mkdtempSync(join(tmpdir(), "moonpond-"));
-    const path = join(folder, "journal.db");
+    const path = join(folder, "records.db");
     const before = await testContext("2027-01-18T09:00", path);
     const checkIn = await log(before, "2027-01-12", "low");
     const [{ createdAt }] = await refreshed(before);

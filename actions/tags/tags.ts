@@ -8,7 +8,10 @@ import {
 import { mergeTagInto } from "@/database/repositories/mergeTags";
 import { activityTags } from "@/database/schema/records";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
+import {
+    type ActivityTag,
+    NEW_TAG_DEFAULTS,
+} from "@/domain/entities/activityTag";
 import { Refusal } from "@/domain/errors/Refusal";
 import { parseTagName } from "@/domain/tags/tagChoice";
 import { findNamed } from "@/domain/text/names";
@@ -32,7 +35,7 @@ export function addTag(
             name,
             builtIn: false,
             since: toLocalDate(now),
-            ...UNARRANGED,
+            ...NEW_TAG_DEFAULTS,
             ...inUse,
         });
         return id;

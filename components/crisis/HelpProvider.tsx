@@ -69,7 +69,7 @@ function createHelp(
             if (due) openCard(due);
             return due !== null;
         },
-        heedModel(sent, earlier = NO_RISK) {
+        offerForModelFlag(sent, earlier = NO_RISK) {
             if (assessRisk(sent).level === "crisis") return false;
             openCard(earlier);
             return true;

@@ -19,7 +19,7 @@ import {
     SUPPORT_MESSAGE_LIMIT,
     SUPPORT_TOPICS,
     type SupportRequest,
-} from "@/domain/support/supportRequest";
+} from "@/domain/pro/supportRequest";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useSupportForm } from "@/hooks/pro/useSupportForm";
 import { NoMailAppDialog } from "./NoMailAppDialog";

@@ -2,7 +2,7 @@ import type { Queries } from "@/database/database";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Random } from "./random";
 
-/** How much each sample journal holds. `month` and `year` are the benchmarks' baselines. */
+/** How much each sample holds. `month` and `year` are the benchmarks' baselines. */
 export const SAMPLE_SIZES = {
     month: {
         days: 30,

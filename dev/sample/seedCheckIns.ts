@@ -2,7 +2,7 @@ import { insertMany } from "@/database/insertMany";
 import { listTags } from "@/database/repositories/activityTags";
 import { activityTags, amounts, moodEntries } from "@/database/schema/records";
 import { addDays, clockTimeOf, toInstant } from "@/domain/dates/localDate";
-import { UNARRANGED } from "@/domain/entities/activityTag";
+import { NEW_TAG_DEFAULTS } from "@/domain/entities/activityTag";
 import {
     type Mood,
     type MoodEntry,
@@ -27,7 +27,7 @@ export const seedCheckIns: Seeder = async (
         name => ({
             id: random.id(),
             name,
-            ...UNARRANGED,
+            ...NEW_TAG_DEFAULTS,
             builtIn: false,
             archived: false,
             since,

@@ -27,7 +27,7 @@ const SEEDERS = [
 ];
 const SEED = 11;
 
-/** Fills a fresh database with a sample journal that ends yesterday. */
+/** Fills a fresh database with sample records that end yesterday. */
 export function seedSample(
     db: Database,
     name: SampleName,

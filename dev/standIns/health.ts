@@ -16,7 +16,7 @@ export const healthStore = devSetting<HealthStoreName>(
 export const healthAnswer = devSetting<Answer>("healthAnswer", "granted");
 export const healthFails = devSetting("healthFails", false);
 
-/** A sample journal brings its own past, which a read must not overwrite. */
+/** A sample brings its own past health values, which a read must not overwrite. */
 const firstDay = openSample ? toLocalDate(movableClock.now()) : "";
 
 export const standInHealth: HealthSource = {

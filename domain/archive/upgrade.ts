@@ -1,4 +1,4 @@
-import { UNARRANGED } from "@/domain/entities/activityTag";
+import { NEW_TAG_DEFAULTS } from "@/domain/entities/activityTag";
 import { upgradeCbtRecords } from "./cbtFromFormat1";
 import { SUGGESTED_REMINDER } from "@/domain/entities/settings";
 import { FORMAT_VERSION } from "./format";
@@ -34,7 +34,7 @@ export function addFields(
 /** For each format, the steps that turn a file of the format before into it, in order. */
 const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
     2: [
-        addFields("ActivityTag", () => UNARRANGED),
+        addFields("ActivityTag", () => NEW_TAG_DEFAULTS),
         addFields("Settings", ({ reminderTime }) => ({
             reminderTimes: [reminderTime ?? SUGGESTED_REMINDER],
             remindOnlyWithoutCheckIn: null,

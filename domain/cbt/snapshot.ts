@@ -45,7 +45,7 @@ const sleepAsItStood = (today: SleepPlan, snapshot: Snapshot | null) => ({
 });
 
 /** The worksheet as it stood when the snapshot was taken, whatever has been redone since. */
-export function asItStood(
+export function withSnapshot(
     sheet: Worksheet,
     snapshot: Snapshot | null
 ): Worksheet {
@@ -60,7 +60,7 @@ export function asItStood(
  * The answers of an attempt that may be quoted or practised today: those on
  * the path that it took, without any that have been ruled out since.
  */
-export function answersStillHeld(
+export function answersStillValid(
     { answers, snapshot }: CbtProgress,
     session: Session,
     sleep: SleepPlan

@@ -2,7 +2,7 @@ import type { Snapshot } from "@/domain/entities/cbtProgress";
 import { questionsIn } from "./content/catalogue";
 import type { Step } from "./content/programme";
 import { pagesOnPath } from "./flow";
-import { asItStood } from "./snapshot";
+import { withSnapshot } from "./snapshot";
 import { type Answered, answeredAmong, type Worksheet } from "./worksheet";
 
 export type Passage = {
@@ -30,7 +30,7 @@ export function transcriptOf(
     isLocked: boolean
 ): Transcript {
     const { session, answers, sleep } = sheet;
-    const path = pagesOnPath(asItStood(sheet, snapshot));
+    const path = pagesOnPath(withSnapshot(sheet, snapshot));
     const isOnPath = (step: Step) => path.some(page => page.step === step);
     const isUnsafe = (step: Step) =>
         step.when === "sleepChangesSafe" && !sleep.areChangesSafe;

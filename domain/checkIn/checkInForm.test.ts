@@ -2,7 +2,7 @@ import {
     blankCheckIn,
     checkInDraftSchema,
     differsFrom,
-    isSameSitting,
+    isWithinAnHour,
 } from "./checkInForm";
 
 const start = { ...blankCheckIn(new Date("2027-01-21T08:00")), mood: "low" };
@@ -52,6 +52,6 @@ test.each([
 ])(
     "8 am on the 21st and %s %s are one sitting: %s",
     (localDate, localTime, is) => {
-        expect(isSameSitting(start, { localDate, localTime })).toBe(is);
+        expect(isWithinAnHour(start, { localDate, localTime })).toBe(is);
     }
 );

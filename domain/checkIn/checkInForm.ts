@@ -82,7 +82,7 @@ export function isStillToCome(
 }
 
 /** On the same day and within an hour, so that either time would be true of a check-in. */
-export function isSameSitting(one: Moment, other: Moment): boolean {
+export function isWithinAnHour(one: Moment, other: Moment): boolean {
     const timeOf = ({ localDate, localTime }: Moment) =>
         toInstant(localDate, localTime ?? undefined).getTime();
     return (

@@ -33,7 +33,7 @@ export const activityTagSchema = z.object({
 export type ActivityTag = z.infer<typeof activityTagSchema>;
 
 /** How a tag starts, until the user arranges it. */
-export const UNARRANGED = {
+export const NEW_TAG_DEFAULTS = {
     groupId: null,
     pinned: false,
     icon: null,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { checkInDraftSchema } from "@/domain/checkIn/checkInForm";
 import { journalDraftSchema } from "@/domain/journal/journalForm";
-import { supportDraftSchema } from "@/domain/support/supportRequest";
+import { supportDraftSchema } from "@/domain/pro/supportRequest";
 import { SENSES } from "@/domain/tools/grounding";
 import type { Descriptor } from "./descriptor";
 

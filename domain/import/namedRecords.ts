@@ -1,12 +1,15 @@
 import { dailyValuesOf } from "@/domain/amounts/dailyAmounts";
-import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
+import {
+    type ActivityTag,
+    NEW_TAG_DEFAULTS,
+} from "@/domain/entities/activityTag";
 import { type Amount, amountDescriptor } from "@/domain/entities/amount";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { TagGroup } from "@/domain/entities/tagGroup";
 import { nameKey, tidyName } from "@/domain/text/names";
 import type { Details, Diary, DiaryAmount, DiaryTag } from "./diary";
-import { remembering } from "./remembering";
+import { memoize } from "./memoize";
 import { withoutControls } from "./text";
 
 type Use = Pick<MoodEntry, "localDate" | "updatedAt">;
@@ -24,7 +27,7 @@ export function createNamedRecords(
     given: Diary["records"],
     makeId: () => string
 ) {
-    const keyOf = remembering((name: string) => nameKey(tidy(name)));
+    const keyOf = memoize((name: string) => nameKey(tidy(name)));
     const givenTags = byName(given.ActivityTag);
     const tags = new Map<string, ActivityTag>();
     const groups = byName<TagGroup>(given.TagGroup);
@@ -57,7 +60,7 @@ export function createNamedRecords(
             archived: false,
             since: localDate,
             updatedAt,
-            ...UNARRANGED,
+            ...NEW_TAG_DEFAULTS,
             groupId: groupIdFor(group),
         };
         if (localDate < tag.since) tag.since = localDate;
@@ -72,7 +75,7 @@ export function createNamedRecords(
         return feeling;
     }
 
-    const amountFor = remembering((written: DiaryAmount) => {
+    const amountFor = memoize((written: DiaryAmount) => {
         const fields: Amount = {
             id: written.id ?? "",
             name: tidy(written.name) || "Amount",

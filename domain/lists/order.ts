@@ -1,5 +1,5 @@
 /** The list with one item taken from its place and put at another. */
-export function moved<Item>(
+export function withItemMoved<Item>(
     items: readonly Item[],
     from: number,
     to: number

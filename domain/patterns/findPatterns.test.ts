@@ -24,8 +24,8 @@ const withinDigits = (digits, expected) =>
     );
 
 describe("Pearson's r agrees with SciPy", () => {
-    test.each(pearsonCases.cases)("$name", ({ expected, ...journal }) => {
-        const findings = findPatterns(journal);
+    test.each(pearsonCases.cases)("$name", ({ expected, ...input }) => {
+        const findings = findPatterns(input);
         for (const finding of expected)
             expect(findingFor(findings, finding.id, finding.lag)).toMatchObject(
                 withinDigits(9, finding)
@@ -35,9 +35,9 @@ describe("Pearson's r agrees with SciPy", () => {
 
 describe("tiers, caveats and effects agree with a separate implementation", () => {
     test.each(verdicts.cases)(
-        "$journal.world after $journal.days days",
-        ({ journal, links }) => {
-            const found = findPatterns(simulate(journal));
+        "$person.world after $person.days days",
+        ({ person, links }) => {
+            const found = findPatterns(simulate(person));
             expect(
                 found.filter(({ status }) => status === "link")
             ).toMatchObject(links.map(link => withinDigits(3, link)));
@@ -140,26 +140,26 @@ test("a tag used before its first day is judged from that use", () => {
 });
 
 test("a headline stays on weaker evidence, unless it has changed direction", () => {
-    const journal = simulate({ world: "same-0.5", days: 90, seed: 22 });
+    const input = simulate({ world: "same-0.5", days: 90, seed: 22 });
     const tierAfter = previous =>
-        findingFor(findPatterns(journal, previous), "exercise").tier;
+        findingFor(findPatterns(input, previous), "exercise").tier;
     expect(tierAfter([])).toBe("early");
     expect(tierAfter([{ id: "exercise", lag: 0, r: 0.4 }])).toBe("likely");
     expect(tierAfter([{ id: "exercise", lag: 0, r: -0.4 }])).toBe("early");
 });
 
 test("the order of the records makes no difference", () => {
-    const journal = simulate({ world: "mixed", days: 120, seed: 4 });
-    const expected = findPatterns(journal);
+    const input = simulate({ world: "mixed", days: 120, seed: 4 });
+    const expected = findPatterns(input);
     expect(expected.some(isHeadline)).toBe(true);
     const shuffled = list =>
         fc.shuffledSubarray(list, { minLength: list.length });
     fc.assert(
         fc.property(
-            shuffled(journal.entries),
-            shuffled(journal.health),
+            shuffled(input.entries),
+            shuffled(input.health),
             (entries, health) => {
-                expect(findPatterns({ ...journal, entries, health })).toEqual(
+                expect(findPatterns({ ...input, entries, health })).toEqual(
                     expected
                 );
             }

@@ -5,7 +5,7 @@ import { recentDaysOf } from "./recentDays";
 import { countTried, rankTrials } from "./steps/manyTags";
 import { measureFactors } from "./steps/measure";
 import { runTrial, toCandidate, type Trial } from "./steps/trial";
-import { judge, setAside } from "./steps/verdict";
+import { judge, verdictIfUntestable } from "./steps/verdict";
 
 /**
  * Two findings for each tag and health value: against the same day's mood and
@@ -31,7 +31,7 @@ export function findPatternsInTable(
     for (const { factor, result } of measured) {
         if (result.status !== "link") continue;
         const candidate = toCandidate(result, factor, recent);
-        const untested = setAside(candidate, recent);
+        const untested = verdictIfUntestable(candidate, recent);
         if (untested) verdicts.set(result, untested);
         else trials.push(runTrial(candidate, recent));
     }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { addDays } from "@/domain/dates/localDate";
 import { rankTags } from "./rankTags";
-import { tellWeek } from "./weekStory";
+import { weekStoryOf } from "./weekStory";
 import { streakThrough } from "./weekStreak";
 
 const weekStart = "2027-01-11";
@@ -39,14 +39,16 @@ describe("the title", () => {
         ["3 3 3 3", "A steady week"],
         ["3 4 3 4 3 4 3", "A week of small ripples"],
     ])("of %s is: %s", (days, title) => {
-        expect(tellWeek(daysOf(days)).title).toBe(title);
+        expect(weekStoryOf(daysOf(days)).title).toBe(title);
     });
 
     test("never cheers a week that ends on a hard day", () => {
         const start = fc.array(fc.constantFrom(..."12345-"), { maxLength: 6 });
         fc.assert(
             fc.property(start, fc.constantFrom("1", "2"), (days, last) => {
-                const { title } = tellWeek(daysOf([...days, last].join(" ")));
+                const { title } = weekStoryOf(
+                    daysOf([...days, last].join(" "))
+                );
                 expect(title).not.toMatch(
                     /climbed|grew brighter|^Bright |weekend/
                 );

@@ -158,7 +158,7 @@ const RIPPLES: WeekStory = {
 };
 
 /** `days` are the week's days with a check-in, oldest first: at least one. */
-export function tellWeek(days: readonly DayMood[]): WeekStory {
+export function weekStoryOf(days: readonly DayMood[]): WeekStory {
     const shape = shapeOf(days);
     return STORIES.map(tell => tell(shape)).find(Boolean) || RIPPLES;
 }

@@ -5,7 +5,7 @@ import * as otherPeople from "@/data/risk/otherPeople";
 import * as selfHarm from "@/data/risk/selfHarm";
 import * as suicide from "@/data/risk/suicide";
 import { WORD_LISTS } from "@/data/risk/wordLists";
-import { parsePhrase, plain } from "./notation";
+import { parsePhrase, plainPhrase } from "./notation";
 import { phraseFinder } from "./phraseFinder";
 import { readWords } from "./readWords";
 
@@ -45,7 +45,7 @@ it("has no phrase with words that are dropped or respelt before the search", () 
         suicide,
         WORD_LISTS,
     ].flatMap(file => Object.values(file).flat());
-    const runs = plain(phrases.join("|"))
+    const runs = plainPhrase(phrases.join("|"))
         .replace(/<.*?>/g, "|")
         .match(/[a-z0-9]+( [a-z0-9]+)*/g);
     expect(

@@ -19,13 +19,14 @@ const wordLists = new Map<string, Matcher>([
 ]);
 
 /** Phrases are written with capitals and apostrophes, and matched without. */
-export const plain = (phrase: string) => phrase.toLowerCase().replace(/'/g, "");
+export const plainPhrase = (phrase: string) =>
+    phrase.toLowerCase().replace(/'/g, "");
 
 function wordList(name: string): Matcher {
     const known = wordLists.get(name);
     if (known) return known;
     const entry = Object.entries(WORD_LISTS).find(
-        ([key]) => plain(key) === name
+        ([key]) => plainPhrase(key) === name
     );
     if (!entry) throw new Error(`No word list is called <${name}>`);
     const matcher = parsePhrase(entry[1]);
@@ -35,7 +36,7 @@ function wordList(name: string): Matcher {
 
 /** Reads the notation that data/risk/README.md describes. */
 export function parsePhrase(phrase: string): Matcher {
-    const symbols = plain(phrase).match(SYMBOL) ?? [];
+    const symbols = plainPhrase(phrase).match(SYMBOL) ?? [];
     let next = 0;
 
     function readOptions(closer?: string): Matcher {

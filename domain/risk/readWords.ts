@@ -8,7 +8,7 @@ import {
 } from "@/data/risk/spellings";
 import { wordsIn } from "@/domain/text/spacing";
 import { BREAK, type Words } from "./matchers";
-import { plain } from "./notation";
+import { plainPhrase } from "./notation";
 import { phraseFinder } from "./phraseFinder";
 
 const FILLERS = new Set(wordsIn(FILLER_WORDS));
@@ -77,7 +77,7 @@ function respell(words: Words): Words {
     const respelt = [...words];
     for (const { label, start, end } of findSpellings(words)) {
         respelt.fill("", start, end);
-        respelt[start] = plain(label);
+        respelt[start] = plainPhrase(label);
     }
     return wordsIn(respelt.join(" "));
 }

@@ -31,9 +31,9 @@ describe("the streak", () => {
     test("agrees with counting back one day at a time", () => {
         const countBack = (days, date) =>
             days.has(date) ? 1 + countBack(days, addDays(date, -1)) : 0;
-        const journal = fc.array(fc.nat(4), { maxLength: 60, size: "max" });
+        const dailyCounts = fc.array(fc.nat(4), { maxLength: 60, size: "max" });
         fc.assert(
-            fc.property(journal, fc.nat(62), (checkIns, offset) => {
+            fc.property(dailyCounts, fc.nat(62), (checkIns, offset) => {
                 const dates = checkIns.flatMap((count, day) =>
                     count > 0 ? [addDays("2024-02-10", day)] : []
                 );

@@ -19,7 +19,7 @@ export const RHYTHMS: Record<BreathingKind, Rhythm> = {
 };
 
 /** "4-7-8" */
-export function countsOf(rhythm: Rhythm): string {
+export function formatRhythm(rhythm: Rhythm): string {
     return Object.values(rhythm).filter(Boolean).join("-");
 }
 

@@ -11,7 +11,7 @@ import { useActionContext } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useDraft } from "@/hooks/records/useDraft";
-import { useSheetWith } from "./useSheetWith";
+import { useWorksheetFor } from "./useWorksheetFor";
 
 /** The session as the screen found it, read once. */
 export function useOpenedSession(key: SessionKey) {
@@ -27,7 +27,7 @@ export type SessionControls = ReturnType<typeof useSessionPlayer>;
 
 export function useSessionPlayer(opened: OpenedSession) {
     const { id, stepIndex, sheet } = opened;
-    const sheetWith = useSheetWith(opened);
+    const worksheetFor = useWorksheetFor(opened);
     const {
         value: draft,
         change,
@@ -61,12 +61,12 @@ export function useSessionPlayer(opened: OpenedSession) {
     const questions = place.step?.questions ?? [];
 
     function goTo(index: number) {
-        setPlace(placeAt(sheetWith(draft.answers), index));
+        setPlace(placeAt(worksheetFor(draft.answers), index));
         change(latest => ({ ...latest, stepIndex: index }));
     }
 
     return {
-        sheet: sheetWith(draft.answers),
+        sheet: worksheetFor(draft.answers),
         place,
         guard,
         isUnsaved,
@@ -79,7 +79,10 @@ export function useSessionPlayer(opened: OpenedSession) {
             if (question.kind !== "choice") return;
             // A choice can change the path ahead, but never the page that it is made on.
             const { step } = place;
-            setPlace({ ...placeAt(sheetWith(answers), draft.stepIndex), step });
+            setPlace({
+                ...placeAt(worksheetFor(answers), draft.stepIndex),
+                step,
+            });
         },
         back: () => goTo(place.previousIndex ?? 0),
         next() {

@@ -1,6 +1,6 @@
 import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
 import { listRecentCheckIns } from "@/database/repositories/recentCheckIns";
-import { blankCheckIn, isSameSitting } from "@/domain/checkIn/checkInForm";
+import { blankCheckIn, isWithinAnHour } from "@/domain/checkIn/checkInForm";
 import { useServices } from "@/hooks/contexts";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { Routes } from "@/navigation/routes";
@@ -19,7 +19,7 @@ export function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
         const resumed = drafts.find(draft =>
             draftId
                 ? draft.id === draftId
-                : isSameSitting(draft, blank) && (!mood || draft.mood === mood)
+                : isWithinAnHour(draft, blank) && (!mood || draft.mood === mood)
         );
         const offered =
             drafts.find(draft => draft.localDate === blank.localDate) ??

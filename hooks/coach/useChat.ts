@@ -29,7 +29,7 @@ export function useChat(stored: StoredChat, unsent: string | null) {
     const isAtRisk = risk.level !== "none" || draftRisk.level !== "none";
     const send = useSendMessage(id, {
         onDraftSent: removeSent,
-        onNeedsHelp: sent => help.heedModel(sent, risk),
+        onNeedsHelp: sent => help.offerForModelFlag(sent, risk),
         onDailyLimit: useDailyLimit({ isAtRisk }),
     });
     const attempts = useReplyStore(state => state.attempts);

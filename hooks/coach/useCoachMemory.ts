@@ -1,4 +1,4 @@
-import { hasTalkToCondense } from "@/actions/coach/condenseConversations";
+import { hasMessagesToCondense } from "@/actions/coach/condenseConversations";
 import { findMemory } from "@/database/repositories/coachMemory";
 import { appState } from "@/database/schema/internal";
 import { coachMemory, messages } from "@/database/schema/records";
@@ -10,7 +10,7 @@ export function useCoachMemory() {
         from: [coachMemory, messages, appState],
         read: async db => ({
             memory: await findMemory(db),
-            hasNotesToCome: await hasTalkToCondense(db),
+            hasNotesToCome: await hasMessagesToCondense(db),
         }),
     });
 }

@@ -25,7 +25,7 @@ export type Help = {
      * did. `earlier` is the risk in what was said before, which can make the card
      * urgent.
      */
-    heedModel(sent: string, earlier?: RiskAssessment): boolean;
+    offerForModelFlag(sent: string, earlier?: RiskAssessment): boolean;
     /** If the card covers this screen, closes the screen beneath it. It says whether it did. */
     closeBehindCard(): boolean;
     /** These two are for `useWatchedText`. */

@@ -4,7 +4,7 @@ import type { Context } from "@/actions/context";
 import { Refusal } from "@/domain/errors/Refusal";
 import type { Progress } from "@/domain/work/progress";
 import { useLongAction } from "@/hooks/actions/useLongAction";
-import { useIsConcealed, useServices } from "@/hooks/contexts";
+import { useIsHiddenByLock, useServices } from "@/hooks/contexts";
 import { toast } from "@/hooks/toast/toast";
 import type { SendFile } from "@/services/files/files";
 import type { Services } from "@/services/services";
@@ -39,12 +39,12 @@ export function useFileJob<Request extends { to: Destination }>(
 ) {
     const { files } = useServices();
     const isFocused = useIsFocused();
-    const isConcealed = useIsConcealed();
+    const isHiddenByLock = useIsHiddenByLock();
     const isUnlocked = useLockStore(state => state.isUnlocked);
-    const isInFront = isFocused && !isConcealed;
+    const isInFront = isFocused && !isHiddenByLock;
     const untilInFront = useWaitUntil(isInFront);
     const untilLockedHere = useWaitUntil(
-        isFocused && isConcealed && !isUnlocked
+        isFocused && isHiddenByLock && !isUnlocked
     );
     const isSending = useRef(false);
 

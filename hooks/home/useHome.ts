@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { getTableName } from "drizzle-orm";
 import { useEffect } from "react";
-import { HOME_TABLES, readHome, TYPED_TABLES } from "@/actions/home/readHome";
+import {
+    HOME_TABLES,
+    readHome,
+    KEYSTROKE_TABLES,
+} from "@/actions/home/readHome";
 import { chooseSuggestion } from "@/domain/home/chooseSuggestion";
 import { isHardMoment } from "@/domain/mood/hardMoment";
 import { useDatabase, useToday } from "@/hooks/contexts";
@@ -28,7 +32,7 @@ function useCatchUpAfterTyping(readAgain: () => unknown) {
         }
         const stopWatchingFocus = tabs?.addListener("focus", catchUp);
         const stopWatchingWrites = db.onChange(written => {
-            isBehind ||= TYPED_TABLES.some(table =>
+            isBehind ||= KEYSTROKE_TABLES.some(table =>
                 written.has(getTableName(table))
             );
             catchUp();

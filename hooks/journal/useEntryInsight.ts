@@ -25,7 +25,7 @@ export function useEntryInsight() {
         async (context, entry: JournalEntry) => {
             let hasOpenedCard = false;
             await fetchJournalInsight(context, entry.id, () => {
-                hasOpenedCard ||= help.heedModel(entryText(entry));
+                hasOpenedCard ||= help.offerForModelFlag(entryText(entry));
             }).catch(explainFailure);
             setIsReady(!hasOpenedCard);
         },

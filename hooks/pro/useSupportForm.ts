@@ -7,7 +7,7 @@ import { supportDraft, writeToSupport } from "@/actions/pro/writeToSupport";
 import {
     type SupportRequest,
     supportRequestSchema,
-} from "@/domain/support/supportRequest";
+} from "@/domain/pro/supportRequest";
 import { useAction } from "@/hooks/actions/useAction";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";

@@ -1,4 +1,4 @@
-import { RISES, Stack } from "@/navigation/Stack";
+import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { ChatScreen } from "@/screens/subpages/coach/ChatScreen";
 import { CrisisBeforeSendingScreen } from "@/screens/subpages/coach/CrisisBeforeSendingScreen";
 
@@ -8,7 +8,7 @@ export const coachScreens = (
         <Stack.Screen
             name="CrisisBeforeSending"
             component={CrisisBeforeSendingScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
     </Stack.Group>
 );

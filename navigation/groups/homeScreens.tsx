@@ -1,4 +1,4 @@
-import { RISES, Stack } from "@/navigation/Stack";
+import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { CheckInScreen } from "@/screens/subpages/home/CheckInScreen";
 import { CrisisScreen } from "@/screens/subpages/home/CrisisScreen";
 import { EditCheckInScreen } from "@/screens/subpages/home/EditCheckInScreen";
@@ -11,14 +11,18 @@ export const homeScreens = (
         <Stack.Screen
             name="CheckIn"
             component={CheckInScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen
             name="EditCheckIn"
             component={EditCheckInScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
-        <Stack.Screen name="Crisis" component={CrisisScreen} options={RISES} />
+        <Stack.Screen
+            name="Crisis"
+            component={CrisisScreen}
+            options={SLIDE_FROM_BOTTOM}
+        />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="SeeingSomeone" component={SeeingSomeoneScreen} />

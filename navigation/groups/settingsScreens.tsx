@@ -1,4 +1,4 @@
-import { RISES, Stack } from "@/navigation/Stack";
+import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { AmountsScreen } from "@/screens/subpages/settings/AmountsScreen";
 import { BackupScreen } from "@/screens/subpages/settings/BackupScreen";
 import { CoachMemoryScreen } from "@/screens/subpages/settings/CoachMemoryScreen";
@@ -29,7 +29,7 @@ export const settingsScreens = (
         <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen name="Support" component={SupportScreen} />
     </Stack.Group>

@@ -1,4 +1,4 @@
-import { RISES, Stack } from "@/navigation/Stack";
+import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { BreathingScreen } from "@/screens/subpages/tools/BreathingScreen";
 import { GroundingScreen } from "@/screens/subpages/tools/GroundingScreen";
 import { PastToolScreen } from "@/screens/subpages/tools/PastToolScreen";
@@ -15,17 +15,17 @@ export const toolsScreens = (
         <Stack.Screen
             name="Breathing"
             component={BreathingScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen
             name="Grounding"
             component={GroundingScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen
             name="ToolFinished"
             component={ToolFinishedScreen}
-            options={{ ...RISES, animation: "fade" }}
+            options={{ ...SLIDE_FROM_BOTTOM, animation: "fade" }}
         />
         <Stack.Screen name="PastTools" component={PastToolsScreen} />
         <Stack.Screen name="PastTool" component={PastToolScreen} />
@@ -33,7 +33,7 @@ export const toolsScreens = (
         <Stack.Screen
             name="Session"
             component={SessionScreen}
-            options={RISES}
+            options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
         <Stack.Screen name="SleepDiary" component={SleepDiaryScreen} />

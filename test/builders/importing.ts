@@ -48,7 +48,7 @@ export async function exportJson(
     return Buffer.from((await buildExport(context, request)).bytes).toString();
 }
 
-/** Every record in the journal, Settings aside. */
+/** Every record in the database, Settings aside. */
 export async function recordsIn(context: Context) {
     const { exportedAt, Settings, ...records } = JSON.parse(
         await exportJson(context)

@@ -33,7 +33,7 @@ export function liftedEveryThirdDay(length: number, ...ids: string[]) {
     }));
 }
 
-/** The report on a journal whose tags are named after their ids. */
+/** The report on records whose tags are named after their ids. */
 export function reportOn(input: PatternInput) {
     const tags = input.tags.map(tag => aTag(tag.id, tag));
     const report = reportPatterns({ ...input, tags });

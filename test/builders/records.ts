@@ -190,7 +190,7 @@ const others = fc.record({
     ]),
 });
 
-/** A small journal from December 2026 and January 2027, to add to a fresh install. */
+/** A few records from December 2026 and January 2027, to add to a fresh install. */
 export const anyRecords: fc.Arbitrary<
     Omit<Records, "WeeklyReport" | "Draft" | "Settings">
 > = tags.chain(ActivityTag => {

@@ -1,4 +1,7 @@
-import { type ActivityTag, UNARRANGED } from "@/domain/entities/activityTag";
+import {
+    type ActivityTag,
+    NEW_TAG_DEFAULTS,
+} from "@/domain/entities/activityTag";
 
 /** A tag of the user's own. Its id is its name, unless it is given one. */
 export function aTag(
@@ -12,7 +15,7 @@ export function aTag(
         archived: false,
         since: "2020-01-01",
         updatedAt: "2027-01-01T00:00:00.000Z",
-        ...UNARRANGED,
+        ...NEW_TAG_DEFAULTS,
         ...fields,
     };
 }

@@ -11,7 +11,7 @@ const SCORES = [4, 3, 5, 2, 3, 3, 4, 2, 5, 3, 3, 4, 4, 2];
 const EXERCISED = [0, 2, 5, 8, 9, 13];
 const PRO = { subscription: "pro" };
 
-/** The first days of that journal, filled in today and ending yesterday. */
+/** The first days of those check-ins, filled in today and ending yesterday. */
 const firstDays = count => ({
     moodEntries: SCORES.slice(0, count).map((score, day) =>
         aCheckIn(addDays(TODAY, day - count), {
@@ -171,7 +171,7 @@ test("a free user gets the week's chart and a true count, and the rest on buying
     await expect(app.heading("Mood mix")).toBeVisible();
 });
 
-test("a failed read offers a retry, and an empty journal a check-in", async ({
+test("a failed read offers a retry, and an empty database a check-in", async ({
     app,
 }) => {
     await app.open();

@@ -82,7 +82,7 @@ test("turning the lock off asks for it once more", async ({ app }) => {
     await expect.poll(() => app.get("switcherCovered")).toBe(false);
 });
 
-test("a phone that has lost its passcode opens the journal and says why", async ({
+test("a phone that has lost its passcode opens the app and says why", async ({
     app,
 }) => {
     await app.open({

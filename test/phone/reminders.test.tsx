@@ -153,7 +153,7 @@ test.each([
 
 test("release 1.0's reminder carries over, on its channel and without doubling", async () => {
     const folder = mkdtempSync(path.join(tmpdir(), "moonpond-"));
-    const file = path.join(folder, "journal.db");
+    const file = path.join(folder, "records.db");
     copyFileSync(path.join(__dirname, "../fixtures/format-1/journal.db"), file);
     const channelId = "daily-check-in";
     await Notifications.scheduleNotificationAsync({

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { colors } from "@/constants/colors";
 import { sizes } from "@/constants/layout";
-import { useIsConcealed } from "@/hooks/contexts";
+import { useIsHiddenByLock } from "@/hooks/contexts";
 import { useIsCovered } from "@/hooks/navigation/useIsCovered";
 import { useTapGuard } from "@/hooks/navigation/useTapGuard";
 
@@ -25,7 +25,7 @@ type Props = {
 export function Overlay({ label, onClose, onPressOutside, children }: Props) {
     const tapCounts = useTapGuard();
     const isCovered = useIsCovered();
-    if (useIsConcealed() || isCovered) return null;
+    if (useIsHiddenByLock() || isCovered) return null;
     return (
         <Modal
             transparent

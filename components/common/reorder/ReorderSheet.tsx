@@ -6,7 +6,7 @@ import { Sheet } from "@/components/common/overlay/Sheet";
 import { Problem } from "@/components/common/text/Problem";
 import { colors } from "@/constants/colors";
 import { radius } from "@/constants/layout";
-import { moved } from "@/domain/lists/order";
+import { withItemMoved } from "@/domain/lists/order";
 import { useAction } from "@/hooks/actions/useAction";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import { type ReorderItem, ReorderRow } from "./ReorderRow";
@@ -27,7 +27,7 @@ export function ReorderSheet({ title, items, action, onClose }: Props) {
     const [drag, setDrag] = useState<Drag | null>(null);
     const [lastMove, setLastMove] = useState<string | null>(null);
     const saving = useAction(action, { inline: true, onDone: onClose });
-    const preview = drag ? moved(order, drag.from, drag.to) : order;
+    const preview = drag ? withItemMoved(order, drag.from, drag.to) : order;
     useAnnounce(lastMove);
 
     function hover(from: number, to: number | null) {
@@ -61,7 +61,7 @@ export function ReorderSheet({ title, items, action, onClose }: Props) {
                         shift={preview.indexOf(item) - index}
                         onHover={to => hover(index, to)}
                         onMove={to => {
-                            setOrder(moved(order, index, to));
+                            setOrder(withItemMoved(order, index, to));
                             setLastMove(
                                 `${item.label} is now ${to + 1} of ${order.length}`
                             );

@@ -26,7 +26,7 @@ export const comparedDays = (today: LocalDate): DateRange =>
 type MeasuredNight = Sleep & { morning: LocalDate };
 
 /** The time in bed and asleep for each night that is fully and consistently filled in. */
-export function measure(diary: Night[]): MeasuredNight[] {
+export function measureNights(diary: Night[]): MeasuredNight[] {
     return diary.flatMap(night => {
         const reading = readNight(night);
         if (reading.status !== "complete") return [];
@@ -37,7 +37,9 @@ export function measure(diary: Night[]): MeasuredNight[] {
 
 /** The clock times of the latest whole night with some sleep. Time awake is never copied. */
 export function usualTimes(diary: Night[]): NightTimes | null {
-    const latest = diary.filter(night => measure([night])[0]?.asleep).at(-1);
+    const latest = diary
+        .filter(night => measureNights([night])[0]?.asleep)
+        .at(-1);
     if (!latest) return null;
     const { intoBed, lightsOut, finalWaking, outOfBed } = latest;
     return { intoBed, lightsOut, finalWaking, outOfBed };
@@ -55,7 +57,7 @@ export function averageOf(nights: Sleep[]): Sleep {
 
 /** The first and latest seven nights. Null until the two share no night. */
 export function compareWeeks(diary: Night[]) {
-    const nights = measure(diary);
+    const nights = measureNights(diary);
     if (nights.length < 2 * NIGHTS_NEEDED) return null;
     return {
         first: averageOf(nights.slice(0, NIGHTS_NEEDED)),

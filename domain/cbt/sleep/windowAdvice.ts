@@ -9,7 +9,7 @@ import {
     SHORTEST_WINDOW,
     type WindowHours,
 } from "@/domain/entities/sleepWindow";
-import { averageOf, measure, NIGHTS_NEEDED, RECENT_DAYS } from "./diary";
+import { averageOf, measureNights, NIGHTS_NEEDED, RECENT_DAYS } from "./diary";
 import { efficiencyOf, type Night, type Sleep } from "./night";
 import { risingTimeIn, type SleepFacts, sleepPlanOf } from "./sleepPlan";
 
@@ -62,7 +62,7 @@ export function adviseWindow(
         if (today < reviewOn) return { kind: "tooSoon", window, reviewOn };
     }
 
-    const nights = measure(diary)
+    const nights = measureNights(diary)
         .filter(({ morning }) =>
             isWithin(morning, lastDays(RECENT_DAYS, today))
         )

@@ -2,7 +2,7 @@
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Details } from "@/domain/import/diary";
 import type { Reader } from "@/domain/import/formats/format";
-import { remembering } from "@/domain/import/remembering";
+import { memoize } from "@/domain/import/memoize";
 import { proposeScale } from "@/domain/import/scale";
 import { readHeading } from "@/domain/import/table/headings";
 import { cellAt, type Table, type TableRow } from "@/domain/import/table/table";
@@ -49,7 +49,7 @@ function cellReader(
                 heading.text && !heading.is("tags")
                     ? capitalise(name)
                     : undefined;
-            const tagNamed = remembering((each: string) => ({
+            const tagNamed = memoize((each: string) => ({
                 name: each,
                 group,
             }));
@@ -60,7 +60,7 @@ function cellReader(
         }
         case "habit": {
             const tag = { name: name.replace(ASKS_YES_OR_NO, "") || name };
-            const isTicked = remembering((cell: string) => {
+            const isTicked = memoize((cell: string) => {
                 const number = readNumber(cell);
                 return number === null ? yesOrNo(cell) : number > 0;
             });
@@ -77,7 +77,7 @@ function cellReader(
             };
         }
         case "amount": {
-            const readAmount = remembering(
+            const readAmount = memoize(
                 amountReader(table, column, sharesName)
             );
             return (cell, row) => {
@@ -202,7 +202,7 @@ export function plainReader(
     today: LocalDate
 ): Reader<TableRow> {
     const whenOf = whenReader(table, columns, today);
-    const moodOf = remembering(readMood);
+    const moodOf = memoize(readMood);
     const moods = withRole(columns, "mood").map(({ index, name }) => ({
         index,
         name,

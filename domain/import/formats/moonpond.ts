@@ -2,7 +2,10 @@
 // kind of record, and is read by `readArchive`.
 import type { z } from "zod";
 import { splitList, unescapeText } from "@/domain/archive/csvCells";
-import { activityTagSchema, UNARRANGED } from "@/domain/entities/activityTag";
+import {
+    activityTagSchema,
+    NEW_TAG_DEFAULTS,
+} from "@/domain/entities/activityTag";
 import { amountSchema } from "@/domain/entities/amount";
 import { idField } from "@/domain/entities/fields";
 import { moodEntrySchema, MOODS } from "@/domain/entities/moodEntry";
@@ -117,7 +120,7 @@ export const moonpond: Format = {
                 ActivityTag: recordsIn(
                     tableOf("ActivityTag"),
                     activityTagSchema,
-                    UNARRANGED
+                    NEW_TAG_DEFAULTS
                 ),
                 Amount: recordsIn(tableOf("Amount"), amountSchema),
             },

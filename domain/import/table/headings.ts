@@ -1,12 +1,12 @@
 import { HEADING_WORDS, type HeadingKind } from "@/data/import/headingWords";
-import { remembering } from "@/domain/import/remembering";
+import { memoize } from "@/domain/import/memoize";
 import { clip } from "@/domain/text/clip";
 import { fold } from "@/domain/text/fold";
 
 /** Only this much of a heading is searched for words. */
 const LENGTH_SEARCHED = 200;
 
-const wordsFor = remembering((kind: HeadingKind) =>
+const wordsFor = memoize((kind: HeadingKind) =>
     fold(HEADING_WORDS[kind]).split(" ")
 );
 

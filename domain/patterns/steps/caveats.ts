@@ -6,7 +6,7 @@ import { correlation } from "@/domain/statistics/correlation";
 import { fitSlope, tScore } from "@/domain/statistics/regression";
 import { type Series, UNKNOWN } from "@/domain/statistics/series";
 import type { RankedTrial } from "./manyTags";
-import { type Candidate, chanceOf, holdingFixed } from "./trial";
+import { type Candidate, pValueForLink, holdingFixed } from "./trial";
 
 /** Two tags that always come together tie, and neither overturns the other. */
 const TIE = 1e-6;
@@ -43,7 +43,7 @@ function mayExplain(rival: RankedTrial, trial: RankedTrial): boolean {
     if (overlap < RULES.rivalOverlap) return false;
 
     const refit = fitSlope(holdingFixed(rivalValues, model));
-    return chanceOf(refit, link) > RULES.survivesRivalP;
+    return pValueForLink(refit, link) > RULES.survivesRivalP;
 }
 
 export function mayBeWeekends(

@@ -42,7 +42,12 @@ export function runTrial(candidate: Candidate, recent: RecentDays): Trial {
     };
     if (link.lag === 0) {
         const fit = fitSlope(sameDay);
-        return { model: sameDay, fit, p: chanceOf(fit, link), ...candidate };
+        return {
+            model: sameDay,
+            fit,
+            p: pValueForLink(fit, link),
+            ...candidate,
+        };
     }
 
     // Yesterday's habit must add something to today's, and must do so whether
@@ -52,7 +57,10 @@ export function runTrial(candidate: Candidate, recent: RecentDays): Trial {
     const fit = fitSlope(model);
     const yesterdaysMood = dayBefore(recent.centredMood, recent.days);
     const stricterFit = fitSlope(holdingFixed(yesterdaysMood, model));
-    const chance = Math.max(chanceOf(fit, link), chanceOf(stricterFit, link));
+    const chance = Math.max(
+        pValueForLink(fit, link),
+        pValueForLink(stricterFit, link)
+    );
     const p = Math.min(1, RULES.nextDayPenalty * chance);
     return { model, fit, p, ...candidate };
 }
@@ -66,6 +74,6 @@ export function supports(fit: Fit | null, link: Link): fit is Fit {
     return fit !== null && fit.slope * link.r > 0;
 }
 
-export function chanceOf(fit: Fit | null, link: Link): number {
+export function pValueForLink(fit: Fit | null, link: Link): number {
     return supports(fit, link) ? pValue(fit) : 1;
 }

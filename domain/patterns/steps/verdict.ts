@@ -19,7 +19,7 @@ type Field = {
 };
 
 /** The verdict on a link that cannot be tested, or null if it can. */
-export function setAside(
+export function verdictIfUntestable(
     candidate: Candidate,
     recent: RecentDays
 ): EarlySign | null {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-/** Counts, from now on, the reads of the whole journal that are sent to SQLite. */
+/** Counts, from now on, the reads of every check-in that are sent to SQLite. */
 export async function watchPatternLooks(
     page: Page
 ): Promise<() => Promise<number>> {

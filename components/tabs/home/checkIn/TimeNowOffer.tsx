@@ -1,7 +1,7 @@
 import { Notice } from "@/components/common/card/Notice";
 import { colors } from "@/constants/colors";
 import {
-    isSameSitting,
+    isWithinAnHour,
     type Moment,
     momentOf,
 } from "@/domain/checkIn/checkInForm";
@@ -12,7 +12,7 @@ type Props = { begunAt: Moment; onAccept: (now: Moment) => void };
 /** For a form that was begun and then left open for hours. */
 export function TimeNowOffer({ begunAt, onAccept }: Props) {
     const now = momentOf(useNow());
-    if (isSameSitting(begunAt, now)) return null;
+    if (isWithinAnHour(begunAt, now)) return null;
     return (
         <Notice
             icon="history"

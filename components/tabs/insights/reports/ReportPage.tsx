@@ -23,7 +23,7 @@ type Props = {
     onStep: (weekStart: LocalDate) => void;
 };
 
-const countsOf = (report: WeeklyReport) => [
+const formatRhythm = (report: WeeklyReport) => [
     {
         count: report.journalCount,
         one: "journal entry",
@@ -85,7 +85,7 @@ export function ReportPage({ weekStart, onStep }: Props) {
                                 bestTags={week.bestTags}
                                 hardestTags={week.hardestTags}
                             />
-                            <FigureTiles figures={countsOf(week.report)} />
+                            <FigureTiles figures={formatRhythm(week.report)} />
                             <WeekStreakCard
                                 streak={week.streak}
                                 endedOn={week.report.streak}

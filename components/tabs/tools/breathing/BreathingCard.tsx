@@ -6,7 +6,7 @@ import { spacing } from "@/constants/layout";
 import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import {
     type BreathingKind,
-    countsOf,
+    formatRhythm,
     RHYTHMS,
 } from "@/domain/tools/breathing";
 import { useIsLargeText } from "@/hooks/contexts";
@@ -22,7 +22,7 @@ export function BreathingCard({ kind }: Props) {
     const isTile = !useIsLargeText();
     const isTight = useTextRoom() < WIDTH_FOR_LARGER_NAMES && isTile;
     const { name } = BREATHING_WORDS[kind];
-    const counts = countsOf(RHYTHMS[kind]);
+    const counts = formatRhythm(RHYTHMS[kind]);
     return (
         <Card
             label={`${name} breathing, ${counts}`}

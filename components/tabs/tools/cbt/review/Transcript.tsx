@@ -8,7 +8,7 @@ import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
 import { Takeaway } from "@/components/tabs/tools/cbt/parts/Takeaway";
 import { RatingShifts } from "@/components/tabs/tools/cbt/session/RatingShifts";
 import { ADVICE_WITHDRAWN } from "@/data/cbt/sleepWording";
-import { asItStood } from "@/domain/cbt/snapshot";
+import { withSnapshot } from "@/domain/cbt/snapshot";
 import { transcriptOf } from "@/domain/cbt/transcript";
 import { recapOf } from "@/domain/cbt/worksheet";
 import { ReviewedStep } from "./ReviewedStep";
@@ -19,7 +19,7 @@ type Props = { past: PastAttempt; isLocked: boolean; color: string };
 export function Transcript({ past, isLocked, color }: Props) {
     const [showsSetAside, setShowsSetAside] = useState(false);
     const { sheet, snapshot } = past;
-    const { shifts, risk } = recapOf(asItStood(sheet, snapshot));
+    const { shifts, risk } = recapOf(withSnapshot(sheet, snapshot));
     const { passages, setAside, hasUnsafeAdvice } = transcriptOf(
         sheet,
         snapshot,

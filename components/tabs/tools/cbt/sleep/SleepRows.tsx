@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { programmeColors } from "@/constants/programmeColors";
-import { measure } from "@/domain/cbt/sleep/diary";
+import { measureNights } from "@/domain/cbt/sleep/diary";
 import { useRecentMornings, useSleepDiary } from "@/hooks/cbt/useSleepDiary";
 
 type Props = { hasRecords: boolean };
@@ -11,7 +11,8 @@ export function SleepRows({ hasRecords }: Props) {
     const navigation = useNavigation();
     const mornings = useRecentMornings();
     const { data: diary } = useSleepDiary(mornings);
-    const isUpToDate = measure(diary ?? []).at(-1)?.morning === mornings.to;
+    const isUpToDate =
+        measureNights(diary ?? []).at(-1)?.morning === mornings.to;
     const status = isUpToDate ? "Last night is filled in" : "Add last night";
 
     return (

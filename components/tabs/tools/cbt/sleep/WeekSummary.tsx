@@ -4,7 +4,11 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { programmeColors } from "@/constants/programmeColors";
-import { averageOf, measure, NIGHTS_NEEDED } from "@/domain/cbt/sleep/diary";
+import {
+    averageOf,
+    measureNights,
+    NIGHTS_NEEDED,
+} from "@/domain/cbt/sleep/diary";
 import { efficiencyOf, type Night } from "@/domain/cbt/sleep/night";
 import { formatDate } from "@/domain/dates/format";
 import { countOf } from "@/domain/text/wording";
@@ -16,7 +20,7 @@ const TALLEST = 84;
 
 /** The latest nights: each bar is the time in bed, filled as far as it was slept. */
 export function WeekSummary({ diary }: Props) {
-    const nights = measure(diary).slice(-NIGHTS_NEEDED);
+    const nights = measureNights(diary).slice(-NIGHTS_NEEDED);
     if (nights.length < 2) return null;
     const average = averageOf(nights);
     const scale = TALLEST / Math.max(...nights.map(night => night.inBed));

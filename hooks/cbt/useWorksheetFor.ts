@@ -10,7 +10,7 @@ import { useSleepFacts } from "./useSleepFacts";
  * Gives the open session's worksheet for any answers. A safety answer counts
  * at once, even if it cannot be saved. So does a night saved during the session.
  */
-export function useSheetWith({ sheet, sleepFacts }: OpenedSession) {
+export function useWorksheetFor({ sheet, sleepFacts }: OpenedSession) {
     const today = useToday();
     const facts = useSleepFacts(sheet.programme.id) ?? sleepFacts;
 
