@@ -77,9 +77,7 @@ function cellReader(
             };
         }
         case "amount": {
-            const readAmount = memoize(
-                amountReader(table, column, sharesName)
-            );
+            const readAmount = memoize(amountReader(table, column, sharesName));
             return (cell, row) => {
                 const amount = readAmount(cell);
                 if (amount) row.amounts.push(amount);
