@@ -64,12 +64,21 @@ export function splitCell(cell: string, split: Split): string[] {
 export const inWords = (name: string) =>
     oneLine(name.replaceAll("_", " ")) || name;
 
+/** A program may write a list as `['work', 'gym']`. */
+const withoutListMarks = (cell: string) =>
+    /^\[[^[\]]*\]$/.test(cell)
+        ? cell
+              .slice(1, -1)
+              .replace(/^['"]|['"]$/g, "")
+              .replace(/['"], ?['"]/g, ",")
+        : cell;
+
 /** The tags or feelings that one of a column's cells gives. */
 export function namesIn(
     cell: string,
     { name, role, split, keepsName }: Column
 ): string[] {
-    return splitCell(cell, split).map(piece =>
+    return splitCell(withoutListMarks(cell), split).map(piece =>
         role === "tags" && keepsName
             ? `${capitalise(inWords(name))}: ${piece.toLowerCase()}`
             : piece

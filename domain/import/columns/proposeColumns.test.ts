@@ -145,6 +145,20 @@ test.each([
     );
 });
 
+test.each([
+    ["Tags", ["['work', 'gym']", "[]"], ["work", "gym"]],
+    [
+        "Exercise",
+        ["None", "Run", "Swim"],
+        ["Exercise: none", "Exercise: run", "Exercise: swim"],
+    ],
+])("%s over %j gives the tags %j", async (heading, cells, names) => {
+    const checkIns = await checkInsOf(...beside(heading, cells));
+    expect(checkIns.flatMap(({ tags }) => tags.map(tag => tag.name))).toEqual(
+        names
+    );
+});
+
 test("a cell that does not fit its column goes into the note", async () => {
     const sleep = await checkInsOf(
         ...beside("Sleep", ["hardly any", "7", "8"])

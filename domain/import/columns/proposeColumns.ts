@@ -3,7 +3,7 @@ import { listMoods } from "@/domain/import/moods";
 import { proposeScale } from "@/domain/import/scale";
 import { cellAt, type Table, type TableRow } from "@/domain/import/table/table";
 import { readIntensity } from "@/domain/import/values/numbers";
-import { isGrade, levelNamed } from "@/domain/import/values/words";
+import { isGrade, levelNamed, yesOrNo } from "@/domain/import/values/words";
 import { nameKey, tidyName } from "@/domain/text/names";
 import type { Column, Role } from "./column";
 import {
@@ -28,6 +28,12 @@ const SAMPLES = 3;
 const ROWS_COMPARED = 200;
 /** Fewer numbers than this could count upwards by chance. */
 const SHORTEST_COUNT = 10;
+
+const holdsWords = (profile: Profile) =>
+    shareOf(profile, value => /\p{L}{3}/u.test(value)) >= 0.5;
+
+const saysNone = (value: string) =>
+    /^none$/i.test(value) || yesOrNo(value) === false;
 
 /** It numbers the rows, or holds their ids. */
 function numbersRows(
@@ -185,17 +191,20 @@ export function proposeColumns(
         };
     });
     const hasManyNotes =
-        proposals.filter(({ role }) => role === "note").length > 1;
+        proposals.filter(
+            ({ role, profile }) => role === "note" && holdsWords(profile)
+        ).length > 1;
 
     function keepsName(profile: Profile, role: Role): boolean {
         const { heading } = profile;
         if (!heading.text || heading.is("tags", "note", "title")) return false;
         if (role !== "note")
-            return shareOf(profile, isGrade) >= 0.5 || holdsNumbers(profile);
-        return (
-            hasManyNotes ||
-            shareOf(profile, value => /\p{L}{3}/u.test(value)) < 0.5
-        );
+            return (
+                shareOf(profile, isGrade) >= 0.5 ||
+                holdsNumbers(profile) ||
+                profile.values.some(saysNone)
+            );
+        return hasManyNotes || !holdsWords(profile);
     }
 
     const nameOf = columnNamer();

@@ -18,6 +18,7 @@ import {
     yesOrNo,
 } from "@/domain/import/values/words";
 import { countEach } from "@/domain/lists/countEach";
+import { findEmoji } from "@/domain/text/emoji";
 import { capitalise } from "@/domain/text/wording";
 import { type Column, inWords, namesIn, splitCell, withRole } from "./column";
 import { partOfDayIn } from "./proposeMood";
@@ -188,8 +189,11 @@ function whenReader(
 /** A mood written as feelings, such as "Calm, tired", keeps them as well. */
 function readMood(cell: string) {
     const names = splitCell(cell, "commas");
-    return names.some(faceOfFeeling)
-        ? { mood: names, feelings: names }
+    const feelings = names.map(name =>
+        name.replace(findEmoji(name) ?? "", "").trim()
+    );
+    return feelings.some(faceOfFeeling)
+        ? { mood: names, feelings }
         : { mood: [cell] };
 }
 

@@ -494,7 +494,7 @@ describe("moods", () => {
 
     test("a mood that is written as feelings keeps them", async () => {
         expect(
-            (await read(table("mood", "Anxious", "Excited, tired"))).checkIns
+            (await read(table("mood", "😟 Anxious", "Excited, tired"))).checkIns
         ).toMatchObject([
             { mood: "low", feelings: ["Anxious"] },
             { mood: "good", feelings: ["Excited", "tired"] },
