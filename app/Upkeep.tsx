@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useSpareKeyUpkeep } from "@/hooks/backup/useSpareKeyUpkeep";
 import { useCoachUpkeep } from "@/hooks/coach/useCoachUpkeep";
-import { useHealthUpkeep } from "@/hooks/health/useHealthUpkeep";
+import { useHealthUpkeep } from "@/hooks/health/useHealthSync";
 import { useProUpkeep } from "@/hooks/pro/useProUpkeep";
 import { whenQuiet } from "@/hooks/records/whenQuiet";
 import { useReminderUpkeep } from "@/hooks/reminder/useReminderUpkeep";

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Frog } from "@/components/common/art/Frog";
 import { Button } from "@/components/common/buttons/Button";
@@ -6,14 +7,24 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { messageFor } from "@/domain/errors/Refusal";
-import { useOfferings } from "@/hooks/pro/useOfferings";
+import { useServices } from "@/hooks/contexts";
 import { PlanPicker } from "./PlanPicker";
 
 type Props = { withArt: boolean };
 
 /** The store's plans, or why they are not here yet. */
 export function Offerings({ withArt }: Props) {
-    const { data: plans, error, refetch } = useOfferings();
+    const { purchases } = useServices();
+    const {
+        data: plans,
+        error,
+        refetch,
+    } = useQuery({
+        queryKey: ["offerings"],
+        queryFn: () => purchases.getOfferings(),
+        // The prices are asked for again each time that the paywall opens.
+        gcTime: 0,
+    });
     if (plans) return <PlanPicker plans={plans} />;
 
     return (

@@ -1,6 +1,7 @@
 import { between, count, desc, eq, lte, max, min, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { moodEntries } from "@/database/schema/records";
+import type { RecentCheckIn } from "@/domain/checkIn/checkInForm";
 import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { DayMood } from "@/domain/mood/moodScale";
@@ -95,6 +96,20 @@ export async function listRecentTagIds(
         .orderBy(desc(localDate))
         .limit(limit);
     return rows.flatMap(row => row.tagIds);
+}
+
+/** Habits change, and the form must open as fast after ten years as on day one. */
+const RECENT_CHECK_INS = 200;
+
+/** What the form learns its usual feelings and values from, newest first. */
+export function listRecentCheckIns(db: Queries): Promise<RecentCheckIn[]> {
+    const { mood, feelings, amounts } = moodEntries;
+    return db
+        .select({ mood, feelings, amounts })
+        .from(moodEntries)
+        .orderBy(desc(localDate), desc(localTime))
+        .limit(RECENT_CHECK_INS)
+        .all();
 }
 
 /** Saving the same check-in twice leaves one. */

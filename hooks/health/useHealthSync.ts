@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { syncHealth } from "@/actions/health/healthLink";
 import { useActionContext, useToday } from "@/hooks/contexts";
+import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useSettings } from "@/hooks/records/useSettings";
 
@@ -23,4 +24,8 @@ export function useHealthSync() {
             if (isActive) void refetch({ cancelRefetch: false });
         },
     };
+}
+
+export function useHealthUpkeep() {
+    useOnAppState("active", useHealthSync().readAgain);
 }

@@ -1,12 +1,39 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { readPeriod } from "@/actions/insights/readPeriod";
+import { activityTags, moodEntries } from "@/database/schema/records";
 import { BASIC_PERIOD, type PeriodLength } from "@/domain/insights/period";
+import { useToday } from "@/hooks/contexts";
 import { useWidth } from "@/hooks/layout/useWidth";
+import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { usePatterns } from "@/hooks/patterns/usePatterns";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useProGate } from "@/hooks/pro/useProGate";
-import { useHasBeenDrawn } from "./useHasBeenDrawn";
-import { usePeriod } from "./usePeriod";
+import { useRecords } from "@/hooks/records/useRecords";
+
+function usePeriod(length: PeriodLength | undefined) {
+    const today = useToday();
+    return useRecords({
+        key: ["period", today, length],
+        from: [moodEntries, activityTags],
+        read: db => readPeriod(db, today, length),
+        renews: useIsVisible(),
+        keepPrevious: true,
+    });
+}
+
+/** True once a whole frame has passed with this content on screen. */
+function useHasBeenDrawn(content: object | null | undefined): boolean {
+    const [drawn, setDrawn] = useState<typeof content>();
+    useEffect(() => {
+        // The first callback comes before the frame, the second after it.
+        let frame = requestAnimationFrame(() => {
+            frame = requestAnimationFrame(() => setDrawn(content));
+        });
+        return () => cancelAnimationFrame(frame);
+    }, [content]);
+    return Boolean(content) && drawn === content;
+}
 
 export function useInsights() {
     const navigation = useNavigation();

@@ -1,10 +1,22 @@
 import { LoadedPage } from "@/components/common/states/LoadedPage";
 import { BreathingPlayer } from "@/components/tabs/tools/breathing/BreathingPlayer";
-import { useLastBreathingChoice } from "@/hooks/tools/useLastBreathingChoice";
+import {
+    type BreathingChoice,
+    lastBreathingChoice,
+} from "@/database/repositories/toolSessions";
+import { useStateValue } from "@/hooks/records/useStateValue";
 import type { ScreenProps } from "@/navigation/routes";
 
+const FIRST_CHOICE: BreathingChoice = {
+    kind: "box",
+    minutes: 1,
+    vibrates: true,
+};
+
 export function BreathingScreen({ route }: ScreenProps<"Breathing">) {
-    const last = useLastBreathingChoice();
+    const { data, isPending } = useStateValue(lastBreathingChoice);
+    // Breathing works even if the last choice cannot be read.
+    const last = isPending ? undefined : (data ?? FIRST_CHOICE);
     return (
         <LoadedPage close query={{ data: last, isError: false }}>
             {choice => (

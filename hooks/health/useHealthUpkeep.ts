@@ -1,6 +1,0 @@
-import { useOnAppState } from "@/hooks/phone/useForeground";
-import { useHealthSync } from "./useHealthSync";
-
-export function useHealthUpkeep() {
-    useOnAppState("active", useHealthSync().readAgain);
-}
