@@ -22,7 +22,7 @@ const NOTE_LIMIT = 500;
 /** Until this time, a check-in may well be meant for the evening before. */
 const SMALL_HOURS_END: ClockTime = "04:00";
 
-const SITTING_MS = 60 * MS_PER_MINUTE;
+const HOUR_MS = 60 * MS_PER_MINUTE;
 
 export type Moment = Pick<MoodEntry, "localDate" | "localTime">;
 
@@ -87,7 +87,7 @@ export function isWithinAnHour(one: Moment, other: Moment): boolean {
         toInstant(localDate, localTime ?? undefined).getTime();
     return (
         one.localDate === other.localDate &&
-        Math.abs(timeOf(one) - timeOf(other)) <= SITTING_MS
+        Math.abs(timeOf(one) - timeOf(other)) <= HOUR_MS
     );
 }
 

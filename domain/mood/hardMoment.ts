@@ -16,7 +16,7 @@ export function isWithinQuietHours(start: Date | null, now: Date): boolean {
 
 type Signs = { latest: MoodEntry | null; soughtHelpAt: Date | null };
 
-/** The latest check-in is a fresh "awful", or the crisis card was just open. */
+/** True soon after an awful check-in or the crisis card. See docs/safety.md. */
 export function isHardMoment(
     { latest, soughtHelpAt }: Signs,
     now: Date
