@@ -77,3 +77,23 @@ test("any list of names comes back exactly", () => {
         { seed: 2, numRuns: 500 }
     );
 });
+
+test("a wide row's cells are written as a narrow row's are", () => {
+    const cells = [
+        0,
+        1,
+        null,
+        undefined,
+        3.125,
+        -2,
+        true,
+        "",
+        'a "b", c',
+        "=1",
+        ["x", "y"],
+    ];
+    const narrow = csvLines([cells]).trimEnd();
+    expect(csvLines([Array(5).fill(cells).flat()])).toBe(
+        `${Array(5).fill(narrow).join(",")}\r\n`
+    );
+});

@@ -22,10 +22,8 @@ function toCell(value: unknown): unknown {
     return typeof value === "object" && value ? JSON.stringify(value) : value;
 }
 
-/** Whole lines of RFC 4180 CSV, the same in every locale. */
-export function csvLines(rows: unknown[][]): string {
-    if (rows.length === 0) return "";
-    const lines = Papa.unparse(
+function unparse(rows: unknown[][]): string {
+    return Papa.unparse(
         rows.map(row => row.map(toCell)),
         {
             newline: LINE_END,
@@ -33,5 +31,28 @@ export function csvLines(rows: unknown[][]): string {
             quotes: cell => typeof cell === "string",
         }
     );
+}
+
+/** Only the daily table is wider than this, with a column for each tag. */
+const WIDE_ROW = 30;
+
+/** Nearly all of its cells are 0, 1 or blank, which need none of Papa's checks. */
+function wideLine(row: unknown[]): string {
+    const cells = row.slice();
+    for (let index = 0; index < cells.length; index++) {
+        const cell = cells[index];
+        if (cell !== 0 && cell !== 1 && cell !== null && cell !== undefined)
+            cells[index] = unparse([[cell]]);
+    }
+    return cells.join(",");
+}
+
+/** Whole lines of RFC 4180 CSV, the same in every locale. */
+export function csvLines(rows: unknown[][]): string {
+    if (!rows[0]) return "";
+    const lines =
+        rows[0].length > WIDE_ROW
+            ? rows.map(wideLine).join(LINE_END)
+            : unparse(rows);
     return lines + LINE_END;
 }
