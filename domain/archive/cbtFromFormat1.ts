@@ -9,6 +9,7 @@ import {
     type SleepFacts,
     sleepPlanOf,
 } from "@/domain/cbt/sleep/sleepPlan";
+import { isInPossibleYear } from "@/domain/dates/calendar";
 import { addDays, isWithin } from "@/domain/dates/localDate";
 import {
     type CbtProgress,
@@ -196,7 +197,7 @@ export function upgradeCbtRecords(file: Record<string, unknown>): void {
     const damaged: unknown[] = [];
     for (const raw of file.CbtProgress) {
         const { data } = oldRecordSchema.safeParse(raw);
-        if (data) records.push(data);
+        if (data && isInPossibleYear(data.localDate)) records.push(data);
         else damaged.push(raw);
     }
     const converted = cbtFromFormat1(records);

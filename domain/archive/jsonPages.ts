@@ -11,6 +11,8 @@ export const DAMAGED_FILE_MESSAGE =
 const BYTES_PER_STEP = 1_000_000;
 /** A page ends with the first item that takes it past this. */
 const BYTES_PER_PAGE = 150_000;
+/** No real record comes near this. Far deeper ones overflow the stack of JSON.parse or SQLite. */
+const DEEPEST_NESTING = 100;
 
 const QUOTE = 0x22;
 const COMMA = 0x2c;
@@ -22,8 +24,8 @@ const CLOSE_OBJECT = 0x7d;
 /** White space, and the three bytes of a byte-order mark. */
 const BEFORE_JSON = [0x09, 0x0a, 0x0d, 0x20, 0xef, 0xbb, 0xbf];
 
-/** Where a run of a list's items lies in the file, without brackets. */
-export type PageSpan = [start: number, end: number];
+/** Where a run of a list's items lies in the file, without brackets. An item that is nested too deeply to parse has a page to itself. */
+export type PageSpan = [start: number, end: number, isTooDeep?: true];
 
 export function startsLikeJsonObject(bytes: Uint8Array): boolean {
     return bytes.find(byte => !BEFORE_JSON.includes(byte)) === OPEN_OBJECT;
@@ -36,6 +38,16 @@ function createScanner(lists: PageSpan[][]) {
     let isEscaped = false;
     let pages: PageSpan[] | null = null;
     let pageStart = 0;
+    let itemStart = 0;
+    let isTooDeep = false;
+
+    function endPage(spans: PageSpan[], end: number) {
+        if (isTooDeep && itemStart > pageStart)
+            spans.push([pageStart, itemStart - 1]);
+        spans.push(isTooDeep ? [itemStart, end, true] : [pageStart, end]);
+        pageStart = end + 1;
+        isTooDeep = false;
+    }
 
     return (bytes: Uint8Array, offset: number) => {
         for (let index = 0; index < bytes.length; index++) {
@@ -51,18 +63,20 @@ function createScanner(lists: PageSpan[][]) {
                 isInText = true;
             } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
                 depth += 1;
+                if (depth > DEEPEST_NESTING && pages) isTooDeep = true;
                 if (depth !== 2 || byte !== OPEN_LIST) continue;
                 pages = [];
-                pageStart = at + 1;
+                pageStart = itemStart = at + 1;
             } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
                 depth -= 1;
                 if (depth !== 1 || !pages) continue;
-                lists.push([...pages, [pageStart, at]]);
+                endPage(pages, at);
+                lists.push(pages);
                 pages = null;
             } else if (byte === COMMA && depth === 2 && pages) {
-                if (at - pageStart < BYTES_PER_PAGE) continue;
-                pages.push([pageStart, at]);
-                pageStart = at + 1;
+                if (isTooDeep || at - pageStart >= BYTES_PER_PAGE)
+                    endPage(pages, at);
+                itemStart = at + 1;
             }
         }
         return { isInsideObject: depth !== 0 };
@@ -90,7 +104,7 @@ export async function outlineJson(
     const parts: Uint8Array[] = [];
     let copiedTo = 0;
     for (const pages of lists) {
-        const edges = pages.flat();
+        const edges = pages.flatMap(([start, end]) => [start, end]);
         parts.push(
             await file.read(copiedTo, Math.min(...edges)),
             toUtf8(JSON.stringify(pages).slice(1, -1))

@@ -10,6 +10,12 @@ import {
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2099;
 
+/** Whether a diary could hold this day or instant. */
+export function isInPossibleYear(date: string): boolean {
+    const year = Number(date.slice(0, 4));
+    return year >= FIRST_YEAR && year <= LAST_YEAR;
+}
+
 /** Null for a day that does not exist, such as 30 February. */
 export function calendarDate(
     year: number,

@@ -11,12 +11,14 @@ import {
     type PageSpan,
 } from "@/domain/archive/jsonPages";
 import { type UncheckedFile, upgradeFile } from "@/domain/archive/upgrade";
+import { isInPossibleYear } from "@/domain/dates/calendar";
 import {
     countOfEntity,
     ENTITIES,
     type Entities,
     keyOf,
 } from "@/domain/entities/entities";
+import { instantField, localDateField } from "@/domain/entities/fields";
 import { Refusal } from "@/domain/errors/Refusal";
 import { sumOf } from "@/domain/lists/sumOf";
 import { inSteps, stepThrough } from "@/domain/work/inSteps";
@@ -62,8 +64,10 @@ async function readOutline(source: ByteSource, progress: Progress) {
     return outline;
 }
 
-async function readPage(source: ByteSource, span: PageSpan) {
-    const items = decodeText(await source.read(...span));
+async function readPage(source: ByteSource, [start, end, isTooDeep]: PageSpan) {
+    // Null fits no schema, so the item is skipped as damaged.
+    if (isTooDeep) return [null];
+    const items = decodeText(await source.read(start, end));
     return parseJson(`[${items}]`) as unknown[];
 }
 
@@ -94,6 +98,19 @@ function reasonFor({ issues }: z.ZodError): SkipReason {
         : "damaged";
 }
 
+/** The fields of a kind of record that hold a day or an instant. */
+function dateFieldsOf(name: ImportedName): string[] {
+    return Object.entries(ENTITIES[name].schema.shape).flatMap(
+        ([field, schema]) => {
+            const inner =
+                schema instanceof z.ZodNullable ? schema.unwrap() : schema;
+            return inner === localDateField || inner === instantField
+                ? field
+                : [];
+        }
+    );
+}
+
 /** Leaves only the checked fields in the file's own object, so that no record is in memory twice. */
 function refill<Checked extends object>(
     raw: unknown,
@@ -118,10 +135,15 @@ function createCheck<Name extends ImportedName>(
     const parentKeys = new Set<unknown>(
         parent && records[parent.to].map(each => keyOf(parent.to, each))
     );
+    const dateFields = dateFieldsOf(name) as (keyof Entities[Name])[];
+    const isImpossible = (date: unknown) =>
+        typeof date === "string" && !isInPossibleYear(date);
     return raw => {
         const parsed = schema.safeParse(raw);
         if (!parsed.success) return reasonFor(parsed.error);
         const { data } = parsed;
+        if (dateFields.some(field => isImpossible(data[field])))
+            return "bad-date";
         if (parent && !parentKeys.has(data[parent.field]))
             return "no-conversation";
         return refill(raw, Object.assign(data, onArrival?.(data)));
