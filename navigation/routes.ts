@@ -18,7 +18,7 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-    Onboarding: undefined;
+    Onboarding: { step: "welcome" | "reminder" | "lock" } | undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
     CheckIn:

@@ -17,6 +17,7 @@ import {
 import type { Incoming } from "@/domain/import/incoming";
 import type { ImportPlan } from "@/domain/import/merge/changes";
 import { entryIdsOf } from "@/domain/import/merge/fitDrafts";
+import { mergeCheckIns } from "@/domain/import/merge/mergeCheckIns";
 import { planImport } from "@/domain/import/merge/planImport";
 import { countMessages } from "@/domain/import/messagePage";
 import { type ImportSummary, summarise } from "@/domain/import/summary";
@@ -103,9 +104,10 @@ export async function compareWithStored(
         incoming,
         stageOf(progress, share, 1)
     );
-    const plan = planImport(stored, incoming, messages);
+    const { rows, ...checkIns } = mergeCheckIns(stored, incoming);
+    const plan = planImport(stored, incoming, checkIns, messages);
     return {
         plan,
-        summary: summarise(plan, stored.ActivityTag, incoming),
+        summary: summarise(plan, rows, stored.ActivityTag, incoming),
     };
 }

@@ -9,6 +9,8 @@ import type { ImportSource } from "./openImport";
 export type ImportPreview = {
     incoming: Incoming;
     summary: ImportSummary;
+    /** The app that wrote the file. Null for any other table. */
+    app: string | null;
     recoveryCode?: string;
 };
 
@@ -32,5 +34,6 @@ export async function previewImport(
     const { summary } = await db.transaction(tx =>
         compareWithStored(tx, incoming, stageOf(progress, converting, 1))
     );
-    return { incoming, summary, recoveryCode: source.recoveryCode };
+    const app = source.kind === "diary" ? source.diary.app : "Moonpond";
+    return { incoming, summary, app, recoveryCode: source.recoveryCode };
 }

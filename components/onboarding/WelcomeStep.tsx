@@ -14,6 +14,11 @@ import { useTextScale } from "@/hooks/contexts";
 
 type Props = { onNext: () => void };
 
+export const DISCLAIMER = {
+    title: "Self-help, not medical care",
+    detail: "In a crisis, call emergency services or a licensed professional. Ask a doctor before any medical decision.",
+};
+
 const PROMISES = [
     {
         icon: "cellphone-lock",
@@ -24,8 +29,7 @@ const PROMISES = [
     {
         icon: "hand-heart",
         color: colors.rose,
-        title: "Self-help, not medical care",
-        detail: "In a crisis, call emergency services or a licensed professional. Ask a doctor before any medical decision.",
+        ...DISCLAIMER,
     },
 ] as const;
 

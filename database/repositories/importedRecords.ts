@@ -4,7 +4,7 @@ import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
 import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
-import { messages } from "@/database/schema/records";
+import { activityTags, messages, moodEntries } from "@/database/schema/records";
 import {
     ENTITIES,
     ENTITY_NAMES,
@@ -64,15 +64,31 @@ export async function replaceRecords<Name extends ImportedName>(
         .where(eq(columnOf(name, key), valueOf(key)));
 }
 
+/** Weekly reports are worked out again after every change, so they keep nothing in use. */
+const LASTING_NAMES = ENTITY_NAMES.filter(name => name !== "WeeklyReport");
+
 /** Spares a record that another still refers to, such as a tag that a later check-in has taken. */
 export async function deleteByKeys(
     tx: Queries,
     name: ImportedName,
     keys: readonly string[]
 ): Promise<void> {
-    const isInUse = isReferredTo(name, ENTITY_NAMES);
+    const isInUse = isReferredTo(name, LASTING_NAMES);
     const isUnused = isInUse && sql`(${isInUse}) is not true`;
     await tx
         .delete(tableOf(name))
         .where(and(hasKeyAmong(name, keys), isUnused));
+}
+
+/** Moves each of these tags' `since` back to its first check-in, if that is earlier. */
+export async function startTagsByFirstUse(
+    tx: Queries,
+    tagIds: readonly string[]
+): Promise<void> {
+    const { id, since } = activityTags;
+    const earlierUse = sql`select min(${moodEntries.localDate}) from ${moodEntries} where ${moodEntries.localDate} < ${since} and instr(${moodEntries.tagIds}, json_quote(${id}))`;
+    await tx
+        .update(activityTags)
+        .set({ since: sql`coalesce((${earlierUse}), ${since})` })
+        .where(isAmong(id, tagIds));
 }

@@ -92,6 +92,8 @@ export type ImportAnswers = {
     scale: Scale | null;
     /** By name. Null where the user has turned a proposal down and not yet chosen. */
     moods: ReadonlyMap<string, MoodChoice | null>;
+    /** For rows without a time that meet different check-ins on their days. The proposal is to add them. */
+    onClash?: "add" | "replace";
 };
 
 export const NO_ANSWERS: ImportAnswers = {

@@ -20,11 +20,12 @@ export type Incoming = {
     madeIds: ReadonlySet<string>;
     /** False when notes were left out, so that a blank one is not an edit. */
     hasNotes: boolean;
+    onClash?: ImportAnswers["onClash"];
     leftOut?: LeftOut;
     skipped: Skipped[];
 };
 
-const TIME_IF_NONE = "12:00";
+export const TIME_IF_NONE = "12:00";
 const MS_PER_PART_OF_DAY = 1000;
 
 /**
@@ -89,6 +90,7 @@ export async function incomingFromDiary(
         records: { ...noRecords(), ...named.list(), MoodEntry: checkIns },
         messagePages: [],
         madeIds,
+        onClash: answers.onClash,
         hasNotes: checkIns.some(checkIn => checkIn.note !== null),
         skipped,
     };

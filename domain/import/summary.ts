@@ -13,7 +13,7 @@ import {
     type ImportedName,
 } from "./importedEntities";
 import type { Incoming } from "./incoming";
-import { countAdded, type ImportPlan } from "./merge/changes";
+import { countAdded, type ImportPlan, type RowCounts } from "./merge/changes";
 import type { Skipped } from "./skipped";
 
 const SAMPLES = 3;
@@ -36,6 +36,7 @@ export type ImportSummary = {
     samples: Sample[];
     /** Records that give way to a newer edit. */
     updated: number;
+    rows: RowCounts;
     alreadyPresent: number;
     changesAnything: boolean;
     skipped: Skipped[];
@@ -69,6 +70,7 @@ function samplesOf(
 
 export function summarise(
     plan: ImportPlan,
+    rows: RowCounts,
     ourTags: readonly ActivityTag[],
     { skipped, leftOut }: Incoming
 ): ImportSummary {
@@ -86,10 +88,14 @@ export function summarise(
             ...ourTags,
             ...plan.ActivityTag.added,
         ]),
-        updated: sumOf(
-            COUNTED_NAMES,
-            name => plan[name].replaced.length - joined(name)
-        ),
+        updated:
+            sumOf(
+                COUNTED_NAMES,
+                name => plan[name].replaced.length - joined(name)
+            ) -
+            rows.filledIn -
+            rows.replacing,
+        rows,
         alreadyPresent: sumOf(counted, each => each.present),
         changesAnything: Object.values(plan).some(
             each => countAdded(each) + each.replaced.length > 0

@@ -172,7 +172,11 @@ export function useImportFlow() {
         showSkipped: (rows: Skipped[]) => goTo({ kind: "skipped", rows }),
         confirm: (preview: ImportPreview) =>
             work.start("Importing", async (context, progress) => {
-                const receipt = await runImport(context, preview, progress);
+                const receipt = await runImport(
+                    context,
+                    { ...preview, fileName },
+                    progress
+                );
                 setTrail([{ kind: "done", receipt }]);
             }),
         undo: (receipt: ImportReceipt) =>

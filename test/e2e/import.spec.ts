@@ -41,6 +41,32 @@ test("ten imported days carry on the streak at once, with no celebration", async
     await expect(app.text("7 days in a row")).toHaveCount(0);
 });
 
+test("replaces a day's check-in if asked, and Your data gives it back", async ({
+    app,
+}) => {
+    await app.open();
+    await openImport(app);
+    await previewTable(app, TEN_DAY_TABLE);
+    await app.tap("Import");
+    await app.tap("Done");
+
+    await openImport(app);
+    await previewTable(app, "date,mood\n2027-01-20,2");
+    await expect(app.heading("1 check-in to add")).toBeVisible();
+    await app.choose(/^Replace mine/);
+    await expect(app.heading("1 check-in to replace")).toBeVisible();
+    await app.tap("Import");
+    await app.heading("Your history is here").waitFor();
+    await app.tap("Back");
+
+    await app.tap(/Replaced 1 check-in/);
+    await expect(app.text(/that it replaced will come back/)).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Remove it");
+    await expect(app.button(/Replaced 1 check-in/)).toHaveCount(0);
+    await expect(app.button(/Added 10 check-ins/)).toBeVisible();
+});
+
 test("asks about four mood names, keeps all seven rows, and can undo", async ({
     app,
 }) => {
@@ -183,7 +209,7 @@ test("restores a backup with its code from the welcome screen", async ({
     await app.field("Recovery code").fill("o123-4567-89ab-cdef-ghjk-mnpq");
     await app.tap("Open the backup");
     await app.tap("Import");
-    await app.tap("Done");
+    await app.tap("Continue");
     await app.tap("I understand");
     await app.tap("Not now");
     await app.button("Turn on the lock").waitFor();

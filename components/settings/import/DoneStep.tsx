@@ -1,46 +1,115 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { useState } from "react";
+import { Frog } from "@/components/common/art/Frog";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Notice } from "@/components/common/card/Notice";
-import { EmptyState } from "@/components/common/states/EmptyState";
-import { additionsIn, remarkOnLeftOut } from "@/domain/import/remarks";
+import { Dialog } from "@/components/common/overlay/Dialog";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Loaded } from "@/components/common/states/Loaded";
+import { Text } from "@/components/common/text/Text";
+import { DISCLAIMER } from "@/components/onboarding/WelcomeStep";
+import { colors } from "@/constants/colors";
+import { describeImport, remarkOnLeftOut } from "@/domain/import/remarks";
 import type { ImportSummary } from "@/domain/import/summary";
-import { listOf } from "@/domain/text/wording";
 import type { ImportWork } from "@/hooks/import/useImportWork";
+import { useStory } from "@/hooks/import/useStory";
+import { useSettings } from "@/hooks/records/useSettings";
 import { ImportPage } from "./ImportPage";
+import { StepHeading } from "./StepHeading";
+import { StoryCards } from "./StoryCards";
 
-type Props = { work: ImportWork; summary: ImportSummary; onUndo: () => void };
+type Props = {
+    work: ImportWork;
+    summary: ImportSummary;
+    /** Your data lists it, so it can also be removed later. */
+    isListed: boolean;
+    onUndo: () => void;
+};
 
 const TITLE = "Your history is here";
 
-export function DoneStep({ work, summary, onUndo }: Props) {
-    const navigation = useNavigation();
-    const additions = listOf(additionsIn(summary));
-    const outcome = additions
-        ? `Added ${additions}.`
-        : "Your journal is up to date.";
-    const leave = () => navigation.dispatch(StackActions.popToTop());
+export function DoneStep({ work, summary, isListed, onUndo }: Props) {
+    const { dispatch } = useNavigation();
+    const story = useStory();
+    const isOnboarding = !useSettings().disclaimerAccepted;
+    const [showsDisclaimer, setShowsDisclaimer] = useState(false);
 
     return (
         <ImportPage
             work={work}
             announcement={TITLE}
-            action={<Button label="Done" onPress={leave} />}
+            action={
+                isOnboarding ? (
+                    <Button
+                        label="Continue"
+                        onPress={() => setShowsDisclaimer(true)}
+                    />
+                ) : (
+                    <Button
+                        label="Done"
+                        onPress={() => dispatch(StackActions.popToTop())}
+                    />
+                )
+            }
         >
-            <EmptyState
-                art={<FrogOnPad pose="good" icon="check" />}
+            <StepHeading
                 title={TITLE}
-                message={`${outcome} You can undo this until you leave.`}
-            >
-                <TextButton
-                    label="Undo this import"
-                    icon="undo"
-                    onPress={onUndo}
-                />
-            </EmptyState>
+                detail={describeImport(summary)}
+                art={<Frog pose="good" size={76} />}
+            />
             {summary.leftOut && (
                 <Notice message={remarkOnLeftOut(summary.leftOut)} />
+            )}
+            <Loaded query={story}>
+                {told =>
+                    told && (
+                        <StoryCards key={told.fullestYear} story={told}>
+                            {!isOnboarding && (
+                                <RowGroup>
+                                    <Row
+                                        icon="chart-line"
+                                        color={colors.mint}
+                                        title="See your insights"
+                                        detail="What goes with your better days"
+                                        onPress={() =>
+                                            dispatch(
+                                                StackActions.popTo("Tabs", {
+                                                    screen: "Insights",
+                                                })
+                                            )
+                                        }
+                                    />
+                                </RowGroup>
+                            )}
+                        </StoryCards>
+                    )
+                }
+            </Loaded>
+            <Text variant="small" soft center>
+                {isListed
+                    ? "You can also remove this import later, in Your data."
+                    : "You can undo this until you leave."}
+            </Text>
+            <TextButton label="Undo this import" icon="undo" onPress={onUndo} />
+            {showsDisclaimer && (
+                <Dialog
+                    title={DISCLAIMER.title}
+                    message={DISCLAIMER.detail}
+                    onClose={() => setShowsDisclaimer(false)}
+                >
+                    <Button
+                        label="I understand"
+                        onPress={() =>
+                            dispatch(
+                                StackActions.popTo("Onboarding", {
+                                    step: "reminder",
+                                })
+                            )
+                        }
+                    />
+                </Dialog>
             )}
         </ImportPage>
     );

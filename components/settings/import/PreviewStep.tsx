@@ -7,13 +7,18 @@ import { Text } from "@/components/common/text/Text";
 import { formatSpan } from "@/domain/dates/format";
 import type { ImportAnswers } from "@/domain/import/diary";
 import type { FileContents } from "@/domain/import/readFile";
-import { additionsIn, remarksOn } from "@/domain/import/remarks";
+import {
+    additionsIn,
+    previewTitleOf,
+    remarksOn,
+} from "@/domain/import/remarks";
 import type { Skipped } from "@/domain/import/skipped";
 import type { ImportSummary } from "@/domain/import/summary";
 import { capitalise, listOf } from "@/domain/text/wording";
 import { useToday } from "@/hooks/contexts";
 import type { ImportWork } from "@/hooks/import/useImportWork";
 import { CheckInFigures } from "./CheckInFigures";
+import { ClashQuestion } from "./ClashQuestion";
 import { DateOrderRow } from "./DateOrderRow";
 import { ImportPage, type Position } from "./ImportPage";
 import { SampleCheckIn } from "./SampleCheckIn";
@@ -50,10 +55,8 @@ export function PreviewStep({
     const diary = contents.kind === "diary" ? contents.diary : null;
     const { changesAnything, skipped } = summary;
     const { span } = summary.figures;
-    const [first = "changes", ...others] = additionsIn(summary);
-    const title = changesAnything
-        ? `${capitalise(first)} to add`
-        : "Nothing new to add";
+    const others = additionsIn(summary).slice(1);
+    const title = previewTitleOf(summary);
 
     return (
         <ImportPage
@@ -86,6 +89,11 @@ export function PreviewStep({
                     onChange={dateOrder => onRevise({ dateOrder })}
                 />
             )}
+            <ClashQuestion
+                count={summary.rows.clashing}
+                answer={answers.onClash}
+                onChange={onClash => onRevise({ onClash })}
+            />
             {span && <CheckInFigures summary={summary} />}
             {others.length > 0 && (
                 <Card>

@@ -1,10 +1,6 @@
 import { type Entities, keyOf } from "@/domain/entities/entities";
-import {
-    type ImportedName,
-    stagesBySize,
-} from "@/domain/import/importedEntities";
+import type { ImportedName } from "@/domain/import/importedEntities";
 import { countMessages, type MessagePage } from "@/domain/import/messagePage";
-import type { Progress } from "@/domain/work/progress";
 
 /** What an import does to one kind of record. */
 export type Changes<Item> = {
@@ -14,6 +10,22 @@ export type Changes<Item> = {
     replaced: { before: Item; after: Item }[];
     /** How many are stored already, and stay as they are. */
     present: number;
+};
+
+/** How many of a diary's rows meet a stored check-in, by what comes of it. */
+export type RowCounts = {
+    /** They give it what it was missing. */
+    filledIn: number;
+    /** They have no time, and meet a different check-in on their day. */
+    clashing: number;
+    /** Those of the clashing rows that take the other check-in's place. */
+    replacing: number;
+    /** They differ from it, and what is stored stays. */
+    overruled: number;
+};
+
+export type CheckInChanges = Changes<Entities["MoodEntry"]> & {
+    rows: RowCounts;
 };
 
 export type ImportPlan = { [Name in ImportedName]: Changes<Entities[Name]> };
@@ -71,14 +83,4 @@ export function mapWritten<Item>(
         })),
         ...rest,
     };
-}
-
-export function stagesOfPlan(
-    progress: Progress,
-    plan: ImportPlan,
-    order?: readonly ImportedName[]
-) {
-    const sizeOf = (name: ImportedName) =>
-        countAdded(plan[name]) + plan[name].replaced.length;
-    return stagesBySize(progress, sizeOf, order);
 }

@@ -22,7 +22,6 @@ import {
 } from "./changes";
 import { fitDrafts } from "./fitDrafts";
 import { mergeByName } from "./mergeByName";
-import { mergeCheckIns } from "./mergeCheckIns";
 import { type StoredIds, withStoredIds } from "./storedIds";
 
 /** An export of some dates can hold only part of a conversation, so its messages are counted again. */
@@ -49,10 +48,10 @@ function mergeConversations(
 export function planImport(
     stored: Records,
     incoming: Incoming,
+    checkIns: ImportPlan["MoodEntry"],
     messages: MessagePlan
 ): ImportPlan {
     const { records, madeIds } = incoming;
-    const checkIns = mergeCheckIns(stored, incoming);
     const mergedAlready: Partial<ImportPlan> = {
         MoodEntry: checkIns,
         Conversation: mergeConversations(

@@ -77,6 +77,7 @@ export function ImportScreen() {
                 <DoneStep
                     work={work}
                     summary={step.receipt.summary}
+                    isListed={step.receipt.isListed}
                     onUndo={() => flow.undo(step.receipt)}
                 />
             );

@@ -7,6 +7,7 @@ import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { BackupRow } from "@/components/settings/backup/BackupRow";
 import { DeleteAllRow } from "@/components/settings/deleteAll/DeleteAllRow";
 import { ExportSection } from "@/components/settings/export/ExportSection";
+import { PastImports } from "@/components/settings/import/PastImports";
 import { colors } from "@/constants/colors";
 import { useAccess } from "@/hooks/pro/useAccess";
 
@@ -30,6 +31,7 @@ export function YourDataScreen() {
                 <BackupRow />
                 <DeleteAllRow />
             </RowGroup>
+            <PastImports />
         </Screen>
     );
 }

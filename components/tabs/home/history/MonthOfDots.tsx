@@ -26,7 +26,7 @@ type Props = {
     month: DateRange;
     days: DayMood[];
     disabled: boolean;
-    onOpen: (date: LocalDate) => void;
+    onOpen?: (date: LocalDate) => void;
 };
 
 const CELL = 14;
@@ -53,13 +53,9 @@ export function MonthOfDots({ month, days, disabled, onOpen }: Props) {
         );
     }
 
-    return (
-        <Touchable
-            label={`${formatDate(month.from, "month")}: ${summary}`}
-            disabled={disabled}
-            onPress={() => onOpen(days.at(-1)?.localDate ?? month.from)}
-            style={styles.month}
-        >
+    const label = `${formatDate(month.from, "month")}: ${summary}`;
+    const picture = (
+        <>
             <View style={styles.name}>
                 <Text variant="smallStrong" soft={!overall} maxScale={1.5}>
                     {formatDate(month.from, "monthShort")}
@@ -75,7 +71,21 @@ export function MonthOfDots({ month, days, disabled, onOpen }: Props) {
                     {weeks.flat().map(dot)}
                 </Svg>
             </View>
+        </>
+    );
+    return onOpen ? (
+        <Touchable
+            label={label}
+            disabled={disabled}
+            onPress={() => onOpen(days.at(-1)?.localDate ?? month.from)}
+            style={styles.month}
+        >
+            {picture}
         </Touchable>
+    ) : (
+        <View accessible role="img" aria-label={label} style={styles.month}>
+            {picture}
+        </View>
     );
 }
 

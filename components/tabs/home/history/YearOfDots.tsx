@@ -18,7 +18,8 @@ type Props = {
     /** Undefined while they load. */
     days: DayMood[] | undefined;
     latest: LocalDate;
-    onOpen: (date: LocalDate) => void;
+    /** Without it the months are only pictures. */
+    onOpen?: (date: LocalDate) => void;
 };
 
 export function YearOfDots({ year, days, latest, onOpen }: Props) {
