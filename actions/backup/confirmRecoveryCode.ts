@@ -6,8 +6,8 @@ import {
 import { syncSpareKey } from "./syncSpareKey";
 
 /**
- * Puts a code to use once the user has shown that they keep it, in place of any
- * earlier one. It then opens the spare key and every later backup.
+ * Makes this the recovery code, in place of any earlier one, once the user has
+ * typed it back. It then opens the spare key and every later backup.
  */
 export async function confirmRecoveryCode(
     context: Context<"databaseFile">,

@@ -91,7 +91,7 @@ async function condense(
     });
 }
 
-/** Folds each conversation that has been quiet for `idleMs` into the coach's memory. */
+/** Adds each conversation that has had no message for `idleMs` to the coach's memory. */
 export async function condenseConversations(
     context: MemoryContext,
     { idleMs = IDLE_MS, except }: { idleMs?: number; except?: string } = {}
@@ -105,7 +105,7 @@ export async function condenseConversations(
     }
 }
 
-/** Whether anything has been said that the memory has yet to take in. */
+/** Whether any messages are waiting to be added to the memory. */
 export async function hasMessagesToCondense(db: Queries): Promise<boolean> {
     for (const { conversationId } of await listBacklog(db))
         if ((await readJob(db, conversationId))?.messages.length) return true;

@@ -54,7 +54,10 @@ async function startConversation(
     });
 }
 
-/** Earlier messages that got no answer go along with it, as far as a request has room. */
+/**
+ * Adds a message at the end. Earlier ones that got no answer are sent with it, as
+ * far as a request has room.
+ */
 async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
     const { conversationId } = outgoing;
     const message = await appendMessage(tx, {

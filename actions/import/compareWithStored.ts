@@ -51,8 +51,9 @@ async function readStoredFor(
         const inFile = new Map<string, Entities[Name]>();
         for (const each of records[name]) inFile.set(keyOf(name, each), each);
 
-        // Where the file has the very same record, its object stands for both,
-        // so that restoring onto the same phone takes no more memory.
+        // Where the file has an identical record, the file's object is used for
+        // both, so that restoring onto the same phone does not hold every record
+        // twice.
         function keep(page: Entities[Name][]) {
             for (const ours of page) {
                 const theirs = inFile.get(keyOf(name, ours));

@@ -67,7 +67,10 @@ export async function replaceRecords<Name extends ImportedName>(
 /** Weekly reports are worked out again after every change, so they keep nothing in use. */
 const LASTING_NAMES = ENTITY_NAMES.filter(name => name !== "WeeklyReport");
 
-/** Spares a record that another still refers to, such as a tag that a later check-in has taken. */
+/**
+ * Keeps any record that another still refers to, such as a tag that a later
+ * check-in uses.
+ */
 export async function deleteByKeys(
     tx: Queries,
     name: ImportedName,

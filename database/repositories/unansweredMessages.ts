@@ -24,7 +24,10 @@ export async function markUnanswered(
     return first;
 }
 
-/** Nothing said so far goes along with the next message. Call it inside a transaction. */
+/**
+ * Stops the unanswered messages from being sent with the next one. Call it inside a
+ * transaction.
+ */
 export async function abandonUnanswered(tx: Queries, conversationId: string) {
     const all = new Map(await firstUnanswered.read(tx));
     if (all.delete(conversationId)) await firstUnanswered.write(tx, [...all]);

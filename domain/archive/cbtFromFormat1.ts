@@ -125,7 +125,8 @@ function replaySleepProgramme(history: OldCbtRecord[]) {
 
     // An export of some dates can lack the standing answers, and then cannot say what stood.
     if (!standing) return { windows: [], wereChangesSafe };
-    // Only a warning sign took a window out of them, even if no attempt still shows the sign.
+    // In format 1, only a warning sign removed a window from the standing answers.
+    // So that is why it ended, even if no attempt still shows the sign.
     if (!windowIn(standing)) settleAll(standing.updatedAt, "warning-sign");
     return { windows: [...windows.values()], wereChangesSafe };
 }

@@ -34,7 +34,7 @@ export function changedHealthDays(
     const gaveBefore = valuesOf(lastRead);
     const gives = valuesOf(withoutUnfinishedSteps(read, today));
 
-    // Access that is withdrawn, or cut to recent days, reads as blank too. A
+    // A blank may also mean that access was withdrawn or limited to recent days. A
     // value on an earlier day rules out both.
     const wasDeleted = (date: LocalDate, name: HealthValue) =>
         kept(date, name) === gaveBefore(date, name) &&

@@ -60,7 +60,10 @@ export function timeOf(row: DayRecord): ClockTime | null {
         : null;
 }
 
-/** Without a time, a night or a check-in opens its day, and anything else closes it. */
+/**
+ * Where a row sorts. Without a time, a night or a check-in comes first in its day,
+ * and anything else last.
+ */
 function placeOf(row: DayRecord): string {
     const opensDay = row.kind === "night" || row.kind === "checkIn";
     const time = timeOf(row) ?? (opensDay ? "" : "24:00");

@@ -116,7 +116,7 @@ export function summarisePeriod(
     };
 }
 
-/** One day is too thin a basis for singling a tag out. */
+/** A tag that was used on only one day is too little to single out. */
 export const isRepeated = ({ days }: { days: number }) => days > 1;
 
 /** All the tags of a short list, or the few at each end of a long one. */

@@ -8,7 +8,7 @@ const UNSMOOTHED_DAYS = 7;
 /** `index` counts days from the start of the period. */
 export type TrendPoint = { index: number; level: number };
 
-/** The run of mood under the daily ups and downs, on logged days only. */
+/** The smoothed mood on each day that has a check-in. */
 export function trendOf(days: readonly DayAverage[]): TrendPoint[] {
     const logged = days.flatMap(({ average }, index) =>
         average === null ? [] : { index, level: average }

@@ -50,7 +50,10 @@ export type Effect = {
     effect: number;
     low: number;
     high: number;
-    /** Unsigned, and on one scale for tags and health values. */
+    /**
+     * The effect without its sign, on a scale that lets tags and health values be
+     * compared.
+     */
     size: number;
 };
 

@@ -47,7 +47,7 @@ export const optional = (matcher: Matcher): Matcher => ({
     reach: (words, from) => union([from], matcher.reach(words, from)),
 });
 
-/** Takes no words: only asks whether the matcher comes next. */
+/** A lookahead: it matches no words, and only checks whether `matcher` comes next. */
 export const comesNext = (matcher: Matcher, isWanted: boolean): Matcher => ({
     ...NEEDS_NO_WORD,
     reach: (words, from) =>

@@ -67,7 +67,10 @@ const fixTypo = (word: string) =>
         ? word
         : (MISTYPED.find(target => isOneSlipFrom(word, target)) ?? word);
 
-/** "I I want to to die". The last letters of "k i l l" are no stammer. */
+/**
+ * False for a repeated word, as in "I I want to to die". The double "l" of "k i l
+ * l" is kept.
+ */
 const isNoStammer = (word: string, at: number, words: Words) =>
     word !== words[at - 1] || word === "l";
 

@@ -49,7 +49,8 @@ export function fitSlope(model: Model): Fit | null {
         (n * weightedSquares(y, x)) / variation / freedom,
         ROUNDING_NOISE
     );
-    // Days in a streak repeat each other, so they count for less.
+    // Neighbouring days tend to be alike, so each adds less evidence than an
+    // independent day would.
     const streakiness =
         Math.max(0, carryOver(x, model.days)) *
         Math.max(MIN_CARRY_OVER, carryOver(y, model.days));

@@ -11,7 +11,10 @@ import { type Destination, useFileJob } from "@/hooks/export/useFileJob";
 import { useOwnerAction } from "@/hooks/lock/useOwnerAction";
 import { toast } from "@/hooks/toast/toast";
 
-/** A first backup goes through `store` and `check`. */
+/**
+ * Before a first backup, the user stores their recovery code and types it back:
+ * `store` and `check`.
+ */
 type Step =
     | { name: "overview" }
     | { name: "store" | "check"; code: string }

@@ -7,7 +7,10 @@ import {
 import { useAction } from "@/hooks/actions/useAction";
 import { useOwnerAction } from "@/hooks/lock/useOwnerAction";
 
-/** A first or changed code goes through `store`, `check` and `done`. `show` is a reminder. */
+/**
+ * A first or changed code goes through `store`, `check` and `done`. `show` shows
+ * the present code again.
+ */
 type Step = { name: "overview" } | { name: "show"; code: string } | NewCodeStep;
 
 type NewCodeStep = {

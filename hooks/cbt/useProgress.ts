@@ -12,7 +12,7 @@ import { progressOf } from "@/domain/cbt/progress";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
 
-/** Its data tells how far the user has come in any programme. */
+/** Its `data` is a function that gives the user's progress in a programme. */
 export function useProgress() {
     const access = useAccess();
     const {

@@ -6,7 +6,7 @@ import { SLEEP_PROGRAMME_ID, sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
 import { useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
-/** Only the programme on sleep reads them. */
+/** The sleep facts are read only for the insomnia programme. */
 export function useSleepFacts(programId: string) {
     return useRecords({
         key: ["sleepFacts", programId],
@@ -25,7 +25,10 @@ export function useWindowAdvice() {
     });
 }
 
-/** The safety answers, and every window from the newest. Only the newest can stand. */
+/**
+ * The safety answers and all sleep windows, newest first. Only the newest can be in
+ * force.
+ */
 export function useSleepRecords() {
     const today = useToday();
     return useRecords({

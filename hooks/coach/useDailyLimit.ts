@@ -15,7 +15,8 @@ export function useDailyLimit({ isAtRisk = false } = {}): () => void {
     const isHardMoment = useIsHardMoment();
     const mayHavePaid = awaitsStore(useAccess());
 
-    // The relay's refusal can arrive after a visit to the crisis card.
+    // A ref, because the relay's refusal can arrive later, after the user has
+    // opened the crisis card.
     const maySell = useRef(false);
     useEffect(() => {
         maySell.current = !isAtRisk && !isHardMoment && !mayHavePaid;

@@ -50,8 +50,9 @@ export function useFileJob<Request extends { to: Destination }>(
 
     const senders: Record<Destination, SendFile> = {
         shareSheet(file) {
-            // This outlasts the share, since iOS also reports one as over when
-            // the user backs out of an app and the sheet is still open.
+            // The wait for the lock goes on after the share has ended, because iOS
+            // also reports an end when the user backs out of another app and the
+            // sheet is still open.
             const closed = untilLockedHere().then(() =>
                 useShareSheetStore.setState({ closing: "underWay" })
             );

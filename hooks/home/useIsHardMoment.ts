@@ -6,7 +6,10 @@ import { useNow } from "@/hooks/dates/useNow";
 import { useRecords } from "@/hooks/records/useRecords";
 import { useMomentStore } from "@/stores/momentStore";
 
-/** While true, nothing is celebrated or promoted. True until that is known. */
+/**
+ * While true, nothing is celebrated or promoted. It is also true until the latest
+ * check-in has been read.
+ */
 export function useIsHardMoment(): boolean {
     const today = useToday();
     const now = useNow();

@@ -46,7 +46,7 @@ export function useEntryForm({ id, saved, unsaved, blank }: EntryFormOptions) {
     const { control, getValues, handleSubmit, reset, setFocus, setValue } =
         form;
 
-    // `saved` catches up only a moment after each save.
+    // A ref, because `saved` is updated only a moment after each save.
     const lastSaved = useRef(saved);
     const [hasSaved, setHasSaved] = useState(saved !== null);
     const draft = useDraft({

@@ -9,7 +9,10 @@ import { useOwnerPrompt } from "./useOwnerPrompt";
 export const NOT_ENROLLED =
     "To use the lock, first set up face or fingerprint unlock in your phone's settings.";
 
-/** Turning the lock on proves that it works. Turning it off asks for it once more. */
+/**
+ * The user must pass the prompt both to turn the lock on, which proves that it
+ * works, and to turn it off.
+ */
 export function useLockSetting({ onChanged }: { onChanged?: () => void } = {}) {
     const { biometrics } = useServices();
     const { lockEnabled } = useSettings();

@@ -23,7 +23,7 @@ export function useLeaveGuard(hasChanges: boolean) {
             setHeld(null);
             if (held) navigation.dispatch(held);
         },
-        /** The changes are saved: the next way out goes through. */
+        /** Lets the user leave without a question, once the changes are saved. */
         lift() {
             isLifted.current = true;
         },

@@ -10,7 +10,10 @@ import { useIsPaymentPending } from "./useIsPaymentPending";
 
 const PENDING_CHECK_MS = 3000;
 
-/** Keeps access in step with the store and the clock. */
+/**
+ * Checks the user's access to Pro at launch, on each return to the app and as time
+ * passes.
+ */
 export function useProUpkeep() {
     const context = useActionContext();
     const renewAccess = useRenewAccess();

@@ -12,7 +12,7 @@ import { useOnAppState } from "@/hooks/phone/useForeground";
 export function useReminderUpkeep() {
     const context = useActionContext();
     const today = useToday();
-    // If this fails, what is already scheduled stands until the next try.
+    // If this fails, the old schedule stays until the next try.
     const reschedule = useCallback(
         () => void rescheduleReminders(context).catch(() => {}),
         [context]

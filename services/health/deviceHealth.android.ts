@@ -65,7 +65,8 @@ async function readAggregate<Type extends "Steps" | "RestingHeartRate">(
         timeRangeFilter: between(midnightsAround(range)),
         timeRangeSlicer: { period: "DAYS", length: 1 },
     });
-    // A failed read is tried again, while an empty one would count as done.
+    // This throws because a failed read is tried again, while an empty one would
+    // count as done.
     if (!buckets.every(isWholeDay))
         throw new Error("The time zone has changed");
     // A day without data comes back as 0, and `startTime` is local, with no zone.

@@ -84,7 +84,8 @@ export const deviceHealth: HealthSource = {
         return "undisclosed";
     },
     async read(range) {
-        // A query before asking can crash. The sheet itself shows only once.
+        // Querying HealthKit before asking for access can crash. Asking again shows
+        // the user nothing.
         await askToRead();
         const [steps, sleepMinutes, restingHr] = await Promise.all([
             readStatistic(STEPS, range),

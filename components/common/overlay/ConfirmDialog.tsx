@@ -23,7 +23,8 @@ export function ConfirmDialog({
     children,
     ...dialog
 }: ConfirmDialogProps) {
-    // Nobody should come back from another screen to a Delete button under their finger.
+    // A Delete or Discard question closes when another screen covers it, so that
+    // nobody taps it by mistake on coming back.
     const isOutdated = useIsCovered() && danger;
     const withdraw = useEffectEvent(dialog.onClose);
     useEffect(() => {

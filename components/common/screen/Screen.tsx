@@ -26,7 +26,7 @@ type Props = {
     backdrop?: ReactNode;
     /** Does not scroll, because it holds a list of its own. */
     fixed?: boolean;
-    /** Stands on the tab bar, which already clears the home bar. */
+    /** For a tab's screen. The tab bar already keeps it clear of the home bar. */
     tab?: boolean;
     /** The content starts under the status bar and has no gutters. */
     fullBleed?: boolean;

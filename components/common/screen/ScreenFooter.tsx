@@ -7,7 +7,7 @@ import { spacing } from "@/constants/layout";
 
 type Props = { onHeight: (height: number) => void; children: ReactNode };
 
-/** Lifted by the keyboard it lies over the page, so then it is opaque. */
+/** With the keyboard open the footer lies over the page, so it is then opaque. */
 export function ScreenFooter({ onHeight, children }: Props) {
     const isLifted = useKeyboardState(keyboard => keyboard.isVisible);
     return (

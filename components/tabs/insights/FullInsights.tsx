@@ -8,7 +8,7 @@ import { TagAveragesCard } from "./period/TagAveragesCard";
 
 type Props = { period: PeriodSummary; report: PatternReport };
 
-/** Everything below the chart, for those who may see it. */
+/** Everything below the chart, for users with Pro. */
 export function FullInsights({ period, report }: Props) {
     return (
         <>

@@ -17,7 +17,10 @@ import { readmeOf } from "./readme";
 import type { Sheet } from "./sheet";
 import { zipFiles } from "./zipFiles";
 
-/** How much of the finishing is the daily table. The rest is zipping. */
+/**
+ * The share of the last stage's progress that goes on the daily table. The rest is
+ * zipping.
+ */
 const DAILY_SHARE = 0.1;
 
 /** The daily table needs no note, and ten years of them would stay in memory. */
@@ -45,7 +48,10 @@ export function createCsvWriter(scope: ExportScope, now: Date): ExportWriter {
     const entries: DailySource["entries"] = [];
     const health: HealthDaily[] = [];
 
-    /** Besides its own table, a page feeds those that are made from it. */
+    /**
+     * Each page is also passed on to the tables that are made from it, Daily.csv
+     * and CbtAnswer.csv.
+     */
     const feed: { [Name in EntityName]?: (page: Entities[Name][]) => void } = {
         ActivityTag: page => tags.push(...page),
         Amount: page => amounts.push(...page),

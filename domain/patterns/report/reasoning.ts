@@ -47,7 +47,7 @@ export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
     return caveats;
 }
 
-/** Where a pattern stands and what would move it on. Null if it is settled. */
+/** Says how far a pattern has got and what it still needs. Null if it is settled. */
 export function outlookOf(pattern: Pattern): string | null {
     const { lead, subject } = pattern;
     if (lead.status !== "link") return withoutLink(lead, subject);

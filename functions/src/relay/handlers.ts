@@ -44,7 +44,8 @@ export const handlers: Handlers = {
 
     async coachReply(request, context) {
         const expected = ticketFor(request.conversationId, context);
-        // Hashed again, so that the time the comparison takes gives nothing away.
+        // Both are hashed before they are compared, so that the time it takes
+        // reveals nothing about the ticket.
         if (context.hash(request.ticket) !== context.hash(expected))
             throw new RelayError("ticket");
         return askModel(coachPrompt(request), context);

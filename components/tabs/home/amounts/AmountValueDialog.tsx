@@ -26,7 +26,7 @@ const KEYPADS: Record<Amount["kind"], TextInputProps["keyboardType"]> = {
     number: Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric",
 };
 
-/** A usual value in one tap, any other by typing, or back to blank. */
+/** Sets an amount: tap a usual value, type any other, or leave it blank. */
 export function AmountValueDialog({
     amount,
     value,

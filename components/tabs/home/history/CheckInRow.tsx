@@ -30,7 +30,8 @@ const ICON_SIZE = 19;
 export function CheckInRow({ checkIn, search }: Props) {
     const { id, mood, intensity, feelings } = checkIn;
     const navigation = useNavigation();
-    // An id, because a list may hand this row another check-in.
+    // This is an id and not a flag, because a list may reuse this row for another
+    // check-in.
     const [deletingId, setDeletingId] = useState<string | null>(null);
     const { time, tags, ownTags } = useCheckInWords(checkIn, useTags().data);
     const name = time ? `${mood} check-in at ${time}` : `${mood} check-in`;

@@ -12,7 +12,7 @@ type Props = Pick<Week, "report" | "story">;
 export function ReportHeading({ report, story }: Props) {
     const isLargeText = useIsLargeText();
     const mood = moodShown(report.avgMood);
-    // After a hard week the frog keeps you company rather than acting it out.
+    // After a hard week the frog is calm, instead of showing that mood.
     const pose = mood === "great" || mood === "good" ? mood : "calm";
     return (
         <View style={styles.heading}>

@@ -65,7 +65,8 @@ export function createOpenAiModel(
     const client = new OpenAI({
         baseURL: settings.baseUrl,
         apiKey: settings.apiKey,
-        // One counted call is one request; the user has Retry.
+        // No automatic retries, so that one counted call is one request. The user
+        // has Retry.
         maxRetries: 0,
         logLevel: "off",
     });
