@@ -1,15 +1,13 @@
 import { useIsFetching } from "@tanstack/react-query";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { searchDays, warmUpSearch } from "@/database/repositories/search";
 import { journalEntries, moodEntries } from "@/database/schema/records";
 import { NO_FILTER, type SearchFilter } from "@/domain/search/searchFilter";
-import { useDatabase } from "@/hooks/contexts";
 import { usePagedRecords } from "@/hooks/records/useRecords";
 
 const KEY = "search";
 
 export function useSearch(initial?: Partial<SearchFilter>) {
-    const db = useDatabase();
     const [filter, setFilter] = useState({ ...NO_FILTER, ...initial });
 
     // One search runs at a time, so quick typing does not queue one for each letter.
@@ -22,14 +20,14 @@ export function useSearch(initial?: Partial<SearchFilter>) {
         key: [KEY, asked],
         from: [moodEntries, journalEntries],
         keepPrevious: true,
-        read: (db, page) => searchDays(db, asked, page),
+        async read(db, page) {
+            const found = await searchDays(db, asked, page);
+            // The text is fetched from the disk while this page is drawn and the keyboard rises.
+            if (asked.words === "" && page.offset === 0)
+                warmUpSearch(db).catch(() => {});
+            return found;
+        },
     });
-
-    // The text is read from the disk while the user reaches for the keyboard.
-    const isDrawn = days.data !== undefined;
-    useEffect(() => {
-        if (isDrawn) warmUpSearch(db).catch(() => {});
-    }, [db, isDrawn]);
 
     return {
         filter,
