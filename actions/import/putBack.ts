@@ -40,8 +40,9 @@ async function readCurrentIds(tx: Queries): Promise<StoredIds> {
 }
 
 /**
- * Deletes what an import added and restores what it changed. A record that has
- * been edited since, or has unsaved changes, stays. It gives how many check-ins did.
+ * Deletes what an import added and restores what it changed. A record that has been
+ * edited since, or has unsaved changes, is left alone. Returns how many check-ins
+ * were left alone.
  */
 export async function putBack(
     tx: Queries,

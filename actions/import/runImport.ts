@@ -25,7 +25,10 @@ import type { ImportPreview } from "./previewImport";
 export type ImportReceipt = Comparison & {
     id: string;
     traces: Traces;
-    /** Your data lists it, as it does every import from elsewhere. */
+    /**
+     * True for an import from another app or a table, which the "Your data" screen
+     * lists.
+     */
     isListed: boolean;
     /** The milestone that was marked as celebrated without being shown. */
     celebration: Celebration | null;

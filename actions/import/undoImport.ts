@@ -24,7 +24,10 @@ type Undoable = Pick<ImportReceipt, "id" | "celebration"> &
 /** Tags, groups and amounts, which the check-ins of several imports can share. */
 const SHARED_NAMES = IMPORTED_NAMES.filter(name => ENTITIES[name].sameWhen);
 
-/** Leaves to a later import what that one still needs, and gives the traces that remain. */
+/**
+ * Hands a later import the traces of the records that it still needs, and returns
+ * the other traces.
+ */
 async function leaveTo(tx: Queries, laterId: string, traces: Traces) {
     const later = (await importTraces(laterId).read(tx)) ?? {};
     const remaining = handOver(traces, later);
@@ -38,7 +41,7 @@ async function leaveTo(tx: Queries, laterId: string, traces: Traces) {
     return remaining;
 }
 
-/** Takes an import back, at once or years later. All or nothing. */
+/** Undoes an import in one transaction, whether it has just run or is years old. */
 export function undoImport(
     { db, clock }: Context<"clock">,
     { id, traces, celebration, adoptedCode }: Undoable,

@@ -64,7 +64,10 @@ export async function replaceRecords<Name extends ImportedName>(
         .where(eq(columnOf(name, key), valueOf(key)));
 }
 
-/** Weekly reports are worked out again after every change, so they keep nothing in use. */
+/**
+ * A weekly report does not keep a tag from being deleted, because reports are made
+ * again after every change.
+ */
 const LASTING_NAMES = ENTITY_NAMES.filter(name => name !== "WeeklyReport");
 
 /**

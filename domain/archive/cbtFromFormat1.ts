@@ -123,7 +123,8 @@ function replaySleepProgramme(history: OldCbtRecord[]) {
         settleAll(updatedAt, keepsUsualHours ? "usual-hours" : undefined);
     }
 
-    // An export of some dates can lack the standing answers, and then cannot say what stood.
+    // An export of some dates can lack the standing answers, and then does not show
+    // which window was in force.
     if (!standing) return { windows: [], wereChangesSafe };
     // In format 1, only a warning sign removed a window from the standing answers.
     // So that is why it ended, even if no attempt still shows the sign.

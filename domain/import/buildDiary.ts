@@ -21,7 +21,7 @@ type Source<Item> = Reader<Item> & {
     describe?(item: Item): Pick<DiaryRow["source"], "place" | "excerpt">;
 };
 
-/** Field by field, since a row that is spread together takes twice the memory. */
+/** Built field by field, because a row made with spread syntax takes twice the memory. */
 function rowOf(fields: RowFields, source: DiaryRow["source"]): DiaryRow {
     return {
         source,

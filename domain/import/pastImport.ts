@@ -33,7 +33,10 @@ export type PastImport = z.infer<typeof pastImportSchema>;
 /** What it takes to put back one record that an import wrote. */
 const traceSchema = z.object({
     key: z.string(),
-    /** As the import left it. A record with another has been edited since. */
+    /**
+     * Its `updatedAt` after the import. If that has changed, the record has been
+     * edited since.
+     */
     updatedAt: z.string().optional(),
     /** The earlier values of the fields that changed. A record that was added has none. */
     before: z.record(z.string(), z.unknown()).optional(),
@@ -91,9 +94,9 @@ export function outcomeOf(plan: ImportPlan, { added, rows }: ImportSummary) {
 }
 
 /**
- * A record that a later import wrote too stays until that one is removed, which
- * then puts it back as it was before both. This changes `later` to say so, and
- * gives the traces of the other records.
+ * If a later import also wrote a record, removing the earlier import leaves it
+ * alone. Removing the later one must then restore it to how it was before both, so
+ * this updates `later`. It returns the traces of all other records.
  */
 export function handOver(traces: Traces, later: Traces): Traces {
     function othersOf(name: ImportedName) {

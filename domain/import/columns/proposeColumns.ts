@@ -91,7 +91,8 @@ function proposeDetail(profile: Profile, split: Column["split"]): Role {
     const { heading, values } = profile;
     if (heading.is("intensity") && values.every(readIntensity))
         return "intensity";
-    // "Journal" over yes and no is a habit, but "Notes" over them is writing.
+    // A yes-or-no column headed "Journal" is a habit, but one headed "Notes" is a
+    // note.
     if (/^(?:notes?|comments?|remarks?|title)$/i.test(heading.text))
         return "note";
     if (holdsTicks(profile) && !heading.is("tags")) return "habit";

@@ -12,15 +12,15 @@ export type Changes<Item> = {
     present: number;
 };
 
-/** How many of a diary's rows meet a stored check-in, by what comes of it. */
+/** Counts of the rows in a diary that fall on a stored check-in, by outcome. */
 export type RowCounts = {
-    /** They give it what it was missing. */
+    /** Rows that fill in something that the check-in lacks. */
     filledIn: number;
-    /** They have no time, and meet a different check-in on their day. */
+    /** Rows with no time whose day already has a different check-in. */
     clashing: number;
     /** Those of the clashing rows that take the other check-in's place. */
     replacing: number;
-    /** They differ from it, and what is stored stays. */
+    /** Rows that differ from their check-in, which is kept as it is. */
     overruled: number;
 };
 

@@ -9,7 +9,10 @@ import { type Likeness, type Pair, pairOff, type Unpaired } from "./pairOff";
 export const isEdited = (checkIn: MoodEntry) =>
     checkIn.updatedAt !== checkIn.createdAt;
 
-/** An import dates a check-in to a whole minute, and the form to a millisecond. */
+/**
+ * True for an imported check-in that was never edited. One sign is a `createdAt` on
+ * a whole minute, since the form stores milliseconds.
+ */
 export const isAsImported = (checkIn: MoodEntry) =>
     !isEdited(checkIn) &&
     (checkIn.localTime === null ||

@@ -6,7 +6,10 @@ export type Pair = { ours: MoodEntry; theirs: MoodEntry };
 /** The check-ins on each side that have no partner yet. */
 export type Unpaired = { ours: Set<MoodEntry>; theirs: Set<MoodEntry> };
 
-/** Gives the same text for check-ins that are alike, and null for one that takes no part. */
+/**
+ * Returns the same key for check-ins that are alike, or null for one that must not
+ * be paired.
+ */
 export type Likeness = (checkIn: MoodEntry) => string | null;
 
 /** This keeps a file with thousands of rows on one day quick. */

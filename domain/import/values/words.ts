@@ -68,7 +68,7 @@ export function proposeMood(name: string): MoodChoice | undefined {
 
 /** An empty cell, or what people and spreadsheets put where there is no value. */
 export function isNoValue(cell: string): boolean {
-    // "Nan" is a grandmother, unlike "NaN".
+    // "Nan" may be someone's grandmother, while "NaN" is a missing value.
     return (
         cell !== "Nan" &&
         /^(?:[-–—]*|#?n\/a|na|nan|null|#[\w/]+[!?])$/i.test(cell)

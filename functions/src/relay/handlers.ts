@@ -19,7 +19,10 @@ type Handlers = {
     ) => Promise<RelayResult<Call>>;
 };
 
-/** More than the longest first message and a full memory reserve, in any script. */
+/**
+ * More tokens than a first reply can reserve, with the longest message and a full
+ * memory in any script.
+ */
 const TOKENS_FOR_A_FIRST_REPLY = 30_000;
 
 /** Proves, with nothing stored, that this user's conversation was counted. */
