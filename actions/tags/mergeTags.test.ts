@@ -5,6 +5,7 @@ import { openDatabase } from "@/database/openDatabase";
 import { listTags, readTagUses } from "@/database/repositories/activityTags";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import { shownHeadlines } from "@/database/repositories/insights";
+import { mergeNamesakeTags } from "@/database/repositories/mergeTags";
 import { deleteCheckIn } from "@/database/repositories/moodEntries";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { aCheckIn } from "@/test/builders/checkIn";
@@ -12,7 +13,7 @@ import { testContext } from "@/test/builders/context";
 import { exportJson, importInto, recordsIn } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
 import { aTag } from "@/test/builders/tag";
-import { addTag, mergeTags } from "./tags";
+import { addTag, mergeTags, renameTag } from "./tags";
 
 const { work, social } = BUILT_IN_TAGS;
 const JOG_INTO_RUN = { mergedId: "Jog", keptId: "Run" };
@@ -158,4 +159,51 @@ test("two spellings that were stored apart become one tag, from a file and on op
     }
     await phone.db.close();
     await phone.databaseFile.erase();
+});
+
+test.each([
+    ["kır", "kir"],
+    ["KIR", "KİR"],
+])("%s and %s stay two tags, from a file and on opening", async (jog, run) => {
+    const phone = await aPhone(jog, run);
+    const newPhone = await testContext();
+    await importInto(newPhone, await exportJson(phone));
+    await mergeNamesakeTags(newPhone.db, newPhone.clock.now());
+    expect(await ownTags(newPhone)).toMatchObject([
+        { name: run },
+        { name: jog },
+    ]);
+    expect(await tagIdsIn(newPhone)).toEqual(await tagIdsIn(phone));
+});
+
+test("a diary's spellings of one word become one tag, and its different words never do", async () => {
+    const written = ["KIR", "kır", "kir", "IŞIK", "ışık", "İş", "iş"];
+    const rows = written.map((tag, day) => `2027-01-0${day + 1},good,${tag}`);
+    const diary = ["date,mood,tags", ...rows].join("\n");
+    const phone = await testContext();
+    await importInto(phone, diary);
+    await mergeNamesakeTags(phone.db, phone.clock.now());
+
+    const names = new Map(
+        (await ownTags(phone)).map(tag => [tag.id, tag.name])
+    );
+    expect((await tagIdsIn(phone)).map(([id]) => names.get(id))).toEqual([
+        "KIR",
+        "kır",
+        "kir",
+        "IŞIK",
+        "IŞIK",
+        "İş",
+        "İş",
+    ]);
+    expect((await importInto(phone, diary)).summary.changesAnything).toBe(
+        false
+    );
+});
+
+test("a rename cannot make a tag match a different word", async () => {
+    const phone = await aPhone("kir", "kır");
+    await expect(renameTag(phone, { id: "Run", typed: "KIR" })).rejects.toThrow(
+        "already have"
+    );
 });

@@ -48,8 +48,8 @@ export function renameTag(
 ): Promise<void> {
     return db.transaction(async tx => {
         const name = parseTagName(typed);
-        const namesake = findNamed(await listTags(tx), name);
-        if (namesake && namesake.id !== id)
+        const others = (await listTags(tx)).filter(tag => tag.id !== id);
+        if (findNamed(others, name))
             throw new Refusal(
                 "You already have a tag with that name. You can merge the two instead."
             );

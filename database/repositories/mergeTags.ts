@@ -4,7 +4,7 @@ import { redirectReferences } from "@/database/referredTo";
 import { activityTags } from "@/database/schema/records";
 import { type ActivityTag, joinTags } from "@/domain/entities/activityTag";
 import { withCurrentIds } from "@/domain/tags/tagChoice";
-import { nameKey } from "@/domain/text/names";
+import { nameKeysAmong } from "@/domain/text/names";
 import { listTags, updateTag } from "./activityTags";
 import { checkInDraft, listCheckInDrafts } from "./checkInDrafts";
 import { shownHeadlines } from "./insights";
@@ -47,8 +47,12 @@ export async function mergeTagInto(
 /** Merges tags whose names differ only by letter case. Release 1.0 kept some apart, such as "Fußball" and "FUSSBALL". */
 export async function mergeNamesakeTags(tx: Queries, now: Date): Promise<void> {
     const byName = new Map<string, ActivityTag>();
-    for (const tag of await listTags(tx)) {
-        const key = nameKey(tag.name);
+    const tags = await listTags(tx);
+    const keyOf = nameKeysAmong(
+        tags.flatMap(tag => [tag.name, ...Object.values(tag.mergedTags)])
+    );
+    for (const tag of tags) {
+        const key = keyOf(tag.name);
         const kept = byName.get(key);
         byName.set(
             key,

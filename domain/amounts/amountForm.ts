@@ -5,7 +5,7 @@ import {
     amountSchema,
 } from "@/domain/entities/amount";
 import { lengthOf } from "@/domain/text/length";
-import { tidyName } from "@/domain/text/names";
+import { isSameName, tidyName } from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
 import { KIND_RULES } from "./amountKinds";
 
@@ -88,7 +88,10 @@ export function amountFormSchema(limits: ReturnType<typeof amountLimitsFor>) {
 }
 
 export function isSameAmount(one: AmountForm, other: AmountForm): boolean {
-    return amountDescriptor.sameWhen(one) === amountDescriptor.sameWhen(other);
+    return (
+        amountDescriptor.sameWhen(one) === amountDescriptor.sameWhen(other) &&
+        isSameName(one.name, other.name)
+    );
 }
 
 /** The ready-made amounts that the user does not have yet. */

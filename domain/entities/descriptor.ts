@@ -71,7 +71,7 @@ export type Descriptor<Item, Name extends string = string> = {
     mergesByAdding?: true;
     /**
      * A key, such as a tag's name. Two records with the same key are one, even if
-     * their ids differ.
+     * their ids differ, unless `nameKeysAmong` tells their names apart.
      */
     sameWhen?(record: Item): string;
     /** Set if the user can merge two records of this kind into one. It needs `sameWhen`. */

@@ -3,7 +3,12 @@ import { FEELING_FAMILIES, FIRST_FEELINGS } from "@/data/feelings";
 import { type Mood, type MoodEntry, MOODS } from "@/domain/entities/moodEntry";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { commonestFirst } from "@/domain/lists/commonestFirst";
-import { nameKey, tidyName } from "@/domain/text/names";
+import {
+    firstSpellings,
+    isSameName,
+    nameKey,
+    tidyName,
+} from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
 import { capitalise } from "@/domain/text/wording";
 
@@ -11,11 +16,11 @@ export const FEELING_LIMIT = 24;
 const WORDS_IN_ROW = 5;
 
 const BUILT_IN: string[] = FEELING_FAMILIES.flatMap(family => family.words);
-const BUILT_IN_KEYS = new Set(BUILT_IN.map(nameKey));
+const BUILT_IN_BY_KEY = new Map(BUILT_IN.map(word => [nameKey(word), word]));
 
 /** Like tags, two words that differ only by letter case are one feeling. */
 export function isSameFeeling(one: string, other: string): boolean {
-    return nameKey(one) === nameKey(other);
+    return isSameName(one, other);
 }
 
 export function hasFeeling(words: readonly string[], word: string): boolean {
@@ -23,22 +28,12 @@ export function hasFeeling(words: readonly string[], word: string): boolean {
 }
 
 export function isOwnFeeling(word: string): boolean {
-    return !BUILT_IN_KEYS.has(nameKey(word));
-}
-
-/** The same list, with each feeling spelt as it is where it first appears. */
-function speltAlike(words: readonly string[]): string[] {
-    const spellings = new Map<string, string>();
-    return words.map(word => {
-        const key = nameKey(word);
-        const spelling = spellings.get(key) ?? word;
-        spellings.set(key, spelling);
-        return spelling;
-    });
+    const builtIn = BUILT_IN_BY_KEY.get(nameKey(word));
+    return !builtIn || !isSameFeeling(builtIn, word);
 }
 
 export function eachFeelingOnce(words: readonly string[]): string[] {
-    return [...new Set(speltAlike(words))];
+    return [...new Set(words.map(firstSpellings()))];
 }
 
 /** Puts `to` in the place of `from`, or takes `from` away if `to` is null. */
@@ -73,7 +68,7 @@ export function suggestFeelings(
         ? FIRST_FEELINGS[mood]
         : MOODS.flatMap(each => FIRST_FEELINGS[each].slice(0, 1));
     return eachFeelingOnce([
-        ...commonestFirst(speltAlike(used)),
+        ...commonestFirst(used.map(firstSpellings())),
         ...usual,
     ]).slice(0, WORDS_IN_ROW);
 }
@@ -91,9 +86,10 @@ export type FeelingUse = { word: string; uses: number };
 /** The user's own words, most used first, with the uses of all their spellings added up. */
 export function ownFeelingsAmong(all: readonly FeelingUse[]): FeelingUse[] {
     const own = new Map<string, FeelingUse>();
-    for (const { word, uses } of all.filter(use => isOwnFeeling(use.word))) {
-        const known = own.get(nameKey(word)) ?? { word, uses: 0 };
-        own.set(nameKey(word), { ...known, uses: known.uses + uses });
+    const spell = firstSpellings();
+    for (const use of all.filter(({ word }) => isOwnFeeling(word))) {
+        const word = spell(use.word);
+        own.set(word, { word, uses: (own.get(word)?.uses ?? 0) + use.uses });
     }
     return [...own.values()].sort((a, b) => b.uses - a.uses);
 }

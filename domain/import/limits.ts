@@ -6,7 +6,7 @@ import {
     MAX_FILE_MB,
 } from "@/domain/archive/format";
 import { Refusal } from "@/domain/errors/Refusal";
-import { nameKey } from "@/domain/text/names";
+import { strictNameKey } from "@/domain/text/names";
 import { formatCount } from "@/domain/text/wording";
 import type { Details } from "./diary";
 
@@ -64,7 +64,7 @@ export function nameCounter(things: string) {
     return (name: string) => {
         if (spellings.has(name)) return;
         spellings.add(name);
-        if (name.trim() && keys.add(nameKey(name)).size > MAX_TAGS)
+        if (name.trim() && keys.add(strictNameKey(name)).size > MAX_TAGS)
             throw new PastLimit(
                 MAX_TAGS,
                 things,

@@ -7,7 +7,7 @@ import { type Amount, amountDescriptor } from "@/domain/entities/amount";
 import { NEVER_EDITED } from "@/domain/entities/mergeRules";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { TagGroup } from "@/domain/entities/tagGroup";
-import { nameKey, tidyName } from "@/domain/text/names";
+import { firstSpellings, strictNameKey, tidyName } from "@/domain/text/names";
 import type { Details, Diary, DiaryAmount, DiaryTag } from "./diary";
 import { memoize } from "./memoize";
 import { withoutControls } from "./text";
@@ -16,8 +16,14 @@ type Use = Pick<MoodEntry, "localDate" | "updatedAt">;
 
 const tidy = (name: string) => tidyName(withoutControls(name));
 
+/** A name keeps the spelling that it first had. */
+function tidySpellings() {
+    const spell = firstSpellings();
+    return memoize((name: string) => spell(tidy(name)));
+}
+
 const byName = <Item extends { name: string }>(items: Item[] = []) =>
-    new Map(items.map(item => [nameKey(item.name), item]));
+    new Map(items.map(item => [strictNameKey(item.name), item]));
 
 /**
  * Turns the names in a diary's rows into tags, groups and amounts. Each is made
@@ -27,18 +33,22 @@ export function createNamedRecords(
     given: Diary["records"],
     makeId: () => string
 ) {
-    const keyOf = memoize((name: string) => nameKey(tidy(name)));
+    // Which tag "KIR" is depends on all the others, so `mergeByName` decides that.
+    const keyOf = memoize((name: string) => strictNameKey(tidy(name)));
     const givenTags = byName(given.ActivityTag);
     const tags = new Map<string, ActivityTag>();
     const groups = byName<TagGroup>(given.TagGroup);
     const amounts = new Map(given.Amount?.map(amount => [amount.id, amount]));
-    const feelings = new Map<string, string>();
+    const feelingFor = tidySpellings();
+    const groupNameFor = tidySpellings();
+    const amountNameFor = tidySpellings();
 
-    function groupIdFor(name = "") {
-        if (keyOf(name) === "") return null;
+    function groupIdFor(written = "") {
+        const name = groupNameFor(written);
+        if (name === "") return null;
         const group = groups.get(keyOf(name)) ?? {
             id: makeId(),
-            name: tidy(name),
+            name,
             position: null,
             updatedAt: NEVER_EDITED,
         };
@@ -68,17 +78,10 @@ export function createNamedRecords(
         return tag.id;
     }
 
-    /** A feeling keeps the spelling that it first had. */
-    function feelingFor(name: string) {
-        const feeling = feelings.get(keyOf(name)) ?? tidy(name);
-        feelings.set(keyOf(name), feeling);
-        return feeling;
-    }
-
     const amountFor = memoize((written: DiaryAmount) => {
         const fields: Amount = {
             id: written.id ?? "",
-            name: tidy(written.name) || "Amount",
+            name: amountNameFor(written.name) || "Amount",
             kind: written.kind ?? "number",
             unit: written.unit ?? null,
             perDay: written.perDay ?? "average",
@@ -88,7 +91,8 @@ export function createNamedRecords(
             position: null,
             updatedAt: NEVER_EDITED,
         };
-        const key = fields.id || amountDescriptor.sameWhen(fields);
+        const key =
+            fields.id || amountDescriptor.sameWhen(fields) + fields.name;
         const amount = amounts.get(key) ?? {
             ...fields,
             id: fields.id || makeId(),

@@ -6,6 +6,7 @@ import {
     withValues,
 } from "@/domain/entities/mergeRules";
 import type { ImportedName } from "@/domain/import/importedEntities";
+import { nameKeysAmong } from "@/domain/text/names";
 import { mergeByKey, type Resolve } from "./changes";
 
 /**
@@ -17,11 +18,26 @@ export function mergeByName<Name extends ImportedName>(
     ours: readonly Entities[Name][],
     theirs: readonly Entities[Name][],
     resolve: Resolve<Entities[Name]>,
-    nameOf: (record: Entities[Name]) => string
+    sameWhen: (record: Entities[Name]) => string
 ) {
     type Item = Entities[Name];
     const { key, nameField = key, joining } = ENTITIES[name];
     const idOf = (record: Item) => keyOf(name, record);
+
+    /** Each record that was merged away, beside the one that took it in. */
+    const mergesIn = (records: readonly Item[]) =>
+        records.flatMap(
+            kept =>
+                joining?.joinedInto(kept).map(gone => ({ gone, kept })) ?? []
+        );
+    const all = [...ours, ...theirs];
+    const spellingOf = (record: Item) => String(record[nameField]);
+    const keyOfName = nameKeysAmong(
+        [...all, ...mergesIn(all).map(({ gone }) => gone)].map(spellingOf)
+    );
+    const nameOf = (record: Item) =>
+        sameWhen(record) + keyOfName(spellingOf(record));
+
     const ourIds = new Set(ours.map(idOf));
     const storedIds = new Map([...ourIds].map(id => [id, id]));
     const theirsById = new Map(theirs.map(each => [idOf(each), each]));
@@ -48,12 +64,6 @@ export function mergeByName<Name extends ImportedName>(
                 : after
         );
 
-    /** Each record that was merged away, beside the one that took it in. */
-    const mergesIn = (records: readonly Item[]) =>
-        records.flatMap(
-            kept =>
-                joining?.joinedInto(kept).map(gone => ({ gone, kept })) ?? []
-        );
     const keptForId = new Map<string, Item>();
     const keptForName = new Map<string, Item>();
     for (const { gone, kept } of mergesIn(ours)) {
