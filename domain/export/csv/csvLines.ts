@@ -36,13 +36,13 @@ function unparse(rows: unknown[][]): string {
 /** Only the daily table is wider than this, with a column for each tag. */
 const WIDE_ROW = 30;
 
-/** Nearly all of its cells are 0, 1 or blank, which need none of Papa's checks. */
+/** Nearly all of its cells are whole numbers or blank, which need none of Papa's checks. */
 function wideLine(row: unknown[]): string {
     const cells = row.slice();
     for (let index = 0; index < cells.length; index++) {
         const cell = cells[index];
-        if (cell !== 0 && cell !== 1 && cell !== null && cell !== undefined)
-            cells[index] = unparse([[cell]]);
+        if (cell === 0 || cell === null || cell === undefined) continue;
+        if (!Number.isInteger(cell)) cells[index] = unparse([[cell]]);
     }
     return cells.join(",");
 }

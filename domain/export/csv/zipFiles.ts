@@ -7,6 +7,9 @@ import type { Progress } from "@/domain/work/progress";
 /** Progress is reported after this many bytes of zipped output. */
 const BYTES_PER_STEP = 32_768;
 
+/** Compressing the daily table is slow in Hermes, and below this size saves too little to be worth the wait. */
+const LARGEST_STORED_DAILY = 2_000_000;
+
 /** Takes each file's name and its bytes, in parts. */
 export function zipFiles(
     files: ReadonlyMap<string, Uint8Array[]>,
@@ -16,7 +19,12 @@ export function zipFiles(
     const zip = new JSZip();
     const sizes = [...files].map(([name, parts]) => {
         const bytes = joinBytes(parts);
-        zip.file(name, bytes, { date });
+        const isStored =
+            name === "Daily.csv" && bytes.length <= LARGEST_STORED_DAILY;
+        zip.file(name, bytes, {
+            date,
+            compression: isStored ? "STORE" : undefined,
+        });
         return bytes.length;
     });
     const total = sumOf(sizes, size => size);
