@@ -87,12 +87,20 @@ export function DoneStep({ work, summary, isListed, onUndo }: Props) {
                     )
                 }
             </Loaded>
-            <Text variant="small" soft center>
-                {isListed
-                    ? "You can also remove this import later, in Your data."
-                    : "You can undo this until you leave."}
-            </Text>
-            <TextButton label="Undo this import" icon="undo" onPress={onUndo} />
+            {!story.isPending && (
+                <>
+                    <Text variant="small" soft center>
+                        {isListed
+                            ? "You can also remove this import later, in Your data."
+                            : "You can undo this until you leave."}
+                    </Text>
+                    <TextButton
+                        label="Undo this import"
+                        icon="undo"
+                        onPress={onUndo}
+                    />
+                </>
+            )}
             {showsDisclaimer && (
                 <Dialog
                     title={DISCLAIMER.title}
