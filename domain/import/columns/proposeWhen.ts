@@ -83,7 +83,16 @@ export function findDate(
     return last ? [last] : [];
 }
 
-/** Whether a second column of dates gives the same days as the first. */
+/** A note such as "14 March 2024: saw a heron" holds a date, but says more than that. */
+const hasOtherWords = (value: string) =>
+    (fold(value).match(/\p{L}{3,}/gu) ?? []).some(
+        word =>
+            !isWeekdayName(word) &&
+            !monthNamed(word) &&
+            !/^(utc|gmt)$/.test(word)
+    );
+
+/** Whether a second column holds only dates, and the same days as the first. */
 function hasSameDays(
     a: Profile,
     b: Profile,
@@ -91,6 +100,7 @@ function hasSameDays(
     today: LocalDate
 ) {
     if (!isMostly(a, value => looksLikeDate(value, today))) return false;
+    if (a.values.some(hasOtherWords)) return false;
     return rows.every(row => {
         const [ours, theirs] = [a, b].map(
             ({ index }) => readWhen(cellAt(row, index), "", today).date
