@@ -2,10 +2,11 @@ import type { Context } from "@/actions/context";
 import { listAmounts } from "@/database/repositories/amounts";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
 import { findCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
+import { forgetReplacedNote } from "@/database/repositories/pastImports";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { Refusal } from "@/domain/errors/Refusal";
 import { scoreOf } from "@/domain/entities/moodEntry";
+import { Refusal } from "@/domain/errors/Refusal";
 
 /** Adds the check-in or, if its id is known, changes it. */
 export function saveCheckIn(
@@ -39,5 +40,6 @@ export function saveCheckIn(
             updatedAt: now.toISOString(),
         });
         await checkInDraft(form.id).clear(tx);
+        if (saved) await forgetReplacedNote(tx, form.id);
     });
 }

@@ -1,7 +1,8 @@
 import { updateTag } from "@/database/repositories/activityTags";
 import { mergeTagInto } from "@/database/repositories/mergeTags";
-import { putCheckIn } from "@/database/repositories/moodEntries";
+import { deleteCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import { listPastImports } from "@/database/repositories/pastImports";
+import { appState } from "@/database/schema/internal";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import {
@@ -209,4 +210,15 @@ describe("removing an import", () => {
         await importInto(context, await exportJson(other));
         expect(await listPastImports(context.db)).toEqual([]);
     });
+});
+
+test("a replaced note is not kept once its check-in is deleted", async () => {
+    const kept = async () =>
+        JSON.stringify(await context.db.select().from(appState));
+    await importInto(context, PART);
+    await importReplacing(OTHER);
+    expect(await kept()).toContain("Sang all evening");
+
+    await deleteCheckIn(context.db, (await checkIns())[0].id);
+    expect(await kept()).not.toContain("Sang all evening");
 });

@@ -6,6 +6,7 @@ import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { DayMood } from "@/domain/mood/moodScale";
 import { checkInDraft } from "./checkInDrafts";
+import { forgetReplacedNote } from "./pastImports";
 
 const { id, localDate, localTime, createdAt, moodScore, tagIds } = moodEntries;
 const NEWEST_FIRST = [
@@ -128,5 +129,6 @@ export function deleteCheckIn(db: Queries, checkInId: string): Promise<void> {
     return db.transaction(async tx => {
         await tx.delete(moodEntries).where(eq(id, checkInId));
         await checkInDraft(checkInId).clear(tx);
+        await forgetReplacedNote(tx, checkInId);
     });
 }

@@ -33,3 +33,22 @@ export async function deletePastImport(tx: Queries, id: string): Promise<void> {
     await pastImports.write(tx, others);
     await importTraces(id).clear(tx);
 }
+
+/**
+ * An import keeps the note that it replaced, to give it back. Once the user edits or
+ * deletes the check-in it is never given back, so it must not stay stored.
+ */
+export async function forgetReplacedNote(
+    tx: Queries,
+    checkInId: string
+): Promise<void> {
+    for (const { id, filledIn, replaced } of await listPastImports(tx)) {
+        if (filledIn + replaced === 0) continue;
+        const traces = (await importTraces(id).read(tx)) ?? {};
+        const { before } =
+            traces.MoodEntry?.find(({ key }) => key === checkInId) ?? {};
+        if (!before?.note) continue;
+        delete before.note;
+        await importTraces(id).write(tx, traces);
+    }
+}
