@@ -78,7 +78,7 @@ export function CheckInSettings() {
                 <Row
                     icon="tag"
                     title="Your tags"
-                    detail="Archive any, rename your own"
+                    detail="Pin, group, rename or merge"
                     onPress={() => navigation.navigate("Tags")}
                 />
                 <Row

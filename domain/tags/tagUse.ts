@@ -10,11 +10,14 @@ export type TagUses = ReadonlyMap<string, TagUse>;
 
 const SIX_MONTHS_IN_DAYS = 184;
 
-/** "34 days · Last: Yesterday". */
+/** "34 days, last used yesterday". */
 export function describeUse(use: TagUse | undefined, today: LocalDate): string {
     if (!use) return "Not used yet";
     const last = keepDatesWhole(formatRelativeDay(use.lastDay, today));
-    return `${countOf(use.days, "day")} · Last: ${last}`;
+    const isTodayOrYesterday = [today, addDays(today, -1)].includes(
+        use.lastDay
+    );
+    return `${countOf(use.days, "day")}, last used ${isTodayOrYesterday ? last.toLowerCase() : last}`;
 }
 
 /**

@@ -157,6 +157,8 @@ test("an amount is made, archived and deleted in Settings", async ({ app }) => {
     await expect(app.text("Give the amount a name.")).toBeVisible();
     await app.field("Name").fill("Water");
     await app.expectAccessible();
+    await app.tap("Back");
+    await app.tap("Keep editing");
     await app.tap("Add amount");
     await app.tap(/^Water, Count/);
     await app.tap(/^Archive/);

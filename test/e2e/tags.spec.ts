@@ -25,7 +25,7 @@ test("a tag is made in place, renamed and archived", async ({ app }) => {
     await app.tap("Save check-in");
 
     await openManager(app);
-    await app.tap("choir, 1 day · Last: Today");
+    await app.tap("choir, 1 day, last used today");
     await app.tap("Rename");
     await app.field("Tag name").fill("Singing");
     await app.tap("Rename");
@@ -126,7 +126,7 @@ test("a chosen tag that is merged while the form is open becomes the kept one", 
     await app.tap("Exercise");
     await app.tap("Merge");
     await expect(
-        app.button("Exercise, 2 days · Last: Yesterday")
+        app.button("Exercise, 2 days, last used yesterday")
     ).toBeVisible();
     await app.tap("Back");
     await app.tap("Done");

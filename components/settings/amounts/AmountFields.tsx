@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { type Control, useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { Field } from "@/components/common/field/Field";
 import { IconSheet } from "@/components/common/picker/IconSheet";
 import { Row } from "@/components/common/rows/Row";
@@ -8,6 +9,7 @@ import { SegmentedControl } from "@/components/common/segmented/SegmentedControl
 import { Text } from "@/components/common/text/Text";
 import { amountIcon } from "@/components/tabs/home/amounts/amountIcon";
 import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import type { AmountForm } from "@/domain/amounts/amountForm";
 import { KIND_RULES } from "@/domain/amounts/amountKinds";
 import { AMOUNT_KINDS } from "@/domain/entities/amount";
@@ -55,21 +57,23 @@ export function AmountFields({ control, limits, isNew }: Props) {
                 error={name.fieldState.error?.message}
                 onChangeText={name.field.onChange}
             />
-            <Text variant="strong" aria-hidden>
-                Kind
-            </Text>
-            <SegmentedControl
-                label="Kind"
-                options={KINDS}
-                value={kind.value}
-                onChange={chosen => {
-                    kind.onChange(chosen);
-                    if (isNew) perDay.onChange(KIND_RULES[chosen].perDay);
-                }}
-            />
-            <Text variant="small" soft>
-                {KIND_HINTS[kind.value]}
-            </Text>
+            <View style={styles.choice}>
+                <Text variant="strong" aria-hidden>
+                    Kind
+                </Text>
+                <SegmentedControl
+                    label="Kind"
+                    options={KINDS}
+                    value={kind.value}
+                    onChange={chosen => {
+                        kind.onChange(chosen);
+                        if (isNew) perDay.onChange(KIND_RULES[chosen].perDay);
+                    }}
+                />
+                <Text variant="small" soft>
+                    {KIND_HINTS[kind.value]}
+                </Text>
+            </View>
             {kind.value === "number" && (
                 <Field
                     countsLate
@@ -83,18 +87,20 @@ export function AmountFields({ control, limits, isNew }: Props) {
                     onChangeText={unit.field.onChange}
                 />
             )}
-            <Text variant="strong" aria-hidden>
-                If a day has several values
-            </Text>
-            <SegmentedControl
-                label="If a day has several values"
-                options={PER_DAY}
-                value={perDay.value}
-                onChange={perDay.onChange}
-            />
-            <Text variant="small" soft>
-                {PER_DAY_HINTS[perDay.value]}
-            </Text>
+            <View style={styles.choice}>
+                <Text variant="strong" aria-hidden>
+                    If a day has several values
+                </Text>
+                <SegmentedControl
+                    label="If a day has several values"
+                    options={PER_DAY}
+                    value={perDay.value}
+                    onChange={perDay.onChange}
+                />
+                <Text variant="small" soft>
+                    {PER_DAY_HINTS[perDay.value]}
+                </Text>
+            </View>
             <RowGroup>
                 <Row
                     icon={amountIcon({ icon: icon.value, kind: kind.value })}
@@ -113,3 +119,7 @@ export function AmountFields({ control, limits, isNew }: Props) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    choice: { gap: spacing.sm, marginVertical: spacing.xs },
+});

@@ -25,9 +25,9 @@ import {
 } from "@/domain/tags/tagUse";
 import { countOf } from "@/domain/text/wording";
 import { useToday } from "@/hooks/contexts";
-import { GroupEditor } from "./GroupEditor";
+import { GroupSheet } from "./GroupSheet";
 import { ReorderTagsSheet } from "./ReorderTagsSheet";
-import { TagEditor } from "./TagEditor";
+import { TagSheet } from "./TagSheet";
 import { UnusedTagsSheet } from "./UnusedTagsSheet";
 
 type Props = {
@@ -65,6 +65,7 @@ export function TagManager({ search, ...records }: Props) {
         return (
             <TextButton
                 small
+                icon={isGroup ? "pencil-outline" : "swap-vertical"}
                 label={label}
                 spokenLabel={`${label} ${section.title}`}
                 onPress={() =>
@@ -136,7 +137,7 @@ export function TagManager({ search, ...records }: Props) {
                     />
                 )}
             </RowList>
-            {edited && <TagEditor tag={edited} {...records} onClose={close} />}
+            {edited && <TagSheet tag={edited} {...records} onClose={close} />}
             {task?.kind === "newTag" && (
                 <NewTagDialog
                     initial={search}
@@ -145,7 +146,7 @@ export function TagManager({ search, ...records }: Props) {
                 />
             )}
             {task?.kind === "group" && (
-                <GroupEditor
+                <GroupSheet
                     group={editedSection}
                     groups={groups}
                     tags={tags}

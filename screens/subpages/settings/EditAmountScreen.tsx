@@ -1,5 +1,5 @@
 import { LoadedPage } from "@/components/common/states/LoadedPage";
-import { AmountEditor } from "@/components/settings/amounts/AmountEditor";
+import { AmountSetUp } from "@/components/settings/amounts/AmountSetUp";
 import { listAmounts } from "@/database/repositories/amounts";
 import { useReadOnce } from "@/hooks/records/useRecords";
 import type { ScreenProps } from "@/navigation/routes";
@@ -8,7 +8,7 @@ export function EditAmountScreen({ route }: ScreenProps<"EditAmount">) {
     return (
         <LoadedPage query={useReadOnce("amounts", listAmounts)}>
             {amounts => (
-                <AmountEditor
+                <AmountSetUp
                     saved={amounts.find(({ id }) => id === route.params?.id)}
                 />
             )}

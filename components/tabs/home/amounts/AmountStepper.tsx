@@ -5,7 +5,7 @@ import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
-import { radius, sizes, spacing } from "@/constants/layout";
+import { sizes, spacing } from "@/constants/layout";
 import { KIND_RULES, toMostDecimals } from "@/domain/amounts/amountKinds";
 import type { AmountSteps } from "@/domain/amounts/amountSteps";
 import {
@@ -33,27 +33,9 @@ const NAME_WIDTH = 96;
 
 /** The left button makes a blank 0, and a 0 blank again. Otherwise it steps down. */
 function leftButton(name: string, value: number | null, steps: AmountSteps) {
-    if (value === null)
-        return {
-            label: `Set ${name} to 0`,
-            gives: 0,
-            face: (
-                <Text variant="medium" maxScale={1.5}>
-                    0
-                </Text>
-            ),
-        };
-    if (value === 0)
-        return {
-            label: `Leave ${name} blank`,
-            gives: null,
-            face: <Icon name="backspace-outline" size={20} />,
-        };
-    return {
-        label: `Decrease ${name}`,
-        gives: steps.next(value, -1),
-        face: <Icon name="minus" size={24} />,
-    };
+    if (value === null) return { label: `Set ${name} to 0`, gives: 0 };
+    if (value === 0) return { label: `Leave ${name} blank`, gives: null };
+    return { label: `Decrease ${name}`, gives: steps.next(value, -1) };
 }
 
 export function AmountStepper({
@@ -100,14 +82,13 @@ export function AmountStepper({
                 </View>
             </View>
             <View style={styles.buttons}>
-                <Touchable
+                <IconButton
+                    filled
                     repeats
+                    icon={value === 0 ? "backspace-outline" : "minus"}
                     label={left.label}
                     onPress={() => stepTo(left.gives)}
-                    style={styles.round}
-                >
-                    {left.face}
-                </Touchable>
+                />
                 <Touchable
                     label={`${name}: ${reading}. Choose a value`}
                     onPress={() => setIsChoosing(true)}
@@ -165,14 +146,6 @@ const styles = StyleSheet.create({
     },
     words: { flex: 1 },
     buttons: { flexDirection: "row", alignItems: "center" },
-    round: {
-        width: sizes.touch,
-        height: sizes.touch,
-        alignItems: "center",
-        justifyContent: "center",
-        borderRadius: radius.round,
-        backgroundColor: colors.raised,
-    },
     value: {
         minWidth: 60,
         minHeight: sizes.touch,

@@ -32,7 +32,7 @@ type Props = {
 type Step = "name" | "tags" | "order" | "move" | "delete";
 
 /** Everything that can be done to one group: a sheet, and the steps that open from it. */
-export function GroupEditor({ group, groups, tags, onClose }: Props) {
+export function GroupSheet({ group, groups, tags, onClose }: Props) {
     const [step, setStep] = useState<Step | null>(group ? null : "name");
     const [groupId, setGroupId] = useState(group?.id);
     const [picked, setPicked] = useState<string[] | null>(null);

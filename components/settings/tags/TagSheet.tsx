@@ -31,7 +31,7 @@ type Props = {
 };
 
 /** Everything that can be done to one tag: a sheet, and the steps that open from it. */
-export function TagEditor({ tag, tags, groups, uses, onClose }: Props) {
+export function TagSheet({ tag, tags, groups, uses, onClose }: Props) {
     const [step, setStep] = useState<"rename" | "icon" | "merge" | null>(null);
     const name = tagLabel(tag);
     const ids = [tag.id];

@@ -26,7 +26,7 @@ import { DeleteAmountDialog } from "./DeleteAmountDialog";
 
 type Props = { saved: Amount | undefined };
 
-export function AmountEditor({ saved }: Props) {
+export function AmountSetUp({ saved }: Props) {
     const help = useHelp();
     const goBack = useGoBack();
     const [isDeleting, setIsDeleting] = useState(false);
