@@ -9,6 +9,7 @@ import {
 } from "@/database/repositories/importedRecords";
 import { insertPastImport } from "@/database/repositories/pastImports";
 import { toLocalDate } from "@/domain/dates/localDate";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import {
     type ImportedName,
     stagesBySize,
@@ -20,6 +21,7 @@ import { inSteps, stepThrough } from "@/domain/work/inSteps";
 import { noProgress, type Progress, stageOf } from "@/domain/work/progress";
 import { compareWithStored, type Comparison } from "./compareWithStored";
 import type { ImportPreview } from "./previewImport";
+import { removeMergedBuiltIns } from "./removeMergedBuiltIns";
 
 /** What was done, with all that it takes to undo it. */
 export type ImportReceipt = Comparison & {
@@ -34,6 +36,8 @@ export type ImportReceipt = Comparison & {
     celebration: Celebration | null;
     /** The file's recovery code became this phone's. */
     adoptedCode: boolean;
+    /** The unused built-in tags that the file had merged into others. */
+    removedTags: ActivityTag[];
 };
 
 async function writePlan(tx: Queries, plan: ImportPlan, progress: Progress) {
@@ -85,6 +89,7 @@ export function runImport(
             stageOf(progress, 0, 0.1)
         );
         await writePlan(tx, plan, stageOf(progress, 0.1, 0.9));
+        const removedTags = await removeMergedBuiltIns(tx);
 
         const adoptedCode =
             recoveryCode !== undefined &&
@@ -114,6 +119,7 @@ export function runImport(
             isListed,
             celebration,
             adoptedCode,
+            removedTags,
         };
     });
 }

@@ -3,7 +3,10 @@ import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
 import type { Queries } from "@/database/database";
 import { recoveryCode } from "@/database/repositories/backupState";
 import { deleteCelebration } from "@/database/repositories/celebrations";
-import { startTagsByFirstUse } from "@/database/repositories/importedRecords";
+import {
+    insertRecords,
+    startTagsByFirstUse,
+} from "@/database/repositories/importedRecords";
 import {
     deletePastImport,
     importTraces,
@@ -19,7 +22,7 @@ import type { ImportReceipt } from "./runImport";
 
 /** The receipt of the import that has just run, or a past import, whose traces are stored. */
 type Undoable = Pick<ImportReceipt, "id" | "celebration"> &
-    Partial<Pick<ImportReceipt, "traces" | "adoptedCode">>;
+    Partial<Pick<ImportReceipt, "traces" | "adoptedCode" | "removedTags">>;
 
 /** Tags, groups and amounts, which the check-ins of several imports can share. */
 const SHARED_NAMES = IMPORTED_NAMES.filter(name => ENTITIES[name].sameWhen);
@@ -44,7 +47,7 @@ async function leaveTo(tx: Queries, laterId: string, traces: Traces) {
 /** Undoes an import in one transaction, whether it has just run or is years old. */
 export function undoImport(
     { db, clock }: Context<"clock">,
-    { id, traces, celebration, adoptedCode }: Undoable,
+    { id, traces, celebration, adoptedCode, removedTags }: Undoable,
     progress = noProgress
 ): Promise<KeptCheckIns> {
     return db.transaction(async tx => {
@@ -54,6 +57,7 @@ export function undoImport(
         let own = all;
         for (const laterId of laterIds) own = await leaveTo(tx, laterId, own);
 
+        if (removedTags) await insertRecords(tx, "ActivityTag", removedTags);
         const edited = await putBack(tx, own, progress);
         // A later import may rely on the earlier start that this one gave a tag.
         if (laterIds.length > 0)

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { undoImport } from "@/actions/import/undoImport";
 import { openDatabase } from "@/database/openDatabase";
 import { listTags, readTagUses } from "@/database/repositories/activityTags";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
@@ -127,13 +128,36 @@ test("a diary's rows take the kept tag, and match on a phone that has not merged
     expect(await tagIdsIn(phone)).toEqual([[keptId], [keptId]]);
 });
 
-test("a built-in tag that was merged away is archived on a new phone", async () => {
-    const phone = await aPhone();
-    await mergeTags(phone, { mergedId: work.id, keptId: "Jog" });
-    const newPhone = await testContext();
-    await importInto(newPhone, await exportJson(phone));
-    const archived = (await listTags(newPhone.db)).filter(tag => tag.archived);
-    expect(archived.map(tag => tag.id)).toEqual([work.id, "Run"]);
+describe("a built-in tag that was merged away", () => {
+    const stateOfWork = async phone =>
+        (await listTags(phone.db)).find(tag => tag.id === work.id);
+
+    async function exportWithoutWork() {
+        const phone = await aPhone();
+        await mergeTags(phone, { mergedId: work.id, keptId: "Jog" });
+        return exportJson(phone);
+    }
+
+    test("does not come back on a new phone, unless the restore is undone", async () => {
+        const newPhone = await testContext();
+        const before = await stateOfWork(newPhone);
+        const receipt = await importInto(newPhone, await exportWithoutWork());
+        expect(await stateOfWork(newPhone)).toBeUndefined();
+        await undoImport(newPhone, receipt);
+        expect(await stateOfWork(newPhone)).toEqual(before);
+    });
+
+    test("is archived with its days on a phone that has used it", async () => {
+        const newPhone = await testContext();
+        await storeRecords(newPhone.db, {
+            MoodEntry: [aCheckIn("2027-01-20", { tagIds: [work.id] })],
+        });
+        const receipt = await importInto(newPhone, await exportWithoutWork());
+        expect(await stateOfWork(newPhone)).toMatchObject({ archived: true });
+        expect(await tagIdsIn(newPhone)).toContainEqual([work.id]);
+        await undoImport(newPhone, receipt);
+        expect(await stateOfWork(newPhone)).toMatchObject({ archived: false });
+    });
 });
 
 test("only a complete export names the tags that were merged away", async () => {

@@ -2,7 +2,11 @@ import { eq } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { redirectReferences } from "@/database/referredTo";
 import { activityTags } from "@/database/schema/records";
-import { type ActivityTag, joinTags } from "@/domain/entities/activityTag";
+import {
+    type ActivityTag,
+    joinTags,
+    namesOfTag,
+} from "@/domain/entities/activityTag";
 import { withCurrentIds } from "@/domain/tags/tagChoice";
 import { nameKeysAmong } from "@/domain/text/names";
 import { listTags, updateTag } from "./activityTags";
@@ -48,9 +52,7 @@ export async function mergeTagInto(
 export async function mergeNamesakeTags(tx: Queries, now: Date): Promise<void> {
     const byName = new Map<string, ActivityTag>();
     const tags = await listTags(tx);
-    const keyOf = nameKeysAmong(
-        tags.flatMap(tag => [tag.name, ...Object.values(tag.mergedTags)])
-    );
+    const keyOf = nameKeysAmong(tags.flatMap(namesOfTag));
     for (const tag of tags) {
         const key = keyOf(tag.name);
         const kept = byName.get(key);

@@ -41,6 +41,11 @@ export const NEW_TAG_DEFAULTS = {
     mergedTags: {},
 } satisfies Partial<ActivityTag>;
 
+/** Its own name, and those of the tags that were merged into it. */
+export function namesOfTag({ name, mergedTags }: ActivityTag): string[] {
+    return [name, ...Object.values(mergedTags)];
+}
+
 /** Gives `tag` the earlier `since` of the two, and the `mergedTags` of both. */
 function withPastOf(tag: ActivityTag, other: ActivityTag): ActivityTag {
     const more = Object.entries(other.mergedTags).filter(

@@ -82,7 +82,7 @@ export type Descriptor<Item, Name extends string = string> = {
          * counts as this one.
          */
         joinedInto(record: Item): Item[];
-        /** What becomes of a stored record that a file has merged away, since an import removes nothing. */
+        /** What becomes of a stored record that a file has merged away, since records here may still refer to it. */
         setAside: Partial<Item>;
     };
     /** Fields to correct in a record that comes from a file. */

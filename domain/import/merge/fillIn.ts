@@ -1,6 +1,6 @@
 import { withValues } from "@/domain/entities/mergeRules";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { nameKey } from "@/domain/text/names";
+import { firstSpellings } from "@/domain/text/names";
 import type { NameOf } from "./namesakes";
 import type { Pair } from "./pairOff";
 
@@ -43,7 +43,7 @@ export function fillIn({ ours, theirs }: Pair, nameOf: NameOf): MoodEntry {
         intensity: ours.intensity ?? theirs.intensity,
         note: isTheirNoteFuller ? theirs.note : ours.note,
         tagIds: withMissing(ours.tagIds, theirs.tagIds, nameOf),
-        feelings: withMissing(ours.feelings, theirs.feelings, nameKey),
+        feelings: withMissing(ours.feelings, theirs.feelings, firstSpellings()),
         amounts:
             missingAmounts.length > 0
                 ? { ...ours.amounts, ...Object.fromEntries(missingAmounts) }

@@ -92,7 +92,7 @@ export function mergeByName<Name extends ImportedName>(
         storedIds.set(idOf(their), idOf(record));
     }
 
-    // A new phone starts with every built-in tag, even one that its backup has merged away.
+    // This phone may still have a record that the file has merged into another.
     const inFile = new Set(theirs.map(each => storedIds.get(idOf(each))));
     for (const { gone, kept } of mergesIn(theirs)) {
         const stored = merged.get(idOf(gone));

@@ -1,8 +1,9 @@
 // A diary's tags and amounts get new ids at every import, so they are compared by name.
+import { namesOfTag } from "@/domain/entities/activityTag";
 import { amountDescriptor } from "@/domain/entities/amount";
 import type { Records } from "@/domain/entities/entities";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { nameKey } from "@/domain/text/names";
+import { nameKeysAmong } from "@/domain/text/names";
 import type { Pair } from "./pairOff";
 
 /** For the id of a tag or amount, a key that it shares with its namesakes and with any that it was merged with. */
@@ -10,14 +11,15 @@ export type NameOf = (id: string) => string;
 
 export function namesIn(ours: Records, theirs: Records): NameOf {
     const tags = [...theirs.ActivityTag, ...ours.ActivityTag];
+    const keyOf = nameKeysAmong(tags.flatMap(namesOfTag));
     const keptNames = new Map(
         tags.flatMap(({ name, mergedTags }) =>
-            Object.values(mergedTags).map(gone => [nameKey(gone), name])
+            Object.values(mergedTags).map(gone => [keyOf(gone), name])
         )
     );
     const names = new Map<string, string>();
     for (const { id, name } of tags)
-        names.set(id, `tag ${nameKey(keptNames.get(nameKey(name)) ?? name)}`);
+        names.set(id, `tag ${keyOf(keptNames.get(keyOf(name)) ?? name)}`);
     for (const amount of [...theirs.Amount, ...ours.Amount])
         names.set(amount.id, `amount ${amountDescriptor.sameWhen(amount)}`);
     return id => names.get(id) ?? id;
