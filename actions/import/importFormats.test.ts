@@ -118,3 +118,66 @@ test("the morning stays before the evening, though neither has a time", async ()
         { title: "2 check-ins will have no time of day" },
     ]);
 });
+
+test("Bearable's meals become tags, its bedtimes are named, and its own marks make no note", async () => {
+    const { rows, leftBehind } = await diaryOf(
+        [
+            "date,weekday,time of day,category,rating/amount,detail,notes",
+            "21st Jan 2025,Tuesday,mid,Food Diary,,Meals: Soup | Bread. Snacks: Tea,",
+            "21st Jan 2025,Tuesday,,Sleep,8:00,In bed 23:00 - 07:00,. ",
+            "22nd Jan 2025,Wednesday,,Sleep,,,. (synced from a watch)",
+        ].join("\n")
+    );
+    expect(rows[0].tags.map(tag => tag.name)).toEqual(["Soup", "Bread", "Tea"]);
+    expect(rows.map(row => row.note)).toEqual([null, null, null]);
+    expect(leftBehind).toMatchObject([{ title: "The bedtimes of 1 night" }]);
+});
+
+test("Pixy's JSON brings people, places and periods, and names its photos", async () => {
+    const { rows, leftBehind } = await diaryOf(
+        JSON.stringify({
+            people: [{ id: "p", name: "Sister" }],
+            items: [
+                {
+                    date: "2025-03-04",
+                    rating: "good",
+                    people: [{ id: "p" }],
+                    location: { latitude: 1, longitude: 2, name: "Harbour" },
+                    menstruation: { flow: "light" },
+                    photos: [{}],
+                },
+            ],
+        })
+    );
+    expect(rows[0].tags).toEqual([
+        { name: "Sister", group: "People" },
+        { name: "Harbour", group: "Places" },
+        { name: "Period: light" },
+    ]);
+    expect(leftBehind).toMatchObject([
+        { title: "The photos and recordings of 1 check-in" },
+    ]);
+});
+
+test("Pixy's CSV is read as its JSON is", async () => {
+    const instant = new Date("2025-03-04T21:15").toISOString();
+    const { rows, moods } = await diaryOf(
+        [
+            "id,date,date_time,created_at,rating,emotions,tags,note,sleep_quality",
+            `a,2025-03-04,${instant},${instant},very_good,at_ease; happy,"Work, late; Gym",'- swam,very_bad`,
+        ].join("\n")
+    );
+    expect(moods).toMatchObject([{ proposal: "great" }]);
+    expect(rows).toMatchObject([
+        {
+            localTime: "21:15",
+            feelings: ["at ease", "happy"],
+            tags: [
+                { name: "Work, late" },
+                { name: "Gym" },
+                { name: "Sleep quality: very bad" },
+            ],
+            note: "- swam",
+        },
+    ]);
+});

@@ -3,11 +3,17 @@
 import { splitCell } from "@/domain/import/columns/column";
 import { type Details, joinDetails } from "@/domain/import/diary";
 import { ONE_TO_TEN } from "@/domain/import/scale";
-import { cellFinder, hasHeadings, placesOf } from "@/domain/import/table/table";
+import {
+    cellFinder,
+    hasHeadings,
+    placesOf,
+    type TableRow,
+} from "@/domain/import/table/table";
 import { fold } from "@/domain/import/text";
 import { noteFrom } from "@/domain/import/values/notes";
 import { amountMeasured, readMeasure } from "@/domain/import/values/numbers";
 import { readWhen } from "@/domain/import/values/when";
+import { countOf } from "@/domain/text/wording";
 import { type Format, moodWritten } from "./format";
 
 const COLUMNS = [
@@ -21,8 +27,14 @@ const COLUMNS = [
     "notes",
 ];
 
-/** In these categories the detail only puts the number into words. */
+/** In these categories the detail describes the number, and does not name it. */
 const NAMED_BY_CATEGORY = ["sleep", "sleep quality", "energy"];
+
+/** The food diary is written as "Meals: Soup | Bread. Snacks: Tea". */
+const KIND_OF_MEAL = /(?:^|\. )(?:Meals|Snacks|Drinks): /g;
+
+/** Bearable puts a full stop after a note on sleep, even an empty one, and then the source. */
+const AFTER_SLEEP_NOTE = /\.(?: \(synced from [^()]*\))?$/;
 
 function readReading(
     category: string,
@@ -32,10 +44,12 @@ function readReading(
     const kind = fold(category);
     if (rating === "" && !/gratitude|note|^sleep$/.test(kind))
         return {
-            tags: splitCell(detail, "bars").map(name => ({
-                name,
-                group: category,
-            })),
+            tags: splitCell(detail.replace(KIND_OF_MEAL, "|"), "bars").map(
+                name => ({
+                    name,
+                    group: category,
+                })
+            ),
         };
 
     const measure = readMeasure(rating);
@@ -62,14 +76,31 @@ export const bearable: Format = {
         if (!hasHeadings(table, "date", "category", "ratingamount", "detail"))
             return null;
         const cell = cellFinder(table);
+        const isSleep = (row: TableRow) =>
+            /^sleep$/i.test(cell(row, "category"));
+        const nights = table.rows.filter(
+            row => isSleep(row) && /\d/.test(cell(row, "detail"))
+        ).length;
         return {
             columns: placesOf(table, COLUMNS),
+            leftBehind:
+                nights === 0
+                    ? []
+                    : [
+                          {
+                              title: `The bedtimes of ${countOf(nights, "night")}`,
+                              detail: "Only how long you slept is kept.",
+                          },
+                      ],
             proposeScale: () => ONE_TO_TEN,
             read(row) {
                 const category = cell(row, "category");
                 const rating = cell(row, "ratingamount");
                 const detail = cell(row, "detail");
-                const note = noteFrom(cell(row, "notes"));
+                const notes = cell(row, "notes");
+                const note = noteFrom(
+                    isSleep(row) ? notes.replace(AFTER_SLEEP_NOTE, "") : notes
+                );
                 const when = readWhen(
                     cell(row, "date"),
                     cell(row, "timeofday"),
