@@ -28,7 +28,11 @@ export const HEADING_WORDS = {
         "bed bedtime wake woke wakeup asleep start end sunrise sunset bett aufgestanden coucher réveil",
     /** Things that people count or grade, and that are not their mood. */
     measure:
-        "steps weight water coffee coffees caffeine alcohol drinks cigarettes calories kcal exercise workout energy stress anxiety pain focus productivity quality appetite weather temperature distance km kg miles minutes mins pages count amount price cost schritte gewicht kaffee energie wetter pas poids café pasos peso energía passi",
+        "steps weight water coffee coffees caffeine alcohol drinks cigarettes calories kcal exercise workout energy stress anxiety pain focus productivity stressed anxious tired energetic productive focused rested hungry quality appetite weather temperature distance km kg miles minutes mins pages count amount price cost schritte gewicht kaffee energie wetter pas poids café pasos peso energía passi",
 };
+
+/** How a form asks for the mood. A heading may go on after these words. */
+export const MOOD_QUESTIONS =
+    "how are you,how do you feel,how did you feel,how do i feel,how am i,how i feel,how was your day,how was my day,how was today,how is your day,rate your day,how happy,wie geht es,wie gehts,wie geht s,wie fühlst du,wie fühle ich,wie war dein tag,comment ça va,comment vas tu,comment te sens tu,comment vous sentez,cómo estás,cómo te sientes,cómo me siento,cómo fue tu día,como você está,como você se sente,como foi seu dia,come stai,come ti senti,hoe gaat het,hoe voel je,jak się czujesz,hur mår du,как дела,как прошёл день";
 
 export type HeadingKind = keyof typeof HEADING_WORDS;

@@ -75,7 +75,7 @@ test.each(Object.keys(expected.files))(
 test.each([
     ["json-array.json", true, "a kind that Moonpond doesn't know"],
     ["loop-checkmarks.csv", true, "no mood column"],
-    ["how-we-feel.csv", true, "“Cosy” and “Rushed”"],
+    ["how-we-feel.csv", false, "“Cosy”, “Rushed” and “Restless”"],
     ["time-24-00.csv", true, "which part comes first"],
     ["mood-under-other-heading.csv", false, "“Answer” is proposed as the mood"],
     ["habit-columns.csv", false, "Choose a face for these moods first: “6”"],

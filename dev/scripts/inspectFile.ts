@@ -24,7 +24,7 @@ import { type OpenTable, readOpenTable } from "@/domain/import/openTable";
 import { ONE_TO_FIVE } from "@/domain/import/scale";
 import { figuresOf } from "@/domain/import/summary";
 import { readHeading } from "@/domain/import/table/headings";
-import { faceOfFeeling } from "@/domain/import/values/words";
+import { guessFace, levelNamed } from "@/domain/import/values/words";
 import { noProgress } from "@/domain/work/progress";
 import { testContext } from "@/test/builders/context";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
@@ -79,7 +79,8 @@ function readAsProposed(open: OpenTable, { asProposed }: InspectOptions) {
 }
 
 /** A feeling only suggests a face, unlike a name such as "good". */
-const isGuess = ({ name }: WrittenMood) => faceOfFeeling(name) !== undefined;
+const isGuess = ({ name }: WrittenMood) =>
+    !levelNamed(name) && guessFace(name) !== undefined;
 
 /** The diary with every proposal that is open to doubt turned back into a question. */
 function withoutGuesses(diary: Diary): Diary {

@@ -30,9 +30,11 @@ const RARE_SCALES = [
 ];
 const MANY_NUMBERS = 20;
 
+const NUMBERS_PER_MISTAKE = 50;
+
 /** One number in fifty may be mistyped, or one in all once there are ten. */
 const mistakesAmong = (count: number) =>
-    count < 10 ? 0 : Math.ceil(count / 50);
+    count < 10 ? 0 : Math.ceil(count / NUMBERS_PER_MISTAKE);
 
 const MOST_CHOICES = 5;
 
@@ -105,7 +107,11 @@ function likeliestScale(numbers: readonly Counted[], range: Scale): Scale {
     const total = countAbove(-Infinity);
     // A rare number above a scale may be a mistake, but one below it is a very bad day.
     const holds = ({ worst, best }: Scale) =>
-        worst <= range.worst && countAbove(best) <= mistakesAmong(total);
+        worst <= range.worst &&
+        countAbove(best) <= mistakesAmong(total) &&
+        // In a short diary a lone 77 is a mistake, but a lone 7 is one good day.
+        countAbove(best) - countAbove(ONE_TO_TEN.best) <=
+            total / NUMBERS_PER_MISTAKE;
     const isFilled = ({ worst, best }: Scale) =>
         total >= MANY_NUMBERS &&
         worst === range.worst &&

@@ -5,6 +5,7 @@ import { RowList } from "@/components/common/rows/RowList";
 import { colors } from "@/constants/colors";
 import {
     type Column,
+    inWords,
     type Role,
     withColumn,
     withRole,
@@ -94,7 +95,7 @@ export function ColumnsStep({
 
     const columnRow = (column: Column) => (
         <ColumnRow
-            name={column.name}
+            name={inWords(column.name)}
             samples={describeSamples(column.samples)}
             remark={describeSplit(column)}
             choice={describeRole(column)}
@@ -108,7 +109,7 @@ export function ColumnsStep({
         const { label, color } = ROLE_LOOKS[proposal];
         return (
             <ColumnRow
-                name={countOf(members.length, "more column")}
+                name={countOf(members.length, "similar column")}
                 samples={describeSamples(
                     members.slice(0, MOST_UNFOLDED).map(({ name }) => name)
                 )}

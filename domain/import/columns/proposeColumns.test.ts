@@ -196,3 +196,48 @@ test("choosing another date column leaves the first out", async () => {
         "date",
     ]);
 });
+
+test.each([
+    "Timestamp,How productive did you feel?,How was your day?",
+    "Marca temporal,¿Cuántas siestas?,¿Cómo te sientes hoy?",
+])(
+    "a form's question about the mood is found among others: %s",
+    async header => {
+        expect(await rolesOf(header, "2024-03-14,2,4", "2024-03-15,1,2")).toBe(
+            "date amount mood"
+        );
+    }
+);
+
+test("unknown words are the mood if they are all that stands beside the date", async () => {
+    const rows = ["2024-03-14,hästi", "2024-03-15,halvasti"];
+    expect(await rolesOf(...rows)).toBe("date mood");
+    expect(await rolesOf("date,activity", ...rows)).toBe("date tags");
+});
+
+test.each([
+    ["Cosy", "good"],
+    ["Burned out", "low"],
+    ["very_good", "great"],
+    ["really happy", "great"],
+    ["More Negative", "awful"],
+    ["a bit sad", "low"],
+    ["very tired", "okay"],
+    ["not happy", null],
+    ["not very happy", null],
+])("the face proposed for “%s” is %s", async (name, proposal) => {
+    const { moods } = await diaryOf(`date,mood\n2024-03-14,${name}`);
+    expect(moods).toMatchObject([{ proposal }]);
+});
+
+test.each([
+    [7, 10],
+    [33, 5],
+])(
+    "one %i among a dozen low numbers gives a scale up to %i",
+    async (odd, best) => {
+        const rows = [..."233343235334", odd].map(mood => `2024-03-14,${mood}`);
+        const { scale } = await diaryOf(["date,mood", ...rows].join("\n"));
+        expect(scale).toEqual({ worst: 1, best });
+    }
+);

@@ -1,4 +1,5 @@
-import type { Heading } from "@/domain/import/table/headings";
+import { MOOD_QUESTIONS } from "@/data/import/headingWords";
+import { type Heading, headingWords } from "@/domain/import/table/headings";
 import { readMeasure } from "@/domain/import/values/numbers";
 import {
     levelNamed,
@@ -33,6 +34,13 @@ const isOtherMeasure = ({ heading }: Profile) =>
         "otherTime"
     ) || heading.is("rowNumber", "week", "month");
 
+const QUESTIONS = MOOD_QUESTIONS.split(",").map(
+    question => ` ${headingWords(question).join(" ")} `
+);
+
+const asksForMood = ({ words }: Heading) =>
+    QUESTIONS.some(question => ` ${words.join(" ")} `.includes(question));
+
 /** Signs that a column holds the mood, the surest first. */
 const SIGNS: ((profile: Profile) => boolean)[] = [
     each => each.heading.is("mood") && holdsLevels(each),
@@ -46,6 +54,8 @@ const SIGNS: ((profile: Profile) => boolean)[] = [
         !isOtherMeasure(each) &&
         holdsLevels(each),
     each =>
+        asksForMood(each.heading) && !isOtherMeasure(each) && holdsLevels(each),
+    each =>
         each.heading.mentions("feelings") &&
         !isOtherMeasure(each) &&
         holdsLevels(each),
@@ -55,7 +65,9 @@ const SIGNS: ((profile: Profile) => boolean)[] = [
         holdsLevels(each),
     each => each.heading.mentions("mood") && holdsLabels(each, "nothing"),
     each => !isOtherMeasure(each) && shareOf(each, levelNamed) > 0.5,
-    each => each.heading.is("mood", "feelings") && holdsLabels(each, "nothing"),
+    each =>
+        (each.heading.is("mood", "feelings") || asksForMood(each.heading)) &&
+        holdsLabels(each, "nothing"),
     // A count of something has days with none, and most scales of mood start at 1.
     each =>
         !isOtherMeasure(each) &&
@@ -84,5 +96,14 @@ export function findMoods(profiles: readonly Profile[]): Profile[] {
                 each => isTimed(each) && nameWithoutTime(each) === name
             );
     }
-    return [];
+    // Short words that are all there is beside the date are moods in a language that we do not know.
+    return profiles.length === 1
+        ? candidates.filter(
+              each =>
+                  each.numbers.length === 0 &&
+                  !isOtherMeasure(each) &&
+                  !each.heading.mentions("note", "title", "tags") &&
+                  holdsLabels(each, "nothing")
+          )
+        : [];
 }

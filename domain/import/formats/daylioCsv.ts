@@ -22,6 +22,7 @@ import { monthIn } from "@/domain/import/values/dates";
 import { htmlToText, noteFrom } from "@/domain/import/values/notes";
 import { amountMeasured, readMeasure } from "@/domain/import/values/numbers";
 import { readWhen } from "@/domain/import/values/when";
+import { faceOfFeeling } from "@/domain/import/values/words";
 import type { Format } from "./format";
 
 const MIDDLE = ["date", "weekday", "time", "mood", "activities"];
@@ -164,14 +165,18 @@ function readScale(text: string): Partial<Details> {
         : { note: text };
 }
 
-/** Any other name, even "okay", is one that someone chose, and may be for any level. */
+/**
+ * Any name but Daylio's own is one that someone chose. A feeling such as "sad"
+ * suggests its face, but a grade such as "okay" may be for any level.
+ */
 function moodProposer(names: readonly string[]) {
     const used = new Set([...new Set(names)].map(fold));
     const languages = OWN_MOODS.filter(own =>
         own.some(name => used.has(name) && !IN_ANY_LANGUAGE.includes(name))
     );
     return (name: string) =>
-        languages.map(own => MOODS[own.indexOf(fold(name))]).find(Boolean);
+        languages.map(own => MOODS[own.indexOf(fold(name))]).find(Boolean) ??
+        faceOfFeeling(name);
 }
 
 export const daylioCsv: Format = {

@@ -2,12 +2,14 @@ import {
     FEELING_WORDS,
     GRADE_WORDS,
     LEVEL_WORDS,
+    MILDER_WORDS,
     NO_MOOD_WORDS,
     NO_WORDS,
     PARTS_OF_DAY,
+    STRONGER_WORDS,
     YES_WORDS,
 } from "@/data/import/cellWords";
-import { MOODS } from "@/domain/entities/moodEntry";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
 import type { MoodChoice } from "@/domain/import/diary";
 import { findEmoji } from "@/domain/text/emoji";
 import { fold } from "@/domain/text/fold";
@@ -15,7 +17,8 @@ import { oneLine } from "@/domain/text/spacing";
 
 const LONGEST_WORDS = 40;
 
-const keyOf = (text: string) => oneLine(fold(text)).replace(/[.!]$/, "");
+const keyOf = (text: string) =>
+    oneLine(fold(text).replaceAll("_", " ")).replace(/[.!]$/, "");
 
 /** Gives a function that finds a cell in some lists of words, and says what that list means. */
 function lookUp<Meaning>(lists: (readonly [words: string, Meaning])[]) {
@@ -54,13 +57,29 @@ export function isGrade(cell: string): boolean {
     );
 }
 
+const makesStronger = lookUp([
+    [STRONGER_WORDS, true],
+    [MILDER_WORDS, false],
+]);
+const STRONGER: Partial<Record<Mood, Mood>> = { good: "great", low: "awful" };
+
+/** The face that a feeling suggests, or a phrase such as "a bit tired" or "really happy". */
+export function guessFace(words: string): Mood | undefined {
+    if (words.length > LONGEST_WORDS) return undefined;
+    const [, degree = "", last = ""] = /^(.+) (\S+)$/.exec(keyOf(words)) ?? [];
+    const isStronger = makesStronger(degree);
+    if (isStronger === undefined) return faceOfFeeling(words);
+    const face = levelNamed(last) ?? faceOfFeeling(last);
+    return face && isStronger ? (STRONGER[face] ?? face) : face;
+}
+
 /** In "😊 Calm" the word counts for more than the picture. */
 export function proposeMood(name: string): MoodChoice | undefined {
     const emoji = findEmoji(name) ?? "";
     const words = name.replace(emoji, "");
     return (
         levelNamed(words) ??
-        faceOfFeeling(words) ??
+        guessFace(words) ??
         levelNamed(emoji) ??
         skipNamed(words)
     );
