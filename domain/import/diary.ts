@@ -28,6 +28,9 @@ export type Details = {
     note: string | null;
 };
 
+/** The details that count towards the limits. */
+export type Lists = Pick<Details, "tags" | "feelings" | "amounts">;
+
 export type DiaryRow = Details & {
     source: Omit<Skipped, "reason">;
     /** A `detail` is added to a check-in of its day, and an `other` is skipped. */

@@ -1,6 +1,12 @@
 import JSZip from "jszip";
 import { diaryOf } from "@/test/builders/importing";
-import { MAX_CELL_LENGTH, MAX_ROWS, MAX_TABLE_BYTES, MAX_TAGS } from "./limits";
+import {
+    MAX_CELL_LENGTH,
+    MAX_RECORDS,
+    MAX_ROWS,
+    MAX_TABLE_BYTES,
+    MAX_TAGS,
+} from "./limits";
 
 const HEADER = "date,mood,note\r\n";
 const ROW = "2024-03-14,3,";
@@ -20,8 +26,23 @@ test.each([
                 .file("MoodEntry.csv", Buffer.alloc(MAX_TABLE_BYTES + 1))
                 .generateAsync({ type: "uint8array" }),
     ],
-    ["200,000 rows", () => HEADER + `${ROW}\r\n`.repeat(MAX_ROWS + 1)],
-    ["200,000 rows", () => HEADER + "1\r\n".repeat(7_000_000)],
+    ["100,000 rows", () => HEADER + `${ROW}\r\n`.repeat(MAX_ROWS + 1)],
+    ["100,000 rows", () => HEADER + "1\r\n".repeat(7_000_000)],
+    [
+        "33,333 rows",
+        () => "date,mood am,mood pm\n" + `${ROW}4\n`.repeat(33_334),
+    ],
+    [
+        "25,000 records",
+        () =>
+            JSON.stringify(
+                Array(MAX_RECORDS + 1).fill({ date: "2024-3-14", scores: [3] })
+            ),
+    ],
+    [
+        "500,000 values",
+        () => "date,mood,tags\n" + `${ROW}${"a;".repeat(1_000)}\n`.repeat(501),
+    ],
     ["2,500 columns", () => HEADER + ROW + "1,".repeat(2_500)],
     ["2,000 tags", () => withTags(MAX_TAGS + 1)],
     ["Row 2 is longer", () => HEADER + ROW + "a".repeat(MAX_CELL_LENGTH + 1)],

@@ -8,19 +8,21 @@ import {
 import { Refusal } from "@/domain/errors/Refusal";
 import { strictNameKey } from "@/domain/text/names";
 import { formatCount } from "@/domain/text/wording";
-import type { Details } from "./diary";
+import type { Lists } from "./diary";
 
 const MAX_TABLE_MB = 25;
 /** For a table, and for another app's JSON. */
 export const MAX_TABLE_BYTES = MAX_TABLE_MB * BYTES_PER_MB;
-/** Fifty a day for ten years. */
-export const MAX_ROWS = 200_000;
+/** Over twenty-five a day for ten years. */
+export const MAX_ROWS = 100_000;
+/** The records in another app's JSON, which are slower to read. Most apps write one a day. */
+export const MAX_RECORDS = 25_000;
 export const MAX_COLUMNS = 2_500;
 export const MAX_CELL_LENGTH = 100_000;
 /** Different tags. Feelings and amounts each have the same limit. */
 export const MAX_TAGS = 2_000;
 /** The tags, feelings and amounts of all rows together. */
-export const MAX_DETAILS = 1_000_000;
+export const MAX_DETAILS = 500_000;
 /** The lists and objects of a JSON file, or the lines of a table. Excel can save a million empty ones. */
 const MAX_PARTS = 1_100_000;
 
@@ -58,7 +60,7 @@ export function hasTooManyParts(text: string, part: RegExp): boolean {
 }
 
 /** Gives a function that takes names, and refuses once too many differ. */
-export function nameCounter(things: string) {
+function nameCounter(things: string) {
     const spellings = new Set<string>();
     const keys = new Set<string>();
     return (name: string) => {
@@ -80,7 +82,7 @@ export function limitChecker() {
     const countAmount = nameCounter("amounts");
     let rows = 0;
     let details = 0;
-    return ({ tags, feelings, amounts }: Details) => {
+    return ({ tags, feelings, amounts }: Lists) => {
         rows += 1;
         details += tags.length + feelings.length + amounts.length;
         if (rows > MAX_ROWS) throw new PastLimit(MAX_ROWS, "rows");

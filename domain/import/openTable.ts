@@ -4,18 +4,12 @@ import { excerpt } from "@/domain/text/clip";
 import { countOf, listOf } from "@/domain/text/wording";
 import type { Progress } from "@/domain/work/progress";
 import { buildDiary } from "./buildDiary";
-import {
-    type Column,
-    namesIn,
-    type Role,
-    ROLES,
-    withRole,
-} from "./columns/column";
+import { type Column, type Role, ROLES, withRole } from "./columns/column";
 import { proposeColumns } from "./columns/proposeColumns";
 import { detailsReader, plainReader } from "./columns/readColumns";
 import { type Diary, joinDetails } from "./diary";
 import type { TableReader } from "./formats/format";
-import { nameCounter } from "./limits";
+import { limitChecker, MAX_ROWS, PastLimit } from "./limits";
 import type { LeftBehind } from "./skipped";
 import { readHeading } from "./table/headings";
 import {
@@ -122,17 +116,21 @@ function leftBehindOf(
     ];
 }
 
-/** A quick pass over the tags alone, so that too many are refused before the slow reading. */
-function checkTagCount(
-    { table, known }: OpenTable,
-    columns: readonly Column[]
-) {
-    const count = nameCounter("tags");
-    const lists = withRole(columns, "tags");
+/** A quick pass that leaves out dates and notes, so that a refusal comes before the slow reading. */
+function checkLimits({ table, known }: OpenTable, columns: readonly Column[]) {
+    // A row with several moods is read as one row for each, and one for its details.
+    const moods = withRole(columns, "mood").length;
+    const mostRows = moods > 1 ? Math.floor(MAX_ROWS / (moods + 1)) : MAX_ROWS;
+    if (table.rows.length > mostRows) throw new PastLimit(mostRows, "rows");
+
+    const check = limitChecker();
+    const listsOf = detailsReader(
+        table,
+        columns.filter(({ role }) => role !== "note")
+    );
     for (const row of table.rows) {
-        for (const { name } of known?.reader.tagsOf?.(row) ?? []) count(name);
-        for (const column of lists)
-            namesIn(cellAt(row, column.index), column).forEach(count);
+        const ofFormat = known?.reader.listsOf?.(row);
+        check(ofFormat ? joinDetails([ofFormat, listsOf(row)]) : listsOf(row));
     }
 }
 
@@ -149,7 +147,7 @@ export async function readOpenTable(
             `This table has no ${missing} column, and a check-in needs one.`
         );
     const reader = known?.reader ?? plainReader(table, columns, today);
-    checkTagCount(open, columns);
+    checkLimits(open, columns);
     const detailsOf = detailsReader(table, columns);
 
     const diary = await buildDiary(

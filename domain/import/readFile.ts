@@ -14,7 +14,7 @@ import type { Incoming } from "./incoming";
 import {
     checkTableSize,
     hasTooManyParts,
-    MAX_ROWS,
+    MAX_RECORDS,
     MAX_TABLE_BYTES,
     PastLimit,
 } from "./limits";
@@ -43,7 +43,8 @@ function isOurJson(bytes: Uint8Array): boolean {
 function parseJson(bytes: Uint8Array): unknown {
     checkTableSize(bytes.length);
     const text = decodeText(bytes);
-    if (hasTooManyParts(text, /[[{]/g)) throw new PastLimit(MAX_ROWS, "rows");
+    if (hasTooManyParts(text, /[[{]/g))
+        throw new PastLimit(MAX_RECORDS, "records");
     try {
         return JSON.parse(text);
     } catch {
@@ -57,6 +58,12 @@ function findListReader(bytes: Uint8Array, today: LocalDate) {
         return recognise(format => format.fromBytes?.(bytes));
     const json = parseJson(bytes);
     const known = recognise(format => format.fromJson?.(json, today));
+    if (
+        known &&
+        known.reader.items.length > MAX_RECORDS &&
+        !known.reader.isBackup
+    )
+        throw new PastLimit(MAX_RECORDS, "records");
     if (known) return known;
     throw new Refusal(
         "This JSON file is of a kind that Moonpond doesn't know. If its app can export a CSV, import that instead."

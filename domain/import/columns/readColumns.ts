@@ -112,7 +112,7 @@ export function detailsReader(table: Table, columns: readonly Column[]) {
             column,
             amountNames.get(amountName(column)) !== 1
         );
-        return read ? { ...column, read } : [];
+        return read ? { index: column.index, role: column.role, read } : [];
     });
 
     return (row: TableRow): Details => {
@@ -124,12 +124,14 @@ export function detailsReader(table: Table, columns: readonly Column[]) {
             notes: [],
         };
         for (const { index, role, read } of readers) {
+            // Most cells of a wide table are habits that were not done.
+            if (role === "habit" && row.cells[index] === "0") continue;
             const cell = cellAt(row, index);
             if (cell && (role === "note" || !isNoValue(cell)))
                 read(cell, gathered);
         }
-        const { notes, ...details } = gathered;
-        return { ...details, note: noteFrom(...notes) };
+        const { intensity, tags, feelings, amounts, notes } = gathered;
+        return { intensity, tags, feelings, amounts, note: noteFrom(...notes) };
     };
 }
 

@@ -81,7 +81,17 @@ export const bearable: Format = {
         const nights = table.rows.filter(
             row => isSleep(row) && /\d/.test(cell(row, "detail"))
         ).length;
+        const isMood = (row: TableRow) => /^mood$/i.test(cell(row, "category"));
+        const readingOf = (row: TableRow) =>
+            isMood(row)
+                ? { feelings: splitCell(cell(row, "detail"), "bars") }
+                : readReading(
+                      cell(row, "category"),
+                      cell(row, "ratingamount"),
+                      cell(row, "detail")
+                  );
         return {
+            listsOf: readingOf,
             columns: placesOf(table, COLUMNS),
             leftBehind:
                 nights === 0
@@ -94,9 +104,6 @@ export const bearable: Format = {
                       ],
             proposeScale: () => ONE_TO_TEN,
             read(row) {
-                const category = cell(row, "category");
-                const rating = cell(row, "ratingamount");
-                const detail = cell(row, "detail");
                 const notes = cell(row, "notes");
                 const note = noteFrom(
                     isSleep(row) ? notes.replace(AFTER_SLEEP_NOTE, "") : notes
@@ -106,20 +113,16 @@ export const bearable: Format = {
                     cell(row, "timeofday"),
                     today
                 );
-                if (fold(category) === "mood")
-                    return [
-                        {
-                            ...when,
-                            mood: moodWritten(rating),
-                            feelings: splitCell(detail, "bars"),
-                            note,
-                        },
-                    ];
-                const details = joinDetails([
-                    readReading(category, rating, detail),
-                    { note },
-                ]);
-                return [{ ...when, ...details, kind: "detail" }];
+                const details = joinDetails([readingOf(row), { note }]);
+                return [
+                    isMood(row)
+                        ? {
+                              mood: moodWritten(cell(row, "ratingamount")),
+                              ...when,
+                              ...details,
+                          }
+                        : { kind: "detail", ...when, ...details },
+                ];
             },
         };
     },

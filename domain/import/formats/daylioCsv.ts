@@ -8,6 +8,7 @@ import {
     inEveryOrder,
     joinDetails,
 } from "@/domain/import/diary";
+import { memoize } from "@/domain/import/memoize";
 import { proposeScale } from "@/domain/import/scale";
 import {
     cellFinder,
@@ -198,9 +199,15 @@ export const daylioCsv: Format = {
         const whenOf = whenReader(table, today);
         const tagsOf = (row: TableRow) =>
             splitCell(cell(row, "activities"), "bars").map(name => ({ name }));
+        const scaleIn = memoize(readScale);
+        const scalesOf = (row: TableRow) =>
+            splitCell(cell(row, "scales"), "bars").map(scaleIn);
         return {
             table,
-            tagsOf,
+            listsOf: row => ({
+                tags: tagsOf(row),
+                amounts: scalesOf(row).flatMap(scale => scale.amounts ?? []),
+            }),
             columns: placesOf(table, COLUMNS),
             proposeMood: moodProposer(table.rows.map(row => cell(row, "mood"))),
             proposeScale: moods =>
@@ -219,9 +226,7 @@ export const daylioCsv: Format = {
                                 htmlToText(cell(row, "note"))
                             ),
                         },
-                        ...splitCell(cell(row, "scales"), "bars").map(
-                            readScale
-                        ),
+                        ...scalesOf(row),
                     ]),
                 },
             ],

@@ -3,7 +3,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type {
     Diary,
     DiaryRow,
-    DiaryTag,
+    Lists,
     MoodChoice,
     Scale,
     WrittenMood,
@@ -36,8 +36,8 @@ export type ListReader<Item = unknown> = Reader<Item> & {
 export type TableReader = Reader<TableRow> & {
     /** The places of the columns that it knows. The user is asked about any others. */
     columns: number[];
-    /** Lets a long table with too many tags be refused before the rest of it is read. */
-    tagsOf?(row: TableRow): DiaryTag[];
+    /** Lets a long table with too many of these be refused before the rest of it is read. */
+    listsOf?(row: TableRow): Partial<Lists>;
     /** The table to read, if the format had to put something right in it. */
     table?: Table;
 };

@@ -7,6 +7,7 @@ import {
     cellFinder,
     hasHeadings,
     placesOf,
+    type TableRow,
 } from "@/domain/import/table/table";
 import { fold } from "@/domain/import/text";
 import { noteFrom } from "@/domain/import/values/notes";
@@ -31,7 +32,17 @@ export const howWeFeel: Format = {
         if (tagColumns.length < 2 || !hasHeadings(table, "date", "mood"))
             return null;
         const cell = cellFinder(table);
+        const listsOf = (row: TableRow) => ({
+            feelings: splitCell(cell(row, "mood"), "semicolons"),
+            tags: tagColumns.flatMap(({ index, group }) =>
+                splitCell(cellAt(row, index), "semicolons").map(name => ({
+                    name,
+                    group,
+                }))
+            ),
+        });
         return {
+            listsOf,
             columns: [
                 ...placesOf(table, ["date", "mood", ...WRITING]),
                 ...tagColumns.map(({ index }) => index),
@@ -40,18 +51,14 @@ export const howWeFeel: Format = {
                 ),
             ],
             read(row) {
-                const feelings = splitCell(cell(row, "mood"), "semicolons");
+                const { feelings, tags } = listsOf(row);
                 const writing = WRITING.map(key => cell(row, key));
                 return [
                     {
                         ...readWhen(cell(row, "date"), "", today),
                         mood: feelings,
                         feelings,
-                        tags: tagColumns.flatMap(({ index, group }) =>
-                            splitCell(cellAt(row, index), "semicolons").map(
-                                name => ({ name, group })
-                            )
-                        ),
+                        tags,
                         note: noteFrom(
                             ...writing.filter(text => text !== NO_WRITING)
                         ),

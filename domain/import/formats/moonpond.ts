@@ -103,10 +103,19 @@ export const moonpond: Format = {
                 .length > 0;
         if (!isOurs) return null;
         const cell = cellFinder(table);
-        const tagsOf = (row: TableRow) =>
-            splitList(unescapeText(cell(row, "tagnames"))).map(name => ({
-                name,
-            }));
+        const textIn = (row: TableRow) => (key: string) =>
+            unescapeText(cell(row, key));
+        function listsOf(row: TableRow) {
+            const text = textIn(row);
+            return {
+                tags: splitList(text("tagnames")).map(name => ({ name })),
+                feelings: splitList(text("feelings")),
+                amounts: readAmounts(
+                    text("amounts"),
+                    splitList(text("namedamounts"))
+                ),
+            };
+        }
         function tableOf(name: string) {
             const bytes = others.get(`${name}.csv`);
             return bytes && readTable(bytes, today);
@@ -114,7 +123,7 @@ export const moonpond: Format = {
 
         return {
             columns: placesOf(table, COLUMNS),
-            tagsOf,
+            listsOf,
             records: {
                 TagGroup: recordsIn(tableOf("TagGroup"), tagGroupSchema),
                 ActivityTag: recordsIn(
@@ -125,7 +134,7 @@ export const moonpond: Format = {
                 Amount: recordsIn(tableOf("Amount"), amountSchema),
             },
             read(row) {
-                const text = (key: string) => unescapeText(cell(row, key));
+                const text = textIn(row);
                 const mood = text("mood");
                 const own = ownSchema.safeParse({
                     id: text("id"),
@@ -143,12 +152,7 @@ export const moonpond: Format = {
                             MOODS.find(each => each === mood.toLowerCase()) ??
                             moodWritten(mood),
                         intensity: readIntensity(text("intensity")),
-                        tags: tagsOf(row),
-                        feelings: splitList(text("feelings")),
-                        amounts: readAmounts(
-                            text("amounts"),
-                            splitList(text("namedamounts"))
-                        ),
+                        ...listsOf(row),
                         note: text("note") || null,
                         own: own.data ?? null,
                     },

@@ -62,8 +62,8 @@ export const pixels: Format = {
                     );
                 const scores = day.scores.length > 0 ? day.scores : [day.mood];
                 return scores.map((score, index) => ({
-                    ...when,
                     mood: moodWritten(score),
+                    ...when,
                     feelings,
                     tags,
                     note: index === 0 ? noteFrom(day.notes) : null,
