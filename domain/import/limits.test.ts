@@ -43,6 +43,10 @@ test.each([
         "500,000 values",
         () => "date,mood,tags\n" + `${ROW}${"a;".repeat(1_000)}\n`.repeat(501),
     ],
+    [
+        "7,500,000 cells",
+        () => HEADER + `${ROW}${",".repeat(2_000)}\n`.repeat(3_750),
+    ],
     ["2,500 columns", () => HEADER + ROW + "1,".repeat(2_500)],
     ["2,000 tags", () => withTags(MAX_TAGS + 1)],
     ["Row 2 is longer", () => HEADER + ROW + "a".repeat(MAX_CELL_LENGTH + 1)],

@@ -18,6 +18,8 @@ export const MAX_ROWS = 100_000;
 /** The records in another app's JSON, which are slower to read. Most apps write one a day. */
 export const MAX_RECORDS = 25_000;
 export const MAX_COLUMNS = 2_500;
+/** Empty cells take memory too. Ten years with a column for each of 2,000 habits fit. */
+export const MAX_CELLS = 7_500_000;
 export const MAX_CELL_LENGTH = 100_000;
 /** Different tags. Feelings and amounts each have the same limit. */
 export const MAX_TAGS = 2_000;

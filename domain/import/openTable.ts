@@ -13,7 +13,6 @@ import { limitChecker, MAX_ROWS, PastLimit } from "./limits";
 import type { LeftBehind } from "./skipped";
 import { readHeading } from "./table/headings";
 import {
-    cellAt,
     filledCells,
     joinSurplus,
     type Table,
@@ -33,6 +32,7 @@ export type OpenTable = {
 };
 
 const CELLS_IN_EXCERPT = 5;
+const CELL_EXCERPT_LENGTH = 40;
 const EXCERPT_LENGTH = 80;
 
 /** Someone who types a table leaves the quotation marks off a last column of text. */
@@ -164,7 +164,7 @@ export async function readOpenTable(
                 excerpt: cells
                     .filter(Boolean)
                     .slice(0, CELLS_IN_EXCERPT)
-                    .map(cell => cell.trim())
+                    .map(cell => excerpt(cell.trim(), CELL_EXCERPT_LENGTH))
                     .join(", "),
             }),
             read(row) {

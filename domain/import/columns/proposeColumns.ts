@@ -126,16 +126,23 @@ export function proposeColumns(
     today: LocalDate,
     known?: readonly number[]
 ): Column[] {
-    const width = table.rows.reduce(
-        (widest, { cells }) =>
-            Math.max(widest, cells.findLastIndex(cell => cell.trim()) + 1),
+    // One pass finds the empty columns, so that each is not searched to its end.
+    const isFilled: boolean[] = [];
+    for (const { cells } of table.rows)
+        cells.forEach((cell, index) => {
+            if (!isFilled[index] && cell.trim()) isFilled[index] = true;
+        });
+    const width = Math.max(
+        isFilled.length,
         table.headings.findLastIndex(Boolean) + 1
     );
     const places = Array.from({ length: width }, (_, index) => index);
     const open = places.filter(index => !known?.includes(index));
     if (open.length === 0) return [];
     const profilesOf = (indexes: number[], rows: TableRow[]) =>
-        indexes.map(index => profileOf(rows, index, table.headings[index]));
+        indexes.map(index =>
+            profileOf(isFilled[index] ? rows : [], index, table.headings[index])
+        );
 
     // A row of totals or units has no date, and says nothing about its columns.
     const dates = findDate(

@@ -2,6 +2,7 @@
 import { toClockTime, toLocalDate } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { TIME_IF_NONE } from "@/domain/import/incoming";
+import { memoize } from "@/domain/import/memoize";
 import { holdsNote } from "./fillIn";
 import type { NameOf } from "./namesakes";
 import { type Likeness, type Pair, pairOff, type Unpaired } from "./pairOff";
@@ -22,12 +23,19 @@ export const isAsImported = (checkIn: MoodEntry) =>
 const day: Likeness = each => each.localDate;
 const moment: Likeness = each => `${each.localDate} ${each.localTime}`;
 const momentAndMood: Likeness = each => `${moment(each)} ${each.mood}`;
-const momentAndNote: Likeness = each => `${moment(each)} ${each.note}`;
 
-export const momentNoteAndTags =
-    (nameOf: NameOf): Likeness =>
-    each =>
-        `${momentAndNote(each)} ${[...new Set(each.tagIds.map(nameOf))].sort()}`;
+/** A number stands for each different note, so that years of writing are not copied into keys. */
+function momentAndNote(): Likeness {
+    let notes = 0;
+    const numberOf = memoize<string | null, number>(() => (notes += 1));
+    return each => `${moment(each)} ${numberOf(each.note)}`;
+}
+
+export function momentNoteAndTags(nameOf: NameOf): Likeness {
+    const withNote = momentAndNote();
+    return each =>
+        `${withNote(each)} ${[...new Set(each.tagIds.map(nameOf))].sort()}`;
+}
 
 /** The day that a row without a time was imported for, even if it has been moved since. */
 const dayImportedFor: Likeness = each => {
@@ -68,7 +76,7 @@ function surePairs(unpaired: Unpaired, nameOf: NameOf): Pair[] {
     return [
         pairOff(unpaired, each => `${withTags(each)} ${each.mood}`),
         // The date and time decide. The rest only picks among several in one minute.
-        ...[withTags, momentAndNote, momentAndMood, moment].map(likeness =>
+        ...[withTags, momentAndNote(), momentAndMood, moment].map(likeness =>
             pairOff(unpaired, likeness, hasTime)
         ),
         // A check-in that was moved to another time keeps its `createdAt`.

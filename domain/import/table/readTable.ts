@@ -4,6 +4,7 @@ import {
     checkTableSize,
     hasTooManyParts,
     MAX_CELL_LENGTH,
+    MAX_CELLS,
     MAX_COLUMNS,
     MAX_ROWS,
     PastLimit,
@@ -41,6 +42,7 @@ function filledRows(
     BadQuote: typeof StrayQuote
 ) {
     const rows: TableRow[] = [];
+    let cellCount = 0;
     eachRow(text, separator, row => {
         const { number, cells, source, hasStrayQuote } = row;
         if (hasStrayQuote && source.trimEnd().includes("\n"))
@@ -52,6 +54,13 @@ function filledRows(
                 MAX_COLUMNS,
                 "columns",
                 "At most 2,000 of them can be tags."
+            );
+        cellCount += cells.length;
+        if (cellCount > MAX_CELLS)
+            throw new PastLimit(
+                MAX_CELLS,
+                "cells",
+                "Delete its empty columns, or split it into smaller files."
             );
         // The parser's list has spare room, which adds up over many rows.
         row.cells = cells.slice();
