@@ -123,9 +123,20 @@ export async function hasWords(
         sql`instr(folded, ${first})`,
         sql`not exists (select 1 from json_each(${JSON.stringify(others)}) where not instr(folded, value))`
     );
+    const [[foundInCopies] = ["[]"]] = await db.values<[string]>(
+        sql`select json_group_array(record) from ${searched.copies} where ${holdsWords}`
+    );
+    const found = foundWithoutCopy.concat(JSON.parse(foundInCopies));
+    if (found.length === 0) return sql`0`;
     // The `+` before the rowid makes SQLite walk a small index instead of fetching
     // every record found.
-    return sql`+${searched.table}.rowid in (
-        select record from ${searched.copies} where ${holdsWords}
-        union all select value from json_each(${JSON.stringify(foundWithoutCopy)}))`;
+    return isAmong(sql`+${searched.table}.rowid`, found);
+}
+
+/** Brings the folded copies into SQLite's cache, so that a first search need not wait for the disk. */
+export async function cacheFoldedCopies(
+    db: Queries,
+    { copies }: Searched
+): Promise<void> {
+    await db.values(sql`select sum(length(folded)) from ${copies}`);
 }

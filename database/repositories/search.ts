@@ -11,7 +11,7 @@ import type { Queries } from "@/database/database";
 import { isAmong } from "@/database/isAmong";
 import type { Page } from "@/database/page";
 import { journalEntries, moodEntries } from "@/database/schema/records";
-import { hasWords, SEARCHED } from "@/database/textSearch";
+import { cacheFoldedCopies, hasWords, SEARCHED } from "@/database/textSearch";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { isSameFeeling } from "@/domain/feelings/feelingChoice";
@@ -25,7 +25,6 @@ import {
     findsCheckIns,
     findsEntries,
     isFiltered,
-    NO_FILTER,
     type SearchFilter,
 } from "@/domain/search/searchFilter";
 import { listFeelingUses } from "./feelings";
@@ -140,11 +139,10 @@ export async function searchDays(
     }));
 }
 
-/** Brings what a search reads into SQLite's cache, by searching for a character that no text has. */
+/** Fetches the text that a search will read. */
 export async function warmUpSearch(db: Queries): Promise<void> {
-    await searchDays(
-        db,
-        { ...NO_FILTER, words: "\uffff" },
-        { limit: 1, offset: 0 }
-    );
+    await Promise.all([
+        cacheFoldedCopies(db, SEARCHED.checkIns),
+        cacheFoldedCopies(db, SEARCHED.entries),
+    ]);
 }
