@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { getTableName } from "drizzle-orm";
+import { useQueryClient } from "@tanstack/react-query";
+import { getTableName, type Table } from "drizzle-orm";
 import { useEffect } from "react";
 import {
     HOME_TABLES,
@@ -11,14 +12,18 @@ import { isHardMoment } from "@/domain/mood/hardMoment";
 import { useDatabase, useToday } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
 import { useAccess } from "@/hooks/pro/useAccess";
+import { renewReads } from "@/hooks/records/recordCache";
 import { useRecords } from "@/hooks/records/useRecords";
 import { useMomentStore } from "@/stores/momentStore";
+
+const HOME_KEY = "home";
 
 /**
  * Home stays mounted under every editor, and must not be read again for each
  * keystroke. It catches up with typing once the tabs are in front again.
  */
-function useCatchUpAfterTyping(readAgain: () => unknown) {
+function useCatchUpAfterTyping() {
+    const cache = useQueryClient();
     const db = useDatabase();
     const navigation = useNavigation();
 
@@ -28,20 +33,22 @@ function useCatchUpAfterTyping(readAgain: () => unknown) {
         function catchUp() {
             if (!isBehind || !tabs?.isFocused()) return;
             isBehind = false;
-            readAgain();
+            renewReads(cache, { queryKey: [HOME_KEY] });
         }
         const stopWatchingFocus = tabs?.addListener("focus", catchUp);
         const stopWatchingWrites = db.onChange(written => {
-            isBehind ||= KEYSTROKE_TABLES.some(table =>
-                written.has(getTableName(table))
-            );
+            const wrote = (tables: Table[]) =>
+                tables.some(table => written.has(getTableName(table)));
+            // A save has Home read again anyway, and that read includes the typing.
+            if (wrote(HOME_TABLES)) isBehind = false;
+            else if (wrote(KEYSTROKE_TABLES)) isBehind = true;
             catchUp();
         });
         return () => {
             stopWatchingFocus?.();
             stopWatchingWrites();
         };
-    }, [db, navigation, readAgain]);
+    }, [cache, db, navigation]);
 }
 
 /** Home's records, and what it suggests at this moment. */
@@ -51,12 +58,12 @@ export function useHome() {
     const canOpenReports = useAccess().can("reports");
     const soughtHelpAt = useMomentStore(state => state.soughtHelpAt);
     const { data, isError, isPending, refetch } = useRecords({
-        key: ["home", today],
+        key: [HOME_KEY, today],
         from: HOME_TABLES,
         keepPrevious: true,
         read: db => readHome(db, today),
     });
-    useCatchUpAfterTyping(refetch);
+    useCatchUpAfterTyping();
 
     const status = { isError, isPending, refetch };
     // If the read failed, this could be a hard moment, so Home treats it as one and

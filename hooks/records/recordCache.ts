@@ -1,4 +1,8 @@
-import { type Query, QueryClient } from "@tanstack/react-query";
+import {
+    type Query,
+    QueryClient,
+    type QueryFilters,
+} from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
 import type { Database } from "@/database/database";
 
@@ -6,6 +10,14 @@ declare module "@tanstack/react-query" {
     interface Register {
         queryMeta: { from: readonly Table[] };
     }
+}
+
+/**
+ * Runs these reads again after a write. A query's own `refetch` is not enough: it
+ * only waits for a first read that is under way, which may have missed the write.
+ */
+export function renewReads(cache: QueryClient, reads: QueryFilters) {
+    void cache.cancelQueries(reads).then(() => cache.invalidateQueries(reads));
 }
 
 /** A cache of reads that follows the database: a write renews every read of that table. */
@@ -31,10 +43,7 @@ export function createRecordCache(db: Database): QueryClient {
             predicate: query =>
                 predicate(query) && query.getObserversCount() === 0,
         });
-        // A first read that is still under way may have missed the write.
-        void cache
-            .cancelQueries({ predicate })
-            .then(() => cache.invalidateQueries({ predicate }));
+        renewReads(cache, { predicate });
     });
 
     return cache;
