@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { recallCrisisState } from "@/actions/crisis/recallCrisisState";
 import type { Database } from "@/database/database";
 import { openDatabase } from "@/database/openDatabase";
+import { failAbandonedMessages } from "@/database/repositories/messages";
 import { useServices } from "@/hooks/contexts";
 import { accessQuery } from "@/hooks/pro/useAccess";
 import { createRecordCache } from "@/hooks/records/recordCache";
@@ -33,6 +34,8 @@ async function open({
                 useMomentStore.setState(state)
             ),
         ]);
+        // The launch does not wait for this, and goes on if the disk is full.
+        failAbandonedMessages(db).catch(() => {});
         return { status: "open", db, cache };
     } catch (error) {
         await db?.close().catch(() => {});

@@ -63,9 +63,11 @@ test("a reply that breaks off leaves one failed message and no half answer", asy
 
 test("a message cut off by a closed app fails, and one under way does not", async () => {
     await queueMessage(context, "old", "Hello");
-    const live = await queueMessage(context, "live", "Hello");
 
-    await failAbandonedMessages(db, [live.id]);
+    await Promise.all([
+        failAbandonedMessages(db),
+        queueMessage(context, "live", "Hello"),
+    ]);
 
     expect(await statuses("old")).toEqual(["failed"]);
     expect(await statuses("live")).toEqual(["sending"]);
@@ -161,7 +163,7 @@ describe("an unanswered message", () => {
             "the app was closed",
             async () => {
                 await queueMessage(context, "a", FIRST);
-                await failAbandonedMessages(db, []);
+                await failAbandonedMessages(db);
             },
         ],
     ])("goes with the next ones after %s", async (_, fail) => {

@@ -1,4 +1,4 @@
-import { and, eq, gte, ne, notInArray } from "drizzle-orm";
+import { and, eq, gte, ne } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { messages } from "@/database/schema/records";
 import type { Message } from "@/domain/entities/message";
@@ -94,18 +94,14 @@ export async function settleMessages(
         );
 }
 
-/** A message still `sending` that no call is waiting on was cut off when the app closed. */
-export async function failAbandonedMessages(
-    db: Queries,
-    attemptedIds: string[]
-): Promise<void> {
+/**
+ * A message that is still `sending` at launch was cut off when the app closed. Call
+ * this before any screen opens, so that it cannot catch a new message.
+ */
+export async function failAbandonedMessages(db: Queries): Promise<void> {
     await db
         .update(messages)
         .set({ status: "failed" })
-        .where(
-            and(
-                eq(messages.status, "sending"),
-                notInArray(messages.id, attemptedIds)
-            )
-        );
+        .where(eq(messages.status, "sending"))
+        .run();
 }

@@ -1,19 +1,12 @@
 import { useEffect } from "react";
 import { condenseConversations } from "@/actions/coach/condenseConversations";
-import { failAbandonedMessages } from "@/database/repositories/messages";
 import { useActionContext } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
-import { useReplyStore } from "@/stores/replyStore";
 
-/** Neither job reports a failure: each runs again later. */
+/** Brings the coach's memory up to date. A failure is not reported, since it runs again each minute. */
 export function useCoachUpkeep() {
     const context = useActionContext();
     const now = useNow();
-
-    useEffect(() => {
-        const attempted = Object.keys(useReplyStore.getState().attempts);
-        failAbandonedMessages(context.db, attempted).catch(() => {});
-    }, [context]);
 
     useEffect(() => {
         condenseConversations(context).catch(() => {});

@@ -140,10 +140,10 @@ test("editing an imported check-in invents no time or intensity and cuts no note
         },
     });
     await app.tap("History");
-    await app.tap("Edit good check-in");
+    await app.tap(/^Edit good check-in\. /);
     await app.choose("Great");
     await app.tap("Save changes");
-    await expect(app.button("Edit great check-in")).toBeVisible();
+    await expect(app.button(/^Edit great check-in\. /)).toBeVisible();
     await expect(app.text(note)).toBeVisible();
     await expect(app.text("intensity")).toBeHidden();
 });

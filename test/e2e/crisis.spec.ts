@@ -126,6 +126,8 @@ test("the lock screen's card stays when an unlock passes behind it", async ({
 });
 
 test("a toast rises clear of help", async ({ app, page }) => {
+    // On this phone, Home's help is where a toast would be.
+    await page.setViewportSize({ width: 390, height: 700 });
     await app.open({ rows: { moodEntries: [aCheckIn("2027-01-20")] } });
     await app.tap("Good");
     // A note of concern makes the toast stay for longer.

@@ -84,7 +84,8 @@ test.describe("killed in the middle of", () => {
     }) => {
         await app.open({ rows: CONSENTED });
         await openChat(app);
-        await killMidway(page, 'update "messages"', () =>
+        // Only a reply settles the messages that are being sent.
+        await killMidway(page, 'and "messages"."status" = ?', () =>
             say(app, "Hello there")
         );
 
