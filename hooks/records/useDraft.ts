@@ -4,6 +4,7 @@ import type { StoredValue } from "@/database/repositories/storedValue";
 import { latestWins } from "@/domain/work/latestWins";
 import { useActionContext } from "@/hooks/contexts";
 import { useLeaveGuard } from "@/hooks/navigation/useLeaveGuard";
+import { toast } from "@/hooks/toast/toast";
 
 /** The part of a react-hook-form that reports its changes. */
 type Form<Value> = {
@@ -50,6 +51,11 @@ export function useDraft<Value>({
         latestWins((write: () => Promise<void>) => write())
     );
     const guard = useLeaveGuard(hasChanges && (hasFailed || alwaysAsks));
+    const isClosed = useRef(false);
+    useEffect(() => {
+        isClosed.current = false;
+        return () => void (isClosed.current = true);
+    }, []);
 
     async function store(draft: Value | null) {
         const isStored = await queue(async () => {
@@ -59,6 +65,15 @@ export function useDraft<Value>({
             else await keepIn.write(context.db, draft);
         });
         setHasFailed(!isStored);
+        // The editor was left while this write was under way, so nothing asked first.
+        if (!isStored && isClosed.current && draft !== null)
+            toast("Your last change couldn't be saved.", {
+                tone: "problem",
+                action: {
+                    label: "Try again",
+                    onPress: () => void store(draft),
+                },
+            });
     }
 
     function keep(next: Value) {

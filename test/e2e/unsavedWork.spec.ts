@@ -186,6 +186,7 @@ for (const [name, fillIn] of Object.entries(FORMS)) {
         await app.open({ standIns: { subscription: "pro" } });
         await app.set("databaseFault", "write");
         await fillIn(app);
+        await app.finishStatements();
         await app.tap(/^(Back|Close)$/);
         await expect(app.heading("Leave without saving?")).toBeVisible();
     });

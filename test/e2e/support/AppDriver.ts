@@ -59,11 +59,16 @@ export class AppDriver {
             .waitFor({ timeout: 90_000 });
     }
 
-    /** Kills the app once its writes have finished, and launches it again. */
-    async reopen() {
+    /** Waits until the database has answered all that it was asked. */
+    async finishStatements() {
         await this.page.waitForFunction(
             () => globalThis.statementsUnderWay === 0
         );
+    }
+
+    /** Kills the app once its writes have finished, and launches it again. */
+    async reopen() {
+        await this.finishStatements();
         await this.page.reload();
     }
 
