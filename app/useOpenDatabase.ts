@@ -4,9 +4,12 @@ import { recallCrisisState } from "@/actions/crisis/recallCrisisState";
 import type { Database } from "@/database/database";
 import { openDatabase } from "@/database/openDatabase";
 import { failAbandonedMessages } from "@/database/repositories/messages";
+import { toLocalDate } from "@/domain/dates/localDate";
 import { useServices } from "@/hooks/contexts";
+import { homeRead } from "@/hooks/home/useHome";
 import { accessQuery } from "@/hooks/pro/useAccess";
 import { createRecordCache } from "@/hooks/records/recordCache";
+import { readAhead } from "@/hooks/records/useRecords";
 import { settingsQuery } from "@/hooks/records/useSettings";
 import { toast } from "@/hooks/toast/toast";
 import type { Services } from "@/services/services";
@@ -27,13 +30,16 @@ async function open({
     try {
         db = await openDatabase(databaseFile, clock);
         const cache = createRecordCache(db);
-        await Promise.all([
+        const [settings] = await Promise.all([
             cache.fetchQuery(settingsQuery(db)),
             cache.fetchQuery(accessQuery({ secrets, clock })),
             recallCrisisState({ db, clock }).then(state =>
                 useMomentStore.setState(state)
             ),
         ]);
+        // When Home is the first screen, it is drawn once, with its records.
+        if (settings.disclaimerAccepted && !settings.lockEnabled)
+            await readAhead(cache, db, homeRead(toLocalDate(clock.now())));
         // The launch does not wait for this, and goes on if the disk is full.
         failAbandonedMessages(db).catch(() => {});
         return { status: "open", db, cache };

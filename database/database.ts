@@ -5,7 +5,7 @@ import {
     type RemoteCallback,
     type SqliteRemoteResult,
 } from "drizzle-orm/sqlite-proxy";
-import { createQueue } from "@/domain/work/queue";
+import { createSharedQueue } from "@/domain/work/queue";
 import type { SqlConnection } from "@/services/sqlite/sqlite";
 
 /** What a repository takes: the database, or a transaction on it. */
@@ -14,9 +14,10 @@ export type Queries = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
 type ChangeListener = (tableNames: ReadonlySet<string>) => void;
 
 /**
- * Every statement waits its turn in one queue, and a transaction holds the
- * queue until it ends. Inside `db.transaction(tx => …)` use only `tx`: a call
- * on `db` would wait for the transaction that is waiting for it.
+ * Every statement waits its turn in one queue. Reads that follow one another
+ * share a turn, and a transaction holds the queue until it ends. Inside
+ * `db.transaction(tx => …)` use only `tx`: a call on `db` would wait for the
+ * transaction that is waiting for it.
  */
 export type Database = Queries & {
     /**
@@ -44,7 +45,7 @@ export const rollBack = (connection: SqlConnection) =>
     connection.exec("ROLLBACK").catch(() => {});
 
 export function createDatabase(connection: SqlConnection): Database {
-    const queue = createQueue();
+    const queue = createSharedQueue();
     const listeners = new Set<ChangeListener>();
     let written = new Set<string>();
     let isOpen = true;
@@ -58,7 +59,7 @@ export function createDatabase(connection: SqlConnection): Database {
     };
 
     const inTurn = <Result>(job: () => Promise<Result>) =>
-        queue(async () => {
+        queue.alone(async () => {
             written = new Set();
             const result = await job();
             if (written.size > 0)
@@ -86,7 +87,9 @@ export function createDatabase(connection: SqlConnection): Database {
     }
 
     const queued = queriesOver((sql, params, method) =>
-        inTurn(() => execute(sql, params, method))
+        (READ.test(sql) ? queue.together : inTurn)(() =>
+            execute(sql, params, method)
+        )
     );
     const own: Pick<
         Database,
@@ -95,7 +98,7 @@ export function createDatabase(connection: SqlConnection): Database {
         transaction: (work, config) =>
             inTurn(() => queriesForOneTransaction().transaction(work, config)),
         inMemory: (tables, work) =>
-            queue(async () => {
+            queue.alone(async () => {
                 const tx = queriesForOneTransaction();
                 await tx.run("begin");
                 try {
@@ -114,7 +117,7 @@ export function createDatabase(connection: SqlConnection): Database {
             return () => void listeners.delete(listener);
         },
         close: () =>
-            queue(async () => {
+            queue.alone(async () => {
                 if (isOpen) await connection.close();
                 isOpen = false;
             }),

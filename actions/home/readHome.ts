@@ -31,6 +31,7 @@ import {
 } from "@/database/schema/records";
 import { addMonths, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { mendedLength, streakFromRuns } from "@/domain/streak/streak";
+import { awaitAll } from "@/domain/work/awaitAll";
 
 export const HOME_TABLES = [
     moodEntries,
@@ -56,27 +57,32 @@ async function readYearAgo(db: Queries, today: LocalDate) {
  * under a finger. No part of it takes longer as the years of records grow.
  */
 export async function readHome(db: Queries, today: LocalDate) {
-    const runs = await listStreakRuns(db, today);
+    const { runs, backupDay, isOfferAnswered, code, ...records } =
+        await awaitAll({
+            runs: listStreakRuns(db, today),
+            firstCheckInOn: findFirstCheckInDate(db),
+            checkIns: listCheckIns(db, lastDays(1, today)),
+            fortnight: listDayMoods(db, lastDays(14, today)),
+            latest: findLatestCheckIn(db, today),
+            tags: listTags(db),
+            amounts: listAmounts(db),
+            past: readPastSuggestions(db),
+            lastToolAt: findLastToolTime(db),
+            checkInDrafts: listCheckInDrafts(db),
+            journalDrafts: listJournalDrafts(db),
+            practice: findWeeksPractice(db, today),
+            newReportWeek: findNewReport(db),
+            backupDay: lastBackupDay.read(db),
+            isOfferAnswered: backupOfferAnswered.read(db),
+            code: recoveryCode.read(db),
+            yearAgo: readYearAgo(db, today),
+        });
     return {
+        ...records,
         today,
         streak: streakFromRuns(runs, today),
         mendedStreak: mendedLength(runs, today),
-        firstCheckInOn: await findFirstCheckInDate(db),
-        checkIns: await listCheckIns(db, lastDays(1, today)),
-        fortnight: await listDayMoods(db, lastDays(14, today)),
-        latest: await findLatestCheckIn(db, today),
-        tags: await listTags(db),
-        amounts: await listAmounts(db),
-        past: await readPastSuggestions(db),
-        lastToolAt: await findLastToolTime(db),
-        checkInDrafts: await listCheckInDrafts(db),
-        journalDrafts: await listJournalDrafts(db),
-        practice: await findWeeksPractice(db, today),
-        newReportWeek: await findNewReport(db),
-        needsBackup:
-            !(await lastBackupDay.read(db)) &&
-            !(await backupOfferAnswered.read(db)),
-        needsRecoveryCode: !(await recoveryCode.read(db))?.isStoredElsewhere,
-        yearAgo: await readYearAgo(db, today),
+        needsBackup: !backupDay && !isOfferAnswered,
+        needsRecoveryCode: !code?.isStoredElsewhere,
     };
 }

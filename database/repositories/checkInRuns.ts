@@ -15,13 +15,12 @@ export async function listStreakRuns(
 ): Promise<DateRange[]> {
     const runs = () =>
         db.select({ from: firstDay, to: lastDay }).from(checkInRuns);
-    const latest = await runs()
-        .where(lte(firstDay, day))
-        .orderBy(desc(firstDay))
-        .limit(2);
-    const longest = await runs()
-        .where(lte(lastDay, day))
-        .orderBy(desc(sql`julianday(${lastDay}) - julianday(${firstDay})`))
-        .limit(1);
+    const [latest, longest] = await Promise.all([
+        runs().where(lte(firstDay, day)).orderBy(desc(firstDay)).limit(2),
+        runs()
+            .where(lte(lastDay, day))
+            .orderBy(desc(sql`julianday(${lastDay}) - julianday(${firstDay})`))
+            .limit(1),
+    ]);
     return [...latest, ...longest];
 }

@@ -7,6 +7,8 @@ import {
     readHome,
     KEYSTROKE_TABLES,
 } from "@/actions/home/readHome";
+import type { Queries } from "@/database/database";
+import type { LocalDate } from "@/domain/dates/localDate";
 import { chooseSuggestion } from "@/domain/home/chooseSuggestion";
 import { isHardMoment } from "@/domain/mood/hardMoment";
 import { useDatabase, useToday } from "@/hooks/contexts";
@@ -17,6 +19,13 @@ import { useRecords } from "@/hooks/records/useRecords";
 import { useMomentStore } from "@/stores/momentStore";
 
 const HOME_KEY = "home";
+
+export const homeRead = (today: LocalDate) => ({
+    key: [HOME_KEY, today],
+    from: HOME_TABLES,
+    keepPrevious: true,
+    read: (db: Queries) => readHome(db, today),
+});
 
 /**
  * Home stays mounted under every editor, and must not be read again for each
@@ -57,12 +66,7 @@ export function useHome() {
     const now = useNow();
     const canOpenReports = useAccess().can("reports");
     const soughtHelpAt = useMomentStore(state => state.soughtHelpAt);
-    const { data, isError, isPending, refetch } = useRecords({
-        key: [HOME_KEY, today],
-        from: HOME_TABLES,
-        keepPrevious: true,
-        read: db => readHome(db, today),
-    });
+    const { data, isError, isPending, refetch } = useRecords(homeRead(today));
     useCatchUpAfterTyping();
 
     const status = { isError, isPending, refetch };

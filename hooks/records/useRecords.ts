@@ -1,5 +1,6 @@
 import {
     keepPreviousData,
+    type QueryClient,
     type QueryKey,
     type QueryStatus,
     useInfiniteQuery,
@@ -51,6 +52,19 @@ export function useRecords<Data>({
     const db = useDatabase();
     return useQuery<Data>({
         ...toQueryOptions(options),
+        queryFn: () => read(db),
+    });
+}
+
+/** Reads ahead of a screen, so that its `useRecords` has the answer at once. It never rejects. */
+export function readAhead(
+    cache: QueryClient,
+    db: Database,
+    { key, from, read }: Options & { read: (db: Database) => Promise<unknown> }
+) {
+    return cache.prefetchQuery({
+        queryKey: key,
+        meta: { from },
         queryFn: () => read(db),
     });
 }
