@@ -19,6 +19,7 @@ export function useCoachAvailability(): CoachAvailability {
         key: ["conversationsLeft", today],
         from: [quotaUsed],
         read: db => readConversationsLeft(db, today),
+        enabled: !isUnlimited,
     });
 
     const conversationsLeft = isUnlimited ? undefined : data;

@@ -4,7 +4,6 @@ import { readPeriod } from "@/actions/insights/readPeriod";
 import { activityTags, moodEntries } from "@/database/schema/records";
 import { BASIC_PERIOD, type PeriodLength } from "@/domain/insights/period";
 import { useToday } from "@/hooks/contexts";
-import { useWidth } from "@/hooks/layout/useWidth";
 import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { usePatterns } from "@/hooks/patterns/usePatterns";
 import { useAccess } from "@/hooks/pro/useAccess";
@@ -41,19 +40,17 @@ export function useInsights() {
     const isUnlocked = useAccess().can("insights");
     const [length, setLength] = useState<PeriodLength>();
     const period = usePeriod(isUnlocked ? length : BASIC_PERIOD);
+    const isVisible = useIsVisible();
     // Finding patterns reads every check-in, so it waits until the chart has been
-    // drawn. The chart is blank until it knows its width.
-    const plot = useWidth();
-    const isPending =
-        period.isStale ||
-        (Boolean(period.data?.loggedDays) && plot.width === 0);
-    const hasChart = useHasBeenDrawn(isPending ? undefined : period.data);
+    // drawn.
+    const hasChart = useHasBeenDrawn(
+        isVisible && !period.isStale ? period.data : undefined
+    );
     const patterns = usePatterns({ enabled: hasChart });
 
     return {
         isUnlocked,
         period,
-        plot,
         patterns,
         chooseLength(next: PeriodLength) {
             // The length is remembered without Pro too, so that it is shown after a

@@ -14,6 +14,7 @@ export function useEntriesLeft(): number | null {
         key: ["journalQuota", monday],
         from: [quotaUsed],
         read: db => readQuotaUsed(db, "journalEntries", monday),
+        enabled: !isUnlimited,
     });
     return isUnlimited || used === undefined ? null : entriesLeftAfter(used);
 }

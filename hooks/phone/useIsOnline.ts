@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { canReachRelay } from "@/actions/coach/canReachRelay";
 import { useServices } from "@/hooks/contexts";
 import { useIsVisible } from "@/hooks/navigation/useIsVisible";
@@ -10,7 +10,8 @@ const RECHECK_MS = 4000;
 /** Whether the AI can be reached. It asks only while the screen is in view. */
 export function useIsOnline(): boolean {
     const { network, account } = useServices();
-    const isVisible = useIsVisible();
+    // Deferred, because the first check starts Firebase, which the screen need not wait for.
+    const isVisible = useDeferredValue(useIsVisible(), false);
     const { data, refetch } = useQuery({
         queryKey: ["isOnline"],
         queryFn: () => canReachRelay({ network, account }),

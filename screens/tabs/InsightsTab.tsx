@@ -19,7 +19,6 @@ export function InsightsTab() {
     const {
         isUnlocked,
         period,
-        plot,
         patterns,
         chooseLength,
         areReportsLocked,
@@ -81,7 +80,7 @@ export function InsightsTab() {
                         <>
                             <TrendCard
                                 period={recent}
-                                plot={plot}
+
                                 showsChange={isUnlocked}
                             />
                             <Loaded query={patterns}>

@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from "@react-navigation/native";
+import { useScrollToTop } from "@react-navigation/native";
 import {
     FlashList,
     type FlashListProps,
@@ -6,7 +6,6 @@ import {
 } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useWidth } from "@/hooks/layout/useWidth";
 
 type Props<Item> = FlashListProps<Item> & { search: string };
 
@@ -19,28 +18,21 @@ export function SearchedList<Item>({
     const list = useRef<FlashListRef<Item>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToTop(), [search]);
-    // A preloaded tab has no size yet, and a list with no size would draw every
-    // row.
-    const { width, onLayout } = useWidth();
-    const canMeasure = useIsFocused() || width > 0;
 
     return (
-        <View style={styles.fill} onLayout={onLayout}>
-            {canMeasure && (
-                <FlashList
-                    ref={list}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    keyboardShouldPersistTaps="handled"
-                    onScrollBeginDrag={Keyboard.dismiss}
-                    showsVerticalScrollIndicator={false}
-                    onEndReached={() => {
-                        // Hidden rows have no height, so a hidden list would read every page.
-                        if (list.current?.getWindowSize().height)
-                            onEndReached?.();
-                    }}
-                    {...props}
-                />
-            )}
+        <View style={styles.fill}>
+            <FlashList
+                ref={list}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                onScrollBeginDrag={Keyboard.dismiss}
+                showsVerticalScrollIndicator={false}
+                onEndReached={() => {
+                    // Hidden rows have no height, so a hidden list would read every page.
+                    if (list.current?.getWindowSize().height) onEndReached?.();
+                }}
+                {...props}
+            />
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { SearchedList } from "@/components/common/rows/SearchedList";
+import { TabList } from "@/components/common/rows/TabList";
 import { Loaded } from "@/components/common/states/Loaded";
 import { sizes, spacing } from "@/constants/layout";
 import type { JournalDraft } from "@/database/repositories/journalDrafts";
@@ -34,8 +34,8 @@ export function EntryList({ type, onChooseType, newDrafts, empty }: Props) {
     );
 
     return (
-        <SearchedList
-            search={type ?? ""}
+        <TabList
+            filter={type ?? ""}
             data={entries.isError ? [] : entries.data}
             keyExtractor={entry => entry.id}
             renderItem={({ item }) => {

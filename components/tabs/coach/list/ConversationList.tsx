@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { SearchedList } from "@/components/common/rows/SearchedList";
+import { TabList } from "@/components/common/rows/TabList";
 import { ConversationMenu } from "@/components/tabs/coach/menu/ConversationMenu";
 import type { ConversationPreview } from "@/database/repositories/conversations";
 import { ConversationCard } from "./ConversationCard";
@@ -20,8 +20,8 @@ export function ConversationList({
     const [chosen, setChosen] = useState<ConversationPreview | null>(null);
     return (
         <>
-            <SearchedList
-                search={search}
+            <TabList
+                filter={search}
                 data={conversations}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => (

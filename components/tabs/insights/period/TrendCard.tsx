@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frog } from "@/components/common/art/Frog";
 import { Card } from "@/components/common/card/Card";
@@ -13,11 +13,14 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { PeriodSummary } from "@/domain/insights/period";
 import { describeChange } from "@/domain/insights/periodWording";
 import { formatMood } from "@/domain/mood/formatMood";
-import { type Plot, TrendChart } from "./TrendChart";
+import { TrendChart } from "./TrendChart";
 
-type Props = { period: PeriodSummary; plot: Plot; showsChange: boolean };
+type Props = { period: PeriodSummary; showsChange: boolean };
 
-export function TrendCard({ period, plot, showsChange }: Props) {
+export const TrendCard = memo(function TrendCard({
+    period,
+    showsChange,
+}: Props) {
     const { length, days, average } = period;
     const navigation = useNavigation();
     const [chosenDate, setChosenDate] = useState<LocalDate>();
@@ -59,7 +62,6 @@ export function TrendCard({ period, plot, showsChange }: Props) {
             </View>
             <TrendChart
                 period={period}
-                plot={plot}
                 chosen={chosen}
                 onChoose={setChosenDate}
             />
@@ -74,7 +76,7 @@ export function TrendCard({ period, plot, showsChange }: Props) {
             </View>
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { gap: spacing.xs, paddingBottom: spacing.sm },

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Anxiety from "@/assets/covers/anxiety.svg";
 import Burnout from "@/assets/covers/burnout.svg";
@@ -21,13 +21,17 @@ export const ProgrammeCover = memo(function ProgrammeCover({
     rounded,
 }: Props) {
     const Drawing = COVERS[id];
+    // A cover is some sixty shapes, so the words around it are shown first.
+    const isDrawn = useDeferredValue(true, false);
     return (
         <View aria-hidden style={[styles.cover, rounded && styles.rounded]}>
-            <Drawing
-                width="100%"
-                height="100%"
-                preserveAspectRatio="xMidYMid slice"
-            />
+            {isDrawn && (
+                <Drawing
+                    width="100%"
+                    height="100%"
+                    preserveAspectRatio="xMidYMid slice"
+                />
+            )}
         </View>
     );
 });
