@@ -20,40 +20,17 @@ type Props = {
 
 const MAX_HEIGHT = 140;
 
-export function Composer({
-    draft,
-    disabled,
-    canSubmit,
-    onChange,
-    onSend,
-}: Props) {
-    const value = useStore(draft);
-    const canSend = canSubmit(value);
-    const isLargeText = useIsLargeText();
+export function Composer({ canSubmit, onSend, ...field }: Props) {
+    const canSend = useStore(field.draft, canSubmit);
+    const isTooLong = useStore(
+        field.draft,
+        text => lengthOf(text) > MESSAGE_LIMIT
+    );
     return (
         <>
-            <Problem
-                message={
-                    lengthOf(value) > MESSAGE_LIMIT ? "Too long to send." : null
-                }
-            />
+            <Problem message={isTooLong ? "Too long to send." : null} />
             <View style={styles.composer}>
-                <Field
-                    hideLabel
-                    grows
-                    round
-                    label="Message"
-                    placeholder={
-                        isLargeText ? "Message" : "Say what's on your mind"
-                    }
-                    value={value}
-                    readOnly={disabled}
-                    maxHeight={MAX_HEIGHT}
-                    limit={MESSAGE_LIMIT}
-                    countsLate
-                    onChangeText={onChange}
-                    style={styles.field}
-                />
+                <MessageField {...field} />
                 <Touchable
                     label="Send"
                     disabled={!canSend}
@@ -68,6 +45,32 @@ export function Composer({
                 </Touchable>
             </View>
         </>
+    );
+}
+
+/** The only part that every keystroke redraws. */
+function MessageField({
+    draft,
+    disabled,
+    onChange,
+}: Omit<Props, "canSubmit" | "onSend">) {
+    const value = useStore(draft);
+    const isLargeText = useIsLargeText();
+    return (
+        <Field
+            hideLabel
+            grows
+            round
+            label="Message"
+            placeholder={isLargeText ? "Message" : "Say what's on your mind"}
+            value={value}
+            readOnly={disabled}
+            maxHeight={MAX_HEIGHT}
+            limit={MESSAGE_LIMIT}
+            countsLate
+            onChangeText={onChange}
+            style={styles.field}
+        />
     );
 }
 
