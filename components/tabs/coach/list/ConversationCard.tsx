@@ -5,27 +5,18 @@ import { IconButton } from "@/components/common/buttons/IconButton";
 import { Card } from "@/components/common/card/Card";
 import { Pill } from "@/components/common/chip/Pill";
 import { Text } from "@/components/common/text/Text";
-import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import type { ConversationPreview } from "@/database/repositories/conversations";
+import { messagePreview } from "@/domain/coach/messagePreview";
 import { formatRelativeDay } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { excerpt } from "@/domain/text/clip";
 import { useToday } from "@/hooks/contexts";
 
 type Props = {
     conversation: ConversationPreview;
     onMore: (conversation: ConversationPreview) => void;
 };
-
-const PREVIEW_LENGTH = 140;
-
-function previewOf({ lastMessage }: ConversationPreview): string {
-    if (!lastMessage) return "";
-    const words = excerpt(plainTextOf(lastMessage), PREVIEW_LENGTH);
-    return lastMessage.role === "user" ? `You: ${words}` : words;
-}
 
 export const ConversationCard = memo(function ConversationCard({
     conversation,
@@ -37,7 +28,7 @@ export const ConversationCard = memo(function ConversationCard({
         toLocalDate(new Date(lastMessageAt)),
         useToday()
     );
-    const preview = previewOf(conversation);
+    const preview = lastMessage ? messagePreview(lastMessage) : "";
     const flag = lastMessage?.status === "failed" ? "No reply" : null;
 
     return (
