@@ -1,23 +1,24 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 const LOOK_MS = 50;
-/**
- * How many checks in a row must find no read under way. A single one could fall
- * between a read and the drawing of its result.
- */
-const QUIET_LOOKS = 2;
+/** A single check could fall between a read and the drawing of its result. */
+const LEAST_QUIET_MS = 2 * LOOK_MS;
 
 /**
- * Runs jobs that no screen is waiting for, one at a time, each once no read is
- * under way. Returns a function that cancels those that are left.
+ * Runs jobs that no screen is waiting for, one at a time, each once no read has
+ * been under way for `quietMs`. Returns a function that cancels those that are left.
  */
-export function whenQuiet(cache: QueryClient, jobs: (() => void)[]) {
+export function whenQuiet(
+    cache: QueryClient,
+    jobs: (() => void)[],
+    quietMs = LEAST_QUIET_MS
+) {
     const left = [...jobs];
     let quietLooks = 0;
 
     const timer = setInterval(() => {
         quietLooks = cache.isFetching() > 0 ? 0 : quietLooks + 1;
-        if (quietLooks < QUIET_LOOKS) return;
+        if (quietLooks * LOOK_MS < quietMs) return;
         quietLooks = 0;
         const job = left.shift();
         if (left.length === 0) clearInterval(timer);
