@@ -213,6 +213,9 @@ test("a false alarm before an insight costs one tap", async ({ app }) => {
     await startWriting(app, "That meeting was so dull I want to die.");
     await app.tap("Get insight");
     await app.tap("Close");
+    // By the time a person has read the card, the entry is saved and the link is there.
+    await expect(app.heading("Edit entry")).toBeVisible();
+    await expect(app.button(/Open Crisis help$/)).toBeVisible();
     await app.tap("Get insight");
     await app.tap(AGREE);
     await expect(app.heading("Insight, made by AI")).toBeVisible();
