@@ -25,6 +25,7 @@ import { countOf } from "@/domain/text/wording";
 import { useIsLargeText } from "@/hooks/contexts";
 import { Claim } from "./Claim";
 import { EffectCard } from "./EffectCard";
+import { PatternFoot } from "./PatternFoot";
 import { Reasoning } from "./Reasoning";
 import { ScatterCard } from "./ScatterCard";
 
@@ -97,6 +98,7 @@ export function PatternPage({ pattern, evidence: { days, groups } }: Props) {
                     onPress={() => navigation.navigate("HowPatternsWork")}
                 />
             </View>
+            <PatternFoot pattern={pattern} />
         </Screen>
     );
 }
