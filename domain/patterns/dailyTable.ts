@@ -2,7 +2,7 @@ import { dayNumber, type LocalDate } from "@/domain/dates/localDate";
 import { HEALTH_VALUES } from "@/domain/entities/healthDaily";
 import { countLeading } from "@/domain/lists/countLeading";
 import { type Series, UNKNOWN } from "@/domain/statistics/series";
-import type { PatternInput, ScoredCheckIn } from "./patternInput";
+import type { DailyNumber, PatternInput, ScoredCheckIn } from "./patternInput";
 
 /** Most tags are on few days, so a tag lists its rows instead of its values. */
 export type TagFactor = {
@@ -14,15 +14,16 @@ export type TagFactor = {
     firstRow: number;
 };
 
-type HealthFactor = {
-    kind: "health";
+/** A health value, or one of the user's amounts. */
+type NumberFactor = {
+    kind: "health" | "amount";
     id: string;
-    archived: false;
+    archived: boolean;
     values: Series;
 };
 
 /** Something that mood may go with. */
-export type Factor = TagFactor | HealthFactor;
+export type Factor = TagFactor | NumberFactor;
 
 /** One row for each day with a check-in, oldest first. */
 export type DailyTable = {
@@ -32,6 +33,7 @@ export type DailyTable = {
     /** The average of the day's check-ins. */
     mood: Series;
     hasAnyTag: boolean[];
+    /** Tags, then health values, then amounts. */
     factors: Factor[];
 };
 
@@ -67,13 +69,14 @@ export function toDailyTable(input: PatternInput): DailyTable {
                 tagFactor(tag, rowsByTag.get(tag.id) ?? [], dates)
             ),
             ...healthFactors(input.health ?? [], dates),
+            ...(input.numbers ?? []).map(each => amountFactor(each, dates)),
         ],
     };
 }
 
 /** A factor's value in the rows from `start` up to `end`: 1 or 0 for a tag. */
 export function valuesOf(factor: Factor, start: number, end: number): Series {
-    if (factor.kind === "health") return factor.values.slice(start, end);
+    if (factor.kind !== "tag") return factor.values.slice(start, end);
     const values: number[] = [];
     for (let row = start; row < end; row++)
         values.push(row < factor.firstRow ? UNKNOWN : 0);
@@ -113,7 +116,7 @@ function tagFactor(
 function healthFactors(
     health: NonNullable<PatternInput["health"]>,
     dates: LocalDate[]
-): HealthFactor[] {
+): NumberFactor[] {
     if (health.length === 0) return [];
     const byDate = new Map(health.map(day => [day.localDate, day]));
     const readings = dates.map(date => byDate.get(date));
@@ -123,4 +126,17 @@ function healthFactors(
         archived: false,
         values: readings.map(reading => reading?.[id] ?? UNKNOWN),
     }));
+}
+
+function amountFactor(
+    { id, archived = false, values }: DailyNumber,
+    dates: LocalDate[]
+): NumberFactor {
+    const byDate = new Map(values.map(day => [day.localDate, day.value]));
+    return {
+        kind: "amount",
+        id,
+        archived,
+        values: dates.map(date => byDate.get(date) ?? UNKNOWN),
+    };
 }

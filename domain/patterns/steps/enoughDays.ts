@@ -8,7 +8,7 @@ import { isKnown, type Series } from "@/domain/statistics/series";
 export function countDays(factor: Factor, values: Series) {
     const known = values.filter(isKnown);
     const days = known.length;
-    if (factor.kind === "health")
+    if (factor.kind !== "tag")
         return { days, daysWith: days, daysWithout: days, stretches: days };
 
     let daysWith = 0;

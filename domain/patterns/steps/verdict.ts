@@ -56,6 +56,7 @@ export function judge(
         return {
             tier: !hasCaveat && isWellFounded(trial) ? "solid" : "likely",
             why: null,
+            q: trial.q,
             // The trial has already taken weekends out.
             mayBeWeekend: false,
             ...link,
