@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionKey } from "@/domain/cbt/content/programme";
+import type { Topic } from "@/domain/coach/cards/topic";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
@@ -41,8 +42,11 @@ export type Routes = {
     /** Without an id it makes a new amount. */
     EditAmount: { id: string } | undefined;
 
-    /** The conversation is stored under `id` once its first message is sent. */
-    Chat: { id: string; sendAnyway?: boolean };
+    /**
+     * The conversation is stored under `id` once its first message is sent.
+     * `about` puts a card in the message box: see `useTalkAbout`.
+     */
+    Chat: { id: string; about?: Topic; sendAnyway?: boolean };
     CrisisBeforeSending: {
         conversationId: string;
         isUrgent: boolean;
