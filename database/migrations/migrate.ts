@@ -9,6 +9,7 @@ import { reminderTimes } from "./0005-reminder-times";
 import { memoryOverflow } from "./0006-memory-overflow";
 import { searchAndDays } from "./0007-search-and-days";
 import { checkInRuns } from "./0008-check-in-runs";
+import { goals } from "./0009-goals";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -29,6 +30,7 @@ export const MIGRATIONS: readonly Migration[] = [
     memoryOverflow,
     searchAndDays,
     checkInRuns,
+    goals,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

@@ -9,6 +9,7 @@ export const ENTITY_TABLES = {
     Amount: records.amounts,
     MoodEntry: records.moodEntries,
     JournalEntry: records.journalEntries,
+    Goal: records.goals,
     Conversation: records.conversations,
     Message: records.messages,
     CoachMemory: records.coachMemory,

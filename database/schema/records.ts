@@ -5,6 +5,7 @@ import type { Amount } from "@/domain/entities/amount";
 import type { CbtProgress, Snapshot } from "@/domain/entities/cbtProgress";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import type { Conversation } from "@/domain/entities/conversation";
+import type { Goal } from "@/domain/entities/goal";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { Message } from "@/domain/entities/message";
@@ -118,6 +119,20 @@ export const journalEntries = storing<JournalEntry>()(
         insight: text(),
         insightAt: text(),
         insightOutdated: flag(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const goals = storing<Goal>()(
+    sqliteTable("goals", {
+        id: text().primaryKey(),
+        tagId: text().notNull(),
+        direction: oneOf<Goal["direction"]>(),
+        since: text().notNull(),
+        targets: json<Goal["targets"]>(),
+        endedOn: text(),
+        entryId: text(),
+        createdAt: text().notNull(),
         updatedAt: text().notNull(),
     })
 );

@@ -35,6 +35,7 @@ import type { Records } from "@/domain/entities/entities";
 import { anAmount } from "@/test/builders/amount";
 import { aNight, aWindow } from "@/test/builders/cbt";
 import { aCheckIn } from "@/test/builders/checkIn";
+import { aGoal } from "@/test/builders/goal";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { aTag } from "@/test/builders/tag";
@@ -86,6 +87,9 @@ const RARE_RECORDS = {
         insightOutdated: true,
         updatedAt: NOON,
     })),
+    Goal: [
+        aGoal("drinks", DAY, { direction: "at-most", entryId: "edited-entry" }),
+    ],
     Conversation: [
         {
             id: "unanswered",

@@ -12,6 +12,8 @@ export type Reference<Item, Name extends string = string> = {
      * read on its own.
      */
     namesColumn: string;
+    /** Set if the record means nothing without the other. An import that lacks the other skips it, for this reason. */
+    ifMissing?: "no-conversation" | "no-tag";
 };
 
 /** All that export, import, backup and counts need to know about one kind of record. */

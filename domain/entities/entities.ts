@@ -7,6 +7,7 @@ import { coachMemoryDescriptor } from "./coachMemory";
 import { conversationDescriptor } from "./conversation";
 import type { Descriptor, Reference } from "./descriptor";
 import { draftDescriptor } from "./draft";
+import { goalDescriptor } from "./goal";
 import { healthDailyDescriptor } from "./healthDaily";
 import { journalEntryDescriptor } from "./journalEntry";
 import { messageDescriptor } from "./message";
@@ -25,6 +26,7 @@ const DESCRIPTORS = {
     Amount: amountDescriptor,
     MoodEntry: moodEntryDescriptor,
     JournalEntry: journalEntryDescriptor,
+    Goal: goalDescriptor,
     Conversation: conversationDescriptor,
     Message: messageDescriptor,
     CoachMemory: coachMemoryDescriptor,

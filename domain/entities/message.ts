@@ -31,6 +31,7 @@ export const messageDescriptor = {
     },
     selected: { by: "choiceOf", other: "Conversation" },
     parent: {
+        ifMissing: "no-conversation",
         field: "conversationId",
         to: "Conversation",
         namesColumn: "conversationTitle",

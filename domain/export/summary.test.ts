@@ -4,6 +4,7 @@ import { summariseScope } from "./summary";
 const counts = {
     MoodEntry: 1412,
     JournalEntry: 63,
+    Goal: 0,
     Conversation: 1,
     CbtProgress: 0,
     ToolSession: 9,

@@ -17,6 +17,7 @@ import {
     ENTITIES,
     type Entities,
     keyOf,
+    referencesOf,
 } from "@/domain/entities/entities";
 import { instantField, localDateField } from "@/domain/entities/fields";
 import { Refusal } from "@/domain/errors/Refusal";
@@ -131,10 +132,12 @@ function createCheck<Name extends ImportedName>(
     name: Name,
     { records }: Incoming
 ): Check<Name> {
-    const { schema, parent, onArrival } = ENTITIES[name];
-    const parentKeys = new Set<unknown>(
-        parent && records[parent.to].map(each => keyOf(parent.to, each))
-    );
+    const { schema, onArrival } = ENTITIES[name];
+    const needed = referencesOf(name).flatMap(({ field, to, ifMissing }) => {
+        if (!ifMissing) return [];
+        const keys = new Set<unknown>(records[to].map(each => keyOf(to, each)));
+        return { field, keys, ifMissing };
+    });
     const dateFields = dateFieldsOf(name) as (keyof Entities[Name])[];
     const isImpossible = (date: unknown) =>
         typeof date === "string" && !isInPossibleYear(date);
@@ -144,8 +147,9 @@ function createCheck<Name extends ImportedName>(
         const { data } = parsed;
         if (dateFields.some(field => isImpossible(data[field])))
             return "bad-date";
-        if (parent && !parentKeys.has(data[parent.field]))
-            return "no-conversation";
+        for (const { field, keys, ifMissing } of needed)
+            if (data[field] !== null && !keys.has(data[field]))
+                return ifMissing;
         return refill(raw, Object.assign(data, onArrival?.(data)));
     };
 }

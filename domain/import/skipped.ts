@@ -6,6 +6,7 @@ export const SKIP_REASONS = {
     repeated: "it is in the file twice",
     damaged: "it is damaged",
     "no-conversation": "its conversation is missing",
+    "no-tag": "its tag is missing",
 } as const;
 
 export type SkipReason = keyof typeof SKIP_REASONS;

@@ -12,6 +12,7 @@ import { TOOL_KINDS } from "@/domain/entities/toolSession";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
+import { aGoal } from "./goal";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
     return db.transaction(async tx => {
@@ -142,6 +143,9 @@ const conversations = some({
 
 const others = fc.record({
     JournalEntry: entries,
+    Goal: someDays.map(days =>
+        days.map(since => aGoal(BUILT_IN_TAGS.outdoors.id, since))
+    ),
     CoachMemory: some({
         id: fc.constant(COACH_MEMORY_ID),
         summary: anyText,

@@ -3,6 +3,7 @@ import type { Records } from "@/domain/entities/entities";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
 import { aCheckIn } from "./checkIn";
+import { aGoal } from "./goal";
 import { aTag } from "./tag";
 
 const { work, outdoors } = BUILT_IN_TAGS;
@@ -92,6 +93,13 @@ export const SMALL_DIARY = {
             insightOutdated: false,
             updatedAt: noon("2027-01-05"),
         },
+    ],
+    Goal: [
+        aGoal("choir", "2027-01-04", {
+            targets: { "2027-01-04": 2, "2027-01-11": null },
+            endedOn: "2027-01-13",
+            updatedAt: noon("2027-01-13"),
+        }),
     ],
     Conversation: [
         {

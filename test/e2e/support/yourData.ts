@@ -30,6 +30,7 @@ export const SMALL_DIARY_ROWS = {
     activityTags: SMALL_DIARY.ActivityTag,
     moodEntries: SMALL_DIARY.MoodEntry,
     journalEntries: SMALL_DIARY.JournalEntry,
+    goals: SMALL_DIARY.Goal,
     conversations: SMALL_DIARY.Conversation,
     messages: SMALL_DIARY.Message,
     coachMemory: SMALL_DIARY.CoachMemory,
