@@ -37,6 +37,7 @@ import {
 import { firstUnanswered } from "@/database/repositories/unansweredMessages";
 import { FORMAT_VERSION } from "@/domain/archive/format";
 import { upgradeFile } from "@/domain/archive/upgrade";
+import { addDays } from "@/domain/dates/localDate";
 import { ENTITY_NAMES, ENTITIES } from "@/domain/entities/entities";
 import { DEFAULT_SETTINGS } from "@/domain/entities/settings";
 import { NO_ANSWERS } from "@/domain/import/diary";
@@ -205,7 +206,12 @@ describe.each(VERSIONS)("what format %d wrote opens whole", version => {
                     localDate: row.local_date,
                 }))
             );
-            expect(await findNewReport(phone.db)).toBeNull();
+            expect(
+                await findNewReport(
+                    phone.db,
+                    addDays(tables.weekly_reports.at(-1).week_start, 7)
+                )
+            ).toBeNull();
         });
     });
 

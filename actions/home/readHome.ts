@@ -71,7 +71,7 @@ export async function readHome(db: Queries, today: LocalDate) {
             checkInDrafts: listCheckInDrafts(db),
             journalDrafts: listJournalDrafts(db),
             practice: findWeeksPractice(db, today),
-            newReportWeek: findNewReport(db),
+            newReportWeek: findNewReport(db, today),
             backupDay: lastBackupDay.read(db),
             isOfferAnswered: backupOfferAnswered.read(db),
             code: recoveryCode.read(db),

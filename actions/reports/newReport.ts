@@ -2,7 +2,11 @@ import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import { stateValue } from "@/database/repositories/storedValue";
 import { listReports } from "@/database/repositories/weeklyReports";
-import type { LocalDate } from "@/domain/dates/localDate";
+import {
+    daysBetween,
+    DAYS_PER_WEEK,
+    type LocalDate,
+} from "@/domain/dates/localDate";
 import { localDateField } from "@/domain/entities/fields";
 
 /**
@@ -11,13 +15,21 @@ import { localDateField } from "@/domain/entities/fields";
  */
 const seenWeeks = stateValue("reports.seen", localDateField.array());
 
-/** The Monday of the newest report, until it has been opened or put away. */
-export async function findNewReport(db: Queries): Promise<LocalDate | null> {
+/** From its Monday: the week itself, and the two after it. */
+const NEW_FOR_DAYS = 3 * DAYS_PER_WEEK;
+
+/** The Monday of the newest report, until it has been opened, put away or grown old. */
+export async function findNewReport(
+    db: Queries,
+    today: LocalDate
+): Promise<LocalDate | null> {
     const [[newest], seen] = await Promise.all([
         listReports(db, { limit: 1, offset: 0 }),
         seenWeeks.read(db),
     ]);
-    return newest && !seen?.includes(newest.weekStart)
+    return newest &&
+        daysBetween(newest.weekStart, today) < NEW_FOR_DAYS &&
+        !seen?.includes(newest.weekStart)
         ? newest.weekStart
         : null;
 }

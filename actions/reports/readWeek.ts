@@ -23,6 +23,8 @@ export type NamedTag = RankedTag & Pick<ActivityTag, "name" | "icon">;
 export type Week = {
     report: WeeklyReport;
     days: ReportDay[];
+    /** How many days of the week before have a check-in. */
+    daysBefore: number;
     story: WeekStory;
     bestTags: NamedTag[];
     hardestTags: NamedTag[];
@@ -39,7 +41,10 @@ export function readWeek(
 ): Promise<Week | null> {
     return readWithFreshReports(context, async tx => {
         const report = await findReport(tx, weekStart);
-        const [records] = await readWeekRecords(tx, [weekStart]);
+        const [before, records] = await readWeekRecords(tx, [
+            weekBefore(weekStart),
+            weekStart,
+        ]);
         if (!report || !records) return null;
 
         const tags = await listTags(tx);
@@ -54,6 +59,7 @@ export function readWeek(
         return {
             report,
             days: records.days,
+            daysBefore: before?.days.length ?? 0,
             story: weekStoryOf(records.days),
             bestTags: best.flatMap(named),
             hardestTags: hardest.flatMap(named),

@@ -18,6 +18,11 @@ export function moodShown(average: number): Mood {
     return moodNearest(Number(formatMood(average)));
 }
 
+/** The gap between two averages as they are shown, so that the figures on screen add up. */
+export function shownChange(average: number, before: number): number {
+    return Number(formatMood(average)) - Number(formatMood(before));
+}
+
 /** "+0.3", "−0.4" or "0.0". */
 export function formatSigned(value: number, decimals = 1): string {
     const digits = (Math.abs(value) + DUST).toFixed(decimals);

@@ -1,4 +1,3 @@
-import fc from "fast-check";
 import { addDays } from "@/domain/dates/localDate";
 import { rankTags } from "./rankTags";
 import { weekStoryOf } from "./weekStory";
@@ -21,18 +20,23 @@ const daysOf = text =>
 
 describe("the title", () => {
     test.each([
-        ["- 1", "A glimpse of Tuesday"],
+        ["- 3", "A glimpse of Tuesday"],
         ["5 - - - 4", "A glimpse of Monday and Friday"],
-        ["3 1 2 3 4 5 4", "A hard Tuesday, then you climbed"],
-        ["2 1 2 3 2 2 1", "A heavy week to carry"],
+        ["1 - - 2", "A hard Monday and Thursday"],
+        ["3 1 3 3 4 5 4", "A hard Tuesday, then you climbed"],
+        ["3 1 2 3 4 5 4", "Two hard days, then you climbed"],
+        ["2 1 2 3 2 2 1", "A hard week to carry"],
+        ["1 1 1 1 1 4 4", "A hard week with a brighter end"],
+        ["4 4 4 4 1 1 1", "A week that turned hard on Friday"],
+        ["5 1 5 1 5 1 5", "A hard week to carry"],
         ["4 5 4 4 5 5 4", "Bright from start to finish"],
         ["4 - 5 - 4", "Bright on each day you checked in"],
         ["3 3 3 3 3 5 4", "Brighter at the weekend"],
         ["4 4 3 4 4 4 1", "Sunday was the hard one"],
         ["3 3 3 4 5 4 4", "A week that grew brighter"],
-        ["5 4 4 3 3 2 2", "Brighter at the start"],
+        ["5 4 4 3 3 3 3", "Brighter at the start"],
         ["3 3 3 5 3 3 3", "Thursday was the bright spot"],
-        ["5 1 4 3 5 4 1", "A week of ups and downs"],
+        ["5 1 4 3 5 4 1", "Tuesday and Sunday were the hard ones"],
         ["3 3 5 4 4 3 5", "Wednesday and Sunday shone"],
         ["3 2 3 3 2 3 3", "Tuesday and Friday were the hard ones"],
         ["4 3 4 4 3 4 4", "More bright days than not"],
@@ -42,19 +46,34 @@ describe("the title", () => {
         expect(weekStoryOf(daysOf(days)).title).toBe(title);
     });
 
-    test("never cheers a week that ends on a hard day", () => {
-        const start = fc.array(fc.constantFrom(..."12345-"), { maxLength: 6 });
-        fc.assert(
-            fc.property(start, fc.constantFrom("1", "2"), (days, last) => {
-                const { title } = weekStoryOf(
-                    daysOf([...days, last].join(" "))
-                );
-                expect(title).not.toMatch(
-                    /climbed|grew brighter|^Bright |weekend/
-                );
-            }),
-            { seed: 5, numRuns: 3000 }
+    test("is true of every kind of week", () => {
+        const names = "Mon Tue Wed Thu Fri Sat Sun".split(" ");
+        const weeks = names.reduce(
+            starts =>
+                starts.flatMap(start =>
+                    [..."134-"].map(day => [...start, day])
+                ),
+            [[]]
         );
+        const untrue = weeks.filter(week => {
+            const days = daysOf(week.join(" "));
+            if (days.length < 3) return false;
+            const { title } = weekStoryOf(days);
+            const hard = names.filter((_, day) => week[day] === "1");
+            const isCalledHard = /hard week|week that turned hard/.test(title);
+            if (hard.length === 0) return /hard/.test(title);
+            if (days.at(-1).average < 4 && /climbed|bright/i.test(title))
+                return true;
+            if (hard.length >= 3 || hard.length >= days.length / 2)
+                return !isCalledHard;
+            return !(
+                isCalledHard ||
+                (hard.length === 2 && title.startsWith("Two hard days")) ||
+                hard.every(name => title.includes(name))
+            );
+        });
+        expect(weeks).toHaveLength(4 ** 7);
+        expect(untrue).toEqual([]);
     });
 });
 

@@ -1,26 +1,29 @@
 import { formatDate } from "@/domain/dates/format";
+import { DAYS_PER_WEEK } from "@/domain/dates/localDate";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { sumOf } from "@/domain/lists/sumOf";
-import { formatMood } from "@/domain/mood/formatMood";
+import { formatMood, shownChange } from "@/domain/mood/formatMood";
 import { milestoneAfter } from "@/domain/streak/milestones";
-import { countOf, formatCount } from "@/domain/text/wording";
+import { countOf } from "@/domain/text/wording";
 import { type ReportDay, tidyScore } from "./week";
 import type { WeekStreak } from "./weekStreak";
 
-/** The gap between the two averages as they are shown, so that the figures on screen add up. */
-function shownChange({ avgMood, deltaVsPrev }: WeeklyReport) {
-    if (deltaVsPrev === null) return null;
-    const previous = tidyScore(avgMood - deltaVsPrev);
-    return Number(formatMood(avgMood)) - Number(formatMood(previous));
-}
-
-export function describeAverage(report: WeeklyReport): string {
-    const average = `Average ${formatMood(report.avgMood)}`;
-    const change = shownChange(report);
-    if (change === null) return `${average} · no check-ins the week before`;
-    if (change === 0) return `${average} · same as the week before`;
+/** `daysBefore` is how many days of the week before have a check-in. */
+export function describeAverage(
+    { avgMood, deltaVsPrev }: WeeklyReport,
+    daysBefore: number
+): string {
+    const average = `Average ${formatMood(avgMood)}`;
+    if (deltaVsPrev === null)
+        return `${average} · no check-ins the week before`;
+    const change = shownChange(avgMood, tidyScore(avgMood - deltaVsPrev));
+    const before =
+        daysBefore === DAYS_PER_WEEK
+            ? "the week before"
+            : `the week before (${countOf(daysBefore, "day")} with a check-in)`;
+    if (change === 0) return `${average} · same as ${before}`;
     const direction = change > 0 ? "up" : "down";
-    return `${average} · ${direction} ${formatMood(Math.abs(change))} on the week before`;
+    return `${average} · ${direction} ${formatMood(Math.abs(change))} on ${before}`;
 }
 
 export function describeBasis(days: readonly ReportDay[]): string {
@@ -29,25 +32,30 @@ export function describeBasis(days: readonly ReportDay[]): string {
     return checkIns > days.length ? `${basis} Each day counts once.` : basis;
 }
 
+/** `onSunday` is the streak on the week's last day. */
 export function describeStreak(
     { peak, milestone }: WeekStreak,
-    endedOn: number
+    onSunday: number
 ) {
-    if (milestone)
+    const standing = `By Sunday your streak was ${countOf(onSunday, "day")}`;
+    if (milestone) {
+        const reached = `You reached ${milestone.days} days in a row`;
+        const hasMoved = onSunday > 0 && onSunday !== milestone.days;
         return {
             title: `A milestone on ${formatDate(milestone.localDate, "weekday")}`,
-            detail: `${milestone.days} days in a row · the week ended on ${endedOn}`,
+            detail: hasMoved ? `${reached}. ${standing}.` : reached,
         };
-    if (endedOn === 0)
+    }
+    if (onSunday === 0)
         return {
             title: `Your streak reached ${countOf(peak, "day")}`,
-            detail: "The week ended on 0, and that's fine",
+            detail: "Then came a day off, and that's fine",
         };
-    const next = milestoneAfter(endedOn);
+    const next = milestoneAfter(onSunday);
     return {
-        title: `The week ended on a streak of ${formatCount(endedOn)}`,
+        title: standing,
         detail: next
-            ? `${countOf(next - endedOn, "day")} from the ${next}-day milestone`
+            ? `${countOf(next - onSunday, "day")} from the ${next}-day milestone`
             : "Every lily is open",
     };
 }

@@ -1,10 +1,11 @@
 import { formatDate } from "@/domain/dates/format";
 import { dayNumber, DAYS_PER_WEEK, isWeekend } from "@/domain/dates/localDate";
+import { moodShown } from "@/domain/mood/formatMood";
+import { isGoodDay } from "@/domain/mood/goodDays";
 import {
     averageOfDays,
     type DayMood,
     isHardMood,
-    moodNearest,
 } from "@/domain/mood/moodScale";
 import { listOf } from "@/domain/text/wording";
 
@@ -13,13 +14,14 @@ export type WeekStory = { title: string; question: string };
 
 /** With fewer days than this, the title does not describe how the week went. */
 const DAYS_FOR_A_SHAPE = 3;
+/** This many hard days make a hard week, however good the others were. */
+const DAYS_OF_A_HARD_WEEK = 3;
 /** A difference worth a title: one whole face. */
 const ONE_FACE = 1;
 
-const isHard = (score: number) => isHardMood(moodNearest(score));
+const isHard = (score: number) => isHardMood(moodShown(score));
 const isHardDay = (day: DayMood) => isHard(day.average);
-const isBrightDay = (day: DayMood) =>
-    ["good", "great"].includes(moodNearest(day.average));
+const isBrightDay = (day: DayMood) => isGoodDay(day.average);
 const isWeekendDay = (day: DayMood) => isWeekend(dayNumber(day.localDate));
 const nameOf = (day: DayMood) => formatDate(day.localDate, "weekday");
 const namesOf = (days: readonly DayMood[]) => listOf(days.map(nameOf));
@@ -30,35 +32,78 @@ const areFew = (some: readonly DayMood[], all: readonly DayMood[]) =>
 
 function shapeOf(days: readonly DayMood[]) {
     const half = Math.floor(days.length / 2);
-    // If several days tie, this is the last of them, since a recovery can only
-    // start from there.
-    const lowest = days.reduce((a, b) => (b.average <= a.average ? b : a));
-    const highest = days.reduce((a, b) => (b.average > a.average ? b : a));
+    const averages = days.map(day => day.average);
+    const highest = Math.max(...averages);
     return {
         days,
-        lowest,
-        average: averageOfDays(days),
-        spread: highest.average - lowest.average,
+        spread: highest - Math.min(...averages),
         rise:
             averageOfDays(days.slice(-half)) -
             averageOfDays(days.slice(0, half)),
         hard: days.filter(isHardDay),
         bright: days.filter(isBrightDay),
+        endsBright: days.slice(-2).every(isBrightDay),
         /** The days that have the week's best face. */
         peaks: days.filter(
-            day => moodNearest(day.average) === moodNearest(highest.average)
+            day => moodShown(day.average) === moodShown(highest)
         ),
     };
 }
 
 type Shape = ReturnType<typeof shapeOf>;
 
-function climbedBack({ days, lowest }: Shape) {
-    const after = days.slice(days.indexOf(lowest) + 1);
-    const lastTwo = after.slice(-2);
+function storyOfGlimpse({ days, hard }: Shape): WeekStory {
+    return hard.length === days.length
+        ? {
+              title: `A hard ${namesOf(hard)}`,
+              question: `What did you need on ${namesOf(hard)}?`,
+          }
+        : {
+              title: `A glimpse of ${namesOf(days)}`,
+              question: "What else do you remember of that week?",
+          };
+}
+
+function isHardWeek({ days, hard }: Shape) {
     return (
-        isHardDay(lowest) && lastTwo.length === 2 && lastTwo.every(isBrightDay)
+        hard.length >= Math.min(DAYS_OF_A_HARD_WEEK, days.length / 2) ||
+        isHard(averageOfDays(days))
     );
+}
+
+function storyOfHardWeek({ days, hard, endsBright }: Shape): WeekStory {
+    if (endsBright)
+        return {
+            title: "A hard week with a brighter end",
+            question: "What helped you through the hard days?",
+        };
+    const [first, second] = days;
+    const turn = days.at(-hard.length);
+    const beganWell = [first, second].every(day => day && isBrightDay(day));
+    if (beganWell && turn && turn === hard[0])
+        return {
+            title: `A week that turned hard on ${nameOf(turn)}`,
+            question: `What have you needed since ${nameOf(turn)}?`,
+        };
+    return {
+        title: "A hard week to carry",
+        question: "What would you say to a friend who had a week like this?",
+    };
+}
+
+/** For a week with one or two hard days. */
+function storyOfHardDays({ hard, endsBright }: Shape): WeekStory {
+    const names = namesOf(hard);
+    const isOne = hard.length === 1;
+    if (endsBright)
+        return {
+            title: `${isOne ? `A hard ${names}` : "Two hard days"}, then you climbed`,
+            question: `What helped after ${names}?`,
+        };
+    return {
+        title: `${names} ${isOne ? "was the hard one" : "were the hard ones"}`,
+        question: `What did you need on ${names}?`,
+    };
 }
 
 function hasBrighterWeekend({ days }: Shape) {
@@ -73,26 +118,10 @@ function hasBrighterWeekend({ days }: Shape) {
     );
 }
 
-/** A week gets the first story that fits it. */
-const STORIES: ((week: Shape) => WeekStory | false)[] = [
-    ({ days }) =>
-        days.length < DAYS_FOR_A_SHAPE && {
-            title: `A glimpse of ${namesOf(days)}`,
-            question: "What else do you remember of that week?",
-        },
-    week =>
-        climbedBack(week) && {
-            title: `A hard ${nameOf(week.lowest)}, then you climbed`,
-            question: `What helped after ${nameOf(week.lowest)}?`,
-        },
-    ({ average }) =>
-        isHard(average) && {
-            title: "A heavy week to carry",
-            question:
-                "What would you say to a friend who had a week like this?",
-        },
-    ({ days, lowest }) =>
-        isBrightDay(lowest) && {
+/** A week without a hard day gets the first of these that fits it. */
+const EASIER_STORIES: ((week: Shape) => WeekStory | false)[] = [
+    ({ days, bright }) =>
+        bright.length === days.length && {
             title:
                 days.length === DAYS_PER_WEEK
                     ? "Bright from start to finish"
@@ -104,14 +133,8 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
             title: "Brighter at the weekend",
             question: "What part of the weekend could fit into a weekday?",
         },
-    ({ hard, lowest }) =>
-        hard.length === 1 && {
-            title: `${nameOf(lowest)} was the hard one`,
-            question: `What did you need on ${nameOf(lowest)}?`,
-        },
-    ({ days, rise }) =>
-        rise >= ONE_FACE &&
-        !days.slice(-2).some(isHardDay) && {
+    ({ rise }) =>
+        rise >= ONE_FACE && {
             title: "A week that grew brighter",
             question: "What changed as the week went on?",
         },
@@ -119,12 +142,6 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
         rise <= -ONE_FACE && {
             title: "Brighter at the start",
             question: "What was different about the first few days?",
-        },
-    ({ hard, bright }) =>
-        hard.length > 1 &&
-        bright.length > 1 && {
-            title: "A week of ups and downs",
-            question: "What set the better days apart from the harder ones?",
         },
     ({ days, peaks, bright }) =>
         bright.length > 0 &&
@@ -134,11 +151,6 @@ const STORIES: ((week: Shape) => WeekStory | false)[] = [
                     ? `${namesOf(peaks)} was the bright spot`
                     : `${namesOf(peaks)} shone`,
             question: `What do you want to remember of ${namesOf(peaks)}?`,
-        },
-    ({ days, hard }) =>
-        areFew(hard, days) && {
-            title: `${namesOf(hard)} were the hard ones`,
-            question: "What did those days have in common?",
         },
     ({ days, bright }) =>
         bright.length > days.length / 2 && {
@@ -157,8 +169,14 @@ const RIPPLES: WeekStory = {
     question: "Which moment of the week has stayed with you?",
 };
 
-/** `days` are the week's days with a check-in, oldest first: at least one. */
+/**
+ * `days` are the week's days with a check-in, oldest first: at least one. How hard
+ * the week was is settled before its shape, so that no shape can hide a hard day.
+ */
 export function weekStoryOf(days: readonly DayMood[]): WeekStory {
-    const shape = shapeOf(days);
-    return STORIES.map(tell => tell(shape)).find(Boolean) || RIPPLES;
+    const week = shapeOf(days);
+    if (days.length < DAYS_FOR_A_SHAPE) return storyOfGlimpse(week);
+    if (isHardWeek(week)) return storyOfHardWeek(week);
+    if (week.hard.length > 0) return storyOfHardDays(week);
+    return EASIER_STORIES.map(tell => tell(week)).find(Boolean) || RIPPLES;
 }

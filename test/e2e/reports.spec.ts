@@ -28,13 +28,13 @@ test("Home announces a report once Sunday ends, until it has been read", async (
 
     await app.returnAt("2027-01-18T08:00");
     await app.tap(ANNOUNCEMENT);
-    await expect(app.heading("A hard Tuesday, then you climbed")).toBeVisible();
+    await expect(app.heading("Two hard days, then you climbed")).toBeVisible();
     for (const words of [
         "Average 3.1 · down 0.4 on the week before",
         /^Best days had\W+Outdoors2 days · mood 4.5$/,
         /^Hardest days had\W+Work2 days · mood 1.5$/,
         "A milestone on Friday",
-        "7 days in a row · the week ended on 9",
+        "You reached 7 days in a row. By Sunday your streak was 9 days.",
     ])
         await expect(app.text(words)).toBeVisible();
     await app.expectAccessible();
@@ -73,7 +73,9 @@ test("a report follows an edit and a delete in History", async ({ app }) => {
     await app.tap("Back");
     await expect(app.button("Wednesday, No check-in")).toBeVisible();
     await expect(
-        app.text("3 days in a row · the week ended on 4")
+        app.text(
+            "You reached 3 days in a row. By Sunday your streak was 4 days."
+        )
     ).toBeVisible();
 
     await app.tap("Reflect on this week");

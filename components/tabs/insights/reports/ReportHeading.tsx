@@ -7,9 +7,9 @@ import { moodShown } from "@/domain/mood/formatMood";
 import { describeAverage } from "@/domain/reports/reportWording";
 import { useIsLargeText } from "@/hooks/contexts";
 
-type Props = Pick<Week, "report" | "story">;
+type Props = Pick<Week, "report" | "story" | "daysBefore">;
 
-export function ReportHeading({ report, story }: Props) {
+export function ReportHeading({ report, story, daysBefore }: Props) {
     const isLargeText = useIsLargeText();
     const mood = moodShown(report.avgMood);
     // After a hard week the frog is calm, instead of showing that mood.
@@ -21,7 +21,7 @@ export function ReportHeading({ report, story }: Props) {
                     {story.title}
                 </Text>
                 <Text variant="small" soft>
-                    {describeAverage(report)}
+                    {describeAverage(report, daysBefore)}
                 </Text>
             </View>
             {!isLargeText && <LivingFrog pose={pose} size={68} />}

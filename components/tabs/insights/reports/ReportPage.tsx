@@ -79,6 +79,7 @@ export function ReportPage({ weekStart, onStep }: Props) {
                             <ReportHeading
                                 report={week.report}
                                 story={week.story}
+                                daysBefore={week.daysBefore}
                             />
                             <DaysCard weekStart={weekStart} days={week.days} />
                             <WeekTags

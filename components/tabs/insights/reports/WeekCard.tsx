@@ -9,7 +9,6 @@ import { spacing } from "@/constants/layout";
 import { formatWeek } from "@/domain/dates/format";
 import { weekOf } from "@/domain/dates/localDate";
 import { formatMood, moodShown } from "@/domain/mood/formatMood";
-import { describeAverage } from "@/domain/reports/reportWording";
 import { useToday } from "@/hooks/contexts";
 import { WeekFaces } from "./WeekFaces";
 
@@ -19,9 +18,10 @@ export function WeekCard({ week: { report, days, story } }: Props) {
     const navigation = useNavigation();
     const { weekStart, avgMood } = report;
     const dates = formatWeek(weekOf(weekStart), useToday());
+    const average = `Average ${formatMood(avgMood)}`;
     return (
         <Card
-            label={`${dates}, ${story.title}, ${describeAverage(report)}`}
+            label={`${dates}, ${story.title}, ${average}`}
             onPress={() => navigation.navigate("WeeklyReport", { weekStart })}
             style={styles.card}
         >
@@ -31,7 +31,7 @@ export function WeekCard({ week: { report, days, story } }: Props) {
                         {dates}
                     </Text>
                     <Pill
-                        label={`Average ${formatMood(avgMood)}`}
+                        label={average}
                         color={moodColors[moodShown(avgMood)]}
                     />
                 </View>

@@ -1,6 +1,7 @@
 import type { Week } from "@/actions/reports/readWeek";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { Notice } from "@/components/common/card/Notice";
+import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { RankedTagsCard } from "./RankedTagsCard";
 
@@ -15,17 +16,22 @@ export function WeekTags({ bestTags, hardestTags }: Props) {
             />
         );
     return (
-        <EqualColumns>
-            <RankedTagsCard
-                title="Best days had"
-                color={colors.mint}
-                tags={bestTags}
-            />
-            <RankedTagsCard
-                title="Hardest days had"
-                color={colors.rose}
-                tags={hardestTags}
-            />
-        </EqualColumns>
+        <>
+            <EqualColumns>
+                <RankedTagsCard
+                    title="Best days had"
+                    color={colors.mint}
+                    tags={bestTags}
+                />
+                <RankedTagsCard
+                    title="Hardest days had"
+                    color={colors.rose}
+                    tags={hardestTags}
+                />
+            </EqualColumns>
+            <Text variant="caption" soft center>
+                One week is too short to show a pattern.
+            </Text>
+        </>
     );
 }

@@ -1,0 +1,16 @@
+import { scoreOf } from "@/domain/entities/moodEntry";
+
+/** Averages from here up are shown as 3.5 or more, so with the face of Good or Great. */
+const LEAST_GOOD = scoreOf("good") - 0.55 - 1e-9;
+
+/** Whether a day with this average mood shows the face of Good or Great. */
+export function isGoodDay(average: number): boolean {
+    return average >= LEAST_GOOD;
+}
+
+/** A share as the nearest "7 in 10". Only none is 0, and only all is 10. */
+export function inTen(some: number, all: number): number {
+    const tenths = Math.round((10 * some) / all);
+    if (tenths === 0 && some > 0) return 1;
+    return tenths === 10 && some < all ? 9 : tenths;
+}
