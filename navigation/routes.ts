@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Topic } from "@/domain/coach/cards/topic";
 import type { LocalDate } from "@/domain/dates/localDate";
+import type { GoalDirection } from "@/domain/entities/goal";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
 import type { ToolSession } from "@/domain/entities/toolSession";
@@ -27,6 +28,8 @@ export type Routes = {
               mood?: Mood;
               date?: LocalDate;
               draftId?: string;
+              /** This tag starts chosen. */
+              tagId?: string;
               remindedAt?: number;
           }
         | undefined;
@@ -57,6 +60,20 @@ export type Routes = {
 
     JournalEditor:
         { id?: string; type?: JournalType; prompt?: string } | undefined;
+    Goal: { id: string };
+    /**
+     * Without an id it makes a goal, or changes the one that the tag has. `name` is
+     * for a tag that may not exist yet, and `entryId` for the entry that it comes from.
+     */
+    EditGoal:
+        | {
+              id?: string;
+              tagId?: string;
+              name?: string;
+              direction?: GoalDirection;
+              entryId?: string;
+          }
+        | undefined;
 
     /** What is left out is as it was last time. */
     Breathing: { kind?: BreathingKind; minutes?: SessionMinutes } | undefined;

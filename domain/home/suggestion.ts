@@ -56,6 +56,8 @@ export type Offer = {
     title: string;
     detail: string;
     opens: Destination;
+    /** Adds a "Did it" button, which puts this tag on today's check-in. */
+    didItTagId?: string;
 };
 
 type Behaviour = {

@@ -13,7 +13,7 @@ import type { Routes, ScreenProps } from "@/navigation/routes";
  * names, or that has the same day and face and is from within an hour. Any other
  * draft is passed on as `unfinished`, which the form offers to open.
  */
-function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
+function useNewCheckIn({ mood, date, draftId, tagId }: Routes["CheckIn"] = {}) {
     const { clock, ids } = useServices();
     return useReadOnce<CheckInFormOptions>("newCheckIn", async db => {
         const blank = { ...blankCheckIn(clock.now(), date), id: ids.next() };
@@ -26,8 +26,10 @@ function useNewCheckIn({ mood, date, draftId }: Routes["CheckIn"] = {}) {
         const offered =
             drafts.find(draft => draft.localDate === blank.localDate) ??
             drafts[0];
+        const initial = { ...blank, ...(resumed ?? { mood }) };
+        if (tagId) initial.tagIds = [...new Set([...initial.tagIds, tagId])];
         return {
-            initial: { ...blank, ...(resumed ?? { mood }) },
+            initial,
             recent: await listRecentCheckIns(db),
             isResumed: resumed !== undefined,
             isForNow: !date && !draftId,
