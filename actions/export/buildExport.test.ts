@@ -150,7 +150,10 @@ describe("CSV", () => {
 test("both formats give back every stored value of any database", async () => {
     const readCell = (cell, like) => {
         if (like === null) return cell === "" ? null : cell;
-        if (Array.isArray(like)) return splitList(unescapeText(cell));
+        if (Array.isArray(like))
+            return splitList(unescapeText(cell)).map((item, at) =>
+                typeof like[at] === "string" ? item : JSON.parse(item)
+            );
         return typeof like === "string" ? unescapeText(cell) : JSON.parse(cell);
     };
     const keyOf = row => row.id ?? row.localDate;

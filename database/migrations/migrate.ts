@@ -10,6 +10,7 @@ import { memoryOverflow } from "./0006-memory-overflow";
 import { searchAndDays } from "./0007-search-and-days";
 import { checkInRuns } from "./0008-check-in-runs";
 import { goals } from "./0009-goals";
+import { experiments } from "./0010-experiments";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -31,6 +32,7 @@ export const MIGRATIONS: readonly Migration[] = [
     searchAndDays,
     checkInRuns,
     goals,
+    experiments,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

@@ -10,6 +10,7 @@ export const ENTITY_TABLES = {
     MoodEntry: records.moodEntries,
     JournalEntry: records.journalEntries,
     Goal: records.goals,
+    Experiment: records.experiments,
     Conversation: records.conversations,
     Message: records.messages,
     CoachMemory: records.coachMemory,

@@ -5,6 +5,7 @@ import type { Amount } from "@/domain/entities/amount";
 import type { CbtProgress, Snapshot } from "@/domain/entities/cbtProgress";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import type { Conversation } from "@/domain/entities/conversation";
+import type { Experiment } from "@/domain/entities/experiment";
 import type { Goal } from "@/domain/entities/goal";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
@@ -132,6 +133,20 @@ export const goals = storing<Goal>()(
         targets: json<Goal["targets"]>(),
         endedOn: text(),
         entryId: text(),
+        createdAt: text().notNull(),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const experiments = storing<Experiment>()(
+    sqliteTable("experiments", {
+        id: text().primaryKey(),
+        tagId: text().notNull(),
+        note: text(),
+        since: text().notNull(),
+        plan: json<boolean[]>(),
+        stoppedOn: text(),
+        moods: text({ mode: "json" }).$type<(number | null)[]>(),
         createdAt: text().notNull(),
         updatedAt: text().notNull(),
     })

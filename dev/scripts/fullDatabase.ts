@@ -32,9 +32,11 @@ import { coachMemory } from "@/database/schema/records";
 import { seedSample } from "@/dev/sample/seedSample";
 import { blankNight } from "@/domain/cbt/sleep/night";
 import type { Records } from "@/domain/entities/entities";
+import { EXPERIMENT_DAYS } from "@/domain/entities/experiment";
 import { anAmount } from "@/test/builders/amount";
 import { aNight, aWindow } from "@/test/builders/cbt";
 import { aCheckIn } from "@/test/builders/checkIn";
+import { anExperiment } from "@/test/builders/experiment";
 import { aGoal } from "@/test/builders/goal";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
@@ -89,6 +91,16 @@ const RARE_RECORDS = {
     })),
     Goal: [
         aGoal("drinks", DAY, { direction: "at-most", entryId: "edited-entry" }),
+    ],
+    Experiment: [
+        anExperiment("2026-10-05", {
+            note: "=20 minutes",
+            moods: Array.from({ length: EXPERIMENT_DAYS }, (_, day) =>
+                day % 5 === 0 ? null : 2 + (day % 4) / 2
+            ),
+        }),
+        anExperiment(DAY, { tagId: "drinks", stoppedOn: "2027-01-20" }),
+        anExperiment("2027-02-10"),
     ],
     Conversation: [
         {

@@ -7,6 +7,7 @@ import { coachMemoryDescriptor } from "./coachMemory";
 import { conversationDescriptor } from "./conversation";
 import type { Descriptor, Reference } from "./descriptor";
 import { draftDescriptor } from "./draft";
+import { experimentDescriptor } from "./experiment";
 import { goalDescriptor } from "./goal";
 import { healthDailyDescriptor } from "./healthDaily";
 import { journalEntryDescriptor } from "./journalEntry";
@@ -27,6 +28,7 @@ const DESCRIPTORS = {
     MoodEntry: moodEntryDescriptor,
     JournalEntry: journalEntryDescriptor,
     Goal: goalDescriptor,
+    Experiment: experimentDescriptor,
     Conversation: conversationDescriptor,
     Message: messageDescriptor,
     CoachMemory: coachMemoryDescriptor,

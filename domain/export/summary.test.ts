@@ -5,6 +5,7 @@ const counts = {
     MoodEntry: 1412,
     JournalEntry: 63,
     Goal: 0,
+    Experiment: 0,
     Conversation: 1,
     CbtProgress: 0,
     ToolSession: 9,

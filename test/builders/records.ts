@@ -12,6 +12,7 @@ import { TOOL_KINDS } from "@/domain/entities/toolSession";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
+import { anExperiment } from "./experiment";
 import { aGoal } from "./goal";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
@@ -146,6 +147,7 @@ const others = fc.record({
     Goal: someDays.map(days =>
         days.map(since => aGoal(BUILT_IN_TAGS.outdoors.id, since))
     ),
+    Experiment: someDays.map(days => days.map(since => anExperiment(since))),
     CoachMemory: some({
         id: fc.constant(COACH_MEMORY_ID),
         summary: anyText,

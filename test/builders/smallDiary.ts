@@ -3,6 +3,7 @@ import type { Records } from "@/domain/entities/entities";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
 import { aCheckIn } from "./checkIn";
+import { anExperiment } from "./experiment";
 import { aGoal } from "./goal";
 import { aTag } from "./tag";
 
@@ -98,6 +99,14 @@ export const SMALL_DIARY = {
         aGoal("choir", "2027-01-04", {
             targets: { "2027-01-04": 2, "2027-01-11": null },
             endedOn: "2027-01-13",
+            updatedAt: noon("2027-01-13"),
+        }),
+    ],
+    Experiment: [
+        anExperiment("2027-01-06", {
+            note: "A private route",
+            stoppedOn: "2027-01-13",
+            createdAt: noon("2027-01-05"),
             updatedAt: noon("2027-01-13"),
         }),
     ],

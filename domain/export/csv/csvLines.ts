@@ -15,7 +15,8 @@ function toNumberCell(value: number) {
 
 function toCell(value: unknown): unknown {
     if (typeof value === "number") return toNumberCell(value);
-    if (Array.isArray(value)) return toCell(joinList(value));
+    if (Array.isArray(value))
+        return toCell(joinList(value.map(item => String(item ?? ""))));
     // pandas silently drops whatever follows a NUL.
     if (typeof value === "string")
         return escapeText(value.replace(/\0/g, "\uFFFD"));
