@@ -21,6 +21,7 @@ import { firebaseRelay } from "@/services/relay/firebaseRelay";
 import { deviceReminders } from "@/services/reminder/deviceReminders";
 import { deviceScreenCover } from "@/services/screenCover/deviceScreenCover";
 import { deviceKeychain, secureStore } from "@/services/secrets/secureStore";
+import { deviceSounds } from "@/services/sounds/deviceSounds";
 import { deviceFolder } from "@/services/sqlite/deviceFolder";
 import { createEncryptedFile } from "@/services/sqlite/encryptedFile";
 
@@ -55,5 +56,6 @@ registerRootComponent(
         reminders: deviceReminders,
         screenCover: deviceScreenCover,
         secrets: secureStore,
+        sounds: deviceSounds,
     })
 );

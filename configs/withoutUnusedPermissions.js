@@ -9,7 +9,6 @@ const UNUSED_ON_ANDROID = [
     "android.permission.READ_MEDIA_IMAGES",
     "android.permission.ACCESS_WIFI_STATE",
     // Push and the install referrer, which come with expo-notifications
-    "android.permission.WAKE_LOCK",
     "com.google.android.c2dm.permission.RECEIVE",
     "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     // Its icon badges, one for each launcher

@@ -7,6 +7,7 @@ import { expoCipher } from "@/services/cipher/expoCipher";
 import { deviceClipboard } from "@/services/clipboard/clipboard";
 import { randomIds } from "@/services/ids/ids";
 import { firebaseRelay } from "@/services/relay/firebaseRelay";
+import { deviceSounds } from "@/services/sounds/deviceSounds";
 import { fakePublisher } from "@/test/fakes/fakePublisher";
 import { emulatorBackend } from "./emulators/emulatorBackend";
 import { installName } from "./openSample";
@@ -56,6 +57,7 @@ const App = createApp({
     reminders: standInReminders,
     screenCover: standInScreenCover,
     secrets: standInSecrets,
+    sounds: deviceSounds,
 });
 
 registerRootComponent(() => <Workbench App={App} />);

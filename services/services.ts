@@ -18,6 +18,7 @@ import type { Relay } from "./relay/relay";
 import type { Reminders } from "./reminder/reminders";
 import type { ScreenCover } from "./screenCover/screenCover";
 import type { Secrets } from "./secrets/secrets";
+import type { Sounds } from "./sounds/sounds";
 import type { EncryptedFile } from "./sqlite/sqlite";
 
 /** Everything outside the app. Each entry point hands in its own set. */
@@ -43,4 +44,5 @@ export type Services = {
     reminders: Reminders;
     screenCover: ScreenCover;
     secrets: Secrets;
+    sounds: Sounds;
 };

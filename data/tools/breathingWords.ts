@@ -1,7 +1,10 @@
 import type { BreathingKind, BreathPhase } from "@/domain/tools/breathing";
 
 type BreathingWords = {
+    /** What it is for. */
     name: string;
+    /** Its usual name, unless that is only its counts. */
+    knownAs?: string;
     title: string;
     about: string;
     breatheOut: string;
@@ -9,21 +12,23 @@ type BreathingWords = {
 
 export const BREATHING_WORDS: Record<BreathingKind, BreathingWords> = {
     box: {
-        name: "Box",
+        name: "Steady",
+        knownAs: "Box",
         title: "Box breathing",
-        about: "In, hold, out, hold, for four counts each. For when you want to feel steady.",
+        about: "For when you are wound up. Box breathing: in, hold, out, hold, for four counts each.",
         breatheOut: "slowly and evenly",
     },
     "478": {
         name: "Wind down",
         title: "4-7-8 breathing",
-        about: "In for four, hold for seven, out for eight. For the end of the day.",
+        about: "For the end of the day. In for four, hold for seven, out for eight.",
         breatheOut: "through your mouth",
     },
     coherent: {
-        name: "Coherent",
+        name: "Calm",
+        knownAs: "Coherent",
         title: "Coherent breathing",
-        about: "In for five, out for five, with nothing to hold. The gentlest of the three.",
+        about: "For any time, and the gentlest. Coherent breathing: in for five, out for five.",
         breatheOut: "slowly and evenly",
     },
 };

@@ -14,6 +14,9 @@ const breathingChoiceSchema = z.object({
     kind: z.enum(BREATHING_KINDS),
     minutes: z.literal(SESSION_MINUTES),
     vibrates: z.boolean(),
+    // Release 1.0 stored neither.
+    hasTones: z.boolean().default(false),
+    hasRain: z.boolean().default(false),
 });
 
 export type BreathingChoice = z.infer<typeof breathingChoiceSchema>;

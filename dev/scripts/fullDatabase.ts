@@ -187,6 +187,8 @@ async function writeState(db: Database) {
         kind: "478",
         minutes: 3,
         vibrates: true,
+        hasTones: true,
+        hasRain: false,
     });
     await markReportSeen({ db }, "2027-02-08");
     await spendQuota(db, "conversations", FULL_DATABASE_DAY);

@@ -1,5 +1,5 @@
 import type { Display } from "@/services/display/display";
-import type { Haptics } from "@/services/haptics/haptics";
+import type { Haptics, Pulse } from "@/services/haptics/haptics";
 import { deviceLinks, type Links } from "@/services/links/links";
 import { devSetting } from "./devSetting";
 
@@ -19,10 +19,11 @@ export const standInLinks: Links = {
     openSettings: async () => lastLink.set("system settings"),
 };
 
-const pulseCount = devSetting("pulseCount", 0);
+const PULSES_KEPT = 20;
+const pulses = devSetting<Pulse[]>("pulses", []);
 
 export const standInHaptics: Haptics = {
     tick() {},
     success() {},
-    pulse: () => pulseCount.set(pulseCount.get() + 1),
+    pulse: pulse => pulses.set([...pulses.get(), pulse].slice(-PULSES_KEPT)),
 };

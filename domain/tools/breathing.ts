@@ -9,8 +9,10 @@ export type SessionMinutes = (typeof SESSION_MINUTES)[number];
 /** "hold" is with full lungs, "rest" with empty ones. */
 export type BreathPhase = "in" | "hold" | "out" | "rest";
 
-/** Seconds per phase. */
-export type Rhythm = Record<BreathPhase, number>;
+/** Seconds per phase. A breath in or out of another length needs a new tone. */
+export type Rhythm = { in: 4 | 5; hold: number; out: 4 | 5 | 8; rest: number };
+
+export type Tone = `in-${Rhythm["in"]}` | `out-${Rhythm["out"]}`;
 
 export const RHYTHMS: Record<BreathingKind, Rhythm> = {
     box: { in: 4, hold: 4, out: 4, rest: 4 },
@@ -21,6 +23,12 @@ export const RHYTHMS: Record<BreathingKind, Rhythm> = {
 /** "4-7-8" */
 export function formatRhythm(rhythm: Rhythm): string {
     return Object.values(rhythm).filter(Boolean).join("-");
+}
+
+/** The tone that lasts as long as the phase. A hold is silent. */
+export function toneFor(rhythm: Rhythm, phase: BreathPhase): Tone | null {
+    if (phase === "in") return `in-${rhythm.in}`;
+    return phase === "out" ? `out-${rhythm.out}` : null;
 }
 
 function cycleSeconds(rhythm: Rhythm): number {

@@ -1,18 +1,16 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { PHASE_CUES } from "@/data/tools/breathingWords";
+import { useState } from "react";
 import {
     type BreathingChoice,
     lastBreathingChoice,
 } from "@/database/repositories/toolSessions";
 import { breathAt, RHYTHMS, sessionSeconds } from "@/domain/tools/breathing";
-import { useDatabase, useServices } from "@/hooks/contexts";
-import { useAnnounce } from "@/hooks/phone/useAnnounce";
+import { useDatabase } from "@/hooks/contexts";
 import { useBreathClock } from "./useBreathClock";
+import { useBreathCues } from "./useBreathCues";
 import { useFinishTool } from "./useFinishTool";
 
 export function useBreathing(initial: BreathingChoice) {
     const db = useDatabase();
-    const { haptics } = useServices();
     const [choice, setChoice] = useState(initial);
     const { finish, problem } = useFinishTool();
 
@@ -22,13 +20,7 @@ export function useBreathing(initial: BreathingChoice) {
         finish({ kind: choice.kind, durationSec: seconds, note: null });
     const { second, ...clock } = useBreathClock(rhythm, seconds, save);
     const breath = clock.status === "running" ? breathAt(rhythm, second) : null;
-
-    const phase = breath?.phase;
-    const vibrate = useEffectEvent(() => choice.vibrates && haptics.pulse());
-    useAnnounce(phase && PHASE_CUES[phase]);
-    useEffect(() => {
-        if (phase) vibrate();
-    }, [phase]);
+    useBreathCues(choice, breath?.phase);
 
     return {
         ...clock,

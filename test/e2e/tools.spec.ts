@@ -40,7 +40,7 @@ test.describe("breathing", () => {
         await app.open();
         await app.goTo("Tools");
         await app.expectAccessible();
-        await app.tap("Box breathing, 4-4-4-4");
+        await app.tap("Steady, Box 4-4-4-4 breathing");
         await app.choose("3 min");
         await app.expectAccessible();
         const empty = await frog.boundingBox();
@@ -51,7 +51,7 @@ test.describe("breathing", () => {
         expect((await frog.boundingBox()).width).toBeGreaterThan(
             empty.width * 1.2
         );
-        await expect.poll(() => app.get("pulseCount")).toBe(2);
+        await expect.poll(() => app.get("pulses")).toEqual(["double", "light"]);
         await expect.poll(isAwake).toBe(true);
 
         // One very late timer.
@@ -73,6 +73,52 @@ test.describe("breathing", () => {
         await expect(app.button("Save check-in")).toBeVisible();
     });
 
+    test("plays only the sounds that were chosen, and only while it runs", async ({
+        app,
+    }) => {
+        await app.page.addInitScript(() => {
+            const { play } = HTMLMediaElement.prototype;
+            window.players = [];
+            HTMLMediaElement.prototype.play = function () {
+                window.players.push(this);
+                return play.call(this);
+            };
+        });
+        const heard = () =>
+            app.page.evaluate(() =>
+                window.players
+                    .filter(player => !player.paused && player.currentTime > 0)
+                    .map(player => /sounds\/([\w-]+)/.exec(player.src)[1])
+                    .sort()
+            );
+        await app.open();
+        await app.tap("Breathe");
+        await app.choose("Wind down");
+        await begin(app);
+        expect(await app.page.evaluate(() => window.players)).toEqual([]);
+
+        await app.choose("Tones");
+        await app.choose("Rain");
+        await expect.poll(heard).toEqual(["rain"]);
+        await app.page.clock.fastForward(11_100);
+        await expect.poll(heard).toEqual(["out-8", "rain"]);
+        await app.setVisibility("hidden");
+        expect(await heard()).toEqual([]);
+        await app.setVisibility("visible");
+        await app.tap("Resume");
+        await expect.poll(heard).toEqual(["in-4", "rain"]);
+        await app.page.clock.resume();
+        await app.tap("Pause");
+        await expect.poll(heard).toEqual([]);
+
+        await app.reopen();
+        await app.tap("Breathe");
+        await app.tap("Begin");
+        await expect.poll(heard).toContain("rain");
+        await app.tap("Close");
+        await expect.poll(heard).toEqual([]);
+    });
+
     test("is offered after a low check-in, and only a finished session is logged", async ({
         app,
     }) => {
@@ -81,7 +127,7 @@ test.describe("breathing", () => {
         await app.tap("Low");
         await app.tap("Save check-in");
         await offer.click();
-        await app.tap("Turn vibration off");
+        await app.choose("Vibration");
         await app.tap("Begin");
         await app.tap("Close");
 
@@ -90,7 +136,7 @@ test.describe("breathing", () => {
         await skipToEnd(app);
         await expect(figure(app, "1:00 of coherent breathing")).toBeVisible();
         await expect(figure(app, "1 calming tool this week")).toBeVisible();
-        expect(await app.get("pulseCount")).toBeNull();
+        expect(await app.get("pulses")).toBeNull();
         await app.tap("Not now");
         await expect(app.button("Breathe")).toBeVisible();
         await expect(offer).toBeHidden();

@@ -7,6 +7,10 @@ jest.mock("expo", () => ({
     ...jest.requireActual("expo"),
     registerRootComponent: jest.fn(),
 }));
+jest.mock("expo-audio/build/AudioModule", () => ({
+    __esModule: true,
+    default: require("@/test/fakes/fakeAudioModule").fakeAudioModule,
+}));
 jest.mock("expo-crypto", () => ({
     randomUUID: require("node:crypto").randomUUID,
 }));

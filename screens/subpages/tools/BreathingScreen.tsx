@@ -11,6 +11,8 @@ const FIRST_CHOICE: BreathingChoice = {
     kind: "box",
     minutes: 1,
     vibrates: true,
+    hasTones: false,
+    hasRain: false,
 };
 
 export function BreathingScreen({ route }: ScreenProps<"Breathing">) {

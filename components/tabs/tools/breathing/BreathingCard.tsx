@@ -21,11 +21,13 @@ export function BreathingCard({ kind }: Props) {
     const navigation = useNavigation();
     const isTile = !useIsLargeText();
     const isTight = useTextRoom() < WIDTH_FOR_LARGER_NAMES && isTile;
-    const { name } = BREATHING_WORDS[kind];
-    const counts = formatRhythm(RHYTHMS[kind]);
+    const { name, knownAs } = BREATHING_WORDS[kind];
+    const counts = [knownAs ?? [], formatRhythm(RHYTHMS[kind])]
+        .flat()
+        .join(" ");
     return (
         <Card
-            label={`${name} breathing, ${counts}`}
+            label={`${name}, ${counts} breathing`}
             onPress={() => navigation.navigate("Breathing", { kind })}
             style={isTile ? styles.tile : styles.row}
         >

@@ -34,9 +34,6 @@ export function BreathingChoices({ choice, onChoose }: Props) {
                 value={choice.minutes}
                 onChange={minutes => onChoose({ minutes })}
             />
-            <Text variant="caption" soft center>
-                If you feel dizzy, stop and breathe as usual.
-            </Text>
         </>
     );
 }

@@ -1,18 +1,19 @@
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/common/buttons/Button";
-import { IconButton } from "@/components/common/buttons/IconButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { StayAwake } from "@/components/tabs/tools/StayAwake";
 import { spacing } from "@/constants/layout";
-import { BREATHING_WORDS } from "@/data/tools/breathingWords";
 import type { BreathingChoice } from "@/database/repositories/toolSessions";
+import { nameWithCounts } from "@/domain/tools/toolWording";
 import { useBreathing } from "@/hooks/tools/useBreathing";
 import { BreathCircle } from "./BreathCircle";
 import { BreathingChoices } from "./BreathingChoices";
 import { BREATHING_COLORS } from "./breathingColors";
+import { BreathingCues } from "./BreathingCues";
 import { BreathWords } from "./BreathWords";
 import { CircleRoom } from "./CircleRoom";
 
@@ -41,21 +42,7 @@ export function BreathingPlayer({ initial }: Props) {
     return (
         <Screen
             backdrop={<NightGlow color={color} />}
-            header={
-                <PageHeader
-                    close
-                    title={BREATHING_WORDS[choice.kind].title}
-                    right={
-                        <IconButton
-                            icon={choice.vibrates ? "vibrate" : "vibrate-off"}
-                            label={`Turn vibration ${choice.vibrates ? "off" : "on"}`}
-                            onPress={() =>
-                                session.choose({ vibrates: !choice.vibrates })
-                            }
-                        />
-                    }
-                />
-            }
+            header={<PageHeader close title={nameWithCounts(choice.kind)} />}
             footer={
                 <>
                     <Problem message={session.problem} center />
@@ -85,6 +72,14 @@ export function BreathingPlayer({ initial }: Props) {
                     breath={session.breath}
                     secondsLeft={session.secondsLeft}
                 />
+            )}
+            <BreathingCues choice={choice} onChoose={session.choose} />
+            {status === "ready" && (
+                <Text variant="caption" soft center>
+                    {choice.hasTones &&
+                        "The tone rises as you breathe in and falls as you breathe out. "}
+                    If you feel dizzy, stop and breathe as usual.
+                </Text>
             )}
         </Screen>
     );
