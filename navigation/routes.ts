@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ExerciseId } from "@/domain/cbt/content/exercises";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Topic } from "@/domain/coach/cards/topic";
 import type { LocalDate } from "@/domain/dates/localDate";
@@ -82,8 +83,16 @@ export type Routes = {
     PastTools: undefined;
     PastTool: { id: string };
 
+    /** Offer it only where `canOfferUntangle` allows. A check-in brings its note, feeling and strength. */
+    Untangle: { checkInId?: string; thought?: string } | undefined;
+    WorryLog: undefined;
+    PastExercises: { exercise: ExerciseId };
+    /** One thought record or worry, from Tools or a programme. */
+    PastExercise: { attemptId: string };
+
     Programme: { programId: string };
-    Session: SessionKey;
+    /** Carries on with `attemptId`, or else with the attempt under way. */
+    Session: SessionKey & { attemptId?: string };
     /** A session opens at its newest attempt. */
     SessionReview: SessionKey | { attemptId: string };
     /** With a `morning`, only the night that ended then. */

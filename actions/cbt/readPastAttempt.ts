@@ -8,6 +8,7 @@ import {
     listAttemptIds,
 } from "@/database/repositories/cbtProgress";
 import { findSession } from "@/domain/cbt/content/catalogue";
+import { isExercise } from "@/domain/cbt/content/exercises";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Worksheet } from "@/domain/cbt/worksheet";
 import type { LocalDate } from "@/domain/dates/localDate";
@@ -28,6 +29,7 @@ export type PastAttempt = {
     snapshot: Snapshot | null;
     /** How many attempts are newer. The one under way counts as the newest. */
     age: number;
+    /** Of the session's attempts. An exercise stands alone, so it counts 1. */
     count: number;
     isAloneInProgramme: boolean;
 };
@@ -43,6 +45,7 @@ async function findByAge(db: Queries, key: SessionKey, age = 0) {
 async function findById(db: Queries, id: string) {
     const attempt = await findProgress(db, id);
     if (!attempt || !findSession(attempt)) return null;
+    if (isExercise(attempt)) return { attempt, age: 0 };
     const underWay = await findUnfinishedAttempt(db, attempt);
     if (underWay?.id === id) return { attempt, age: 0 };
     const newer = (await listAttemptIds(db, attempt)).indexOf(id);
@@ -68,7 +71,7 @@ export async function readPastAttempt(
             attempt.status === "completed"
                 ? attempt.snapshot
                 : await readSnapshot(db, sheet, today),
-        count: await countAttempts(db, attempt),
+        count: isExercise(attempt) ? 1 : await countAttempts(db, attempt),
         isAloneInProgramme: !hasOthers,
     };
 }

@@ -5,7 +5,8 @@ import {
 } from "@/database/repositories/cbtProgress";
 import { listNights } from "@/database/repositories/sleepNights";
 import type { Answers } from "@/domain/cbt/answers";
-import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { collectionOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { isExercise } from "@/domain/cbt/content/exercises";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import { comparedDays } from "@/domain/cbt/sleep/diary";
 import { sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
@@ -26,14 +27,14 @@ export async function readWorksheet(
     today: LocalDate
 ): Promise<Worksheet> {
     const { programId, answers } = attempt;
-    const programme = programmeOf(programId);
+    const programme = collectionOf(programId);
     const session = sessionOf(attempt);
     const standing = await readStandingAnswers(db, programId);
     const sleep = sleepPlanOf(await readSleepFacts(db, programId), today);
 
     const earlier: Worksheet["earlier"] = {};
     for (const past of programme.sessions) {
-        if (past === session) break;
+        if (past === session || isExercise(attempt)) break;
         const latest = await findLatestAttempt(db, {
             programId,
             sessionId: past.id,

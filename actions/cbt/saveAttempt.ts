@@ -1,6 +1,7 @@
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import {
+    deleteProgress,
     findProgress,
     nextAttemptNumber,
     putProgress,
@@ -8,6 +9,7 @@ import {
 } from "@/database/repositories/cbtProgress";
 import type { Answers } from "@/domain/cbt/answers";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
+import { isExercise } from "@/domain/cbt/content/exercises";
 import { NONE } from "@/domain/cbt/content/question";
 import { SLEEP_PROGRAMME_ID } from "@/domain/cbt/sleep/sleepPlan";
 import {
@@ -15,6 +17,7 @@ import {
     withWindowAnswer,
 } from "@/domain/cbt/sleep/windowAnswers";
 import { standingChanges, standingRecord } from "@/domain/cbt/standing";
+import { isBlank } from "@/domain/cbt/worksheet";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { readSnapshot, readWorksheet } from "./readWorksheet";
@@ -51,7 +54,10 @@ async function keepForReview(tx: Queries, attempt: CbtProgress) {
     });
 }
 
-/** Saving twice leaves one attempt, and a finished attempt never changes. */
+/**
+ * Saving twice leaves one attempt, and a finished attempt never changes. An
+ * exercise with no answers is not kept.
+ */
 export function saveAttempt(
     { db, clock }: Context<"clock">,
     { isFinished, standingBefore = {}, ...draft }: AttemptDraft
@@ -74,6 +80,8 @@ export function saveAttempt(
             snapshot: null,
         };
         const session = sessionOf(draft);
+        if (isExercise(draft) && isBlank(session, attempt.answers))
+            return deleteProgress(tx, draft.id);
         const changes = standingChanges(session, draft.answers, standingBefore);
 
         async function write() {

@@ -2,6 +2,7 @@ import { and, asc, between, desc, eq, max, ne, type SQL } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { cbtProgress } from "@/database/schema/records";
 import type { Answers } from "@/domain/cbt/answers";
+import { EXERCISES_ID } from "@/domain/cbt/content/exercises";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import { STANDING_SESSION_ID, standingIdOf } from "@/domain/cbt/standing";
 import type { DateRange } from "@/domain/dates/localDate";
@@ -10,9 +11,10 @@ import type { CbtProgress } from "@/domain/entities/cbtProgress";
 const { id, programId, sessionId, attempt, status, completedAt } = cbtProgress;
 const isFinished = eq(status, "completed");
 const isUnfinished = ne(status, "completed");
+export const isInProgramme = ne(programId, EXERCISES_ID);
 const LATEST_FIRST = [desc(completedAt), desc(attempt), desc(id)];
 
-const ofSession = (key: SessionKey) =>
+export const ofSession = (key: SessionKey) =>
     and(eq(programId, key.programId), eq(sessionId, key.sessionId));
 
 async function findFirst(
@@ -73,10 +75,12 @@ export function findLastFinished(db: Queries, programme: string) {
     ]);
 }
 
-/** In any programme. */
+/** In any programme. An exercise is in none. */
 export function findLastFinishedWithin(db: Queries, { from, to }: DateRange) {
     const isWithin = between(cbtProgress.localDate, from, to);
-    return findFirst(db, and(isWithin, isFinished), [desc(completedAt)]);
+    return findFirst(db, and(isWithin, isFinished, isInProgramme), [
+        desc(completedAt),
+    ]);
 }
 
 export async function countAttempts(

@@ -10,6 +10,7 @@ import {
 import { eachDay, type LocalDate, weekOf } from "@/domain/dates/localDate";
 import { sumOf } from "@/domain/lists/sumOf";
 import type { ReportDay, WeekRecords } from "@/domain/reports/week";
+import { isInProgramme } from "./cbtProgress";
 
 /** The tables that a report is worked out from. */
 export const REPORT_SOURCES = [
@@ -66,7 +67,7 @@ export async function readWeekRecords(
     const days = await readDays(db, all);
     const entriesOn = await readCounts(db, journalEntries, all);
     const toolsOn = await readCounts(db, toolSessions, all);
-    const isCompleted = eq(cbtProgress.status, "completed");
+    const isCompleted = and(eq(cbtProgress.status, "completed"), isInProgramme);
     const sessionsOn = await readCounts(db, cbtProgress, all, isCompleted);
     return weeks.map(({ weekStart, dates }) => ({
         weekStart,

@@ -161,14 +161,14 @@ describe("a stored step index", () => {
     it("steps over the branches that were not taken", () => {
         const fork = placeAt(tree({ canAct: ["later"] }), 3);
         expect(fork).toMatchObject({
-            step: { id: "fork" },
+            step: { id: "worry-fork" },
             number: 4,
             total: 8,
         });
         expect(
             placeAt(tree({ canAct: ["later"] }), fork.nextIndex)
         ).toMatchObject({
-            step: { id: "act-later" },
+            step: { id: "worry-act-later" },
             number: 5,
             previousIndex: 3,
         });

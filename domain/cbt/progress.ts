@@ -1,6 +1,7 @@
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Access } from "@/domain/pro/access";
 import { programmeOf } from "./content/catalogue";
+import { isExercise } from "./content/exercises";
 import type { Programme, Session, SessionKey } from "./content/programme";
 
 /** All the attempts at one session, summed up. */
@@ -23,11 +24,12 @@ export type ProgrammeProgress = {
     upNext: SessionProgress | null;
 };
 
-/** Each programme's first session is free. */
+/** The exercises are free, and so is each programme's first session. */
 export function isSessionLocked(
     key: SessionKey,
     access: Pick<Access, "can">
 ): boolean {
+    if (isExercise(key)) return false;
     const [first] = programmeOf(key.programId).sessions;
     return key.sessionId !== first?.id && !access.can("allSessions");
 }

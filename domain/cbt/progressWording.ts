@@ -1,12 +1,14 @@
 import { formatRelativeDay } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Access } from "@/domain/pro/access";
+import { exerciseIn, isExercise } from "./content/exercises";
+import { EXERCISE_WORDS } from "./exerciseWording";
 import {
     isSessionLocked,
     type ProgrammeProgress,
     type SessionProgress,
 } from "./progress";
-import type { Worksheet } from "./worksheet";
+import { isBlank, type Worksheet } from "./worksheet";
 
 export function describeProgress({
     sessions,
@@ -52,4 +54,30 @@ export function describeWhatFollows(
     return isHardMoment
         ? reread
         : `${reread} The rest of this programme is part of Pro.`;
+}
+
+/** The words of the page that follows a session or an exercise. */
+export function describeFinish(
+    sheet: Worksheet,
+    access: Pick<Access, "can">,
+    isHardMoment: boolean
+): { title: string; message: string } {
+    const { programme, session, answers } = sheet;
+    const key = { programId: programme.id, sessionId: session.id };
+    const exercise = isExercise(key) && exerciseIn(key);
+    if (!exercise)
+        return {
+            title: "Session finished",
+            message: describeWhatFollows(sheet, access, isHardMoment),
+        };
+    if (isBlank(session, answers))
+        return {
+            title: "Nothing to save this time",
+            message: "It is in Tools whenever you want it.",
+        };
+    const { record, past } = EXERCISE_WORDS[exercise];
+    return {
+        title: `${record} saved`,
+        message: `You can reread it in Tools, under ${past}.`,
+    };
 }

@@ -1,6 +1,6 @@
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { answerTo } from "./answers";
-import { findProgramme, findSession, questionsIn } from "./content/catalogue";
+import { findCollection, findSession, questionsIn } from "./content/catalogue";
 import { describeAnswer } from "./describeAnswer";
 import { STANDING_SESSION_ID } from "./standing";
 
@@ -27,7 +27,7 @@ const asStored = (value: unknown) =>
  */
 export function readableRecord(record: CbtProgress): ReadableRecord {
     const { programId, sessionId, answers } = record;
-    const programme = findProgramme(programId);
+    const programme = findCollection(programId);
     const session = findSession(record);
     const isStanding = sessionId === STANDING_SESSION_ID;
     const steps = isStanding

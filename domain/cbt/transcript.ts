@@ -3,7 +3,12 @@ import { questionsIn } from "./content/catalogue";
 import type { Step } from "./content/programme";
 import { pagesOnPath } from "./flow";
 import { withSnapshot } from "./snapshot";
-import { type Answered, answeredAmong, type Worksheet } from "./worksheet";
+import {
+    type Answered,
+    answeredAmong,
+    recapOf,
+    type Worksheet,
+} from "./worksheet";
 
 export type Passage = {
     step: Step;
@@ -51,5 +56,19 @@ export function transcriptOf(
         }),
         setAside: answeredAmong(questionsIn(left), answers),
         hasUnsafeAdvice: taken.some(isUnsafe),
+    };
+}
+
+/** The answers that make up a thought record or a worry: none of a programme's look back or sleep plan. */
+export function exerciseReviewOf(sheet: Worksheet, snapshot: Snapshot | null) {
+    const { shifts, answered, risk } = recapOf(withSnapshot(sheet, snapshot));
+    return {
+        shifts,
+        risk,
+        answered: answered.filter(
+            ({ question }) =>
+                !question.standing && question.id !== "practiceWent"
+        ),
+        setAside: transcriptOf(sheet, snapshot, true).setAside,
     };
 }

@@ -1,14 +1,14 @@
 import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
 import { type Answers, answerTo, typedText } from "./answers";
 import { questionsIn } from "./content/catalogue";
-import type { Programme, Session, Step } from "./content/programme";
+import type { Collection, Session, Step } from "./content/programme";
 import type { Question } from "./content/question";
 import { describeAnswer } from "./describeAnswer";
 import { answersOnPath, type Journey } from "./flow";
 
 /** A session with everything that the user has answered for it. */
 export type Worksheet = Journey & {
-    programme: Programme;
+    programme: Collection;
     standing: Answers;
     /** The latest answers to the programme's earlier sessions, by session id. */
     earlier: Record<string, Answers>;
@@ -37,6 +37,10 @@ export function answeredAmong(
     answers: Answers
 ): Answered[] {
     return questions.map(question => ({ question, answers })).filter(hasAnswer);
+}
+
+export function isBlank(session: Session, answers: Answers): boolean {
+    return answeredAmong(questionsIn(session.steps), answers).length === 0;
 }
 
 export function resolveReference(

@@ -6,6 +6,8 @@ import {
     questionsIn,
     sessionOf,
 } from "@/domain/cbt/content/catalogue";
+import { isExercise } from "@/domain/cbt/content/exercises";
+import { titleOf } from "@/domain/cbt/exerciseWording";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Amount } from "@/domain/entities/amount";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
@@ -95,11 +97,22 @@ function describeShifts(attempt: CbtProgress): string[] {
     });
 }
 
+function describeExercise(attempt: CbtProgress) {
+    const { title: name } = sessionOf(attempt);
+    const [shift = name] = describeShifts(attempt);
+    return {
+        title: titleOf(attempt),
+        detail:
+            attempt.status === "completed" ? shift : `${name} · not finished`,
+    };
+}
+
 /**
  * An attempt's title is its session's, or the thought that the user examined in it.
  * A thought that shows risk is never examined, so it never becomes a title.
  */
 export function describeAttempt(attempt: CbtProgress) {
+    if (isExercise(attempt)) return describeExercise(attempt);
     const { title } = sessionOf(attempt);
     const programme = `${programmeOf(attempt.programId).title} programme`;
     if (attempt.status !== "completed")

@@ -1,9 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
-import { useId, useState } from "react";
-import { type OpenedSession, openSession } from "@/actions/cbt/openSession";
+import { useState } from "react";
+import type { OpenedSession } from "@/actions/cbt/openSession";
 import { type AttemptDraft, saveAttempt } from "@/actions/cbt/saveAttempt";
+import type { Context } from "@/actions/context";
 import { hasOverlongAnswer } from "@/domain/cbt/answerLimit";
-import type { SessionKey } from "@/domain/cbt/content/programme";
 import type { Question } from "@/domain/cbt/content/question";
 import { placeAt } from "@/domain/cbt/flow";
 import { useAction } from "@/hooks/actions/useAction";
@@ -11,16 +10,15 @@ import { useActionContext } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useDraft } from "@/hooks/records/useDraft";
+import { useReadOnce } from "@/hooks/records/useRecords";
 import { useWorksheetFor } from "./useWorksheetFor";
 
 /** The session as the screen found it, read once. */
-export function useOpenedSession(key: SessionKey) {
+export function useOpenedSession(
+    open: (context: Context<"ids" | "clock">) => Promise<OpenedSession>
+) {
     const context = useActionContext();
-    return useQuery({
-        queryKey: ["openedSession", key, useId()],
-        queryFn: () => openSession(context, key),
-        gcTime: 0,
-    });
+    return useReadOnce("openedSession", () => open(context));
 }
 
 export type SessionControls = ReturnType<typeof useSessionPlayer>;
@@ -65,6 +63,13 @@ export function useSessionPlayer(opened: OpenedSession) {
         change(latest => ({ ...latest, stepIndex: index }));
     }
 
+    function moveOn(isToNextStep: boolean) {
+        if (help.offer()) return;
+        if (hasOverlongAnswer(questions, draft.answers)) return;
+        if (isToNextStep) goTo(place.nextIndex);
+        else finishing.run({ ...draft, isFinished: true });
+    }
+
     return {
         sheet: worksheetFor(draft.answers),
         place,
@@ -85,12 +90,8 @@ export function useSessionPlayer(opened: OpenedSession) {
             });
         },
         back: () => goTo(place.previousIndex ?? 0),
-        next() {
-            if (help.offer()) return;
-            if (hasOverlongAnswer(questions, draft.answers)) return;
-            if (place.step) goTo(place.nextIndex);
-            else finishing.run({ ...draft, isFinished: true });
-        },
+        next: () => moveOn(place.step !== null),
+        finishHere: () => moveOn(false),
         close: useGoBack(),
     };
 }

@@ -1,11 +1,17 @@
 import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { BreathingScreen } from "@/screens/subpages/tools/BreathingScreen";
 import { GroundingScreen } from "@/screens/subpages/tools/GroundingScreen";
+import { PastExerciseScreen } from "@/screens/subpages/tools/PastExerciseScreen";
+import { PastExercisesScreen } from "@/screens/subpages/tools/PastExercisesScreen";
 import { PastToolScreen } from "@/screens/subpages/tools/PastToolScreen";
 import { PastToolsScreen } from "@/screens/subpages/tools/PastToolsScreen";
 import { ProgrammeScreen } from "@/screens/subpages/tools/ProgrammeScreen";
 import { SessionReviewScreen } from "@/screens/subpages/tools/SessionReviewScreen";
-import { SessionScreen } from "@/screens/subpages/tools/SessionScreen";
+import {
+    SessionScreen,
+    UntangleScreen,
+    WorryLogScreen,
+} from "@/screens/subpages/tools/SessionScreen";
 import { SleepDiaryScreen } from "@/screens/subpages/tools/SleepDiaryScreen";
 import { SleepRecordsScreen } from "@/screens/subpages/tools/SleepRecordsScreen";
 import { ToolFinishedScreen } from "@/screens/subpages/tools/ToolFinishedScreen";
@@ -29,6 +35,18 @@ export const toolsScreens = (
         />
         <Stack.Screen name="PastTools" component={PastToolsScreen} />
         <Stack.Screen name="PastTool" component={PastToolScreen} />
+        <Stack.Screen
+            name="Untangle"
+            component={UntangleScreen}
+            options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen
+            name="WorryLog"
+            component={WorryLogScreen}
+            options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen name="PastExercises" component={PastExercisesScreen} />
+        <Stack.Screen name="PastExercise" component={PastExerciseScreen} />
         <Stack.Screen name="Programme" component={ProgrammeScreen} />
         <Stack.Screen
             name="Session"

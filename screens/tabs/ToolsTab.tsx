@@ -7,6 +7,7 @@ import { Screen } from "@/components/common/screen/Screen";
 import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { BreathingCard } from "@/components/tabs/tools/breathing/BreathingCard";
 import { ProgrammeGrid } from "@/components/tabs/tools/cbt/programme/ProgrammeGrid";
+import { ExerciseCard } from "@/components/tabs/tools/exercises/ExerciseCard";
 import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
@@ -32,6 +33,11 @@ export function ToolsTab() {
                 ))}
             </EqualColumns>
             <GroundingCard />
+            <SectionTitle title="On your mind" />
+            <EqualColumns>
+                <ExerciseCard exercise="untangle" />
+                <ExerciseCard exercise="worry-log" />
+            </EqualColumns>
             <ProgrammeGrid />
         </Screen>
     );

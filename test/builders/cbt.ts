@@ -3,7 +3,7 @@ import type { Answers } from "@/domain/cbt/answers";
 import type { SessionKey } from "@/domain/cbt/content/programme";
 import { openSession } from "@/actions/cbt/openSession";
 import { saveAttempt } from "@/actions/cbt/saveAttempt";
-import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { collectionOf, sessionOf } from "@/domain/cbt/content/catalogue";
 import { blankNight } from "@/domain/cbt/sleep/night";
 import { NO_SLEEP_FACTS, sleepPlanOf } from "@/domain/cbt/sleep/sleepPlan";
 import { eachDay, lastDays } from "@/domain/dates/localDate";
@@ -15,7 +15,7 @@ export const aWorksheet = (
     answers = {},
     earlier = {}
 ) => ({
-    programme: programmeOf(programId),
+    programme: collectionOf(programId),
     session: sessionOf({ programId, sessionId }),
     answers,
     earlier,

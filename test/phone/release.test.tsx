@@ -89,6 +89,12 @@ async function paramsByRoute() {
         EditAmount: { id: await idIn("amounts") },
         EditCheckIn: { id: await idIn("mood_entries") },
         JournalEditor: { id: await idIn("journal_entries") },
+        PastExercise: {
+            attemptId: await idIn(
+                "cbt_progress WHERE answers ->> 'balancedThought' NOT NULL"
+            ),
+        },
+        PastExercises: { exercise: "untangle" },
         PastTool: { id: await idIn("tool_sessions") },
         Pattern: { id: BUILT_IN_TAGS.exercise.id },
         PatternDays: { id: BUILT_IN_TAGS.exercise.id },

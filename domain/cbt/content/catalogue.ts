@@ -1,8 +1,13 @@
 import anxiety from "@/data/cbt/anxiety.json";
 import burnout from "@/data/cbt/burnout.json";
+import exercises from "@/data/cbt/exercises.json";
 import insomnia from "@/data/cbt/insomnia.json";
 import stress from "@/data/cbt/stress.json";
+import { once } from "@/domain/work/once";
+import { EXERCISES_ID } from "./exercises";
 import {
+    type Collection,
+    exercisesSchema,
     type Programme,
     programmeSchema,
     type Session,
@@ -31,9 +36,21 @@ export function programmeOf(programId: string): Programme {
     return programme;
 }
 
+const checkedExercises = once(() => exercisesSchema.parse(exercises));
+
+export function findCollection(programId: string): Collection | undefined {
+    return programId === EXERCISES_ID
+        ? checkedExercises()
+        : findProgramme(programId);
+}
+
+export function collectionOf(programId: string): Collection {
+    return findCollection(programId) ?? programmeOf(programId);
+}
+
 /** An imported record can name a session that this release does not have. */
 export function findSession(key: SessionKey): Session | undefined {
-    return findProgramme(key.programId)?.sessions.find(
+    return findCollection(key.programId)?.sessions.find(
         ({ id }) => id === key.sessionId
     );
 }

@@ -59,6 +59,8 @@ export const stepSchema = z.preprocess(
         challenges: z.literal(true).optional(),
         /** The forward button's label. */
         next: wording.optional(),
+        /** The label of a second button, which finishes without the later steps. */
+        finishHere: wording.optional(),
     })
 );
 
@@ -93,12 +95,21 @@ export const programmeSchema = z.strictObject({
     sessions: z.array(sessionSchema).length(6),
 });
 
+/** The sessions that stand alone in Tools. */
+export const exercisesSchema = z.strictObject({
+    id: z.literal("tools"),
+    title: wording,
+    sessions: z.array(sessionSchema),
+});
+
 export type Condition = z.infer<typeof conditionSchema>;
 export type Example = z.infer<typeof exampleSchema>;
 export type Step = z.infer<typeof stepSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type Programme = z.infer<typeof programmeSchema>;
 export type ProgrammeId = Programme["id"];
+/** What a stored attempt's `programId` names: a programme, or the exercises. */
+export type Collection = Programme | z.infer<typeof exercisesSchema>;
 
 /** Names a session as a stored attempt does. */
 export type SessionKey = { programId: string; sessionId: string };

@@ -12,7 +12,7 @@ import { DeleteAnswersButton } from "@/components/tabs/tools/cbt/review/DeleteAn
 import { Transcript } from "@/components/tabs/tools/cbt/review/Transcript";
 import { colors } from "@/constants/colors";
 import { programmeColors } from "@/constants/programmeColors";
-import { programmeOf, sessionOf } from "@/domain/cbt/content/catalogue";
+import { findProgramme, sessionOf } from "@/domain/cbt/content/catalogue";
 import { isSessionLocked } from "@/domain/cbt/progress";
 import { usePastAttempts } from "@/hooks/cbt/usePastAttempts";
 import { useProgress } from "@/hooks/cbt/useProgress";
@@ -29,9 +29,10 @@ export function SessionReviewScreen({
     // An attempt that is opened by its id names its session only once it is read.
     const key = "sessionId" in params ? params : query.data?.attempt;
     const isLocked = key !== undefined && isSessionLocked(key, access);
+    const programme = key && findProgramme(key.programId);
     const progress =
-        key &&
-        progressIn?.(programmeOf(key.programId)).sessions.find(
+        programme &&
+        progressIn?.(programme).sessions.find(
             each => each.sessionId === key.sessionId
         );
 

@@ -1,14 +1,31 @@
-import { LoadedPage } from "@/components/common/states/LoadedPage";
-import { SessionPlayer } from "@/components/tabs/tools/cbt/session/SessionPlayer";
-import { sessionOf } from "@/domain/cbt/content/catalogue";
-import { useOpenedSession } from "@/hooks/cbt/useSessionPlayer";
+import { openExercise, openSession } from "@/actions/cbt/openSession";
+import { LoadedSession } from "@/components/tabs/tools/cbt/session/LoadedSession";
+import { exerciseKey } from "@/domain/cbt/content/exercises";
 import type { ScreenProps } from "@/navigation/routes";
 
-export function SessionScreen({ route }: ScreenProps<"Session">) {
-    const query = useOpenedSession(route.params);
+export function SessionScreen({ route: { params } }: ScreenProps<"Session">) {
     return (
-        <LoadedPage close title={sessionOf(route.params).title} query={query}>
-            {opened => <SessionPlayer key={opened.id} opened={opened} />}
-        </LoadedPage>
+        <LoadedSession
+            session={params}
+            open={context => openSession(context, params)}
+        />
+    );
+}
+
+export function UntangleScreen({ route }: ScreenProps<"Untangle">) {
+    return (
+        <LoadedSession
+            session={exerciseKey("untangle")}
+            open={context => openExercise(context, "untangle", route.params)}
+        />
+    );
+}
+
+export function WorryLogScreen() {
+    return (
+        <LoadedSession
+            session={exerciseKey("worry-log")}
+            open={context => openExercise(context, "worry-log")}
+        />
     );
 }

@@ -3,6 +3,7 @@ import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { journalTypes } from "@/constants/journalTypes";
+import { isExercise } from "@/domain/cbt/content/exercises";
 import { describeNight } from "@/domain/cbt/sleep/night";
 import { formatDate } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
@@ -59,9 +60,12 @@ export function recordLooks({
                 noun: "CBT",
                 ...describeAttempt(record),
                 open: navigation =>
-                    navigation.navigate("SessionReview", {
-                        attemptId: record.id,
-                    }),
+                    navigation.navigate(
+                        isExercise(record) ? "PastExercise" : "SessionReview",
+                        {
+                            attemptId: record.id,
+                        }
+                    ),
             };
         case "conversation":
             return {

@@ -1,8 +1,8 @@
 import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
-import { Text } from "@/components/common/text/Text";
 import { Pager } from "@/components/tabs/tools/cbt/parts/Pager";
-import { formatDay, keepDatesWhole } from "@/domain/dates/format";
+import { formatDay } from "@/domain/dates/format";
 import { useToday } from "@/hooks/contexts";
+import { AttemptDay, stateOf } from "./AttemptDay";
 
 type Props = { past: PastAttempt; onChange: (age: number) => void };
 
@@ -11,18 +11,12 @@ export function AttemptPager({
     onChange,
 }: Props) {
     const day = formatDay(attempt.localDate, useToday());
-    const state = attempt.status === "completed" ? "Finished" : "Begun";
-    if (count === 1)
-        return (
-            <Text variant="small" soft center>
-                {state} on {keepDatesWhole(day)}
-            </Text>
-        );
+    if (count === 1) return <AttemptDay attempt={attempt} />;
     return (
         <Pager
             thing="answers"
             title={day}
-            detail={`${state} · ${count - age} of ${count}`}
+            detail={`${stateOf(attempt)} · ${count - age} of ${count}`}
             age={age}
             count={count}
             onChange={onChange}

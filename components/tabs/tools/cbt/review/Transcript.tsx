@@ -1,9 +1,4 @@
-import { useState } from "react";
 import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
-import { TextButton } from "@/components/common/buttons/TextButton";
-import { SectionTitle } from "@/components/common/text/SectionTitle";
-import { Text } from "@/components/common/text/Text";
-import { AnswerList } from "@/components/tabs/tools/cbt/parts/AnswerList";
 import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
 import { Takeaway } from "@/components/tabs/tools/cbt/parts/Takeaway";
 import { RatingShifts } from "@/components/tabs/tools/cbt/session/RatingShifts";
@@ -12,12 +7,12 @@ import { withSnapshot } from "@/domain/cbt/snapshot";
 import { transcriptOf } from "@/domain/cbt/transcript";
 import { recapOf } from "@/domain/cbt/worksheet";
 import { ReviewedStep } from "./ReviewedStep";
+import { SetAside } from "./SetAside";
 
 type Props = { past: PastAttempt; isLocked: boolean; color: string };
 
 /** A whole session on one page. While it is locked, only the user's own answers. */
 export function Transcript({ past, isLocked, color }: Props) {
-    const [showsSetAside, setShowsSetAside] = useState(false);
     const { sheet, snapshot } = past;
     const { shifts, risk } = recapOf(withSnapshot(sheet, snapshot));
     const { passages, setAside, hasUnsafeAdvice } = transcriptOf(
@@ -41,23 +36,7 @@ export function Transcript({ past, isLocked, color }: Props) {
                     color={color}
                 />
             ))}
-            {setAside.length > 0 && !showsSetAside && (
-                <TextButton
-                    small
-                    label="Show answers that were set aside"
-                    onPress={() => setShowsSetAside(true)}
-                />
-            )}
-            {showsSetAside && (
-                <>
-                    <SectionTitle title="Set aside" />
-                    <Text variant="small" soft>
-                        You gave these answers before the session took another
-                        path.
-                    </Text>
-                    <AnswerList answered={setAside} color={color} />
-                </>
-            )}
+            <SetAside answered={setAside} color={color} />
         </>
     );
 }

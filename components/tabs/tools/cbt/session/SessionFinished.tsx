@@ -3,7 +3,7 @@ import { Button } from "@/components/common/buttons/Button";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
-import { describeWhatFollows } from "@/domain/cbt/progressWording";
+import { describeFinish } from "@/domain/cbt/progressWording";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
@@ -15,23 +15,24 @@ export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
     const access = useAccess();
+    const { practice, risk } = recapOf(sheet);
+    const isSubdued = isHardMoment || risk.level !== "none";
     return (
-        <Screen footer={<Button label="Done" onPress={goBack} />}>
+        <Screen
+            lastingRisk={risk}
+            footer={<Button label="Done" onPress={goBack} />}
+        >
             <EmptyState
                 art={
                     <FrogOnPad
-                        pose={isHardMoment ? "calm" : "good"}
+                        pose={isSubdued ? "calm" : "good"}
                         icon="check-bold"
                         color={color}
                     />
                 }
-                title="Session finished"
-                message={describeWhatFollows(sheet, access, isHardMoment)}
+                {...describeFinish(sheet, access, isHardMoment)}
             >
-                <PracticeCard
-                    practice={recapOf(sheet).practice}
-                    color={color}
-                />
+                <PracticeCard practice={practice} color={color} />
             </EmptyState>
         </Screen>
     );

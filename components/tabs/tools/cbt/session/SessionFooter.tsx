@@ -39,6 +39,15 @@ export function SessionFooter({ player }: Props) {
                         style={styles.back}
                     />
                 )}
+                {step?.finishHere && (
+                    <Button
+                        label={step.finishHere}
+                        tone="secondary"
+                        disabled={isSkipping}
+                        onPress={player.finishHere}
+                        style={styles.next}
+                    />
+                )}
                 <Button
                     label={isSkipping ? "Skip" : onward}
                     tone={isSkipping ? "secondary" : "primary"}

@@ -8,6 +8,7 @@ import { SessionFinished } from "./SessionFinished";
 import { SessionFooter } from "./SessionFooter";
 import { SessionHeader } from "./SessionHeader";
 import { StepPage } from "./StepPage";
+import { WaitingNotice } from "./WaitingNotice";
 
 type Props = { opened: OpenedSession };
 
@@ -32,6 +33,9 @@ export function SessionPlayer({ opened }: Props) {
             }
             footer={<SessionFooter player={player} />}
         >
+            {opened.waiting && place.number === 1 && (
+                <WaitingNotice attempt={opened.waiting} color={color} />
+            )}
             {place.step ? (
                 <StepPage
                     step={place.step}

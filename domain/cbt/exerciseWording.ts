@@ -1,0 +1,100 @@
+import type { CbtProgress } from "@/domain/entities/cbtProgress";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import { excerpt } from "@/domain/text/clip";
+import { capitalise } from "@/domain/text/wording";
+import { answerTo, isOnlyChoice } from "./answers";
+import { type ExerciseId, exerciseIn } from "./content/exercises";
+import { ratingsIn, textIn } from "./exerciseRecords";
+
+export const EXERCISE_WORDS = {
+    untangle: {
+        record: "Thought record",
+        past: "Past thoughts",
+        start: "Untangle a thought",
+        none: "Thoughts that you untangle, here or in a programme, are listed here.",
+    },
+    "worry-log": {
+        record: "Worry",
+        past: "Past worries",
+        start: "Log a worry",
+        none: "Worries that you log are listed here.",
+    },
+} satisfies Record<ExerciseId, Record<string, string>>;
+
+const LONGEST_TITLE = 80;
+const LONGEST_FEELING = 30;
+
+const KINDS_OF_WORRY = new Map([
+    ["now", "Something to do"],
+    ["later", "Planned for later"],
+    ["no", "A “what if”"],
+]);
+
+export const wordsFor = (attempt: CbtProgress) =>
+    EXERCISE_WORDS[exerciseIn(attempt) ?? "untangle"];
+
+/** Words that suggest a crisis are never repeated in a list. */
+function quotable(text: string | null, limit: number): string | null {
+    return text && assessRisk(text).level !== "crisis"
+        ? excerpt(text, limit)
+        : null;
+}
+
+/** The thought or the worry, in quotes. */
+export function titleOf(attempt: CbtProgress): string {
+    const words = quotable(
+        textIn(attempt, "thought") ??
+            textIn(attempt, "worry") ??
+            textIn(attempt, "situation"),
+        LONGEST_TITLE
+    );
+    return words ? `“${words}”` : wordsFor(attempt).record;
+}
+
+/** A thought's feeling, or what kind of worry it was. */
+export function remarkOn(attempt: CbtProgress): string | null {
+    if (attempt.status !== "completed") return "Not finished";
+    const feeling = quotable(textIn(attempt, "emotion"), LONGEST_FEELING);
+    const [canAct = ""] =
+        answerTo({ id: "canAct", kind: "choice" }, attempt.answers) ?? [];
+    return feeling ? capitalise(feeling) : (KINDS_OF_WORRY.get(canAct) ?? null);
+}
+
+function describeEasing(exercise: ExerciseId, attempts: CbtProgress[]) {
+    const changes = attempts
+        .map(ratingsIn)
+        .flatMap(({ before, after }) =>
+            before === null || after === null ? [] : after - before
+        );
+    if (changes.length === 0) return null;
+    const subject = exercise === "untangle" ? "The feeling" : "The pull";
+    const eased = changes.filter(change => change < 0).length;
+    if (eased === 0)
+        return `${subject} hasn't eased straight away, and that is no failure.`;
+    if (changes.length === 1) return `${subject} eased when you last rated it.`;
+    const share = eased === changes.length ? "each" : eased;
+    return `${subject} eased ${share} of the last ${changes.length} times you rated it.`;
+}
+
+function describeWhatIfs(attempts: CbtProgress[]) {
+    const countChoices = (choice: string) =>
+        attempts.filter(({ answers }) =>
+            isOnlyChoice("canAct", choice, answers)
+        ).length;
+    const whatIfs = countChoices("no");
+    const sorted = whatIfs + countChoices("now") + countChoices("later");
+    if (sorted < 2) return null;
+    return whatIfs === 0
+        ? `You could act on each of the last ${sorted} that you sorted.`
+        : `Of the last ${sorted} that you sorted, ${whatIfs === 1 ? "1 was a “what if”" : `${whatIfs} were “what ifs”`}.`;
+}
+
+/** What the latest attempts show, in a sentence or two. Empty if they show nothing yet. */
+export function describeRecent(
+    exercise: ExerciseId,
+    attempts: CbtProgress[]
+): string {
+    return [describeEasing(exercise, attempts), describeWhatIfs(attempts)]
+        .filter(Boolean)
+        .join(" ");
+}

@@ -1,0 +1,64 @@
+import { Button } from "@/components/common/buttons/Button";
+import { PageHeader } from "@/components/common/header/PageHeader";
+import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
+import { Loaded } from "@/components/common/states/Loaded";
+import { AttemptDay } from "@/components/tabs/tools/cbt/review/AttemptDay";
+import { DeleteAnswersButton } from "@/components/tabs/tools/cbt/review/DeleteAnswersButton";
+import { ExerciseAnswers } from "@/components/tabs/tools/exercises/ExerciseAnswers";
+import { isExercise } from "@/domain/cbt/content/exercises";
+import { wordsFor } from "@/domain/cbt/exerciseWording";
+import { usePastAttempts } from "@/hooks/cbt/usePastAttempts";
+import type { ScreenProps } from "@/navigation/routes";
+
+/** One thought record or worry. One from a programme is deleted or carried on in its session. */
+export function PastExerciseScreen({
+    route,
+    navigation,
+}: ScreenProps<"PastExercise">) {
+    const { query } = usePastAttempts(route.params);
+    const past = query.data;
+    const own = past && isExercise(past.attempt) ? past : null;
+    const unfinished = own?.attempt.status !== "completed" && own?.attempt;
+
+    return (
+        <Screen
+            header={
+                <PageHeader
+                    title={past ? wordsFor(past.attempt).record : undefined}
+                    right={own && <DeleteAnswersButton past={own} />}
+                />
+            }
+            footer={
+                unfinished && (
+                    <Button
+                        label="Carry on"
+                        onPress={() =>
+                            navigation.navigate("Session", {
+                                programId: unfinished.programId,
+                                sessionId: unfinished.sessionId,
+                                attemptId: unfinished.id,
+                            })
+                        }
+                    />
+                )
+            }
+        >
+            <Loaded query={query}>
+                {found =>
+                    found ? (
+                        <>
+                            <AttemptDay attempt={found.attempt} />
+                            <ExerciseAnswers past={found} />
+                        </>
+                    ) : (
+                        <EmptyState
+                            title="This record was deleted"
+                            message="It is no longer on this phone."
+                        />
+                    )
+                }
+            </Loaded>
+        </Screen>
+    );
+}
