@@ -9,7 +9,13 @@ import {
 } from "@/test/builders/patternInput";
 import pearsonCases from "@/test/fixtures/patterns/pearson-cases.json";
 import verdicts from "@/test/fixtures/patterns/verdicts.json";
-import { isHeadline } from "./finding";
+import {
+    confidenceOf,
+    hasGap,
+    isHeadline,
+    isOnEveryDay,
+    toRemember,
+} from "./finding";
 import { findPatterns } from "./findPatterns";
 
 const findingFor = (findings, id, lag = 0) =>
@@ -19,7 +25,11 @@ const withinDigits = (digits, expected) =>
     Object.fromEntries(
         Object.entries(expected).map(([key, value]) => [
             key,
-            typeof value === "number" ? expect.closeTo(value, digits) : value,
+            typeof value === "number"
+                ? expect.closeTo(value, digits)
+                : key === "gap"
+                  ? withinDigits(digits, value)
+                  : value,
         ])
     );
 
@@ -33,14 +43,14 @@ describe("Pearson's r agrees with SciPy", () => {
     });
 });
 
-describe("tiers, caveats and effects agree with a separate implementation", () => {
+describe("tiers, gaps, caveats and effects agree with a separate implementation", () => {
     test.each(verdicts.cases)(
         "$person.world after $person.days days",
-        ({ person, links }) => {
+        ({ person, results }) => {
             const found = findPatterns(simulate(person));
             expect(
-                found.filter(({ status }) => status === "link")
-            ).toMatchObject(links.map(link => withinDigits(3, link)));
+                found.filter(({ status, gap }) => status === "link" || gap)
+            ).toMatchObject(results.map(result => withinDigits(3, result)));
         }
     );
 });
@@ -94,21 +104,106 @@ test("two tags that always come together are Likely and name each other", () => 
     ]);
 });
 
-test("an archived tag keeps its r, and is neither headline nor caveat", () => {
-    const { entries } = liftedEveryThirdDay(90, "run", "park");
-    const tags = [
-        { id: "run" },
-        { id: "park", archived: true },
-        { id: "daily" },
-    ];
-    const findings = findPatterns({ entries, tags });
-    const run = findingFor(findings, "run");
-    expect(run).toMatchObject({ tier: "solid", mayBe: [] });
-    expect(findingFor(findings, "park")).toMatchObject({
-        r: run.r,
+test("archiving a tag hides it, and changes no other finding", () => {
+    const input = simulate({ world: "passenger", days: 730, seed: 2 });
+    const tags = input.tags.map(({ id }) => ({
+        id,
+        archived: id === "exercise",
+    }));
+    const before = findPatterns(input);
+    const after = findPatterns({ ...input, tags });
+    const others = findings => findings.filter(({ id }) => id !== "exercise");
+
+    expect(findingFor(before, "exercise").tier).toBe("solid");
+    expect(findingFor(after, "exercise")).toMatchObject({
+        r: findingFor(before, "exercise").r,
         tier: "early",
         why: "archived",
     });
+    expect(findingFor(after, "outdoors")).toMatchObject({
+        why: "explained",
+        mayBe: [{ id: "exercise", lag: 0 }],
+    });
+    expect(others(after)).toEqual(others(before));
+});
+
+test("a tag used daily since it began says when, and has nothing to compare", () => {
+    const { entries } = patternInputOf(100, index => ({
+        mood: 2 + (index % 3),
+        tags: { medicine: index >= 70 },
+    }));
+    const since = addDays(FIRST_DAY, 70);
+    const [medicine] = findPatterns({
+        entries,
+        tags: [{ id: "medicine", since }],
+    });
+    expect(medicine).toMatchObject({
+        status: "no-clear-link",
+        r: null,
+        n: 30,
+        firstUsed: since,
+    });
+    expect(isOnEveryDay(medicine)).toBe(true);
+});
+
+describe("a rare tag whose days are 0.8 brighter", () => {
+    const input = patternInputOf(1500, index => {
+        const swim = index % 53 === 0;
+        return {
+            mood: 2 + (index % 3) + (swim ? 0.8 : 0),
+            tags: { swim, daily: true },
+        };
+    });
+
+    test("has no clear link, and a gap that is remembered", () => {
+        const findings = findPatterns(input);
+        const swim = findingFor(findings, "swim");
+        expect(swim).toMatchObject({ status: "no-clear-link", tier: null });
+        expect(confidenceOf(swim.gap)).toBe("solid");
+        expect(swim.gap.effect).toBeCloseTo(0.8, 0);
+        expect(toRemember(findings)).toEqual([{ id: "swim", lag: 0, r: 1 }]);
+    });
+
+    test("has no gap once it is archived", () => {
+        const tags = [{ id: "swim", archived: true }, { id: "daily" }];
+        expect(findPatterns({ ...input, tags }).some(hasGap)).toBe(false);
+    });
+});
+
+describe("an amount", () => {
+    const { entries } = liftedEveryThirdDay(90);
+    const findingWith = valueOn => {
+        const values = entries.map(({ localDate }, index) => ({
+            localDate,
+            value: valueOn(index),
+        }));
+        const numbers = [{ id: "walk", values }];
+        return findPatterns({ entries, tags: [], numbers })[0];
+    };
+
+    test("has an effect for each unit, which one typo does not decide", () => {
+        const minutes = index => (index % 3 === 0 ? 20 : 0);
+        const typed = findingWith(minutes);
+        const mistyped = findingWith(index =>
+            index === 30 ? 200 : minutes(index)
+        );
+        expect(typed.effect).toBeCloseTo(0.1, 2);
+        expect(mistyped.r).toBeLessThan(typed.r / 1.5);
+        expect(mistyped.effect).toBeCloseTo(typed.effect, 9);
+    });
+
+    test("needs five days away from its usual value", () => {
+        expect(findingWith(index => Number(index % 30 === 0))).toMatchObject({
+            why: "few-days",
+            shortfall: { daysWith: 2, daysWithout: 0, stretches: 0 },
+        });
+    });
+});
+
+test("Possible is a finding whose q is above 0.01", () => {
+    expect([0.01, 0.011].map(q => confidenceOf({ tier: "likely", q }))).toEqual(
+        ["likely", "possible"]
+    );
 });
 
 test("a habit added after five years is judged only on the days since", () => {

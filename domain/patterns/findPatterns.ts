@@ -1,16 +1,18 @@
+import { backdropOf } from "./backdrop";
 import { type DailyTable, toDailyTable } from "./dailyTable";
-import type { Finding, Link, ShownHeadline } from "./finding";
+import type { Finding, ShownHeadline } from "./finding";
 import type { PatternInput } from "./patternInput";
-import { recentDaysOf } from "./recentDays";
+import { checkRivals } from "./steps/caveats";
+import { canBeTested, chooseCandidates } from "./steps/enoughDays";
 import { countTried, rankTrials } from "./steps/manyTags";
 import { measureFactors } from "./steps/measure";
-import { runTrial, toCandidate, type Trial } from "./steps/trial";
-import { judge, verdictIfUntestable } from "./steps/verdict";
+import { runTrial } from "./steps/trial";
+import { hasCompany, judge, judgeUntested } from "./steps/verdict";
 
 /**
- * Two findings for each tag and health value: against the same day's mood and
- * against the next day's. `previous` holds the headlines shown last time.
- * docs/patterns.md describes the method.
+ * Two findings for each tag, health value and amount: against the same day's
+ * mood and against the next day's. `previous` holds the headlines and gaps
+ * shown last time. docs/patterns.md describes the method.
  */
 export function findPatterns(
     input: PatternInput,
@@ -23,25 +25,27 @@ export function findPatternsInTable(
     table: DailyTable,
     previous: readonly ShownHeadline[]
 ): Finding[] {
-    const recent = recentDaysOf(table);
+    const backdrop = backdropOf(table);
     const measured = measureFactors(table);
-
-    const verdicts = new Map<Link, Finding>();
-    const trials: Trial[] = [];
-    for (const { factor, result } of measured) {
-        if (result.status !== "link") continue;
-        const candidate = toCandidate(result, factor, recent);
-        const untested = verdictIfUntestable(candidate, recent);
-        if (untested) verdicts.set(result, untested);
-        else trials.push(runTrial(candidate, recent));
-    }
-
+    const candidates = chooseCandidates(measured, backdrop);
+    const trials = candidates
+        .filter(canBeTested)
+        .map(candidate => runTrial(candidate, backdrop));
     const tried = countTried(measured);
-    const ranked = rankTrials(trials, tried, previous);
-    for (const trial of ranked)
-        verdicts.set(trial.link, judge(trial, { recent, ranked, tried }));
+    const checked = checkRivals(rankTrials(trials, tried, previous));
 
+    const field = { backdrop, tried, hasCompany: hasCompany(checked) };
+    const verdicts = new Map<object, Finding>();
+    for (const trial of checked)
+        verdicts.set(trial.result, judge(trial, field));
+    for (const candidate of candidates)
+        if (!verdicts.has(candidate.result))
+            verdicts.set(candidate.result, judgeUntested(candidate, backdrop));
+
+    // Every link is a candidate, so what has no verdict is no link.
     return measured.map(({ result }) =>
-        result.status === "link" ? verdicts.get(result)! : result
+        result.status === "link"
+            ? verdicts.get(result)!
+            : (verdicts.get(result) ?? result)
     );
 }

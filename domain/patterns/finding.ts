@@ -36,7 +36,10 @@ type Caveats = {
     mayBe: FindingKey[];
 };
 
-/** What a link still lacks before it can be tested. All 0 when nothing. */
+/**
+ * What a link still lacks before it can be tested. For a number, `daysWith` are
+ * days on which it is not its usual value.
+ */
 export type Shortfall = {
     days: number;
     daysWith: number;

@@ -45,6 +45,11 @@ export function correlation(xs: Series, ys: Series): number {
     return pearson(sumPairs(xs, ys)) ?? 0;
 }
 
+/** The least-squares slope of y on x. */
+export function slopeOf({ n, x, y, xx, xy }: PairSums): number {
+    return (xy - (x * y) / n) / (xx - (x * x) / n);
+}
+
 export function deviationOfX({ n, x, xx }: PairSums): number {
     return Math.sqrt(xx / n - (x / n) ** 2);
 }

@@ -1,10 +1,14 @@
 import { studentt } from "jstat";
 import type { Centred } from "./centre";
+import { sumPairs } from "./correlation";
 import { dot, followsOn, isKnown, type Series } from "./series";
 
-/** Every series but `days` is already centred, so there is no intercept. */
+/** Each row's day number, and its kind of day, from 0 up to `kindCount`. */
+export type Calendar = { days: Series; kinds: Series; kindCount: number };
+
+/** Every series is already centred. The kind of day is always held fixed. */
 export type Model = {
-    days: Series;
+    calendar: Calendar;
     outcome: Series;
     predictor: Centred;
     controls: readonly Series[];
@@ -26,15 +30,17 @@ const MIN_CARRY_OVER = 0.2;
  * too few days, or the predictor is nearly the same thing as its controls.
  */
 export function fitSlope(model: Model): Fit | null {
+    const { calendar } = model;
     const { values, freedomUsed } = model.predictor;
-    const n = values.reduce((count, value) => count + +isKnown(value), 0);
-    const freedom = n - freedomUsed - model.controls.length - 1;
+    const { n, xx: variationBefore } = sumPairs(values, values);
+    const freedom =
+        n - freedomUsed - model.controls.length - calendar.kindCount;
     if (freedom < MIN_FREEDOM) return null;
 
-    const x = whereKnown(values, values);
-    const y = whereKnown(model.outcome, values);
-    const controls = model.controls.map(series => whereKnown(series, values));
-    const variationBefore = dot(x, x);
+    const adjust = (series: Series) => lessKindOfDay(series, values, calendar);
+    const x = adjust(values);
+    const y = adjust(model.outcome);
+    const controls = model.controls.map(adjust);
     controls.forEach((control, index) => {
         for (const series of [...controls.slice(index + 1), x, y])
             takeOut(control, series);
@@ -52,8 +58,8 @@ export function fitSlope(model: Model): Fit | null {
     // Neighbouring days tend to be alike, so each adds less evidence than an
     // independent day would.
     const streakiness =
-        Math.max(0, carryOver(x, model.days)) *
-        Math.max(MIN_CARRY_OVER, carryOver(y, model.days));
+        Math.max(0, carryOver(x, calendar.days)) *
+        Math.max(MIN_CARRY_OVER, carryOver(y, calendar.days));
     const inflation = (1 + streakiness) / (1 - streakiness);
     return {
         slope,
@@ -77,11 +83,28 @@ export function criticalT(p: number, freedom: number): number {
     return studentt.inv(1 - p / 2, freedom);
 }
 
-/** A copy with 0, the local average, wherever either series is unknown. */
-function whereKnown(series: Series, predictor: Series): number[] {
+/**
+ * Each value minus the average for its kind of day. Wherever `series` or
+ * `predictor` is unknown it gives 0, the local average.
+ */
+export function lessKindOfDay(
+    series: Series,
+    predictor: Series,
+    { kinds, kindCount }: Calendar
+): number[] {
+    const totals = new Float64Array(kindCount);
+    const counts = new Float64Array(kindCount);
+    for (let row = 0; row < series.length; row++) {
+        if (!isKnown(series[row]! + predictor[row]!)) continue;
+        totals[kinds[row]!]! += series[row]!;
+        counts[kinds[row]!]!++;
+    }
+    const averages = totals.map((total, kind) => total / counts[kind]!);
     const copy = series.slice();
     for (let row = 0; row < copy.length; row++)
-        if (!isKnown(copy[row]! + predictor[row]!)) copy[row] = 0;
+        copy[row] = isKnown(copy[row]! + predictor[row]!)
+            ? copy[row]! - averages[kinds[row]!]!
+            : 0;
     return copy;
 }
 

@@ -68,9 +68,9 @@ test("headlines come strongest first, and sleep is given by the hour", () => {
             group => `${headlineTitle(group)}: ${headlineDetail(group)}`
         )
     ).toEqual([
-        "Brighter after sleep: +0.7 the next day · 83 days",
         "Brighter with exercise: +0.7 · on 99 of 365 days",
-        "Lower with screen: −0.7 · on 45 of 365 days",
+        "Brighter after sleep: +0.7 the next day · 83 days",
+        "Lower with screen: −0.6 · on 45 of 365 days",
         "Brighter after longer sleep: +0.2 an hour · 279 nights",
     ]);
 });

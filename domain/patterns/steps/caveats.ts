@@ -1,88 +1,74 @@
-// Step 5. What else might explain a link: a rival, weekends or skipped tags.
+// Step 5. What else might explain a result: one of the strongest others, or weekends.
+import type { Backdrop } from "@/domain/patterns/backdrop";
 import type { FindingKey } from "@/domain/patterns/finding";
-import type { RecentDays } from "@/domain/patterns/recentDays";
 import { RULES } from "@/domain/patterns/rules";
 import { correlation } from "@/domain/statistics/correlation";
 import { fitSlope, tScore } from "@/domain/statistics/regression";
-import { type Series, UNKNOWN } from "@/domain/statistics/series";
+import type { Candidate } from "./enoughDays";
 import type { RankedTrial } from "./manyTags";
-import { type Candidate, pValueForLink, holdingFixed } from "./trial";
+import { holdingFixed, pValueFor } from "./trial";
+
+export type CheckedTrial = RankedTrial & {
+    /** The rivals that it cannot be told apart from. */
+    mayBe: FindingKey[];
+    /** One of them is stronger. */
+    isOverturned: boolean;
+    /** It only repeats one of them, so it is no separate result. */
+    isEcho: boolean;
+};
 
 /** Two tags that always come together tie, and neither overturns the other. */
 const TIE = 1e-6;
 
-/** The strongest links that this one cannot be told apart from. */
-export function checkRivals(
-    trial: RankedTrial,
-    ranked: readonly RankedTrial[]
-): { mayBe: FindingKey[]; overturned: boolean } {
-    const rivals = ranked
-        .slice(0, RULES.rivals)
-        .filter(rival => mayExplain(rival, trial));
-    return {
-        mayBe: rivals.map(({ link: { id, lag } }) => ({ id, lag })),
-        overturned: rivals.some(
+/** Takes the trials strongest first. */
+export function checkRivals(ranked: readonly RankedTrial[]): CheckedTrial[] {
+    const strongest = ranked.slice(0, RULES.rivals);
+    return ranked.map((trial, rank) => {
+        const rivals = strongest.filter(rival => mayExplain(rival, trial));
+        const isOverturned = rivals.some(
             rival => strengthOf(rival) > strengthOf(trial) + TIE
-        ),
-    };
+        );
+        return {
+            mayBe: rivals.map(({ result: { id, lag } }) => ({ id, lag })),
+            isOverturned,
+            isEcho:
+                isOverturned ||
+                rivals.some(rival => strongest.indexOf(rival) < rank),
+            ...trial,
+        };
+    });
 }
 
 const strengthOf = ({ fit }: RankedTrial) => (fit ? tScore(fit) : 0);
 
 function mayExplain(rival: RankedTrial, trial: RankedTrial): boolean {
-    const { link, model } = trial;
+    const { result, model } = trial;
     if (!trial.fit || !rival.fit) return false;
-    if (!trial.passes && !rival.passes) return false;
+    const mayPass = trial.standsAlone || trial.q <= RULES.inCompanyQ;
+    // A link is shown even when it fails, so it too should name a rival that passes.
+    if (!mayPass && !(rival.standsAlone && result.status === "link"))
+        return false;
     // A next-day trial has already held the same day's value fixed.
-    if (rival.link.id === link.id && rival.link.lag <= link.lag) return false;
+    if (rival.result.id === result.id && rival.result.lag <= result.lag)
+        return false;
 
     const rivalValues = rival.model.predictor.values;
     const overlap =
         correlation(model.predictor.values, rivalValues) *
-        Math.sign(link.r * rival.link.r);
+        Math.sign(result.r * rival.result.r);
     if (overlap < RULES.rivalOverlap) return false;
 
     const refit = fitSlope(holdingFixed(rivalValues, model));
-    return pValueForLink(refit, link) > RULES.survivesRivalP;
+    return pValueFor(refit, trial) > RULES.survivesRivalP;
 }
 
 export function mayBeWeekends(
-    { link, values }: Candidate,
-    { weekend, weekendLift }: RecentDays
+    { result, values }: Candidate,
+    { weekend, weekendLift }: Backdrop
 ): boolean {
     const overlap = correlation(values, weekend);
     return (
         Math.abs(overlap) >= RULES.weekendOverlap &&
-        (overlap * weekendLift) / link.r >= RULES.weekendShare
+        (overlap * weekendLift) / result.r >= RULES.weekendShare
     );
-}
-
-/**
- * People skip the tags on bad days, which makes every tag look good. So a
- * link must also hold among the days that have any tag.
- */
-export function checkSkippedTags(
-    { link, factor, values, fit, passes }: RankedTrial,
-    recent: RecentDays
-): { mayBeTagging: boolean; overturned: boolean } {
-    const applies = passes && factor.kind === "tag" && link.lag === 0;
-    if (!applies || !fit || !recent.hasAnyTag.includes(false))
-        return { mayBeTagging: false, overturned: false };
-
-    const onTaggedDays = (series: Series) =>
-        series.map((value, row) => (recent.hasAnyTag[row] ? value : UNKNOWN));
-    const tagged = onTaggedDays(values);
-    const refit = fitSlope({
-        days: recent.days,
-        outcome: recent.centre(onTaggedDays(recent.mood)).values,
-        predictor: recent.centre(tagged),
-        controls: [recent.centre(onTaggedDays(recent.weekend)).values],
-    });
-    const mayBeTagging =
-        !refit || refit.slope / fit.slope < RULES.taggedDaysShare;
-    const daysWithOtherTags = tagged.filter(value => value === 0).length;
-    return {
-        mayBeTagging,
-        overturned: mayBeTagging && daysWithOtherTags >= RULES.minDaysEachWay,
-    };
 }

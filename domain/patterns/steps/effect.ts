@@ -2,9 +2,10 @@ import type { Effect } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import { deviationOfX, sumPairs } from "@/domain/statistics/correlation";
 import { criticalT, type Fit, tScore } from "@/domain/statistics/regression";
-import { type Candidate, supports, type Trial } from "./trial";
+import type { Candidate } from "./enoughDays";
+import { supports, type Trial } from "./trial";
 
-/** Two standard deviations of a health value compare with a tag's 0 to 1. */
+/** Two standard deviations of a number compare with a tag's 0 to 1. */
 function spanOf({ factor, values }: Candidate): number {
     if (factor.kind === "tag") return 1;
     return 2 * deviationOfX(sumPairs(values, values));
@@ -36,18 +37,17 @@ export function estimateEffect(candidate: Candidate, fit: Fit): Effect {
 
 /**
  * Roughly how many more check-in days a link needs if its effect is as it
- * looks: t grows with the square root of the days. Null if it would not get
- * there within the days that are tested.
+ * looks: t grows with the square root of the days. Null if that is years away.
  */
 export function estimateDaysToSettle(
     trial: Trial,
     tried: number
 ): number | null {
-    const { fit, link, counts } = trial;
-    if (!supports(fit, link)) return null;
-    const penalty = link.lag ? RULES.nextDayPenalty : 1;
+    const { fit, result } = trial;
+    if (!supports(fit, trial)) return null;
+    const penalty = result.lag ? RULES.nextDayPenalty : 1;
     const needed = criticalT(RULES.likelyQ / tried / penalty, fit.freedom);
     const expected = tScore(fit) * shareToKeep(fit, spanOf(trial));
-    const days = Math.ceil(counts.days * (needed / expected) ** 2);
-    return days > RULES.recentDays ? null : Math.max(1, days - counts.days);
+    const wait = Math.ceil(result.n * (needed / expected) ** 2) - result.n;
+    return wait > RULES.longestWait ? null : Math.max(1, wait);
 }

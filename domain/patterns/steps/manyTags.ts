@@ -1,27 +1,21 @@
 // Step 4. The more things were tried, the more evidence each one needs.
-import {
-    isSameKey,
-    type Link,
-    type ShownHeadline,
-} from "@/domain/patterns/finding";
+import { isSameKey, type ShownHeadline } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
+import { hasDaysEachWay, isMeasurable } from "./enoughDays";
 import type { Measured } from "./measure";
 import type { Trial } from "./trial";
 
-export type RankedTrial = Trial & { q: number; passes: boolean };
+export type RankedTrial = Trial & {
+    q: number;
+    /** Its q is enough without the company of others. */
+    standsAlone: boolean;
+};
 
-/** Counts the tests that had enough days to show a link, whether or not they did. */
+/** Counts the factors that had enough days to show something, whether or not they did. */
 export function countTried(measured: readonly Measured[]): number {
-    const tried = measured.filter(({ factor, result: { n, r, daysWith } }) => {
-        const rarerSide =
-            daysWith === undefined ? n : Math.min(daysWith, n - daysWith);
-        return (
-            !factor.archived &&
-            r !== null &&
-            n >= RULES.minDays &&
-            rarerSide >= RULES.minDaysEachWay
-        );
-    });
+    const tried = measured.filter(
+        ({ result }) => isMeasurable(result) && hasDaysEachWay(result)
+    );
     return new Set(tried.map(({ factor }) => factor)).size;
 }
 
@@ -37,24 +31,26 @@ export function rankTrials(
         .map((trial, index) => {
             const rank = trials.length - index;
             q = Math.min(q, (trial.p * tried) / rank);
-            return { q, passes: q <= barFor(trial.link, previous), ...trial };
+            return { q, standsAlone: q <= barFor(trial, previous), ...trial };
         })
         .reverse();
 }
 
 function byStrength(a: Trial, b: Trial): number {
     return (
-        a.p - b.p || a.link.lag - b.link.lag || (a.link.id < b.link.id ? -1 : 1)
+        a.p - b.p ||
+        a.result.lag - b.result.lag ||
+        (a.result.id < b.result.id ? -1 : 1)
     );
 }
 
 /**
- * The q-value that a link must reach. One that was shown last time gets an easier
- * one, so that it does not come and go from week to week.
+ * The q-value that a result must reach. One that was shown last time gets an
+ * easier one, so that it does not come and go from week to week.
  */
-function barFor(link: Link, previous: readonly ShownHeadline[]): number {
+function barFor({ result }: Trial, previous: readonly ShownHeadline[]): number {
     const wasShown = previous.some(
-        shown => isSameKey(shown, link) && shown.r * link.r > 0
+        shown => isSameKey(shown, result) && shown.r * result.r > 0
     );
     return wasShown ? RULES.stayQ : RULES.likelyQ;
 }

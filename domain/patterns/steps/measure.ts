@@ -15,21 +15,39 @@ import { dayAfter, isKnown, type Series } from "@/domain/statistics/series";
 
 export type Measured = { factor: Factor; result: Link | NoLink };
 
-type MoodSums = Pick<PairSums, "n" | "y" | "yy">;
-
 /** An r of exactly 0.2 can come out a hair under it. */
 const R_TOLERANCE = 1e-9;
-const NO_DAYS: MoodSums = { n: 0, y: 0, yy: 0 };
+const LAGS: Lag[] = [0, 1];
 
 /** Each factor against the same day's mood, then the next day's. */
-export function measureFactors({
-    days,
-    mood,
-    factors,
-}: DailyTable): Measured[] {
-    const measures = [measurerAt(0, mood), measurerAt(1, dayAfter(mood, days))];
+export function measureFactors(table: DailyTable): Measured[] {
+    const { dates, days, mood, factors } = table;
+    const moodAt = [mood, dayAfter(mood, days)] as const;
+    const sumTagAt = [tagSummer(moodAt[0]), tagSummer(moodAt[1])] as const;
+
+    function measure(factor: Factor, lag: Lag): Measurement {
+        const { id } = factor;
+        if (factor.kind !== "tag") {
+            const sums = sumPairs(factor.values, moodAt[lag]);
+            return { id, lag, n: sums.n, r: pearson(sums) };
+        }
+        const sums = sumTagAt[lag](factor);
+        const { n, x: daysWith, y: allMood, xy: moodWith } = sums;
+        return {
+            id,
+            lag,
+            n,
+            r: pearson(sums),
+            daysWith,
+            meanWith: daysWith > 0 ? moodWith / daysWith : null,
+            meanWithout:
+                n > daysWith ? (allMood - moodWith) / (n - daysWith) : null,
+            firstUsed: dates[factor.rows[0] ?? dates.length] ?? null,
+        };
+    }
+
     return factors.flatMap(factor =>
-        measures.map(measure => ({ factor, result: classify(measure(factor)) }))
+        LAGS.map(lag => ({ factor, result: classify(measure(factor, lag)) }))
     );
 }
 
@@ -42,45 +60,37 @@ function classify(measurement: Measurement): Link | NoLink {
     return { status: "link", ...measurement, r };
 }
 
-/** `moods` holds, in each row, the mood that the row's value is paired with. */
-function measurerAt(lag: Lag, moods: Series) {
-    // Mood is summed once, from each row to the end. Measuring a tag then reads
-    // only the days that it is on, however many days there are and whenever it was
-    // made.
-    const moodFrom: MoodSums[] = [];
-    for (let row = moods.length - 1, sums = NO_DAYS; row >= 0; row--) {
-        const y = moods[row]!;
-        if (isKnown(y))
-            sums = { n: sums.n + 1, y: sums.y + y, yy: sums.yy + y * y };
-        moodFrom.push(sums);
+/**
+ * Pairs tags with `moods`. Mood is summed once, from each row to the end, so a
+ * tag then costs only the days that it is on, whenever it was made.
+ */
+export function tagSummer(moods: Series): (tag: TagFactor) => PairSums {
+    const daysFrom = new Float64Array(moods.length + 1);
+    const moodFrom = new Float64Array(moods.length + 1);
+    const squaresFrom = new Float64Array(moods.length + 1);
+    for (let row = moods.length - 1; row >= 0; row--) {
+        const isPaired = isKnown(moods[row]!);
+        const mood = isPaired ? moods[row]! : 0;
+        daysFrom[row] = daysFrom[row + 1]! + Number(isPaired);
+        moodFrom[row] = moodFrom[row + 1]! + mood;
+        squaresFrom[row] = squaresFrom[row + 1]! + mood * mood;
     }
-    moodFrom.reverse();
 
-    function measureTag({ id, rows, firstRow }: TagFactor): Measurement {
-        const { n, y, yy } = moodFrom[firstRow] ?? NO_DAYS;
+    return ({ rows, firstRow }) => {
         let daysWith = 0;
         let moodWith = 0;
         for (const row of rows) {
-            const mood = moods[row];
-            // An unknown mood is NaN, and no known one is 0.
-            if (!mood) continue;
+            if (!isKnown(moods[row]!)) continue;
             daysWith++;
-            moodWith += mood;
+            moodWith += moods[row]!;
         }
         return {
-            id,
-            lag,
-            n,
-            r: pearson({ n, x: daysWith, y, xx: daysWith, yy, xy: moodWith }),
-            daysWith,
-            meanWith: daysWith > 0 ? moodWith / daysWith : null,
-            meanWithout: n > daysWith ? (y - moodWith) / (n - daysWith) : null,
+            n: daysFrom[firstRow]!,
+            x: daysWith,
+            y: moodFrom[firstRow]!,
+            xx: daysWith,
+            yy: squaresFrom[firstRow]!,
+            xy: moodWith,
         };
-    }
-
-    return (factor: Factor): Measurement => {
-        if (factor.kind === "tag") return measureTag(factor);
-        const sums = sumPairs(factor.values, moods);
-        return { id: factor.id, lag, n: sums.n, r: pearson(sums) };
     };
 }

@@ -1,83 +1,86 @@
-// Step 6. Solid, Likely or Too early, with the effect or the reason.
+// Step 6. A headline, a gap or an early sign, with the effect or the reason.
+// An archived factor has counted like any other until here, and is only hidden.
+import type { Backdrop } from "@/domain/patterns/backdrop";
 import type {
     EarlyReason,
     EarlySign,
-    Headline,
+    Finding,
+    NoLink,
+    Tested,
 } from "@/domain/patterns/finding";
-import type { RecentDays } from "@/domain/patterns/recentDays";
 import { RULES } from "@/domain/patterns/rules";
-import { checkRivals, checkSkippedTags, mayBeWeekends } from "./caveats";
+import { type CheckedTrial, mayBeWeekends } from "./caveats";
 import { estimateDaysToSettle, estimateEffect } from "./effect";
-import { shortfallOf } from "./enoughDays";
-import type { RankedTrial } from "./manyTags";
-import type { Candidate } from "./trial";
+import { type Candidate, shortfallOf } from "./enoughDays";
 
-type Field = {
-    recent: RecentDays;
-    ranked: readonly RankedTrial[];
-    tried: number;
-};
+type Field = { backdrop: Backdrop; tried: number; hasCompany: boolean };
 
-/** The verdict on a link that cannot be tested, or null if it can. */
-export function verdictIfUntestable(
+/** The rule of three: chance seldom gives three separate results at once, so together they need less. */
+export function hasCompany(trials: readonly CheckedTrial[]): boolean {
+    const separate = trials.filter(
+        ({ q, isEcho }) => q <= RULES.inCompanyQ && !isEcho
+    );
+    return new Set(separate.map(({ factor }) => factor)).size >= RULES.company;
+}
+
+/** The verdict on a candidate with too few days for a trial. */
+export function judgeUntested(
     candidate: Candidate,
-    recent: RecentDays
-): EarlySign | null {
-    const reason = reasonNotToTest(candidate);
-    if (!reason) return null;
+    backdrop: Backdrop
+): EarlySign | NoLink {
+    const { factor, result } = candidate;
+    if (result.status !== "link") return result;
+    const reason: EarlyReason = factor.archived
+        ? { why: "archived" }
+        : { why: "few-days", shortfall: shortfallOf(candidate) };
     return {
         tier: "early",
         mayBe: [],
         mayBeTagging: false,
-        mayBeWeekend: mayBeWeekends(candidate, recent),
-        ...candidate.link,
+        mayBeWeekend: mayBeWeekends(candidate, backdrop),
+        ...result,
         ...reason,
     };
 }
 
-function reasonNotToTest({ factor, counts }: Candidate): EarlyReason | null {
-    if (factor.archived) return { why: "archived" };
-    const shortfall = shortfallOf(counts);
-    return shortfall && { why: "few-days", shortfall };
-}
-
-export function judge(
-    trial: RankedTrial,
-    { recent, ranked, tried }: Field
-): Headline | EarlySign {
-    const rivals = checkRivals(trial, ranked);
-    const tagging = checkSkippedTags(trial, recent);
-    const { mayBe } = rivals;
-    const { mayBeTagging } = tagging;
-    const link = { mayBe, mayBeTagging, ...trial.link };
+export function judge(trial: CheckedTrial, field: Field): Finding {
+    const { factor, result, q, mayBe, amongTaggedDays } = trial;
+    const passes =
+        trial.standsAlone || (field.hasCompany && q <= RULES.inCompanyQ);
+    const mayBeTagging =
+        amongTaggedDays === "halved" ||
+        (amongTaggedDays === "untold" && passes);
     const hasCaveat = mayBe.length > 0 || mayBeTagging;
+    const evidence = { q, mayBe, mayBeTagging };
+    const tested: Tested | null =
+        passes && trial.fit && !trial.isOverturned
+            ? {
+                  tier: !hasCaveat && isWellFounded(trial) ? "solid" : "likely",
+                  ...evidence,
+                  ...estimateEffect(trial, trial.fit),
+              }
+            : null;
 
-    if (trial.passes && trial.fit && !rivals.overturned && !tagging.overturned)
-        return {
-            tier: !hasCaveat && isWellFounded(trial) ? "solid" : "likely",
-            why: null,
-            q: trial.q,
-            // The trial has already taken weekends out.
-            mayBeWeekend: false,
-            ...link,
-            ...estimateEffect(trial, trial.fit),
-        };
+    if (result.status !== "link")
+        return tested && !factor.archived && tested.size >= RULES.minGap
+            ? { gap: tested, ...result }
+            : result;
 
-    const mayBeWeekend = mayBeWeekends(trial, recent);
-    const reason: EarlyReason =
-        hasCaveat || mayBeWeekend
-            ? { why: "explained" }
-            : {
-                  why: "chance",
-                  daysToSettle: estimateDaysToSettle(trial, tried),
-              };
-    return { tier: "early", mayBeWeekend, ...link, ...reason };
+    // The trial of one that passed has already taken weekends out.
+    const mayBeWeekend = !tested && mayBeWeekends(trial, field.backdrop);
+    const link = { mayBeWeekend, ...evidence, ...result };
+    if (factor.archived) return { tier: "early", why: "archived", ...link };
+    if (tested) return { why: null, ...link, ...tested };
+    if (hasCaveat || mayBeWeekend)
+        return { tier: "early", why: "explained", ...link };
+    const daysToSettle = estimateDaysToSettle(trial, field.tried);
+    return { tier: "early", why: "chance", daysToSettle, ...link };
 }
 
-function isWellFounded({ q, link, counts }: RankedTrial): boolean {
+function isWellFounded({ q, result, counts }: CheckedTrial): boolean {
     return (
         q <= RULES.solidQ &&
-        link.n >= RULES.solidDays &&
+        result.n >= RULES.solidDays &&
         Math.min(counts.daysWith, counts.daysWithout) >= RULES.solidDaysEachWay
     );
 }
