@@ -1,7 +1,10 @@
 import { insertMany } from "@/database/insertMany";
+import { updateTag } from "@/database/repositories/activityTags";
+import { putAmount } from "@/database/repositories/amounts";
 import { putHealthDays } from "@/database/repositories/healthDaily";
 import { shownHeadlines } from "@/database/repositories/insights";
 import { moodEntries } from "@/database/schema/records";
+import { READY_AMOUNTS } from "@/domain/amounts/amountForm";
 import { addDays } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { moodNearest } from "@/domain/mood/moodScale";
@@ -13,6 +16,7 @@ import {
     liftedEveryThirdDay,
 } from "@/test/builders/patternInput";
 import { lookForPatterns } from "./lookForPatterns";
+import { readPatternRecords } from "./readPatternRecords";
 
 const EXERCISE = BUILT_IN_TAGS.exercise.id;
 
@@ -83,5 +87,61 @@ test("headlines are shown even when they cannot be remembered", async () => {
     const context = await installedAfter(liftedEveryThirdDay(60, EXERCISE));
     await context.db.run("pragma query_only = on");
     expect((await lookForPatterns(context)).headlines).toHaveLength(1);
+    expect(await shownHeadlines.read(context.db)).toBeNull();
+});
+
+test("an amount has one value a day, and none on a day left blank", async () => {
+    const { db } = await testContext();
+    await putAmount(db, {
+        ...READY_AMOUNTS.coffee,
+        id: "coffee",
+        archived: false,
+        position: null,
+        updatedAt: `${FIRST_DAY}T12:00:00.000Z`,
+    });
+    await insertMany(db, moodEntries, [
+        aCheckIn("2026-03-02", { amounts: { coffee: 2 } }),
+        aCheckIn("2026-03-02", { amounts: { coffee: 1 } }),
+        aCheckIn("2026-03-03"),
+        aCheckIn("2026-03-04", { amounts: { coffee: 0 } }),
+    ]);
+    const { numbers } = await readPatternRecords(db, "2026-03-04");
+    expect(numbers[0].values).toEqual([
+        { localDate: "2026-03-02", value: 3 },
+        { localDate: "2026-03-04", value: 0 },
+    ]);
+});
+
+test("an archived tag's headline is hidden and still remembered", async () => {
+    const context = await installedAfter(liftedEveryThirdDay(60, EXERCISE));
+    await lookForPatterns(context);
+    await updateTag(context.db, [EXERCISE], { archived: true });
+    expect((await lookForPatterns(context)).toRemember).toEqual([]);
+    expect(await shownHeadlines.read(context.db)).toEqual([
+        { id: EXERCISE, lag: 0, r: 1 },
+    ]);
+});
+
+test("a new note works nothing out again, and a new mood does", async () => {
+    const context = await installedAfter(liftedEveryThirdDay(60, EXERCISE));
+    const first = await lookForPatterns(context);
+    await context.db.update(moodEntries).set({ note: "Rain all day" });
+    expect(await lookForPatterns(context)).toBe(first);
+    await context.db.update(moodEntries).set({ mood: "okay", moodScore: 3 });
+    expect((await lookForPatterns(context)).toRemember).toEqual([]);
+});
+
+test("a write need not wait for the patterns, and nothing is stored about what it deleted", async () => {
+    const context = await installedAfter(liftedEveryThirdDay(60, EXERCISE));
+    const finished = [];
+    const looking = lookForPatterns(context).finally(() =>
+        finished.push("look")
+    );
+    await new Promise(resolve => process.nextTick(resolve));
+    await context.db.delete(moodEntries);
+    finished.push("delete");
+
+    expect((await looking).toRemember).toHaveLength(1);
+    expect(finished).toEqual(["delete", "look"]);
     expect(await shownHeadlines.read(context.db)).toBeNull();
 });

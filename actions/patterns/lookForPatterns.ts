@@ -1,40 +1,80 @@
+import { getTableName } from "drizzle-orm";
 import type { Context } from "@/actions/context";
-import { listTags } from "@/database/repositories/activityTags";
-import { listHealthDays } from "@/database/repositories/healthDaily";
-import {
-    listScoredCheckIns,
-    shownHeadlines,
-} from "@/database/repositories/insights";
+import type { Database } from "@/database/database";
+import { shownHeadlines } from "@/database/repositories/insights";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { withoutUnfinishedSteps } from "@/domain/health/healthDays";
-import { withBackDatedDays } from "@/domain/patterns/backDating";
+import type { ShownHeadline } from "@/domain/patterns/finding";
 import {
     type PatternReport,
     reportPatterns,
 } from "@/domain/patterns/report/patternReport";
+import { letScreenDraw } from "@/domain/work/letScreenDraw";
+import {
+    PATTERN_TABLES,
+    type PatternRecords,
+    readPatternRecords,
+} from "./readPatternRecords";
+
+/** The latest report, with the records that it came from as JSON. */
+const latest = new WeakMap<Database, { from: string; report: PatternReport }>();
 
 /**
- * Reads every check-in, and remembers the headlines for the next look. One
- * transaction, so that headlines are never stored for records that have gone.
+ * Reads every check-in, and remembers the headlines and gaps for the next look.
+ * The database is free for other reads and writes while they are worked out.
  */
-export function lookForPatterns({
+export async function lookForPatterns({
     db,
     clock,
 }: Context<"clock">): Promise<PatternReport> {
-    const today = toLocalDate(clock.now());
-    let report: PatternReport | undefined;
-    const looking = db.transaction(async tx => {
-        const entries = await listScoredCheckIns(tx);
-        const tags = withBackDatedDays(await listTags(tx), entries);
-        const health = withoutUnfinishedSteps(await listHealthDays(tx), today);
-        const previous = (await shownHeadlines.read(tx)) ?? [];
-
-        report = reportPatterns({ entries, tags, health }, previous);
-        if (JSON.stringify(report.toRemember) !== JSON.stringify(previous))
-            await shownHeadlines.write(tx, report.toRemember);
-        return report;
+    let haveRecordsChanged = false;
+    const stopWatching = db.onChange(written => {
+        if (PATTERN_TABLES.some(table => written.has(getTableName(table))))
+            haveRecordsChanged = true;
     });
-    // Storing the headlines only keeps them steady next time. So the report is
-    // still returned if a full disk makes the write or its commit fail.
-    return looking.catch(error => report ?? Promise.reject(error));
+    try {
+        const [records, stored] = await Promise.all([
+            readPatternRecords(db, toLocalDate(clock.now())),
+            shownHeadlines.read(db),
+        ]);
+        const previous = stored ?? [];
+        await letScreenDraw();
+        const report = reportOn(db, records, previous);
+
+        const shown = [...report.toRemember, ...archivedOf(previous, records)];
+        if (JSON.stringify(shown) !== JSON.stringify(previous))
+            await db
+                .transaction(async tx => {
+                    // Nothing is stored about records that may have gone since.
+                    if (!haveRecordsChanged)
+                        await shownHeadlines.write(tx, shown);
+                })
+                // Storing only keeps findings steady, so a full disk must not hide them.
+                .catch(() => {});
+        return report;
+    } finally {
+        stopWatching();
+    }
+}
+
+/** Many writes change nothing that patterns read, such as a note, a feeling or today's steps. */
+function reportOn(
+    db: Database,
+    records: PatternRecords,
+    previous: ShownHeadline[]
+): PatternReport {
+    const from = JSON.stringify(records);
+    const last = latest.get(db);
+    if (last?.from === from) return last.report;
+    const report = reportPatterns({ ...records, numbers: [] }, previous);
+    latest.set(db, { from, report });
+    return report;
+}
+
+/** Archiving only hides, so what was shown of a tag or amount is still remembered. */
+function archivedOf(
+    previous: ShownHeadline[],
+    { tags, numbers }: PatternRecords
+): ShownHeadline[] {
+    const archived = [...tags, ...numbers].filter(each => each.archived);
+    return previous.filter(({ id }) => archived.some(each => each.id === id));
 }

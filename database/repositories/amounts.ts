@@ -2,7 +2,9 @@ import { eq, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { inUsersOrder } from "@/database/inUsersOrder";
 import { amounts, moodEntries } from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { Amount } from "@/domain/entities/amount";
+import type { MoodEntry } from "@/domain/entities/moodEntry";
 
 /** A check-in's values as rows, each with the amount's id as its `key`. */
 const HELD = sql`json_each(${moodEntries.amounts}) as held`;
@@ -32,6 +34,24 @@ export function listValuesOf(
         .where(sql`held.key = ${id}`)
         .groupBy(value)
         .all();
+}
+
+/** The values of every check-in that has any, read as one JSON value for speed. */
+export async function listHeldValues(
+    db: Queries
+): Promise<Pick<MoodEntry, "localDate" | "amounts">[]> {
+    const [row] = await db
+        .select({
+            json: sql<string>`json_group_array(
+                json_array(${moodEntries.localDate}, json(${moodEntries.amounts}))
+            )`,
+        })
+        .from(moodEntries)
+        .where(sql`${moodEntries.amounts} <> '{}'`);
+    const packed: [LocalDate, MoodEntry["amounts"]][] = JSON.parse(
+        row?.json ?? "[]"
+    );
+    return packed.map(each => ({ localDate: each[0], amounts: each[1] }));
 }
 
 /** Its values go with it. */

@@ -1,3 +1,5 @@
+import { letScreenDraw } from "./letScreenDraw";
+
 /**
  * Long work awaits this after each small step, with the share done (0 to 1).
  * It lets the screen draw, and rejects once the user has cancelled.
@@ -12,9 +14,7 @@ export function progressTo(
 ): Progress {
     return async fraction => {
         listener(fraction);
-        // A timer, since React Native runs promises and setImmediate
-        // back to back without drawing.
-        await new Promise(resolve => setTimeout(resolve));
+        await letScreenDraw();
         if (signal?.aborted) throw new Error("Cancelled");
     };
 }

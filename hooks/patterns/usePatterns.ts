@@ -1,9 +1,5 @@
 import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
-import {
-    activityTags,
-    healthDaily,
-    moodEntries,
-} from "@/database/schema/records";
+import { PATTERN_TABLES } from "@/actions/patterns/readPatternRecords";
 import { useServices } from "@/hooks/contexts";
 import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { useRecords } from "@/hooks/records/useRecords";
@@ -17,7 +13,7 @@ export function usePatterns({ enabled = true } = {}) {
     const isVisible = useIsVisible();
     return useRecords({
         key: ["patterns"],
-        from: [moodEntries, activityTags, healthDaily],
+        from: PATTERN_TABLES,
         read: db => lookForPatterns({ db, clock }),
         enabled: enabled && isVisible,
     });

@@ -1,0 +1,37 @@
+import type { Queries } from "@/database/database";
+import { listTags } from "@/database/repositories/activityTags";
+import { listAmounts, listHeldValues } from "@/database/repositories/amounts";
+import { listHealthDays } from "@/database/repositories/healthDaily";
+import { listScoredCheckIns } from "@/database/repositories/insights";
+import {
+    activityTags,
+    amounts,
+    healthDaily,
+    moodEntries,
+} from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
+import { withoutUnfinishedSteps } from "@/domain/health/healthDays";
+import { withBackDatedDays } from "@/domain/patterns/backDating";
+import { withDailyValues } from "@/domain/patterns/patternInput";
+
+/** The tables that patterns are found in. */
+export const PATTERN_TABLES = [moodEntries, activityTags, amounts, healthDaily];
+
+/** The whole journal, as the engine takes it. The reads share one turn, so no write comes between them. */
+export async function readPatternRecords(db: Queries, today: LocalDate) {
+    const [entries, tags, health, tracked, held] = await Promise.all([
+        listScoredCheckIns(db),
+        listTags(db),
+        listHealthDays(db),
+        listAmounts(db),
+        listHeldValues(db),
+    ]);
+    return {
+        entries,
+        tags: withBackDatedDays(tags, entries),
+        health: withoutUnfinishedSteps(health, today),
+        numbers: withDailyValues(tracked, held),
+    };
+}
+
+export type PatternRecords = Awaited<ReturnType<typeof readPatternRecords>>;
