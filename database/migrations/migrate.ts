@@ -11,6 +11,7 @@ import { searchAndDays } from "./0007-search-and-days";
 import { checkInRuns } from "./0008-check-in-runs";
 import { goals } from "./0009-goals";
 import { experiments } from "./0010-experiments";
+import { safetyPlan } from "./0011-safety-plan";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -33,6 +34,7 @@ export const MIGRATIONS: readonly Migration[] = [
     checkInRuns,
     goals,
     experiments,
+    safetyPlan,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

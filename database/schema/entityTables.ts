@@ -17,6 +17,7 @@ export const ENTITY_TABLES = {
     CbtProgress: records.cbtProgress,
     SleepNight: records.sleepNights,
     SleepWindow: records.sleepWindows,
+    SafetyPlanLine: records.safetyPlanLines,
     ToolSession: records.toolSessions,
     HealthDaily: records.healthDaily,
     WeeklyReport: records.weeklyReports,

@@ -11,6 +11,7 @@ import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { Message } from "@/domain/entities/message";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
+import type { SafetyPlanLine } from "@/domain/entities/safetyPlanLine";
 import type { Settings } from "@/domain/entities/settings";
 import type { Sleepiness, SleepNight } from "@/domain/entities/sleepNight";
 import type { EndReason, SleepWindow } from "@/domain/entities/sleepWindow";
@@ -194,6 +195,18 @@ export const sleepWindows = storing<SleepWindow>()(
         endedAt: text(),
         endReason: text().$type<EndReason>(),
         updatedAt: text().notNull(),
+    })
+);
+
+export const safetyPlanLines = storing<SafetyPlanLine>()(
+    sqliteTable("safety_plan_lines", {
+        id: text().primaryKey(),
+        part: oneOf<SafetyPlanLine["part"]>(),
+        text: text().notNull(),
+        phone: text(),
+        position: integer().notNull(),
+        localDate: text().notNull(),
+        createdAt: text().notNull(),
     })
 );
 

@@ -14,7 +14,7 @@ import {
 } from "./cbtAnswers";
 import type { Sample, SampleDay, Seeder } from "./sample";
 
-function attemptRecord(
+export function attemptRecord(
     { daysAgo, leftAt, ...work }: SampleAttempt,
     attempt: number,
     { today, random }: Sample

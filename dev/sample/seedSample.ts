@@ -9,9 +9,11 @@ import { SAMPLE_SIZES, type SampleName } from "./sample";
 import { seedCbt } from "./seedCbt";
 import { seedCheckIns } from "./seedCheckIns";
 import { seedConversations } from "./seedConversations";
+import { seedExercises } from "./seedExercises";
 import { seedHealth } from "./seedHealth";
 import { seedJournal } from "./seedJournal";
 import { seedReports } from "./seedReports";
+import { seedSafetyPlan } from "./seedSafetyPlan";
 import { seedTagGroups } from "./seedTagGroups";
 import { seedToolSessions } from "./seedToolSessions";
 
@@ -24,6 +26,8 @@ const SEEDERS = [
     seedCbt,
     seedReports,
     seedTagGroups,
+    seedExercises,
+    seedSafetyPlan,
 ];
 const SEED = 11;
 

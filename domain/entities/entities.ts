@@ -13,6 +13,7 @@ import { healthDailyDescriptor } from "./healthDaily";
 import { journalEntryDescriptor } from "./journalEntry";
 import { messageDescriptor } from "./message";
 import { moodEntryDescriptor } from "./moodEntry";
+import { safetyPlanLineDescriptor } from "./safetyPlanLine";
 import { settingsDescriptor } from "./settings";
 import { sleepNightDescriptor } from "./sleepNight";
 import { sleepWindowDescriptor } from "./sleepWindow";
@@ -35,6 +36,7 @@ const DESCRIPTORS = {
     CbtProgress: cbtProgressDescriptor,
     SleepNight: sleepNightDescriptor,
     SleepWindow: sleepWindowDescriptor,
+    SafetyPlanLine: safetyPlanLineDescriptor,
     ToolSession: toolSessionDescriptor,
     HealthDaily: healthDailyDescriptor,
     WeeklyReport: weeklyReportDescriptor,

@@ -8,6 +8,7 @@ import { COACH_MEMORY_ID } from "@/domain/entities/coachMemory";
 import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
+import { PLAN_PARTS } from "@/domain/entities/safetyPlanLine";
 import { TOOL_KINDS } from "@/domain/entities/toolSession";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
@@ -178,6 +179,15 @@ const others = fc.record({
         days.map(localDate => aNight({ localDate }))
     ),
     SleepWindow: someDays.map(days => days.map(since => aWindow(since))),
+    SafetyPlanLine: some({
+        id,
+        part: fc.constantFrom(...PLAN_PARTS),
+        text: anyText,
+        phone: fc.constantFrom(null, "+1 202 555 0143", "07700 900123"),
+        position: count,
+        localDate: date,
+        createdAt: instant,
+    }),
     ToolSession: some({
         id,
         kind: fc.constantFrom(...TOOL_KINDS),

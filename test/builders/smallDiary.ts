@@ -5,6 +5,7 @@ import { aNight, aWindow } from "./cbt";
 import { aCheckIn } from "./checkIn";
 import { anExperiment } from "./experiment";
 import { aGoal } from "./goal";
+import { aPlanLine } from "./safetyPlan";
 import { aTag } from "./tag";
 
 const { work, outdoors } = BUILT_IN_TAGS;
@@ -155,6 +156,12 @@ export const SMALL_DIARY = {
     ],
     SleepNight: [aNight({ localDate: "2027-01-12", minutesAwake: 90 })],
     SleepWindow: [aWindow("2027-01-12")],
+    SafetyPlanLine: [
+        aPlanLine("people", "A private friend", {
+            id: "friend",
+            phone: "07700 900123",
+        }),
+    ],
     ToolSession: [
         {
             id: "grounding",
