@@ -24,13 +24,19 @@ const FEELINGS: Record<Mood, (BuiltInFeeling | "Cosy" | "Foggy")[]> = {
     awful: ["Overwhelmed", "Anxious", "Sad", "Exhausted", "Angry"],
 };
 const SHORT_NIGHT_MINUTES = 360;
+/** Hours slept are typed on at most this many of the latest days. */
+const SLEEP_TRACKED_DAYS = 400;
 
 /**
  * Makes the sample's amounts, and fills in each day's check-ins. It has its own
  * randomness, so a change here moves no mood, tag or planted pattern. Hours
- * slept follow the night that lifts the mood, and coffee goes with nothing.
+ * slept follow the night that lifts the mood, pain lowers it, and coffee goes
+ * with nothing.
  */
-export function sampleFeelingsAndAmounts(updatedAt: string) {
+export function sampleFeelingsAndAmounts(
+    updatedAt: string,
+    days: readonly SampleDay[]
+) {
     const random = createRandom(SEED);
     const picked = (ready: keyof typeof READY_AMOUNTS): Amount => ({
         ...READY_AMOUNTS[ready],
@@ -41,6 +47,11 @@ export function sampleFeelingsAndAmounts(updatedAt: string) {
     });
     const sleep = picked("sleep");
     const coffee = picked("coffee");
+    const pain = days.some(day => day.pain !== undefined)
+        ? picked("pain")
+        : null;
+
+    const sleepFrom = days.at(-SLEEP_TRACKED_DAYS)?.date ?? "";
 
     function feelingsOf(mood: Mood, { sleepMinutes }: SampleDay): string[] {
         const usual = FEELINGS[mood];
@@ -57,13 +68,20 @@ export function sampleFeelingsAndAmounts(updatedAt: string) {
         return checkIns.map((checkIn, index) => {
             const isFirstOfDay = index === checkIns.length - 1;
             const amounts: MoodEntry["amounts"] = {};
-            if (isFirstOfDay && random.chance(0.88))
+            if (isFirstOfDay && day.date >= sleepFrom && random.chance(0.88))
                 amounts[sleep.id] =
                     Math.round(random.normal(day.sleepMinutes, 15) / 30) / 2;
             if (random.chance(isFirstOfDay ? 0.8 : 0.3))
                 amounts[coffee.id] = isFirstOfDay
                     ? random.pick([0, 1, 1, 2, 2, 3])
                     : 1;
+            if (
+                pain &&
+                day.pain !== undefined &&
+                index === 0 &&
+                random.chance(0.85)
+            )
+                amounts[pain.id] = day.pain;
             return {
                 ...checkIn,
                 feelings: feelingsOf(checkIn.mood, day),
@@ -72,5 +90,5 @@ export function sampleFeelingsAndAmounts(updatedAt: string) {
         });
     }
 
-    return { amounts: [sleep, coffee], fillIn };
+    return { amounts: [sleep, coffee, ...(pain ? [pain] : [])], fillIn };
 }

@@ -1,6 +1,12 @@
 import { readPatternRecords } from "@/actions/patterns/readPatternRecords";
 import { eachDay, weekOf } from "@/domain/dates/localDate";
-import { testedOf } from "@/domain/patterns/finding";
+import {
+    confidenceOf,
+    hasGap,
+    isHeadline,
+    isOnEveryDay,
+    testedOf,
+} from "@/domain/patterns/finding";
 import { findPatterns } from "@/domain/patterns/findPatterns";
 import { testContext } from "@/test/builders/context";
 import { seedSample } from "./seedSample";
@@ -36,3 +42,31 @@ test.each(eachDay(weekOf("2027-01-21")))(
         });
     }
 );
+
+test("the decade has findings of every kind, and none that was not planted", async () => {
+    const findings = await findingsIn("decade", "2027-01-21");
+    const confidences = list =>
+        Object.fromEntries(
+            list.map(each => [each.name, confidenceOf(testedOf(each))])
+        );
+
+    expect(confidences(findings.filter(isHeadline))).toEqual({
+        exercise: "solid",
+        social: "solid",
+        "after screen time": "solid",
+        sleepMinutes: "solid",
+        Pain: "solid",
+        deadline: "likely",
+        choir: "possible",
+    });
+    expect(confidences(findings.filter(hasGap))).toEqual({
+        reading: "solid",
+        swim: "solid",
+        argument: "solid",
+        baking: "likely",
+        dentist: "likely",
+    });
+    expect(findings.filter(isOnEveryDay).map(({ name }) => name)).toContain(
+        "vitamin D"
+    );
+});

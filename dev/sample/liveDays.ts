@@ -7,8 +7,9 @@ import {
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { sumOf } from "@/domain/lists/sumOf";
+import { untidyLife } from "./untidyLife";
 import type { Random } from "./random";
-import type { Sample, SampleDay } from "./sample";
+import { isUntidy, type Sample, type SampleDay } from "./sample";
 
 /** The chance of each habit on a weekday and at the weekend, and what it does to the day. */
 const HABITS = [
@@ -41,16 +42,11 @@ function skippedDays(size: Sample["size"], today: LocalDate): Set<LocalDate> {
  * Makes up days in which exercise, sleep and yesterday's screen time really do
  * go with mood. The outdoors and sleep tags only come along for the ride.
  */
-export function liveDays(
-    size: Sample["size"],
-    today: LocalDate,
-    random: Random
-): SampleDay[] {
-    const skipped = skippedDays(size, today);
+function tidyLife(random: Random) {
     let spell = 0;
     let carried = 0;
 
-    return eachDay(lastDays(size.days, addDays(today, -1))).map(date => {
+    return (date: LocalDate): SampleDay => {
         const kind = isWeekend(dayNumber(date)) ? "weekend" : "weekday";
         const done = HABITS.filter(habit => random.chance(habit[kind]));
         const habits = done.map(habit => habit.name);
@@ -75,7 +71,22 @@ export function liveDays(
             mood,
             sleepMinutes,
             habits,
-            hasCheckIn: !skipped.has(date),
+            hasCheckIn: true,
         };
-    });
+    };
+}
+
+export function liveDays(
+    size: Sample["size"],
+    today: LocalDate,
+    random: Random
+): SampleDay[] {
+    const skipped = skippedDays(size, today);
+    const live = isUntidy(size) ? untidyLife(random) : tidyLife(random);
+    return eachDay(lastDays(size.days, addDays(today, -1))).map(
+        (date, index) => {
+            const day = live(date, size.days - index);
+            return skipped.has(date) ? { ...day, hasCheckIn: false } : day;
+        }
+    );
 }

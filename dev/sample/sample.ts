@@ -40,6 +40,9 @@ export const SAMPLE_SIZES = {
 
 export type SampleName = keyof typeof SAMPLE_SIZES;
 
+/** The decade is as untidy as a real diary. The others have a few strong effects, which tests rely on. */
+export const isUntidy = (size: Sample["size"]) => size === SAMPLE_SIZES.decade;
+
 /** One day of the made-up life that all the sample's records tell of. */
 export type SampleDay = {
     date: LocalDate;
@@ -47,6 +50,8 @@ export type SampleDay = {
     mood: number;
     /** The night that ended this morning. */
     sleepMinutes: number;
+    /** From 0 to 10, once it is tracked. */
+    pain?: number;
     /** Tag names. */
     habits: string[];
     hasCheckIn: boolean;

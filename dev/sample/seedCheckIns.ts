@@ -11,10 +11,13 @@ import {
 import { moodNearest } from "@/domain/mood/moodScale";
 import { CUSTOM_TAG_NAMES, NOTES } from "./checkInWords";
 import { sampleFeelingsAndAmounts } from "./feelingsAndAmounts";
-import type { SampleDay, Seeder } from "./sample";
+import { isUntidy, type SampleDay, type Seeder } from "./sample";
+import { UNTIDY_HABITS, type UntidyHabit } from "./untidyHabits";
 
-/** The tags after these stand for no habit, and turn up by chance. */
+/** In a tidy sample, the tags after these stand for no habit, and turn up by chance. */
 const HABIT_TAGS = 10;
+/** In the untidy sample, for evening, afternoon and morning. */
+const TIME_OF_DAY_LIFTS = [0.12, 0, -0.12];
 
 export const seedCheckIns: Seeder = async (
     tx,
@@ -23,20 +26,28 @@ export const seedCheckIns: Seeder = async (
     const since = addDays(today, -size.days);
     await tx.update(activityTags).set({ since });
     const builtIn = await listTags(tx);
-    const custom = CUSTOM_TAG_NAMES.slice(0, size.tags - builtIn.length).map(
-        name => ({
-            id: random.id(),
-            name,
-            ...NEW_TAG_DEFAULTS,
-            builtIn: false,
-            archived: false,
-            since,
-            updatedAt: toInstant(since).toISOString(),
-        })
-    );
+    const own: Pick<UntidyHabit, "name" | "began" | "archived">[] = isUntidy(
+        size
+    )
+        ? UNTIDY_HABITS.filter(
+              ({ name }) => !builtIn.some(tag => tag.name === name)
+          )
+        : CUSTOM_TAG_NAMES.slice(0, size.tags - builtIn.length).map(name => ({
+              name,
+          }));
+    const custom = own.map(({ name, began = size.days, archived = false }) => ({
+        id: random.id(),
+        name,
+        ...NEW_TAG_DEFAULTS,
+        builtIn: false,
+        archived,
+        since: addDays(today, -began),
+        updatedAt: toInstant(since).toISOString(),
+    }));
     await insertMany(tx, activityTags, custom);
     const tags = [...builtIn, ...custom];
-    const strays = tags.slice(HABIT_TAGS);
+    const strays = isUntidy(size) ? [] : tags.slice(HABIT_TAGS);
+    const lifts = isUntidy(size) ? TIME_OF_DAY_LIFTS : [];
 
     let latestNotes: string[] = [];
     function freshNote(mood: Mood): string {
@@ -58,7 +69,9 @@ export const seedCheckIns: Seeder = async (
                 random.between(0, 59)
             );
             const createdAt = toInstant(day.date, localTime).toISOString();
-            const mood = moodNearest(random.normal(day.mood, 0.25));
+            const mood = moodNearest(
+                random.normal(day.mood + (lifts[slot] ?? 0), 0.25)
+            );
             return {
                 id: random.id(),
                 createdAt,
@@ -78,7 +91,10 @@ export const seedCheckIns: Seeder = async (
         });
     }
 
-    const extras = sampleFeelingsAndAmounts(toInstant(since).toISOString());
+    const extras = sampleFeelingsAndAmounts(
+        toInstant(since).toISOString(),
+        days
+    );
     await insertMany(tx, amounts, extras.amounts);
 
     const logged = days.filter(day => day.hasCheckIn);
