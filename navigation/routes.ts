@@ -99,11 +99,11 @@ export type Routes = {
     SleepDiary: { morning?: LocalDate } | undefined;
     SleepRecords: undefined;
 
-    /** `id` is a tag's id or the name of a health value. */
+    /** `id` is the id of a tag or an amount, or the name of a health value. */
     Pattern: { id: string };
     PatternDays: { id: string };
-    AllPatterns: undefined;
-    EarlySigns: undefined;
+    PatternChecks: { id: string };
+    AllPatterns: { kind: "tag" | "amount" | "health" } | undefined;
     HowPatternsWork: undefined;
 
     HealthLink: undefined;

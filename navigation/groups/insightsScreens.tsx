@@ -1,7 +1,7 @@
 import { Stack } from "@/navigation/Stack";
 import { AllPatternsScreen } from "@/screens/subpages/insights/AllPatternsScreen";
-import { EarlySignsScreen } from "@/screens/subpages/insights/EarlySignsScreen";
 import { HowPatternsWorkScreen } from "@/screens/subpages/insights/HowPatternsWorkScreen";
+import { PatternChecksScreen } from "@/screens/subpages/insights/PatternChecksScreen";
 import { PatternDaysScreen } from "@/screens/subpages/insights/PatternDaysScreen";
 import { PatternScreen } from "@/screens/subpages/insights/PatternScreen";
 import { WeeklyReportScreen } from "@/screens/subpages/insights/WeeklyReportScreen";
@@ -12,7 +12,7 @@ export const insightsScreens = (
         <Stack.Screen name="Pattern" component={PatternScreen} />
         <Stack.Screen name="PatternDays" component={PatternDaysScreen} />
         <Stack.Screen name="AllPatterns" component={AllPatternsScreen} />
-        <Stack.Screen name="EarlySigns" component={EarlySignsScreen} />
+        <Stack.Screen name="PatternChecks" component={PatternChecksScreen} />
         <Stack.Screen
             name="HowPatternsWork"
             component={HowPatternsWorkScreen}

@@ -1,6 +1,7 @@
 import { addDays } from "@/domain/dates/localDate";
 import type { PatternInput } from "@/domain/patterns/patternInput";
 import { reportPatterns } from "@/domain/patterns/report/patternReport";
+import { anAmount } from "./amount";
 import { aTag } from "./tag";
 
 /** A Monday. */
@@ -33,10 +34,15 @@ export function liftedEveryThirdDay(length: number, ...ids: string[]) {
     }));
 }
 
-/** The report on records whose tags are named after their ids. */
+/** The report on records whose tags and amounts are named after their ids. */
 export function reportOn(input: PatternInput) {
     const tags = input.tags.map(tag => aTag(tag.id, tag));
-    const report = reportPatterns({ ...input, tags });
+    const numbers = input.numbers?.map(each => ({
+        ...anAmount(each.id),
+        ...each,
+        archived: each.archived ?? false,
+    }));
+    const report = reportPatterns({ ...input, tags, numbers });
     const patternFor = (id: string) =>
         report.patterns.find(({ subject }) => subject.id === id)!;
     return { ...report, patternFor };

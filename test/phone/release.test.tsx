@@ -97,6 +97,7 @@ async function paramsByRoute() {
         PastExercises: { exercise: "untangle" },
         PastTool: { id: await idIn("tool_sessions") },
         Pattern: { id: BUILT_IN_TAGS.exercise.id },
+        PatternChecks: { id: BUILT_IN_TAGS.exercise.id },
         PatternDays: { id: BUILT_IN_TAGS.exercise.id },
         Programme: { programId },
         Session: { programId, sessionId },

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
@@ -11,10 +12,15 @@ type Fact = { icon: IconName; color?: string; title: string; detail: string };
 type Props = {
     facts: readonly Fact[];
     /** For icons without their own. */ color?: string;
+    /** Follows the facts. */ children?: ReactNode;
 };
 
 /** A few things to know, on one card. */
-export function FactList({ facts, color: common = colors.mint }: Props) {
+export function FactList({
+    facts,
+    color: common = colors.mint,
+    children,
+}: Props) {
     const isLargeText = useIsLargeText();
     return (
         <Card style={styles.card}>
@@ -29,6 +35,7 @@ export function FactList({ facts, color: common = colors.mint }: Props) {
                     </View>
                 </View>
             ))}
+            {children}
         </Card>
     );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { saveAmount } from "@/actions/amounts/amounts";
@@ -27,6 +28,7 @@ import { DeleteAmountDialog } from "./DeleteAmountDialog";
 type Props = { saved: Amount | undefined };
 
 export function AmountSetUp({ saved }: Props) {
+    const navigation = useNavigation();
     const help = useHelp();
     const goBack = useGoBack();
     const [isDeleting, setIsDeleting] = useState(false);
@@ -69,6 +71,13 @@ export function AmountSetUp({ saved }: Props) {
             <AmountFields control={control} limits={limits} isNew={!saved} />
             {saved && (
                 <RowGroup>
+                    <Row
+                        icon="chart-timeline-variant-shimmer"
+                        title="Its days and your mood"
+                        onPress={() =>
+                            navigation.navigate("Pattern", { id: saved.id })
+                        }
+                    />
                     {!saved.archived && (
                         <Row
                             icon="archive-arrow-down-outline"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { changeTags, renameTag } from "@/actions/tags/tags";
 import { Chip } from "@/components/common/chip/Chip";
@@ -32,6 +33,7 @@ type Props = {
 
 /** Everything that can be done to one tag: a sheet, and the steps that open from it. */
 export function TagSheet({ tag, tags, groups, uses, onClose }: Props) {
+    const navigation = useNavigation();
     const [step, setStep] = useState<"rename" | "icon" | "merge" | null>(null);
     const name = tagLabel(tag);
     const ids = [tag.id];
@@ -93,6 +95,14 @@ export function TagSheet({ tag, tags, groups, uses, onClose }: Props) {
         <Sheet title={name} onClose={onClose}>
             <Problem message={changing.problem} />
             <RowGroup>
+                <Row
+                    icon="chart-timeline-variant-shimmer"
+                    title="Its days and your mood"
+                    onPress={() => {
+                        onClose();
+                        navigation.navigate("Pattern", { id: tag.id });
+                    }}
+                />
                 {!tag.archived && (
                     <SwitchRow
                         icon="pin-outline"

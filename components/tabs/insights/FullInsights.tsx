@@ -1,10 +1,8 @@
 import { SectionTitle } from "@/components/common/text/SectionTitle";
 import type { PeriodSummary } from "@/domain/insights/period";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
-import { Correlations } from "./patterns/Correlations";
-import { Headlines } from "./patterns/Headlines";
+import { Findings } from "./patterns/Findings";
 import { MixAndRhythm } from "./period/MixAndRhythm";
-import { TagAveragesCard } from "./period/TagAveragesCard";
 
 type Props = { period: PeriodSummary; report: PatternReport };
 
@@ -12,15 +10,13 @@ type Props = { period: PeriodSummary; report: PatternReport };
 export function FullInsights({ period, report }: Props) {
     return (
         <>
-            <Headlines report={report} />
+            <Findings report={report} />
             {period.loggedDays > 0 && (
                 <>
                     <SectionTitle title={`Your last ${period.length} days`} />
                     <MixAndRhythm period={period} />
-                    <TagAveragesCard period={period} />
                 </>
             )}
-            <Correlations patterns={report.patterns} />
         </>
     );
 }

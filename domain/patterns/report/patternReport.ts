@@ -1,21 +1,27 @@
 import type { ActivityTag } from "@/domain/entities/activityTag";
+import type { Amount } from "@/domain/entities/amount";
 import {
     type DailyTable,
     type Factor,
     toDailyTable,
 } from "@/domain/patterns/dailyTable";
 import {
+    confidenceOf,
     type EarlySign,
     type Finding,
     type Headline,
     isHeadline,
+    type Lag,
     type ShownHeadline,
+    type Tested,
+    testedOf,
+    toRemember,
 } from "@/domain/patterns/finding";
 import { findPatternsInTable } from "@/domain/patterns/findPatterns";
-import type { PatternInput } from "@/domain/patterns/patternInput";
+import type { DailyNumber, PatternInput } from "@/domain/patterns/patternInput";
 import { type Subject, subjectsOf } from "./subject";
 
-/** All that was found about one tag or health value. */
+/** All that was found about one tag, amount or health value. */
 export type Pattern<Lead extends Finding = Finding> = {
     subject: Subject;
     factor: Factor;
@@ -23,17 +29,19 @@ export type Pattern<Lead extends Finding = Finding> = {
     /** A next-day link is shown only once it is a headline. */
     nextDay: Headline | null;
     /**
-     * The finding that screens describe. It is the same day's, unless only the next
-     * day's is a headline.
+     * The finding that screens describe first. It is the same day's, unless only the
+     * next day's is a headline.
      */
     lead: Lead;
-    /** The tags and health values that `lead` cannot be told apart from. */
-    rivals: { subject: Subject; isDayBefore: boolean }[];
+    /** What the finding with this `lag` cannot be told apart from. */
+    rivals: { lag: Lag; subject: Subject; isDayBefore: boolean }[];
 };
 
-/** Tags that always come together share one headline. */
-export type HeadlineGroup = {
-    pattern: Pattern<Headline>;
+/** A headline or a gap. Tags that always come together share one. */
+export type Answer = {
+    pattern: Pattern;
+    finding: Finding;
+    tested: Tested;
     companions: Subject[];
 };
 
@@ -41,71 +49,66 @@ export type PatternReport = {
     table: DailyTable;
     /** The number of all days with a check-in. */
     dayCount: number;
-    /** Headlines, early signs, the rest, then the unused: each strongest first. */
+    /** Headlines, gaps, early signs, the rest, then the unused: each strongest first. */
     patterns: Pattern[];
-    headlines: HeadlineGroup[];
+    headlines: Answer[];
+    gaps: Answer[];
     /** Those that more days could settle come before those with a caveat. */
     earlySigns: Pattern<EarlySign>[];
     toRemember: ShownHeadline[];
 };
 
+type NamedInput = Omit<PatternInput, "tags" | "numbers"> & {
+    tags: readonly ActivityTag[];
+    numbers?: readonly (Amount & DailyNumber)[];
+};
+
 export function reportPatterns(
-    input: PatternInput & { tags: readonly ActivityTag[] },
+    input: NamedInput,
     previous: readonly ShownHeadline[] = []
 ): PatternReport {
     const table = toDailyTable(input);
     const findings = findPatternsInTable(table, previous);
-    const patterns = gather(subjectsOf(input.tags), table, findings).sort(
-        strongestFirst
-    );
+    const subjects = subjectsOf(input.tags, input.numbers ?? []);
+    const patterns = gather(subjects, table, findings).sort(strongestFirst);
+    const answers = joinTwins(patterns.flatMap(answersOf));
     return {
         table,
         dayCount: table.dates.length,
         patterns,
-        headlines: groupHeadlines(patterns),
+        headlines: answers.filter(({ finding }) => isHeadline(finding)),
+        gaps: answers.filter(({ finding }) => !isHeadline(finding)),
         earlySigns: patterns.filter(isEarlySign),
-        toRemember: findings
-            .filter(isHeadline)
-            .map(({ id, lag, r }) => ({ id, lag, r: Math.sign(r) })),
+        toRemember: toRemember(findings),
     };
-}
-
-export function hasHeadline(pattern: Pattern): pattern is Pattern<Headline> {
-    return isHeadline(pattern.lead);
 }
 
 export function isEarlySign(pattern: Pattern): pattern is Pattern<EarlySign> {
     return pattern.lead.tier === "early" && pattern.lead.why !== "archived";
 }
 
-/** False for a tag that was never chosen, or a health value without a reading. */
+/** False for a tag that was never chosen, or a number without a value. */
 export function isInUse({ sameDay: { n, daysWith = n } }: Pattern): boolean {
     return daysWith > 0;
 }
 
-const PREVIEWS = 3;
+export function hasAnswers({ headlines, gaps }: PatternReport): boolean {
+    return headlines.length + gaps.length > 0;
+}
 
-/**
- * What to show until there is a headline: early signs, and then the tags with
- * the fairest with-and-without comparison so far.
- */
-export function previewsOf({
-    headlines,
-    earlySigns,
-    patterns,
-}: PatternReport): Pattern[] {
-    if (headlines.length > 0) return [];
-    const rarerSide = ({ sameDay: { n, daysWith = 0 } }: Pattern) =>
-        Math.min(daysWith, n - daysWith);
-    const comparable = patterns
-        .filter(
-            pattern =>
-                !pattern.lead.tier &&
-                !pattern.factor.archived &&
-                rarerSide(pattern) > 0
-        )
-        .sort((a, b) => rarerSide(b) - rarerSide(a));
-    return [...earlySigns, ...comparable].slice(0, PREVIEWS);
+/** What a pattern's page tells of: `lead`, and the other day's finding if it was tested. */
+export function findingsOf({ lead, sameDay, nextDay }: Pattern): Finding[] {
+    const other = lead.lag ? sameDay : nextDay;
+    return other && testedOf(other) ? [lead, other] : [lead];
+}
+
+/** True if a link or a gap ties it to a lower mood. */
+export function goesWithHarderDays(pattern: Pattern): boolean {
+    return findingsOf(pattern).some(
+        finding =>
+            (finding.status === "link" || testedOf(finding) !== null) &&
+            (finding.r ?? 0) < 0
+    );
 }
 
 function gather(
@@ -119,53 +122,83 @@ function gather(
         const following = findings[2 * index + 1]!;
         const nextDay = isHeadline(following) ? following : null;
         const lead = nextDay && !isHeadline(sameDay) ? nextDay : sameDay;
-        const rivals = (lead.tier ? lead.mayBe : []).map(({ id, lag }) => ({
-            subject: subjectById.get(id)!,
-            isDayBefore: lag > lead.lag,
-        }));
+        const rivals = [sameDay, following].flatMap(finding =>
+            ((finding.tier ? finding : finding.gap)?.mayBe ?? []).map(
+                ({ id, lag }) => ({
+                    lag: finding.lag,
+                    subject: subjectById.get(id)!,
+                    isDayBefore: lag > finding.lag,
+                })
+            )
+        );
         const subject = subjectById.get(factor.id)!;
         return { subject, factor, sameDay, nextDay, lead, rivals };
     });
 }
 
+const STANDINGS = [
+    "solid",
+    "likely",
+    "possible",
+    "gap solid",
+    "gap likely",
+    "gap possible",
+    "chance",
+    "few-days",
+    "explained",
+    "archived",
+    "no-clear-link",
+    "need-more-data",
+] as const;
+
 function rankOf(finding: Finding): number {
-    if (finding.tier === "solid") return 0;
-    if (finding.tier === "likely") return 1;
-    if (finding.tier === "early")
-        return (
-            2 +
-            ["chance", "few-days", "explained", "archived"].indexOf(finding.why)
-        );
-    return finding.status === "no-clear-link" ? 6 : 7;
+    if (finding.tier === "early") return STANDINGS.indexOf(finding.why);
+    if (finding.tier) return STANDINGS.indexOf(confidenceOf(finding));
+    return STANDINGS.indexOf(
+        finding.gap ? `gap ${confidenceOf(finding.gap)}` : finding.status
+    );
 }
 
 function strengthOf(finding: Finding): number {
-    if (isHeadline(finding)) return finding.size;
     // An r from too few days is not shown, so it must not set the order either.
     if (finding.status === "need-more-data") return finding.daysWith ?? 0;
-    return Math.abs(finding.r ?? 0);
+    return testedOf(finding)?.size ?? Math.abs(finding.r ?? 0);
+}
+
+function surestFirst(a: Finding, b: Finding): number {
+    return rankOf(a) - rankOf(b) || strengthOf(b) - strengthOf(a);
 }
 
 function strongestFirst(a: Pattern, b: Pattern): number {
     return (
-        Number(isInUse(b)) - Number(isInUse(a)) ||
-        rankOf(a.lead) - rankOf(b.lead) ||
-        strengthOf(b.lead) - strengthOf(a.lead)
+        Number(isInUse(b)) - Number(isInUse(a)) || surestFirst(a.lead, b.lead)
     );
 }
 
-function groupHeadlines(patterns: readonly Pattern[]): HeadlineGroup[] {
-    const names = (a: Pattern, b: Pattern) =>
-        a.rivals.some(({ subject }) => subject === b.subject);
-    const groups: HeadlineGroup[] = [];
-    for (const pattern of patterns.filter(hasHeadline)) {
-        const twin = groups.find(
-            ({ pattern: other }) =>
-                other.lead.r === pattern.lead.r &&
-                (names(pattern, other) || names(other, pattern))
+/** One answer, or two for something that is brighter on the day and lower on the next. */
+function answersOf(pattern: Pattern): Answer[] {
+    const { lead } = pattern;
+    return findingsOf(pattern).flatMap(finding => {
+        const tested = testedOf(finding);
+        const repeats = finding !== lead && (finding.r ?? 0) * lead.r! > 0;
+        return tested && !repeats
+            ? { pattern, finding, tested, companions: [] }
+            : [];
+    });
+}
+
+function joinTwins(answers: Answer[]): Answer[] {
+    const names = (a: Answer, b: Answer) =>
+        a.pattern.rivals.some(({ subject }) => subject === b.pattern.subject);
+    const joined: Answer[] = [];
+    for (const answer of answers) {
+        const twin = joined.find(
+            other =>
+                other.finding.r === answer.finding.r &&
+                (names(answer, other) || names(other, answer))
         );
-        if (twin) twin.companions.push(pattern.subject);
-        else groups.push({ pattern, companions: [] });
+        if (twin) twin.companions.push(answer.pattern.subject);
+        else joined.push(answer);
     }
-    return groups;
+    return joined.sort((a, b) => surestFirst(a.finding, b.finding));
 }

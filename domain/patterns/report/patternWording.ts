@@ -1,30 +1,39 @@
-import { HEALTH_WORDING } from "@/domain/health/healthWording";
 import { formatSigned } from "@/domain/mood/formatMood";
-import type { Finding, Link } from "@/domain/patterns/finding";
-import { RULES } from "@/domain/patterns/rules";
 import {
-    capitalise,
-    countOf,
-    formatCount,
-    listOf,
-} from "@/domain/text/wording";
-import type { HeadlineGroup, Pattern } from "./patternReport";
+    confidenceOf,
+    type Finding,
+    hasGap,
+    isHeadline,
+    isOnEveryDay,
+    type Tested,
+} from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { capitalise, countOf, listOf } from "@/domain/text/wording";
+import { wordingOf } from "./numberWording";
+import type { Answer, Pattern } from "./patternReport";
 import type { Subject } from "./subject";
 
-export const R_NOTE = "The further Pearson r is from 0, the closer the link.";
+/** Goes beside anything that is tied to a lower mood. */
+export const HARDER_DAYS_CAUTION =
+    "The hard day may come first. Never change medicine or care over a pattern.";
 
 export const LABELS = {
     solid: "Solid",
     likely: "Likely",
+    possible: "Possible",
     early: "Too early",
     "no-clear-link": "No clear link",
     "need-more-data": "Need more data",
 } as const;
 
+/** The label of a finding's r. A gap's stays "No clear link". */
 export function labelOf(finding: Finding): string {
-    if (finding.tier === "early" && finding.why === "archived")
-        return "Archived";
-    return LABELS[finding.tier ?? finding.status];
+    if (isHeadline(finding)) return LABELS[confidenceOf(finding)];
+    if (finding.tier === "early")
+        return finding.why === "archived" ? "Archived" : LABELS.early;
+    return finding.status === "no-clear-link" && isOnEveryDay(finding)
+        ? "Nothing to compare yet"
+        : LABELS[finding.status];
 }
 
 /** Null when there is no r, or too few days to show it. */
@@ -35,93 +44,97 @@ export function formatR({ r, status }: Finding): string | null {
     return formatSigned(Math.sign(r) * Math.min(Math.abs(r), ceiling), 2);
 }
 
-/** Mood points for a tag, an hour of sleep, 1,000 steps or 5 beats a minute. */
-function inHumanUnits(effect: number, subject: Subject): number {
-    return subject.kind === "tag"
-        ? effect
-        : effect * HEALTH_WORDING[subject.id].unit;
-}
-
+/** Mood points for a tag, or for one unit of a number, such as an hour of sleep. */
 export function formatEffect(effect: number, subject: Subject): string {
-    const points = inHumanUnits(effect, subject);
+    const points =
+        subject.kind === "tag" ? effect : effect * wordingOf(subject).unit;
     return formatSigned(points, Math.abs(points) < 0.095 ? 2 : 1);
 }
 
-/** "41 of 118 days" for a tag, "96 nights" for a health value. */
-function describeDays({ n, daysWith = 0 }: Finding, subject: Subject): string {
+const directionOf = ({ r }: Finding) => ((r ?? 0) > 0 ? "brighter" : "lower");
+
+const sizeOf = ({ effect }: Tested, subject: Subject) =>
+    formatEffect(Math.abs(effect), subject).replace("+", "");
+
+/** "0.6 brighter on average, over 62 days", or "0.1 lower on average an hour". */
+export function describeAverage(
+    finding: Finding,
+    tested: Tested,
+    subject: Subject
+): string {
+    const change = `${sizeOf(tested, subject)} ${directionOf(finding)}`;
     return subject.kind === "tag"
-        ? `${formatCount(daysWith)} of ${countOf(n, "day")}`
-        : countOf(n, HEALTH_WORDING[subject.id].span);
+        ? `${change} on average, over ${countOf(finding.daysWith ?? 0, "day")}`
+        : `${change} ${wordingOf(subject).perUnit}, on average`;
 }
 
-const directionOf = ({ r }: Link) => (r > 0 ? "brighter" : "lower");
+/** The same as a whole sentence, for a pattern's page. */
+export function explainAverage(
+    finding: Finding,
+    tested: Tested,
+    subject: Subject
+): string {
+    const change = `${sizeOf(tested, subject)} ${directionOf(finding)}`;
+    const scale = "on the mood scale of 1 to 5";
+    if (subject.kind !== "tag")
+        return `Against similar days around them, days ${whenOf(finding, subject)} were ${change} ${wordingOf(subject).perUnit}, ${scale}.`;
+    const days = countOf(finding.daysWith ?? 0, "day");
+    return `Your ${days} ${whenOf(finding, subject)} were ${change} than similar days around them, ${scale}.`;
+}
 
 function whenOf(
-    { lag }: Link,
+    { lag }: Finding,
     subject: Subject,
     companions: Subject[] = []
 ): string {
-    if (subject.kind === "health") return HEALTH_WORDING[subject.id].when[lag];
+    if (subject.kind !== "tag") return wordingOf(subject).when[lag];
     const phrases = [subject, ...companions].map(({ phrase }) => phrase);
     return `${lag ? "after" : "with"} ${listOf(phrases)}`;
 }
 
-/** "Brighter with exercise". */
+/** "Brighter with exercise", or for a gap "Brighter on average with swimming". */
 export function headlineTitle({
-    pattern: { lead, subject },
+    pattern,
+    finding,
     companions,
-}: HeadlineGroup): string {
-    return `${capitalise(directionOf(lead))} ${whenOf(lead, subject, companions)}`;
-}
-
-/** "+0.8 · on 41 of 118 days". */
-export function headlineDetail({
-    pattern: { lead, subject, nextDay },
-}: HeadlineGroup): string {
-    const effect = formatEffect(lead.effect, subject);
-    const days = describeDays(lead, subject);
-    if (subject.kind === "health")
-        return `${effect} ${HEALTH_WORDING[subject.id].perUnit} · ${days}`;
-    if (!nextDay) return `${effect} · on ${days}`;
-
-    const later = `${formatEffect(nextDay.effect, subject)} the next day`;
-    return lead.lag
-        ? `${later} · ${countOf(lead.daysWith ?? 0, "day")}`
-        : `${effect}, and ${later}`;
+}: Answer): string {
+    const how = hasGap(finding) ? " on average" : "";
+    return `${capitalise(directionOf(finding))}${how} ${whenOf(finding, pattern.subject, companions)}`;
 }
 
 /** A pattern's title, worded only as firmly as its evidence allows. */
-export function patternTitle({ lead, subject }: Pattern): string {
-    if (lead.status !== "link")
-        return lead.status === "need-more-data"
-            ? `Too soon to tell about ${subject.phrase}`
-            : `No clear link with ${subject.phrase}`;
+export function patternTitle({ lead, subject, factor }: Pattern): string {
     const claim = `${directionOf(lead)} ${whenOf(lead, subject)}`;
-    return lead.tier === "early"
-        ? `Perhaps ${claim}`
-        : `Your days are ${claim}`;
+    if (factor.archived) return `You have archived ${subject.phrase}`;
+    if (isHeadline(lead))
+        return `Your days ${confidenceOf(lead) === "possible" ? "may be" : "are"} ${claim}`;
+    if (lead.tier === "early") return `Perhaps ${claim}`;
+    if (lead.gap)
+        return `On average, ${confidenceOf(lead.gap) === "possible" ? "perhaps " : ""}${claim}`;
+    if (lead.status === "need-more-data")
+        return `Too soon to tell about ${subject.phrase}`;
+    return isOnEveryDay(lead) || lead.daysWith === 0
+        ? "Nothing to compare yet"
+        : `No clear link with ${subject.phrase}`;
 }
 
 /** The figure behind a pattern, and how far it can be taken. */
-export function describeR({ lead, sameDay, subject }: Pattern): string | null {
-    const figures = (lead.lag ? [lead, sameDay] : [lead]).flatMap(finding => {
-        const r = formatR(finding);
-        if (r === null) return [];
-        const which =
-            lead.lag === 0
-                ? ""
-                : finding.lag
-                  ? " for the next day"
-                  : " for the same day";
-        return `${r} over ${countOf(finding.n, "day")}${which}`;
-    });
+export function describeR({ sameDay, nextDay, lead, subject }: Pattern) {
+    const r = formatR(sameDay);
+    const figure = (finding: Finding) =>
+        `${formatR(finding)} over ${countOf(finding.n, "day")}`;
+    const figures = [
+        r &&
+            `Pearson r is ${figure(sameDay)}${sameDay.tier ? "" : ": no clear link"}.`,
+        nextDay && `With the next day's mood, r is ${figure(nextDay)}.`,
+    ].filter(Boolean);
     if (figures.length === 0) return null;
 
-    const figure = `Pearson r ${figures.join(", and ")}.`;
-    if (lead.status !== "link") return figure;
     const otherWay =
-        subject.kind === "tag" && lead.lag === 0
+        subject.kind !== "health" && lead.lag === 0
             ? "how you feel can also shape what you do"
             : "something else could be behind both";
-    return `${figure} A link, not proof of cause: ${otherWay}.`;
+    const limit =
+        lead.status === "link" ? ` A link is not a cause: ${otherWay}.` : "";
+    return figures.join(" ") + limit;
 }

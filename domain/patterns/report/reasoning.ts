@@ -1,37 +1,54 @@
 // Why a pattern looks real, what else may explain it, and what would settle it.
+import { formatDate, keepDatesWhole } from "@/domain/dates/format";
 import {
+    confidenceOf,
     type EarlySign,
     type Finding,
-    type Headline,
-    isHeadline,
+    isOnEveryDay,
     type NoLink,
     type Shortfall,
+    type Tested,
+    testedOf,
 } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import { countOf, listOf } from "@/domain/text/wording";
-import type { Pattern } from "./patternReport";
-import { formatR, labelOf } from "./patternWording";
-import type { Subject } from "./subject";
+import { findingsOf, type Pattern } from "./patternReport";
+import { formatR } from "./patternWording";
 
-/** The other explanations that have been ruled out for this headline. */
-export function testsPassed({ r, mayBe }: Headline): string[] {
+/** The other explanations that have been ruled out for a headline or a gap. */
+export function testsPassed(tested: Tested): string[] {
     return [
         "Not just weekends",
-        `Not just a ${r > 0 ? "good" : "hard"} stretch`,
-        ...(mayBe.length === 0 ? ["Not explained by your other tags"] : []),
-        "Unlikely to be chance",
-    ];
+        `Not just a ${tested.effect > 0 ? "good" : "hard"} stretch`,
+        tested.mayBe.length === 0 && "Not explained by your other tags",
+        confidenceOf(tested) !== "possible" && "Unlikely to be chance",
+    ].filter(test => test !== false);
+}
+
+export function checksTitle(finding: Finding): string {
+    const tested = testedOf(finding);
+    if (!tested) return "The figures";
+    return confidenceOf(tested) === "possible"
+        ? "Why this may be real"
+        : "Why this looks real";
 }
 
 type Caveat = { doubt: string; remedy: string };
 
-export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
-    if (lead.status !== "link") return [];
-    const caveats = rivals.map(({ subject: rival, isDayBefore }) => ({
-        doubt: `May just be ${rival.phrase}${isDayBefore ? " the day before" : ""}`,
-        remedy: "They often come together, so days with only one of them would tell.",
-    }));
-    if (lead.mayBeWeekend)
+/** What else may explain the findings on a pattern's page, each once. */
+export function caveatsOf(pattern: Pattern): Caveat[] {
+    const all = findingsOf(pattern).flatMap(each => caveatsFor(each, pattern));
+    return [...new Map(all.map(caveat => [caveat.doubt, caveat])).values()];
+}
+
+function caveatsFor(finding: Finding, { subject, rivals }: Pattern): Caveat[] {
+    const caveats = rivals
+        .filter(({ lag }) => lag === finding.lag)
+        .map(({ subject: rival, isDayBefore }) => ({
+            doubt: `May just be ${rival.phrase}${isDayBefore ? " the day before" : ""}`,
+            remedy: "They often come together, so days with only one of them would tell.",
+        }));
+    if (finding.tier && finding.mayBeWeekend)
         caveats.push({
             doubt: "May just be weekends",
             remedy:
@@ -39,57 +56,68 @@ export function caveatsOf({ lead, subject, rivals }: Pattern): Caveat[] {
                     ? "It follows the week, and so does your mood. Days with and without it, both midweek and at weekends, would tell."
                     : "It follows the week, and so does your mood. Weeks that break the routine would tell.",
         });
-    if (lead.mayBeTagging)
+    if ((finding.tier ? finding : finding.gap)?.mayBeTagging)
         caveats.push({
             doubt: "May just be the days you add tags",
-            remedy: "Your mood differs on days with no tags at all. Adding a tag or two on those days would tell.",
+            remedy: "Your mood differs on days with no tags at all. Choosing a tag or two on those days would tell.",
         });
     return caveats;
 }
 
-/** Says how far a pattern has got and what it still needs. Null if it is settled. */
-export function outlookOf(pattern: Pattern): string | null {
-    const { lead, subject } = pattern;
-    if (lead.status !== "link") return withoutLink(lead, subject);
-    if (!isHeadline(lead)) return whileEarly(lead);
-    return lead.tier === "likely" && caveatsOf(pattern).length === 0
+/** What a headline's or a gap's label means for its future. Null if there is nothing to add. */
+export function describeConfidence(tested: Tested): string | null {
+    const confidence = confidenceOf(tested);
+    if (confidence === "possible")
+        return "It passed the checks only narrowly. About one Possible pattern in three is chance, so hold it lightly.";
+    const hasCaveat = tested.mayBeTagging || tested.mayBe.length > 0;
+    return confidence === "likely" && !hasCaveat
         ? "If it holds over more days, it will become Solid."
         : null;
 }
 
-function withoutLink(
-    { status, n, r, daysWith }: NoLink,
-    subject: Subject
-): string {
+/** Says why a pattern is not a headline, and what it still needs. */
+export function outlookOf(pattern: Pattern): string | null {
+    const { lead, factor } = pattern;
+    if (factor.archived)
+        return "What you archive is left out of your patterns. Restore it to see how it stands.";
+    if (lead.status !== "link") return withoutLink(lead, pattern);
+    return lead.tier === "early" ? whileEarly(lead) : null;
+}
+
+function withoutLink(finding: NoLink, { subject }: Pattern): string {
+    const { status, n, r, daysWith, firstUsed } = finding;
+    if (isOnEveryDay(finding) && firstUsed && n > 1) {
+        const began = keepDatesWhole(formatDate(firstUsed, "dayMonthYear"));
+        return `You began using it on ${began}, and it has been on every day that you have checked in since. There is nothing to compare until you have some days without it.`;
+    }
     if (status === "need-more-data") {
         const days = countOf(RULES.minDays - n, "more day");
-        const what =
-            subject.kind === "tag"
-                ? "a check-in"
-                : "both a check-in and a reading";
+        const what = {
+            tag: "a check-in",
+            amount: "a value",
+            health: "both a check-in and a reading",
+        }[subject.kind];
         return `It can be measured after ${days} with ${what}.`;
     }
-    if (daysWith === 0)
-        return "You haven't used this tag yet, so there is nothing to compare.";
-    if (daysWith === n)
-        return "It is on every day, so there are no days without it to compare.";
+    if (daysWith === 0) return "You haven't used this tag yet.";
     if (r === null)
         return "It or your mood has been the same every day, so there is nothing to compare.";
-    return `It and your mood don't move together closely enough to call it a link: that takes an r of ${RULES.minR} either way. Something small or rare can still matter to you.`;
+    if (testedOf(finding))
+        return `That is too rare or too small to shape your mood overall, so its r of ${formatR(finding)} still reads “no clear link”.`;
+    return "Any difference here could be chance or a passing stretch. Something small or rare can still matter to you.";
 }
 
 function whileEarly(sign: EarlySign): string | null {
     switch (sign.why) {
-        case "archived":
-            return "Archived tags aren't tested. Bring it back to have it tested again.";
         case "few-days":
             return `It can be tested after ${describeShortfall(sign.shortfall)}.`;
         case "chance":
             return sign.daysToSettle === null
-                ? "It could be chance or a passing stretch. The gap would need to grow, and hold from week to week."
+                ? "It could be chance or a passing stretch. The difference would need to grow, and hold from week to week."
                 : `It could be chance. If it keeps up, ${describeWait(sign.daysToSettle)} could settle it.`;
+        case "archived":
         case "explained":
-            // More days would not settle it. Its caveats say what would.
+            // More days would not settle it.
             return null;
     }
 }
@@ -117,30 +145,8 @@ function describeWait(days: number): string {
     return days <= 135 ? "a few more months" : "many more months";
 }
 
-/** The one thing to say about an early sign in a list. */
-export function nextStepOf(pattern: Pattern): string | null {
-    const [caveat] = caveatsOf(pattern);
-    const outlook = outlookOf(pattern);
-    return caveat ? `${caveat.doubt}. ${outlook ?? caveat.remedy}` : outlook;
-}
-
-/** A finding's label in the list, with whatever would make it misleading by itself. */
-export function describeStanding(pattern: Pattern, finding: Finding): string {
-    const label = labelOf(finding);
-    const notes = [
-        finding.lag
-            ? `Next day: ${label}, r ${formatR(finding)}`
-            : `${pattern.nextDay ? "Same day: " : ""}${label}`,
-        pattern.factor.archived && finding.status !== "link" && "Archived",
-        finding.daysWith === 0 && "Not used yet",
-        finding.lag === pattern.lead.lag && caveatsOf(pattern)[0]?.doubt,
-    ];
-    return notes.filter(Boolean).join(" · ");
-}
-
 /** Roughly what share of the evidence is in, for a sign that could be chance. */
 export function evidenceShareOf({ lead }: Pattern): number | null {
     if (lead.tier !== "early" || lead.why !== "chance") return null;
-    const tested = Math.min(lead.n, RULES.recentDays);
-    return tested / (tested + (lead.daysToSettle ?? Infinity));
+    return lead.n / (lead.n + (lead.daysToSettle ?? Infinity));
 }

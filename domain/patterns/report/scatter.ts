@@ -1,21 +1,23 @@
-import type { HealthValue } from "@/domain/entities/healthDaily";
-import { HEALTH_WORDING } from "@/domain/health/healthWording";
-import { type Finding, isHeadline } from "@/domain/patterns/finding";
-import { RULES } from "@/domain/patterns/rules";
+import { type Finding, testedOf } from "@/domain/patterns/finding";
 import { clamp } from "@/domain/statistics/clamp";
 import { mean } from "@/domain/statistics/mean";
 import type { PairedDay } from "./evidence";
+import { wordingOf } from "./numberWording";
+import type { NumberSubject } from "./subject";
 
 const MAX_TICK_GAPS = 4;
+/** More dots than this would hide one another. */
+const MOST_DOTS = 730;
 
-/** A health value against mood. `share` is the way along the axis, from 0 to 1. */
+/** A number against mood. `share` is the way along the axis, from 0 to 1. */
 export function scatterOf(
-    id: HealthValue,
+    subject: NumberSubject,
     finding: Finding,
     allDays: readonly PairedDay[]
 ) {
-    const { unit, phrase, formatTick } = HEALTH_WORDING[id];
-    const days = allDays.slice(-RULES.recentDays);
+    const { unit, formatTick } = wordingOf(subject);
+    const tested = testedOf(finding);
+    const days = allDays.slice(-MOST_DOTS);
     const values = days.map(({ value }) => value);
     const least = Math.min(...values);
     const most = Math.max(...values);
@@ -29,15 +31,17 @@ export function scatterOf(
         days.length < allDays.length
             ? `one of the latest ${days.length} days`
             : "a day";
-    const across = finding.lag ? `, against your ${phrase} the day before` : "";
+    const across = finding.lag
+        ? `, against your ${subject.phrase} the day before`
+        : "";
     return {
         dots: days.map(({ value, mood }) => ({ share: shareOf(value), mood })),
         ticks: Array.from({ length: gaps + 1 }, (_, tick) => ({
             share: tick / gaps,
             label: formatTick(start + tick * step),
         })),
-        line: isHeadline(finding)
-            ? endsOfLine(days, finding.effect, [least, most]).map(
+        line: tested
+            ? endsOfLine(days, tested.effect, [least, most]).map(
                   ({ value, mood }) => ({ share: shareOf(value), mood })
               )
             : null,

@@ -4,7 +4,7 @@ import {
     patternInputOf,
     reportOn,
 } from "@/test/builders/patternInput";
-import { describeSearch } from "./searchWording";
+import { describeLocked, describeSearch } from "./searchWording";
 
 test.each([
     [0, "Ready for some tags"],
@@ -18,4 +18,22 @@ test.each([
     }));
     const tags = [{ id: "run", since: addDays(FIRST_DAY, first) }];
     expect(describeSearch(reportOn({ entries, tags })).title).toBe(title);
+});
+
+test("the free view counts Solid and Likely findings, gaps too, and never Possible ones", () => {
+    const answer = (tier, q) => ({ tested: { tier, q } });
+    const locked = (headlines, gaps) =>
+        describeLocked({ dayCount: 400, headlines, gaps, earlySigns: [] });
+    const possible = answer("likely", 0.04);
+
+    expect(
+        locked(
+            [answer("solid", 0), answer("likely", 0.005), possible],
+            [answer("solid", 0)]
+        )
+    ).toEqual({
+        title: "3 patterns are waiting",
+        message: expect.stringMatching(/^2 Solid and 1 Likely, from your 400/),
+    });
+    expect(locked([possible], []).title).toBe("No firm patterns yet");
 });

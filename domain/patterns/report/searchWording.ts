@@ -1,8 +1,10 @@
+import { confidenceOf } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
-import { countOf } from "@/domain/text/wording";
+import { countOf, listOf } from "@/domain/text/wording";
 import { isInUse, type PatternReport } from "./patternReport";
+import { LABELS } from "./patternWording";
 
-/** After about this many days, having no headline is no longer a matter of time. */
+/** After about this many days, having no finding is no longer a matter of time. */
 const FIRST_MONTHS = 180;
 
 type Words = { title: string; message: string };
@@ -11,12 +13,11 @@ const progressOf = (dayCount: number) => `${dayCount} of ${RULES.minDays} days`;
 const daysToGo = (dayCount: number) =>
     countOf(RULES.minDays - dayCount, "more day");
 
-/** Says how the search for patterns is going, for someone with no headline yet. */
+/** Says how the search for patterns is going, for someone with no finding yet. */
 export function describeSearch({
     dayCount,
     earlySigns,
     patterns,
-    table,
 }: PatternReport): Words {
     if (dayCount < RULES.minDays)
         return {
@@ -31,16 +32,15 @@ export function describeSearch({
                     ? "Nothing is firm yet, which is usual in the first months."
                     : "Nothing is firm yet. Many early signs fade, and real ones grow clearer.",
         };
-    if (!table.hasAnyTag.includes(true))
+    const inUse = patterns.filter(isInUse);
+    if (inUse.length === 0)
         return {
             title: "Ready for some tags",
-            message: "Add what was part of your day when you check in.",
+            message: "Choose what was part of your day when you check in.",
         };
     // The tags may be only days old although there are years of check-ins, as after
     // an import.
-    const pairedDays = Math.max(
-        ...patterns.filter(isInUse).map(({ sameDay }) => sameDay.n)
-    );
+    const pairedDays = Math.max(...inUse.map(({ sameDay }) => sameDay.n));
     if (pairedDays < RULES.minDays)
         return {
             title: progressOf(pairedDays),
@@ -48,8 +48,7 @@ export function describeSearch({
         };
     return {
         title: "Nothing stands out yet",
-        message:
-            "No tag goes clearly with your mood so far. Have a hunch? Give it a tag.",
+        message: `In ${countOf(dayCount, "day")}, nothing that you track has gone clearly with your mood. Moonpond looks again after every check-in.`,
     };
 }
 
@@ -57,6 +56,7 @@ export function describeSearch({
 export function describeLocked({
     dayCount,
     headlines,
+    gaps,
     earlySigns,
 }: PatternReport): Words {
     const charts = "longer charts and your mood by tag";
@@ -65,17 +65,26 @@ export function describeLocked({
             title: progressOf(dayCount),
             message: `Pro shows ${charts} now, and looks for patterns after ${daysToGo(dayCount)}.`,
         };
-    if (headlines.length > 0)
+
+    const all = [...headlines, ...gaps].map(each => confidenceOf(each.tested));
+    const firm = all.filter(confidence => confidence !== "possible");
+    if (firm.length > 0) {
+        const counts = (["solid", "likely"] as const).flatMap(tier => {
+            const count = firm.filter(each => each === tier).length;
+            return count > 0 ? `${count} ${LABELS[tier]}` : [];
+        });
         return {
-            title: `${countOf(headlines.length, "pattern")} found`,
-            message: `From your ${countOf(dayCount, "day")} so far. Pro shows ${headlines.length === 1 ? "it" : "them"}, with ${charts}.`,
+            title: `${countOf(firm.length, "pattern is", "patterns are")} waiting`,
+            message: `${listOf(counts)}, from your ${countOf(dayCount, "day")} so far. Pro shows ${firm.length === 1 ? "it" : "them"}, with ${charts}.`,
         };
+    }
+    const unsure = all.length + earlySigns.length;
     const signs =
-        earlySigns.length > 0
-            ? `${countOf(earlySigns.length, "early sign")} that may yet fade, `
+        unsure > 0
+            ? `${countOf(unsure, "early sign")} that may yet fade, `
             : "";
     return {
-        title: "No patterns found yet",
-        message: `Nothing is firm after ${countOf(dayCount, "day")}. For now, Pro shows ${signs}${charts}.`,
+        title: "No firm patterns yet",
+        message: `Moonpond has looked at ${countOf(dayCount, "day")}. For now, Pro shows ${signs}${charts}.`,
     };
 }

@@ -1,27 +1,25 @@
 import { StyleSheet, View } from "react-native";
-import { Pill } from "@/components/common/chip/Pill";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
 import { Claim } from "@/components/tabs/insights/patterns/page/Claim";
 import { Point } from "@/components/tabs/insights/patterns/page/Point";
-import { TIER_COLORS } from "@/components/tabs/insights/patterns/patternLook";
+import { TierPill } from "@/components/tabs/insights/patterns/TierPill";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
-import { LABELS } from "@/domain/patterns/report/patternWording";
 import { RULES } from "@/domain/patterns/rules";
 
 const STEPS = [
     {
         icon: "chart-scatter-plot",
         text: "Do they move together?",
-        detail: `After ${RULES.minDays} days, each tag and health value gets a Pearson r against your daily mood, from −1 to +1. Under ${RULES.minR} either way is no clear link.`,
+        detail: `After ${RULES.minDays} days, each tag, amount and health value gets a Pearson r against your daily mood, from −1 to +1. Under ${RULES.minR} either way is no clear link.`,
     },
     {
         icon: "calendar-week",
         text: "Is it just the calendar?",
-        detail: "Each day is compared only with the two weeks either side of it, and weekends are taken out.",
+        detail: "Each day is compared only with the two weeks either side of it, and the rhythm of your week is taken out.",
     },
     {
         icon: "dice-multiple-outline",
@@ -46,6 +44,10 @@ const TIERS = [
             "Passed the tests. It can still fade, above all in the first month or two.",
     },
     {
+        tier: "possible",
+        meaning: "Passed only narrowly. About one in three of these is chance.",
+    },
+    {
         tier: "early",
         meaning: "Worth watching, but it could be chance or something else.",
     },
@@ -64,10 +66,10 @@ export function HowPatternsWorkScreen() {
                     <Point key={step.text} color={colors.mint} {...step} />
                 ))}
             </TitledCard>
-            <TitledCard title="Three answers">
+            <TitledCard title="Four answers">
                 {TIERS.map(({ tier, meaning }) => (
                     <View key={tier} style={styles.tier}>
-                        <Pill label={LABELS[tier]} color={TIER_COLORS[tier]} />
+                        <TierPill tier={tier} />
                         <Text variant="small" soft>
                             {meaning}
                         </Text>
@@ -75,16 +77,24 @@ export function HowPatternsWorkScreen() {
                 ))}
             </TitledCard>
             <TitledCard
+                title="Days in ten"
+                sentence="“Good on 8 days in 10, against 5” sets the days with something against the days around them. Good includes great, and low includes awful. If counting good days would tell you little, Moonpond counts great, low or awful ones."
+            />
+            <TitledCard
+                title="Smaller or rarer differences"
+                sentence="Something that you do twice a month can lift those days and still hardly move your mood overall. Its r reads “no clear link”. If it passes the other tests, it is shown as an average."
+            />
+            <TitledCard
                 title="Mood points"
                 sentence="Awful is 1 and great is 5, so one point is one face up or down. A day's mood is the average of its check-ins."
             />
             <TitledCard
                 title="How often is it wrong?"
-                sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 11 in a year of looking each week. A real pattern often takes a few months to show."
+                sentence="Of 100 simulated people whose habits did nothing to their mood, about 1 was shown a pattern after 30 days, and 14 in a year of looking each week. A real pattern often takes a few months to show."
             />
             <TitledCard
                 title="A link is not a cause"
-                sentence="A walk may lift your day, or a good day may get you out walking. Take a pattern as something to be curious about, never as a diagnosis."
+                sentence="A walk may lift your day, or a good day may get you out walking. Take a pattern as something to be curious about, never as a diagnosis or a reason to change medicine or care."
             />
         </Screen>
     );

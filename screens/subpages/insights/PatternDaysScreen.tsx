@@ -7,19 +7,23 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { DayLink } from "@/components/tabs/insights/DayLink";
 import { LoadedPattern } from "@/components/tabs/insights/patterns/page/LoadedPattern";
 import { spacing } from "@/constants/layout";
-import { daysTitle, describeReading } from "@/domain/patterns/report/evidence";
+import {
+    daysBehind,
+    daysTitle,
+    describeReading,
+} from "@/domain/patterns/report/evidence";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
     return (
         <LoadedPattern id={route.params.id}>
-            {(pattern, { days }) => (
+            {(pattern, table) => (
                 <Screen
                     fixed
                     header={<PageHeader title={daysTitle(pattern)} />}
                 >
                     <FlashList
-                        data={[...days].reverse()}
+                        data={daysBehind(pattern, table).reverse()}
                         keyExtractor={day => day.date}
                         renderItem={({ item }) => (
                             <Card style={styles.day}>

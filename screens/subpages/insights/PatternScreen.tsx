@@ -5,8 +5,8 @@ import type { ScreenProps } from "@/navigation/routes";
 export function PatternScreen({ route }: ScreenProps<"Pattern">) {
     return (
         <LoadedPattern id={route.params.id}>
-            {(pattern, evidence) => (
-                <PatternPage pattern={pattern} evidence={evidence} />
+            {(pattern, table) => (
+                <PatternPage pattern={pattern} table={table} />
             )}
         </LoadedPattern>
     );

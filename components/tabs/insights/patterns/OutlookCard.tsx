@@ -12,7 +12,7 @@ import { FirstDays } from "./FirstDays";
 
 type Props = { report: PatternReport };
 
-/** Says how the search for patterns is going, while there is no headline. */
+/** Says how the search for patterns is going, while there is no finding. */
 export function OutlookCard({ report }: Props) {
     const isLargeText = useIsLargeText();
     const { title, message } = describeSearch(report);

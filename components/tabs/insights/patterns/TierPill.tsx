@@ -1,10 +1,9 @@
 import { Pill } from "@/components/common/chip/Pill";
-import type { Finding } from "@/domain/patterns/finding";
-import { labelOf } from "@/domain/patterns/report/patternWording";
-import { tierColorOf } from "./patternLook";
+import { LABELS } from "@/domain/patterns/report/patternWording";
+import { TIER_COLORS } from "./patternLook";
 
-type Props = { finding: Finding };
+type Props = { tier: keyof typeof TIER_COLORS };
 
-export function TierPill({ finding }: Props) {
-    return <Pill label={labelOf(finding)} color={tierColorOf(finding)} />;
+export function TierPill({ tier }: Props) {
+    return <Pill label={LABELS[tier]} color={TIER_COLORS[tier]} />;
 }

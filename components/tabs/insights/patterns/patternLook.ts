@@ -1,28 +1,40 @@
 import { HEALTH_LOOKS } from "@/components/common/icon/healthLooks";
 import { PLAIN_TAG_ICON, tagIcon } from "@/components/common/icon/tagIcon";
+import { amountIcon } from "@/components/tabs/home/amounts/amountIcon";
 import { colors } from "@/constants/colors";
 import type { Glyph } from "@/constants/icons";
-import { type Finding, isHeadline } from "@/domain/patterns/finding";
+import {
+    confidenceOf,
+    type Finding,
+    testedOf,
+} from "@/domain/patterns/finding";
 import type { Subject } from "@/domain/patterns/report/subject";
 
 export const TIER_COLORS = {
     solid: colors.mint,
     likely: colors.sky,
+    possible: colors.textSoft,
     early: colors.lilac,
 };
 
 export function iconOf(subject: Subject): Glyph {
-    return subject.kind === "tag"
-        ? (tagIcon(subject) ?? PLAIN_TAG_ICON)
-        : HEALTH_LOOKS[subject.id].icon;
+    if (subject.kind === "health") return HEALTH_LOOKS[subject.id].icon;
+    if (subject.kind === "amount") return amountIcon(subject.amount);
+    return tagIcon(subject) ?? PLAIN_TAG_ICON;
 }
 
-export function tierColorOf({ tier }: Finding): string {
-    return tier ? TIER_COLORS[tier] : colors.textSoft;
+/** How sure a finding is, whether it is a headline or a gap. Null if that is not known. */
+export function tierOf(finding: Finding): keyof typeof TIER_COLORS | null {
+    const tested = testedOf(finding);
+    if (tested) return confidenceOf(tested);
+    return finding.tier === "early" && finding.why !== "archived"
+        ? "early"
+        : null;
 }
 
-/** Mint for a brighter mood and rose for a lower one. Anything but a headline is grey. */
+/** Mint for a brighter mood and rose for a lower one. What has not passed its tests is grey. */
 export function directionColorOf(finding: Finding): string {
-    if (!isHeadline(finding)) return colors.textSoft;
-    return finding.r > 0 ? colors.mint : colors.rose;
+    const tested = testedOf(finding);
+    if (!tested) return colors.textSoft;
+    return tested.effect > 0 ? colors.mint : colors.rose;
 }

@@ -4,35 +4,36 @@ import { directionColorOf } from "@/components/tabs/insights/patterns/patternLoo
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors, tint } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { HEALTH_WORDING } from "@/domain/health/healthWording";
-import { type Headline, isHeadline } from "@/domain/patterns/finding";
-import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { testedOf } from "@/domain/patterns/finding";
+import { wordingOf } from "@/domain/patterns/report/numberWording";
+import {
+    findingsOf,
+    type Pattern,
+} from "@/domain/patterns/report/patternReport";
 import { formatEffect } from "@/domain/patterns/report/patternWording";
-import { RULES } from "@/domain/patterns/rules";
 
-type Props = { pattern: Pattern<Headline> };
+type Props = { pattern: Pattern };
 
 /** Room left beyond the end of the widest range. */
 const MARGIN = 1.1;
 
-export function EffectCard({ pattern: { subject, sameDay, nextDay } }: Props) {
-    const effects = [sameDay, nextDay].flatMap(each =>
-        each && isHeadline(each) ? each : []
-    );
+export function EffectCard({ pattern }: Props) {
+    const { subject } = pattern;
+    const effects = findingsOf(pattern).flatMap(finding => {
+        const tested = testedOf(finding);
+        return tested
+            ? { ...tested, lag: finding.lag, color: directionColorOf(finding) }
+            : [];
+    });
     const lowest = MARGIN * Math.min(0, ...effects.map(({ low }) => low));
     const highest = MARGIN * Math.max(0, ...effects.map(({ high }) => high));
     const percent = (length: number) =>
         `${(100 * length) / (highest - lowest)}%` as const;
-    const unit =
-        subject.kind === "health"
-            ? ` ${HEALTH_WORDING[subject.id].perUnit}`
-            : "";
+    const unit = subject.kind === "tag" ? "" : ` ${wordingOf(subject).perUnit}`;
 
     return (
         <TitledCard title={`How much, in mood points${unit}`}>
-            {effects.map(headline => {
-                const { lag, effect, low, high } = headline;
-                const color = directionColorOf(headline);
+            {effects.map(({ lag, effect, low, high, color }) => {
                 const range = {
                     left: percent(low - lowest),
                     width: percent(high - low),
@@ -81,10 +82,8 @@ export function EffectCard({ pattern: { subject, sameDay, nextDay } }: Props) {
                 );
             })}
             <Text variant="caption" soft>
-                Adjusted for weekends and good or hard stretches
-                {sameDay.n > RULES.recentDays &&
-                    `, over your latest ${RULES.recentDays} days`}
-                .
+                One point is one face up or down. Adjusted for weekends and good
+                or hard stretches.
             </Text>
         </TitledCard>
     );

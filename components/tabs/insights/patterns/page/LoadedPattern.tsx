@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
-import { type Evidence, evidenceFor } from "@/domain/patterns/report/evidence";
+import type { DailyTable } from "@/domain/patterns/dailyTable";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { LoadedReport } from "./LoadedReport";
 
 type Props = {
     id: string;
-    children: (pattern: Pattern, evidence: Evidence) => ReactNode;
+    children: (pattern: Pattern, table: DailyTable) => ReactNode;
 };
 
 /** Draws a pattern's screen once it is found. Its records may have gone since. */
@@ -20,7 +20,7 @@ export function LoadedPattern({ id, children }: Props) {
                     ({ subject }) => subject.id === id
                 );
                 return pattern ? (
-                    children(pattern, evidenceFor(pattern, table))
+                    children(pattern, table)
                 ) : (
                     <Screen header={<PageHeader />}>
                         <EmptyState

@@ -4,26 +4,25 @@ import { MoodPlot } from "@/components/common/charts/MoodPlot";
 import { plotScale } from "@/components/common/charts/plotScale";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors, moodColors } from "@/constants/colors";
-import type { HealthValue } from "@/domain/entities/healthDaily";
 import { type Mood, MOODS } from "@/domain/entities/moodEntry";
-import { HEALTH_WORDING } from "@/domain/health/healthWording";
 import { moodNearest } from "@/domain/mood/moodScale";
 import type { Finding } from "@/domain/patterns/finding";
 import type { PairedDay } from "@/domain/patterns/report/evidence";
 import { scatterOf } from "@/domain/patterns/report/scatter";
+import type { NumberSubject } from "@/domain/patterns/report/subject";
 import { countOf } from "@/domain/text/wording";
 import { useWidth } from "@/hooks/layout/useWidth";
 
 type Props = {
-    id: HealthValue;
+    subject: NumberSubject;
     finding: Finding;
     /** At least one. */ days: PairedDay[];
 };
 
-export function ScatterCard({ id, finding, days }: Props) {
+export function ScatterCard({ subject, finding, days }: Props) {
     const { width, onLayout } = useWidth();
     const { x, y } = plotScale(width);
-    const { dots, ticks, line, sentence } = scatterOf(id, finding, days);
+    const { dots, ticks, line, sentence } = scatterOf(subject, finding, days);
     // One path for each mood draws hundreds of dots far faster than circles do.
     const dotsOf = (mood: Mood) =>
         dots
@@ -32,10 +31,7 @@ export function ScatterCard({ id, finding, days }: Props) {
             .join("");
 
     return (
-        <TitledCard
-            title={`Mood and ${HEALTH_WORDING[id].phrase}`}
-            sentence={sentence}
-        >
+        <TitledCard title={`Mood and ${subject.phrase}`} sentence={sentence}>
             <View
                 accessible
                 role="img"

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { colors } from "@/constants/colors";
+import { testedOf } from "@/domain/patterns/finding";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { formatR } from "@/domain/patterns/report/patternWording";
+import { checksTitle } from "@/domain/patterns/report/reasoning";
+import { countOf } from "@/domain/text/wording";
+
+type Props = { pattern: Pattern };
+
+/** Leads from a pattern's page to its checks and its days. */
+export function FurtherRows({ pattern: { subject, lead } }: Props) {
+    const navigation = useNavigation();
+    const { id } = subject;
+    const days = lead.daysWith ?? lead.n;
+    const isTested = testedOf(lead) !== null;
+    if (days === 0) return null;
+    return (
+        <RowGroup>
+            {formatR(lead) !== null && (
+                <Row
+                    icon={isTested ? "check-decagram" : "chart-scatter-plot"}
+                    color={isTested ? colors.mint : colors.textSoft}
+                    title={checksTitle(lead)}
+                    detail={
+                        isTested
+                            ? "The checks, the range and Pearson r"
+                            : "Pearson r, and how patterns work"
+                    }
+                    onPress={() => navigation.navigate("PatternChecks", { id })}
+                />
+            )}
+            <Row
+                icon="calendar-month"
+                color={colors.sky}
+                title={
+                    days === 1
+                        ? "See that day"
+                        : `See all ${countOf(days, "day")}`
+                }
+                onPress={() => navigation.navigate("PatternDays", { id })}
+            />
+        </RowGroup>
+    );
+}

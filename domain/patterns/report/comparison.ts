@@ -1,0 +1,190 @@
+// Turns a finding into counts of days that never point against it.
+import { scoreOf } from "@/domain/entities/moodEntry";
+import { countLeading } from "@/domain/lists/countLeading";
+import { sumOf } from "@/domain/lists/sumOf";
+import { moodShown } from "@/domain/mood/formatMood";
+import { inTen } from "@/domain/mood/goodDays";
+import type { DailyTable } from "@/domain/patterns/dailyTable";
+import { type Finding, testedOf } from "@/domain/patterns/finding";
+import { RULES } from "@/domain/patterns/rules";
+import { type PairedDay, pairedDays } from "./evidence";
+import { wordingOf } from "./numberWording";
+import type { Pattern } from "./patternReport";
+
+export const TEN = 10;
+/** Half a day in ten. */
+const LEAST_LEAD = 0.05;
+
+/** The kinds of day that can be counted, in order of preference. Good includes great, and low includes awful. */
+const KINDS = [
+    { face: "good", sign: 1 },
+    { face: "low", sign: -1 },
+    { face: "great", sign: 1 },
+    { face: "awful", sign: -1 },
+] as const;
+
+type Kind = (typeof KINDS)[number];
+
+/** Of a group of `days`, `count` in `outOf` were of the kind. Under ten days, `outOf` is all of them. */
+export type Tally = { days: number; count: number; outOf: number };
+
+export type Comparison = {
+    face: Kind["face"];
+    /** The days with the tag, or with `threshold` or more. */
+    these: Tally;
+    others: Tally;
+    threshold: number;
+    /** `others` are the days around `these`, and not all the rest. */
+    isNearby: boolean;
+    /** The counts differ, in the finding's direction. */
+    showsFinding: boolean;
+};
+
+/** `score` is that of the face that the day shows. */
+type Day = PairedDay & { score: number };
+type Group = { score: number; weight: number }[];
+type Sides = { these: Group; others: Group; isNearby: boolean };
+
+/**
+ * Null when there is only one kind of day to count, or when every way of
+ * counting would point against the finding.
+ */
+export function compareDays(
+    pattern: Pattern,
+    finding: Finding,
+    table: DailyTable
+): Comparison | null {
+    const { subject } = pattern;
+    const paired = withScores(pairedDays(pattern, finding.lag, table));
+    const threshold =
+        subject.kind === "tag"
+            ? 1
+            : evenestSplit(paired, wordingOf(subject).roundTo);
+    const these = paired.filter(({ value }) => value >= threshold);
+    const others = paired.filter(({ value }) => value < threshold);
+    if (these.length === 0 || others.length === 0) return null;
+
+    const isTested = testedOf(finding) !== null;
+    const direction =
+        isTested || finding.status === "link" ? Math.sign(finding.r ?? 0) : 0;
+    const kinds = tellingFirst(paired);
+    const ways = [
+        isTested && nearbySides(these, others),
+        allSides(these, others),
+    ]
+        .filter(sides => sides !== false)
+        .map(sides => kinds.map(kind => count(sides, kind, direction)));
+
+    const chosen =
+        ways.map(clearest).find(Boolean) ??
+        ways.map(([first]) => first!).find(({ lead }) => lead >= 0);
+    if (!chosen) return null;
+    const { lead, ...comparison } = chosen;
+    return { ...comparison, threshold, showsFinding: lead >= LEAST_LEAD };
+}
+
+/** A journal has few different averages, so each is rounded to its face once. */
+function withScores(days: PairedDay[]): Day[] {
+    const moods = new Set(days.map(({ mood }) => mood));
+    const scores = new Map(
+        Array.from(moods, mood => [mood, scoreOf(moodShown(mood))])
+    );
+    return days.map(day => ({ ...day, score: scores.get(day.mood)! }));
+}
+
+/**
+ * `lead` is how far the counts lean in the finding's direction, as a share of
+ * days. A lead that rounding alone has made counts for no more than it truly is.
+ */
+function count(sides: Sides, kind: Kind, direction: number) {
+    const shares = [
+        shareOf(sides.these, kind),
+        shareOf(sides.others, kind),
+    ] as const;
+    const these = tally(sides.these.length, shares[0]);
+    const others = tally(sides.others.length, shares[1]);
+    const towards = direction * kind.sign;
+    const shown =
+        towards * (these.count / these.outOf - others.count / others.outOf);
+    const exact = Math.max(0, towards * (shares[0] - shares[1]));
+    const lead = Math.min(shown, exact);
+    return { face: kind.face, these, others, isNearby: sides.isNearby, lead };
+}
+
+/** The first count that shows the finding, unless another shows it more than twice as well. */
+function clearest<Count extends { lead: number }>(counts: Count[]) {
+    const best = Math.max(...counts.map(({ lead }) => lead));
+    return counts.find(({ lead }) => lead >= LEAST_LEAD && 2 * lead >= best);
+}
+
+function shareOf(group: Group, { face, sign }: Kind): number {
+    const edge = scoreOf(face);
+    return (
+        sumOf(group, day => (sign * (day.score - edge) >= 0 ? day.weight : 0)) /
+        sumOf(group, day => day.weight)
+    );
+}
+
+function tally(days: number, share: number): Tally {
+    return days < TEN
+        ? { days, count: Math.round(share * days), outOf: days }
+        : { days, count: inTen(share, 1), outOf: TEN };
+}
+
+const evenly = (days: Day[]): Group =>
+    days.map(({ score }) => ({ score, weight: 1 }));
+
+/** Counting good days tells nothing about someone who nearly always, or never, has them. */
+function tellingFirst(days: Day[]): Kind[] {
+    const all = evenly(days);
+    const telling = KINDS.filter(
+        kind => Math.abs(shareOf(all, kind) - 0.5) <= 0.4
+    );
+    return [...new Set([...telling, ...KINDS])];
+}
+
+function allSides(these: Day[], others: Day[]): Sides {
+    return { these: evenly(these), others: evenly(others), isNearby: false };
+}
+
+/**
+ * Sets each day against the other days within two weeks of it, as the test did,
+ * so that a habit taken up in a good year gets no credit for the year. A day
+ * with no such neighbour is left out. False if too few days remain.
+ */
+function nearbySides(these: Day[], others: Day[]): Sides | false {
+    const neighbours = others.map(({ score }) => ({ score, weight: 0 }));
+    const matched = these.filter(({ day }) => {
+        const { nearbyDays } = RULES;
+        const start = countLeading(others, each => each.day < day - nearbyDays);
+        const end = countLeading(others, each => each.day <= day + nearbyDays);
+        for (let place = start; place < end; place++)
+            neighbours[place]!.weight += 1 / (end - start);
+        return end > start;
+    });
+    const around = neighbours.filter(({ weight }) => weight > 0);
+    return (
+        matched.length >= RULES.minDaysEachWay &&
+        around.length >= TEN && {
+            these: evenly(matched),
+            others: around,
+            isNearby: true,
+        }
+    );
+}
+
+/** The value, a round one if that will do, that leaves the most days on the smaller side. */
+function evenestSplit(days: PairedDay[], roundTo: number): number {
+    const sorted = Array.from(Float64Array.from(days, day => day.value).sort());
+    const middle = sorted[Math.floor(sorted.length / 2)] ?? 0;
+    const next = sorted.find(value => value > middle) ?? middle;
+    const smallerSide = (threshold: number) => {
+        const under = countLeading(sorted, value => value < threshold);
+        return Math.min(under, sorted.length - under);
+    };
+    const exact = smallerSide(next) > smallerSide(middle) ? next : middle;
+    const round = Number(
+        (roundTo * Math.round(exact / roundTo)).toPrecision(12)
+    );
+    return smallerSide(round) >= 0.7 * smallerSide(exact) ? round : exact;
+}

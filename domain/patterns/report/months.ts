@@ -1,0 +1,80 @@
+import { formatDate } from "@/domain/dates/format";
+import { addMonths, type LocalDate, monthOf } from "@/domain/dates/localDate";
+import { sumOf } from "@/domain/lists/sumOf";
+import type { DailyTable } from "@/domain/patterns/dailyTable";
+import { countOf } from "@/domain/text/wording";
+import { pairedDays } from "./evidence";
+import { wordingOf } from "./numberWording";
+import type { Pattern } from "./patternReport";
+import type { Subject } from "./subject";
+
+const MONTHS_AT_ONCE = 12;
+
+/** A tag's days in a month, or a number's average. Null if nothing is known of that month. */
+export type MonthFigure = { month: LocalDate; value: number | null };
+
+/**
+ * Twelve months at a time, the latest twelve first, back to its first use. They
+ * end now, or at its last use if that was over a year ago. Empty if it is unused.
+ */
+export function yearsOfUse(
+    pattern: Pattern,
+    table: DailyTable,
+    today: LocalDate
+): MonthFigure[][] {
+    const isTag = pattern.subject.kind === "tag";
+    const paired = pairedDays(pattern, 0, table);
+    const used = isTag ? paired.filter(({ value }) => value === 1) : paired;
+    if (used.length === 0) return [];
+
+    const byMonth = new Map<string, number[]>();
+    for (const { date, value } of paired) {
+        const key = date.slice(0, 7);
+        if (byMonth.has(key)) byMonth.get(key)!.push(value);
+        else byMonth.set(key, [value]);
+    }
+    const figureOf = (month: LocalDate): MonthFigure => {
+        const values = byMonth.get(month.slice(0, 7));
+        if (!values) return { month, value: null };
+        const total = sumOf(values, value => value);
+        return { month, value: isTag ? total : total / values.length };
+    };
+
+    const first = monthOf(used[0]!.date).from;
+    const last = monthOf(used.at(-1)!.date).from;
+    const now = monthOf(today).from;
+    const isCurrent = last <= now && last > addMonths(now, -MONTHS_AT_ONCE);
+    const years: MonthFigure[][] = [];
+    for (
+        let end = isCurrent ? now : last;
+        end >= first;
+        end = addMonths(end, -MONTHS_AT_ONCE)
+    )
+        years.push(
+            Array.from({ length: MONTHS_AT_ONCE }, (_, place) =>
+                figureOf(addMonths(end, place + 1 - MONTHS_AT_ONCE))
+            )
+        );
+    return years;
+}
+
+/** The month to name: the latest finished one with a figure, or else the one under way. */
+export function monthToName(months: readonly MonthFigure[], today: LocalDate) {
+    const known = months.filter(({ value }) => value !== null);
+    const finished = known.filter(
+        ({ month, value }) => month < monthOf(today).from && value !== 0
+    );
+    return finished.at(-1) ?? known.at(-1);
+}
+
+/** "7 days in December", or "6 h 50 min in December". */
+export function describeMonth(
+    subject: Subject,
+    { month, value }: MonthFigure
+): string {
+    const name = formatDate(month, "month");
+    if (value === null) return `Nothing in ${name}`;
+    return subject.kind === "tag"
+        ? `${countOf(value, "day")} in ${name}`
+        : `${wordingOf(subject).format(value)} in ${name}`;
+}
