@@ -3,7 +3,7 @@ import {
     groundingDraft,
     insertToolSession,
 } from "@/database/repositories/toolSessions";
-import { toLocalDate } from "@/domain/dates/localDate";
+import { momentOf } from "@/domain/checkIn/checkInForm";
 import type { ToolSession } from "@/domain/entities/toolSession";
 
 export type FinishedTool = Pick<ToolSession, "kind" | "durationSec" | "note">;
@@ -18,7 +18,8 @@ export function finishTool(
             id: ids.next(),
             ...tool,
             completedAt: now.toISOString(),
-            localDate: toLocalDate(now),
+            ...momentOf(now),
+            feltAfter: null,
         });
         if (tool.kind === "grounding") await groundingDraft.clear(tx);
     });

@@ -12,6 +12,7 @@ import { checkInRuns } from "./0008-check-in-runs";
 import { goals } from "./0009-goals";
 import { experiments } from "./0010-experiments";
 import { safetyPlan } from "./0011-safety-plan";
+import { howToolsFelt } from "./0012-how-tools-felt";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -35,6 +36,7 @@ export const MIGRATIONS: readonly Migration[] = [
     goals,
     experiments,
     safetyPlan,
+    howToolsFelt,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

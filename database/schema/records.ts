@@ -16,7 +16,7 @@ import type { Settings } from "@/domain/entities/settings";
 import type { Sleepiness, SleepNight } from "@/domain/entities/sleepNight";
 import type { EndReason, SleepWindow } from "@/domain/entities/sleepWindow";
 import type { TagGroup } from "@/domain/entities/tagGroup";
-import type { ToolSession } from "@/domain/entities/toolSession";
+import { FELT_AFTER, type ToolSession } from "@/domain/entities/toolSession";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { flag, json, oneOf, storing } from "./columns";
 
@@ -218,6 +218,8 @@ export const toolSessions = storing<ToolSession>()(
         completedAt: text().notNull(),
         localDate: text().notNull(),
         note: text(),
+        localTime: text(),
+        feltAfter: text({ enum: FELT_AFTER }),
     })
 );
 

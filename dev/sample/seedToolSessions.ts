@@ -5,7 +5,12 @@ import {
     type LocalDate,
     toInstant,
 } from "@/domain/dates/localDate";
-import { TOOL_KINDS, type ToolSession } from "@/domain/entities/toolSession";
+import {
+    type FeltAfter,
+    TOOL_KINDS,
+    type ToolKind,
+    type ToolSession,
+} from "@/domain/entities/toolSession";
 import {
     RHYTHMS,
     SESSION_MINUTES,
@@ -22,10 +27,20 @@ const NOTICED: Noticed[] = [
     { feel: "Cold keys in my pocket", smell: "Cut grass", taste: "Mint" },
 ];
 
+/** This person is helped most by slow, even breaths, and often does not say. */
+function feltAfter(kind: ToolKind, minute: number): FeltAfter | null {
+    const answers: (FeltAfter | null)[] =
+        kind === "coherent"
+            ? ["better", "better", "better", "better", "same", null]
+            : ["better", "better", "same", "same", "worse", null];
+    return answers[minute % answers.length] ?? null;
+}
+
 function sessionOn(localDate: LocalDate, random: Random): ToolSession {
     const kind = random.pick(TOOL_KINDS);
     const hour = kind === "478" ? 22 : random.between(8, 20);
-    const time = clockTimeOf(hour, random.between(0, 59));
+    const minute = random.between(0, 59);
+    const time = clockTimeOf(hour, minute);
     const isGrounding = kind === "grounding";
     return {
         id: random.id(),
@@ -35,6 +50,8 @@ function sessionOn(localDate: LocalDate, random: Random): ToolSession {
             : sessionSeconds(RHYTHMS[kind], random.pick(SESSION_MINUTES)),
         completedAt: toInstant(localDate, time).toISOString(),
         localDate,
+        localTime: time,
+        feltAfter: feltAfter(kind, minute),
         note: isGrounding ? groundingNote(random.pick(NOTICED)) : null,
     };
 }

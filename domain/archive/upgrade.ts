@@ -42,6 +42,7 @@ const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
         addFields("MoodEntry", () => ({ feelings: [], amounts: {} })),
         upgradeCbtRecords,
         addFields("CoachMemory", () => ({ overflow: "" })),
+        addFields("ToolSession", () => ({ localTime: null, feltAfter: null })),
     ],
 };
 

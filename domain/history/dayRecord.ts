@@ -54,6 +54,8 @@ function instantOf({ kind, record }: DayRecord): string {
 export function timeOf(row: DayRecord): ClockTime | null {
     if (row.kind === "checkIn") return row.record.localTime;
     if (row.kind === "night") return row.record.outOfBed;
+    if (row.kind === "tool" && row.record.localTime)
+        return row.record.localTime;
     const instant = new Date(instantOf(row));
     return toLocalDate(instant) === row.record.localDate
         ? toClockTime(instant)

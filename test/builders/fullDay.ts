@@ -42,6 +42,8 @@ export function aFullDay(localDate: string) {
                 kind: "box",
                 durationSec: 180,
                 completedAt: at("08:12"),
+                localTime: "08:12",
+                feltAfter: "better",
                 localDate,
                 note: null,
             },

@@ -9,7 +9,7 @@ import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
 import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { PLAN_PARTS } from "@/domain/entities/safetyPlanLine";
-import { TOOL_KINDS } from "@/domain/entities/toolSession";
+import { FELT_AFTER, TOOL_KINDS } from "@/domain/entities/toolSession";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
@@ -195,6 +195,8 @@ const others = fc.record({
         completedAt: instant,
         localDate: date,
         note: fc.option(anyText),
+        localTime: fc.option(fc.constantFrom("00:00", "08:12", "23:59")),
+        feltAfter: fc.option(fc.constantFrom(...FELT_AFTER)),
     }),
     HealthDaily: some({
         localDate: date,

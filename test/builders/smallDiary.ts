@@ -170,6 +170,8 @@ export const SMALL_DIARY = {
             completedAt: noon("2027-01-12"),
             localDate: "2027-01-12",
             note: "A private view",
+            localTime: null,
+            feltAfter: null,
         },
     ],
     HealthDaily: [
