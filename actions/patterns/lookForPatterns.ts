@@ -65,7 +65,7 @@ function reportOn(
     const from = JSON.stringify(records);
     const last = latest.get(db);
     if (last?.from === from) return last.report;
-    const report = reportPatterns({ ...records, numbers: [] }, previous);
+    const report = reportPatterns(records, previous);
     latest.set(db, { from, report });
     return report;
 }

@@ -5,7 +5,6 @@ export const RULES = {
     /** With a smaller |r|: "No clear link". */
     minR: 0.2,
 
-    recentDays: 730,
     /** Days with a tag and days without it, or days on which a number is not its median. */
     minDaysEachWay: 5,
     /** Separate runs of days with a tag. */
