@@ -7,6 +7,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { GoalDirection } from "@/domain/entities/goal";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
+import type { PlanPart } from "@/domain/entities/safetyPlanLine";
 import type { ToolSession } from "@/domain/entities/toolSession";
 import type { PaywallReason } from "@/domain/pro/feature";
 import type { SearchFilter } from "@/domain/search/searchFilter";
@@ -89,6 +90,10 @@ export type Routes = {
     PastExercises: { exercise: ExerciseId };
     /** One thought record or worry, from Tools or a programme. */
     PastExercise: { attemptId: string };
+    /** From the crisis card it is only read. */
+    SafetyPlan: { isFromCard?: boolean } | undefined;
+    /** Without a `part`, it goes through them all. */
+    EditSafetyPlan: { part?: PlanPart } | undefined;
 
     Programme: { programId: string };
     /** Carries on with `attemptId`, or else with the attempt under way. */

@@ -1,20 +1,19 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { HeaderBar } from "@/components/common/header/HeaderBar";
 import { Icon } from "@/components/common/icon/Icon";
-import { Dialog } from "@/components/common/overlay/Dialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
 import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { CRISIS_REGIONS } from "@/data/crisisRegions";
-import { useServices } from "@/hooks/contexts";
 import { useCrisisRegion } from "@/hooks/crisis/useCrisisRegion";
 import { useStartQuietHours } from "@/hooks/crisis/useQuietHours";
+import { useReach } from "@/hooks/crisis/useReach";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
+import { ByHandDialog } from "./ByHandDialog";
 import { CountrySheet } from "./CountrySheet";
 import { RegionNumbers } from "./RegionNumbers";
 import { WorldNumbers } from "./WorldNumbers";
@@ -23,15 +22,16 @@ type Props = {
     /** Someone may be hurt or in danger right now. */
     isUrgent?: boolean;
     onClose: () => void;
+    /** Stands below the numbers. */
+    children?: ReactNode;
     footer?: ReactNode;
 };
 
 /** The full-screen crisis card. It needs no database, navigator or connection. */
-export function CrisisCard({ isUrgent, onClose, footer }: Props) {
-    const { links } = useServices();
+export function CrisisCard({ isUrgent, onClose, footer, children }: Props) {
+    const { reach, byHand } = useReach();
     const { regionCode, chooseRegion } = useCrisisRegion();
     const [isChoosing, setIsChoosing] = useState(false);
-    const [byHand, setByHand] = useState<string | null>(null);
     const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
     // Without a known country, more text comes before the numbers, which must stay
     // in view.
@@ -39,10 +39,6 @@ export function CrisisCard({ isUrgent, onClose, footer }: Props) {
     // It can open while the user is typing.
     useEffect(() => Keyboard.dismiss(), []);
     useStartQuietHours();
-
-    async function reach(url: string, instruction: string) {
-        if (!(await links.open(url))) setByHand(instruction);
-    }
 
     return (
         <Screen header={<HeaderBar close onBack={onClose} />} footer={footer}>
@@ -80,6 +76,7 @@ export function CrisisCard({ isUrgent, onClose, footer }: Props) {
                     onPress={() => setIsChoosing(true)}
                 />
             </View>
+            {children}
             {isChoosing && (
                 <CountrySheet
                     chosen={region?.code}
@@ -87,19 +84,7 @@ export function CrisisCard({ isUrgent, onClose, footer }: Props) {
                     onClose={() => setIsChoosing(false)}
                 />
             )}
-            {byHand !== null && (
-                <Dialog
-                    title={byHand}
-                    message="That didn't go through. You can try again, or use another phone."
-                    onClose={() => setByHand(null)}
-                >
-                    <Button
-                        label="OK"
-                        tone="secondary"
-                        onPress={() => setByHand(null)}
-                    />
-                </Dialog>
-            )}
+            <ByHandDialog {...byHand} />
         </Screen>
     );
 }

@@ -1,8 +1,6 @@
 import type { ComponentProps } from "react";
 import { Button } from "@/components/common/buttons/Button";
-
-/** Opens the address or, where the device cannot, shows the instruction. */
-export type Reach = (url: string, instruction: string) => void;
+import type { Reach } from "@/hooks/crisis/useReach";
 
 type Props = Omit<ComponentProps<typeof Button>, "onPress"> & {
     url: string;
@@ -13,7 +11,7 @@ export function ReachButton({ url, onReach, ...button }: Props) {
     return (
         <Button
             tone="secondary"
-            onPress={() => onReach(url, button.label)}
+            onPress={() => onReach(url, button.spokenLabel ?? button.label)}
             {...button}
         />
     );

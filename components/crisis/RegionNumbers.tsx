@@ -9,7 +9,8 @@ import {
     type CrisisRegion,
     textUrl,
 } from "@/domain/crisis/crisisRegion";
-import { type Reach, ReachButton } from "./ReachButton";
+import type { Reach } from "@/hooks/crisis/useReach";
+import { ReachButton } from "./ReachButton";
 
 type Props = { region: CrisisRegion; onReach: Reach };
 

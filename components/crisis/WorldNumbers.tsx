@@ -5,7 +5,8 @@ import {
     HELPLINE_DIRECTORY,
 } from "@/data/crisisRegions";
 import { callUrl } from "@/domain/crisis/crisisRegion";
-import { type Reach, ReachButton } from "./ReachButton";
+import type { Reach } from "@/hooks/crisis/useReach";
+import { ReachButton } from "./ReachButton";
 
 type Props = { onReach: Reach };
 

@@ -86,7 +86,7 @@ export function toggleOption(
     return [...offered.filter(id => id !== NONE), tapped].slice(-max);
 }
 
-export function writtenItems(all: Item[] = []): Item[] {
+export function writtenItems<Row extends Item>(all: Row[] = []): Row[] {
     return all.filter(item => item.text.trim() !== "");
 }
 

@@ -19,7 +19,7 @@ export type CrisisRegion = {
     lines: CrisisLine[];
 };
 
-const digitsOf = (number: string) => number.replace(/\D/g, "");
+const digitsOf = (number: string) => number.replace(/[^\d+]/g, "");
 
 export const callUrl = (number: string) => `tel:${digitsOf(number)}`;
 

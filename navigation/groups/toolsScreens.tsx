@@ -1,11 +1,13 @@
 import { SLIDE_FROM_BOTTOM, Stack } from "@/navigation/Stack";
 import { BreathingScreen } from "@/screens/subpages/tools/BreathingScreen";
+import { EditSafetyPlanScreen } from "@/screens/subpages/tools/EditSafetyPlanScreen";
 import { GroundingScreen } from "@/screens/subpages/tools/GroundingScreen";
 import { PastExerciseScreen } from "@/screens/subpages/tools/PastExerciseScreen";
 import { PastExercisesScreen } from "@/screens/subpages/tools/PastExercisesScreen";
 import { PastToolScreen } from "@/screens/subpages/tools/PastToolScreen";
 import { PastToolsScreen } from "@/screens/subpages/tools/PastToolsScreen";
 import { ProgrammeScreen } from "@/screens/subpages/tools/ProgrammeScreen";
+import { SafetyPlanScreen } from "@/screens/subpages/tools/SafetyPlanScreen";
 import { SessionReviewScreen } from "@/screens/subpages/tools/SessionReviewScreen";
 import {
     SessionScreen,
@@ -47,6 +49,12 @@ export const toolsScreens = (
         />
         <Stack.Screen name="PastExercises" component={PastExercisesScreen} />
         <Stack.Screen name="PastExercise" component={PastExerciseScreen} />
+        <Stack.Screen name="SafetyPlan" component={SafetyPlanScreen} />
+        <Stack.Screen
+            name="EditSafetyPlan"
+            component={EditSafetyPlanScreen}
+            options={SLIDE_FROM_BOTTOM}
+        />
         <Stack.Screen name="Programme" component={ProgrammeScreen} />
         <Stack.Screen
             name="Session"

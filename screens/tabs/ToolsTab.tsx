@@ -9,6 +9,7 @@ import { BreathingCard } from "@/components/tabs/tools/breathing/BreathingCard";
 import { ProgrammeGrid } from "@/components/tabs/tools/cbt/programme/ProgrammeGrid";
 import { ExerciseCard } from "@/components/tabs/tools/exercises/ExerciseCard";
 import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
+import { SafetyPlanCard } from "@/components/tabs/tools/safetyPlan/SafetyPlanCard";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {
@@ -38,6 +39,7 @@ export function ToolsTab() {
                 <ExerciseCard exercise="untangle" />
                 <ExerciseCard exercise="worry-log" />
             </EqualColumns>
+            <SafetyPlanCard />
             <ProgrammeGrid />
         </Screen>
     );

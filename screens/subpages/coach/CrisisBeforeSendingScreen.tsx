@@ -1,5 +1,6 @@
 import { Button } from "@/components/common/buttons/Button";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
+import { SafetyPlanLink } from "@/components/crisis/SafetyPlanLink";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ScreenProps } from "@/navigation/routes";
@@ -43,6 +44,8 @@ export function CrisisBeforeSendingScreen({
                     )}
                 </>
             }
-        />
+        >
+            <SafetyPlanLink />
+        </CrisisCard>
     );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Chip } from "@/components/common/chip/Chip";
@@ -8,21 +8,28 @@ import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
 import type { Item } from "@/domain/cbt/answers";
 import type { QuestionOf } from "@/domain/cbt/content/question";
+import type { HelpLevel } from "@/domain/risk/riskWatch";
 import { AnswerField } from "./AnswerField";
 import { RatingSlider } from "./RatingSlider";
 
-type Props = {
+export type RowExtras<Row> = {
+    help?: HelpLevel;
+    /** Further fields of a row, under its text. */
+    below?(row: Row, name: string, onChange: (row: Row) => void): ReactNode;
+};
+
+type Props<Row> = RowExtras<Row> & {
     question: QuestionOf<"list" | "sort" | "ladder">;
     /** What a screen reader calls this row. */
     name: string;
-    item: Item;
+    item: Row;
     autoFocus: boolean;
     color: string;
-    onChange: (item: Item) => void;
+    onChange: (item: Row) => void;
     onRemove: () => void;
 };
 
-export function ItemEditor({
+export function ItemEditor<Row extends Item>({
     question,
     name,
     item,
@@ -30,7 +37,9 @@ export function ItemEditor({
     color,
     onChange,
     onRemove,
-}: Props) {
+    help,
+    below,
+}: Props<Row>) {
     const [isAsking, setIsAsking] = useState(false);
     const isOwnWords =
         item.text !== "" && !question.suggestions.includes(item.text);
@@ -41,7 +50,7 @@ export function ItemEditor({
     }
 
     return (
-        <View style={question.kind !== "list" && styles.framed}>
+        <View style={(question.kind !== "list" || below) && styles.framed}>
             <View style={styles.line}>
                 <AnswerField
                     hideLabel
@@ -49,6 +58,7 @@ export function ItemEditor({
                     placeholder={question.hint}
                     autoFocus={autoFocus}
                     grows
+                    help={help}
                     returnKeyType="done"
                     submitBehavior="blurAndSubmit"
                     value={item.text}
@@ -63,6 +73,7 @@ export function ItemEditor({
                     onPress={isOwnWords ? () => setIsAsking(true) : remove}
                 />
             </View>
+            {below?.(item, name, onChange)}
             {question.kind === "sort" && (
                 <ChipGroup single label={`Sort ${name}`}>
                     {question.groups.map(({ id, label }) => (

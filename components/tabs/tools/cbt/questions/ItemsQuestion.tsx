@@ -6,28 +6,35 @@ import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { type Item, writtenItems } from "@/domain/cbt/answers";
 import type { QuestionOf } from "@/domain/cbt/content/question";
-import { ItemEditor } from "./ItemEditor";
+import { ItemEditor, type RowExtras } from "./ItemEditor";
 import { LadderAdvice } from "./LadderAdvice";
 
-type Props = {
+type Props<Row> = RowExtras<Row> & {
     question: QuestionOf<"list" | "sort" | "ladder">;
-    items: Item[];
+    items: Row[];
+    /** What a new row starts as. */
+    blank: Row;
     color: string;
-    onChange: (items: Item[]) => void;
+    onChange: (items: Row[]) => void;
 };
 
-const BLANK: Item = { text: "" };
-
-export function ItemsQuestion({ question, items, color, onChange }: Props) {
+export function ItemsQuestion<Row extends Item>({
+    question,
+    items,
+    blank,
+    color,
+    onChange,
+    ...extras
+}: Props<Row>) {
     const [hasAddedRow, setHasAddedRow] = useState(false);
-    const rows = items.length > 0 ? items : [BLANK];
+    const rows = items.length > 0 ? items : [blank];
     const unused = question.suggestions.filter(
         text => !items.some(item => item.text === text)
     );
 
     function addRow() {
         setHasAddedRow(true);
-        onChange([...rows, BLANK]);
+        onChange([...rows, blank]);
     }
 
     return (
@@ -36,6 +43,7 @@ export function ItemsQuestion({ question, items, color, onChange }: Props) {
             {rows.map((item, index) => (
                 <ItemEditor
                     key={index}
+                    {...extras}
                     question={question}
                     name={`${question.label} ${index + 1}`}
                     item={item}
@@ -67,7 +75,10 @@ export function ItemsQuestion({ question, items, color, onChange }: Props) {
                             label={text}
                             spokenLabel={`Add ${text}`}
                             onPress={() =>
-                                onChange([...writtenItems(items), { text }])
+                                onChange([
+                                    ...writtenItems(items),
+                                    { ...blank, text },
+                                ])
                             }
                         />
                     ))}

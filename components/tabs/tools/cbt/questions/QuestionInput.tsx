@@ -85,6 +85,7 @@ export function QuestionInput({
                 <ItemsQuestion
                     question={question}
                     items={answerTo(question, answers) ?? []}
+                    blank={{ text: "" }}
                     {...shared}
                 />
             );

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/common/buttons/Button";
 import { Text } from "@/components/common/text/Text";
+import { StepButtons } from "@/components/tabs/tools/cbt/parts/StepButtons";
 import { UnsavedNotice } from "@/components/tabs/tools/cbt/parts/UnsavedNotice";
-import { spacing } from "@/constants/layout";
 import { answeredAmong } from "@/domain/cbt/worksheet";
 import type { SessionControls } from "@/hooks/cbt/useSessionPlayer";
 import { useIsLargeText } from "@/hooks/contexts";
@@ -30,38 +28,24 @@ export function SessionFooter({ player }: Props) {
                     Saved as you go
                 </Text>
             )}
-            <View style={styles.buttons}>
-                {previousIndex !== null && (
-                    <Button
-                        label="Back"
-                        tone="secondary"
-                        onPress={player.back}
-                        style={styles.back}
-                    />
-                )}
-                {step?.finishHere && (
-                    <Button
-                        label={step.finishHere}
-                        tone="secondary"
-                        disabled={isSkipping}
-                        onPress={player.finishHere}
-                        style={styles.next}
-                    />
-                )}
-                <Button
-                    label={isSkipping ? "Skip" : onward}
-                    tone={isSkipping ? "secondary" : "primary"}
-                    busy={player.isFinishing}
-                    onPress={player.next}
-                    style={styles.next}
-                />
-            </View>
+            <StepButtons
+                onBack={previousIndex === null ? undefined : player.back}
+                other={
+                    step?.finishHere
+                        ? {
+                              label: step.finishHere,
+                              disabled: isSkipping,
+                              onPress: player.finishHere,
+                          }
+                        : undefined
+                }
+                onward={{
+                    label: isSkipping ? "Skip" : onward,
+                    tone: isSkipping ? "secondary" : "primary",
+                    busy: player.isFinishing,
+                    onPress: player.next,
+                }}
+            />
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    buttons: { flexDirection: "row", gap: spacing.sm },
-    back: { minWidth: "30%" },
-    next: { flex: 1 },
-});

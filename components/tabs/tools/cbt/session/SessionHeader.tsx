@@ -8,7 +8,7 @@ import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 type Props = {
     title: string;
-    place: Place;
+    place: Pick<Place, "number" | "total"> & { step: { title: string } | null };
     color: string;
     onClose: () => void;
 };
