@@ -70,8 +70,8 @@ test("a tag on every day since it began has nothing to compare, and says since w
 });
 
 test("a link with a caveat names the other explanation", () => {
-    expect(standingOf(everything.patternFor("outdoors"))).toContain(
-        "May just be exercise"
+    expect(standingOf(everything.patternFor("outdoors"))).toContainEqual(
+        expect.stringMatching(/^May just be exercise/)
     );
 });
 

@@ -33,6 +33,8 @@ export function checksTitle(finding: Finding): string {
         : "Why this looks real";
 }
 
+const MOST_RIVALS = 3;
+
 type Caveat = { doubt: string; remedy: string };
 
 /** What else may explain the findings on a pattern's page, each once. */
@@ -42,12 +44,18 @@ export function caveatsOf(pattern: Pattern): Caveat[] {
 }
 
 function caveatsFor(finding: Finding, { subject, rivals }: Pattern): Caveat[] {
-    const caveats = rivals
+    const caveats: Caveat[] = [];
+    const names = rivals
         .filter(({ lag }) => lag === finding.lag)
-        .map(({ subject: rival, isDayBefore }) => ({
-            doubt: `May just be ${rival.phrase}${isDayBefore ? " the day before" : ""}`,
+        .map(
+            ({ subject: rival, isDayBefore }) =>
+                rival.phrase + (isDayBefore ? " the day before" : "")
+        );
+    if (names.length > 0)
+        caveats.push({
+            doubt: `May just be ${names.slice(0, MOST_RIVALS).join(" or ")}`,
             remedy: "They often come together, so days with only one of them would tell.",
-        }));
+        });
     if (finding.tier && finding.mayBeWeekend)
         caveats.push({
             doubt: "May just be weekends",

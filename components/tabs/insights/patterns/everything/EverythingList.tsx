@@ -24,6 +24,12 @@ const KINDS = [
     { value: "health", label: "Health" },
 ] as const;
 
+const NOTES = {
+    tag: "Your average mood with each tag, from your whole journal.",
+    amount: "From every day in your journal that has a value.",
+    health: "From every day with both a check-in and a reading.",
+};
+
 /** A list this short is read faster than it is searched. */
 const SHORT_LIST = 10;
 
@@ -71,11 +77,8 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
                 note={
                     <>
                         <Text variant="small" soft>
-                            {kind === "tag"
-                                ? "Your average mood with each tag, from your whole journal."
-                                : "From your whole journal."}{" "}
-                            The further Pearson r is from 0, the closer the
-                            link.
+                            {NOTES[kind]} Pearson r runs from −1, with harder
+                            days, to +1, with better ones.
                         </Text>
                         {listed.some(goesWithHarderDays) && (
                             <HarderDaysCaution />

@@ -19,6 +19,8 @@ type Props = {
     isBaseline?: boolean;
 };
 
+const SPACE = 2;
+
 /** Ten days as ten faces, with those of the kind being counted in colour. */
 export function FacesRow({ label, tally, face, isBaseline }: Props) {
     const { width, onLayout } = useWidth();
@@ -45,7 +47,7 @@ export function FacesRow({ label, tally, face, isBaseline }: Props) {
                         key={place}
                         mood={place < tally.count ? face : "okay"}
                         grey={place >= tally.count}
-                        size={Math.floor(width / TEN)}
+                        size={Math.max(0, width / TEN - SPACE)}
                     />
                 ))}
             </View>
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm,
     },
     label: { flexShrink: 1 },
-    faces: { flexDirection: "row", aspectRatio: TEN },
+    faces: { flexDirection: "row", gap: SPACE, aspectRatio: TEN },
 });
