@@ -3,6 +3,7 @@ import { createApp } from "@/App";
 import { firebaseAccount } from "@/services/account/firebaseAccount";
 import { firebaseBackend } from "@/services/backend/firebaseBackend";
 import { deviceBiometrics } from "@/services/biometrics/deviceBiometrics";
+import { deviceChance } from "@/services/chance/chance";
 import { expoCipher } from "@/services/cipher/expoCipher";
 import { deviceClipboard } from "@/services/clipboard/clipboard";
 import { systemClock } from "@/services/clock/clock";
@@ -33,6 +34,7 @@ registerRootComponent(
     createApp({
         account,
         biometrics: deviceBiometrics,
+        chance: deviceChance,
         cipher: expoCipher,
         clipboard: deviceClipboard,
         clock: systemClock,

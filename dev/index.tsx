@@ -3,6 +3,7 @@ import { browserLocalPersistence } from "firebase/auth";
 import { enableScreens } from "react-native-screens";
 import { createApp } from "@/App";
 import { firebaseAccount } from "@/services/account/firebaseAccount";
+import { deviceChance } from "@/services/chance/chance";
 import { expoCipher } from "@/services/cipher/expoCipher";
 import { deviceClipboard } from "@/services/clipboard/clipboard";
 import { randomIds } from "@/services/ids/ids";
@@ -38,6 +39,7 @@ const account = firebaseAccount(backend, standInSecrets);
 const App = createApp({
     account,
     biometrics: standInBiometrics,
+    chance: deviceChance,
     cipher: expoCipher,
     clipboard: deviceClipboard,
     clock: movableClock,

@@ -1,5 +1,6 @@
 import type { Account } from "./account/account";
 import type { Biometrics } from "./biometrics/biometrics";
+import type { Chance } from "./chance/chance";
 import type { Cipher } from "./cipher/cipher";
 import type { Clipboard } from "./clipboard/clipboard";
 import type { Clock } from "./clock/clock";
@@ -25,6 +26,7 @@ import type { EncryptedFile } from "./sqlite/sqlite";
 export type Services = {
     account: Account;
     biometrics: Biometrics;
+    chance: Chance;
     cipher: Cipher;
     clipboard: Clipboard;
     clock: Clock;

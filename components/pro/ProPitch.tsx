@@ -11,6 +11,7 @@ type Props = { title?: string; reason?: PaywallReason; withArt: boolean };
 
 const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
+    experiments: "Find out whether a small habit lifts your day.",
     reports: "Look back on each week, in one page.",
     health: "See how sleep and steps go with your mood.",
     export: "Take your records out as CSV or JSON.",
@@ -26,6 +27,7 @@ const FIRST_LINES: Record<PaywallReason, string> = {
 
 const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
     { text: "Patterns between mood and habits", reasons: ["insights"] },
+    { text: "Experiments to test a habit", reasons: ["experiments"] },
     {
         text: "Unlimited coach and journal",
         reasons: ["unlimitedCoach", "unlimitedJournal", "anotherInsight"],

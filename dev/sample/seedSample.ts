@@ -10,6 +10,7 @@ import { seedCbt } from "./seedCbt";
 import { seedCheckIns } from "./seedCheckIns";
 import { seedConversations } from "./seedConversations";
 import { seedExercises } from "./seedExercises";
+import { seedExperiments } from "./seedExperiments";
 import { seedHealth } from "./seedHealth";
 import { seedJournal } from "./seedJournal";
 import { seedReports } from "./seedReports";
@@ -28,6 +29,7 @@ const SEEDERS = [
     seedTagGroups,
     seedExercises,
     seedSafetyPlan,
+    seedExperiments,
 ];
 const SEED = 11;
 

@@ -14,6 +14,8 @@ const DATE_STYLES = {
     long: "dddd D MMMM",
     /** 21 January 2027 */
     dayMonthYear: "D MMMM YYYY",
+    /** 21 January */
+    dayMonth: "D MMMM",
     /** 21 Jan 2027 */
     medium: "D MMM YYYY",
     /** 21 Jan */

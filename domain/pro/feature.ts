@@ -1,6 +1,7 @@
 /** What Pro adds. Anything that is not named here is free. */
 export const FEATURES = [
     "insights",
+    "experiments",
     "reports",
     "health",
     "export",
