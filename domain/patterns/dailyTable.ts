@@ -74,13 +74,13 @@ export function toDailyTable(input: PatternInput): DailyTable {
     };
 }
 
-/** A factor's value in the rows from `start` up to `end`: 1 or 0 for a tag. */
-export function valuesOf(factor: Factor, start: number, end: number): Series {
-    if (factor.kind !== "tag") return factor.values.slice(start, end);
-    const values: number[] = [];
-    for (let row = start; row < end; row++)
-        values.push(row < factor.firstRow ? UNKNOWN : 0);
-    for (const row of factor.rows) if (row >= start) values[row - start] = 1;
+/** A factor's value in each of the table's rows: 1 or 0 for a tag. */
+export function valuesOf(factor: Factor, rowCount: number): Series {
+    if (factor.kind !== "tag") return factor.values;
+    const values = new Array<number>(rowCount)
+        .fill(UNKNOWN)
+        .fill(0, factor.firstRow);
+    for (const row of factor.rows) values[row] = 1;
     return values;
 }
 

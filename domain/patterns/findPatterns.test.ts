@@ -77,7 +77,7 @@ test("a link from one short stretch says what it lacks", () => {
     expect(findingFor(findPatterns(holiday), "beach")).toMatchObject({
         tier: "early",
         why: "few-days",
-        shortfall: { days: 0, daysWith: 2, daysWithout: 0, stretches: 2 },
+        shortfall: { daysWith: 2, daysWithout: 0, stretches: 2 },
     });
 });
 

@@ -41,7 +41,6 @@ type Caveats = {
  * days on which it is not its usual value.
  */
 export type Shortfall = {
-    days: number;
     daysWith: number;
     daysWithout: number;
     stretches: number;

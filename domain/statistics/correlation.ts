@@ -1,5 +1,5 @@
 import { clamp } from "./clamp";
-import { isKnown, type Series } from "./series";
+import type { Series } from "./series";
 
 /** Totals over the days on which both x and y are known. */
 export type PairSums = {
@@ -14,12 +14,23 @@ export type PairSums = {
 /** A spread below this share of the sum of squares is rounding error. */
 const ROUNDING = 1e-10;
 
-export function sumPairs(xs: Series, ys: Series): PairSums {
-    let [n, x, y, xx, yy, xy] = [0, 0, 0, 0, 0, 0];
-    for (let row = xs.length - 1; row >= 0; row--) {
+/** Over the rows from `start` up to `end`. */
+export function sumPairs(
+    xs: Series,
+    ys: Series,
+    start = 0,
+    end = xs.length
+): PairSums {
+    let n = 0;
+    let x = 0;
+    let y = 0;
+    let xx = 0;
+    let yy = 0;
+    let xy = 0;
+    for (let row = end - 1; row >= start; row--) {
         const a = xs[row]!;
         const b = ys[row]!;
-        if (!isKnown(a + b)) continue;
+        if (a !== a || b !== b) continue;
         n++;
         x += a;
         y += b;

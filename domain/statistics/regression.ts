@@ -1,7 +1,6 @@
 import { studentt } from "jstat";
 import type { Centred } from "./centre";
-import { sumPairs } from "./correlation";
-import { dot, followsOn, isKnown, type Series } from "./series";
+import { dot, type Series } from "./series";
 
 /** Each row's day number, and its kind of day, from 0 up to `kindCount`. */
 export type Calendar = { days: Series; kinds: Series; kindCount: number };
@@ -15,6 +14,9 @@ export type Model = {
 };
 
 export type Fit = { slope: number; standardError: number; freedom: number };
+
+/** One value for each row in which the predictor is known. */
+type Column = Float64Array;
 
 const NEARLY_ZERO = 1e-9;
 const MIN_FREEDOM = 5;
@@ -31,13 +33,13 @@ const MIN_CARRY_OVER = 0.2;
  */
 export function fitSlope(model: Model): Fit | null {
     const { calendar } = model;
-    const { values, freedomUsed } = model.predictor;
-    const { n, xx: variationBefore } = sumPairs(values, values);
+    const { values, rows, freedomUsed } = model.predictor;
+    const n = rows.length;
     const freedom =
         n - freedomUsed - model.controls.length - calendar.kindCount;
     if (freedom < MIN_FREEDOM) return null;
 
-    const adjust = (series: Series) => lessKindOfDay(series, values, calendar);
+    const adjust = (series: Series) => lessKindOfDay(series, rows, calendar);
     const x = adjust(values);
     const y = adjust(model.outcome);
     const controls = model.controls.map(adjust);
@@ -46,20 +48,21 @@ export function fitSlope(model: Model): Fit | null {
             takeOut(control, series);
     });
     const variation = dot(x, x);
-    if (variation <= MIN_SHARE_LEFT * variationBefore + NEARLY_ZERO)
+    if (variation <= MIN_SHARE_LEFT * model.predictor.variation + NEARLY_ZERO)
         return null;
 
-    const slope = takeOut(x, y);
+    const slope = dot(x, y) / variation;
+    const left = sumResiduals(x, y, slope, rows, calendar.days);
     const noise = Math.max(
-        dot(y, y) / freedom,
-        (n * weightedSquares(y, x)) / variation / freedom,
+        left.squares / freedom,
+        (n * left.weightedSquares) / variation / freedom,
         ROUNDING_NOISE
     );
     // Neighbouring days tend to be alike, so each adds less evidence than an
     // independent day would.
     const streakiness =
-        Math.max(0, carryOver(x, calendar.days)) *
-        Math.max(MIN_CARRY_OVER, carryOver(y, calendar.days));
+        Math.max(0, left.neighboursOfX / variation) *
+        Math.max(MIN_CARRY_OVER, left.neighbours / left.squares);
     const inflation = (1 + streakiness) / (1 - streakiness);
     return {
         slope,
@@ -84,54 +87,71 @@ export function criticalT(p: number, freedom: number): number {
 }
 
 /**
- * Each value minus the average for its kind of day. Wherever `series` or
- * `predictor` is unknown it gives 0, the local average.
+ * The value in each of `rows`, minus the average for its kind of day. An unknown
+ * one becomes 0, the local average.
  */
 export function lessKindOfDay(
     series: Series,
-    predictor: Series,
+    rows: readonly number[],
     { kinds, kindCount }: Calendar
-): number[] {
+): Column {
     const totals = new Float64Array(kindCount);
     const counts = new Float64Array(kindCount);
-    for (let row = 0; row < series.length; row++) {
-        if (!isKnown(series[row]! + predictor[row]!)) continue;
-        totals[kinds[row]!]! += series[row]!;
-        counts[kinds[row]!]!++;
+    for (let index = 0; index < rows.length; index++) {
+        const value = series[rows[index]!]!;
+        if (value !== value) continue;
+        const kind = kinds[rows[index]!]!;
+        totals[kind]! += value;
+        counts[kind]!++;
     }
-    const averages = totals.map((total, kind) => total / counts[kind]!);
-    const copy = series.slice();
-    for (let row = 0; row < copy.length; row++)
-        copy[row] = isKnown(copy[row]! + predictor[row]!)
-            ? copy[row]! - averages[kinds[row]!]!
-            : 0;
-    return copy;
+    const column = new Float64Array(rows.length);
+    for (let index = 0; index < rows.length; index++) {
+        const value = series[rows[index]!]!;
+        const kind = kinds[rows[index]!]!;
+        if (value === value)
+            column[index] = value - totals[kind]! / counts[kind]!;
+    }
+    return column;
 }
 
-/** Removes from `series`, in place, what `part` explains. Returns the slope. */
-function takeOut(part: Series, series: number[]): number {
+/** Removes from `column`, in place, what `part` explains. */
+function takeOut(part: Column, column: Column) {
     const variation = dot(part, part);
-    if (variation <= NEARLY_ZERO) return 0;
-    const slope = dot(part, series) / variation;
-    for (let row = 0; row < series.length; row++)
-        series[row]! -= slope * part[row]!;
-    return slope;
+    if (variation <= NEARLY_ZERO) return;
+    const slope = dot(part, column) / variation;
+    for (let index = 0; index < column.length; index++)
+        column[index]! -= slope * part[index]!;
 }
 
-/** Squared residuals, weighted towards the days that decide the slope. */
-function weightedSquares(residuals: Series, x: Series): number {
-    let total = 0;
-    for (let row = 0; row < x.length; row++) {
-        const weighted = residuals[row]! * x[row]!;
-        total += weighted * weighted;
+/**
+ * Totals of what the slope leaves unexplained. The weighted squares favour the
+ * days that decide the slope. Neighbours are products of adjacent calendar days.
+ */
+function sumResiduals(
+    x: Column,
+    y: Column,
+    slope: number,
+    rows: readonly number[],
+    days: Series
+) {
+    let squares = NEARLY_ZERO;
+    let weightedSquares = 0;
+    let neighbours = 0;
+    let neighboursOfX = 0;
+    let lastDay = NaN;
+    let lastResidual = 0;
+    for (let index = 0; index < x.length; index++) {
+        const value = x[index]!;
+        const residual = y[index]! - slope * value;
+        const day = days[rows[index]!]!;
+        squares += residual * residual;
+        weightedSquares += residual * residual * value * value;
+        if (day === lastDay + 1) {
+            neighbours += residual * lastResidual;
+            neighboursOfX += value * x[index - 1]!;
+        }
+        lastDay = day;
+        lastResidual = residual;
     }
-    return total;
-}
-
-/** The autocorrelation between neighbouring calendar days. */
-function carryOver(series: Series, days: Series): number {
-    let total = 0;
-    for (let row = 1; row < series.length; row++)
-        if (followsOn(days, row)) total += series[row]! * series[row - 1]!;
-    return total / (dot(series, series) + NEARLY_ZERO);
+    return { squares, weightedSquares, neighbours, neighboursOfX };
 }

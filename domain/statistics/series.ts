@@ -6,7 +6,10 @@ export type Series = readonly number[];
 
 export const UNKNOWN = NaN;
 
-/** Only NaN differs from itself. Hermes checks that faster than it calls isNaN. */
+/**
+ * Only NaN differs from itself. Hermes checks that faster than it calls isNaN.
+ * The loops that every test runs write the comparison out, to spare the call too.
+ */
 export function isKnown(value: number): boolean {
     return value === value;
 }
@@ -29,7 +32,7 @@ export function dayAfter(values: Series, days: Series): Series {
     );
 }
 
-export function dot(a: Series, b: Series): number {
+export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
     let total = 0;
     for (let row = a.length - 1; row >= 0; row--) total += a[row]! * b[row]!;
     return total;

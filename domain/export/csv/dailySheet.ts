@@ -108,7 +108,7 @@ export function dailySheet({
             ...table.factors.map(tag =>
                 onCheckInDays(
                     tagNames.get(tag.id) ?? tag.id,
-                    valuesOf(tag, 0, table.dates.length)
+                    valuesOf(tag, table.dates.length)
                 )
             ),
             ...amounts.map(amount =>

@@ -21,7 +21,7 @@ export function pairedDays(
     lag: Lag,
     { dates, days, mood }: DailyTable
 ): PairedDay[] {
-    const sameDay = valuesOf(factor, 0, dates.length);
+    const sameDay = valuesOf(factor, dates.length);
     return (lag ? dayBefore(sameDay, days) : sameDay)
         .map((value, row) => ({
             date: dates[row]!,

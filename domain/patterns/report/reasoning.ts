@@ -131,7 +131,6 @@ function whileEarly(sign: EarlySign): string | null {
 }
 
 function describeShortfall({
-    days,
     daysWith,
     daysWithout,
     stretches,
@@ -142,7 +141,6 @@ function describeShortfall({
     return listOf([
         ...more(withIt, stretches > 0 ? "with it, spread apart" : "with it"),
         ...more(daysWithout, "without it"),
-        ...more(days - withIt - daysWithout, "of check-ins"),
     ]);
 }
 

@@ -2,6 +2,7 @@
 import type { Backdrop } from "@/domain/patterns/backdrop";
 import type { FindingKey } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
+import { overlapOf } from "@/domain/statistics/centre";
 import { correlation } from "@/domain/statistics/correlation";
 import { fitSlope, tScore } from "@/domain/statistics/regression";
 import type { Candidate } from "./enoughDays";
@@ -52,13 +53,13 @@ function mayExplain(rival: RankedTrial, trial: RankedTrial): boolean {
     if (rival.result.id === result.id && rival.result.lag <= result.lag)
         return false;
 
-    const rivalValues = rival.model.predictor.values;
+    const { predictor } = rival.model;
     const overlap =
-        correlation(model.predictor.values, rivalValues) *
+        overlapOf(model.predictor, predictor) *
         Math.sign(result.r * rival.result.r);
     if (overlap < RULES.rivalOverlap) return false;
 
-    const refit = fitSlope(holdingFixed(rivalValues, model));
+    const refit = fitSlope(holdingFixed(predictor.values, model));
     return pValueFor(refit, trial) > RULES.survivesRivalP;
 }
 

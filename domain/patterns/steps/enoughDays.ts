@@ -5,7 +5,6 @@ import type { Link, NoLink, Shortfall } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import { pearson } from "@/domain/statistics/correlation";
 import { pullInExtremes } from "@/domain/statistics/extremes";
-import { lessKindOfDay } from "@/domain/statistics/regression";
 import { dayBefore, isKnown, type Series } from "@/domain/statistics/series";
 import { type Measured, tagSummer } from "./measure";
 
@@ -33,11 +32,9 @@ export function hasDaysEachWay({ n, daysWith }: Measured["result"]): boolean {
 
 export function chooseCandidates(
     measured: readonly Measured[],
-    { calendar, centredMood }: Backdrop
+    { calendar, adjustedMood }: Backdrop
 ): Candidate[] {
-    const sumWithAdjustedMood = tagSummer(
-        lessKindOfDay(centredMood, centredMood, calendar)
-    );
+    const sumWithAdjustedMood = tagSummer(adjustedMood);
 
     // A gap is looked for on the same day only. Most tags have none, and a
     // quick score spares them the trial.
@@ -72,7 +69,7 @@ function toCandidate(
         result.lag ? dayBefore(series, days) : series;
 
     if (factor.kind === "tag") {
-        const sameDay = valuesOf(factor, 0, days.length);
+        const sameDay = valuesOf(factor, days.length);
         const values = paired(sameDay);
         const { n, daysWith = 0 } = result;
         const stretches = countStretches(values);
@@ -93,7 +90,7 @@ function countStretches(values: Series): number {
     let stretches = 0;
     let previous = 0;
     for (const value of values) {
-        if (!isKnown(value)) continue;
+        if (value !== value) continue;
         if (value > previous) stretches++;
         previous = value;
     }
@@ -105,7 +102,6 @@ export function shortfallOf({ counts }: Candidate): Shortfall {
         daysWith: Math.max(0, RULES.minDaysEachWay - counts.daysWith),
         daysWithout: Math.max(0, RULES.minDaysEachWay - counts.daysWithout),
         stretches: Math.max(0, RULES.minStretches - counts.stretches),
-        days: 0,
     };
 }
 

@@ -58,10 +58,7 @@ function tryNextDay(
     const fit = fitSlope(model);
     const refit = fitSlope(holdingFixed(dayBefore(centredMood, days), model));
     const plainSlope = slopeOf(
-        sumPairs(
-            valuesOf(candidate.factor, 0, days.length),
-            dayAfter(mood, days)
-        )
+        sumPairs(valuesOf(candidate.factor, days.length), dayAfter(mood, days))
     );
     if (!refit || refit.slope / plainSlope < RULES.nextDayShare)
         return { model, fit, p: 1 };
