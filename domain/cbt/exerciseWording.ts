@@ -9,12 +9,14 @@ import { ratingsIn, textIn } from "./exerciseRecords";
 export const EXERCISE_WORDS = {
     untangle: {
         record: "Thought record",
+        saved: "Thought record saved",
         past: "Past thoughts",
         start: "Untangle a thought",
         none: "Thoughts that you untangle, here or in a programme, are listed here.",
     },
     "worry-log": {
         record: "Worry",
+        saved: "It's in your worry log",
         past: "Past worries",
         start: "Log a worry",
         none: "Worries that you log are listed here.",
@@ -67,7 +69,7 @@ function describeEasing(exercise: ExerciseId, attempts: CbtProgress[]) {
             before === null || after === null ? [] : after - before
         );
     if (changes.length === 0) return null;
-    const subject = exercise === "untangle" ? "The feeling" : "The pull";
+    const subject = exercise === "untangle" ? "The feeling" : "The worry";
     const eased = changes.filter(change => change < 0).length;
     if (eased === 0)
         return `${subject} hasn't eased straight away, and that is no failure.`;

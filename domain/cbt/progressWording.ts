@@ -75,9 +75,9 @@ export function describeFinish(
             title: "Nothing to save this time",
             message: "It is in Tools whenever you want it.",
         };
-    const { record, past } = EXERCISE_WORDS[exercise];
+    const { saved, past } = EXERCISE_WORDS[exercise];
     return {
-        title: `${record} saved`,
+        title: saved,
         message: `You can reread it in Tools, under ${past}.`,
     };
 }

@@ -22,12 +22,19 @@ export function ExerciseAnswers({ past: { attempt, sheet, snapshot } }: Props) {
         sheet,
         snapshot
     );
+    const subject = answered.filter(({ question }) =>
+        ["thought", "worry"].includes(question.id)
+    );
     const balanced = answered.find(
         ({ question }) => question.id === "balancedThought"
+    );
+    const rest = answered.filter(
+        each => each !== balanced && !subject.includes(each)
     );
     return (
         <>
             <HelpLink risk={risk} />
+            <AnswerList answered={subject} color={color} />
             {balanced && (
                 <Highlight
                     icon="scale-balance"
@@ -40,10 +47,7 @@ export function ExerciseAnswers({ past: { attempt, sheet, snapshot } }: Props) {
                 </Highlight>
             )}
             <RatingShifts shifts={shifts} color={color} />
-            <AnswerList
-                answered={answered.filter(each => each !== balanced)}
-                color={color}
-            />
+            <AnswerList answered={rest} color={color} />
             {isExercise(attempt) ? (
                 <SetAside answered={setAside} color={color} />
             ) : (

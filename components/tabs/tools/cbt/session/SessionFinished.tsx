@@ -3,6 +3,7 @@ import { Button } from "@/components/common/buttons/Button";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { PracticeCard } from "@/components/tabs/tools/cbt/parts/PracticeCard";
+import { isExercise } from "@/domain/cbt/content/exercises";
 import { describeFinish } from "@/domain/cbt/progressWording";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
@@ -16,7 +17,11 @@ export function SessionFinished({ sheet, color }: Props) {
     const isHardMoment = useIsHardMoment();
     const access = useAccess();
     const { practice, risk } = recapOf(sheet);
-    const isSubdued = isHardMoment || risk.level !== "none";
+    // Someone who has just written down a worry may not be feeling cheerful.
+    const isSubdued =
+        isHardMoment ||
+        risk.level !== "none" ||
+        isExercise({ programId: sheet.programme.id });
     return (
         <Screen
             lastingRisk={risk}
