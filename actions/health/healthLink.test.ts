@@ -20,6 +20,7 @@ async function setUp(source = {}) {
     const health = {
         historyDays: 730,
         requestAccess: jest.fn(async () => "granted"),
+        isAccessWithdrawn: async () => false,
         read: jest.fn(everyDay()),
         ...source,
     };
@@ -87,6 +88,36 @@ test("a later empty or failed read keeps the link and the values", async () => {
     expect(await isLinked(context)).toBe(true);
     expect(await listHealthDays(context.db)).toEqual(before);
 });
+
+test.each([
+    ["withdrawn", true],
+    ["silent", false],
+])(
+    "lost access shows at once as %s, and its gap is filled when it returns",
+    async (state, isTold) => {
+        const context = await linked();
+        const { health, clock } = context;
+        Object.assign(health, {
+            read: async () => [],
+            isAccessWithdrawn: async () => isTold,
+        });
+        expect(await syncHealth(context)).toEqual({ state });
+        clock.set("2027-02-15T09:00");
+        expect(await syncHealth(context)).toEqual({ state });
+
+        Object.assign(health, {
+            read: everyDay({ restingHr: null }),
+            isAccessWithdrawn: async () => false,
+        });
+        expect(await syncHealth(context)).toEqual({
+            state: "reading",
+            values: ["steps", "sleepMinutes"],
+        });
+        expect(await storedDates(context)).toEqual(
+            eachDay({ from: "2026-12-23", to: "2027-02-15" })
+        );
+    }
+);
 
 test("the last week is read again, and written only if it changed", async () => {
     const context = await linked();

@@ -10,12 +10,15 @@ import { findFirstCheckInDate } from "@/database/repositories/moodEntries";
 import { updateSettings } from "@/database/repositories/settings";
 import {
     type DateRange,
+    DAYS_PER_WEEK,
+    isWithin,
     lastDays,
     type LocalDate,
     toLocalDate,
 } from "@/domain/dates/localDate";
-import type { HealthDaily } from "@/domain/entities/healthDaily";
+import { HEALTH_VALUES, type HealthDaily } from "@/domain/entities/healthDaily";
 import { changedHealthDays } from "@/domain/health/changedHealthDays";
+import type { LinkStatus } from "@/domain/health/linkStatus";
 import {
     DAYS_PER_READ,
     planReads,
@@ -64,14 +67,22 @@ export async function linkHealth(
     return "linked";
 }
 
-/** Reads what is new. Neither a failure nor an empty read turns the link off. */
-export async function syncHealth(context: HealthContext): Promise<void> {
+/**
+ * Reads what is new, and tells how the link stands: null if it is off or paused.
+ * Neither a failure nor an empty read turns the link off.
+ */
+export async function syncHealth(
+    context: HealthContext
+): Promise<LinkStatus | null> {
     const { db, clock, health } = context;
     const atStart = await healthProgress.read(db);
-    if (!atStart || !(await readAccess(context)).can("health")) return;
+    if (!atStart || !(await readAccess(context)).can("health")) return null;
+    if (await health.isAccessWithdrawn()) return { state: "withdrawn" };
 
     const today = toLocalDate(clock.now());
     const firstCheckIn = await findFirstCheckInDate(db);
+    const week = lastDays(DAYS_PER_WEEK, today);
+    const recent: HealthDaily[] = [];
     for (const range of planReads({ ...atStart, firstCheckIn, today })) {
         const read = await health.read(range);
         const isStillLinked = await db.transaction(async tx => {
@@ -80,8 +91,15 @@ export async function syncHealth(context: HealthContext): Promise<void> {
             await storeRead(tx, progress, range, read, today);
             return true;
         });
-        if (!isStillLinked) return;
+        if (!isStillLinked) return null;
+        recent.push(...read.filter(day => isWithin(day.localDate, week)));
     }
+    const values = HEALTH_VALUES.filter(name =>
+        recent.some(day => day[name] !== null)
+    );
+    return values.length > 0
+        ? { state: "reading", values }
+        : { state: "silent" };
 }
 
 export function unlinkHealth(

@@ -31,6 +31,9 @@ export const standInHealth: HealthSource = {
             (answer === "granted" || answer === "denied");
         return isKeptSecret ? "undisclosed" : answer;
     },
+    isAccessWithdrawn: async () =>
+        healthStore.get() === "Health Connect" &&
+        healthAnswer.get() === "denied",
     async read(range) {
         if (healthFails.get()) throw new Error("The health store is locked");
         if (healthAnswer.get() !== "granted") return [];

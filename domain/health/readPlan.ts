@@ -62,7 +62,8 @@ export function planReads({
 
 /**
  * The link's progress after one more read. Days after today, which a clock set
- * ahead may have covered, are forgotten.
+ * ahead may have covered, are forgotten. New days that gave nothing are not yet
+ * covered, so they are filled in if access comes back.
  */
 export function progressAfter(
     { covered, sharedFrom, lastRead = [] }: ReadProgress,
@@ -70,7 +71,8 @@ export function progressAfter(
     read: readonly HealthDaily[],
     today: LocalDate
 ): ReadProgress {
-    const to = earlier(later(covered.to, range.to), today);
+    const reached = read.length > 0 ? later(covered.to, range.to) : covered.to;
+    const to = earlier(reached, today);
     const unsettled = lastDays(UNSETTLED_DAYS, to);
     return {
         covered: { from: earlier(covered.from, range.from), to },

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { syncHealth } from "@/actions/health/healthLink";
+import type { LinkStatus } from "@/domain/health/linkStatus";
 import { useActionContext, useToday } from "@/hooks/contexts";
 import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useAccess } from "@/hooks/pro/useAccess";
@@ -11,15 +12,17 @@ export function useHealthSync() {
     const today = useToday();
     const canRead = useAccess().can("health");
     const isActive = useSettings().healthLinked && canRead;
-    const { isError, isSuccess, refetch } = useQuery({
+    const { data, isError, refetch } = useQuery({
         queryKey: ["healthSync", isActive, today],
-        queryFn: () => syncHealth(context).then(() => today),
+        queryFn: () => syncHealth(context),
         enabled: isActive,
         gcTime: 0,
     });
+    const status: LinkStatus | null = isError
+        ? { state: "failed" }
+        : (data ?? null);
     return {
-        hasSucceeded: isSuccess,
-        hasFailed: isError,
+        status,
         readAgain() {
             if (isActive) void refetch({ cancelRefetch: false });
         },

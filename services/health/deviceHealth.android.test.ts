@@ -38,6 +38,14 @@ beforeEach(() => {
 });
 
 test.each([
+    [[], true],
+    [["Steps"], false],
+])("with %j still granted, withdrawn is %s", async (granted, isWithdrawn) => {
+    connect.getGrantedPermissions.mockResolvedValue(toRead(...granted));
+    expect(await deviceHealth.isAccessWithdrawn()).toBe(isWithdrawn);
+});
+
+test.each([
     [[], "denied"],
     [["SleepSession"], "granted"],
 ])("asks to read three types, and %j means %s", async (granted, answer) => {

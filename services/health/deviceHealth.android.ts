@@ -124,6 +124,10 @@ export const deviceHealth: HealthSource = {
         );
         return readableTypes(granted).length > 0 ? "granted" : "denied";
     },
+    async isAccessWithdrawn() {
+        await initialize();
+        return readableTypes(await getGrantedPermissions()).length === 0;
+    },
     async read(range) {
         await initialize();
         // Reading a type that is not granted rejects, and grants can be withdrawn.

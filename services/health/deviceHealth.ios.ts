@@ -83,6 +83,8 @@ export const deviceHealth: HealthSource = {
         await askToRead();
         return "undisclosed";
     },
+    // `authorizationStatusFor` tells only whether an app may write.
+    isAccessWithdrawn: async () => false,
     async read(range) {
         // Querying HealthKit before asking for access can crash. Asking again shows
         // the user nothing.

@@ -16,6 +16,8 @@ export interface HealthSource {
      * answer to itself, and a refusal then looks like having no data.
      */
     requestAccess(): Promise<"granted" | "undisclosed" | HealthObstacle>;
+    /** True only where the store says that nothing may be read. iOS never does. */
+    isAccessWithdrawn(): Promise<boolean>;
     /** The days in the range that have any value, oldest first. */
     read(range: DateRange): Promise<HealthDaily[]>;
     /** Opens the place where access is given, or where the store is installed. */

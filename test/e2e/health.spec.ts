@@ -56,8 +56,13 @@ test("the link outlasts a failed read, and unlinking offers to remove", async ({
     await expect(app.text("steps · 32 days in all")).toBeVisible();
 
     await app.set("healthAnswer", "denied");
-    await app.returnAt("2027-02-02T09:00");
-    await expect(app.text("Nothing has come in for a week")).toBeVisible();
+    await app.tap("Back");
+    await app.returnAt("2027-01-24T10:00");
+    await expect(app.text("Not reading: access is off")).toBeVisible();
+    await app.set("healthStore", "Apple Health");
+    await app.returnAt("2027-01-24T11:00");
+    await expect(app.text("shares nothing from the last week")).toBeVisible();
+    await app.tap(/^What is read/);
 
     await link(app).click();
     await app.tap("Turn off and keep");

@@ -4,7 +4,7 @@ import { useServices } from "@/hooks/contexts";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 import type { HealthObstacle, HealthStoreName } from "@/services/health/health";
 
-type Props = { reason: HealthObstacle | "silent" };
+type Props = { reason: HealthObstacle | "silent" | "withdrawn" };
 
 const WAY_TO_ALLOW: Record<HealthStoreName, string> = {
     "Apple Health":
@@ -26,9 +26,11 @@ function hintFor(reason: Props["reason"], store: HealthStoreName) {
                     ? "Access is off, or Health has no data yet."
                     : "Access was denied, so the link stays off."
             );
+        case "withdrawn":
+            return toSettings("Access was turned off, so nothing new is read.");
         case "silent":
             return toSettings(
-                "Nothing has come in for a week. Access may be off."
+                `${store} shares nothing from the last week. Access may be off.`
             );
         case "needsInstall":
             return {

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { Revealed } from "@/components/common/screen/Revealed";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
+import { describeLink } from "@/domain/health/linkStatus";
 import { countOf } from "@/domain/text/wording";
 import { useServices } from "@/hooks/contexts";
 import { useHealthLink } from "@/hooks/health/useHealthLink";
+import { useHealthSync } from "@/hooks/health/useHealthSync";
 import { HealthHint } from "./HealthHint";
 import { RemoveHealthDialog } from "./RemoveHealthDialog";
 
@@ -22,6 +24,7 @@ type Props = {
 export function HealthLinkRows({ title, children }: Props) {
     const { health } = useServices();
     const link = useHealthLink();
+    const { status } = useHealthSync();
     const withoutPro = link.isLinked
         ? "Paused until you have Pro again"
         : "Steps, sleep and heart rate, with Pro";
@@ -35,7 +38,7 @@ export function HealthLinkRows({ title, children }: Props) {
                         title="Health link"
                         detail={
                             link.canRead
-                                ? `Reads from ${health.name}`
+                                ? describeLink(status, health.name)
                                 : withoutPro
                         }
                         value={link.isOn}
@@ -45,6 +48,12 @@ export function HealthLinkRows({ title, children }: Props) {
                         <Revealed style={styles.hint}>
                             <HealthHint reason={link.obstacle} />
                         </Revealed>
+                    )}
+                    {(status?.state === "withdrawn" ||
+                        status?.state === "silent") && (
+                        <View style={styles.hint}>
+                            <HealthHint reason={status.state} />
+                        </View>
                     )}
                 </>
                 {children}

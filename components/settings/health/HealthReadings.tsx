@@ -10,7 +10,6 @@ import { countOf } from "@/domain/text/wording";
 import { useServices, useToday } from "@/hooks/contexts";
 import { useHealthSync } from "@/hooks/health/useHealthSync";
 import { useStoredHealth } from "@/hooks/health/useStoredHealth";
-import { HealthHint } from "./HealthHint";
 
 /** The three values that are read: the latest of each, and how many there are. */
 export function HealthReadings() {
@@ -18,12 +17,11 @@ export function HealthReadings() {
     const today = useToday();
     const sync = useHealthSync();
     const stored = useStoredHealth();
-    const isSilent = sync.hasSucceeded && stored.data?.lastWeek.length === 0;
     return (
         <Loaded query={stored}>
             {({ counts, lastWeek }) => (
                 <>
-                    {sync.hasFailed && (
+                    {sync.status?.state === "failed" && (
                         <Notice
                             message={`${health.name} couldn't be read just now. What was read before is still here.`}
                             action={{
@@ -32,7 +30,6 @@ export function HealthReadings() {
                             }}
                         />
                     )}
-                    {isSilent && <HealthHint reason="silent" />}
                     <RowGroup title="What is read">
                         {HEALTH_VALUES.map(value => {
                             const { name, span, format } =
