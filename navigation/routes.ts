@@ -9,6 +9,7 @@ import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
 import type { PlanPart } from "@/domain/entities/safetyPlanLine";
 import type { ToolSession } from "@/domain/entities/toolSession";
+import type { PeriodLength } from "@/domain/insights/periodLength";
 import type { PaywallReason } from "@/domain/pro/feature";
 import type { SearchFilter } from "@/domain/search/searchFilter";
 import type { BreathingKind, SessionMinutes } from "@/domain/tools/breathing";
@@ -110,6 +111,10 @@ export type Routes = {
     PatternChecks: { id: string };
     AllPatterns: { kind: "tag" | "amount" | "health" } | undefined;
     HowPatternsWork: undefined;
+    Years: undefined;
+    Rhythms: undefined;
+    Feelings: { length: PeriodLength };
+    Feeling: { word: string; length: PeriodLength };
 
     HealthLink: undefined;
     WeeklyReports: undefined;

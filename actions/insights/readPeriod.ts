@@ -1,35 +1,30 @@
 import type { Queries } from "@/database/database";
-import { readRecentRecords } from "@/database/repositories/insights";
+import {
+    findJournalSpan,
+    listLoggedDays,
+} from "@/database/repositories/longView";
 import type { LocalDate } from "@/domain/dates/localDate";
+import { type PeriodSummary, summarisePeriod } from "@/domain/insights/period";
 import {
     openingLength,
     type PeriodLength,
-    type PeriodSummary,
-    recentRange,
-    summarisePeriod,
-} from "@/domain/insights/period";
+    rangeOf,
+    withPeriodBefore,
+} from "@/domain/insights/periodLength";
 
 /**
- * Sums up the last `length` days. Without a length, `openingLength` chooses one.
- * Null if the user has never checked in.
+ * Sums up a period, reading only its days and those of the one before. Without a
+ * length, `openingLength` chooses one. Null if the user has never checked in.
  */
 export async function readPeriod(
     db: Queries,
     today: LocalDate,
-    length?: PeriodLength
+    chosen?: PeriodLength
 ): Promise<PeriodSummary | null> {
-    const read = (days: PeriodLength) =>
-        readRecentRecords(db, recentRange(days, today));
-    let recent = await read(length ?? 30);
-    // Ninety days are read only if the first read does not settle on a month.
-    if (recent && !length && openingLength(recent.checkIns, today) !== 30)
-        recent = await read(90);
-    return (
-        recent &&
-        summarisePeriod(
-            recent,
-            length ?? openingLength(recent.checkIns, today),
-            today
-        )
-    );
+    const journal = await findJournalSpan(db, today);
+    if (!journal) return null;
+    const length = chosen ?? openingLength(journal, today);
+    const range = rangeOf(length, today, journal);
+    const days = await listLoggedDays(db, withPeriodBefore(range, length));
+    return summarisePeriod(days, length, range);
 }

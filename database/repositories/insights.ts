@@ -3,9 +3,7 @@ import { z } from "zod";
 import type { Queries } from "@/database/database";
 import { moodEntries } from "@/database/schema/records";
 import type { DateRange, LocalDate } from "@/domain/dates/localDate";
-import type { RecentRecords } from "@/domain/insights/period";
 import type { ShownHeadline } from "@/domain/patterns/finding";
-import { listTags } from "./activityTags";
 import { stateValue } from "./storedValue";
 
 export const shownHeadlines = stateValue<ShownHeadline[]>(
@@ -37,15 +35,4 @@ export async function listScoredCheckIns(db: Queries, range?: DateRange) {
         moodScore: each[2],
         tagIds: each[3],
     }));
-}
-
-/** What the charts need. Null if the user has never checked in. */
-export async function readRecentRecords(
-    db: Queries,
-    range: DateRange
-): Promise<RecentRecords | null> {
-    const checkIns = await listScoredCheckIns(db, range);
-    if (checkIns.length === 0 && (await db.$count(moodEntries)) === 0)
-        return null;
-    return { checkIns, tags: await listTags(db) };
 }

@@ -1,88 +1,70 @@
-import { formatDate } from "@/domain/dates/format";
-import { formatMood, formatSigned } from "@/domain/mood/formatMood";
-import { phraseOf } from "@/domain/patterns/report/subject";
-import { capitalise, countOf, listOf } from "@/domain/text/wording";
-import { isRepeated, type PeriodSummary } from "./period";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
+import { describeChange, formatMood } from "@/domain/mood/formatMood";
+import { type MoodMix, totalOf } from "@/domain/mood/moodMix";
+import { isHardMood } from "@/domain/mood/moodScale";
+import { countOf } from "@/domain/text/wording";
+import { compareGroups, doCountsAgree, goodInTen } from "./dayGroup";
+import type { PeriodSummary } from "./period";
+import { PERIOD_NAMES } from "./periodLength";
+import { describeShare } from "./share";
+import type { YearsStory } from "./years";
 
-/**
- * The change from the period before. If few of that period's days have a check-in,
- * it says how many.
- */
-export function describeChange({
-    change,
-    length,
-}: PeriodSummary): string | null {
-    if (!change) return null;
-    const amount = formatSigned(change.amount);
-    const before =
-        change.earlierDays < length / 3
-            ? countOf(change.earlierDays, "earlier day")
-            : `the ${length} before`;
-    return amount === formatSigned(0)
-        ? `Same as ${before}`
-        : `${amount} on ${before}`;
+/** What the chart opens with. `basis` gives the days behind it, where `detail` does not. */
+export type PeriodAnswer = { title: string; detail: string; basis?: string };
+
+const GOOD_MOODS: Mood[] = ["great", "good"];
+const HARD_MOODS = MOODS.filter(isHardMood);
+
+const daysWith = (moods: readonly Mood[], mix: MoodMix) =>
+    totalOf(mix.filter(({ mood }) => moods.includes(mood)));
+
+/** A tie goes to the earlier kind, so that hard days are never passed over. */
+const KINDS_OF_DAY: { word: string; moods: Mood[] }[] = [
+    { word: "hard", moods: HARD_MOODS },
+    { word: "good", moods: GOOD_MOODS },
+    { word: "okay", moods: ["okay"] },
+];
+
+function describeCommonestDay({ mix, loggedDays }: PeriodSummary): string {
+    const { word, days } = KINDS_OF_DAY.map(({ word, moods }) => ({
+        word,
+        days: daysWith(moods, mix),
+    })).reduce((most, each) => (each.days > most.days ? each : most));
+    if (loggedDays === 1) return `One day, and it was ${word}`;
+    return `${describeShare({ some: days, all: loggedDays })} ${days === 1 ? "was" : "were"} ${word}`;
 }
 
-export function describeMix({ mix }: PeriodSummary): string {
-    const most = Math.max(...mix.map(({ count }) => count));
-    const moods = mix
-        .filter(({ count }) => count === most)
-        .map(({ mood }) => mood);
-    const felt = mix.filter(({ count }) => count > 0).length;
-    if (felt === 1)
-        return `You felt ${listOf(moods)} each time you checked in.`;
-    return moods.length === felt
-        ? `${capitalise(listOf(moods))} came up equally often.`
-        : `You felt ${listOf(moods)} most often.`;
-}
-
-export function describeRhythm({ weekdays }: PeriodSummary): string {
-    const logged = weekdays.flatMap(({ date, average, days }) =>
-        average === null
-            ? []
-            : {
-                  name: formatDate(date, "weekday") + (days > 1 ? "s" : ""),
-                  average,
-              }
-    );
-    if (logged.length < 2) return "Your week takes shape here as you check in.";
-    const ends = describeEnds(logged, "on");
-    return ends ? `${ends}.` : "No one day of the week stands out.";
-}
-
-export function describeTagAverages({ tags }: PeriodSummary): string {
-    if (tags.length === 0)
-        return "Add tags to a check-in to see the mood that comes with each.";
-    const ends = describeEnds(
-        tags
-            .filter(isRepeated)
-            .map(({ tag, average }) => ({ name: phraseOf(tag), average })),
-        "with"
-    );
-    return ends ? `${ends}.` : "Your average mood on the days with each tag.";
-}
-
-/**
- * Names the items with the highest and lowest averages, unless too many tie once
- * rounded.
- */
-function describeEnds(
-    items: { name: string; average: number }[],
-    preposition: string
-): string {
-    const averages = items.map(({ average }) => average);
-    const describeEnd = (word: string, end: number) => {
-        const names = items
-            .filter(({ average }) => formatMood(average) === formatMood(end))
-            .map(({ name }) => name);
-        return names.length <= 2 && names.length < items.length
-            ? [`${word} ${preposition} ${listOf(names)}`]
-            : [];
+function describeYears({ title, one, other }: YearsStory): PeriodAnswer {
+    if (!doCountsAgree(one, other))
+        return { title, detail: compareGroups(one, other) };
+    return {
+        title,
+        detail: `Good on ${countOf(goodInTen(one), "day")} in 10 in ${one.name}, against ${goodInTen(other)} in ${other.name}.`,
+        basis: `From ${one.days} days in ${one.name} and ${other.days} in ${other.name}.`,
     };
-    return capitalise(
-        [
-            ...describeEnd("brightest", Math.max(...averages)),
-            ...describeEnd("lowest", Math.min(...averages)),
-        ].join(", ")
-    );
+}
+
+/** For a period with a check-in. Without `showsChange` it tells nothing of earlier days. */
+export function describePeriod(
+    period: PeriodSummary,
+    showsChange: boolean
+): PeriodAnswer {
+    const { years, average, before, length } = period;
+    if (years) return describeYears(years);
+    const title = describeCommonestDay(period);
+    const detail = `Average ${formatMood(average ?? 0)}`;
+    const name = PERIOD_NAMES[length].before;
+    if (!showsChange || average === null || !before || !name)
+        return { title, detail };
+    const isWhole = before.days === length;
+    const change = describeChange(average, { ...before, name, isWhole });
+    return { title, detail: `${detail} · ${change}` };
+}
+
+export function describeMix({ mix, loggedDays }: PeriodSummary): string {
+    const good = describeShare({
+        some: daysWith(GOOD_MOODS, mix),
+        all: loggedDays,
+    });
+    return `Great or good on ${good}, low or awful on ${daysWith(HARD_MOODS, mix) || "none"}.`;
 }

@@ -1,5 +1,5 @@
 import type { Mood } from "@/domain/entities/moodEntry";
-import { capitalise } from "@/domain/text/wording";
+import { capitalise, countOf } from "@/domain/text/wording";
 import { moodNearest } from "./moodScale";
 
 /** Added before rounding, so that an exact half rounds up despite floating-point error. */
@@ -21,6 +21,19 @@ export function moodShown(average: number): Mood {
 /** The gap between two averages as they are shown, so that the figures on screen add up. */
 export function shownChange(average: number, before: number): number {
     return Number(formatMood(average)) - Number(formatMood(before));
+}
+
+/** An earlier period. It is whole if each of its days has a check-in. */
+type Before = { name: string; average: number; days: number; isWhole: boolean };
+
+/** "up 0.2 on the week before", with how many days that had if some are missing. */
+export function describeChange(average: number, before: Before): string {
+    const change = shownChange(average, before.average);
+    const name = before.isWhole
+        ? before.name
+        : `${before.name} (${countOf(before.days, "day")} with a check-in)`;
+    if (change === 0) return `same as ${name}`;
+    return `${change > 0 ? "up" : "down"} ${formatMood(Math.abs(change))} on ${name}`;
 }
 
 /** "+0.3", "−0.4" or "0.0". */

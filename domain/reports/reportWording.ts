@@ -2,7 +2,7 @@ import { formatDate } from "@/domain/dates/format";
 import { DAYS_PER_WEEK } from "@/domain/dates/localDate";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { sumOf } from "@/domain/lists/sumOf";
-import { formatMood, shownChange } from "@/domain/mood/formatMood";
+import { describeChange, formatMood } from "@/domain/mood/formatMood";
 import { milestoneAfter } from "@/domain/streak/milestones";
 import { countOf } from "@/domain/text/wording";
 import { type ReportDay, tidyScore } from "./week";
@@ -16,14 +16,13 @@ export function describeAverage(
     const average = `Average ${formatMood(avgMood)}`;
     if (deltaVsPrev === null)
         return `${average} · no check-ins the week before`;
-    const change = shownChange(avgMood, tidyScore(avgMood - deltaVsPrev));
-    const before =
-        daysBefore === DAYS_PER_WEEK
-            ? "the week before"
-            : `the week before (${countOf(daysBefore, "day")} with a check-in)`;
-    if (change === 0) return `${average} · same as ${before}`;
-    const direction = change > 0 ? "up" : "down";
-    return `${average} · ${direction} ${formatMood(Math.abs(change))} on ${before}`;
+    const change = describeChange(avgMood, {
+        name: "the week before",
+        average: tidyScore(avgMood - deltaVsPrev),
+        days: daysBefore,
+        isWhole: daysBefore === DAYS_PER_WEEK,
+    });
+    return `${average} · ${change}`;
 }
 
 export function describeBasis(days: readonly ReportDay[]): string {

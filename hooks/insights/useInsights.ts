@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { readPeriod } from "@/actions/insights/readPeriod";
-import { activityTags, moodEntries } from "@/database/schema/records";
-import { BASIC_PERIOD, type PeriodLength } from "@/domain/insights/period";
+import { moodEntries } from "@/database/schema/records";
+import {
+    BASIC_PERIOD,
+    type PeriodLength,
+} from "@/domain/insights/periodLength";
 import { useToday } from "@/hooks/contexts";
 import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 import { usePatterns } from "@/hooks/patterns/usePatterns";
@@ -14,7 +17,7 @@ function usePeriod(length: PeriodLength | undefined) {
     const today = useToday();
     return useRecords({
         key: ["period", today, length],
-        from: [moodEntries, activityTags],
+        from: [moodEntries],
         read: db => readPeriod(db, today, length),
         renews: useIsVisible(),
         keepPrevious: true,

@@ -1,11 +1,15 @@
 import { Stack } from "@/navigation/Stack";
 import { AllPatternsScreen } from "@/screens/subpages/insights/AllPatternsScreen";
+import { FeelingScreen } from "@/screens/subpages/insights/FeelingScreen";
+import { FeelingsScreen } from "@/screens/subpages/insights/FeelingsScreen";
 import { HowPatternsWorkScreen } from "@/screens/subpages/insights/HowPatternsWorkScreen";
 import { PatternChecksScreen } from "@/screens/subpages/insights/PatternChecksScreen";
 import { PatternDaysScreen } from "@/screens/subpages/insights/PatternDaysScreen";
 import { PatternScreen } from "@/screens/subpages/insights/PatternScreen";
+import { RhythmsScreen } from "@/screens/subpages/insights/RhythmsScreen";
 import { WeeklyReportScreen } from "@/screens/subpages/insights/WeeklyReportScreen";
 import { WeeklyReportsScreen } from "@/screens/subpages/insights/WeeklyReportsScreen";
+import { YearsScreen } from "@/screens/subpages/insights/YearsScreen";
 
 export const insightsScreens = (
     <Stack.Group>
@@ -17,6 +21,10 @@ export const insightsScreens = (
             name="HowPatternsWork"
             component={HowPatternsWorkScreen}
         />
+        <Stack.Screen name="Years" component={YearsScreen} />
+        <Stack.Screen name="Rhythms" component={RhythmsScreen} />
+        <Stack.Screen name="Feelings" component={FeelingsScreen} />
+        <Stack.Screen name="Feeling" component={FeelingScreen} />
         <Stack.Screen name="WeeklyReports" component={WeeklyReportsScreen} />
         <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
     </Stack.Group>

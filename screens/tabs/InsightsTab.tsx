@@ -3,15 +3,14 @@ import { IconButton } from "@/components/common/buttons/IconButton";
 import { Chip } from "@/components/common/chip/Chip";
 import { TabHeader } from "@/components/common/header/TabHeader";
 import { Screen } from "@/components/common/screen/Screen";
-import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
 import { Loaded } from "@/components/common/states/Loaded";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { FullInsights } from "@/components/tabs/insights/FullInsights";
 import { LockedInsights } from "@/components/tabs/insights/LockedInsights";
 import { NoCheckIns } from "@/components/tabs/insights/NoCheckIns";
+import { PeriodChoice } from "@/components/tabs/insights/period/PeriodChoice";
 import { TrendCard } from "@/components/tabs/insights/period/TrendCard";
 import { spacing } from "@/constants/layout";
-import { BASIC_PERIOD, PERIOD_LENGTHS } from "@/domain/insights/period";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useInsights } from "@/hooks/insights/useInsights";
 
@@ -32,16 +31,7 @@ export function InsightsTab() {
         onPress: openReports,
     } as const;
     const lengths = period.data && (
-        <SegmentedControl
-            label="Period"
-            options={PERIOD_LENGTHS.map(value => ({
-                value,
-                label: `${value} days`,
-                icon:
-                    isUnlocked || value === BASIC_PERIOD
-                        ? undefined
-                        : "lock-outline",
-            }))}
+        <PeriodChoice
             value={period.data.length}
             onChange={chooseLength}
             style={hasRoom && styles.pinned}
@@ -80,7 +70,6 @@ export function InsightsTab() {
                         <>
                             <TrendCard
                                 period={recent}
-
                                 showsChange={isUnlocked}
                             />
                             <Loaded query={patterns}>

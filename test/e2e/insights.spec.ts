@@ -85,8 +85,8 @@ test("the chart counts a day once, leaves gaps, and opens the day that is touche
     });
     await app.open({ rows: { moodEntries: [...monday, tuesday] } });
     await app.goTo("Insights");
-    await expect(app.text("3.0 average mood")).toBeVisible();
-    await expect(app.text("Each counts once in the average")).toBeVisible();
+    await expect(app.text("Average 3.0")).toBeVisible();
+    await expect(app.text("Each day counts once in the average")).toBeVisible();
 
     const chart = app.role("slider", "Mood over the last 7 days");
     await chart.press("ArrowLeft");

@@ -88,6 +88,8 @@ async function paramsByRoute() {
         CrisisBeforeSending: { conversationId, isUrgent: true },
         EditAmount: { id: await idIn("amounts") },
         EditCheckIn: { id: await idIn("mood_entries") },
+        Feeling: { word: "Calm", length: "all" },
+        Feelings: { length: 30 },
         JournalEditor: { id: await idIn("journal_entries") },
         PastExercise: {
             attemptId: await idIn(

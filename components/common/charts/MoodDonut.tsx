@@ -7,7 +7,11 @@ import { spacing } from "@/constants/layout";
 import { describeCounts, type MoodMix, totalOf } from "@/domain/mood/moodMix";
 import { capitalise, countOf, formatCount } from "@/domain/text/wording";
 
-type Props = { /** It must count at least one check-in. */ mix: MoodMix };
+type Props = {
+    /** It must count at least one. */
+    mix: MoodMix;
+    counts?: "check-in" | "day";
+};
 
 const SIZE = 124;
 const THICKNESS = 20;
@@ -16,7 +20,7 @@ const ROUND = 2 * Math.PI * RADIUS;
 const PARTING = 3;
 
 /** A ring of the five moods, beside their names and counts. */
-export function MoodDonut({ mix }: Props) {
+export function MoodDonut({ mix, counts = "check-in" }: Props) {
     const total = totalOf(mix);
     const felt = mix.filter(({ count }) => count > 0);
     const parting = felt.length > 1 ? PARTING : 0;
@@ -26,7 +30,7 @@ export function MoodDonut({ mix }: Props) {
         <View
             accessible
             role="img"
-            aria-label={`${countOf(total, "check-in")}: ${describeCounts(mix)}`}
+            aria-label={`${countOf(total, counts)}: ${describeCounts(mix)}`}
             style={styles.chart}
         >
             <View style={styles.donut}>
@@ -53,7 +57,7 @@ export function MoodDonut({ mix }: Props) {
                     {formatCount(total)}
                 </Text>
                 <Text variant="caption" soft maxScale={1.2}>
-                    {total === 1 ? "check-in" : "check-ins"}
+                    {total === 1 ? counts : `${counts}s`}
                 </Text>
             </View>
             <View style={styles.legend}>

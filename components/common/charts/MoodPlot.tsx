@@ -6,11 +6,18 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
-import { FACE_SIZE, PLOT_HEIGHT, plotScale } from "./plotScale";
+import {
+    ALL_FACES,
+    FACE_SIZE,
+    type FaceRange,
+    PLOT_HEIGHT,
+    plotScale,
+} from "./plotScale";
 
 type Props = {
     /** 0 until it is known. The plot keeps its height meanwhile. */
     width: number;
+    faces?: FaceRange;
     ticks: { share: number; label: string }[];
     /** SVG elements, placed with `plotScale`. */
     children: ReactNode;
@@ -18,10 +25,13 @@ type Props = {
 
 const TICK_WIDTH = 72;
 
-/** The five faces up the side, and labels along the foot. */
-export function MoodPlot({ width, ticks, children }: Props) {
+/** The faces up the side, and labels along the foot. */
+export function MoodPlot({ width, faces = ALL_FACES, ticks, children }: Props) {
     const { lineHeight } = useTextStyle("caption", 1.2);
-    const { x, y } = plotScale(width);
+    const { x, y } = plotScale(width, faces);
+    const moods = MOODS.filter(
+        mood => scoreOf(mood) >= faces.low && scoreOf(mood) <= faces.high
+    );
     const frame = { height: PLOT_HEIGHT + lineHeight };
     if (width === 0) return <View style={frame} />;
 
@@ -29,15 +39,15 @@ export function MoodPlot({ width, ticks, children }: Props) {
         <View aria-hidden style={frame}>
             <Svg width={width} height={PLOT_HEIGHT} style={styles.layer}>
                 <Path
-                    d={MOODS.map(
-                        mood => `M${x(0)} ${y(scoreOf(mood))}H${x(1)}`
-                    ).join("")}
+                    d={moods
+                        .map(mood => `M${x(0)} ${y(scoreOf(mood))}H${x(1)}`)
+                        .join("")}
                     stroke={colors.line}
                     strokeDasharray={[2, 5]}
                 />
                 {children}
             </Svg>
-            {MOODS.map(mood => (
+            {moods.map(mood => (
                 <View
                     key={mood}
                     style={[

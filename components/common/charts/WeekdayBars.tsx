@@ -6,7 +6,7 @@ import { colors, moodColors, tint } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
 import { formatDate, weekdayInitial } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
-import type { DayAverage } from "@/domain/insights/period";
+import type { DayAverage } from "@/domain/insights/chartPoints";
 import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
 
 type Props = {

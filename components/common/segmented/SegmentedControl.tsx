@@ -9,13 +9,18 @@ import { useTextRoom } from "@/hooks/layout/useTextRoom";
 
 type Props<Value> = {
     label: string;
-    options: readonly { value: Value; label: string; icon?: IconName }[];
+    options: readonly {
+        value: Value;
+        label: string;
+        spokenLabel?: string;
+        icon?: IconName;
+    }[];
     value: Value;
     onChange: (value: Value) => void;
     style?: StyleProp<ViewStyle>;
 };
 
-/** With large text a row holds this many, and more go two by two. */
+/** With large text a row holds this many, and more go in two rows. */
 const MOST_IN_TIGHT_ROW = 3;
 
 export function SegmentedControl<Value>({
@@ -38,14 +43,17 @@ export function SegmentedControl<Value>({
                 return (
                     <Touchable
                         key={option.label}
-                        label={option.label}
+                        label={option.spokenLabel ?? option.label}
                         role="radio"
                         aria-checked={isChosen}
                         onPress={() => onChange(option.value)}
                         style={[
                             styles.target,
                             option.label.includes(" ") && styles.wraps,
-                            isGrid && styles.half,
+                            isGrid &&
+                                (options.length > 4
+                                    ? styles.third
+                                    : styles.half),
                         ]}
                     >
                         <View
@@ -86,6 +94,7 @@ const styles = StyleSheet.create({
     },
     grid: { flexWrap: "wrap" },
     half: { flexBasis: "50%" },
+    third: { flexBasis: "33%" },
     wraps: { flexShrink: 1 },
     target: {
         flexGrow: 1,

@@ -7,17 +7,22 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
-import type { DayAverage } from "@/domain/insights/period";
+import type { DayAverage } from "@/domain/insights/chartPoints";
 import { describeMood, moodShown } from "@/domain/mood/formatMood";
 import { useToday } from "@/hooks/contexts";
 
-type Props = DayAverage & { /** Follows the mood. */ note?: string };
+type Props = DayAverage & {
+    /** For a week or a month that starts on `date`. */
+    name?: string;
+    /** Follows the mood. */
+    note?: string;
+};
 
 /** A day and its mood. It opens that day in History. */
-export function DayLink({ date, average, note }: Props) {
+export function DayLink({ date, average, name, note }: Props) {
     const navigation = useNavigation();
     const today = useToday();
-    const day = formatDay(date, today);
+    const day = name ?? formatDay(date, today);
     const detail = [describeMood(average), note].filter(Boolean).join(" · ");
     return (
         <Touchable

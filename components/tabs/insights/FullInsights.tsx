@@ -1,8 +1,7 @@
-import { SectionTitle } from "@/components/common/text/SectionTitle";
 import type { PeriodSummary } from "@/domain/insights/period";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
 import { Findings } from "./patterns/Findings";
-import { MixAndRhythm } from "./period/MixAndRhythm";
+import { LongView } from "./period/LongView";
 
 type Props = { period: PeriodSummary; report: PatternReport };
 
@@ -11,12 +10,7 @@ export function FullInsights({ period, report }: Props) {
     return (
         <>
             <Findings report={report} />
-            {period.loggedDays > 0 && (
-                <>
-                    <SectionTitle title={`Your last ${period.length} days`} />
-                    <MixAndRhythm period={period} />
-                </>
-            )}
+            <LongView period={period} />
         </>
     );
 }

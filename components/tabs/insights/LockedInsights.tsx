@@ -8,7 +8,7 @@ import { RULES } from "@/domain/patterns/rules";
 import { useIsInQuietHours } from "@/hooks/crisis/useQuietHours";
 import { Blurred } from "./Blurred";
 import { FirstDays } from "./patterns/FirstDays";
-import { MixAndRhythm } from "./period/MixAndRhythm";
+import { LockedCharts } from "./period/LockedCharts";
 
 type Props = { period: PeriodSummary; report: PatternReport };
 
@@ -27,7 +27,7 @@ export function LockedInsights({ period, report }: Props) {
         <View>
             {hasCharts && (
                 <Blurred>
-                    <MixAndRhythm period={period} />
+                    <LockedCharts period={period} />
                 </Blurred>
             )}
             <View style={hasCharts && styles.overCharts}>

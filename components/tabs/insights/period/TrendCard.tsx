@@ -3,16 +3,17 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frog } from "@/components/common/art/Frog";
 import { Card } from "@/components/common/card/Card";
-import { Pill } from "@/components/common/chip/Pill";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Text } from "@/components/common/text/Text";
 import { DayLink } from "@/components/tabs/insights/DayLink";
-import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
-import type { LocalDate } from "@/domain/dates/localDate";
+import type { DateRange } from "@/domain/dates/localDate";
+import { nameOfPoint } from "@/domain/insights/chartPoints";
 import type { PeriodSummary } from "@/domain/insights/period";
-import { describeChange } from "@/domain/insights/periodWording";
-import { formatMood } from "@/domain/mood/formatMood";
+import { PERIOD_NAMES } from "@/domain/insights/periodLength";
+import { describePeriod } from "@/domain/insights/periodWording";
+import { countOf } from "@/domain/text/wording";
+import { useToday } from "@/hooks/contexts";
 import { TrendChart } from "./TrendChart";
 
 type Props = { period: PeriodSummary; showsChange: boolean };
@@ -21,18 +22,20 @@ export const TrendCard = memo(function TrendCard({
     period,
     showsChange,
 }: Props) {
-    const { length, days, average } = period;
+    const { step, points } = period.chart;
     const navigation = useNavigation();
-    const [chosenDate, setChosenDate] = useState<LocalDate>();
-    const comparison = showsChange ? describeChange(period) : null;
-    const chosen = days.find(({ date }) => date === chosenDate);
+    const today = useToday();
+    const [touched, setTouched] = useState<DateRange>();
+    const chosen = points.find(
+        ({ date, to }) => date === touched?.from && to === touched.to
+    );
 
-    if (average === null)
+    if (period.loggedDays === 0)
         return (
             <Card>
                 <EmptyState
                     art={<Frog pose="calm" size={64} />}
-                    title={`A quiet ${length} days`}
+                    title={`A quiet ${PERIOD_NAMES[period.length].spoken.toLowerCase()}`}
                     message="Your chart picks up again with your next check-in."
                     action={{
                         label: "Check in",
@@ -42,35 +45,37 @@ export const TrendCard = memo(function TrendCard({
             </Card>
         );
 
+    const { title, detail, basis } = describePeriod(period, showsChange);
     return (
         <Card style={styles.card}>
-            <View style={styles.summary}>
-                <Text variant="small" soft>
-                    <Text variant="figure">{formatMood(average)}</Text> average
-                    mood
+            <View>
+                <Text variant="heading" role="heading">
+                    {title}
                 </Text>
-                {comparison !== null && (
-                    <Pill
-                        label={comparison}
-                        color={
-                            comparison.startsWith("+")
-                                ? colors.mint
-                                : colors.textSoft
-                        }
-                    />
-                )}
+                <Text variant="small" soft>
+                    {detail}
+                </Text>
             </View>
             <TrendChart
                 period={period}
                 chosen={chosen}
-                onChoose={setChosenDate}
+                onChoose={({ date, to }) => setTouched({ from: date, to })}
             />
             <View style={styles.foot}>
                 {chosen ? (
-                    <DayLink {...chosen} />
+                    <DayLink
+                        date={chosen.date}
+                        average={chosen.average}
+                        name={nameOfPoint(chosen, step, today)}
+                        note={
+                            step !== "day" && chosen.days > 0
+                                ? countOf(chosen.days, "day")
+                                : undefined
+                        }
+                    />
                 ) : (
                     <Text variant="caption" soft center maxScale={1.5}>
-                        Touch a day. Each counts once in the average.
+                        {`Touch a ${step}. ${basis ?? "Each day counts once in the average."}`}
                     </Text>
                 )}
             </View>
@@ -79,13 +84,6 @@ export const TrendCard = memo(function TrendCard({
 });
 
 const styles = StyleSheet.create({
-    card: { gap: spacing.xs, paddingBottom: spacing.sm },
-    summary: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "center",
-        justifyContent: "space-between",
-        gap: spacing.xs,
-    },
-    foot: { minHeight: sizes.header, justifyContent: "center" },
+    card: { gap: spacing.xs, paddingBottom: spacing.xs },
+    foot: { minHeight: sizes.touch, justifyContent: "center" },
 });

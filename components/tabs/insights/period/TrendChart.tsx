@@ -3,94 +3,128 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Circle, Line, Path } from "react-native-svg";
 import { MoodPlot } from "@/components/common/charts/MoodPlot";
-import { PLOT_HEIGHT, plotScale } from "@/components/common/charts/plotScale";
+import {
+    ALL_FACES,
+    facesAround,
+    PLOT_HEIGHT,
+    plotScale,
+} from "@/components/common/charts/plotScale";
 import { adjustable } from "@/components/common/picker/adjustable";
-import { colors, moodColors } from "@/constants/colors";
+import { colors, moodColors, tint } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
-import { formatDate } from "@/domain/dates/format";
-import type { LocalDate } from "@/domain/dates/localDate";
-import type {
-    DayAverage,
-    PeriodLength,
-    PeriodSummary,
-} from "@/domain/insights/period";
-import { trendOf } from "@/domain/insights/trend";
+import {
+    type ChartPoint,
+    nameOfPoint,
+    ticksOf,
+} from "@/domain/insights/chartPoints";
+import type { PeriodSummary } from "@/domain/insights/period";
+import { PERIOD_NAMES } from "@/domain/insights/periodLength";
+import { trendOf, type TrendPoint } from "@/domain/insights/trend";
 import { describeMood } from "@/domain/mood/formatMood";
 import { moodNearest } from "@/domain/mood/moodScale";
-import { useServices } from "@/hooks/contexts";
+import { useServices, useToday } from "@/hooks/contexts";
 import { trendPaths } from "./trendPaths";
 
 type Props = {
     period: PeriodSummary;
-    chosen: DayAverage | undefined;
-    onChoose: (date: LocalDate) => void;
+    chosen: ChartPoint | undefined;
+    onChoose: (point: ChartPoint) => void;
 };
 
 /** The screen's gutter and the card's padding. */
 const MARGIN = spacing.gutter + spacing.card;
-const DOT_RADIUS: Record<PeriodLength, number> = { 7: 6, 30: 3.5, 90: 2.25 };
+const FLOOR = PLOT_HEIGHT - spacing.xs;
 
-/** A dot for each logged day. A tap or a drag chooses one. */
+function dotRadius(points: number) {
+    if (points <= 7) return 6;
+    return points <= 30 ? 3.5 : 2.25;
+}
+
+/** A point that no line reaches. */
+const isAlone = (
+    { index }: TrendPoint,
+    place: number,
+    trend: readonly TrendPoint[]
+) =>
+    trend[place - 1]?.index !== index - 1 &&
+    trend[place + 1]?.index !== index + 1;
+
+/**
+ * Days are dots around their trend. Weeks and months are one filled line, between
+ * the faces that it reaches. A tap or a drag chooses a point.
+ */
 export function TrendChart({ period, chosen, onChoose }: Props) {
-    const { days, length } = period;
+    const { chart, length } = period;
+    const { points, step } = chart;
     const { haptics } = useServices();
+    const today = useToday();
+    const isDaily = step === "day";
+    const trend = useMemo(() => trendOf(chart), [chart]);
+    const faces = isDaily
+        ? ALL_FACES
+        : facesAround(trend.map(point => point.level));
     // Worked out rather than measured, so that a preloaded tab can draw the chart.
     const width =
         Math.min(useWindowDimensions().width, sizes.column) - 2 * MARGIN;
-    const scale = plotScale(width);
-    const last = length - 1;
-    const xOf = (index: number) => scale.x(index / last);
-    const trend = useMemo(() => trendOf(days), [days]);
-    const { line, bridges } = trendPaths(trend, ({ index, level }) => ({
-        x: xOf(index),
+    const scale = plotScale(width, faces);
+    const last = points.length - 1;
+    const place = ({ index, level }: TrendPoint) => ({
+        x: scale.x(index / last),
         y: scale.y(level),
+    });
+    const { line, bridges, area } = trendPaths(trend, place, FLOOR);
+    const marks = trend.map(({ index, level }) => ({
+        index,
+        level: isDaily ? (points[index]?.average ?? level) : level,
     }));
-    const position = chosen ? days.indexOf(chosen) : last;
-    const spoken = days[position];
+    const position = chosen ? points.indexOf(chosen) : last;
+    const spoken = points[position];
     // Setting gestures up is slow the first time, so the chart is shown first.
     const takesTouches = useDeferredValue(true, false);
 
     function choose(index: number) {
-        const day = days[index];
-        if (!day || day === chosen) return;
+        const point = points[index];
+        if (!point || point === chosen) return;
         haptics.tick();
-        onChoose(day.date);
+        onChoose(point);
     }
 
-    /** A drag follows the days in order; a tap goes to the nearest dot. */
+    /** A drag follows the points in order; a tap goes to the nearest dot. */
     function chooseNearest(x: number, y?: number) {
-        const distances = days.map(({ average }, index) =>
-            average === null
-                ? Infinity
-                : Math.hypot(
-                      xOf(index) - x,
-                      y === undefined
-                          ? 0
-                          : (scale.y(average) - y) * (length / 180)
-                  )
-        );
-        choose(distances.indexOf(Math.min(...distances)));
+        const distances = marks
+            .map(place)
+            .map(mark =>
+                Math.hypot(
+                    mark.x - x,
+                    y === undefined || !isDaily
+                        ? 0
+                        : (mark.y - y) * (points.length / 180)
+                )
+            );
+        const nearest = marks[distances.indexOf(Math.min(...distances))];
+        if (nearest) choose(nearest.index);
     }
 
     return (
         <View
             {...adjustable({
-                label: `Mood over the last ${length} days`,
+                label: `Mood over ${PERIOD_NAMES[length].during}`,
                 value: position,
                 valueText: spoken
-                    ? `${formatDate(spoken.date, "long")}: ${describeMood(spoken.average)}`
+                    ? `${nameOfPoint(spoken, step, today)}: ${describeMood(spoken.average)}`
                     : "",
                 min: 0,
                 max: last,
                 onChange: choose,
             })}
         >
-            <MoodPlot width={width} ticks={ticksOf(period)}>
+            <MoodPlot width={width} faces={faces} ticks={ticksOf(chart)}>
+                {!isDaily && <Path d={area} fill={tint(colors.mint)} />}
                 {chosen && (
                     <Line
-                        x1={xOf(position)}
-                        x2={xOf(position)}
-                        y2={PLOT_HEIGHT - spacing.xs}
+                        x1={scale.x(position / last)}
+                        x2={scale.x(position / last)}
+                        y2={FLOOR}
                         stroke={colors.notChosen}
                     />
                 )}
@@ -105,24 +139,32 @@ export function TrendChart({ period, chosen, onChoose }: Props) {
                 <Path
                     d={line}
                     fill="none"
-                    stroke={colors.text}
+                    stroke={isDaily ? colors.text : colors.mint}
                     strokeWidth={2.5}
                     strokeLinecap="round"
                 />
-                {days.map(
-                    (day, index) =>
-                        day.average !== null && (
-                            <Circle
-                                key={day.date}
-                                cx={xOf(index)}
-                                cy={scale.y(day.average)}
-                                r={day === chosen ? 8 : DOT_RADIUS[length]}
-                                fill={moodColors[moodNearest(day.average)]}
-                                stroke={colors.text}
-                                strokeWidth={day === chosen ? 2.5 : 0}
-                            />
-                        )
-                )}
+                {marks.map((mark, order) => {
+                    const point = points[mark.index];
+                    const isChosen = point === chosen;
+                    if (!isDaily && !isChosen && !isAlone(mark, order, marks))
+                        return null;
+                    const { x, y } = place(mark);
+                    return (
+                        <Circle
+                            key={mark.index}
+                            cx={x}
+                            cy={y}
+                            r={isChosen ? 8 : dotRadius(points.length)}
+                            fill={
+                                moodColors[
+                                    moodNearest(point?.average ?? mark.level)
+                                ]
+                            }
+                            stroke={colors.text}
+                            strokeWidth={isChosen ? 2.5 : 0}
+                        />
+                    );
+                })}
             </MoodPlot>
             {takesTouches && <TouchArea onPoint={chooseNearest} />}
         </View>
@@ -144,19 +186,5 @@ function TouchArea({ onPoint }: { onPoint: (x: number, y?: number) => void }) {
         <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
             <View style={StyleSheet.absoluteFill} />
         </GestureDetector>
-    );
-}
-
-function ticksOf({ days, length }: PeriodSummary) {
-    const last = length - 1;
-    const isWeek = length === 7;
-    const marked = [0, Math.floor(last / 2), last];
-    return days.flatMap(({ date }, index) =>
-        isWeek || marked.includes(index)
-            ? {
-                  share: index / last,
-                  label: formatDate(date, isWeek ? "weekdayShort" : "short"),
-              }
-            : []
     );
 }

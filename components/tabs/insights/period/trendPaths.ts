@@ -1,12 +1,19 @@
 import type { TrendPoint } from "@/domain/insights/trend";
 
-/** The line is not drawn across a gap of more days than this. */
+/** The line is not drawn across a gap of more points than this. */
 const LONGEST_BRIDGE = 7;
 
 type Place = (point: TrendPoint) => { x: number; y: number };
 
-/** SVG paths: `line` joins neighbouring days, `bridges` cross skipped ones. */
-export function trendPaths(trend: readonly TrendPoint[], place: Place) {
+/**
+ * SVG paths: `line` joins neighbouring points, `bridges` cross skipped ones, and
+ * `area` fills from the line down to the height `floor`.
+ */
+export function trendPaths(
+    trend: readonly TrendPoint[],
+    place: Place,
+    floor: number
+) {
     const at = (point: TrendPoint) => {
         const { x, y } = place(point);
         return `${x} ${y}`;
@@ -23,22 +30,30 @@ export function trendPaths(trend: readonly TrendPoint[], place: Place) {
     const handle = (
         position: number,
         { index, level }: TrendPoint,
-        days: number
+        steps: number
     ) =>
         at({
-            index: index + days,
-            level: level + days * (slopes[position] ?? 0),
+            index: index + steps,
+            level: level + steps * (slopes[position] ?? 0),
         });
 
     let line = "";
     let bridges = "";
+    let area = "";
     trend.forEach((end, position) => {
         const start = trend[position - 1];
         if (!start) return;
-        const days = end.index - start.index;
-        const curve = `M${at(start)}C${handle(position - 1, start, days / 3)} ${handle(position, end, -days / 3)} ${at(end)}`;
-        if (days === 1) line += curve;
-        else if (days <= LONGEST_BRIDGE) bridges += curve;
+        const steps = end.index - start.index;
+        const curve = `C${handle(position - 1, start, steps / 3)} ${handle(position, end, -steps / 3)} ${at(end)}`;
+        if (steps > 1) {
+            if (steps <= LONGEST_BRIDGE) bridges += `M${at(start)}${curve}`;
+            return;
+        }
+        line += `M${at(start)}${curve}`;
+        const opens = trend[position - 2]?.index !== start.index - 1;
+        const closes = trend[position + 1]?.index !== end.index + 1;
+        if (opens) area += `M${place(start).x} ${floor}L${at(start)}`;
+        area += closes ? `${curve}V${floor}Z` : curve;
     });
-    return { line, bridges };
+    return { line, bridges, area };
 }
