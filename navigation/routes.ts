@@ -62,7 +62,8 @@ export type Routes = {
     Privacy: undefined;
 
     JournalEditor:
-        { id?: string; type?: JournalType; prompt?: string } | undefined;
+        | { id?: string; type?: JournalType; prompt?: string; opening?: string }
+        | undefined;
     Goal: { id: string };
     /**
      * Without an id it makes a goal, or changes the one that the tag has. `name` is
@@ -78,10 +79,14 @@ export type Routes = {
           }
         | undefined;
 
-    /** What is left out is as it was last time. */
-    Breathing: { kind?: BreathingKind; minutes?: SessionMinutes } | undefined;
-    Grounding: undefined;
-    ToolFinished: Pick<ToolSession, "kind" | "durationSec" | "note">;
+    /** What is left out is as it was last time. `checkInId` is the check-in that led to the tool. */
+    Breathing:
+        | { kind?: BreathingKind; minutes?: SessionMinutes; checkInId?: string }
+        | undefined;
+    Grounding: { checkInId?: string } | undefined;
+    ToolFinished: Pick<ToolSession, "id" | "kind" | "durationSec" | "note"> & {
+        checkInId?: string;
+    };
     PastTools: undefined;
     PastTool: { id: string };
 

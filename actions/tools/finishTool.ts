@@ -8,19 +8,22 @@ import type { ToolSession } from "@/domain/entities/toolSession";
 
 export type FinishedTool = Pick<ToolSession, "kind" | "durationSec" | "note">;
 
+/** Logs the tool, and gives its session's id. */
 export function finishTool(
     { db, clock, ids }: Context<"clock" | "ids">,
     tool: FinishedTool
-): Promise<void> {
+): Promise<string> {
+    const id = ids.next();
     const now = clock.now();
     return db.transaction(async tx => {
         await insertToolSession(tx, {
-            id: ids.next(),
+            id,
             ...tool,
             completedAt: now.toISOString(),
             ...momentOf(now),
             feltAfter: null,
         });
         if (tool.kind === "grounding") await groundingDraft.clear(tx);
+        return id;
     });
 }

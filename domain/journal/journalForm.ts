@@ -42,16 +42,21 @@ export function formOfEntry({ type, title, body }: JournalEntry): JournalForm {
     return { type, title: title ?? "", body, movedTo: null };
 }
 
-type Start = { type?: JournalType; prompt?: string };
+type Start = { type?: JournalType; prompt?: string; opening?: string };
 
-/** A prompt is the title, or opens the body when it is too long for one. */
+/**
+ * A prompt is the title, or opens the body when it is too long for one. An
+ * `opening` is words of the user's own to go on from.
+ */
 export function blankForm({
     type = "reflection",
     prompt = "",
+    opening,
 }: Start = {}): JournalForm {
+    const body = opening ? `${opening}\n\n` : "";
     return lengthOf(prompt) > TITLE_LIMIT
-        ? { type, title: "", body: `${prompt}\n\n` }
-        : { type, title: prompt, body: "" };
+        ? { type, title: "", body: `${prompt}\n\n${body}` }
+        : { type, title: prompt, body };
 }
 
 /** Whether saving would change anything. Until there is an entry, a type or a day alone is nothing to save. */

@@ -104,7 +104,7 @@ async function paramsByRoute() {
         Programme: { programId },
         Session: { programId, sessionId },
         SessionReview: { attemptId },
-        ToolFinished: { kind: "box", durationSec: 64, note: null },
+        ToolFinished: { id: "tool", kind: "box", durationSec: 64, note: null },
         WeeklyReport: { weekStart: "2027-01-11" },
     };
 }

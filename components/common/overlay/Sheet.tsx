@@ -13,6 +13,8 @@ import { SheetGrip } from "./SheetGrip";
 type Props = {
     title: string;
     onClose: () => void;
+    /** Stands in place of the title and Close, so the sheet needs its own button that closes it. */
+    header?: ReactNode;
     /** Full height, for a list that is searched. Otherwise it fits its content. */
     tall?: boolean;
     /** Stays in reach however long the content is. */
@@ -23,7 +25,14 @@ type Props = {
 const FULL_HEIGHT = ["100%"];
 
 /** A sheet for a choice. It shows for as long as it is rendered. */
-export function Sheet({ title, onClose, tall, footer, children }: Props) {
+export function Sheet({
+    title,
+    onClose,
+    header,
+    tall,
+    footer,
+    children,
+}: Props) {
     const insets = useSafeAreaInsets();
     const keyboard = useKeyboardState(({ isVisible, height }) =>
         isVisible ? height : 0
@@ -59,22 +68,24 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
                             footer ? styles.aboveFooter : foot,
                         ]}
                     >
-                        <View style={styles.header}>
-                            <Text
-                                variant="heading"
-                                role="heading"
-                                maxScale={1.5}
-                                style={styles.title}
-                            >
-                                {title}
-                            </Text>
-                            <IconButton
-                                icon="close"
-                                label="Close"
-                                color={colors.textSoft}
-                                onPress={onClose}
-                            />
-                        </View>
+                        {header ?? (
+                            <View style={styles.header}>
+                                <Text
+                                    variant="heading"
+                                    role="heading"
+                                    maxScale={1.5}
+                                    style={styles.title}
+                                >
+                                    {title}
+                                </Text>
+                                <IconButton
+                                    icon="close"
+                                    label="Close"
+                                    color={colors.textSoft}
+                                    onPress={onClose}
+                                />
+                            </View>
+                        )}
                         {children}
                     </BottomSheetScrollView>
                 </BottomSheet>

@@ -22,7 +22,13 @@ export function BreathingScreen({ route }: ScreenProps<"Breathing">) {
     return (
         <LoadedPage close query={{ data: last, isError: false }}>
             {choice => (
-                <BreathingPlayer initial={{ ...choice, ...route.params }} />
+                <BreathingPlayer
+                    initial={{
+                        ...choice,
+                        kind: route.params?.kind ?? choice.kind,
+                        minutes: route.params?.minutes ?? choice.minutes,
+                    }}
+                />
             )}
         </LoadedPage>
     );
