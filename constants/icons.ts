@@ -7,3 +7,5 @@ type Emoji = string & { readonly isEmoji: true };
 
 /** What `Icon` can draw. `toGlyph` makes one from a user's choice. */
 export type Glyph = IconName | Emoji;
+
+export const GOAL_ICON: IconName = "target";

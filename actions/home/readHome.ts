@@ -1,5 +1,6 @@
 import { findWeeksPractice } from "@/actions/cbt/readProgramme";
 import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
+import { readGoalWeeks } from "@/actions/goals/readGoals";
 import { findNewReport } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
@@ -25,6 +26,7 @@ import {
     activityTags,
     amounts,
     drafts,
+    goals,
     moodEntries,
     toolSessions,
     weeklyReports,
@@ -39,6 +41,7 @@ export const HOME_TABLES = [
     amounts,
     toolSessions,
     weeklyReports,
+    goals,
     appState,
 ];
 
@@ -71,6 +74,7 @@ export async function readHome(db: Queries, today: LocalDate) {
             checkInDrafts: listCheckInDrafts(db),
             journalDrafts: listJournalDrafts(db),
             practice: findWeeksPractice(db, today),
+            goals: readGoalWeeks(db, lastDays(1, today), today),
             newReportWeek: findNewReport(db, today),
             backupDay: lastBackupDay.read(db),
             isOfferAnswered: backupOfferAnswered.read(db),

@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import { readGoalWeeks } from "@/actions/goals/readGoals";
 import { listTags } from "@/database/repositories/activityTags";
 import { listHealthDays } from "@/database/repositories/healthDaily";
 import {
@@ -6,10 +7,11 @@ import {
     findReport,
 } from "@/database/repositories/weeklyReports";
 import { readWeekRecords } from "@/database/repositories/weekRecords";
-import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { type LocalDate, toLocalDate, weekOf } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
+import type { GoalProgress } from "@/domain/goals/goalWeeks";
 import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
 import { weekBefore } from "@/domain/reports/reviseReports";
 import type { ReportDay } from "@/domain/reports/week";
@@ -30,6 +32,7 @@ export type Week = {
     hardestTags: NamedTag[];
     streak: WeekStreak;
     health: HealthDaily[];
+    goals: GoalProgress[];
     earlier: LocalDate | null;
     later: LocalDate | null;
 };
@@ -65,6 +68,11 @@ export function readWeek(
             hardestTags: hardest.flatMap(named),
             streak: streakThrough(records, carriedIn),
             health: await listHealthDays(tx, weekOf(weekStart)),
+            goals: await readGoalWeeks(
+                tx,
+                weekOf(weekStart),
+                toLocalDate(context.clock.now())
+            ),
             earlier: earlier?.weekStart ?? null,
             later: later?.weekStart ?? null,
         };

@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import type { Queries } from "@/database/database";
 import { storeUsersOrder } from "@/database/inUsersOrder";
 import {
     insertTag,
@@ -16,30 +17,36 @@ import { Refusal } from "@/domain/errors/Refusal";
 import { parseTagName } from "@/domain/tags/tagChoice";
 import { findNamed } from "@/domain/text/names";
 
-/** Gives the id of the tag with this name, which is made or restored if need be. */
-export function addTag(
-    { db, clock, ids }: Context<"clock" | "ids">,
+/** Gives the id of the tag with this name, which is made or restored if need be. Call it inside a transaction. */
+export async function obtainTag(
+    tx: Queries,
+    { clock, ids }: Omit<Context<"clock" | "ids">, "db">,
     typed: string
 ): Promise<string> {
     const now = clock.now();
     const inUse = { archived: false, updatedAt: now.toISOString() };
-    return db.transaction(async tx => {
-        const name = parseTagName(typed);
-        const existing = findNamed(await listTags(tx), name);
-        if (existing?.archived) await updateTag(tx, existing.id, inUse);
-        if (existing) return existing.id;
+    const name = parseTagName(typed);
+    const existing = findNamed(await listTags(tx), name);
+    if (existing?.archived) await updateTag(tx, existing.id, inUse);
+    if (existing) return existing.id;
 
-        const id = ids.next();
-        await insertTag(tx, {
-            id,
-            name,
-            builtIn: false,
-            since: toLocalDate(now),
-            ...NEW_TAG_DEFAULTS,
-            ...inUse,
-        });
-        return id;
+    const id = ids.next();
+    await insertTag(tx, {
+        id,
+        name,
+        builtIn: false,
+        since: toLocalDate(now),
+        ...NEW_TAG_DEFAULTS,
+        ...inUse,
     });
+    return id;
+}
+
+export function addTag(
+    context: Context<"clock" | "ids">,
+    typed: string
+): Promise<string> {
+    return context.db.transaction(tx => obtainTag(tx, context, typed));
 }
 
 export function renameTag(

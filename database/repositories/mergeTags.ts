@@ -2,15 +2,18 @@ import { eq } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { redirectReferences } from "@/database/referredTo";
 import { activityTags } from "@/database/schema/records";
+import { toLocalDate } from "@/domain/dates/localDate";
 import {
     type ActivityTag,
     joinTags,
     namesOfTag,
 } from "@/domain/entities/activityTag";
+import { endedGoal, goalEndedByMerge } from "@/domain/goals/goalTargets";
 import { withCurrentIds } from "@/domain/tags/tagChoice";
 import { nameKeysAmong } from "@/domain/text/names";
 import { listTags, updateTag } from "./activityTags";
 import { checkInDraft, listCheckInDrafts } from "./checkInDrafts";
+import { listGoals, putGoal } from "./goals";
 import { shownHeadlines } from "./insights";
 
 /**
@@ -26,6 +29,15 @@ export async function mergeTagInto(
     const joined = { ...joinTags(kept, merged), updatedAt: now.toISOString() };
     await updateTag(tx, kept.id, joined);
     await tx.delete(activityTags).where(eq(activityTags.id, merged.id));
+    const spare = goalEndedByMerge(await listGoals(tx), {
+        mergedId: merged.id,
+        keptId: kept.id,
+    });
+    if (spare)
+        await putGoal(tx, {
+            ...endedGoal(spare, toLocalDate(now)),
+            updatedAt: joined.updatedAt,
+        });
     await redirectReferences(tx, "ActivityTag", merged.id, kept.id);
 
     for (const { id, isNew, ...draft } of await listCheckInDrafts(tx))

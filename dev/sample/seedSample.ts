@@ -11,6 +11,7 @@ import { seedCheckIns } from "./seedCheckIns";
 import { seedConversations } from "./seedConversations";
 import { seedExercises } from "./seedExercises";
 import { seedExperiments } from "./seedExperiments";
+import { seedGoals } from "./seedGoals";
 import { seedHealth } from "./seedHealth";
 import { seedJournal } from "./seedJournal";
 import { seedReports } from "./seedReports";
@@ -30,6 +31,7 @@ const SEEDERS = [
     seedExercises,
     seedSafetyPlan,
     seedExperiments,
+    seedGoals,
 ];
 const SEED = 11;
 

@@ -3,6 +3,7 @@ import type { IconName } from "@/constants/icons";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { localDateField } from "@/domain/entities/fields";
 import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import type { GoalProgress } from "@/domain/goals/goalWeeks";
 import type { DayMood } from "@/domain/mood/moodScale";
 import type { Routes } from "@/navigation/routes";
 
@@ -35,6 +36,8 @@ export type SuggestionFacts = {
     /** What the streak would be with yesterday filled in, if that would mend it. */
     mendedStreak: number | null;
     practice: { attemptId: string; programId: string; words: string } | null;
+    /** Each with this week alone. */
+    goals: GoalProgress[];
     newReportWeek: LocalDate | null;
     firstCheckInOn: LocalDate | null;
     needsBackup: boolean;

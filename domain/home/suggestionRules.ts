@@ -10,6 +10,7 @@ import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { isHardMood, moodNearest } from "@/domain/mood/moodScale";
 import { formatCount } from "@/domain/text/wording";
 import { callsForNextStep, nextStepFor } from "@/domain/tools/nextStep";
+import { goalRule } from "./goalRule";
 import type { Offer, SuggestionRule } from "./suggestion";
 
 /**
@@ -174,6 +175,7 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
             };
         },
     },
+    goalRule,
     {
         kind: "yearAgo",
         onceOpened: "done",

@@ -8,7 +8,7 @@ const groups = [
 const MANY = Array.from({ length: 120 }, (_, index) => aTag(`${index}`));
 
 const outline = (tags, recentUses = [], kept = []) =>
-    formSections({ tags, groups, recentUses }, kept).map(
+    formSections({ tags, groups, recentUses, goalTagIds: [] }, kept).map(
         ({ title, tags }) => `${title}: ${tags.map(tag => tag.name).join(" ")}`
     );
 

@@ -4,7 +4,7 @@ import { countEach } from "@/domain/lists/countEach";
 
 /** Some tags under one heading, in the user's order. A group's section has the group's id. */
 export type TagSection = {
-    kind: "pinned" | "mostUsed" | "group" | "other" | "archived";
+    kind: "goals" | "pinned" | "mostUsed" | "group" | "other" | "archived";
     id: string;
     title: string;
     tags: ActivityTag[];
@@ -53,13 +53,35 @@ export type TagChoices = {
     groups: TagGroup[];
     /** A tag's id once for each of the latest check-ins that has it. */
     recentUses: string[];
+    /** The tags of the goals that are running. */
+    goalTagIds: string[];
 };
 
 /**
- * What the check-in form offers. `keptIds` are on the form whatever else is
- * left off it, even if they are archived.
+ * What the check-in form offers. Goals' tags come first. They and `keptIds` are on
+ * the form whatever else is left off it, even if they are archived.
  */
 export function formSections(
+    choices: TagChoices,
+    keptIds: readonly string[]
+): TagSection[] {
+    const hasGoal = (tag: ActivityTag) => choices.goalTagIds.includes(tag.id);
+    const first = choices.tags.filter(hasGoal);
+    const tags = choices.tags.filter(tag => !hasGoal(tag));
+    const rest = usualSections({ ...choices, tags }, keptIds);
+    if (first.length === 0) return rest;
+    // A goal alone brings no headings to a form that had none.
+    return rest.every(({ kind }) => kind === "other")
+        ? [
+              section("other", "Tags", [
+                  ...first,
+                  ...rest.flatMap(each => each.tags),
+              ]),
+          ]
+        : [section("goals", "Goals", first), ...rest];
+}
+
+function usualSections(
     { tags, groups, recentUses }: TagChoices,
     keptIds: readonly string[]
 ): TagSection[] {

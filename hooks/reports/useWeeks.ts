@@ -4,7 +4,7 @@ import { listWeeks } from "@/actions/reports/listWeeks";
 import { markReportSeen } from "@/actions/reports/newReport";
 import { readWeek } from "@/actions/reports/readWeek";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
-import { activityTags, healthDaily } from "@/database/schema/records";
+import { activityTags, goals, healthDaily } from "@/database/schema/records";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { useActionContext, useServices, useToday } from "@/hooks/contexts";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
@@ -25,7 +25,7 @@ export function useWeek(weekStart: LocalDate) {
     const context = useActionContext();
     const week = useRecords({
         key: ["week", weekStart, useToday()],
-        from: [...REPORT_SOURCES, activityTags, healthDaily],
+        from: [...REPORT_SOURCES, activityTags, healthDaily, goals],
         read: () => readWeek(context, weekStart),
     });
     const shown = week.data?.report.weekStart;

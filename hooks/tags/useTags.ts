@@ -1,4 +1,5 @@
 import { listTags, readTagUses } from "@/database/repositories/activityTags";
+import { listGoals } from "@/database/repositories/goals";
 import { listRecentTagIds } from "@/database/repositories/moodEntries";
 import {
     listTagGroups,
@@ -7,9 +8,11 @@ import {
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
+    goals,
     moodEntries,
     tagGroups,
 } from "@/database/schema/records";
+import { statusOf } from "@/domain/goals/goalTargets";
 import { useRecords } from "@/hooks/records/useRecords";
 
 /** Habits change, so only this many of the latest check-ins say which tags are most used. */
@@ -32,11 +35,14 @@ export function useTagGroups() {
 export function useTagChoices() {
     return useRecords({
         key: ["tagChoices"],
-        from: [activityTags, tagGroups, moodEntries, appState],
+        from: [activityTags, tagGroups, moodEntries, goals, appState],
         read: async db => ({
             tags: await listTags(db),
             groups: await listTagGroups(db),
             recentUses: await listRecentTagIds(db, RECENT_CHECK_INS),
+            goalTagIds: (await listGoals(db))
+                .filter(goal => statusOf(goal) === "running")
+                .map(goal => goal.tagId),
             openSections: (await openTagSections.read(db)) ?? {},
         }),
     });

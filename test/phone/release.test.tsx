@@ -90,6 +90,7 @@ async function paramsByRoute() {
         EditCheckIn: { id: await idIn("mood_entries") },
         Feeling: { word: "Calm", length: "all" },
         Feelings: { length: 30 },
+        Goal: { id: await idIn("goals") },
         JournalEditor: { id: await idIn("journal_entries") },
         PastExercise: {
             attemptId: await idIn(

@@ -12,6 +12,7 @@ import {
     useJournalEntries,
 } from "@/hooks/journal/useJournal";
 import { EntryCard } from "./EntryCard";
+import { GoalList } from "./goals/GoalList";
 import { TypeFilter } from "./TypeFilter";
 
 type Props = {
@@ -55,6 +56,7 @@ export function EntryList({ type, onChooseType, newDrafts, empty }: Props) {
             ListHeaderComponent={
                 <>
                     <TypeFilter value={type} onChange={onChooseType} />
+                    {type === "goal" && <GoalList />}
                     {unsaved?.map(draft => (
                         <EntryCard
                             key={draft.id}

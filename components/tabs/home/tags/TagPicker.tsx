@@ -18,7 +18,13 @@ import { TagChips } from "./TagChips";
 
 type Props = { chosen: string[]; onChange: (tagIds: string[]) => void };
 
-const NO_CHOICES = { tags: [], groups: [], recentUses: [], openSections: {} };
+const NO_CHOICES = {
+    tags: [],
+    groups: [],
+    recentUses: [],
+    goalTagIds: [],
+    openSections: {},
+};
 
 /** The check-in form's tags: one short list, or sections that fold once the user has pins or groups. */
 export function TagPicker({ chosen, onChange }: Props) {
@@ -43,7 +49,7 @@ export function TagPicker({ chosen, onChange }: Props) {
     const sections = formSections(choices, kept);
     const shown = sections.flatMap(section => section.tags);
     const offered = choices.tags.filter(
-        tag => !tag.archived || kept.includes(tag.id)
+        tag => !tag.archived || kept.includes(tag.id) || shown.includes(tag)
     );
     const isOneList = sections.every(({ kind }) => kind === "other");
 

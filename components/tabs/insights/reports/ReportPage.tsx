@@ -13,6 +13,7 @@ import { useToday } from "@/hooks/contexts";
 import { useWeek } from "@/hooks/reports/useWeeks";
 import { DaysCard } from "./DaysCard";
 import { ReportHeading } from "./ReportHeading";
+import { WeekGoals } from "./WeekGoals";
 import { WeekHealth } from "./WeekHealth";
 import { WeekSteps } from "./WeekSteps";
 import { WeekStreakCard } from "./WeekStreakCard";
@@ -82,6 +83,7 @@ export function ReportPage({ weekStart, onStep }: Props) {
                                 daysBefore={week.daysBefore}
                             />
                             <DaysCard weekStart={weekStart} days={week.days} />
+                            <WeekGoals goals={week.goals} />
                             <WeekTags
                                 bestTags={week.bestTags}
                                 hardestTags={week.hardestTags}

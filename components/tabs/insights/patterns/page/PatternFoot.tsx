@@ -1,3 +1,4 @@
+import { GoalTile } from "@/components/tabs/journal/goals/GoalTile";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { NextSteps } from "./NextSteps";
 
@@ -7,6 +8,13 @@ type Props = { pattern: Pattern };
  * Where a pattern's page meets the rest of the app. Cards, such as an
  * experiment's verdict, go above `NextSteps`, and tiles go inside it.
  */
-export function PatternFoot(_: Props) {
-    return <NextSteps />;
+export function PatternFoot({ pattern }: Props) {
+    return (
+        <NextSteps>
+            <GoalTile
+                subjectId={pattern.subject.id}
+                isLower={(pattern.lead.r ?? 0) < 0}
+            />
+        </NextSteps>
+    );
 }

@@ -1,0 +1,29 @@
+// Words by which a tag's name is recognised, as patterns for folded text. See docs/goals.md.
+
+/** Medicine, care, food and sleep. */
+// prettier-ignore
+export const ESSENTIAL_WORDS = [
+    "meds?", "medic\\w*", "pills?", "tablets?", "doses?", "\\d+ ?mg", "prescri\\w*", "inhalers?", "insulin",
+    "injections?", "painkillers?", "antidepress\\w*", "antibiotics?", "ssris?", "hrt", "vitamins?", "supplements?",
+    "lithium", "sertraline", "zoloft", "prozac", "lexapro", "adderall", "ritalin", "melatonin", "ibuprofen", "paracetamol",
+    "\\w+(?:oxetine|opram|faxine|triptyline|apine|azepam|azolam|idone|trigine|phenidate|olol)",
+    "therap\\w*", "counsell?\\w*", "doctors?", "gp", "dentist", "nurse", "psych\\w*", "physio\\w*", "clinic", "hospital",
+    "treatments?", "appointments?", "support group", "care", "selfcare", "shower\\w*",
+    "food", "eat", "eating", "ate", "meals?", "breakfast", "lunch", "dinner", "supper", "snack\\w*", "carbs?", "water",
+    "sleep\\w*", "slept", "naps?", "napping", "napped", "rest", "resting", "rested", "lie in", "early (?:night|bed)",
+];
+
+/** Beside one of those, these say that it was left out or cut down. */
+// prettier-ignore
+export const LESS_WORDS = [
+    "no", "not", "non", "didn'?t", "don'?t", "skip\\w*", "miss\\w*", "forg[eo]t\\w*", "without", "off", "stop\\w*", "quit\\w*",
+    "less", "fewer", "low", "lower", "little", "short", "small", "half", "one", "cut\\w*", "reduc\\w*", "taper\\w*", "bad", "poor",
+];
+
+/** These say so by themselves. */
+// prettier-ignore
+export const GOING_WITHOUT_WORDS = [
+    "fast(?! (?:food|walk|run))", "fasting", "fasted", "diet\\w*", "calorie\\w*", "kcal", "deficit", "omad", "\\d+:\\d+ fast", "5:2", "16:8",
+    "restrict\\w*", "starv\\w*", "purg\\w*", "laxatives?", "(?:lose|losing) weight", "weight loss",
+    "all nighter", "(?:short|late) nights?", "up late", "sleepless", "insomnia", "unmedicated",
+];
