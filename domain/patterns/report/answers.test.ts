@@ -7,6 +7,8 @@ import {
 import { findingsInWords, groupFindings } from "./answers";
 import { compareDays } from "./comparison";
 import { nameSides } from "./comparisonWording";
+import { standingOf } from "./listWording";
+import { outlookOf } from "./reasoning";
 
 const linesOf = input =>
     findingsInWords(reportOn(input)).map(
@@ -88,6 +90,29 @@ test("an amount that is mostly 0 is split into some and none", () => {
             compareDays(drinks, drinks.lead, table)
         )
     ).toEqual(["30 days with 2 or more", "Nearby days with less"]);
+});
+
+test("a rare tag is a gap: an average, whose r still reads no clear link", () => {
+    const report = reportOn(
+        patternInputOf(1000, index => ({
+            mood:
+                [1, 4, 2, 3, 4, 1, 3, 2, 4, 2, 3][index % 11] +
+                Number(index % 43 === 0),
+            tags: { Swim: index % 43 === 0, daily: true },
+        }))
+    );
+    const swim = report.patternFor("Swim");
+
+    expect(findingsInWords(report)).toEqual([
+        expect.objectContaining({
+            group: "smaller",
+            counts: expect.stringMatching(
+                /^\d\.\d brighter on average, over 24 days$/
+            ),
+        }),
+    ]);
+    expect(standingOf(swim)[0]).toMatch(/^No clear link · r \+0\.1/);
+    expect(outlookOf(swim)).toMatch(/too rare.*no clear link/);
 });
 
 test("no count of days ever points against its finding", () => {

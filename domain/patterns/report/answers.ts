@@ -1,11 +1,11 @@
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { type Confidence, confidenceOf } from "@/domain/patterns/finding";
-import { capitalise, listOf } from "@/domain/text/wording";
+import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { compareDays } from "./comparison";
 import { describeComparison } from "./comparisonWording";
 import { wordingOf } from "./numberWording";
 import type { Answer, PatternReport } from "./patternReport";
-import { describeAverage, headlineTitle, LABELS } from "./patternWording";
+import { describeChange, headlineTitle, LABELS } from "./patternWording";
 import type { Subject } from "./subject";
 
 export const GROUP_TITLES = {
@@ -47,6 +47,9 @@ function inWords(answer: Answer, table: DailyTable): FindingInWords {
     const isHarder = tested.effect < 0;
     const comparison = isHeadline ? compareDays(pattern, finding, table) : null;
     const confidence = confidenceOf(tested);
+    const days = finding.daysWith
+        ? `, over ${countOf(finding.daysWith, "day")}`
+        : "";
     return {
         subject: pattern.subject,
         group: isHeadline ? (isHarder ? "harder" : "better") : "smaller",
@@ -54,7 +57,7 @@ function inWords(answer: Answer, table: DailyTable): FindingInWords {
         name: nameOf(answer),
         counts: comparison?.showsFinding
             ? describeComparison(comparison)
-            : describeAverage(finding, tested, pattern.subject),
+            : describeChange(finding, tested, pattern.subject) + days,
         confidence,
         tier: LABELS[confidence],
         isHarder,

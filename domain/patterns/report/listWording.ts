@@ -3,7 +3,7 @@ import { confidenceOf, testedOf } from "@/domain/patterns/finding";
 import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { wordingOf } from "./numberWording";
 import { isInUse, type Pattern } from "./patternReport";
-import { describeAverage, formatR, LABELS, labelOf } from "./patternWording";
+import { describeChange, formatR, LABELS, labelOf } from "./patternWording";
 import { caveatsOf } from "./reasoning";
 import type { Subject } from "./subject";
 
@@ -20,7 +20,7 @@ export function standingOf(pattern: Pattern): string[] {
             .filter(Boolean)
             .join(" · "),
         gap &&
-            `${LABELS[confidenceOf(gap)]}: ${describeAverage(sameDay, gap, subject)}`,
+            `${LABELS[confidenceOf(gap)]}: ${describeChange(sameDay, gap, subject)}`,
         nextDay && `Next day: ${labelOf(nextDay)} · r ${formatR(nextDay)}`,
         caveatsOf(pattern)[0]?.doubt,
     ].filter(line => typeof line === "string");

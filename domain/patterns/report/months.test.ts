@@ -21,9 +21,13 @@ test("a tag's days are counted by month, and a month without a check-in is unkno
         0,
         0,
     ]);
-    expect(describeMonth(swim.subject, monthToName(months, "2026-07-09"))).toBe(
-        "4 days in May"
-    );
+    expect(
+        describeMonth(
+            swim.subject,
+            monthToName(months, "2026-07-09"),
+            "2026-07-09"
+        )
+    ).toBe("4 days in May");
 });
 
 test("a tag that was dropped long ago opens on its last months", () => {

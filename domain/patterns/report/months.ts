@@ -67,14 +67,17 @@ export function monthToName(months: readonly MonthFigure[], today: LocalDate) {
     return finished.at(-1) ?? known.at(-1);
 }
 
-/** "7 days in December", or "6 h 50 min in December". */
+/** "7 days in December" or "6 h 50 min in December", with the year once that is a year ago. */
 export function describeMonth(
     subject: Subject,
-    { month, value }: MonthFigure
+    { month, value }: MonthFigure,
+    today: LocalDate
 ): string {
-    const name = formatDate(month, "month");
+    const isRecent = month > addMonths(monthOf(today).from, -MONTHS_AT_ONCE);
+    const name = formatDate(month, isRecent ? "month" : "monthYearShort");
     if (value === null) return `Nothing in ${name}`;
-    return subject.kind === "tag"
-        ? `${countOf(value, "day")} in ${name}`
-        : `${wordingOf(subject).format(value)} in ${name}`;
+    if (subject.kind === "tag") return `${countOf(value, "day")} in ${name}`;
+    const average =
+        Math.abs(value) < 1 ? value.toPrecision(2) : value.toFixed(1);
+    return `${wordingOf(subject).format(Number(average))} in ${name}`;
 }

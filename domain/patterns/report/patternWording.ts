@@ -56,15 +56,15 @@ const directionOf = ({ r }: Finding) => ((r ?? 0) > 0 ? "brighter" : "lower");
 const sizeOf = ({ effect }: Tested, subject: Subject) =>
     formatEffect(Math.abs(effect), subject).replace("+", "");
 
-/** "0.6 brighter on average, over 62 days", or "0.1 lower on average an hour". */
-export function describeAverage(
+/** "0.6 brighter on average", or "0.1 lower an hour, on average". */
+export function describeChange(
     finding: Finding,
     tested: Tested,
     subject: Subject
 ): string {
     const change = `${sizeOf(tested, subject)} ${directionOf(finding)}`;
     return subject.kind === "tag"
-        ? `${change} on average, over ${countOf(finding.daysWith ?? 0, "day")}`
+        ? `${change} on average`
         : `${change} ${wordingOf(subject).perUnit}, on average`;
 }
 
@@ -102,15 +102,16 @@ export function headlineTitle({
     return `${capitalise(directionOf(finding))}${how} ${whenOf(finding, pattern.subject, companions)}`;
 }
 
+const verbFor = (tested: Tested) =>
+    confidenceOf(tested) === "possible" ? "may be" : "are";
+
 /** A pattern's title, worded only as firmly as its evidence allows. */
 export function patternTitle({ lead, subject, factor }: Pattern): string {
     const claim = `${directionOf(lead)} ${whenOf(lead, subject)}`;
     if (factor.archived) return `You have archived ${subject.phrase}`;
-    if (isHeadline(lead))
-        return `Your days ${confidenceOf(lead) === "possible" ? "may be" : "are"} ${claim}`;
+    if (isHeadline(lead)) return `Your days ${verbFor(lead)} ${claim}`;
     if (lead.tier === "early") return `Perhaps ${claim}`;
-    if (lead.gap)
-        return `On average, ${confidenceOf(lead.gap) === "possible" ? "perhaps " : ""}${claim}`;
+    if (lead.gap) return `On average, your days ${verbFor(lead.gap)} ${claim}`;
     if (lead.status === "need-more-data")
         return `Too soon to tell about ${subject.phrase}`;
     return isOnEveryDay(lead) || lead.daysWith === 0

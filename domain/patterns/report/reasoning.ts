@@ -111,7 +111,7 @@ function withoutLink(finding: NoLink, { subject }: Pattern): string {
     if (r === null)
         return "It or your mood has been the same every day, so there is nothing to compare.";
     if (testedOf(finding))
-        return `That is too rare or too small to shape your mood overall, so its r of ${formatR(finding)} still reads “no clear link”.`;
+        return `It is too rare, or the difference too small, to shape your mood overall. So its r of ${formatR(finding)} still reads “no clear link”.`;
     return "Any difference here could be chance or a passing stretch. Something small or rare can still matter to you.";
 }
 

@@ -20,6 +20,12 @@ type Props = {
     pill: { label: string; color: string };
 };
 
+export function useHasRowIcons(): boolean {
+    const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrow();
+    return !isLargeText && !isNarrow;
+}
+
 /** One line of the list of findings. It opens that pattern's page. */
 export function FindingRow({
     subject,
@@ -31,14 +37,14 @@ export function FindingRow({
 }: Props) {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
-    const isNarrow = useIsNarrow();
+    const hasIcon = useHasRowIcons();
     return (
         <Touchable
             label={`${spokenName}. ${pill.label}. ${detail}`}
             onPress={() => navigation.navigate("Pattern", { id: subject.id })}
             style={styles.row}
         >
-            {!isLargeText && !isNarrow && (
+            {hasIcon && (
                 <IconDisc name={iconOf(subject)} color={color} size={40} />
             )}
             <View style={styles.words}>

@@ -12,7 +12,7 @@ import {
 } from "@/domain/patterns/report/answers";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
 import { countOf } from "@/domain/text/wording";
-import { FindingRow } from "./FindingRow";
+import { FindingRow, useHasRowIcons } from "./FindingRow";
 import { HarderDaysCaution } from "./HarderDaysCaution";
 import { TIER_COLORS } from "./patternLook";
 
@@ -21,9 +21,17 @@ type Props = { report: PatternReport };
 /** With this many, Insights fits two screens. */
 const FIRST_FEW = 6;
 
+/** Without the rows' icons, only colour sets a heading apart from them. */
+const GROUP_COLORS = {
+    better: colors.mint,
+    harder: colors.rose,
+    smaller: colors.sky,
+};
+
 /** The one list of what goes with better and harder days. */
 export function FindingsCard({ report }: Props) {
     const [showsAll, setShowsAll] = useState(false);
+    const hasIcons = useHasRowIcons();
     const all = useMemo(() => findingsInWords(report), [report]);
     const groups = groupFindings(all, showsAll ? Infinity : FIRST_FEW);
     // Under the harder days it also stands directly above the smaller differences.
@@ -36,7 +44,13 @@ export function FindingsCard({ report }: Props) {
         <Card style={[styles.card, isFolded && styles.endsInButton]}>
             {groups.map(each => (
                 <View key={each.group} style={styles.group}>
-                    <Text variant="strong" role="heading">
+                    <Text
+                        variant="strong"
+                        role="heading"
+                        color={
+                            hasIcons ? colors.text : GROUP_COLORS[each.group]
+                        }
+                    >
                         {GROUP_TITLES[each.group]}
                     </Text>
                     {each.findings.map(finding => (

@@ -76,7 +76,7 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
                 keyOf={({ subject }) => subject.id}
                 note={
                     <>
-                        <Text variant="small" soft>
+                        <Text variant="small" soft maxScale={1.4}>
                             {NOTES[kind]} Pearson r runs from −1, with harder
                             days, to +1, with better ones.
                         </Text>

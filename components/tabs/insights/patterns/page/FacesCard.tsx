@@ -2,6 +2,8 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/common/card/Card";
 import { Text } from "@/components/common/text/Text";
+import { directionColorOf } from "@/components/tabs/insights/patterns/patternLook";
+import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { type Finding, hasGap, testedOf } from "@/domain/patterns/finding";
@@ -42,12 +44,13 @@ export function FacesCard({ pattern, finding, table }: Props) {
             {comparison && names && (
                 <>
                     <FacesRow
+                        color={tested ? directionColorOf(finding) : colors.text}
                         label={names[0]}
                         tally={comparison.these}
                         face={comparison.face}
                     />
                     <FacesRow
-                        isBaseline
+                        color={colors.textSoft}
                         label={names[1]}
                         tally={comparison.others}
                         face={comparison.face}

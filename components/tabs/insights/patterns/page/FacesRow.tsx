@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MoodFace } from "@/components/common/art/MoodFace";
 import { Text } from "@/components/common/text/Text";
-import { colors, moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import {
     type Comparison,
@@ -9,21 +8,23 @@ import {
     TEN,
 } from "@/domain/patterns/report/comparison";
 import { formatTally } from "@/domain/patterns/report/comparisonWording";
+import { useIsLargeText } from "@/hooks/contexts";
 import { useWidth } from "@/hooks/layout/useWidth";
 
 type Props = {
     label: string;
     tally: Tally;
     face: Comparison["face"];
-    /** The row that the other is set against. */
-    isBaseline?: boolean;
+    /** Of the figure. */
+    color: string;
 };
 
 const SPACE = 2;
 
 /** Ten days as ten faces, with those of the kind being counted in colour. */
-export function FacesRow({ label, tally, face, isBaseline }: Props) {
+export function FacesRow({ label, tally, face, color }: Props) {
     const { width, onLayout } = useWidth();
+    const isLargeText = useIsLargeText();
     const figure = `${formatTally(tally)} ${face}`;
     return (
         <View
@@ -32,12 +33,9 @@ export function FacesRow({ label, tally, face, isBaseline }: Props) {
             aria-label={`${label}: ${figure}`}
             style={styles.row}
         >
-            <View style={styles.words}>
+            <View style={!isLargeText && styles.words}>
                 <Text style={styles.label}>{label}</Text>
-                <Text
-                    variant="strong"
-                    color={isBaseline ? colors.textSoft : moodColors[face]}
-                >
+                <Text variant="strong" color={color}>
                     {figure}
                 </Text>
             </View>
@@ -59,9 +57,8 @@ const styles = StyleSheet.create({
     row: { gap: spacing.xs },
     words: {
         flexDirection: "row",
-        flexWrap: "wrap",
         justifyContent: "space-between",
-        alignItems: "baseline",
+        alignItems: "flex-end",
         columnGap: spacing.sm,
     },
     label: { flexShrink: 1 },

@@ -44,7 +44,7 @@ export function MonthsCard({ pattern, table }: Props) {
         .join(" to ");
     const spoken = months
         .filter(({ value }) => value !== null)
-        .map(month => describeMonth(subject, month));
+        .map(month => describeMonth(subject, month, today));
     const isRecent =
         years.length === 1 && months.at(-1)!.month === monthOf(today).from;
 
@@ -56,7 +56,7 @@ export function MonthsCard({ pattern, table }: Props) {
                 </Text>
                 {named && (
                     <Text variant="small" soft>
-                        {describeMonth(subject, named)}
+                        {describeMonth(subject, named, today)}
                     </Text>
                 )}
             </View>
@@ -94,7 +94,13 @@ export function MonthsCard({ pattern, table }: Props) {
                         disabled={yearsBack === years.length - 1}
                         onPress={() => setYearsBack(yearsBack + 1)}
                     />
-                    <Text variant="small" soft center style={styles.span}>
+                    <Text
+                        variant="small"
+                        soft
+                        center
+                        maxScale={1.4}
+                        style={styles.span}
+                    >
                         {span}
                     </Text>
                     <IconButton
