@@ -156,7 +156,7 @@ test("a long list of tags can be searched, and the tag manager opens a tag's pag
 
     await app.goTo("Home");
     await app.tap("Settings");
-    await app.tap(/^Tags/);
+    await app.tap(/^Your tags/);
     await app.tap(/^Exercise/);
     await app.tap("Its days and your mood");
     await expect(app.text(/^From your whole journal/)).toBeVisible();
