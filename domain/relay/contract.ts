@@ -10,6 +10,7 @@ import {
     MESSAGES_PER_CONVERSATION,
     REPLY_LIMIT,
 } from "./limits";
+import { REPLY_BUTTONS } from "./replyButtons";
 
 const words = (limit: number) => z.string().max(limit).regex(/\S/);
 const summary = z.string().max(MEMORY_LIMIT);
@@ -30,6 +31,13 @@ export const modelTextSchema = z.object({
 });
 
 export type ModelText = z.infer<typeof modelTextSchema>;
+
+const replySchema = modelTextSchema.extend({
+    /** A button that this release does not know is dropped, and the reply is kept. */
+    button: z.enum(REPLY_BUTTONS).optional().catch(undefined),
+});
+
+export type Reply = z.infer<typeof replySchema>;
 
 export const RELAY_CALLS = {
     createConversation: {
@@ -53,7 +61,7 @@ export const RELAY_CALLS = {
                 .array(z.number().min(1).max(5).nullable())
                 .length(CONTEXT_DAYS),
         }),
-        result: modelTextSchema,
+        result: replySchema,
     },
     condenseMemory: {
         request: z.strictObject({

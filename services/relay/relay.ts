@@ -12,7 +12,7 @@ export interface Relay {
     coachReply(
         request: RelayRequest<"coachReply">,
         onPiece: (piece: ModelText) => void
-    ): Promise<ModelText>;
+    ): Promise<RelayResult<"coachReply">>;
     condenseMemory(
         request: RelayRequest<"condenseMemory">
     ): Promise<RelayResult<"condenseMemory">>;

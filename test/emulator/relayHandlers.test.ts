@@ -131,6 +131,13 @@ describe("the model's answer", () => {
         });
     });
 
+    it("can end with a button, but not in an insight", async () => {
+        server.answerWith(answer("Breathe. [[BOX]] [[BUY]]"));
+        const words = { text: "Breathe.", needsHelp: false };
+        expect(await reply("Hi")).toEqual({ ...words, button: "box" });
+        expect(await call("journalInsight", { text: "Hi" })).toEqual(words);
+    });
+
     it("fails when it is empty", async () => {
         server.answerWith(answer(" "));
         expect(await outcomeOf(reply("Hi"))).toBe("unavailable");

@@ -59,6 +59,11 @@ export const handlers: Handlers = {
         return { summary: memoryFrom(text) };
     },
 
-    journalInsight: (request, context) =>
-        askModel(insightPrompt(request), context),
+    async journalInsight(request, context) {
+        const { text, needsHelp } = await askModel(
+            insightPrompt(request),
+            context
+        );
+        return { text, needsHelp };
+    },
 };

@@ -1,4 +1,4 @@
-import { HELP_MARKER } from "@/functions/src/relay/helpMarker";
+import { HELP_MARKER } from "@/functions/src/relay/markers";
 
 /** Shared by everything that the model writes for a person to read. */
 export const GROUND_RULES = `# What you are, and are not
