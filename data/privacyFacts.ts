@@ -31,7 +31,7 @@ export const whatLeaves = (modelProvider: string) =>
         {
             icon: "creation",
             title: "Text for the AI, if you agree",
-            detail: `The coach gets your conversation, its notes and 7 days of average moods. An insight gets one entry. Our server passes this to ${modelProvider} and saves none of it. They may keep it for a time.`,
+            detail: `The coach gets your conversation, its notes, 7 days of average moods and any card that you add to a message, exactly as you see it. An insight gets one entry. Our server passes this to ${modelProvider} and saves none of it. They may keep it for a time.`,
         },
         {
             icon: "receipt-text-outline",

@@ -50,8 +50,10 @@ async function readJob(
 async function summarise(relay: Relay, { memory, messages }: Job) {
     if (messages.length === 0) return memory;
     try {
-        const request = { memory, messages: toTurns(messages) };
-        return (await relay.condenseMemory(request)).summary;
+        // A card is shared with one conversation, and the memory goes to them all.
+        const turns = toTurns(messages, { withCards: false });
+        return (await relay.condenseMemory({ memory, messages: turns }))
+            .summary;
     } catch (error) {
         return failedWith(error, "refused") ? memory : null;
     }

@@ -2,8 +2,9 @@ import { requireAiConsent } from "@/actions/ai/aiConsent";
 import type { RelayContext } from "@/actions/ai/withinDailyLimits";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
+import { hasCardConsent } from "@/database/repositories/aiConsent";
 import { readMemorySummary } from "@/database/repositories/coachMemory";
-import { helpMarkOf } from "@/database/repositories/conversations";
+import { buttonsOf, helpMarkOf } from "@/database/repositories/conversations";
 import {
     appendMessage,
     findMessage,
@@ -15,7 +16,7 @@ import { abandonUnanswered } from "@/database/repositories/unansweredMessages";
 import { toMoodAverages, toTurns } from "@/domain/coach/modelContext";
 import { lastDays, toLocalDate } from "@/domain/dates/localDate";
 import type { Message } from "@/domain/entities/message";
-import type { ModelText } from "@/domain/relay/contract";
+import type { ModelText, Reply } from "@/domain/relay/contract";
 import { CONTEXT_DAYS, CONTEXT_MESSAGES } from "@/domain/relay/limits";
 import { failedWith, RelayError } from "@/domain/relay/RelayError";
 import { catchUpMemory } from "./condenseConversations";
@@ -37,9 +38,11 @@ function readModelContext({ db, clock }: ReplyContext, message: Message) {
         await requireWaiting(tx, message);
         const all = await listMessages(tx, message.conversationId);
         const going = all.filter(({ status }) => status !== "failed");
+        // Earlier cards may be imported, or from before consent was withdrawn.
+        const withCards = await hasCardConsent(tx);
         return {
             memory: await readMemorySummary(tx),
-            messages: toTurns(going).slice(-CONTEXT_MESSAGES),
+            messages: toTurns(going, { withCards }).slice(-CONTEXT_MESSAGES),
             moods: toMoodAverages(await listDayMoods(tx, week), week),
         };
     });
@@ -48,13 +51,13 @@ function readModelContext({ db, clock }: ReplyContext, message: Message) {
 function saveReply(
     { db, clock, ids }: ReplyContext,
     to: Message,
-    text: string
+    { text, button }: Reply
 ) {
     return db.transaction(async tx => {
         await requireWaiting(tx, to);
         await settleMessages(tx, to.conversationId, "sent");
         await abandonUnanswered(tx, to.conversationId);
-        await appendMessage(tx, {
+        const { id } = await appendMessage(tx, {
             id: ids.next(),
             conversationId: to.conversationId,
             role: "assistant",
@@ -62,6 +65,9 @@ function saveReply(
             createdAt: clock.now().toISOString(),
             status: "sent",
         });
+        if (!button) return;
+        const buttons = buttonsOf(to.conversationId);
+        await buttons.write(tx, { ...(await buttons.read(tx)), [id]: button });
     });
 }
 
@@ -82,7 +88,7 @@ export async function fetchReply(
     context: ReplyContext,
     message: Message,
     onPiece: (piece: ModelText) => void
-): Promise<ModelText> {
+): Promise<Reply> {
     const { conversationId } = message;
     const caughtUp = catchUpMemory(context, conversationId);
     let isMarked = false;
@@ -103,7 +109,7 @@ export async function fetchReply(
 
     try {
         const reply = await withTicket(context, conversationId, ask);
-        await saveReply(context, message, reply.text);
+        await saveReply(context, message, reply);
         return reply;
     } catch (error) {
         await context.db.transaction(async tx => {

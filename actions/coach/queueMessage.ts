@@ -1,4 +1,4 @@
-import { requireAiConsent } from "@/actions/ai/aiConsent";
+import { requireConsentFor } from "@/actions/ai/aiConsent";
 import type { Context } from "@/actions/context";
 import type { Queries } from "@/database/database";
 import {
@@ -93,7 +93,7 @@ export function queueMessage(
 ): Promise<Message> {
     return context.db.transaction(async tx => {
         const text = parseOrRefuse(messageTextSchema, draft);
-        await requireAiConsent(tx);
+        await requireConsentFor(tx, text);
         if (isFull(await listMessages(tx, conversationId)))
             throw new Refusal("This conversation is full. Start a new one.");
 
@@ -111,10 +111,10 @@ export function requeueMessage(
     messageId: string
 ): Promise<Message> {
     return db.transaction(async tx => {
-        await requireAiConsent(tx);
         const message = await findMessage(tx, messageId);
         if (!message || message.status === "sent")
             throw new Refusal("That message is no longer waiting to be sent.");
+        await requireConsentFor(tx, message.text);
         return putLast(tx, message, clock.now());
     });
 }

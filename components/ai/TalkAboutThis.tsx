@@ -2,16 +2,16 @@ import { Button } from "@/components/common/buttons/Button";
 import type { Topic } from "@/domain/coach/cards/topic";
 import { useTalkAbout } from "@/hooks/coach/useTalkAbout";
 
-type Props = { about: Topic; label?: string };
+type Props = { about: Topic };
 
-export function TalkAboutThis({ about, label = "Talk about this" }: Props) {
+export function TalkAboutThis({ about }: Props) {
     const talkAbout = useTalkAbout();
     return (
         <Button
             small
             tone="secondary"
             icon="chat-processing-outline"
-            label={label}
+            label="Talk about this"
             onPress={() => talkAbout(about)}
         />
     );

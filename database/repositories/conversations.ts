@@ -18,6 +18,7 @@ import { hasWords, SEARCHED } from "@/database/textSearch";
 import type { Conversation } from "@/domain/entities/conversation";
 import { draftKey } from "@/domain/entities/draft";
 import type { Message } from "@/domain/entities/message";
+import { REPLY_BUTTONS } from "@/domain/relay/replyButtons";
 import { draftValue, stateValue } from "./storedValue";
 import { abandonUnanswered } from "./unansweredMessages";
 
@@ -32,6 +33,13 @@ export const ticketOf = (conversationId: string) =>
 /** Present once the model has asked for the crisis card in this conversation. */
 export const helpMarkOf = (conversationId: string) =>
     stateValue(`coachHelp:${conversationId}`, z.literal(true));
+
+/** The button that each reply ends with, by the reply's id. */
+export const buttonsOf = (conversationId: string) =>
+    stateValue(
+        `coachButtons:${conversationId}`,
+        z.record(z.string(), z.enum(REPLY_BUTTONS))
+    );
 
 const DRAFT_PREFIX = draftKey("coach", "");
 
@@ -134,6 +142,7 @@ export async function deleteConversation(
     await tx.delete(conversations).where(eq(conversations.id, id));
     await ticketOf(id).clear(tx);
     await helpMarkOf(id).clear(tx);
+    await buttonsOf(id).clear(tx);
     await messageDraftOf(id).clear(tx);
     await abandonUnanswered(tx, id);
 }

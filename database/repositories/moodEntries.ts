@@ -24,16 +24,26 @@ export async function findCheckIn(
     return row ?? null;
 }
 
-export async function findLatestCheckIn(
+/** Newest first. */
+export function listLatestCheckIns(
     db: Queries,
-    today: LocalDate
-): Promise<MoodEntry | null> {
-    const [row] = await db
+    today: LocalDate,
+    limit: number
+): Promise<MoodEntry[]> {
+    return db
         .select()
         .from(moodEntries)
         .where(lte(localDate, today))
         .orderBy(...NEWEST_FIRST)
-        .limit(1);
+        .limit(limit)
+        .all();
+}
+
+export async function findLatestCheckIn(
+    db: Queries,
+    today: LocalDate
+): Promise<MoodEntry | null> {
+    const [row] = await listLatestCheckIns(db, today, 1);
     return row ?? null;
 }
 

@@ -7,6 +7,7 @@ import {
 import { excerpt } from "@/domain/text/clip";
 import { isInvisible } from "@/domain/text/spacing";
 import { formatCount } from "@/domain/text/wording";
+import { CARD_NAMES, splitMessage } from "./cards/card";
 
 export const TITLE_LIMIT = 60;
 const AUTOMATIC_TITLE_LIMIT = 40;
@@ -28,13 +29,14 @@ export const titleSchema = z
 
 /**
  * A title from the first message: up to the first end of a sentence after twelve
- * characters.
+ * characters. It never quotes a card.
  */
 export function titleFrom(firstMessage: string): string {
-    const opening = /^[^]{12,}?(?:[?!](?=\s|$)|(?=\.+(?:\s|$)|\n))/.exec(
-        firstMessage
-    );
-    return excerpt(opening?.[0] ?? firstMessage, AUTOMATIC_TITLE_LIMIT);
+    const { card, words } = splitMessage(firstMessage);
+    if (card && isInvisible(words))
+        return `About my ${CARD_NAMES[card.kind].toLowerCase()}`;
+    const opening = /^[^]{12,}?(?:[?!](?=\s|$)|(?=\.+(?:\s|$)|\n))/.exec(words);
+    return excerpt(opening?.[0] ?? words, AUTOMATIC_TITLE_LIMIT);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Message } from "@/domain/entities/message";
 import { clip, excerpt } from "@/domain/text/clip";
+import { splitMessage } from "./cards/card";
 
 const PREVIEW_LENGTH = 140;
 /** Enough to reach the end of any emphasis that begins within the preview. */
@@ -20,7 +21,10 @@ const withoutEmphasis = (text: string): string =>
  * out without the markdown parser, which takes longer to load than the list to draw.
  */
 export function messagePreview({ role, text }: Pick<Message, "role" | "text">) {
-    if (role === "user") return `You: ${excerpt(text, PREVIEW_LENGTH)}`;
+    if (role === "user") {
+        const { card, words } = splitMessage(text);
+        return `You: ${excerpt(words || (card?.title ?? ""), PREVIEW_LENGTH)}`;
+    }
     const start = clip(text, READ_LENGTH).replace(HEADING, "");
     return excerpt(
         withoutEmphasis(start).replace(ESCAPE, "$1"),

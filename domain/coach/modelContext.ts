@@ -4,14 +4,18 @@ import type { DayMood } from "@/domain/mood/moodScale";
 import type { Turn } from "@/domain/relay/contract";
 import { MESSAGE_LIMIT, REPLY_LIMIT } from "@/domain/relay/limits";
 import { clip } from "@/domain/text/clip";
+import { withCardLeftOut } from "./cards/card";
 
 /** Only who spoke and what they said. An imported message may be blank or overlong. */
-export function toTurns(messages: readonly Message[]): Turn[] {
+export function toTurns(
+    messages: readonly Message[],
+    { withCards }: { withCards: boolean }
+): Turn[] {
     return messages
         .map(({ role, text }) => ({
             role,
             text: clip(
-                text.trim(),
+                withCards ? text.trim() : withCardLeftOut(text.trim()),
                 role === "user" ? MESSAGE_LIMIT : REPLY_LIMIT
             ),
         }))

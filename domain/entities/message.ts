@@ -1,6 +1,9 @@
 import { z } from "zod";
+import { splitMessage, withCardLeftOut } from "@/domain/coach/cards/card";
+import { isCardWithin } from "@/domain/coach/cards/cardDates";
 import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField } from "./fields";
+import { withValues } from "./mergeRules";
 
 export const messageSchema = z.object({
     id: idField,
@@ -21,6 +24,12 @@ export const messageDescriptor = {
     key: "id",
     // A conversation can go on for weeks, so each message goes by its own time.
     date: { field: "createdAt", is: "instant" },
+    withinDates({ text }, range) {
+        const { card } = splitMessage(text);
+        return card && !isCardWithin(card, range)
+            ? { text: withCardLeftOut(text) }
+            : {};
+    },
     order: ["position"],
     blankWriting: { text: "" },
     isMostlyWriting: true,
@@ -36,8 +45,14 @@ export const messageDescriptor = {
         to: "Conversation",
         namesColumn: "conversationTitle",
     },
-    merge: (ours, theirs) =>
-        ours.status !== "sent" && theirs.status === "sent" ? theirs : ours,
+    merge(ours, theirs) {
+        const isAnswered = ours.status !== "sent" && theirs.status === "sent";
+        const [kept, other] = isAnswered ? [theirs, ours] : [ours, theirs];
+        // Either copy may come from an export of some dates, without its card.
+        return kept.text === withCardLeftOut(other.text)
+            ? withValues(kept, { text: other.text })
+            : kept;
+    },
     // A message that was still `sending` will get no reply on this phone, so it
     // must offer Retry.
     onArrival: ({ status }) => ({

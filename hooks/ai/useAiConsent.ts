@@ -6,16 +6,23 @@ import { useStateValue } from "@/hooks/records/useStateValue";
 import { toast } from "@/hooks/toast/toast";
 
 export type ConsentRequest = {
+    /** What has yet to be agreed to. */
+    isForAi: boolean;
+    isForCards: boolean;
     problem: string | null;
     onAgree: () => void;
     onClose: () => void;
 };
 
+type Waiting = { next?: () => void; hasCard: boolean };
+
 /** While `request` is set, show it with `AiConsentSheet`. */
 export function useAiConsent() {
-    const isGiven = Boolean(useStateValue(aiConsent).data);
-    const [waiting, setWaiting] = useState<{ next?: () => void } | null>(null);
-    const give = useAction(giveAiConsent, {
+    const given = useStateValue(aiConsent).data;
+    const isGiven = Boolean(given);
+    const [waiting, setWaiting] = useState<Waiting | null>(null);
+    const coversCards = Boolean(waiting?.hasCard || given?.coversCards);
+    const give = useAction(context => giveAiConsent(context, { coversCards }), {
         inline: true,
         onDone() {
             setWaiting(null);
@@ -27,6 +34,8 @@ export function useAiConsent() {
     });
 
     const request: ConsentRequest | null = waiting && {
+        isForAi: !isGiven,
+        isForCards: waiting.hasCard,
         problem: give.problem,
         onAgree: give.run,
         onClose: () => setWaiting(null),
@@ -36,7 +45,10 @@ export function useAiConsent() {
         isGiven,
         request,
         /** Runs `next` at once if the user has agreed, and otherwise when they do. */
-        ask: (next?: () => void) => (isGiven ? next?.() : setWaiting({ next })),
+        ask(next?: () => void, { hasCard = false } = {}) {
+            if (hasCard ? given?.coversCards : isGiven) next?.();
+            else setWaiting({ next, hasCard });
+        },
         withdraw: withdraw.run,
     };
 }

@@ -125,6 +125,7 @@ export function useCheckInForm({
             if (hasNewWords) help.offer();
             void handleSubmit(saving.run)();
         },
+        hasChanges: draft.hasChanges,
         isSaving: saving.isRunning,
         problem:
             formState.errors.mood?.message ??

@@ -1,9 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { useStore } from "zustand";
+import { hasCard } from "@/domain/coach/cards/card";
 import { chatRows } from "@/domain/coach/chatRows";
 import { conversationRisk } from "@/domain/coach/conversationRisk";
 import { isFull } from "@/domain/coach/conversationRules";
+import { replyOffers } from "@/domain/coach/replyOffers";
+import type { Message } from "@/domain/entities/message";
 import { MESSAGE_LIMIT } from "@/domain/relay/limits";
 import { lengthOf } from "@/domain/text/length";
 import { useAiConsent } from "@/hooks/ai/useAiConsent";
@@ -17,12 +20,12 @@ import { useMessageDraft } from "./useMessageDraft";
 import { useSendMessage } from "./useSendMessage";
 
 export function useChat(stored: StoredChat, unsent: string | null) {
-    const { id, messages } = stored;
+    const { id, messages, buttons } = stored;
     const navigation = useNavigation<ScreenProps<"Chat">["navigation"]>();
     const { sendAnyway } = useRoute<ScreenProps<"Chat">["route"]>().params;
     const isOnline = useIsOnline();
     const consent = useAiConsent();
-    const { draft, setDraft, removeSent, guard } = useMessageDraft(id, unsent);
+    const { draft, change, removeSent, guard } = useMessageDraft(id, unsent);
     const help = useHelp();
     const draftRisk = useRisk();
     const risk = useMemo(() => conversationRisk(stored), [stored]);
@@ -37,15 +40,23 @@ export function useChat(stored: StoredChat, unsent: string | null) {
         () => chatRows(messages, attempts),
         [messages, attempts]
     );
+    const offers = useMemo(
+        () => replyOffers(messages, buttons, isAtRisk),
+        [messages, buttons, isAtRisk]
+    );
 
     const isAwaiting = rows.some(row => row.kind === "awaited");
     const hasDraft = useStore(draft, text => text !== "");
+    const isCardWaiting = useStore(draft, hasCard);
     const canSend = (text: string) =>
         isOnline && !isAwaiting && lengthOf(text) <= MESSAGE_LIMIT;
 
     function sendDraft() {
         const text = draft.getState();
-        if (canSend(text)) consent.ask(() => send({ draft: text }));
+        if (canSend(text))
+            consent.ask(() => send({ draft: text }), {
+                hasCard: hasCard(text),
+            });
     }
 
     const onSendAnyway = useEffectEvent(() => {
@@ -58,9 +69,11 @@ export function useChat(stored: StoredChat, unsent: string | null) {
 
     return {
         rows,
+        offers,
         draft,
         hasDraft,
-        setDraft,
+        isCardWaiting,
+        changeDraft: change,
         guard,
         isOnline,
         isAwaiting,
@@ -81,6 +94,7 @@ export function useChat(stored: StoredChat, unsent: string | null) {
                 canSend: canSend(draft.getState()),
             });
         },
-        retry: (retryOf: string) => consent.ask(() => send({ retryOf })),
+        retry: ({ id: retryOf, text }: Message) =>
+            consent.ask(() => send({ retryOf }), { hasCard: hasCard(text) }),
     };
 }

@@ -1,4 +1,5 @@
 import {
+    buttonsOf,
     findConversation,
     helpMarkOf,
 } from "@/database/repositories/conversations";
@@ -7,6 +8,7 @@ import { appState } from "@/database/schema/internal";
 import { conversations, messages } from "@/database/schema/records";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Message } from "@/domain/entities/message";
+import type { ReplyButton } from "@/domain/relay/replyButtons";
 import { useRecords } from "@/hooks/records/useRecords";
 
 export type StoredChat = {
@@ -16,6 +18,8 @@ export type StoredChat = {
     messages: Message[];
     /** The model has asked for the crisis card in this conversation. */
     needsHelp: boolean;
+    /** By the id of the reply that ends with it. */
+    buttons: Record<string, ReplyButton>;
 };
 
 export function useConversation(id: string) {
@@ -27,6 +31,7 @@ export function useConversation(id: string) {
             conversation: await findConversation(db, id),
             messages: await listMessages(db, id),
             needsHelp: (await helpMarkOf(id).read(db)) !== null,
+            buttons: (await buttonsOf(id).read(db)) ?? {},
         }),
     });
 }

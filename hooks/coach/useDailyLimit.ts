@@ -10,7 +10,7 @@ import { toast } from "@/hooks/toast/toast";
  * the Paywall, except for someone who is at risk, is having a hard moment or
  * may have paid already. They are told of the limit and pointed to help.
  */
-export function useDailyLimit({ isAtRisk = false } = {}): () => void {
+export function useDailyLimit({ isAtRisk = false } = {}) {
     const navigation = useNavigation();
     const isHardMoment = useIsHardMoment();
     const mayHavePaid = awaitsStore(useAccess());
@@ -22,9 +22,10 @@ export function useDailyLimit({ isAtRisk = false } = {}): () => void {
         maySell.current = !isAtRisk && !isHardMoment && !mayHavePaid;
     });
 
-    return () => {
+    /** `record` is one that the user wanted to talk about. */
+    return (record?: { isAtRisk: boolean }): void => {
         if (!navigation.isFocused()) return;
-        if (maySell.current)
+        if (maySell.current && !record?.isAtRisk)
             return navigation.navigate("Paywall", { reason: "unlimitedCoach" });
         toast(
             "No new conversations until midnight. Crisis help is still here.",

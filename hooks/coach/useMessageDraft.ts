@@ -1,6 +1,11 @@
 import { useState } from "react";
 import { createStore } from "zustand";
 import { messageDraftOf } from "@/database/repositories/conversations";
+import {
+    joinMessage,
+    type MessageParts,
+    splitMessage,
+} from "@/domain/coach/cards/card";
 import { useDraft } from "@/hooks/records/useDraft";
 
 /** The text in the message box, which starts with any that was left `unsent`. */
@@ -10,7 +15,8 @@ export function useMessageDraft(conversationId: string, unsent: string | null) {
     const { keep, guard } = useDraft({
         keepIn: messageDraftOf(conversationId),
         initial,
-        isChanged: text => text !== "",
+        // A card alone is only a copy of its record, which may be deleted.
+        isChanged: text => splitMessage(text).words !== "",
     });
 
     function setDraft(text: string) {
@@ -22,7 +28,11 @@ export function useMessageDraft(conversationId: string, unsent: string | null) {
         guard,
         /** A store, so that a keystroke redraws only the message box. */
         draft,
-        setDraft,
+        /** Replaces the card or the words, and keeps the other. */
+        change: (parts: Partial<MessageParts>) =>
+            setDraft(
+                joinMessage({ ...splitMessage(draft.getState()), ...parts })
+            ),
         /** Storing a message takes a moment, and whatever was typed meanwhile stays. */
         removeSent(sent: string) {
             const text = draft.getState();

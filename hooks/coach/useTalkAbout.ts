@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { openNewConversation } from "@/actions/coach/openNewConversation";
+import { openConversationAbout } from "@/actions/coach/openConversationAbout";
 import type { Topic } from "@/domain/coach/cards/topic";
 import { useAction } from "@/hooks/actions/useAction";
 import { useDailyLimit } from "./useDailyLimit";
@@ -10,11 +10,12 @@ export function useTalkAbout(
 ): (about: Topic) => void {
     const navigation = useNavigation();
     const onDailyLimit = useDailyLimit();
-    return useAction((context, _about: Topic) => openNewConversation(context), {
+    return useAction(openConversationAbout, {
         failure: "That couldn't be opened. Please try again.",
-        onDone(id, about) {
+        onDone(opened, about) {
             if (!navigation.isFocused()) return;
-            if (!id) return onDailyLimit();
+            if (!("id" in opened)) return onDailyLimit(opened);
+            const { id } = opened;
             navigation.dispatch(StackActions[how]("Chat", { id, about }));
         },
     }).run;

@@ -2,7 +2,7 @@ import { AUTH_ORIGIN, FUNCTIONS_ORIGIN } from "@/dev/emulators/addresses";
 import { RELAY_CALLS } from "@/domain/relay/contract";
 import { anAttempt } from "@/test/builders/cbt";
 import { aConversation } from "@/test/builders/conversation";
-import { AGREE, openChat, say, wholeReplies } from "./support/coach";
+import { AGREE, lastCard, openChat, say, wholeReplies } from "./support/coach";
 import { expect, test } from "./support/test";
 import { WEB_URL } from "./support/webBuild";
 import { downloadAfter, openYourData } from "./support/yourData";
@@ -94,9 +94,26 @@ test("a full day sends only the coach's and the insight's text, and only to Fire
         expect(sentOut()).toEqual(atLaunch);
     });
 
-    await test.step("the coach, an insight and the memory", async () => {
+    let shownOnCard;
+    await test.step("the coach, a card, an insight and the memory", async () => {
         await app.tap(AGREE);
         await expect(wholeReplies(app)).toHaveCount(1);
+
+        const beforeCards = sentOut();
+        await app.tap("Add a card");
+        await app.tap(/canaryKeptEntry/);
+        await app.tap("Choose another card");
+        await app.tap(/canaryNote/);
+        await expect(lastCard(app)).toContainText("canaryNote");
+        shownOnCard = (await lastCard(app).innerText()).split("\n");
+        await say(app, "canaryWithCard");
+        await expect(app.button("Agree and send")).toBeVisible();
+        expect(sentOut()).toEqual(beforeCards);
+        await app.tap("Agree and send");
+        await expect(wholeReplies(app)).toHaveCount(2);
+
+        await app.tap("Add a card");
+        await app.tap(/canaryThought/);
         await app.field("Message").fill("canaryDraft");
         await app.tap("Back");
 
@@ -118,21 +135,56 @@ test("a full day sends only the coach's and the insight's text, and only to Fire
     expect(traffic.filter(({ canaries }) => canaries.length > 0)).toMatchObject(
         [
             { name: "coachReply", canaries: ["canaryMessage"] },
+            {
+                name: "coachReply",
+                canaries: ["canaryMessage", "canaryNote", "canaryWithCard"],
+            },
             { name: "journalInsight", canaries: ["canaryAskedEntry"] },
-            { name: "condenseMemory", canaries: ["canaryMessage"] },
+            {
+                name: "condenseMemory",
+                canaries: ["canaryMessage", "canaryWithCard"],
+            },
         ]
     );
 
-    const dataOf = call =>
-        JSON.parse(traffic.find(({ name }) => name === call).body).data;
-    expect(dataOf("coachReply")).toEqual({
+    const sentTo = call =>
+        traffic
+            .filter(({ name }) => name === call)
+            .map(({ body }) => JSON.parse(body).data);
+    const first = { role: "user", text: "canaryMessage" };
+    const reply = { role: "assistant", text: expect.any(String) };
+    const card = shownOnCard.map(line => `> ${line}`).join("\n");
+    const askingWith = (...messages) => ({
         conversationId: expect.any(String),
         ticket: expect.any(String),
         memory: "",
-        messages: [{ role: "user", text: "canaryMessage" }],
+        messages,
         moods: [null, null, null, null, null, null, 2],
     });
+    expect(sentTo("coachReply")).toEqual([
+        askingWith(first),
+        askingWith(first, reply, {
+            role: "user",
+            text: `${card}\n\ncanaryWithCard`,
+        }),
+    ]);
+    expect(sentTo("condenseMemory")).toEqual([
+        {
+            memory: "",
+            messages: [
+                first,
+                reply,
+                {
+                    role: "user",
+                    text: "> Check-in\n> (left out)\n\ncanaryWithCard",
+                },
+                reply,
+            ],
+        },
+    ]);
+    expect(sentTo("journalInsight")).toEqual([{ text: "canaryAskedEntry" }]);
     // The schemas are strict, so a field beyond them throws.
     for (const [call, { request }] of Object.entries(RELAY_CALLS))
-        expect(request.parse(dataOf(call))).toEqual(dataOf(call));
+        for (const data of sentTo(call))
+            expect(request.parse(data)).toEqual(data);
 });

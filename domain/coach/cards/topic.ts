@@ -1,5 +1,4 @@
-export type CardKind =
-    "checkIn" | "entry" | "insight" | "pattern" | "report" | "thoughtRecord";
+import type { CardKind } from "./card";
 
 /**
  * A record to talk about. An insight has the id of its entry, a pattern that of

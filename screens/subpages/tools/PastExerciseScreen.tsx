@@ -1,3 +1,4 @@
+import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -7,6 +8,7 @@ import { AttemptDay } from "@/components/tabs/tools/cbt/review/AttemptDay";
 import { DeleteAnswersButton } from "@/components/tabs/tools/cbt/review/DeleteAnswersButton";
 import { ExerciseAnswers } from "@/components/tabs/tools/exercises/ExerciseAnswers";
 import { isExercise } from "@/domain/cbt/content/exercises";
+import { thoughtRecordOf } from "@/domain/cbt/exerciseRecords";
 import { wordsFor } from "@/domain/cbt/exerciseWording";
 import { usePastAttempts } from "@/hooks/cbt/usePastAttempts";
 import type { ScreenProps } from "@/navigation/routes";
@@ -50,6 +52,14 @@ export function PastExerciseScreen({
                         <>
                             <AttemptDay attempt={found.attempt} />
                             <ExerciseAnswers past={found} />
+                            {thoughtRecordOf(found.attempt) && (
+                                <TalkAboutThis
+                                    about={{
+                                        kind: "thoughtRecord",
+                                        id: found.attempt.id,
+                                    }}
+                                />
+                            )}
                         </>
                     ) : (
                         <EmptyState

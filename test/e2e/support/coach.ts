@@ -10,6 +10,17 @@ export const CONSENTED = {
     ],
 };
 
+/** The same, for one who has agreed to cards too. */
+export const CONSENTED_TO_CARDS = {
+    appState: CONSENTED.appState.map(({ key, value }) => ({
+        key,
+        value: { ...value, coversCards: true },
+    })),
+};
+
+/** The card in the message box, or else the latest that was sent. */
+export const lastCard = (app: AppDriver) => app.page.getByTestId("card").last();
+
 export const wholeReplies = (app: AppDriver) =>
     app.button("Copy or report this AI reply");
 

@@ -4,8 +4,11 @@ import { IconButton } from "@/components/common/buttons/IconButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
 import { Screen } from "@/components/common/screen/Screen";
+import { AddCardSheet } from "@/components/tabs/coach/cards/AddCardSheet";
+import { PassageSheet } from "@/components/tabs/coach/cards/PassageSheet";
 import { ConversationMenu } from "@/components/tabs/coach/menu/ConversationMenu";
 import type { Message } from "@/domain/entities/message";
+import { useCardAdding } from "@/hooks/coach/useCardAdding";
 import { useChat } from "@/hooks/coach/useChat";
 import type { StoredChat } from "@/hooks/coach/useConversation";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -22,6 +25,8 @@ type Props = { stored: StoredChat; unsent: string | null };
 export function Chat({ stored, unsent }: Props) {
     const { conversation, messages } = stored;
     const chat = useChat(stored, unsent);
+    const cards = useCardAdding(card => chat.changeDraft({ card }));
+    const [isAddingCard, setIsAddingCard] = useState(false);
     const goBack = useGoBack();
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const [chosen, setChosen] = useState<Message | null>(null);
@@ -57,7 +62,8 @@ export function Chat({ stored, unsent }: Props) {
                             draft={chat.draft}
                             disabled={!chat.isOnline}
                             canSubmit={chat.canSubmit}
-                            onChange={chat.setDraft}
+                            onChange={chat.changeDraft}
+                            onAddCard={() => setIsAddingCard(true)}
                             onSend={chat.submit}
                         />
                     )}
@@ -72,21 +78,33 @@ export function Chat({ stored, unsent }: Props) {
             {messages.length > 0 ? (
                 <MessageList
                     rows={chat.rows}
+                    offers={chat.offers}
                     canRetry={chat.isOnline && !chat.isAwaiting}
                     onRetry={chat.retry}
                     onChoose={setChosen}
                 />
             ) : (
                 <Starters
+                    hasCard={chat.isCardWaiting}
                     isOnline={chat.isOnline}
                     onChoose={
                         chat.isOnline && !chat.hasDraft
-                            ? chat.setDraft
+                            ? words => chat.changeDraft({ words })
                             : undefined
                     }
                 />
             )}
             {chat.consentRequest && <AiConsentSheet {...chat.consentRequest} />}
+            {isAddingCard && (
+                <AddCardSheet
+                    onChoose={topic => {
+                        setIsAddingCard(false);
+                        cards.add(topic);
+                    }}
+                    onClose={() => setIsAddingCard(false)}
+                />
+            )}
+            {cards.passageRequest && <PassageSheet {...cards.passageRequest} />}
             {chosen && (
                 <MessageMenu
                     message={chosen}

@@ -8,18 +8,26 @@ import { MessageBubble } from "@/components/tabs/coach/message/MessageBubble";
 import { plainTextOf } from "@/components/tabs/coach/message/replyMarkdown";
 import { spacing } from "@/constants/layout";
 import type { ChatRow } from "@/domain/coach/chatRows";
+import type { ReplyOffer } from "@/domain/coach/replyOffers";
 import type { Message } from "@/domain/entities/message";
 import { useFollowEnd } from "@/hooks/coach/useFollowEnd";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
 
 type Props = {
     rows: ChatRow[];
+    offers: ReadonlyMap<string, ReplyOffer>;
     canRetry: boolean;
-    onRetry: (messageId: string) => void;
+    onRetry: (message: Message) => void;
     onChoose: (message: Message) => void;
 };
 
-export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
+export function MessageList({
+    rows,
+    offers,
+    canRetry,
+    onRetry,
+    onChoose,
+}: Props) {
     const following = useFollowEnd<ChatRow>(
         rows.filter(row => row.message.role === "user").at(-1)?.message
             .createdAt
@@ -36,7 +44,13 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
             case "reminder":
                 return <AiReminder at={message.createdAt} />;
             case "said":
-                return <MessageBubble message={message} onChoose={onChoose} />;
+                return (
+                    <MessageBubble
+                        message={message}
+                        {...offers.get(message.id)}
+                        onChoose={onChoose}
+                    />
+                );
             case "awaited":
                 return <AwaitedReply messageId={message.id} />;
             case "failed":
@@ -45,7 +59,7 @@ export function MessageList({ rows, canRetry, onRetry, onChoose }: Props) {
                         problem={row.problem}
                         reason={row.reason}
                         canRetry={canRetry}
-                        onRetry={() => onRetry(message.id)}
+                        onRetry={() => onRetry(message)}
                         onMore={() => onChoose(message)}
                     />
                 );

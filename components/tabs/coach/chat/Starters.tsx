@@ -14,15 +14,19 @@ import { useIsLargeText } from "@/hooks/contexts";
 
 type Props = {
     isOnline: boolean;
+    hasCard: boolean;
     /** Without this, the frog is shown and no starters are offered. */
     onChoose?: (text: string) => void;
 };
 
 const SHORT_SCREEN = 700;
 
-export function Starters({ isOnline, onChoose }: Props) {
+export function Starters({ isOnline, hasCard, onChoose }: Props) {
     const isShort = useWindowDimensions().height < SHORT_SCREEN;
     const isCramped = useIsLargeText() || isShort;
+    const invitation = hasCard
+        ? "Add a few words, or just send it."
+        : "Start anywhere you like.";
     return (
         <ScrollView
             tabIndex={0}
@@ -34,14 +38,14 @@ export function Starters({ isOnline, onChoose }: Props) {
                 <SpeechBubble
                     words={
                         isOnline
-                            ? "Start anywhere you like."
+                            ? invitation
                             : "I'll be here when you're back online."
                     }
                 />
                 {isCramped ? (
                     <MoodFace mood="good" size={48} />
                 ) : (
-                    <FrogOnPad pose="good" />
+                    <FrogOnPad pose={hasCard ? "calm" : "good"} />
                 )}
             </View>
             {onChoose && (

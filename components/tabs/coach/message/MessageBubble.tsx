@@ -1,37 +1,27 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/common/text/Text";
-import { colors } from "@/constants/colors";
-import { radius, spacing } from "@/constants/layout";
+import type { ReplyOffer } from "@/domain/coach/replyOffers";
 import type { Message } from "@/domain/entities/message";
 import { CoachBubble } from "./CoachBubble";
+import { OfferButton } from "./OfferButton";
+import { OwnBubble } from "./OwnBubble";
 import { ReplyText } from "./ReplyText";
 
-type Props = { message: Message; onChoose: (message: Message) => void };
+type Props = Partial<ReplyOffer> & {
+    message: Message;
+    onChoose: (message: Message) => void;
+};
 
 export const MessageBubble = memo(function MessageBubble({
     message,
+    button,
+    thought,
     onChoose,
 }: Props) {
-    return message.role === "assistant" ? (
+    if (message.role === "user") return <OwnBubble text={message.text} />;
+    return (
         <CoachBubble onMore={() => onChoose(message)}>
             <ReplyText markdown={message.text} />
+            {button && <OfferButton button={button} thought={thought} />}
         </CoachBubble>
-    ) : (
-        <View style={styles.own}>
-            <Text selectable>{message.text}</Text>
-        </View>
     );
-});
-
-const styles = StyleSheet.create({
-    own: {
-        alignSelf: "flex-end",
-        maxWidth: "86%",
-        paddingHorizontal: 14,
-        paddingVertical: spacing.gap,
-        borderRadius: radius.button,
-        borderBottomRightRadius: spacing.xs,
-        backgroundColor: colors.water,
-    },
 });

@@ -1,4 +1,5 @@
 import { Controller } from "react-hook-form";
+import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { Field } from "@/components/common/field/Field";
 import { DiscardDialog } from "@/components/common/overlay/DiscardDialog";
@@ -77,6 +78,11 @@ export function CheckInEditor(options: CheckInFormOptions) {
                     />
                 )}
             />
+            {options.saved && !form.hasChanges && (
+                <TalkAboutThis
+                    about={{ kind: "checkIn", id: options.saved.id }}
+                />
+            )}
             <AmountsLink />
             {form.isAskingToLeave && (
                 <DiscardDialog

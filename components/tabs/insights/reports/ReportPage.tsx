@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { FigureTiles } from "@/components/common/card/FigureTiles";
@@ -94,6 +95,9 @@ export function ReportPage({ weekStart, onStep }: Props) {
                                 endedOn={week.report.streak}
                             />
                             <WeekHealth health={week.health} />
+                            <TalkAboutThis
+                                about={{ kind: "report", id: weekStart }}
+                            />
                             <WeekSteps
                                 earlier={week.earlier}
                                 later={week.later}

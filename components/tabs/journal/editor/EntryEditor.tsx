@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { Notice } from "@/components/common/card/Notice";
@@ -62,6 +63,9 @@ export function EntryEditor(props: EntryFormOptions) {
             <TitleField control={form.control} onNext={form.focusBody} />
             <BodyField control={form.control} onUsePrompt={form.startFrom} />
             {form.hasWords && <EntryGoal entryId={id} control={form.control} />}
+            {saved && !form.isRewritten && (
+                <TalkAboutThis about={{ kind: "entry", id }} />
+            )}
             {form.hasWords && (
                 <InsightSection
                     saved={saved}

@@ -7,10 +7,12 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
+import { useTalkAbout } from "@/hooks/coach/useTalkAbout";
 
-type Props = { insight: string; isOutdated: boolean };
+type Props = { entryId: string; insight: string; isOutdated: boolean };
 
-export function InsightCard({ insight, isOutdated }: Props) {
+export function InsightCard({ entryId, insight, isOutdated }: Props) {
+    const talkAbout = useTalkAbout();
     const [isReporting, setIsReporting] = useState(false);
     return (
         <Card style={styles.card}>
@@ -33,10 +35,16 @@ export function InsightCard({ insight, isOutdated }: Props) {
             <Text selectable soft={isOutdated}>
                 {insight}
             </Text>
-            <View style={styles.row}>
-                <Text variant="caption" soft style={styles.words}>
-                    It can be wrong, and it isn't therapy.
-                </Text>
+            <Text variant="caption" soft>
+                It can be wrong, and it isn't therapy.
+            </Text>
+            <View style={styles.actions}>
+                <TextButton
+                    small
+                    label="Talk about this insight"
+                    icon="chat-processing-outline"
+                    onPress={() => talkAbout({ kind: "insight", id: entryId })}
+                />
                 <TextButton
                     small
                     label="Report"
@@ -61,4 +69,9 @@ const styles = StyleSheet.create({
     card: { paddingBottom: spacing.sm, backgroundColor: colors.raised },
     row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     words: { flex: 1 },
+    actions: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+    },
 });

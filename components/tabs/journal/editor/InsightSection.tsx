@@ -40,7 +40,11 @@ export function InsightSection({ saved, isRewritten, saveAndSend }: Props) {
     return (
         <>
             {insight ? (
-                <InsightCard insight={insight} isOutdated={isOutdated} />
+                <InsightCard
+                    entryId={saved.id}
+                    insight={insight}
+                    isOutdated={isOutdated}
+                />
             ) : null}
             <Problem center message={problem} />
             {canAsk && (

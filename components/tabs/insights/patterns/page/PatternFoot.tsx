@@ -1,6 +1,7 @@
 import { GoalTile } from "@/components/tabs/journal/goals/GoalTile";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { NextSteps } from "./NextSteps";
+import { TalkTile } from "./TalkTile";
 
 type Props = { pattern: Pattern };
 
@@ -15,6 +16,7 @@ export function PatternFoot({ pattern }: Props) {
                 subjectId={pattern.subject.id}
                 isLower={(pattern.lead.r ?? 0) < 0}
             />
+            <TalkTile pattern={pattern} />
         </NextSteps>
     );
 }

@@ -1,0 +1,70 @@
+import type { Context } from "@/actions/context";
+import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
+import { readWeek } from "@/actions/reports/readWeek";
+import { listTags } from "@/database/repositories/activityTags";
+import { findProgress } from "@/database/repositories/cbtProgress";
+import { findJournalEntry } from "@/database/repositories/journalEntries";
+import { findCheckIn } from "@/database/repositories/moodEntries";
+import type { CardKind } from "@/domain/coach/cards/card";
+import { type CardSource, wholeCard } from "@/domain/coach/cards/cardSource";
+import {
+    checkInCard,
+    entryCard,
+    insightCard,
+    patternCard,
+    reportCard,
+    thoughtRecordCard,
+} from "@/domain/coach/cards/recordCards";
+import type { Topic } from "@/domain/coach/cards/topic";
+import { Refusal } from "@/domain/errors/Refusal";
+
+export type CardContext = Context<"clock" | "locale">;
+type Reader = (context: CardContext, id: string) => Promise<CardSource | null>;
+
+const READERS: Record<CardKind, Reader> = {
+    async checkIn({ db, locale }, id) {
+        const checkIn = await findCheckIn(db, id);
+        const tags = await listTags(db);
+        return checkIn && checkInCard(checkIn, tags, locale.uses24Hours());
+    },
+    async entry({ db }, id) {
+        const entry = await findJournalEntry(db, id);
+        return entry && entryCard(entry);
+    },
+    async insight({ db }, id) {
+        const entry = await findJournalEntry(db, id);
+        return entry && insightCard(entry);
+    },
+    async pattern(context, id) {
+        const { patterns, table } = await lookForPatterns(context);
+        const pattern = patterns.find(({ subject }) => subject.id === id);
+        return pattern ? patternCard(pattern, table) : null;
+    },
+    async report(context, weekStart) {
+        const week = await readWeek(context, weekStart);
+        return week && reportCard(week);
+    },
+    async thoughtRecord({ db }, id) {
+        const attempt = await findProgress(db, id);
+        return attempt && thoughtRecordCard(attempt);
+    },
+};
+
+/** Null if the record has gone, is empty, or may not be sent. */
+export async function findCardSource(
+    context: CardContext,
+    { kind, id }: Topic
+): Promise<CardSource | null> {
+    const source = await READERS[kind](context, id);
+    return source && wholeCard(source).lines.length > 0 ? source : null;
+}
+
+export async function readCardSource(
+    context: CardContext,
+    topic: Topic
+): Promise<CardSource> {
+    const source = await findCardSource(context, topic);
+    if (!source)
+        throw new Refusal("There is nothing to put on a card for that.");
+    return source;
+}

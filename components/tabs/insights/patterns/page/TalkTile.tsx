@@ -1,0 +1,21 @@
+import { colors } from "@/constants/colors";
+import { canTalkAbout } from "@/domain/coach/cards/recordCards";
+import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { useTalkAbout } from "@/hooks/coach/useTalkAbout";
+import { NextStepTile } from "./NextStepTile";
+
+export function TalkTile({ pattern }: { pattern: Pattern }) {
+    const talkAbout = useTalkAbout();
+    if (!canTalkAbout(pattern)) return null;
+    return (
+        <NextStepTile
+            icon="chat-processing-outline"
+            color={colors.sky}
+            title="Talk about this"
+            detail="With the coach"
+            onPress={() =>
+                talkAbout({ kind: "pattern", id: pattern.subject.id })
+            }
+        />
+    );
+}
