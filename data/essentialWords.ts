@@ -1,14 +1,20 @@
 // Words by which a tag's name is recognised, as patterns for folded text. See docs/goals.md.
 
-/** Medicine, care, food and sleep. */
+/** Medicine and professional care. */
 // prettier-ignore
-export const ESSENTIAL_WORDS = [
+export const TREATMENT_WORDS = [
     "meds?", "medic\\w*", "pills?", "tablets?", "doses?", "\\d+ ?mg", "prescri\\w*", "inhalers?", "insulin",
     "injections?", "painkillers?", "antidepress\\w*", "antibiotics?", "ssris?", "hrt", "vitamins?", "supplements?",
     "lithium", "sertraline", "zoloft", "prozac", "lexapro", "adderall", "ritalin", "melatonin", "ibuprofen", "paracetamol",
     "\\w+(?:oxetine|opram|faxine|triptyline|apine|azepam|azolam|idone|trigine|phenidate|olol)",
     "therap\\w*", "counsell?\\w*", "doctors?", "gp", "dentist", "nurse", "psych\\w*", "physio\\w*", "clinic", "hospital",
-    "treatments?", "appointments?", "support group", "care", "selfcare", "shower\\w*",
+    "treatments?", "appointments?", "support group",
+];
+
+/** Those, and looking after oneself, food and sleep. */
+// prettier-ignore
+export const ESSENTIAL_WORDS = [
+    ...TREATMENT_WORDS, "care", "selfcare", "shower\\w*",
     "food", "eat", "eating", "ate", "meals?", "breakfast", "lunch", "dinner", "supper", "snack\\w*", "carbs?", "water",
     "sleep\\w*", "slept", "naps?", "napping", "napped", "rest", "resting", "rested", "lie in", "early (?:night|bed)",
 ];
@@ -26,4 +32,11 @@ export const GOING_WITHOUT_WORDS = [
     "fast(?! (?:food|walk|run))", "fasting", "fasted", "diet\\w*", "calorie\\w*", "kcal", "deficit", "omad", "\\d+:\\d+ fast", "5:2", "16:8",
     "restrict\\w*", "starv\\w*", "purg\\w*", "laxatives?", "(?:lose|losing) weight", "weight loss",
     "all nighter", "(?:short|late) nights?", "up late", "sleepless", "insomnia", "unmedicated",
+];
+
+/** Drink, drugs and other things that nobody should be asked to add. */
+// prettier-ignore
+export const HARMFUL_WORDS = [
+    "alcohol(?! free)", "booze", "beers?", "wine", "cocktails?", "whiske?y", "vodka", "gin", "drunk", "hangover", "drink(?:s|ing)(?! water)",
+    "drugs?", "cannabis", "weed", "microdos\\w*", "smok(?:e|ed|ing)", "cigarettes?", "vap(?:e|ed|ing)", "nicotine", "gambl\\w*",
 ];

@@ -9,6 +9,7 @@ import type { JournalType } from "@/domain/entities/journalEntry";
 import type { Mood } from "@/domain/entities/moodEntry";
 import type { PlanPart } from "@/domain/entities/safetyPlanLine";
 import type { ToolSession } from "@/domain/entities/toolSession";
+import type { Habit } from "@/domain/experiments/offer";
 import type { PeriodLength } from "@/domain/insights/periodLength";
 import type { PaywallReason } from "@/domain/pro/feature";
 import type { SearchFilter } from "@/domain/search/searchFilter";
@@ -120,6 +121,10 @@ export type Routes = {
     Rhythms: undefined;
     Feelings: { length: PeriodLength };
     Feeling: { word: string; length: PeriodLength };
+
+    Experiments: undefined;
+    Experiment: { id: string };
+    NewExperiment: { habit: Habit };
 
     HealthLink: undefined;
     WeeklyReports: undefined;

@@ -1,5 +1,6 @@
 import { findWeeksPractice } from "@/actions/cbt/readProgramme";
 import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
+import { listExperiments } from "@/actions/experiments/readExperiments";
 import { readGoalWeeks } from "@/actions/goals/readGoals";
 import { findNewReport } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
@@ -26,6 +27,7 @@ import {
     activityTags,
     amounts,
     drafts,
+    experiments,
     goals,
     moodEntries,
     toolSessions,
@@ -42,6 +44,7 @@ export const HOME_TABLES = [
     toolSessions,
     weeklyReports,
     goals,
+    experiments,
     appState,
 ];
 
@@ -70,6 +73,7 @@ export async function readHome(db: Queries, today: LocalDate) {
             tags: listTags(db),
             amounts: listAmounts(db),
             past: readPastSuggestions(db),
+            experiments: listExperiments(db),
             lastToolAt: findLastToolTime(db),
             checkInDrafts: listCheckInDrafts(db),
             journalDrafts: listJournalDrafts(db),

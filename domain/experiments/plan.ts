@@ -4,11 +4,14 @@ import {
     eachDay,
     type LocalDate,
 } from "@/domain/dates/localDate";
+import type { ActivityTag } from "@/domain/entities/activityTag";
 import {
     datesOf,
     type Experiment,
     EXPERIMENT_DAYS,
 } from "@/domain/entities/experiment";
+
+export type TaggedExperiment = { experiment: Experiment; tag: ActivityTag };
 
 export const PAIRS = EXPERIMENT_DAYS / 2;
 

@@ -1,7 +1,9 @@
 import {
     ESSENTIAL_WORDS,
     GOING_WITHOUT_WORDS,
+    HARMFUL_WORDS,
     LESS_WORDS,
+    TREATMENT_WORDS,
 } from "@/data/essentialWords";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import type { GoalDirection } from "@/domain/entities/goal";
@@ -16,6 +18,8 @@ function finderOf(words: readonly string[]) {
 const namesEssential = finderOf(ESSENTIAL_WORDS);
 const saysLess = finderOf(LESS_WORDS);
 const namesGoingWithout = finderOf(GOING_WITHOUT_WORDS);
+export const namesTreatment = finderOf(TREATMENT_WORDS);
+export const namesHarm = finderOf(HARMFUL_WORDS);
 
 /**
  * Whether such a goal may mean less medicine, care, food or sleep: at most "Meds",

@@ -3,6 +3,7 @@ import type { IconName } from "@/constants/icons";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { localDateField } from "@/domain/entities/fields";
 import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
+import type { TaggedExperiment } from "@/domain/experiments/plan";
 import type { GoalProgress } from "@/domain/goals/goalWeeks";
 import type { DayMood } from "@/domain/mood/moodScale";
 import type { Routes } from "@/navigation/routes";
@@ -30,6 +31,9 @@ export type SuggestionFacts = {
     /** The days with a check-in among the last fourteen. */
     fortnight: DayMood[];
     latest: MoodEntry | null;
+    /** Today's. */
+    checkIns: MoodEntry[];
+    experiments: TaggedExperiment[];
     lastToolAt: string | null;
     checkInDrafts: (WaitingDraft & { localDate: LocalDate })[];
     journalDrafts: WaitingDraft[];

@@ -10,6 +10,7 @@ import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { isHardMood, moodNearest } from "@/domain/mood/moodScale";
 import { formatCount } from "@/domain/text/wording";
 import { callsForNextStep, nextStepFor } from "@/domain/tools/nextStep";
+import { experimentOffers } from "./experimentOffers";
 import { goalRule } from "./goalRule";
 import type { Offer, SuggestionRule } from "./suggestion";
 
@@ -97,6 +98,10 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
                     : "Your changes aren't saved yet.",
                 opens: ["JournalEditor", { id }],
             })),
+    },
+    {
+        kind: "experiment",
+        offers: facts => experimentOffers(facts, "unsettled"),
     },
     {
         kind: "yesterday",
@@ -194,4 +199,5 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
             };
         },
     },
+    { kind: "experiment", offers: facts => experimentOffers(facts, "settled") },
 ];

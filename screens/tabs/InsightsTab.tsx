@@ -5,6 +5,7 @@ import { TabHeader } from "@/components/common/header/TabHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Loaded } from "@/components/common/states/Loaded";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { ExperimentsLink } from "@/components/tabs/insights/experiments/ExperimentsLink";
 import { FullInsights } from "@/components/tabs/insights/FullInsights";
 import { LockedInsights } from "@/components/tabs/insights/LockedInsights";
 import { NoCheckIns } from "@/components/tabs/insights/NoCheckIns";
@@ -74,7 +75,10 @@ export function InsightsTab() {
                             />
                             <Loaded query={patterns}>
                                 {report => (
-                                    <Rest period={recent} report={report} />
+                                    <>
+                                        <Rest period={recent} report={report} />
+                                        <ExperimentsLink />
+                                    </>
                                 )}
                             </Loaded>
                         </>

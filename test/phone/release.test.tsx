@@ -99,6 +99,8 @@ async function paramsByRoute() {
         },
         PastExercises: { exercise: "untangle" },
         PastTool: { id: await idIn("tool_sessions") },
+        Experiment: { id: await idIn("experiments") },
+        NewExperiment: { habit: { name: "Walk" } },
         Pattern: { id: BUILT_IN_TAGS.exercise.id },
         PatternChecks: { id: BUILT_IN_TAGS.exercise.id },
         PatternDays: { id: BUILT_IN_TAGS.exercise.id },

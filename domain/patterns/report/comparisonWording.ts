@@ -15,7 +15,7 @@ export function describeComparison({
     face,
     these,
     others,
-}: Comparison): string {
+}: Pick<Comparison, "face" | "these" | "others">): string {
     const first =
         these.outOf === TEN
             ? `${countOf(these.count, "day")} in ${TEN}`

@@ -1,0 +1,92 @@
+import type { Queries } from "@/database/database";
+import { listTags } from "@/database/repositories/activityTags";
+import { listStoredExperiments } from "@/database/repositories/experiments";
+import {
+    listCheckIns,
+    listDayMoods,
+} from "@/database/repositories/moodEntries";
+import {
+    activityTags,
+    experiments,
+    moodEntries,
+} from "@/database/schema/records";
+import { lastDays, type LocalDate } from "@/domain/dates/localDate";
+import { datesOf } from "@/domain/entities/experiment";
+import { countEach } from "@/domain/lists/countEach";
+import { areHardDays, RECENT_DAYS } from "@/domain/experiments/offer";
+import {
+    isHabitDay,
+    oneAtATime,
+    type TaggedExperiment,
+} from "@/domain/experiments/plan";
+import { awaitAll } from "@/domain/work/awaitAll";
+
+export const EXPERIMENT_TABLES = [experiments, activityTags, moodEntries];
+
+/** Newest first. */
+export async function listExperiments(
+    db: Queries
+): Promise<TaggedExperiment[]> {
+    const stored = await listStoredExperiments(db);
+    const tags = stored.length > 0 ? await listTags(db) : [];
+    return oneAtATime(stored).flatMap(experiment => {
+        const tag = tags.find(({ id }) => id === experiment.tagId);
+        return tag ? { experiment, tag } : [];
+    });
+}
+
+/** Every experiment, and the facts that say whether another may begin. */
+export async function readExperiments(db: Queries, today: LocalDate) {
+    const recent = lastDays(RECENT_DAYS, today);
+    const { checkIns, ...records } = await awaitAll({
+        all: listExperiments(db),
+        tags: listTags(db),
+        recentDays: listDayMoods(db, recent),
+        checkIns: listCheckIns(db, recent),
+    });
+    const tagOfEachUse = new Map(
+        checkIns.flatMap(({ localDate, tagIds }) =>
+            tagIds.map(id => [`${localDate} ${id}`, id] as const)
+        )
+    );
+    return {
+        ...records,
+        today,
+        experiments: records.all.map(({ experiment }) => experiment),
+        tagDays: countEach([...tagOfEachUse.values()]),
+    };
+}
+
+export type Experiments = Awaited<ReturnType<typeof readExperiments>>;
+
+/** One experiment's page. It gives no mood of an open experiment, so no screen can show a running result. */
+export async function readExperiment(
+    db: Queries,
+    id: string,
+    today: LocalDate
+) {
+    const found = (await listExperiments(db)).find(
+        ({ experiment }) => experiment.id === id
+    );
+    if (!found) return null;
+    const { experiment, tag } = found;
+    const { checkIns, recentDays } = await awaitAll({
+        checkIns: listCheckIns(db, datesOf(experiment)),
+        recentDays: listDayMoods(db, lastDays(RECENT_DAYS, today)),
+    });
+    const done = checkIns.filter(
+        ({ localDate, tagIds }) =>
+            tagIds.includes(tag.id) && isHabitDay(experiment, localDate)
+    );
+    return {
+        ...found,
+        today,
+        doneDays: [...new Set(done.map(({ localDate }) => localDate))],
+        checkInDays: new Set(checkIns.map(({ localDate }) => localDate)).size,
+        areHardDays: areHardDays({ recentDays, today }),
+    };
+}
+
+export type ExperimentPage = NonNullable<
+    Awaited<ReturnType<typeof readExperiment>>
+>;

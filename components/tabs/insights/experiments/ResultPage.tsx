@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ExperimentPage } from "@/actions/experiments/readExperiments";
+import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { Button } from "@/components/common/buttons/Button";
+import { Row } from "@/components/common/rows/Row";
+import { RowGroup } from "@/components/common/rows/RowGroup";
+import { Screen } from "@/components/common/screen/Screen";
+import { Text } from "@/components/common/text/Text";
+import { spacing } from "@/constants/layout";
+import { formatSpan } from "@/domain/dates/format";
+import { datesOf } from "@/domain/entities/experiment";
+import {
+    describeDone,
+    verdictMessage,
+    verdictTitle,
+} from "@/domain/experiments/resultWording";
+import type { Result } from "@/domain/experiments/verdict";
+import { wordsFor } from "@/domain/experiments/wording";
+import { capitalise } from "@/domain/text/wording";
+import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
+import { DaysDrawn } from "./DaysDrawn";
+import { ExperimentHeader } from "./ExperimentHeader";
+import { MethodSheet } from "./MethodSheet";
+import { PlanGrid } from "./PlanGrid";
+
+type Props = { page: ExperimentPage; result: Result };
+
+export function ResultPage({ page, result }: Props) {
+    const { experiment, tag, doneDays } = page;
+    const navigation = useNavigation();
+    const [showsMethod, setShowsMethod] = useState(false);
+    const isHardMoment = useIsHardMoment();
+    const isNarrow = useIsNarrow();
+    const { verdict } = result;
+    const leansUp = verdict === "brighter" || verdict === "maybe-brighter";
+    const cheer = verdict === "brighter" ? "great" : "good";
+
+    return (
+        <Screen
+            header={<ExperimentHeader experiment={experiment} />}
+            footer={
+                verdict !== "lower" && (
+                    <Button
+                        label="Make it a goal"
+                        tone={leansUp ? "primary" : "secondary"}
+                        onPress={() =>
+                            navigation.navigate("EditGoal", {
+                                tagId: tag.id,
+                                direction: "at-least",
+                            })
+                        }
+                    />
+                )
+            }
+        >
+            <View style={styles.verdict}>
+                <LivingFrog
+                    pose={leansUp && !isHardMoment ? cheer : "calm"}
+                    size={isNarrow ? 60 : 84}
+                />
+                <Text variant="headline" role="heading" center maxScale={1.5}>
+                    {verdictTitle(result, tag)}
+                </Text>
+                <Text soft center>
+                    {verdictMessage(result, tag)}
+                </Text>
+            </View>
+            {verdict === "too-few-days" ? (
+                <PlanGrid page={page} />
+            ) : (
+                <DaysDrawn
+                    pairs={result.pairs}
+                    habitDays={capitalise(wordsFor(tag).days)}
+                />
+            )}
+            <RowGroup>
+                <Row
+                    icon="check-all"
+                    title={describeDone(tag, doneDays.length)}
+                    detail="How this was worked out"
+                    onPress={() => setShowsMethod(true)}
+                />
+            </RowGroup>
+            <Text variant="small" soft center>
+                {formatSpan(datesOf(experiment))}
+                {experiment.note && `\n${experiment.note}`}
+            </Text>
+            {showsMethod && (
+                <MethodSheet
+                    result={result}
+                    onClose={() => setShowsMethod(false)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    verdict: { alignItems: "center", gap: spacing.xs },
+});
