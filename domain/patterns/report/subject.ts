@@ -30,7 +30,7 @@ const PHRASES = new Map<string, string>([
     [BUILT_IN_TAGS.outdoors.name, "time outdoors"],
 ]);
 
-export function phraseOf({ name }: ActivityTag): string {
+function phraseOf({ name }: ActivityTag): string {
     return PHRASES.get(name) ?? name;
 }
 

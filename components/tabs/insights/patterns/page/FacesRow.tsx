@@ -35,7 +35,7 @@ export function FacesRow({ label, tally, face, color }: Props) {
         >
             <View style={!isLargeText && styles.words}>
                 <Text style={styles.label}>{label}</Text>
-                <Text variant="strong" color={color}>
+                <Text variant="strong" color={color} style={styles.figure}>
                     {figure}
                 </Text>
             </View>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm,
     },
     label: { flexShrink: 1 },
+    figure: { flexShrink: 0 },
     faces: { flexDirection: "row", gap: SPACE, aspectRatio: TEN },
 });
