@@ -2,6 +2,7 @@ import { AUTH_ORIGIN, FUNCTIONS_ORIGIN } from "@/dev/emulators/addresses";
 import { RELAY_CALLS } from "@/domain/relay/contract";
 import { anAttempt } from "@/test/builders/cbt";
 import { aConversation } from "@/test/builders/conversation";
+import { aPlanLine } from "@/test/builders/safetyPlan";
 import { AGREE, lastCard, openChat, say, wholeReplies } from "./support/coach";
 import { expect, test } from "./support/test";
 import { WEB_URL } from "./support/webBuild";
@@ -46,6 +47,7 @@ test("a full day sends only the coach's and the insight's text, and only to Fire
                     thought: "canaryThought",
                 }),
             ],
+            safetyPlanLines: [aPlanLine("signs", "canaryPlan")],
             healthDaily: [
                 {
                     localDate: "2027-01-21",
