@@ -8,6 +8,7 @@ import { TextButton } from "@/components/common/buttons/TextButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
 import { formatWeek } from "@/domain/dates/format";
@@ -87,11 +88,18 @@ export function GoalPage({ weeks, onShowEarlier, ...tagged }: Props) {
                 </Text>
             </View>
             {status === "running" && <GoalWeekCard {...tagged} week={week} />}
-            {status === "running" && past.length === 0 && (
-                <Text variant="small" soft>
-                    Choose “{tagLabel(tag)}” in a check-in and its day is marked
-                    here. Each Monday starts afresh.
-                </Text>
+            {past.length === 0 && (
+                <EmptyState
+                    {...(status === "paused"
+                        ? {
+                              title: "It will wait for you",
+                              message: "A paused week is never a missed one.",
+                          }
+                        : {
+                              title: "Your check-ins tick it",
+                              message: `Choose “${tagLabel(tag)}” when it is part of your day. Each Monday starts afresh.`,
+                          })}
+                />
             )}
             {past.length > 0 && (
                 <RowGroup
