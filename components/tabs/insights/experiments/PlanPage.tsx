@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { openResult } from "@/actions/experiments/endExperiment";
 import type { ExperimentPage } from "@/actions/experiments/readExperiments";
 import { Button } from "@/components/common/buttons/Button";
@@ -29,6 +30,7 @@ type Props = { page: ExperimentPage };
 export function PlanPage({ page }: Props) {
     const { experiment, tag, today, doneDays, areHardDays } = page;
     const stage = stageOf(experiment, today);
+    const navigation = useNavigation();
     const didIt = useDidIt();
     const opening = useAction(openResult);
     const isUnderWay = stage === "waiting" || stage === "running";
@@ -85,6 +87,13 @@ export function PlanPage({ page }: Props) {
             {stage === "ready" && emptyDays > 0 && (
                 <Notice
                     message={`${countOf(emptyDays, "day has", "days have")} no check-in. If you remember, fill them in first: once opened, the result never changes.`}
+                    action={{
+                        label: "Open History",
+                        onPress: () =>
+                            navigation.navigate("History", {
+                                date: experiment.since,
+                            }),
+                    }}
                 />
             )}
             <PlanGrid page={page} />

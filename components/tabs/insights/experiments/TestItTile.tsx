@@ -18,7 +18,7 @@ export function TestItTile({ tagId }: Props) {
             icon="flask"
             color={colors.sky}
             title="Put it to the test"
-            detail="Does it really lift your day?"
+            detail="Does it lift your day?"
             onPress={() =>
                 navigation.navigate("NewExperiment", {
                     habit: { id: tag.id, name: tag.name },

@@ -1,3 +1,5 @@
+import { TagExperiments } from "@/components/tabs/insights/experiments/TagExperiments";
+import { TestItTile } from "@/components/tabs/insights/experiments/TestItTile";
 import { GoalTile } from "@/components/tabs/journal/goals/GoalTile";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { NextSteps } from "./NextSteps";
@@ -11,12 +13,18 @@ type Props = { pattern: Pattern };
  */
 export function PatternFoot({ pattern }: Props) {
     return (
-        <NextSteps>
-            <GoalTile
-                subjectId={pattern.subject.id}
-                isLower={(pattern.lead.r ?? 0) < 0}
-            />
-            <TalkTile pattern={pattern} />
-        </NextSteps>
+        <>
+            <TagExperiments tagId={pattern.subject.id} />
+            <NextSteps>
+                <GoalTile
+                    subjectId={pattern.subject.id}
+                    isLower={(pattern.lead.r ?? 0) < 0}
+                />
+                {(pattern.lead.r ?? 0) >= 0 && (
+                    <TestItTile tagId={pattern.subject.id} />
+                )}
+                <TalkTile pattern={pattern} />
+            </NextSteps>
+        </>
     );
 }
