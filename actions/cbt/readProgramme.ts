@@ -3,6 +3,7 @@ import {
     findLastFinished,
     findLastFinishedWithin,
 } from "@/database/repositories/cbtProgress";
+import { listPractised } from "@/database/repositories/practised";
 import { listSessionTallies } from "@/database/repositories/sessionTallies";
 import { listNewestNights } from "@/database/repositories/sleepNights";
 import { findSession } from "@/domain/cbt/content/catalogue";
@@ -14,6 +15,7 @@ import {
     sleepPlanOf,
 } from "@/domain/cbt/sleep/sleepPlan";
 import { answersStillValid } from "@/domain/cbt/snapshot";
+import { progressOf, type WeeksPractice } from "@/domain/cbt/weeksPractice";
 import { practiceIn } from "@/domain/cbt/worksheet";
 import {
     DAYS_PER_WEEK,
@@ -31,7 +33,10 @@ function practiceOf(attempt: CbtProgress | null, sleep: SleepPlan) {
 }
 
 /** The practice from the latest session of any programme, for a week after it was finished. */
-export async function findWeeksPractice(db: Queries, today: LocalDate) {
+export async function findWeeksPractice(
+    db: Queries,
+    today: LocalDate
+): Promise<WeeksPractice | null> {
     const attempt = await findLastFinishedWithin(
         db,
         lastDays(DAYS_PER_WEEK, today)
@@ -39,8 +44,16 @@ export async function findWeeksPractice(db: Queries, today: LocalDate) {
     if (!attempt) return null;
     const { id: attemptId, programId } = attempt;
     const sleep = sleepPlanOf(await readSleepFacts(db, programId), today);
-    const words = practiceOf(attempt, sleep);
-    return words ? { attemptId, programId, words } : null;
+    const chosen = practiceOf(attempt, sleep);
+    if (!chosen) return null;
+
+    const { label: words, tool, times } = chosen;
+    if (!tool) return { attemptId, programId, words, progress: null };
+    const days = { from: attempt.localDate ?? today, to: today };
+    const uses = await listPractised(db, tool, days, attemptId);
+    const chosenAt = attempt.completedAt ?? attempt.updatedAt;
+    const progress = progressOf({ tool, times }, uses, { chosenAt, today });
+    return { attemptId, programId, words, progress };
 }
 
 async function hasSleepRecords(db: Queries, facts: SleepFacts) {
@@ -59,7 +72,9 @@ export async function readProgramme(
     const sleep = sleepPlanOf(facts, today);
     return {
         tallies: await listSessionTallies(db),
-        practice: practiceOf(await findLastFinished(db, programId), sleep),
+        practice:
+            practiceOf(await findLastFinished(db, programId), sleep)?.label ??
+            null,
         sleep,
         hasSleepRecords:
             programId === SLEEP_PROGRAMME_ID &&

@@ -21,7 +21,6 @@ import {
     listDayMoods,
 } from "@/database/repositories/moodEntries";
 import { readPastSuggestions } from "@/database/repositories/pastSuggestions";
-import { findLastToolTime } from "@/database/repositories/toolSessions";
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
@@ -74,7 +73,6 @@ export async function readHome(db: Queries, today: LocalDate) {
             amounts: listAmounts(db),
             past: readPastSuggestions(db),
             experiments: listExperiments(db),
-            lastToolAt: findLastToolTime(db),
             checkInDrafts: listCheckInDrafts(db),
             journalDrafts: listJournalDrafts(db),
             practice: findWeeksPractice(db, today),

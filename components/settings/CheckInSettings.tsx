@@ -10,6 +10,7 @@ import { MOST_REMINDER_TIMES } from "@/domain/entities/settings";
 import { suggestAnotherTime } from "@/domain/reminder/reminder";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 import { useReminder } from "@/hooks/reminder/useReminder";
+import { NextStepSwitch } from "./NextStepSwitch";
 import { NotificationsOffNotice } from "./NotificationsOffNotice";
 
 const PLACES = ["First", "Second", "Third"];
@@ -88,6 +89,7 @@ export function CheckInSettings() {
                     detail="Hours slept, coffee or any number"
                     onPress={() => navigation.navigate("Amounts")}
                 />
+                <NextStepSwitch />
             </RowGroup>
             {reminder.isBlocked && <NotificationsOffNotice />}
             {editing && (

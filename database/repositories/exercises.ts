@@ -20,7 +20,7 @@ const NEWEST_FIRST = [desc(localDate), desc(updatedAt), desc(id)];
 const MAIN_QUESTION = { untangle: "thought", "worry-log": "worry" };
 
 /** A programme's session counts once its thought or worry is written. */
-const holds = (exercise: ExerciseId) =>
+export const holds = (exercise: ExerciseId) =>
     or(
         ofSession(exerciseKey(exercise)),
         and(

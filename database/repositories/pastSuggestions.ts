@@ -1,6 +1,5 @@
 import type { Queries } from "@/database/database";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { idField } from "@/domain/entities/fields";
 import {
     type PastSuggestions,
     pastSuggestionsSchema,
@@ -18,16 +17,10 @@ export const pastSuggestions = stateValue(
     pastSuggestionsSchema
 );
 
-/** Written by release 1.0: the check-in after which its offer of breathing was dismissed. */
-const breathingDeclinedAfter = stateValue("tools.offerDeclinedAfter", idField);
-
 export async function readPastSuggestions(
     db: Queries
 ): Promise<PastSuggestions> {
-    const past = await pastSuggestions.read(db);
-    if (past) return past;
-    const checkInId = await breathingDeclinedAfter.read(db);
-    return checkInId ? { nextStep: { answered: [checkInId] } } : {};
+    return (await pastSuggestions.read(db)) ?? {};
 }
 
 type PastOfKind = PastSuggestions[string];

@@ -1,14 +1,23 @@
-import { between, desc, eq } from "drizzle-orm";
+import { and, between, desc, eq, isNotNull } from "drizzle-orm";
 import { z } from "zod";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { toolSessions } from "@/database/schema/records";
 import type { DateRange } from "@/domain/dates/localDate";
-import type { ToolSession } from "@/domain/entities/toolSession";
+import {
+    type FeltAfter,
+    TOOL_KINDS,
+    type ToolSession,
+} from "@/domain/entities/toolSession";
 import { BREATHING_KINDS, SESSION_MINUTES } from "@/domain/tools/breathing";
+import {
+    ANSWERS_COUNTED,
+    tallyOf,
+    type ToolTally,
+} from "@/domain/tools/whatHelped";
 import { draftValue, stateValue } from "./storedValue";
 
-const { localDate, completedAt } = toolSessions;
+const { localDate, completedAt, feltAfter } = toolSessions;
 
 const breathingChoiceSchema = z.object({
     kind: z.enum(BREATHING_KINDS),
@@ -25,6 +34,9 @@ export const lastBreathingChoice = stateValue(
     "tools.breathing",
     breathingChoiceSchema
 );
+
+/** True once the user has turned off the offer that follows a hard check-in. */
+export const nextStepTurnedOff = stateValue("tools.nextStepOff", z.boolean());
 
 export const groundingDraft = draftValue("grounding");
 
@@ -57,6 +69,35 @@ export async function listToolSessions(
         .orderBy(desc(localDate), desc(completedAt))
         .limit(limit)
         .offset(offset);
+}
+
+export async function setFeltAfter(
+    db: Queries,
+    id: string,
+    felt: FeltAfter
+): Promise<void> {
+    await db
+        .update(toolSessions)
+        .set({ feltAfter: felt })
+        .where(eq(toolSessions.id, id));
+}
+
+/** Each tool's latest answers, counted. An index holds just the answered sessions. */
+export function listToolTallies(db: Queries): Promise<ToolTally[]> {
+    return Promise.all(
+        TOOL_KINDS.map(async kind => {
+            const rows = await db
+                .select({ feltAfter })
+                .from(toolSessions)
+                .where(and(eq(toolSessions.kind, kind), isNotNull(feltAfter)))
+                .orderBy(desc(localDate), desc(completedAt))
+                .limit(ANSWERS_COUNTED);
+            return tallyOf(
+                kind,
+                rows.map(row => row.feltAfter)
+            );
+        })
+    );
 }
 
 export async function deleteToolSession(

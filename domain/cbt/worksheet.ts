@@ -1,8 +1,8 @@
 import { assessRisk, type RiskAssessment } from "@/domain/risk/assessRisk";
-import { type Answers, answerTo, typedText } from "./answers";
+import { type Answers, answerTo, chosenOptions, typedText } from "./answers";
 import { questionsIn } from "./content/catalogue";
 import type { Collection, Session, Step } from "./content/programme";
-import type { Question } from "./content/question";
+import type { Option, Question } from "./content/question";
 import { describeAnswer } from "./describeAnswer";
 import { answersOnPath, type Journey } from "./flow";
 
@@ -81,10 +81,10 @@ function shiftOf(question: Question, sheet: Worksheet) {
 }
 
 /** The week's practice among answers that lie on one path. */
-export function practiceIn(session: Session, answers: Answers): string | null {
+export function practiceIn(session: Session, answers: Answers): Option | null {
     const [chosen = null] = questionsIn(session.steps)
         .filter(isPractice)
-        .flatMap(question => describeAnswer(question, answers));
+        .flatMap(question => chosenOptions(question, answers));
     return chosen;
 }
 
@@ -109,7 +109,7 @@ export function recapOf(sheet: Worksheet): Recap {
             ),
             answers
         ),
-        practice: practiceIn(session, answers),
+        practice: practiceIn(session, answers)?.label ?? null,
         risk: assessRisk(typedText(questions, answers)),
     };
 }

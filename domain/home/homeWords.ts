@@ -16,17 +16,20 @@ export function greetingAt(hour: number): string {
 type Occasion = {
     moodToday: Mood | undefined;
     isHardMoment: boolean;
+    /** From `morningAfterWords`. */
+    morningAfter: string | null;
 };
 
 /** What the frog says: no guilt about a missed day, and no cheer at a bad one. */
 export function frogWords(
     { length, best }: Streak,
-    { moodToday, isHardMoment }: Occasion
+    { moodToday, isHardMoment, morningAfter }: Occasion
 ): string {
     if (moodToday === "awful")
         return "That sounds really hard. I'll sit here with you.";
     if (moodToday === "low") return "A heavy one. Thank you for telling me.";
     if (isHardMoment) return "I'm here with you. Take your time.";
+    if (morningAfter) return morningAfter;
     if (best === 0) return "Hello! Each day you check in lights a firefly.";
     if (length === 0) return "It's good to see you. I kept your place.";
     if (length > FULL_OF_FIREFLIES)

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { IconName } from "@/constants/icons";
+import type { WeeksPractice } from "@/domain/cbt/weeksPractice";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { localDateField } from "@/domain/entities/fields";
 import type { Mood, MoodEntry } from "@/domain/entities/moodEntry";
@@ -34,12 +35,11 @@ export type SuggestionFacts = {
     /** Today's. */
     checkIns: MoodEntry[];
     experiments: TaggedExperiment[];
-    lastToolAt: string | null;
     checkInDrafts: (WaitingDraft & { localDate: LocalDate })[];
     journalDrafts: WaitingDraft[];
     /** What the streak would be with yesterday filled in, if that would mend it. */
     mendedStreak: number | null;
-    practice: { attemptId: string; programId: string; words: string } | null;
+    practice: WeeksPractice | null;
     /** Each with this week alone. */
     goals: GoalProgress[];
     newReportWeek: LocalDate | null;

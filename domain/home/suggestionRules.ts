@@ -6,12 +6,11 @@ import {
     DAYS_PER_WEEK,
     weekOf,
 } from "@/domain/dates/localDate";
-import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { isHardMood, moodNearest } from "@/domain/mood/moodScale";
 import { formatCount } from "@/domain/text/wording";
-import { callsForNextStep, nextStepFor } from "@/domain/tools/nextStep";
 import { experimentOffers } from "./experimentOffers";
 import { goalRule } from "./goalRule";
+import { PRACTICE_RULES } from "./practiceRules";
 import type { Offer, SuggestionRule } from "./suggestion";
 
 /**
@@ -40,35 +39,6 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
                 detail: "A doctor or counsellor could help.",
                 opens: ["SeeingSomeone"],
             };
-        },
-    },
-    {
-        kind: "nextStep",
-        isSupport: true,
-        offers({ latest, lastToolAt, now }) {
-            if (!latest || !callsForNextStep(latest, lastToolAt, now))
-                return null;
-            const { tool, feeling } = nextStepFor(latest);
-            const common = {
-                occasion: latest.id,
-                color: colors.sky,
-                detail: feeling
-                    ? `It can help when you feel ${feelingInSentence(feeling)}.`
-                    : "Only if you feel like it.",
-            };
-            return tool === "grounding"
-                ? {
-                      ...common,
-                      icon: "eye-outline",
-                      title: "A moment of grounding?",
-                      opens: ["Grounding"],
-                  }
-                : {
-                      ...common,
-                      icon: "weather-windy",
-                      title: "A minute of breathing?",
-                      opens: ["Breathing", { kind: tool, minutes: 1 }],
-                  };
         },
     },
     {
@@ -118,19 +88,7 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
             };
         },
     },
-    {
-        kind: "practice",
-        onceOpened: "doneToday",
-        offers: ({ practice }) =>
-            practice && {
-                occasion: practice.attemptId,
-                icon: "sprout",
-                color: colors.mint,
-                title: "This week's practice",
-                detail: practice.words,
-                opens: ["Programme", { programId: practice.programId }],
-            },
-    },
+    ...PRACTICE_RULES,
     {
         kind: "report",
         offers({ newReportWeek: weekStart, canOpenReports, today }) {

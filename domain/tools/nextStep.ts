@@ -1,11 +1,17 @@
 import { FEELING_FAMILIES } from "@/data/feelings";
-import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
+import type { Moment } from "@/domain/checkIn/checkInForm";
+import { MS_PER_MINUTE, toInstant } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
+import type { ToolKind } from "@/domain/entities/toolSession";
 import { isStrong } from "@/domain/feelings/intensity";
 import { isHardMood } from "@/domain/mood/moodScale";
 import { nameKey } from "@/domain/text/names";
+import { hasHelped, mostHelpfulFirst, type ToolTally } from "./whatHelped";
 
-const OFFER_LASTS_MS = 120 * MS_PER_MINUTE;
+const STILL_NOW_MS = 60 * MS_PER_MINUTE;
+
+/** From the gentlest to the one with the longest hold. */
+const USUAL_ORDER: ToolKind[] = ["coherent", "grounding", "box", "478"];
 
 /** The families of feelings that a tool suits, most pressing first. */
 const TOOLS_BY_FAMILY = [
@@ -14,27 +20,21 @@ const TOOLS_BY_FAMILY = [
 ] as const;
 
 export type NextStep = {
-    tool: "grounding" | "box" | "coherent";
-    /** The feeling that the tool was chosen for. */
+    tool: ToolKind;
+    /** The feeling that the tool suits. */
     feeling: string | null;
+    /** Set if the tool was chosen for having helped. */
+    helped: ToolTally | null;
 };
 
-/** For two hours after a low or awful check-in, unless a tool has been finished since. */
+/** True for a low or awful check-in about the last hour. One for an earlier time says nothing about now. */
 export function callsForNextStep(
-    checkIn: MoodEntry,
-    lastToolAt: string | null,
+    { mood, localDate, localTime }: Moment & Pick<MoodEntry, "mood">,
     now: Date
 ): boolean {
-    const madeAt = Date.parse(checkIn.createdAt);
-    const age = now.getTime() - madeAt;
-    return (
-        isHardMood(checkIn.mood) &&
-        // Filling in a hard day from last week says nothing about now.
-        checkIn.localDate >=
-            toLocalDate(new Date(now.getTime() - OFFER_LASTS_MS)) &&
-        Math.abs(age) < OFFER_LASTS_MS &&
-        (lastToolAt === null || Date.parse(lastToolAt) < madeAt)
-    );
+    if (!isHardMood(mood) || localTime === null) return false;
+    const age = now.getTime() - toInstant(localDate, localTime).getTime();
+    return Math.abs(age) < STILL_NOW_MS;
 }
 
 const familyOf = (feeling: string) =>
@@ -42,15 +42,44 @@ const familyOf = (feeling: string) =>
         words.some(word => nameKey(word) === nameKey(feeling))
     )?.name;
 
-/** Slow, even breathing, unless a strong feeling calls for something else. */
-export function nextStepFor({ feelings, intensity }: MoodEntry): NextStep {
+type Felt = Pick<MoodEntry, "feelings" | "intensity">;
+
+function bestFit(felt: Felt | null): Omit<NextStep, "helped"> {
     for (const { family, whenStrong } of TOOLS_BY_FAMILY) {
-        const feeling = feelings.find(word => familyOf(word) === family);
-        if (feeling)
+        const feeling = felt?.feelings.find(word => familyOf(word) === family);
+        if (felt && feeling)
             return {
-                tool: isStrong(intensity) ? whenStrong : "coherent",
+                tool: isStrong(felt.intensity) ? whenStrong : "coherent",
                 feeling,
             };
     }
     return { tool: "coherent", feeling: null };
+}
+
+/**
+ * The tool that has helped this person most, or else the one that fits the
+ * feeling. One that has mostly left them worse is passed over. After a tool
+ * that `madeWorse`, the choice is of the other sort: breathing or grounding.
+ */
+export function nextStepFor(
+    felt: Felt | null,
+    tallies: readonly ToolTally[],
+    madeWorse?: ToolKind
+): NextStep {
+    const fit = bestFit(felt);
+    const tools = [...new Set([fit.tool, ...USUAL_ORDER])].filter(
+        tool =>
+            !madeWorse || (tool === "grounding") !== (madeWorse === "grounding")
+    );
+    const talliesOf = (tool: ToolKind) =>
+        tallies.filter(({ kind }) => kind === tool);
+    const helped =
+        mostHelpfulFirst(tools.flatMap(talliesOf)).find(hasHelped) ?? null;
+    const tool =
+        helped?.kind ??
+        tools.find(each =>
+            talliesOf(each).every(({ better, worse }) => worse <= better)
+        ) ??
+        tools[0]!;
+    return { tool, helped, feeling: tool === fit.tool ? fit.feeling : null };
 }

@@ -20,6 +20,7 @@ import { useServices } from "@/hooks/contexts";
 import { useHelp } from "@/hooks/crisis/useHelp";
 import { useLeaveAfterSaving } from "@/hooks/crisis/useLeaveAfterSaving";
 import { useOpenInPlace } from "@/hooks/navigation/useOpenInPlace";
+import { useOfferNextStep } from "@/hooks/nextStep/useOfferNextStep";
 import { useOnAppState } from "@/hooks/phone/useForeground";
 import { useDraft } from "@/hooks/records/useDraft";
 import { useCelebration } from "@/hooks/streak/useCelebration";
@@ -55,6 +56,7 @@ export function useCheckInForm({
     const help = useHelp();
     const leave = useLeaveAfterSaving("Check-in saved");
     const celebration = useCelebration();
+    const offerNextStep = useOfferNextStep();
     const noteLimit = noteLimitFor(saved ?? null);
     const form = useForm<CheckInForm>({
         defaultValues: initial,
@@ -103,9 +105,12 @@ export function useCheckInForm({
         inline: true,
         failure:
             "Your check-in couldn't be saved. It's all still here, so please try again.",
-        onDone(_, { mood }) {
+        onDone(_, checkIn) {
             draft.finish();
-            if (leave() === "none") celebration.considerAfter(mood);
+            const risk = leave();
+            // A milestone waits for a later check-in rather than share the moment.
+            if (!saved && offerNextStep(checkIn)) return;
+            if (risk === "none") celebration.considerAfter(checkIn.mood);
         },
     });
 

@@ -10,6 +10,7 @@ import {
 import type { Queries } from "@/database/database";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { chooseSuggestion } from "@/domain/home/chooseSuggestion";
+import { morningAfterWords } from "@/domain/home/morningAfter";
 import { isHardMoment } from "@/domain/mood/hardMoment";
 import { useDatabase, useToday } from "@/hooks/contexts";
 import { useNow } from "@/hooks/dates/useNow";
@@ -77,6 +78,7 @@ export function useHome() {
             ...status,
             data: null,
             suggestion: null,
+            morningAfter: null,
             isHardMoment: isError,
         };
 
@@ -85,6 +87,7 @@ export function useHome() {
         ...status,
         data,
         isHardMoment: isHard,
+        morningAfter: morningAfterWords(data.latest, now),
         suggestion: chooseSuggestion({
             ...data,
             now,

@@ -3,6 +3,7 @@ import { Notice } from "@/components/common/card/Notice";
 import { Screen } from "@/components/common/screen/Screen";
 import { Spinner } from "@/components/common/states/Spinner";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { NextStepSheet } from "@/components/nextStep/NextStepSheet";
 import { AskCard } from "@/components/tabs/home/AskCard";
 import { HomeHeader } from "@/components/tabs/home/HomeHeader";
 import { Pond } from "@/components/tabs/home/pond/Pond";
@@ -25,13 +26,16 @@ const HEADER_AND_WORDS = 156;
 const MOST_SCALE = 1.2;
 
 export function HomeTab() {
-    const { data, isHardMoment, suggestion, ...home } = useHome();
+    const { data, isHardMoment, morningAfter, suggestion, ...home } = useHome();
     const textScale = useTextScale();
     const streak = data?.streak;
     const latest = data?.checkIns[0];
     const moodToday = latest?.mood;
     const isHelpFirst = isHardMoment || isHardMood(moodToday);
-    const isQuiet = home.isPending || (isHardMoment && !isHardMood(moodToday));
+    const isQuiet =
+        home.isPending ||
+        morningAfter !== null ||
+        (isHardMoment && !isHardMood(moodToday));
     useReminderTap();
 
     return (
@@ -40,7 +44,10 @@ export function HomeTab() {
                 pose={isQuiet ? "calm" : (moodToday ?? "good")}
                 fireflies={streak?.length ?? 0}
                 lilies={milestonesWithin(streak?.best ?? 0).length}
-                words={streak && frogWords(streak, { moodToday, isHardMoment })}
+                words={
+                    streak &&
+                    frogWords(streak, { moodToday, isHardMoment, morningAfter })
+                }
                 roomBelow={CARDS_HEIGHT}
                 headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
             >
@@ -87,6 +94,7 @@ export function HomeTab() {
                     </>
                 )}
             </View>
+            <NextStepSheet />
         </Screen>
     );
 }

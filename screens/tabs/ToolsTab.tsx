@@ -10,6 +10,7 @@ import { ProgrammeGrid } from "@/components/tabs/tools/cbt/programme/ProgrammeGr
 import { ExerciseCard } from "@/components/tabs/tools/exercises/ExerciseCard";
 import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
 import { SafetyPlanCard } from "@/components/tabs/tools/safetyPlan/SafetyPlanCard";
+import { WhatHelpedRow } from "@/components/tabs/tools/helped/WhatHelpedRow";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {
@@ -34,6 +35,7 @@ export function ToolsTab() {
                 ))}
             </EqualColumns>
             <GroundingCard />
+            <WhatHelpedRow />
             <SectionTitle title="On your mind" />
             <EqualColumns>
                 <ExerciseCard exercise="untangle" />

@@ -38,6 +38,7 @@ test("acceptance 2: a low check-in edited to okay is one okay check-in", async (
     await app
         .button("Save check-in")
         .evaluate(button => [button.click(), button.click()]);
+    await app.tap("Not now");
 
     await app.tap("History");
     await app.tap(/^Edit low check-in/);
@@ -158,6 +159,7 @@ test("a note that speaks of suicide is saved, and then the crisis card opens", a
     await expect(app.button("Call 988")).toBeVisible();
     await app.tap("Close");
     await expect(app.text("Feeling low today")).toBeVisible();
+    await app.tap("Not now");
 });
 
 test("a form left open overnight is for today, unless it was begun", async ({

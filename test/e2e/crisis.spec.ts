@@ -80,6 +80,7 @@ test("after an awful check-in, help is in view on the smallest phone", async ({
     await app.open();
     await app.tap("Awful");
     await app.tap("Save check-in");
+    await app.tap("Not now");
     await app.text("Feeling awful today").waitFor();
     const help = await app.button("Crisis help").last().boundingBox();
     const tab = await app.role("tab", "Home").boundingBox();

@@ -49,6 +49,8 @@ test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes 
     await app.tap("Decrease Hours slept");
     for (let cups = 0; cups < 3; cups++) await app.tap("Increase Coffee");
     await app.tap("Save check-in");
+    expect(await page.evaluate(() => globalThis.taps)).toBe(20);
+    await app.tap("Not now");
 
     for (const words of [
         "Anxious, tired",
@@ -57,7 +59,6 @@ test("with 120 tags, a day of 11 usual tags, two feelings and two amounts takes 
         usual.join(" · "),
     ])
         await expect(app.button(/^Feeling low today/)).toContainText(words);
-    expect(await page.evaluate(() => globalThis.taps)).toBe(20);
 });
 
 test("feelings fit the face, and a mistyped own word is put right", async ({

@@ -61,7 +61,7 @@ test("the fourteenth day brings r and an early sign, worked out once and only in
     await app.tap("Back");
 
     await checkIn(app, "Low", "Exercise");
-    await app.tap("Back to the pond");
+    await app.tap("Not now");
     expect(await looks()).toBe(1);
 
     await app.goTo("Insights");
@@ -171,7 +171,7 @@ test("a free user gets the week's chart and a true count, and the rest on buying
     await expect(app.heading("13 of 14 days")).toBeVisible();
 
     await checkIn(app, "Low", "Exercise");
-    await app.tap("Back to the pond");
+    await app.tap("Not now");
     await app.goTo("Insights");
     await expect(app.heading("No firm patterns yet")).toBeVisible();
     await expect(app.role("slider", "Mood over the last 7 days")).toBeVisible();

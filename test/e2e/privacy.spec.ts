@@ -67,6 +67,7 @@ test("a full day sends only the coach's and the insight's text, and only to Fire
         await app.choose("Work");
         await app.field("Note").fill("canaryNote");
         await app.tap("Save check-in");
+        await app.tap("Not now");
         await app.goTo("Insights");
 
         await app.goTo("Tools");

@@ -95,12 +95,13 @@ test.describe("Home cheers nothing and puts help first", () => {
         await app.open({ time: "2027-01-21T23:50" });
         await app.tap("Awful");
         await app.tap("Save check-in");
+        await app.tap("Not now");
         await expectStreak(app, 1);
         await app.returnAt("2027-01-22T00:10");
         await expectQuietHome(app);
 
         await app.returnAt("2027-01-22T08:00");
-        await expect(app.text("1 firefly so far")).toBeVisible();
+        await expect(app.text("How is this morning?")).toBeVisible();
     });
 
     test("after the crisis card, whatever the mood", async ({ app }) => {
@@ -117,6 +118,7 @@ test("a milestone waits for a check-in that is not awful, and comes once", async
     await app.open({ rows: checkedInOn("2027-01-19", "2027-01-20") });
     await app.tap("Awful");
     await app.tap("Save check-in");
+    await app.tap("Not now");
     await expectStreak(app, 3);
     for (const mood of ["Okay", "Good"]) {
         await app.tap("Check in again");

@@ -119,27 +119,30 @@ test.describe("breathing", () => {
         await expect.poll(heard).toEqual([]);
     });
 
-    test("is offered after a low check-in, and only a finished session is logged", async ({
+    test("logs only a finished session, and remembers how it felt", async ({
         app,
     }) => {
-        const offer = app.button(/^A minute of breathing/);
         await app.open();
-        await app.tap("Low");
-        await app.tap("Save check-in");
-        await offer.click();
+        await app.goTo("Tools");
+        await app.tap(/^Calm, /);
         await app.choose("Vibration");
         await app.tap("Begin");
         await app.tap("Close");
 
-        await offer.click();
+        await app.tap(/^Calm, /);
         await begin(app);
         await skipToEnd(app);
         await expect(figure(app, "1:00 of coherent breathing")).toBeVisible();
         await expect(figure(app, "1 calming tool this week")).toBeVisible();
         expect(await app.get("pulses")).toBeNull();
-        await app.tap("Not now");
-        await expect(app.button("Breathe")).toBeVisible();
-        await expect(offer).toBeHidden();
+        await app.choose("The same");
+        await app.choose("Better");
+        await app.tap("Done");
+        await app.tap(
+            "Coherent breathing has helped, You felt better after it once"
+        );
+        await expect(app.text(/^1.better$/)).toBeVisible();
+        await app.expectAccessible();
     });
 });
 
@@ -180,7 +183,7 @@ test.describe("grounding", () => {
             app.text("I could see: A blue mug I could taste: Mint")
         ).toBeVisible();
         await expect(figure(app, "1 calming tool this week")).toBeVisible();
-        await app.tap("Not now");
+        await app.tap("Done");
 
         await start(app);
         await expect(field(app)).toHaveValue("");

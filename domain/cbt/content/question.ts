@@ -28,6 +28,20 @@ const optionSchema = z.strictObject({
     needsWindow: z.literal(true).optional(),
     /** Choosing it ends the sleep window. */
     endsWindow: z.literal(true).optional(),
+    /** For a practice: where in the app it is done. */
+    tool: z
+        .enum([
+            "breathing",
+            "grounding",
+            "breathing-or-grounding",
+            "untangle",
+            "worry-log",
+            "sleep-diary",
+            "check-in-note",
+        ])
+        .optional(),
+    /** How often that week. Without it, once a day. */
+    times: z.int().positive().optional(),
 });
 
 const OPTION_SETS: Record<string, unknown> = optionSets;

@@ -14,6 +14,7 @@ import { colors } from "@/constants/colors";
 import { deleteToolSession } from "@/database/repositories/toolSessions";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
+import { FELT_WORDS } from "@/domain/tools/toolWording";
 import { useToday } from "@/hooks/contexts";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { toast } from "@/hooks/toast/toast";
@@ -53,9 +54,14 @@ export function PastToolScreen({ route }: ScreenProps<"PastTool">) {
                         <EmptyState
                             art={<FrogOnPad pose="calm" {...mark} />}
                             title={title}
-                            message={keepDatesWhole(
-                                formatDay(tool.localDate, today)
-                            )}
+                            message={[
+                                keepDatesWhole(
+                                    formatDay(tool.localDate, today)
+                                ),
+                                tool.feltAfter && FELT_WORDS[tool.feltAfter],
+                            ]
+                                .filter(Boolean)
+                                .join(" · ")}
                         >
                             <EqualColumns>
                                 <FigureCard

@@ -3,10 +3,12 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { Row } from "@/components/common/rows/Row";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
+import { WhatHelpedCard } from "@/components/tabs/tools/helped/WhatHelpedCard";
 import { PagedRows } from "@/components/tabs/tools/PagedRows";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { formatRelativeDay, keepDatesWhole } from "@/domain/dates/format";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
+import { FELT_WORDS } from "@/domain/tools/toolWording";
 import { useToday } from "@/hooks/contexts";
 import { usePastTools } from "@/hooks/tools/usePastTools";
 import type { ScreenProps } from "@/navigation/routes";
@@ -18,6 +20,7 @@ export function PastToolsScreen({ navigation }: ScreenProps<"PastTools">) {
             <PagedRows
                 query={usePastTools()}
                 keyOf={tool => tool.id}
+                header={<WhatHelpedCard />}
                 empty={
                     <EmptyState
                         art={<FrogOnPad pose="calm" />}
@@ -26,12 +29,15 @@ export function PastToolsScreen({ navigation }: ScreenProps<"PastTools">) {
                     />
                 }
             >
-                {({ id, kind, localDate, durationSec, note }) => (
+                {({ id, kind, localDate, durationSec, note, feltAfter }) => (
                     <Row
                         {...toolLooks(kind)}
                         detail={[
                             keepDatesWhole(formatRelativeDay(localDate, today)),
                             `${formatSeconds(durationSec)}\u00A0min`,
+                            ...(feltAfter
+                                ? [FELT_WORDS[feltAfter].toLowerCase()]
+                                : []),
                             ...(note ? ["with a note"] : []),
                         ].join(" · ")}
                         onPress={() => navigation.navigate("PastTool", { id })}

@@ -1,67 +1,98 @@
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
+import { TextButton } from "@/components/common/buttons/TextButton";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { FigureCard } from "@/components/common/card/FigureCard";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
+import { Problem } from "@/components/common/text/Problem";
+import { FeltAfterChoice } from "@/components/tabs/tools/finish/FeltAfterChoice";
+import { SomethingElse } from "@/components/tabs/tools/finish/SomethingElse";
 import { GroundingNote } from "@/components/tabs/tools/grounding/GroundingNote";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
+import { colors } from "@/constants/colors";
 import { formatCount } from "@/domain/text/wording";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useAnnounce } from "@/hooks/phone/useAnnounce";
+import { useFeltAfter } from "@/hooks/tools/useFeltAfter";
 import { useToolsThisWeek } from "@/hooks/tools/useToolsThisWeek";
 import type { ScreenProps } from "@/navigation/routes";
 
+const QUESTION = "Better, the same or worse?";
 const TITLE = "You took a moment for yourself";
+const REPLIES = {
+    better: "Good. Tools will remember what helps.",
+    same: "That's fine. It doesn't always shift.",
+    worse: "It isn't you. No tool suits every moment.",
+};
 
 export function ToolFinishedScreen({
-    route,
+    route: { params: tool },
     navigation,
 }: ScreenProps<"ToolFinished">) {
-    const { kind, durationSec, note } = route.params;
     const goBack = useGoBack();
     const { data: thisWeek } = useToolsThisWeek();
-    const tool = toolLooks(kind).title.toLowerCase();
-    useAnnounce(`Finished. ${TITLE}`);
+    const { felt, choose, problem } = useFeltAfter(tool.id);
+    const isWorse = felt === "worse";
+    useAnnounce(felt ? REPLIES[felt] : `Finished. ${TITLE}. ${QUESTION}`);
 
-    return (
-        <Screen
-            backdrop={<NightGlow />}
-            footer={
-                <>
-                    <Button
+    const footer = (
+        <>
+            <Problem message={problem} center />
+            <Button
+                label="Done"
+                tone={isWorse ? "secondary" : undefined}
+                onPress={goBack}
+            />
+            {isWorse ? (
+                <TextButton
+                    icon="lifebuoy"
+                    label="Crisis help"
+                    color={colors.rose}
+                    onPress={() => navigation.navigate("Crisis")}
+                />
+            ) : (
+                !tool.checkInId && (
+                    <TextButton
                         label="Check in"
                         onPress={() => navigation.replace("CheckIn")}
                     />
-                    <Button
-                        label="Not now"
-                        tone="quiet"
-                        small
-                        onPress={goBack}
-                    />
-                </>
-            }
-        >
+                )
+            )}
+        </>
+    );
+
+    return (
+        <Screen backdrop={<NightGlow />} footer={footer}>
             <EmptyState
-                art={<FrogOnPad pose="calm" icon="check" />}
-                title={TITLE}
-                message="How do you feel now? Calmer or just the same, either is fine."
+                art={!isWorse && <FrogOnPad pose="calm" icon="check" />}
+                title={isWorse ? "Let's try something else" : TITLE}
+                message={felt ? REPLIES[felt] : QUESTION}
             >
-                <EqualColumns>
-                    <FigureCard
-                        figure={formatSeconds(durationSec)}
-                        label={`of ${tool}`}
-                    />
-                    <FigureCard
-                        figure={
-                            thisWeek === undefined ? "–" : formatCount(thisWeek)
-                        }
-                        label={`calming ${thisWeek === 1 ? "tool" : "tools"} this week`}
-                    />
-                </EqualColumns>
-                <GroundingNote note={note} />
+                <FeltAfterChoice value={felt} onChange={choose} />
+                {isWorse ? (
+                    <SomethingElse tool={tool} />
+                ) : (
+                    <>
+                        <EqualColumns>
+                            <FigureCard
+                                figure={formatSeconds(tool.durationSec)}
+                                label={`of ${toolLooks(tool.kind).title.toLowerCase()}`}
+                            />
+                            <FigureCard
+                                figure={
+                                    thisWeek === undefined
+                                        ? "–"
+                                        : formatCount(thisWeek)
+                                }
+                                label={`calming ${thisWeek === 1 ? "tool" : "tools"} this week`}
+                            />
+                        </EqualColumns>
+                        <GroundingNote note={tool.note} />
+                    </>
+                )}
             </EmptyState>
         </Screen>
     );

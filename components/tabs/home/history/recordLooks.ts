@@ -13,6 +13,7 @@ import {
     describeDuration,
     describeMessages,
 } from "@/domain/history/dayWording";
+import { FELT_WORDS } from "@/domain/tools/toolWording";
 import type { Routes } from "@/navigation/routes";
 
 type Looks = {
@@ -45,10 +46,15 @@ export function recordLooks({
             };
         case "tool": {
             const tool = toolLooks(record.kind);
+            const felt = record.feltAfter
+                ? FELT_WORDS[record.feltAfter]
+                : undefined;
             return {
                 ...tool,
                 title: `${tool.title}, ${describeDuration(record.durationSec)}`,
-                detail: record.note,
+                ...(record.note
+                    ? { detail: record.note, remark: felt }
+                    : { detail: felt ?? null }),
                 open: navigation =>
                     navigation.navigate("PastTool", { id: record.id }),
             };
