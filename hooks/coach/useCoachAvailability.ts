@@ -1,9 +1,5 @@
-import { readConversationsLeft } from "@/actions/coach/dailyLimit";
-import { quotaUsed } from "@/database/schema/internal";
-import { useToday } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/phone/useIsOnline";
-import { useAccess } from "@/hooks/pro/useAccess";
-import { useRecords } from "@/hooks/records/useRecords";
+import { useConversationsLeft } from "./useConversationsLeft";
 
 export type CoachAvailability = {
     state: "ready" | "offline" | "limit";
@@ -12,17 +8,8 @@ export type CoachAvailability = {
 };
 
 export function useCoachAvailability(): CoachAvailability {
-    const today = useToday();
     const isOnline = useIsOnline();
-    const isUnlimited = useAccess().can("unlimitedCoach");
-    const { data } = useRecords({
-        key: ["conversationsLeft", today],
-        from: [quotaUsed],
-        read: db => readConversationsLeft(db, today),
-        enabled: !isUnlimited,
-    });
-
-    const conversationsLeft = isUnlimited ? undefined : data;
+    const conversationsLeft = useConversationsLeft();
     const whenOnline = conversationsLeft === 0 ? "limit" : "ready";
     return { state: isOnline ? whenOnline : "offline", conversationsLeft };
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { entryStartFor } from "@/domain/tools/nextStepWording";
-import { useCoachAvailability } from "@/hooks/coach/useCoachAvailability";
+import { useConversationsLeft } from "@/hooks/coach/useConversationsLeft";
 import { useNewConversation } from "@/hooks/coach/useNewConversation";
 import { useTalkAbout } from "@/hooks/coach/useTalkAbout";
 import { useEntriesLeft } from "@/hooks/journal/useEntriesLeft";
@@ -18,7 +18,8 @@ export function useNextStepChoices(
     const navigation = useNavigation();
     const talkAbout = useTalkAbout(how);
     const startConversation = useNewConversation(how);
-    const isCoachReady = useCoachAvailability().state === "ready";
+    // Not whether the coach can be reached: asking would tell the server of a hard check-in.
+    const canTalk = useConversationsLeft() !== 0;
     const canWrite = useEntriesLeft() !== 0;
     const isInChat = navigation
         .getState()
@@ -40,7 +41,7 @@ export function useNextStepChoices(
                 ? opening("Grounding", { checkInId })
                 : opening("Breathing", { kind: tool, minutes: 1, checkInId }),
         untangle: showsRisk ? null : opening("Untangle", { checkInId }),
-        talk: isCoachReady && !isInChat ? talk : null,
+        talk: canTalk && !isInChat ? talk : null,
         write: canWrite
             ? opening("JournalEditor", checkIn ? entryStartFor(checkIn) : {})
             : null,

@@ -38,6 +38,7 @@ test("at 200% text on the smallest phone, no label is cut and the crisis call ca
     await app.field("Note").fill("One more line\n".repeat(30));
     await expect(app.button("Save check-in")).toBeInViewport({ ratio: 1 });
     await expectWholeThenTap("Save check-in");
+    await app.heading(/Want a hand/).waitFor();
     await expectWholeThenTap("Crisis help");
     await expectWholeThenTap(/^Call 911/);
     await expect.poll(() => app.get("lastLink")).toBe("tel:911");
