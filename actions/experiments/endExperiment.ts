@@ -7,8 +7,8 @@ import {
     putExperiment,
 } from "@/database/repositories/experiments";
 import { listDayMoods } from "@/database/repositories/moodEntries";
-import { eachDay, toLocalDate } from "@/domain/dates/localDate";
-import { datesOf } from "@/domain/entities/experiment";
+import { eachDay, type LocalDate, toLocalDate } from "@/domain/dates/localDate";
+import { datesOf, type Experiment } from "@/domain/entities/experiment";
 import { Refusal } from "@/domain/errors/Refusal";
 import { hasEnded, oneAtATime, stageOf } from "@/domain/experiments/plan";
 
@@ -25,38 +25,45 @@ async function findToEnd(tx: Queries, id: string, updatedAt: string) {
     return all.find(experiment => experiment.id === id);
 }
 
-export function stopExperiment(
+type Ending = (
+    tx: Queries,
+    experiment: Experiment,
+    today: LocalDate
+) => Promise<Partial<Experiment>>;
+
+/** An experiment ends only once, so one that has ended is left as it is. */
+function end(
     { db, clock }: Context<"clock">,
-    id: string
+    id: string,
+    ending: Ending
 ): Promise<void> {
     const now = clock.now();
     const updatedAt = now.toISOString();
     return db.transaction(async tx => {
         const experiment = await findToEnd(tx, id, updatedAt);
         if (!experiment || hasEnded(experiment)) return;
-        const stoppedOn = toLocalDate(now);
-        await putExperiment(tx, { ...experiment, stoppedOn, updatedAt });
+        const changes = await ending(tx, experiment, toLocalDate(now));
+        await putExperiment(tx, { ...experiment, ...changes, updatedAt });
     });
 }
 
-/** Keeps each day's mood as it stands now, so that no later edit can change the verdict. */
-export function openResult(
-    { db, clock }: Context<"clock">,
-    id: string
-): Promise<void> {
-    const now = clock.now();
-    const updatedAt = now.toISOString();
-    return db.transaction(async tx => {
-        const experiment = await findToEnd(tx, id, updatedAt);
-        if (!experiment || hasEnded(experiment)) return;
-        if (stageOf(experiment, toLocalDate(now)) !== "ready")
-            throw new Refusal("The result opens once all six weeks are over.");
+export function stopExperiment(context: Context<"clock">, id: string) {
+    return end(context, id, async (_tx, _experiment, today) => ({
+        stoppedOn: today,
+    }));
+}
 
+/** Keeps each day's mood as it stands now, so that no later edit can change the verdict. */
+export function openResult(context: Context<"clock">, id: string) {
+    return end(context, id, async (tx, experiment, today) => {
+        if (stageOf(experiment, today) !== "ready")
+            throw new Refusal("The result opens once all six weeks are over.");
         const dates = datesOf(experiment);
         const days = await listDayMoods(tx, dates);
         const averages = new Map(days.map(day => [day.localDate, day.average]));
-        const moods = eachDay(dates).map(date => averages.get(date) ?? null);
-        await putExperiment(tx, { ...experiment, moods, updatedAt });
+        return {
+            moods: eachDay(dates).map(date => averages.get(date) ?? null),
+        };
     });
 }
 
