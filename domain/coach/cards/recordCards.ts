@@ -13,10 +13,7 @@ import { describeMoodAndFeelings } from "@/domain/feelings/feelingWording";
 import { formatMood } from "@/domain/mood/formatMood";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { compareDays } from "@/domain/patterns/report/comparison";
-import {
-    describeComparison,
-    nameSides,
-} from "@/domain/patterns/report/comparisonWording";
+import { describeComparison } from "@/domain/patterns/report/comparisonWording";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { patternTitle } from "@/domain/patterns/report/patternWording";
 import { describeBasis } from "@/domain/reports/reportWording";
@@ -82,15 +79,13 @@ export function patternCard(
     table: DailyTable
 ): CardSource | null {
     if (!canTalkAbout(pattern)) return null;
-    const { subject, lead } = pattern;
-    const days = compareDays(pattern, lead, table);
-    const sides = days && nameSides(subject, lead, days).join(", against ");
+    const days = compareDays(pattern, pattern.lead, table);
+    const others = days?.isNearby ? "the days around them" : "other days";
     return {
         kind: "pattern",
         facts: [
             patternTitle(pattern),
-            days ? describeComparison(days) : "",
-            labelled("Counted", sides && sides.toLowerCase()),
+            days ? `${describeComparison(days)} on ${others}` : "",
         ],
     };
 }

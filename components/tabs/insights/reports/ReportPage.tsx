@@ -89,15 +89,15 @@ export function ReportPage({ weekStart, onStep }: Props) {
                                 bestTags={week.bestTags}
                                 hardestTags={week.hardestTags}
                             />
+                            <TalkAboutThis
+                                about={{ kind: "report", id: weekStart }}
+                            />
                             <FigureTiles figures={formatRhythm(week.report)} />
                             <WeekStreakCard
                                 streak={week.streak}
                                 endedOn={week.report.streak}
                             />
                             <WeekHealth health={week.health} />
-                            <TalkAboutThis
-                                about={{ kind: "report", id: weekStart }}
-                            />
                             <WeekSteps
                                 earlier={week.earlier}
                                 later={week.later}

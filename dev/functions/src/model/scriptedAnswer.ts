@@ -59,7 +59,7 @@ function reply(
     const subject = heard.map(subjectOf).findLast(Boolean);
     if (subject) {
         const [opening, step] = subject.replies;
-        if (heard.length === 1) return opening;
+        if (!heard.slice(0, -1).some(subjectOf)) return opening;
         if (isNew(step)) return `${step} ${markerFor(subject.button)}`;
     }
     const { replies } = ON_ANY_SUBJECT;
