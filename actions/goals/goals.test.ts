@@ -13,6 +13,7 @@ import { goalRule } from "@/domain/home/goalRule";
 import { formSections } from "@/domain/tags/tagSections";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
+import { anExperiment } from "@/test/builders/experiment";
 import { aGoal } from "@/test/builders/goal";
 import { exportJson, importInto } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
@@ -185,6 +186,13 @@ describe("Home", () => {
     test("gives no count for a week that is out of reach", async () => {
         await save({ days: 7 });
         expect(await onHome()).toMatchObject([{ detail: "Your weekly goal" }]);
+    });
+
+    test("leaves a tag's days to its running experiment", async () => {
+        await storeRecords(db, {
+            Experiment: [anExperiment("2027-01-18", { tagId: "walk" })],
+        });
+        expect(await onHome()).toEqual([]);
     });
 
     test("never prompts a limit, or going without", async () => {

@@ -1,14 +1,26 @@
 import { colors } from "@/constants/colors";
 import { GOAL_ICON } from "@/constants/icons";
 import { tagLabel } from "@/domain/entities/activityTag";
+import { stageOf } from "@/domain/experiments/plan";
 import { goalsForToday } from "@/domain/goals/goalsForToday";
 import type { Offer, SuggestionRule } from "./suggestion";
 
 export const goalRule: SuggestionRule = {
     kind: "goal",
-    offers: ({ goals, today }) =>
-        goalsForToday(goals, today).map(
-            ({ goal, tag, week, isInReach }): Offer => ({
+    offers: ({ goals, experiments, today }) =>
+        goalsForToday(goals, today)
+            // Chance picks the days of a tag that is in an experiment.
+            .filter(
+                ({ tag }) =>
+                    !experiments.some(
+                        ({ experiment, tag: tested }) =>
+                            tested.id === tag.id &&
+                            !["finished", "stopped"].includes(
+                                stageOf(experiment, today)
+                            )
+                    )
+            )
+            .map(({ goal, tag, week, isInReach }): Offer => ({
                 occasion: `${goal.id} ${today}`,
                 icon: GOAL_ICON,
                 color: colors.moon,
@@ -20,6 +32,5 @@ export const goalRule: SuggestionRule = {
                         : "Your weekly goal",
                 opens: ["Goal", { id: goal.id }],
                 didItTagId: tag.id,
-            })
-        ),
+            })),
 };
