@@ -21,6 +21,7 @@ import {
     listDayMoods,
 } from "@/database/repositories/moodEntries";
 import { readPastSuggestions } from "@/database/repositories/pastSuggestions";
+import { hasSafetyPlan } from "@/database/repositories/safetyPlan";
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
@@ -29,6 +30,7 @@ import {
     experiments,
     goals,
     moodEntries,
+    safetyPlanLines,
     toolSessions,
     weeklyReports,
 } from "@/database/schema/records";
@@ -48,7 +50,7 @@ export const HOME_TABLES = [
 ];
 
 /** Home reads these too, but they are written at every keystroke. */
-export const KEYSTROKE_TABLES = [drafts, ...CBT_TABLES];
+export const KEYSTROKE_TABLES = [drafts, safetyPlanLines, ...CBT_TABLES];
 
 async function readYearAgo(db: Queries, today: LocalDate) {
     const date = addMonths(today, -12);
@@ -81,6 +83,7 @@ export async function readHome(db: Queries, today: LocalDate) {
             backupDay: lastBackupDay.read(db),
             isOfferAnswered: backupOfferAnswered.read(db),
             code: recoveryCode.read(db),
+            hasSafetyPlan: hasSafetyPlan(db),
             yearAgo: readYearAgo(db, today),
         });
     return {

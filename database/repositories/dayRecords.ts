@@ -9,6 +9,7 @@ import {
     journalEntries,
     messages,
     moodEntries,
+    safetyPlanLines,
     sleepNights,
     toolSessions,
 } from "@/database/schema/records";
@@ -24,6 +25,7 @@ import { describeDayValues } from "@/domain/history/dayWording";
 import { listAmounts } from "./amounts";
 import { listHealthDays } from "./healthDaily";
 import { listCheckIns } from "./moodEntries";
+import { listPlanDays } from "./safetyPlan";
 
 /** The tables that a day in History is read from. */
 export const DAY_SOURCES = [
@@ -34,6 +36,7 @@ export const DAY_SOURCES = [
     toolSessions,
     cbtProgress,
     sleepNights,
+    safetyPlanLines,
     amounts,
     healthDaily,
 ];
@@ -67,30 +70,32 @@ export async function listOtherRecords(
     db: Queries,
     dates: readonly LocalDate[]
 ): Promise<DayRecord[]> {
-    const [nights, tools, attempts, talks, entries] = await Promise.all([
-        db
-            .select()
-            .from(sleepNights)
-            .where(isAmong(sleepNights.localDate, dates)),
-        db
-            .select()
-            .from(toolSessions)
-            .where(isAmong(toolSessions.localDate, dates)),
-        db
-            .select()
-            .from(cbtProgress)
-            .where(
-                and(
-                    isAmong(cbtProgress.localDate, dates),
-                    ne(cbtProgress.status, "not_started")
-                )
-            ),
-        listConversationsOn(db, dates),
-        db
-            .select()
-            .from(journalEntries)
-            .where(isAmong(journalEntries.localDate, dates)),
-    ]);
+    const [nights, tools, attempts, talks, entries, planDays] =
+        await Promise.all([
+            db
+                .select()
+                .from(sleepNights)
+                .where(isAmong(sleepNights.localDate, dates)),
+            db
+                .select()
+                .from(toolSessions)
+                .where(isAmong(toolSessions.localDate, dates)),
+            db
+                .select()
+                .from(cbtProgress)
+                .where(
+                    and(
+                        isAmong(cbtProgress.localDate, dates),
+                        ne(cbtProgress.status, "not_started")
+                    )
+                ),
+            listConversationsOn(db, dates),
+            db
+                .select()
+                .from(journalEntries)
+                .where(isAmong(journalEntries.localDate, dates)),
+            listPlanDays(db, dates),
+        ]);
     return [
         ...asDayRecords("night", nights),
         ...asDayRecords("tool", tools),
@@ -99,6 +104,7 @@ export async function listOtherRecords(
         ...asDayRecords("cbt", attempts.filter(findSession)),
         ...asDayRecords("conversation", talks),
         ...asDayRecords("entry", entries),
+        ...asDayRecords("safetyPlan", planDays),
     ];
 }
 

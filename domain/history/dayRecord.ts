@@ -8,6 +8,7 @@ import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { SleepNight } from "@/domain/entities/sleepNight";
 import type { ToolSession } from "@/domain/entities/toolSession";
+import type { PlanDay } from "@/domain/safetyPlan/plan";
 import type { ConversationDay } from "./conversationDays";
 
 type Kinds = {
@@ -17,6 +18,7 @@ type Kinds = {
     cbt: CbtProgress;
     conversation: ConversationDay;
     entry: JournalEntry;
+    safetyPlan: PlanDay;
 };
 
 /** One row of a day's timeline. */

@@ -46,6 +46,7 @@ export type SuggestionFacts = {
     firstCheckInOn: LocalDate | null;
     needsBackup: boolean;
     needsRecoveryCode: boolean;
+    hasSafetyPlan: boolean;
     yearAgo: { date: LocalDate; moods: Mood[] };
 };
 

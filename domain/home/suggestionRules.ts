@@ -11,6 +11,7 @@ import { formatCount } from "@/domain/text/wording";
 import { experimentOffers } from "./experimentOffers";
 import { goalRule } from "./goalRule";
 import { PRACTICE_RULES } from "./practiceRules";
+import { safetyPlanRule } from "./safetyPlanRule";
 import type { Offer, SuggestionRule } from "./suggestion";
 
 /**
@@ -138,6 +139,7 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
             };
         },
     },
+    safetyPlanRule,
     goalRule,
     {
         kind: "yearAgo",

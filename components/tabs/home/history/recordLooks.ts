@@ -1,9 +1,10 @@
 import type { NavigationProp } from "@react-navigation/native";
+import { EXERCISE_LOOKS } from "@/components/tabs/tools/exercises/exerciseLooks";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { journalTypes } from "@/constants/journalTypes";
-import { isExercise } from "@/domain/cbt/content/exercises";
+import { exerciseIn, isExercise } from "@/domain/cbt/content/exercises";
 import { describeNight } from "@/domain/cbt/sleep/night";
 import { formatDate } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
@@ -14,6 +15,7 @@ import {
     describeMessages,
 } from "@/domain/history/dayWording";
 import { FELT_WORDS } from "@/domain/tools/toolWording";
+import { countOf } from "@/domain/text/wording";
 import type { Routes } from "@/navigation/routes";
 
 type Looks = {
@@ -61,7 +63,7 @@ export function recordLooks({
         }
         case "cbt":
             return {
-                icon: "head-lightbulb",
+                icon: EXERCISE_LOOKS[exerciseIn(record) ?? "untangle"].icon,
                 color: colors.lilac,
                 noun: "CBT",
                 ...describeAttempt(record),
@@ -72,6 +74,14 @@ export function recordLooks({
                             attemptId: record.id,
                         }
                     ),
+            };
+        case "safetyPlan":
+            return {
+                icon: "foot-print",
+                color: colors.rose,
+                title: "Safety plan",
+                detail: `${countOf(record.lineCount, "line")} written`,
+                open: navigation => navigation.navigate("SafetyPlan"),
             };
         case "conversation":
             return {

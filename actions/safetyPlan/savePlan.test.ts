@@ -1,0 +1,95 @@
+import { readDay } from "@/database/repositories/dayRecords";
+import { listPlanLines } from "@/database/repositories/safetyPlan";
+import { PLAN_WORDS } from "@/data/tools/safetyPlanWords";
+import { assessRisk } from "@/domain/risk/assessRisk";
+import { planOf } from "@/domain/safetyPlan/plan";
+import { testContext } from "@/test/builders/context";
+import { exportJson, importInto } from "@/test/builders/importing";
+import { savePlan } from "./savePlan";
+
+const row = (text, phone = "") => ({ text, phone });
+const planIn = async ({ db }) => planOf(await listPlanLines(db));
+const change = async (phone, parts) =>
+    savePlan(phone, { ...(await planIn(phone)), ...parts });
+
+test("keeps every row with a word or a number, in order, and no blank one", async () => {
+    const phone = await testContext();
+    await change(phone, {
+        signs: [row("No sleep "), row(" "), row("=Silence")],
+        people: [row("", "202 555 0143"), row("Mum"), row("Mum")],
+    });
+    expect(await planIn(phone)).toMatchObject({
+        signs: [row("No sleep"), row("=Silence")],
+        people: [row("", "202 555 0143"), row("Mum")],
+        home: [],
+    });
+});
+
+test("an unchanged line keeps its day in History, which shows none of its words", async () => {
+    const phone = await testContext("2027-01-20T10:00");
+    await change(phone, { signs: [row("No sleep"), row("Silence")] });
+    phone.clock.set("2027-01-21T10:00");
+    await change(phone, { signs: [row("Skipping meals"), row("No sleep")] });
+
+    for (const localDate of ["2027-01-20", "2027-01-21"])
+        expect((await readDay(phone.db, localDate)).rows).toEqual([
+            {
+                kind: "safetyPlan",
+                record: {
+                    localDate,
+                    createdAt: expect.any(String),
+                    lineCount: 1,
+                },
+            },
+        ]);
+});
+
+test("two copies merge without losing a line, whichever way round", async () => {
+    const [first, second] = [await testContext(), await testContext()];
+    let lastId = 0;
+    for (const phone of [first, second])
+        phone.ids = { next: () => `line-${++lastId}` };
+    await change(first, {
+        helps: [row("A walk")],
+        people: [row("Mum", "111")],
+    });
+    await importInto(second, await exportJson(first));
+    await change(first, {
+        helps: [row("A long walk")],
+        places: [row("The library")],
+    });
+    await change(second, {
+        helps: [row("A walk with the dog")],
+        places: [row("The library")],
+        people: [row("Mum", "222")],
+    });
+
+    const files = [await exportJson(first), await exportJson(second)];
+    await importInto(first, files[1]);
+    await importInto(second, files[0]);
+    await importInto(second, files[0]);
+
+    const merged = await planIn(first);
+    expect(merged).toMatchObject({
+        helps: [row("A long walk"), row("A walk with the dog")],
+        places: [row("The library")],
+        people: [row("Mum", "111"), row("Mum", "222")],
+    });
+    expect(await planIn(second)).toEqual(merged);
+});
+
+test("only a complete export holds it", async () => {
+    const phone = await testContext();
+    await change(phone, { signs: [row("A private sign")] });
+    const holdsPlan = async scope =>
+        (await exportJson(phone, scope)).includes("SafetyPlanLine");
+    const range = { from: "2020-01-01", to: "2030-01-01" };
+    expect(await holdsPlan({})).toBe(true);
+    expect(await holdsPlan({ range })).toBe(false);
+    expect(await holdsPlan({ notes: false })).toBe(false);
+});
+
+test("no suggested line reads as a risk", () => {
+    const lines = Object.values(PLAN_WORDS).flatMap(part => part.suggestions);
+    expect(lines.filter(line => assessRisk(line).level !== "none")).toEqual([]);
+});
