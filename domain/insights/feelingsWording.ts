@@ -24,7 +24,7 @@ export function describeCommonest({ counts, period }: Feelings) {
                 ? `${names} came up most`
                 : `${names} came up`,
         detail: `On ${share}${each}. Only days with a feeling are counted.`,
-        short: `${names}${each} on ${share}`,
+        short: `${names}${each} on ${countOf(most, "day")}`,
     };
 }
 

@@ -42,7 +42,8 @@ export function useInsights() {
     const reports = useProGate("reports");
     const isUnlocked = useAccess().can("insights");
     const [length, setLength] = useState<PeriodLength>();
-    const period = usePeriod(isUnlocked ? length : BASIC_PERIOD);
+    const chosenLength = isUnlocked ? length : BASIC_PERIOD;
+    const period = usePeriod(chosenLength);
     const isVisible = useIsVisible();
     // Finding patterns reads every check-in, so it waits until the chart has been
     // drawn.
@@ -53,6 +54,7 @@ export function useInsights() {
 
     return {
         isUnlocked,
+        chosenLength,
         period,
         patterns,
         chooseLength(next: PeriodLength) {

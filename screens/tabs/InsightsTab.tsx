@@ -18,6 +18,7 @@ import { useInsights } from "@/hooks/insights/useInsights";
 export function InsightsTab() {
     const {
         isUnlocked,
+        chosenLength,
         period,
         patterns,
         chooseLength,
@@ -33,7 +34,7 @@ export function InsightsTab() {
     } as const;
     const lengths = period.data && (
         <PeriodChoice
-            value={period.data.length}
+            value={chosenLength ?? period.data.length}
             onChange={chooseLength}
             style={hasRoom && styles.pinned}
         />

@@ -42,7 +42,7 @@ test("an old diary opens on All, tells of its rise, and leads to its years, rhyt
     await app.expectAccessible();
     await app.tap("Back");
 
-    await app.tap("Feelings, Tired on 240 of 360 days");
+    await app.tap("Feelings, Tired on 240 days");
     await app.choose("30 days");
     await expect(app.heading("No feelings here yet")).toBeVisible();
     await app.choose("All");
