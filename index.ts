@@ -16,6 +16,7 @@ import { deviceLinks } from "@/services/links/links";
 import { deviceLocale } from "@/services/locale/locale";
 import { deviceMail } from "@/services/mail/deviceMail";
 import { deviceNetwork } from "@/services/network/deviceNetwork";
+import { devicePrinter } from "@/services/printer/devicePrinter";
 import { storePurchases } from "@/services/pro/storePurchases";
 import { readReleaseSettings } from "@/services/publisher/releaseSettings";
 import { firebaseRelay } from "@/services/relay/firebaseRelay";
@@ -52,6 +53,7 @@ registerRootComponent(
         locale: deviceLocale,
         mail: deviceMail,
         network: deviceNetwork,
+        printer: devicePrinter,
         publisher: settings.publisher,
         purchases: storePurchases(settings.productIds),
         relay: firebaseRelay({ backend, account }),

@@ -23,6 +23,7 @@ import { standInBiometrics, standInScreenCover } from "./standIns/lock";
 import { standInMail } from "./standIns/mail";
 import { standInNetwork } from "./standIns/network";
 import { standInDisplay, standInHaptics, standInLinks } from "./standIns/phone";
+import { standInPrinter } from "./standIns/printer";
 import { standInPurchases } from "./standIns/purchases";
 import { standInReminders } from "./standIns/reminders";
 
@@ -53,6 +54,7 @@ const App = createApp({
     locale: browserLocale,
     mail: standInMail,
     network: standInNetwork,
+    printer: standInPrinter,
     publisher: fakePublisher,
     purchases: standInPurchases,
     relay: firebaseRelay({ backend, account }),

@@ -131,6 +131,7 @@ export type Routes = {
     WeeklyReport: { weekStart: LocalDate };
 
     YourData: undefined;
+    Summary: undefined;
     Backup: undefined;
     RecoveryCode: undefined;
 

@@ -13,6 +13,7 @@ import type { Links } from "./links/links";
 import type { Locale } from "./locale/locale";
 import type { Mail } from "./mail/mail";
 import type { Network } from "./network/network";
+import type { Printer } from "./printer/printer";
 import type { Purchases } from "./pro/purchases";
 import type { Publisher } from "./publisher/publisher";
 import type { Relay } from "./relay/relay";
@@ -40,6 +41,7 @@ export type Services = {
     locale: Locale;
     mail: Mail;
     network: Network;
+    printer: Printer;
     publisher: Publisher;
     purchases: Purchases;
     relay: Relay;

@@ -11,12 +11,16 @@ export type SendOptions = {
     send?: SendFile;
 };
 
+export async function requireExport(context: Context<"clock" | "secrets">) {
+    if (!(await readAccess(context)).can("export"))
+        throw new Refusal("Export is part of Pro. Backing up is always free.");
+}
+
 export async function shareExport(
     context: Context<"clock" | "secrets" | "files">,
     request: ExportRequest,
     { progress, send = context.files.share }: SendOptions = {}
 ): Promise<void> {
-    if (!(await readAccess(context)).can("export"))
-        throw new Refusal("Export is part of Pro. Backing up is always free.");
+    await requireExport(context);
     await send(await buildExport(context, request, progress));
 }

@@ -9,7 +9,7 @@ import {
     healthDaily,
     moodEntries,
 } from "@/database/schema/records";
-import type { LocalDate } from "@/domain/dates/localDate";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import { withoutUnfinishedSteps } from "@/domain/health/healthDays";
 import { withBackDatedDays } from "@/domain/patterns/backDating";
 import { withDailyValues } from "@/domain/patterns/patternInput";
@@ -17,14 +17,21 @@ import { withDailyValues } from "@/domain/patterns/patternInput";
 /** The tables that patterns are found in. */
 export const PATTERN_TABLES = [moodEntries, activityTags, amounts, healthDaily];
 
-/** The whole journal, as the engine takes it. The reads share one turn, so no write comes between them. */
-export async function readPatternRecords(db: Queries, today: LocalDate) {
+/**
+ * The whole journal or a range of it, as the engine takes it. The reads share one
+ * turn, so no write comes between them.
+ */
+export async function readPatternRecords(
+    db: Queries,
+    today: LocalDate,
+    range?: DateRange
+) {
     const [entries, tags, health, tracked, held] = await Promise.all([
-        listScoredCheckIns(db),
+        listScoredCheckIns(db, range),
         listTags(db),
-        listHealthDays(db),
+        listHealthDays(db, range),
         listAmounts(db),
-        listHeldValues(db),
+        listHeldValues(db, range),
     ]);
     return {
         entries,

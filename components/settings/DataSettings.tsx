@@ -3,6 +3,7 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { BackupRow } from "./backup/BackupRow";
 import { DeleteAllRow } from "./deleteAll/DeleteAllRow";
+import { SummaryRow } from "./summary/SummaryRow";
 
 export function DataSettings() {
     const navigation = useNavigation();
@@ -14,6 +15,7 @@ export function DataSettings() {
                 detail="Spreadsheets, JSON and Daylio"
                 onPress={() => navigation.navigate("YourData")}
             />
+            <SummaryRow />
             <BackupRow />
             <DeleteAllRow />
         </RowGroup>

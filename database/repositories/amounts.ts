@@ -1,8 +1,8 @@
-import { eq, sql } from "drizzle-orm";
+import { and, between, eq, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { inUsersOrder } from "@/database/inUsersOrder";
 import { amounts, moodEntries } from "@/database/schema/records";
-import type { LocalDate } from "@/domain/dates/localDate";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import type { Amount } from "@/domain/entities/amount";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 
@@ -38,7 +38,8 @@ export function listValuesOf(
 
 /** The values of every check-in that has any, read as one JSON value for speed. */
 export async function listHeldValues(
-    db: Queries
+    db: Queries,
+    range?: DateRange
 ): Promise<Pick<MoodEntry, "localDate" | "amounts">[]> {
     const [row] = await db
         .select({
@@ -47,7 +48,12 @@ export async function listHeldValues(
             )`,
         })
         .from(moodEntries)
-        .where(sql`${moodEntries.amounts} <> '{}'`);
+        .where(
+            and(
+                sql`${moodEntries.amounts} <> '{}'`,
+                range && between(moodEntries.localDate, range.from, range.to)
+            )
+        );
     const packed: [LocalDate, MoodEntry["amounts"]][] = JSON.parse(
         row?.json ?? "[]"
     );

@@ -7,7 +7,8 @@ const downloads: string[] = [];
 export const browserFiles: Files = {
     async share({ name, type, bytes }) {
         const link = document.createElement("a");
-        link.download = name;
+        // The stand-in printer gives HTML, to be opened and printed.
+        link.download = type === "pdf" ? `${name}.html` : name;
         link.href = URL.createObjectURL(
             new Blob([bytes], { type: FILE_TYPES[type].mimeType })
         );

@@ -42,15 +42,18 @@ function quotable(text: string | null, limit: number): string | null {
         : null;
 }
 
-/** The thought or the worry, in quotes. */
+/** The start of a thought or a worry, in quotes. Null if it must not be repeated. */
+export function quoteOf(text: string | null): string | null {
+    const words = quotable(text, LONGEST_TITLE);
+    return words && `“${words}”`;
+}
+
 export function titleOf(attempt: CbtProgress): string {
-    const words = quotable(
+    const text =
         textIn(attempt, "thought") ??
-            textIn(attempt, "worry") ??
-            textIn(attempt, "situation"),
-        LONGEST_TITLE
-    );
-    return words ? `“${words}”` : wordsFor(attempt).record;
+        textIn(attempt, "worry") ??
+        textIn(attempt, "situation");
+    return quoteOf(text) || wordsFor(attempt).record;
 }
 
 /** A thought's feeling, or what kind of worry it was. */

@@ -14,6 +14,7 @@ export const DRAFT_SCHEMAS = {
     journal: journalDraftSchema,
     coach: z.string(),
     grounding: z.partialRecord(z.enum(SENSES), z.string()),
+    summary: z.string(),
     support: supportDraftSchema,
 };
 

@@ -25,7 +25,9 @@ const KINDS_OF_DAY: { word: string; moods: Mood[] }[] = [
     { word: "okay", moods: ["okay"] },
 ];
 
-function describeCommonestDay({ mix, loggedDays }: PeriodSummary): string {
+type CountedDays = Pick<PeriodSummary, "mix" | "loggedDays">;
+
+export function describeCommonestDay({ mix, loggedDays }: CountedDays): string {
     const { word, days } = KINDS_OF_DAY.map(({ word, moods }) => ({
         word,
         days: daysWith(moods, mix),
@@ -61,7 +63,7 @@ export function describePeriod(
     return { title, detail: `${detail} · ${change}` };
 }
 
-export function describeMix({ mix, loggedDays }: PeriodSummary): string {
+export function describeMix({ mix, loggedDays }: CountedDays): string {
     const good = describeShare({
         some: daysWith(GOOD_MOODS, mix),
         all: loggedDays,

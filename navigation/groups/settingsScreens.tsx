@@ -9,6 +9,7 @@ import { PaywallScreen } from "@/screens/subpages/settings/PaywallScreen";
 import { PrivacyScreen } from "@/screens/subpages/settings/PrivacyScreen";
 import { RecoveryCodeScreen } from "@/screens/subpages/settings/RecoveryCodeScreen";
 import { SettingsScreen } from "@/screens/subpages/settings/SettingsScreen";
+import { SummaryScreen } from "@/screens/subpages/settings/SummaryScreen";
 import { SupportScreen } from "@/screens/subpages/settings/SupportScreen";
 import { TagsScreen } from "@/screens/subpages/settings/TagsScreen";
 import { YourDataScreen } from "@/screens/subpages/settings/YourDataScreen";
@@ -23,6 +24,7 @@ export const settingsScreens = (
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="HealthLink" component={HealthLinkScreen} />
         <Stack.Screen name="YourData" component={YourDataScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />

@@ -150,6 +150,7 @@ test("clearing also finds what was left in tmp on iOS, and touches nothing else"
     const ours = [
         `${CACHE}/exports/1/a.zip`,
         `${CACHE}/DocumentPicker/1.csv`,
+        `${CACHE}/Print/1.pdf`,
         `${INBOX}/diary.csv`,
     ];
     for (const uri of [...others, ...ours]) mockDisk.set(uri, bytes);

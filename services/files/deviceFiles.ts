@@ -9,6 +9,8 @@ import { FILE_TYPES, type Files, type Folder } from "./files";
 const SHARED_FOLDER = "exports";
 /** Where expo-document-picker puts its copy in the cache. */
 const PICKED_FOLDER = "DocumentPicker";
+/** Where expo-print leaves each PDF in the cache. */
+const PRINTED_FOLDER = "Print";
 
 /** The app that an export went to may still be reading it after the sheet has closed. */
 const EXPORT_KEPT_MS = 10 * MS_PER_MINUTE;
@@ -26,6 +28,10 @@ function removeIfPossible(path: File | Directory) {
     } catch {
         // The next launch tries again.
     }
+}
+
+export function removePrintedFiles() {
+    removeIfPossible(new Directory(Paths.cache, PRINTED_FOLDER));
 }
 
 async function readStart(file: File, length: number) {
@@ -111,7 +117,7 @@ export const deviceFiles: Files = {
         };
     },
     async clear() {
-        for (const name of [SHARED_FOLDER, PICKED_FOLDER])
+        for (const name of [SHARED_FOLDER, PICKED_FOLDER, PRINTED_FOLDER])
             remove(new Directory(Paths.cache, name));
         listInboxes().forEach(remove);
     },

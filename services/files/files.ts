@@ -3,6 +3,7 @@ import type { Bytes } from "@/domain/archive/bytes";
 export const FILE_TYPES = {
     json: { mimeType: "application/json", UTI: "public.json" },
     zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+    pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
     moonpond: { mimeType: "application/octet-stream", UTI: "public.data" },
 } as const;
 
@@ -32,6 +33,6 @@ export interface Files {
     pickFolder?(): Promise<Folder | null>;
     /** Null when the user cancels. `discard` removes the app's own copy of the file. */
     pick(): Promise<(PickedFile & { discard(): void }) | null>;
-    /** Removes every copy of a shared or picked file that the app still has. */
+    /** Removes every copy of a shared, printed or picked file that the app still has. */
     clear(): Promise<void>;
 }

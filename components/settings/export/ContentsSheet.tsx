@@ -1,17 +1,19 @@
 import { Button } from "@/components/common/buttons/Button";
 import { Sheet } from "@/components/common/overlay/Sheet";
+import { CheckRow } from "@/components/common/rows/CheckRow";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { SwitchRow } from "@/components/common/rows/SwitchRow";
 import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
 import { Text } from "@/components/common/text/Text";
 import {
     EVERYTHING,
+    RECORD_TYPE_LABELS,
     RECORD_TYPES,
     type RecordCounts,
     type RecordType,
 } from "@/domain/export/scope";
+import { formatCount } from "@/domain/text/wording";
 import type { ExportContents } from "@/hooks/export/useExport";
-import { RecordTypeRow } from "./RecordTypeRow";
 
 type Props = {
     contents: ExportContents;
@@ -68,11 +70,11 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
             </RowGroup>
             <RowGroup>
                 {RECORD_TYPES.map(type => (
-                    <RecordTypeRow
+                    <CheckRow
                         key={type}
-                        type={type}
-                        count={counts[type]}
-                        isIncluded={types.includes(type)}
+                        label={RECORD_TYPE_LABELS[type]}
+                        value={formatCount(counts[type])}
+                        isChecked={types.includes(type)}
                         onChange={isIncluded => include(type, isIncluded)}
                     />
                 ))}

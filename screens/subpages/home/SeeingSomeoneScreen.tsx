@@ -1,9 +1,12 @@
 import { FactList } from "@/components/common/card/FactList";
 import { PageHeader } from "@/components/common/header/PageHeader";
+import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
+import { SummaryRow } from "@/components/settings/summary/SummaryRow";
 import { colors } from "@/constants/colors";
+import { useAccess } from "@/hooks/pro/useAccess";
 
 const ADVICE = [
     {
@@ -26,6 +29,7 @@ const ADVICE = [
 
 /** Why and how to see a professional. It names no condition and sells nothing. */
 export function SeeingSomeoneScreen() {
+    const canExport = useAccess().can("export");
     return (
         <Screen
             header={<PageHeader title="Seeing someone" />}
@@ -36,6 +40,11 @@ export function SeeingSomeoneScreen() {
                 message="Most days in the last two weeks have been hard. Moonpond can't tell why, but it's worth talking to a doctor or counsellor."
             />
             <FactList facts={ADVICE} color={colors.lilac} />
+            {canExport && (
+                <RowGroup>
+                    <SummaryRow />
+                </RowGroup>
+            )}
         </Screen>
     );
 }

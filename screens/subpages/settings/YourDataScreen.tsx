@@ -8,6 +8,7 @@ import { BackupRow } from "@/components/settings/backup/BackupRow";
 import { DeleteAllRow } from "@/components/settings/deleteAll/DeleteAllRow";
 import { ExportSection } from "@/components/settings/export/ExportSection";
 import { PastImports } from "@/components/settings/import/PastImports";
+import { SummaryRow } from "@/components/settings/summary/SummaryRow";
 import { colors } from "@/constants/colors";
 import { useAccess } from "@/hooks/pro/useAccess";
 
@@ -20,6 +21,9 @@ export function YourDataScreen() {
             footer={!canExport && <CalmShortcuts />}
         >
             <ExportSection />
+            <RowGroup>
+                <SummaryRow />
+            </RowGroup>
             <RowGroup title="Always free">
                 <Row
                     icon="tray-arrow-down"

@@ -4,36 +4,34 @@ import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
-import { RECORD_TYPE_LABELS, type RecordType } from "@/domain/export/scope";
-import { formatCount } from "@/domain/text/wording";
 
 type Props = {
-    type: RecordType;
-    count: number;
-    isIncluded: boolean;
-    onChange: (isIncluded: boolean) => void;
+    label: string;
+    /** A figure at the row's end. */
+    value?: string;
+    isChecked: boolean;
+    onChange: (isChecked: boolean) => void;
 };
 
-export function RecordTypeRow({ type, count, isIncluded, onChange }: Props) {
-    const label = RECORD_TYPE_LABELS[type];
+export function CheckRow({ label, value, isChecked, onChange }: Props) {
     return (
         <Touchable
             role="checkbox"
-            label={`${label}, ${formatCount(count)}`}
-            aria-checked={isIncluded}
-            onPress={() => onChange(!isIncluded)}
+            label={value ? `${label}, ${value}` : label}
+            aria-checked={isChecked}
+            onPress={() => onChange(!isChecked)}
             style={styles.row}
         >
             <Icon
-                name={isIncluded ? "checkbox-marked" : "checkbox-blank-outline"}
-                color={isIncluded ? colors.mint : colors.textSoft}
+                name={isChecked ? "checkbox-marked" : "checkbox-blank-outline"}
+                color={isChecked ? colors.mint : colors.textSoft}
             />
             <View style={styles.words}>
-                <Text variant="medium" soft={!isIncluded} style={styles.label}>
+                <Text variant="medium" soft={!isChecked} style={styles.label}>
                     {label}
                 </Text>
                 <Text variant="small" soft>
-                    {formatCount(count)}
+                    {value}
                 </Text>
             </View>
         </Touchable>

@@ -1,0 +1,44 @@
+import { Button } from "@/components/common/buttons/Button";
+import { Sheet } from "@/components/common/overlay/Sheet";
+import { Problem } from "@/components/common/text/Problem";
+import { Text } from "@/components/common/text/Text";
+import type { Offer, Picks } from "@/domain/summary/offer";
+import { PartChoice } from "./PartChoice";
+
+type Props = {
+    offer: Offer;
+    picks: Picks;
+    problem: string | null;
+    onPick: (key: string, isIncluded: boolean) => void;
+    onClose: () => void;
+};
+
+export function PartsSheet({ offer, picks, problem, onPick, onClose }: Props) {
+    return (
+        <Sheet
+            tall
+            title="What to include"
+            onClose={onClose}
+            footer={
+                <>
+                    <Problem message={problem} center />
+                    <Button label="Done" onPress={onClose} />
+                </>
+            }
+        >
+            <Text variant="small" soft>
+                Your own words, names that you made up and health values stay
+                out until you tick them. Notes, entries, conversations and your
+                safety plan are never in it.
+            </Text>
+            {offer.parts.map(part => (
+                <PartChoice
+                    key={part.key}
+                    part={part}
+                    picks={picks}
+                    onPick={onPick}
+                />
+            ))}
+        </Sheet>
+    );
+}

@@ -1,0 +1,23 @@
+import { formatSpan } from "@/domain/dates/format";
+import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import { describeShare } from "@/domain/insights/share";
+import { dayCountOf } from "./summary";
+
+const RECENT_TITLES = new Map([
+    [14, "My last two weeks"],
+    [28, "My last four weeks"],
+]);
+
+export function headingOf(
+    range: DateRange,
+    loggedDays: number,
+    today: LocalDate
+) {
+    const all = dayCountOf(range);
+    return {
+        range,
+        title:
+            (range.to === today && RECENT_TITLES.get(all)) || "How I've been",
+        subtitle: `${formatSpan(range)} · checked in on ${describeShare({ some: loggedDays, all })}`,
+    };
+}

@@ -1,0 +1,53 @@
+import type { ThoughtRecord } from "@/domain/cbt/exerciseRecords";
+import { quoteOf } from "@/domain/cbt/exerciseWording";
+import type { DateRange } from "@/domain/dates/localDate";
+import { type Part, partOf } from "@/domain/summary/offer";
+import { rowDate, type SummaryRow } from "@/domain/summary/summary";
+import { countOf, formatCount } from "@/domain/text/wording";
+
+function describeRecords(records: readonly ThoughtRecord[]): string {
+    const changes = records.flatMap(({ before, after }) =>
+        before === null || after === null ? [] : after - before
+    );
+    const finished = `I finished ${countOf(records.length, "thought record")}.`;
+    if (changes.length === 0) return finished;
+    const eased = changes.filter(change => change < 0).length;
+    return `${finished} The feeling eased in ${formatCount(eased)} of the ${formatCount(changes.length)} that I rated before and after, from 0 to 100.`;
+}
+
+function rowOf(record: ThoughtRecord, range: DateRange): SummaryRow {
+    const { thought, feeling, balancedThought, before, after } = record;
+    return {
+        date: rowDate(record.date, range),
+        text: `“${thought}”`,
+        value:
+            before === null || after === null
+                ? undefined
+                : `${before} → ${after}`,
+        details: [
+            feeling && `Feeling: ${feeling}`,
+            balancedThought && `More balanced: “${balancedThought}”`,
+        ].filter(line => line !== null),
+    };
+}
+
+export function thoughtsPart(
+    records: readonly ThoughtRecord[],
+    range: DateRange
+): Part {
+    const hasAny = records.length > 0;
+    return partOf({
+        key: "thoughts",
+        label: "Thought records",
+        detail: hasAny
+            ? "How many, and the words of those you pick"
+            : "None on these dates",
+        section: { opening: hasAny ? describeRecords(records) : undefined },
+        candidates: records.map(record => ({
+            key: record.id,
+            label: `${rowDate(record.date, range)} · ${quoteOf(record.thought) ?? "Thought record"}`,
+            isPrivate: true,
+            row: rowOf(record, range),
+        })),
+    });
+}
