@@ -14,7 +14,7 @@ const FIRST_LINES: Record<PaywallReason, string> = {
     experiments: "Find out whether a small habit lifts your day.",
     reports: "Look back on each week, in one page.",
     health: "See how sleep and steps go with your mood.",
-    export: "Take your records out as CSV or JSON.",
+    export: "Share a PDF summary, or export as CSV or JSON.",
     allSessions: "Carry on with the rest of this programme.",
     unlimitedCoach:
         "That's today's free conversations. More come at midnight, or now with Pro.",

@@ -14,10 +14,11 @@ export function headingOf(
     today: LocalDate
 ) {
     const all = dayCountOf(range);
+    const logged = `check-ins on ${describeShare({ some: loggedDays, all })}`;
     return {
         range,
         title:
             (range.to === today && RECENT_TITLES.get(all)) || "How I've been",
-        subtitle: `${formatSpan(range)} · checked in on ${describeShare({ some: loggedDays, all })}`,
+        subtitle: `${formatSpan(range)} · ${logged.replace(/ /g, "\u00A0")}`,
     };
 }

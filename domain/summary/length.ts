@@ -104,9 +104,12 @@ export function estimatePages({ bands, foot }: Summary, paper: Paper): number {
 
 /** Why it cannot be shared as it is. Null if it can. Nothing is ever cut to make it fit. */
 export function problemWith(summary: Summary, paper: Paper): string | null {
-    const last = summary.bands.at(-1)?.[0];
-    if (!last) return "Nothing is included yet.";
-    if (last.title === TALK_TITLE && lengthOf(last.opening ?? "") > TALK_LIMIT)
+    const first = summary.bands[0]?.[0];
+    if (!first) return "Nothing is included yet.";
+    if (
+        first.title === TALK_TITLE &&
+        lengthOf(first.opening ?? "") > TALK_LIMIT
+    )
         return `What you want to talk about holds up to ${formatCount(TALK_LIMIT)} characters.`;
     return estimatePages(summary, paper) > MOST_PAGES ? TOO_LONG : null;
 }

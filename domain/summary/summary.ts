@@ -80,7 +80,8 @@ export function composeSummary(
             halfFull = part.isHalfWidth ? band : null;
         }
     }
+    // It comes first, so that a reader with little time does not miss it.
     if (!isInvisible(talk))
-        bands.push([{ title: TALK_TITLE, opening: talk.trim(), rows: [] }]);
+        bands.unshift([{ title: TALK_TITLE, opening: talk.trim(), rows: [] }]);
     return { ...heading, bands, foot: FOOT };
 }

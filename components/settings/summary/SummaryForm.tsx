@@ -65,8 +65,7 @@ export function SummaryForm({ title, waitingTalk }: Props) {
                 hideLabel
                 countsLate
                 label={TALK_TITLE}
-                placeholder={TALK_TITLE}
-                icon="pencil-outline"
+                placeholder={`${TALK_TITLE}…`}
                 limit={TALK_LIMIT}
                 value={talk.value}
                 error={talk.hasFailed ? "This couldn't be saved." : null}

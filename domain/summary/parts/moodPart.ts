@@ -22,7 +22,7 @@ function describeHalves(days: readonly LoggedDay[], range: DateRange) {
     const second = days.slice(first.length);
     return Math.min(first.length, second.length) < FEWEST_DAYS_IN_A_HALF
         ? ""
-        : `: ${averageOf(first)} in the first half and ${averageOf(second)} in the second`;
+        : ` (first half ${averageOf(first)}, second half ${averageOf(second)})`;
 }
 
 /** `days` are oldest first. */

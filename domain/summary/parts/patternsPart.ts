@@ -8,7 +8,7 @@ import type { Subject } from "@/domain/patterns/report/subject";
 import { type Part, partOf } from "@/domain/summary/offer";
 import { isOwnName } from "./trackedParts";
 
-const NOTE = `Found in these dates alone, so they can differ from the app's. Solid has passed stricter checks against chance than Likely. A link is not a cause. ${HARDER_DAYS_CAUTION}`;
+const NOTE = `Found in these dates alone, so they can differ from the app's. Each is set against other days. Solid has passed stricter checks against chance than Likely. A link is not a cause. ${HARDER_DAYS_CAUTION}`;
 
 const isPrivate = (subject: Subject) =>
     subject.kind === "health" ||

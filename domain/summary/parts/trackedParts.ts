@@ -29,6 +29,8 @@ import { nameKey } from "@/domain/text/names";
 import { countOf } from "@/domain/text/wording";
 
 const NONE = "None on these dates";
+/** It is said either way, so that it does not show whether something is held back. */
+const NOT_ALL = "There may be others.";
 
 const SHIPPED_NAMES = new Set(
     [...Object.values(BUILT_IN_TAGS), ...Object.values(READY_AMOUNTS)].map(
@@ -68,7 +70,13 @@ export function feelingsPart(counts: readonly FeelingCount[]): Part {
                 (strongDays > 0 ? `, ${strongDays} strong` : ""),
         },
     }));
-    return listPart("feelings", "Feelings", "On how many days", candidates);
+    return listPart(
+        "feelings",
+        "Feelings",
+        "On how many days",
+        candidates,
+        `${NOT_ALL} Strong is an intensity of 4 or 5.`
+    );
 }
 
 /** An average, with how many days it rests on and their lowest and highest. */
@@ -150,7 +158,7 @@ export function tagsPart(
             isPrivate: isOwnName(tag.name),
             row: { text: tagLabel(tag), value: countOf(days, "day") },
         }));
-    return listPart("tags", "Tags", "On how many days", candidates);
+    return listPart("tags", "Tags", "On how many days", candidates, NOT_ALL);
 }
 
 /** A week that reaches outside the dates is not counted, since its outcome tells of other days. */
