@@ -1,4 +1,3 @@
-import Sqlite from "better-sqlite3";
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -44,6 +43,7 @@ import { NO_ANSWERS } from "@/domain/import/diary";
 import { IMPORTED_NAMES } from "@/domain/import/importedEntities";
 import { testContext } from "./builders/context";
 import { aPickedFile, importInto, recordsIn } from "./builders/importing";
+import { tablesIn } from "./builders/tablesIn";
 import { nodeCipher } from "./fakes/nodeCipher";
 
 const VERSIONS = Array.from(
@@ -85,18 +85,6 @@ function filesOf(version) {
         path.join(__dirname, `fixtures/format-${version}`, name);
     const read = name => readFileSync(pathOf(name));
     return { pathOf, read, file: JSON.parse(read("journal.json")) };
-}
-
-/** Each table's rows, as they were before any later migration. */
-function tablesIn(databasePath) {
-    const sqlite = new Sqlite(databasePath, { readonly: true });
-    const tables = sqlite
-        .prepare("select name from sqlite_schema where type = 'table'")
-        .pluck()
-        .all()
-        .map(name => [name, sqlite.prepare(`select * from ${name}`).all()]);
-    sqlite.close();
-    return Object.fromEntries(tables);
 }
 
 const storedRow = (tables, key) =>
