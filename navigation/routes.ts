@@ -76,6 +76,7 @@ export type Routes = {
               tagId?: string;
               name?: string;
               direction?: GoalDirection;
+              days?: number;
               entryId?: string;
           }
         | undefined;

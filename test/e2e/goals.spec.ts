@@ -19,13 +19,12 @@ test("without Pro, an entry becomes a goal that check-ins tick, week after week"
     await app.goTo("Journal");
     await app.choose("Goals");
     await app.tap("Write");
-    await app.field(/^Title/).fill(HABIT);
-    await app.field("Entry").fill("Two nights, to begin with.");
+    await app.field(/^Title/).fill(`${HABIT}, two nights`);
+    await app.field("Entry").fill("The charger goes in the kitchen.");
     await app.tap("Make it a weekly goal");
     await app.tap("Start goal");
     await expect(app.text("Choose “At least” or “At most”.")).toBeVisible();
     await app.choose("At least");
-    await app.tap("Fewer days");
     await app.expectAccessible();
     await app.tap("Start goal");
     await expect(app.heading("None so far this week")).toBeVisible();

@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { type Control, useWatch } from "react-hook-form";
 import { Button } from "@/components/common/buttons/Button";
 import { GOAL_ICON } from "@/constants/icons";
-import { TAG_NAME_LIMIT } from "@/domain/entities/activityTag";
+import { goalFromTitle } from "@/domain/goals/goalFromTitle";
 import type { JournalForm } from "@/domain/journal/journalForm";
-import { lengthOf } from "@/domain/text/length";
-import { tidyName } from "@/domain/text/names";
 import { useGoalList } from "@/hooks/goals/useGoals";
 import { useRisk } from "@/hooks/crisis/useHelp";
 import { GoalCard } from "./GoalCard";
@@ -14,7 +12,7 @@ type Props = { entryId: string; control: Control<JournalForm> };
 
 function GoalOrOffer({ entryId, control }: Props) {
     const navigation = useNavigation();
-    const title = tidyName(useWatch({ control, name: "title" }));
+    const title = useWatch({ control, name: "title" });
     const isAtRisk = useRisk().level !== "none";
     const list = useGoalList().data;
     if (!list) return null;
@@ -22,14 +20,18 @@ function GoalOrOffer({ entryId, control }: Props) {
     const made = list.current.find(({ goal }) => goal.entryId === entryId);
     if (made) return <GoalCard {...made} />;
     if (isAtRisk) return null;
-    const name = lengthOf(title) <= TAG_NAME_LIMIT ? title : "";
     return (
         <Button
             small
             tone="secondary"
             icon={GOAL_ICON}
             label="Make it a weekly goal"
-            onPress={() => navigation.navigate("EditGoal", { entryId, name })}
+            onPress={() =>
+                navigation.navigate("EditGoal", {
+                    entryId,
+                    ...goalFromTitle(title),
+                })
+            }
         />
     );
 }
