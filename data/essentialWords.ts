@@ -26,7 +26,17 @@ export const LESS_WORDS = [
     "less", "fewer", "low", "lower", "little", "short", "small", "half", "one", "cut\\w*", "reduc\\w*", "taper\\w*", "bad", "poor",
 ];
 
-/** These say so by themselves. */
+const SCREEN = "(?:phones?|screens?|screen ?time|tv|scrolling|social media)";
+
+/** These cut nothing essential, whatever stands beside them: "No phone before sleep", "Short walk after lunch". */
+export const HARMLESS_PHRASES = [
+    `(?:no|less|without|off) (?:the |my |a )?${SCREEN}`,
+    `${SCREEN} off`,
+    `${SCREEN} (?:before|after|at|during) (?:sleep|meals?|breakfast|lunch|dinner|supper)`,
+    "(?:short|little|small|one) (?:walk|stroll|run)",
+];
+
+/** These mean going without, by themselves. */
 // prettier-ignore
 export const GOING_WITHOUT_WORDS = [
     "fast(?! (?:food|walk|run))", "fasting", "fasted", "diet\\w*", "calorie\\w*", "kcal", "deficit", "omad", "\\d+:\\d+ fast", "5:2", "16:8",

@@ -14,7 +14,7 @@ test.each([
 
 // prettier-ignore
 test.each([
-    "Fasting", "16:8", "Skipped lunch", "No meds", "Didn’t eat", "All-nighter", "Low carb",
+    "Fasting", "16:8", "Skipped lunch", "No meds", "Didn’t eat", "All-nighter", "Low carb", "No phone, no dinner",
 ])("more of %j is never offered, and less of it is", name => {
     expect([mayOfferGoal(name, false), mayOfferGoal(name, true)]).toEqual([false, true]);
 });
@@ -25,9 +25,19 @@ test.each([
     "screen time",
     "Phone out of the bedroom",
     "Fast walk",
+    "Phone before sleep",
 ])("%j may go either way", name => {
     expect(meansLessCare(name, "at-least")).toBe(false);
     expect(meansLessCare(name, "at-most")).toBe(false);
+});
+
+test.each([
+    "No phone before sleep",
+    "Screens off at dinner",
+    "Lunch without my phone",
+    "Short walk after lunch",
+])("more of %j is not going without", name => {
+    expect(meansLessCare(name, "at-least")).toBe(false);
 });
 
 test("a name that no list knows gets no direction, and a caution before a limit", () => {

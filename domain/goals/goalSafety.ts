@@ -2,6 +2,7 @@ import {
     ESSENTIAL_WORDS,
     GOING_WITHOUT_WORDS,
     HARMFUL_WORDS,
+    HARMLESS_PHRASES,
     LESS_WORDS,
     TREATMENT_WORDS,
 } from "@/data/essentialWords";
@@ -10,9 +11,15 @@ import type { GoalDirection } from "@/domain/entities/goal";
 import { fold } from "@/domain/text/fold";
 import { isSameName } from "@/domain/text/names";
 
+const anyOf = (words: readonly string[], flags?: string) =>
+    new RegExp(`\\b(?:${words.join("|")})\\b`, flags);
+
+const HARMLESS = anyOf(HARMLESS_PHRASES, "g");
+
 function finderOf(words: readonly string[]) {
-    const pattern = new RegExp(`\\b(?:${words.join("|")})\\b`);
-    return (name: string) => pattern.test(fold(name).replace(/[-_]/g, " "));
+    const pattern = anyOf(words);
+    return (name: string) =>
+        pattern.test(fold(name).replace(/[-_]/g, " ").replace(HARMLESS, ""));
 }
 
 const namesEssential = finderOf(ESSENTIAL_WORDS);
