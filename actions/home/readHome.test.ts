@@ -23,6 +23,9 @@ import {
 import { aCheckIn } from "@/test/builders/checkIn";
 import { anAttempt } from "@/test/builders/cbt";
 import { testContext } from "@/test/builders/context";
+import { aGoal } from "@/test/builders/goal";
+import { storeRecords } from "@/test/builders/records";
+import { aTag } from "@/test/builders/tag";
 import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { readHome } from "./readHome";
 
@@ -258,6 +261,17 @@ describe("the recovery code and a backup", () => {
         await happen();
         expect(await kindsOn(...DAYS)).toEqual(expected);
     });
+});
+
+test("goals go before a backup once today has a check-in, one after the other", async () => {
+    await storeRecords(db, {
+        ActivityTag: [aTag("walk"), aTag("read")],
+        Goal: [aGoal("walk", "2027-01-04"), aGoal("read", "2027-01-05")],
+    });
+    await checkIn("2026-12-01");
+    expect(await kindsOn(TODAY)).toEqual(["backup"]);
+    await checkIn(TODAY);
+    expect(await dismissAll()).toEqual(["goal", "goal", "backup"]);
 });
 
 describe("a year ago", () => {

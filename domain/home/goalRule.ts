@@ -1,7 +1,7 @@
 import { colors } from "@/constants/colors";
 import { GOAL_ICON } from "@/constants/icons";
 import { tagLabel } from "@/domain/entities/activityTag";
-import { stageOf } from "@/domain/experiments/plan";
+import { hasEnded } from "@/domain/experiments/plan";
 import { goalsForToday } from "@/domain/goals/goalsForToday";
 import type { Offer, SuggestionRule } from "./suggestion";
 
@@ -14,10 +14,7 @@ export const goalRule: SuggestionRule = {
                 ({ tag }) =>
                     !experiments.some(
                         ({ experiment, tag: tested }) =>
-                            tested.id === tag.id &&
-                            !["finished", "stopped"].includes(
-                                stageOf(experiment, today)
-                            )
+                            tested.id === tag.id && !hasEnded(experiment)
                     )
             )
             .map(({ goal, tag, week, isInReach }): Offer => ({

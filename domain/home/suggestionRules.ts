@@ -90,6 +90,13 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
         },
     },
     ...PRACTICE_RULES,
+    safetyPlanRule,
+    // Before a check-in, the form itself shows the goal's tag first, so the next three get their turn.
+    {
+        ...goalRule,
+        offers: facts =>
+            facts.checkIns.length > 0 ? goalRule.offers(facts) : null,
+    },
     {
         kind: "report",
         offers({ newReportWeek: weekStart, canOpenReports, today }) {
@@ -139,7 +146,6 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
             };
         },
     },
-    safetyPlanRule,
     goalRule,
     {
         kind: "yearAgo",
