@@ -16,12 +16,12 @@ import {
 import { findNamed } from "@/domain/text/names";
 import { isInvisible } from "@/domain/text/spacing";
 
-type GoalToSave = GoalForm & { id?: string; entryId?: string };
+type GoalToSave = GoalForm & { entryId?: string };
 
 /** Makes a goal, or changes the one that its tag has, from this week on. It gives the goal's id. */
 export function saveGoal(
     { db, clock, ids }: Context<"clock" | "ids">,
-    { id, name, direction, days, entryId }: GoalToSave
+    { name, direction, days, entryId }: GoalToSave
 ): Promise<string> {
     const now = clock.now();
     const today = toLocalDate(now);
@@ -37,9 +37,7 @@ export function saveGoal(
         if (!Number.isInteger(days) || days < min || days > max)
             throw new Refusal(`Choose from ${min} to ${max} days a week.`);
 
-        const goals = await listGoals(tx);
-        const asked = goals.filter(goal => goal.id === id);
-        const saved = goalForTag([...asked, ...goals], tagId);
+        const saved = goalForTag(await listGoals(tx), tagId);
         const common = {
             entryId: entryId ?? saved?.entryId ?? null,
             updatedAt,

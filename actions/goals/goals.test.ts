@@ -1,10 +1,11 @@
 import { tagToday, undoTagToday } from "@/actions/checkIn/tagToday";
 import { readHome } from "@/actions/home/readHome";
+import { undoImport } from "@/actions/import/undoImport";
 import { readWeek } from "@/actions/reports/readWeek";
 import { changeTags, mergeTags, renameTag } from "@/actions/tags/tags";
 import { listTags } from "@/database/repositories/activityTags";
 import { checkInDraft } from "@/database/repositories/checkInDrafts";
-import { listGoals } from "@/database/repositories/goals";
+import { listGoals, putGoal } from "@/database/repositories/goals";
 import { findCheckIn, putCheckIn } from "@/database/repositories/moodEntries";
 import { blankCheckIn } from "@/domain/checkIn/checkInForm";
 import { toLocalDate } from "@/domain/dates/localDate";
@@ -164,6 +165,31 @@ describe("an import", () => {
         expect(await weeks(id, other.db)).toEqual(AS_STORED);
     });
 
+    test("of a second goal for the tag ends the earlier, on both phones, and can be undone", async () => {
+        const other = await testContext("2027-01-21T21:04");
+        const later = aGoal("WALK", "2027-01-18");
+        await storeRecords(other.db, {
+            ActivityTag: [aTag("WALK")],
+            Goal: [later],
+        });
+        const [ours, theirs] = [
+            await exportJson(phone),
+            await exportJson(other),
+        ];
+        const endsOn = async from =>
+            (await listGoals(from.db)).map(goal => goal.endedOn);
+
+        const receipt = await importInto(phone, theirs);
+        await importInto(other, ours);
+        expect(await endsOn(phone)).toEqual(["2027-01-17", null]);
+        expect(await endsOn(other)).toEqual(["2027-01-17", null]);
+        const again = await importInto(other, ours);
+        expect(again.summary.changesAnything).toBe(false);
+
+        await undoImport(phone, receipt);
+        expect(await listGoals(db)).toEqual([WALK]);
+    });
+
     test("skips a goal whose tag is not in the file", async () => {
         const other = await testContext();
         const file = JSON.parse(await exportJson(phone));
@@ -171,6 +197,22 @@ describe("an import", () => {
         const { summary } = await importInto(other, JSON.stringify(file));
         expect(summary.skipped).toMatchObject([{ reason: "no-tag" }]);
     });
+});
+
+// prettier-ignore
+test.each([
+    ["01", "03", undefined],
+    ["05", "07", { since: "2027-01-05", targets: { "2027-01-05": 2 }, endedOn: null }],
+    ["09", "11", { since: "2027-01-09", targets: { "2027-01-09": 4, "2027-01-11": null }, endedOn: null }],
+    ["11", "14", undefined],
+    ["12", "20", { since: "2027-01-15", targets: { "2027-01-15": 4 }, endedOn: "2027-01-18" }],
+    ["19", "21", undefined],
+])("an export of January %s to %s holds a goal as it ran then", async (from, to, expected) => {
+    const targets = { "2027-01-04": 2, "2027-01-08": 4, "2027-01-11": null, "2027-01-15": 4 };
+    await putGoal(db, { ...WALK, targets, endedOn: "2027-01-18" });
+    const range = { from: `2027-01-${from}`, to: `2027-01-${to}` };
+    const { Goal } = JSON.parse(await exportJson(phone, { range }));
+    expect(Goal).toEqual(expected ? [expect.objectContaining(expected)] : []);
 });
 
 describe("Home", () => {

@@ -66,7 +66,7 @@ async function readStoredFor(
         const drafted =
             name === "JournalEntry" ? entryIdsOf(records.Draft) : [];
         const matchesUnderAnyId =
-            ENTITIES[name].sameWhen || name === "MoodEntry";
+            ENTITIES[name].sameWhen || name === "MoodEntry" || name === "Goal";
         if (matchesUnderAnyId)
             await inSteps(await listRowIds(tx, name, EVERYTHING), stage, ids =>
                 readRows(tx, name, ids).then(keep)

@@ -1,4 +1,13 @@
-import { and, between, gte, lt, or, type SQL, sql } from "drizzle-orm";
+import {
+    and,
+    between,
+    gte,
+    lt,
+    or,
+    type SQL,
+    sql,
+    type SQLWrapper,
+} from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
@@ -18,12 +27,30 @@ import {
     type RecordCounts,
 } from "@/domain/export/scope";
 
-function datedWithin(
-    name: EntityName,
+/** It has a value, not a pause, that was set by the range's end and not replaced by its start. */
+function ranWithin(
+    values: SQLWrapper,
+    until: SQLWrapper,
     { from, to }: DateRange
-): SQL | undefined {
-    const { date } = ENTITIES[name];
+) {
+    const lastDay = sql`min(coalesce(${until}, ${to}), ${to})`;
+    return sql`(${lastDay} >= ${from} and exists (
+        select 1 from json_each(${values}) as held
+        where held.value is not null and held.key <= ${lastDay} and not exists (
+            select 1 from json_each(${values}) as later
+            where later.key > held.key and later.key <= ${from})))`;
+}
+
+function datedWithin(name: EntityName, range: DateRange): SQL | undefined {
+    const { date, runs } = ENTITIES[name];
+    if (runs)
+        return ranWithin(
+            columnOf(name, runs.values),
+            columnOf(name, runs.until),
+            range
+        );
     if (!date) return undefined;
+    const { from, to } = range;
     const column = columnOf(name, date.field);
     switch (date.is) {
         case "day":

@@ -28,6 +28,11 @@ export type Descriptor<Item, Name extends string = string> = {
     /** The field by which an export of chosen dates picks it. */
     date?: { field: Field<Item>; is: "day" | "week" | "instant" };
     /**
+     * Set if it goes on after its `date`, so that an export picks it by any day on
+     * which it ran. `values` are by the day from which each holds, and null is a pause.
+     */
+    runs?: { values: Field<Item>; until: Field<Item> };
+    /**
      * For an export of some dates: new values for the fields that would reveal
      * other days. `parts` are the record's exported parts, such as a conversation's
      * messages, in order. Instants can be left alone, because `keepToDates` moves

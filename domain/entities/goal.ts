@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DAYS_PER_WEEK } from "@/domain/dates/localDate";
+import { type DateRange, DAYS_PER_WEEK } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
 import { idField, instantField, localDateField } from "./fields";
 import { newerEdit } from "./mergeRules";
@@ -34,21 +34,28 @@ export const goalSchema = z
 
 export type Goal = z.infer<typeof goalSchema>;
 
+/** As if it began on the first day in the range on which it ran. */
+function targetsWithin({ targets }: Goal, { from, to }: DateRange) {
+    const days = Object.keys(targets).sort();
+    if (days.every(day => day >= from && day <= to)) return {};
+    const within: Goal["targets"] = {};
+    for (const day of days.filter(each => each <= to))
+        within[day < from ? from : day] = targets[day] ?? null;
+    const since = Object.keys(within).find(day => within[day] !== null) ?? from;
+    const kept = Object.entries(within).filter(([day]) => day >= since);
+    return { since, targets: Object.fromEntries(kept) };
+}
+
 export const goalDescriptor = {
     schema: goalSchema,
     noun: ["goal"],
     key: "id",
     date: { field: "since", is: "day" },
-    withinDates({ targets, endedOn }, { to }) {
-        const kept = Object.entries(targets).filter(([day]) => day <= to);
-        return {
-            targets:
-                kept.length < Object.keys(targets).length
-                    ? Object.fromEntries(kept)
-                    : targets,
-            endedOn: endedOn && endedOn > to ? null : endedOn,
-        };
-    },
+    runs: { values: "targets", until: "endedOn" },
+    withinDates: (goal, range) => ({
+        ...targetsWithin(goal, range),
+        endedOn: goal.endedOn && goal.endedOn > range.to ? null : goal.endedOn,
+    }),
     order: ["since", "createdAt"],
     blankWriting: {},
     selected: { by: "choice", label: "Goals" },

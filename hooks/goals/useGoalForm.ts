@@ -58,8 +58,7 @@ export function useGoalForm({
         ? tagLabel(fixedTag)
         : (chosen.name ?? asked.name ?? "");
     const tag = fixedTag ?? findNamed(tags, name);
-    const current =
-        opened?.endedOn === null ? opened : goalForTag(goals, tag?.id);
+    const current = goalForTag(goals, tag?.id);
     const model: Goal | undefined = current ?? opened;
     const direction: GoalDirection | undefined =
         chosen.direction ??
@@ -68,7 +67,9 @@ export function useGoalForm({
         usualDirection(name);
     const range = TARGET_RANGES[direction ?? "at-least"];
     const days = clamp(
-        chosen.days ?? (model ? targetOf(model) : STARTING_TARGET),
+        chosen.days ??
+            asked.days ??
+            (model ? targetOf(model) : STARTING_TARGET),
         range.min,
         range.max
     );
@@ -103,7 +104,7 @@ export function useGoalForm({
         save() {
             help.offer();
             const { entryId } = asked;
-            saving.run({ id: current?.id, name, direction, days, entryId });
+            saving.run({ name, direction, days, entryId });
         },
         isSaving: saving.isRunning,
         problem: saving.problem,

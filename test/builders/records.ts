@@ -146,7 +146,12 @@ const conversations = some({
 const others = fc.record({
     JournalEntry: entries,
     Goal: someDays.map(days =>
-        days.map(since => aGoal(BUILT_IN_TAGS.outdoors.id, since))
+        days.map((since, at) =>
+            // A tag has one goal at a time.
+            aGoal(BUILT_IN_TAGS.outdoors.id, since, {
+                endedOn: at > 0 ? since : null,
+            })
+        )
     ),
     Experiment: someDays.map(days => days.map(since => anExperiment(since))),
     CoachMemory: some({

@@ -22,6 +22,7 @@ import {
 } from "./changes";
 import { fitDrafts } from "./fitDrafts";
 import { mergeByName } from "./mergeByName";
+import { oneGoalPerTag } from "./oneGoalPerTag";
 import { type StoredIds, withStoredIds } from "./storedIds";
 
 /** An export of some dates can hold only part of a conversation, so its messages are counted again. */
@@ -106,6 +107,7 @@ export function planImport(
     const both = { ours: stored, theirs: records };
     return {
         ...plan,
+        Goal: oneGoalPerTag(plan.Goal, stored.Goal),
         Draft: fitDrafts(plan.Draft, both, storedIds),
     };
 }
