@@ -10,7 +10,7 @@ import {
     experiments,
     moodEntries,
 } from "@/database/schema/records";
-import { lastDays, type LocalDate } from "@/domain/dates/localDate";
+import { eachDay, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { datesOf } from "@/domain/entities/experiment";
 import { countEach } from "@/domain/lists/countEach";
 import { areHardDays, RECENT_DAYS } from "@/domain/experiments/offer";
@@ -78,11 +78,14 @@ export async function readExperiment(
         ({ localDate, tagIds }) =>
             tagIds.includes(tag.id) && isHabitDay(experiment, localDate)
     );
+    const checkInDays = new Set(checkIns.map(({ localDate }) => localDate));
     return {
         ...found,
         today,
         doneDays: [...new Set(done.map(({ localDate }) => localDate))],
-        checkInDays: new Set(checkIns.map(({ localDate }) => localDate)).size,
+        emptyDays: eachDay(datesOf(experiment)).filter(
+            date => !checkInDays.has(date)
+        ),
         areHardDays: areHardDays({ recentDays, today }),
     };
 }

@@ -9,7 +9,6 @@ import { Screen } from "@/components/common/screen/Screen";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { keepDatesWhole, formatDate } from "@/domain/dates/format";
-import { EXPERIMENT_DAYS } from "@/domain/entities/experiment";
 import { isHabitDay, resultDayOf, stageOf } from "@/domain/experiments/plan";
 import { summarise } from "@/domain/experiments/resultWording";
 import {
@@ -28,7 +27,7 @@ type Props = { page: ExperimentPage };
 
 /** An experiment that has no result: before it, during it, or stopped. */
 export function PlanPage({ page }: Props) {
-    const { experiment, tag, today, doneDays, areHardDays } = page;
+    const { experiment, tag, today, doneDays, emptyDays, areHardDays } = page;
     const stage = stageOf(experiment, today);
     const navigation = useNavigation();
     const didIt = useDidIt();
@@ -38,7 +37,6 @@ export function PlanPage({ page }: Props) {
         isUnderWay &&
         isHabitDay(experiment, today) &&
         !doneDays.includes(today);
-    const emptyDays = EXPERIMENT_DAYS - page.checkInDays;
     const { outcome, when } = summarise(experiment, tag, today);
 
     const footer =
@@ -84,14 +82,14 @@ export function PlanPage({ page }: Props) {
                     message="The last few days have been hard. It's fine to skip a day, or to stop."
                 />
             )}
-            {stage === "ready" && emptyDays > 0 && (
+            {stage === "ready" && emptyDays.length > 0 && (
                 <Notice
-                    message={`${countOf(emptyDays, "day has", "days have")} no check-in. If you remember, fill them in first: once opened, the result never changes.`}
+                    message={`${countOf(emptyDays.length, "day has", "days have")} no check-in. Fill in what you remember first: once opened, the result never changes.`}
                     action={{
                         label: "Open History",
                         onPress: () =>
                             navigation.navigate("History", {
-                                date: experiment.since,
+                                date: emptyDays.at(-1),
                             }),
                     }}
                 />

@@ -18,6 +18,7 @@ import {
 } from "@/domain/experiments/resultWording";
 import type { Result } from "@/domain/experiments/verdict";
 import { wordsFor } from "@/domain/experiments/wording";
+import { mayOfferGoal } from "@/domain/goals/goalSafety";
 import { capitalise } from "@/domain/text/wording";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
@@ -35,17 +36,20 @@ export function ResultPage({ page, result }: Props) {
     const isHardMoment = useIsHardMoment();
     const isNarrow = useIsNarrow();
     const { verdict } = result;
-    const leansUp = verdict === "brighter" || verdict === "maybe-brighter";
+    const isCheerful =
+        !isHardMoment &&
+        (verdict === "brighter" || verdict === "maybe-brighter");
     const cheer = verdict === "brighter" ? "great" : "good";
 
     return (
         <Screen
             header={<ExperimentHeader experiment={experiment} />}
             footer={
-                verdict !== "lower" && (
+                verdict !== "lower" &&
+                mayOfferGoal(tag.name, false) && (
                     <Button
                         label="Make it a goal"
-                        tone={leansUp ? "primary" : "secondary"}
+                        tone={isCheerful ? "primary" : "secondary"}
                         onPress={() =>
                             navigation.navigate("EditGoal", {
                                 tagId: tag.id,
@@ -58,7 +62,7 @@ export function ResultPage({ page, result }: Props) {
         >
             <View style={styles.verdict}>
                 <LivingFrog
-                    pose={leansUp && !isHardMoment ? cheer : "calm"}
+                    pose={isCheerful ? cheer : "calm"}
                     size={isNarrow ? 60 : 84}
                 />
                 <Text variant="headline" role="heading" center maxScale={1.5}>
