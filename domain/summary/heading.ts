@@ -14,7 +14,7 @@ export function headingOf(
     today: LocalDate
 ) {
     const all = dayCountOf(range);
-    const logged = `check-ins on ${describeShare({ some: loggedDays, all })}`;
+    const logged = `checked in on ${describeShare({ some: loggedDays, all })}`;
     return {
         range,
         title:

@@ -37,7 +37,7 @@ section>p{unicode-bidi:plaintext}
 .plot{display:block;width:${width}pt;height:${SIZES.chart}pt;font-size:9px;fill:${ink.softInk}}`;
 
 /** A row with more characters than this may be split between pages. */
-const LONGEST_KEPT_WHOLE = 160;
+const LONGEST_KEPT_WHOLE = 240;
 
 /** Every text enters the page here, so it stays text and keeps its own direction. */
 function element(tag: string, text: string | undefined, kind = ""): string {

@@ -126,7 +126,7 @@ test("after a lapse, export works to the end of the last day shown", async ({
 test("a failed export says so, and can be tried again", async ({ app }) => {
     await app.open({ rows: SMALL_DIARY_ROWS, standIns: PRO });
     await openYourData(app);
-    await expect(app.button(/and 7 other records/)).toBeVisible();
+    await expect(app.button(/and 8 other records/)).toBeVisible();
 
     await app.set("databaseFault", "read");
     await app.tap("Export");

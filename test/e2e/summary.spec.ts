@@ -6,7 +6,7 @@ import { aThoughtRecord } from "@/test/builders/summary";
 import { aTag } from "@/test/builders/tag";
 import { openSummary, printSummary } from "./support/summary";
 import { expect, test } from "./support/test";
-import { watchDownloads } from "./support/yourData";
+import { openYourData, watchDownloads } from "./support/yourData";
 
 const PRO = { subscription: "pro" };
 const TALK = "What I want to talk about";
@@ -102,4 +102,22 @@ test("words of crisis bring up the card before anything is shared", async ({
     await app.tap("Share the PDF");
     await expect(app.button(/^Call/).first()).toBeVisible();
     expect(downloads).toEqual([]);
+});
+
+test("with the lock on, only the owner can share it", async ({ app }) => {
+    await app.open({ settings: { lockEnabled: true }, standIns: PRO });
+    const downloads = watchDownloads(app);
+    await openYourData(app);
+    await app.tap(/^A summary to share/);
+    await expect(app.text("No check-ins on these dates.")).toBeVisible();
+
+    const prompts = await app.get("promptCount");
+    await app.set("biometricsVerdict", "failed");
+    await app.tap("Share the PDF");
+    await expect.poll(() => app.get("promptCount")).toBe(prompts + 1);
+
+    await app.set("biometricsVerdict", "passed");
+    await app.tap("Share the PDF");
+    await expect.poll(() => app.get("promptCount")).toBe(prompts + 2);
+    await expect.poll(() => downloads).toHaveLength(1);
 });

@@ -1,14 +1,11 @@
 import { useState } from "react";
 import { ConfirmDialog } from "@/components/common/overlay/ConfirmDialog";
-import { Row } from "@/components/common/rows/Row";
-import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Loaded } from "@/components/common/states/Loaded";
 import { Text } from "@/components/common/text/Text";
-import { colors } from "@/constants/colors";
 import { MAX_FILE_MB } from "@/domain/archive/format";
 import { summariseScope } from "@/domain/export/summary";
-import { useIsLargeText } from "@/hooks/contexts";
 import { useExport } from "@/hooks/export/useExport";
+import { ContentsRow } from "./ContentsRow";
 import { ContentsSheet } from "./ContentsSheet";
 import { FileJobButton } from "./FileJobButton";
 import { FormatChoice } from "./FormatChoice";
@@ -16,7 +13,6 @@ import { PeriodChoice } from "./PeriodChoice";
 
 export function ExportForm() {
     const form = useExport();
-    const isLargeText = useIsLargeText();
     const [isChoosing, setIsChoosing] = useState(false);
 
     return (
@@ -25,19 +21,11 @@ export function ExportForm() {
                 const summary = summariseScope(form.scope, counts);
                 return (
                     <>
-                        <RowGroup>
-                            <Row
-                                title={summary.title}
-                                detail={summary.counts}
-                                onPress={() => setIsChoosing(true)}
-                            >
-                                {isLargeText ? null : (
-                                    <Text variant="strong" color={colors.mint}>
-                                        Choose
-                                    </Text>
-                                )}
-                            </Row>
-                        </RowGroup>
+                        <ContentsRow
+                            title={summary.title}
+                            detail={summary.counts}
+                            onPress={() => setIsChoosing(true)}
+                        />
                         <FormatChoice
                             value={form.format}
                             onChange={form.setFormat}

@@ -2,17 +2,14 @@ import { useState } from "react";
 import { Field } from "@/components/common/field/Field";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
-import { Row } from "@/components/common/rows/Row";
-import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
 import { Loaded } from "@/components/common/states/Loaded";
 import { Problem } from "@/components/common/text/Problem";
 import { Text } from "@/components/common/text/Text";
+import { ContentsRow } from "@/components/settings/export/ContentsRow";
 import { FileJobButton } from "@/components/settings/export/FileJobButton";
-import { colors } from "@/constants/colors";
 import { describePicks } from "@/domain/summary/offer";
 import { TALK_LIMIT, TALK_TITLE } from "@/domain/summary/summary";
-import { useIsLargeText } from "@/hooks/contexts";
 import { useSummary } from "@/hooks/summary/useSummary";
 import { PartsSheet } from "./PartsSheet";
 import { SummaryDatesChoice } from "./SummaryDatesChoice";
@@ -23,7 +20,6 @@ type Props = { title: string; waitingTalk: string };
 export function SummaryForm({ title, waitingTalk }: Props) {
     const form = useSummary(waitingTalk);
     const { offer, picks, talk, summary, problem } = form;
-    const isLargeText = useIsLargeText();
     const [isChoosing, setIsChoosing] = useState(false);
 
     return (
@@ -46,20 +42,12 @@ export function SummaryForm({ title, waitingTalk }: Props) {
                 range={form.range}
                 onChange={form.setDates}
             />
-            <RowGroup>
-                <Row
-                    title="What is included"
-                    detail={offer.data ? describePicks(offer.data, picks) : "…"}
-                    disabled={!summary}
-                    onPress={() => setIsChoosing(true)}
-                >
-                    {isLargeText ? null : (
-                        <Text variant="strong" color={colors.mint}>
-                            Choose
-                        </Text>
-                    )}
-                </Row>
-            </RowGroup>
+            <ContentsRow
+                title="What is included"
+                detail={offer.data ? describePicks(offer.data, picks) : "…"}
+                disabled={!summary}
+                onPress={() => setIsChoosing(true)}
+            />
             <Field
                 grows
                 hideLabel
