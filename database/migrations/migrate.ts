@@ -13,6 +13,7 @@ import { goals } from "./0009-goals";
 import { experiments } from "./0010-experiments";
 import { safetyPlan } from "./0011-safety-plan";
 import { howToolsFelt } from "./0012-how-tools-felt";
+import { pond } from "./0013-pond";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -37,6 +38,7 @@ export const MIGRATIONS: readonly Migration[] = [
     experiments,
     safetyPlan,
     howToolsFelt,
+    pond,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

@@ -19,6 +19,8 @@ export const ENTITY_TABLES = {
     SleepWindow: records.sleepWindows,
     SafetyPlanLine: records.safetyPlanLines,
     ToolSession: records.toolSessions,
+    Visitor: records.visitors,
+    Frog: records.frog,
     HealthDaily: records.healthDaily,
     WeeklyReport: records.weeklyReports,
     Draft: records.drafts,

@@ -6,6 +6,7 @@ import type { CbtProgress, Snapshot } from "@/domain/entities/cbtProgress";
 import type { CoachMemory } from "@/domain/entities/coachMemory";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Experiment } from "@/domain/entities/experiment";
+import type { Frog } from "@/domain/entities/frog";
 import type { Goal } from "@/domain/entities/goal";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
@@ -17,6 +18,7 @@ import type { Sleepiness, SleepNight } from "@/domain/entities/sleepNight";
 import type { EndReason, SleepWindow } from "@/domain/entities/sleepWindow";
 import type { TagGroup } from "@/domain/entities/tagGroup";
 import { FELT_AFTER, type ToolSession } from "@/domain/entities/toolSession";
+import type { Visitor } from "@/domain/entities/visitor";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { flag, json, oneOf, storing } from "./columns";
 
@@ -220,6 +222,24 @@ export const toolSessions = storing<ToolSession>()(
         note: text(),
         localTime: text(),
         feltAfter: text({ enum: FELT_AFTER }),
+    })
+);
+
+export const visitors = storing<Visitor>()(
+    sqliteTable("visitors", {
+        id: oneOf<Visitor["id"]>().primaryKey(),
+        localDate: text().notNull(),
+        arrivedAt: text().notNull(),
+        isSitting: integer({ mode: "boolean" }),
+        updatedAt: text().notNull(),
+    })
+);
+
+export const frog = storing<Frog>()(
+    sqliteTable("frog", {
+        id: oneOf<Frog["id"]>().primaryKey(),
+        name: text().notNull(),
+        updatedAt: text().notNull(),
     })
 );
 

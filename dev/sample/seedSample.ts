@@ -14,6 +14,7 @@ import { seedExperiments } from "./seedExperiments";
 import { seedGoals } from "./seedGoals";
 import { seedHealth } from "./seedHealth";
 import { seedJournal } from "./seedJournal";
+import { seedPond } from "./seedPond";
 import { seedReports } from "./seedReports";
 import { seedSafetyPlan } from "./seedSafetyPlan";
 import { seedTagGroups } from "./seedTagGroups";
@@ -32,6 +33,7 @@ const SEEDERS = [
     seedSafetyPlan,
     seedExperiments,
     seedGoals,
+    seedPond,
 ];
 const SEED = 11;
 

@@ -21,6 +21,7 @@ import { shownHeadlines } from "@/database/repositories/insights";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { putBacklogItem } from "@/database/repositories/memoryBacklog";
 import { pastSuggestions } from "@/database/repositories/pastSuggestions";
+import { lastArrival } from "@/database/repositories/pond";
 import { spendQuota } from "@/database/repositories/quota";
 import { updateSettings } from "@/database/repositories/settings";
 import {
@@ -33,6 +34,7 @@ import { seedSample } from "@/dev/sample/seedSample";
 import { blankNight } from "@/domain/cbt/sleep/night";
 import type { Records } from "@/domain/entities/entities";
 import { EXPERIMENT_DAYS } from "@/domain/entities/experiment";
+import { VISITOR_IDS } from "@/domain/entities/visitor";
 import { anAmount } from "@/test/builders/amount";
 import { aNight, aWindow } from "@/test/builders/cbt";
 import { aCheckIn } from "@/test/builders/checkIn";
@@ -41,6 +43,7 @@ import { aGoal } from "@/test/builders/goal";
 import { storeRecords } from "@/test/builders/records";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { aTag } from "@/test/builders/tag";
+import { aVisitor } from "@/test/builders/visitor";
 
 export const FULL_DATABASE_DAY = "2027-02-18";
 
@@ -137,6 +140,9 @@ const RARE_RECORDS = {
     SleepWindow: [
         aWindow("2027-01-05", { endedAt: NOON, endReason: "replaced" }),
     ],
+    Visitor: VISITOR_IDS.slice(VISITOR_IDS.indexOf("turtle") + 1).map(id =>
+        aVisitor(id, DAY, { isSitting: false, updatedAt: NOON })
+    ),
     HealthDaily: [SLEEP_ONLY],
 } satisfies Partial<Records>;
 
@@ -176,6 +182,7 @@ async function writeState(db: Database) {
         professional: { answered: [DAY], shownOn: DAY },
     });
     await nextRecoveryCode.write(db, "ZYXWVTSRQPNMKJHGFEDCBA10");
+    await lastArrival.write(db, { localDate: DAY, arrivedAt: NOON });
     await lastBackupDay.write(db, DAY);
     await healthProgress.write(db, {
         covered: { from: DAY, to: FULL_DATABASE_DAY },
@@ -198,7 +205,7 @@ async function writeState(db: Database) {
 export async function writeFullDatabase(context: Context<"clock">) {
     const { db } = context;
     await seedSample(db, "month", FULL_DATABASE_DAY);
-    await storeRecords(db, { ...SMALL_DIARY, CoachMemory: [] });
+    await storeRecords(db, { ...SMALL_DIARY, CoachMemory: [], Frog: [] });
     await storeRecords(db, RARE_RECORDS);
     await db.update(coachMemory).set({ overflow: "You used to keep bees." });
     await refreshWeeklyReports(context);

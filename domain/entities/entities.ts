@@ -8,6 +8,7 @@ import { conversationDescriptor } from "./conversation";
 import type { Descriptor, Reference } from "./descriptor";
 import { draftDescriptor } from "./draft";
 import { experimentDescriptor } from "./experiment";
+import { frogDescriptor } from "./frog";
 import { goalDescriptor } from "./goal";
 import { healthDailyDescriptor } from "./healthDaily";
 import { journalEntryDescriptor } from "./journalEntry";
@@ -19,6 +20,7 @@ import { sleepNightDescriptor } from "./sleepNight";
 import { sleepWindowDescriptor } from "./sleepWindow";
 import { tagGroupDescriptor } from "./tagGroup";
 import { toolSessionDescriptor } from "./toolSession";
+import { visitorDescriptor } from "./visitor";
 import { weeklyReportDescriptor } from "./weeklyReport";
 
 /** Every kind of record under its name in a file, each after those it refers to. */
@@ -38,6 +40,8 @@ const DESCRIPTORS = {
     SleepWindow: sleepWindowDescriptor,
     SafetyPlanLine: safetyPlanLineDescriptor,
     ToolSession: toolSessionDescriptor,
+    Visitor: visitorDescriptor,
+    Frog: frogDescriptor,
     HealthDaily: healthDailyDescriptor,
     WeeklyReport: weeklyReportDescriptor,
     Draft: draftDescriptor,

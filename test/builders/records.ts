@@ -10,11 +10,13 @@ import { JOURNAL_TYPES } from "@/domain/entities/journalEntry";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
 import { PLAN_PARTS } from "@/domain/entities/safetyPlanLine";
 import { FELT_AFTER, TOOL_KINDS } from "@/domain/entities/toolSession";
+import { VISITOR_IDS } from "@/domain/entities/visitor";
 import { nameKey, tidyName } from "@/domain/text/names";
 import { anAmount } from "./amount";
 import { aNight, aWindow } from "./cbt";
 import { anExperiment } from "./experiment";
 import { aGoal } from "./goal";
+import { aVisitor } from "./visitor";
 
 export function storeRecords(db: Queries, records: Partial<Records>) {
     return db.transaction(async tx => {
@@ -203,6 +205,20 @@ const others = fc.record({
         localTime: fc.option(fc.constantFrom("00:00", "08:12", "23:59")),
         feltAfter: fc.option(fc.constantFrom(...FELT_AFTER)),
     }),
+    Visitor: fc
+        .tuple(fc.subarray([...VISITOR_IDS], { maxLength: 3 }), date)
+        .map(([ids, day]) => ids.map(each => aVisitor(each, day))),
+    Frog: fc.array(
+        fc.record(
+            {
+                id: fc.constant("frog" as const),
+                name: fc.constantFrom("=Pickle", "🐸"),
+                updatedAt: instant,
+            },
+            { noNullPrototype: true }
+        ),
+        { maxLength: 1 }
+    ),
     HealthDaily: some({
         localDate: date,
         steps: fc.option(count),

@@ -7,6 +7,7 @@ import { anExperiment } from "./experiment";
 import { aGoal } from "./goal";
 import { aPlanLine } from "./safetyPlan";
 import { aTag } from "./tag";
+import { aVisitor } from "./visitor";
 
 const { work, outdoors } = BUILT_IN_TAGS;
 
@@ -173,6 +174,15 @@ export const SMALL_DIARY = {
             localTime: null,
             feltAfter: null,
         },
+    ],
+    Visitor: [
+        aVisitor("turtle", "2027-01-12", {
+            isSitting: true,
+            updatedAt: noon("2027-01-12"),
+        }),
+    ],
+    Frog: [
+        { id: "frog", name: "A private name", updatedAt: noon("2027-01-12") },
     ],
     HealthDaily: [
         {
