@@ -70,9 +70,15 @@ async function walk(app, session, route) {
     for (let number = 1; ; number++) {
         await app.text(new RegExp(`^${number} of \\d+$`)).waitFor();
         const shown = await title.innerText();
-        const step = session.steps.find(each => each.title === shown);
+        const step = session.steps.find(
+            each => (each.offer ?? each).title === shown
+        );
         if (!step) break;
         seen.push(step.id);
+        if (step.drawing)
+            await expect(
+                app.role("img", step.drawing.description)
+            ).toBeVisible();
         for (const question of step.questions)
             given.push(await answer(app, question, route));
         await app.button(step.next ?? "Next").press("Enter");

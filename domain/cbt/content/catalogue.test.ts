@@ -13,7 +13,7 @@ const idsOf = things => things.map(({ id }) => id);
 const repeatsIn = values =>
     values.filter((value, at) => values.indexOf(value) !== at);
 
-it("has four programmes of six sessions, each opening with the cautions", () => {
+it("has four programmes of six sessions, each opening with its offer and cautions", () => {
     expect(idsOf(programmes)).toEqual([
         "stress",
         "burnout",
@@ -24,6 +24,7 @@ it("has four programmes of six sessions, each opening with the cautions", () => 
     for (const programme of programmes)
         expect(programme.sessions[0].steps[0]).toMatchObject({
             id: "before-you-begin",
+            offer: { title: expect.any(String) },
             caution: expect.any(String),
             links: ["help"],
         });
@@ -35,7 +36,11 @@ it("repeats no title, reading, example or takeaway", () => {
         session.title,
         session.takeaway,
         ...session.steps.flatMap(step =>
-            [step.body, step.example?.text ?? []].flat()
+            [
+                step.body,
+                step.example?.text ?? [],
+                step.drawing?.description ?? [],
+            ].flat()
         ),
     ]);
     expect(repeatsIn(texts)).toEqual([]);
@@ -59,8 +64,15 @@ it("still has every id that a released version could store", () => {
     expect(missing).toEqual([]);
 });
 
+const curve = sessions
+    .flatMap(({ session }) => session.steps)
+    .find(step => step.drawing?.kind === "curve").drawing;
+
 it.each([
     { use: "no-such-step" },
+    { id: "idea", title: "Idea", drawing: { ...curve, description: "" } },
+    { id: "idea", title: "Idea", drawing: { ...curve, line: [1, 2, 3] } },
+    { id: "idea", title: "Idea", drawing: { ...curve, kind: "loop" } },
     { id: "idea", title: "Idea", bodyy: ["A misspelt field"] },
     {
         id: "ask",
@@ -88,6 +100,12 @@ describe.each(sessions)(
             expect(steps.some(step => step.example)).toBe(true);
             expect(questions.some(({ kind }) => kind === "text")).toBe(true);
             expect(questions.at(-1).id).toMatch(/practice$/i);
+        });
+
+        it("draws its idea, on a step that no branch leaves out", () => {
+            const idea = steps.find(({ id }) => id === "idea");
+            expect(idea.drawing.description).toMatch(/\.$/);
+            expect(idea.when ?? idea.challenges).toBeUndefined();
         });
 
         it("uses each id once, and only icons that exist", () => {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import sharedSteps from "@/data/cbt/sharedSteps.json";
 import { once } from "@/domain/work/once";
+import { drawingSchema, mark } from "./drawing";
 import {
     answerReference,
     iconName,
@@ -33,7 +34,12 @@ export const stepSchema = z.preprocess(
     withSharedStep,
     z.strictObject({
         id: slug,
+        /** What the programme teaches. It comes before the step's own title. */
+        offer: z
+            .strictObject({ title: wording, marks: z.array(mark).length(3) })
+            .optional(),
         title: wording,
+        drawing: drawingSchema.optional(),
         body: z.array(wording).default([]),
         points: z
             .array(

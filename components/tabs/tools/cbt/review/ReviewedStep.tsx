@@ -40,8 +40,11 @@ export function ReviewedStep({ passage, past, color }: Props) {
 
     return (
         <View style={[styles.step, isReadable && styles.apart]}>
-            {isReadable && <StepReading step={step} color={color} />}
-            <Caution message={step.caution} />
+            {isReadable ? (
+                <StepReading step={step} color={color} />
+            ) : (
+                <Caution message={step.caution} />
+            )}
             {step.sleep === "comparison" &&
                 (weeks ? (
                     <WeekComparison {...weeks} />

@@ -1,5 +1,4 @@
 import { AnswerList } from "@/components/tabs/tools/cbt/parts/AnswerList";
-import { Caution } from "@/components/tabs/tools/cbt/parts/Caution";
 import { QuestionInput } from "@/components/tabs/tools/cbt/questions/QuestionInput";
 import { StepReading } from "@/components/tabs/tools/cbt/reading/StepReading";
 import { SleepComparison } from "@/components/tabs/tools/cbt/sleep/SleepComparison";
@@ -20,7 +19,6 @@ export function StepPage({ step, sheet, color, onAnswer }: Props) {
     return (
         <>
             <StepReading step={step} color={color} />
-            <Caution message={step.caution} />
             <AnswerList answered={quotesFor(step, sheet)} color={color} />
             {step.sleep === "diary" && <SleepDiary />}
             {step.sleep === "comparison" && <SleepComparison />}
