@@ -30,6 +30,6 @@ export const journalTypes: Record<JournalType, Look> = {
         plural: "Goals",
         color: colors.mint,
         icon: "sprout-outline",
-        placeholder: "What you'd like, and a first small step…",
+        placeholder: "What you'd like, and why it matters…",
     },
 };

@@ -111,6 +111,7 @@ test.describe("a day", () => {
         }
 
         await app.tap(/^Three small things/);
+        await app.tap("Edit");
         await app.tap("13 Jan 2027. Change the day");
         await expect(app.role("radio", /^Friday 22 January/)).toBeDisabled();
         await app.choose(/^Monday 4 January, /);

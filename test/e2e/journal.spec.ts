@@ -30,6 +30,7 @@ test("acceptance 7: a sixth entry opens the Paywall, and editing still works", a
     await app.tap("Close");
 
     await app.tap(/Thought 5/);
+    await app.tap("Edit");
     await app.field("Entry").fill("Second thoughts");
     await app.tap("Save entry");
     await app.tap(/Second thoughts/);
@@ -81,6 +82,7 @@ test("unsaved changes are kept until they are discarded", async ({ app }) => {
     await startWriting(app, "As saved");
     await app.tap("Save entry");
     await app.tap(/Today\. As saved/);
+    await app.tap("Edit");
     await app.field("Entry").fill("As changed");
     await app.tap("Back");
     await app.tap(/Unsaved changes/);
@@ -93,6 +95,34 @@ test("unsaved changes are kept until they are discarded", async ({ app }) => {
     await app.field("Entry").fill("As saved");
     await app.tap("Back");
     await expect(app.button("Reflection. Today. As saved")).toBeVisible();
+});
+
+test("each type has its shape, a change of type keeps every word, and a saved entry is a page", async ({
+    app,
+}) => {
+    await app.open();
+    await startWriting(app, "Tea\nSun");
+    await app.choose("Gratitude");
+    await expect(app.field("Second good thing")).toHaveValue("Sun");
+    await app.field("Third good thing").fill("A call");
+    await app.expectAccessible();
+    await app.choose("Goal");
+    await app.field("A first small step").fill("Ring back");
+    await app.choose("Reflection");
+    await expect(app.field("Entry")).toHaveValue(
+        "Tea\nSun\nA call\n\nFirst step: Ring back"
+    );
+    await app.choose("Goal");
+    await app.tap("Save entry");
+
+    await app.tap(/Goal\. Today/);
+    await expect(app.text(/^Ring back$/)).toBeVisible();
+    await expect(app.field("Entry")).toHaveCount(0);
+    await expect(app.button("Talk about this")).toBeVisible();
+    await expect(app.button("Make it a weekly goal")).toBeVisible();
+    await app.expectAccessible();
+    await app.tap("Edit");
+    await expect(app.field("A first small step")).toHaveValue("Ring back");
 });
 
 test("a long entry is shown whole, with its last line and any help in view", async ({
@@ -191,6 +221,7 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await expect(card).toBeVisible();
     await app.tap("Close");
 
+    await app.tap("Edit");
     await app.field("Entry").fill("I said my goodbyes at lunch.");
     await app.tap("Get insight");
     await app.tap(AGREE);

@@ -84,6 +84,7 @@ test("asking for a second insight says so, and buying keeps the rewritten entry"
     await app.open({ rows: { journalEntries: [entry] } });
     await app.goTo("Journal");
     await app.tap(/A long day/);
+    await app.tap("Edit");
     await app.field("Entry").fill("A short day.");
     await app.tap("Ask again with Pro");
     await expect(app.text("this entry's free insight")).toBeVisible();

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { LoadedPage } from "@/components/common/states/LoadedPage";
-import { EntryEditor } from "@/components/tabs/journal/editor/EntryEditor";
+import { OpenedEntry } from "@/components/tabs/journal/OpenedEntry";
 import { journalDraft } from "@/database/repositories/journalDrafts";
 import { blankForm } from "@/domain/journal/journalForm";
 import { useServices } from "@/hooks/contexts";
@@ -19,7 +19,7 @@ export function JournalEditorScreen({ route }: ScreenProps<"JournalEditor">) {
             {saved => (
                 <LoadedPage query={draft}>
                     {unsaved => (
-                        <EntryEditor
+                        <OpenedEntry
                             id={id}
                             saved={saved}
                             unsaved={unsaved}

@@ -7,7 +7,7 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
 import { Screen } from "@/components/common/screen/Screen";
 import { Problem } from "@/components/common/text/Problem";
-import { EntryGoal } from "@/components/tabs/journal/goals/EntryGoal";
+import { EditedEntryGoal } from "@/components/tabs/journal/goals/EntryGoal";
 import { QUOTA_MESSAGE } from "@/domain/journal/journalQuota";
 import {
     type EntryFormOptions,
@@ -62,7 +62,9 @@ export function EntryEditor(props: EntryFormOptions) {
             <TypePicker control={form.control} />
             <TitleField control={form.control} onNext={form.focusBody} />
             <BodyField control={form.control} onUsePrompt={form.startFrom} />
-            {form.hasWords && <EntryGoal entryId={id} control={form.control} />}
+            {form.hasWords && (
+                <EditedEntryGoal entryId={id} control={form.control} />
+            )}
             {saved && !form.isRewritten && (
                 <TalkAboutThis about={{ kind: "entry", id }} />
             )}

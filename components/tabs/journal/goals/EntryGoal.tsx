@@ -8,11 +8,11 @@ import { useGoalList } from "@/hooks/goals/useGoals";
 import { useRisk } from "@/hooks/crisis/useHelp";
 import { GoalCard } from "./GoalCard";
 
-type Props = { entryId: string; control: Control<JournalForm> };
+type Props = { entryId: string; title: string };
 
-function GoalOrOffer({ entryId, control }: Props) {
+/** Under an entry of the goal type: the weekly goal that was made from it, or a way to make one. */
+export function EntryGoal({ entryId, title }: Props) {
     const navigation = useNavigation();
-    const title = useWatch({ control, name: "title" });
     const isAtRisk = useRisk().level !== "none";
     const list = useGoalList().data;
     if (!list) return null;
@@ -36,8 +36,14 @@ function GoalOrOffer({ entryId, control }: Props) {
     );
 }
 
-/** Under an entry of the goal type: the weekly goal that was made from it, or a way to make one. */
-export function EntryGoal(props: Props) {
-    const type = useWatch({ control: props.control, name: "type" });
-    return type === "goal" && <GoalOrOffer {...props} />;
+/** The same, for the type and title that are in the editor now. */
+export function EditedEntryGoal({
+    entryId,
+    control,
+}: {
+    entryId: string;
+    control: Control<JournalForm>;
+}) {
+    const [type, title] = useWatch({ control, name: ["type", "title"] });
+    return type === "goal" && <EntryGoal entryId={entryId} title={title} />;
 }
