@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { Lily } from "@/components/common/art/Lily";
-import { Card } from "@/components/common/card/Card";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import type { PaywallReason } from "@/domain/pro/feature";
+import { useTextScale } from "@/hooks/contexts";
+import { ProSamples } from "./ProSamples";
 
-type Props = { title?: string; reason?: PaywallReason; withArt: boolean };
+type Props = { title?: string; reason?: PaywallReason; withSamples: boolean };
 
 const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
@@ -26,23 +26,28 @@ const FIRST_LINES: Record<PaywallReason, string> = {
 };
 
 const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
-    { text: "Patterns between mood and habits", reasons: ["insights"] },
-    { text: "Experiments to test a habit", reasons: ["experiments"] },
+    { text: "Mood patterns", reasons: ["insights"] },
+    { text: "Habit experiments", reasons: ["experiments"] },
+    { text: "Unlimited coach", reasons: ["unlimitedCoach"] },
     {
-        text: "Unlimited coach and journal",
-        reasons: ["unlimitedCoach", "unlimitedJournal", "anotherInsight"],
+        text: "Unlimited journal",
+        reasons: ["unlimitedJournal", "anotherInsight"],
     },
-    { text: "All four CBT programmes", reasons: ["allSessions"] },
+    { text: "All CBT sessions", reasons: ["allSessions"] },
     { text: "Weekly reports", reasons: ["reports"] },
-    { text: "Steps, sleep and heart rate", reasons: ["health"] },
-    { text: "Export and priority support", reasons: ["export", "support"] },
+    { text: "Sleep and steps", reasons: ["health"] },
+    { text: "Export", reasons: ["export"] },
+    { text: "Priority support", reasons: ["support"] },
 ];
 
-export function ProPitch({ title, reason, withArt }: Props) {
+/** The least that a benefit needs. Two share a row where they fit. */
+const BENEFIT_WIDTH = 136;
+
+export function ProPitch({ title, reason, withSamples }: Props) {
+    const flexBasis = BENEFIT_WIDTH * useTextScale();
     return (
         <>
             <View style={styles.hero}>
-                {withArt && <Lily size={104} />}
                 {title !== undefined && (
                     <Text variant="title" role="heading" center>
                         {title}
@@ -54,19 +59,20 @@ export function ProPitch({ title, reason, withArt }: Props) {
                         : "See what lifts you, and go deeper."}
                 </Text>
             </View>
-            <Card>
+            {withSamples && <ProSamples reason={reason} />}
+            <View style={styles.benefits}>
                 {BENEFITS.map(({ text, reasons }) => (
-                    <View key={text} style={styles.benefit}>
+                    <View key={text} style={[styles.benefit, { flexBasis }]}>
                         <Icon
                             name="check-circle"
-                            size={20}
+                            size={16}
                             color={colors.mint}
                         />
                         <Text
                             variant={
                                 reason && reasons.includes(reason)
-                                    ? "strong"
-                                    : "body"
+                                    ? "smallStrong"
+                                    : "smallMedium"
                             }
                             style={styles.words}
                         >
@@ -74,13 +80,20 @@ export function ProPitch({ title, reason, withArt }: Props) {
                         </Text>
                     </View>
                 ))}
-            </Card>
+            </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
     hero: { alignItems: "center", gap: spacing.xs },
-    benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
+    benefits: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.xs },
+    benefit: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 6,
+    },
     words: { flex: 1 },
 });

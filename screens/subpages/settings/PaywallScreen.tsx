@@ -8,21 +8,23 @@ import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { LegalLinks } from "@/components/pro/LegalLinks";
 import { Offerings } from "@/components/pro/Offerings";
 import { ProPitch } from "@/components/pro/ProPitch";
+import { ProSamples } from "@/components/pro/ProSamples";
 import { QuietLimit } from "@/components/pro/QuietLimit";
 import { sizes } from "@/constants/layout";
+import { useTextScale } from "@/hooks/contexts";
 import { useIsInQuietHours } from "@/hooks/crisis/useQuietHours";
 import { useTextRoom } from "@/hooks/layout/useTextRoom";
 import { usePaywall } from "@/hooks/pro/usePaywall";
 import { useRestore } from "@/hooks/pro/useRestore";
 import type { ScreenProps } from "@/navigation/routes";
 
-/** With less room, drawings would push the terms out of sight. */
-const HEIGHT_FOR_ART = 810;
+/** With less room, the samples would push the terms out of sight, so they come last. */
+const HEIGHT_FOR_SAMPLES = 750;
 /**
  * With less height than this, the title moves up into the header, if it fits beside
  * Restore.
  */
-const HEIGHT_FOR_TITLE = 700;
+const HEIGHT_FOR_TITLE = 830;
 const TITLE = "Moonpond Pro";
 
 export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
@@ -30,7 +32,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
     const restore = useRestore();
     const { top, bottom } = useSafeAreaInsets();
     const height = useWindowDimensions().height - top - bottom;
-    const isTall = height >= HEIGHT_FOR_ART;
+    const isTall = height / useTextScale() >= HEIGHT_FOR_SAMPLES;
     const isTitleInHeader =
         useTextRoom() > sizes.smallPhone && height < HEIGHT_FOR_TITLE;
     const isInQuietHours = useIsInQuietHours();
@@ -63,7 +65,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
             <ProPitch
                 title={isTitleInHeader ? undefined : TITLE}
                 reason={route.params?.reason}
-                withArt={isTall}
+                withSamples={isTall}
             />
             {mayHaveRenewed && (
                 <Notice message="The store hasn't confirmed your renewal yet. If you still subscribe, Pro comes back by itself: no need to buy it again." />
@@ -76,6 +78,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
                 )}
                 <LegalLinks />
             </View>
+            {!isTall && <ProSamples reason={route.params?.reason} />}
         </Screen>
     );
 }
