@@ -1,3 +1,4 @@
+import { Scene } from "@/components/common/art/Scene";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -20,7 +21,7 @@ export function QuietLimit({ reason, onAskAboutPro }: Props) {
     return (
         <Screen header={<PageHeader close />} footer={<CalmShortcuts />}>
             <EmptyState
-                art={useIsLargeText() ? null : undefined}
+                art={!useIsLargeText() && <Scene name="limitReached" />}
                 title={USED_UP[reason] ?? "This isn't in the free plan"}
                 message="Check-ins, breathing and Crisis help are always open to you."
             >

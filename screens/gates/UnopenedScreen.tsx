@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
+import { Scene } from "@/components/common/art/Scene";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
@@ -115,7 +116,7 @@ export function UnopenedScreen({ error, onRetry, onStartOver }: Props) {
                 <OldPhoneAdvice hasSpareKey={hasSpareKey} />
             ) : (
                 <EmptyState
-                    art={!isLargeText && <FrogOnPad pose="low" />}
+                    art={!isLargeText && <Scene name="failed" />}
                     title="Your journal didn't open"
                     message={messageFor(
                         error,

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { TabHeader } from "@/components/common/header/TabHeader";
@@ -8,16 +8,21 @@ import { EmptyState } from "@/components/common/states/EmptyState";
 import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { EntryList } from "@/components/tabs/journal/EntryList";
 import { colors } from "@/constants/colors";
-import { journalTypes } from "@/constants/journalTypes";
 import { radius, spacing } from "@/constants/layout";
 import { FREE_ENTRIES_PER_WEEK } from "@/domain/journal/journalQuota";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useJournalTab } from "@/hooks/journal/useJournalTab";
 
+const EMPTY_SCENES = {
+    all: "noEntries",
+    gratitude: "noGratitude",
+    reflection: "noReflection",
+    goal: "noGoalEntries",
+} as const;
+
 export function JournalTab() {
     const { type, setType, entries, entriesLeft, drafts, write, search } =
         useJournalTab();
-    const look = type && journalTypes[type];
     const hasDrafts = drafts.length > 0;
     const left = useIsLargeText() ? "left" : "free entries left";
 
@@ -51,13 +56,7 @@ export function JournalTab() {
                 empty={
                     !hasDrafts && (
                         <EmptyState
-                            art={
-                                <FrogOnPad
-                                    pose="good"
-                                    icon={look?.icon ?? "feather"}
-                                    color={look?.color}
-                                />
-                            }
+                            art={<Scene name={EMPTY_SCENES[type ?? "all"]} />}
                             title={
                                 type
                                     ? `Write your first ${type} entry`

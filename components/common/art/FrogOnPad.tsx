@@ -1,9 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Clearing from "@/assets/art/clearing.svg";
 import { IconDisc } from "@/components/common/icon/IconDisc";
 import type { IconName } from "@/constants/icons";
-import { clamp } from "@/domain/statistics/clamp";
-import { useTextScale } from "@/hooks/contexts";
+import { useArtScale } from "@/hooks/layout/useArtScale";
 import { Frog, type FrogPose } from "./Frog";
 
 type Props = {
@@ -12,16 +11,9 @@ type Props = {
     color?: string;
 };
 
-const HEIGHT_FOR_FULL_SIZE = 840;
-const SMALLEST = 0.45;
-
-/**
- * The frog in a small moonlit clearing. On a short screen or with large text
- * it shrinks, to keep the words and button under it in sight.
- */
+/** The frog in a small moonlit clearing, for a page that introduces something. */
 export function FrogOnPad({ pose, icon, color }: Props) {
-    const room = useWindowDimensions().height / useTextScale();
-    const scale = clamp(room / HEIGHT_FOR_FULL_SIZE, SMALLEST, 1);
+    const scale = useArtScale();
 
     return (
         <View aria-hidden>

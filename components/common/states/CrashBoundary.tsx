@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { HeaderBar } from "@/components/common/header/HeaderBar";
 import { Screen } from "@/components/common/screen/Screen";
 import { CrisisCard } from "@/components/crisis/CrisisCard";
@@ -33,7 +33,7 @@ export class CrashBoundary extends Component<Props> {
                 footer={<CrisisHelpButton onPress={() => showHelp(true)} />}
             >
                 <EmptyState
-                    art={<FrogOnPad pose="low" />}
+                    art={<Scene name="failed" />}
                     title="Something went wrong"
                     message="Everything you saved is still here."
                     action={{

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { spacing } from "@/constants/layout";
 import { useRetryFailedReads } from "@/hooks/records/useRecords";
 import { EmptyState } from "./EmptyState";
@@ -17,7 +17,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
     if (query.isError) {
         return (
             <EmptyState
-                art={<FrogOnPad pose="low" />}
+                art={<Scene name="failed" />}
                 title="This didn't load"
                 message="Your records are still on this phone."
                 action={{

@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
@@ -44,13 +44,7 @@ export function CodeReadyStep({ isChange, onBackUp }: Props) {
             }
         >
             <BackupIntro
-                art={
-                    <FrogOnPad
-                        pose="great"
-                        icon="key-variant"
-                        color={colors.moon}
-                    />
-                }
+                art={<Scene name="recoveryCodeReady" />}
                 title={title}
                 message={message}
             />

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Scene } from "@/components/common/art/Scene";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Notice } from "@/components/common/card/Notice";
 import { Chip } from "@/components/common/chip/Chip";
@@ -119,6 +120,7 @@ export function TagManager({ search, ...records }: Props) {
                 }
                 empty={
                     <EmptyState
+                        art={<Scene name="noTagFound" />}
                         title="No tag has that name"
                         action={{
                             label: "Add it as a tag",

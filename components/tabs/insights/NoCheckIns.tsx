@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { RULES } from "@/domain/patterns/rules";
@@ -8,9 +8,7 @@ export function NoCheckIns() {
     const navigation = useNavigation();
     return (
         <EmptyState
-            art={
-                <FrogOnPad pose="calm" icon="chart-timeline-variant-shimmer" />
-            }
+            art={<Scene name="noCheckIns" />}
             title="Still water, for now"
             message={`Your chart starts with your first check-in. After ${RULES.minDays} days of them, Moonpond looks for what goes with your mood.`}
             action={{

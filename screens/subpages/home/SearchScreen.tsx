@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { SearchField } from "@/components/common/field/SearchField";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { SearchedList } from "@/components/common/rows/SearchedList";
@@ -82,7 +82,7 @@ export function SearchScreen({
                     <Loaded query={days}>
                         {() => (
                             <EmptyState
-                                art={<FrogOnPad pose="okay" icon="magnify" />}
+                                art={<Scene name="noRecordFound" />}
                                 {...nothing}
                             />
                         )}

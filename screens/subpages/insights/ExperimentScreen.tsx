@@ -1,3 +1,4 @@
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -15,7 +16,10 @@ export function ExperimentScreen({ route }: ScreenProps<"Experiment">) {
                 if (!page)
                     return (
                         <Screen header={<PageHeader title="Experiment" />}>
-                            <EmptyState title="This experiment is gone" />
+                            <EmptyState
+                                art={<Scene name="deleted" />}
+                                title="This experiment is gone"
+                            />
                         </Screen>
                     );
                 const { plan, moods } = page.experiment;

@@ -1,3 +1,4 @@
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
@@ -34,7 +35,10 @@ export function ExperimentsScreen() {
                 const next = !hasPro ? (
                     <ProPrompt {...LOCKED_WORDS} />
                 ) : obstacle ? (
-                    <EmptyState {...obstacle} />
+                    <EmptyState
+                        art={<Scene name="noExperiment" />}
+                        {...obstacle}
+                    />
                 ) : (
                     <HabitChoices facts={facts} />
                 );

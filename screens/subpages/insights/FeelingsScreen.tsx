@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { FeelingList } from "@/components/tabs/insights/period/FeelingList";
 import {
@@ -42,12 +42,7 @@ export function FeelingsScreen({ route, navigation }: ScreenProps<"Feelings">) {
                             </>
                         ) : (
                             <EmptyState
-                                art={
-                                    <FrogOnPad
-                                        pose="calm"
-                                        icon="heart-outline"
-                                    />
-                                }
+                                art={<Scene name="noFeelings" />}
                                 title="No feelings here yet"
                                 message={`None is named in ${feelings.period.name}. Pick a word such as Calm or Anxious when you check in.`}
                                 action={{

@@ -1,4 +1,5 @@
 import { readExperiments } from "@/actions/experiments/readExperiments";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -36,6 +37,7 @@ export function NewExperimentScreen({ route }: ScreenProps<"NewExperiment">) {
                         footer={<CalmShortcuts />}
                     >
                         <EmptyState
+                            art={<Scene name="noExperiment" />}
                             {...obstacle}
                             action={{ label: "Go back", onPress: goBack }}
                         />

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
+import { Scene } from "@/components/common/art/Scene";
 import { Card } from "@/components/common/card/Card";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -35,7 +36,10 @@ export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
                             </Card>
                         )}
                         ListEmptyComponent={
-                            <EmptyState title="No days to show" />
+                            <EmptyState
+                                art={<Scene name="nothingToCompare" />}
+                                title="No days to show"
+                            />
                         }
                         showsVerticalScrollIndicator={false}
                     />

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -23,7 +24,10 @@ export function GoalScreen({ route }: ScreenProps<"Goal">) {
                     />
                 ) : (
                     <Screen header={<PageHeader />}>
-                        <EmptyState title="This goal has been deleted" />
+                        <EmptyState
+                            art={<Scene name="deleted" />}
+                            title="This goal has been deleted"
+                        />
                     </Screen>
                 )
             }

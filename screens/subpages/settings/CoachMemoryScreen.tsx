@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -36,12 +36,7 @@ export function CoachMemoryScreen() {
                         />
                     ) : (
                         <EmptyState
-                            art={
-                                <FrogOnPad
-                                    pose="calm"
-                                    icon="thought-bubble-outline"
-                                />
-                            }
+                            art={<Scene name="noMemory" />}
                             {...(hasNotesToCome ? NOTES_TO_COME : NOTHING)}
                         />
                     )

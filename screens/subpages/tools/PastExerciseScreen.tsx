@@ -1,3 +1,4 @@
+import { Scene } from "@/components/common/art/Scene";
 import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { PageHeader } from "@/components/common/header/PageHeader";
@@ -63,6 +64,7 @@ export function PastExerciseScreen({
                         </>
                     ) : (
                         <EmptyState
+                            art={<Scene name="deleted" />}
                             title="This record was deleted"
                             message="It is no longer on this phone."
                         />

@@ -1,3 +1,4 @@
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -34,7 +35,21 @@ export function PastExercisesScreen({
                 query={list}
                 keyOf={attempt => attempt.id}
                 header={recent && <RecentExercises {...recent} />}
-                empty={<EmptyState title="Nothing here yet" message={none} />}
+                empty={
+                    <EmptyState
+                        art={
+                            <Scene
+                                name={
+                                    exercise === "untangle"
+                                        ? "noThoughts"
+                                        : "noWorries"
+                                }
+                            />
+                        }
+                        title="Nothing here yet"
+                        message={none}
+                    />
+                }
             >
                 {attempt => <ExerciseRow attempt={attempt} />}
             </PagedRows>

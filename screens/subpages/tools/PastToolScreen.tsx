@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Scene } from "@/components/common/art/Scene";
 import { FrogOnPad } from "@/components/common/art/FrogOnPad";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
@@ -44,7 +45,7 @@ export function PastToolScreen({ route }: ScreenProps<"PastTool">) {
                     if (!tool)
                         return (
                             <EmptyState
-                                art={<FrogOnPad pose="calm" />}
+                                art={<Scene name="deleted" />}
                                 title="This record was deleted"
                                 message="It is no longer on this phone."
                             />

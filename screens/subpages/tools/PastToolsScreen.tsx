@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Row } from "@/components/common/rows/Row";
 import { Screen } from "@/components/common/screen/Screen";
@@ -23,7 +23,7 @@ export function PastToolsScreen({ navigation }: ScreenProps<"PastTools">) {
                 header={<WhatHelpedCard />}
                 empty={
                     <EmptyState
-                        art={<FrogOnPad pose="calm" />}
+                        art={<Scene name="noPastTools" />}
                         title="No past tools"
                         message="Breathing and grounding are listed here once you finish them."
                     />

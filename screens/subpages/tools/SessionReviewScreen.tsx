@@ -1,5 +1,5 @@
 import type { PastAttempt } from "@/actions/cbt/readPastAttempt";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
@@ -84,7 +84,7 @@ export function SessionReviewScreen({
                         review(past)
                     ) : (
                         <EmptyState
-                            art={<FrogOnPad pose="calm" />}
+                            art={<Scene name="noAnswers" />}
                             title="No answers to show"
                             message="They may have been deleted."
                         />

@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
@@ -67,7 +67,17 @@ export function ToolFinishedScreen({
     return (
         <Screen backdrop={<NightGlow />} footer={footer}>
             <EmptyState
-                art={!isWorse && <FrogOnPad pose="calm" icon="check" />}
+                art={
+                    !isWorse && (
+                        <Scene
+                            name={
+                                tool.kind === "grounding"
+                                    ? "grounded"
+                                    : "breathed"
+                            }
+                        />
+                    )
+                }
                 title={isWorse ? "Let's try something else" : TITLE}
                 message={felt ? REPLIES[felt] : QUESTION}
             >

@@ -4,7 +4,7 @@ import {
     useWindowDimensions,
     View,
 } from "react-native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { MoodFace } from "@/components/common/art/MoodFace";
 import { SpeechBubble } from "@/components/common/art/SpeechBubble";
 import { Chip } from "@/components/common/chip/Chip";
@@ -45,7 +45,7 @@ export function Starters({ isOnline, hasCard, onChoose }: Props) {
                 {isCramped ? (
                     <MoodFace mood="good" size={48} />
                 ) : (
-                    <FrogOnPad pose={hasCard ? "calm" : "good"} />
+                    <Scene name={hasCard ? "newChatAboutRecord" : "newChat"} />
                 )}
             </View>
             {onChoose && (

@@ -1,4 +1,4 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import type { CoachAvailability } from "@/hooks/coach/useCoachAvailability";
@@ -16,7 +16,7 @@ export function NoConversations({ state, onClearSearch }: Props) {
     if (state === "searching") {
         return (
             <EmptyState
-                art={<FrogOnPad pose="okay" icon="magnify" />}
+                art={<Scene name="noConversationFound" />}
                 title="No conversations match"
                 message="Try fewer words, or different ones."
                 action={{ label: "Clear the search", onPress: onClearSearch }}
@@ -26,7 +26,7 @@ export function NoConversations({ state, onClearSearch }: Props) {
     if (state === "ready") {
         return (
             <EmptyState
-                art={<FrogOnPad pose="good" icon="chat-processing" />}
+                art={<Scene name="noConversations" />}
                 title="Talk it through"
                 message="Vent or untangle a worry with an AI coach."
             />
@@ -34,7 +34,7 @@ export function NoConversations({ state, onClearSearch }: Props) {
     }
     return (
         <EmptyState
-            art={!isLargeText && <FrogOnPad pose="calm" />}
+            art={!isLargeText && <Scene name="coachPaused" />}
             {...PAUSED_WORDS[state]}
         >
             <CalmShortcuts />

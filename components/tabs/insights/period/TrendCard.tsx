@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Frog } from "@/components/common/art/Frog";
+import { Scene } from "@/components/common/art/Scene";
 import { Card } from "@/components/common/card/Card";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Text } from "@/components/common/text/Text";
@@ -34,7 +34,7 @@ export const TrendCard = memo(function TrendCard({
         return (
             <Card>
                 <EmptyState
-                    art={<Frog pose="calm" size={64} />}
+                    art={<Scene small name="quietPeriod" />}
                     title={`A quiet ${PERIOD_NAMES[period.length].spoken.toLowerCase()}`}
                     message="Your chart picks up again with your next check-in."
                     action={{

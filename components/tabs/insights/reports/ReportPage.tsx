@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { Scene } from "@/components/common/art/Scene";
 import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
@@ -106,6 +107,7 @@ export function ReportPage({ weekStart, onStep }: Props) {
                         </>
                     ) : (
                         <EmptyState
+                            art={<Scene name="noReport" />}
                             title="No report for this week"
                             message="A week gets one when it has ended and has a check-in."
                             action={toAllReports}

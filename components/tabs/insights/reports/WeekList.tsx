@@ -1,9 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
-import { colors } from "@/constants/colors";
 import { useWeeks } from "@/hooks/reports/useWeeks";
 import { ThisWeekCard } from "./ThisWeekCard";
 import { WeekCard } from "./WeekCard";
@@ -21,13 +20,7 @@ export function WeekList() {
                 <Loaded query={weeks}>
                     {() => (
                         <EmptyState
-                            art={
-                                <FrogOnPad
-                                    pose="calm"
-                                    icon="email-open-heart-outline"
-                                    color={colors.moon}
-                                />
-                            }
+                            art={<Scene name="noReports" />}
                             title="No reports yet"
                             message="Each Monday brings a look back at your week: its moods, its best days and what you did for yourself."
                         />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { stepGoal } from "@/actions/goals/changeGoal";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
 import { TextButton } from "@/components/common/buttons/TextButton";
@@ -90,6 +91,13 @@ export function GoalPage({ weeks, onShowEarlier, ...tagged }: Props) {
             {status === "running" && <GoalWeekCard {...tagged} week={week} />}
             {past.length === 0 && (
                 <EmptyState
+                    art={
+                        <Scene
+                            name={
+                                status === "paused" ? "pausedGoal" : "newGoal"
+                            }
+                        />
+                    }
                     {...(status === "paused"
                         ? {
                               title: "It will wait for you",

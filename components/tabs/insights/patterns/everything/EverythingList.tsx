@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { SearchField } from "@/components/common/field/SearchField";
 import { RowList } from "@/components/common/rows/RowList";
 import { SegmentedControl } from "@/components/common/segmented/SegmentedControl";
@@ -87,7 +87,7 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
                 }
                 empty={
                     <EmptyState
-                        art={<FrogOnPad pose="okay" icon="magnify" />}
+                        art={<Scene name="noPatternFound" />}
                         title="Nothing matches"
                         action={{
                             label: "Clear the search",

@@ -1,4 +1,5 @@
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
+import type { SceneName } from "@/components/common/art/scenes";
 import { Button } from "@/components/common/buttons/Button";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -12,29 +13,31 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 type Props = { sheet: Worksheet; color: string };
 
+const EXERCISE_SCENES: Record<string, SceneName> = {
+    untangle: "untangled",
+    "worry-log": "worryLogged",
+};
+
 export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
     const access = useAccess();
     const { practice, risk } = recapOf(sheet);
-    // Someone who has just written down a worry may not be feeling cheerful.
-    const isSubdued =
-        isHardMoment ||
-        risk.level !== "none" ||
-        isExercise({ programId: sheet.programme.id });
+    const isSubdued = isHardMoment || risk.level !== "none";
+    const exercise = isExercise({ programId: sheet.programme.id })
+        ? EXERCISE_SCENES[sheet.session.id]
+        : undefined;
+    // After words that show risk, nothing is shown as untangled or put away.
+    const scene = isSubdued
+        ? "sessionDoneQuietly"
+        : (exercise ?? "sessionDone");
     return (
         <Screen
             lastingRisk={risk}
             footer={<Button label="Done" onPress={goBack} />}
         >
             <EmptyState
-                art={
-                    <FrogOnPad
-                        pose={isSubdued ? "calm" : "good"}
-                        icon="check-bold"
-                        color={color}
-                    />
-                }
+                art={<Scene name={scene} />}
                 {...describeFinish(sheet, access, isHardMoment)}
             >
                 <PracticeCard practice={practice} color={color} />
