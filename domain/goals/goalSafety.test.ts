@@ -15,6 +15,7 @@ test.each([
 // prettier-ignore
 test.each([
     "Fasting", "16:8", "Skipped lunch", "No meds", "Didn’t eat", "All-nighter", "Low carb", "No phone, no dinner",
+    "Smoking weed", "Wine",
 ])("more of %j is never offered, and less of it is", name => {
     expect([mayOfferGoal(name, false), mayOfferGoal(name, true)]).toEqual([false, true]);
 });

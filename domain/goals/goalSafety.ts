@@ -62,5 +62,7 @@ export function needsCaution(tagName: string, direction: GoalDirection) {
 
 /** Under a pattern, the offer of a goal reads as "do this more" or, after lower days, "do this less". */
 export function mayOfferGoal(tagName: string, isLower: boolean) {
-    return !meansLessCare(tagName, isLower ? "at-most" : "at-least");
+    return isLower
+        ? !meansLessCare(tagName, "at-most")
+        : !meansLessCare(tagName, "at-least") && !namesHarm(tagName);
 }
