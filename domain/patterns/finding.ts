@@ -113,6 +113,21 @@ export function confidenceOf({
     return q > RULES.likelyQ ? "possible" : tier;
 }
 
+/** Solid or Likely. Nothing less may be offered to the coach, or be the reason for a suggestion. */
+export function isFirm(finding: Finding): boolean {
+    const tested = testedOf(finding);
+    return tested !== null && confidenceOf(tested) !== "possible";
+}
+
+/** A link that has had its first months, and that more days alone are unlikely to settle. */
+export function isHardToTell(finding: Finding): boolean {
+    if (finding.tier !== "early" || finding.n <= RULES.firstMonths)
+        return false;
+    return finding.why === "chance"
+        ? finding.daysToSettle === null
+        : finding.why === "explained";
+}
+
 /** A tag that has been on every day since `firstUsed` has nothing to be compared with yet. */
 export function isOnEveryDay({ n, daysWith }: Measurement): boolean {
     return n > 0 && daysWith === n;

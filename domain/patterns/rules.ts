@@ -55,4 +55,6 @@ export const RULES = {
     outsideRange: 0.05,
     /** In check-in days. A longer wait for an early sign to settle is not estimated. */
     longestWait: 730,
+    /** In check-in days. After these, a link that is getting nowhere is no longer early. */
+    firstMonths: 180,
 } as const;

@@ -4,6 +4,7 @@ import {
 } from "@/actions/coach/listRecentTopics";
 import { wholeCard } from "@/domain/coach/cards/cardSource";
 import { patternCard } from "@/domain/coach/cards/recordCards";
+import { isFirm } from "@/domain/patterns/finding";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
 import { useActionContext } from "@/hooks/contexts";
 import { usePatterns } from "@/hooks/patterns/usePatterns";
@@ -14,6 +15,7 @@ const PATTERNS_OFFERED = 2;
 
 function patternTopics({ headlines, table }: PatternReport): RecentTopic[] {
     return headlines
+        .filter(({ pattern }) => isFirm(pattern.lead))
         .flatMap(({ pattern }): RecentTopic | [] => {
             const source = patternCard(pattern, table);
             const topic = { kind: "pattern", id: pattern.subject.id } as const;

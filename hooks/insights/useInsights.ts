@@ -45,8 +45,8 @@ export function useInsights() {
     const chosenLength = isUnlocked ? length : BASIC_PERIOD;
     const period = usePeriod(chosenLength);
     const isVisible = useIsVisible();
-    // Finding patterns reads every check-in, so it waits until the chart has been
-    // drawn.
+    // Patterns, rhythms and feelings can read every check-in, so they wait until the
+    // chart has been drawn.
     const hasChart = useHasBeenDrawn(
         isVisible && !period.isStale ? period.data : undefined
     );
@@ -56,6 +56,7 @@ export function useInsights() {
         isUnlocked,
         chosenLength,
         period,
+        hasChart,
         patterns,
         chooseLength(next: PeriodLength) {
             // The length is remembered without Pro too, so that it is shown after a

@@ -20,6 +20,7 @@ export function InsightsTab() {
         isUnlocked,
         chosenLength,
         period,
+        hasChart,
         patterns,
         chooseLength,
         areReportsLocked,
@@ -57,7 +58,6 @@ export function InsightsTab() {
             {hasRoom && lengths}
         </>
     );
-    const Rest = isUnlocked ? FullInsights : LockedInsights;
 
     return (
         <Screen
@@ -75,12 +75,23 @@ export function InsightsTab() {
                                 showsChange={isUnlocked}
                             />
                             <Loaded query={patterns}>
-                                {report => (
-                                    <>
-                                        <Rest period={recent} report={report} />
-                                        <ExperimentsLink />
-                                    </>
-                                )}
+                                {report =>
+                                    isUnlocked ? (
+                                        <FullInsights
+                                            period={recent}
+                                            report={report}
+                                            hasChart={hasChart}
+                                        />
+                                    ) : (
+                                        <>
+                                            <LockedInsights
+                                                period={recent}
+                                                report={report}
+                                            />
+                                            <ExperimentsLink />
+                                        </>
+                                    )
+                                }
                             </Loaded>
                         </>
                     ) : (

@@ -130,6 +130,9 @@ test("the sample's headlines open their evidence and their days", async ({
     await app.expectAccessible();
 
     await app.tap(/^Exercise, Solid/);
+    await app.heading("How often").waitFor();
+    // The foot comes with the page, so this does not wait.
+    expect(await app.button(/^(Your goal|Make it a goal)/).count()).toBe(1);
     await app.tap(/^See all \d+ days/);
     await app.expectAccessible();
     await app.set("subscription", "lapsed");

@@ -12,10 +12,17 @@ import type { WeeklyReport } from "@/domain/entities/weeklyReport";
 import { describeMoodAndFeelings } from "@/domain/feelings/feelingWording";
 import { formatMood } from "@/domain/mood/formatMood";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
+import { isFirm } from "@/domain/patterns/finding";
 import { compareDays } from "@/domain/patterns/report/comparison";
 import { describeComparison } from "@/domain/patterns/report/comparisonWording";
-import type { Pattern } from "@/domain/patterns/report/patternReport";
-import { patternTitle } from "@/domain/patterns/report/patternWording";
+import {
+    goesWithHarderDays,
+    type Pattern,
+} from "@/domain/patterns/report/patternReport";
+import {
+    HARDER_DAYS_CAUTION,
+    patternTitle,
+} from "@/domain/patterns/report/patternWording";
 import { describeBasis } from "@/domain/reports/reportWording";
 import type { ReportDay } from "@/domain/reports/week";
 import type { WeekStory } from "@/domain/reports/weekStory";
@@ -74,6 +81,10 @@ export function insightCard(entry: JournalEntry): CardSource | null {
 /** Even the title of a pattern about a health value or an amount would tell of it. */
 export const canTalkAbout = ({ subject }: Pattern) => subject.kind === "tag";
 
+/** It names no other explanation, since that could be a health value. */
+const UNPROVEN =
+    "Not proven: any difference may be chance, or come from something else.";
+
 export function patternCard(
     pattern: Pattern,
     table: DailyTable
@@ -86,6 +97,8 @@ export function patternCard(
         facts: [
             patternTitle(pattern),
             days ? `${describeComparison(days)} on ${others}` : "",
+            isFirm(pattern.lead) ? "" : UNPROVEN,
+            goesWithHarderDays(pattern) ? HARDER_DAYS_CAUTION : "",
         ],
     };
 }

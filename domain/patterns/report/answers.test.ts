@@ -158,3 +158,57 @@ test("a short list keeps something from every group", () => {
         ["smaller", 2],
     ]);
 });
+
+test("a Possible finding never takes the place of a surer one", () => {
+    const solid = () => ({ group: "better", confidence: "solid" });
+    const findings = [
+        solid(),
+        solid(),
+        { group: "harder", confidence: "possible" },
+    ];
+    expect(groupFindings(findings, 2).map(each => each.group)).toEqual([
+        "better",
+    ]);
+});
+
+test("hours slept and the watch's sleep are told once, and each keeps its own label", () => {
+    const hours = index => 5 + ((index * index * 7 + index * 3) % 11) / 3;
+    const input = patternInputOf(300, index => ({
+        mood: Math.round(hours(index) - 4) + Number(index % 4 === 0),
+    }));
+    const days = input.entries.map(({ localDate }, index) => ({
+        localDate,
+        index,
+    }));
+    const report = reportOn({
+        ...input,
+        health: days.slice(0, 200).map(({ localDate, index }) => ({
+            localDate,
+            steps: null,
+            restingHr: null,
+            sleepMinutes: 60 * hours(index),
+        })),
+        numbers: [
+            {
+                id: "Slept",
+                values: days.slice(100).map(({ localDate, index }) => ({
+                    localDate,
+                    value: hours(index),
+                })),
+            },
+        ],
+    });
+    for (const id of ["sleepMinutes", "Slept"])
+        expect(standingOf(report.patternFor(id))[0]).toMatch(/^(Solid|Likely)/);
+    expect(report.headlines).toHaveLength(1);
+});
+
+test("a link that another tag explains is hard to tell, however many years it has", () => {
+    const report = reportOn(
+        simulate({ world: "passenger", days: 1825, seed: 1 })
+    );
+    expect(standingOf(report.patternFor("outdoors"))).toEqual([
+        expect.stringMatching(/^Hard to tell · r \+/),
+        "May just be exercise",
+    ]);
+});

@@ -73,7 +73,13 @@ function nameOf({ pattern, finding, companions }: Answer): string {
     return listOf(names) + (finding.lag ? " the day before" : "");
 }
 
-/** The findings by group. With a `limit`, the groups take turns, so that none is crowded out. */
+const isPossible = (one: FindingInWords) =>
+    Number(one.confidence === "possible");
+
+/**
+ * The findings by group. With a `limit`, the groups take turns, so that none is
+ * crowded out, and a Possible finding never takes the place of a surer one.
+ */
 export function groupFindings(
     findings: readonly FindingInWords[],
     limit = Infinity
@@ -84,7 +90,9 @@ export function groupFindings(
     }));
     const shown = groups
         .flatMap(each => each.findings.map((one, turn) => ({ one, turn })))
-        .sort((a, b) => a.turn - b.turn)
+        .sort(
+            (a, b) => isPossible(a.one) - isPossible(b.one) || a.turn - b.turn
+        )
         .slice(0, limit)
         .map(({ one }) => one);
     return groups

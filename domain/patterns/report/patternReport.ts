@@ -19,6 +19,7 @@ import {
 } from "@/domain/patterns/finding";
 import { findPatternsInTable } from "@/domain/patterns/findPatterns";
 import type { DailyNumber, PatternInput } from "@/domain/patterns/patternInput";
+import { eachMeasureOnce } from "./sameMeasure";
 import { type Subject, subjectsOf } from "./subject";
 
 /** All that was found about one tag, amount or health value. */
@@ -71,7 +72,10 @@ export function reportPatterns(
     const findings = findPatternsInTable(table, previous);
     const subjects = subjectsOf(input.tags, input.numbers ?? []);
     const patterns = gather(subjects, table, findings).sort(strongestFirst);
-    const answers = joinTwins(patterns.flatMap(answersOf));
+    const answers = eachMeasureOnce(
+        joinTwins(patterns.flatMap(answersOf)),
+        table
+    );
     return {
         table,
         dayCount: table.dates.length,

@@ -3,6 +3,7 @@ import {
     confidenceOf,
     type Finding,
     hasGap,
+    isHardToTell,
     isHeadline,
     isOnEveryDay,
     type Tested,
@@ -17,11 +18,16 @@ import type { Subject } from "./subject";
 export const HARDER_DAYS_CAUTION =
     "The hard day may come first. Never change medicine or care over a pattern.";
 
+/** Goes beside anything that is marked Possible. */
+export const POSSIBLE_MEANING =
+    "Possible means that it passed the checks only narrowly, and may well be chance.";
+
 export const LABELS = {
     solid: "Solid",
     likely: "Likely",
     possible: "Possible",
     early: "Too early",
+    "hard-to-tell": "Hard to tell",
     "no-clear-link": "No clear link",
     "need-more-data": "Need more data",
 } as const;
@@ -29,6 +35,7 @@ export const LABELS = {
 /** The label of a finding's r. A gap's stays "No clear link". */
 export function labelOf(finding: Finding): string {
     if (isHeadline(finding)) return LABELS[confidenceOf(finding)];
+    if (isHardToTell(finding)) return LABELS["hard-to-tell"];
     if (finding.tier === "early")
         return finding.why === "archived" ? "Archived" : LABELS.early;
     return finding.status === "no-clear-link" && isOnEveryDay(finding)
@@ -110,6 +117,8 @@ export function patternTitle({ lead, subject, factor }: Pattern): string {
     const claim = `${directionOf(lead)} ${whenOf(lead, subject)}`;
     if (factor.archived) return `You have archived ${subject.phrase}`;
     if (isHeadline(lead)) return `Your days ${verbFor(lead)} ${claim}`;
+    if (isHardToTell(lead))
+        return `Something else may explain the link with ${subject.phrase}`;
     if (lead.tier === "early") return `Perhaps ${claim}`;
     if (lead.gap) return `On average, your days ${verbFor(lead.gap)} ${claim}`;
     if (lead.status === "need-more-data")

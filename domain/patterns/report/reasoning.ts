@@ -4,6 +4,7 @@ import {
     confidenceOf,
     type EarlySign,
     type Finding,
+    isHardToTell,
     isOnEveryDay,
     type NoLink,
     type Shortfall,
@@ -13,7 +14,7 @@ import {
 import { RULES } from "@/domain/patterns/rules";
 import { countOf, listOf } from "@/domain/text/wording";
 import { findingsOf, type Pattern } from "./patternReport";
-import { formatR } from "./patternWording";
+import { formatR, POSSIBLE_MEANING } from "./patternWording";
 
 /** The other explanations that have been ruled out for a headline or a gap. */
 export function testsPassed(tested: Tested): string[] {
@@ -54,7 +55,9 @@ function caveatsFor(finding: Finding, { subject, rivals }: Pattern): Caveat[] {
     if (names.length > 0)
         caveats.push({
             doubt: `May just be ${names.slice(0, MOST_RIVALS).join(" or ")}`,
-            remedy: "They often come together, so days with only one of them would tell.",
+            remedy: isHardToTell(finding)
+                ? "They often come together. Once that is allowed for, no clear difference is left."
+                : "They often come together, so days with only one of them would tell.",
         });
     if (finding.tier && finding.mayBeWeekend)
         caveats.push({
@@ -75,8 +78,7 @@ function caveatsFor(finding: Finding, { subject, rivals }: Pattern): Caveat[] {
 /** What a headline's or a gap's label means for its future. Null if there is nothing to add. */
 export function describeConfidence(tested: Tested): string | null {
     const confidence = confidenceOf(tested);
-    if (confidence === "possible")
-        return "It passed the checks only narrowly. About one Possible pattern in three is chance, so hold it lightly.";
+    if (confidence === "possible") return POSSIBLE_MEANING;
     const hasCaveat = tested.mayBeTagging || tested.mayBe.length > 0;
     return confidence === "likely" && !hasCaveat
         ? "If it holds over more days, it will become Solid."
@@ -92,11 +94,14 @@ export function outlookOf(pattern: Pattern): string | null {
     return lead.tier === "early" ? whileEarly(lead) : null;
 }
 
+/** The tag could be a medicine, so wanting days without it must not read as advice. */
+const KEEP_AS_IS = "Don't skip anything just to get days without it.";
+
 function withoutLink(finding: NoLink, { subject }: Pattern): string {
     const { status, n, r, daysWith, firstUsed } = finding;
     if (isOnEveryDay(finding) && firstUsed && n > 1) {
         const began = keepDatesWhole(formatDate(firstUsed, "dayMonthYear"));
-        return `You began using it on ${began}, and it has been on every day that you have checked in since. There is nothing to compare until you have some days without it.`;
+        return `You began using it on ${began}, and it has been on every day that you have checked in since. So there is nothing to compare yet. ${KEEP_AS_IS}`;
     }
     if (status === "need-more-data") {
         const days = countOf(RULES.minDays - n, "more day");
@@ -112,13 +117,15 @@ function withoutLink(finding: NoLink, { subject }: Pattern): string {
         return "It or your mood has been the same every day, so there is nothing to compare.";
     if (testedOf(finding))
         return `It is too rare, or the difference too small, to shape your mood overall. So its r of ${formatR(finding)} still reads “no clear link”.`;
+    if (daysWith !== undefined && daysWith < RULES.minDaysEachWay)
+        return `It is on only ${countOf(daysWith, "day")} so far. Looking for a difference takes at least ${RULES.minDaysEachWay}.`;
     return "Any difference here could be chance or a passing stretch. Something small or rare can still matter to you.";
 }
 
 function whileEarly(sign: EarlySign): string | null {
     switch (sign.why) {
         case "few-days":
-            return `It can be tested after ${describeShortfall(sign.shortfall)}.`;
+            return `It can be tested after ${describeShortfall(sign.shortfall)}.${sign.shortfall.daysWithout > 0 ? ` ${KEEP_AS_IS}` : ""}`;
         case "chance":
             return sign.daysToSettle === null
                 ? "It could be chance or a passing stretch. The difference would need to grow, and hold from week to week."

@@ -1,17 +1,17 @@
-import { confidenceOf } from "@/domain/patterns/finding";
+import { confidenceOf, isHardToTell } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import { countOf, listOf } from "@/domain/text/wording";
 import { isInUse, type PatternReport } from "./patternReport";
 import { LABELS } from "./patternWording";
-
-/** After about this many days, having no finding is no longer a matter of time. */
-const FIRST_MONTHS = 180;
 
 type Words = { title: string; message: string };
 
 const progressOf = (dayCount: number) => `${dayCount} of ${RULES.minDays} days`;
 const daysToGo = (dayCount: number) =>
     countOf(RULES.minDays - dayCount, "more day");
+
+const countEarly = (signs: PatternReport["earlySigns"]) =>
+    signs.filter(({ lead }) => !isHardToTell(lead)).length;
 
 /** Says how the search for patterns is going, for someone with no finding yet. */
 export function describeSearch({
@@ -24,13 +24,19 @@ export function describeSearch({
             title: progressOf(dayCount),
             message: `Need more data for patterns: ${daysToGo(dayCount)}, in a row or not.`,
         };
-    if (earlySigns.length > 0)
+    const early = countEarly(earlySigns);
+    if (early > 0)
         return {
-            title: countOf(earlySigns.length, "early sign"),
+            title: countOf(early, "early sign"),
             message:
-                dayCount <= FIRST_MONTHS
+                dayCount <= RULES.firstMonths
                     ? "Nothing is firm yet, which is usual in the first months."
                     : "Nothing is firm yet. Many early signs fade, and real ones grow clearer.",
+        };
+    if (earlySigns.length > 0)
+        return {
+            title: "Nothing is firm yet",
+            message: `${countOf(earlySigns.length, "thing goes", "things go")} with your mood, but something else may be the reason.`,
         };
     const inUse = patterns.filter(isInUse);
     if (inUse.length === 0)
@@ -78,7 +84,7 @@ export function describeLocked({
             message: `${listOf(counts)}, from your ${countOf(dayCount, "day")} so far. Pro shows ${firm.length === 1 ? "it" : "them"}, with ${charts}.`,
         };
     }
-    const unsure = all.length + earlySigns.length;
+    const unsure = all.length + countEarly(earlySigns);
     const signs =
         unsure > 0
             ? `${countOf(unsure, "early sign")} that may yet fade, `

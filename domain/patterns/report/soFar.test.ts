@@ -34,3 +34,25 @@ test("days that were all alike have no best or hardest", () => {
         "Most common tags in 5 days: Walk on 5",
     ]);
 });
+
+test.each([
+    [5, 3, "Your 4 hardest days held: Rare on 4"],
+    [1, 3, "Your 4 best days held: Rare on 4"],
+])(
+    "someone who is nearly always at %i is told of the days that differ",
+    (usual, rare, line) => {
+        const input = patternInputOf(40, index => ({
+            mood: index % 10 ? usual : rare,
+            tags: { Rare: index % 10 === 0, Work: index % 10 > 0 },
+        }));
+        expect(lines(factsSoFar(reportOn(input), [])).slice(1)).toEqual([line]);
+    }
+);
+
+test("a tag from one day is not compared with anything", () => {
+    const input = patternInputOf(3, index => ({
+        mood: 3 + index,
+        tags: { Walk: index === 2 },
+    }));
+    expect(watchedIn(reportOn(input))[0].detail).toBe("1 day so far");
+});

@@ -7,14 +7,17 @@ import {
 } from "@/domain/feelings/feelingChoice";
 import { sumOf } from "@/domain/lists/sumOf";
 import { moodShown } from "@/domain/mood/formatMood";
+import { RULES } from "@/domain/patterns/rules";
 import { countOf, formatCount } from "@/domain/text/wording";
 import { compareDays } from "./comparison";
 import { describeComparison } from "./comparisonWording";
 import { describeUse } from "./listWording";
 import { isInUse, type Pattern, type PatternReport } from "./patternReport";
+import { patternTitle } from "./patternWording";
 import { caveatsOf } from "./reasoning";
 
 const FEW = 3;
+const MOST_DAYS = 2 / 3;
 
 type Fact = {
     kind: "feelings" | "tags" | "best" | "hardest";
@@ -51,22 +54,32 @@ export function factsSoFar(
         return detail ? [{ kind, title, detail }] : [];
     };
 
-    // The furthest face alone, once it has a few days.
-    const end = (furthest: Mood, next: Mood) =>
-        faces.filter(face => face === furthest).length >= FEW
-            ? [furthest]
-            : [furthest, next];
-    const ends = [
-        ["best", end("great", "good")],
-        ["hardest", end("awful", "low")],
-    ] as const;
     return [
         ...commonestFeelings(feelings),
         ...commonest("tags", MOODS),
-        ...ends
-            .filter(([, among]) => faces.some(face => !among.includes(face)))
-            .flatMap(([kind, among]) => commonest(kind, among)),
+        ...commonest("best", endOf(faces, ["great", "good", "okay"])),
+        ...commonest("hardest", endOf(faces, ["awful", "low", "okay"])),
     ];
+}
+
+/**
+ * The faces at one end of this person's own days: the furthest, and the next if
+ * that is too few. Okay is an end only for someone with no day beyond it. None if
+ * they would be most of the days.
+ */
+function endOf(faces: readonly Mood[], inwards: [Mood, Mood, Mood]): Mood[] {
+    const [furthest, next, okay] = inwards;
+    const daysWith = (among: Mood[]) =>
+        faces.filter(face => among.includes(face)).length;
+    const beyondOkay = [furthest, next];
+    const ends =
+        daysWith(beyondOkay) > 0 || faces.length < RULES.minDays
+            ? [[furthest], beyondOkay]
+            : [[okay]];
+    const fitting = ends.filter(
+        end => daysWith(end) <= MOST_DAYS * faces.length
+    );
+    return fitting.find(end => daysWith(end) >= FEW) ?? fitting.at(-1) ?? [];
 }
 
 /** `spellings` may hold one feeling in several ways, such as "Calm" and "calm". */
@@ -102,15 +115,16 @@ export function watchedIn({ earlySigns, patterns, table }: PatternReport) {
             !pattern.factor.archived
     );
     const describe = (pattern: Pattern) => {
+        const { subject, lead } = pattern;
+        const doubt = caveatsOf(pattern)[0]?.doubt;
+        if (doubt) return doubt;
+        // A row has no room to say where a number's days were split.
+        if (subject.kind !== "tag" && lead.tier) return patternTitle(pattern);
         const comparison =
-            pattern.subject.kind === "tag" &&
-            compareDays(pattern, pattern.lead, table);
-        return (
-            caveatsOf(pattern)[0]?.doubt ??
-            (comparison
-                ? describeComparison(comparison)
-                : `${describeUse(pattern)} so far`)
-        );
+            (lead.daysWith ?? 0) >= FEW && compareDays(pattern, lead, table);
+        return comparison
+            ? describeComparison(comparison)
+            : `${describeUse(pattern)} so far`;
     };
     return [...earlySigns, ...waiting]
         .slice(0, FEW)

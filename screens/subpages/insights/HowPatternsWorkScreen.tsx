@@ -45,11 +45,17 @@ const TIERS = [
     },
     {
         tier: "possible",
-        meaning: "Passed only narrowly. About one in three of these is chance.",
+        meaning:
+            "Passed only narrowly, and may well be chance. In simulated journals a third of these were chance after a year, and more of them later.",
     },
     {
         tier: "early",
         meaning: "Worth watching, but it could be chance or something else.",
+    },
+    {
+        tier: "hard-to-tell",
+        meaning:
+            "After half a year or more, something else may still explain it. More days alone are unlikely to settle that.",
     },
 ] as const;
 
@@ -66,7 +72,7 @@ export function HowPatternsWorkScreen() {
                     <Point key={step.text} color={colors.mint} {...step} />
                 ))}
             </TitledCard>
-            <TitledCard title="Four answers">
+            <TitledCard title="Five answers">
                 {TIERS.map(({ tier, meaning }) => (
                     <View key={tier} style={styles.tier}>
                         <TierPill tier={tier} />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { colors } from "@/constants/colors";
@@ -9,29 +10,37 @@ import {
     useMayOfferExperiment,
 } from "@/hooks/experiments/useExperiments";
 
+type Props = {
+    /** Rows that share its card, above it. */ children?: ReactNode;
+};
+
 /** The way in from Insights. It waits until checking in is a habit, and stays once there is an experiment. */
-export function ExperimentsLink() {
+export function ExperimentsLink({ children }: Props) {
     const navigation = useNavigation();
     const { data } = useExperiments();
     const mayOffer = useMayOfferExperiment();
-    if (!data) return null;
-    const [latest] = data.all;
-    if (!latest && !(mayOffer && data.recentDays.length >= DAYS_PER_WEEK))
-        return null;
+    const latest = data?.all[0];
+    const isShown =
+        latest !== undefined ||
+        (mayOffer && (data?.recentDays.length ?? 0) >= DAYS_PER_WEEK);
+    if (!isShown && !children) return null;
 
     return (
         <RowGroup>
-            <Row
-                icon="flask"
-                color={colors.sky}
-                title="Experiments"
-                detail={
-                    latest
-                        ? questionFor(latest.tag)
-                        : "Put a small habit to the test"
-                }
-                onPress={() => navigation.navigate("Experiments")}
-            />
+            {children}
+            {isShown && (
+                <Row
+                    icon="flask"
+                    color={colors.sky}
+                    title="Experiments"
+                    detail={
+                        latest
+                            ? questionFor(latest.tag)
+                            : "Put a small habit to the test"
+                    }
+                    onPress={() => navigation.navigate("Experiments")}
+                />
+            )}
         </RowGroup>
     );
 }

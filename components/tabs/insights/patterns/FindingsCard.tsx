@@ -11,6 +11,7 @@ import {
     groupFindings,
 } from "@/domain/patterns/report/answers";
 import type { PatternReport } from "@/domain/patterns/report/patternReport";
+import { POSSIBLE_MEANING } from "@/domain/patterns/report/patternWording";
 import { countOf } from "@/domain/text/wording";
 import { FindingRow, useHasRowIcons } from "./FindingRow";
 import { HarderDaysCaution } from "./HarderDaysCaution";
@@ -19,7 +20,7 @@ import { TIER_COLORS } from "./patternLook";
 type Props = { report: PatternReport };
 
 /** With this many, Insights fits two screens. */
-const FIRST_FEW = 6;
+const FIRST_FEW = 5;
 
 /** Without the rows' icons, only colour sets a heading apart from them. */
 const GROUP_COLORS = {
@@ -37,6 +38,9 @@ export function FindingsCard({ report }: Props) {
     // Under the harder days it also stands directly above the smaller differences.
     const cautioned = groups.find(({ findings }) =>
         findings.some(({ isHarder }) => isHarder)
+    );
+    const showsPossible = groups.some(({ findings }) =>
+        findings.some(({ confidence }) => confidence === "possible")
     );
     const isFolded = all.length > FIRST_FEW;
 
@@ -70,6 +74,11 @@ export function FindingsCard({ report }: Props) {
                     {each === cautioned && <HarderDaysCaution />}
                 </View>
             ))}
+            {showsPossible && (
+                <Text variant="caption" soft>
+                    {POSSIBLE_MEANING}
+                </Text>
+            )}
             <View style={[styles.foot, isFolded && styles.tucked]}>
                 <Text variant="caption" soft style={styles.scope}>
                     From your whole journal: {countOf(report.dayCount, "day")}

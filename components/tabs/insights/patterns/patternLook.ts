@@ -6,6 +6,7 @@ import type { Glyph } from "@/constants/icons";
 import {
     confidenceOf,
     type Finding,
+    isHardToTell,
     testedOf,
 } from "@/domain/patterns/finding";
 import type { Subject } from "@/domain/patterns/report/subject";
@@ -15,6 +16,7 @@ export const TIER_COLORS = {
     likely: colors.sky,
     possible: colors.textSoft,
     early: colors.lilac,
+    "hard-to-tell": colors.lilac,
 };
 
 export function iconOf(subject: Subject): Glyph {
@@ -27,6 +29,7 @@ export function iconOf(subject: Subject): Glyph {
 export function tierOf(finding: Finding): keyof typeof TIER_COLORS | null {
     const tested = testedOf(finding);
     if (tested) return confidenceOf(tested);
+    if (isHardToTell(finding)) return "hard-to-tell";
     return finding.tier === "early" && finding.why !== "archived"
         ? "early"
         : null;

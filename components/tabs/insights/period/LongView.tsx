@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
-import { RowGroup } from "@/components/common/rows/RowGroup";
+import { ExperimentsLink } from "@/components/tabs/insights/experiments/ExperimentsLink";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors } from "@/constants/colors";
 import { compareGroups } from "@/domain/insights/dayGroup";
@@ -12,12 +12,18 @@ import { useFeelingsIn, useLongView } from "@/hooks/insights/useLongView";
 import { MixCard } from "./MixCard";
 import { MonthBars } from "./MonthBars";
 
-/** The foot of Insights: one more chart of the period, and the ways to rhythms and feelings. */
-export function LongView({ period }: { period: PeriodSummary }) {
+type Props = {
+    period: PeriodSummary;
+    /** The chart above is up to date and drawn. Reads here wait for that. */
+    hasChart: boolean;
+};
+
+/** The foot of Insights: one more chart of the period, and the ways to rhythms, feelings and experiments. */
+export function LongView({ period, hasChart }: Props) {
     const { length, months, loggedDays } = period;
     const navigation = useNavigation();
-    const view = useLongView().data;
-    const feelings = useFeelingsIn(length).data;
+    const view = useLongView({ enabled: hasChart }).data;
+    const feelings = useFeelingsIn(length, { enabled: hasChart }).data;
     // With All, the chart has told it already.
     const years = length === "all" ? null : view?.yearsStory;
     return (
@@ -33,7 +39,7 @@ export function LongView({ period }: { period: PeriodSummary }) {
                 ) : (
                     <MixCard period={period} />
                 ))}
-            <RowGroup>
+            <ExperimentsLink>
                 {years && (
                     <Row
                         icon="calendar-range"
@@ -63,7 +69,7 @@ export function LongView({ period }: { period: PeriodSummary }) {
                     detail={feelings && describeCommonest(feelings)?.short}
                     onPress={() => navigation.navigate("Feelings", { length })}
                 />
-            </RowGroup>
+            </ExperimentsLink>
         </>
     );
 }

@@ -3,6 +3,7 @@ import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { Notice } from "@/components/common/card/Notice";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
+import { HARDER_DAYS_CAUTION } from "@/domain/patterns/report/patternWording";
 import { RankedTagsCard } from "./RankedTagsCard";
 
 type Props = Pick<Week, "bestTags" | "hardestTags">;
@@ -31,6 +32,7 @@ export function WeekTags({ bestTags, hardestTags }: Props) {
             </EqualColumns>
             <Text variant="caption" soft center>
                 One week is too short to show a pattern.
+                {hardestTags.length > 0 && ` ${HARDER_DAYS_CAUTION}`}
             </Text>
         </>
     );

@@ -13,10 +13,12 @@ type Props = {
     subjectId: string;
     /** The tag goes with lower days. */
     isLower: boolean;
+    /** The page tells of a link that is not firm, which is no reason for a new goal. */
+    isInDoubt: boolean;
 };
 
 /** On a tag's page: its goal, or a way to make one. */
-export function GoalTile({ subjectId, isLower }: Props) {
+export function GoalTile({ subjectId, isLower, isInDoubt }: Props) {
     const navigation = useNavigation();
     const goals = useGoals().data;
     const tag = useTags().data?.find(({ id }) => id === subjectId);
@@ -33,12 +35,13 @@ export function GoalTile({ subjectId, isLower }: Props) {
                 onPress={() => navigation.navigate("Goal", { id: goal.id })}
             />
         );
-    if (!mayOfferGoal(tag.name, isLower)) return null;
+    if (isInDoubt || tag.archived || !mayOfferGoal(tag.name, isLower))
+        return null;
     return (
         <NextStepTile
             {...look}
             title="Make it a goal"
-            detail="A few days a week"
+            detail="Week by week"
             onPress={() => navigation.navigate("EditGoal", { tagId: tag.id })}
         />
     );

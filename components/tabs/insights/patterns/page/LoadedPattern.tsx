@@ -8,13 +8,14 @@ import { LoadedReport } from "./LoadedReport";
 
 type Props = {
     id: string;
+    waits?: boolean;
     children: (pattern: Pattern, table: DailyTable) => ReactNode;
 };
 
 /** Draws a pattern's screen once it is found. Its records may have gone since. */
-export function LoadedPattern({ id, children }: Props) {
+export function LoadedPattern({ id, waits, children }: Props) {
     return (
-        <LoadedReport>
+        <LoadedReport waits={waits}>
             {({ patterns, table }) => {
                 const pattern = patterns.find(
                     ({ subject }) => subject.id === id

@@ -6,14 +6,22 @@ import { describeLocked } from "@/domain/patterns/report/searchWording";
 import { usePatterns } from "@/hooks/patterns/usePatterns";
 import { useAccess } from "@/hooks/pro/useAccess";
 
-type Props = { title?: string; children: (report: PatternReport) => ReactNode };
+type Props = {
+    title?: string;
+    /** The screen has reads of its own that are still under way. */
+    waits?: boolean;
+    children: (report: PatternReport) => ReactNode;
+};
 
 /** Draws a screen of patterns, unless Pro has lapsed while it was open. */
-export function LoadedReport({ title, children }: Props) {
-    const query = usePatterns();
+export function LoadedReport({ title, waits, children }: Props) {
+    const { data, isError } = usePatterns();
     const isUnlocked = useAccess().can("insights");
     return (
-        <LoadedPage title={title} query={query}>
+        <LoadedPage
+            title={title}
+            query={{ data: waits ? undefined : data, isError }}
+        >
             {report =>
                 isUnlocked ? (
                     children(report)

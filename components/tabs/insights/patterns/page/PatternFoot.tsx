@@ -1,6 +1,7 @@
 import { TagExperiments } from "@/components/tabs/insights/experiments/TagExperiments";
 import { TestItTile } from "@/components/tabs/insights/experiments/TestItTile";
 import { GoalTile } from "@/components/tabs/journal/goals/GoalTile";
+import { hasGap, isFirm } from "@/domain/patterns/finding";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { NextSteps } from "./NextSteps";
 import { TalkTile } from "./TalkTile";
@@ -12,17 +13,19 @@ type Props = { pattern: Pattern };
  * experiment's verdict, go above `NextSteps`, and tiles go inside it.
  */
 export function PatternFoot({ pattern }: Props) {
+    const { subject, lead } = pattern;
+    const isLower = (lead.r ?? 0) < 0;
+    const tellsOfLink = lead.status === "link" || hasGap(lead);
     return (
         <>
-            <TagExperiments tagId={pattern.subject.id} />
+            <TagExperiments tagId={subject.id} />
             <NextSteps>
                 <GoalTile
-                    subjectId={pattern.subject.id}
-                    isLower={(pattern.lead.r ?? 0) < 0}
+                    subjectId={subject.id}
+                    isLower={isLower}
+                    isInDoubt={tellsOfLink && !isFirm(lead)}
                 />
-                {(pattern.lead.r ?? 0) >= 0 && (
-                    <TestItTile tagId={pattern.subject.id} />
-                )}
+                {!isLower && <TestItTile tagId={subject.id} />}
                 <TalkTile pattern={pattern} />
             </NextSteps>
         </>

@@ -17,6 +17,7 @@ import {
 import {
     HARDER_DAYS_CAUTION,
     patternTitle,
+    POSSIBLE_MEANING,
 } from "@/domain/patterns/report/patternWording";
 import { useIsLargeText } from "@/hooks/contexts";
 import { FacesCard } from "./FacesCard";
@@ -56,6 +57,9 @@ export function PatternPage({ pattern, table }: Props) {
                 >
                     {patternTitle(pattern)}
                 </Text>
+                {tier === "possible" && (
+                    <Text variant="small">{POSSIBLE_MEANING}</Text>
+                )}
                 {scope ? (
                     <Text variant="caption" soft>
                         {scope}
