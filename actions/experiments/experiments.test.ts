@@ -1,4 +1,5 @@
 import { readHome } from "@/actions/home/readHome";
+import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
 import { addTag, changeTags, mergeTags, renameTag } from "@/actions/tags/tags";
 import { listTags } from "@/database/repositories/activityTags";
 import { putCheckIn } from "@/database/repositories/moodEntries";
@@ -195,6 +196,20 @@ test("follows its tag through a rename, a merge and the archive", async () => {
         didItTagId: keptId,
     });
     expect((await pageOn(phone)).doneDays).toHaveLength(4);
+});
+
+test("patterns leave its tag out until the result is opened", async () => {
+    const phone = await phoneWith(
+        { Experiment: [OUTDOORS], MoodEntry: checkInsDuring(OUTDOORS) },
+        RESULT_DAY
+    );
+    const during = await lookForPatterns(phone);
+    expect([...during.headlines, ...during.earlySigns]).toEqual([]);
+    expect(during.patterns.map(each => each.subject.id)).not.toContain(tagId);
+
+    await openResult(phone, id);
+    const [first] = (await lookForPatterns(phone)).headlines;
+    expect(first.pattern.subject.id).toBe(tagId);
 });
 
 describe("Home", () => {

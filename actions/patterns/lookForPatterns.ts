@@ -65,7 +65,11 @@ function reportOn(
     const from = JSON.stringify(records);
     const last = latest.get(db);
     if (last?.from === from) return last.report;
-    const report = reportPatterns(records, previous);
+    const found = reportPatterns(records, previous);
+    const patterns = found.patterns.filter(
+        ({ subject }) => subject.id !== records.testedTagId
+    );
+    const report = { ...found, patterns };
     latest.set(db, { from, report });
     return report;
 }

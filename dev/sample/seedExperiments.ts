@@ -16,8 +16,8 @@ const EXPERIMENTS = [
     },
     { name: "cooking", note: null, daysAgo: 60, end: "stop", fromDays: 120 },
     {
-        name: "reading",
-        note: "Twenty minutes, before bed",
+        name: "music",
+        note: "Three songs, before bed",
         daysAgo: 8,
         end: null,
         fromDays: 365,

@@ -34,6 +34,10 @@ export function stageOf(experiment: Experiment, today: LocalDate): Stage {
 export const hasEnded = ({ moods, stoppedOn }: Experiment) =>
     moods !== null || stoppedOn !== null;
 
+/** The newest that has not ended. */
+export const findOpen = (all: readonly TaggedExperiment[]) =>
+    all.find(({ experiment }) => !hasEnded(experiment));
+
 export const resultDayOf = (experiment: Experiment) =>
     addDays(datesOf(experiment).to, 1);
 

@@ -32,6 +32,9 @@ export function wordsFor(tag: Habit): HabitWords {
 export const questionFor = (tag: Habit) =>
     `Does ${wordsFor(tag).habit} lift my day?`;
 
+export const describeWithheld = (tag: Habit) =>
+    `Patterns leave out “${tagLabel({ id: "", ...tag })}” until your experiment ends, so that they can't hint at its result.`;
+
 /** "tomorrow", "on Saturday" or "on Monday 1 March". */
 function formatDayAhead(date: LocalDate, today: LocalDate): string {
     const days = daysBetween(today, date);

@@ -6,6 +6,7 @@ import { SegmentedControl } from "@/components/common/segmented/SegmentedControl
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { Text } from "@/components/common/text/Text";
+import { TestedTagNotice } from "@/components/tabs/insights/experiments/TestedTagNotice";
 import { HarderDaysCaution } from "@/components/tabs/insights/patterns/HarderDaysCaution";
 import { ofKind } from "@/domain/patterns/report/listWording";
 import {
@@ -80,6 +81,7 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
                             {NOTES[kind]} Pearson r runs from −1, with harder
                             days, to +1, with better ones.
                         </Text>
+                        {kind === "tag" && <TestedTagNotice />}
                         {listed.some(goesWithHarderDays) && (
                             <HarderDaysCaution />
                         )}

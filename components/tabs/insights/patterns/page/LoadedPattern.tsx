@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { PageHeader } from "@/components/common/header/PageHeader";
-import { Screen } from "@/components/common/screen/Screen";
-import { EmptyState } from "@/components/common/states/EmptyState";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
 import { LoadedReport } from "./LoadedReport";
+import { MissingPattern } from "./MissingPattern";
 
 type Props = {
     id: string;
@@ -12,7 +10,7 @@ type Props = {
     children: (pattern: Pattern, table: DailyTable) => ReactNode;
 };
 
-/** Draws a pattern's screen once it is found. Its records may have gone since. */
+/** Draws a pattern's screen once it is found. */
 export function LoadedPattern({ id, waits, children }: Props) {
     return (
         <LoadedReport waits={waits}>
@@ -23,12 +21,7 @@ export function LoadedPattern({ id, waits, children }: Props) {
                 return pattern ? (
                     children(pattern, table)
                 ) : (
-                    <Screen header={<PageHeader />}>
-                        <EmptyState
-                            title="Nothing to compare"
-                            message="The records behind this pattern have been removed."
-                        />
-                    </Screen>
+                    <MissingPattern id={id} />
                 );
             }}
         </LoadedReport>
