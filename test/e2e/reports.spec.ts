@@ -23,6 +23,8 @@ test("Home announces a report once Sunday ends, until it has been read", async (
     app,
 }) => {
     await app.open({ ...asPro, time: "2027-01-17T22:00" });
+    // The week's awful day puts the offer of a safety plan first.
+    await app.tap("Dismiss: A plan for hard days?");
     await app.tap("Dismiss: Your weekly report is ready");
     await expect(app.button(/^Your weekly report/)).toBeHidden();
 
