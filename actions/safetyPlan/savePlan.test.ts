@@ -1,16 +1,27 @@
 import { readDay } from "@/database/repositories/dayRecords";
-import { listPlanLines } from "@/database/repositories/safetyPlan";
+import {
+    hasSafetyPlan,
+    listPlanLines,
+    removeAllPlanLines,
+} from "@/database/repositories/safetyPlan";
 import { PLAN_WORDS } from "@/data/tools/safetyPlanWords";
 import { assessRisk } from "@/domain/risk/assessRisk";
 import { planOf } from "@/domain/safetyPlan/plan";
 import { testContext } from "@/test/builders/context";
-import { exportJson, importInto } from "@/test/builders/importing";
+import {
+    exportJson,
+    importInto,
+    previewOf,
+    recordsIn,
+} from "@/test/builders/importing";
 import { savePlan } from "./savePlan";
 
 const row = (text, phone = "") => ({ text, phone });
 const planIn = async ({ db }) => planOf(await listPlanLines(db));
-const change = async (phone, parts) =>
-    savePlan(phone, { ...(await planIn(phone)), ...parts });
+async function change(phone, parts) {
+    const before = await planIn(phone);
+    await savePlan(phone, { ...before, ...parts }, before);
+}
 
 test("keeps every row with a word or a number, in order, and no blank one", async () => {
     const phone = await testContext();
@@ -44,7 +55,7 @@ test("an unchanged line keeps its day in History, which shows none of its words"
         ]);
 });
 
-test("two copies merge without losing a line, whichever way round", async () => {
+test("two copies merge without losing a new line, whichever way round", async () => {
     const [first, second] = [await testContext(), await testContext()];
     let lastId = 0;
     for (const phone of [first, second])
@@ -73,9 +84,47 @@ test("two copies merge without losing a line, whichever way round", async () => 
     expect(merged).toMatchObject({
         helps: [row("A long walk"), row("A walk with the dog")],
         places: [row("The library")],
-        people: [row("Mum", "111"), row("Mum", "222")],
+        people: [row("Mum", "222")],
     });
     expect(await planIn(second)).toEqual(merged);
+});
+
+test("a person who was taken out never comes back, in whichever order the backups are restored", async () => {
+    const phone = await testContext();
+    await change(phone, { people: [row("Sam", "111"), row("Mum", "222")] });
+    const older = await exportJson(phone);
+    await change(phone, { people: [row("Mum", "222")] });
+    const newer = await exportJson(phone);
+    expect(newer).not.toContain("Sam");
+
+    const phones = [phone, await testContext(), await testContext()];
+    const { summary } = await previewOf(phones[1], newer);
+    expect(summary.added.SafetyPlanLine).toBe(1);
+    const orders = [[older], [older, newer], [newer, older]];
+    for (const [index, each] of phones.entries()) {
+        for (const file of orders[index]) await importInto(each, file);
+        expect((await planIn(each)).people).toEqual([row("Mum", "222")]);
+    }
+});
+
+test("a deleted plan stays deleted, and out of History", async () => {
+    const phone = await testContext("2027-01-20T10:00");
+    await change(phone, { people: [row("Sam", "111")] });
+    const older = await exportJson(phone);
+    await removeAllPlanLines(phone.db);
+    await importInto(phone, older);
+    expect(await hasSafetyPlan(phone.db)).toBe(false);
+    expect((await readDay(phone.db, "2027-01-20")).rows).toEqual([]);
+});
+
+test("half-typed lines leave nothing behind", async () => {
+    const phone = await testContext();
+    const before = await planIn(phone);
+    for (const text of ["N", "No sl", "No sleep"])
+        await savePlan(phone, { ...before, signs: [row(text)] }, before);
+    expect((await recordsIn(phone)).SafetyPlanLine).toMatchObject([
+        { text: "No sleep" },
+    ]);
 });
 
 test("only a complete export holds it", async () => {

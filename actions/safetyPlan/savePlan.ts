@@ -4,28 +4,40 @@ import {
     replacePlanLines,
 } from "@/database/repositories/safetyPlan";
 import { toLocalDate } from "@/domain/dates/localDate";
+import { NO_WORDS } from "@/domain/entities/safetyPlanLine";
 import { linesOf, type Plan, wordingOf } from "@/domain/safetyPlan/plan";
 
-/** A line whose words are unchanged keeps its id and its day. Any other is new. */
+const byWording = (plan: Plan) =>
+    new Map(linesOf(plan).map(line => [wordingOf(line), line]));
+
+/**
+ * A line whose words are unchanged keeps its id and its day. Any other is new.
+ * `before` is the plan as the editor found it. Only its lines can be in a backup,
+ * so only they are marked as removed, and half-typed ones leave nothing behind.
+ */
 export function savePlan(
     { db, ids, clock }: Context<"ids" | "clock">,
-    plan: Plan
+    plan: Plan,
+    before: Plan
 ): Promise<void> {
     const now = clock.now();
+    const [wanted, found] = [byWording(plan), byWording(before)];
     return db.transaction(async tx => {
-        const stored = new Map(
-            (await listPlanLines(tx)).map(line => [wordingOf(line), line])
-        );
-        const lines = linesOf(plan).map(line => {
-            const same = stored.get(wordingOf(line));
-            stored.delete(wordingOf(line));
-            const origin = same ?? {
+        const stored = await listPlanLines(tx);
+        const kept = stored.flatMap(line => {
+            const same = wanted.get(wordingOf(line));
+            if (same) return { ...line, ...same };
+            return found.has(wordingOf(line)) ? { ...line, ...NO_WORDS } : [];
+        });
+        const storedWordings = new Set(stored.map(wordingOf));
+        const added = [...wanted.values()]
+            .filter(line => !storedWordings.has(wordingOf(line)))
+            .map(line => ({
+                ...line,
                 id: ids.next(),
                 localDate: toLocalDate(now),
                 createdAt: now.toISOString(),
-            };
-            return { ...origin, ...line };
-        });
-        await replacePlanLines(tx, lines);
+            }));
+        await replacePlanLines(tx, [...kept, ...added]);
     });
 }

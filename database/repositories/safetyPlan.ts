@@ -1,31 +1,40 @@
-import { count, sql } from "drizzle-orm";
+import { and, count, isNotNull, ne, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
 import { safetyPlanLines } from "@/database/schema/records";
 import type { LocalDate } from "@/domain/dates/localDate";
-import type { SafetyPlanLine } from "@/domain/entities/safetyPlanLine";
+import {
+    NO_WORDS,
+    type SafetyPlanLine,
+} from "@/domain/entities/safetyPlanLine";
 import type { PlanDay } from "@/domain/safetyPlan/plan";
 
-const { id, position, localDate, createdAt } = safetyPlanLines;
+const { id, text, phone, position, localDate, createdAt } = safetyPlanLines;
+const isInPlan = or(ne(text, ""), isNotNull(phone));
 
 export async function listPlanLines(db: Queries): Promise<SafetyPlanLine[]> {
-    return db.select().from(safetyPlanLines).orderBy(position, createdAt, id);
+    return db
+        .select()
+        .from(safetyPlanLines)
+        .where(isInPlan)
+        .orderBy(position, createdAt, id);
 }
 
 export async function hasSafetyPlan(db: Queries): Promise<boolean> {
-    return (await db.$count(safetyPlanLines)) > 0;
+    return (await db.$count(safetyPlanLines, isInPlan)) > 0;
 }
 
-export async function deletePlanLines(db: Queries): Promise<void> {
-    await db.delete(safetyPlanLines);
+export async function removeAllPlanLines(db: Queries): Promise<void> {
+    await db.update(safetyPlanLines).set(NO_WORDS);
 }
 
+/** Lines that were removed earlier stay as they are. */
 export async function replacePlanLines(
     tx: Queries,
     lines: SafetyPlanLine[]
 ): Promise<void> {
-    await deletePlanLines(tx);
+    await tx.delete(safetyPlanLines).where(isInPlan);
     await insertMany(tx, safetyPlanLines, lines);
 }
 
@@ -41,6 +50,6 @@ export async function listPlanDays(
             lineCount: count(),
         })
         .from(safetyPlanLines)
-        .where(isAmong(localDate, dates))
+        .where(and(isAmong(localDate, dates), isInPlan))
         .groupBy(localDate);
 }

@@ -43,6 +43,8 @@ export type Descriptor<Item, Name extends string = string> = {
         range: DateRange,
         parts: readonly unknown[]
     ): Partial<Item>;
+    /** For an export of these kinds of record: new values for the fields that quote another kind. */
+    withinTypes?(record: Item, types: readonly string[]): Partial<Item>;
     /** Files list the records by these fields, and then as they were stored. */
     order?: readonly Field<Item>[];
 
@@ -96,6 +98,8 @@ export type Descriptor<Item, Name extends string = string> = {
     onArrival?(record: Item): Partial<Item>;
     /** It comes along with other records, so an import's counts leave it out. */
     isUncounted?: true;
+    /** True for what is left of a removed record. An import's counts leave it out. */
+    isRemoved?(record: Item): boolean;
     /** What an import says that it adds, where a count would read oddly. */
     addedAs?: string;
 };

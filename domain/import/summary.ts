@@ -77,9 +77,12 @@ export function summarise(
     const counted = COUNTED_NAMES.map(name => plan[name]);
     const joined = (name: ImportedName) =>
         ENTITIES[name].mergesByAdding ? plan[name].replaced.length : 0;
+    const removed = <Name extends ImportedName>(name: Name) =>
+        plan[name].added.filter(each => ENTITIES[name].isRemoved?.(each))
+            .length;
     const added = IMPORTED_NAMES.map(name => [
         name,
-        countAdded(plan[name]) + joined(name),
+        countAdded(plan[name]) + joined(name) - removed(name),
     ]);
     return {
         added: Object.fromEntries(added),

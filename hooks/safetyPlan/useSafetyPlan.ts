@@ -38,7 +38,7 @@ export const usePlanToEdit = () => useReadOnce("safetyPlan", readPlan);
 export function usePlanDraft(initial: Plan) {
     const { ids } = useActionContext();
     return useDraft<Plan>({
-        keepIn: (context, plan) => savePlan({ ...context, ids }, plan),
+        keepIn: (context, plan) => savePlan({ ...context, ids }, plan, initial),
         initial,
     });
 }

@@ -10,7 +10,7 @@ import { PlanIntro } from "@/components/tabs/tools/safetyPlan/PlanIntro";
 import { PlanSteps } from "@/components/tabs/tools/safetyPlan/PlanSteps";
 import { colors } from "@/constants/colors";
 import { PLAN_NAME } from "@/data/tools/safetyPlanWords";
-import { deletePlanLines } from "@/database/repositories/safetyPlan";
+import { removeAllPlanLines } from "@/database/repositories/safetyPlan";
 import type { PlanPart } from "@/domain/entities/safetyPlanLine";
 import { isWritten } from "@/domain/safetyPlan/plan";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -73,7 +73,7 @@ export function SafetyPlanScreen({
                 <DeleteDialog
                     title="Delete your safety plan?"
                     message="It will be gone for good, with its phone numbers. If you are struggling right now, please keep it and open Crisis help."
-                    action={({ db }) => deletePlanLines(db)}
+                    action={({ db }) => removeAllPlanLines(db)}
                     onDeleted={() => {
                         setIsAsking(false);
                         toast("Safety plan deleted");
