@@ -15,6 +15,7 @@ import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { anAttempt } from "@/test/builders/cbt";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { coachContext, failToSay, say } from "@/test/builders/coach";
+import { exportJson } from "@/test/builders/importing";
 import { anEntry } from "@/test/builders/journalEntry";
 import { condenseConversations } from "./condenseConversations";
 import { spendRestOfDay } from "./dailyLimit";
@@ -184,6 +185,19 @@ test("a card is not added to the memory", async () => {
     await say(context, "a", WITH_CARD);
     await condenseConversations(context, { idleMs: 0 });
     expect(firstSentTo("condenseMemory")).toBe(WITHOUT_CARD);
+});
+
+test("an export without entries holds no card of one", async () => {
+    await giveAiConsent(context, { coversCards: true });
+    await say(context, "a", WITH_CARD);
+    const firstExported = async types =>
+        JSON.parse(await exportJson(context, { types })).Message[0].text;
+    expect(await firstExported(["Conversation", "MoodEntry"])).toBe(
+        WITHOUT_CARD
+    );
+    expect(await firstExported(["Conversation", "JournalEntry"])).toBe(
+        WITH_CARD
+    );
 });
 
 test("a card counts towards its message's limit", async () => {

@@ -4,7 +4,11 @@ import type { Queries } from "@/database/database";
 import { listRowIds } from "@/database/repositories/recordPages";
 import type { ByteSink } from "@/domain/archive/bytes";
 import { toLocalDate } from "@/domain/dates/localDate";
-import { ENTITIES, type EntityName } from "@/domain/entities/entities";
+import {
+    ENTITIES,
+    type Entities,
+    type EntityName,
+} from "@/domain/entities/entities";
 import { createCsvWriter } from "@/domain/export/csv/csvWriter";
 import { createJsonWriter } from "@/domain/export/jsonWriter";
 import {
@@ -34,14 +38,20 @@ const FORMATS = {
     csv: { type: "zip", createWriter: createCsvWriter, reading: 0.5 },
 } as const;
 
-/** The fields that this export leaves empty. */
-function blanksFor(name: EntityName, scope: ExportScope) {
-    const { blankWriting, selected } = ENTITIES[name];
+/** Takes out of these records what the export does not hold. */
+function leaveOut<Name extends EntityName>(
+    name: Name,
+    page: Entities[Name][],
+    scope: ExportScope
+) {
+    const { blankWriting, selected, withinTypes } = ENTITIES[name];
     const isReferredTo = !isComplete(scope) && selected.by === "reference";
-    return {
+    const blanks = {
         ...(!scope.notes && blankWriting),
         ...(isReferredTo && selected.without),
     };
+    for (const record of page)
+        Object.assign(record, withinTypes?.(record, scope.types), blanks);
 }
 
 async function copyRecords(
@@ -58,8 +68,7 @@ async function copyRecords(
     }
     for (const [index, { name, ids }] of pages.entries()) {
         const page = await readWithinDates(tx, name, ids, scope);
-        const blanks = blanksFor(name, scope);
-        page.forEach(record => Object.assign(record, blanks));
+        leaveOut(name, page, scope);
         await writer.add(name, page);
         await progress((index + 1) / pages.length);
     }

@@ -1,5 +1,9 @@
 import { z } from "zod";
-import { splitMessage, withCardLeftOut } from "@/domain/coach/cards/card";
+import {
+    type CardKind,
+    splitMessage,
+    withCardLeftOut,
+} from "@/domain/coach/cards/card";
 import { isCardWithin } from "@/domain/coach/cards/cardDates";
 import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField } from "./fields";
@@ -18,6 +22,16 @@ export const messageSchema = z.object({
 
 export type Message = z.infer<typeof messageSchema>;
 
+/** The kind of record that each card tells of. */
+const QUOTED_ON_CARD = {
+    checkIn: "MoodEntry",
+    pattern: "MoodEntry",
+    entry: "JournalEntry",
+    insight: "JournalEntry",
+    report: "WeeklyReport",
+    thoughtRecord: "CbtProgress",
+} as const satisfies Record<CardKind, string>;
+
 export const messageDescriptor = {
     schema: messageSchema,
     noun: ["message"],
@@ -27,6 +41,12 @@ export const messageDescriptor = {
     withinDates({ text }, range) {
         const { card } = splitMessage(text);
         return card && !isCardWithin(card, range)
+            ? { text: withCardLeftOut(text) }
+            : {};
+    },
+    withinTypes({ text }, types) {
+        const { card } = splitMessage(text);
+        return card && !types.includes(QUOTED_ON_CARD[card.kind])
             ? { text: withCardLeftOut(text) }
             : {};
     },
@@ -48,7 +68,7 @@ export const messageDescriptor = {
     merge(ours, theirs) {
         const isAnswered = ours.status !== "sent" && theirs.status === "sent";
         const [kept, other] = isAnswered ? [theirs, ours] : [ours, theirs];
-        // Either copy may come from an export of some dates, without its card.
+        // Either copy may come from a selection, without its card.
         return kept.text === withCardLeftOut(other.text)
             ? withValues(kept, { text: other.text })
             : kept;

@@ -80,7 +80,9 @@ export function ContentsSheet({ contents, counts, onChange, onClose }: Props) {
                 ))}
             </RowGroup>
             <Text variant="caption" soft center>
-                The coach's memory is left out unless you export everything.
+                The coach's memory and your safety plan are left out unless you
+                export everything. A conversation loses its cards of unticked
+                records, but the coach's replies may still speak of them.
             </Text>
         </Sheet>
     );
