@@ -75,11 +75,17 @@ function createHelp(
             return true;
         },
         closeBehindCard() {
-            if (navigation.getCurrentRoute()?.name !== "Crisis") return false;
+            // The safety plan may be open over the card by now.
+            const stack = navigation.getRootState();
+            const routes = stack?.routes ?? [];
+            const above = routes.slice(
+                routes.findIndex(({ key }) => key === routeKey) + 1
+            );
+            if (!above.some(({ name }) => name === "Crisis")) return false;
             navigation.dispatch({
                 ...StackActions.pop(),
                 source: routeKey,
-                target: navigation.getRootState()?.key,
+                target: stack?.key,
             });
             return true;
         },

@@ -45,6 +45,42 @@ test("a plan is offered on a calm day, written without the card, and used from t
     await app.expectAccessible();
 });
 
+/** Runs in the page: SQLite is sent no check-in until `release()`. */
+function holdCheckIn() {
+    Worker.prototype.postMessage = new Proxy(Worker.prototype.postMessage, {
+        apply(post, worker, message) {
+            const send = () => Reflect.apply(post, worker, message);
+            const sql = String(message[0]?.data?.source);
+            if (sql.includes('insert into "mood_entries"'))
+                globalThis.release = send;
+            else send();
+        },
+    });
+}
+
+test("a check-in that is still saving when the plan opens closes behind it", async ({
+    app,
+    page,
+}) => {
+    await app.open({ rows: { safetyPlanLines: [aPlanLine("signs", SIGN)] } });
+    await app.openCrisisHelp();
+    await app.button(PLAN_LINK).waitFor();
+    await app.tap("Close");
+    await app.tap("Awful");
+    await app.field("Note").fill("I want to kill myself");
+    await page.evaluate(holdCheckIn);
+    await app.tap("Save check-in");
+    await app.tap(PLAN_LINK);
+    await page.waitForFunction(() => globalThis.release);
+    await page.evaluate(() => globalThis.release());
+
+    await expect(app.text(SIGN)).toBeVisible();
+    await app.finishStatements();
+    await app.tap("Back");
+    await app.tap("Close");
+    await expect(app.heading(/Want a hand/)).toBeVisible();
+});
+
 test("the lock screen's crisis card does not lead to the plan", async ({
     app,
 }) => {
