@@ -1,3 +1,4 @@
+import { findProgress } from "@/database/repositories/cbtProgress";
 import { readDay } from "@/database/repositories/dayRecords";
 import {
     hasExerciseAttempts,
@@ -6,6 +7,7 @@ import {
 } from "@/database/repositories/exercises";
 import { readWeekRecords } from "@/database/repositories/weekRecords";
 import { exerciseKey } from "@/domain/cbt/content/exercises";
+import { wayOnFrom } from "@/domain/cbt/exerciseWording";
 import { canOfferUntangle } from "@/domain/cbt/untangle";
 import { describeAttempt } from "@/domain/history/dayWording";
 import { anAttempt, workOn } from "@/test/builders/cbt";
@@ -15,6 +17,7 @@ import { exportJson, importInto } from "@/test/builders/importing";
 import { storeRecords } from "@/test/builders/records";
 import { openExercise, openSession } from "./openSession";
 import { findWeeksPractice } from "./readProgramme";
+import { saveAttempt } from "./saveAttempt";
 
 const UNTANGLE = exerciseKey("untangle");
 const WEIGH = { programId: "stress", sessionId: "weigh-a-thought" };
@@ -154,7 +157,40 @@ test("an imported thought of the wrong shape is no thought record", async () => 
     expect(await listThoughtRecords(db)).toEqual([]);
 });
 
-test("an exercise is no programme's session, and leaves the week's practice alone", async () => {
+test("a worry that was just logged is sorted later, and stays on its day", async () => {
+    const phone = await testContext("2027-01-19T10:00");
+    const key = exerciseKey("worry-log");
+    const logged = await workOn(phone, key, { worry: "Rent" }, FINISHED);
+    const stored = () => findProgress(phone.db, logged.id);
+    const reopen = () => openSession(phone, { ...key, attemptId: logged.id });
+    const sort = (stepIndex, answers, { isFinished = false } = {}) =>
+        saveAttempt(phone, { ...logged, stepIndex, answers, isFinished });
+    expect(wayOnFrom(await stored())).toBe("Sort it now");
+
+    phone.clock.set("2027-01-21T18:00");
+    expect(await reopen()).toMatchObject({ id: logged.id, stepIndex: 1 });
+    await sort(6, { canAct: ["no"] });
+    expect(await reopen()).toMatchObject({ id: logged.id, stepIndex: 5 });
+    await sort(6, { pullAfter: 20 }, FINISHED);
+    await sort(5, { pullAfter: 90 });
+
+    expect(await stored()).toMatchObject({
+        status: "completed",
+        localDate: "2027-01-19",
+        answers: { worry: "Rent", canAct: ["no"], pullAfter: 20 },
+    });
+    expect(wayOnFrom(await stored())).toBeNull();
+});
+
+test("a worry that suggests a crisis is not offered for sorting", () => {
+    const answers = { worry: "I want to kill myself" };
+    const logged = anAttempt("tools", "worry-log", answers, {
+        status: "completed",
+    });
+    expect(wayOnFrom(logged)).toBeNull();
+});
+
+test("an exercise counts as a tool and no session, and leaves the week's practice alone", async () => {
     const phone = await testContext("2027-01-19T10:00");
     const { id } = await workOn(
         phone,
@@ -169,7 +205,7 @@ test("an exercise is no programme's session, and leaves the week's practice alon
         attemptId: id,
     });
     expect(await readWeekRecords(phone.db, ["2027-01-18"])).toMatchObject([
-        { cbtCompleted: 1 },
+        { cbtCompleted: 1, toolCount: 1 },
     ]);
 });
 

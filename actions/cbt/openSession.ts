@@ -8,6 +8,7 @@ import { findCheckIn } from "@/database/repositories/moodEntries";
 import type { Answers } from "@/domain/cbt/answers";
 import { type ExerciseId, exerciseKey } from "@/domain/cbt/content/exercises";
 import type { SessionKey } from "@/domain/cbt/content/programme";
+import { stepLeftToSort } from "@/domain/cbt/loggedWorry";
 import type { SleepFacts } from "@/domain/cbt/sleep/sleepPlan";
 import { openingAnswers } from "@/domain/cbt/standing";
 import { carriedAnswers } from "@/domain/cbt/untangle";
@@ -62,6 +63,9 @@ export async function openSession(
     const found = await (attemptId
         ? findProgress(context.db, attemptId)
         : findUnfinishedAttempt(context.db, key));
+    const stepIndex = found && stepLeftToSort(found);
+    if (found && stepIndex !== null)
+        return openAttempt(context, { ...found, stepIndex });
     const isUnderWay = found && found.status !== "completed";
     return openAttempt(context, isUnderWay ? found : newAttempt(context, key));
 }

@@ -11,6 +11,7 @@ import type { Answers } from "@/domain/cbt/answers";
 import { sessionOf } from "@/domain/cbt/content/catalogue";
 import { isExercise } from "@/domain/cbt/content/exercises";
 import { NONE } from "@/domain/cbt/content/question";
+import { sortedLater, stepLeftToSort } from "@/domain/cbt/loggedWorry";
 import { SLEEP_PROGRAMME_ID } from "@/domain/cbt/sleep/sleepPlan";
 import {
     effectOnWindow,
@@ -55,8 +56,8 @@ async function keepForReview(tx: Queries, attempt: CbtProgress) {
 }
 
 /**
- * Saving twice leaves one attempt, and a finished attempt never changes. An
- * exercise with no answers is not kept.
+ * Saving twice leaves one attempt. A finished attempt never changes, except for a
+ * worry that is still to be sorted. An exercise with no answers is not kept.
  */
 export function saveAttempt(
     { db, clock }: Context<"clock">,
@@ -64,7 +65,8 @@ export function saveAttempt(
 ): Promise<void> {
     return db.transaction(async tx => {
         const stored = await findProgress(tx, draft.id);
-        if (stored?.status === "completed") return;
+        const finished = stored?.status === "completed" ? stored : null;
+        if (finished && stepLeftToSort(finished) === null) return;
 
         const now = clock.now();
         const attempt: CbtProgress = {
@@ -82,6 +84,7 @@ export function saveAttempt(
         const session = sessionOf(draft);
         if (isExercise(draft) && isBlank(session, attempt.answers))
             return deleteProgress(tx, draft.id);
+        if (finished) return putProgress(tx, sortedLater(finished, attempt));
         const changes = standingChanges(session, draft.answers, standingBefore);
 
         async function write() {

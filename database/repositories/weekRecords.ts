@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, not, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isAmong } from "@/database/isAmong";
 import {
@@ -67,13 +67,20 @@ export async function readWeekRecords(
     const days = await readDays(db, all);
     const entriesOn = await readCounts(db, journalEntries, all);
     const toolsOn = await readCounts(db, toolSessions, all);
-    const isCompleted = and(eq(cbtProgress.status, "completed"), isInProgramme);
-    const sessionsOn = await readCounts(db, cbtProgress, all, isCompleted);
+    const readCompleted = (which: SQL) =>
+        readCounts(
+            db,
+            cbtProgress,
+            all,
+            and(eq(cbtProgress.status, "completed"), which)
+        );
+    const sessionsOn = await readCompleted(isInProgramme);
+    const exercisesOn = await readCompleted(not(isInProgramme));
     return weeks.map(({ weekStart, dates }) => ({
         weekStart,
         days: dates.flatMap(date => days.get(date) ?? []),
         journalCount: entriesOn(dates),
-        toolCount: toolsOn(dates),
+        toolCount: toolsOn(dates) + exercisesOn(dates),
         cbtCompleted: sessionsOn(dates),
     }));
 }

@@ -5,6 +5,7 @@ import { capitalise } from "@/domain/text/wording";
 import { answerTo, isOnlyChoice } from "./answers";
 import { type ExerciseId, exerciseIn } from "./content/exercises";
 import { ratingsIn, textIn } from "./exerciseRecords";
+import { stepLeftToSort } from "./loggedWorry";
 
 export const EXERCISE_WORDS = {
     untangle: {
@@ -63,6 +64,14 @@ export function remarkOn(attempt: CbtProgress): string | null {
     const [canAct = ""] =
         answerTo({ id: "canAct", kind: "choice" }, attempt.answers) ?? [];
     return feeling ? capitalise(feeling) : (KINDS_OF_WORRY.get(canAct) ?? null);
+}
+
+/** The button that goes on with a past exercise. Words that suggest a crisis are not offered for sorting. */
+export function wayOnFrom(attempt: CbtProgress): string | null {
+    if (attempt.status !== "completed") return "Carry on";
+    const canSort =
+        stepLeftToSort(attempt) !== null && quoteOf(textIn(attempt, "worry"));
+    return canSort ? "Sort it now" : null;
 }
 
 function describeEasing(exercise: ExerciseId, attempts: CbtProgress[]) {

@@ -3,6 +3,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { Access } from "@/domain/pro/access";
 import { exerciseIn, isExercise } from "./content/exercises";
 import { EXERCISE_WORDS } from "./exerciseWording";
+import { isSorted } from "./loggedWorry";
 import {
     isSessionLocked,
     type ProgrammeProgress,
@@ -76,8 +77,9 @@ export function describeFinish(
             message: "It is in Tools whenever you want it.",
         };
     const { saved, past } = EXERCISE_WORDS[exercise];
+    const isUnsorted = exercise === "worry-log" && !isSorted(answers);
     return {
         title: saved,
-        message: `You can reread it in Tools, under ${past}.`,
+        message: `You can ${isUnsorted ? "sort it later" : "reread it"} in Tools, under ${past}.`,
     };
 }

@@ -48,7 +48,7 @@ test("a free user untangles a thought across a restart, and finds it beside a pr
     await expect(app.button(/^“I'll freeze”/)).toBeHidden();
 });
 
-test("a worry is logged in one step, and one that shows risk is met with help", async ({
+test("a worry is logged in one step and sorted later, and one that shows risk is met with help", async ({
     app,
 }) => {
     await app.open();
@@ -59,7 +59,12 @@ test("a worry is logged in one step, and one that shows risk is met with help", 
     await app.tap("Done");
 
     await app.tap("Past worries");
-    await expect(app.button("“The rent”, Today")).toBeVisible();
+    await app.tap("“The rent”, Today");
+    await app.tap("Sort it now");
+    await app.choose(/^No/);
+    await app.tap("Close");
+    await app.tap("Back");
+    await expect(app.button("“The rent”, Today · A “what if”")).toBeVisible();
     await app.tap("Log a worry");
     await app.field("The worry").fill("I want to kill myself");
     await app.tap("Sort it");

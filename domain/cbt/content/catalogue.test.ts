@@ -2,7 +2,7 @@ import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/M
 import { resolveReference } from "@/domain/cbt/worksheet";
 import { assessRisk } from "@/domain/risk/assessRisk";
 import released from "@/test/fixtures/cbt/released-ids.json";
-import { listProgrammes, questionsIn } from "./catalogue";
+import { collectionOf, listProgrammes, questionsIn } from "./catalogue";
 import { stepSchema } from "./programme";
 
 const programmes = listProgrammes();
@@ -47,7 +47,12 @@ it("repeats no title, reading, example or takeaway", () => {
 });
 
 it("still has every id that a released version could store", () => {
-    const ids = sessions.flatMap(({ programme, session }) =>
+    const programme = collectionOf("tools");
+    const exercises = programme.sessions.map(session => ({
+        programme,
+        session,
+    }));
+    const ids = [...sessions, ...exercises].flatMap(({ programme, session }) =>
         questionsIn(session.steps).flatMap(question => {
             const path = `${programme.id}/${session.id}/${question.id}:${question.kind}`;
             const choices = idsOf(question.options ?? question.groups ?? []);

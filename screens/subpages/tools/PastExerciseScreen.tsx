@@ -10,7 +10,7 @@ import { DeleteAnswersButton } from "@/components/tabs/tools/cbt/review/DeleteAn
 import { ExerciseAnswers } from "@/components/tabs/tools/exercises/ExerciseAnswers";
 import { isExercise } from "@/domain/cbt/content/exercises";
 import { thoughtRecordOf } from "@/domain/cbt/exerciseRecords";
-import { wordsFor } from "@/domain/cbt/exerciseWording";
+import { wayOnFrom, wordsFor } from "@/domain/cbt/exerciseWording";
 import { usePastAttempts } from "@/hooks/cbt/usePastAttempts";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -22,7 +22,7 @@ export function PastExerciseScreen({
     const { query } = usePastAttempts(route.params);
     const past = query.data;
     const own = past && isExercise(past.attempt) ? past : null;
-    const unfinished = own?.attempt.status !== "completed" && own?.attempt;
+    const wayOn = own && wayOnFrom(own.attempt);
 
     return (
         <Screen
@@ -33,14 +33,14 @@ export function PastExerciseScreen({
                 />
             }
             footer={
-                unfinished && (
+                wayOn && (
                     <Button
-                        label="Carry on"
+                        label={wayOn}
                         onPress={() =>
                             navigation.navigate("Session", {
-                                programId: unfinished.programId,
-                                sessionId: unfinished.sessionId,
-                                attemptId: unfinished.id,
+                                programId: own.attempt.programId,
+                                sessionId: own.attempt.sessionId,
+                                attemptId: own.attempt.id,
                             })
                         }
                     />

@@ -32,7 +32,7 @@ const formatRhythm = (report: WeeklyReport) => [
         one: "journal entry",
         many: "journal entries",
     },
-    { count: report.toolCount, one: "calming tool" },
+    { count: report.toolCount, one: "tool used", many: "tools used" },
     { count: report.cbtCompleted, one: "CBT session" },
 ];
 
