@@ -25,6 +25,8 @@ export function frogWords(
     { length, best }: Streak,
     { moodToday, isHardMoment, morningAfter }: Occasion
 ): string {
+    // Today's mood is then from the small hours, and no longer news.
+    if (moodToday && morningAfter) return morningAfter;
     if (moodToday === "awful")
         return "That sounds really hard. I'll sit here with you.";
     if (moodToday === "low") return "A heavy one. Thank you for telling me.";

@@ -17,3 +17,17 @@ test.each([
         );
     }
 );
+
+test.each([
+    ["04:10", null],
+    ["08:00", "Last night was heavy. How is this morning?"],
+    ["15:00", null],
+])("after an awful check-in at half past three, at %s", (time, words) => {
+    const latest = aCheckIn("2027-01-21", {
+        mood: "awful",
+        localTime: "03:30",
+    });
+    expect(morningAfterWords(latest, new Date(`2027-01-21T${time}`))).toBe(
+        words
+    );
+});

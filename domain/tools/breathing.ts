@@ -25,6 +25,18 @@ export function formatRhythm(rhythm: Rhythm): string {
     return Object.values(rhythm).filter(Boolean).join("-");
 }
 
+/** "In for 4, hold for 7, out for 8" */
+export function describeRhythm({
+    in: inward,
+    hold,
+    out,
+    rest,
+}: Rhythm): string {
+    const holding = (seconds: number) =>
+        seconds ? `, hold for ${seconds}` : "";
+    return `In for ${inward}${holding(hold)}, out for ${out}${holding(rest)}`;
+}
+
 /** The tone that lasts as long as the phase. A hold is silent. */
 export function toneFor(rhythm: Rhythm, phase: BreathPhase): Tone | null {
     if (phase === "in") return `in-${rhythm.in}`;

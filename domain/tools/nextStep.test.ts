@@ -20,6 +20,8 @@ const low = fields => aCheckIn("2027-01-21", { mood: "low", ...fields });
 test.each([
     ["a fresh low", "low", "21T23:30", "21T23:31", true],
     ["one begun before midnight", "awful", "21T23:55", "22T00:10", true],
+    ["one counted for last evening", "awful", "21T23:59", "22T02:30", true],
+    ["that one, by morning", "awful", "21T23:59", "22T08:00", false],
     ["an okay one", "okay", "21T23:30", "21T23:31", false],
     ["one dated this morning", "low", "21T08:00", "21T23:31", false],
     ["one dated yesterday", "low", "20T23:31", "21T23:31", false],

@@ -1,5 +1,9 @@
 import { FEELING_FAMILIES } from "@/data/feelings";
-import type { Moment } from "@/domain/checkIn/checkInForm";
+import {
+    eveningBefore,
+    type Moment,
+    momentOf,
+} from "@/domain/checkIn/checkInForm";
 import { MS_PER_MINUTE, toInstant } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { ToolKind } from "@/domain/entities/toolSession";
@@ -27,12 +31,19 @@ export type NextStep = {
     helped: ToolTally | null;
 };
 
-/** True for a low or awful check-in about the last hour. One for an earlier time says nothing about now. */
+/**
+ * True for a low or awful check-in about the last hour, or one made in the small
+ * hours and counted for the evening before. An earlier one says nothing about now.
+ */
 export function callsForNextStep(
     { mood, localDate, localTime }: Moment & Pick<MoodEntry, "mood">,
     now: Date
 ): boolean {
     if (!isHardMood(mood) || localTime === null) return false;
+    const present = momentOf(now);
+    const evening = eveningBefore(present, present.localDate);
+    if (evening?.localDate === localDate && evening.localTime === localTime)
+        return true;
     const age = now.getTime() - toInstant(localDate, localTime).getTime();
     return Math.abs(age) < STILL_NOW_MS;
 }

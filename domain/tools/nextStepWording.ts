@@ -2,8 +2,9 @@ import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { isPleasant } from "@/domain/feelings/isPleasant";
 import { capitalise, listOf } from "@/domain/text/wording";
+import { describeRhythm, RHYTHMS } from "./breathing";
 import type { NextStep } from "./nextStep";
-import { describeTally, nameWithCounts } from "./toolWording";
+import { describeTally } from "./toolWording";
 
 type Felt = Pick<MoodEntry, "mood" | "feelings">;
 
@@ -46,6 +47,6 @@ export function describeNextStep({ tool, feeling, helped }: NextStep) {
         title,
         detail: isGrounding
             ? "Grounding, one sense at a time"
-            : nameWithCounts(tool),
+            : describeRhythm(RHYTHMS[tool]),
     };
 }
