@@ -1,5 +1,10 @@
 /** The user speaks first, and then they take turns. */
-export type Talk = { title: string; lines: string[] };
+export type Talk = {
+    title: string;
+    lines: string[];
+    /** The lines of a check-in's card, which comes with the first message. */
+    checkIn?: string[];
+};
 
 export const SAMPLE_MEMORY = [
     "Meetings can follow you home. Writing down your first sentence helps you settle.",
@@ -49,6 +54,7 @@ export const TALKS: Talk[] = [
     },
     {
         title: "Snapped at my sister",
+        checkIn: ["Low · guilty", "“That call went badly.”"],
         lines: [
             "I snapped at my sister on the phone and now I feel terrible.",
             "It stings when it's someone you're close to. What was said just before?",

@@ -1,6 +1,9 @@
 import { insertMany } from "@/database/insertMany";
 import { putMemory } from "@/database/repositories/coachMemory";
 import { conversations, messages } from "@/database/schema/records";
+import { joinMessage } from "@/domain/coach/cards/card";
+import { dayOnCard } from "@/domain/coach/cards/cardDates";
+import { wholeCard } from "@/domain/coach/cards/cardSource";
 import {
     clockTimeOf,
     type LocalDate,
@@ -13,7 +16,17 @@ import { SAMPLE_MEMORY, type Talk, TALKS } from "./coachTalks";
 import type { Random } from "./random";
 import type { Seeder } from "./sample";
 
-function hold({ title, lines }: Talk, localDate: LocalDate, random: Random) {
+function withCard(words: string, lines: string[], localDate: LocalDate) {
+    const when = dayOnCard(localDate);
+    const card = wholeCard({ kind: "checkIn", when, facts: lines });
+    return joinMessage({ card, words });
+}
+
+function hold(
+    { title, lines, checkIn }: Talk,
+    localDate: LocalDate,
+    random: Random
+) {
     const start = toInstant(
         localDate,
         clockTimeOf(random.between(18, 22), random.between(0, 59))
@@ -35,7 +48,10 @@ function hold({ title, lines }: Talk, localDate: LocalDate, random: Random) {
         conversationId: conversation.id,
         position,
         role: position % 2 === 0 ? "user" : "assistant",
-        text,
+        text:
+            checkIn && position === 0
+                ? withCard(text, checkIn, localDate)
+                : text,
         createdAt: timeOf(position),
         status: "sent",
     }));

@@ -27,6 +27,7 @@ import { updateSettings } from "@/database/repositories/settings";
 import {
     groundingDraft,
     lastBreathingChoice,
+    nextStepTurnedOff,
 } from "@/database/repositories/toolSessions";
 import { markUnanswered } from "@/database/repositories/unansweredMessages";
 import { coachMemory } from "@/database/schema/records";
@@ -41,6 +42,7 @@ import { aCheckIn } from "@/test/builders/checkIn";
 import { anExperiment } from "@/test/builders/experiment";
 import { aGoal } from "@/test/builders/goal";
 import { storeRecords } from "@/test/builders/records";
+import { aPlanLine } from "@/test/builders/safetyPlan";
 import { SMALL_DIARY } from "@/test/builders/smallDiary";
 import { aTag } from "@/test/builders/tag";
 import { aVisitor } from "@/test/builders/visitor";
@@ -143,6 +145,7 @@ const RARE_RECORDS = {
     Visitor: VISITOR_IDS.slice(VISITOR_IDS.indexOf("turtle") + 1).map(id =>
         aVisitor(id, DAY, { isSitting: false, updatedAt: NOON })
     ),
+    SafetyPlanLine: [aPlanLine("people", "", { id: "removed-line" })],
     HealthDaily: [SLEEP_ONLY],
 } satisfies Partial<Records>;
 
@@ -197,6 +200,7 @@ async function writeState(db: Database) {
         hasTones: true,
         hasRain: false,
     });
+    await nextStepTurnedOff.write(db, true);
     await markReportSeen({ db }, "2027-02-08");
     await spendQuota(db, "conversations", FULL_DATABASE_DAY);
 }
