@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { FrogOnPad } from "@/components/common/art/FrogOnPad";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
@@ -19,7 +19,7 @@ export function MissingPattern({ id }: { id: string }) {
                 return open?.tag.id === id ? (
                     <Screen header={<PageHeader title={tagLabel(open.tag)} />}>
                         <EmptyState
-                            art={<FrogOnPad pose="good" icon="flask" />}
+                            art={<Scene name="noExperiment" />}
                             title="You're testing this"
                             message={describeWithheld(open.tag)}
                             action={{
@@ -34,6 +34,7 @@ export function MissingPattern({ id }: { id: string }) {
                 ) : (
                     <Screen header={<PageHeader />}>
                         <EmptyState
+                            art={<Scene name="nothingToCompare" />}
                             title="Nothing to compare"
                             message="The records behind this pattern have been removed."
                         />
