@@ -222,7 +222,7 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await app.tap("Close");
 
     await app.tap("Edit");
-    await app.field("Entry").fill("I said my goodbyes at lunch.");
+    await app.field("Entry").fill("I said my goodbyes at lunch. #help");
     await app.tap("Get insight");
     await app.tap(AGREE);
     await expect(card).toBeVisible();
