@@ -51,7 +51,7 @@ const SAMPLES: Sample[] = [
         ),
     },
     {
-        title: "Your weekly report",
+        title: "A weekly report",
         reason: "reports",
         chart: (
             <>
@@ -64,7 +64,7 @@ const SAMPLES: Sample[] = [
         ),
     },
     {
-        title: "Sleep and your mood",
+        title: "Sleep and mood",
         reason: "health",
         chart: (
             <GoodDayBars

@@ -43,6 +43,7 @@ export const SCENES = {
     noReports: ["calm", "dawn", "letter", "hourglass"],
     noReport: ["okay", "cloud", "letter"],
     nothingToCompare: ["okay", "cloud", "telescope"],
+    beingTested: ["good", "moon", "dice", "sprout"],
     noExperiment: ["calm", "crescent", "dice", "hourglass"],
 
     // Searches

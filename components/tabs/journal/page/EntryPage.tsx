@@ -12,7 +12,7 @@ import { InsightSection } from "@/components/tabs/journal/editor/InsightSection"
 import { EntryGoal } from "@/components/tabs/journal/goals/EntryGoal";
 import { journalTypes } from "@/constants/journalTypes";
 import { spacing } from "@/constants/layout";
-import { formatDay } from "@/domain/dates/format";
+import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { entryText } from "@/domain/journal/entryText";
 import { useToday } from "@/hooks/contexts";
@@ -26,7 +26,7 @@ type Props = { entry: JournalEntry; onEdit: () => void };
 export function EntryPage({ entry, onEdit }: Props) {
     const { id, type, title, body } = entry;
     const { label, icon, color } = journalTypes[type];
-    const day = formatDay(entry.localDate, useToday());
+    const day = keepDatesWhole(formatDay(entry.localDate, useToday()));
     const goBack = useGoBack();
     const help = useHelp();
     const [isDeleting, setIsDeleting] = useState(false);

@@ -19,7 +19,7 @@ export function MissingPattern({ id }: { id: string }) {
                 return open?.tag.id === id ? (
                     <Screen header={<PageHeader title={tagLabel(open.tag)} />}>
                         <EmptyState
-                            art={<Scene name="noExperiment" />}
+                            art={<Scene name="beingTested" />}
                             title="You're testing this"
                             message={describeWithheld(open.tag)}
                             action={{
