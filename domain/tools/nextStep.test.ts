@@ -100,3 +100,8 @@ test("an entry starts from the check-in", () => {
         prompt: "Feeling low",
     });
 });
+
+test("an entry never opens with words that show risk", () => {
+    const checkIn = low({ feelings: ["Suicidal"], note: "I want to die" });
+    expect(entryStartFor(checkIn, true)).toEqual({ prompt: "Feeling low" });
+});

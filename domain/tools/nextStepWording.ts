@@ -24,8 +24,12 @@ export function sympathyFor(checkIn: Felt, showsRisk: boolean): string {
     return feelings ? `Feeling ${feelings} is hard.` : "That sounds hard.";
 }
 
-/** How an entry about the check-in begins: a title, and its note to go on from. */
-export function entryStartFor(checkIn: Felt & Pick<MoodEntry, "note">) {
+/** How an entry about the check-in begins: a title, and its note to go on from unless that shows risk. */
+export function entryStartFor(
+    checkIn: Felt & Pick<MoodEntry, "note">,
+    showsRisk: boolean
+) {
+    if (showsRisk) return { prompt: `Feeling ${checkIn.mood}` };
     return {
         prompt: `Feeling ${hardFeelings(checkIn) || checkIn.mood}`,
         opening: checkIn.note ?? undefined,

@@ -43,7 +43,10 @@ export function useNextStepChoices(
         untangle: showsRisk ? null : opening("Untangle", { checkInId }),
         talk: canTalk && !isInChat ? talk : null,
         write: canWrite
-            ? opening("JournalEditor", checkIn ? entryStartFor(checkIn) : {})
+            ? opening(
+                  "JournalEditor",
+                  checkIn ? entryStartFor(checkIn, showsRisk) : {}
+              )
             : null,
     };
 }
