@@ -138,7 +138,14 @@ export function Field({
             >
                 <View style={[styles.line, fill && styles.fill, { maxHeight }]}>
                     {icon && (
-                        <View style={styles.icon}>
+                        <View
+                            style={[
+                                styles.icon,
+                                multiline && {
+                                    maxHeight: lineHeight + 2 * PADDING,
+                                },
+                            ]}
+                        >
                             <Icon name={icon} color={colors.textSoft} />
                         </View>
                     )}
@@ -148,6 +155,7 @@ export function Field({
                             aria-hidden
                             style={[
                                 styles.words,
+                                icon && styles.besideIcon,
                                 styles.unseen,
                                 { minHeight: height },
                             ]}
@@ -187,6 +195,7 @@ export function Field({
                         }}
                         style={[
                             styles.words,
+                            icon && styles.besideIcon,
                             styles.input,
                             font,
                             multiline && {
@@ -228,7 +237,14 @@ const styles = StyleSheet.create({
     invalid: { borderColor: colors.rose },
     readOnly: { borderColor: colors.card, backgroundColor: colors.background },
     line: { flexDirection: "row", overflow: "hidden" },
-    icon: { justifyContent: "center", marginLeft: 14, marginRight: -6 },
+    icon: {
+        position: "absolute",
+        top: 0,
+        bottom: 0,
+        left: 14,
+        justifyContent: "center",
+    },
+    besideIcon: { paddingLeft: 44 },
     words: {
         flex: 1,
         minWidth: 0,
