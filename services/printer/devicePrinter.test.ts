@@ -82,3 +82,18 @@ test("a print that fails or comes out empty leaves no file", async () => {
     await expect(devicePrinter.toPdf(PAGE, A4)).rejects.toThrow("writing");
     expect(mockDisk.size).toBe(0);
 });
+
+test("a printer that does not answer is given up on, and its late file is removed", async () => {
+    jest.useFakeTimers();
+    let finish;
+    mockPrint.mockReturnValue(new Promise(resolve => (finish = resolve)));
+    const failure = devicePrinter.toPdf(PAGE, A4).catch(error => error.message);
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await failure).toMatch("did not answer");
+
+    mockDisk.set(PRINTED, PDF);
+    finish({ uri: PRINTED, numberOfPages: 2 });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(mockDisk.size).toBe(0);
+    jest.useRealTimers();
+});

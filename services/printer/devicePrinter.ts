@@ -1,5 +1,9 @@
 import { File } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
+import {
+    type FilePrintOptions,
+    type FilePrintResult,
+    printToFileAsync,
+} from "expo-print";
 import { Platform } from "react-native";
 import { PAGE_MARGIN } from "@/domain/summary/paper";
 import { removePrintedFiles } from "@/services/files/deviceFiles";
@@ -14,6 +18,20 @@ const MARGINS = {
     left: PAGE_MARGIN,
 };
 
+const MOST_WAIT_MS = 30_000;
+
+/** expo-print never answers if its web view dies or fails to start loading. */
+function printInTime(options: FilePrintOptions) {
+    return new Promise<FilePrintResult>((resolve, reject) => {
+        const printing = printToFileAsync(options);
+        const timer = setTimeout(() => {
+            reject(new Error("The printer did not answer."));
+            printing.finally(removePrintedFiles).catch(() => {});
+        }, MOST_WAIT_MS);
+        void printing.then(resolve, reject).then(() => clearTimeout(timer));
+    });
+}
+
 export const devicePrinter: Printer = {
     async toPdf(page, paper) {
         // iOS takes its margins as an option, and Android only from CSS.
@@ -23,7 +41,7 @@ export const devicePrinter: Printer = {
             paper: isIos ? undefined : paper,
         });
         try {
-            const { uri, numberOfPages } = await printToFileAsync({
+            const { uri, numberOfPages } = await printInTime({
                 html,
                 width: paper.width,
                 height: paper.height,
