@@ -1,11 +1,10 @@
 import type { BreathingKind, BreathPhase } from "@/domain/tools/breathing";
 
 type BreathingWords = {
-    /** What it is for. */
+    /** What it is for. Every screen calls it this. */
     name: string;
     /** Its usual name, unless that is only its counts. */
     knownAs?: string;
-    title: string;
     about: string;
     breatheOut: string;
 };
@@ -14,20 +13,17 @@ export const BREATHING_WORDS: Record<BreathingKind, BreathingWords> = {
     box: {
         name: "Steady",
         knownAs: "Box",
-        title: "Box breathing",
         about: "For when you are wound up. Box breathing: in, hold, out, hold, for four counts each.",
         breatheOut: "slowly and evenly",
     },
     "478": {
         name: "Wind down",
-        title: "4-7-8 breathing",
         about: "For the end of the day. In for four, hold for seven, out for eight.",
         breatheOut: "through your mouth",
     },
     coherent: {
         name: "Calm",
         knownAs: "Coherent",
-        title: "Coherent breathing",
         about: "For any time, and the gentlest. Coherent breathing: in for five, out for five.",
         breatheOut: "slowly and evenly",
     },

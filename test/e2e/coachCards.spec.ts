@@ -154,7 +154,7 @@ test("each of a reply's buttons comes back to the chat, and an unknown one is dr
     );
 
     for (const [marker, title, leave] of [
-        ["478", "4-7-8 breathing", "Close"],
+        ["478", "Wind down breathing", "Close"],
         ["grounding", "Grounding", "Close"],
         ["write", "Write it down", "Back"],
         ["goal", "Set a small goal", /^(Back|Close)$/],

@@ -100,7 +100,7 @@ test.describe("a day", () => {
         await app.expectAccessible();
         for (const [row, shown] of [
             [/^Sleep diary/, /Sleep diary|13.January/],
-            [/^Box breathing, 3 minutes/, "3:00"],
+            [/^Steady breathing, 3 minutes/, "3:00"],
             [/Dread went from 80 to 45/, "dread"],
             [/^After the meeting/, "Line 8."],
         ]) {

@@ -67,7 +67,7 @@ test.describe("breathing", () => {
         await expect(app.text("2:40 left")).toBeVisible();
 
         await skipToEnd(app);
-        await expect(figure(app, "3:12 of box breathing")).toBeVisible();
+        await expect(figure(app, "3:12 of steady breathing")).toBeVisible();
         await app.expectAccessible();
         await app.tap("Check in");
         await expect(app.button("Save check-in")).toBeVisible();
@@ -132,14 +132,14 @@ test.describe("breathing", () => {
         await app.tap(/^Calm, /);
         await begin(app);
         await skipToEnd(app);
-        await expect(figure(app, "1:00 of coherent breathing")).toBeVisible();
+        await expect(figure(app, "1:00 of calm breathing")).toBeVisible();
         await expect(figure(app, "1 calming tool this week")).toBeVisible();
         expect(await app.get("pulses")).toBeNull();
         await app.choose("The same");
         await app.choose("Better");
         await app.tap("Done");
         await app.tap(
-            "Coherent breathing has helped, You felt better after it once"
+            "Calm breathing has helped, You felt better after it once"
         );
         await expect(app.text(/^1.better$/)).toBeVisible();
         await app.expectAccessible();

@@ -10,7 +10,7 @@ export function toolLooks(kind: ToolKind): ToolLooks {
     if (kind === "grounding")
         return { title: "Grounding", icon: "eye-outline", color: colors.moon };
     return {
-        title: BREATHING_WORDS[kind].title,
+        title: `${BREATHING_WORDS[kind].name} breathing`,
         icon: "weather-windy",
         color: BREATHING_COLORS[kind],
     };
