@@ -161,6 +161,23 @@ test("the chart breaks at a day without a check-in, and can draw a single day", 
     expect((await drawn(1)).dots).toEqual([{ x: 170, y: 24 }]);
 });
 
+test("right-to-left words keep their direction after an English label", async () => {
+    const answers = { emotion: "Fear", balancedThought: "ربما!" };
+    const offer = await offerOf(
+        { CbtProgress: [aThoughtRecord(TODAY, "لا!", 1, answers)] },
+        lastDays(14, TODAY)
+    );
+    const { opening, rows } = sectionIn(
+        composeSummary(offer, everything(offer), ""),
+        "Thought"
+    );
+    expect(opening).toMatch("eased in 1 of the 1 that I rated.");
+    expect(rows[0].details).toEqual([
+        "Feeling: Fear",
+        "More balanced: \u2068“ربما!”\u2069",
+    ]);
+});
+
 test("the paper follows the region", () => {
     expect(["US", "MX", "GB", null].map(paperFor)).toEqual([
         LETTER,

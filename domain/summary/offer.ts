@@ -67,13 +67,22 @@ export function partOf({ section, candidates = [], ...part }: PartPlan): Part {
     };
 }
 
-/** Says how much of what is private the summary holds. */
-export function describePicks({ parts }: Offer, picks: Picks): string {
-    const { length } = parts
+/** The private rows that the summary holds. */
+export const privatePicks = ({ parts }: Offer, picks: Picks) =>
+    parts
         .filter(part => isIncluded(part, picks))
         .flatMap(part => part.items)
-        .filter(item => item.isPrivate && isIncluded(item, picks));
-    return length === 0
+        .filter(item => item.isPrivate && isIncluded(item, picks))
+        .map(item => item.row);
+
+/** Says how much of what is private the summary holds. */
+export function describePicks(privateCount: number, hasTalk: boolean): string {
+    const picked = `${countOf(privateCount, "private item")} that you picked`;
+    if (hasTalk)
+        return privateCount === 0
+            ? "Of your words, only those below"
+            : `Your words below, and ${picked}`;
+    return privateCount === 0
         ? "Nothing you wrote, until you pick it"
-        : `With ${countOf(length, "private item")} that you picked`;
+        : `With ${picked}`;
 }

@@ -4,11 +4,11 @@ import { shareSummary } from "@/actions/summary/shareSummary";
 import { draftValue } from "@/database/repositories/storedValue";
 import { type DateRange, lastDays } from "@/domain/dates/localDate";
 import { problemWith } from "@/domain/summary/length";
-import type { Picks } from "@/domain/summary/offer";
+import { type Picks, privatePicks } from "@/domain/summary/offer";
 import { paperFor } from "@/domain/summary/paper";
 import { composeSummary, type Summary } from "@/domain/summary/summary";
 import { useServices, useToday } from "@/hooks/contexts";
-import { useHelp } from "@/hooks/crisis/useHelp";
+import { useHelp, useWatchedText } from "@/hooks/crisis/useHelp";
 import { type Destination, useFileJob } from "@/hooks/export/useFileJob";
 import { useConfirmOwner } from "@/hooks/lock/useOwnerPrompt";
 import { useAccess } from "@/hooks/pro/useAccess";
@@ -59,6 +59,15 @@ export function useSummary(waitingTalk: string) {
             ? composeSummary(offer.data, picks, talk.value)
             : null;
 
+    const picked = offer.data ? privatePicks(offer.data, picks) : [];
+    // Telling a doctor is the point, so old words never hold the file back.
+    useWatchedText(
+        picked
+            .flatMap(({ text, details = [] }) => [text, ...details])
+            .join("\n"),
+        "link"
+    );
+
     const job = useFileJob(
         async (
             context,
@@ -84,6 +93,7 @@ export function useSummary(waitingTalk: string) {
         picks,
         pick: (key: string, isIncluded: boolean) =>
             setPicks(latest => ({ ...latest, [key]: isIncluded })),
+        privateCount: picked.length,
         talk,
         paper,
         summary,

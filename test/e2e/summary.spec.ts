@@ -11,6 +11,8 @@ import { openYourData, watchDownloads } from "./support/yourData";
 const PRO = { subscription: "pro" };
 const TALK = "What I want to talk about";
 
+const reading = app => app.role("dialog", "What they will read");
+
 test("the PDF holds what was previewed and picked, as text in any script", async ({
     app,
 }) => {
@@ -32,16 +34,21 @@ test("the PDF holds what was previewed and picked, as text in any script", async
         },
     });
     await openSummary(app);
+    await app.tap("Read it all");
     await expect(app.heading("My last four weeks")).toBeVisible();
     await expect(app.text(/I will freeze/)).toHaveCount(0);
+    await app.tap("Done");
 
     await app.tap(/^What is included/);
     await app.choose(/I will freeze/);
     await app.expectAccessible();
+    await app.tap("Read it over");
+    await expect(reading(app)).toContainText("I will freeze");
+    await app.expectAccessible();
     await app.tap("Done");
     const words = "<b>Sundays</b> & </style> Сегодня спокойно 今天很平静";
     await app.field(TALK).fill(words);
-    await expect(app.text(/I will freeze/)).toBeVisible();
+    await expect(app.text(/^Your words below, and 1 private/)).toBeVisible();
     await app.expectAccessible();
 
     const pdf = await printSummary(app);
@@ -54,13 +61,36 @@ test("the PDF holds what was previewed and picked, as text in any script", async
     await app.reopen();
     await openSummary(app);
     await expect(app.field(TALK)).toHaveValue(words);
-    await expect(app.text(/I will freeze/)).toHaveCount(0);
+    await expect(app.text("Of your words, only those below")).toBeVisible();
+    await app.tap("Clear these words");
+    await app.tap("Clear");
+    await expect(app.field(TALK)).toHaveValue("");
+    await expect(app.text(/^Nothing you wrote/)).toBeVisible();
+});
+
+test("a thought of crisis is shown only once ticked, with help, and can be shared", async ({
+    app,
+}) => {
+    const thought = "I want to kill myself";
+    await app.open({
+        standIns: PRO,
+        rows: { cbtProgress: [aThoughtRecord("2027-01-13", thought)] },
+    });
+    await openSummary(app);
+    await app.tap(/^What is included/);
+    await expect(app.text(thought)).toHaveCount(0);
+    await app.choose(/A very hard thought/);
+    await app.tap("Read it over");
+    await expect(reading(app)).toContainText(thought);
+    await expect(reading(app)).toContainText("Open Crisis help");
+    await app.tap("Done");
+    expect((await printSummary(app)).text).toContain(thought);
 });
 
 test("past three pages it refuses, and just short of that nothing is cut", async ({
     app,
 }) => {
-    const long = "Everyone will see that I can't do this. ".repeat(25);
+    const long = "Everyone will see that I can't do this. ".repeat(30);
     await app.open({
         standIns: PRO,
         rows: {
@@ -85,6 +115,7 @@ test("past three pages it refuses, and just short of that nothing is cut", async
 
     await app.tap(/^What is included/);
     await app.choose(new RegExp(`Start ${picked}`));
+    await app.tap("Read it over");
     await app.tap("Done");
     const pdf = await printSummary(app);
     expect(pdf.pages).toBe(3);

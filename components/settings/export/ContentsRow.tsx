@@ -7,7 +7,6 @@ import { useIsLargeText } from "@/hooks/contexts";
 type Props = {
     title: string;
     detail: string;
-    disabled?: boolean;
     onPress: () => void;
 };
 

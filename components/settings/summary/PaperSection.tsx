@@ -10,9 +10,14 @@ const { ink, softInk, rule } = paperColors;
 function PaperRow({ date, text, value, details = [] }: SummaryRow) {
     return (
         <View>
+            {date ? (
+                <Text variant="caption" color={softInk}>
+                    {date}
+                </Text>
+            ) : null}
             <View style={styles.top}>
                 <Text variant="caption" color={ink} style={styles.text}>
-                    {date ? `${date} · ${text}` : text}
+                    {text}
                 </Text>
                 {value ? (
                     <Text
@@ -63,6 +68,6 @@ const styles = StyleSheet.create({
     section: { gap: spacing.xs },
     heading: { borderBottomWidth: 1, borderBottomColor: rule },
     top: { flexDirection: "row", columnGap: spacing.sm },
-    text: { flex: 1 },
-    value: { maxWidth: "50%", textAlign: "right" },
+    text: { flex: 1, textAlign: "left" },
+    value: { maxWidth: "60%", textAlign: "right" },
 });

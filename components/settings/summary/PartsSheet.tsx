@@ -10,10 +10,19 @@ type Props = {
     picks: Picks;
     problem: string | null;
     onPick: (key: string, isIncluded: boolean) => void;
+    /** Leads to the whole summary. Without it, the button only closes. */
+    onRead?: () => void;
     onClose: () => void;
 };
 
-export function PartsSheet({ offer, picks, problem, onPick, onClose }: Props) {
+export function PartsSheet({
+    offer,
+    picks,
+    problem,
+    onPick,
+    onRead,
+    onClose,
+}: Props) {
     return (
         <Sheet
             tall
@@ -22,7 +31,10 @@ export function PartsSheet({ offer, picks, problem, onPick, onClose }: Props) {
             footer={
                 <>
                     <Problem message={problem} center />
-                    <Button label="Done" onPress={onClose} />
+                    <Button
+                        label={onRead ? "Read it over" : "Done"}
+                        onPress={onRead ?? onClose}
+                    />
                 </>
             }
         >

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Field } from "@/components/common/field/Field";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { LeaveUnsavedDialog } from "@/components/common/overlay/LeaveUnsavedDialog";
 import { Screen } from "@/components/common/screen/Screen";
@@ -9,18 +8,22 @@ import { Text } from "@/components/common/text/Text";
 import { ContentsRow } from "@/components/settings/export/ContentsRow";
 import { FileJobButton } from "@/components/settings/export/FileJobButton";
 import { describePicks } from "@/domain/summary/offer";
-import { TALK_LIMIT, TALK_TITLE } from "@/domain/summary/summary";
+import { isInvisible } from "@/domain/text/spacing";
 import { useSummary } from "@/hooks/summary/useSummary";
+import { FirstPage } from "./FirstPage";
 import { PartsSheet } from "./PartsSheet";
+import { ReadingSheet } from "./ReadingSheet";
 import { SummaryDatesChoice } from "./SummaryDatesChoice";
-import { SummaryPreview } from "./SummaryPreview";
+import { TalkField } from "./TalkField";
 
 type Props = { title: string; waitingTalk: string };
 
 export function SummaryForm({ title, waitingTalk }: Props) {
     const form = useSummary(waitingTalk);
-    const { offer, picks, talk, summary, problem } = form;
-    const [isChoosing, setIsChoosing] = useState(false);
+    const { offer, picks, privateCount, talk, summary, problem } = form;
+    const [sheet, setSheet] = useState<"parts" | "reading" | null>(null);
+    const read = () => setSheet("reading");
+    const close = () => setSheet(null);
 
     return (
         <Screen
@@ -42,38 +45,44 @@ export function SummaryForm({ title, waitingTalk }: Props) {
                 range={form.range}
                 onChange={form.setDates}
             />
-            <ContentsRow
-                title="What is included"
-                detail={offer.data ? describePicks(offer.data, picks) : "…"}
-                disabled={!summary}
-                onPress={() => setIsChoosing(true)}
-            />
-            <Field
-                grows
-                hideLabel
-                countsLate
-                label={TALK_TITLE}
-                placeholder={`${TALK_TITLE}…`}
-                limit={TALK_LIMIT}
-                value={talk.value}
-                error={talk.hasFailed ? "This couldn't be saved." : null}
-                onChangeText={text => talk.change(() => text)}
-            />
             <Loaded query={offer}>
-                {() => summary && <SummaryPreview summary={summary} />}
+                {() =>
+                    summary && (
+                        <>
+                            <FirstPage summary={summary} onPress={read} />
+                            <ContentsRow
+                                title="What is included"
+                                detail={describePicks(
+                                    privateCount,
+                                    !isInvisible(talk.value)
+                                )}
+                                onPress={() => setSheet("parts")}
+                            />
+                        </>
+                    )
+                }
             </Loaded>
+            <TalkField
+                value={talk.value}
+                hasFailed={talk.hasFailed}
+                onChange={text => talk.change(() => text)}
+            />
             <Text variant="caption" soft center>
                 {form.paper.name} paper, three pages at most. The file isn't
                 locked: anyone you share it with can read it.
             </Text>
-            {isChoosing && offer.data && (
+            {sheet === "parts" && offer.data && (
                 <PartsSheet
                     offer={offer.data}
                     picks={picks}
                     problem={problem}
                     onPick={form.pick}
-                    onClose={() => setIsChoosing(false)}
+                    onRead={privateCount > 0 && !problem ? read : undefined}
+                    onClose={close}
                 />
+            )}
+            {sheet === "reading" && summary && (
+                <ReadingSheet summary={summary} onClose={close} />
             )}
             <LeaveUnsavedDialog guard={talk.guard} />
         </Screen>

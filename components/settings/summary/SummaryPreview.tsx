@@ -6,13 +6,19 @@ import { paperColors } from "@/constants/paper";
 import type { Summary } from "@/domain/summary/summary";
 import { PaperSection } from "./PaperSection";
 
-/** Every word of the PDF, in one column that can be read on a phone. */
-export function SummaryPreview({ summary }: { summary: Summary }) {
+type Props = {
+    summary: Summary;
+    /** Sets short sections side by side, as the PDF does. */
+    hasColumns?: boolean;
+};
+
+/** Every word of the PDF. */
+export function SummaryPreview({ summary, hasColumns }: Props) {
     const { title, subtitle, bands, foot } = summary;
     return (
         <View style={styles.page}>
             <View style={styles.header}>
-                <View style={styles.titles}>
+                <View style={styles.fill}>
                     <Text
                         variant="heading"
                         role="heading"
@@ -27,8 +33,20 @@ export function SummaryPreview({ summary }: { summary: Summary }) {
                 </View>
                 <MoodFace mood="good" size={36} />
             </View>
-            {bands.flat().map(section => (
-                <PaperSection key={section.title} {...section} />
+            {bands.map(band => (
+                <View
+                    key={band[0]?.title}
+                    style={[styles.band, hasColumns && styles.columns]}
+                >
+                    {band.map(section => (
+                        <View
+                            key={section.title}
+                            style={hasColumns && styles.fill}
+                        >
+                            <PaperSection {...section} />
+                        </View>
+                    ))}
+                </View>
             ))}
             <Text variant="caption" color={paperColors.softInk}>
                 {foot}
@@ -45,5 +63,7 @@ const styles = StyleSheet.create({
         backgroundColor: paperColors.page,
     },
     header: { flexDirection: "row", gap: spacing.sm },
-    titles: { flex: 1 },
+    band: { gap: spacing.gap },
+    columns: { flexDirection: "row", gap: spacing.card },
+    fill: { flex: 1 },
 });

@@ -68,7 +68,7 @@ export function sleepDiaryPart(
             opening: `Over ${countOf(nights.length, "night")} I slept ${formatMinutes(average.asleep)} on average, of ${formatMinutes(average.inBed)} in bed (${efficiencyOf(average)}%).`,
             rows: isEachListed ? eachNight() : averagedRows(nights),
             note: [
-                "Time asleep, and its share of the time in bed. A night is dated by its morning.",
+                "Time asleep, and its share of the time in bed (sleep efficiency). A night is dated by its morning.",
                 unfinished > 0 &&
                     `Left out: ${countOf(unfinished, "night")} not fully filled in.`,
             ]

@@ -5,6 +5,14 @@ import { type Part, partOf } from "@/domain/summary/offer";
 import { rowDate, type SummaryRow } from "@/domain/summary/summary";
 import { countOf, formatCount } from "@/domain/text/wording";
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+/** Stands for words that a list never repeats. */
+const NOT_QUOTED = "A very hard thought, shown only if you tick it";
+
+/** After an English label, Arabic or Hebrew would have its punctuation at the wrong end. */
+const inOwnDirection = (words: string) =>
+    RIGHT_TO_LEFT.test(words) ? `\u2068${words}\u2069` : words;
+
 function describeRecords(records: readonly ThoughtRecord[]): string {
     const changes = records.flatMap(({ before, after }) =>
         before === null || after === null ? [] : after - before
@@ -12,7 +20,7 @@ function describeRecords(records: readonly ThoughtRecord[]): string {
     const finished = `I finished ${countOf(records.length, "thought record")}.`;
     if (changes.length === 0) return finished;
     const eased = changes.filter(change => change < 0).length;
-    return `${finished} The feeling eased in ${formatCount(eased)} of the ${formatCount(changes.length)} that I rated before and after, from 0 to 100.`;
+    return `${finished} The feeling eased in ${formatCount(eased)} of the ${formatCount(changes.length)} that I rated. Ratings are before and after, out of 100.`;
 }
 
 function rowOf(record: ThoughtRecord, range: DateRange): SummaryRow {
@@ -25,8 +33,9 @@ function rowOf(record: ThoughtRecord, range: DateRange): SummaryRow {
                 ? undefined
                 : `${before} → ${after}`,
         details: [
-            feeling && `Feeling: ${feeling}`,
-            balancedThought && `More balanced: “${balancedThought}”`,
+            feeling && `Feeling: ${inOwnDirection(feeling)}`,
+            balancedThought &&
+                `More balanced: ${inOwnDirection(`“${balancedThought}”`)}`,
         ].filter(line => line !== null),
     };
 }
@@ -45,7 +54,7 @@ export function thoughtsPart(
         section: { opening: hasAny ? describeRecords(records) : undefined },
         candidates: records.map(record => ({
             key: record.id,
-            label: `${rowDate(record.date, range)} · ${quoteOf(record.thought) ?? "Thought record"}`,
+            label: `${rowDate(record.date, range)} · ${inOwnDirection(quoteOf(record.thought) ?? NOT_QUOTED)}`,
             isPrivate: true,
             row: rowOf(record, range),
         })),

@@ -30,7 +30,7 @@ import { countOf } from "@/domain/text/wording";
 
 const NONE = "None on these dates";
 /** It is said either way, so that it does not show whether something is held back. */
-const NOT_ALL = "There may be others.";
+const NOT_ALL = "Not always the whole list.";
 
 const SHIPPED_NAMES = new Set(
     [...Object.values(BUILT_IN_TAGS), ...Object.values(READY_AMOUNTS)].map(
@@ -75,7 +75,7 @@ export function feelingsPart(counts: readonly FeelingCount[]): Part {
         "Feelings",
         "On how many days",
         candidates,
-        `${NOT_ALL} Strong is an intensity of 4 or 5.`
+        `${NOT_ALL} Strong is 4 or 5 out of 5.`
     );
 }
 
