@@ -43,6 +43,7 @@ export type Routes = {
         { filter?: Partial<SearchFilter>; opensKeyboard?: boolean } | undefined;
     Crisis: { isUrgent?: boolean } | undefined;
     SeeingSomeone: undefined;
+    Pond: undefined;
     Settings: undefined;
     Tags: undefined;
     Amounts: undefined;

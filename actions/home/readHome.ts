@@ -13,6 +13,7 @@ import {
 } from "@/database/repositories/backupState";
 import { listCheckInDrafts } from "@/database/repositories/checkInDrafts";
 import { listStreakRuns } from "@/database/repositories/checkInRuns";
+import { readWeekSoFar } from "@/database/repositories/deeds";
 import { listJournalDrafts } from "@/database/repositories/journalDrafts";
 import {
     findFirstCheckInDate,
@@ -22,16 +23,20 @@ import {
 } from "@/database/repositories/moodEntries";
 import { readPastSuggestions } from "@/database/repositories/pastSuggestions";
 import { hasSafetyPlan } from "@/database/repositories/safetyPlan";
+import { findFrogName, listVisitors } from "@/database/repositories/pond";
 import { appState } from "@/database/schema/internal";
 import {
     activityTags,
     amounts,
     drafts,
     experiments,
+    frog,
     goals,
+    journalEntries,
     moodEntries,
     safetyPlanLines,
     toolSessions,
+    visitors,
     weeklyReports,
 } from "@/database/schema/records";
 import { addMonths, lastDays, type LocalDate } from "@/domain/dates/localDate";
@@ -46,6 +51,9 @@ export const HOME_TABLES = [
     weeklyReports,
     goals,
     experiments,
+    journalEntries,
+    visitors,
+    frog,
     appState,
 ];
 
@@ -69,7 +77,10 @@ export async function readHome(db: Queries, today: LocalDate) {
             runs: listStreakRuns(db, today),
             firstCheckInOn: findFirstCheckInDate(db),
             checkIns: listCheckIns(db, lastDays(1, today)),
-            fortnight: listDayMoods(db, lastDays(14, today)),
+            month: listDayMoods(db, lastDays(30, today)),
+            week: readWeekSoFar(db, today),
+            visitors: listVisitors(db),
+            frogName: findFrogName(db),
             latest: findLatestCheckIn(db, today),
             tags: listTags(db),
             amounts: listAmounts(db),
@@ -86,9 +97,11 @@ export async function readHome(db: Queries, today: LocalDate) {
             hasSafetyPlan: hasSafetyPlan(db),
             yearAgo: readYearAgo(db, today),
         });
+    const { from } = lastDays(14, today);
     return {
         ...records,
         today,
+        fortnight: records.month.filter(day => day.localDate >= from),
         streak: streakFromRuns(runs, today),
         mendedStreak: mendedLength(runs, today),
         needsBackup: !backupDay && !isOfferAnswered,

@@ -3,6 +3,7 @@ import { CheckInScreen } from "@/screens/subpages/home/CheckInScreen";
 import { CrisisScreen } from "@/screens/subpages/home/CrisisScreen";
 import { EditCheckInScreen } from "@/screens/subpages/home/EditCheckInScreen";
 import { HistoryScreen } from "@/screens/subpages/home/HistoryScreen";
+import { PondScreen } from "@/screens/subpages/home/PondScreen";
 import { SearchScreen } from "@/screens/subpages/home/SearchScreen";
 import { SeeingSomeoneScreen } from "@/screens/subpages/home/SeeingSomeoneScreen";
 
@@ -24,6 +25,7 @@ export const homeScreens = (
             options={SLIDE_FROM_BOTTOM}
         />
         <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Pond" component={PondScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="SeeingSomeone" component={SeeingSomeoneScreen} />
     </Stack.Group>

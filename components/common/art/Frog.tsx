@@ -1,13 +1,14 @@
 import { memo } from "react";
-import Awful from "@/assets/art/frog-awful.svg";
 import Calm from "@/assets/art/frog-calm.svg";
+import Close from "@/assets/art/frog-close.svg";
 import Good from "@/assets/art/frog-good.svg";
 import Great from "@/assets/art/frog-great.svg";
 import Low from "@/assets/art/frog-low.svg";
 import Okay from "@/assets/art/frog-okay.svg";
 import type { Mood } from "@/domain/entities/moodEntry";
 
-export type FrogPose = Mood | "calm";
+/** "Close" keeps someone company on a hard day. */
+export type FrogPose = Mood | "calm" | "close";
 
 type Props = { pose: FrogPose; /** Its width. */ size: number };
 
@@ -17,7 +18,8 @@ const POSES = {
     good: Good,
     okay: Okay,
     low: Low,
-    awful: Awful,
+    awful: Close,
+    close: Close,
     calm: Calm,
 };
 

@@ -1,3 +1,5 @@
+import type { Place } from "@/domain/pond/visitorKind";
+
 // Where things are in assets/art/pond.svg, in its own units.
 
 export const POND = {
@@ -7,25 +9,53 @@ export const POND = {
 };
 
 export const FROG = { x: 136, y: 256, size: 118 };
+/** On a hard day it comes nearer. */
+export const CLOSE_FROG = { x: 131, y: 256, size: 128 };
 
 /** One for each milestone: the middle of its pad, and its width. */
 export const LILIES = [
-    { x: 70, y: 432, size: 70 },
-    { x: 326, y: 420, size: 66 },
-    { x: 74, y: 384, size: 46 },
-    { x: 346, y: 378, size: 38 },
-    { x: 118, y: 356, size: 34 },
-    { x: 272, y: 358, size: 34 },
+    { x: 62, y: 434, size: 62 },
+    { x: 330, y: 432, size: 58 },
+    { x: 20, y: 408, size: 36 },
+    { x: 371, y: 404, size: 34 },
+    { x: 119, y: 354, size: 30 },
+    { x: 273, y: 354, size: 30 },
 ];
 
-/** In the order they light up, so that any number of them looks balanced. */
+/** The middle of a visitor's square, and its width. */
+export type Seat = { x: number; y: number; size: number };
+
+/** Two in each place. All are below the frog's words, however wide those grow. */
+export const SEATS: Record<Place, [Seat, Seat]> = {
+    pad: [
+        { x: 114, y: 390, size: 42 },
+        { x: 277, y: 385, size: 42 },
+    ],
+    water: [
+        { x: 328, y: 372, size: 54 },
+        { x: 62, y: 372, size: 54 },
+    ],
+    bank: [
+        { x: 48, y: 311, size: 56 },
+        { x: 343, y: 311, size: 56 },
+    ],
+    air: [
+        { x: 284, y: 284, size: 48 },
+        { x: 106, y: 284, size: 48 },
+    ],
+};
+
+/** Takes the place of the second seat in the air, where the frog's words leave it room. */
+export const HIGH_SEAT: Seat = { x: 38, y: 212, size: 50 };
+
+/** In the order they light up, so that any number of them looks balanced. They keep off the seats. */
 // prettier-ignore
 export const FIREFLIES = [
-    [286, 264], [88, 282], [330, 292], [50, 252], [272, 312], [118, 318],
-    [356, 228], [30, 332], [322, 326], [106, 250], [66, 346], [352, 268],
-    [20, 226], [304, 238], [68, 308], [374, 296], [122, 284], [296, 296],
-    [36, 280], [300, 388], [44, 192], [376, 250], [94, 336], [344, 342],
-    [14, 262], [328, 256], [40, 372], [264, 282], [66, 222], [372, 360],
+    [312, 256], [76, 264], [262, 322], [46, 256], [340, 268], [122, 324],
+    [356, 222], [20, 272], [298, 322], [88, 314], [368, 282], [94, 356],
+    [326, 232], [12, 238], [298, 352], [66, 240], [376, 250], [26, 362],
+    [368, 358], [132, 262], [258, 262], [16, 172], [344, 198], [104, 428],
+    [290, 430], [62, 170], [374, 184], [64, 278], [320, 280], [32, 386],
 ] as const;
 
 /** As the sky is cropped the moon sinks and moves aside, clear of the buttons and the frog's words. */
