@@ -83,11 +83,9 @@ function firstLine(facts: FrogFacts, day: number): string {
     const { today, latest, streak, visitors } = facts;
     const newcomer = newcomerOn(visitors, today);
     if (newcomer) return `Look! ${describeArrival(newcomer)}.`;
-    if (!latest)
-        return (
-            remark(facts, day) ??
-            "Hello! Each day you check in lights a firefly."
-        );
+    if (!latest && visitors.length === 0)
+        return "Hello! Each day you check in lights a firefly.";
+    if (!latest) return remark(facts, day) ?? lineFor(GREETINGS, day);
 
     const daysSince = daysBetween(latest.localDate, today);
     if (daysSince > BREAK_DAYS)
@@ -117,7 +115,7 @@ export function frogLines(facts: FrogFacts): string[] {
         firstLine(facts, day),
         frogName
             ? `${frogName}, at your service.`
-            : "I have no name yet. Give me one in Your pond?",
+            : "I have no name yet. Will you think of one?",
         ...listNoticed(week, goals, today).map(each => each.words),
         ...noticeCheckIns(facts),
         `The moon is ${describeMoon(facts.moonPhase)} tonight. I checked.`,

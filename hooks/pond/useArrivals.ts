@@ -10,8 +10,8 @@ import { whenQuiet } from "@/hooks/records/whenQuiet";
 import { useMomentStore } from "@/stores/momentStore";
 import { useNextStepStore } from "@/stores/nextStepStore";
 
-/** Long enough for a launch to finish, and for a milestone to open first. */
-const PAUSE_MS = 900;
+/** Long enough for the tabs to be read at launch, and for a milestone to open first. */
+const PAUSE_MS = 400;
 
 /** Looks for a visitor each time that Home comes to rest, or its records change, with nothing over it. */
 export function useArrivals(
