@@ -78,7 +78,7 @@ export const ASIDES = [
     "It all adds up.",
     "That's time for you.",
     "The {visitor} told me.",
-    "Ripples, all of them.",
+    "It makes ripples.",
     "Quietly done.",
     "I noticed.",
     "The {visitor} approves.",

@@ -21,6 +21,7 @@ import { sumOf } from "@/domain/lists/sumOf";
 import { type DayMood, isHardMood } from "@/domain/mood/moodScale";
 import { milestoneAfter } from "@/domain/streak/milestones";
 import type { Streak } from "@/domain/streak/streak";
+import { lengthOf } from "@/domain/text/length";
 import { BREAK_DAYS, describeArrival, newcomerOn } from "./arrivals";
 import { describeMoon } from "./moon";
 import { listNoticed, thisWeek, type WeekSoFar } from "./noticed";
@@ -41,6 +42,9 @@ export type FrogFacts = {
     /** From `morningAfterWords`. */
     morningAfter: string | null;
 };
+
+/** About what three lines of the bubble hold. */
+const LONGEST_LINE = 56;
 
 /** A different one each day, until the list comes round. */
 const lineFor = (lines: readonly string[], day: number) =>
@@ -75,14 +79,16 @@ function remark(facts: FrogFacts, day: number): string | undefined {
     if (!fact) return undefined;
 
     const names = listSitters(visitors, today).map(id => VISITORS[id].name);
-    const witness = (lineFor(names, day) || "pond").toLowerCase();
-    return `${fact} ${lineFor(ASIDES, day).replace("{visitor}", witness)}`;
+    const seenBy = (witness: string) =>
+        `${fact} ${lineFor(ASIDES, day).replace("{visitor}", witness)}`;
+    const line = seenBy(lineFor(names, day).toLowerCase() || "pond");
+    return lengthOf(line) > LONGEST_LINE ? seenBy("pond") : line;
 }
 
 function firstLine(facts: FrogFacts, day: number): string {
     const { today, latest, streak, visitors } = facts;
     const newcomer = newcomerOn(visitors, today);
-    if (newcomer) return `Look! ${describeArrival(newcomer)}.`;
+    if (newcomer) return `${describeArrival(newcomer)}!`;
     if (!latest && visitors.length === 0)
         return "Hello! Each day you check in lights a firefly.";
     if (!latest) return remark(facts, day) ?? lineFor(GREETINGS, day);
@@ -94,7 +100,7 @@ function firstLine(facts: FrogFacts, day: number): string {
 
     const nextLily = milestoneAfter(streak.best);
     if (nextLily === streak.length + 1 && streak.best === streak.length)
-        return `One more day and the ${nextLily}-day lily opens.`;
+        return `${streak.length} days in a row. One more, and a lily opens.`;
     return remark(facts, day) ?? lineFor(MUSINGS, day);
 }
 
