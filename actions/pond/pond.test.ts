@@ -33,12 +33,12 @@ async function pondWith(records) {
         context.clock.set(time);
         return welcomeVisitor(context, soughtHelpAt);
     };
-    const linesOn = async day =>
+    const linesOn = async (day, morningAfter = null) =>
         frogLines({
             ...(await readHome(context.db, day)),
             moonPhase: 0.5,
             isHardMoment: false,
-            morningAfter: null,
+            morningAfter,
         });
     return { ...context, visitAt, linesOn };
 }
@@ -212,5 +212,7 @@ describe("the frog", () => {
             Visitor: [aVisitor("snail", TODAY)],
         });
         expect((await linesOn(TODAY)).join()).not.toMatch(/week|snail|!/);
+        const question = "Last night was heavy. How is this morning?";
+        expect((await linesOn(TODAY, question))[0]).toBe(question);
     });
 });

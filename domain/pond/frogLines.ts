@@ -111,8 +111,12 @@ function firstLine(facts: FrogFacts, day: number): string {
 export function frogLines(facts: FrogFacts): string[] {
     const { today, latest, week, goals, frogName } = facts;
     const day = dayNumber(today);
+    // With a morning after, today's mood is from the small hours and no longer news.
     if (latest?.localDate === today && isHardMood(latest.mood))
-        return [pairFor(HARD_DAY_OPENINGS, COMPANY, day), ...COMPANY];
+        return [
+            facts.morningAfter ?? pairFor(HARD_DAY_OPENINGS, COMPANY, day),
+            ...COMPANY,
+        ];
     if (facts.isHardMoment)
         return ["I'm here with you. Take your time.", ...COMPANY];
     if (facts.morningAfter) return [facts.morningAfter, ...COMPANY];
