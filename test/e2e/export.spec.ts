@@ -2,6 +2,7 @@ import { addDays } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { readJson, readTables, unzip } from "@/test/builders/exportFiles";
+import { aVisitor } from "@/test/builders/visitor";
 import { expect, test } from "./support/test";
 import {
     downloadAfter,
@@ -124,7 +125,9 @@ test("after a lapse, export works to the end of the last day shown", async ({
 });
 
 test("a failed export says so, and can be tried again", async ({ app }) => {
-    await app.open({ rows: SMALL_DIARY_ROWS, standIns: PRO });
+    // Today's visitor has come. A write in the background would have the counts read again, and fail first.
+    const visitors = [aVisitor("snail", "2027-01-21")];
+    await app.open({ rows: { ...SMALL_DIARY_ROWS, visitors }, standIns: PRO });
     await openYourData(app);
     await expect(app.button(/and 8 other records/)).toBeVisible();
 
