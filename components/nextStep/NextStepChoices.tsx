@@ -17,6 +17,7 @@ type Props = {
     offer: NextStepOffer;
     /** Whether a choice opens over this screen or in its place. */
     how: "push" | "replace";
+    without?: (typeof WAYS)[number]["name"];
     onChosen?: () => void;
 };
 
@@ -45,7 +46,7 @@ const WAYS = [
 ] as const;
 
 /** One calming tool, and the ways to put it into words. */
-export function NextStepChoices({ offer, how, onChosen }: Props) {
+export function NextStepChoices({ offer, how, without, onChosen }: Props) {
     const choices = useNextStepChoices(offer, how);
     const isLargeText = useIsLargeText();
     const isNarrow = useIsNarrow();
@@ -66,7 +67,9 @@ export function NextStepChoices({ offer, how, onChosen }: Props) {
                 />
             </View>
             <EqualColumns>
-                {WAYS.filter(way => choices[way.name]).map(way => (
+                {WAYS.filter(
+                    ({ name }) => name !== without && choices[name]
+                ).map(way => (
                     <Card
                         key={way.name}
                         label={`${way.verb} ${way.rest}`}

@@ -73,3 +73,30 @@ test("a worry is logged in one step and sorted later, and one that shows risk is
     await app.tap("Sort it");
     await expect(app.heading("Let's put the exercise down")).toBeVisible();
 });
+
+test("a thought that feels stronger afterwards leads to something else, and to help", async ({
+    app,
+}) => {
+    await app.open();
+    await app.goTo("Tools");
+    await app.tap(/^Untangle a thought, /);
+    await app.field("The thought").fill("I'll freeze");
+    await app.tap("Next");
+    await app.role("slider", /^How strong it felt/).press("ArrowRight");
+    await app.tap("Next");
+    for (let step = 0; step < 3; step++) await app.tap("Skip");
+    for (let press = 0; press < 2; press++)
+        await app
+            .role("slider", /^How strong it feels now/)
+            .press("ArrowRight");
+    await app.tap("Next");
+    await app.tap("Finish");
+
+    await expect(app.heading("Let's try something else")).toBeVisible();
+    await expect(app.button("Crisis help")).toBeVisible();
+    await expect(app.button("Write it down")).toBeVisible();
+    await expect(app.button("Untangle a thought")).toBeHidden();
+    await app.tap(/^Breathe for a minute/);
+    await app.tap("Close");
+    await expect(app.button("Past thoughts")).toBeVisible();
+});

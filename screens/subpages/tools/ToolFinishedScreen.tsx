@@ -6,12 +6,15 @@ import { FigureCard } from "@/components/common/card/FigureCard";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Problem } from "@/components/common/text/Problem";
+import { CrisisHelpButton } from "@/components/crisis/CrisisHelpButton";
 import { FeltAfterChoice } from "@/components/tabs/tools/finish/FeltAfterChoice";
-import { SomethingElse } from "@/components/tabs/tools/finish/SomethingElse";
+import {
+    SOMETHING_ELSE,
+    SomethingElse,
+} from "@/components/tabs/tools/finish/SomethingElse";
 import { GroundingNote } from "@/components/tabs/tools/grounding/GroundingNote";
 import { NightGlow } from "@/components/tabs/tools/NightGlow";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
-import { colors } from "@/constants/colors";
 import { formatCount } from "@/domain/text/wording";
 import { formatSeconds } from "@/domain/tools/formatSeconds";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
@@ -25,7 +28,7 @@ const TITLE = "You took a moment for yourself";
 const REPLIES = {
     better: "Good. Tools will remember what helps.",
     same: "That's fine. It doesn't always shift.",
-    worse: "It isn't you. No tool suits every moment.",
+    worse: SOMETHING_ELSE.message,
 };
 
 export function ToolFinishedScreen({
@@ -47,10 +50,7 @@ export function ToolFinishedScreen({
                 onPress={goBack}
             />
             {isWorse ? (
-                <TextButton
-                    icon="lifebuoy"
-                    label="Crisis help"
-                    color={colors.rose}
+                <CrisisHelpButton
                     onPress={() => navigation.navigate("Crisis")}
                 />
             ) : (
@@ -78,7 +78,7 @@ export function ToolFinishedScreen({
                         />
                     )
                 }
-                title={isWorse ? "Let's try something else" : TITLE}
+                title={isWorse ? SOMETHING_ELSE.title : TITLE}
                 message={felt ? REPLIES[felt] : QUESTION}
             >
                 <FeltAfterChoice value={felt} onChange={choose} />

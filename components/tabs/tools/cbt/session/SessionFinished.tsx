@@ -10,6 +10,7 @@ import { useAccess } from "@/hooks/pro/useAccess";
 import { recapOf, type Worksheet } from "@/domain/cbt/worksheet";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { ExerciseFeltWorse } from "./ExerciseFeltWorse";
 
 type Props = { sheet: Worksheet; color: string };
 
@@ -22,11 +23,14 @@ export function SessionFinished({ sheet, color }: Props) {
     const goBack = useGoBack();
     const isHardMoment = useIsHardMoment();
     const access = useAccess();
-    const { practice, risk } = recapOf(sheet);
+    const { practice, risk, shifts } = recapOf(sheet);
     const isSubdued = isHardMoment || risk.level !== "none";
     const exercise = isExercise({ programId: sheet.programme.id })
         ? EXERCISE_SCENES[sheet.session.id]
         : undefined;
+    const feelsWorse = shifts.some(({ before, after }) => after > before);
+    if (exercise && feelsWorse && risk.level === "none")
+        return <ExerciseFeltWorse />;
     // After words that show risk, nothing is shown as untangled or put away.
     const scene = isSubdued
         ? "sessionDoneQuietly"
