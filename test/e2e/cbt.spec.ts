@@ -62,6 +62,18 @@ test("a free user gets the first session, and keeps past answers to locked ones"
     await expect(app.heading("Moonpond Pro")).toBeVisible();
 });
 
+test("a programme's first page keeps help in view on a small phone", async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openProgramme(app, "Stress", {});
+    await app.tap("Start session 1");
+    await expect(app.button("Crisis help")).toBeInViewport({ ratio: 1 });
+    await app.tap("Crisis help");
+    await expect(app.button("Call 988")).toBeVisible();
+});
+
 test("doing a session again keeps the earlier answers", async ({ app }) => {
     const first = {
         thought: "I'm behind",

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
-import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
-import { colors } from "@/constants/colors";
 import type { Step } from "@/domain/cbt/content/programme";
 
 type Props = { links: Step["links"]; color: string };
 
+/** The tools that a step leads to. Its link to help is in the footer, always in view. */
 export function StepLinks({ links, color }: Props) {
     const navigation = useNavigation();
-    if (links.length === 0) return null;
+    if (links.every(link => link === "help")) return null;
     return (
         <RowGroup>
             {links.includes("breathing") && (
@@ -34,16 +33,6 @@ export function StepLinks({ links, color }: Props) {
                     detail="One sense at a time"
                     onPress={() => navigation.navigate("Grounding")}
                 />
-            )}
-            {links.includes("help") && (
-                <ClearOfToasts>
-                    <Row
-                        icon="lifebuoy"
-                        color={colors.rose}
-                        title="Crisis help"
-                        onPress={() => navigation.navigate("Crisis")}
-                    />
-                </ClearOfToasts>
             )}
         </RowGroup>
     );
