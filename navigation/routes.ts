@@ -64,7 +64,14 @@ export type Routes = {
     Privacy: undefined;
 
     JournalEditor:
-        | { id?: string; type?: JournalType; prompt?: string; opening?: string }
+        | {
+              id?: string;
+              type?: JournalType;
+              prompt?: string;
+              opening?: string;
+              /** Opens the editor over the entry's page, so that Save and Back return there. */
+              isOverPage?: boolean;
+          }
         | undefined;
     Goal: { id: string };
     /**

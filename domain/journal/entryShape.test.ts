@@ -33,6 +33,10 @@ it("finds a first step only where one is named", () => {
     ]);
 });
 
+it("names no first step for a stray space", () => {
+    expect(AIM_AND_STEP.join(["Swim", " "])).toBe("Swim");
+});
+
 it("leaves gratitude in paragraphs on an open page", () => {
     expect(shapeOf("gratitude", "One\n\nTwo\n\nThree")).toBeNull();
     expect(shapeOf("gratitude", "One\nTwo\nThree\n")).toBe(THREE_LINES);

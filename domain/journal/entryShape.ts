@@ -22,7 +22,9 @@ export const THREE_LINES: Shape = {
 
 /** Names the step in the text itself, so that it reads the same in an export. */
 const STEP = "First step: ";
-const ENDS_WITH_STEP = new RegExp(`^(?:([^]+)\\n\\n)?${STEP}([^\\n]+)$`);
+const ENDS_WITH_STEP = new RegExp(
+    `^(?:([^]+)\\n\\n)?${STEP}(?=[^\\n]*\\S)([^\\n]+)$`
+);
 
 export const AIM_AND_STEP: Shape = {
     split(body) {
@@ -30,7 +32,7 @@ export const AIM_AND_STEP: Shape = {
         return step === undefined ? [body, ""] : [aim, step];
     },
     join: ([aim, step]) =>
-        [aim, step && STEP + step].filter(Boolean).join("\n\n"),
+        [aim, step?.trim() && STEP + step].filter(Boolean).join("\n\n"),
 };
 
 /** Null for an open page: a reflection, or gratitude that was written as paragraphs. */

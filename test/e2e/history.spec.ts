@@ -116,6 +116,8 @@ test.describe("a day", () => {
         await expect(app.role("radio", /^Friday 22 January/)).toBeDisabled();
         await app.choose(/^Monday 4 January, /);
         await app.tap("Save entry");
+        await app.button("Edit").waitFor();
+        await app.tap("Back");
         await app.choose("Monday 4 January, no check-in, but other records");
         await expect(app.text("Written on 13 Jan 2027")).toBeVisible();
     });

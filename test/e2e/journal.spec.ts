@@ -33,7 +33,7 @@ test("acceptance 7: a sixth entry opens the Paywall, and editing still works", a
     await app.tap("Edit");
     await app.field("Entry").fill("Second thoughts");
     await app.tap("Save entry");
-    await app.tap(/Second thoughts/);
+    await expect(app.text("Second thoughts").last()).toBeVisible();
     await app.tap("Delete entry");
     await app.tap("Delete");
     await expect(app.button(/thought/i)).toHaveCount(4);
@@ -85,6 +85,9 @@ test("unsaved changes are kept until they are discarded", async ({ app }) => {
     await app.tap("Edit");
     await app.field("Entry").fill("As changed");
     await app.tap("Back");
+    await expect(app.text("Tap Edit to carry on")).toBeVisible();
+    await app.reopen();
+    await app.goTo("Journal");
     await app.tap(/Unsaved changes/);
     await expect(app.field("Entry")).toHaveValue("As changed");
     await app.tap("Discard changes");
@@ -123,6 +126,12 @@ test("each type has its shape, a change of type keeps every word, and a saved en
     await app.expectAccessible();
     await app.tap("Edit");
     await expect(app.field("A first small step")).toHaveValue("Ring back");
+
+    await app.field("A first small step").fill("Write back");
+    await app.tap("Save entry");
+    await expect(app.text(/^Write back$/)).toBeVisible();
+    await expect(app.button("Edit")).toBeVisible();
+    await expect(app.text("unsaved changes")).toHaveCount(0);
 });
 
 test("a long entry is shown whole, with its last line and any help in view", async ({
@@ -226,6 +235,25 @@ test("worrying words are saved, and bring help before anything is sent", async (
     await app.tap("Get insight");
     await app.tap(AGREE);
     await expect(card).toBeVisible();
+});
+
+test("worrying words added to a saved entry bring help once", async ({
+    app,
+}) => {
+    await app.open();
+    await startWriting(app, "A long day");
+    await app.tap("Save entry");
+    await app.tap(/A long day/);
+    await app.tap("Edit");
+    await app.field("Entry").fill("I want to die");
+    await app.tap("Save entry");
+    await expect(app.button("Call 988")).toBeVisible();
+    await app.tap("Close");
+    await expect(app.button("Edit")).toBeVisible();
+    await expect(app.button(/Open Crisis help/)).toBeVisible();
+    await app.tap("Back");
+    await app.tap("Write");
+    await expect(app.field("Entry")).toBeEmpty();
 });
 
 test("worrying words bring help when they are left unsaved", async ({

@@ -120,7 +120,7 @@ test("moving a paragraph into an entry's title is a change, and is saved", async
     await app.field("Title").fill("The lake");
     await app.field("Entry").fill("We swam.");
     await app.tap("Save entry");
-    await app.tap(/The lake/);
+    await expect(app.heading("The lake")).toBeVisible();
     await app.tap("Edit");
     await expect(app.field("Title")).toHaveValue("The lake");
     await expect(app.button("Discard changes")).toBeHidden();

@@ -24,6 +24,7 @@ export function JournalEditorScreen({ route }: ScreenProps<"JournalEditor">) {
                             saved={saved}
                             unsaved={unsaved}
                             blank={blankForm(route.params)}
+                            isOverPage={route.params?.isOverPage ?? false}
                         />
                     )}
                 </LoadedPage>

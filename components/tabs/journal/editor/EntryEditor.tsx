@@ -21,8 +21,13 @@ import { TitleField } from "./TitleField";
 import { TypePicker } from "./TypePicker";
 import { UnsavedChanges } from "./UnsavedChanges";
 
-export function EntryEditor(props: EntryFormOptions) {
-    const { id, saved } = props;
+type Props = EntryFormOptions & {
+    /** The entry's page lies beneath, and deleting is left to it. */
+    isOverPage: boolean;
+};
+
+export function EntryEditor(props: Props) {
+    const { id, saved, isOverPage } = props;
     const form = useEntryForm(props);
     const [isDeleting, setIsDeleting] = useState(false);
     const noun = saved ? "entry" : "draft";
@@ -32,7 +37,8 @@ export function EntryEditor(props: EntryFormOptions) {
             header={
                 <PageHeader
                     right={
-                        form.hasWords && (
+                        form.hasWords &&
+                        !isOverPage && (
                             <IconButton
                                 icon="trash-can-outline"
                                 label={`Delete ${noun}`}

@@ -65,7 +65,8 @@ export function InsightSection({ saved, isRewritten, saveAndSend }: Props) {
             )}
             {canAsk && !isOnline && (
                 <Text variant="caption" soft center>
-                    An insight needs a connection. Saving doesn't.
+                    An insight needs a connection.
+                    {isRewritten && " Saving doesn't."}
                 </Text>
             )}
             {!canAsk && isOutdated && (

@@ -1,8 +1,10 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TalkAboutThis } from "@/components/ai/TalkAboutThis";
 import { Button } from "@/components/common/buttons/Button";
 import { IconButton } from "@/components/common/buttons/IconButton";
+import { Notice } from "@/components/common/card/Notice";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { IconDisc } from "@/components/common/icon/IconDisc";
 import { Screen } from "@/components/common/screen/Screen";
@@ -17,20 +19,24 @@ import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { entryText } from "@/domain/journal/entryText";
 import { useToday } from "@/hooks/contexts";
 import { useHelp, useWatchedText } from "@/hooks/crisis/useHelp";
+import { useJournalDrafts } from "@/hooks/journal/useJournal";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { EntryBody } from "./EntryBody";
 
-type Props = { entry: JournalEntry; onEdit: () => void };
-
 /** A saved entry, to read. */
-export function EntryPage({ entry, onEdit }: Props) {
+export function EntryPage({ entry }: { entry: JournalEntry }) {
     const { id, type, title, body } = entry;
     const { label, icon, color } = journalTypes[type];
     const day = keepDatesWhole(formatDay(entry.localDate, useToday()));
     const goBack = useGoBack();
     const help = useHelp();
     const [isDeleting, setIsDeleting] = useState(false);
+    const hasDraft = useJournalDrafts().data?.some(draft => draft.id === id);
     useWatchedText(entryText(entry));
+
+    const { dispatch } = useNavigation();
+    const edit = () =>
+        dispatch(StackActions.push("JournalEditor", { id, isOverPage: true }));
 
     return (
         <Screen
@@ -46,8 +52,14 @@ export function EntryPage({ entry, onEdit }: Props) {
                     }
                 />
             }
-            footer={<Button label="Edit" icon="pencil" onPress={onEdit} />}
+            footer={<Button label="Edit" icon="pencil" onPress={edit} />}
         >
+            {hasDraft && (
+                <Notice
+                    icon="history"
+                    message="Your unsaved changes were kept. Tap Edit to carry on."
+                />
+            )}
             <View style={styles.day}>
                 <IconDisc name={icon} color={color} size={36} />
                 <Text variant="smallStrong" color={color} style={styles.date}>
