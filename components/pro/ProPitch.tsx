@@ -13,7 +13,7 @@ const FIRST_LINES: Record<PaywallReason, string> = {
     insights: "See what goes with your better days.",
     experiments: "Find out whether a small habit lifts your day.",
     reports: "Look back on each week, in one page.",
-    health: "See how sleep and steps go with your mood.",
+    health: "See how steps, sleep and heart rate go with mood.",
     export: "Share a PDF summary, or export as CSV or JSON.",
     allSessions: "Carry on with the rest of this programme.",
     unlimitedCoach:
@@ -35,9 +35,10 @@ const BENEFITS: { text: string; reasons: PaywallReason[] }[] = [
     },
     { text: "All CBT sessions", reasons: ["allSessions"] },
     { text: "Weekly reports", reasons: ["reports"] },
-    { text: "Sleep and steps", reasons: ["health"] },
     { text: "Export", reasons: ["export"] },
     { text: "Priority support", reasons: ["support"] },
+    // The longest comes last, where it has a row to itself.
+    { text: "Steps, sleep and heart rate", reasons: ["health"] },
 ];
 
 /** The least that a benefit needs. Two share a row where they fit. */
