@@ -44,6 +44,8 @@ export const SCENES = {
     noReport: ["okay", "cloud", "letter"],
     nothingToCompare: ["okay", "cloud", "telescope"],
     beingTested: ["good", "moon", "dice", "sprout"],
+    experimentBrighter: ["good", "dawn", "flowers", "dice"],
+    experimentEnded: ["calm", "moon", "book", "dice"],
     noExperiment: ["calm", "crescent", "dice", "hourglass"],
 
     // Searches
@@ -53,6 +55,7 @@ export const SCENES = {
     noTagFound: ["okay", "moon", "magnifier", "tag"],
 
     // Elsewhere
+    imported: ["good", "dawn", "boat", "book"],
     recoveryCodeReady: ["great", "dawn", "key"],
     deleted: ["calm", "crescent", "boat", "reeds"],
     failed: ["calm", "cloud", "umbrella", "reeds"],

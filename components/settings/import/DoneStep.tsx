@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Frog } from "@/components/common/art/Frog";
+import { StyleSheet, View } from "react-native";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { TextButton } from "@/components/common/buttons/TextButton";
 import { Notice } from "@/components/common/card/Notice";
@@ -11,13 +12,13 @@ import { Loaded } from "@/components/common/states/Loaded";
 import { Text } from "@/components/common/text/Text";
 import { DISCLAIMER } from "@/components/onboarding/WelcomeStep";
 import { colors } from "@/constants/colors";
+import { spacing } from "@/constants/layout";
 import { describeImport, remarkOnLeftOut } from "@/domain/import/remarks";
 import type { ImportSummary } from "@/domain/import/summary";
 import type { ImportWork } from "@/hooks/import/useImportWork";
 import { useStory } from "@/hooks/import/useStory";
 import { useSettings } from "@/hooks/records/useSettings";
 import { ImportPage } from "./ImportPage";
-import { StepHeading } from "./StepHeading";
 import { StoryCards } from "./StoryCards";
 
 type Props = {
@@ -54,11 +55,15 @@ export function DoneStep({ work, summary, isListed, onUndo }: Props) {
                 )
             }
         >
-            <StepHeading
-                title={TITLE}
-                detail={describeImport(summary)}
-                art={<Frog pose="good" size={76} />}
-            />
+            <View style={styles.heading}>
+                <Scene small name="imported" />
+                <Text variant="headline" role="heading" center>
+                    {TITLE}
+                </Text>
+                <Text soft center>
+                    {describeImport(summary)}
+                </Text>
+            </View>
             {summary.leftOut && (
                 <Notice message={remarkOnLeftOut(summary.leftOut)} />
             )}
@@ -122,3 +127,7 @@ export function DoneStep({ work, summary, isListed, onUndo }: Props) {
         </ImportPage>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { alignItems: "center", gap: spacing.xs },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ExperimentPage } from "@/actions/experiments/readExperiments";
-import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { Scene } from "@/components/common/art/Scene";
 import { Button } from "@/components/common/buttons/Button";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
@@ -21,7 +21,6 @@ import { wordsFor } from "@/domain/experiments/wording";
 import { mayOfferGoal } from "@/domain/goals/goalSafety";
 import { capitalise } from "@/domain/text/wording";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
-import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import { DaysDrawn } from "./DaysDrawn";
 import { ExperimentHeader } from "./ExperimentHeader";
 import { MethodSheet } from "./MethodSheet";
@@ -34,12 +33,10 @@ export function ResultPage({ page, result }: Props) {
     const navigation = useNavigation();
     const [showsMethod, setShowsMethod] = useState(false);
     const isHardMoment = useIsHardMoment();
-    const isNarrow = useIsNarrow();
     const { verdict } = result;
     const isCheerful =
         !isHardMoment &&
         (verdict === "brighter" || verdict === "maybe-brighter");
-    const cheer = verdict === "brighter" ? "great" : "good";
 
     return (
         <Screen
@@ -61,9 +58,9 @@ export function ResultPage({ page, result }: Props) {
             }
         >
             <View style={styles.verdict}>
-                <LivingFrog
-                    pose={isCheerful ? cheer : "calm"}
-                    size={isNarrow ? 60 : 84}
+                <Scene
+                    small
+                    name={isCheerful ? "experimentBrighter" : "experimentEnded"}
                 />
                 <Text variant="headline" role="heading" center maxScale={1.5}>
                     {verdictTitle(result, tag)}
