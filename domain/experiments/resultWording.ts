@@ -1,10 +1,9 @@
 import { formatRelativeDay, formatWeek } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { datesOf, type Experiment } from "@/domain/entities/experiment";
-import { scoreOf } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 import { formatMood, formatSigned } from "@/domain/mood/formatMood";
-import { TEN } from "@/domain/patterns/report/comparison";
+import { isGoodDay, tallyOfDays } from "@/domain/mood/goodDays";
 import { describeComparison } from "@/domain/patterns/report/comparisonWording";
 import { capitalise, countOf } from "@/domain/text/wording";
 import type { Habit } from "./offer";
@@ -22,10 +21,8 @@ export const averageOn = (pairs: readonly Pair[], side: keyof Pair) =>
     sumOf(pairs, pair => pair[side]) / pairs.length;
 
 function goodDaysOn(pairs: readonly Pair[], side: keyof Pair) {
-    const good = pairs.filter(pair => pair[side] >= scoreOf("good") - 0.5);
-    const outOf = Math.min(TEN, pairs.length);
-    const count = Math.round((good.length / pairs.length) * outOf);
-    return { days: pairs.length, count, outOf };
+    const good = pairs.filter(pair => isGoodDay(pair[side]));
+    return tallyOfDays(pairs.length, good.length / pairs.length);
 }
 
 export const describeAverages = (pairs: readonly Pair[]) =>

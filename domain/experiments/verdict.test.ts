@@ -77,3 +77,10 @@ test("21 days with one mood are drawn as 21 dots that do not touch", () => {
             ).toBeGreaterThan(9.9);
     }
 });
+
+test("says 10 in 10 only of all the days, and 0 only of none", () => {
+    const result = resultFor([...Array(20).fill([4, 3]), [3, 4]]);
+    expect(verdictMessage(result, WALK)).toMatch(
+        /^Good on 9 days in 10, against 1\./
+    );
+});

@@ -3,7 +3,7 @@ import { scoreOf } from "@/domain/entities/moodEntry";
 import { countLeading } from "@/domain/lists/countLeading";
 import { sumOf } from "@/domain/lists/sumOf";
 import { moodShown } from "@/domain/mood/formatMood";
-import { inTen } from "@/domain/mood/goodDays";
+import { type Tally, tallyOfDays, TEN } from "@/domain/mood/goodDays";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { type Finding, testedOf } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
@@ -11,7 +11,6 @@ import { type PairedDay, pairedDays } from "./evidence";
 import { wordingOf } from "./numberWording";
 import type { Pattern } from "./patternReport";
 
-export const TEN = 10;
 /** Half a day in ten. */
 const LEAST_LEAD = 0.05;
 
@@ -24,9 +23,6 @@ const KINDS = [
 ] as const;
 
 type Kind = (typeof KINDS)[number];
-
-/** Of a group of `days`, `count` in `outOf` were of the kind. Under ten days, `outOf` is all of them. */
-export type Tally = { days: number; count: number; outOf: number };
 
 export type Comparison = {
     face: Kind["face"];
@@ -101,8 +97,8 @@ function count(sides: Sides, kind: Kind, direction: number) {
         shareOf(sides.these, kind),
         shareOf(sides.others, kind),
     ] as const;
-    const these = tally(sides.these.length, shares[0]);
-    const others = tally(sides.others.length, shares[1]);
+    const these = tallyOfDays(sides.these.length, shares[0]);
+    const others = tallyOfDays(sides.others.length, shares[1]);
     const towards = direction * kind.sign;
     const shown =
         towards * (these.count / these.outOf - others.count / others.outOf);
@@ -123,12 +119,6 @@ function shareOf(group: Group, { face, sign }: Kind): number {
         sumOf(group, day => (sign * (day.score - edge) >= 0 ? day.weight : 0)) /
         sumOf(group, day => day.weight)
     );
-}
-
-function tally(days: number, share: number): Tally {
-    return days < TEN
-        ? { days, count: Math.round(share * days), outOf: days }
-        : { days, count: inTen(share, 1), outOf: TEN };
 }
 
 const evenly = (days: Day[]): Group =>

@@ -1,7 +1,8 @@
 import { formatMood } from "@/domain/mood/formatMood";
+import { type Tally, TEN } from "@/domain/mood/goodDays";
 import { type Finding, testedOf } from "@/domain/patterns/finding";
 import { capitalise, countOf } from "@/domain/text/wording";
-import { type Comparison, type Tally, TEN } from "./comparison";
+import type { Comparison } from "./comparison";
 import { wordingOf } from "./numberWording";
 import type { Subject } from "./subject";
 

@@ -2,11 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { MoodFace } from "@/components/common/art/MoodFace";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
-import {
-    type Comparison,
-    type Tally,
-    TEN,
-} from "@/domain/patterns/report/comparison";
+import { type Tally, TEN } from "@/domain/mood/goodDays";
+import type { Comparison } from "@/domain/patterns/report/comparison";
 import { formatTally } from "@/domain/patterns/report/comparisonWording";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useWidth } from "@/hooks/layout/useWidth";
