@@ -1,21 +1,9 @@
-import type { Mood } from "@/domain/entities/moodEntry";
 import { capitalise, countOf } from "@/domain/text/wording";
-import { moodNearest } from "./moodScale";
-
-/** Added before rounding, so that an exact half rounds up despite floating-point error. */
-const DUST = 1e-9;
+import { DUST, moodShown } from "./moodScale";
 
 /** An average mood, such as "3.4". */
 export function formatMood(average: number): string {
     return (average + DUST).toFixed(1);
-}
-
-/**
- * The face for an average as it is shown: 3.46 is shown as 3.5, so it gets the face
- * of 3.5.
- */
-export function moodShown(average: number): Mood {
-    return moodNearest(Number(formatMood(average)));
 }
 
 /** The gap between two averages as they are shown, so that the figures on screen add up. */

@@ -1,11 +1,9 @@
-import { scoreOf } from "@/domain/entities/moodEntry";
-
-/** Averages from here up are shown as 3.5 or more, so with the face of Good or Great. */
-const LEAST_GOOD = scoreOf("good") - 0.55 - 1e-9;
+import { moodShown } from "./moodScale";
 
 /** Whether a day with this average mood shows the face of Good or Great. */
 export function isGoodDay(average: number): boolean {
-    return average >= LEAST_GOOD;
+    const face = moodShown(average);
+    return face === "good" || face === "great";
 }
 
 /** A share as the nearest "7 in 10". Only none is 0, and only all is 10. */

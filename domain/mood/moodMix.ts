@@ -1,13 +1,13 @@
 import { type Mood, MOODS } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 import { formatCount, listOf } from "@/domain/text/wording";
-import { moodNearest } from "./moodScale";
+import { moodShown } from "./moodScale";
 
 /** All five moods, best first. */
 export type MoodMix = { mood: Mood; count: number }[];
 
 export function moodMixOf(scores: readonly number[]): MoodMix {
-    const moods = scores.map(moodNearest);
+    const moods = scores.map(moodShown);
     return MOODS.map(mood => ({
         mood,
         count: moods.filter(each => each === mood).length,

@@ -1,11 +1,11 @@
 import { formatDate } from "@/domain/dates/format";
 import { dayNumber, DAYS_PER_WEEK, isWeekend } from "@/domain/dates/localDate";
-import { moodShown } from "@/domain/mood/formatMood";
 import { isGoodDay } from "@/domain/mood/goodDays";
 import {
     averageOfDays,
     type DayMood,
     isHardMood,
+    moodShown,
 } from "@/domain/mood/moodScale";
 import { listOf } from "@/domain/text/wording";
 

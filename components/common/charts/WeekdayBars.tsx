@@ -7,7 +7,8 @@ import { radius, spacing } from "@/constants/layout";
 import { formatDate, weekdayInitial } from "@/domain/dates/format";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { DayAverage } from "@/domain/insights/chartPoints";
-import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
+import { describeMood, formatMood } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 
 type Props = {
     days: readonly DayAverage[];

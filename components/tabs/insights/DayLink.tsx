@@ -8,7 +8,8 @@ import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import type { DayAverage } from "@/domain/insights/chartPoints";
-import { describeMood, moodShown } from "@/domain/mood/formatMood";
+import { describeMood } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { useToday } from "@/hooks/contexts";
 
 type Props = DayAverage & {

@@ -2,8 +2,8 @@
 import { scoreOf } from "@/domain/entities/moodEntry";
 import { countLeading } from "@/domain/lists/countLeading";
 import { sumOf } from "@/domain/lists/sumOf";
-import { moodShown } from "@/domain/mood/formatMood";
 import { type Tally, tallyOfDays, TEN } from "@/domain/mood/goodDays";
+import { moodShown } from "@/domain/mood/moodScale";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { type Finding, testedOf } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";

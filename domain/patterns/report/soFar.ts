@@ -6,7 +6,7 @@ import {
     isSameFeeling,
 } from "@/domain/feelings/feelingChoice";
 import { sumOf } from "@/domain/lists/sumOf";
-import { moodShown } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { RULES } from "@/domain/patterns/rules";
 import { countOf, formatCount } from "@/domain/text/wording";
 import { compareDays } from "./comparison";

@@ -16,8 +16,8 @@ import { scoreOf } from "@/domain/entities/moodEntry";
 import {
     averageOfDays,
     type DayMood,
-    moodNearest,
     moodsByDate,
+    moodShown,
 } from "@/domain/mood/moodScale";
 import { countOf } from "@/domain/text/wording";
 import { useServices } from "@/hooks/contexts";
@@ -34,7 +34,7 @@ const CELL = 14;
 export function MonthOfDots({ month, days, disabled, onOpen }: Props) {
     const weeks = calendarWeeks(month, useServices().locale.firstWeekday());
     const moods = moodsByDate(days);
-    const overall = days.length > 0 ? moodNearest(averageOfDays(days)) : null;
+    const overall = days.length > 0 ? moodShown(averageOfDays(days)) : null;
     const summary = overall
         ? `${countOf(days.length, "day")}, ${overall} on average`
         : "no check-ins";

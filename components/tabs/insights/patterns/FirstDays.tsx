@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { DayMark } from "@/components/common/calendar/DayMark";
 import { spacing } from "@/constants/layout";
-import { moodNearest } from "@/domain/mood/moodScale";
+import { moodShown } from "@/domain/mood/moodScale";
 import { RULES } from "@/domain/patterns/rules";
 
 type Props = {
@@ -30,7 +30,7 @@ export function FirstDays({ moods }: Props) {
                             mood={
                                 score === undefined
                                     ? undefined
-                                    : moodNearest(score)
+                                    : moodShown(score)
                             }
                             isToday={place === moods.length}
                             size={32}

@@ -4,7 +4,8 @@ import { colors, moodColors, tint } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import type { DayGroup } from "@/domain/insights/dayGroup";
 import { MIN_DAYS_IN_MONTH } from "@/domain/insights/months";
-import { describeMood, formatMood, moodShown } from "@/domain/mood/formatMood";
+import { describeMood, formatMood } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { countOf } from "@/domain/text/wording";
 
 type Props = { months: readonly DayGroup[] };

@@ -21,7 +21,7 @@ import type { PeriodSummary } from "@/domain/insights/period";
 import { PERIOD_NAMES } from "@/domain/insights/periodLength";
 import { trendOf, type TrendPoint } from "@/domain/insights/trend";
 import { describeMood } from "@/domain/mood/formatMood";
-import { moodNearest } from "@/domain/mood/moodScale";
+import { moodShown } from "@/domain/mood/moodScale";
 import { useServices, useToday } from "@/hooks/contexts";
 import { trendPaths } from "./trendPaths";
 
@@ -157,7 +157,7 @@ export function TrendChart({ period, chosen, onChoose }: Props) {
                             r={isChosen ? 8 : dotRadius(points.length)}
                             fill={
                                 moodColors[
-                                    moodNearest(point?.average ?? mark.level)
+                                    moodShown(point?.average ?? mark.level)
                                 ]
                             }
                             stroke={colors.text}

@@ -3,7 +3,7 @@ import type { Week } from "@/actions/reports/readWeek";
 import { LivingFrog } from "@/components/common/art/LivingFrog";
 import { Text } from "@/components/common/text/Text";
 import { spacing } from "@/constants/layout";
-import { moodShown } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { describeAverage } from "@/domain/reports/reportWording";
 import { useIsLargeText } from "@/hooks/contexts";
 

@@ -8,7 +8,8 @@ import { moodColors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
 import { formatWeek } from "@/domain/dates/format";
 import { weekOf } from "@/domain/dates/localDate";
-import { formatMood, moodShown } from "@/domain/mood/formatMood";
+import { formatMood } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { useToday } from "@/hooks/contexts";
 import { WeekFaces } from "./WeekFaces";
 

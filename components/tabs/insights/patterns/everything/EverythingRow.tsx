@@ -9,7 +9,8 @@ import {
     iconOf,
 } from "@/components/tabs/insights/patterns/patternLook";
 import { spacing } from "@/constants/layout";
-import { formatMood, moodShown } from "@/domain/mood/formatMood";
+import { formatMood } from "@/domain/mood/formatMood";
+import { moodShown } from "@/domain/mood/moodScale";
 import { describeUse, standingOf } from "@/domain/patterns/report/listWording";
 import { isInUse, type Pattern } from "@/domain/patterns/report/patternReport";
 import { useIsLargeText } from "@/hooks/contexts";

@@ -5,7 +5,7 @@ import { plotScale } from "@/components/common/charts/plotScale";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { colors, moodColors } from "@/constants/colors";
 import { type Mood, MOODS } from "@/domain/entities/moodEntry";
-import { moodNearest } from "@/domain/mood/moodScale";
+import { moodShown } from "@/domain/mood/moodScale";
 import type { Finding } from "@/domain/patterns/finding";
 import type { PairedDay } from "@/domain/patterns/report/evidence";
 import { scatterOf } from "@/domain/patterns/report/scatter";
@@ -26,7 +26,7 @@ export function ScatterCard({ subject, finding, days }: Props) {
     // One path for each mood draws hundreds of dots far faster than circles do.
     const dotsOf = (mood: Mood) =>
         dots
-            .filter(each => moodNearest(each.mood) === mood)
+            .filter(each => moodShown(each.mood) === mood)
             .map(each => `M${x(each.share)} ${y(each.mood)}h0.1`)
             .join("");
 
