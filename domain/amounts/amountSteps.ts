@@ -1,6 +1,6 @@
 import { type Amount, SCALE_TOP } from "@/domain/entities/amount";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { commonestFirst } from "@/domain/lists/commonestFirst";
+import { commonestFirst } from "@/domain/lists/countEach";
 import { clamp } from "@/domain/statistics/clamp";
 import { fitsKind, KIND_RULES, toMostDecimals } from "./amountKinds";
 

@@ -4,7 +4,7 @@ import {
     eachDay,
     type LocalDate,
     weekOf,
-    yearOf,
+    yearIn,
 } from "./localDate";
 
 const FIRST_YEAR = 1900;
@@ -54,9 +54,14 @@ export function calendarWeeks(
     );
 }
 
+/** A day in each of the twelve months that end with that of `last`, oldest first. */
+export function twelveMonthsTo(last: LocalDate): LocalDate[] {
+    return Array.from({ length: 12 }, (_, place) =>
+        addMonths(last, place - 11)
+    );
+}
+
 /** The first day of each month in the date's year. */
 export function monthsOfYear(date: LocalDate): LocalDate[] {
-    return Array.from({ length: 12 }, (_, month) =>
-        addMonths(yearOf(date).from, month)
-    );
+    return twelveMonthsTo(`${yearIn(date)}-12-01`);
 }

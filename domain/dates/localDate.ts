@@ -81,14 +81,24 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
     return dayNumber(to) - dayNumber(from);
 }
 
+/** How many days a range holds. */
+export function dayCountOf({ from, to }: DateRange): number {
+    return daysBetween(from, to) + 1;
+}
+
 /** 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(date: LocalDate): number {
     return new Date(date).getUTCDay();
 }
 
+/** Takes a day number, and gives 0 for Thursday to 6 for Wednesday. */
+export function placeInWeek(day: number): number {
+    return ((day % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 /** Takes a day number. Day 0 was a Thursday, so days 2 and 3 were a weekend. */
 export function isWeekend(day: number): boolean {
-    return (((day - 2) % 7) + 7) % 7 < 2;
+    return placeInWeek(day - 2) < 2;
 }
 
 /** Quotas and reports run Monday to Sunday; only calendars pass another day. */
@@ -102,8 +112,11 @@ export function monthOf(date: LocalDate): DateRange {
     return { from, to: addDays(addMonths(from, 1), -1) };
 }
 
+/** "2027". */
+export const yearIn = (date: LocalDate) => date.slice(0, 4);
+
 export function yearOf(date: LocalDate): DateRange {
-    const year = date.slice(0, 4);
+    const year = yearIn(date);
     return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 

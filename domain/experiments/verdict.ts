@@ -1,4 +1,4 @@
-import { sumOf } from "@/domain/lists/sumOf";
+import { mean, squaresAboutMean } from "@/domain/statistics/mean";
 import { criticalT } from "@/domain/statistics/regression";
 
 export const MIN_PAIRS = 7;
@@ -26,7 +26,7 @@ export type Result = Comparison | { verdict: "too-few-days"; pairs: Pair[] };
 export type Verdict = Result["verdict"];
 
 /** The pairs that have a check-in on both days. */
-export function pairsOf(
+function pairsOf(
     plan: readonly boolean[],
     moods: readonly (number | null)[]
 ): Pair[] {
@@ -55,9 +55,9 @@ export function resultOf(
     if (pairs.length < MIN_PAIRS) return { verdict: "too-few-days", pairs };
 
     const freedom = pairs.length - 1;
-    const gap = sumOf(pairs, pair => pair.habit - pair.usual) / pairs.length;
-    const squares = sumOf(pairs, pair => (pair.habit - pair.usual - gap) ** 2);
-    const noise = Math.max(squares / freedom, LEAST_NOISE);
+    const gaps = pairs.map(pair => pair.habit - pair.usual);
+    const gap = mean(gaps) ?? 0;
+    const noise = Math.max(squaresAboutMean(gaps) / freedom, LEAST_NOISE);
     const marginAt = (p: number) =>
         criticalT(2 * p, freedom) * Math.sqrt(noise / pairs.length);
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { FEELING_FAMILIES, FIRST_FEELINGS } from "@/data/feelings";
 import { type Mood, type MoodEntry, MOODS } from "@/domain/entities/moodEntry";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
-import { commonestFirst } from "@/domain/lists/commonestFirst";
+import { commonestFirst } from "@/domain/lists/countEach";
 import {
     firstSpellings,
     isSameName,

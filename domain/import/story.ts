@@ -1,8 +1,4 @@
-import {
-    type DateRange,
-    daysBetween,
-    type LocalDate,
-} from "@/domain/dates/localDate";
+import { type DateRange, dayCountOf, yearIn } from "@/domain/dates/localDate";
 import { commonest } from "@/domain/lists/countEach";
 import type { DayMood } from "@/domain/mood/moodScale";
 import { streakOn } from "@/domain/streak/streak";
@@ -21,10 +17,8 @@ export type Story = {
     fullestYear: string;
 };
 
-export const yearIn = (date: LocalDate) => date.slice(0, 4);
-
-function lengthOf({ from, to }: DateRange): Story["length"] {
-    const months = Math.round((daysBetween(from, to) + 1) / DAYS_PER_MONTH);
+function lengthOf(span: DateRange): Story["length"] {
+    const months = Math.round(dayCountOf(span) / DAYS_PER_MONTH);
     if (months >= 24) return { count: Math.floor(months / 12), one: "year" };
     return months >= 2 ? { count: months, one: "month" } : null;
 }

@@ -2,7 +2,7 @@ import { formatDate, formatDay, formatWeek } from "@/domain/dates/format";
 import {
     addDays,
     type DateRange,
-    daysBetween,
+    dayCountOf,
     type LocalDate,
     monthOf,
     weekOf,
@@ -32,8 +32,8 @@ const LAST_DAY_OF: Record<ChartStep, (date: LocalDate) => LocalDate> = {
     month: date => monthOf(date).to,
 };
 
-function stepFor({ from, to }: DateRange): ChartStep {
-    const length = daysBetween(from, to) + 1;
+function stepFor(range: DateRange): ChartStep {
+    const length = dayCountOf(range);
     if (length <= MOST_DAYS) return "day";
     return length <= MOST_DAYS_IN_WEEKS ? "week" : "month";
 }

@@ -2,6 +2,7 @@ import {
     addMonths,
     type DateRange,
     type LocalDate,
+    monthOf,
 } from "@/domain/dates/localDate";
 import { formatDate } from "@/domain/dates/format";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
@@ -97,7 +98,7 @@ function countFeelings(days: readonly FeelingDay[]): FeelingCount[] {
 function halvesOf(days: readonly FeelingDay[]) {
     const middle = days[Math.floor(days.length / 2)];
     if (!middle) return null;
-    const from = `${middle.localDate.slice(0, 7)}-01`;
+    const { from } = monthOf(middle.localDate);
     return {
         from,
         later: `from ${formatDate(from, "monthYear")}`,

@@ -2,12 +2,12 @@ import { formatDate } from "@/domain/dates/format";
 import {
     type ClockTime,
     dayNumber,
-    DAYS_PER_WEEK,
     eachDay,
     type LocalDate,
     MS_PER_DAY,
     MS_PER_MINUTE,
     partsOfTime,
+    placeInWeek,
     weekOf,
 } from "@/domain/dates/localDate";
 import { minutesAheadOfUtc } from "@/domain/dates/timeZone";
@@ -45,9 +45,6 @@ function hourOf({ localDate, localTime, createdAt }: TimedCheckIn) {
         ? partsOfTime(localTime).hour
         : null;
 }
-
-const placeInWeek = (day: number) =>
-    ((day % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 
 /** The tested rhythms of all the check-ins, and the counts that are drawn beside them. */
 export function longViewOf(

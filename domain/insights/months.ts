@@ -1,5 +1,6 @@
+import { twelveMonthsTo } from "@/domain/dates/calendar";
 import { formatDate } from "@/domain/dates/format";
-import { addMonths, type LocalDate } from "@/domain/dates/localDate";
+import type { LocalDate } from "@/domain/dates/localDate";
 import { groupBy } from "@/domain/lists/groupBy";
 import {
     averagesOf,
@@ -11,7 +12,6 @@ import {
     withDays,
 } from "./dayGroup";
 
-const MONTHS = 12;
 /** A month with fewer days is drawn, but never singled out. */
 export const MIN_DAYS_IN_MONTH = 8;
 
@@ -21,8 +21,7 @@ function twelveMonths(
     keyOf: (date: LocalDate) => string
 ): DayGroup[] {
     const groups = groupBy(days, day => keyOf(day.localDate));
-    return Array.from({ length: MONTHS }, (_, place) => {
-        const date = addMonths(last, place + 1 - MONTHS);
+    return twelveMonthsTo(last).map(date => {
         const averages = averagesOf(groups.get(keyOf(date)));
         return groupOf(formatDate(date, "month"), averages);
     });

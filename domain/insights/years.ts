@@ -1,3 +1,4 @@
+import { yearIn } from "@/domain/dates/localDate";
 import { groupBy } from "@/domain/lists/groupBy";
 import { shownChange } from "@/domain/mood/formatMood";
 import {
@@ -27,8 +28,8 @@ export type YearsStory = {
 
 /** Each calendar year that has a check-in. `days` are oldest first. */
 export function yearsOf(days: readonly LoggedDay[]): DayGroup[] {
-    return [...groupBy(days, day => day.localDate.slice(0, 4))].map(
-        ([year, its]) => groupOf(year, averagesOf(its))
+    return [...groupBy(days, day => yearIn(day.localDate))].map(([year, its]) =>
+        groupOf(year, averagesOf(its))
     );
 }
 

@@ -5,7 +5,14 @@ export function countEach<Item>(items: readonly Item[]): Map<Item, number> {
     return counts;
 }
 
+/** Each item once, the most frequent first. Ties keep their order. */
+export function commonestFirst<Item>(items: readonly Item[]): Item[] {
+    return [...countEach(items)]
+        .sort(([, a], [, b]) => b - a)
+        .map(([item]) => item);
+}
+
 /** The item that occurs most often, or the first of several that tie. */
 export function commonest<Item>(items: readonly Item[]): Item | undefined {
-    return [...countEach(items)].sort(([, a], [, b]) => b - a)[0]?.[0];
+    return commonestFirst(items)[0];
 }

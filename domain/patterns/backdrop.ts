@@ -1,4 +1,4 @@
-import { isWeekend } from "@/domain/dates/localDate";
+import { isWeekend, placeInWeek } from "@/domain/dates/localDate";
 import { type Centred, centre } from "@/domain/statistics/centre";
 import { correlation } from "@/domain/statistics/correlation";
 import { type Calendar, lessKindOfDay } from "@/domain/statistics/regression";
@@ -57,6 +57,3 @@ export function backdropOf({ days, mood, hasAnyTag }: DailyTable): Backdrop {
         onTaggedDays,
     };
 }
-
-/** From 0 to 6, for days before 1970 too. */
-const placeInWeek = (day: number) => ((day % 7) + 7) % 7;

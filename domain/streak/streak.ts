@@ -1,8 +1,8 @@
 import {
     addDays,
     type DateRange,
+    dayCountOf,
     dayNumber,
-    daysBetween,
     type LocalDate,
 } from "@/domain/dates/localDate";
 
@@ -14,8 +14,6 @@ export type Streak = {
     /** The longest streak there has been, this one included. */
     best: number;
 };
-
-const lengthOf = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
 
 /**
  * `runs` are unbroken runs of days with a check-in, in any order. Days after
@@ -31,9 +29,9 @@ export function streakFromRuns(
         .map(({ from, to }) => ({ from, to: to < today ? to : today }));
     const range = soFar.find(run => run.to >= yesterday) ?? null;
     return {
-        length: range ? lengthOf(range) : 0,
+        length: range ? dayCountOf(range) : 0,
         range,
-        best: Math.max(0, ...soFar.map(lengthOf)),
+        best: Math.max(0, ...soFar.map(dayCountOf)),
     };
 }
 
@@ -65,6 +63,6 @@ export function mendedLength(
 ): number | null {
     const broken = runs.find(run => run.to === addDays(today, -2));
     return broken
-        ? lengthOf(broken) + 1 + streakFromRuns(runs, today).length
+        ? dayCountOf(broken) + 1 + streakFromRuns(runs, today).length
         : null;
 }

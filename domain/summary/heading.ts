@@ -1,7 +1,10 @@
 import { formatSpan } from "@/domain/dates/format";
-import type { DateRange, LocalDate } from "@/domain/dates/localDate";
+import {
+    type DateRange,
+    dayCountOf,
+    type LocalDate,
+} from "@/domain/dates/localDate";
 import { describeShare } from "@/domain/insights/share";
-import { dayCountOf } from "./summary";
 
 const RECENT_TITLES = new Map([
     [14, "My last two weeks"],

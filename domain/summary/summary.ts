@@ -1,7 +1,7 @@
 import { formatDate, keepDatesWhole } from "@/domain/dates/format";
 import {
     type DateRange,
-    daysBetween,
+    dayCountOf,
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { isInvisible } from "@/domain/text/spacing";
@@ -41,9 +41,6 @@ export type Summary = {
 
 const FOOT =
     "From my own records in Moonpond, for these dates only. I chose what to include. It is not a diagnosis.";
-
-export const dayCountOf = ({ from, to }: DateRange) =>
-    daysBetween(from, to) + 1;
 
 /** A row's day, with its year only where the dates could hold that day twice. */
 export function rowDate(date: LocalDate, range: DateRange): string {

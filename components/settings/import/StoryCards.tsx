@@ -6,8 +6,8 @@ import { FigureTiles } from "@/components/common/card/FigureTiles";
 import { Text } from "@/components/common/text/Text";
 import { YearOfDots } from "@/components/tabs/home/history/YearOfDots";
 import { spacing } from "@/constants/layout";
-import { yearOf } from "@/domain/dates/localDate";
-import { type Story, yearIn } from "@/domain/import/story";
+import { yearIn, yearOf } from "@/domain/dates/localDate";
+import type { Story } from "@/domain/import/story";
 
 type Props = {
     story: Story;

@@ -1,4 +1,5 @@
 // The words of the page that lists everything, and of the rows that lead to it.
+import { groupBy } from "@/domain/lists/groupBy";
 import { confidenceOf, testedOf } from "@/domain/patterns/finding";
 import { capitalise, countOf, listOf } from "@/domain/text/wording";
 import { wordingOf } from "./numberWording";
@@ -45,19 +46,18 @@ export function describeTracked(patterns: readonly Pattern[]): string {
 
 /** "Time asleep: Solid. Steps and resting heart rate: no clear link." Null without a reading. */
 export function describeHealth(patterns: readonly Pattern[]): string | null {
-    const byLabel = new Map<string, string[]>();
-    for (const { subject, lead } of ofKind(patterns, "health").filter(
-        isInUse
-    )) {
-        const tested = testedOf(lead);
-        const label = tested
-            ? LABELS[confidenceOf(tested)]
-            : labelOf(lead).toLowerCase();
-        byLabel.set(label, [...(byLabel.get(label) ?? []), subject.phrase]);
-    }
-    const sentences = Array.from(
-        byLabel,
-        ([label, names]) => `${capitalise(listOf(names))}: ${label}`
+    const byLabel = groupBy(
+        ofKind(patterns, "health").filter(isInUse),
+        ({ lead }) => {
+            const tested = testedOf(lead);
+            return tested
+                ? LABELS[confidenceOf(tested)]
+                : labelOf(lead).toLowerCase();
+        }
     );
+    const sentences = Array.from(byLabel, ([label, group]) => {
+        const names = group.map(({ subject }) => subject.phrase);
+        return `${capitalise(listOf(names))}: ${label}`;
+    });
     return sentences.join(". ") || null;
 }

@@ -1,5 +1,7 @@
+import { twelveMonthsTo } from "@/domain/dates/calendar";
 import { formatDate } from "@/domain/dates/format";
 import { addMonths, type LocalDate, monthOf } from "@/domain/dates/localDate";
+import { groupBy } from "@/domain/lists/groupBy";
 import { sumOf } from "@/domain/lists/sumOf";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
 import { countOf } from "@/domain/text/wording";
@@ -27,17 +29,12 @@ export function yearsOfUse(
     const used = isTag ? paired.filter(({ value }) => value === 1) : paired;
     if (used.length === 0) return [];
 
-    const byMonth = new Map<string, number[]>();
-    for (const { date, value } of paired) {
-        const key = date.slice(0, 7);
-        if (byMonth.has(key)) byMonth.get(key)!.push(value);
-        else byMonth.set(key, [value]);
-    }
+    const byMonth = groupBy(paired, ({ date }) => date.slice(0, 7));
     const figureOf = (month: LocalDate): MonthFigure => {
-        const values = byMonth.get(month.slice(0, 7));
-        if (!values) return { month, value: null };
-        const total = sumOf(values, value => value);
-        return { month, value: isTag ? total : total / values.length };
+        const days = byMonth.get(month.slice(0, 7));
+        if (!days) return { month, value: null };
+        const total = sumOf(days, day => day.value);
+        return { month, value: isTag ? total : total / days.length };
     };
 
     const first = monthOf(used[0]!.date).from;
@@ -50,11 +47,7 @@ export function yearsOfUse(
         end >= first;
         end = addMonths(end, -MONTHS_AT_ONCE)
     )
-        years.push(
-            Array.from({ length: MONTHS_AT_ONCE }, (_, place) =>
-                figureOf(addMonths(end, place + 1 - MONTHS_AT_ONCE))
-            )
-        );
+        years.push(twelveMonthsTo(end).map(figureOf));
     return years;
 }
 

@@ -1,5 +1,4 @@
-import { sumOf } from "@/domain/lists/sumOf";
-import { mean } from "@/domain/statistics/mean";
+import { mean, squaresAboutMean } from "@/domain/statistics/mean";
 import { pValue } from "@/domain/statistics/regression";
 import { RHYTHM_RULES } from "./rules";
 
@@ -27,11 +26,6 @@ type Test = {
 
 /** Identical differences are not infinite evidence. */
 const MIN_DEVIATION = 0.05;
-
-export function squaresAboutMean(values: readonly number[]): number {
-    const centre = mean(values) ?? 0;
-    return sumOf(values, value => (value - centre) ** 2);
-}
 
 /** The two-sided p-value of a t score. */
 export function chanceOf(t: number, freedom: number): number {

@@ -1,4 +1,4 @@
-import { addDays, type DateRange } from "@/domain/dates/localDate";
+import { addDays, type DateRange, dayCountOf } from "@/domain/dates/localDate";
 import { chartOf } from "@/domain/insights/chartPoints";
 import { averagesOf, type LoggedDay } from "@/domain/insights/dayGroup";
 import {
@@ -9,7 +9,6 @@ import { formatMood } from "@/domain/mood/formatMood";
 import { moodMixOf } from "@/domain/mood/moodMix";
 import { mean } from "@/domain/statistics/mean";
 import { type Part, partOf } from "@/domain/summary/offer";
-import { dayCountOf } from "@/domain/summary/summary";
 
 const FEWEST_DAYS_IN_A_HALF = 4;
 
