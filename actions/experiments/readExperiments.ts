@@ -12,13 +12,13 @@ import {
 } from "@/database/schema/records";
 import { eachDay, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { datesOf } from "@/domain/entities/experiment";
-import { countEach } from "@/domain/lists/countEach";
 import { areHardDays, RECENT_DAYS } from "@/domain/experiments/offer";
 import {
     isHabitDay,
     oneAtATime,
     type TaggedExperiment,
 } from "@/domain/experiments/plan";
+import { countTagDays } from "@/domain/tags/countTagDays";
 import { awaitAll } from "@/domain/work/awaitAll";
 
 export const EXPERIMENT_TABLES = [experiments, activityTags, moodEntries];
@@ -44,16 +44,11 @@ export async function readExperiments(db: Queries, today: LocalDate) {
         recentDays: listDayMoods(db, recent),
         checkIns: listCheckIns(db, recent),
     });
-    const tagOfEachUse = new Map(
-        checkIns.flatMap(({ localDate, tagIds }) =>
-            tagIds.map(id => [`${localDate} ${id}`, id] as const)
-        )
-    );
     return {
         ...records,
         today,
         experiments: records.all.map(({ experiment }) => experiment),
-        tagDays: countEach([...tagOfEachUse.values()]),
+        tagDays: countTagDays(checkIns),
     };
 }
 

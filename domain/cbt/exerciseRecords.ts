@@ -34,6 +34,19 @@ export function ratingsIn(attempt: CbtProgress) {
     };
 }
 
+/** How many have both ratings, and in how many of those the second is lower. */
+export function countEased(
+    ratings: readonly Pick<ThoughtRecord, "before" | "after">[]
+) {
+    const changes = ratings.flatMap(({ before, after }) =>
+        before === null || after === null ? [] : after - before
+    );
+    return {
+        rated: changes.length,
+        eased: changes.filter(change => change < 0).length,
+    };
+}
+
 /** Null if no thought was written. */
 export function thoughtRecordOf(attempt: CbtProgress): ThoughtRecord | null {
     const thought = textIn(attempt, "thought");

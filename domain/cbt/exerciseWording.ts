@@ -4,7 +4,7 @@ import { excerpt } from "@/domain/text/clip";
 import { capitalise } from "@/domain/text/wording";
 import { answerTo, isOnlyChoice } from "./answers";
 import { type ExerciseId, exerciseIn } from "./content/exercises";
-import { ratingsIn, textIn } from "./exerciseRecords";
+import { countEased, ratingsIn, textIn } from "./exerciseRecords";
 import { stepLeftToSort } from "./loggedWorry";
 
 export const EXERCISE_WORDS = {
@@ -75,19 +75,14 @@ export function wayOnFrom(attempt: CbtProgress): string | null {
 }
 
 function describeEasing(exercise: ExerciseId, attempts: CbtProgress[]) {
-    const changes = attempts
-        .map(ratingsIn)
-        .flatMap(({ before, after }) =>
-            before === null || after === null ? [] : after - before
-        );
-    if (changes.length === 0) return null;
+    const { rated, eased } = countEased(attempts.map(ratingsIn));
+    if (rated === 0) return null;
     const subject = exercise === "untangle" ? "The feeling" : "The worry";
-    const eased = changes.filter(change => change < 0).length;
     if (eased === 0)
         return `${subject} hasn't eased straight away, and that is no failure.`;
-    if (changes.length === 1) return `${subject} eased when you last rated it.`;
-    const share = eased === changes.length ? "each" : eased;
-    return `${subject} eased ${share} of the last ${changes.length} times you rated it.`;
+    if (rated === 1) return `${subject} eased when you last rated it.`;
+    const share = eased === rated ? "each" : eased;
+    return `${subject} eased ${share} of the last ${rated} times you rated it.`;
 }
 
 function describeWhatIfs(attempts: CbtProgress[]) {

@@ -1,6 +1,6 @@
 import { MAX_RATING } from "@/domain/entities/fields";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { isPleasant } from "@/domain/feelings/isPleasant";
+import { isPleasant } from "@/domain/feelings/families";
 import { assessRisk } from "@/domain/risk/assessRisk";
 import { type Answers, pickAnswers } from "./answers";
 

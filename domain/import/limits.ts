@@ -24,7 +24,7 @@ export const MAX_CELL_LENGTH = 100_000;
 /** Different tags. Feelings and amounts each have the same limit. */
 export const MAX_TAGS = 2_000;
 /** The tags, feelings and amounts of all rows together. */
-export const MAX_DETAILS = 500_000;
+const MAX_DETAILS = 500_000;
 /** The lists and objects of a JSON file, or the lines of a table. Excel can save a million empty ones. */
 const MAX_PARTS = 1_100_000;
 

@@ -3,8 +3,6 @@ import { assessRisk, type RiskAssessment } from "./assessRisk";
 /** How far words that suggest risk may go: to the crisis card, only to the help link, or nowhere. */
 export type HelpLevel = "card" | "link" | "none";
 
-export type RiskWatch = ReturnType<typeof createRiskWatch>;
-
 export const NO_RISK: RiskAssessment = { level: "none", isUrgent: false };
 
 const assessTogether = (texts: string[]) => assessRisk(texts.join("\n\n"));

@@ -15,7 +15,7 @@ export function isKnown(value: number): boolean {
 }
 
 /** Whether this row's day comes straight after the day in the row above. */
-export function followsOn(days: Series, row: number): boolean {
+function followsOn(days: Series, row: number): boolean {
     return row > 0 && days[row - 1]! + 1 === days[row];
 }
 

@@ -1,4 +1,3 @@
-import { FEELING_FAMILIES } from "@/data/feelings";
 import {
     eveningBefore,
     type Moment,
@@ -7,9 +6,9 @@ import {
 import { MS_PER_MINUTE, toInstant } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { ToolKind } from "@/domain/entities/toolSession";
+import { familyOf } from "@/domain/feelings/families";
 import { isStrong } from "@/domain/feelings/intensity";
 import { isHardMood } from "@/domain/mood/moodScale";
-import { nameKey } from "@/domain/text/names";
 import { hasHelped, mostHelpfulFirst, type ToolTally } from "./whatHelped";
 
 const STILL_NOW_MS = 60 * MS_PER_MINUTE;
@@ -48,16 +47,13 @@ export function callsForNextStep(
     return Math.abs(age) < STILL_NOW_MS;
 }
 
-const familyOf = (feeling: string) =>
-    FEELING_FAMILIES.find(({ words }) =>
-        words.some(word => nameKey(word) === nameKey(feeling))
-    )?.name;
-
 type Felt = Pick<MoodEntry, "feelings" | "intensity">;
 
 function bestFit(felt: Felt | null): Omit<NextStep, "helped"> {
     for (const { family, whenStrong } of TOOLS_BY_FAMILY) {
-        const feeling = felt?.feelings.find(word => familyOf(word) === family);
+        const feeling = felt?.feelings.find(
+            word => familyOf(word)?.name === family
+        );
         if (felt && feeling)
             return {
                 tool: isStrong(felt.intensity) ? whenStrong : "coherent",

@@ -1,6 +1,6 @@
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { feelingInSentence } from "@/domain/feelings/feelingWording";
-import { isPleasant } from "@/domain/feelings/isPleasant";
+import { isPleasant } from "@/domain/feelings/families";
 import { capitalise, listOf } from "@/domain/text/wording";
 import { describeRhythm, RHYTHMS } from "./breathing";
 import type { NextStep } from "./nextStep";

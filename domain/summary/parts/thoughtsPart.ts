@@ -1,4 +1,4 @@
-import type { ThoughtRecord } from "@/domain/cbt/exerciseRecords";
+import { countEased, type ThoughtRecord } from "@/domain/cbt/exerciseRecords";
 import { quoteOf } from "@/domain/cbt/exerciseWording";
 import type { DateRange } from "@/domain/dates/localDate";
 import { type Part, partOf } from "@/domain/summary/offer";
@@ -14,13 +14,10 @@ const inOwnDirection = (words: string) =>
     RIGHT_TO_LEFT.test(words) ? `\u2068${words}\u2069` : words;
 
 function describeRecords(records: readonly ThoughtRecord[]): string {
-    const changes = records.flatMap(({ before, after }) =>
-        before === null || after === null ? [] : after - before
-    );
+    const { rated, eased } = countEased(records);
     const finished = `I finished ${countOf(records.length, "thought record")}.`;
-    if (changes.length === 0) return finished;
-    const eased = changes.filter(change => change < 0).length;
-    return `${finished} The feeling eased in ${formatCount(eased)} of the ${formatCount(changes.length)} that I rated. Ratings are before and after, out of 100.`;
+    if (rated === 0) return finished;
+    return `${finished} The feeling eased in ${formatCount(eased)} of the ${formatCount(rated)} that I rated. Ratings are before and after, out of 100.`;
 }
 
 function rowOf(record: ThoughtRecord, range: DateRange): SummaryRow {

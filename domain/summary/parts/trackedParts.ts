@@ -18,13 +18,13 @@ import { describeTarget } from "@/domain/goals/goalWording";
 import { HEALTH_WORDING } from "@/domain/health/healthWording";
 import type { FeelingCount } from "@/domain/insights/feelingDays";
 import { countEach } from "@/domain/lists/countEach";
-import { groupBy } from "@/domain/lists/groupBy";
 import type {
     DailyNumber,
     ScoredCheckIn,
 } from "@/domain/patterns/patternInput";
 import { mean } from "@/domain/statistics/mean";
 import { type Candidate, type Part, partOf } from "@/domain/summary/offer";
+import { countTagDays } from "@/domain/tags/countTagDays";
 import { nameKey } from "@/domain/text/names";
 import { countOf } from "@/domain/text/wording";
 
@@ -144,11 +144,7 @@ export function tagsPart(
     tags: readonly ActivityTag[],
     checkIns: readonly ScoredCheckIn[]
 ): Part {
-    const daysWith = countEach(
-        [...groupBy(checkIns, each => each.localDate).values()].flatMap(day => [
-            ...new Set(day.flatMap(each => each.tagIds)),
-        ])
-    );
+    const daysWith = countTagDays(checkIns);
     const candidates = tags
         .map(tag => ({ tag, days: daysWith.get(tag.id) ?? 0 }))
         .filter(({ days }) => days > 0)

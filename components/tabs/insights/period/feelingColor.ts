@@ -1,6 +1,6 @@
 import { colors } from "@/constants/colors";
-import { FEELING_FAMILIES } from "@/data/feelings";
-import { hasFeeling } from "@/domain/feelings/feelingChoice";
+import type { FEELING_FAMILIES } from "@/data/feelings";
+import { familyOf } from "@/domain/feelings/families";
 
 const FAMILY_COLORS: Record<(typeof FEELING_FAMILIES)[number]["name"], string> =
     {
@@ -14,8 +14,6 @@ const FAMILY_COLORS: Record<(typeof FEELING_FAMILIES)[number]["name"], string> =
 
 /** The colour of a feeling's family. The user's own words have none, and are grey. */
 export function feelingColor(word: string): string {
-    const family = FEELING_FAMILIES.find(({ words }) =>
-        hasFeeling(words, word)
-    );
+    const family = familyOf(word);
     return family ? FAMILY_COLORS[family.name] : colors.textSoft;
 }
