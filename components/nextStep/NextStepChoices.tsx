@@ -7,7 +7,7 @@ import { Text } from "@/components/common/text/Text";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { colors } from "@/constants/colors";
 import { radius, spacing } from "@/constants/layout";
-import { describeNextStep } from "@/domain/tools/nextStepWording";
+import { describeNextStep } from "@/domain/nextStep/nextStepWording";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 import type { NextStepOffer } from "@/hooks/nextStep/useNextStep";

@@ -4,7 +4,7 @@ import { moodEntries, toolSessions } from "@/database/schema/records";
 import { canOfferUntangle } from "@/domain/cbt/untangle";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { ToolSession } from "@/domain/entities/toolSession";
-import { type NextStep, nextStepFor } from "@/domain/tools/nextStep";
+import { type NextStep, nextStepFor } from "@/domain/nextStep/nextStep";
 import { awaitAll } from "@/domain/work/awaitAll";
 import { useRecords } from "@/hooks/records/useRecords";
 

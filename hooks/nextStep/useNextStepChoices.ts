@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { entryStartFor } from "@/domain/tools/nextStepWording";
+import { entryStartFor } from "@/domain/nextStep/nextStepWording";
 import { useConversationsLeft } from "@/hooks/coach/useConversationsLeft";
 import { useNewConversation } from "@/hooks/coach/useNewConversation";
 import { useTalkAbout } from "@/hooks/coach/useTalkAbout";

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
-import { callsForNextStep } from "@/domain/tools/nextStep";
+import { callsForNextStep } from "@/domain/nextStep/nextStep";
 import { useServices } from "@/hooks/contexts";
 import { dismissToast } from "@/hooks/toast/toast";
 import { useNextStepStore } from "@/stores/nextStepStore";

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { TextButton } from "@/components/common/buttons/TextButton";
+import { ExerciseCard } from "@/components/tabs/tools/cbt/exercises/ExerciseCard";
+import { BREATHING_KINDS } from "@/domain/tools/breathing";
 import { useHasPastTools } from "@/hooks/tools/usePastTools";
 import { EqualColumns } from "@/components/common/card/EqualColumns";
 import { TabHeader } from "@/components/common/header/TabHeader";
@@ -7,11 +9,9 @@ import { Screen } from "@/components/common/screen/Screen";
 import { SectionTitle } from "@/components/common/text/SectionTitle";
 import { BreathingCard } from "@/components/tabs/tools/breathing/BreathingCard";
 import { ProgrammeGrid } from "@/components/tabs/tools/cbt/programme/ProgrammeGrid";
-import { ExerciseCard } from "@/components/tabs/tools/exercises/ExerciseCard";
 import { GroundingCard } from "@/components/tabs/tools/grounding/GroundingCard";
 import { SafetyPlanCard } from "@/components/tabs/tools/safetyPlan/SafetyPlanCard";
 import { WhatHelpedRow } from "@/components/tabs/tools/helped/WhatHelpedRow";
-import { BREATHING_KINDS } from "@/domain/tools/breathing";
 
 export function ToolsTab() {
     const navigation = useNavigation();

@@ -1,8 +1,6 @@
 import { FeelingCards } from "@/components/tabs/insights/period/FeelingCards";
-import {
-    LongViewPage,
-    PageAnswer,
-} from "@/components/tabs/insights/period/LongViewPage";
+import { LongViewPage } from "@/components/tabs/insights/period/LongViewPage";
+import { PageAnswer } from "@/components/tabs/insights/period/PageAnswer";
 import { isSameFeeling } from "@/domain/feelings/feelingChoice";
 import { describeShare } from "@/domain/insights/share";
 import { useFeelingsIn } from "@/hooks/insights/useLongView";

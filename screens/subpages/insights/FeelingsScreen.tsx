@@ -1,10 +1,8 @@
 import { Scene } from "@/components/common/art/Scene";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { FeelingList } from "@/components/tabs/insights/period/FeelingList";
-import {
-    LongViewPage,
-    PageAnswer,
-} from "@/components/tabs/insights/period/LongViewPage";
+import { LongViewPage } from "@/components/tabs/insights/period/LongViewPage";
+import { PageAnswer } from "@/components/tabs/insights/period/PageAnswer";
 import { PeriodChoice } from "@/components/tabs/insights/period/PeriodChoice";
 import { describeCommonest } from "@/domain/insights/feelingsWording";
 import { useFeelingsIn } from "@/hooks/insights/useLongView";

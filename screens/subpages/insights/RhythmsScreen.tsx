@@ -1,10 +1,8 @@
 import { WeekdayBars } from "@/components/common/charts/WeekdayBars";
 import { GoodDayBars } from "@/components/tabs/insights/period/GoodDayBars";
-import {
-    LongViewPage,
-    PageAnswer,
-} from "@/components/tabs/insights/period/LongViewPage";
+import { LongViewPage } from "@/components/tabs/insights/period/LongViewPage";
 import { MonthBars } from "@/components/tabs/insights/period/MonthBars";
+import { PageAnswer } from "@/components/tabs/insights/period/PageAnswer";
 import { RhythmCard } from "@/components/tabs/insights/period/RhythmCard";
 import { describeDaysBehind } from "@/domain/insights/dayGroup";
 import {

@@ -1,8 +1,6 @@
 import { GoodDayBars } from "@/components/tabs/insights/period/GoodDayBars";
-import {
-    LongViewPage,
-    PageAnswer,
-} from "@/components/tabs/insights/period/LongViewPage";
+import { LongViewPage } from "@/components/tabs/insights/period/LongViewPage";
+import { PageAnswer } from "@/components/tabs/insights/period/PageAnswer";
 import { RhythmCard } from "@/components/tabs/insights/period/RhythmCard";
 import { TitledCard } from "@/components/tabs/insights/TitledCard";
 import { compareGroups } from "@/domain/insights/dayGroup";

@@ -1,5 +1,5 @@
 import type { NavigationProp } from "@react-navigation/native";
-import { EXERCISE_LOOKS } from "@/components/tabs/tools/exercises/exerciseLooks";
+import { EXERCISE_LOOKS } from "@/components/tabs/tools/cbt/exercises/exerciseLooks";
 import { toolLooks } from "@/components/tabs/tools/toolLooks";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
@@ -14,8 +14,8 @@ import {
     describeDuration,
     describeMessages,
 } from "@/domain/history/dayWording";
-import { FELT_WORDS } from "@/domain/tools/toolWording";
 import { countOf } from "@/domain/text/wording";
+import { FELT_WORDS } from "@/domain/tools/toolWording";
 import type { Routes } from "@/navigation/routes";
 
 type Looks = {

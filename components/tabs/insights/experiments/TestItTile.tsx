@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { NextStepTile } from "@/components/tabs/insights/patterns/page/NextStepTile";
+import { ActionTile } from "@/components/tabs/insights/patterns/page/ActionTile";
 import { colors } from "@/constants/colors";
 import {
     useExperiments,
@@ -14,7 +14,7 @@ export function TestItTile({ tagId }: Props) {
     const mayOffer = useMayOfferExperiment(tag);
     if (!tag || tag.archived || !mayOffer) return null;
     return (
-        <NextStepTile
+        <ActionTile
             icon="flask"
             color={colors.sky}
             title="Put it to the test"

@@ -1,9 +1,7 @@
 import type { ComponentProps } from "react";
-import { View } from "react-native";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Screen } from "@/components/common/screen/Screen";
 import { Loaded } from "@/components/common/states/Loaded";
-import { Text } from "@/components/common/text/Text";
 import { LockedPage } from "@/components/pro/LockedPage";
 import { useAccess } from "@/hooks/pro/useAccess";
 
@@ -24,25 +22,5 @@ export function LongViewPage<Data>({ title, query, children }: Props<Data>) {
         <Screen header={<PageHeader title={title} />}>
             <Loaded query={query}>{children}</Loaded>
         </Screen>
-    );
-}
-
-/** The sentence that such a page opens with. */
-export function PageAnswer({
-    title,
-    detail,
-}: {
-    title: string;
-    detail: string;
-}) {
-    return (
-        <View>
-            <Text variant="headline" role="heading">
-                {title}
-            </Text>
-            <Text variant="small" soft>
-                {detail}
-            </Text>
-        </View>
     );
 }

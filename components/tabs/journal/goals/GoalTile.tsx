@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { NextStepTile } from "@/components/tabs/insights/patterns/page/NextStepTile";
+import { ActionTile } from "@/components/tabs/insights/patterns/page/ActionTile";
 import { colors } from "@/constants/colors";
 import { GOAL_ICON } from "@/constants/icons";
 import { mayOfferGoal } from "@/domain/goals/goalSafety";
@@ -28,7 +28,7 @@ export function GoalTile({ subjectId, isLower, isInDoubt }: Props) {
     const goal = goalForTag(goals, tag.id);
     if (goal)
         return (
-            <NextStepTile
+            <ActionTile
                 {...look}
                 title="Your goal"
                 detail={describeTarget(goal.direction, targetOf(goal))}
@@ -38,7 +38,7 @@ export function GoalTile({ subjectId, isLower, isInDoubt }: Props) {
     if (isInDoubt || tag.archived || !mayOfferGoal(tag.name, isLower))
         return null;
     return (
-        <NextStepTile
+        <ActionTile
             {...look}
             title="Make it a goal"
             detail="Week by week"

@@ -1,3 +1,4 @@
+import { tallyOf } from "@/domain/tools/whatHelped";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { callsForNextStep, nextStepFor } from "./nextStep";
 import {
@@ -5,7 +6,6 @@ import {
     entryStartFor,
     sympathyFor,
 } from "./nextStepWording";
-import { tallyOf } from "./whatHelped";
 
 const ANSWERS = { "+": "better", "=": "same", "-": "worse" };
 const tallies = answers =>

@@ -14,8 +14,8 @@ type Props = {
     onPress: () => void;
 };
 
-/** One thing to do about a pattern. Two share a line of `NextSteps`. */
-export function NextStepTile({ icon, color, title, detail, onPress }: Props) {
+/** One thing to do about a pattern. Two share a line of `PatternFoot`. */
+export function ActionTile({ icon, color, title, detail, onPress }: Props) {
     const isLargeText = useIsLargeText();
     return (
         <Card

@@ -1,10 +1,10 @@
 import type { MoodEntry } from "@/domain/entities/moodEntry";
-import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { isPleasant } from "@/domain/feelings/families";
+import { feelingInSentence } from "@/domain/feelings/feelingWording";
 import { capitalise, listOf } from "@/domain/text/wording";
-import { describeRhythm, RHYTHMS } from "./breathing";
+import { describeRhythm, RHYTHMS } from "@/domain/tools/breathing";
+import { describeTally } from "@/domain/tools/toolWording";
 import type { NextStep } from "./nextStep";
-import { describeTally } from "./toolWording";
 
 type Felt = Pick<MoodEntry, "mood" | "feelings">;
 

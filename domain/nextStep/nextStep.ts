@@ -9,7 +9,11 @@ import type { ToolKind } from "@/domain/entities/toolSession";
 import { familyOf } from "@/domain/feelings/families";
 import { isStrong } from "@/domain/feelings/intensity";
 import { isHardMood } from "@/domain/mood/moodScale";
-import { hasHelped, mostHelpfulFirst, type ToolTally } from "./whatHelped";
+import {
+    hasHelped,
+    mostHelpfulFirst,
+    type ToolTally,
+} from "@/domain/tools/whatHelped";
 
 const STILL_NOW_MS = 60 * MS_PER_MINUTE;
 
