@@ -1,5 +1,6 @@
 import { readHome } from "@/actions/home/readHome";
 import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
+import { readWeek } from "@/actions/reports/readWeek";
 import { addTag, changeTags, mergeTags, renameTag } from "@/actions/tags/tags";
 import { listTags } from "@/database/repositories/activityTags";
 import { putCheckIn } from "@/database/repositories/moodEntries";
@@ -291,6 +292,19 @@ describe("an import", () => {
         expect((await verdictOn(first)).verdict).toBe("brighter");
         expect(await verdictOn(second)).toEqual(await verdictOn(first));
     });
+});
+
+test("a weekly report ranks its tag only once the result is open", async () => {
+    const phone = await phoneWith(
+        { Experiment: [OUTDOORS], MoodEntry: checkInsDuring(OUTDOORS) },
+        RESULT_DAY
+    );
+    const bestTags = async () =>
+        (await readWeek(phone, "2027-01-18")).bestTags.map(tag => tag.id);
+
+    expect(await bestTags()).toEqual([]);
+    await openResult(phone, id);
+    expect(await bestTags()).toEqual([tagId]);
 });
 
 test("an export of some dates holds no mood from outside them", async () => {

@@ -1,4 +1,5 @@
 import type { Context } from "@/actions/context";
+import { listExperiments } from "@/actions/experiments/readExperiments";
 import { readGoalWeeks } from "@/actions/goals/readGoals";
 import { listTags } from "@/database/repositories/activityTags";
 import { listHealthDays } from "@/database/repositories/healthDaily";
@@ -11,6 +12,7 @@ import { type LocalDate, toLocalDate, weekOf } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
 import type { WeeklyReport } from "@/domain/entities/weeklyReport";
+import { findOpen, type TaggedExperiment } from "@/domain/experiments/plan";
 import type { GoalProgress } from "@/domain/goals/goalWeeks";
 import { type RankedTag, rankTags } from "@/domain/reports/rankTags";
 import { weekBefore } from "@/domain/reports/reviseReports";
@@ -37,6 +39,16 @@ export type Week = {
     later: LocalDate | null;
 };
 
+/** To rank the tag of an open experiment on its days would give a running result. */
+function withoutTagOnTest(days: ReportDay[], all: TaggedExperiment[]) {
+    const open = findOpen(all)?.experiment;
+    if (!open || days.every(day => day.localDate < open.since)) return days;
+    return days.map(day => ({
+        ...day,
+        tagIds: day.tagIds.filter(id => id !== open.tagId),
+    }));
+}
+
 /** Null for a week that has no check-in, or has not ended. */
 export function readWeek(
     context: Context<"clock">,
@@ -55,7 +67,9 @@ export function readWeek(
             const tag = tags.find(({ id }) => id === ranked.id);
             return tag ? { ...ranked, name: tag.name, icon: tag.icon } : [];
         };
-        const { best, hardest } = rankTags(records.days);
+        const { best, hardest } = rankTags(
+            withoutTagOnTest(records.days, await listExperiments(tx))
+        );
         const { earlier, later } = await findNeighbours(tx, weekStart);
         const carriedIn =
             earlier?.weekStart === weekBefore(weekStart) ? earlier.streak : 0;

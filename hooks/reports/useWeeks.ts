@@ -4,7 +4,12 @@ import { listWeeks } from "@/actions/reports/listWeeks";
 import { markReportSeen } from "@/actions/reports/newReport";
 import { readWeek } from "@/actions/reports/readWeek";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
-import { activityTags, goals, healthDaily } from "@/database/schema/records";
+import {
+    activityTags,
+    experiments,
+    goals,
+    healthDaily,
+} from "@/database/schema/records";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { useActionContext, useServices, useToday } from "@/hooks/contexts";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
@@ -25,7 +30,13 @@ export function useWeek(weekStart: LocalDate) {
     const context = useActionContext();
     const week = useRecords({
         key: ["week", weekStart, useToday()],
-        from: [...REPORT_SOURCES, activityTags, healthDaily, goals],
+        from: [
+            ...REPORT_SOURCES,
+            activityTags,
+            healthDaily,
+            goals,
+            experiments,
+        ],
         read: () => readWeek(context, weekStart),
     });
     const shown = week.data?.report.weekStart;
