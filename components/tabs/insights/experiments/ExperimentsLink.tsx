@@ -4,7 +4,9 @@ import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { colors } from "@/constants/colors";
 import { DAYS_PER_WEEK } from "@/domain/dates/localDate";
+import { findOpen } from "@/domain/experiments/plan";
 import { questionFor } from "@/domain/experiments/wording";
+import { countOf } from "@/domain/text/wording";
 import {
     useExperiments,
     useMayOfferExperiment,
@@ -19,9 +21,10 @@ export function ExperimentsLink({ children }: Props) {
     const navigation = useNavigation();
     const { data } = useExperiments();
     const mayOffer = useMayOfferExperiment();
-    const latest = data?.all[0];
+    const all = data?.all ?? [];
+    const open = findOpen(all);
     const isShown =
-        latest !== undefined ||
+        all.length > 0 ||
         (mayOffer && (data?.recentDays.length ?? 0) >= DAYS_PER_WEEK);
     if (!isShown && !children) return null;
 
@@ -34,9 +37,11 @@ export function ExperimentsLink({ children }: Props) {
                     color={colors.sky}
                     title="Experiments"
                     detail={
-                        latest
-                            ? questionFor(latest.tag)
-                            : "Put a small habit to the test"
+                        open
+                            ? questionFor(open.tag)
+                            : all.length > 0
+                              ? countOf(all.length, "past experiment")
+                              : "Put a small habit to the test"
                     }
                     onPress={() => navigation.navigate("Experiments")}
                 />

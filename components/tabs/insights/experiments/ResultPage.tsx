@@ -19,7 +19,9 @@ import {
 import type { Result } from "@/domain/experiments/verdict";
 import { wordsFor } from "@/domain/experiments/wording";
 import { mayOfferGoal } from "@/domain/goals/goalSafety";
+import { goalForTag } from "@/domain/goals/goalTargets";
 import { capitalise } from "@/domain/text/wording";
+import { useGoals } from "@/hooks/goals/useGoals";
 import { useIsHardMoment } from "@/hooks/home/useIsHardMoment";
 import { DaysDrawn } from "./DaysDrawn";
 import { ExperimentHeader } from "./ExperimentHeader";
@@ -33,6 +35,8 @@ export function ResultPage({ page, result }: Props) {
     const navigation = useNavigation();
     const [showsMethod, setShowsMethod] = useState(false);
     const isHardMoment = useIsHardMoment();
+    const goals = useGoals().data;
+    const lacksGoal = goals !== undefined && !goalForTag(goals, tag.id);
     const { verdict } = result;
     const isCheerful =
         !isHardMoment &&
@@ -43,6 +47,7 @@ export function ResultPage({ page, result }: Props) {
             header={<ExperimentHeader experiment={experiment} />}
             footer={
                 verdict !== "lower" &&
+                lacksGoal &&
                 mayOfferGoal(tag.name, false) && (
                     <Button
                         label="Make it a goal"
