@@ -91,7 +91,7 @@ test("Delete all data leaves no note or reminder, and onboarding starts again", 
         .poll(() => app.page.evaluate(isStored, "A private"))
         .toBe(true);
 
-    await openYourData(app);
+    await app.tap("Settings");
     await app.tap("Delete all data");
     await expect(app.button("Delete everything")).toBeDisabled();
     await app.expectAccessible();
@@ -131,6 +131,7 @@ test("with the lock on, export, backup, the code and Delete all each ask for it 
     }
 
     await expectRefused(() => app.tap("Export"));
+    await app.tap("Back");
     await app.tap("Delete all data");
     await expectRefused(() => confirmDeletion(app));
     await app.tap("Cancel");

@@ -6,7 +6,7 @@ import { aThoughtRecord } from "@/test/builders/summary";
 import { aTag } from "@/test/builders/tag";
 import { openSummary, printSummary } from "./support/summary";
 import { expect, test } from "./support/test";
-import { openYourData, watchDownloads } from "./support/yourData";
+import { watchDownloads } from "./support/yourData";
 
 const PRO = { subscription: "pro" };
 const TALK = "What I want to talk about";
@@ -138,8 +138,7 @@ test("words of crisis bring up the card before anything is shared", async ({
 test("with the lock on, only the owner can share it", async ({ app }) => {
     await app.open({ settings: { lockEnabled: true }, standIns: PRO });
     const downloads = watchDownloads(app);
-    await openYourData(app);
-    await app.tap(/^A summary to share/);
+    await openSummary(app);
     await expect(app.text("No check-ins on these dates.")).toBeVisible();
 
     const prompts = await app.get("promptCount");

@@ -5,10 +5,8 @@ import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Screen } from "@/components/common/screen/Screen";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { BackupRow } from "@/components/settings/backup/BackupRow";
-import { DeleteAllRow } from "@/components/settings/deleteAll/DeleteAllRow";
 import { ExportSection } from "@/components/settings/export/ExportSection";
 import { PastImports } from "@/components/settings/import/PastImports";
-import { SummaryRow } from "@/components/settings/summary/SummaryRow";
 import { colors } from "@/constants/colors";
 import { useAccess } from "@/hooks/pro/useAccess";
 
@@ -21,9 +19,6 @@ export function YourDataScreen() {
             footer={!canExport && <CalmShortcuts />}
         >
             <ExportSection />
-            <RowGroup>
-                <SummaryRow />
-            </RowGroup>
             <RowGroup title="Always free">
                 <Row
                     icon="tray-arrow-down"
@@ -33,7 +28,6 @@ export function YourDataScreen() {
                     onPress={() => navigation.navigate("Import")}
                 />
                 <BackupRow />
-                <DeleteAllRow />
             </RowGroup>
             <PastImports />
         </Screen>
