@@ -67,6 +67,6 @@ export function describeDays({ days }: GoalWeek): string {
 export function describeWeeksBefore(weeks: readonly GoalWeek[]): string {
     const kept = weeks.filter(week => week.outcome === "kept").length;
     if (weeks.length === 1) return kept ? "Last week, kept" : "Last week";
-    const span = `${weeks.length} weeks before`;
-    return kept ? `${span}, ${kept} kept` : span;
+    const span = `Last ${weeks.length} weeks`;
+    return kept ? `${span}: ${kept} kept` : span;
 }

@@ -16,8 +16,8 @@ export function CheckInFigures({ summary: { figures, added } }: Props) {
                     { count: figures.distinctDays, one: "day" },
                     {
                         count: figures.longestStreak,
-                        one: "day in a row",
-                        many: "days in a row",
+                        one: "longest streak",
+                        many: "longest streak",
                     },
                     { count: added.ActivityTag, one: "new tag" },
                 ]}

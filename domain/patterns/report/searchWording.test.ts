@@ -33,7 +33,9 @@ test("the free view counts Solid and Likely findings, gaps too, and never Possib
         )
     ).toEqual({
         title: "3 patterns are waiting",
-        message: expect.stringMatching(/^2 Solid and 1 Likely, from your 400/),
+        message: expect.stringMatching(
+            /^2 rated Solid and 1 rated Likely, from your 400/
+        ),
     });
     expect(locked([possible], []).title).toBe("No firm patterns yet");
 });

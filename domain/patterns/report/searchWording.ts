@@ -77,7 +77,7 @@ export function describeLocked({
     if (firm.length > 0) {
         const counts = (["solid", "likely"] as const).flatMap(tier => {
             const count = firm.filter(each => each === tier).length;
-            return count > 0 ? `${count} ${LABELS[tier]}` : [];
+            return count > 0 ? `${count} rated ${LABELS[tier]}` : [];
         });
         return {
             title: `${countOf(firm.length, "pattern is", "patterns are")} waiting`,

@@ -8,7 +8,7 @@ import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
 import { eachDay, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { type DayMood, moodsByDate } from "@/domain/mood/moodScale";
-import { milestoneAfter } from "@/domain/streak/milestones";
+import { milestoneAfter, MILESTONES } from "@/domain/streak/milestones";
 import type { Streak } from "@/domain/streak/streak";
 import { formatCount } from "@/domain/text/wording";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
@@ -21,9 +21,12 @@ const SIDE_PADDING = 14;
 /** The title's width for each of its letters, in multiples of its font size. */
 const LETTER_WIDTH = 0.58;
 
-function standing({ best }: Streak): string {
+function standing({ best, length }: Streak): string {
     const nextLily = milestoneAfter(best);
-    if (best === 0) return `First lily at ${nextLily} days`;
+    if (nextLily === MILESTONES[0] && best === length)
+        return `First lily at ${nextLily} days`;
+    if (best === length)
+        return nextLily ? `Next lily at ${nextLily} days` : "Your longest yet";
     return `Best ${formatCount(best)}${nextLily ? ` · lily at ${nextLily}` : ""}`;
 }
 

@@ -26,8 +26,8 @@ export function FurtherRows({ pattern: { subject, lead } }: Props) {
                     title={checksTitle(lead)}
                     detail={
                         isTested
-                            ? "The checks, the range and Pearson r"
-                            : "Pearson r, and how patterns work"
+                            ? "The checks, and how big it is"
+                            : "How close the link is"
                     }
                     onPress={() => navigation.navigate("PatternChecks", { id })}
                 />
