@@ -12,7 +12,7 @@ const IDLE_SCREENS = ["Tabs", "History", "CheckIn"];
 /**
  * Gives what to call once a new check-in is saved and its form has closed. It
  * says whether a next step will be offered. With the crisis card, a chat or a
- * lesson open, the offer waits until Home is in front.
+ * CBT session open, the offer waits until Home is in front.
  */
 export function useOfferNextStep(): (checkIn: CheckInForm) => boolean {
     const navigation = useNavigation();
