@@ -1,4 +1,5 @@
 import { readHome } from "@/actions/home/readHome";
+import { GREETINGS, REASSURANCES } from "@/data/pond/frogLines";
 import { putCheckIn } from "@/database/repositories/moodEntries";
 import {
     findFrogName,
@@ -11,8 +12,10 @@ import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { visitorDescriptor } from "@/domain/entities/visitor";
 import { frogLines } from "@/domain/pond/frogLines";
 import { listSitters } from "@/domain/pond/seating";
+import { backupOf, restoreInto } from "@/test/builders/backup";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
+import { fillDisk, freeDisk } from "@/test/builders/fullDisk";
 import { aGoal } from "@/test/builders/goal";
 import { anEntry } from "@/test/builders/journalEntry";
 import { storeRecords } from "@/test/builders/records";
@@ -25,6 +28,9 @@ import { welcomeVisitor } from "./welcomeVisitor";
 const TODAY = "2027-01-21";
 const checkInsOn = (dates, fields = {}) =>
     dates.map(date => aCheckIn(date, fields));
+
+const isWelcome = line =>
+    REASSURANCES.some(words => line.endsWith(` ${words}`));
 
 async function pondWith(records) {
     const context = await testContext(`${TODAY}T21:04`);
@@ -89,6 +95,37 @@ describe("arrivals", () => {
         await putVisitor(db, visitorDescriptor.merge(ours, theirs));
         expect(await listVisitors(db)).toEqual([theirs]);
         expect(await visitAt(`${TODAY}T21:00`)).toBeNull();
+    });
+
+    it("brings five years' visitors one a day, and a backup keeps them and the frog's name", async () => {
+        const phone = await pondWith({
+            MoodEntry: checkInsOn(eachDay(lastDays(1826, TODAY))),
+        });
+        for (let day = 0; day < 3; day++)
+            for (const time of ["00:05", "09:00", "23:55"])
+                await phone.visitAt(`${addDays(TODAY, day)}T${time}`);
+        await nameFrog(phone, "Pickle");
+        await seatVisitor(phone, { id: "snail", isSitting: false });
+        const met = await listVisitors(phone.db);
+        expect(met.map(each => each.localDate)).toEqual(
+            eachDay(lastDays(3, "2027-01-23"))
+        );
+
+        const newPhone = await pondWith({});
+        newPhone.clock.set("2027-01-23T23:56");
+        await restoreInto(newPhone, await backupOf(phone));
+        expect(await listVisitors(newPhone.db)).toEqual(met);
+        expect(await findFrogName(newPhone.db)).toBe("Pickle");
+        expect(await newPhone.visitAt("2027-01-23T23:58")).toBeNull();
+    });
+
+    it("stores no half of an arrival on a full disk, and still has it due", async () => {
+        const { db, visitAt } = await imported();
+        await fillDisk(db);
+        await expect(visitAt(`${TODAY}T21:00`)).rejects.toThrow();
+        expect(await listVisitors(db)).toEqual([]);
+        await freeDisk(db);
+        expect(await visitAt(`${TODAY}T21:05`)).toBe("snail");
     });
 
     it("waits out an awful day and the quiet hours", async () => {
@@ -159,6 +196,39 @@ describe("the frog", () => {
         expect(await findFrogName(context.db)).toBe("Sir Hops");
         await nameFrog(context, " ");
         expect(await findFrogName(context.db)).toBeNull();
+    });
+
+    it.each([
+        ["\u200B\u3164", null],
+        ["\u202EPickle\u0007", "Pickle"],
+        ["<b>$& 👩‍🌾", "<b>$& 👩‍🌾"],
+    ])("reads the name %j as %j", async (typed, name) => {
+        const context = await pondWith({});
+        await nameFrog(context, typed);
+        expect(await findFrogName(context.db)).toBe(name);
+    });
+
+    it("welcomes someone back before it announces a visitor", async () => {
+        const { visitAt, linesOn } = await pondWith({
+            MoodEntry: checkInsOn(["2027-01-10"]),
+        });
+        const [welcome] = await linesOn(TODAY);
+        expect(isWelcome(welcome)).toBe(true);
+        expect(await visitAt(`${TODAY}T21:00`)).toBe("snail");
+        expect((await linesOn(TODAY))[0]).toBe(welcome);
+    });
+
+    it("notices someone who writes without checking in, and never says that they were away", async () => {
+        const sunday = "2027-01-17";
+        const { linesOn } = await pondWith({
+            MoodEntry: checkInsOn(["2027-01-02"]),
+            JournalEntry: [anEntry(sunday)],
+        });
+        expect((await linesOn(sunday))[0]).toMatch(/^One entry written/);
+        const monday = await linesOn("2027-01-18");
+        expect(GREETINGS).toContain(monday[0]);
+        expect(monday.join()).not.toContain("this week");
+        expect(isWelcome((await linesOn(TODAY))[0])).toBe(true);
     });
 
     it.each([

@@ -24,7 +24,7 @@ export const GREETINGS = [
     "I kept an eye out for you. Two, in fact.",
     "Not sure how you feel? A guess will do.",
     "Let your shoulders drop. Now, how are you?",
-    "The pond is the same. Are you?",
+    "Same old pond, brand new day. How is it?",
     "A minute for yourself? I have plenty.",
     "If today were water, is it still or choppy?",
     "Ribbit. That's frog for how are you.",
@@ -41,7 +41,7 @@ export const MUSINGS = [
     "Thanks for stopping by. I like the company.",
     "Noticing how you are is no small thing.",
     "Muddy water clears when you let it sit.",
-    "I did nothing all afternoon. I recommend it.",
+    "I did nothing for an hour. I recommend it.",
     "I used to be a tadpole. Things change.",
     "Have you had some water? I'm a big fan.",
     "Lilies grow out of mud. I often think of that.",
@@ -58,7 +58,7 @@ export const MUSINGS = [
     "Small hops still cross the pond.",
     "I sang last night. The reeds were polite.",
     "Rain or shine, it all fills the pond.",
-    "Be as kind to you as you'd be to a friend.",
+    "Talk to yourself as you would to a friend.",
     "I breathe through my skin. You do it your way.",
     "What's one sound that you can hear just now?",
     "Even a lily closes up for the night.",
@@ -71,13 +71,16 @@ export const MUSINGS = [
     "A pond is mostly waiting. I'm good at it.",
 ];
 
-/** After something that the frog has noticed. `{visitor}` is one who sits at the pond. */
+/**
+ * After something that the frog has noticed. `{visitor}` is one who sits at the
+ * pond. It may follow a private entry, so nobody here watches, reads or tells.
+ */
 export const ASIDES = [
-    "The {visitor} noticed.",
-    "I was counting.",
+    "The {visitor} is impressed.",
+    "Good for you.",
     "It all adds up.",
     "That's time for you.",
-    "The {visitor} told me.",
+    "The {visitor} is smiling.",
     "It makes ripples.",
     "Quietly done.",
     "I noticed.",
@@ -85,23 +88,23 @@ export const ASIDES = [
     "Hop by hop.",
     "That was you.",
     "Worth a ribbit.",
-    "The {visitor} saw too.",
+    "The {visitor} is pleased.",
     "No small thing.",
-    "The reeds are talking.",
+    "The reeds take a bow.",
     "At your own pace.",
-    "Ask the {visitor}.",
+    "The {visitor} is proud.",
     "That counts.",
-    "Word gets around.",
+    "Time well spent.",
     "Good to see.",
-    "So says the {visitor}.",
-    "Little and often.",
+    "The {visitor} likes that.",
+    "Every bit matters.",
     "Gently does it.",
-    "The moon saw.",
+    "The moon is beaming.",
     "The {visitor} is glad.",
     "I'm glad of it.",
     "You made room for it.",
     "Drop by drop.",
-    "Tell the {visitor}!",
+    "The {visitor} cheers.",
     "I like that.",
     "Just so you know.",
 ];
@@ -138,7 +141,7 @@ export const WELCOMES_BACK = [
 /** After a welcome back. */
 export const REASSURANCES = [
     "I kept your place.",
-    "The pond is as you left it.",
+    "I'm where you left me.",
     "Nothing to catch up on.",
     "Today is all we need.",
     "Come and sit a while.",

@@ -4,6 +4,7 @@ import type { VisitorKind } from "@/domain/pond/visitorKind";
 export const VISITORS: Record<VisitorId, VisitorKind> = {
     snail: {
         name: "Snail",
+        arrival: "came by",
         place: "pad",
         needs: { checkInDays: 1 },
         reason: "First check-in",
@@ -12,6 +13,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     dragonfly: {
         name: "Dragonfly",
+        arrival: "darted in",
         place: "air",
         needs: { checkInDays: 2 },
         reason: "Two days",
@@ -20,6 +22,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     toadstool: {
         name: "Toadstool",
+        arrival: "has come up",
         place: "bank",
         needs: { feelings: 1 },
         reason: "A feeling named",
@@ -28,6 +31,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     boat: {
         name: "Paper boat",
+        arrival: "sailed in",
         place: "water",
         needs: { entries: 1 },
         reason: "First entry",
@@ -36,14 +40,16 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     cloud: {
         name: "Little cloud",
+        arrival: "drifted over",
         place: "air",
         needs: { breathingSeconds: 1 },
-        reason: "First breath",
+        reason: "A pause to breathe",
         hint: "Try a breathing tool",
         line: "One long breath out, and here it is.",
     },
     rabbit: {
         name: "Rabbit",
+        arrival: "hopped over",
         place: "bank",
         needs: { checkInDays: 4 },
         reason: "Four days",
@@ -52,14 +58,16 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     pebbles: {
         name: "Pebble stack",
+        arrival: "has appeared",
         place: "pad",
         needs: { groundings: 1 },
-        reason: "Grounded",
+        reason: "First grounding",
         hint: "Try grounding",
         line: "One thing, then the next. That is how it stands.",
     },
     owl: {
         name: "Owl",
+        arrival: "swooped in",
         place: "bank",
         needs: { thoughts: 1 },
         reason: "A thought untangled",
@@ -68,6 +76,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     hedgehog: {
         name: "Hedgehog",
+        arrival: "shuffled in",
         place: "bank",
         needs: { cbtSessions: 1 },
         reason: "A first CBT session",
@@ -76,6 +85,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     duckling: {
         name: "Duckling",
+        arrival: "paddled over",
         place: "water",
         needs: { goalWeeks: 1 },
         reason: "A goal kept",
@@ -84,6 +94,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     moth: {
         name: "Moon moth",
+        arrival: "fluttered in",
         place: "air",
         needs: { feelings: 10 },
         reason: "Ten feelings",
@@ -92,6 +103,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     lantern: {
         name: "Lantern",
+        arrival: "has been lit",
         place: "pad",
         needs: { entries: 5 },
         reason: "Five entries",
@@ -100,6 +112,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     otter: {
         name: "Otter",
+        arrival: "floated in",
         place: "water",
         needs: { checkInDays: 10 },
         reason: "Ten days",
@@ -108,6 +121,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     turtle: {
         name: "Turtle",
+        arrival: "came by",
         place: "water",
         needs: { returns: 1, checkInDays: 250 },
         reason: "Coming back",
@@ -116,6 +130,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     teapot: {
         name: "Teapot",
+        arrival: "is brewing",
         place: "pad",
         needs: { tools: 10 },
         reason: "Ten calm moments",
@@ -124,6 +139,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     ladybird: {
         name: "Ladybird",
+        arrival: "has landed",
         place: "pad",
         needs: { checkInDays: 20 },
         reason: "Twenty days",
@@ -132,6 +148,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     koi: {
         name: "Koi",
+        arrival: "swam up",
         place: "water",
         needs: { breathingSeconds: 3600 },
         reason: "An hour's breath",
@@ -140,14 +157,16 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     bee: {
         name: "Bumblebee",
+        arrival: "buzzed in",
         place: "air",
         needs: { goalWeeks: 4 },
         reason: "Four weeks kept",
-        hint: "Keep a goal in four weeks",
+        hint: "Keep a goal for any four weeks",
         line: "One flower at a time, and somehow there is honey.",
     },
     bat: {
         name: "Bat",
+        arrival: "dropped in",
         place: "air",
         needs: { checkInDays: 45 },
         reason: "45 days",
@@ -156,6 +175,7 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     mouse: {
         name: "Mouse",
+        arrival: "tiptoed in",
         place: "pad",
         needs: { entries: 40 },
         reason: "Forty entries",
@@ -164,14 +184,16 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     fox: {
         name: "Fox",
+        arrival: "padded over",
         place: "bank",
         needs: { checkInDays: 90 },
         reason: "Ninety days",
         hint: "Check in on ninety days",
-        line: "She only comes to those who keep turning up.",
+        line: "She is shy, and by now she feels she knows you.",
     },
     kite: {
         name: "Kite",
+        arrival: "blew in",
         place: "air",
         needs: { checkInDays: 180 },
         reason: "180 days",
@@ -180,14 +202,16 @@ export const VISITORS: Record<VisitorId, VisitorKind> = {
     },
     heron: {
         name: "Heron",
+        arrival: "waded in",
         place: "bank",
         needs: { daysSinceFirst: 365 },
         reason: "A year together",
         hint: "A year after your first check-in",
-        line: "He has stood through all four seasons with you.",
+        line: "He has watched all four seasons go by, and stayed.",
     },
     swan: {
         name: "Swan",
+        arrival: "glided in",
         place: "water",
         needs: { checkInDays: 365 },
         reason: "365 days",

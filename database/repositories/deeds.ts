@@ -1,7 +1,6 @@
 import {
     and,
     between,
-    count,
     eq,
     inArray,
     lte,
@@ -18,7 +17,7 @@ import {
     moodEntries,
     toolSessions,
 } from "@/database/schema/records";
-import { type LocalDate, weekOf } from "@/domain/dates/localDate";
+import { lastDays, type LocalDate, weekOf } from "@/domain/dates/localDate";
 import { BREAK_DAYS } from "@/domain/pond/arrivals";
 import type { WeekSoFar } from "@/domain/pond/noticed";
 import { BREATHING_KINDS } from "@/domain/tools/breathing";
@@ -94,13 +93,17 @@ export function readWeekSoFar(
     db: Queries,
     today: LocalDate
 ): Promise<WeekSoFar> {
-    const { from } = weekOf(today);
+    const monday = weekOf(today).from;
+    const { from } = lastDays(7, today);
     async function tally(
         table: typeof toolSessions | typeof journalEntries | typeof cbtProgress,
         only?: SQL
     ) {
         const [row] = await db
-            .select({ count: count(), lastOn: max(table.localDate) })
+            .select({
+                count: sql<number>`count(*) filter (where ${table.localDate} >= ${monday})`,
+                lastOn: max(table.localDate),
+            })
             .from(table)
             .where(and(between(table.localDate, from, today), only));
         return row ?? { count: 0, lastOn: null };

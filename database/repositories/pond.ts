@@ -1,6 +1,6 @@
 import type { Queries } from "@/database/database";
 import { frog, visitors } from "@/database/schema/records";
-import type { Frog } from "@/domain/entities/frog";
+import { type Frog, sayableName } from "@/domain/entities/frog";
 import { type Visitor, visitorSchema } from "@/domain/entities/visitor";
 import { stateValue } from "./storedValue";
 
@@ -27,7 +27,7 @@ export async function putVisitor(db: Queries, visitor: Visitor): Promise<void> {
 
 export async function findFrogName(db: Queries): Promise<string | null> {
     const [row] = await db.select({ name: frog.name }).from(frog);
-    return row?.name || null;
+    return sayableName(row?.name ?? "");
 }
 
 export async function putFrog(db: Queries, record: Frog): Promise<void> {

@@ -17,8 +17,11 @@ export const databaseFault = devSetting<"none" | "open" | "read" | "write">(
 declare global {
     /** Lets a browser test wait until what it typed has been written. */
     var statementsUnderWay: number;
+    /** By `performance.now()`. */
+    var lastAnsweredAt: number;
 }
 globalThis.statementsUnderWay = 0;
+globalThis.lastAnsweredAt = 0;
 
 const FILE_NAME = `${installName}.db`;
 let isOnlyTab = false;
@@ -70,9 +73,10 @@ const browserFolder: DatabaseFolder = {
                     (fault === "write" && /^(insert|update|delete)/.test(sql));
                 if (isHit) throw new Error("Failing as asked");
                 globalThis.statementsUnderWay += 1;
-                return connection
-                    .query(sql, params)
-                    .finally(() => (globalThis.statementsUnderWay -= 1));
+                return connection.query(sql, params).finally(() => {
+                    globalThis.statementsUnderWay -= 1;
+                    globalThis.lastAnsweredAt = performance.now();
+                });
             },
         };
     },

@@ -74,5 +74,5 @@ export function newcomerOn(met: readonly Visitor[], day: LocalDate) {
 /** "A turtle came by". */
 export function describeArrival(id: VisitorId): string {
     const name = VISITORS[id].name.toLowerCase();
-    return `${/^[aeiou]/.test(name) ? "An" : "A"} ${name} came by`;
+    return `${/^[aeiou]/.test(name) ? "An" : "A"} ${name} ${VISITORS[id].arrival}`;
 }

@@ -60,24 +60,25 @@ function noticeCheckIns({ month, today }: FrogFacts): string[] {
     return count >= 3 ? [thisWeek(count, "check-in")] : [];
 }
 
-/** One true thing: always if it was done today, and otherwise on one day in three. */
-function remark(facts: FrogFacts, day: number): string | undefined {
-    const { today, week, goals, visitors } = facts;
-    const noticed = listNoticed(week, goals, today);
-    const fresh = noticed.filter(each => each.isFromToday);
-    const others = [
-        ...noticed.map(each => each.words),
-        ...noticeCheckIns(facts),
-    ];
-    const fact =
-        fresh.length > 0
-            ? lineFor(
-                  fresh.map(each => each.words),
-                  day
-              )
-            : day % 3 === 0 && lineFor(others, day / 3);
-    if (!fact) return undefined;
+/** What was done today, if anything. */
+function freshFact({ today, week, goals }: FrogFacts, day: number): string {
+    const fresh = listNoticed(week, goals, today).filter(
+        each => each.isFromToday
+    );
+    return lineFor(
+        fresh.map(each => each.words),
+        day
+    );
+}
 
+const weekFacts = (facts: FrogFacts) => [
+    ...listNoticed(facts.week, facts.goals, facts.today).map(
+        each => each.words
+    ),
+    ...noticeCheckIns(facts),
+];
+
+function withAside(fact: string, { today, visitors }: FrogFacts, day: number) {
     const names = listSitters(visitors, today).map(id => VISITORS[id].name);
     const seenBy = (witness: string) =>
         `${fact} ${lineFor(ASIDES, day).replace("{visitor}", witness)}`;
@@ -85,23 +86,32 @@ function remark(facts: FrogFacts, day: number): string | undefined {
     return lengthOf(line) > LONGEST_LINE ? seenBy("pond") : line;
 }
 
+/** Someone who has been writing or breathing has not been away, with or without a check-in. */
+function hasBeenAway({ today, latest, week }: FrogFacts): boolean {
+    if (!latest) return false;
+    return [
+        latest.localDate,
+        ...Object.values(week).map(each => each.lastOn),
+    ].every(day => !day || daysBetween(day, today) > BREAK_DAYS);
+}
+
 function firstLine(facts: FrogFacts, day: number): string {
     const { today, latest, streak, visitors } = facts;
+    if (hasBeenAway(facts)) return pairFor(WELCOMES_BACK, REASSURANCES, day);
     const newcomer = newcomerOn(visitors, today);
     if (newcomer) return `${describeArrival(newcomer)}!`;
     if (!latest && visitors.length === 0)
         return "Hello! Each day you check in lights a firefly.";
-    if (!latest) return remark(facts, day) ?? lineFor(GREETINGS, day);
 
-    const daysSince = daysBetween(latest.localDate, today);
-    if (daysSince > BREAK_DAYS)
-        return pairFor(WELCOMES_BACK, REASSURANCES, day);
-    if (daysSince > 0) return lineFor(GREETINGS, day);
+    const fresh = freshFact(facts, day);
+    if (latest?.localDate !== today)
+        return fresh ? withAside(fresh, facts, day) : lineFor(GREETINGS, day);
 
     const nextLily = milestoneAfter(streak.best);
     if (nextLily === streak.length + 1 && streak.best === streak.length)
         return `${streak.length} days in a row. One more, and a lily opens.`;
-    return remark(facts, day) ?? lineFor(MUSINGS, day);
+    const fact = fresh || (day % 3 === 0 && lineFor(weekFacts(facts), day / 3));
+    return fact ? withAside(fact, facts, day) : lineFor(MUSINGS, day);
 }
 
 /**
@@ -109,7 +119,7 @@ function firstLine(facts: FrogFacts, day: number): string {
  * day, and no cheer at a bad one.
  */
 export function frogLines(facts: FrogFacts): string[] {
-    const { today, latest, week, goals, frogName } = facts;
+    const { today, latest, frogName } = facts;
     const day = dayNumber(today);
     // With a morning after, today's mood is from the small hours and no longer news.
     if (latest?.localDate === today && isHardMood(latest.mood))
@@ -126,8 +136,7 @@ export function frogLines(facts: FrogFacts): string[] {
         frogName
             ? `${frogName}, at your service.`
             : "I have no name yet. Will you think of one?",
-        ...listNoticed(week, goals, today).map(each => each.words),
-        ...noticeCheckIns(facts),
+        ...weekFacts(facts),
         `The moon is ${describeMoon(facts.moonPhase)} tonight. I checked.`,
         // From half-way round, so that taps do not give away tomorrow's line.
         ...MUSINGS.map((_, index) => lineFor(MUSINGS, day + 15 + index)),

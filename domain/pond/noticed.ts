@@ -9,7 +9,11 @@ import { type GoalProgress, hasTagOn } from "@/domain/goals/goalWeeks";
 import { lengthOf } from "@/domain/text/length";
 import { capitalise, formatCount } from "@/domain/text/wording";
 
-export type Tally = { count: number; lastOn: LocalDate | null };
+export type Tally = {
+    count: number;
+    /** Looks back seven days, so it may be before Monday. */
+    lastOn: LocalDate | null;
+};
 
 /** From Monday to today, like a goal's week. */
 export type WeekSoFar = Record<
@@ -28,7 +32,7 @@ const NOUNS: Record<keyof WeekSoFar, [one: string, many: string]> = {
     thoughts: ["thought untangled", "thoughts untangled"],
     entries: ["entry written", "entries written"],
     breathing: ["pause to breathe", "pauses to breathe"],
-    grounding: ["grounding", "groundings"],
+    grounding: ["round of grounding", "rounds of grounding"],
 };
 
 const spelt = (count: number, one: string, many = `${one}s`) =>

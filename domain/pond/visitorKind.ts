@@ -19,6 +19,8 @@ export type DeedCounts = Partial<Record<Deed, number>>;
 
 export type VisitorKind = {
     name: string;
+    /** Follows its name: "sailed in". */
+    arrival: string;
     place: Place;
     /** Reaching any one of these brings it. */
     needs: DeedCounts;

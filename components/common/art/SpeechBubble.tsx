@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.sm,
     },
     bubble: {
+        // One long word, such as the frog's name, would otherwise widen it.
+        maxWidth: "100%",
         paddingHorizontal: spacing.card,
         paddingVertical: 10,
         borderRadius: radius.button,

@@ -114,14 +114,25 @@ export class AppDriver {
         return this.role("tab", tab).click();
     }
 
-    /** Sets a stand-in's answer, as the dev panel does. */
+    /**
+     * Sets a stand-in's answer, as the dev panel does. A database fault starts only
+     * once the database is at rest. Otherwise it could fall between a background
+     * write, such as a visitor's arrival, and the reads that follow it.
+     */
     set(name: string, value: unknown) {
+        const restMs = name === "databaseFault" && value !== "none" ? 100 : 0;
         return this.page.evaluate(
-            ({ key, value }) => {
+            async ({ key, value, restMs }) => {
+                while (
+                    restMs &&
+                    (globalThis.statementsUnderWay > 0 ||
+                        performance.now() - globalThis.lastAnsweredAt < restMs)
+                )
+                    await new Promise(resolve => setTimeout(resolve, 20));
                 localStorage.setItem(key, JSON.stringify(value));
                 dispatchEvent(new StorageEvent("storage", { key }));
             },
-            { key: this.prefix + name, value }
+            { key: this.prefix + name, value, restMs }
         );
     }
 

@@ -51,6 +51,7 @@ export function HomePond({
     const isHard = data !== null && (isHardMoment || isHardMood(mood));
     const usualPose = !data || morningAfter ? "calm" : (mood ?? "good");
     const newcomer = isHardMoment ? undefined : newcomerOn(met ?? [], today);
+    const hasNews = !!newcomer && !isHard && !morningAfter;
     const hasBegun = Boolean(data?.firstCheckInOn ?? met?.length);
 
     return (
@@ -63,7 +64,7 @@ export function HomePond({
             newcomer={newcomer}
             words={words}
             talk={{ name: data?.frogName ?? null, onPress: next }}
-            sign={hasBegun && <PondSign hasNews={!isHard && !!newcomer} />}
+            sign={hasBegun && <PondSign hasNews={hasNews} />}
             roomBelow={roomBelow}
             headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
         >

@@ -1,5 +1,6 @@
-import { memo, useId } from "react";
-import Svg, { FeColorMatrix, Filter, G } from "react-native-svg";
+import { memo } from "react";
+import { SvgXml } from "react-native-svg";
+import SILHOUETTES from "@/assets/art/silhouettes.json";
 import Bat from "@/assets/art/visitors/bat.svg";
 import Bee from "@/assets/art/visitors/bee.svg";
 import Boat from "@/assets/art/visitors/boat.svg";
@@ -60,28 +61,15 @@ const DRAWINGS = {
     swan: Swan,
 };
 
-/** Turns every colour into one slate blue. */
-const SHADOW = "0 0 0 0 0.2  0 0 0 0 0.28  0 0 0 0 0.43  0 0 0 1 0";
-
 /** Every drawing is square and faces right. */
 export const VisitorArt = memo(function VisitorArt({
     id,
     size,
     isShadow,
 }: Props) {
-    const filter = `shadow${useId().replace(/\W/g, "")}`;
     const Drawing = DRAWINGS[id];
     const box = { width: size, height: size, style: { flexShrink: 0 } };
-    if (!isShadow) return <Drawing {...box} aria-hidden />;
-
-    return (
-        <Svg {...box} aria-hidden opacity={0.45}>
-            <Filter id={filter}>
-                <FeColorMatrix type="matrix" values={SHADOW} />
-            </Filter>
-            <G filter={`url(#${filter})`}>
-                <Drawing width={size} height={size} />
-            </G>
-        </Svg>
-    );
+    // No filter: on phones, react-native-svg measures a nested drawing as empty and crops it away.
+    if (isShadow) return <SvgXml xml={SILHOUETTES[id]} {...box} aria-hidden />;
+    return <Drawing {...box} aria-hidden />;
 });
