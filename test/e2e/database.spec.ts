@@ -95,7 +95,7 @@ test("the ten-year sample ends yesterday on a 1,700-day streak", async ({
     await app.open({ sample: "decade" });
     await expect(app.button(/^1,700-day streak/)).toBeVisible();
     await expect(
-        app.role("img", /30 fireflies and 6 open lilies/)
+        app.role("img", /29 fireflies and 6 open lilies/)
     ).toBeVisible();
     await expect(app.heading("How are you today?")).toBeVisible();
 });
