@@ -59,10 +59,13 @@ export class AppDriver {
             .waitFor({ timeout: 90_000 });
     }
 
-    /** Waits until the database has answered all that it was asked. */
-    async finishStatements() {
+    /** Waits until the database has answered all that it was asked, and has then rested this long. */
+    async finishStatements(restMs = 0) {
         await this.page.waitForFunction(
-            () => globalThis.statementsUnderWay === 0
+            rest =>
+                globalThis.statementsUnderWay === 0 &&
+                performance.now() - (globalThis.lastAnsweredAt ?? 0) >= rest,
+            restMs
         );
     }
 
