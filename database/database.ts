@@ -7,11 +7,12 @@ import {
 } from "drizzle-orm/sqlite-proxy";
 import { createSharedQueue } from "@/domain/work/queue";
 import type { SqlConnection } from "@/services/sqlite/sqlite";
+import { namesOfWrite } from "./changes";
 
 /** What a repository takes: the database, or a transaction on it. */
 export type Queries = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
 
-type ChangeListener = (tableNames: ReadonlySet<string>) => void;
+type ChangeListener = (written: ReadonlySet<string>) => void;
 
 /**
  * Every statement waits its turn in one queue. Reads that follow one another
@@ -28,7 +29,7 @@ export type Database = Queries & {
         tables: readonly Table[],
         work: (tx: Queries) => Promise<Result>
     ): Promise<Result>;
-    /** Names the tables that a finished statement or transaction wrote to. */
+    /** Names what a finished statement or transaction wrote to, for `touchesAny`. */
     onChange(listener: ChangeListener): () => void;
     /** Finishes what is queued. Later calls reject. */
     close(): Promise<void>;
@@ -54,7 +55,8 @@ export function createDatabase(connection: SqlConnection): Database {
         if (!isOpen) throw new Error("The database is closed");
         const rows = await connection.query(sql, params);
         const table = WRITTEN_TABLE.exec(sql)?.[1];
-        if (table) written.add(table);
+        if (table)
+            namesOfWrite(table, params).forEach(name => written.add(name));
         return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
     };
 

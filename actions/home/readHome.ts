@@ -2,7 +2,7 @@ import { findWeeksPractice } from "@/actions/cbt/readProgramme";
 import { CBT_TABLES } from "@/actions/cbt/sleepFacts";
 import { listExperiments } from "@/actions/experiments/readExperiments";
 import { readGoalWeeks } from "@/actions/goals/readGoals";
-import { findNewReport } from "@/actions/reports/newReport";
+import { findNewReport, seenWeeks } from "@/actions/reports/newReport";
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
 import { listAmounts } from "@/database/repositories/amounts";
@@ -21,10 +21,12 @@ import {
     listCheckIns,
     listDayMoods,
 } from "@/database/repositories/moodEntries";
-import { readPastSuggestions } from "@/database/repositories/pastSuggestions";
+import {
+    pastSuggestions,
+    readPastSuggestions,
+} from "@/database/repositories/pastSuggestions";
 import { hasSafetyPlan } from "@/database/repositories/safetyPlan";
 import { findFrogName, listVisitors } from "@/database/repositories/pond";
-import { appState } from "@/database/schema/internal";
 import {
     activityTags,
     amounts,
@@ -43,7 +45,7 @@ import { addMonths, lastDays, type LocalDate } from "@/domain/dates/localDate";
 import { mendedLength, streakFromRuns } from "@/domain/streak/streak";
 import { awaitAll } from "@/domain/work/awaitAll";
 
-export const HOME_TABLES = [
+export const HOME_SOURCES = [
     moodEntries,
     activityTags,
     amounts,
@@ -54,7 +56,11 @@ export const HOME_TABLES = [
     journalEntries,
     visitors,
     frog,
-    appState,
+    pastSuggestions,
+    seenWeeks,
+    lastBackupDay,
+    backupOfferAnswered,
+    recoveryCode,
 ];
 
 /** Home reads these too, but they are written at every keystroke. */

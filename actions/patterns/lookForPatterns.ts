@@ -1,5 +1,5 @@
-import { getTableName } from "drizzle-orm";
 import type { Context } from "@/actions/context";
+import { touchesAny } from "@/database/changes";
 import type { Database } from "@/database/database";
 import { shownHeadlines } from "@/database/repositories/insights";
 import { toLocalDate } from "@/domain/dates/localDate";
@@ -28,8 +28,7 @@ export async function lookForPatterns({
 }: Context<"clock">): Promise<PatternReport> {
     let haveRecordsChanged = false;
     const stopWatching = db.onChange(written => {
-        if (PATTERN_TABLES.some(table => written.has(getTableName(table))))
-            haveRecordsChanged = true;
+        if (touchesAny(written, PATTERN_TABLES)) haveRecordsChanged = true;
     });
     try {
         const [records, stored] = await Promise.all([

@@ -13,7 +13,7 @@ import { localDateField } from "@/domain/entities/fields";
  * The weeks whose reports were seen. If only the latest were kept, a clock that was
  * once set ahead would hide the reports of the weeks in between.
  */
-const seenWeeks = stateValue("reports.seen", localDateField.array());
+export const seenWeeks = stateValue("reports.seen", localDateField.array());
 
 /** From its Monday: the week itself, and the two after it. */
 const NEW_FOR_DAYS = 3 * DAYS_PER_WEEK;

@@ -43,8 +43,16 @@ function storedIn(table: typeof appState | typeof drafts) {
     });
 }
 
+/** A read can name it in `from`. */
+export type StateValue<Value> = StoredValue<Value> & { stateKey: string };
+
 /** A small fact about this install. */
-export const stateValue = storedIn(appState);
+export function stateValue<Value>(
+    key: string,
+    schema: ZodType<Value>
+): StateValue<Value> {
+    return { ...storedIn(appState)(key, schema), stateKey: key };
+}
 
 /** Unsaved typing. */
 export function draftValue<Kind extends DraftKind>(

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
-import { getTableName, type Table } from "drizzle-orm";
 import { useEffect } from "react";
 import {
-    HOME_TABLES,
+    HOME_SOURCES,
     readHome,
     KEYSTROKE_TABLES,
 } from "@/actions/home/readHome";
+import { touchesAny } from "@/database/changes";
 import type { Queries } from "@/database/database";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { chooseSuggestion } from "@/domain/home/chooseSuggestion";
@@ -23,7 +23,7 @@ const HOME_KEY = "home";
 
 export const homeRead = (today: LocalDate) => ({
     key: [HOME_KEY, today],
-    from: HOME_TABLES,
+    from: HOME_SOURCES,
     keepPrevious: true,
     read: (db: Queries) => readHome(db, today),
 });
@@ -47,11 +47,9 @@ function useCatchUpAfterTyping() {
         }
         const stopWatchingFocus = tabs?.addListener("focus", catchUp);
         const stopWatchingWrites = db.onChange(written => {
-            const wrote = (tables: Table[]) =>
-                tables.some(table => written.has(getTableName(table)));
             // A save has Home read again anyway, and that read includes the typing.
-            if (wrote(HOME_TABLES)) isBehind = false;
-            else if (wrote(KEYSTROKE_TABLES)) isBehind = true;
+            if (touchesAny(written, HOME_SOURCES)) isBehind = false;
+            else if (touchesAny(written, KEYSTROKE_TABLES)) isBehind = true;
             catchUp();
         });
         return () => {

@@ -1,5 +1,7 @@
-import { isPaymentPending } from "@/actions/pro/pendingPayment";
-import { appState } from "@/database/schema/internal";
+import {
+    isPaymentPending,
+    paymentPendingSince,
+} from "@/actions/pro/pendingPayment";
 import { useServices, useToday } from "@/hooks/contexts";
 import { useRecords } from "@/hooks/records/useRecords";
 
@@ -7,7 +9,7 @@ export function useIsPaymentPending(): boolean {
     const { clock } = useServices();
     const { data } = useRecords({
         key: ["isPaymentPending", useToday()],
-        from: [appState],
+        from: [paymentPendingSince],
         keepPrevious: true,
         read: db => isPaymentPending({ db, clock }),
     });

@@ -3,12 +3,12 @@ import {
     QueryClient,
     type QueryFilters,
 } from "@tanstack/react-query";
-import { getTableName, type Table } from "drizzle-orm";
+import { type Source, touchesAny } from "@/database/changes";
 import type { Database } from "@/database/database";
 
 declare module "@tanstack/react-query" {
     interface Register {
-        queryMeta: { from: readonly Table[] };
+        queryMeta: { from: readonly Source[] };
     }
 }
 
@@ -35,8 +35,7 @@ export function createRecordCache(db: Database): QueryClient {
 
     db.onChange(written => {
         const predicate = (query: Query) =>
-            query.meta?.from.some(table => written.has(getTableName(table))) ??
-            false;
+            touchesAny(written, query.meta?.from ?? []);
         // Answers that no screen is using are removed, so that none opens on an
         // outdated one.
         cache.removeQueries({

@@ -7,16 +7,16 @@ import {
     useQuery,
     useQueryClient,
 } from "@tanstack/react-query";
-import type { Table } from "drizzle-orm";
 import { useId } from "react";
+import type { Source } from "@/database/changes";
 import type { Database } from "@/database/database";
 import type { Page } from "@/database/page";
 import { useDatabase } from "@/hooks/contexts";
 
 type Options = {
     key: QueryKey;
-    /** The tables that it reads. A write to any of them renews the answer. */
-    from: readonly Table[];
+    /** What it reads. A write to any of these renews the answer. */
+    from: readonly Source[];
     /** While false it keeps its answer, and catches up afterwards. */
     enabled?: boolean;
     /**

@@ -1,12 +1,11 @@
-import type { StoredValue } from "@/database/repositories/storedValue";
-import { appState } from "@/database/schema/internal";
+import type { StateValue } from "@/database/repositories/storedValue";
 import { useRecords } from "./useRecords";
 
 /** Follows a `stateValue`. Its data is null while nothing is stored. */
-export function useStateValue<Value>(stored: StoredValue<Value>) {
+export function useStateValue<Value>(stored: StateValue<Value>) {
     return useRecords({
         key: ["appState", stored.key],
-        from: [appState],
+        from: [stored],
         read: stored.read,
     });
 }

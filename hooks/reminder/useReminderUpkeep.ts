@@ -1,6 +1,6 @@
-import { getTableName } from "drizzle-orm";
 import { useCallback, useEffect } from "react";
 import { rescheduleReminders } from "@/actions/reminder/changeReminder";
+import { touchesAny } from "@/database/changes";
 import { moodEntries } from "@/database/schema/records";
 import { useActionContext, useToday } from "@/hooks/contexts";
 import { useOnAppState } from "@/hooks/phone/useForeground";
@@ -22,7 +22,7 @@ export function useReminderUpkeep() {
     useEffect(() => {
         reschedule();
         return context.db.onChange(written => {
-            if (written.has(getTableName(moodEntries))) reschedule();
+            if (touchesAny(written, [moodEntries])) reschedule();
         });
     }, [context, reschedule, today]);
 }

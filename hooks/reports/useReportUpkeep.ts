@@ -1,6 +1,6 @@
-import { getTableName } from "drizzle-orm";
 import { useEffect } from "react";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
+import { touchesAny } from "@/database/changes";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
 import { useActionContext, useToday } from "@/hooks/contexts";
 
@@ -18,8 +18,7 @@ export function useReportUpkeep() {
             void refreshWeeklyReports(context).catch(() => {});
         let timer = setTimeout(refresh, SETTLE_MS);
         const stopListening = context.db.onChange(written => {
-            if (!REPORT_SOURCES.some(table => written.has(getTableName(table))))
-                return;
+            if (!touchesAny(written, REPORT_SOURCES)) return;
             clearTimeout(timer);
             timer = setTimeout(refresh, SETTLE_MS);
         });

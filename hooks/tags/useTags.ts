@@ -5,7 +5,6 @@ import {
     listTagGroups,
     openTagSections,
 } from "@/database/repositories/tagGroups";
-import { appState } from "@/database/schema/internal";
 import {
     activityTags,
     goals,
@@ -35,7 +34,7 @@ export function useTagGroups() {
 export function useTagChoices() {
     return useRecords({
         key: ["tagChoices"],
-        from: [activityTags, tagGroups, moodEntries, goals, appState],
+        from: [activityTags, tagGroups, moodEntries, goals, openTagSections],
         read: async db => ({
             tags: await listTags(db),
             groups: await listTagGroups(db),
