@@ -19,7 +19,7 @@ import {
 } from "@/domain/cbt/sleep/windowAnswers";
 import { standingChanges, standingRecord } from "@/domain/cbt/standing";
 import { isBlank } from "@/domain/cbt/worksheet";
-import { toLocalDate } from "@/domain/dates/localDate";
+import { momentOf } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { readSnapshot, readWorksheet } from "./readWorksheet";
 import { changeSleepFacts } from "./sleepFacts";
@@ -69,14 +69,16 @@ export function saveAttempt(
         if (finished && stepLeftToSort(finished) === null) return;
 
         const now = clock.now();
+        const { localDate, localTime } =
+            stored && !isFinished ? stored : momentOf(now);
         const attempt: CbtProgress = {
             ...draft,
             // A question that starts blank keeps its earlier answer until it gets a new one.
             answers: { ...stored?.answers, ...draft.answers },
             attempt: stored?.attempt ?? (await nextAttemptNumber(tx, draft)),
             status: isFinished ? "completed" : "in_progress",
-            localDate:
-                stored && !isFinished ? stored.localDate : toLocalDate(now),
+            localDate,
+            localTime,
             completedAt: isFinished ? now.toISOString() : null,
             updatedAt: now.toISOString(),
             snapshot: null,

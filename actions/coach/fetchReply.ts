@@ -57,14 +57,17 @@ function saveReply(
         await requireWaiting(tx, to);
         await settleMessages(tx, to.conversationId, "sent");
         await abandonUnanswered(tx, to.conversationId);
-        const { id } = await appendMessage(tx, {
-            id: ids.next(),
-            conversationId: to.conversationId,
-            role: "assistant",
-            text,
-            createdAt: clock.now().toISOString(),
-            status: "sent",
-        });
+        const { id } = await appendMessage(
+            tx,
+            {
+                id: ids.next(),
+                conversationId: to.conversationId,
+                role: "assistant",
+                text,
+                status: "sent",
+            },
+            clock.now()
+        );
         if (!button) return;
         const buttons = buttonsOf(to.conversationId);
         await buttons.write(tx, { ...(await buttons.read(tx)), [id]: button });

@@ -60,12 +60,11 @@ async function startConversation(
  */
 async function putLast(tx: Queries, outgoing: Outgoing, now: Date) {
     const { conversationId } = outgoing;
-    const message = await appendMessage(tx, {
-        ...outgoing,
-        role: "user",
-        status: "sending",
-        createdAt: now.toISOString(),
-    });
+    const message = await appendMessage(
+        tx,
+        { ...outgoing, role: "user", status: "sending" },
+        now
+    );
     const from = await markUnanswered(tx, message);
     const first =
         (await listMessages(tx, conversationId))

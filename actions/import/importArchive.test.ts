@@ -226,6 +226,8 @@ test("a bad record is skipped with its reason, and the rest arrive", async () =>
                     text: "Hi",
                     createdAt: LATER,
                     status: "sent",
+                    localDate: null,
+                    localTime: null,
                 },
             ],
         })

@@ -6,7 +6,7 @@ import {
     putJournalEntry,
 } from "@/database/repositories/journalEntries";
 import { readQuotaUsed, spendQuota } from "@/database/repositories/quota";
-import { toLocalDate, weekOf } from "@/domain/dates/localDate";
+import { toClockTime, toLocalDate, weekOf } from "@/domain/dates/localDate";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import { parseOrRefuse } from "@/domain/errors/parseOrRefuse";
 import { Refusal } from "@/domain/errors/Refusal";
@@ -31,6 +31,8 @@ function created(id: string, written: Written, now: Date): JournalEntry {
         insightAt: null,
         insightOutdated: false,
         updatedAt: now.toISOString(),
+        writtenOn: toLocalDate(now),
+        localTime: toClockTime(now),
     };
 }
 

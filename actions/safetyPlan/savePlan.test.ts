@@ -49,6 +49,7 @@ test("an unchanged line keeps its day in History, which shows none of its words"
                 record: {
                     localDate,
                     createdAt: expect.any(String),
+                    localTime: expect.any(String),
                     lineCount: 1,
                 },
             },

@@ -3,7 +3,7 @@ import {
     listPlanLines,
     replacePlanLines,
 } from "@/database/repositories/safetyPlan";
-import { toLocalDate } from "@/domain/dates/localDate";
+import { momentOf } from "@/domain/dates/localDate";
 import { NO_WORDS } from "@/domain/entities/safetyPlanLine";
 import { linesOf, type Plan, wordingOf } from "@/domain/safetyPlan/plan";
 
@@ -35,7 +35,7 @@ export function savePlan(
             .map(line => ({
                 ...line,
                 id: ids.next(),
-                localDate: toLocalDate(now),
+                ...momentOf(now),
                 createdAt: now.toISOString(),
             }));
         await replacePlanLines(tx, [...kept, ...added]);

@@ -3,7 +3,7 @@ import {
     groundingDraft,
     insertToolSession,
 } from "@/database/repositories/toolSessions";
-import { momentOf } from "@/domain/checkIn/checkInForm";
+import { momentOf } from "@/domain/dates/localDate";
 import type { ToolSession } from "@/domain/entities/toolSession";
 
 export type FinishedTool = Pick<ToolSession, "kind" | "durationSec" | "note">;

@@ -6,6 +6,7 @@ CREATE TABLE safety_plan_lines (
     phone TEXT,
     position INTEGER NOT NULL,
     local_date TEXT NOT NULL,
+    local_time TEXT NOT NULL,
     created_at TEXT NOT NULL
 ) STRICT;
 `;

@@ -14,6 +14,7 @@ import { experiments } from "./0010-experiments";
 import { safetyPlan } from "./0011-safety-plan";
 import { howToolsFelt } from "./0012-how-tools-felt";
 import { pond } from "./0013-pond";
+import { clockTimes } from "./0014-clock-times";
 
 /**
  * A script, or a function for what SQL cannot work out. The function writes its
@@ -39,6 +40,7 @@ export const MIGRATIONS: readonly Migration[] = [
     safetyPlan,
     howToolsFelt,
     pond,
+    clockTimes,
 ];
 
 /** Brings the database up to date. Each migration lands whole or not at all. */

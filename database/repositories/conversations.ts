@@ -23,7 +23,7 @@ import { draftValue, stateValue } from "./storedValue";
 import { abandonUnanswered } from "./unansweredMessages";
 
 export type ConversationPreview = Conversation & {
-    lastMessage: Pick<Message, "role" | "text" | "status"> | null;
+    lastMessage: Pick<Message, "role" | "text" | "status" | "localDate"> | null;
 };
 
 /** The relay's proof that it has counted this conversation. */
@@ -107,6 +107,7 @@ export async function listConversations(
                 role: last.role,
                 text: last.text,
                 status: last.status,
+                localDate: last.localDate,
             },
         })
         .from(conversations)

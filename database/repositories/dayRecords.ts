@@ -1,6 +1,7 @@
-import { and, count, eq, gte, lt, ne, sql } from "drizzle-orm";
+import { and, count, eq, ne, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { isAmong } from "@/database/isAmong";
+import { isNearDays } from "@/database/isNearDays";
 import {
     amounts,
     cbtProgress,
@@ -14,7 +15,7 @@ import {
     toolSessions,
 } from "@/database/schema/records";
 import { findSession } from "@/domain/cbt/content/catalogue";
-import { addDays, type LocalDate, toInstant } from "@/domain/dates/localDate";
+import type { LocalDate } from "@/domain/dates/localDate";
 import { conversationDays } from "@/domain/history/conversationDays";
 import {
     asDayRecords,
@@ -47,20 +48,22 @@ const QUARTER_HOUR = sql`unixepoch(${messages.createdAt}) / 900`;
 async function listConversationsOn(db: Queries, dates: readonly LocalDate[]) {
     const [first, last] = [dates[0], dates.at(-1)];
     if (!first || !last) return [];
-    // A day more on each side, for what was written in another time zone.
-    const start = toInstant(addDays(first, -1)).toISOString();
-    const end = toInstant(addDays(last, 2)).toISOString();
     const firstMessageAt = sql<string>`min(${messages.createdAt})`;
     const runs = await db
         .select({
             conversation: conversations,
-            firstMessageAt,
+            // SQLite takes the other two from the row that has the minimum.
+            first: {
+                createdAt: firstMessageAt,
+                localDate: messages.localDate,
+                localTime: messages.localTime,
+            },
             messageCount: count(),
         })
         .from(messages)
         .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-        .where(and(gte(messages.createdAt, start), lt(messages.createdAt, end)))
-        .groupBy(QUARTER_HOUR, messages.conversationId)
+        .where(isNearDays(messages.createdAt, { from: first, to: last }))
+        .groupBy(QUARTER_HOUR, messages.conversationId, messages.localDate)
         .orderBy(firstMessageAt);
     return conversationDays(runs).filter(day => dates.includes(day.localDate));
 }

@@ -2,6 +2,7 @@ import {
     and,
     between,
     gte,
+    isNull,
     lt,
     or,
     type SQL,
@@ -9,6 +10,7 @@ import {
     type SQLWrapper,
 } from "drizzle-orm";
 import type { Queries } from "@/database/database";
+import { isNearDays } from "@/database/isNearDays";
 import { isReferredTo } from "@/database/referredTo";
 import { columnOf, tableOf } from "@/database/schema/entityTables";
 import { conversations } from "@/database/schema/records";
@@ -52,19 +54,22 @@ function datedWithin(name: EntityName, range: DateRange): SQL | undefined {
     if (!date) return undefined;
     const { from, to } = range;
     const column = columnOf(name, date.field);
-    switch (date.is) {
-        case "day":
-            return between(column, from, to);
-        // Only whole weeks, since a week that reaches outside the range would
-        // reveal other days.
-        case "week":
-            return between(column, from, addDays(to, -6));
-        case "instant":
-            return and(
-                gte(column, toInstant(from).toISOString()),
-                lt(column, toInstant(addDays(to, 1)).toISOString())
-            );
-    }
+    // Only whole weeks, since a week that reaches outside the range would
+    // reveal other days.
+    if (date.is === "week") return between(column, from, addDays(to, -6));
+    if (!date.orInstant) return between(column, from, to);
+    const instant = columnOf(name, date.orInstant);
+    return and(
+        isNearDays(instant, range),
+        or(
+            between(column, from, to),
+            and(
+                isNull(column),
+                gte(instant, toInstant(from).toISOString()),
+                lt(instant, toInstant(addDays(to, 1)).toISOString())
+            )
+        )
+    );
 }
 
 /** A record is in the range if it, or any part of it, is dated there. */

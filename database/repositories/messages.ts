@@ -1,7 +1,8 @@
 import { and, eq, gte, ne } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { messages } from "@/database/schema/records";
-import type { Message } from "@/domain/entities/message";
+import { momentOf } from "@/domain/dates/localDate";
+import type { Message, SentTime } from "@/domain/entities/message";
 import { updateConversation } from "./conversations";
 
 /** Oldest first. */
@@ -38,10 +39,16 @@ async function recount(tx: Queries, conversationId: string, now: string) {
 /** Puts a message last, moving it there if it exists. Call it inside a transaction. */
 export async function appendMessage(
     tx: Queries,
-    fields: Omit<Message, "position">
+    fields: Omit<Message, "position" | keyof SentTime>,
+    now: Date
 ): Promise<Message> {
     const last = (await listMessages(tx, fields.conversationId)).at(-1);
-    const message = { ...fields, position: last ? last.position + 1 : 0 };
+    const message = {
+        ...fields,
+        position: last ? last.position + 1 : 0,
+        createdAt: now.toISOString(),
+        ...momentOf(now),
+    };
     await tx
         .insert(messages)
         .values(message)

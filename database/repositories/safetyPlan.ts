@@ -46,6 +46,8 @@ export async function listPlanDays(
     return db
         .select({
             localDate,
+            // SQLite takes it from the row that has the minimum.
+            localTime: safetyPlanLines.localTime,
             createdAt: sql<string>`min(${createdAt})`,
             lineCount: count(),
         })

@@ -99,6 +99,8 @@ export const messages = storing<Message>()(
         text: text().notNull(),
         createdAt: text().notNull(),
         status: oneOf<Message["status"]>(),
+        localDate: text(),
+        localTime: text(),
     })
 );
 
@@ -124,6 +126,8 @@ export const journalEntries = storing<JournalEntry>()(
         insightAt: text(),
         insightOutdated: flag(),
         updatedAt: text().notNull(),
+        writtenOn: text(),
+        localTime: text(),
     })
 );
 
@@ -168,6 +172,7 @@ export const cbtProgress = storing<CbtProgress>()(
         completedAt: text(),
         updatedAt: text().notNull(),
         snapshot: text({ mode: "json" }).$type<Snapshot>(),
+        localTime: text(),
     })
 );
 
@@ -208,6 +213,7 @@ export const safetyPlanLines = storing<SafetyPlanLine>()(
         phone: text(),
         position: integer().notNull(),
         localDate: text().notNull(),
+        localTime: text().notNull(),
         createdAt: text().notNull(),
     })
 );

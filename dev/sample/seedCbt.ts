@@ -28,6 +28,7 @@ export function attemptRecord(
         stepIndex: leftAt ?? sessionOf(work).steps.length,
         status: leftAt ? "in_progress" : "completed",
         localDate,
+        localTime: "20:15",
         completedAt: leftAt ? null : updatedAt,
         updatedAt,
         snapshot:

@@ -7,6 +7,7 @@ import { wholeCard } from "@/domain/coach/cards/cardSource";
 import {
     clockTimeOf,
     type LocalDate,
+    momentOf,
     MS_PER_MINUTE,
     toInstant,
 } from "@/domain/dates/localDate";
@@ -54,6 +55,7 @@ function hold(
                 : text,
         createdAt: timeOf(position),
         status: "sent",
+        ...momentOf(new Date(timeOf(position))),
     }));
     return { conversation, said };
 }

@@ -37,6 +37,8 @@ export const seedJournal: Seeder = async (tx, { size, today, random }) => {
             insightAt: text.insight ? createdAt : null,
             insightOutdated: false,
             updatedAt: createdAt,
+            writtenOn: localDate,
+            localTime: time,
         };
     });
     await insertMany(tx, journalEntries, entries);

@@ -28,6 +28,7 @@ export const seedSafetyPlan: Seeder = (tx, { today, random }) => {
             phone,
             position,
             localDate,
+            localTime: "11:00",
             createdAt: toInstant(localDate, "11:00").toISOString(),
         }))
     );

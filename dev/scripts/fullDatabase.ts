@@ -92,6 +92,8 @@ const RARE_RECORDS = {
         ...entry,
         id: "edited-entry",
         insightOutdated: true,
+        writtenOn: null,
+        localTime: null,
         updatedAt: NOON,
     })),
     Goal: [
@@ -126,6 +128,8 @@ const RARE_RECORDS = {
         text: "Hello?",
         createdAt: NOON,
         status,
+        localDate: null,
+        localTime: null,
     })),
     CbtProgress: SMALL_DIARY.CbtProgress.map(progress => ({
         ...progress,
@@ -134,6 +138,7 @@ const RARE_RECORDS = {
         stepIndex: 0,
         answers: {},
         status: "not_started",
+        localTime: null,
     })),
     SleepNight: [
         aNight({ localDate: "2026-11-01", minutesClocksGained: -60 }),

@@ -29,9 +29,12 @@ import {
     windowHoursSchema,
 } from "@/domain/entities/sleepWindow";
 
-const oldRecordSchema = cbtProgressSchema.omit({ snapshot: true });
+const oldRecordSchema = cbtProgressSchema.omit({
+    snapshot: true,
+    localTime: true,
+});
 
-export type OldCbtRecord = Omit<CbtProgress, "snapshot">;
+export type OldCbtRecord = Omit<CbtProgress, "snapshot" | "localTime">;
 
 const isAt = (record: OldCbtRecord, programId: string, sessionId: string) =>
     record.programId === programId && record.sessionId === sessionId;
@@ -183,6 +186,7 @@ export function cbtFromFormat1(records: OldCbtRecord[]) {
             ? pickAnswers(record.answers, id => id !== "sleepWindow")
             : record.answers,
         snapshot: snapshotOf(record),
+        localTime: null,
     });
 
     return {

@@ -43,6 +43,8 @@ const STEPS_TO: Record<number, readonly UpgradeStep[]> = {
         upgradeCbtRecords,
         addFields("CoachMemory", () => ({ overflow: "" })),
         addFields("ToolSession", () => ({ localTime: null, feltAfter: null })),
+        addFields("JournalEntry", () => ({ writtenOn: null, localTime: null })),
+        addFields("Message", () => ({ localDate: null, localTime: null })),
     ],
 };
 

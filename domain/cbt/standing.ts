@@ -1,4 +1,4 @@
-import { toLocalDate } from "@/domain/dates/localDate";
+import { momentOf } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import { type Answers, pickAnswers } from "./answers";
 import { questionsIn } from "./content/catalogue";
@@ -29,7 +29,7 @@ export function standingRecord(
         stepIndex: 0,
         answers,
         status: "in_progress",
-        localDate: toLocalDate(now),
+        ...momentOf(now),
         completedAt: null,
         updatedAt: now.toISOString(),
         snapshot: null,

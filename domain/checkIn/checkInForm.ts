@@ -3,10 +3,9 @@ import {
     addDays,
     type ClockTime,
     type LocalDate,
+    momentOf,
     MS_PER_MINUTE,
-    toClockTime,
     toInstant,
-    toLocalDate,
 } from "@/domain/dates/localDate";
 import {
     type Mood,
@@ -66,10 +65,6 @@ export const checkInDraftSchema = checkInFormSchema()
     .extend({ note: z.string() });
 
 export type CheckInDraft = z.infer<typeof checkInDraftSchema>;
-
-export function momentOf(instant: Date) {
-    return { localDate: toLocalDate(instant), localTime: toClockTime(instant) };
-}
 
 export function isStillToCome(
     { localDate, localTime }: Moment,

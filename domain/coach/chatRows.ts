@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE, toLocalDate } from "@/domain/dates/localDate";
-import type { Message } from "@/domain/entities/message";
+import { MS_PER_MINUTE } from "@/domain/dates/localDate";
+import { type Message, whenSent } from "@/domain/entities/message";
 import type { RelayFailure } from "@/domain/relay/RelayError";
 
 type Failure = { problem: string; reason?: RelayFailure };
@@ -13,9 +13,11 @@ export type ChatRow = { message: Message } & (
 
 const REMINDER_EVERY_MS = 60 * MS_PER_MINUTE;
 
-const isReminderDue = (last: Date, now: Date) =>
-    Math.abs(now.getTime() - last.getTime()) >= REMINDER_EVERY_MS ||
-    toLocalDate(now) !== toLocalDate(last);
+const isReminderDue = (last: Message | null, next: Message) =>
+    !last ||
+    Math.abs(Date.parse(next.createdAt) - Date.parse(last.createdAt)) >=
+        REMINDER_EVERY_MS ||
+    whenSent(next).localDate !== whenSent(last).localDate;
 
 /**
  * The chat from top to bottom. A dated reminder that the coach is an AI opens
@@ -30,12 +32,11 @@ export function chatRows(
     const awaited = messages.find(
         ({ id, status }) => status !== "sent" && attempts[id]?.problem === null
     );
-    let remindedAt = new Date(0);
+    let reminded: Message | null = null;
     for (const message of messages) {
-        const at = new Date(message.createdAt);
-        if (message.role === "user" && isReminderDue(remindedAt, at)) {
+        if (message.role === "user" && isReminderDue(reminded, message)) {
             rows.push({ kind: "reminder", message });
-            remindedAt = at;
+            reminded = message;
         }
         rows.push({ kind: "said", message });
         if (message.status === "sent") continue;

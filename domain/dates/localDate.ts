@@ -37,6 +37,24 @@ export function toClockTime(instant: Date): ClockTime {
     return readClockAt(instant).slice(11, 16);
 }
 
+export function momentOf(instant: Date) {
+    return { localDate: toLocalDate(instant), localTime: toClockTime(instant) };
+}
+
+/**
+ * The day and time that a record was stored with. Release 1.0 stored only the
+ * instant for some, which is then read in the phone's present time zone.
+ */
+export function storedMoment(
+    instant: string,
+    localDate: LocalDate | null,
+    localTime: ClockTime | null
+) {
+    return localDate && localTime
+        ? { localDate, localTime }
+        : momentOf(new Date(instant));
+}
+
 export function clockTimeOf(hour: number, minute: number): ClockTime {
     return [hour, minute].map(part => String(part).padStart(2, "0")).join(":");
 }

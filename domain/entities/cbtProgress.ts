@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Descriptor } from "./descriptor";
 import {
+    clockTimeField,
     countField,
     idField,
     instantField,
@@ -44,6 +45,8 @@ export const cbtProgressSchema = z.object({
     completedAt: instantField.nullable(),
     updatedAt: instantField,
     snapshot: snapshotSchema.nullable(),
+    /** The clock time that goes with `localDate`. Release 1.0 kept none. */
+    localTime: clockTimeField.nullable(),
 });
 
 export type CbtProgress = z.infer<typeof cbtProgressSchema>;

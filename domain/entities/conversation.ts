@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { titleFrom } from "@/domain/coach/conversationRules";
-import { isWithin, toLocalDate } from "@/domain/dates/localDate";
+import { isWithin } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
 import { countField, idField, instantField, localDateField } from "./fields";
 import { newerEdit, withValues } from "./mergeRules";
-import type { Message } from "./message";
+import { type Message, whenSent } from "./message";
 
 export const conversationSchema = z.object({
     id: idField,
@@ -37,7 +37,7 @@ export const conversationDescriptor = {
         return {
             title: titleFrom(first.text),
             createdAt: first.createdAt,
-            localDate: toLocalDate(new Date(first.createdAt)),
+            localDate: whenSent(first).localDate,
             lastMessageAt: last.createdAt,
             messageCount: messages.length,
         };

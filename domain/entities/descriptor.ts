@@ -25,8 +25,8 @@ export type Descriptor<Item, Name extends string = string> = {
     key: Field<Item>;
     /** The field that names it, where other records refer to it. */
     nameField?: Field<Item>;
-    /** The field by which an export of chosen dates picks it. */
-    date?: { field: Field<Item>; is: "day" | "week" | "instant" };
+    /** The field by which an export of chosen dates picks it. `orInstant` stands in where that is null. */
+    date?: { field: Field<Item>; is: "day" | "week"; orInstant?: Field<Item> };
     /**
      * Set if it goes on after its `date`, so that an export picks it by any day on
      * which it ran. `values` are by the day from which each holds, and null is a pause.

@@ -1,6 +1,12 @@
 import { z } from "zod";
+import { isWithin } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
-import { idField, instantField, localDateField } from "./fields";
+import {
+    clockTimeField,
+    idField,
+    instantField,
+    localDateField,
+} from "./fields";
 import { newerEdit } from "./mergeRules";
 
 export const JOURNAL_TYPES = ["gratitude", "reflection", "goal"] as const;
@@ -19,6 +25,9 @@ export const journalEntrySchema = z.object({
     /** The text has changed since the insight was made. */
     insightOutdated: z.boolean(),
     updatedAt: instantField,
+    /** The day and clock time of its first save. Release 1.0 kept neither. */
+    writtenOn: localDateField.nullable(),
+    localTime: clockTimeField.nullable(),
 });
 
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
@@ -28,6 +37,10 @@ export const journalEntryDescriptor = {
     noun: ["entry", "entries"],
     key: "id",
     date: { field: "localDate", is: "day" },
+    withinDates: ({ writtenOn }, range) =>
+        writtenOn && !isWithin(writtenOn, range)
+            ? { writtenOn: null, localTime: null }
+            : {},
     order: ["localDate", "createdAt"],
     blankWriting: {
         title: null,

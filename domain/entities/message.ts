@@ -5,8 +5,15 @@ import {
     withCardLeftOut,
 } from "@/domain/coach/cards/card";
 import { isCardWithin } from "@/domain/coach/cards/cardDates";
+import { storedMoment } from "@/domain/dates/localDate";
 import type { Descriptor } from "./descriptor";
-import { countField, idField, instantField } from "./fields";
+import {
+    clockTimeField,
+    countField,
+    idField,
+    instantField,
+    localDateField,
+} from "./fields";
 import { withValues } from "./mergeRules";
 
 export const messageSchema = z.object({
@@ -18,9 +25,17 @@ export const messageSchema = z.object({
     text: z.string(),
     createdAt: instantField,
     status: z.enum(["sending", "sent", "failed"]),
+    /** The day and clock time at which it was sent. Release 1.0 kept neither. */
+    localDate: localDateField.nullable(),
+    localTime: clockTimeField.nullable(),
 });
 
 export type Message = z.infer<typeof messageSchema>;
+
+export type SentTime = Pick<Message, "createdAt" | "localDate" | "localTime">;
+
+export const whenSent = ({ createdAt, localDate, localTime }: SentTime) =>
+    storedMoment(createdAt, localDate, localTime);
 
 /** The kind of record that each card tells of. */
 const QUOTED_ON_CARD = {
@@ -36,8 +51,8 @@ export const messageDescriptor = {
     schema: messageSchema,
     noun: ["message"],
     key: "id",
-    // A conversation can go on for weeks, so each message goes by its own time.
-    date: { field: "createdAt", is: "instant" },
+    // A conversation can go on for weeks, so each message goes by its own day.
+    date: { field: "localDate", is: "day", orInstant: "createdAt" },
     withinDates({ text }, range) {
         const { card } = splitMessage(text);
         return card && !isCardWithin(card, range)

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import type { Descriptor } from "./descriptor";
-import { countField, idField, instantField, localDateField } from "./fields";
+import {
+    clockTimeField,
+    countField,
+    idField,
+    instantField,
+    localDateField,
+} from "./fields";
 
 /** In the order in which the plan is read. */
 export const PLAN_PARTS = [
@@ -26,6 +32,7 @@ export const safetyPlanLineSchema = z.object({
     /** Its place within its part. */
     position: countField,
     localDate: localDateField,
+    localTime: clockTimeField,
     createdAt: instantField,
 });
 

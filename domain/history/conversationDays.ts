@@ -1,21 +1,24 @@
 import {
     addDays,
+    type ClockTime,
     daysBetween,
     type LocalDate,
     toLocalDate,
 } from "@/domain/dates/localDate";
 import type { Conversation } from "@/domain/entities/conversation";
+import type { SentTime } from "@/domain/entities/message";
 
 /** Messages of one conversation that are so close in time that they share a day. */
 export type MessageRun = {
     conversation: Conversation;
-    firstMessageAt: string;
+    first: SentTime;
     messageCount: number;
 };
 
 /** The part of a conversation that took place on one day. */
 export type ConversationDay = Pick<Conversation, "id" | "title"> & {
     localDate: LocalDate;
+    localTime: ClockTime | null;
     firstMessageAt: string;
     messageCount: number;
     /** The conversation began on an earlier day. */
@@ -25,27 +28,36 @@ export type ConversationDay = Pick<Conversation, "id" | "title"> & {
 const dayOf = (instant: string) => toLocalDate(new Date(instant));
 
 /**
- * Takes runs oldest first. A message has no stored day, so its day is counted
- * from the conversation's, which stays put when the phone changes time zone.
+ * A message from release 1.0 has no stored day. Its day is counted from the
+ * conversation's, which stays put when the phone changes time zone.
  */
+function dayOfRun({ conversation, first }: MessageRun): LocalDate {
+    if (first.localDate) return first.localDate;
+    const { createdAt, localDate } = conversation;
+    const shift = Math.sign(daysBetween(dayOf(createdAt), localDate));
+    return addDays(dayOf(first.createdAt), shift);
+}
+
+/** Takes runs oldest first. */
 export function conversationDays(
     runs: readonly MessageRun[]
 ): ConversationDay[] {
     const days = new Map<string, ConversationDay>();
-    for (const { conversation, firstMessageAt, messageCount } of runs) {
-        const { id, title, createdAt, localDate: firstDay } = conversation;
-        const shift = Math.sign(daysBetween(dayOf(createdAt), firstDay));
-        const localDate = addDays(dayOf(firstMessageAt), shift);
+    for (const run of runs) {
+        const { id, title, localDate: firstDay } = run.conversation;
+        const localDate = dayOfRun(run);
         const key = `${localDate} ${id}`;
-        const earlier = days.get(key);
-        days.set(key, {
+        const day = days.get(key) ?? {
             id,
             title,
             localDate,
-            firstMessageAt: earlier?.firstMessageAt ?? firstMessageAt,
-            messageCount: (earlier?.messageCount ?? 0) + messageCount,
+            localTime: run.first.localTime,
+            firstMessageAt: run.first.createdAt,
+            messageCount: 0,
             isContinued: localDate > firstDay,
-        });
+        };
+        day.messageCount += run.messageCount;
+        days.set(key, day);
     }
     return [...days.values()];
 }

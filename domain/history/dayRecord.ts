@@ -1,8 +1,4 @@
-import {
-    type ClockTime,
-    toClockTime,
-    toLocalDate,
-} from "@/domain/dates/localDate";
+import { type ClockTime, storedMoment } from "@/domain/dates/localDate";
 import type { CbtProgress } from "@/domain/entities/cbtProgress";
 import type { JournalEntry } from "@/domain/entities/journalEntry";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
@@ -56,12 +52,13 @@ function instantOf({ kind, record }: DayRecord): string {
 export function timeOf(row: DayRecord): ClockTime | null {
     if (row.kind === "checkIn") return row.record.localTime;
     if (row.kind === "night") return row.record.outOfBed;
-    if (row.kind === "tool" && row.record.localTime)
-        return row.record.localTime;
-    const instant = new Date(instantOf(row));
-    return toLocalDate(instant) === row.record.localDate
-        ? toClockTime(instant)
-        : null;
+    const { record } = row;
+    const { localDate, localTime } = storedMoment(
+        instantOf(row),
+        "writtenOn" in record ? record.writtenOn : record.localDate,
+        record.localTime
+    );
+    return localDate === record.localDate ? localTime : null;
 }
 
 /**

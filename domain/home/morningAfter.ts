@@ -1,5 +1,5 @@
-import { eveningBefore, momentOf } from "@/domain/checkIn/checkInForm";
-import { addDays } from "@/domain/dates/localDate";
+import { eveningBefore } from "@/domain/checkIn/checkInForm";
+import { addDays, momentOf } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { isHardMood } from "@/domain/mood/moodScale";
 

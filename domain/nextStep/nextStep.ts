@@ -1,9 +1,5 @@
-import {
-    eveningBefore,
-    type Moment,
-    momentOf,
-} from "@/domain/checkIn/checkInForm";
-import { MS_PER_MINUTE, toInstant } from "@/domain/dates/localDate";
+import { eveningBefore, type Moment } from "@/domain/checkIn/checkInForm";
+import { momentOf, MS_PER_MINUTE, toInstant } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import type { ToolKind } from "@/domain/entities/toolSession";
 import { familyOf } from "@/domain/feelings/families";

@@ -10,7 +10,10 @@ export type PlanRow = { text: string; phone: string };
 export type Plan = Record<PlanPart, PlanRow[]>;
 
 /** How much of the plan was written on one day. It holds none of the words. */
-export type PlanDay = Pick<SafetyPlanLine, "localDate" | "createdAt"> & {
+export type PlanDay = Pick<
+    SafetyPlanLine,
+    "localDate" | "localTime" | "createdAt"
+> & {
     lineCount: number;
 };
 

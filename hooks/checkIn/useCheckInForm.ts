@@ -9,11 +9,11 @@ import {
     checkInFormSchema,
     differsFrom,
     type Moment,
-    momentOf,
     noteLimitFor,
     type OpenCheckIn,
     type RecentCheckIn,
 } from "@/domain/checkIn/checkInForm";
+import { momentOf } from "@/domain/dates/localDate";
 import type { MoodEntry } from "@/domain/entities/moodEntry";
 import { useAction } from "@/hooks/actions/useAction";
 import { useServices } from "@/hooks/contexts";

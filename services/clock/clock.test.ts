@@ -2,10 +2,10 @@
 import { getCalendars } from "expo-localization";
 import fc from "fast-check";
 import { blankNight, withClockChange } from "@/domain/cbt/sleep/night";
-import { blankCheckIn, momentOf } from "@/domain/checkIn/checkInForm";
+import { blankCheckIn } from "@/domain/checkIn/checkInForm";
 import { withPart } from "@/domain/dates/dateParts";
 import { formatDate } from "@/domain/dates/format";
-import { addMonths, toInstant } from "@/domain/dates/localDate";
+import { addMonths, momentOf, toInstant } from "@/domain/dates/localDate";
 import { midnightsAround } from "@/domain/health/healthDays";
 import { planReminders } from "@/domain/reminder/reminder";
 import { systemClock } from "./clock";

@@ -70,6 +70,7 @@ export const anAttempt = (
     completedAt: null,
     updatedAt: "2027-01-20T12:00:00.000Z",
     snapshot: null,
+    localTime: null,
     ...fields,
 });
 

@@ -21,6 +21,8 @@ export function aConversation(lines: string[]) {
         text,
         createdAt,
         status: "sent",
+        localDate: null,
+        localTime: null,
     }));
     return { conversations: [conversation], messages };
 }

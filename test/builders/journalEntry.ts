@@ -19,6 +19,8 @@ export function anEntry(
         insightAt: null,
         insightOutdated: false,
         updatedAt: createdAt,
+        writtenOn: null,
+        localTime: null,
         ...fields,
     };
 }

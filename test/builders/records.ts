@@ -2,7 +2,7 @@ import fc from "fast-check";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { ENTITY_TABLES } from "@/database/schema/entityTables";
-import { addDays, weekOf } from "@/domain/dates/localDate";
+import { addDays, momentOf, weekOf } from "@/domain/dates/localDate";
 import { BUILT_IN_TAGS } from "@/domain/entities/activityTag";
 import { COACH_MEMORY_ID } from "@/domain/entities/coachMemory";
 import { ENTITY_NAMES, type Records } from "@/domain/entities/entities";
@@ -44,6 +44,7 @@ export const anyText = fc.string({
 const id = fc.noBias(fc.noShrink(fc.uuid({ version: 4 })));
 const count = fc.nat(500);
 const date = fc.nat(50).map(days => addDays("2026-12-01", days));
+const clockTime = fc.constantFrom("00:00", "08:12", "23:59");
 const someDays = fc.uniqueArray(date, { maxLength: 3 });
 const instant = fc
     .integer({ min: Date.UTC(2026, 11, 1), max: Date.UTC(2027, 0, 20) })
@@ -108,6 +109,8 @@ const entries = some({
     localDate: date,
     insight: fc.option(anyText),
     insightOutdated: fc.boolean(),
+    writtenOn: fc.option(date),
+    localTime: fc.option(clockTime),
     updatedAt: instant,
 }).map(rows =>
     rows.map(row => ({
@@ -141,6 +144,7 @@ const conversations = some({
             conversationId,
             position,
             createdAt,
+            ...momentOf(new Date(createdAt)),
         }))
     ),
 }));
@@ -178,6 +182,7 @@ const others = fc.record({
         ),
         status: fc.constantFrom("in_progress", "completed"),
         localDate: date,
+        localTime: fc.option(clockTime),
         completedAt: fc.option(instant),
         updatedAt: instant,
         snapshot: fc.constantFrom(null, { sleepChangesSafe: true }),
@@ -193,6 +198,7 @@ const others = fc.record({
         phone: fc.constantFrom(null, "+1 202 555 0143", "07700 900123"),
         position: count,
         localDate: date,
+        localTime: clockTime,
         createdAt: instant,
     }),
     ToolSession: some({
@@ -202,7 +208,7 @@ const others = fc.record({
         completedAt: instant,
         localDate: date,
         note: fc.option(anyText),
-        localTime: fc.option(fc.constantFrom("00:00", "08:12", "23:59")),
+        localTime: fc.option(clockTime),
         feltAfter: fc.option(fc.constantFrom(...FELT_AFTER)),
     }),
     Visitor: fc

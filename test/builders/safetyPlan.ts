@@ -7,6 +7,7 @@ export const aPlanLine = (part: PlanPart, text: string, fields = {}) => ({
     phone: null,
     position: 0,
     localDate: "2027-01-12",
+    localTime: "12:00",
     createdAt: new Date("2027-01-12T12:00").toISOString(),
     ...fields,
 });

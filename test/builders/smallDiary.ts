@@ -25,6 +25,8 @@ const message = (position: number, date: string, text: string) =>
         text,
         createdAt: noon(date),
         status: "sent",
+        localDate: date,
+        localTime: "12:00",
     }) as const;
 
 /**
@@ -94,6 +96,8 @@ export const SMALL_DIARY = {
             insight: "A private insight",
             insightAt: noon("2027-01-05"),
             insightOutdated: false,
+            writtenOn: "2027-01-05",
+            localTime: "12:00",
             updatedAt: noon("2027-01-05"),
         },
     ],
@@ -153,6 +157,7 @@ export const SMALL_DIARY = {
             completedAt: null,
             updatedAt: noon("2027-01-12"),
             snapshot: null,
+            localTime: "12:00",
         },
     ],
     SleepNight: [aNight({ localDate: "2027-01-12", minutesAwake: 90 })],

@@ -42,7 +42,7 @@ export function MessageList({
         const { message } = row;
         switch (row.kind) {
             case "reminder":
-                return <AiReminder at={message.createdAt} />;
+                return <AiReminder message={message} />;
             case "said":
                 return (
                     <MessageBubble

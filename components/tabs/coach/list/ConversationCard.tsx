@@ -25,7 +25,7 @@ export const ConversationCard = memo(function ConversationCard({
     const navigation = useNavigation();
     const { id, title, lastMessage, lastMessageAt } = conversation;
     const day = formatRelativeDay(
-        toLocalDate(new Date(lastMessageAt)),
+        lastMessage?.localDate ?? toLocalDate(new Date(lastMessageAt)),
         useToday()
     );
     const preview = lastMessage ? messagePreview(lastMessage) : "";

@@ -6,10 +6,9 @@ import {
     eveningBefore,
     isWithinAnHour,
     type Moment,
-    momentOf,
 } from "@/domain/checkIn/checkInForm";
 import { formatDate } from "@/domain/dates/format";
-import type { LocalDate } from "@/domain/dates/localDate";
+import { type LocalDate, momentOf } from "@/domain/dates/localDate";
 import { useCheckInsOn } from "@/hooks/checkIn/useCheckIns";
 import { useMoment } from "@/hooks/checkIn/useMoment";
 import { useToday } from "@/hooks/contexts";

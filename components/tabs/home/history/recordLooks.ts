@@ -95,7 +95,8 @@ export function recordLooks({
             };
         case "entry": {
             const { label, color } = journalTypes[record.type];
-            const writtenOn = toLocalDate(new Date(record.createdAt));
+            const writtenOn =
+                record.writtenOn ?? toLocalDate(new Date(record.createdAt));
             return {
                 icon: "book-open-variant",
                 color,
