@@ -68,6 +68,14 @@ describe("a milestone", () => {
         expect(celebrationDue(streakOf(15), []).days).toBe(14);
     });
 
+    test("comes at 3, 7, 14, 30, 60 and 100 days", () => {
+        const lengths = Array.from({ length: 120 }, (_, index) => index + 1);
+        const due = lengths.filter(
+            length => celebrationDue(streakOf(length), [])?.days === length
+        );
+        expect(due).toEqual([3, 7, 14, 30, 60, 100]);
+    });
+
     test("is not repeated when the streak grows backwards", () => {
         expect(
             celebrationDue(streakOf(5), [{ days: 3, localDate: today }])
