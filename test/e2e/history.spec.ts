@@ -141,7 +141,10 @@ for (const [locale, firstDay] of [
     });
 }
 
-test("a new search starts at its first match", async ({ app, page }) => {
+test("results are read as they are drawn after scrolling, and a new search starts at its first match", async ({
+    app,
+    page,
+}) => {
     await app.open({ sample: "season" });
     await app.tap("History");
     await app.tap("Search");
@@ -150,7 +153,16 @@ test("a new search starts at its first match", async ({ app, page }) => {
         .button(/^Edit /)
         .first()
         .hover();
-    await page.mouse.wheel(0, 900);
+    const days = app.button(/Open the whole day/);
+    for (const distance of [900, 900, 900, -1300]) {
+        const before = await days.allTextContents();
+        await page.mouse.wheel(0, distance);
+        await expect.poll(() => days.allTextContents()).not.toEqual(before);
+        const tops = await days.evaluateAll(links =>
+            links.map(link => link.getBoundingClientRect().top)
+        );
+        expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+    }
     await expect(filters).not.toBeInViewport();
     await page.getByLabel("Search check-ins and entries").fill("e");
     await expect(filters).toBeInViewport();

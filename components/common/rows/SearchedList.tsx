@@ -1,11 +1,8 @@
 import { useScrollToTop } from "@react-navigation/native";
-import {
-    FlashList,
-    type FlashListProps,
-    type FlashListRef,
-} from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { LongList } from "./LongList";
 
 type Props<Item> = FlashListProps<Item> & { search: string };
 
@@ -21,12 +18,10 @@ export function SearchedList<Item>({
 
     return (
         <View style={styles.fill}>
-            <FlashList
+            <LongList
                 ref={list}
-                maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 onScrollBeginDrag={Keyboard.dismiss}
-                showsVerticalScrollIndicator={false}
                 onEndReached={() => {
                     // Hidden rows have no height, so a hidden list would read every page.
                     if (list.current?.getWindowSize().height) onEndReached?.();

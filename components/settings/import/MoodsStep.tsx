@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { Button } from "@/components/common/buttons/Button";
+import { LongList } from "@/components/common/rows/LongList";
 import type {
     Diary,
     ImportAnswers,
@@ -65,7 +65,7 @@ export function MoodsStep({
                 />
             }
         >
-            <FlashList
+            <LongList
                 data={named}
                 extraData={answers}
                 keyExtractor={({ name }) => name}
@@ -106,8 +106,6 @@ export function MoodsStep({
                         />
                     ) : null
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
-                showsVerticalScrollIndicator={false}
             />
         </ImportPage>
     );

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/common/card/Card";
 import { PageHeader } from "@/components/common/header/PageHeader";
+import { LongList } from "@/components/common/rows/LongList";
 import { Screen } from "@/components/common/screen/Screen";
 import { spacing } from "@/constants/layout";
 import type { Skipped } from "@/domain/import/skipped";
@@ -18,7 +18,7 @@ export function SkippedStep({ rows }: Props) {
                 <PageHeader title={`${formatCount(rows.length)} skipped`} />
             }
         >
-            <FlashList
+            <LongList
                 tabIndex={0}
                 data={rows}
                 renderItem={({ item }) => (
@@ -26,7 +26,6 @@ export function SkippedStep({ rows }: Props) {
                         <SkippedRow row={item} />
                     </Card>
                 )}
-                showsVerticalScrollIndicator={false}
             />
         </Screen>
     );

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { LongList } from "@/components/common/rows/LongList";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { Loaded } from "@/components/common/states/Loaded";
 import { spacing } from "@/constants/layout";
@@ -22,7 +22,7 @@ export function PagedRows<Item>({
     children,
 }: Props<Item>) {
     return (
-        <FlashList
+        <LongList
             tabIndex={0}
             data={query.isError ? [] : query.data}
             keyExtractor={keyOf}
@@ -34,8 +34,6 @@ export function PagedRows<Item>({
             ListHeaderComponent={header}
             ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
             onEndReached={query.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.content}
         />
     );

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { Scene } from "@/components/common/art/Scene";
 import { Card } from "@/components/common/card/Card";
 import { PageHeader } from "@/components/common/header/PageHeader";
+import { LongList } from "@/components/common/rows/LongList";
 import { Screen } from "@/components/common/screen/Screen";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { DayLink } from "@/components/tabs/insights/DayLink";
@@ -23,7 +23,7 @@ export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
                     fixed
                     header={<PageHeader title={daysTitle(pattern)} />}
                 >
-                    <FlashList
+                    <LongList
                         data={daysBehind(pattern, table).reverse()}
                         keyExtractor={day => day.date}
                         renderItem={({ item }) => (
@@ -41,7 +41,6 @@ export function PatternDaysScreen({ route }: ScreenProps<"PatternDays">) {
                                 title="No days to show"
                             />
                         }
-                        showsVerticalScrollIndicator={false}
                     />
                 </Screen>
             )}

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { LongList } from "@/components/common/rows/LongList";
 import { AiReminder } from "@/components/tabs/coach/message/AiReminder";
 import { AwaitedReply } from "@/components/tabs/coach/message/AwaitedReply";
 import { FailedNote } from "@/components/tabs/coach/message/FailedNote";
@@ -67,7 +67,7 @@ export function MessageList({
     }
 
     return (
-        <FlashList
+        <LongList
             data={rows}
             keyExtractor={({ kind, message }) => `${kind} ${message.id}`}
             getItemType={({ kind, message }) => `${kind} ${message.role}`}
@@ -80,7 +80,6 @@ export function MessageList({
             keyboardShouldPersistTaps="handled"
             // In a browser, "on-drag" takes the focus at any scroll, our own too.
             onScrollBeginDrag={Keyboard.dismiss}
-            showsVerticalScrollIndicator={false}
             {...following}
         />
     );

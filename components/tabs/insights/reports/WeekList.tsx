@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { Scene } from "@/components/common/art/Scene";
+import { LongList } from "@/components/common/rows/LongList";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
 import { useWeeks } from "@/hooks/reports/useWeeks";
@@ -10,7 +10,7 @@ import { WeekCard } from "./WeekCard";
 export function WeekList() {
     const weeks = useWeeks();
     return (
-        <FlashList
+        <LongList
             tabIndex={0}
             data={weeks.isError ? [] : weeks.data}
             keyExtractor={week => week.report.weekStart}
@@ -28,8 +28,6 @@ export function WeekList() {
                 </Loaded>
             }
             onEndReached={weeks.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.content}
         />
     );
