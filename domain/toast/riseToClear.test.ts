@@ -17,6 +17,16 @@ test.each([
         [band(720, 772), band(600, 790)],
         158,
     ],
+    [
+        "rises above the cards if there is room",
+        [band(720, 772), { ...band(400, 780), ifRoom: true }],
+        358,
+    ],
+    [
+        "covers the cards, but not the help, if there is none",
+        [band(720, 772), { ...band(80, 780), ifRoom: true }],
+        38,
+    ],
 ])("a toast %s", (_what, obstacles, rise) => {
-    expect(riseToClear(TOAST, obstacles)).toBe(rise);
+    expect(riseToClear(TOAST, obstacles, 40)).toBe(rise);
 });

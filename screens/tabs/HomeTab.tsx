@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Notice } from "@/components/common/card/Notice";
 import { Screen } from "@/components/common/screen/Screen";
 import { Spinner } from "@/components/common/states/Spinner";
+import { ClearOfToasts } from "@/components/common/toast/ClearOfToasts";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { NextStepSheet } from "@/components/nextStep/NextStepSheet";
 import { AskCard } from "@/components/tabs/home/AskCard";
@@ -33,7 +34,7 @@ export function HomeTab() {
                 morningAfter={morningAfter}
                 roomBelow={CARDS_HEIGHT}
             />
-            <View style={styles.cards}>
+            <ClearOfToasts ifRoom style={styles.cards}>
                 {isHelpFirst && <CalmShortcuts />}
                 {home.isError && (
                     <Notice
@@ -73,7 +74,7 @@ export function HomeTab() {
                         />
                     </>
                 )}
-            </View>
+            </ClearOfToasts>
             <NextStepSheet />
         </Screen>
     );

@@ -30,7 +30,7 @@ const measure = (view: View) =>
     );
 
 /** How far above the bottom of `floor` the toast must stand to cover no `ClearOfToasts`. */
-function useRise() {
+function useRise(ceiling: number) {
     const floor = useRef<View>(null);
     const toast = useRef<View>(null);
     const [rise, setRise] = useState(0);
@@ -41,15 +41,18 @@ function useRise() {
             const [{ bottom }, own, ...obstacles] = await Promise.all([
                 measure(floor.current),
                 measure(toast.current),
-                ...viewsToKeepClear().map(measure),
+                ...viewsToKeepClear().map(async ({ view, ifRoom }) => ({
+                    ...(await measure(view)),
+                    ifRoom,
+                })),
             ]);
             const top = bottom - (own.bottom - own.top);
-            setRise(riseToClear({ top, bottom }, obstacles));
+            setRise(riseToClear({ top, bottom }, obstacles, ceiling));
         }
         void look();
         const timer = setInterval(() => void look(), LOOK_AGAIN_MS);
         return () => clearInterval(timer);
-    }, []);
+    }, [ceiling]);
 
     return { floor, toast, rise };
 }
@@ -71,8 +74,8 @@ export function ToastHost() {
 }
 
 function ShownToast({ message, tone, action }: Toast) {
-    const { bottom } = useSafeAreaInsets();
-    const { floor, toast, rise } = useRise();
+    const { top, bottom } = useSafeAreaInsets();
+    const { floor, toast, rise } = useRise(top);
     const isProblem = tone === "problem";
     const touches = action ? styles.passesTouches : styles.untouchable;
     const isCramped = useTextRoom() < sizes.smallPhone;
