@@ -96,7 +96,6 @@ describe("when everything applies", () => {
     beforeEach(async () => {
         for (const day of eachDay(lastDays(8, "2027-01-19")))
             await checkIn(day, "low");
-        await checkIn(TODAY, "low");
         await checkIn("2026-12-01");
         await checkInDraft("a").write(db, blankCheckIn(eveningOf(TODAY)));
         await journalDraft("b").write(db, DRAFT);
@@ -260,6 +259,18 @@ describe("the recovery code and a backup", () => {
         await checkIn(TODAY);
         await happen();
         expect(await kindsOn(...DAYS)).toEqual(expected);
+    });
+
+    test.each([
+        [CODE, DAYS[1]],
+        ["backup", DAYS[3]],
+    ])("%s waits out a low day and the morning after", async (kind, day) => {
+        const next = addDays(day, 1);
+        await checkIn(TODAY);
+        await checkIn(day, "low");
+        expect(await kindsOn(day, next)).toEqual([null, null]);
+        await checkIn(next, "okay");
+        expect(await kindsOn(next)).toEqual([kind]);
     });
 });
 

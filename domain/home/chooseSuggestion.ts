@@ -1,4 +1,5 @@
-import { addMonths, type LocalDate } from "@/domain/dates/localDate";
+import { addDays, addMonths, type LocalDate } from "@/domain/dates/localDate";
+import { isHardMood } from "@/domain/mood/moodScale";
 import type { Suggestion, SuggestionFacts } from "./suggestion";
 import { SUGGESTION_RULES } from "./suggestionRules";
 
@@ -11,12 +12,20 @@ const onlyOn = (day: LocalDate, occasion: string) => `${occasion} on ${day}`;
 const isAnotherDayWithinAMonth = (day: LocalDate, today: LocalDate) =>
     day !== today && today < addMonths(day, 1) && day < addMonths(today, 1);
 
+/** Today has a low or awful check-in, or has none yet and yesterday ended on one. */
+const isLowDay = ({ checkIns, latest, today }: SuggestionFacts) =>
+    checkIns.some(({ mood }) => isHardMood(mood)) ||
+    (latest !== null &&
+        latest.localDate >= addDays(today, -1) &&
+        isHardMood(latest.mood));
+
 /** The one thing that Home suggests: the first that applies and has not been answered. */
 export function chooseSuggestion(facts: SuggestionFacts): Suggestion | null {
     const { today, isHardMoment, past } = facts;
     for (const { offers, ...rule } of SUGGESTION_RULES) {
         const { answered = [], shownOn } = past[rule.kind] ?? {};
         if (isHardMoment && !rule.isSupport) continue;
+        if (rule.waitsOutLowDays && isLowDay(facts)) continue;
         if (
             rule.isMonthly &&
             shownOn &&

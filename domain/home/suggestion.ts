@@ -73,6 +73,8 @@ type Behaviour = {
     kind: string;
     /** It offers support. Only such suggestions appear in a hard moment. */
     isSupport?: true;
+    /** It can wait, so it keeps away on a low day and until the check-in after one. */
+    waitsOutLowDays?: true;
     /** Shown on one day, and then not again for a month. */
     isMonthly?: true;
     /** What opening it counts as. Without this, it stays until its facts change. */

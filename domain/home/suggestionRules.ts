@@ -113,6 +113,7 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
     },
     {
         kind: "backup",
+        waitsOutLowDays: true,
         onceOpened: "done",
         offers({ needsBackup, firstCheckInOn, today }) {
             if (!needsBackup || !firstCheckInOn) return null;
@@ -129,6 +130,7 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
     },
     {
         kind: "recoveryCode",
+        waitsOutLowDays: true,
         onceOpened: "done",
         offers({ needsRecoveryCode, firstCheckInOn, past, today }) {
             // A backup comes with a recovery code, so someone who has answered that
@@ -149,12 +151,10 @@ export const SUGGESTION_RULES: readonly SuggestionRule[] = [
     goalRule,
     {
         kind: "yearAgo",
+        waitsOutLowDays: true,
         onceOpened: "done",
-        offers({ yearAgo: { date, moods }, latest, today }) {
-            const isHardToday =
-                latest?.localDate === today && isHardMood(latest.mood);
-            if (moods.length === 0 || moods.some(isHardMood) || isHardToday)
-                return null;
+        offers({ yearAgo: { date, moods }, today }) {
+            if (moods.length === 0 || moods.some(isHardMood)) return null;
             return {
                 occasion: date,
                 icon: "calendar-heart",

@@ -60,5 +60,6 @@ test("after a hard fortnight, Home suggests a doctor or counsellor on one day", 
 
     await app.setTime("2027-01-22T09:00");
     await app.reopen();
-    await expect(app.button(/^Keep a spare key/)).toBeVisible();
+    await expect(app.button(/^10-day streak/)).toBeVisible();
+    await expect(app.button(/^Dismiss: /)).toBeHidden();
 });
