@@ -14,6 +14,7 @@ import { TrendCard } from "@/components/tabs/insights/period/TrendCard";
 import { spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/contexts";
 import { useInsights } from "@/hooks/insights/useInsights";
+import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
 export function InsightsTab() {
     const {
@@ -28,8 +29,9 @@ export function InsightsTab() {
     } = useInsights();
     // Large text leaves the header room for only its title and an icon.
     const hasRoom = !useIsLargeText();
-    const week = {
-        label: "Your week",
+    const isNarrow = useIsNarrow();
+    const reports = {
+        label: "Weekly reports",
         icon: "email-open-heart-outline",
         onPress: openReports,
     } as const;
@@ -45,13 +47,15 @@ export function InsightsTab() {
             <TabHeader
                 title="Insights"
                 right={
-                    hasRoom ? (
+                    hasRoom && !isNarrow ? (
                         <Chip
-                            {...week}
-                            icon={areReportsLocked ? "lock-outline" : week.icon}
+                            {...reports}
+                            icon={
+                                areReportsLocked ? "lock-outline" : reports.icon
+                            }
                         />
                     ) : (
-                        <IconButton filled {...week} />
+                        <IconButton filled {...reports} />
                     )
                 }
             />

@@ -209,7 +209,7 @@ test("an insight, a thought record, a pattern and a report each make a card", as
     await app.tap(/^Brighter with exercise/);
     await expectCard(/^Talk about this/, /exercise/i);
 
-    await app.tap("Your week");
+    await app.tap("Weekly reports");
     await app.tap(/^11.17.Jan/);
     await expectCard("Talk about this", "Weekly report, 11 Jan 2027");
     await app.tap("Back");

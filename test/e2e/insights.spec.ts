@@ -40,7 +40,7 @@ test("acceptance 11: ten days need more data, and show progress and averages but
     await expect(app.text("Your 4 best days held")).toBeVisible();
     await app.expectAccessible();
 
-    await app.tap(/^Mood by tag/);
+    await app.tap(/^All you track/);
     await app.tap("Exercise, Need more data, 5 days, average mood 4.0");
     await expect(app.role("img", "5 days with: 3 of 5 good")).toBeVisible();
     await expect(
@@ -148,7 +148,7 @@ test("a long list of tags can be searched, and the tag manager opens a tag's pag
     );
     await app.open({ rows: { ...firstDays(14), activityTags }, standIns: PRO });
     await app.goTo("Insights");
-    await app.tap("Mood by tag, All 120 tags");
+    await app.tap("All you track, 120 tags");
     await app.expectAccessible();
     await app.field("Find a tag").fill(" HOBBY 112");
     await expect(app.button(/^hobby/)).toHaveCount(1);

@@ -139,7 +139,7 @@ test("at 200% text every screen that needs Pro keeps help and breathing in view"
         standIns: { textScale: 2, subscription: "pro" },
     });
     await app.goTo("Insights");
-    await app.tap("Your week");
+    await app.tap("Weekly reports");
     await app.set("subscription", "free");
     await app.heading("Reports come with Pro").waitFor();
     await expectCalmInView(app);

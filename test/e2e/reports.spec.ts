@@ -108,7 +108,7 @@ test("a failed read does not pass for an empty week", async ({ app }) => {
     await app.goTo("Insights");
     await expect(app.heading("Mood mix")).toBeVisible();
     await app.set("databaseFault", "read");
-    await app.tap("Your week");
+    await app.tap("Weekly reports");
     await expect(app.heading("This didn't load")).toBeVisible();
     await expect(app.text("This week so far")).toBeHidden();
     await app.set("databaseFault", "none");

@@ -24,8 +24,8 @@ export function EverythingRows({ patterns }: Props) {
             <Row
                 icon="tag-multiple-outline"
                 color={colors.sky}
-                title="Mood by tag"
-                detail={`All ${describeTracked(patterns)}`}
+                title="All you track"
+                detail={describeTracked(patterns)}
                 onPress={() => navigation.navigate("AllPatterns")}
             />
             <Row
