@@ -1,5 +1,5 @@
 import { mean, squaresAboutMean } from "@/domain/statistics/mean";
-import { criticalT } from "@/domain/statistics/regression";
+import { criticalT } from "@/domain/statistics/studentT";
 
 export const MIN_PAIRS = 7;
 

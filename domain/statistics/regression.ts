@@ -1,6 +1,6 @@
-import { studentt } from "jstat";
 import type { Centred } from "./centre";
 import { dot, type Series } from "./series";
+import { chanceOf } from "./studentT";
 
 /** Each row's day number, and its kind of day, from 0 up to `kindCount`. */
 export type Calendar = { days: Series; kinds: Series; kindCount: number };
@@ -78,12 +78,7 @@ export function tScore({ slope, standardError }: Fit): number {
 
 /** Two-sided, from Student's t. */
 export function pValue(fit: Fit): number {
-    return 2 * studentt.cdf(-tScore(fit), fit.freedom);
-}
-
-/** The t score at which the two-sided p-value is `p`. */
-export function criticalT(p: number, freedom: number): number {
-    return studentt.inv(1 - p / 2, freedom);
+    return chanceOf(tScore(fit), fit.freedom);
 }
 
 /**

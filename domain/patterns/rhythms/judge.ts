@@ -1,5 +1,4 @@
 import { mean, squaresAboutMean } from "@/domain/statistics/mean";
-import { pValue } from "@/domain/statistics/regression";
 import { RHYTHM_RULES } from "./rules";
 
 export type Evidence = {
@@ -26,11 +25,6 @@ type Test = {
 
 /** Identical differences are not infinite evidence. */
 const MIN_DEVIATION = 0.05;
-
-/** The two-sided p-value of a t score. */
-export function chanceOf(t: number, freedom: number): number {
-    return pValue({ slope: t, standardError: 1, freedom });
-}
 
 /** Every rhythm is a list of differences. Is their mean clearly away from zero? */
 export function judge(differences: readonly number[], test: Test): Rhythm {

@@ -2,7 +2,8 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { groupBy } from "@/domain/lists/groupBy";
 import { sumOf } from "@/domain/lists/sumOf";
 import { mean, squaresAboutMean } from "@/domain/statistics/mean";
-import { chanceOf, judge, type Rhythm } from "./judge";
+import { chanceOf } from "@/domain/statistics/studentT";
+import { judge, type Rhythm } from "./judge";
 import { levelOf, type RhythmDay } from "./rhythmDays";
 import { RHYTHM_RULES } from "./rules";
 

@@ -1,7 +1,8 @@
 import { DAYS_PER_WEEK, isWeekend } from "@/domain/dates/localDate";
 import { groupBy } from "@/domain/lists/groupBy";
 import { mean } from "@/domain/statistics/mean";
-import { chanceOf, judge, type Rhythm } from "./judge";
+import { chanceOf } from "@/domain/statistics/studentT";
+import { judge, type Rhythm } from "./judge";
 import { differenceOf, levelOf, type RhythmDay } from "./rhythmDays";
 import { RHYTHM_RULES } from "./rules";
 

@@ -1,7 +1,8 @@
 import type { Effect } from "@/domain/patterns/finding";
 import { RULES } from "@/domain/patterns/rules";
 import { deviationOfX, sumPairs } from "@/domain/statistics/correlation";
-import { criticalT, type Fit, tScore } from "@/domain/statistics/regression";
+import { type Fit, tScore } from "@/domain/statistics/regression";
+import { criticalT } from "@/domain/statistics/studentT";
 import type { Candidate } from "./enoughDays";
 import { supports, type Trial } from "./trial";
 
