@@ -4,7 +4,11 @@ import type { Receipt } from "@/domain/pro/receipt";
 import { StoreError } from "@/domain/pro/StoreError";
 import { createQueue } from "@/domain/work/queue";
 import type { StoreAnswer } from "@/services/pro/purchases";
-import { cacheEntitlement, readCachedEntitlement } from "./entitlementCache";
+import {
+    cacheEntitlement,
+    readCachedEntitlement,
+    recoverEntitlement,
+} from "./entitlementCache";
 import { forgetReceipt, keepReceipt, readLastReceipt } from "./lastReceipt";
 
 export type SubscriptionContext = Context<
@@ -19,6 +23,7 @@ export function askStore(
     ask: () => Promise<StoreAnswer>
 ): Promise<StoreAnswer> {
     return inTurn(async () => {
+        await recoverEntitlement(context).catch(() => {});
         const answer = await ask();
         await cacheEntitlement(context, answer);
         if (answer.receipt) await keepReceipt(context.secrets, answer.receipt);
