@@ -17,7 +17,7 @@ export const standInReminders: Reminders = {
     async schedule(plan) {
         const times = new Set(plan.map(({ time }) => time));
         scheduledReminder.set([...times].join(", ") || null);
-        reminderSkipsToday.set(plan.some(({ postponedTo }) => postponedTo));
+        reminderSkipsToday.set(plan.some(({ postponed }) => postponed));
     },
     onOpened(listener) {
         function report() {

@@ -55,14 +55,17 @@ export type PlannedReminder = {
     /** 0 for Sunday to 6 for Saturday. */
     weekday: number;
     time: ClockTime;
-    /** Set if today's is skipped. It then comes once, a week from today, instead of weekly. */
-    postponedTo?: Date;
+    /** Set if today's is skipped. This one then comes once, so many weeks from today. */
+    postponed?: { weeks: number; to: Date };
 };
+
+/** iOS holds 64 notifications. Three times take 18 weekly ones, and 3 × 15 of these. */
+const POSTPONED_WEEKS = 15;
 
 /**
  * A phone cannot skip one turn of a repeating reminder, so each time repeats
- * weekly on each of the seven days. Today's can then be postponed, while the
- * other days' carry on however long the app stays closed.
+ * weekly on each of the seven days. Today's can then give way to single
+ * ones for the coming weeks, while the other days' carry on.
  */
 export function planReminders(
     { isOn, times, onlyWithoutCheckIn }: ReminderChoice,
@@ -72,12 +75,21 @@ export function planReminders(
     const today = toLocalDate(now);
     const skippedDay =
         onlyWithoutCheckIn && hasCheckedIn ? weekdayOf(today) : null;
-    const inAWeek = addDays(today, DAYS_PER_WEEK);
+    const comingWeeks = (time: ClockTime) =>
+        Array.from({ length: POSTPONED_WEEKS }, (_, index) => {
+            const weeks = index + 1;
+            const day = addDays(today, weeks * DAYS_PER_WEEK);
+            return { weeks, to: toInstant(day, time) };
+        });
     return times.flatMap(time =>
         Array.from({ length: DAYS_PER_WEEK }, (_, weekday) =>
             weekday === skippedDay && time > toClockTime(now)
-                ? { weekday, time, postponedTo: toInstant(inAWeek, time) }
-                : { weekday, time }
-        )
+                ? comingWeeks(time).map(postponed => ({
+                      weekday,
+                      time,
+                      postponed,
+                  }))
+                : [{ weekday, time }]
+        ).flat()
     );
 }

@@ -38,11 +38,17 @@ async function canShow({ granted }: { granted: boolean }) {
     );
 }
 
-const identifierOf = ({ weekday, time }: PlannedReminder) =>
-    `${REMINDER_ID}-${weekday}-${time.replace(":", "")}`;
+/** Marks the postponed reminders after the first, which takes the weekly one's identifier. */
+const LATER = "-later-";
+const isLater = (identifier: string) => identifier.includes(LATER);
+
+function identifierOf({ weekday, time, postponed }: PlannedReminder) {
+    const id = `${REMINDER_ID}-${weekday}-${time.replace(":", "")}`;
+    return postponed && postponed.weeks > 1 ? id + LATER + postponed.weeks : id;
+}
 
 function scheduleOne(reminder: PlannedReminder) {
-    const { weekday, time, postponedTo } = reminder;
+    const { weekday, time, postponed } = reminder;
     const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
     const channelId = REMINDER_ID;
     return Notifications.scheduleNotificationAsync({
@@ -53,8 +59,8 @@ function scheduleOne(reminder: PlannedReminder) {
             body: "The pond is quiet. Got a minute?",
         },
         // The library counts Sunday as 1.
-        trigger: postponedTo
-            ? { type: DATE, channelId, date: postponedTo }
+        trigger: postponed
+            ? { type: DATE, channelId, date: postponed.to }
             : {
                   type: WEEKLY,
                   channelId,
@@ -64,16 +70,31 @@ function scheduleOne(reminder: PlannedReminder) {
     });
 }
 
-/** The new ones go in first, so a failure never leaves the user without a reminder. */
+const cancel = (identifiers: string[]) =>
+    Promise.all(
+        identifiers.map(id =>
+            Notifications.cancelScheduledNotificationAsync(id)
+        )
+    );
+
+/**
+ * The coming week's go in before the old ones are cancelled, so a failure never
+ * leaves the user without a reminder. Those of later weeks make room for that,
+ * because iOS drops whatever is past its 64.
+ */
 async function replaceScheduled(plan: readonly PlannedReminder[]) {
     if (plan.length > 0) await ensureChannel();
-    await Promise.all(plan.map(scheduleOne));
-
     const planned = plan.map(identifierOf);
-    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
-    for (const { identifier } of scheduled)
-        if (identifier.startsWith(REMINDER_ID) && !planned.includes(identifier))
-            await Notifications.cancelScheduledNotificationAsync(identifier);
+    const outdated = (await Notifications.getAllScheduledNotificationsAsync())
+        .map(({ identifier }) => identifier)
+        .filter(id => id.startsWith(REMINDER_ID) && !planned.includes(id));
+    const later = plan.filter(each => isLater(identifierOf(each)));
+    const sooner = plan.filter(each => !later.includes(each));
+
+    await cancel(outdated.filter(isLater));
+    await Promise.all(sooner.map(scheduleOne));
+    await cancel(outdated.filter(id => !isLater(id)));
+    await Promise.all(later.map(scheduleOne));
     if (plan.length === 0) await Notifications.dismissAllNotificationsAsync();
 }
 
