@@ -24,6 +24,13 @@ test("our zip brings its tags, groups and amounts as our JSON does", async () =>
     });
 });
 
+test("our zip says that its other records stay behind", async () => {
+    const { leftBehind } = await diaryOf(fixture("format-2/journal.zip"));
+    expect(leftBehind.map(({ title }) => title)).toEqual([
+        "Any entries, conversations and other records in the zip",
+    ]);
+});
+
 test("a Daylio backup brings its groups and scales, and names its photos", async () => {
     const backup = Buffer.from(
         JSON.stringify({

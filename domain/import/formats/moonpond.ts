@@ -35,6 +35,11 @@ const ownSchema = moodEntrySchema.pick({
     updatedAt: true,
 });
 
+const OTHER_TABLES = {
+    title: "Any entries, conversations and other records in the zip",
+    detail: "Only its check-ins can be imported. A backup or a JSON export brings everything.",
+};
+
 /** Everything that a cell could stand for. Its field's schema picks one. */
 function meaningsOf(cell: string): unknown[] {
     if (cell === "") return [null];
@@ -124,6 +129,7 @@ export const moonpond: Format = {
         return {
             columns: placesOf(table, COLUMNS),
             listsOf,
+            leftBehind: others.size > 0 ? [OTHER_TABLES] : [],
             records: {
                 TagGroup: recordsIn(tableOf("TagGroup"), tagGroupSchema),
                 ActivityTag: recordsIn(
