@@ -22,7 +22,7 @@ const CHANGED_CODE = {
     message:
         "Older backups still open only with the old code, so make a new one now.",
     caution:
-        "Keep the old code for as long as you keep those backups. If someone else has seen it, delete them.",
+        "Keep the old code for as long as you keep those backups. If someone else has seen it, delete them and your phone's own older backups.",
 };
 
 export function CodeReadyStep({ isChange, onBackUp }: Props) {

@@ -45,7 +45,7 @@ function describeWeekend(rhythm: Rhythm) {
             `No clear difference between weekends and weekdays, over ${countOf(count, "week")}.`,
         claim: isBrighter => `Your weekends are ${toneOf(isBrighter)}`,
         agreement: isBrighter =>
-            `weekends were ${toneOf(isBrighter)} than the weekdays around them`,
+            `weekends (Saturday and Sunday) were ${toneOf(isBrighter)} than the weekdays around them`,
     });
 }
 
