@@ -35,11 +35,14 @@ export const handlers: Handlers = {
         if (!pro) {
             if (!isTodaySomewhere(localDate, now))
                 throw new RelayError("wrongDate");
+            const [isPastCeiling, counter] = await Promise.all([
+                passesSharedCeiling(context, TOKENS_FOR_A_FIRST_REPLY),
+                usage.readCounter(uid, localDate),
+            ]);
             // A conversation that can get no answer must not use up one of the day's.
-            if (await passesSharedCeiling(context, TOKENS_FOR_A_FIRST_REPLY))
-                throw new RelayError("sharedCeiling");
+            if (isPastCeiling) throw new RelayError("sharedCeiling");
             const fingerprint = hash("conversation", uid, conversationId);
-            if (!(await usage.countConversation(uid, localDate, fingerprint)))
+            if (!(await counter.countConversation(fingerprint)))
                 throw new RelayError("limit");
         }
         return { ticket: ticketFor(conversationId, context) };

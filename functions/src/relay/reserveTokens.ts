@@ -47,11 +47,14 @@ export async function reserveTokens(
         ]).catch(() => logger.warn("Reserved tokens were not given back"));
     }
 
-    if (await passesSharedCeiling(context, reserved))
-        throw new RelayError("sharedCeiling");
-    if (!(await usage.countModelCall(owner, date, reserved, limits)))
+    const [isPastCeiling, counter] = await Promise.all([
+        passesSharedCeiling(context, reserved),
+        usage.readCounter(owner, date),
+    ]);
+    if (isPastCeiling) throw new RelayError("sharedCeiling");
+    const call = { tokens: reserved, isFree: !pro };
+    if (!(await counter.countModelCall(call, limits)))
         throw new RelayError("ceiling");
-    if (!pro) await usage.addToFreeTotal(date, reserved);
     // Calls from other accounts may have passed the first check at the same time.
     if (await passesSharedCeiling(context, 0)) {
         await settle(0);
