@@ -3,6 +3,7 @@ import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
 import { addDays } from "@/domain/dates/localDate";
 import { EVERYTHING } from "@/domain/export/scope";
 import { findPatternsInTable } from "@/domain/patterns/findPatterns";
+import { finishAtOnce } from "@/domain/work/pausable";
 import { aCheckIn } from "@/test/builders/checkIn";
 import { testContext } from "@/test/builders/context";
 import { readTables } from "@/test/builders/exportFiles";
@@ -158,9 +159,8 @@ test("CORREL gives the r that Insights shows, for old and new tags and for healt
         ],
         HealthDaily: days.map(day => ({ ...day, restingHr: null })),
     });
-    const findings = findPatternsInTable(
-        (await lookForPatterns(context)).table,
-        []
+    const findings = finishAtOnce(
+        findPatternsInTable((await lookForPatterns(context)).table, [])
     );
     const rOf = (id, lag) =>
         findings.find(each => each.id === id && each.lag === lag).r;

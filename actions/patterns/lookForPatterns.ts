@@ -6,14 +6,18 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import type { ShownHeadline } from "@/domain/patterns/finding";
 import {
     type PatternReport,
-    reportPatterns,
+    reportPausably,
 } from "@/domain/patterns/report/patternReport";
 import { letScreenDraw } from "@/domain/work/letScreenDraw";
+import { finishWithPauses } from "@/domain/work/pausable";
 import {
     PATTERN_TABLES,
     type PatternRecords,
     readPatternRecords,
 } from "./readPatternRecords";
+
+/** Ten tests of ten years, so that a long journal holds up no tap and a short one never waits. */
+const DAYS_BETWEEN_PAUSES = 36_500;
 
 /** The latest report, with the records that it came from as JSON. */
 const latest = new WeakMap<Database, { from: string; report: PatternReport }>();
@@ -37,7 +41,7 @@ export async function lookForPatterns({
         ]);
         const previous = stored ?? [];
         await letScreenDraw();
-        const report = reportOn(db, records, previous);
+        const report = await reportOn(db, records, previous);
 
         const shown = [...report.toRemember, ...archivedOf(previous, records)];
         if (JSON.stringify(shown) !== JSON.stringify(previous))
@@ -56,15 +60,18 @@ export async function lookForPatterns({
 }
 
 /** Many writes change nothing that patterns read, such as a note, a feeling or today's steps. */
-function reportOn(
+async function reportOn(
     db: Database,
     records: PatternRecords,
     previous: ShownHeadline[]
-): PatternReport {
+): Promise<PatternReport> {
     const from = JSON.stringify(records);
     const last = latest.get(db);
     if (last?.from === from) return last.report;
-    const found = reportPatterns(records, previous);
+    const found = await finishWithPauses(
+        reportPausably(records, previous),
+        DAYS_BETWEEN_PAUSES
+    );
     const patterns = found.patterns.filter(
         ({ subject }) => subject.id !== records.testedTagId
     );

@@ -1,3 +1,8 @@
+import {
+    finishAtOnce,
+    mapPausably,
+    type Pausable,
+} from "@/domain/work/pausable";
 import { backdropOf } from "./backdrop";
 import { type DailyTable, toDailyTable } from "./dailyTable";
 import type { Finding, ShownHeadline } from "./finding";
@@ -18,21 +23,28 @@ export function findPatterns(
     input: PatternInput,
     previous: readonly ShownHeadline[] = []
 ): Finding[] {
-    return findPatternsInTable(toDailyTable(input), previous);
+    return finishAtOnce(findPatternsInTable(toDailyTable(input), previous));
 }
 
-export function findPatternsInTable(
+/** Its work is counted in days: testing one candidate goes through all of them. */
+export function* findPatternsInTable(
     table: DailyTable,
     previous: readonly ShownHeadline[]
-): Finding[] {
+): Pausable<Finding[]> {
+    const dayCount = table.dates.length;
     const backdrop = backdropOf(table);
     const measured = measureFactors(table);
     const candidates = chooseCandidates(measured, backdrop);
-    const trials = candidates
-        .filter(canBeTested)
-        .map(candidate => runTrial(candidate, backdrop));
+    const trials = yield* mapPausably(
+        candidates.filter(canBeTested),
+        dayCount,
+        candidate => runTrial(candidate, backdrop)
+    );
     const tried = countTried(measured);
-    const checked = checkRivals(rankTrials(trials, tried, previous));
+    const ranked = rankTrials(trials, tried, previous);
+    const checked = yield* mapPausably(ranked, dayCount, (trial, rank) =>
+        checkRivals(trial, rank, ranked)
+    );
 
     const field = { backdrop, tried, hasCompany: hasCompany(checked) };
     const verdicts = new Map<object, Finding>();

@@ -19,6 +19,7 @@ import {
 } from "@/domain/patterns/finding";
 import { findPatternsInTable } from "@/domain/patterns/findPatterns";
 import type { DailyNumber, PatternInput } from "@/domain/patterns/patternInput";
+import { finishAtOnce, type Pausable } from "@/domain/work/pausable";
 import { eachMeasureOnce } from "./sameMeasure";
 import { type Subject, subjectsOf } from "./subject";
 
@@ -68,8 +69,16 @@ export function reportPatterns(
     input: NamedInput,
     previous: readonly ShownHeadline[] = []
 ): PatternReport {
+    return finishAtOnce(reportPausably(input, previous));
+}
+
+/** Its work is counted as in `findPatternsInTable`. */
+export function* reportPausably(
+    input: NamedInput,
+    previous: readonly ShownHeadline[]
+): Pausable<PatternReport> {
     const table = toDailyTable(input);
-    const findings = findPatternsInTable(table, previous);
+    const findings = yield* findPatternsInTable(table, previous);
     const subjects = subjectsOf(input.tags, input.numbers ?? []);
     const patterns = gather(subjects, table, findings).sort(strongestFirst);
     const answers = eachMeasureOnce(

@@ -21,23 +21,25 @@ export type CheckedTrial = RankedTrial & {
 /** Two tags that always come together tie, and neither overturns the other. */
 const TIE = 1e-6;
 
-/** Takes the trials strongest first. */
-export function checkRivals(ranked: readonly RankedTrial[]): CheckedTrial[] {
+/** Checks the trial at this rank among all of them, which are strongest first. */
+export function checkRivals(
+    trial: RankedTrial,
+    rank: number,
+    ranked: readonly RankedTrial[]
+): CheckedTrial {
     const strongest = ranked.slice(0, RULES.rivals);
-    return ranked.map((trial, rank) => {
-        const rivals = strongest.filter(rival => mayExplain(rival, trial));
-        const isOverturned = rivals.some(
-            rival => strengthOf(rival) > strengthOf(trial) + TIE
-        );
-        return {
-            mayBe: rivals.map(({ result: { id, lag } }) => ({ id, lag })),
-            isOverturned,
-            isEcho:
-                isOverturned ||
-                rivals.some(rival => strongest.indexOf(rival) < rank),
-            ...trial,
-        };
-    });
+    const rivals = strongest.filter(rival => mayExplain(rival, trial));
+    const isOverturned = rivals.some(
+        rival => strengthOf(rival) > strengthOf(trial) + TIE
+    );
+    return {
+        mayBe: rivals.map(({ result: { id, lag } }) => ({ id, lag })),
+        isOverturned,
+        isEcho:
+            isOverturned ||
+            rivals.some(rival => strongest.indexOf(rival) < rank),
+        ...trial,
+    };
 }
 
 const strengthOf = ({ fit }: RankedTrial) => (fit ? tScore(fit) : 0);
