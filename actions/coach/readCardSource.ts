@@ -1,6 +1,6 @@
 import type { Context } from "@/actions/context";
 import { lookForPatterns } from "@/actions/patterns/lookForPatterns";
-import { readWeek } from "@/actions/reports/readWeek";
+import { readWeekInBrief } from "@/actions/reports/readWeek";
 import { listTags } from "@/database/repositories/activityTags";
 import { findProgress } from "@/database/repositories/cbtProgress";
 import { findJournalEntry } from "@/database/repositories/journalEntries";
@@ -24,8 +24,9 @@ type Reader = (context: CardContext, id: string) => Promise<CardSource | null>;
 const READERS: Record<CardKind, Reader> = {
     async checkIn({ db, locale }, id) {
         const checkIn = await findCheckIn(db, id);
-        const tags = await listTags(db);
-        return checkIn && checkInCard(checkIn, tags, locale.uses24Hours());
+        if (!checkIn) return null;
+        const tags = await listTags(db, checkIn.tagIds);
+        return checkInCard(checkIn, tags, locale.uses24Hours());
     },
     async entry({ db }, id) {
         const entry = await findJournalEntry(db, id);
@@ -41,7 +42,7 @@ const READERS: Record<CardKind, Reader> = {
         return pattern ? patternCard(pattern, table) : null;
     },
     async report(context, weekStart) {
-        const week = await readWeek(context, weekStart);
+        const week = await readWeekInBrief(context, weekStart);
         return week && reportCard(week);
     },
     async thoughtRecord({ db }, id) {
@@ -50,13 +51,16 @@ const READERS: Record<CardKind, Reader> = {
     },
 };
 
+export const hasLines = (source: CardSource | null): source is CardSource =>
+    source !== null && wholeCard(source).lines.length > 0;
+
 /** Null if the record has gone, is empty, or may not be sent. */
 export async function findCardSource(
     context: CardContext,
     { kind, id }: Topic
 ): Promise<CardSource | null> {
     const source = await READERS[kind](context, id);
-    return source && wholeCard(source).lines.length > 0 ? source : null;
+    return hasLines(source) ? source : null;
 }
 
 export async function readCardSource(

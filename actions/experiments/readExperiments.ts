@@ -1,6 +1,6 @@
 import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
-import { listStoredExperiments } from "@/database/repositories/experiments";
+import { listStoredExperimentsWithTags } from "@/database/repositories/experiments";
 import {
     listCheckIns,
     listDayMoods,
@@ -27,10 +27,10 @@ export const EXPERIMENT_TABLES = [experiments, activityTags, moodEntries];
 export async function listExperiments(
     db: Queries
 ): Promise<TaggedExperiment[]> {
-    const stored = await listStoredExperiments(db);
-    const tags = stored.length > 0 ? await listTags(db) : [];
-    return oneAtATime(stored).flatMap(experiment => {
-        const tag = tags.find(({ id }) => id === experiment.tagId);
+    const rows = await listStoredExperimentsWithTags(db);
+    const stored = rows.map(row => row.experiment);
+    return oneAtATime(stored).flatMap((experiment, index) => {
+        const tag = rows[index]?.tag;
         return tag ? { experiment, tag } : [];
     });
 }

@@ -6,6 +6,7 @@ import {
     type LocalDate,
     weekOf,
 } from "@/domain/dates/localDate";
+import type { Goal } from "@/domain/entities/goal";
 import {
     type GoalProgress,
     lastWeeks,
@@ -16,20 +17,26 @@ import {
 
 export const GOAL_TABLES = [goals, activityTags, moodEntries];
 
+/** Each goal with its weeks in its own range. The check-ins are read once for all of them. */
 async function withWeeks(
     db: Queries,
     tagged: readonly TaggedGoal[],
-    range: DateRange,
+    rangeFor: (goal: Goal) => DateRange,
     today: LocalDate
 ): Promise<GoalProgress[]> {
-    if (tagged.length === 0) return [];
+    const ends = tagged
+        .map(({ goal }) => rangeFor(goal))
+        .flatMap(({ from, to }) => [from, to])
+        .sort();
+    const [first, last] = [ends[0], ends.at(-1)];
+    if (!first || !last) return [];
     const tagsByDay = await readTagsByDay(db, {
-        from: weekOf(range.from).from,
-        to: weekOf(range.to).to,
+        from: weekOf(first).from,
+        to: weekOf(last).to,
     });
     return tagged.map(each => ({
         ...each,
-        weeks: weeksOfGoal(each, tagsByDay, range, today),
+        weeks: weeksOfGoal(each, tagsByDay, rangeFor(each.goal), today),
     }));
 }
 
@@ -39,19 +46,20 @@ export async function readGoalWeeks(
     range: DateRange,
     today: LocalDate
 ): Promise<GoalProgress[]> {
-    const all = await withWeeks(db, await listTaggedGoals(db), range, today);
+    const tagged = await listTaggedGoals(db);
+    const all = await withWeeks(db, tagged, () => range, today);
     return all.filter(({ weeks }) => weeks.length > 0);
 }
 
-/** The goal with its latest `count` weeks, which are never none. */
-async function withLastWeeks(
+/** Each goal with its latest `count` weeks, which are never none. */
+function withLastWeeks(
     db: Queries,
-    tagged: TaggedGoal,
+    tagged: readonly TaggedGoal[],
     count: number,
     today: LocalDate
 ) {
-    const range = lastWeeks(count, latestDayOf(tagged.goal, today));
-    return withWeeks(db, [tagged], range, today);
+    const rangeFor = (goal: Goal) => lastWeeks(count, latestDayOf(goal, today));
+    return withWeeks(db, tagged, rangeFor, today);
 }
 
 /** The goals that have not ended, each with its latest `count` weeks, and the others without theirs. */
@@ -61,13 +69,9 @@ export async function readGoalList(
     today: LocalDate
 ) {
     const all = await listTaggedGoals(db);
-    const current = await Promise.all(
-        all
-            .filter(({ goal }) => !goal.endedOn)
-            .map(tagged => withLastWeeks(db, tagged, count, today))
-    );
+    const current = all.filter(({ goal }) => !goal.endedOn);
     return {
-        current: current.flat(),
+        current: await withLastWeeks(db, current, count, today),
         ended: all.filter(({ goal }) => goal.endedOn).reverse(),
     };
 }
@@ -81,6 +85,6 @@ export async function readGoal(
         ({ goal }) => goal.id === id
     );
     if (!tagged) return null;
-    const [progress] = await withLastWeeks(db, tagged, weekCount, today);
+    const [progress] = await withLastWeeks(db, [tagged], weekCount, today);
     return progress ?? null;
 }

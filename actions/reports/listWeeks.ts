@@ -1,7 +1,7 @@
 import type { Context } from "@/actions/context";
 import type { Page } from "@/database/page";
 import { listReports } from "@/database/repositories/weeklyReports";
-import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { readWeekDays } from "@/database/repositories/weekRecords";
 import { weekStoryOf } from "@/domain/reports/weekStory";
 import type { Week } from "./readWeek";
 import { readWithFreshReports } from "./refreshWeeklyReports";
@@ -16,8 +16,8 @@ export function listWeeks(
     return readWithFreshReports(context, async tx => {
         const reports = await listReports(tx, page);
         const mondays = reports.map(report => report.weekStart);
-        const weeks = await readWeekRecords(tx, mondays);
-        return weeks.flatMap(({ days }, index) => {
+        const weeks = await readWeekDays(tx, mondays);
+        return weeks.flatMap((days, index) => {
             const report = reports[index];
             return report ? { report, days, story: weekStoryOf(days) } : [];
         });

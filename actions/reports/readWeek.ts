@@ -1,13 +1,14 @@
 import type { Context } from "@/actions/context";
 import { listExperiments } from "@/actions/experiments/readExperiments";
 import { readGoalWeeks } from "@/actions/goals/readGoals";
+import type { Queries } from "@/database/database";
 import { listTags } from "@/database/repositories/activityTags";
 import { listHealthDays } from "@/database/repositories/healthDaily";
 import {
     findNeighbours,
     findReport,
 } from "@/database/repositories/weeklyReports";
-import { readWeekRecords } from "@/database/repositories/weekRecords";
+import { readWeekDays } from "@/database/repositories/weekRecords";
 import { type LocalDate, toLocalDate, weekOf } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { HealthDaily } from "@/domain/entities/healthDaily";
@@ -19,6 +20,7 @@ import { weekBefore } from "@/domain/reports/reviseReports";
 import type { ReportDay } from "@/domain/reports/week";
 import { weekStoryOf, type WeekStory } from "@/domain/reports/weekStory";
 import { streakThrough, type WeekStreak } from "@/domain/reports/weekStreak";
+import { awaitAll } from "@/domain/work/awaitAll";
 import { readWithFreshReports } from "./refreshWeeklyReports";
 
 export type NamedTag = RankedTag & Pick<ActivityTag, "name" | "icon">;
@@ -49,44 +51,63 @@ function withoutTagOnTest(days: ReportDay[], all: TaggedExperiment[]) {
     }));
 }
 
+/** What a report says of the week's moods and tags, which is all that its card for the coach needs. */
+async function readMoodsAndTags(tx: Queries, weekStart: LocalDate) {
+    const [report, [days = []], experiments] = await Promise.all([
+        findReport(tx, weekStart),
+        readWeekDays(tx, [weekStart]),
+        listExperiments(tx),
+    ]);
+    if (!report) return null;
+
+    const { best, hardest } = rankTags(withoutTagOnTest(days, experiments));
+    const ids = [...best, ...hardest].map(({ id }) => id);
+    const tags = await listTags(tx, ids);
+    const named = (ranked: RankedTag) => {
+        const tag = tags.find(({ id }) => id === ranked.id);
+        return tag ? { ...ranked, name: tag.name, icon: tag.icon } : [];
+    };
+    return {
+        report,
+        days,
+        story: weekStoryOf(days),
+        bestTags: best.flatMap(named),
+        hardestTags: hardest.flatMap(named),
+    };
+}
+
+/** Like `readWeek`, with only its moods and tags. */
+export function readWeekInBrief(
+    context: Context<"clock">,
+    weekStart: LocalDate
+) {
+    return readWithFreshReports(context, tx => readMoodsAndTags(tx, weekStart));
+}
+
 /** Null for a week that has no check-in, or has not ended. */
 export function readWeek(
     context: Context<"clock">,
     weekStart: LocalDate
 ): Promise<Week | null> {
+    const today = toLocalDate(context.clock.now());
     return readWithFreshReports(context, async tx => {
-        const report = await findReport(tx, weekStart);
-        const [before, records] = await readWeekRecords(tx, [
-            weekBefore(weekStart),
-            weekStart,
-        ]);
-        if (!report || !records) return null;
+        const { brief, before, neighbours, ...records } = await awaitAll({
+            brief: readMoodsAndTags(tx, weekStart),
+            before: readWeekDays(tx, [weekBefore(weekStart)]),
+            neighbours: findNeighbours(tx, weekStart),
+            health: listHealthDays(tx, weekOf(weekStart)),
+            goals: readGoalWeeks(tx, weekOf(weekStart), today),
+        });
+        if (!brief) return null;
 
-        const tags = await listTags(tx);
-        const named = (ranked: RankedTag) => {
-            const tag = tags.find(({ id }) => id === ranked.id);
-            return tag ? { ...ranked, name: tag.name, icon: tag.icon } : [];
-        };
-        const { best, hardest } = rankTags(
-            withoutTagOnTest(records.days, await listExperiments(tx))
-        );
-        const { earlier, later } = await findNeighbours(tx, weekStart);
+        const { earlier, later } = neighbours;
         const carriedIn =
             earlier?.weekStart === weekBefore(weekStart) ? earlier.streak : 0;
         return {
-            report,
-            days: records.days,
-            daysBefore: before?.days.length ?? 0,
-            story: weekStoryOf(records.days),
-            bestTags: best.flatMap(named),
-            hardestTags: hardest.flatMap(named),
-            streak: streakThrough(records, carriedIn),
-            health: await listHealthDays(tx, weekOf(weekStart)),
-            goals: await readGoalWeeks(
-                tx,
-                weekOf(weekStart),
-                toLocalDate(context.clock.now())
-            ),
+            ...brief,
+            ...records,
+            daysBefore: before.flat().length,
+            streak: streakThrough({ weekStart, days: brief.days }, carriedIn),
             earlier: earlier?.weekStart ?? null,
             later: later?.weekStart ?? null,
         };

@@ -19,9 +19,12 @@ import type { Clock } from "@/services/clock/clock";
 async function remakeStaleReports(tx: Queries, now: Date) {
     const thisMonday = weekOf(toLocalDate(now)).from;
     // Flying west, or setting the clock back, can reopen a finished week.
-    await deleteReports(tx, await listReportsFrom(tx, thisMonday));
+    const [reopened, stale] = await Promise.all([
+        listReportsFrom(tx, thisMonday),
+        listStaleWeeks(tx, thisMonday),
+    ]);
+    await deleteReports(tx, reopened);
 
-    const stale = await listStaleWeeks(tx, thisMonday);
     if (stale[0] === undefined) return;
     const { outdated, fresh } = reviseReports(
         await listReportsFrom(tx, weekBefore(stale[0])),
@@ -59,8 +62,7 @@ export function readWithFreshReports<Result>(
         await remakeStaleReports(tx, clock.now());
         return read(tx);
     }
-    return refreshWeeklyReports({ db, clock }).then(
-        () => db.transaction(remakeThenRead),
-        () => db.inMemory([weeklyReports, staleWeeks], remakeThenRead)
-    );
+    return db
+        .transaction(remakeThenRead)
+        .catch(() => db.inMemory([weeklyReports, staleWeeks], remakeThenRead));
 }

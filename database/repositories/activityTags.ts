@@ -7,11 +7,15 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { ActivityTag } from "@/domain/entities/activityTag";
 import type { TagUses } from "@/domain/tags/tagUse";
 
-/** Every tag, archived ones too, in the user's order. */
-export function listTags(db: Queries): Promise<ActivityTag[]> {
+/** Every tag or only these, archived ones too, in the user's order. */
+export function listTags(
+    db: Queries,
+    ids?: readonly string[]
+): Promise<ActivityTag[]> {
     return db
         .select()
         .from(activityTags)
+        .where(ids && isAmong(activityTags.id, ids))
         .orderBy(inUsersOrder(activityTags))
         .all();
 }

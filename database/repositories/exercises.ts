@@ -35,13 +35,16 @@ export async function listExerciseAttempts(
     exercise: ExerciseId,
     { limit, offset }: Page
 ): Promise<CbtProgress[]> {
-    return db
-        .select()
-        .from(cbtProgress)
-        .where(holds(exercise))
-        .orderBy(...NEWEST_FIRST)
-        .limit(limit)
-        .offset(offset);
+    return (
+        db
+            .select()
+            .from(cbtProgress)
+            // The plus makes SQLite walk the index of days and stop at the page's end.
+            .where(sql`+(${holds(exercise)})`)
+            .orderBy(...NEWEST_FIRST)
+            .limit(limit)
+            .offset(offset)
+    );
 }
 
 export async function hasExerciseAttempts(

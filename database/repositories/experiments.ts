@@ -1,16 +1,27 @@
 import { desc, eq } from "drizzle-orm";
 import type { Queries } from "@/database/database";
-import { experiments } from "@/database/schema/records";
+import { activityTags, experiments } from "@/database/schema/records";
 import type { Experiment } from "@/domain/entities/experiment";
 
 const { id, since, createdAt } = experiments;
+const NEWEST_FIRST = [desc(since), desc(createdAt), id];
 
 /** Newest first, as they are stored. Pass them through `oneAtATime` before use. */
 export function listStoredExperiments(db: Queries): Promise<Experiment[]> {
     return db
         .select()
         .from(experiments)
-        .orderBy(desc(since), desc(createdAt), id)
+        .orderBy(...NEWEST_FIRST)
+        .all();
+}
+
+/** The same, each with its tag if that is stored. */
+export function listStoredExperimentsWithTags(db: Queries) {
+    return db
+        .select({ experiment: experiments, tag: activityTags })
+        .from(experiments)
+        .leftJoin(activityTags, eq(activityTags.id, experiments.tagId))
+        .orderBy(...NEWEST_FIRST)
         .all();
 }
 

@@ -1,7 +1,8 @@
-import { between, count } from "drizzle-orm";
+import { between, count, getTableColumns, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import { insertMany } from "@/database/insertMany";
 import { isAmong } from "@/database/isAmong";
+import { readPacked } from "@/database/readPacked";
 import { healthDaily } from "@/database/schema/records";
 import type { DateRange } from "@/domain/dates/localDate";
 import {
@@ -16,12 +17,12 @@ export function listHealthDays(
     db: Queries,
     range?: DateRange
 ): Promise<HealthDaily[]> {
-    return db
-        .select()
-        .from(healthDaily)
-        .where(range && between(localDate, range.from, range.to))
-        .orderBy(localDate)
-        .all();
+    const isWanted = range && between(localDate, range.from, range.to);
+    return readPacked<HealthDaily>(
+        db,
+        getTableColumns(healthDaily),
+        sql`${healthDaily} where ${isWanted ?? sql`true`}`
+    );
 }
 
 /** How many days are stored, and how many of them have each value. */

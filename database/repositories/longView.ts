@@ -1,13 +1,6 @@
-import {
-    between,
-    lte,
-    max,
-    min,
-    type SQL,
-    sql,
-    type SQLWrapper,
-} from "drizzle-orm";
+import { between, lte, max, min, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
+import { readPacked } from "@/database/readPacked";
 import { moodEntries } from "@/database/schema/records";
 import type { DateRange, LocalDate } from "@/domain/dates/localDate";
 import type { LoggedDay } from "@/domain/insights/dayGroup";
@@ -44,34 +37,14 @@ export async function findJournalSpan(
     return from && to ? { from, to } : null;
 }
 
-/**
- * The rows of a query as objects, by date. They are read as one JSON value, which
- * crosses from SQLite much faster than ten years of rows.
- */
-async function readPacked<Row>(
-    db: Queries,
-    fields: Record<keyof Row, SQLWrapper>,
-    source: SQL
-): Promise<Row[]> {
-    const pairs = Object.entries<SQLWrapper>(fields).map(
-        ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`
-    );
-    const [row] = await db
-        .select({ json: sql<string>`json_group_array(json(row) order by day)` })
-        .from(
-            sql`(select ${localDate} as day, json_object(${sql.join(pairs, sql`, `)}) as row from ${moodEntries} ${source})`
-        );
-    return JSON.parse(row?.json ?? "[]");
-}
-
 const within = ({ from, to }: DateRange) =>
-    sql`where ${between(localDate, from, to)}`;
+    sql`${moodEntries} where ${between(localDate, from, to)}`;
 
 export function listLoggedDays(db: Queries, range: DateRange) {
     return readPacked<LoggedDay>(
         db,
-        { localDate, average: sql`avg(${moodScore})` },
-        sql`${within(range)} group by ${localDate}`
+        { localDate: sql`local_date`, average: sql`average` },
+        sql`(select ${localDate}, avg(${moodScore}) as average from ${within(range)} group by ${localDate})`
     );
 }
 

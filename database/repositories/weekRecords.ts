@@ -54,6 +54,16 @@ async function readCounts(
         sumOf(days, day => totals.get(day) ?? 0);
 }
 
+/** Only the days with a check-in of each of these weeks, in the order given. */
+export async function readWeekDays(
+    db: Queries,
+    mondays: readonly LocalDate[]
+): Promise<ReportDay[][]> {
+    const weeks = mondays.map(monday => eachDay(weekOf(monday)));
+    const days = await readDays(db, weeks.flat());
+    return weeks.map(dates => dates.flatMap(date => days.get(date) ?? []));
+}
+
 /** The records of each of these weeks, in the order given. No other week is read. */
 export async function readWeekRecords(
     db: Queries,
@@ -64,9 +74,6 @@ export async function readWeekRecords(
         dates: eachDay(weekOf(weekStart)),
     }));
     const all = weeks.flatMap(week => week.dates);
-    const days = await readDays(db, all);
-    const entriesOn = await readCounts(db, journalEntries, all);
-    const toolsOn = await readCounts(db, toolSessions, all);
     const readCompleted = (which: SQL) =>
         readCounts(
             db,
@@ -74,11 +81,17 @@ export async function readWeekRecords(
             all,
             and(eq(cbtProgress.status, "completed"), which)
         );
-    const sessionsOn = await readCompleted(isInProgramme);
-    const exercisesOn = await readCompleted(not(isInProgramme));
-    return weeks.map(({ weekStart, dates }) => ({
+    const [days, entriesOn, toolsOn, sessionsOn, exercisesOn] =
+        await Promise.all([
+            readWeekDays(db, mondays),
+            readCounts(db, journalEntries, all),
+            readCounts(db, toolSessions, all),
+            readCompleted(isInProgramme),
+            readCompleted(not(isInProgramme)),
+        ]);
+    return weeks.map(({ weekStart, dates }, index) => ({
         weekStart,
-        days: dates.flatMap(date => days.get(date) ?? []),
+        days: days[index] ?? [],
         journalCount: entriesOn(dates),
         toolCount: toolsOn(dates) + exercisesOn(dates),
         cbtCompleted: sessionsOn(dates),

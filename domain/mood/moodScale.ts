@@ -1,5 +1,5 @@
 import type { LocalDate } from "@/domain/dates/localDate";
-import { type Mood, MOODS, scoreOf } from "@/domain/entities/moodEntry";
+import { type Mood, MOODS } from "@/domain/entities/moodEntry";
 import { sumOf } from "@/domain/lists/sumOf";
 
 /** A day with at least one check-in, and the average of their scores. */
@@ -11,7 +11,7 @@ export function isHardMood(mood: Mood | undefined): boolean {
 
 /** The face nearest to a score or an average of scores. */
 export function moodNearest(score: number): Mood {
-    return MOODS.find(mood => score >= scoreOf(mood) - 0.5) ?? "awful";
+    return MOODS[Math.max(0, MOODS.length - Math.round(score))] ?? "awful";
 }
 
 /** Added before rounding, so that an exact half rounds up despite floating-point error. */
