@@ -38,7 +38,14 @@ test("acceptance 12: denying access turns the toggle off and shows the hint", as
 test("the link outlasts a failed read, and unlinking offers to remove", async ({
     app,
 }) => {
-    await openSettings(app, {});
+    await app.open({
+        settings: { reminderTime: "20:00" },
+        standIns: { subscription: "pro" },
+    });
+    // The reminder shows that upkeep has started. Starting later, it would retry
+    // the failed read by itself, and miss a return to the app.
+    await expect.poll(() => app.get("scheduledReminder")).toBe("20:00");
+    await app.tap("Settings");
     await app.tap(/^What is read/);
     await expect(app.text("Nothing read yet")).toHaveCount(3);
     await link(app).click();
