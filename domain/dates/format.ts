@@ -37,11 +37,11 @@ export function formatDate(
     return dayjs(date).format(DATE_STYLES[style]);
 }
 
-const DAY_AND_MONTH = /\b\d\d? [A-Z][a-z]{2}( \d{4})?/g;
+const DATE_OR_TIME = /\b\d\d? ([A-Z][a-z]{2}( \d{4})?|[ap]m\b)/g;
 
-/** Lets no line end inside "21 January" or "21 Jan 2027". Only for the app's own words. */
+/** Lets no line end inside "21 January", "21 Jan 2027" or "8:10 am". Only for the app's own words. */
 export function keepDatesWhole(words: string): string {
-    return words.replace(DAY_AND_MONTH, date => date.replace(/ /g, "\u00A0"));
+    return words.replace(DATE_OR_TIME, date => date.replace(/ /g, "\u00A0"));
 }
 
 export function weekdayInitial(date: LocalDate): string {

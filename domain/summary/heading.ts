@@ -17,11 +17,11 @@ export function headingOf(
     today: LocalDate
 ) {
     const all = dayCountOf(range);
-    const logged = `checked in on ${describeShare({ some: loggedDays, all })}`;
+    const logged = describeShare({ some: loggedDays, all });
     return {
         range,
         title:
             (range.to === today && RECENT_TITLES.get(all)) || "How I've been",
-        subtitle: `${formatSpan(range)} · ${logged.replace(/ /g, "\u00A0")}`,
+        subtitle: `${formatSpan(range)} · checked in on ${logged.replace(/ /g, "\u00A0")}`,
     };
 }

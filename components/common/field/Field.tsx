@@ -54,6 +54,8 @@ type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     /** With round ends, as in a chat. */
     round?: boolean;
     variant?: TextVariant;
+    /** Caps the system's text size in a field that is too narrow for it. */
+    maxScale?: number;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<TextInput>;
 };
@@ -77,14 +79,11 @@ const passagesOf = (text: string) =>
  */
 const Passage = memo(function Passage({
     text,
-    variant,
-}: {
-    text: string;
-    variant: TextVariant;
-}) {
+    ...look
+}: { text: string } & Pick<Props, "variant" | "maxScale">) {
     return (
         // Android wraps a field's lines this way. The space keeps an empty last line.
-        <Text variant={variant} textBreakStrategy="simple">{`${text} `}</Text>
+        <Text {...look} textBreakStrategy="simple">{`${text} `}</Text>
     );
 });
 
@@ -102,6 +101,7 @@ export function Field({
     maxHeight,
     round,
     variant = "body",
+    maxScale,
     style,
     onFocus,
     onBlur,
@@ -109,7 +109,7 @@ export function Field({
 }: Props) {
     const navigation = use(NavigationContext);
     const [isFocused, setIsFocused] = useState(false);
-    const { lineHeight, ...font } = useTextStyle(variant);
+    const { lineHeight, ...font } = useTextStyle(variant, maxScale);
     const length = lengthOf(input.value);
     const isTooLong = limit !== undefined && length > limit;
     const isCounted =
@@ -167,6 +167,7 @@ export function Field({
                                     key={index}
                                     text={text}
                                     variant={variant}
+                                    maxScale={maxScale}
                                 />
                             ))}
                         </View>

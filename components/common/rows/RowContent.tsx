@@ -5,6 +5,7 @@ import { Text } from "@/components/common/text/Text";
 import type { Glyph } from "@/constants/icons";
 import { sizes, spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/contexts";
+import { LargeRowTitle } from "./LargeRowTitle";
 
 export type RowContentProps = {
     title: string;
@@ -32,7 +33,11 @@ export function RowContent({
                 <IconDisc name={icon} color={color} size={40} />
             )}
             <View style={styles.words}>
-                <Text variant="strong">{title}</Text>
+                {isLargeText ? (
+                    <LargeRowTitle title={title} />
+                ) : (
+                    <Text variant="strong">{title}</Text>
+                )}
                 {detail ? (
                     <Text variant="small" soft>
                         {detail}

@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "@/components/common/text/Text";
 import type { Card } from "@/domain/coach/cards/card";
+import { keepDatesWhole } from "@/domain/dates/format";
 import { useIsLargeText } from "@/hooks/contexts";
 import { CardPicture } from "./CardPicture";
 
@@ -13,7 +14,7 @@ export function CardContent({ card, style }: Props) {
         <View testID="card" style={[styles.card, style]}>
             {!isLargeText && <CardPicture card={card} />}
             <View style={styles.words}>
-                <Text variant="smallStrong">{card.title}</Text>
+                <Text variant="smallStrong">{keepDatesWhole(card.title)}</Text>
                 <Text variant="small" selectable>
                     {card.lines.join("\n")}
                 </Text>

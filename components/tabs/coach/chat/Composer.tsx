@@ -102,6 +102,7 @@ function MessageField({
             value={value}
             readOnly={disabled}
             maxHeight={MAX_HEIGHT}
+            maxScale={isNarrow ? 1.5 : undefined}
             limit={limit}
             countsLate
             onChangeText={words => onChange({ words })}

@@ -23,7 +23,12 @@ const SHORT_SCREEN = 700;
 
 export function Starters({ isOnline, hasCard, onChoose }: Props) {
     const isShort = useWindowDimensions().height < SHORT_SCREEN;
-    const isCramped = useIsLargeText() || isShort;
+    const isLargeText = useIsLargeText();
+    const isCramped = isLargeText || isShort;
+    // The card and the message box then leave no room for the frog.
+    if (hasCard && isLargeText && isShort)
+        return <View style={styles.content} />;
+
     const invitation = hasCard
         ? "Add a few words, or just send it."
         : "Start anywhere you like.";

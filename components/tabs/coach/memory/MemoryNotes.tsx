@@ -11,11 +11,13 @@ import { formatDay, keepDatesWhole } from "@/domain/dates/format";
 import { toLocalDate } from "@/domain/dates/localDate";
 import { type CoachMemory, notesOf } from "@/domain/entities/coachMemory";
 import { useToday } from "@/hooks/contexts";
+import { useTextStyle } from "@/hooks/layout/useTextStyle";
 
 type Props = { memory: CoachMemory; hasNotesToCome: boolean };
 
 export function MemoryNotes({ memory, hasNotesToCome }: Props) {
     const day = formatDay(toLocalDate(new Date(memory.updatedAt)), useToday());
+    const { lineHeight } = useTextStyle("body");
     return (
         <>
             <View style={styles.frog}>
@@ -25,7 +27,9 @@ export function MemoryNotes({ memory, hasNotesToCome }: Props) {
             <Card style={styles.notes}>
                 {notesOf(memory).map((note, index) => (
                     <View key={index} style={styles.note}>
-                        <Icon name="circle-medium" color={colors.moon} />
+                        <View style={[styles.bullet, { height: lineHeight }]}>
+                            <Icon name="circle-medium" color={colors.moon} />
+                        </View>
                         <Text selectable style={styles.words}>
                             {note}
                         </Text>
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
     frog: { alignItems: "center", gap: spacing.xs },
     notes: { gap: spacing.gap },
     note: { flexDirection: "row", gap: spacing.xs },
+    bullet: { justifyContent: "center" },
     words: { flex: 1 },
 });

@@ -32,6 +32,7 @@ function phoneField(
             placeholder="Phone number"
             icon="phone"
             inputMode="tel"
+            maxScale={1.5}
             autoComplete="off"
             help="link"
             value={phone}

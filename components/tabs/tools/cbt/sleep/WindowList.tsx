@@ -32,7 +32,9 @@ export function WindowList({ windows, standing }: Props) {
         return (
             <RowContent
                 key={window.id}
-                title={formatSleepWindow(hours ?? window, uses24Hours)}
+                title={keepDatesWhole(
+                    formatSleepWindow(hours ?? window, uses24Hours)
+                )}
                 detail={`Begun on ${keepDatesWhole(day)}. ${hours ? "You are keeping it now." : ending}`}
             >
                 <IconButton
