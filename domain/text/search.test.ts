@@ -57,6 +57,12 @@ describe("excerptOf", () => {
         expect(excerptOf(body)).toHaveLength(240);
     });
 
+    it("keeps apart the lines of a list", () => {
+        expect(excerptOf("Frost \r\n\nA call with Sam!\nSoup\n")).toBe(
+            "Frost · A call with Sam! Soup"
+        );
+    });
+
     it("starts at a whole word shortly before the word found", () => {
         expect(excerptOf(body, "heron")).toBe(
             "…again today. Then a heron landed."

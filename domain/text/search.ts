@@ -65,9 +65,21 @@ const EXCERPT_LENGTH = 240;
 /** How much of what comes before a found word is kept, to give it context. */
 const LEAD_IN = 20;
 
+/** One line, with a dot between lines that no punctuation parts, as in a list. */
+function joinLines(body: string): string {
+    const lines = body.split("\n").map(oneLine).filter(Boolean);
+    return lines
+        .map((line, index) =>
+            index === lines.length - 1 || /\p{P}/u.test(line.slice(-1))
+                ? line
+                : `${line} ·`
+        )
+        .join(" ");
+}
+
 /** Enough of a long text for a card: its start, or where a search found a word. */
 export function excerptOf(body: string, search = ""): string {
-    const text = oneLine(body);
+    const text = joinLines(body);
     const [before = "", found] = splitAtWords(text, search);
     const skipped = found
         ? clip(before, Math.max(0, lengthOf(before) - LEAD_IN)).replace(
