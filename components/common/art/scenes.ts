@@ -34,6 +34,7 @@ export const SCENES = {
     worryLogged: ["calm", "crescent", "jarOfCloud", "reeds"],
     sessionDone: ["good", "dawn", "flag", "book"],
     sessionDoneQuietly: ["calm", "crescent", "tea", "book"],
+    noNights: ["calm", "crescent", "hourglass"],
     noAnswers: ["calm", "cloud", "book"],
 
     // Insights

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
+import { Scene } from "@/components/common/art/Scene";
 import { PageHeader } from "@/components/common/header/PageHeader";
 import { Row } from "@/components/common/rows/Row";
 import { Screen } from "@/components/common/screen/Screen";
+import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
 import { SectionTitle } from "@/components/common/text/SectionTitle";
-import { Text } from "@/components/common/text/Text";
 import { SafetyAnswers } from "@/components/tabs/tools/cbt/sleep/SafetyAnswers";
 import { WindowList } from "@/components/tabs/tools/cbt/sleep/WindowList";
 import { PagedRows } from "@/components/tabs/tools/PagedRows";
@@ -50,10 +51,22 @@ export function SleepRecordsScreen({
                                     windows={windows}
                                     standing={standingWindow}
                                 />
-                                <SectionTitle title="Nights" />
+                                {Boolean(nights.data?.length) && (
+                                    <SectionTitle title="Nights" />
+                                )}
                             </View>
                         }
-                        empty={<Text soft>Your sleep diary is empty.</Text>}
+                        empty={
+                            <EmptyState
+                                art={<Scene name="noNights" />}
+                                title="Your sleep diary is empty"
+                                action={{
+                                    label: "Add last night",
+                                    onPress: () =>
+                                        navigation.navigate("SleepDiary"),
+                                }}
+                            />
+                        }
                     >
                         {nightRow}
                     </PagedRows>

@@ -11,6 +11,7 @@ import {
 } from "@/domain/cbt/sleep/diary";
 import { efficiencyOf, type Night } from "@/domain/cbt/sleep/night";
 import { formatDate } from "@/domain/dates/format";
+import { addDays } from "@/domain/dates/localDate";
 import { countOf } from "@/domain/text/wording";
 import { SleepFigures } from "./SleepFigures";
 
@@ -18,7 +19,10 @@ type Props = { diary: Night[] };
 
 const TALLEST = 84;
 
-/** The latest nights: each bar is the time in bed, filled as far as it was slept. */
+/**
+ * The latest nights, named by their evenings as in the diary. Each bar is the time
+ * in bed, filled as far as it was slept.
+ */
 export function WeekSummary({ diary }: Props) {
     const nights = measureNights(diary).slice(-NIGHTS_NEEDED);
     if (nights.length < 2) return null;
@@ -46,7 +50,7 @@ export function WeekSummary({ diary }: Props) {
                             />
                         </View>
                         <Text variant="caption" soft maxScale={1.2}>
-                            {formatDate(morning, "weekdayShort")}
+                            {formatDate(addDays(morning, -1), "weekdayShort")}
                         </Text>
                     </View>
                 ))}
