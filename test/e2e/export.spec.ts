@@ -131,9 +131,12 @@ test("a failed export says so, and can be tried again", async ({ app }) => {
     await openYourData(app);
     await expect(app.button(/and 8 other records/)).toBeVisible();
 
+    await app.page.setViewportSize({ width: 320, height: 568 });
     await app.set("databaseFault", "read");
     await app.tap("Export");
-    await expect(app.text("The file couldn't be made")).toBeVisible();
+    await expect(app.text("The file couldn't be made")).toBeInViewport({
+        ratio: 1,
+    });
 
     await app.set("databaseFault", "none");
     await downloadAfter(app, "Export");

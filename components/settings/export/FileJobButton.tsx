@@ -1,5 +1,6 @@
 import { Button } from "@/components/common/buttons/Button";
 import { WorkInProgress } from "@/components/common/progress/WorkInProgress";
+import { Revealed } from "@/components/common/screen/Revealed";
 import { Problem } from "@/components/common/text/Problem";
 import { useServices } from "@/hooks/contexts";
 import type { Destination, FileJob } from "@/hooks/export/useFileJob";
@@ -44,7 +45,11 @@ export function FileJobButton({ label, disabled, job, onPress }: Props) {
                     onPress={() => onPress("folder")}
                 />
             )}
-            <Problem message={problem} center />
+            {problem && (
+                <Revealed>
+                    <Problem message={problem} center />
+                </Revealed>
+            )}
         </>
     );
 }

@@ -92,8 +92,15 @@ export function TagSheet({ tag, tags, groups, uses, onClose }: Props) {
         );
 
     return (
-        <Sheet title={name} onClose={onClose}>
-            <Problem message={changing.problem} />
+        <Sheet
+            title={name}
+            onClose={onClose}
+            footer={
+                changing.problem && (
+                    <Problem center message={changing.problem} />
+                )
+            }
+        >
             <RowGroup>
                 <Row
                     icon="chart-timeline-variant-shimmer"

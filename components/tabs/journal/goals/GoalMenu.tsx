@@ -51,7 +51,11 @@ export function GoalMenu({ goal, onClose }: Props) {
         );
 
     return (
-        <Sheet title="This goal" onClose={onClose}>
+        <Sheet
+            title="This goal"
+            onClose={onClose}
+            footer={stepping.problem && problem}
+        >
             <RowGroup>
                 {status !== "ended" && (
                     <Row
@@ -89,7 +93,6 @@ export function GoalMenu({ goal, onClose }: Props) {
                     onPress={() => setAsking("delete")}
                 />
             </RowGroup>
-            {problem}
         </Sheet>
     );
 }
