@@ -37,7 +37,7 @@ export function UnlockBackupStep({ work, onSubmit }: Props) {
                 }}
                 onSubmit={submit}
             />
-            <Notice message="Lost the code? The phone that made this backup still shows it, under Settings, Back up. Nobody can open the backup without it, not even us." />
+            <Notice message="Lost the code? Unless you have changed it, the phone that made this backup shows it under Settings, Back up. Nobody can open the backup without it, not even us." />
         </ImportPage>
     );
 }
