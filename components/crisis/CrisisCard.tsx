@@ -33,9 +33,8 @@ export function CrisisCard({ isUrgent, onClose, footer, children }: Props) {
     const { regionCode, chooseRegion } = useCrisisRegion();
     const [isChoosing, setIsChoosing] = useState(false);
     const region = CRISIS_REGIONS.find(({ code }) => code === regionCode);
-    // Without a known country, more text comes before the numbers, which must stay
-    // in view.
-    const isCramped = useIsNarrow() && !region;
+    // On the smallest phones the numbers need the picture's room to stay in view.
+    const isCramped = useIsNarrow();
     // It can open while the user is typing.
     useEffect(() => Keyboard.dismiss(), []);
     useStartQuietHours();

@@ -46,6 +46,9 @@ test("the paywall states why it opened, the price and the terms", async ({
     ).toBeVisible();
     await app.expectAccessible();
 
+    // An iPhone SE, less its status bar.
+    await app.page.setViewportSize({ width: 375, height: 647 });
+    await expect(app.button("Terms of use")).toBeInViewport({ ratio: 1 });
     await app.tap("Terms of use");
     await expect(app.text(fakePublisher.termsUrl)).toBeVisible();
     await expect(app.button("Breathe")).toBeInViewport();

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
 import { Text } from "@/components/common/text/Text";
@@ -16,6 +16,8 @@ type Props = { summary: Summary; onPress: () => void };
 const LABEL = "Read it all";
 /** The page is laid out this wide, and scaled to the room that there is. */
 const PAGE_WIDTH = 460;
+/** On a shorter screen less of the page shows, so that the choices under it are not missed. */
+const SHORT_SCREEN = 640;
 const BANDS_IN_VIEW = 4;
 const FADE = [tint(paperColors.page, 0), paperColors.page] as const;
 
@@ -23,11 +25,17 @@ const FADE = [tint(paperColors.page, 0), paperColors.page] as const;
 export function FirstPage({ summary, onPress }: Props) {
     const { width, onLayout } = useWidth();
     const isLargeText = useIsLargeText();
+    const aspectRatio =
+        useWindowDimensions().height < SHORT_SCREEN ? 1.5 : 1.08;
     const bands = summary.bands.slice(0, BANDS_IN_VIEW);
     const scale = width / PAGE_WIDTH;
     return (
         <Touchable label={LABEL} onPress={onPress} style={styles.paper}>
-            <View aria-hidden onLayout={onLayout} style={styles.window}>
+            <View
+                aria-hidden
+                onLayout={onLayout}
+                style={[styles.window, { aspectRatio }]}
+            >
                 <View style={[styles.page, { transform: [{ scale }] }]}>
                     <SummaryPreview
                         summary={{ ...summary, bands }}
@@ -52,7 +60,7 @@ const styles = StyleSheet.create({
         backgroundColor: paperColors.page,
         overflow: "hidden",
     },
-    window: { aspectRatio: 1.08, overflow: "hidden" },
+    window: { overflow: "hidden" },
     page: {
         position: "absolute",
         width: PAGE_WIDTH,

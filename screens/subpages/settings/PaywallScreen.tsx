@@ -34,7 +34,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
     const height = useWindowDimensions().height - top - bottom;
     const isTall = height / useTextScale() >= HEIGHT_FOR_SAMPLES;
     const isTitleInHeader =
-        useTextRoom() > sizes.smallPhone && height < HEIGHT_FOR_TITLE;
+        useTextRoom() >= sizes.smallPhone && height < HEIGHT_FOR_TITLE;
     const isInQuietHours = useIsInQuietHours();
 
     if (isInQuietHours && route.params && !route.params.isAskedFor)
@@ -52,6 +52,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
                     title={isTitleInHeader ? TITLE : undefined}
                     right={
                         <TextButton
+                            small={isTitleInHeader}
                             label={restore.isRunning ? "Restoring…" : "Restore"}
                             style={styles.restore}
                             onPress={restore.run}
