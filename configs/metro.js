@@ -9,9 +9,22 @@ module.exports = function createMetroConfig(projectRoot) {
         extension => extension !== "svg"
     );
     config.resolver.sourceExts.push("svg");
-    // A module runs when it is first used, so a launch skips what Home does not need.
+    // Prefer ES modules on phones, as on the web. Otherwise @hookform/resolvers
+    // brings in a second, CommonJS copy of react-hook-form.
+    config.resolver.resolverMainFields = [
+        "react-native",
+        "browser",
+        "module",
+        "main",
+    ];
     config.transformer.getTransformOptions = async () => ({
-        transform: { experimentalImportSupport: true, inlineRequires: true },
+        transform: {
+            // Babel compiles imports, as in Jest and in React Native without
+            // Expo. Expo's own way adds a getter for every exported value.
+            experimentalImportSupport: false,
+            // A module runs when it is first used, so a launch skips what Home does not need.
+            inlineRequires: true,
+        },
     });
     // Settings are inlined into cached modules, so they belong in the cache's key.
     config.cacheVersion += JSON.stringify(
