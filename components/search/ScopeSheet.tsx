@@ -19,7 +19,7 @@ export const SCOPE_NAMES: Record<SearchScope, string> = {
 
 export function ScopeSheet({ scope, onChoose, onClose }: Props) {
     return (
-        <Sheet title="Look in" onClose={onClose}>
+        <Sheet title="Kind" onClose={onClose}>
             {(Object.keys(SCOPE_NAMES) as SearchScope[]).map(each => (
                 <OptionCard
                     key={each}

@@ -2,6 +2,7 @@ import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { spacing } from "@/constants/layout";
 import { LongList } from "./LongList";
 
 type Props<Item> = FlashListProps<Item> & { search: string };
@@ -22,6 +23,7 @@ export function SearchedList<Item>({
                 ref={list}
                 keyboardShouldPersistTaps="handled"
                 onScrollBeginDrag={Keyboard.dismiss}
+                contentContainerStyle={styles.content}
                 onEndReached={() => {
                     // Hidden rows have no height, so a hidden list would read every page.
                     if (list.current?.getWindowSize().height) onEndReached?.();
@@ -34,4 +36,5 @@ export function SearchedList<Item>({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    content: { flexGrow: 1, paddingBottom: spacing.gap },
 });

@@ -111,7 +111,7 @@ test("a rare tag is a gap: an average, whose r still reads no clear link", () =>
             ),
         }),
     ]);
-    expect(standingOf(swim)[0]).toMatch(/^No clear link · r \+0\.1/);
+    expect(standingOf(swim)[0]).toMatch(/^No clear link · r\s\+0\.1/);
     expect(outlookOf(swim)).toMatch(/too rare.*no clear link/);
 });
 
@@ -208,7 +208,7 @@ test("a link that another tag explains is hard to tell, however many years it ha
         simulate({ world: "passenger", days: 1825, seed: 1 })
     );
     expect(standingOf(report.patternFor("outdoors"))).toEqual([
-        expect.stringMatching(/^Hard to tell · r \+/),
+        expect.stringMatching(/^Hard to tell · r\s\+/),
         "May just be exercise",
     ]);
 });

@@ -17,12 +17,16 @@ export function standingOf(pattern: Pattern): string[] {
     const r = formatR(sameDay);
     const gap = sameDay.tier ? null : testedOf(sameDay);
     return [
-        [labelOf(sameDay), r && `r ${r}`, !isInUse(pattern) && "Not used yet"]
+        [
+            labelOf(sameDay),
+            r && `r\u00A0${r}`,
+            !isInUse(pattern) && "Not used yet",
+        ]
             .filter(Boolean)
             .join(" · "),
         gap &&
             `${LABELS[confidenceOf(gap)]}: ${describeChange(sameDay, gap, subject)}`,
-        nextDay && `Next day: ${labelOf(nextDay)} · r ${formatR(nextDay)}`,
+        nextDay && `Next day: ${labelOf(nextDay)} · r\u00A0${formatR(nextDay)}`,
         caveatsOf(pattern)[0]?.doubt,
     ].filter(line => typeof line === "string");
 }

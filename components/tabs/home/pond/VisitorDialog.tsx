@@ -3,7 +3,7 @@ import { Dialog } from "@/components/common/overlay/Dialog";
 import { ProgressBar } from "@/components/common/progress/ProgressBar";
 import { Text } from "@/components/common/text/Text";
 import { VISITORS } from "@/data/pond/visitors";
-import { formatDate } from "@/domain/dates/format";
+import { formatDate, keepDatesWhole } from "@/domain/dates/format";
 import type { Visitor, VisitorId } from "@/domain/entities/visitor";
 import { useIsLargeText } from "@/hooks/contexts";
 import { VisitorArt } from "./VisitorArt";
@@ -32,7 +32,7 @@ export function VisitorDialog({ id, visitor, nearness, onClose }: Props) {
             {!visitor && <ProgressBar label="How near" fraction={nearness} />}
             <Text variant="small" soft center maxScale={1.6}>
                 {visitor &&
-                    `${reason} · came on ${formatDate(visitor.localDate, "dayMonthYear")}`}
+                    `${reason} · came on ${keepDatesWhole(formatDate(visitor.localDate, "medium"))}`}
                 {!visitor &&
                     (isDue
                         ? "You've done it. Visitors come one a day, so look out for this one."

@@ -87,7 +87,10 @@ export function ExperimentSetUp({ habit }: Props) {
                 name="note"
                 render={({ field }) => (
                     <Field
+                        grows
                         countsLate
+                        submitBehavior="blurAndSubmit"
+                        enterKeyHint="done"
                         label="What will you do on those days?"
                         placeholder="Optional: how long, and when"
                         limit={NOTE_LIMIT}

@@ -3,6 +3,7 @@ import { Scene } from "@/components/common/art/Scene";
 import { LongList } from "@/components/common/rows/LongList";
 import { EmptyState } from "@/components/common/states/EmptyState";
 import { Loaded } from "@/components/common/states/Loaded";
+import { spacing } from "@/constants/layout";
 import { useWeeks } from "@/hooks/reports/useWeeks";
 import { ThisWeekCard } from "./ThisWeekCard";
 import { WeekCard } from "./WeekCard";
@@ -33,4 +34,6 @@ export function WeekList() {
     );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, paddingBottom: spacing.gap },
+});

@@ -13,6 +13,7 @@ import {
     goesWithHarderDays,
     type Pattern,
 } from "@/domain/patterns/report/patternReport";
+import { formatR } from "@/domain/patterns/report/patternWording";
 import type { Subject } from "@/domain/patterns/report/subject";
 import { matchesSearch } from "@/domain/text/search";
 import { EverythingRow } from "./EverythingRow";
@@ -45,6 +46,7 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
     const found = listed.filter(({ subject }) =>
         matchesSearch(subject.name, words)
     );
+    const hasR = listed.some(({ sameDay }) => formatR(sameDay));
     const archived = found.filter(({ factor }) => factor.archived);
 
     return (
@@ -78,8 +80,9 @@ export function EverythingList({ patterns, firstKind = "tag" }: Props) {
                 note={
                     <>
                         <Text variant="small" soft maxScale={1.4}>
-                            {NOTES[kind]} Pearson r runs from −1, with harder
-                            days, to +1, with better ones.
+                            {NOTES[kind]}
+                            {hasR &&
+                                " Pearson r runs from −1, with harder days, to +1, with better ones."}
                         </Text>
                         {kind === "tag" && <TestedTagNotice />}
                         {listed.some(goesWithHarderDays) && (

@@ -58,7 +58,7 @@ export function EverythingRow({ pattern }: Props) {
                         </View>
                     ) : null}
                     <Text variant="caption" soft>
-                        {use}
+                        {isLargeText && average ? `· ${use}` : use}
                     </Text>
                 </View>
             )}

@@ -10,6 +10,11 @@ import { countOf } from "@/domain/text/wording";
 
 type Props = { pattern: Pattern };
 
+const FEW_DAYS: Partial<Record<number, string>> = {
+    1: "See that day",
+    2: "See both days",
+};
+
 /** Leads from a pattern's page to its checks and its days. */
 export function FurtherRows({ pattern: { subject, lead } }: Props) {
     const navigation = useNavigation();
@@ -35,11 +40,7 @@ export function FurtherRows({ pattern: { subject, lead } }: Props) {
             <Row
                 icon="calendar-month"
                 color={colors.sky}
-                title={
-                    days === 1
-                        ? "See that day"
-                        : `See all ${countOf(days, "day")}`
-                }
+                title={FEW_DAYS[days] ?? `See all ${countOf(days, "day")}`}
                 onPress={() => navigation.navigate("PatternDays", { id })}
             />
         </RowGroup>

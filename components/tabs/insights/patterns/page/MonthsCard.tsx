@@ -40,7 +40,9 @@ export function MonthsCard({ pattern, table }: Props) {
     const range = Math.max(...values) - floor || 1;
     const named = monthToName(months, today);
     const span = [months[0]!, months.at(-1)!]
-        .map(({ month }) => formatDate(month, "monthYearShort"))
+        .map(({ month }) =>
+            formatDate(month, "monthYearShort").replace(" ", "\u00A0")
+        )
         .join(" to ");
     const spoken = months
         .filter(({ value }) => value !== null)
