@@ -143,6 +143,9 @@ test("a toast rises clear of help", async ({ app, page }) => {
             return (await app.button("Breathe").boundingBox()).y - y - height;
         })
         .toBeGreaterThan(0);
+    // What it rose past takes a tap at once, while the toast is still up.
+    await app.button("Breathe").click({ trial: true });
+    await expect(toast).toBeVisible();
 });
 
 test("a name that is typed in a dialog brings the help link into the dialog", async ({

@@ -77,56 +77,53 @@ function ShownToast({ message, tone, action }: Toast) {
     const { top, bottom } = useSafeAreaInsets();
     const { floor, toast, rise } = useRise(top);
     const isProblem = tone === "problem";
-    const touches = action ? styles.passesTouches : styles.untouchable;
     const isCramped = useTextRoom() < sizes.smallPhone;
     const withAction = !isCramped && styles.oneRow;
 
     return (
         <KeyboardStickyView
-            style={[styles.place, touches, { bottom: bottom + LIFT }]}
+            style={[
+                styles.place,
+                !action && styles.untouchable,
+                { bottom: bottom + LIFT + rise },
+            ]}
         >
             <View
                 ref={floor}
                 collapsable={false}
-                style={[touches, { paddingBottom: rise }]}
-            >
-                <Animated.View entering={FadeIn.duration(180)}>
-                    <View
-                        ref={toast}
-                        role="status"
-                        style={[
-                            styles.toast,
-                            action ? withAction : styles.snug,
-                        ]}
-                    >
-                        <View style={styles.words}>
-                            <Icon
-                                name={
-                                    isProblem ? "alert-circle" : "check-circle"
-                                }
-                                color={isProblem ? colors.rose : colors.mint}
-                            />
-                            <Text
-                                variant="smallMedium"
-                                maxScale={1.6}
-                                style={styles.message}
-                            >
-                                {message}
-                            </Text>
-                        </View>
-                        {action && (
-                            <TextButton
-                                label={action.label}
-                                style={isCramped && styles.actionBelow}
-                                onPress={() => {
-                                    dismissToast();
-                                    action.onPress();
-                                }}
-                            />
-                        )}
+                style={[styles.floor, { bottom: -rise }]}
+            />
+            <Animated.View entering={FadeIn.duration(180)}>
+                <View
+                    ref={toast}
+                    role="status"
+                    style={[styles.toast, action ? withAction : styles.snug]}
+                >
+                    <View style={styles.words}>
+                        <Icon
+                            name={isProblem ? "alert-circle" : "check-circle"}
+                            color={isProblem ? colors.rose : colors.mint}
+                        />
+                        <Text
+                            variant="smallMedium"
+                            maxScale={1.6}
+                            style={styles.message}
+                        >
+                            {message}
+                        </Text>
                     </View>
-                </Animated.View>
-            </View>
+                    {action && (
+                        <TextButton
+                            label={action.label}
+                            style={isCramped && styles.actionBelow}
+                            onPress={() => {
+                                dismissToast();
+                                action.onPress();
+                            }}
+                        />
+                    )}
+                </View>
+            </Animated.View>
         </KeyboardStickyView>
     );
 }
@@ -140,7 +137,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.gutter,
     },
     untouchable: { pointerEvents: "none" },
-    passesTouches: { pointerEvents: "box-none" },
+    // It stays at the resting place, however far the toast rises.
+    floor: { position: "absolute", width: 1, height: 1, pointerEvents: "none" },
     toast: {
         paddingHorizontal: spacing.card,
         borderRadius: radius.button,
