@@ -167,13 +167,13 @@ test("a form left open overnight is for today, unless it was begun", async ({
 }) => {
     await app.open();
     await app.tap("Good");
-    await app.button(/^Today, 9:0\d pm/).waitFor();
+    await app.button(/^Today, 9:0\d.pm/).waitFor();
     await app.returnAt("2027-01-22T20:00");
-    await expect(app.button(/^Today, 8:00 pm/)).toBeVisible();
+    await expect(app.button(/^Today, 8:00.pm/)).toBeVisible();
     await expect(app.role("radio", "Good")).toBeChecked();
     await app.field("Note").fill("About Friday");
     await app.returnAt("2027-01-23T07:00");
-    await expect(app.button(/^Yesterday, 8:00 pm/)).toBeVisible();
+    await expect(app.button(/^Yesterday, 8:00.pm/)).toBeVisible();
     await app.tap("Use the time now");
     await expect(app.button(/^Today, 7:00.am/)).toBeVisible();
 });

@@ -19,7 +19,7 @@ export function CheckInHeader({ control, isNew }: Props) {
     const { moment, moveTo } = useMoment(control);
     const when = [
         formatRelativeDay(moment.localDate, today),
-        moment.localTime && formatTime(moment.localTime),
+        moment.localTime && formatTime(moment.localTime).replace(" ", "\u00A0"),
     ]
         .filter(Boolean)
         .join(", ");
