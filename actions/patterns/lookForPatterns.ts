@@ -16,8 +16,8 @@ import {
     readPatternRecords,
 } from "./readPatternRecords";
 
-/** Ten tests of ten years, so that a long journal holds up no tap and a short one never waits. */
-const DAYS_BETWEEN_PAUSES = 36_500;
+/** Five tests of ten years, so that a long journal holds up no tap and a short one never waits. */
+const DAYS_BETWEEN_PAUSES = 18_000;
 
 /** The latest report, with the records that it came from as JSON. */
 const latest = new WeakMap<Database, { from: string; report: PatternReport }>();

@@ -127,7 +127,9 @@ export function weekOf(date: LocalDate, firstWeekday = MONDAY): DateRange {
 
 export function monthOf(date: LocalDate): DateRange {
     const from = `${date.slice(0, 7)}-01`;
-    return { from, to: addDays(addMonths(from, 1), -1) };
+    // No month is longer than 31 days, so this day is in the next one.
+    const next = `${addDays(from, 31).slice(0, 7)}-01`;
+    return { from, to: addDays(next, -1) };
 }
 
 /** "2027". */

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { LongList } from "@/components/common/rows/LongList";
 import { RowGroup } from "@/components/common/rows/RowGroup";
@@ -13,6 +13,8 @@ type Props<Item> = {
     children: (item: Item) => ReactNode;
 };
 
+const FIRST_ROWS = 4;
+
 /** A long list of rows for a `fixed` screen. Rows are recycled, so they must hold no state. */
 export function PagedRows<Item>({
     query,
@@ -21,10 +23,14 @@ export function PagedRows<Item>({
     empty,
     children,
 }: Props<Item>) {
+    // These rows are short, and the list would draw a whole screenful before its
+    // first frame. So the first few are shown, and the rest follow.
+    const showsAll = useDeferredValue(Boolean(query.data), false);
+    const rows = showsAll ? query.data : query.data?.slice(0, FIRST_ROWS);
     return (
         <LongList
             tabIndex={0}
-            data={query.isError ? [] : query.data}
+            data={query.isError ? [] : rows}
             keyExtractor={keyOf}
             renderItem={({ item }) => (
                 <View style={styles.row}>
@@ -33,7 +39,7 @@ export function PagedRows<Item>({
             )}
             ListHeaderComponent={header}
             ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-            onEndReached={query.loadMore}
+            onEndReached={showsAll ? query.loadMore : undefined}
             contentContainerStyle={styles.content}
         />
     );

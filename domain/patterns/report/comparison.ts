@@ -1,7 +1,6 @@
 // Turns a finding into counts of days that never point against it.
 import { scoreOf } from "@/domain/entities/moodEntry";
 import { countLeading } from "@/domain/lists/countLeading";
-import { sumOf } from "@/domain/lists/sumOf";
 import { type Tally, tallyOfDays, TEN } from "@/domain/mood/goodDays";
 import { moodShown } from "@/domain/mood/moodScale";
 import type { DailyTable } from "@/domain/patterns/dailyTable";
@@ -36,9 +35,9 @@ export type Comparison = {
     showsFinding: boolean;
 };
 
-/** `score` is that of the face that the day shows. */
-type Day = PairedDay & { score: number };
+/** `score` is that of the face that the day shows, and `weight` is how much the day counts. */
 type Group = { score: number; weight: number }[];
+type Day = Group[number] & Pick<PairedDay, "day" | "value">;
 type Sides = { these: Group; others: Group; isNearby: boolean };
 
 /**
@@ -51,7 +50,7 @@ export function compareDays(
     table: DailyTable
 ): Comparison | null {
     const { subject } = pattern;
-    const paired = withScores(pairedDays(pattern, finding.lag, table));
+    const paired = pairedDays(pattern, finding.lag, table).map(withScore);
     const threshold =
         subject.kind === "tag"
             ? 1
@@ -66,7 +65,7 @@ export function compareDays(
     const kinds = tellingFirst(paired);
     const ways = [
         isTested && nearbySides(these, others),
-        allSides(these, others),
+        { these, others, isNearby: false },
     ]
         .filter(sides => sides !== false)
         .map(sides => kinds.map(kind => count(sides, kind, direction)));
@@ -79,13 +78,8 @@ export function compareDays(
     return { ...comparison, threshold, showsFinding: lead >= LEAST_LEAD };
 }
 
-/** A journal has few different averages, so each is rounded to its face once. */
-function withScores(days: PairedDay[]): Day[] {
-    const moods = new Set(days.map(({ mood }) => mood));
-    const scores = new Map(
-        Array.from(moods, mood => [mood, scoreOf(moodShown(mood))])
-    );
-    return days.map(day => ({ ...day, score: scores.get(day.mood)! }));
+function withScore({ day, value, mood }: PairedDay): Day {
+    return { day, value, score: scoreOf(moodShown(mood)), weight: 1 };
 }
 
 /**
@@ -115,26 +109,21 @@ function clearest<Count extends { lead: number }>(counts: Count[]) {
 
 function shareOf(group: Group, { face, sign }: Kind): number {
     const edge = scoreOf(face);
-    return (
-        sumOf(group, day => (sign * (day.score - edge) >= 0 ? day.weight : 0)) /
-        sumOf(group, day => day.weight)
-    );
+    let counted = 0;
+    let all = 0;
+    for (const { score, weight } of group) {
+        if (sign * (score - edge) >= 0) counted += weight;
+        all += weight;
+    }
+    return counted / all;
 }
-
-const evenly = (days: Day[]): Group =>
-    days.map(({ score }) => ({ score, weight: 1 }));
 
 /** Counting good days tells nothing about someone who nearly always, or never, has them. */
 function tellingFirst(days: Day[]): Kind[] {
-    const all = evenly(days);
     const telling = KINDS.filter(
-        kind => Math.abs(shareOf(all, kind) - 0.5) <= 0.4
+        kind => Math.abs(shareOf(days, kind) - 0.5) <= 0.4
     );
     return [...new Set([...telling, ...KINDS])];
-}
-
-function allSides(these: Day[], others: Day[]): Sides {
-    return { these: evenly(these), others: evenly(others), isNearby: false };
 }
 
 /**
@@ -144,10 +133,13 @@ function allSides(these: Day[], others: Day[]): Sides {
  */
 function nearbySides(these: Day[], others: Day[]): Sides | false {
     const neighbours = others.map(({ score }) => ({ score, weight: 0 }));
+    const dayAt = (place: number) => others[place]?.day ?? Infinity;
+    // Both lists are oldest first, so the window only moves forward.
+    let start = 0;
+    let end = 0;
     const matched = these.filter(({ day }) => {
-        const { nearbyDays } = RULES;
-        const start = countLeading(others, each => each.day < day - nearbyDays);
-        const end = countLeading(others, each => each.day <= day + nearbyDays);
+        while (dayAt(start) < day - RULES.nearbyDays) start++;
+        while (dayAt(end) <= day + RULES.nearbyDays) end++;
         for (let place = start; place < end; place++)
             neighbours[place]!.weight += 1 / (end - start);
         return end > start;
@@ -156,7 +148,7 @@ function nearbySides(these: Day[], others: Day[]): Sides | false {
     return (
         matched.length >= RULES.minDaysEachWay &&
         around.length >= TEN && {
-            these: evenly(matched),
+            these: matched,
             others: around,
             isNearby: true,
         }
@@ -164,7 +156,7 @@ function nearbySides(these: Day[], others: Day[]): Sides | false {
 }
 
 /** The value, a round one if that will do, that leaves the most days on the smaller side. */
-function evenestSplit(days: PairedDay[], roundTo: number): number {
+function evenestSplit(days: Day[], roundTo: number): number {
     const sorted = Array.from(Float64Array.from(days, day => day.value).sort());
     const middle = sorted[Math.floor(sorted.length / 2)] ?? 0;
     const next = sorted.find(value => value > middle) ?? middle;
