@@ -1,17 +1,19 @@
 const ignored = ["/node_modules/", "/dist/", "/lib/"];
 const fromRoot = { "^@/(.*)$": "<rootDir>/$1" };
+// Looking up a global is slow inside Jest's sandbox.
+const sandboxInjectedGlobals = [
+    "Array",
+    "JSON",
+    "Math",
+    "Number",
+    "Object",
+    "String",
+];
 const node = {
     testEnvironment: "node",
     moduleNameMapper: fromRoot,
-    transform: {
-        "\\.ts$": [
-            "babel-jest",
-            {
-                presets: ["babel-preset-expo"],
-                caller: { preserveEnvVars: true },
-            },
-        ],
-    },
+    transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+    sandboxInjectedGlobals,
 };
 
 /** Renders the app as a phone would, with native modules mocked. */
@@ -31,6 +33,7 @@ const phone = platform => ({
             },
         ],
     },
+    sandboxInjectedGlobals,
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [
         "react-native-gesture-handler/jestSetup",

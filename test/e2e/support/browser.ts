@@ -12,7 +12,7 @@ if (!executablePath)
     throw new Error("Put chromium on PATH, or set CHROMIUM_PATH.");
 
 /** The system's Chromium, able to reach only this machine. */
-export const LAUNCH_OPTIONS: LaunchOptions = {
+export const LAUNCH_OPTIONS = {
     executablePath,
     args: [
         "--disable-gpu",
@@ -23,7 +23,7 @@ export const LAUNCH_OPTIONS: LaunchOptions = {
         "--disable-sync",
         "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
     ],
-};
+} satisfies LaunchOptions;
 
 export const PHONE = {
     baseURL: WEB_URL,
