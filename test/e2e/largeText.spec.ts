@@ -58,12 +58,14 @@ test("at 200% text the whole recovery code shows before it can be called safe", 
     await app.tap("I've kept it safe");
     const field = app.field("Recovery code");
     await field.fill("WWWW-MMMM-WWWW-MMMM-WWWW-MMMM");
-    expect(
-        await field.evaluate(box => [
-            box.scrollWidth - box.clientWidth,
-            box.scrollHeight - box.clientHeight,
-        ])
-    ).toEqual([0, 0]);
+    await expect
+        .poll(() =>
+            field.evaluate(box => [
+                box.scrollWidth - box.clientWidth,
+                box.scrollHeight - box.clientHeight,
+            ])
+        )
+        .toEqual([0, 0]);
     await field.press("Enter");
     await expect(app.text("That isn't your code")).toBeInViewport();
 });

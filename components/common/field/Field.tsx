@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { memo, type Ref, use, useState } from "react";
+import { type Ref, use, useState } from "react";
 import {
     Keyboard,
     Platform,
@@ -19,10 +19,11 @@ import { radius, spacing } from "@/constants/layout";
 import type { TextVariant } from "@/constants/typography";
 import type { HelpLevel } from "@/domain/risk/riskWatch";
 import { lengthOf } from "@/domain/text/length";
-import { formatCount } from "@/domain/text/wording";
 import { useWatchedText } from "@/hooks/crisis/useHelp";
 import { useFooterProblem } from "@/hooks/layout/useFooterProblem";
 import { useTextStyle } from "@/hooks/layout/useTextStyle";
+import { Counter } from "./Counter";
+import { HeightCopy } from "./HeightCopy";
 
 type Props = Omit<TextInputProps, "style" | "maxLength"> & {
     label: string;
@@ -65,27 +66,6 @@ const NEARLY_FULL = 0.9;
 /** iOS thins this colour behind selected text. Android paints it as given. */
 const SELECTION =
     Platform.OS === "android" ? tint(colors.mint, 0.35) : colors.mint;
-
-/** Cuts a text at the first line break after every 200 characters. */
-const passagesOf = (text: string) =>
-    Array.from(
-        `${text}\n`.matchAll(/([^]{0,200}[^\n]*)\n/g),
-        ([, passage = ""]) => passage
-    );
-
-/**
- * A piece of the hidden copy of the text that sets a growing field's height. A
- * keystroke lays out only the piece that it changed.
- */
-const Passage = memo(function Passage({
-    text,
-    ...look
-}: { text: string } & Pick<Props, "variant" | "maxScale">) {
-    return (
-        // Android wraps a field's lines this way. The space keeps an empty last line.
-        <Text {...look} textBreakStrategy="simple">{`${text} `}</Text>
-    );
-});
 
 export function Field({
     label,
@@ -160,16 +140,11 @@ export function Field({
                                 { minHeight: height },
                             ]}
                         >
-                            {passagesOf(
-                                input.value || input.placeholder || ""
-                            ).map((text, index) => (
-                                <Passage
-                                    key={index}
-                                    text={text}
-                                    variant={variant}
-                                    maxScale={maxScale}
-                                />
-                            ))}
+                            <HeightCopy
+                                text={input.value || input.placeholder || ""}
+                                variant={variant}
+                                maxScale={maxScale}
+                            />
                         </View>
                     )}
                     <TextInput
@@ -209,15 +184,7 @@ export function Field({
                         {...input}
                     />
                 </View>
-                {isCounted && (
-                    <Text
-                        variant="caption"
-                        color={isTooLong ? colors.rose : colors.textSoft}
-                        style={styles.counter}
-                    >
-                        {formatCount(length)} / {formatCount(limit)}
-                    </Text>
-                )}
+                {isCounted && <Counter length={length} limit={limit} />}
             </View>
             {!isErrorInFooter && <Problem message={error} />}
         </View>
@@ -260,9 +227,4 @@ const styles = StyleSheet.create({
         outlineWidth: 0,
     },
     unseen: { opacity: 0 },
-    counter: {
-        alignSelf: "flex-end",
-        paddingHorizontal: 14,
-        paddingBottom: spacing.sm,
-    },
 });
