@@ -9,7 +9,7 @@ import { useReminderUpkeep } from "@/hooks/reminder/useReminderUpkeep";
 import { useReportUpkeep } from "@/hooks/reports/useReportUpkeep";
 import { useSearchUpkeep } from "@/hooks/search/useSearchUpkeep";
 
-/** Longer than the pause between two preloaded tabs, so that the tabs' reads go first. */
+/** Longer than the pause between two preloaded tabs, so that the tabs go first. */
 const QUIET_MS = 250;
 
 /** The jobs that run behind the screens. They start once the first screen has what it needs. */
@@ -17,7 +17,7 @@ export function Upkeep() {
     const cache = useQueryClient();
     const [hasStarted, setHasStarted] = useState(false);
     useEffect(
-        () => whenQuiet(cache, [() => setHasStarted(true)], QUIET_MS),
+        () => whenQuiet(cache, () => setHasStarted(true), QUIET_MS),
         [cache]
     );
     return hasStarted && <Jobs />;

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/common/buttons/Touchable";
 import { Icon } from "@/components/common/icon/Icon";
@@ -6,7 +7,6 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
 import { radius, sizes, spacing } from "@/constants/layout";
-import { usePreloadedTabs } from "@/hooks/navigation/usePreloadedTabs";
 import type { TabRoutes } from "@/navigation/routes";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -17,37 +17,43 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
     Insights: "chart-timeline-variant-shimmer",
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-    usePreloadedTabs({ state, navigation });
+type TabProps = Pick<BottomTabBarProps, "navigation"> & {
+    name: keyof TabRoutes;
+    isCurrent: boolean;
+};
 
+const Tab = memo(function Tab({ name, isCurrent, navigation }: TabProps) {
+    const color = isCurrent ? colors.mint : colors.textSoft;
+    return (
+        <Touchable
+            label={name}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+        >
+            <Icon name={ICONS[name]} size={26} color={color} />
+            <Text variant="caption" color={color} maxScale={1.3}>
+                {name}
+            </Text>
+        </Touchable>
+    );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
         <View
             accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
             style={[styles.bar, { paddingBottom: insets.bottom }]}
         >
-            {state.routes.map(({ key, name }, index) => {
-                const isCurrent = index === state.index;
-                const color = isCurrent ? colors.mint : colors.textSoft;
-                return (
-                    <Touchable
-                        key={key}
-                        label={name}
-                        role="tab"
-                        aria-selected={isCurrent}
-                        onPress={() => navigation.navigate(name)}
-                        style={styles.tab}
-                    >
-                        <Icon
-                            name={ICONS[name as keyof TabRoutes]}
-                            size={26}
-                            color={color}
-                        />
-                        <Text variant="caption" color={color} maxScale={1.3}>
-                            {name}
-                        </Text>
-                    </Touchable>
-                );
-            })}
+            {state.routes.map(({ key, name }, index) => (
+                <Tab
+                    key={key}
+                    name={name as keyof TabRoutes}
+                    isCurrent={index === state.index}
+                    navigation={navigation}
+                />
+            ))}
         </View>
     );
 }

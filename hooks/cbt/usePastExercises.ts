@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import type { Queries } from "@/database/database";
 import {
     hasExerciseAttempts,
     listExerciseAttempts,
@@ -12,11 +13,15 @@ import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 /** Enough to show a habit of thought, and few enough to be about the present. */
 const RECENT = { limit: 30, offset: 0 };
 
+export const hasPastExercisesRead = (exercise: ExerciseId) => ({
+    key: ["hasPastExercises", exercise],
+    from: [cbtProgress],
+    read: (db: Queries) => hasExerciseAttempts(db, exercise),
+});
+
 export function useHasPastExercises(exercise: ExerciseId): boolean {
     const { data } = useRecords({
-        key: ["hasPastExercises", exercise],
-        from: [cbtProgress],
-        read: db => hasExerciseAttempts(db, exercise),
+        ...hasPastExercisesRead(exercise),
         renews: useIsFocused(),
     });
     return data ?? false;

@@ -12,6 +12,12 @@ import { progressOf } from "@/domain/cbt/progress";
 import { useAccess } from "@/hooks/pro/useAccess";
 import { useRecords } from "@/hooks/records/useRecords";
 
+export const sessionTalliesRead = {
+    key: ["sessionTallies"],
+    from: [cbtProgress],
+    read: listSessionTallies,
+};
+
 /** Its `data` is a function that gives the user's progress in a programme. */
 export function useProgress() {
     const access = useAccess();
@@ -20,9 +26,7 @@ export function useProgress() {
         isError,
         refetch,
     } = useRecords({
-        key: ["sessionTallies"],
-        from: [cbtProgress],
-        read: listSessionTallies,
+        ...sessionTalliesRead,
         renews: useIsFocused(),
     });
     const data =

@@ -14,20 +14,23 @@ import { useIsVisible } from "@/hooks/navigation/useIsVisible";
 /** If one of these notes cannot be written, the suggestion only comes again, so nothing is said. */
 const ignoreFailure = () => {};
 
-/** Opens or dismisses the suggestion that was chosen on `day`, and remembers that a monthly one was seen. */
-export function useSuggestionAnswers(suggestion: Suggestion, day: LocalDate) {
-    const { kind, occasion, isMonthly, opens } = suggestion;
-    const navigation = useNavigation();
+/** Remembers that this kind of suggestion was seen on `day`. */
+export function useNoteShown(kind: Suggestion["kind"], day: LocalDate) {
     const db = useDatabase();
     const isVisible = useIsVisible();
+    useEffect(() => {
+        if (isVisible) markSuggestionShown(db, kind, day).catch(ignoreFailure);
+    }, [day, db, isVisible, kind]);
+}
+
+/** Opens or dismisses the suggestion that was chosen on `day`. */
+export function useSuggestionAnswers(suggestion: Suggestion, day: LocalDate) {
+    const { kind, occasion, opens } = suggestion;
+    const navigation = useNavigation();
+    const db = useDatabase();
     const dismissing = useAction(() =>
         markSuggestionAnswered(db, kind, occasion)
     );
-
-    useEffect(() => {
-        if (isMonthly && isVisible)
-            markSuggestionShown(db, kind, day).catch(ignoreFailure);
-    }, [day, db, isMonthly, isVisible, kind]);
 
     function open() {
         const [route, params] = opens;

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { readPeriod } from "@/actions/insights/readPeriod";
+import type { Queries } from "@/database/database";
 import { moodEntries } from "@/database/schema/records";
+import type { LocalDate } from "@/domain/dates/localDate";
 import {
     BASIC_PERIOD,
     type PeriodLength,
@@ -13,12 +15,15 @@ import { useAccess } from "@/hooks/pro/useAccess";
 import { useProGate } from "@/hooks/pro/useProGate";
 import { useRecords } from "@/hooks/records/useRecords";
 
+export const periodRead = (today: LocalDate, length?: PeriodLength) => ({
+    key: ["period", today, length],
+    from: [moodEntries],
+    read: (db: Queries) => readPeriod(db, today, length),
+});
+
 function usePeriod(length: PeriodLength | undefined) {
-    const today = useToday();
     return useRecords({
-        key: ["period", today, length],
-        from: [moodEntries],
-        read: db => readPeriod(db, today, length),
+        ...periodRead(useToday(), length),
         renews: useIsVisible(),
         keepPrevious: true,
     });

@@ -1,4 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
+import type { Queries } from "@/database/database";
+import type { Page } from "@/database/page";
 import { listJournalDrafts } from "@/database/repositories/journalDrafts";
 import {
     findJournalEntry,
@@ -8,13 +10,15 @@ import { drafts, journalEntries } from "@/database/schema/records";
 import type { JournalType } from "@/domain/entities/journalEntry";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
+export const journalEntriesRead = (type: JournalType | null) => ({
+    key: ["journalEntries", type],
+    from: [journalEntries],
+    read: (db: Queries, page: Page) => listJournalEntries(db, type, page),
+    keepPrevious: true,
+});
+
 export function useJournalEntries(type: JournalType | null) {
-    return usePagedRecords({
-        key: ["journalEntries", type],
-        from: [journalEntries],
-        read: (db, page) => listJournalEntries(db, type, page),
-        keepPrevious: true,
-    });
+    return usePagedRecords(journalEntriesRead(type));
 }
 
 /** Its data is null until an entry with this id is saved. */
@@ -26,11 +30,15 @@ export function useJournalEntry(id: string) {
     });
 }
 
+export const journalDraftsRead = {
+    key: ["journalDrafts"],
+    from: [drafts],
+    read: listJournalDrafts,
+};
+
 export function useJournalDrafts() {
     return useRecords({
-        key: ["journalDrafts"],
-        from: [drafts],
-        read: listJournalDrafts,
+        ...journalDraftsRead,
         // Without this, every keystroke in the editor would redraw the list behind
         // it.
         renews: useIsFocused(),

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { useDeferredValue, useMemo } from "react";
 import {
     type CSSAnimationProperties,
     type CSSKeyframesRule,
@@ -20,11 +20,14 @@ export function useLoop(
     // stops.
     const isMoving = useDeferredValue(useIsVisible()) && !isStill;
 
-    return {
-        animationName: keyframes,
-        animationDuration: milliseconds,
-        animationIterationCount: "infinite",
-        animationTimingFunction: "ease-in-out",
-        animationPlayState: isMoving ? "running" : "paused",
-    };
+    return useMemo(
+        () => ({
+            animationName: keyframes,
+            animationDuration: milliseconds,
+            animationIterationCount: "infinite",
+            animationTimingFunction: "ease-in-out",
+            animationPlayState: isMoving ? "running" : "paused",
+        }),
+        [isMoving, keyframes, milliseconds]
+    );
 }

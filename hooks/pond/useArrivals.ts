@@ -10,7 +10,7 @@ import { whenQuiet } from "@/hooks/records/whenQuiet";
 import { useMomentStore } from "@/stores/momentStore";
 import { useNextStepStore } from "@/stores/nextStepStore";
 
-/** Long enough for the tabs to be read at launch, and for a milestone to open first. */
+/** Long enough for the tabs to be preloaded at launch, and for a milestone to open first. */
 const PAUSE_MS = 400;
 
 /** Looks for a visitor each time that Home comes to rest, or its records change, with nothing over it. */
@@ -38,6 +38,6 @@ export function useArrivals(
         () => void welcomeVisitor(context, soughtHelpAt).catch(() => {})
     );
     useEffect(() => {
-        if (isOpen) return whenQuiet(cache, [() => look()], PAUSE_MS);
+        if (isOpen) return whenQuiet(cache, () => look(), PAUSE_MS);
     }, [cache, isOpen, home]);
 }

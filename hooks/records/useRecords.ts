@@ -84,11 +84,21 @@ export function useReadOnce<Data>(
 
 const joinPages = <Row>({ pages }: { pages: Row[][] }) => pages.flat();
 
-/** The same for a long list, a page at a time. */
+type ReadPage<Row> = (db: Database, page: Page) => Promise<Row[]>;
+
+const inPages = <Row>(db: Database, read: ReadPage<Row>) => ({
+    queryFn: ({ pageParam }: { pageParam: number }) =>
+        read(db, { limit: PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (page: Row[], _pages: Row[][], offset: number) =>
+        page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+});
+
+/** `useRecords` for a long list, a page at a time. */
 export function usePagedRecords<Row>({
     read,
     ...options
-}: Options & { read: (db: Database, page: Page) => Promise<Row[]> }) {
+}: Options & { read: ReadPage<Row> }) {
     const db = useDatabase();
     const { data, isError, hasNextPage, fetchNextPage } = useInfiniteQuery<
         Row[],
@@ -98,17 +108,26 @@ export function usePagedRecords<Row>({
         number
     >({
         ...toQueryOptions(options),
-        queryFn: ({ pageParam }) =>
-            read(db, { limit: PAGE_SIZE, offset: pageParam }),
-        initialPageParam: 0,
-        getNextPageParam: (page, _pages, offset) =>
-            page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+        ...inPages(db, read),
         select: joinPages,
     });
     const loadMore = () => {
         if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     };
     return { data, isError, hasMore: hasNextPage, loadMore };
+}
+
+/** `readAhead` for the first page of a `usePagedRecords`. */
+export function readPageAhead<Row>(
+    cache: QueryClient,
+    db: Database,
+    { key, from, read }: Options & { read: ReadPage<Row> }
+) {
+    return cache.prefetchInfiniteQuery({
+        queryKey: key,
+        meta: { from },
+        ...inPages(db, read),
+    });
 }
 
 /** Reads often fail together, so "Try again" tries them all. */

@@ -7,13 +7,14 @@ import {
 import { toolSessions } from "@/database/schema/records";
 import { usePagedRecords, useRecords } from "@/hooks/records/useRecords";
 
+export const lastToolTimeRead = {
+    key: ["lastToolTime"],
+    from: [toolSessions],
+    read: findLastToolTime,
+};
+
 export function useHasPastTools(): boolean {
-    const { data } = useRecords({
-        key: ["lastToolTime"],
-        from: [toolSessions],
-        read: findLastToolTime,
-    });
-    return Boolean(data);
+    return Boolean(useRecords(lastToolTimeRead).data);
 }
 
 /** Newest first. */

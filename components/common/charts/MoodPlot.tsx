@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { MoodFace } from "@/components/common/art/MoodFace";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { MOODS, scoreOf } from "@/domain/entities/moodEntry";
@@ -47,17 +48,19 @@ export function MoodPlot({ width, faces = ALL_FACES, ticks, children }: Props) {
                 />
                 {children}
             </Svg>
-            {moods.map(mood => (
-                <View
-                    key={mood}
-                    style={[
-                        styles.layer,
-                        { top: y(scoreOf(mood)) - FACE_SIZE / 2 },
-                    ]}
-                >
-                    <MoodFace mood={mood} size={FACE_SIZE} />
-                </View>
-            ))}
+            <DrawnLater>
+                {moods.map(mood => (
+                    <View
+                        key={mood}
+                        style={[
+                            styles.layer,
+                            { top: y(scoreOf(mood)) - FACE_SIZE / 2 },
+                        ]}
+                    >
+                        <MoodFace mood={mood} size={FACE_SIZE} />
+                    </View>
+                ))}
+            </DrawnLater>
             {ticks.map(({ share, label }) => (
                 <Text
                     key={share}

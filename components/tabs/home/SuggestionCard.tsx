@@ -9,10 +9,19 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { Suggestion } from "@/domain/home/suggestion";
 import { useDidIt } from "@/hooks/checkIn/useDidIt";
 import { useIsLargeText } from "@/hooks/contexts";
-import { useSuggestionAnswers } from "@/hooks/home/useSuggestionAnswers";
+import {
+    useNoteShown,
+    useSuggestionAnswers,
+} from "@/hooks/home/useSuggestionAnswers";
 import { useIsNarrow } from "@/hooks/layout/useIsNarrow";
 
 type Props = { suggestion: Suggestion; today: LocalDate };
+
+/** A component of its own, so that leaving Home does not redraw the card. */
+function NoteShown({ suggestion, today }: Props) {
+    useNoteShown(suggestion.kind, today);
+    return null;
+}
 
 /** Home's one suggestion, which can be opened or dismissed. */
 export function SuggestionCard({ suggestion, today }: Props) {
@@ -31,6 +40,9 @@ export function SuggestionCard({ suggestion, today }: Props) {
     );
     return (
         <View style={styles.card}>
+            {suggestion.isMonthly && (
+                <NoteShown suggestion={suggestion} today={today} />
+            )}
             <View style={styles.row}>
                 <Touchable
                     label={spokenRow(suggestion)}

@@ -1,6 +1,7 @@
-import { type FC, memo, useDeferredValue } from "react";
+import { type FC, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SvgProps } from "react-native-svg";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { radius } from "@/constants/layout";
 
 type Props = {
@@ -16,8 +17,6 @@ export const CoverDrawing = memo(function CoverDrawing({
     rounded,
     fills,
 }: Props) {
-    // A cover is some sixty shapes, so the words around it are shown first.
-    const isDrawn = useDeferredValue(true, false);
     return (
         <View
             aria-hidden
@@ -26,13 +25,13 @@ export const CoverDrawing = memo(function CoverDrawing({
                 rounded && styles.rounded,
             ]}
         >
-            {isDrawn && (
+            <DrawnLater>
                 <Drawing
                     width="100%"
                     height="100%"
                     preserveAspectRatio="xMidYMid slice"
                 />
-            )}
+            </DrawnLater>
         </View>
     );
 });

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { css } from "react-native-reanimated";
 import Glow from "@/assets/art/firefly.svg";
@@ -41,24 +41,30 @@ export const Fireflies = memo(function Fireflies({ count, scale }: Props) {
     // The rest of Home does not wait for them.
     const lit = useDeferredValue(count, 0);
 
-    return FIREFLIES.slice(0, lit).map(([x, y], index) => (
-        <Animated.View
-            key={index}
-            aria-hidden
-            style={[
-                styles.firefly,
-                drift,
-                {
-                    left: x * scale - SIZE / 2,
-                    top: y * scale - SIZE / 2,
-                    animationDelay: -ROUND_MS * ((index * PHASE_STEP) % 1),
-                    animationTimingFunction: "linear",
-                },
-            ]}
-        >
-            {GLOW}
-        </Animated.View>
-    ));
+    // Leaving Home renders this at once, while `drift` is still the same.
+    return useMemo(
+        () =>
+            FIREFLIES.slice(0, lit).map(([x, y], index) => (
+                <Animated.View
+                    key={index}
+                    aria-hidden
+                    style={[
+                        styles.firefly,
+                        drift,
+                        {
+                            left: x * scale - SIZE / 2,
+                            top: y * scale - SIZE / 2,
+                            animationDelay:
+                                -ROUND_MS * ((index * PHASE_STEP) % 1),
+                            animationTimingFunction: "linear",
+                        },
+                    ]}
+                >
+                    {GLOW}
+                </Animated.View>
+            )),
+        [drift, lit, scale]
+    );
 });
 
 const styles = StyleSheet.create({

@@ -23,6 +23,15 @@ const HEADER_AND_WORDS = 162;
 /** The header and the frog's words stop growing at this text size. */
 const MOST_SCALE = 1.2;
 
+/** A component of its own, so that leaving Home does not redraw the pond. */
+function Arrivals({
+    data,
+    isHardMoment,
+}: Pick<Props, "data" | "isHardMoment">) {
+    useArrivals(data, isHardMoment);
+    return null;
+}
+
 /** The pond as the user's records have it. */
 export function HomePond({
     data,
@@ -45,7 +54,6 @@ export function HomePond({
               })
             : []
     );
-    useArrivals(data, isHardMoment);
 
     const mood = data?.checkIns[0]?.mood;
     const isHard = data !== null && (isHardMoment || isHardMood(mood));
@@ -69,6 +77,7 @@ export function HomePond({
             headroom={HEADER_AND_WORDS * Math.min(textScale, MOST_SCALE)}
         >
             <HomeHeader />
+            <Arrivals data={data} isHardMoment={isHardMoment} />
         </Pond>
     );
 }

@@ -6,6 +6,7 @@ import type { FrogPose } from "@/components/common/art/Frog";
 import { Lily, LILY_ASPECT } from "@/components/common/art/Lily";
 import { LivingFrog } from "@/components/common/art/LivingFrog";
 import { SpeechBubble } from "@/components/common/art/SpeechBubble";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { sizes } from "@/constants/layout";
 import { VISITORS } from "@/data/pond/visitors";
 import type { VisitorId } from "@/domain/entities/visitor";
@@ -117,7 +118,9 @@ export function Pond({
                                 y - size * LILY_ASPECT * 0.75
                             )}
                         >
-                            <Lily size={size * scale} />
+                            <DrawnLater>
+                                <Lily size={size * scale} />
+                            </DrawnLater>
                         </View>
                     ))}
                 <Fireflies count={fireflies} scale={scale} />

@@ -70,7 +70,12 @@ export const Sitters = memo(function Sitters({
 
 type SitterProps = { id: VisitorId; seat: Seat; scale: number; isNew: boolean };
 
-function Sitter({ id, seat: { x, y, size }, scale, isNew }: SitterProps) {
+const Sitter = memo(function Sitter({
+    id,
+    seat: { x, y, size },
+    scale,
+    isNew,
+}: SitterProps) {
     return (
         <Animated.View
             entering={isNew ? FadeIn.duration(1400) : undefined}
@@ -86,7 +91,7 @@ function Sitter({ id, seat: { x, y, size }, scale, isNew }: SitterProps) {
             </View>
         </Animated.View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     afloat: StyleSheet.absoluteFill,

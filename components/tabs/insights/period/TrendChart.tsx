@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Circle, Line, Path } from "react-native-svg";
@@ -10,6 +10,7 @@ import {
     plotScale,
 } from "@/components/common/charts/plotScale";
 import { adjustable } from "@/components/common/picker/adjustable";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { colors, moodColors, tint } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import {
@@ -79,8 +80,6 @@ export function TrendChart({ period, chosen, onChoose }: Props) {
     }));
     const position = chosen ? points.indexOf(chosen) : last;
     const spoken = points[position];
-    // Setting gestures up is slow the first time, so the chart is shown first.
-    const takesTouches = useDeferredValue(true, false);
 
     function choose(index: number) {
         const point = points[index];
@@ -166,7 +165,10 @@ export function TrendChart({ period, chosen, onChoose }: Props) {
                     );
                 })}
             </MoodPlot>
-            {takesTouches && <TouchArea onPoint={chooseNearest} />}
+            {/* Setting gestures up is slow the first time. */}
+            <DrawnLater>
+                <TouchArea onPoint={chooseNearest} />
+            </DrawnLater>
         </View>
     );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { Frog } from "@/components/common/art/Frog";
+import { Frog, FROG_ASPECT } from "@/components/common/art/Frog";
 import { Card } from "@/components/common/card/Card";
 import { Icon } from "@/components/common/icon/Icon";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { spacing } from "@/constants/layout";
@@ -10,6 +11,7 @@ import { useIsLargeText } from "@/hooks/contexts";
 
 const TITLE = "Come back to the room";
 const DETAIL = "5-4-3-2-1 grounding · about 3 min";
+const FROG_SIZE = 46;
 
 export function GroundingCard() {
     const navigation = useNavigation();
@@ -20,7 +22,13 @@ export function GroundingCard() {
             onPress={() => navigation.navigate("Grounding")}
             style={styles.card}
         >
-            {!isLargeText && <Frog pose="calm" size={46} />}
+            {!isLargeText && (
+                <View style={styles.frog}>
+                    <DrawnLater>
+                        <Frog pose="calm" size={FROG_SIZE} />
+                    </DrawnLater>
+                </View>
+            )}
             <View style={styles.words}>
                 <Text variant="strong">{TITLE}</Text>
                 <Text variant="small" soft>
@@ -34,5 +42,6 @@ export function GroundingCard() {
 
 const styles = StyleSheet.create({
     card: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+    frog: { width: FROG_SIZE, height: FROG_SIZE * FROG_ASPECT },
     words: { flex: 1 },
 });
