@@ -1,3 +1,4 @@
+import { QueryClient } from "@tanstack/react-query";
 import { holdQuietJobs, whenQuiet } from "./whenQuiet";
 
 beforeEach(() => jest.useFakeTimers());
@@ -25,4 +26,19 @@ test("a cancelled job never runs", () => {
     whenQuiet({ isFetching: () => 0 }, job)();
     jest.advanceTimersByTime(1000);
     expect(job).not.toHaveBeenCalled();
+});
+
+test("a job waits for a read of records, but not for the network", () => {
+    const job = jest.fn();
+    const cache = new QueryClient();
+    const queryFn = () => new Promise(() => {});
+    cache.prefetchQuery({ queryKey: ["isOnline"], queryFn });
+    cache.prefetchQuery({ queryKey: ["tags"], queryFn, meta: { from: [] } });
+    whenQuiet(cache, job);
+    jest.advanceTimersByTime(1000);
+    expect(job).not.toHaveBeenCalled();
+
+    cache.removeQueries({ queryKey: ["tags"] });
+    jest.advanceTimersByTime(1000);
+    expect(job).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,11 @@
-import type { QueryClient } from "@tanstack/react-query";
+import type { QueryClient, QueryFilters } from "@tanstack/react-query";
 
 const LOOK_MS = 50;
 /** A single check could fall between a read and the drawing of its result. */
 const LEAST_QUIET_MS = 2 * LOOK_MS;
+
+/** A question to the network can take half a minute, and keeps nothing busy. */
+const RECORD_READS: QueryFilters = { predicate: query => Boolean(query.meta) };
 
 let holds = 0;
 
@@ -24,7 +27,7 @@ export function whenQuiet(
     let quietLooks = 0;
 
     const timer = setInterval(() => {
-        const isBusy = holds > 0 || cache.isFetching() > 0;
+        const isBusy = holds > 0 || cache.isFetching(RECORD_READS) > 0;
         quietLooks = isBusy ? 0 : quietLooks + 1;
         if (quietLooks * LOOK_MS < quietMs) return;
         clearInterval(timer);
