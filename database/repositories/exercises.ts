@@ -2,6 +2,7 @@ import { and, between, desc, eq, gte, ne, or, sql } from "drizzle-orm";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { cbtProgress } from "@/database/schema/records";
+import { walksDays } from "@/database/walksDays";
 import {
     type ExerciseId,
     exerciseKey,
@@ -39,8 +40,8 @@ export async function listExerciseAttempts(
         db
             .select()
             .from(cbtProgress)
-            // The plus makes SQLite walk the index of days and stop at the page's end.
-            .where(sql`+(${holds(exercise)})`)
+            // The plus keeps SQLite off the indexes that hold every year's attempts.
+            .where(and(walksDays(localDate), sql`+(${holds(exercise)})`))
             .orderBy(...NEWEST_FIRST)
             .limit(limit)
             .offset(offset)

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Queries } from "@/database/database";
 import type { Page } from "@/database/page";
 import { toolSessions } from "@/database/schema/records";
+import { walksDays } from "@/database/walksDays";
 import type { DateRange } from "@/domain/dates/localDate";
 import {
     type FeltAfter,
@@ -66,6 +67,7 @@ export async function listToolSessions(
     return db
         .select()
         .from(toolSessions)
+        .where(walksDays(localDate))
         .orderBy(desc(localDate), desc(completedAt))
         .limit(limit)
         .offset(offset);
