@@ -6,4 +6,12 @@ requireTypeScript(
     __filename
 ).readReleaseSettings();
 
-module.exports = require("./configs/metro")(__dirname);
+const config = require("./configs/metro")(__dirname);
+
+// A phone's bundle cannot hold tooling, because Metro does not see it.
+const root = __dirname.replace(/[^\w]/g, "\\$&");
+config.resolver.blockList.push(
+    new RegExp(`^${root}[\\\\/](dev|test|bench)[\\\\/]`)
+);
+
+module.exports = config;
