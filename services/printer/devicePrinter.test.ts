@@ -1,4 +1,5 @@
 // The mocks answer as the Swift and Kotlin of expo-print do.
+import { Platform } from "react-native";
 import { A4 } from "@/domain/summary/paper";
 import { devicePrinter } from "./devicePrinter";
 
@@ -8,15 +9,8 @@ const PDF = Buffer.from("<</Type /Pages>> <</Type /Page\n>> <</Type /Page>>");
 
 const mockDisk = new Map();
 const mockPrint = jest.fn();
-let mockOs = "ios";
 
-jest.mock("react-native", () => ({
-    Platform: {
-        get OS() {
-            return mockOs;
-        },
-    },
-}));
+jest.mock("react-native", () => ({ Platform: { OS: "ios" } }));
 jest.mock("expo-print", () => ({
     printToFileAsync: options => mockPrint(options),
 }));
@@ -48,7 +42,7 @@ jest.mock("expo-file-system", () => {
 });
 
 async function printOn(os, numberOfPages) {
-    mockOs = os;
+    Platform.OS = os;
     mockPrint.mockImplementation(async () => {
         mockDisk.set(PRINTED, PDF);
         return { uri: PRINTED, numberOfPages };
