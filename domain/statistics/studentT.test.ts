@@ -18,6 +18,7 @@ it("finds a score of zero certain, and ignores the sign", () => {
 
 it("gives zero where the chance is too small to hold", () => {
     expect(chanceOf(200, 3650)).toBe(0);
+    expect(chanceOf(-Infinity, 12)).toBe(0);
 });
 
 describe.each(FREEDOMS)("with %d degrees of freedom", freedom => {

@@ -7,6 +7,7 @@ const MAX_STEPS = 500;
 
 /** The two-sided p-value of a t score. `freedom` need not be whole. */
 export function chanceOf(t: number, freedom: number): number {
+    if (Math.abs(t) === Infinity) return 0;
     // This is the incomplete beta function I(x; freedom / 2, 1 / 2). Its
     // fraction settles quickly only for a small x, so a large one is mirrored.
     const a = freedom / 2;
