@@ -8,7 +8,7 @@ import {
 } from "@/domain/import/pastImport";
 import { stateValue } from "./storedValue";
 
-const pastImports = stateValue("pastImports", z.array(pastImportSchema));
+export const pastImports = stateValue("pastImports", z.array(pastImportSchema));
 
 /** Stored apart from the list, since they are long and only a removal reads them. */
 export const importTraces = (id: string) =>

@@ -4,7 +4,6 @@ import {
     helpMarkOf,
 } from "@/database/repositories/conversations";
 import { listMessages } from "@/database/repositories/messages";
-import { appState } from "@/database/schema/internal";
 import { conversations, messages } from "@/database/schema/records";
 import type { Conversation } from "@/domain/entities/conversation";
 import type { Message } from "@/domain/entities/message";
@@ -25,7 +24,7 @@ export type StoredChat = {
 export function useConversation(id: string) {
     return useRecords({
         key: ["conversation", id],
-        from: [conversations, messages, appState],
+        from: [conversations, messages, helpMarkOf(id), buttonsOf(id)],
         read: async (db): Promise<StoredChat> => ({
             id,
             conversation: await findConversation(db, id),

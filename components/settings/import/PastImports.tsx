@@ -2,8 +2,10 @@ import { useState } from "react";
 import { Row } from "@/components/common/rows/Row";
 import { RowGroup } from "@/components/common/rows/RowGroup";
 import { colors } from "@/constants/colors";
-import { listPastImports } from "@/database/repositories/pastImports";
-import { appState } from "@/database/schema/internal";
+import {
+    listPastImports,
+    pastImports,
+} from "@/database/repositories/pastImports";
 import type { PastImport } from "@/domain/import/pastImport";
 import { describePastImport } from "@/domain/import/remarks";
 import { useRecords } from "@/hooks/records/useRecords";
@@ -14,7 +16,7 @@ export function PastImports() {
     const [chosen, setChosen] = useState<PastImport | null>(null);
     const { data: imports = [] } = useRecords({
         key: ["pastImports"],
-        from: [appState],
+        from: [pastImports],
         read: listPastImports,
     });
     return (
