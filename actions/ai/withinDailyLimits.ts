@@ -9,6 +9,7 @@ import { toClockTime, toLocalDate } from "@/domain/dates/localDate";
 import { RELAY_SILENCE_MS } from "@/domain/relay/limits";
 import { failedWith, RelayError } from "@/domain/relay/RelayError";
 import { withinTime } from "@/domain/relay/timeLimits";
+import { keepWhole } from "@/domain/text/spacing";
 
 export type RelayContext = SubscriptionContext & Context<"relay" | "locale">;
 
@@ -43,7 +44,7 @@ function describeReset({ clock, locale }: RelayContext): string {
     reset.setUTCHours(24, 0, 0, 0);
     const day = toLocalDate(reset) === toLocalDate(now) ? "today" : "tomorrow";
     const time = formatTime(toClockTime(reset), locale.uses24Hours());
-    return `It resets at ${time.replace(" ", "\u00A0")} ${day}.`;
+    return `It resets at ${keepWhole(time)} ${day}.`;
 }
 
 /**

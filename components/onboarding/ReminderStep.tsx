@@ -2,6 +2,7 @@ import { useState } from "react";
 import { TimeWheels } from "@/components/common/picker/TimeWheels";
 import { NotificationsOffNotice } from "@/components/settings/NotificationsOffNotice";
 import { SUGGESTED_REMINDER } from "@/domain/entities/settings";
+import { keepWhole } from "@/domain/text/spacing";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
 import { useReminder } from "@/hooks/reminder/useReminder";
 import { OfferStep, type StepProps } from "./OfferStep";
@@ -18,7 +19,7 @@ export function ReminderStep(step: StepProps) {
             title="A gentle nudge each day?"
             message="Only if you haven't checked in."
             offer={{
-                label: `Remind me ${reminder.atOrAround} ${formatTime(time).replace(" ", "\u00A0")}`,
+                label: `Remind me ${reminder.atOrAround} ${keepWhole(formatTime(time))}`,
                 onPress: () => reminder.change({ isOn: true, times: [time] }),
             }}
             onBack={step.onBack}

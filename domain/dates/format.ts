@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { keepWhole } from "@/domain/text/spacing";
 import {
     type ClockTime,
     type DateRange,
@@ -41,7 +42,7 @@ const DATE_OR_TIME = /\b\d\d? ([A-Z][a-z]{2}( \d{4})?|[ap]m\b)/g;
 
 /** Lets no line end inside "21 January", "21 Jan 2027" or "8:10 am". Only for the app's own words. */
 export function keepDatesWhole(words: string): string {
-    return words.replace(DATE_OR_TIME, date => date.replace(/ /g, "\u00A0"));
+    return words.replace(DATE_OR_TIME, keepWhole);
 }
 
 export function weekdayInitial(date: LocalDate): string {

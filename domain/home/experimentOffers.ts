@@ -1,6 +1,7 @@
 import { colors } from "@/constants/colors";
 import { isHabitDay, stageOf } from "@/domain/experiments/plan";
 import { describeToday } from "@/domain/experiments/wording";
+import { keepWhole } from "@/domain/text/spacing";
 import type { Offer, SuggestionFacts } from "./suggestion";
 
 /**
@@ -28,7 +29,7 @@ export function experimentOffers(
             icon: asksForHabit && isDone ? "check" : "flask",
             color: colors.sky,
             title: asksForHabit && isDone ? "Done for today" : title,
-            detail: `Experiment · ${when.toLowerCase().replace(/ /g, "\u00A0")}`,
+            detail: `Experiment · ${keepWhole(when.toLowerCase())}`,
             opens: ["Experiment", { id: experiment.id }],
             didItTagId: asksForHabit && !isDone ? tag.id : undefined,
         };

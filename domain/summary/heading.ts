@@ -5,6 +5,7 @@ import {
     type LocalDate,
 } from "@/domain/dates/localDate";
 import { describeShare } from "@/domain/insights/share";
+import { keepWhole } from "@/domain/text/spacing";
 
 const RECENT_TITLES = new Map([
     [14, "My last two weeks"],
@@ -22,6 +23,6 @@ export function headingOf(
         range,
         title:
             (range.to === today && RECENT_TITLES.get(all)) || "How I've been",
-        subtitle: `${formatSpan(range)} · checked in on ${logged.replace(/ /g, "\u00A0")}`,
+        subtitle: `${formatSpan(range)} · checked in on ${keepWhole(logged)}`,
     };
 }

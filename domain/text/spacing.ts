@@ -3,6 +3,11 @@ export function oneLine(text: string): string {
     return text.replace(/\s+/g, " ").trim();
 }
 
+/** Lets no line end inside these words. */
+export function keepWhole(words: string): string {
+    return words.replace(/ /g, "\u00A0");
+}
+
 export function wordsIn(text: string): string[] {
     return text.split(/\s+/).filter(Boolean);
 }

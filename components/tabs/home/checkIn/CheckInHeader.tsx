@@ -4,6 +4,7 @@ import { PageHeader } from "@/components/common/header/PageHeader";
 import { TitleButton } from "@/components/common/header/TitleButton";
 import type { CheckInForm } from "@/domain/checkIn/checkInForm";
 import { formatRelativeDay } from "@/domain/dates/format";
+import { keepWhole } from "@/domain/text/spacing";
 import { useMoment } from "@/hooks/checkIn/useMoment";
 import { useToday } from "@/hooks/contexts";
 import { useTimeFormat } from "@/hooks/dates/useTimeFormat";
@@ -19,7 +20,7 @@ export function CheckInHeader({ control, isNew }: Props) {
     const { moment, moveTo } = useMoment(control);
     const when = [
         formatRelativeDay(moment.localDate, today),
-        moment.localTime && formatTime(moment.localTime).replace(" ", "\u00A0"),
+        moment.localTime && keepWhole(formatTime(moment.localTime)),
     ]
         .filter(Boolean)
         .join(", ");

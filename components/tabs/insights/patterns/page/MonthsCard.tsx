@@ -14,6 +14,7 @@ import {
     yearsOfUse,
 } from "@/domain/patterns/report/months";
 import type { Pattern } from "@/domain/patterns/report/patternReport";
+import { keepWhole } from "@/domain/text/spacing";
 import { useToday } from "@/hooks/contexts";
 
 type Props = { pattern: Pattern; table: DailyTable };
@@ -40,9 +41,7 @@ export function MonthsCard({ pattern, table }: Props) {
     const range = Math.max(...values) - floor || 1;
     const named = monthToName(months, today);
     const span = [months[0]!, months.at(-1)!]
-        .map(({ month }) =>
-            formatDate(month, "monthYearShort").replace(" ", "\u00A0")
-        )
+        .map(({ month }) => keepWhole(formatDate(month, "monthYearShort")))
         .join(" to ");
     const spoken = months
         .filter(({ value }) => value !== null)
