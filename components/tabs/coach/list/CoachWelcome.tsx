@@ -1,6 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
+import { FROG_ASPECT } from "@/components/common/art/Frog";
 import { LivingFrog } from "@/components/common/art/LivingFrog";
+import { DrawnLater } from "@/components/common/states/DrawnLater";
 import { Text } from "@/components/common/text/Text";
 import { CalmShortcuts } from "@/components/crisis/CalmShortcuts";
 import { colors, tint } from "@/constants/colors";
@@ -11,6 +13,7 @@ import { PAUSED_WORDS } from "./pausedWords";
 
 type Props = Pick<CoachAvailability, "state">;
 
+const FROG_SIZE = 68;
 const WORDS = {
     ready: {
         title: "What's on your mind?",
@@ -31,10 +34,14 @@ export function CoachWelcome({ state }: Props) {
                 style={styles.scene}
             >
                 {!isLargeText && (
-                    <LivingFrog
-                        pose={state === "ready" ? "good" : "calm"}
-                        size={68}
-                    />
+                    <View style={styles.frog}>
+                        <DrawnLater>
+                            <LivingFrog
+                                pose={state === "ready" ? "good" : "calm"}
+                                size={FROG_SIZE}
+                            />
+                        </DrawnLater>
+                    </View>
                 )}
                 <View style={styles.words}>
                     <Text variant="heading">{title}</Text>
@@ -57,5 +64,6 @@ const styles = StyleSheet.create({
         padding: spacing.card,
         borderRadius: radius.card,
     },
+    frog: { width: FROG_SIZE, height: FROG_SIZE * FROG_ASPECT },
     words: { flex: 1, gap: spacing.xs },
 });
