@@ -3,10 +3,13 @@ import {
     useNavigation,
     usePreventRemove,
 } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
-/** Holds back any way of leaving a screen that has unsaved changes, so that it can ask first. */
-export function useLeaveGuard(hasChanges: boolean) {
+/**
+ * Holds back any way of leaving a screen that has unsaved changes, so that it can
+ * ask first. While `isSaving`, the question waits to see whether it is needed.
+ */
+export function useLeaveGuard(hasChanges: boolean, isSaving = false) {
     const navigation = useNavigation();
     const [held, setHeld] = useState<NavigationAction | null>(null);
     const isLifted = useRef(false);
@@ -16,8 +19,12 @@ export function useLeaveGuard(hasChanges: boolean) {
         else setHeld(data.action);
     });
 
+    useEffect(() => {
+        if (held && !hasChanges) navigation.dispatch(held);
+    }, [hasChanges, held, navigation]);
+
     return {
-        isAsking: held !== null,
+        isAsking: held !== null && hasChanges && !isSaving,
         stay: () => setHeld(null),
         leave() {
             setHeld(null);

@@ -47,10 +47,14 @@ export function useDraft<Value>({
         () => isResumed && isChanged(initial)
     );
     const [hasFailed, setHasFailed] = useState(false);
+    const [isRetrying, setIsRetrying] = useState(false);
     const [queue] = useState(() =>
         latestWins((write: () => Promise<void>) => write())
     );
-    const guard = useLeaveGuard(hasChanges && (hasFailed || alwaysAsks));
+    const guard = useLeaveGuard(
+        hasChanges && (hasFailed || alwaysAsks),
+        isRetrying
+    );
     const isClosed = useRef(false);
     useEffect(() => {
         isClosed.current = false;
@@ -58,6 +62,7 @@ export function useDraft<Value>({
     }, []);
 
     async function store(draft: Value | null) {
+        if (hasFailed) setIsRetrying(true);
         const isStored = await queue(async () => {
             if (typeof keepIn === "function") {
                 if (draft !== null) await keepIn(context, draft);
@@ -65,6 +70,7 @@ export function useDraft<Value>({
             else await keepIn.write(context.db, draft);
         });
         setHasFailed(!isStored);
+        setIsRetrying(false);
         // The editor was left while this write was under way, so nothing asked first.
         if (!isStored && isClosed.current && draft !== null)
             toast("Your last change couldn't be saved.", {

@@ -194,6 +194,24 @@ for (const [name, fillIn] of Object.entries(FORMS)) {
     });
 }
 
+test("leaving during a retry that succeeds asks nothing", async ({ app }) => {
+    await app.open();
+    await openSleepDiary(app);
+    await app.set("databaseFault", "write");
+    await app.choose("Alert");
+    await app.button("Try again").waitFor();
+    await app.set("databaseFault", "none");
+    await app.button("Try again").evaluate(
+        (retry: HTMLElement, back: HTMLElement) => {
+            retry.click();
+            back.click();
+        },
+        await app.button("Back").elementHandle()
+    );
+    await app.tap(/^Sleep diary/);
+    await expect(app.role("radio", "Alert")).toBeChecked();
+});
+
 test("an unsent message to support can be read and erased without Pro", async ({
     app,
 }) => {
