@@ -42,7 +42,11 @@ export function DeleteConversationDialog({
             <View style={styles.option}>
                 <SwitchRow
                     title="Clear the memory too"
-                    detail="All that the coach has noted about you"
+                    detail={
+                        isLargeText
+                            ? undefined
+                            : "All that the coach has noted about you"
+                    }
                     value={withMemory}
                     onChange={setWithMemory}
                 />
