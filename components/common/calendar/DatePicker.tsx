@@ -7,6 +7,7 @@ import { spacing } from "@/constants/layout";
 import { formatDate } from "@/domain/dates/format";
 import { addMonths, type LocalDate, monthOf } from "@/domain/dates/localDate";
 import { useToday } from "@/hooks/contexts";
+import { useRoomForWeek } from "@/hooks/layout/useRoomForWeek";
 import { Calendar } from "./Calendar";
 
 type Props = { value: LocalDate; onChange: (date: LocalDate) => void };
@@ -14,12 +15,13 @@ type Props = { value: LocalDate; onChange: (date: LocalDate) => void };
 /** Chooses today or an earlier day, a month at a time. */
 export function DatePicker({ value, onChange }: Props) {
     const today = useToday();
+    const room = useRoomForWeek();
     const [month, setMonth] = useState(() => monthOf(value));
     const turn = (months: number) =>
         setMonth(monthOf(addMonths(month.from, months)));
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, room]}>
             <View style={styles.header}>
                 <IconButton
                     repeats

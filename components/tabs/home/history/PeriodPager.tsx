@@ -15,6 +15,7 @@ import { Text } from "@/components/common/text/Text";
 import { colors } from "@/constants/colors";
 import { sizes, spacing } from "@/constants/layout";
 import type { Period } from "@/domain/history/period";
+import { useRoomForWeek } from "@/hooks/layout/useRoomForWeek";
 
 type Props = {
     period: Period;
@@ -39,6 +40,7 @@ export function PeriodPager({
     onJump,
     children,
 }: Props) {
+    const room = useRoomForWeek();
     const shift = useSharedValue(0);
     const slide = useAnimatedStyle(() => ({
         transform: [{ translateX: shift.get() }],
@@ -59,7 +61,7 @@ export function PeriodPager({
         });
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, room]}>
             <View style={styles.header}>
                 <Touchable
                     label={`${title}. Jump to another month`}

@@ -5,13 +5,15 @@ import { Text } from "@/components/common/text/Text";
 import { eachDay, type LocalDate, weekOf } from "@/domain/dates/localDate";
 import { describeBasis } from "@/domain/reports/reportWording";
 import type { ReportDay } from "@/domain/reports/week";
+import { useRoomForWeek } from "@/hooks/layout/useRoomForWeek";
 
 type Props = { weekStart: LocalDate; days: readonly ReportDay[] };
 
 export function DaysCard({ weekStart, days }: Props) {
     const navigation = useNavigation();
+    const room = useRoomForWeek();
     return (
-        <Card>
+        <Card style={room}>
             <WeekdayBars
                 days={eachDay(weekOf(weekStart)).map(date => ({
                     date,
