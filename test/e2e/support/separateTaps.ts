@@ -22,15 +22,16 @@ export function separateTaps(page: Page) {
         );
         addEventListener(
             "pointermove",
-            () => {
+            ({ timeStamp }) => {
                 if (!last) return;
-                const wait = last.timeStamp + milliseconds - performance.now();
+                // By the event's own time, as the app counts. A busy page gets it late.
+                const wait = last.timeStamp + milliseconds - timeStamp;
                 if (wait <= 0) return;
                 const cover = document.createElement("div");
                 cover.className = "tap-cover";
                 cover.style.cssText = `position: fixed; z-index: 99999; left: ${last.x - radius}px; top: ${last.y - radius}px; padding: ${radius}px`;
                 document.body.append(cover);
-                setTimeout(() => cover.remove(), wait);
+                setTimeout(() => cover.remove(), Math.max(wait, 50));
             },
             true
         );
