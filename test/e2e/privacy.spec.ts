@@ -108,7 +108,10 @@ test("a full day sends only the coach's and the insight's text, and only to Fire
         await app.tap("Choose another card");
         await app.tap(/canaryNote/);
         await expect(lastCard(app)).toContainText("canaryNote");
-        shownOnCard = (await lastCard(app).innerText()).split("\n");
+        // The screen keeps a date on one line with no-break spaces.
+        shownOnCard = (await lastCard(app).innerText())
+            .replaceAll("\u00a0", " ")
+            .split("\n");
         await say(app, "canaryWithCard");
         await expect(app.button("Agree and send")).toBeVisible();
         expect(sentOut()).toEqual(beforeCards);
