@@ -44,12 +44,16 @@ export function pagesOnPath(journey: Journey): Page[] {
     const pages: Page[] = [];
     let isAtRisk = false;
     let hasOfferedHelp = false;
+    /** Answers are read for risk only once a step depends on it. */
+    const unread: Step[] = [];
 
     session.steps.forEach((step, index) => {
         if (step.when && !holds(step.when, journey)) return;
+        if (step.challenges)
+            isAtRisk ||= unread.splice(0).some(one => showsRisk(one, answers));
         if (!isAtRisk || !step.challenges) {
             pages.push({ index, step });
-            isAtRisk ||= showsRisk(step, answers);
+            unread.push(step);
         } else if (!hasOfferedHelp) {
             pages.push({
                 index,

@@ -1,3 +1,5 @@
+import { once } from "@/domain/work/once";
+
 /** Stands among the words wherever a sentence or a clause ends. */
 export const BREAK = "^";
 
@@ -82,7 +84,8 @@ export function fileByOpener<Filed extends Matcher>(matchers: Filed[]) {
 
 export function anyOf(options: Matcher[]): Matcher {
     if (options.length === 1 && options[0]) return options[0];
-    const opening = fileByOpener(options);
+    // Most phrases are never tried, so their options are filed only when needed.
+    const filed = once(() => fileByOpener(options));
     return {
         openers: options.every(option => option.openers)
             ? options.flatMap(option => option.openers ?? [])
@@ -91,7 +94,7 @@ export function anyOf(options: Matcher[]): Matcher {
             options.some(option => option.isPossibleWith(vocabulary)),
         reach(words, from) {
             let ends = NOWHERE;
-            for (const option of opening(words[from]))
+            for (const option of filed()(words[from]))
                 ends = union(ends, option.reach(words, from));
             return ends;
         },
