@@ -12,7 +12,7 @@ import { nodeCipher } from "@/test/fakes/nodeCipher";
 import { FULL_DATABASE_DAY, writeFullDatabase } from "./fullDatabase";
 
 /** Raise it with each release that changes the format. */
-const LAST_RELEASED_FORMAT = 1;
+const LAST_RELEASED_FORMAT = 2;
 
 async function keepFormat(version: number) {
     if (version <= LAST_RELEASED_FORMAT)
