@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { refreshWeeklyReports } from "@/actions/reports/refreshWeeklyReports";
-import { touchesAny } from "@/database/changes";
 import { REPORT_SOURCES } from "@/database/repositories/weekRecords";
 import { useActionContext, useToday } from "@/hooks/contexts";
+import { afterWrites } from "@/hooks/records/afterWrites";
 
 /** Lets the screen's own reads go first, and gathers a burst of writes into one refresh. */
 const SETTLE_MS = 400;
@@ -16,15 +16,6 @@ export function useReportUpkeep() {
         // After a failure the weeks stay marked, so the next refresh makes up for it.
         const refresh = () =>
             void refreshWeeklyReports(context).catch(() => {});
-        let timer = setTimeout(refresh, SETTLE_MS);
-        const stopListening = context.db.onChange(written => {
-            if (!touchesAny(written, REPORT_SOURCES)) return;
-            clearTimeout(timer);
-            timer = setTimeout(refresh, SETTLE_MS);
-        });
-        return () => {
-            stopListening();
-            clearTimeout(timer);
-        };
+        return afterWrites(context.db, REPORT_SOURCES, SETTLE_MS, refresh);
     }, [context, today]);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
-import { touchesAny } from "@/database/changes";
 import { SEARCHED, storeFoldedCopies } from "@/database/textSearch";
 import { useDatabase } from "@/hooks/contexts";
+import { afterWrites } from "@/hooks/records/afterWrites";
 
 /** Long enough for the screen that follows a launch or a save to be drawn first. */
 const DELAY_MS = 2000;
@@ -14,15 +14,6 @@ export function useSearchUpkeep() {
     useEffect(() => {
         // If this fails, searches are still right, only slower.
         const store = () => void storeFoldedCopies(db).catch(() => {});
-        let timer = setTimeout(store, DELAY_MS);
-        const stopWatching = db.onChange(written => {
-            if (!touchesAny(written, TABLES)) return;
-            clearTimeout(timer);
-            timer = setTimeout(store, DELAY_MS);
-        });
-        return () => {
-            stopWatching();
-            clearTimeout(timer);
-        };
+        return afterWrites(db, TABLES, DELAY_MS, store);
     }, [db]);
 }
